@@ -1,0 +1,114 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+/** For each directory, the others that it may import. Only `dev/` and tests import anything. */
+const ALLOWED_IMPORTS = {
+  domain: [],
+  locales: ['domain'],
+  sync: ['domain'],
+  lib: ['domain', 'locales'],
+  redux: ['domain', 'sync'],
+  services: ['domain', 'sync', 'lib', 'assets'],
+  hooks: ['domain', 'sync', 'lib', 'locales', 'services', 'redux'],
+  components: ['domain', 'sync', 'lib', 'services', 'redux', 'hooks', 'assets'],
+  screens: ['domain', 'sync', 'lib', 'services', 'redux', 'hooks', 'components', 'assets'],
+  app: ['domain', 'sync', 'lib', 'services', 'redux', 'hooks', 'components', 'screens'],
+  functions: ['domain', 'locales', 'lib/format', 'lib/settings'],
+  console: ['domain', 'sync', 'lib', 'locales', 'services', 'hooks/data', 'components/theme'],
+  scripts: ['domain', 'locales', 'lib/settings', 'components/theme', 'config'],
+};
+
+const UI_AND_FIREBASE_PACKAGES = {
+  regex: '^(react|expo|@react|@expo|firebase|@firebase|node:)',
+  message: 'This directory is plain TypeScript: platform services are injected.',
+};
+const NATIVE_PACKAGES = {
+  regex: '^(react-native|@react-native|@react-navigation|expo)',
+  message: 'The console runs this code.',
+};
+const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the single module: Metro bundles the whole barrel.',
+}));
+
+function restrictImports(directory, packagePatterns = [], files = `${directory}/**/*.{ts,tsx}`) {
+  const allowedPrefixes = [directory, ...ALLOWED_IMPORTS[directory]];
+  const patterns = [
+    {
+      regex: `^@/(?!${allowedPrefixes.join('|')})`,
+      message: `${directory}/ may import only: ${allowedPrefixes.join(', ')}.`,
+    },
+    { regex: '^\\.\\./', message: 'Use the @/ alias outside the current directory.' },
+    ...packagePatterns,
+  ];
+  return {
+    files: [files],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns, paths: BARREL_IMPORTS }] },
+  };
+}
+
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'ListFormat' },
+  { property: 'localeCompare' },
+].map((restriction) => ({ ...restriction, message: 'Absent or slow on Hermes.' }));
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '.dev-data/', 'test-results/', '**/scratch.*']),
+  expoConfig,
+  {
+    // Metro, Vite and the type checker already resolve every import; these rules would parse all dependencies.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+    settings: { 'import/internal-regex': '^@/' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  ...Object.keys(ALLOWED_IMPORTS).map((directory) => restrictImports(directory)),
+  restrictImports('domain', [UI_AND_FIREBASE_PACKAGES]),
+  restrictImports('sync', [UI_AND_FIREBASE_PACKAGES]),
+  restrictImports('console', [NATIVE_PACKAGES]),
+  restrictImports('hooks', [NATIVE_PACKAGES], 'hooks/data/**/*.{ts,tsx}'),
+  restrictImports('app', [], 'index.ts'),
+  {
+    ignores: ['console/**', 'functions/**', 'tests/**', 'scripts/**', ...TEST_FILES],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+  },
+  {
+    files: ['domain/**', 'sync/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES,
+        { object: 'Date', property: 'now', message: 'The clock is injected.' },
+        { object: 'Math', property: 'random', message: 'The random source is injected.' },
+      ],
+    },
+  },
+]);
