@@ -1,0 +1,75 @@
+import { attempt, uniqBy } from 'es-toolkit';
+
+import {
+  CodeIndex,
+  getAliasKey,
+  listBarcodeKeys,
+  stripLeadingZeros,
+  type CodedRecord,
+  type CodeMatch,
+} from './CodeIndex';
+import { parseLabelUrl } from './labelCodes';
+import { normalizeCode } from './normalizeCode';
+
+export type { CodeIndex, CodeMatch };
+
+/** Above the 7,089 characters that the largest QR code holds. */
+const MAX_SCAN_LENGTH = 8000;
+/** The URL paths of other trackers that end in an asset number. Their other paths end in database IDs. */
+const ASSET_TAG_URL = /^HTTPS?:\/\/[^/?#]+(?:\/[^?#]*?)?\/(?:HT|HARDWARE\/BYTAG|A)\/([^?#]+?)\/?(?:[?#]|$)/;
+
+export interface Scan {
+  text: string;
+  /** The barcode type that expo-camera reports; null for typed or keyboard input. */
+  format: string | null;
+}
+
+export function buildCodeIndex(
+  records: Record<'tools' | 'bins' | 'kits' | 'users', readonly CodedRecord[]>,
+): CodeIndex {
+  const codeIndex = new CodeIndex();
+  for (const tool of records.tools) codeIndex.addRecord('tool', tool);
+  for (const bin of records.bins) codeIndex.addRecord('bin', bin);
+  for (const kit of records.kits) codeIndex.addRecord('kit', kit);
+  for (const user of records.users) codeIndex.addRecord('user', user);
+  return codeIndex;
+}
+
+function findByLabel(codeIndex: CodeIndex, code: string): CodeMatch[] {
+  const label = parseLabelUrl(code);
+  return codeIndex
+    .findMatches('label', label?.code ?? code)
+    .filter((match) => !label || match.type === label.type);
+}
+
+function extractAssetNo(code: string): string {
+  const encodedTag = ASSET_TAG_URL.exec(code)?.[1];
+  if (!encodedTag) return code;
+  const [, tag] = attempt(() => decodeURIComponent(encodedTag));
+  return normalizeCode(tag ?? encodedTag);
+}
+
+function findByUnpaddedAssetNo(codeIndex: CodeIndex, assetNo: string): CodeMatch[] {
+  const matches = codeIndex.findMatches('unpaddedAssetNo', stripLeadingZeros(assetNo));
+  return matches.length === 1 ? matches : [];
+}
+
+/** Returns the records that `scan` names. Several matches need the user's choice. Never throws. */
+export function resolveCode(codeIndex: CodeIndex, scan: Scan): CodeMatch[] {
+  const code = scan.text.length > MAX_SCAN_LENGTH ? '' : normalizeCode(scan.text);
+  if (!code) return [];
+  const assetNo = extractAssetNo(code);
+  const lookups = [
+    () => findByLabel(codeIndex, code),
+    () => codeIndex.findMatches('alias', getAliasKey(code)),
+    () => codeIndex.findMatches('assetNo', assetNo),
+    // An inexact asset number and another tool's exact serial number are equally likely, so both are offered.
+    () => [...findByUnpaddedAssetNo(codeIndex, assetNo), ...codeIndex.findMatches('serialNumber', code)],
+    () => listBarcodeKeys(code, scan.format).flatMap((key) => codeIndex.findMatches('barcode', key)),
+  ];
+  for (const findMatches of lookups) {
+    const matches = findMatches();
+    if (matches.length > 0) return uniqBy(matches, (match) => match.id);
+  }
+  return [];
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { idSchema } from '@/domain/schemas';
+import { recordToolEvent } from '@/domain/tools/toolRecords';
+
+import { getDestinationError, getResponsibleUserId, getUnusableToolError } from './custodyChecks';
+import {
+  applyToolLines,
+  assertToolCheck,
+  changeCustody,
+  listToolLineReads,
+  toolLinesSchema,
+} from './custodyState';
+import { getDestinationName } from './destinations';
+import { cancelPendingLine, closeLine, getArrivalChanges, getTransferTarget } from './lineTransitions';
+import type { Destination } from './types';
+
+/** Moves tools straight into a warehouse or one of its areas, whoever has them. */
+export const checkInTools = defineOperation({
+  schema: z.object({ placeId: idSchema, lines: toolLinesSchema }),
+  roles: ['warehouse'],
+  isAllowedInDemo: true,
+  listReads: ({ placeId, lines }) => [...toRecordKeys('places', [placeId]), ...listToolLineReads(lines)],
+  applyPayload(context, { placeId, lines }) {
+    const destination: Destination = { toType: 'warehouse', toId: placeId };
+    const destinationError = getDestinationError(context, context.user, destination);
+    if (destinationError) throw new OperationError(destinationError);
+    const params = { destinationName: getDestinationName(context, destination) };
+
+    return applyToolLines(context, lines, (tool, notifier) => {
+      assertToolCheck(tool, getUnusableToolError(tool));
+      const responsibleUserId = getResponsibleUserId(context, tool);
+      const pendingLine = context.getRecord('transferLines', tool.pendingLineId);
+      const returnLine = pendingLine?.toType === 'warehouse' ? pendingLine : null;
+      if (returnLine) {
+        closeLine(context, returnLine, 'accepted');
+        notifier.addTool([returnLine.fromUserId], 'transfer_accepted', tool, {
+          target: getTransferTarget(returnLine),
+        });
+      } else {
+        cancelPendingLine(context, tool, notifier);
+      }
+      if (responsibleUserId !== returnLine?.fromUserId)
+        notifier.addTool([responsibleUserId], 'tool_moved', tool, { params });
+      changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
+      recordToolEvent(context, tool.id, 'check_in', { placeId });
+    });
+  },
+});

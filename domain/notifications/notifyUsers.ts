@@ -1,0 +1,41 @@
+import { OperationContext, type RecordTransaction } from '@/domain/operations/context';
+import { hasRole } from '@/domain/people/roles';
+import type { Role } from '@/domain/people/types';
+import type { RecordReader } from '@/domain/records/types';
+
+import type { NotificationContent } from './types';
+
+/** Lists the active users who have the permissions of any of `roles`. */
+export function listUserIdsWithRole(reader: RecordReader, ...roles: Role[]): string[] {
+  // An administrator of any role counts as a manager, so only that case reads every active user.
+  const candidates = roles.includes('manager')
+    ? reader.queryRecords('users', 'status', 'active')
+    : roles.flatMap((role) => reader.queryRecords('users', 'role', role));
+  return candidates
+    .filter((user) => user.status === 'active' && hasRole(user, ...roles))
+    .map((user) => user.id);
+}
+
+/**
+ * Creates one notification for each distinct active user in `userIds`. In an operation, the submitting user
+ * is skipped and their name is added to `params` as `actorName`.
+ */
+export function notifyUsers(
+  transaction: RecordTransaction,
+  userIds: readonly (string | null | undefined)[],
+  content: NotificationContent,
+): void {
+  const actor = transaction instanceof OperationContext ? transaction.user : null;
+  const params = actor ? { actorName: actor.displayName, ...content.params } : content.params;
+  for (const userId of new Set(userIds)) {
+    if (!userId || userId === actor?.id || transaction.getRecord('users', userId)?.status !== 'active')
+      continue;
+    transaction.createRecord('notifications', {
+      ...content,
+      params,
+      userId,
+      read: false,
+      at: transaction.now,
+    });
+  }
+}

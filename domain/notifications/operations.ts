@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { ROLES } from '@/domain/people/types';
+import { createIdListSchema } from '@/domain/schemas';
+
+export const MAX_MARK_READ_COUNT = 500;
+
+const markNotificationsRead = defineOperation({
+  schema: z.object({ notificationIds: createIdListSchema(MAX_MARK_READ_COUNT) }),
+  roles: ROLES,
+  isAllowedInDemo: true,
+  listReads: ({ notificationIds }) => toRecordKeys('notifications', notificationIds),
+  applyPayload(context, { notificationIds }) {
+    for (const id of notificationIds) {
+      const notification = context.requireRecord('notifications', id);
+      if (notification.userId !== context.user.id) throw new OperationError('permission_denied');
+      if (!notification.read) context.updateRecord('notifications', id, { read: true });
+    }
+  },
+});
+
+export const notificationOperations = { markNotificationsRead };

@@ -1,0 +1,65 @@
+import type { z } from 'zod';
+
+import type { Role } from '@/domain/people/types';
+import type { CollectionName, RecordKey } from '@/domain/records/types';
+
+import type { OperationContext } from './context';
+import { OperationError } from './errors';
+import type { OperationOutcome, RejectedLine } from './types';
+
+export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
+  schema: Schema;
+  /** The roles that may submit the operation. The handler checks ownership. */
+  roles: readonly Role[];
+  isAllowedInDemo?: boolean;
+  /**
+   * An anonymous operation is committed apart from the user's others, stores no result and is not counted as
+   * an unsynced change. Its handler must be idempotent and must not record the user.
+   */
+  isAnonymous?: boolean;
+  /**
+   * Lists the records that `payload` names, which the server fetches in its first bulk read. Each level of
+   * further reads by the handler costs one more bulk read for the whole batch.
+   */
+  listReads(payload: z.output<Schema>): RecordKey[];
+  /** Must be pure and deterministic: the phone and the server both run it, each possibly several times. */
+  applyPayload(context: OperationContext, payload: z.output<Schema>): Partial<OperationOutcome> | void;
+}
+
+export function defineOperation<Schema extends z.ZodType>(definition: OperationDefinition<Schema>) {
+  return definition;
+}
+
+export function toRecordKeys(
+  collection: CollectionName,
+  ids: readonly (string | null | undefined)[],
+): RecordKey[] {
+  return ids.flatMap((id) => (id ? [{ collection, id }] : []));
+}
+
+/**
+ * Applies each line independently. `applyLine` must throw its `OperationError` before its first write.
+ * The operation is rejected only when every line is.
+ */
+export function applyLines<Line>(
+  lines: readonly Line[],
+  getLineId: (line: Line, index: number) => string,
+  applyLine: (line: Line, index: number) => void,
+): OperationOutcome {
+  const rejectedLines: RejectedLine[] = [];
+  lines.forEach((line, index) => {
+    try {
+      applyLine(line, index);
+    } catch (error) {
+      if (!(error instanceof OperationError)) throw error;
+      rejectedLines.push({ id: getLineId(line, index), error: error.failure });
+    }
+  });
+  const error = rejectedLines.length === lines.length ? (rejectedLines[0]?.error ?? null) : null;
+  return { status: error ? 'rejected' : 'applied', error, rejectedLines };
+}
+
+/** Refuses free text in the demo company, where other visitors would read it. */
+export function assertFreeTextAllowed(context: OperationContext, text: string | null): void {
+  if (text && context.company.isDemo) throw new OperationError('demo_restricted');
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import type { User } from '@/domain/people/types';
+import type { CollectionName, Timestamp } from '@/domain/records/types';
+import { COLLECTION_NAMES } from '@/domain/records/visibility';
+import { idSchema } from '@/domain/schemas';
+
+import type { OperationResult } from './types';
+
+export const MAX_BATCH_SIZE = 100;
+/** Characters of JSON in one operation's payload. */
+export const MAX_PAYLOAD_LENGTH = 400_000;
+/** Characters of JSON in all payloads of one push. */
+export const MAX_BATCH_LENGTH = 2_000_000;
+export const MAX_RESULT_LOOKUP_COUNT = 1000;
+
+const sessionSchema = z.object({ companyId: idSchema, userId: idSchema });
+
+/** Identifies a signed-in user. Every sync request names it, and the server compares it with the token. */
+export type Session = z.infer<typeof sessionSchema>;
+
+/** A company's sequence document. */
+export interface SequenceState {
+  sequenceNumber: number;
+  /** A change tells every client to discard its replica and load it again. */
+  replicaGeneration: number;
+  /** The server's time at the commit. */
+  committedAt: Timestamp;
+}
+
+/** The callable status codes that the server uses. */
+export type RequestErrorCode = 'invalid-argument' | 'unauthenticated' | 'permission-denied' | 'unavailable';
+
+/** Refuses a whole request. Nothing of it is stored, so the client may send it again. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: RequestErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const pushRequestSchema = sessionSchema.extend({
+  sentAt: z.number(),
+  operations: z
+    .array(
+      // Only `clientId` can fail the request. Any other malformed field rejects its own operation.
+      z.object({
+        clientId: idSchema,
+        op: z.string().catch(''),
+        payload: z.unknown().default(null),
+        schemaVersion: z.number().catch(0),
+        occurredAt: z.number().catch(Number.MAX_SAFE_INTEGER),
+      }),
+    )
+    .min(1)
+    .max(MAX_BATCH_SIZE),
+});
+
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+
+export interface PushResponse {
+  /** Results for a prefix of the request's operations. The client sends the remainder again. */
+  results: OperationResult[];
+}
+
+export const replicaHeadRequestSchema = sessionSchema.extend({
+  clientIds: z.array(idSchema).max(MAX_RESULT_LOOKUP_COUNT),
+});
+
+export type ReplicaHeadRequest = z.infer<typeof replicaHeadRequestSchema>;
+
+/** `revoked`: the office signed this phone out, or the user no longer exists. */
+export type AccessState = User['status'] | 'revoked';
+
+export type ReplicaHead =
+  | { access: Exclude<AccessState, 'active'> }
+  | ({ access: 'active'; user: User; results: OperationResult[] } & SequenceState);
+
+const pageTokenSchema = z.object({
+  collection: z.enum(COLLECTION_NAMES),
+  /** The sort key of the last record received; null for the first page. */
+  startAfter: z.object({ id: idSchema, replicaExpiresAt: z.number() }).nullable(),
+});
+
+export type PageToken = z.infer<typeof pageTokenSchema>;
+
+export const replicaPageRequestSchema = sessionSchema.extend({
+  pageTokens: z.array(pageTokenSchema).max(COLLECTION_NAMES.length),
+});
+
+export type ReplicaPageRequest = z.infer<typeof replicaPageRequestSchema>;
+
+export interface ReplicaPageResponse {
+  /** `recordsJson` is a string, so that the callable protocol does not traverse every field. */
+  pages: { collection: CollectionName; recordsJson: string }[];
+  nextPageTokens: PageToken[];
+}

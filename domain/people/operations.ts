@@ -1,0 +1,3 @@
+import { updateProfile } from './updateProfile';
+
+export const peopleOperations = { updateProfile };

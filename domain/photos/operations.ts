@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { defineOperation } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { ROLES } from '@/domain/people/types';
+
+import { formatPhotoPath, listPhotoUrls, photoReferenceSchema, type PhotoRecord } from './photos';
+
+function getUrlChanges(record: PhotoRecord, url: string) {
+  if ('photoUrls' in record) return { photoUrls: [...record.photoUrls, url] };
+  return 'imageUrl' in record ? { imageUrl: url } : { photoUrl: url };
+}
+
+/** Replaces a record's pending photo with the URL of the uploaded file. Idempotent. */
+const attachPhoto = defineOperation({
+  schema: photoReferenceSchema
+    .extend({ url: z.string().max(1000) })
+    .refine((payload) => payload.url.endsWith(`/${formatPhotoPath(payload)}`), { path: ['url'] }),
+  roles: ROLES,
+  listReads: ({ collection, recordId }) => [{ collection, id: recordId }],
+  applyPayload(context, { collection, recordId, photoId, url }) {
+    const record = context.requireRecord(collection, recordId);
+    const pendingPhoto = record.pendingPhotos.find((photo) => photo.photoId === photoId);
+    if (!pendingPhoto && listPhotoUrls(record).includes(url)) return;
+    if (!pendingPhoto) throw new OperationError('not_found', { collection });
+    if (pendingPhoto.userId !== context.user.id) throw new OperationError('permission_denied');
+    context.updateRecord(collection, recordId, {
+      ...getUrlChanges(record, url),
+      pendingPhotos: record.pendingPhotos.filter((photo) => photo.photoId !== photoId),
+    });
+  },
+});
+
+export const photoOperations = { attachPhoto };

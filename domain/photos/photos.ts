@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import type { OperationContext } from '@/domain/operations/context';
+import { OperationError } from '@/domain/operations/errors';
+import type { RecordTypes } from '@/domain/records/types';
+import { idSchema } from '@/domain/schemas';
+
+import type { PendingPhoto } from './types';
+
+export const MAX_PHOTO_COUNT = 5;
+export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
+/** The HTTP status of a permanent refusal by the media function. Its body is a `Failure`. */
+export const MEDIA_REFUSAL_STATUS = 422;
+/** Stored URLs name no host, so a stored value can never direct the user's token to another server. */
+export const MEDIA_URL_PREFIX = 'media:/';
+export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'] as const;
+export type PhotoContentType = (typeof PHOTO_CONTENT_TYPES)[number];
+
+export const PHOTO_COLLECTIONS = [
+  'tools',
+  'toolEvents',
+  'tasks',
+  'planSheets',
+  'certifications',
+  'messages',
+] as const;
+export type PhotoCollection = (typeof PHOTO_COLLECTIONS)[number];
+export type PhotoRecord = RecordTypes[PhotoCollection];
+
+/** Identifies a photo by the record that it belongs to, whose visibility it shares. */
+export const photoReferenceSchema = z.object({
+  collection: z.enum(PHOTO_COLLECTIONS),
+  recordId: idSchema,
+  photoId: idSchema,
+});
+
+export type PhotoReference = z.infer<typeof photoReferenceSchema>;
+
+export const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT);
+
+export function formatPhotoPath({ collection, recordId, photoId }: PhotoReference): string {
+  return `${collection}/${recordId}/${photoId}`;
+}
+
+/** Parses a photo's path, or a media URL, which ends with that path. */
+export function parsePhotoPath(pathOrUrl: string): PhotoReference | null {
+  const [collection, recordId, photoId] = pathOrUrl.split('/').slice(-3);
+  return photoReferenceSchema.safeParse({ collection, recordId, photoId }).data ?? null;
+}
+
+/** Returns the `pendingPhotos` entries for photos that the submitting user uploads afterwards. */
+export function createPendingPhotos(
+  context: OperationContext,
+  photoIds: readonly (string | null | undefined)[],
+): PendingPhoto[] {
+  const pendingPhotos = photoIds.flatMap((photoId) =>
+    photoId ? [{ photoId, userId: context.user.id }] : [],
+  );
+  if (pendingPhotos.length > 0 && context.company.isDemo) throw new OperationError('demo_restricted');
+  return pendingPhotos;
+}
+
+export function listPhotoUrls(record: PhotoRecord): string[] {
+  if ('photoUrls' in record) return record.photoUrls;
+  const url = 'imageUrl' in record ? record.imageUrl : record.photoUrl;
+  return url ? [url] : [];
+}
+
+/** A photo to display. `url` is null while the photo is pending. */
+export interface PhotoSource {
+  photoId: string;
+  url: string | null;
+}
+
+/** Lists the photos of `record`. Where it holds one photo, a pending photo replaces the attached one. */
+export function listPhotoSources(record: PhotoRecord): PhotoSource[] {
+  const sources: PhotoSource[] = [
+    ...listPhotoUrls(record).map((url) => ({ photoId: url.slice(url.lastIndexOf('/') + 1), url })),
+    ...record.pendingPhotos.map(({ photoId }) => ({ photoId, url: null })),
+  ];
+  return 'photoUrls' in record ? sources : sources.slice(-1);
+}

@@ -1,0 +1,4 @@
+import { registerTool } from './registerTool';
+import { reportDamaged, reportFound, reportMissing } from './reports';
+
+export const toolOperations = { registerTool, reportDamaged, reportFound, reportMissing };

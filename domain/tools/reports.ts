@@ -1,0 +1,133 @@
+import { z } from 'zod';
+
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
+import {
+  applyToolLines,
+  assertToolCheck,
+  changeCustody,
+  listToolLineReads,
+  toolLineSchema,
+  toolLinesSchema,
+} from '@/domain/custody/custodyState';
+import { cancelPendingLine } from '@/domain/custody/lineTransitions';
+import { ToolNotifier } from '@/domain/custody/ToolNotifier';
+import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { FIELD_ROLES } from '@/domain/people/roles';
+import { createPendingPhotos, photoIdsSchema } from '@/domain/photos/photos';
+import { idSchema, noteSchema } from '@/domain/schemas';
+
+import { getDamageReportError, getFoundReportError, getMissingReportError } from './reportChecks';
+import { getSeenAtPlaceChanges, recordToolEvent } from './toolRecords';
+
+export const DAMAGE_REASON_CODES = [
+  'does_not_start',
+  'broken_part',
+  'cord_or_battery',
+  'unsafe',
+  'other',
+] as const;
+
+export const reportDamaged = defineOperation({
+  schema: toolLineSchema.extend({
+    reasonCode: z.enum(DAMAGE_REASON_CODES),
+    note: noteSchema,
+    photoIds: photoIdsSchema.min(1),
+  }),
+  roles: FIELD_ROLES,
+  listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
+  applyPayload(context, { toolId, custodyOperationId, reasonCode, note, photoIds }) {
+    const tool = context.requireRecord('tools', toolId);
+    const notifier = new ToolNotifier(context);
+    const recipientIds = [...listUserIdsWithRole(context, 'warehouse'), getResponsibleUserId(context, tool)];
+    // This event is created first: its ID is part of the photos' path and must not depend on a conflict.
+    recordToolEvent(context, toolId, 'damaged', {
+      reasonCode,
+      note,
+      pendingPhotos: createPendingPhotos(context, photoIds),
+    });
+    if (tool.custodyOperationId === custodyOperationId) {
+      assertToolCheck(tool, getDamageReportError(context.user, tool));
+      cancelPendingLine(context, tool, notifier);
+      changeCustody(context, toolId, { status: 'damaged', isDamaged: true });
+    } else {
+      // Damage is a safety matter, so a report that loses a conflict is kept and only leaves custody alone.
+      context.updateRecord('tools', toolId, { isDamaged: true });
+    }
+    notifier.addTool(recipientIds, 'tool_damaged', tool, { params: { reasonCode, note: note ?? '' } });
+    notifier.sendNotifications();
+  },
+});
+
+/** Reports one tool with photos, or several tools from the reporter's own count. */
+export const reportMissing = defineOperation({
+  schema: z
+    .object({
+      lines: toolLinesSchema,
+      note: noteSchema,
+      photoIds: photoIdsSchema,
+      countId: idSchema.nullish(),
+    })
+    .refine(
+      ({ lines, photoIds, countId }) =>
+        countId ? photoIds.length === 0 : photoIds.length > 0 && lines.length === 1,
+      { path: ['photoIds'] },
+    ),
+  roles: FIELD_ROLES,
+  isAllowedInDemo: true,
+  listReads: ({ lines, countId }) => [...listToolLineReads(lines), ...toRecordKeys('counts', [countId])],
+  applyPayload(context, { lines, note, photoIds, countId }) {
+    assertFreeTextAllowed(context, note);
+    const pendingPhotos = createPendingPhotos(context, photoIds);
+    const warehouseUserIds = listUserIdsWithRole(context, 'warehouse');
+    const count = countId ? context.requireRecord('counts', countId) : null;
+    if (count && count.userId !== context.user.id) throw new OperationError('permission_denied');
+    const countedMissingIds = new Set(count?.results.kind === 'tools' ? count.results.missingToolIds : []);
+    return applyToolLines(context, lines, (tool, notifier) => {
+      assertToolCheck(tool, getMissingReportError(context, context.user, tool));
+      assertToolCheck(tool, count && !countedMissingIds.has(tool.id) ? 'tool_not_missing' : null);
+      const responsibleUserId = getResponsibleUserId(context, tool);
+      recordToolEvent(context, tool.id, 'missing', {
+        note,
+        pendingPhotos,
+        countId: count?.id ?? null,
+        placeId: tool.expectedPlaceId,
+      });
+      cancelPendingLine(context, tool, notifier);
+      changeCustody(context, tool.id, {
+        status: 'missing',
+        holderUserId: null,
+        lastHolderUserId: tool.holderUserId,
+      });
+      notifier.addTool([...warehouseUserIds, responsibleUserId], 'tool_missing', tool, {
+        params: { note: note ?? '' },
+        target: count ? { collection: 'counts', id: count.id } : undefined,
+      });
+    });
+  },
+});
+
+export const reportFound = defineOperation({
+  schema: z.object({ lines: toolLinesSchema, placeId: idSchema }),
+  roles: FIELD_ROLES,
+  isAllowedInDemo: true,
+  listReads: ({ lines, placeId }) => [...listToolLineReads(lines), ...toRecordKeys('places', [placeId])],
+  applyPayload(context, { lines, placeId }) {
+    const recipientIds = listUserIdsWithRole(context, 'warehouse', 'manager');
+    const placeName = getPlaceLabel(context, context.requireRecord('places', placeId).id);
+    return applyToolLines(context, lines, (tool, notifier) => {
+      assertToolCheck(tool, getFoundReportError(context.user, tool));
+      changeCustody(context, tool.id, {
+        status: 'available',
+        expectedPlaceId: placeId,
+        ...getSeenAtPlaceChanges(tool, placeId, context.occurredAt),
+      });
+      recordToolEvent(context, tool.id, 'found', { placeId });
+      notifier.addTool([...recipientIds, tool.lastHolderUserId], 'tool_found', tool, {
+        params: { placeName },
+      });
+    });
+  },
+});

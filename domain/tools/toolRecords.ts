@@ -1,0 +1,73 @@
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import type { OperationContext } from '@/domain/operations/context';
+import type { RecordFields, Timestamp } from '@/domain/records/types';
+
+import type { Tool, ToolEvent, ToolEventType } from './types';
+
+type RequiredToolField =
+  | 'companyId'
+  | 'assetNo'
+  | 'name'
+  | 'qrCode'
+  | 'custodyOperationId'
+  | 'custodyChangedByUserId'
+  | 'custodyChangedAt';
+
+/** Returns the fields of a new, available tool. */
+export function createToolFields(
+  fields: Pick<Tool, RequiredToolField> & Partial<RecordFields<'tools'>>,
+): RecordFields<'tools'> {
+  return {
+    assetNoKey: normalizeCode(fields.assetNo),
+    category: '',
+    serialNumber: null,
+    barcode: null,
+    aliasCodes: [],
+    nfcUid: null,
+    bleTagId: null,
+    bleBatteryMillivolts: null,
+    kitId: null,
+    photoUrl: null,
+    pendingPhotos: [],
+    status: 'available',
+    isDamaged: false,
+    holderUserId: null,
+    lastHolderUserId: null,
+    expectedPlaceId: null,
+    pendingLineId: null,
+    lastSeenLat: null,
+    lastSeenLng: null,
+    lastSeenAt: null,
+    lastSeenPlaceId: null,
+    lastSeenPlaceAt: null,
+    ...fields,
+  };
+}
+
+export function recordToolEvent(
+  context: OperationContext,
+  toolId: string,
+  type: ToolEventType,
+  details: Partial<RecordFields<'toolEvents'>> = {},
+): ToolEvent {
+  return context.createRecord('toolEvents', {
+    toolId,
+    type,
+    userId: context.user.id,
+    toUserId: null,
+    placeId: null,
+    reasonCode: null,
+    note: null,
+    countId: null,
+    photoUrls: [],
+    pendingPhotos: [],
+    occurredAt: context.occurredAt,
+    at: context.now,
+    ...details,
+  });
+}
+
+/** Returns the changes that record `tool` at `placeId`. An older observation never replaces a newer one. */
+export function getSeenAtPlaceChanges(tool: Tool, placeId: string, seenAt: Timestamp): Partial<Tool> {
+  return seenAt < (tool.lastSeenPlaceAt ?? 0) ? {} : { lastSeenPlaceId: placeId, lastSeenPlaceAt: seenAt };
+}

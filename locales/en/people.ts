@@ -1,0 +1,4 @@
+export default {
+  settings: { title: 'Settings', emailNotifications: 'Email notifications' },
+  operations: { updateProfile: 'Change settings' },
+};

@@ -1,0 +1,20 @@
+export default {
+  scan: {
+    title: 'Scan',
+    hint: 'Point the camera at a label or barcode',
+    torchOn: 'Turn the light on',
+    torchOff: 'Turn the light off',
+    typeCode: 'Type a code',
+    codeLabel: 'Code or asset number',
+    lookUp: 'Look up',
+    cameraOff: 'The camera is off',
+    cameraOffHint: 'Allow the camera to scan labels, or type the code.',
+    allowCamera: 'Allow camera',
+    notRegistered: 'Not registered',
+    copyCode: 'Copy code',
+    codeCopied: 'Code copied',
+    chooseTool: 'Which tool is it?',
+    badgeOutsideTransfer: 'Scan badges inside a transfer',
+    startTransfer: 'Start a transfer',
+  },
+};

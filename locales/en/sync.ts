@@ -1,0 +1,28 @@
+export default {
+  sync: {
+    title: 'Sync',
+    offline: 'Offline',
+    offlineWithChanges_one: 'Offline · {{count}} unsynced change',
+    offlineWithChanges_other: 'Offline · {{count}} unsynced changes',
+    unsyncedCount_one: '{{count}} unsynced change',
+    unsyncedCount_other: '{{count}} unsynced changes',
+    failedCount_one: '{{count}} change did not go through',
+    failedCount_other: '{{count}} changes did not go through',
+    unsyncedMark: 'Not synced',
+    upToDate: 'Everything is synced',
+    lastSynced: 'Last synced: {{time}}',
+    storageFull:
+      'This phone is out of space. Your changes are safe, but the app needs a connection the next time it starts.',
+    failedSection: 'Did not go through',
+    pendingSection: 'Waiting to sync',
+    retryNow: 'Retry now',
+    dismiss: 'Dismiss',
+    moreSubjects: '{{names}} and {{total}} more',
+    unknownChange: 'Change',
+    conflictDetail: '{{toolName}}: {{cause}}. By {{userName}} · {{time}}',
+    firstLoad: 'Getting your company’s tools',
+    loadedCount_one: '{{count, number}} record loaded',
+    loadedCount_other: '{{count, number}} records loaded',
+    firstLoadOffline: 'The first start needs a connection. It continues by itself when you have signal.',
+  },
+};

@@ -1,0 +1,41 @@
+import { mergeAreas } from '@/locales/mergeAreas';
+
+import auth from './auth';
+import certifications from './certifications';
+import common from './common';
+import company from './company';
+import counts from './counts';
+import home from './home';
+import imports from './imports';
+import materials from './materials';
+import messages from './messages';
+import notifications from './notifications';
+import people from './people';
+import projects from './projects';
+import requests from './requests';
+import scan from './scan';
+import sync from './sync';
+import tags from './tags';
+import tools from './tools';
+import transfers from './transfers';
+
+export const es = mergeAreas(
+  auth,
+  certifications,
+  common,
+  company,
+  counts,
+  home,
+  imports,
+  materials,
+  messages,
+  notifications,
+  people,
+  projects,
+  requests,
+  scan,
+  sync,
+  tags,
+  tools,
+  transfers,
+);

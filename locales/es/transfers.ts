@@ -1,0 +1,45 @@
+import type en from '@/locales/en/transfers';
+
+export default {
+  errors: {
+    changed_by_someone_else: 'Otra persona lo cambió',
+    already_in_transit: 'Ya está en tránsito',
+    already_there: 'Ya está ahí.',
+    not_holder: 'Solo quien la tiene, un capataz o la bodega puede hacer esto.',
+    not_receiver: 'Esta transferencia es para otra persona.',
+    tool_retired: 'Esta herramienta está dada de baja.',
+    tool_missing: 'Esta herramienta está reportada como perdida. Primero repórtala como encontrada.',
+    tool_damaged: 'Una herramienta dañada solo puede ir a la bodega.',
+    receiver_unavailable: 'Esta persona no puede recibir herramientas.',
+    self_transfer_denied: 'No puedes transferirte herramientas a ti.',
+    invalid_destination: 'No se pueden enviar herramientas a ese lugar.',
+  },
+  operations: {
+    transferTools: 'Transferir herramientas',
+    acceptTransferLines: 'Aceptar herramientas',
+    rejectTransferLines: 'Rechazar herramientas',
+    cancelTransferLines: 'Cancelar transferencia',
+    undoTransferLines: 'Deshacer transferencia',
+    checkInTools: 'Ingresar herramientas',
+  },
+  reasons: {
+    not_received: 'No la recibí',
+    wrong_tool: 'Herramienta equivocada',
+    arrived_damaged: 'Llegó dañada',
+    not_needed: 'No la necesito',
+  },
+  notificationKinds: {
+    transfer_received_one: '{{actorName}} te envió {{toolName}}',
+    transfer_received_other: '{{actorName}} te envió {{count}} herramientas',
+    transfer_accepted_one: '{{actorName}} aceptó {{toolName}}',
+    transfer_accepted_other: '{{actorName}} aceptó {{count}} herramientas',
+    transfer_rejected_one: '{{actorName}} rechazó {{toolName}}',
+    transfer_rejected_other: '{{actorName}} rechazó {{count}} herramientas',
+    transfer_cancelled_one: '{{actorName}} canceló la transferencia de {{toolName}}',
+    transfer_cancelled_other: '{{actorName}} canceló la transferencia de {{count}} herramientas',
+    return_received_one: '{{actorName}} está devolviendo {{toolName}}',
+    return_received_other: '{{actorName}} está devolviendo {{count}} herramientas',
+    tool_moved_one: '{{actorName}} pasó tu {{toolName}} a {{destinationName}}',
+    tool_moved_other: '{{actorName}} pasó {{count}} de tus herramientas a {{destinationName}}',
+  },
+} satisfies typeof en;

@@ -1,0 +1,52 @@
+import { once } from 'es-toolkit';
+import { createInstance, type i18n, type TFunction } from 'i18next';
+
+import type { Locale } from '@/domain/people/types';
+
+import { en } from './en';
+import { es } from './es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+interface StringTree {
+  [key: string]: string | StringTree;
+}
+
+/** Spanish has a plural category for millions, whose text is that of `_other`. */
+function addManyForms(tree: StringTree): StringTree {
+  const result: StringTree = {};
+  for (const [key, value] of Object.entries(tree)) {
+    result[key] = typeof value === 'string' ? value : addManyForms(value);
+    if (key.endsWith('_other')) result[key.replace(/_other$/, '_many')] = value;
+  }
+  return result;
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: 'en',
+    fallbackLng: false,
+    initAsync: false,
+    resources: { en: { translation: en }, es: { translation: addManyForms(es) } },
+    // React escapes text itself, and emails are plain text.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+const getSharedI18n = once(createI18n);
+
+/** Returns a translation function for one language, for use outside React. */
+export function getTranslator(locale: Locale): TFunction {
+  return getSharedI18n().getFixedT(locale);
+}
+
+/** Returns the supported locale for a language tag such as `es-MX`. */
+export function toLocale(languageTag: string | null | undefined): Locale {
+  return languageTag?.split('-')[0] === 'es' ? 'es' : 'en';
+}
