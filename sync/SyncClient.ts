@@ -1,0 +1,154 @@
+import { isEqual } from 'es-toolkit';
+
+import type { AccessState, Session } from '@/domain/operations/protocol';
+import type { OperationName, OperationPayload } from '@/domain/operations/registry';
+import type { PhotoSource } from '@/domain/photos/photos';
+
+import { Emitter } from './Emitter';
+import { LocalState } from './LocalState';
+import type { OutboxItem } from './outbox/outboxItem';
+import { PhotoFiles, type LocalPhoto } from './photos/PhotoFiles';
+import { PhotoUploader } from './photos/PhotoUploader';
+import type { SyncDependencies } from './ports';
+import { Puller } from './pull/Puller';
+import { Pusher } from './Pusher';
+import { Submitter, type Submission } from './Submitter';
+import type { RecordView } from './view/OptimisticView';
+
+export interface SyncStatus {
+  /** `active` until the server says otherwise, so that the app works without a connection. */
+  access: AccessState;
+  isOffline: boolean;
+  isStorageFull: boolean;
+  unsyncedCount: number;
+  failedCount: number;
+  /** Records received by a first load in progress, otherwise null. */
+  loadedRecordCount: number | null;
+  syncedAt: number | null;
+}
+
+/** The data layer of one signed-in user: reads come from `getView`, writes go to `submitOperation`. */
+export class SyncClient {
+  readonly session: Session;
+  private readonly emitter = new Emitter();
+  /** Reports changes of the status, the outbox and the identity of the view. */
+  readonly subscribeToState = this.emitter.addListener;
+  private readonly state: LocalState;
+  private readonly photoFiles: PhotoFiles;
+  private readonly submitter: Submitter;
+  private readonly pusher: Pusher;
+  private readonly puller: Puller;
+  private readonly photoUploader: PhotoUploader;
+  private isConnected = true;
+  private status: SyncStatus;
+
+  private constructor(dependencies: SyncDependencies) {
+    this.session = dependencies.session;
+    this.state = new LocalState(dependencies, () => this.handleStateChange());
+    this.photoFiles = new PhotoFiles(dependencies);
+    this.submitter = new Submitter(dependencies, this.state, this.photoFiles);
+    this.puller = new Puller(dependencies, this.state, () => this.restartSending());
+    this.pusher = new Pusher(dependencies, this.state, {
+      onSuccess: () => {
+        if (this.puller.hasFailed) this.puller.restartPull({ resetsConnection: true });
+      },
+      onAccessRefused: () => this.puller.restartPull({ checksAccess: true }),
+    });
+    this.photoUploader = new PhotoUploader(dependencies, this.state, this.photoFiles, (reference, url) =>
+      this.submitOperation('attachPhoto', { ...reference, url }),
+    );
+    this.status = this.computeStatus();
+  }
+
+  /** Resolves once the stored data is loaded. Never waits for the network. */
+  static async openClient(dependencies: SyncDependencies): Promise<SyncClient> {
+    const client = new SyncClient(dependencies);
+    await client.state.loadState();
+    client.puller.restartPull();
+    client.pusher.requestPush();
+    client.handleStateChange();
+    return client;
+  }
+
+  /** Returns null until the first load is complete, and while the user has no access. */
+  readonly getView = (): RecordView | null => this.state.view;
+  readonly getStatus = (): SyncStatus => this.status;
+  readonly listOutboxItems = (): readonly OutboxItem[] => this.state.outbox.listItems();
+
+  /** Resolves once the operation is stored and in the view. Throws `OperationError` when it is refused. */
+  async submitOperation<Name extends OperationName>(
+    op: Name,
+    payload: OperationPayload<Name>,
+    photos: readonly LocalPhoto[] = [],
+  ): Promise<Submission> {
+    const submission = await this.submitter.submitOperation(op, payload, photos);
+    this.pusher.requestPush();
+    return submission;
+  }
+
+  async retryItem(clientId: string): Promise<void> {
+    await this.submitter.retryItem(clientId);
+    this.restartSending();
+  }
+
+  dismissItem(clientId: string): Promise<void> {
+    return this.submitter.dismissItem(clientId);
+  }
+
+  getPhotoUri(source: PhotoSource): Promise<string | null> {
+    return this.photoFiles.getPhotoUri(source);
+  }
+
+  /** Retries everything at once. Call it when the app returns to the foreground or the user asks. */
+  restartSync(): void {
+    this.puller.restartPull({ resetsConnection: true });
+    this.restartSending();
+  }
+
+  /** The device's link state is a retry trigger and a hint for the banner. Requests never depend on it. */
+  setConnected(isConnected: boolean): void {
+    if (isConnected === this.isConnected) return;
+    this.isConnected = isConnected;
+    if (isConnected) this.restartSync();
+    this.handleStateChange();
+  }
+
+  /** Stops all activity. `clearsReplica` deletes the company's data and keeps the outbox and its photos. */
+  async closeClient({ clearsReplica = false } = {}): Promise<void> {
+    this.puller.stopPull();
+    this.pusher.stopPush();
+    this.photoUploader.stopUpload();
+    await this.submitter.waitUntilIdle();
+    await this.state.waitUntilSaved();
+    if (!clearsReplica) return;
+    await this.state.clearReplica();
+    const photoIds = this.listOutboxItems().flatMap((item) => item.photos.map((photo) => photo.photoId));
+    await this.photoFiles.deletePhotosExcept(new Set(photoIds));
+  }
+
+  private restartSending(): void {
+    this.pusher.restartPush();
+    this.photoUploader.restartUpload();
+  }
+
+  private computeStatus(): SyncStatus {
+    const { outbox, replica, isStorageFull } = this.state;
+    return {
+      access: this.puller.access,
+      isOffline:
+        !this.isConnected || this.puller.hasFailed || (this.pusher.hasFailed && outbox.unsyncedCount > 0),
+      isStorageFull,
+      unsyncedCount: outbox.unsyncedCount,
+      failedCount: outbox.failedCount,
+      loadedRecordCount: this.puller.load?.recordCount ?? null,
+      syncedAt: replica?.position.syncedAt ?? null,
+    };
+  }
+
+  private handleStateChange(): void {
+    const status = this.computeStatus();
+    if (!isEqual(status, this.status)) this.status = status;
+    this.photoUploader.requestUpload();
+    this.emitter.emitEvent();
+  }
+}

@@ -1,0 +1,76 @@
+import { createFailure, type Failure } from '@/domain/operations/errors';
+import { isAnonymousOperation } from '@/domain/operations/registry';
+import type { Operation, OperationResult } from '@/domain/operations/types';
+import type { PhotoReference } from '@/domain/photos/photos';
+
+export const OUTBOX_FORMAT_VERSION = 1;
+
+export interface OutboxPhoto extends PhotoReference {
+  /** Set when the server refused the upload permanently. */
+  error: Failure | null;
+}
+
+export interface OutboxItem extends Operation {
+  formatVersion: number;
+  /** The last segment of the item's storage key. A retry changes `clientId` and keeps this value. */
+  storageId: string;
+  outboxIndex: number;
+  attempts: number;
+  lastError: Failure | null;
+  result: OperationResult | null;
+  /** Photos that are not yet uploaded. */
+  photos: OutboxPhoto[];
+  /** Names of the first records that the operation changed, for display. */
+  subjectNames: string[];
+  subjectCount: number;
+}
+
+/** Returns whether the view must still apply `item` on top of a replica at `cursor`. */
+export function needsReplay({ result }: OutboxItem, cursor: number): boolean {
+  return !result || (result.status !== 'rejected' && result.sequenceNumber > cursor);
+}
+
+export function isAccepted(item: OutboxItem): boolean {
+  return item.result !== null && item.result.status !== 'rejected';
+}
+
+/** Returns whether the user should see `item` as a change that the server does not have in full. */
+export function isUnsynced(item: OutboxItem): boolean {
+  if (isAnonymousOperation(item)) return false;
+  return !item.result || (isAccepted(item) && item.photos.some((photo) => !photo.error));
+}
+
+/** Lists what the server refused: the operation, some of its lines, or its photos. */
+export function listFailures(item: OutboxItem): Failure[] {
+  if (!item.result || isAnonymousOperation(item)) return [];
+  const { error, rejectedLines } = item.result;
+  const failures = rejectedLines.length > 0 ? rejectedLines.map((line) => line.error) : [error];
+  return [...failures, ...item.photos.map((photo) => photo.error)].filter((failure) => failure !== null);
+}
+
+/** Parses a stored item. An unreadable one becomes a visible failure and stays stored until it is dismissed. */
+export function parseOutboxItem(storageId: string, json: string | null): OutboxItem {
+  try {
+    const item = JSON.parse(json ?? '') as OutboxItem;
+    if (item.formatVersion === OUTBOX_FORMAT_VERSION) return item;
+  } catch {
+    // Invalid JSON is reported below, like an unknown format version.
+  }
+  const error = createFailure('storage_failed');
+  return {
+    formatVersion: OUTBOX_FORMAT_VERSION,
+    storageId,
+    clientId: storageId,
+    op: '',
+    payload: null,
+    schemaVersion: 0,
+    occurredAt: 0,
+    outboxIndex: 0,
+    attempts: 0,
+    lastError: error,
+    result: { clientId: storageId, status: 'rejected', error, rejectedLines: [], sequenceNumber: 0 },
+    photos: [],
+    subjectNames: [],
+    subjectCount: 0,
+  };
+}

@@ -1,0 +1,90 @@
+import type {
+  PushRequest,
+  PushResponse,
+  ReplicaHead,
+  ReplicaHeadRequest,
+  ReplicaPageRequest,
+  ReplicaPageResponse,
+  SequenceState,
+  Session,
+} from '@/domain/operations/protocol';
+import type { OperationResult } from '@/domain/operations/types';
+import type { RecordWrite } from '@/domain/records/types';
+import type { Viewer } from '@/domain/records/visibility';
+
+export type Unsubscribe = () => void;
+
+export interface KeyValueStore {
+  /** Returns one entry per key, null where the key is absent. */
+  getValues(keys: string[]): Promise<(string | null)[]>;
+  /** Each entry is written atomically. The set of entries is not. */
+  setValues(entries: [key: string, value: string][]): Promise<void>;
+  deleteValues(keys: string[]): Promise<void>;
+  listKeys(prefix: string): Promise<string[]>;
+}
+
+/** Files in one flat directory that the system does not purge. */
+export interface FileStore {
+  writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
+  readFile(fileName: string): Promise<Uint8Array | null>;
+  /** Returns a URI that an image component can load, or null when the file is absent. */
+  getFileUri(fileName: string): Promise<string | null>;
+  deleteFile(fileName: string): Promise<void>;
+  listFileNames(): Promise<string[]>;
+}
+
+/** Throws `OperationError` for a permanent refusal. Any other error is retryable. */
+export interface MediaStore {
+  /** Returns a URL that ends with `path`. */
+  upload(file: Uint8Array, path: string): Promise<string>;
+  download(url: string): Promise<Uint8Array>;
+  remove(url: string): Promise<void>;
+}
+
+/** Every change after the previous batch, up to and including commit `sequence`. */
+export interface ChangeBatch {
+  sequence: SequenceState;
+  writes: RecordWrite[];
+  results: OperationResult[];
+}
+
+export interface ChangeObserver {
+  onChanges(batch: ChangeBatch): void;
+  /** The subscription lost its connection. It recovers by itself and then calls `onChanges`. */
+  onStale(): void;
+  /** The subscription ended. */
+  onError(error: unknown): void;
+}
+
+/** The server as one signed-in user sees it. A refusal by the server is a `RequestError`. */
+export interface SyncTransport {
+  pushOperations(request: PushRequest): Promise<PushResponse>;
+  getReplicaHead(request: ReplicaHeadRequest): Promise<ReplicaHead>;
+  getReplicaPage(request: ReplicaPageRequest): Promise<ReplicaPageResponse>;
+  subscribeToChanges(viewer: Viewer, cursor: number, observer: ChangeObserver): Unsubscribe;
+  /** Reports the status in the user's own document, which is readable without active access. */
+  subscribeToUserStatus(
+    onStatus: (status: string | null) => void,
+    onError: (error: unknown) => void,
+  ): Unsubscribe;
+  /** Drops sockets that may have been cut silently. */
+  resetConnection(): Promise<void>;
+}
+
+export interface Clock {
+  getTime(): number;
+  /** Returns a function that cancels the timer. */
+  startTimer(callback: () => void, delayMs: number): () => void;
+}
+
+export interface SyncDependencies {
+  session: Session;
+  keyValueStore: KeyValueStore;
+  fileStore: FileStore;
+  mediaStore: MediaStore;
+  transport: SyncTransport;
+  clock: Clock;
+  createUuid(): string;
+  /** Returns a number in [0, 1). */
+  getRandomFraction(): number;
+}

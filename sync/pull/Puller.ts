@@ -1,0 +1,159 @@
+import type { AccessState, SequenceState } from '@/domain/operations/protocol';
+import type { User } from '@/domain/people/types';
+import type { LocalState } from '@/sync/LocalState';
+import type { ChangeBatch, SyncDependencies, Unsubscribe } from '@/sync/ports';
+import type { Replica } from '@/sync/replica/Replica';
+import { RetryTimer } from '@/sync/RetryTimer';
+
+import { fetchReplicaHead, fetchResults, ReplicaLoad } from './loadReplica';
+
+/** Firestore keeps a listener's whole result in memory, so a subscription restarts after this many documents. */
+const MAX_SUBSCRIPTION_DOCUMENT_COUNT = 1000;
+
+/** Returns whether `replica` can be updated incrementally. `user` is undefined when it did not change. */
+function isCompatible({ position }: Replica, sequence: SequenceState, user: User | undefined): boolean {
+  if (sequence.replicaGeneration !== position.sequence.replicaGeneration) return false;
+  return (
+    !user ||
+    (user.status === 'active' &&
+      user.role === position.viewer.role &&
+      user.isAdmin === position.viewer.isAdmin)
+  );
+}
+
+/** Loads the replica, keeps it current, and rebuilds it when the user's visibility changes. */
+export class Puller {
+  access: AccessState = 'active';
+  hasFailed = false;
+  load: ReplicaLoad | null = null;
+  private needsAccessCheck = false;
+  /** Increases with each restart. Callbacks of an earlier run compare it and do nothing. */
+  private runId = 0;
+  private isStopped = false;
+  private unsubscribe: Unsubscribe | null = null;
+  private readonly retryTimer: RetryTimer;
+
+  constructor(
+    private readonly dependencies: SyncDependencies,
+    private readonly state: LocalState,
+    private readonly onRecovery: () => void,
+  ) {
+    this.retryTimer = new RetryTimer(dependencies);
+  }
+
+  restartPull({ resetsConnection = false, checksAccess = false } = {}): void {
+    if (this.isStopped) return;
+    this.cancelRun();
+    this.needsAccessCheck ||= checksAccess;
+    const { runId } = this;
+    this.runPull(runId, resetsConnection).catch(() => this.handleFailure(runId));
+  }
+
+  stopPull(): void {
+    this.isStopped = true;
+    this.cancelRun();
+  }
+
+  private cancelRun(): void {
+    this.runId += 1;
+    this.unsubscribe?.();
+    this.unsubscribe = null;
+    this.retryTimer.cancelRetry();
+  }
+
+  private async runPull(runId: number, resetsConnection: boolean): Promise<void> {
+    if (resetsConnection) await this.dependencies.transport.resetConnection();
+    if (runId === this.runId && (this.needsAccessCheck || !this.state.replica)) await this.checkAccess(runId);
+    if (runId === this.runId && this.load) await this.completeLoad(runId, this.load);
+    if (runId !== this.runId) return;
+    const replica = this.load?.replica ?? this.state.replica;
+    if (replica) this.followChanges(runId, replica);
+    else this.followUserStatus(runId);
+  }
+
+  private async checkAccess(runId: number): Promise<void> {
+    const head = await fetchReplicaHead(this.dependencies);
+    if (runId !== this.runId) return;
+    this.needsAccessCheck = false;
+    this.access = head.access;
+    this.hasFailed = false;
+    if (head.access !== 'active') {
+      this.load = null;
+      return this.state.clearReplica();
+    }
+    const replica = this.load?.replica ?? this.state.replica;
+    // A sequence number behind the cursor means that the server was restored from a backup.
+    if (!replica || !isCompatible(replica, head, head.user) || head.sequenceNumber < replica.cursor) {
+      this.load = new ReplicaLoad(this.dependencies, head);
+    }
+    this.state.reportChange();
+  }
+
+  private async completeLoad(runId: number, load: ReplicaLoad): Promise<void> {
+    while (!load.isComplete && runId === this.runId) {
+      await load.loadNextPages();
+      this.state.reportChange();
+    }
+    const clientIds = this.state.outbox.listItems().flatMap((item) => (item.result ? [] : [item.clientId]));
+    const results = await fetchResults(this.dependencies, clientIds);
+    if (runId === this.runId && results.length > 0) this.state.applyResults(results);
+  }
+
+  private followChanges(runId: number, replica: Replica): void {
+    let documentCount = 0;
+    this.unsubscribe = this.dependencies.transport.subscribeToChanges(
+      replica.position.viewer,
+      replica.cursor,
+      {
+        onChanges: (batch) => {
+          if (runId !== this.runId) return;
+          if (!this.applyBatch(replica, batch)) return this.restartPull({ checksAccess: true });
+          documentCount += batch.writes.length + batch.results.length;
+          if (documentCount >= MAX_SUBSCRIPTION_DOCUMENT_COUNT) this.restartPull();
+        },
+        onStale: () => {
+          if (runId !== this.runId) return;
+          this.hasFailed = true;
+          this.state.reportChange();
+        },
+        onError: () => this.handleFailure(runId),
+      },
+    );
+  }
+
+  /** Returns false, applying nothing, when `batch` requires a rebuild of the replica. */
+  private applyBatch(replica: Replica, batch: ChangeBatch): boolean {
+    const { userId } = this.dependencies.session;
+    const userWrite = batch.writes.find(
+      ({ collection, record }) => collection === 'users' && record.id === userId,
+    );
+    if (batch.sequence.sequenceNumber < replica.cursor) return false;
+    if (!isCompatible(replica, batch.sequence, userWrite?.record as User | undefined)) return false;
+    const hadFailed = this.hasFailed;
+    this.hasFailed = false;
+    this.load = null;
+    this.retryTimer.resetBackoff();
+    this.state.applyChangeBatch(replica, batch);
+    if (hadFailed) this.onRecovery();
+    return true;
+  }
+
+  private followUserStatus(runId: number): void {
+    if (this.access === 'revoked') return;
+    this.unsubscribe = this.dependencies.transport.subscribeToUserStatus(
+      (status) => {
+        if (runId === this.runId && status !== this.access) this.restartPull();
+      },
+      () => this.handleFailure(runId),
+    );
+  }
+
+  private handleFailure(runId: number): void {
+    if (runId !== this.runId) return;
+    this.cancelRun();
+    // The first failure may be a change of access, which the retry's access check reports as such.
+    this.hasFailed ||= this.retryTimer.failureCount > 0;
+    this.retryTimer.scheduleRetry(() => this.restartPull({ checksAccess: true }));
+    this.state.reportChange();
+  }
+}

@@ -1,0 +1,77 @@
+import { chunk } from 'es-toolkit';
+
+import {
+  MAX_RESULT_LOOKUP_COUNT,
+  RequestError,
+  type PageToken,
+  type ReplicaHead,
+} from '@/domain/operations/protocol';
+import type { OperationResult } from '@/domain/operations/types';
+import type { BaseRecord } from '@/domain/records/types';
+import { listReplicaCollections } from '@/domain/records/visibility';
+import type { SyncDependencies } from '@/sync/ports';
+import { Replica } from '@/sync/replica/Replica';
+import { applyRequestTimeout } from '@/sync/timeout';
+
+export function fetchReplicaHead(
+  { transport, session, clock }: SyncDependencies,
+  clientIds: string[] = [],
+): Promise<ReplicaHead> {
+  return applyRequestTimeout(clock, transport.getReplicaHead({ ...session, clientIds }));
+}
+
+/** Fetches stored results, which a subscription from a new cursor would never deliver. */
+export async function fetchResults(
+  dependencies: SyncDependencies,
+  clientIds: string[],
+): Promise<OperationResult[]> {
+  const heads = await Promise.all(
+    chunk(clientIds, MAX_RESULT_LOOKUP_COUNT).map((ids) => fetchReplicaHead(dependencies, ids)),
+  );
+  return heads.flatMap((head) => {
+    if (head.access !== 'active')
+      throw new RequestError('permission-denied', `Expected access active, found ${head.access}`);
+    return head.results;
+  });
+}
+
+/**
+ * A first load, which resumes at the same page after a failure. Pages can be newer than the replica's cursor,
+ * so the replica is consistent only after the first change batch from that cursor.
+ */
+export class ReplicaLoad {
+  readonly replica: Replica;
+  recordCount = 0;
+  private pageTokens: PageToken[];
+
+  constructor(
+    private readonly dependencies: SyncDependencies,
+    { user, sequenceNumber, replicaGeneration, committedAt }: Extract<ReplicaHead, { access: 'active' }>,
+  ) {
+    const viewer = { id: user.id, role: user.role, isAdmin: user.isAdmin };
+    this.replica = new Replica({
+      viewer,
+      sequence: { sequenceNumber, replicaGeneration, committedAt },
+      syncedAt: 0,
+    });
+    this.pageTokens = listReplicaCollections(viewer).map((collection) => ({ collection, startAfter: null }));
+  }
+
+  get isComplete(): boolean {
+    return this.pageTokens.length === 0;
+  }
+
+  async loadNextPages(): Promise<void> {
+    const { transport, session, clock } = this.dependencies;
+    const { pageTokens } = this;
+    const response = await applyRequestTimeout(clock, transport.getReplicaPage({ ...session, pageTokens }));
+    // An abandoned request can answer after its retry did, and its records would then be outdated.
+    if (this.pageTokens !== pageTokens) return;
+    for (const { collection, recordsJson } of response.pages) {
+      const records = JSON.parse(recordsJson) as BaseRecord[];
+      records.forEach((record) => this.replica.writeRecord(collection, record));
+      this.recordCount += records.length;
+    }
+    this.pageTokens = response.nextPageTokens;
+  }
+}
