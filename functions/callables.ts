@@ -1,0 +1,39 @@
+import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
+import type { z } from 'zod';
+
+import { OperationError } from '@/domain/operations/errors';
+import { RequestError, type Session } from '@/domain/operations/protocol';
+
+import { parseCaller, type Caller } from './auth/access';
+
+/** Defines a callable with validated input. An `OperationError` reaches the client as the error's `details`. */
+export function defineCallable<Schema extends z.ZodType>(
+  schema: Schema,
+  handleRequest: (data: z.output<Schema>, request: CallableRequest) => Promise<unknown>,
+) {
+  return onCall(async (request) => {
+    const parsed = schema.safeParse(request.data);
+    if (!parsed.success) {
+      const [issue] = parsed.error.issues;
+      throw new HttpsError('invalid-argument', `${issue?.path.join('.')}: ${issue?.message}`);
+    }
+    try {
+      return await handleRequest(parsed.data, request);
+    } catch (error) {
+      if (error instanceof RequestError) throw new HttpsError(error.code, error.message);
+      if (error instanceof OperationError)
+        throw new HttpsError('failed-precondition', error.message, error.failure);
+      throw error;
+    }
+  });
+}
+
+/** Defines a callable that requires an ID token with a company claim. */
+export function defineMemberCallable<Schema extends z.ZodType<Session>>(
+  schema: Schema,
+  handleRequest: (caller: Caller, data: z.output<Schema>) => Promise<unknown>,
+) {
+  return defineCallable(schema, async (data, request) =>
+    handleRequest(parseCaller(request.auth?.token), data),
+  );
+}

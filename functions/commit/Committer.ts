@@ -1,0 +1,121 @@
+import { RecordTransaction } from '@/domain/operations/context';
+import { RequestError, type SequenceState } from '@/domain/operations/protocol';
+import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/records/retention';
+import type { RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
+import { listQueuedEmailWrites } from '@/functions/email/queueEmails';
+
+import type { DatabaseWrite, RecordDatabase } from './RecordDatabase';
+import { RecordLoader } from './RecordLoader';
+
+const MAX_ATTEMPT_COUNT = 12;
+const BASE_RETRY_DELAY_MS = 10;
+const MAX_RETRY_DELAY_MS = 500;
+
+export interface CommitterOptions {
+  database: RecordDatabase;
+  getTime(): Timestamp;
+  /** Resolves after a random part of `maxDelayMs`. */
+  waitWithJitter(maxDelayMs: number): Promise<void>;
+}
+
+export interface CommitPlan<Value> {
+  /** Without writes nothing is committed, and the sequence number does not advance. */
+  writes: RecordWrite[];
+  value: Value;
+  /** Makes every client discard its replica and load it again. */
+  startsNewGeneration?: boolean;
+}
+
+/** Must be pure: it is evaluated until all of its reads are loaded, and again after a conflict. */
+export type PlanCommit<Value> = (reader: RecordReader, nextSequence: SequenceState) => CommitPlan<Value>;
+
+async function evaluatePlan<Value>(
+  loader: RecordLoader,
+  planCommit: PlanCommit<Value>,
+  sequence: SequenceState,
+) {
+  for (;;) {
+    try {
+      const plan = planCommit(loader, sequence);
+      if (!loader.hasMissingReads) return plan;
+    } catch (error) {
+      // An evaluation with missing reads saw incomplete data, so its error is meaningless.
+      if (!loader.hasMissingReads) throw error;
+    }
+    await loader.loadMissingReads();
+  }
+}
+
+function stampWrite(
+  { collection, record }: RecordWrite,
+  sequenceNumber: number,
+  loader: RecordLoader,
+): DatabaseWrite {
+  const retention = isHistoryCollection(collection) && {
+    replicaExpiresAt: getReplicaExpiresAt(collection, record),
+  };
+  return {
+    collection,
+    record: { ...record, ...retention, sequenceNumber },
+    isCreate: !loader.hasDocument(collection, record.id),
+  };
+}
+
+/** The only writer of company data: an optimistic transaction guarded by the company's sequence document. */
+export class Committer {
+  private readonly queueTailsByCompanyId = new Map<string, Promise<unknown>>();
+
+  constructor(private readonly options: CommitterOptions) {}
+
+  /** Commits of one company run in arrival order, so small ones cannot starve a large one in this instance. */
+  commitPlan<Value>(companyId: string, planCommit: PlanCommit<Value>): Promise<Value> {
+    const previousTail = this.queueTailsByCompanyId.get(companyId) ?? Promise.resolve();
+    const commit = previousTail.then(() => this.commitWithRetry(companyId, planCommit));
+    const tail = Promise.allSettled([commit]).then(() => {
+      if (this.queueTailsByCompanyId.get(companyId) === tail) this.queueTailsByCompanyId.delete(companyId);
+    });
+    this.queueTailsByCompanyId.set(companyId, tail);
+    return commit;
+  }
+
+  /** Commits the writes of a pure function that runs for no user, such as a scheduled job. */
+  commitTransaction<Value>(
+    companyId: string,
+    applyChanges: (transaction: RecordTransaction) => Value,
+  ): Promise<Value> {
+    return this.commitPlan(companyId, (reader, { sequenceNumber, committedAt }) => {
+      const transaction = new RecordTransaction({
+        reader,
+        companyId,
+        idSeed: `${companyId}#${sequenceNumber}`,
+        now: committedAt,
+      });
+      const value = applyChanges(transaction);
+      return { value, writes: transaction.listWrites() };
+    });
+  }
+
+  private async commitWithRetry<Value>(companyId: string, planCommit: PlanCommit<Value>): Promise<Value> {
+    const { database, getTime, waitWithJitter } = this.options;
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
+      // The sequence document is read first: if it is unchanged at the commit, all later reads were consistent.
+      const previousSequence = await database.readSequence(companyId);
+      const nextSequence: SequenceState = {
+        sequenceNumber: (previousSequence?.state.sequenceNumber ?? 0) + 1,
+        replicaGeneration: previousSequence?.state.replicaGeneration ?? 0,
+        committedAt: Math.max(getTime(), (previousSequence?.state.committedAt ?? 0) + 1),
+      };
+      const loader = new RecordLoader(database, companyId);
+      const plan = await evaluatePlan(loader, planCommit, nextSequence);
+      if (plan.writes.length === 0) return plan.value;
+      if (plan.startsNewGeneration) nextSequence.replicaGeneration += 1;
+      const writes = [...plan.writes, ...listQueuedEmailWrites(plan.writes, nextSequence)].map((write) =>
+        stampWrite(write, nextSequence.sequenceNumber, loader),
+      );
+      if (await database.commitWrites(companyId, { previousSequence, nextSequence, writes }))
+        return plan.value;
+      await waitWithJitter(Math.min(BASE_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_RETRY_DELAY_MS));
+    }
+    throw new RequestError('unavailable', `Commit conflicted in ${MAX_ATTEMPT_COUNT} consecutive attempts`);
+  }
+}

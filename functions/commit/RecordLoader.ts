@@ -1,0 +1,91 @@
+import { RecordStore } from '@/domain/records/RecordStore';
+import { formatRecordKey } from '@/domain/records/types';
+import type { BaseRecord, CollectionName, QueryField, RecordKey, RecordReader } from '@/domain/records/types';
+
+import type { RecordDatabase } from './RecordDatabase';
+
+interface FieldQueries {
+  collection: CollectionName;
+  field: string;
+  loadedValues: Set<string>;
+  missingValues: Set<string>;
+}
+
+/**
+ * A synchronous reader over an asynchronous database. A read that is not cached returns nothing and is
+ * recorded; the caller loads all recorded reads in bulk and evaluates again, until none is missing.
+ */
+export class RecordLoader implements RecordReader {
+  private readonly records = new RecordStore();
+  /** For each loaded key, whether a document (possibly a tombstone) exists. */
+  private readonly existenceByKey = new Map<string, boolean>();
+  private readonly missingKeys = new Map<string, RecordKey>();
+  private readonly queriesByField = new Map<string, FieldQueries>();
+  hasMissingReads = false;
+
+  constructor(
+    private readonly database: RecordDatabase,
+    private readonly companyId: string,
+  ) {}
+
+  getRecord<C extends CollectionName>(collection: C, id: string | null | undefined) {
+    if (id && !this.existenceByKey.has(formatRecordKey(collection, id))) {
+      this.missingKeys.set(formatRecordKey(collection, id), { collection, id });
+      this.hasMissingReads = true;
+    }
+    return this.records.getRecord(collection, id);
+  }
+
+  queryRecords<C extends CollectionName>(collection: C, field: QueryField<C>, value: string) {
+    const fieldKey = `${collection}.${field}`;
+    const queries = this.queriesByField.get(fieldKey) ?? {
+      collection,
+      field,
+      loadedValues: new Set(),
+      missingValues: new Set(),
+    };
+    if (queries.loadedValues.has(value)) return this.records.queryRecords(collection, field, value);
+    this.queriesByField.set(fieldKey, queries);
+    queries.missingValues.add(value);
+    this.hasMissingReads = true;
+    return [];
+  }
+
+  hasDocument(collection: CollectionName, id: string): boolean {
+    return this.existenceByKey.get(formatRecordKey(collection, id)) ?? false;
+  }
+
+  async loadMissingReads(): Promise<void> {
+    await Promise.all([
+      this.loadKeys(),
+      ...Array.from(this.queriesByField.values(), (queries) => this.loadQueries(queries)),
+    ]);
+    this.hasMissingReads = false;
+  }
+
+  private async loadKeys(): Promise<void> {
+    const keys = Array.from(this.missingKeys.values());
+    if (keys.length === 0) return;
+    const records = await this.database.readRecords(this.companyId, keys);
+    keys.forEach(({ collection, id }, index) => this.cacheRecord(collection, id, records[index]));
+    this.missingKeys.clear();
+  }
+
+  private async loadQueries({ collection, field, loadedValues, missingValues }: FieldQueries): Promise<void> {
+    if (missingValues.size === 0) return;
+    const records = await this.database.queryRecords(
+      this.companyId,
+      collection,
+      field,
+      Array.from(missingValues),
+    );
+    for (const record of records) this.cacheRecord(collection, record.id, record);
+    for (const value of missingValues) loadedValues.add(value);
+    missingValues.clear();
+  }
+
+  private cacheRecord(collection: CollectionName, id: string, record: BaseRecord | undefined): void {
+    this.existenceByKey.set(formatRecordKey(collection, id), record !== undefined);
+    if (record) this.records.writeRecord(collection, record);
+  }
+}

@@ -1,0 +1,4 @@
+import { createFunctions } from './createFunctions';
+import { createProductionServerServices } from './productionServices';
+
+export = createFunctions(createProductionServerServices());

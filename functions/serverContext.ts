@@ -1,0 +1,41 @@
+import { delay } from 'es-toolkit';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { Committer } from './commit/Committer';
+import { createFirestoreDatabase } from './commit/firestoreDatabase';
+import type { RecordDatabase } from './commit/RecordDatabase';
+import type { EmailSender } from './email/EmailSender';
+
+export interface ServerSettings {
+  /** The host of label, invite and record links. */
+  linkHost: string;
+  signInCodeSecret: string;
+}
+
+/** What an entry point hands to the functions. */
+export interface ServerServices {
+  firestore: Firestore;
+  auth: Auth;
+  emailSender: EmailSender;
+  /** Called per request, because function parameters cannot be read during deployment. */
+  getSettings(): ServerSettings;
+  getTime(): number;
+}
+
+/** The state of one function instance. */
+export interface ServerContext {
+  services: ServerServices;
+  database: RecordDatabase;
+  committer: Committer;
+}
+
+export function createServerContext(services: ServerServices): ServerContext {
+  const database = createFirestoreDatabase(services.firestore);
+  const committer = new Committer({
+    database,
+    getTime: () => services.getTime(),
+    waitWithJitter: (maxDelayMs) => delay(Math.random() * maxDelayMs),
+  });
+  return { services, database, committer };
+}

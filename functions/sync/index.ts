@@ -1,0 +1,25 @@
+import {
+  pushRequestSchema,
+  replicaHeadRequestSchema,
+  replicaPageRequestSchema,
+} from '@/domain/operations/protocol';
+import { defineMemberCallable } from '@/functions/callables';
+import type { ServerContext } from '@/functions/serverContext';
+
+import { getReplicaHead } from './getReplicaHead';
+import { getReplicaPage } from './getReplicaPage';
+import { pushOperations } from './pushOperations';
+
+export function createSyncFunctions(context: ServerContext) {
+  return {
+    pushOperations: defineMemberCallable(pushRequestSchema, (caller, request) =>
+      pushOperations(context.committer, caller, request),
+    ),
+    getReplicaHead: defineMemberCallable(replicaHeadRequestSchema, (caller, request) =>
+      getReplicaHead(context.database, caller, request),
+    ),
+    getReplicaPage: defineMemberCallable(replicaPageRequestSchema, (caller, request) =>
+      getReplicaPage(context, caller, request),
+    ),
+  };
+}
