@@ -1,0 +1,74 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
+import { AppState } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { Toaster } from '@/components/feedback/Toaster';
+import type { Session } from '@/domain/operations/protocol';
+import { RecordViewContext } from '@/hooks/data/useRecords';
+import { useSessionClient } from '@/hooks/data/useSessionClient';
+import { SyncClientContext, useSyncClient } from '@/hooks/data/useSyncClient';
+import { useAppSelector } from '@/hooks/useInterfaceStore';
+import { useServices } from '@/hooks/useServices';
+import { useSignOut } from '@/hooks/useSignOut';
+import { AccessScreen } from '@/screens/auth/AccessScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+
+import { AppNavigator } from './AppNavigator';
+
+function VisibleContent({ children }: PropsWithChildren) {
+  useEffect(() => hideSplashScreen(), []);
+  return (
+    <Toaster>
+      <Portal.Host>{children}</Portal.Host>
+    </Toaster>
+  );
+}
+
+function SessionContent() {
+  const { backend } = useServices();
+  const client = useSyncClient();
+  const signOut = useSignOut();
+  const view = useSyncExternalStore(client.subscribeToState, client.getView);
+
+  // Firebase ends a sign-in by itself when the server refuses its refresh token.
+  useEffect(() => backend.subscribeToAuthUser((userId) => void (userId ?? signOut())), [backend, signOut]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && client.restartSync(),
+    );
+    return () => subscription.remove();
+  }, [client]);
+
+  if (!view) return <AccessScreen />;
+  return (
+    <RecordViewContext value={view}>
+      <AppNavigator />
+    </RecordViewContext>
+  );
+}
+
+function SessionRoot({ session }: { session: Session }) {
+  const client = useSessionClient(useServices(), session);
+  if (!client) return null;
+  return (
+    <SyncClientContext value={client}>
+      <VisibleContent>
+        <SessionContent />
+      </VisibleContent>
+    </SyncClientContext>
+  );
+}
+
+/** Chooses between sign-in and the signed-in app from the local profile alone, so it needs no connection. */
+export function SessionSwitch() {
+  const session = useAppSelector((state) => state.session);
+  if (session) return <SessionRoot session={session} />;
+  return (
+    <VisibleContent>
+      <SignInScreen />
+    </VisibleContent>
+  );
+}

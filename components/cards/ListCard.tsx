@@ -1,0 +1,88 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/layout/AppText';
+import { Column, Row } from '@/components/layout/Stack';
+import { Touchable } from '@/components/layout/Touchable';
+import type { Icon } from '@/components/theme/icons';
+import { colors, spacing, type Tone } from '@/components/theme/tokens';
+
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+
+export interface ListCardProps {
+  title: string;
+  subtitle?: string;
+  icon?: Icon;
+  tone?: Tone;
+  /** Replaces the icon tile, for example with an `Avatar`. */
+  leading?: ReactNode;
+  /** Status pills under the subtitle. */
+  pills?: ReactNode;
+  /** Replaces the chevron. It lies outside the card's own touch target, so it can be a button. */
+  trailing?: ReactNode;
+  /** Buttons or further content under the main row. */
+  footer?: ReactNode;
+  isSelected?: boolean;
+  testID?: string;
+  onPress?(): void;
+}
+
+export function ListCard({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  pills,
+  trailing,
+  footer,
+  isSelected,
+  testID,
+  onPress,
+}: ListCardProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Column gap="none" isFlexible>
+        <AppText variant="label" numberOfLines={3}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+        {!!pills && (
+          <Row gap="xs" isWrapping style={styles.pills}>
+            {pills}
+          </Row>
+        )}
+      </Column>
+      {onPress && !trailing && <ChevronRight size={20} color={colors.placeholder} />}
+    </>
+  );
+  return (
+    <Card isPadded={false} isSelected={isSelected} testID={testID}>
+      <Row gap="none">
+        {onPress ? (
+          <Touchable onPress={onPress} style={styles.main}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.main}>{content}</View>
+        )}
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      </Row>
+      {!!footer && <Column style={styles.footer}>{footer}</Column>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  pills: { marginTop: spacing.xs },
+  trailing: { paddingRight: spacing.md },
+  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
+import { Grid } from '@/components/layout/Stack';
+
+import { Sheet, type SheetProps } from './Sheet';
+
+interface ConfirmSheetProps extends SheetProps {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Runs after `onClose`. */
+  onConfirm(): unknown;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  ...sheetProps
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+
+  function handleConfirm(): void {
+    sheetProps.onClose();
+    void onConfirm();
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      {!!message && <AppText>{message}</AppText>}
+      <Grid>
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={sheetProps.onClose} />
+        <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={handleConfirm} />
+      </Grid>
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import Wrench from 'lucide-react-native/icons/wrench';
+
+import type { PlaceType } from '@/domain/company/types';
+import type { ToolStatus } from '@/domain/tools/types';
+
+import type { Tone } from './tokens';
+
+export type Icon = LucideIcon;
+
+export const TOOL_STATUS_ICONS: Record<ToolStatus, Icon> = {
+  available: CircleCheck,
+  in_use: Wrench,
+  in_transit: ArrowRightLeft,
+  damaged: TriangleAlert,
+  missing: SearchX,
+  retired: Archive,
+};
+
+export const PLACE_ICONS: Record<PlaceType, Icon> = {
+  warehouse: Warehouse,
+  van: Truck,
+  jobsite: HardHat,
+  area: LayoutGrid,
+};
+
+export const TONE_ICONS: Record<Tone, Icon> = {
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: OctagonAlert,
+  info: Info,
+  neutral: Info,
+  brand: Info,
+};

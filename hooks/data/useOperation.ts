@@ -1,0 +1,68 @@
+import { isEqual } from 'es-toolkit';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OperationError, toFailure, type Failure } from '@/domain/operations/errors';
+import type { OperationName, OperationPayload } from '@/domain/operations/registry';
+import { formatFailure } from '@/lib/formatMessages';
+import type { LocalPhoto } from '@/sync/photos/PhotoFiles';
+import type { Submission } from '@/sync/Submitter';
+
+import { useSyncClient } from './useSyncClient';
+import { useToaster } from './useToaster';
+
+/** Covers a double tap and the screen transition that follows a submission. */
+const REPEAT_WINDOW_MS = 1000;
+
+interface SubmitOptions {
+  photos?: readonly LocalPhoto[];
+  successText?: string;
+  /** Replaces the error toast, for example to show the failure beside a field. */
+  onFailure?(failure: Failure): void;
+}
+
+/**
+ * Returns a function that submits `op` and resolves once the change is stored on this device. It resolves to
+ * null after a refusal, which it shows, and for a repeat of the payload that it has just submitted.
+ */
+export function useOperation<Name extends OperationName>(op: Name) {
+  const { t } = useTranslation();
+  const client = useSyncClient();
+  const pushToast = useToaster();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const lastSubmissionRef = useRef<{ payload: unknown; blockedUntil: number } | null>(null);
+
+  const submitOperation = useCallback(
+    async (
+      payload: OperationPayload<Name>,
+      { photos, successText, onFailure }: SubmitOptions = {},
+    ): Promise<Submission | null> => {
+      const lastSubmission = lastSubmissionRef.current;
+      if (
+        lastSubmission &&
+        performance.now() < lastSubmission.blockedUntil &&
+        isEqual(lastSubmission.payload, payload)
+      )
+        return null;
+      lastSubmissionRef.current = { payload, blockedUntil: Infinity };
+      setIsSubmitting(true);
+      try {
+        const submission = await client.submitOperation(op, payload, photos);
+        lastSubmissionRef.current = { payload, blockedUntil: performance.now() + REPEAT_WINDOW_MS };
+        if (successText) pushToast({ tone: 'success', text: successText });
+        return submission;
+      } catch (error) {
+        lastSubmissionRef.current = null;
+        if (onFailure) onFailure(toFailure(error));
+        else pushToast({ tone: 'danger', text: formatFailure(t, toFailure(error)) });
+        if (!(error instanceof OperationError)) throw error;
+        return null;
+      } finally {
+        setIsSubmitting(false);
+      }
+    },
+    [client, op, pushToast, t],
+  );
+
+  return [submitOperation, isSubmitting] as const;
+}

@@ -1,0 +1,22 @@
+import { createContext, useSyncExternalStore } from 'react';
+
+import type { OutboxItem } from '@/sync/outbox/outboxItem';
+import type { SyncClient, SyncStatus } from '@/sync/SyncClient';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const SyncClientContext = createContext<SyncClient | null>(null);
+
+export function useSyncClient(): SyncClient {
+  return useRequiredContext(SyncClientContext, 'SyncClientContext');
+}
+
+export function useSyncStatus(): SyncStatus {
+  const client = useSyncClient();
+  return useSyncExternalStore(client.subscribeToState, client.getStatus);
+}
+
+export function useOutboxItems(): readonly OutboxItem[] {
+  const client = useSyncClient();
+  return useSyncExternalStore(client.subscribeToState, client.listOutboxItems);
+}

@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import type { AppServices } from '@/services/AppServices';
+
+import { useRequiredContext } from './data/useRequiredContext';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/registerApp';
+import { createProductionServices } from '@/services/productionServices';
+
+registerApp(createProductionServices());

@@ -1,0 +1,3 @@
+import { createI18n } from '@/locales/translator';
+
+export const i18n = createI18n();

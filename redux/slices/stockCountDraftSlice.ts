@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const stockCountDraftSlice = createSlice({ name: 'stockCountDraft', initialState: {}, reducers: {} });

@@ -1,0 +1,35 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+
+import type { Icon } from '@/components/theme/icons';
+import type { Role } from '@/domain/people/types';
+
+import type { RouteName, RouteTarget, ScreenProps } from './routes';
+
+export const MENU_GROUPS = ['tools', 'materials', 'work', 'people', 'account'] as const;
+
+export interface MenuItem {
+  group: (typeof MENU_GROUPS)[number];
+  icon: Icon;
+  labelKey: ParseKeys;
+  target: RouteTarget;
+  /** Defaults to every role. */
+  roles?: readonly Role[];
+}
+
+export interface HomeSection {
+  /** Sections appear in ascending order. The Scan and Transfer cards are 20, and My tools is 50. */
+  order: number;
+  /** Renders null when it has nothing to show. */
+  Component: ComponentType;
+  roles?: readonly Role[];
+}
+
+/** What one area of the app contributes to the navigator, to Home and to the More tab. */
+export interface AreaModule<Routes> {
+  screens: { [Name in keyof Routes & RouteName]?: ComponentType<ScreenProps<Name>> };
+  menuItems?: MenuItem[];
+  homeSections?: HomeSection[];
+  /** Components without output that stay mounted while a user is signed in. */
+  backgroundComponents?: ComponentType[];
+}

@@ -1,0 +1,28 @@
+import type { AreaModule } from './AreaModule';
+import { certificationArea } from './certifications';
+import { countArea } from './counts';
+import { homeArea } from './home';
+import { materialArea } from './materials';
+import { messageArea } from './messages';
+import { projectArea } from './projects';
+import { requestArea } from './requests';
+import type { StackRoutes } from './routes';
+import { settingsArea } from './settings';
+import { tagArea } from './tags';
+import { toolArea } from './tools';
+import { transferArea } from './transfers';
+
+/** Menu items of one group appear in this order. */
+export const AREAS: AreaModule<StackRoutes>[] = [
+  transferArea,
+  toolArea,
+  tagArea,
+  countArea,
+  materialArea,
+  projectArea,
+  requestArea,
+  homeArea,
+  certificationArea,
+  messageArea,
+  settingsArea,
+];

@@ -1,0 +1,55 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { Button } from '@/components/forms/Button';
+import { useSyncStatus } from '@/hooks/data/useSyncClient';
+
+import { AuthLayout } from './AuthLayout';
+import { SignOutSheet } from './SignOutSheet';
+
+function AccessMessage() {
+  const { t } = useTranslation();
+  const { access, isOffline, loadedRecordCount } = useSyncStatus();
+  if (access !== 'active') {
+    return (
+      <EmptyState
+        icon={access === 'pending' ? Hourglass : Lock}
+        title={t(`auth.access.${access}.title`)}
+        message={t(`auth.access.${access}.message`)}
+      />
+    );
+  }
+  if (isOffline)
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={t('sync.offline')}
+        message={t('sync.firstLoadOffline')}
+      />
+    );
+  return (
+    <LoadingState
+      title={t('sync.firstLoad')}
+      detail={t('sync.loadedCount', { count: loadedRecordCount ?? 0 })}
+    />
+  );
+}
+
+/** Shown to a signed-in user without a replica: during the first load, before approval, or after access ended. */
+export function AccessScreen() {
+  const { t } = useTranslation();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <AuthLayout>
+      <AccessMessage />
+      <Button variant="text" label={t('auth.signOut')} onPress={() => setIsSigningOut(true)} />
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,1 @@
+export type CertificationRoutes = { Certification: { certificationId: string } };

@@ -1,0 +1,1 @@
+export type CountRoutes = { CountDetail: { countId: string } };

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Drill from 'lucide-react-native/icons/drill';
+import IdCard from 'lucide-react-native/icons/id-card';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/cards/Card';
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/forms/Button';
+import { Section } from '@/components/layout/Section';
+import { listRecentlyMovedTools } from '@/domain/tools/homeSummary';
+import { useCurrentUser, useRecordQuery } from '@/hooks/data/useRecords';
+
+export function MyToolsSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const tools = useRecordQuery('tools', 'holderUserId', user.id);
+  const shownTools = useMemo(() => listRecentlyMovedTools(tools), [tools]);
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('ToolList', { holderUserId: user.id }),
+  };
+  return (
+    <Section
+      title={t('home.myTools')}
+      count={tools.length}
+      action={tools.length > shownTools.length && seeAllAction}
+    >
+      {shownTools.map((tool) => (
+        <ToolListCard key={tool.id} tool={tool} />
+      ))}
+      {tools.length === 0 && (
+        <Card isPadded={false}>
+          <EmptyState icon={Drill} title={t('home.noTools')} message={t('home.noToolsHint')} />
+        </Card>
+      )}
+      <Button
+        variant="secondary"
+        icon={IdCard}
+        label={t('home.myBadge')}
+        onPress={() => navigation.navigate('Badge')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,1 @@
+export type MaterialRoutes = { Bin: { binId: string }; Item: { itemId: string }; Reorders: undefined };

@@ -1,0 +1,76 @@
+import { chunk, orderBy } from 'es-toolkit';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/cards/ListCard';
+import { StatusPill } from '@/components/cards/StatusPill';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/forms/Button';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { MAX_MARK_READ_COUNT } from '@/domain/notifications/operations';
+import type { Notification } from '@/domain/notifications/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordList } from '@/hooks/data/useRecords';
+import { formatNotification } from '@/lib/formatMessages';
+import { formatDateTime } from '@/lib/formatTime';
+import { getRecordTarget } from '@/screens/recordRoutes';
+import { useOpenRoute } from '@/screens/useOpenRoute';
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const openRoute = useOpenRoute();
+  const [markRead] = useOperation('markNotificationsRead');
+  const notifications = orderBy(useRecordList('notifications'), ['at'], ['desc']);
+  const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
+
+  function markAllRead(): void {
+    for (const notificationIds of chunk(unreadIds, MAX_MARK_READ_COUNT)) void markRead({ notificationIds });
+  }
+
+  function openNotification({ id, read, targetType, targetId }: Notification): void {
+    if (!read) void markRead({ notificationIds: [id] });
+    const target = getRecordTarget(targetType, targetId);
+    if (target) openRoute(target);
+  }
+
+  function renderNotification(notification: Notification) {
+    const { title, detail } = formatNotification(t, notification);
+    return (
+      <ListCard
+        icon={Bell}
+        tone={notification.read ? 'neutral' : 'brand'}
+        title={title}
+        subtitle={[detail, formatDateTime(t, notification.at)].filter(Boolean).join('\n')}
+        pills={!notification.read && <StatusPill tone="info" label={t('notifications.unread')} />}
+        onPress={() => openNotification(notification)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      isScrollable={false}
+      footer={
+        unreadIds.length > 0 && (
+          <Button
+            variant="secondary"
+            icon={CheckCheck}
+            label={t('notifications.markAllRead')}
+            onPress={markAllRead}
+          />
+        )
+      }
+    >
+      <CardList
+        data={notifications}
+        renderItem={({ item }) => renderNotification(item)}
+        ListEmptyComponent={
+          <EmptyState icon={Bell} title={t('notifications.empty')} message={t('notifications.emptyHint')} />
+        }
+      />
+    </Screen>
+  );
+}

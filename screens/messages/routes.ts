@@ -1,0 +1,4 @@
+export type MessageRoutes = {
+  Notifications: undefined;
+  Conversation: { conversationId: string } | { userId: string };
+};

@@ -1,0 +1,1 @@
+export type ProjectRoutes = { Task: { taskId: string } };

@@ -1,0 +1,22 @@
+import type { CollectionName } from '@/domain/records/types';
+
+import type { RouteTarget } from './routes';
+
+const TARGET_GETTERS = new Map<CollectionName, (id: string) => RouteTarget>([
+  ['tools', (toolId) => ['Tool', { toolId }]],
+  ['kits', (kitId) => ['Kit', { kitId }]],
+  ['transfers', (transferId) => ['TransferDetail', { transferId }]],
+  ['counts', (countId) => ['CountDetail', { countId }]],
+  ['bins', (binId) => ['Bin', { binId }]],
+  ['items', (itemId) => ['Item', { itemId }]],
+  ['reorders', () => ['Reorders']],
+  ['tasks', (taskId) => ['Task', { taskId }]],
+  ['equipmentRequests', (requestId) => ['Request', { requestId }]],
+  ['certifications', (certificationId) => ['Certification', { certificationId }]],
+  ['conversations', (conversationId) => ['Conversation', { conversationId }]],
+]);
+
+/** Returns the screen that shows a record, or null when the app has none for its collection. */
+export function getRecordTarget(collection: CollectionName, id: string): RouteTarget | null {
+  return TARGET_GETTERS.get(collection)?.(id) ?? null;
+}

@@ -1,0 +1,1 @@
+export type RequestRoutes = { Request: { requestId: string } };

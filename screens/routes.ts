@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CertificationRoutes } from './certifications/routes';
+import type { CountRoutes } from './counts/routes';
+import type { MaterialRoutes } from './materials/routes';
+import type { MessageRoutes } from './messages/routes';
+import type { ProjectRoutes } from './projects/routes';
+import type { RequestRoutes } from './requests/routes';
+import type { TagRoutes } from './tags/routes';
+import type { ToolRoutes } from './tools/routes';
+import type { TransferRoutes } from './transfers/routes';
+
+export type TabRoutes = { Home: undefined; Tools: undefined; Inbox: undefined; Menu: undefined };
+
+type ShellRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Badge: undefined;
+  Settings: undefined;
+  SyncQueue: undefined;
+};
+
+/** The parameters of every screen in the signed-in stack. */
+export type StackRoutes = ShellRoutes &
+  CertificationRoutes &
+  CountRoutes &
+  MaterialRoutes &
+  MessageRoutes &
+  ProjectRoutes &
+  RequestRoutes &
+  TagRoutes &
+  ToolRoutes &
+  TransferRoutes;
+
+export type RouteName = keyof StackRoutes;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** A destination, as the arguments of `navigation.navigate`. */
+export type RouteTarget = {
+  [Name in RouteName]: undefined extends StackRoutes[Name]
+    ? [Name, StackRoutes[Name]?]
+    : [Name, StackRoutes[Name]];
+}[RouteName];
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads this interface.
+    interface RootParamList extends StackRoutes {}
+  }
+}

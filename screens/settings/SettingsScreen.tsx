@@ -1,0 +1,59 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/cards/Avatar';
+import { RowGroup } from '@/components/cards/Card';
+import { ListCard } from '@/components/cards/ListCard';
+import { MenuRow, SwitchRow } from '@/components/cards/MenuRow';
+import { LanguageChoice } from '@/components/forms/LanguageChoice';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+import { SignOutSheet } from '@/screens/auth/SignOutSheet';
+import type { ScreenProps } from '@/screens/routes';
+import { SyncSummaryCard } from '@/screens/sync/SyncSummaryCard';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const company = useCompany();
+  const [updateProfile] = useOperation('updateProfile');
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <Screen title={t('settings.title')}>
+      <ListCard
+        leading={<Avatar name={user.displayName} size={64} />}
+        title={user.displayName}
+        subtitle={`${t(`roles.${user.role}`)} · ${company.name}`}
+      />
+      <Section title={t('languages.label')}>
+        <LanguageChoice />
+      </Section>
+      <Section title={t('sync.title')}>
+        <SyncSummaryCard onPress={() => navigation.navigate('SyncQueue')} />
+      </Section>
+      <Section title={t('menu.groups.account')}>
+        <RowGroup>
+          {!company.isDemo && (
+            <SwitchRow
+              icon={Mail}
+              label={t('settings.emailNotifications')}
+              value={user.emailNotificationsEnabled}
+              onChange={(emailNotificationsEnabled) => void updateProfile({ emailNotificationsEnabled })}
+            />
+          )}
+          <MenuRow
+            icon={LogOut}
+            tone="danger"
+            label={t('auth.signOut')}
+            onPress={() => setIsSigningOut(true)}
+          />
+        </RowGroup>
+      </Section>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+    </Screen>
+  );
+}

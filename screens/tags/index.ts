@@ -1,0 +1,5 @@
+import type { AreaModule } from '@/screens/AreaModule';
+
+import type { TagRoutes } from './routes';
+
+export const tagArea: AreaModule<TagRoutes> = { screens: {} };

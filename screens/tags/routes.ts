@@ -1,0 +1,1 @@
+export type TagRoutes = { FindTool: { toolId: string }; WriteTag: { toolId: string } };

@@ -1,0 +1,5 @@
+export type TransferRoutes = {
+  Scan: undefined;
+  Transfer: { toolIds?: string[]; toUserId?: string } | undefined;
+  TransferDetail: { transferId: string };
+};

@@ -1,0 +1,55 @@
+import {
+  documentId,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
+
+import { OperationError } from '@/domain/operations/errors';
+import type { User } from '@/domain/people/types';
+import type { RecordTypes, Timestamp } from '@/domain/records/types';
+
+import { buildVisibleQuery } from './subscribeToChanges';
+
+/** For each collection that can be paged by `at`, the field that names the record it belongs to. */
+export const HISTORY_PARENT_FIELDS = {
+  toolEvents: 'toolId',
+  counts: 'placeId',
+  stockMoves: 'itemId',
+  messages: 'conversationId',
+} as const;
+
+export type HistoryCollection = keyof typeof HISTORY_PARENT_FIELDS;
+
+export interface HistoryQuery<C extends HistoryCollection> {
+  collection: C;
+  /** The value of the collection's parent field, or null for the whole collection. */
+  parentId: string | null;
+  /** The last record of the previous page. */
+  olderThan: { at: Timestamp; id: string } | null;
+  pageSize: number;
+}
+
+/** Reads one page of history from the server, newest first. It includes records that left the replica. */
+export async function fetchHistory<C extends HistoryCollection>(
+  firestore: Firestore,
+  user: User,
+  { collection, parentId, olderThan, pageSize }: HistoryQuery<C>,
+): Promise<RecordTypes[C][]> {
+  const pageQuery = query(
+    buildVisibleQuery(firestore, user.companyId, user, collection),
+    ...(parentId ? [where(HISTORY_PARENT_FIELDS[collection], '==', parentId)] : []),
+    orderBy('at', 'desc'),
+    orderBy(documentId(), 'desc'),
+    ...(olderThan ? [startAfter(olderThan.at, olderThan.id)] : []),
+    limit(pageSize),
+  );
+  const snapshot = await getDocsFromServer(pageQuery).catch(() => {
+    throw new OperationError('server_unreachable');
+  });
+  return snapshot.docs.map((document) => document.data() as RecordTypes[C]);
+}

@@ -1,0 +1,6 @@
+import type { Coordinates } from '@/domain/detections/operations';
+
+export interface LocationProvider {
+  /** Asks for foreground permission once. Returns null when it is denied or no position arrives in time. */
+  getCoordinates(): Promise<Coordinates | null>;
+}
