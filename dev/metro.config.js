@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source is in the parent directory.
+config.watchFolders = [path.dirname(__dirname)];
+
+// The browser's barcode decoder.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,50 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Signal from 'lucide-react-native/icons/signal';
+
+import { RowGroup } from '@/components/cards/Card';
+import { ChoiceGroup } from '@/components/forms/Choice';
+import { AppText } from '@/components/layout/AppText';
+import { ScrollContent } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { DEV_COMPANY_ID } from '@/dev/config';
+import { SAMPLE_USERS } from '@/functions/demo/sample/people';
+import { useAppSelector } from '@/hooks/useInterfaceStore';
+
+import type { DevControls } from './devControls';
+import { DevSwitchRow } from './DevSwitchRow';
+import { SampleLabels } from './SampleLabels';
+
+export function DevPanel({ controls }: { controls: DevControls }) {
+  const userId = useAppSelector((state) => state.session?.userId);
+  return (
+    <ScrollContent>
+      <AppText variant="title">Dev panel</AppText>
+      <Section title="Test login">
+        <ChoiceGroup
+          layout="chip"
+          label="Test login"
+          options={SAMPLE_USERS.map(({ id, displayName, role }) => ({
+            id,
+            label: displayName,
+            detail: role,
+          }))}
+          value={userId}
+          onChange={(id) => void controls.signInAsTestUser({ companyId: DEV_COMPANY_ID, userId: id })}
+        />
+      </Section>
+      <Section title="Device">
+        <RowGroup>
+          <DevSwitchRow icon={Signal} label="Signal" devSwitch={controls.signalSwitch} />
+          <DevSwitchRow
+            icon={MapPin}
+            label="Location permission"
+            devSwitch={controls.locationPermissionSwitch}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Sample labels">
+        <SampleLabels />
+      </Section>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,86 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+import { LOOPBACK_HOST } from '@/dev/config';
+import { getTranslator } from '@/locales/translator';
+import { createTestSignIn, TEST_PORTS } from '@/tests/support/emulator';
+
+import { installCanvasCamera } from './camera';
+
+export { expect };
+
+export const APP_URL = `http://${LOOPBACK_HOST}:${TEST_PORTS.app}`;
+
+function hideDevPanelHandle() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('[data-testid="dev-panel-handle"] { display: none !important; }');
+  document.adoptedStyleSheets.push(sheet);
+}
+
+/** Signs in with a token of the test backend and waits for Home. */
+export async function signInAs(page, company, userId, locale = 'en') {
+  await page.waitForFunction(() => globalThis.toolmusterDev);
+  await page.evaluate(
+    (signIn) => globalThis.toolmusterDev.startTestSession(signIn),
+    await createTestSignIn(company.companyId, userId),
+  );
+  await expect(page.getByRole('tab', { name: getTranslator(locale)('tabs.Home') })).toBeVisible({
+    timeout: 90_000,
+  });
+}
+
+/** Shows a screen directly, for tests that are not about the way to it. */
+export async function openRoute(page, name, params) {
+  await page.evaluate(
+    ([routeName, routeParams]) => globalThis.toolmusterDev.openRoute(routeName, routeParams),
+    [name, params],
+  );
+}
+
+/** Screens below the top one stay in the DOM, hidden, so text is looked up among visible elements only. */
+export function findText(scope, text, options = { exact: true }) {
+  return scope.getByText(text, options).filter({ visible: true });
+}
+
+export function findToolCard(page, assetNo) {
+  return page.getByTestId(`tool-${assetNo}`).filter({ visible: true });
+}
+
+export function findButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export const test = baseTest.extend({
+  /** Returns a function that opens a page in a new browser context. An uncaught page error fails the test. */
+  openPage: async ({ browser }, provideFixture) => {
+    const contexts = [];
+    const pageErrors = [];
+    await provideFixture(async (contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** Returns a function that opens the app as one more phone, signed in as `userId` if that is given. */
+  openPhone: async ({ openPage }, provideFixture) => {
+    await provideFixture(
+      async ({ company, userId, locale = 'en', url = APP_URL, ...contextOptions } = {}) => {
+        const page = await openPage({
+          viewport: { width: 390, height: 780 },
+          locale: `${locale}-US`,
+          permissions: ['camera'],
+          ...contextOptions,
+        });
+        await page.context().addInitScript(hideDevPanelHandle);
+        if (contextOptions.permissions?.includes('camera') ?? true)
+          await page.context().addInitScript(installCanvasCamera);
+        await page.goto(url);
+        if (userId) await signInAs(page, company, userId, locale);
+        return page;
+      },
+    );
+  },
+});

@@ -1,0 +1,50 @@
+import { getTransferError } from '@/domain/custody/custodyChecks';
+import { toToolLine } from '@/domain/custody/custodyState';
+import { getPlaceDestination } from '@/domain/custody/destinations';
+import { listInboxLines } from '@/domain/custody/inbox';
+
+function pickLineIds(lines, random) {
+  return { lineIds: random.pickSome(lines, 3).map((line) => line.id) };
+}
+
+/**
+ * By operation name: a function from what one phone sees to a payload, or to null when none applies. The phone
+ * may refuse the payload. `createPhotoId()` returns the ID of a new photo that is submitted with it.
+ */
+export const payloadGenerators = {
+  transferTools({ view, user, random }) {
+    const tools = view.listRecords('tools').filter((tool) => !getTransferError(view, user, tool, null));
+    const toId = random.pickOne([...view.listRecords('users'), ...view.listRecords('places')]).id;
+    return {
+      ...(getPlaceDestination(view, toId) ?? { toType: 'person', toId }),
+      lines: random.pickSome(tools, 3).map(toToolLine),
+    };
+  },
+  acceptTransferLines: ({ view, user, random }) => pickLineIds(listInboxLines(view, user), random),
+  rejectTransferLines: ({ view, user, random }) => ({
+    ...pickLineIds(listInboxLines(view, user), random),
+    reasonCode: 'not_received',
+  }),
+  cancelTransferLines: ({ view, random }) =>
+    pickLineIds(view.queryRecords('transferLines', 'state', 'pending'), random),
+  undoTransferLines: ({ view, user, random }) =>
+    pickLineIds(view.queryRecords('transferLines', 'fromUserId', user.id), random),
+  checkInTools: ({ view, random }) => ({
+    placeId: 'tool-crib',
+    lines: random.pickSome(view.listRecords('tools'), 3).map(toToolLine),
+  }),
+};
+
+/** Returns a message for each invariant that the server's records violate. Runs after every commit. */
+export function listViolations(server) {
+  return server.listRecords('tools').flatMap((tool) => {
+    const pendingLineIds = server
+      .queryRecords('transferLines', 'toolId', tool.id)
+      .filter((line) => line.state === 'pending')
+      .map((line) => line.id);
+    const expectedLineIds = tool.status === 'in_transit' ? [String(tool.pendingLineId)] : [];
+    return String(pendingLineIds) === String(expectedLineIds)
+      ? []
+      : [`Tool ${tool.id}: expected pending lines [${expectedLineIds}], found [${pendingLineIds}]`];
+  });
+}
