@@ -1,4 +1,8 @@
 import { registerApp } from '@/app/registerApp';
+import { startCrashReporting } from '@/lib/sentry';
 import { createProductionServices } from '@/services/productionServices';
+import { startUpdateDownloads } from '@/services/updates/startUpdateDownloads';
 
-registerApp(createProductionServices());
+const reportCrash = startCrashReporting();
+startUpdateDownloads();
+registerApp(createProductionServices(), { reportCrash });

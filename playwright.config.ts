@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM_LAUNCH_OPTIONS } from './tests/e2e/support/chromium';
+import { getChromiumLaunchOptions } from './dev/scripts/chromium';
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -12,5 +12,5 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { actionTimeout: 30_000, screenshot: 'only-on-failure', launchOptions: CHROMIUM_LAUNCH_OPTIONS },
+  use: { actionTimeout: 30_000, screenshot: 'only-on-failure', launchOptions: getChromiumLaunchOptions() },
 });

@@ -3,10 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { use, useLayoutEffect, type PropsWithChildren } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as ReduxProvider } from 'react-redux';
 
 import { paperTheme } from '@/components/theme/paperTheme';
@@ -18,10 +16,10 @@ import { queryClient } from '@/lib/queryClient';
 import type { InterfaceStore } from '@/redux/store';
 import type { AppServices } from '@/services/AppServices';
 
-function LanguageProvider({ children }: PropsWithChildren) {
+function LanguageSync(): null {
   const locale = useLocale();
   useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return null;
 }
 
 interface AppProvidersProps {
@@ -36,17 +34,15 @@ export function AppProviders({ services, storePromise, children }: PropsWithChil
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
-      <SafeAreaProvider>
-        <ServicesContext value={services}>
-          <ReduxProvider store={store}>
-            <QueryClientProvider client={queryClient}>
-              <LanguageProvider>
-                <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-              </LanguageProvider>
-            </QueryClientProvider>
-          </ReduxProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
+
+      <ServicesContext value={services}>
+        <ReduxProvider store={store}>
+          <QueryClientProvider client={queryClient}>
+            <LanguageSync />
+            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          </QueryClientProvider>
+        </ReduxProvider>
+      </ServicesContext>
     </GestureHandlerRootView>
   );
 }

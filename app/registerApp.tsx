@@ -1,24 +1,50 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, Suspense, type ComponentType, type PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { i18n } from '@/lib/i18n';
 import { openInterfaceStore } from '@/redux/persistence';
 import type { AppServices } from '@/services/AppServices';
 
 import { AppProviders } from './AppProviders';
+import { CrashBoundary } from './CrashBoundary';
 import { SessionSwitch } from './SessionSwitch';
 
-/** Starts the app with `services`. `Frame` surrounds its screens, inside the providers. */
-export function registerApp(services: AppServices, Frame: ComponentType<PropsWithChildren> = Fragment): void {
+interface AppOptions {
+  /** Surrounds the screens, inside the providers. */
+  Frame?: ComponentType<PropsWithChildren>;
+  reportCrash?(error: unknown): void;
+}
+
+export function registerApp(services: AppServices, { Frame = Fragment, reportCrash }: AppOptions): void {
   void preventAutoHideAsync();
-  const storePromise = openInterfaceStore(services.keyValueStore);
-  registerRootComponent(() => (
-    <Suspense>
+  let storePromise = openInterfaceStore(services.keyValueStore);
+
+  function reopenStore(): void {
+    storePromise = openInterfaceStore(services.keyValueStore);
+  }
+
+  function AppContent() {
+    return (
       <AppProviders services={services} storePromise={storePromise}>
         <Frame>
           <SessionSwitch />
         </Frame>
       </AppProviders>
-    </Suspense>
+    );
+  }
+
+  registerRootComponent(() => (
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider>
+        <CrashBoundary onCrash={reportCrash} onRestart={reopenStore}>
+          <Suspense>
+            <AppContent />
+          </Suspense>
+        </CrashBoundary>
+      </SafeAreaProvider>
+    </I18nextProvider>
   ));
 }

@@ -7,4 +7,4 @@ import { configureBarcodeDecoder } from './services/barcodeDecoder';
 import { devServices } from './services/devServices';
 
 void configureBarcodeDecoder();
-registerApp(devServices, DevFrame);
+registerApp(devServices, { Frame: DevFrame });

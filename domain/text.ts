@@ -13,9 +13,17 @@ export function sortByText<T>(values: readonly T[], getText: (value: T) => strin
   return [...values].sort((left, right) => compareText(getText(left), getText(right)));
 }
 
-/** Returns `text` in lower case without accents. ASCII skips `normalize`, which is a JNI call on Android. */
+/** Returns `text` in lower case, without accents and without the typographic punctuation that iOS types. */
 export function foldText(text: string): string {
-  return (NON_ASCII.test(text) ? text.normalize('NFD').replace(COMBINING_MARKS, '') : text).toLowerCase();
+  // ASCII skips `normalize`, which is a JNI call on Android.
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(/[‘’′]/g, "'")
+    .replace(/[“”″]/g, '"')
+    .replace(/[–—]/g, '-')
+    .toLowerCase();
 }
 
 export function splitSearchTerms(query: string): string[] {

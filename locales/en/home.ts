@@ -15,5 +15,10 @@ export default {
     title: 'More',
     groups: { tools: 'Tools', materials: 'Materials', work: 'Work', people: 'People', account: 'Account' },
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
+    restart: 'Restart the app',
+  },
   badge: { hint: 'Show this code to whoever is handing you tools.' },
 };

@@ -23,5 +23,10 @@ export default {
       account: 'Cuenta',
     },
   },
+  crash: {
+    title: 'Algo salió mal',
+    message: 'Todo lo que guardaste sigue en este teléfono.',
+    restart: 'Reiniciar la app',
+  },
   badge: { hint: 'Muestra este código a quien te entregue herramientas.' },
 } satisfies typeof en;

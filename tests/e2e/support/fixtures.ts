@@ -5,6 +5,7 @@ import { getTranslator } from '@/locales/translator';
 import { createTestSignIn, TEST_PORTS } from '@/tests/support/emulator';
 
 import { installCanvasCamera } from './camera';
+import { collectPageProblems } from './pageProblems';
 
 export { expect };
 
@@ -50,18 +51,23 @@ export function findButton(scope, name) {
 }
 
 export const test = baseTest.extend({
-  /** Returns a function that opens a page in a new browser context. An uncaught page error fails the test. */
-  openPage: async ({ browser }, provideFixture) => {
+  /** Any entry that is left at the end fails the test. A test removes those that it causes on purpose. */
+  pageProblems: async ({}, provideFixture) => {
+    const problems = [];
+    await provideFixture(problems);
+    expect(problems).toEqual([]);
+  },
+
+  /** Returns a function that opens a page in a new browser context. */
+  openPage: async ({ browser, pageProblems }, provideFixture) => {
     const contexts = [];
-    const pageErrors = [];
     await provideFixture(async (contextOptions) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
-      context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
+      collectPageProblems(context, pageProblems);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors).toEqual([]);
   },
 
   /** Returns a function that opens the app as one more phone, signed in as `userId` if that is given. */
