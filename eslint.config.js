@@ -89,6 +89,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright requires an object pattern as a fixture's first parameter, even when it is empty.
+  {
+    files: ['tests/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   ...Object.keys(ALLOWED_IMPORTS).map((directory) => restrictImports(directory)),
   restrictImports('domain', [UI_AND_FIREBASE_PACKAGES]),
   restrictImports('sync', [UI_AND_FIREBASE_PACKAGES]),

@@ -6,9 +6,13 @@ import type { Locale } from '@/domain/people/types';
 import { en } from './en';
 import { es } from './es';
 
+/** Strings that another entry point adds by augmenting this interface. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Empty until it is augmented.
+export interface ExtraStrings {}
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & ExtraStrings };
   }
 }
 
@@ -17,7 +21,7 @@ interface StringTree {
 }
 
 /** Spanish has a plural category for millions, whose text is that of `_other`. */
-function addManyForms(tree: StringTree): StringTree {
+export function addManyForms(tree: StringTree): StringTree {
   const result: StringTree = {};
   for (const [key, value] of Object.entries(tree)) {
     result[key] = typeof value === 'string' ? value : addManyForms(value);
