@@ -1,12 +1,6 @@
-import type { ExpoConfig } from 'expo/config';
+// Lets Expo's config loader import the TypeScript files in `config/`.
+import 'tsx/cjs';
 
-const config: ExpoConfig = {
-  name: 'Toolmuster',
-  slug: 'toolmuster',
-  scheme: 'toolmuster',
-  version: '1.0.0',
-  platforms: ['ios', 'android'],
-  userInterfaceStyle: 'light',
-};
+import { createAppConfig } from './config/createAppConfig';
 
-export default config;
+export default createAppConfig(process.env);
