@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +10,9 @@ function CardSeparator() {
 }
 
 /** A virtualised list of cards that fills its parent. Rows are recycled, so they must hold no local state. */
-export function CardList<Item extends { id: string }>(listProps: FlashListProps<Item>) {
+export function CardList<Item extends { id: string }>(
+  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+) {
   const insets = useSafeAreaInsets();
   return (
     <FlashList

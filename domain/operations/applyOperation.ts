@@ -71,7 +71,10 @@ export function applyOperation(parsed: ParsedOperation, environment: OperationEn
     now,
     clientId: operation.clientId,
     idSeed: getIdSeed(definition.isAnonymous ? '' : userId, operation.clientId),
-    occurredAt: Math.max(0, Math.min(operation.occurredAt + clockOffsetMs, now)),
+    occurredAt: Math.min(
+      Math.max(operation.occurredAt + clockOffsetMs, operation.minOccurredAt ?? 0, 0),
+      now,
+    ),
   });
   try {
     if (context.company.isDemo && !definition.isAllowedInDemo) throw new OperationError('demo_restricted');

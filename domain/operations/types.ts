@@ -11,6 +11,8 @@ export interface Operation {
   payload: unknown;
   schemaVersion: number;
   occurredAt: Timestamp;
+  /** The server's time of the last commit that the phone had seen. Bounds `occurredAt` after a clock change. */
+  minOccurredAt?: Timestamp;
 }
 
 /** One line of an operation that failed while its other lines applied. */
