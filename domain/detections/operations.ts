@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Company } from '@/domain/company/types';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { ROLES } from '@/domain/people/types';
 import { idSchema } from '@/domain/schemas';
@@ -15,10 +16,20 @@ const detectionSchema = z.object({
 });
 export type Detection = z.infer<typeof detectionSchema>;
 
+/** Demo visitors share one company, so their positions are never captured. */
+export function isLocationCaptured(company: Company | undefined): boolean {
+  return !!company?.locationCaptureEnabled && !company.isDemo;
+}
+
+const detectionLineSchema = detectionSchema.extend({
+  /** Carries only the battery level of a tool that this phone has recently reported as seen. */
+  isBatteryUpdate: z.boolean().nullish(),
+});
+
 /** Records tools that were scanned or heard at one time and position. Never conflicts. */
 const recordDetections = defineOperation({
   schema: z.object({
-    detections: z.array(detectionSchema).min(1).max(MAX_DETECTION_COUNT),
+    detections: z.array(detectionLineSchema).min(1).max(MAX_DETECTION_COUNT),
     coordinates: coordinatesSchema.nullable(),
   }),
   roles: ROLES,
@@ -31,21 +42,21 @@ const recordDetections = defineOperation({
     ),
   applyPayload(context, payload) {
     const { company, occurredAt } = context;
-    const coordinates = company.locationCaptureEnabled && !company.isDemo ? payload.coordinates : null;
-    const { lat = null, lng = null } = coordinates ?? {};
-    payload.detections.forEach(({ toolId, batteryMillivolts }, index) => {
+    const { lat = null, lng = null } = (isLocationCaptured(company) && payload.coordinates) || {};
+    payload.detections.forEach(({ toolId, batteryMillivolts, isBatteryUpdate }, index) => {
       const id = context.createId('seenEvents', index);
       const isRepeated = context.getRecord('seenEvents', id) !== undefined;
       const tool = context.getRecord('tools', toolId);
       if (!tool || isRepeated) return;
+      const isLatest = occurredAt >= (tool.lastSeenAt ?? 0);
+      // An old battery level is still better than none.
+      if (tool.bleTagId && batteryMillivolts && (isLatest || tool.bleBatteryMillivolts === null)) {
+        context.updateRecord('tools', toolId, { bleBatteryMillivolts: batteryMillivolts });
+      }
+      if (isBatteryUpdate) return;
       context.setRecord('seenEvents', { id, toolId, type: 'seen', lat, lng, occurredAt, at: context.now });
-      if (occurredAt < (tool.lastSeenAt ?? 0)) return;
-      context.updateRecord('tools', toolId, {
-        lastSeenAt: occurredAt,
-        lastSeenLat: lat,
-        lastSeenLng: lng,
-        bleBatteryMillivolts: tool.bleTagId ? (batteryMillivolts ?? tool.bleBatteryMillivolts) : null,
-      });
+      if (isLatest)
+        context.updateRecord('tools', toolId, { lastSeenAt: occurredAt, lastSeenLat: lat, lastSeenLng: lng });
     });
   },
 });

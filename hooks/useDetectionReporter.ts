@@ -1,0 +1,44 @@
+import { AppState } from 'react-native';
+
+import { isLocationCaptured, type Detection } from '@/domain/detections/operations';
+import type { AppServices } from '@/services/AppServices';
+import { systemClock } from '@/services/DataServices';
+import { DetectionReporter } from '@/sync/detections/DetectionReporter';
+import type { SyncClient } from '@/sync/SyncClient';
+
+import { useSyncClient } from './data/useSyncClient';
+import { useServices } from './useServices';
+
+/** All screens share one reporter, so a batch outlives the screen that started it. */
+const reportersByClient = new WeakMap<SyncClient, DetectionReporter>();
+
+function getReporter(
+  client: SyncClient,
+  { keyValueStore, locationProvider }: AppServices,
+): DetectionReporter {
+  const reporter =
+    reportersByClient.get(client) ??
+    new DetectionReporter({
+      clock: systemClock,
+      keyValueStore,
+      isForeground: () => AppState.currentState !== 'background',
+      subscribeToBackground(onBackground) {
+        const subscription = AppState.addEventListener(
+          'change',
+          (state) => state === 'background' && onBackground(),
+        );
+        return () => subscription.remove();
+      },
+      isCaptureEnabled: () =>
+        isLocationCaptured(client.getView()?.getRecord('companies', client.session.companyId)),
+      getCoordinates: () => locationProvider.getCoordinates(),
+      submitDetections: (payload) => client.submitOperation('recordDetections', payload),
+    });
+  reportersByClient.set(client, reporter);
+  return reporter;
+}
+
+/** Returns a stable function to call for every scan or tag hit of a tool. It applies the location rules. */
+export function useDetectionReporter(): (detection: Detection) => void {
+  return getReporter(useSyncClient(), useServices()).reportDetection;
+}
