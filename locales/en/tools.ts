@@ -1,5 +1,9 @@
 export default {
+  tools: { selected: 'Selected', searchPlaceholder: 'Name, number, person or place' },
   errors: {
+    tool_has_barcode: 'This is a manufacturer barcode, and {{toolName}} already has a different one.',
+    too_many_labels: 'A tool can have {{maximum}} extra labels at most. Remove one first.',
+    kit_full: 'A kit holds {{maximum}} tools at most.',
     asset_number_taken: 'Asset number {{assetNo}} already belongs to {{toolName}}.',
     code_taken: 'That label already belongs to {{name}}.',
     tool_not_missing: 'This tool is not missing.',
@@ -11,6 +15,15 @@ export default {
     reportDamaged: 'Report damaged',
     reportMissing: 'Report missing',
     reportFound: 'Report found',
+    updateTool: 'Edit tool',
+    linkToolLabel: 'Link label',
+    unlinkToolLabel: 'Remove label',
+    markRepaired: 'Mark repaired',
+    retireTool: 'Retire tool',
+    reinstateTool: 'Reinstate',
+    createKit: 'Create kit',
+    updateKit: 'Edit kit',
+    deleteKit: 'Delete kit',
   },
   reasons: {
     does_not_start: 'Does not start',

@@ -1,7 +1,11 @@
 import type en from '@/locales/en/tools';
 
 export default {
+  tools: { selected: 'Elegida', searchPlaceholder: 'Nombre, número, persona o lugar' },
   errors: {
+    tool_has_barcode: 'Es un código del fabricante, y {{toolName}} ya tiene otro.',
+    too_many_labels: 'Una herramienta puede tener hasta {{maximum}} etiquetas extra. Quita una primero.',
+    kit_full: 'Un kit puede tener hasta {{maximum}} herramientas.',
     asset_number_taken: 'El número de activo {{assetNo}} ya es de {{toolName}}.',
     code_taken: 'Esa etiqueta ya es de {{name}}.',
     tool_not_missing: 'Esta herramienta no está perdida.',
@@ -13,6 +17,15 @@ export default {
     reportDamaged: 'Reportar daño',
     reportMissing: 'Reportar perdida',
     reportFound: 'Reportar encontrada',
+    updateTool: 'Editar herramienta',
+    linkToolLabel: 'Vincular etiqueta',
+    unlinkToolLabel: 'Quitar etiqueta',
+    markRepaired: 'Marcar reparada',
+    retireTool: 'Dar de baja',
+    reinstateTool: 'Reactivar',
+    createKit: 'Crear kit',
+    updateKit: 'Editar kit',
+    deleteKit: 'Eliminar kit',
   },
   reasons: {
     does_not_start: 'No enciende',

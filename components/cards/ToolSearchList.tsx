@@ -1,0 +1,51 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { CardList } from '@/components/layout/CardList';
+import type { Tool } from '@/domain/tools/types';
+import { useToolSearch } from '@/hooks/data/useToolSearch';
+
+import { ToolListCard } from './ToolListCard';
+
+interface ToolSearchListProps {
+  query: string;
+  /** Must keep its identity between renders. */
+  isIncluded?(tool: Tool): boolean;
+  /** Defaults to a card that opens the Tool card. */
+  renderTool?(tool: Tool): ReactElement;
+  header?: ReactElement;
+  /** Replaces "No matches". */
+  emptyState?: ReactElement;
+}
+
+/** The virtualised results of a tool search. A new query or filter starts at the top. */
+export function ToolSearchList({ query, isIncluded, renderTool, header, emptyState }: ToolSearchListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Tool>>(null);
+  // The typed character appears first; the cards follow in an interruptible render.
+  const deferredQuery = useDeferredValue(query);
+  const { tools, isIndexing, loadNextPage } = useToolSearch(deferredQuery, isIncluded);
+
+  useEffect(() => listRef.current?.scrollToTop(), [deferredQuery, isIncluded]);
+
+  if (isIndexing) return <LoadingState />;
+  return (
+    <CardList
+      ref={listRef}
+      data={tools}
+      renderItem={({ item }) => renderTool?.(item) ?? <ToolListCard tool={item} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        emptyState ?? (
+          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,148 @@
+import { memoize, sortBy } from 'es-toolkit';
+
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { listPlaceChain, listPlaceIdsWithin } from '@/domain/company/placeTree';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import { foldText, splitSearchTerms } from '@/domain/text';
+import type { Tool } from '@/domain/tools/types';
+
+import { SortedTextIndex, type TextEntry } from './SortedTextIndex';
+
+const SEPARATORS_AND_PADDING = /[\s\-_./#]+|(?<!\d)0+(?=\d)/g;
+const DIGIT_RUN = /\d+/g;
+const SORTED_DIGIT_COUNT = 10;
+
+export interface ToolSearch {
+  query: string;
+  limit: number;
+  isIncluded?(tool: Tool): boolean;
+}
+
+interface ToolEntry extends TextEntry {
+  tool: Tool;
+  compactAssetNo: string;
+}
+
+/** Returns the form that "TL-0417", "tl 417" and "TL0417" share. */
+function toCompactAssetNo(foldedText: string): string {
+  return foldedText.replace(SEPARATORS_AND_PADDING, '');
+}
+
+/** Returns a key that sorts "8 ft" before "12 ft" without a collator, which is too slow for 50,000 names. */
+function toNaturalKey(foldedText: string): string {
+  return foldedText.replace(DIGIT_RUN, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0'));
+}
+
+/**
+ * Finds tools by name, asset number, serial number, category, holder, place and pending destination, ignoring
+ * case, accents and word order. Changes only mark tools as stale; the next search indexes those again.
+ */
+export class ToolSearchIndex {
+  private readonly textIndex = new SortedTextIndex<ToolEntry>();
+  private readonly entriesByToolId = new Map<string, ToolEntry>();
+  private readonly entriesByAssetNo = new Map<string, ToolEntry[]>();
+  private readonly staleToolIds = new Set<string>();
+  /** The tools that the first build has not reached. */
+  private readonly unindexedTools: Tool[];
+  // Names repeat, and folding an accented one is a JNI call on Android.
+  private readonly foldName = memoize(foldText);
+  private readonly getNameKey = memoize(toNaturalKey);
+  private readonly getLocationText = memoize((userOrPlaceId: string) =>
+    foldText(
+      this.source.getRecord('users', userOrPlaceId)?.displayName ??
+        listPlaceChain(this.source, userOrPlaceId)
+          .map((place) => place.name)
+          .join(' '),
+    ),
+  );
+
+  constructor(private readonly source: RecordSource) {
+    this.unindexedTools = source.listRecords('tools').slice();
+  }
+
+  get isBuilt(): boolean {
+    return this.unindexedTools.length === 0;
+  }
+
+  /** Advances the first build by `toolCount` tools, so that a screen can yield between slices. */
+  buildSlice(toolCount: number): void {
+    for (const tool of this.unindexedTools.splice(-toolCount)) this.indexTool(tool.id);
+  }
+
+  invalidateTool(toolId: string): void {
+    this.staleToolIds.add(toolId);
+  }
+
+  /** Call it when the name of a user, or the name or parent of a place, has changed. */
+  invalidateLocation(userOrPlaceId: string): void {
+    const locationIds = listPlaceIdsWithin(this.source, userOrPlaceId);
+    const staleIds = new Set(locationIds.filter((id) => this.getLocationText.cache.delete(id)));
+    if (staleIds.size === 0) return;
+    this.entriesByToolId.forEach(({ tool }) => {
+      if (this.listLocationIds(tool).some((id) => staleIds.has(id))) this.invalidateTool(tool.id);
+    });
+  }
+
+  /** Results start with the tool whose asset number is the query, then go by name, with retired tools last. */
+  searchTools({ query, limit, isIncluded = () => true }: ToolSearch): Tool[] {
+    this.buildSlice(Infinity);
+    this.staleToolIds.forEach((toolId) => this.indexTool(toolId));
+    this.staleToolIds.clear();
+
+    const assetNoKey = normalizeCode(query);
+    const assetNoEntries = sortBy(
+      (assetNoKey && this.entriesByAssetNo.get(toCompactAssetNo(foldText(query)))) || [],
+      [(entry) => entry.tool.assetNoKey !== assetNoKey, 'sortKey'],
+    ).filter((entry) => isIncluded(entry.tool));
+    const textEntries = this.textIndex.findEntries(
+      splitSearchTerms(query),
+      (entry) => isIncluded(entry.tool) && !assetNoEntries.includes(entry),
+      limit,
+    );
+    return [...assetNoEntries, ...textEntries].slice(0, limit).map((entry) => entry.tool);
+  }
+
+  private listLocationIds(tool: Tool): string[] {
+    const destinationId = this.source.getRecord('transferLines', tool.pendingLineId)?.toId ?? null;
+    return [tool.holderUserId, tool.expectedPlaceId, destinationId].filter((id) => id !== null);
+  }
+
+  private indexTool(toolId: string): void {
+    const previousEntry = this.entriesByToolId.get(toolId);
+    if (previousEntry) this.removeEntry(previousEntry);
+    const tool = this.source.getRecord('tools', toolId);
+    if (!tool) return;
+    const entry = this.createEntry(tool);
+    this.textIndex.addEntry(entry);
+    this.entriesByToolId.set(toolId, entry);
+    this.entriesByAssetNo.set(
+      entry.compactAssetNo,
+      this.entriesByAssetNo.get(entry.compactAssetNo)?.concat(entry) ?? [entry],
+    );
+  }
+
+  private removeEntry(entry: ToolEntry): void {
+    this.textIndex.removeEntry(entry);
+    this.entriesByToolId.delete(entry.tool.id);
+    const otherEntries =
+      this.entriesByAssetNo.get(entry.compactAssetNo)?.filter((other) => other !== entry) ?? [];
+    this.entriesByAssetNo.set(entry.compactAssetNo, otherEntries);
+  }
+
+  private createEntry(tool: Tool): ToolEntry {
+    const name = this.foldName(tool.name);
+    const assetNo = foldText(tool.assetNo);
+    const ownTexts = [name, assetNo, foldText(tool.serialNumber ?? ''), this.foldName(tool.category)];
+    return {
+      tool,
+      compactAssetNo: toCompactAssetNo(assetNo),
+      text: ownTexts.concat(this.listLocationIds(tool).map((id) => this.getLocationText(id))).join(' '),
+      sortKey: [
+        tool.status === 'retired' ? '1' : '0',
+        this.getNameKey(name),
+        toNaturalKey(assetNo),
+        tool.id,
+      ].join('\t'),
+    };
+  }
+}

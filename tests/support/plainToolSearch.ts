@@ -1,0 +1,19 @@
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getDestinationName } from '@/domain/custody/destinations';
+import { createTextFilter } from '@/domain/text';
+
+/** The obvious search, as the oracle of tests and the baseline of the benchmark: normalise and filter every tool. */
+export function filterEveryTool(source, query) {
+  return createTextFilter(source.listRecords('tools'), (tool) => {
+    const pendingLine = source.getRecord('transferLines', tool.pendingLineId);
+    return [
+      tool.name,
+      tool.assetNo,
+      tool.serialNumber,
+      tool.category,
+      source.getRecord('users', tool.holderUserId)?.displayName,
+      getPlaceLabel(source, tool.expectedPlaceId),
+      pendingLine && getDestinationName(source, pendingLine),
+    ].join(' ');
+  })(query);
+}
