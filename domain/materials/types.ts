@@ -18,15 +18,22 @@ export interface Bin extends BaseRecord {
   placeId: string;
   itemId: string;
   balance: Quantity;
-  /** The `occurredAt` of the latest count of this bin. */
+  /** When the bin was last counted. */
   countedAt: Timestamp | null;
+  /** When its latest move or count occurred. */
+  changedAt: Timestamp | null;
 }
 
 export interface StockMove extends BaseRecord {
   itemId: string;
   fromBinId: string | null;
   toBinId: string | null;
+  /** What left `fromBinId` and entered `toBinId`. Never negative. */
   qty: Quantity;
+  /** What the user entered. */
+  requestedQty: Quantity;
+  /** Set when `qty` was clamped to the bin's balance, which is then in doubt until the next count. */
+  adjustFlag: boolean;
   kind: 'take' | 'receive' | 'move' | 'adjust';
   projectId: string | null;
   userId: string;
@@ -38,6 +45,7 @@ export interface StockMove extends BaseRecord {
 export interface Reorder extends BaseRecord {
   itemId: string;
   qty: Quantity;
+  receivedQty: Quantity;
   state: 'draft' | 'ordered' | 'received' | 'discarded';
   createdAt: Timestamp;
   closedAt: Timestamp | null;
@@ -48,5 +56,11 @@ export interface StockCountResults {
   bins: { binId: string; expectedQty: Quantity; countedQty: Quantity }[];
 }
 
-export type MaterialErrorCode = never;
-export type MaterialNotificationKind = never;
+export type MaterialErrorCode =
+  | 'sku_taken'
+  | 'quantity_exceeds_balance'
+  | 'bin_holds_other_item'
+  | 'same_bin'
+  | 'reorder_already_ordered'
+  | 'reorder_closed';
+export type MaterialNotificationKind = 'stock_clamped' | 'reorder_drafted';

@@ -1,18 +1,28 @@
 import type { Quantity } from '@/domain/materials/types';
 import type { BaseRecord, CalendarDate, Timestamp } from '@/domain/records/types';
 
+export const ANSWER_STATES = ['approved', 'partly', 'declined'] as const;
+export type RequestState = 'submitted' | (typeof ANSWER_STATES)[number] | 'fulfilled';
+
+/** Names either an item or a tool category. */
+export interface RequestLine {
+  itemId: string | null;
+  category: string | null;
+  qty: Quantity;
+}
+
 export interface EquipmentRequest extends BaseRecord {
   projectId: string;
   requesterId: string;
-  /** Each line names either an item or a tool category. */
-  lines: { itemId: string | null; category: string | null; qty: Quantity }[];
+  lines: RequestLine[];
   neededBy: CalendarDate;
   note: string | null;
-  state: 'submitted' | 'approved' | 'partly' | 'declined' | 'fulfilled';
+  state: RequestState;
   answer: string | null;
+  answeredByUserId: string | null;
   createdAt: Timestamp;
   closedAt: Timestamp | null;
 }
 
-export type RequestErrorCode = never;
-export type RequestNotificationKind = never;
+export type RequestErrorCode = 'request_already_answered' | 'request_not_approved';
+export type RequestNotificationKind = `request_${RequestState}`;

@@ -1,3 +1,54 @@
 import type en from '@/locales/en/requests';
 
-export default {} satisfies typeof en;
+export default {
+  requests: {
+    title: 'Solicitudes de equipo',
+    request: 'Solicitud de equipo',
+    open: 'Solicitudes abiertas',
+    empty: 'No hay solicitudes de equipo',
+    noneOpen: 'No hay solicitudes abiertas',
+    emptyHint: 'Aquí los capataces piden herramientas y materiales para un proyecto.',
+    newRequest: 'Solicitar equipo',
+    lines: 'Qué se necesita',
+    linesRequired: 'Agrega al menos una herramienta o un material',
+    addTools: 'Agregar equipo',
+    addMaterial: 'Agregar material',
+    removeLine: 'Quitar {{name}}',
+    neededBy: 'Para cuándo',
+    neededByDate: 'Para el {{date}}',
+    requestedBy: 'Solicitada por',
+    submit: 'Enviar solicitud',
+    submitted: 'Solicitud enviada',
+    states: {
+      submitted: 'Enviada',
+      approved: 'Aprobada',
+      partly: 'Aprobada en parte',
+      declined: 'Rechazada',
+      fulfilled: 'Surtida',
+    },
+    decision: 'Decisión',
+    decisions: { approved: 'Aprobar', partly: 'Aprobar en parte', declined: 'Rechazar' },
+    answer: 'Respuesta',
+    answerRequest: 'Responder solicitud',
+    answerFrom: 'Respuesta de {{name}}',
+    sendAnswer: 'Enviar respuesta',
+    markFulfilled: 'Marcar como surtida',
+  },
+  validation: { dateInPast: 'Elige hoy o una fecha posterior' },
+  errors: {
+    request_already_answered: 'Otra persona ya respondió esta solicitud.',
+    request_not_approved: 'Solo se puede surtir una solicitud aprobada.',
+  },
+  operations: {
+    submitRequest: 'Solicitar equipo',
+    answerRequest: 'Responder solicitud',
+    fulfillRequest: 'Marcar solicitud como surtida',
+  },
+  notificationKinds: {
+    request_submitted: '{{actorName}} solicitó equipo para {{projectName}}',
+    request_approved: '{{actorName}} aprobó la solicitud para {{projectName}}',
+    request_partly: '{{actorName}} aprobó en parte la solicitud para {{projectName}}',
+    request_declined: '{{actorName}} rechazó la solicitud para {{projectName}}',
+    request_fulfilled: '{{actorName}} surtió la solicitud para {{projectName}}',
+  },
+} satisfies typeof en;

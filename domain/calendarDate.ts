@@ -1,0 +1,25 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { z } from 'zod';
+
+import type { CalendarDate, Timestamp } from './records/types';
+import { DAY_MS } from './time';
+
+export const MIN_CALENDAR_DATE: CalendarDate = '1950-01-01';
+export const MAX_CALENDAR_DATE: CalendarDate = '2099-12-31';
+
+/** The range catches a year that was typed with two digits. */
+export const calendarDateSchema = z.iso
+  .date({ abort: true })
+  .refine((date) => date >= MIN_CALENDAR_DATE && date <= MAX_CALENDAR_DATE, {
+    params: { messageKey: 'dateOutOfRange' },
+  });
+
+/** Returns the date of `time` in the device's time zone. */
+export function toCalendarDate(time: Date | Timestamp): CalendarDate {
+  return lightFormat(time, 'yyyy-MM-dd');
+}
+
+/** Returns the days from `startDate` to `endDate`. Both parse as UTC, where every day has the same length. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}

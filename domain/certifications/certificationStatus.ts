@@ -1,0 +1,62 @@
+import { countDaysBetween, MAX_CALENDAR_DATE } from '@/domain/calendarDate';
+import type { CalendarDate, RecordReader } from '@/domain/records/types';
+
+import type { Certification } from './types';
+
+export const DUE_SOON_DAY_COUNT = 30;
+
+export type ExpiryStatus = 'valid' | 'due_soon' | 'expired';
+export type CertificationStatus = ExpiryStatus | 'pending' | 'rejected';
+
+/** Why a person does not meet the requirement for one type of card. */
+export interface CertificationGap {
+  type: string;
+  cause: 'expired' | 'unverified' | 'absent';
+}
+
+/** `today` is the device's local date. A card is valid through the day `expiresOn`. */
+export function getExpiryStatus(expiresOn: CalendarDate | null, today: CalendarDate): ExpiryStatus {
+  if (expiresOn === null) return 'valid';
+  if (expiresOn < today) return 'expired';
+  return countDaysBetween(today, expiresOn) <= DUE_SOON_DAY_COUNT ? 'due_soon' : 'valid';
+}
+
+export function getCertificationStatus(card: Certification, today: CalendarDate): CertificationStatus {
+  return card.state === 'verified' ? getExpiryStatus(card.expiresOn, today) : card.state;
+}
+
+function isSupersededBy(card: Certification, other: Certification): boolean {
+  if (other.type !== card.type || card.state === 'pending') return false;
+  const isOtherNewer = other.submittedAt > card.submittedAt;
+  if (card.state === 'rejected') return isOtherNewer;
+  if (other.state !== 'verified') return false;
+  if (other.expiresOn === card.expiresOn) return isOtherNewer;
+  return (other.expiresOn ?? MAX_CALENDAR_DATE) > (card.expiresOn ?? MAX_CALENDAR_DATE);
+}
+
+/**
+ * Lists the user's cards without the superseded ones. A verified card is superseded by a verified one of its
+ * type that lasts longer, and a rejected card by any later submission of its type.
+ */
+export function listCurrentCertifications(reader: RecordReader, userId: string): Certification[] {
+  const cards = reader.queryRecords('certifications', 'userId', userId);
+  return cards.filter((card) => !cards.some((other) => isSupersededBy(card, other)));
+}
+
+/** Lists the `requiredTypes` of which the user has no verified, unexpired card. */
+export function listCertificationGaps(
+  reader: RecordReader,
+  userId: string,
+  requiredTypes: readonly string[],
+  today: CalendarDate,
+): CertificationGap[] {
+  const cards = reader.queryRecords('certifications', 'userId', userId);
+  return requiredTypes.flatMap((type): CertificationGap[] => {
+    const statuses = cards
+      .filter((card) => card.type === type)
+      .map((card) => getCertificationStatus(card, today));
+    if (statuses.includes('valid') || statuses.includes('due_soon')) return [];
+    if (statuses.includes('expired')) return [{ type, cause: 'expired' }];
+    return [{ type, cause: statuses.includes('pending') ? 'unverified' : 'absent' }];
+  });
+}

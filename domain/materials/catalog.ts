@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import { labelCodeSchema } from '@/domain/codes/labelCodes';
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import type { OperationContext } from '@/domain/operations/context';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { CATALOG_ROLES } from '@/domain/people/roles';
+import { getRecordName } from '@/domain/records/recordNames';
+import type { RecordFields } from '@/domain/records/types';
+import { idSchema, nameSchema } from '@/domain/schemas';
+
+import { quantitySchema } from './quantity';
+import { draftReorderIfLow } from './reorders';
+import { recordMove } from './stockLedger';
+import type { Bin } from './types';
+
+export const MAX_SKU_LENGTH = 64;
+export const MAX_UNIT_LENGTH = 20;
+
+/** The fields that a person types, shared by the forms, the import and the server. */
+export const itemDetailsSchema = z.object({
+  sku: z.string().trim().min(1).max(MAX_SKU_LENGTH),
+  name: nameSchema,
+  unit: z.string().trim().min(1).max(MAX_UNIT_LENGTH),
+  minQty: quantitySchema,
+  reorderQty: quantitySchema,
+});
+
+export const binDetailsSchema = z.object({
+  itemId: idSchema,
+  placeId: idSchema,
+  qrCode: labelCodeSchema,
+  balance: quantitySchema,
+});
+
+export function createItemFields(details: z.output<typeof itemDetailsSchema>): RecordFields<'items'> {
+  return { ...details, skuKey: normalizeCode(details.sku) };
+}
+
+/** Creates a bin without checking its references, and records its opening balance as an `adjust` move. */
+export function insertBin(
+  context: OperationContext,
+  { balance, ...fields }: z.output<typeof binDetailsSchema>,
+  index?: number,
+): Bin {
+  const { id } = context.createRecord(
+    'bins',
+    { ...fields, balance: 0, countedAt: null, changedAt: null },
+    index,
+  );
+  if (balance > 0) recordMove(context, { kind: 'adjust', itemId: fields.itemId, toBinId: id, qty: balance });
+  return context.requireRecord('bins', id);
+}
+
+/** Creates a bin of an existing item and place, with a code that no other bin has. */
+export function addBin(context: OperationContext, details: z.output<typeof binDetailsSchema>): Bin {
+  const [codeOwner] = context.queryRecords('bins', 'qrCode', details.qrCode);
+  context.requireRecord('places', details.placeId);
+  context.requireRecord('items', details.itemId);
+  if (codeOwner) {
+    throw new OperationError('code_taken', { name: getRecordName(context, 'bins', codeOwner) ?? '' });
+  }
+  return insertBin(context, details);
+}
+
+function assertSkuAvailable(context: OperationContext, sku: string, itemId?: string): void {
+  const owner = context.queryRecords('items', 'skuKey', normalizeCode(sku)).find(({ id }) => id !== itemId);
+  if (owner) throw new OperationError('sku_taken', { sku, itemName: owner.name });
+}
+
+export const createItem = defineOperation({
+  schema: itemDetailsSchema,
+  roles: CATALOG_ROLES,
+  listReads: () => [],
+  applyPayload(context, details) {
+    assertSkuAvailable(context, details.sku);
+    context.createRecord('items', createItemFields(details));
+  },
+});
+
+/** Changes only the fields that the payload has, so concurrent edits of different fields both survive. */
+export const updateItem = defineOperation({
+  schema: itemDetailsSchema.partial().extend({ itemId: idSchema }),
+  roles: CATALOG_ROLES,
+  listReads: ({ itemId }) => toRecordKeys('items', [itemId]),
+  applyPayload(context, { itemId, ...changes }) {
+    if (changes.sku) assertSkuAvailable(context, changes.sku, itemId);
+    const item = context.requireRecord('items', itemId);
+    const { minQty } = context.updateRecord('items', itemId, createItemFields({ ...item, ...changes }));
+    if (minQty > item.minQty) draftReorderIfLow(context, itemId);
+  },
+});
+
+export const createBin = defineOperation({
+  schema: binDetailsSchema,
+  roles: CATALOG_ROLES,
+  listReads: ({ itemId, placeId }) => [
+    ...toRecordKeys('items', [itemId]),
+    ...toRecordKeys('places', [placeId]),
+  ],
+  applyPayload(context, details) {
+    addBin(context, details);
+    draftReorderIfLow(context, details.itemId);
+  },
+});
+
+/** Relocates a bin with its contents. Its balance changes only through moves and counts. */
+export const updateBin = defineOperation({
+  schema: z.object({ binId: idSchema, placeId: idSchema }),
+  roles: CATALOG_ROLES,
+  listReads: ({ binId, placeId }) => [...toRecordKeys('bins', [binId]), ...toRecordKeys('places', [placeId])],
+  applyPayload(context, { binId, placeId }) {
+    context.requireRecord('places', placeId);
+    context.updateRecord('bins', binId, { placeId });
+  },
+});

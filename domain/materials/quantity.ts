@@ -1,0 +1,85 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { Quantity } from './types';
+
+export const MAX_QUANTITY = 999_999_999;
+const SCALE = 1000;
+const MAX_FRACTION_DIGITS = 3;
+const MAX_TEXT_LENGTH = 40;
+
+/** Each form captures the integer digits, with their group separators, and the fraction digits. */
+const NUMBER_FORMS = [
+  /^(\d*)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/,
+];
+/** "1,250" and "1.250" can be 1250 or 1.25. "1.125" has no shorter decimal form, so it is read as a decimal. */
+const AMBIGUOUS_FORM = /^[1-9]\d{0,2}(?:,\d{3}|\.\d{2}0)$/;
+const NEGATIVE_FORM = /^[-−–]\s*[\d.,]/;
+
+function toThousandths(quantity: Quantity): number {
+  return Math.round(quantity * SCALE);
+}
+
+export function sumQuantities(quantities: readonly Quantity[]): Quantity {
+  return sumBy(quantities, toThousandths) / SCALE;
+}
+
+export function addQuantities(left: Quantity, right: Quantity): Quantity {
+  return (toThousandths(left) + toThousandths(right)) / SCALE;
+}
+
+export function subtractQuantities(left: Quantity, right: Quantity): Quantity {
+  return (toThousandths(left) - toThousandths(right)) / SCALE;
+}
+
+export const quantitySchema = z
+  .number()
+  .min(0)
+  .max(MAX_QUANTITY)
+  .refine((value) => toThousandths(value) / SCALE === value, {
+    params: { messageKey: 'quantityTooPrecise' },
+  });
+
+export const positiveQuantitySchema = quantitySchema.positive();
+
+/** `messageKey` selects a string under `validation`; the other fields are its parameters. */
+export type QuantityProblem =
+  | { messageKey: 'quantityNotNumeric' | 'quantityNegative' | 'quantityTooPrecise' | 'quantityTooLarge' }
+  | { messageKey: 'quantityRequired' }
+  | { messageKey: 'quantityAmbiguous'; integer: number; decimal: number };
+
+/** Parses a quantity as people write it, with a decimal point or comma. Zero is valid. */
+export function parseQuantity(input: string): Quantity | QuantityProblem {
+  const text = input.trim();
+  if (text === '') return { messageKey: 'quantityRequired' };
+  if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return { messageKey: 'quantityNotNumeric' };
+  if (NEGATIVE_FORM.test(text)) return { messageKey: 'quantityNegative' };
+  if (AMBIGUOUS_FORM.test(text)) {
+    return {
+      messageKey: 'quantityAmbiguous',
+      integer: Number(text.replace(/\D/, '')),
+      decimal: Number(text.replace(',', '.')),
+    };
+  }
+  const match = NUMBER_FORMS.find((form) => form.test(text))?.exec(text);
+  if (!match) return { messageKey: 'quantityNotNumeric' };
+  const [, integerPart = '', fractionPart = ''] = match;
+  if (/[1-9]/.test(fractionPart.slice(MAX_FRACTION_DIGITS))) return { messageKey: 'quantityTooPrecise' };
+  const quantity = Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
+  return quantity > MAX_QUANTITY ? { messageKey: 'quantityTooLarge' } : quantity;
+}
+
+/** The text of a form field, parsed to a quantity that may be zero. */
+export const quantityTextSchema = z.string().transform((text, context) => {
+  const result = parseQuantity(text);
+  if (typeof result === 'number') return result;
+  context.issues.push({ code: 'custom', input: text, params: result });
+  return z.NEVER;
+});
+
+export const positiveQuantityTextSchema = quantityTextSchema.refine((quantity) => quantity > 0, {
+  params: { messageKey: 'quantityZero' },
+});

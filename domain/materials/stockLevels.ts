@@ -1,0 +1,36 @@
+import type { RecordReader } from '@/domain/records/types';
+
+import { subtractQuantities, sumQuantities } from './quantity';
+import type { Bin, Item, Quantity, Reorder, StockMove } from './types';
+
+/** Returns the sum of the balances of the item's bins. */
+export function getItemTotal(reader: RecordReader, itemId: string): Quantity {
+  return sumQuantities(reader.queryRecords('bins', 'itemId', itemId).map((bin) => bin.balance));
+}
+
+export function isLowStock(item: Item, total: Quantity): boolean {
+  return total < item.minQty;
+}
+
+/** Returns the item's draft or ordered reorder. An item has at most one. */
+export function findOpenReorder(reader: RecordReader, itemId: string): Reorder | undefined {
+  return reader.queryRecords('reorders', 'itemId', itemId).find((reorder) => reorder.closedAt === null);
+}
+
+export function getOutstandingQty({ qty, receivedQty }: Reorder): Quantity {
+  return Math.max(0, subtractQuantities(qty, receivedQty));
+}
+
+export function listBinMoves(reader: RecordReader, binId: string): StockMove[] {
+  return [
+    ...reader.queryRecords('stockMoves', 'toBinId', binId),
+    ...reader.queryRecords('stockMoves', 'fromBinId', binId),
+  ];
+}
+
+/** Returns whether a move out of `bin` was clamped since its last count. */
+export function needsCount(reader: RecordReader, bin: Bin): boolean {
+  return reader
+    .queryRecords('stockMoves', 'fromBinId', bin.id)
+    .some((move) => move.adjustFlag && move.occurredAt > (bin.countedAt ?? 0));
+}

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import type { OperationContext } from '@/domain/operations/context';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { createPendingPhotos } from '@/domain/photos/photos';
+import { idSchema, nameSchema } from '@/domain/schemas';
+
+import { countOpenTasks } from './taskRules';
+
+/** A decoded image of this size takes 64 MB. Android refuses to draw a bitmap above 100 MB. */
+export const MAX_SHEET_EDGE_PIXELS = 4096;
+
+export const projectDetailsSchema = z.object({ name: nameSchema, jobsitePlaceId: idSchema });
+
+const edgeSchema = z.int().min(1).max(MAX_SHEET_EDGE_PIXELS);
+const sheetImageSchema = z.object({ photoId: idSchema, width: edgeSchema, height: edgeSchema });
+
+function assertJobsite(context: OperationContext, placeId: string): void {
+  if (context.requireRecord('places', placeId).type !== 'jobsite') {
+    throw new OperationError('place_not_jobsite');
+  }
+}
+
+function getImageFields(context: OperationContext, { photoId, ...size }: z.output<typeof sheetImageSchema>) {
+  return { ...size, pendingPhotos: createPendingPhotos(context, [photoId]) };
+}
+
+export const createProject = defineOperation({
+  schema: projectDetailsSchema,
+  roles: ['manager'],
+  listReads: ({ jobsitePlaceId }) => toRecordKeys('places', [jobsitePlaceId]),
+  applyPayload(context, details) {
+    assertJobsite(context, details.jobsitePlaceId);
+    context.createRecord('projects', details);
+  },
+});
+
+export const updateProject = defineOperation({
+  schema: projectDetailsSchema.partial().extend({ projectId: idSchema }),
+  roles: ['manager'],
+  listReads: ({ projectId, jobsitePlaceId }) => [
+    ...toRecordKeys('projects', [projectId]),
+    ...toRecordKeys('places', [jobsitePlaceId]),
+  ],
+  applyPayload(context, { projectId, ...changes }) {
+    if (changes.jobsitePlaceId) assertJobsite(context, changes.jobsitePlaceId);
+    context.updateRecord('projects', projectId, changes);
+  },
+});
+
+export const createPlanSheet = defineOperation({
+  schema: z.object({ projectId: idSchema, title: nameSchema, image: sheetImageSchema }),
+  roles: ['manager'],
+  listReads: ({ projectId }) => toRecordKeys('projects', [projectId]),
+  applyPayload(context, { projectId, title, image }) {
+    context.requireRecord('projects', projectId);
+    context.createRecord('planSheets', {
+      projectId,
+      title,
+      imageUrl: null,
+      ...getImageFields(context, image),
+    });
+  },
+});
+
+/** Renames a sheet or replaces its image. Pins keep their relative positions. */
+export const updatePlanSheet = defineOperation({
+  schema: z.object({ sheetId: idSchema, title: nameSchema.optional(), image: sheetImageSchema.nullish() }),
+  roles: ['manager'],
+  listReads: ({ sheetId }) => toRecordKeys('planSheets', [sheetId]),
+  applyPayload(context, { sheetId, image, ...changes }) {
+    context.updateRecord('planSheets', sheetId, { ...changes, ...(image && getImageFields(context, image)) });
+  },
+});
+
+/** The sheet's completed tasks remain, as the record of the work. */
+export const deletePlanSheet = defineOperation({
+  schema: z.object({ sheetId: idSchema }),
+  roles: ['manager'],
+  listReads: ({ sheetId }) => toRecordKeys('planSheets', [sheetId]),
+  applyPayload(context, { sheetId }) {
+    const openTaskCount = countOpenTasks(context, sheetId);
+    if (openTaskCount > 0) throw new OperationError('sheet_has_open_tasks', { openTaskCount });
+    context.deleteRecord('planSheets', sheetId);
+  },
+});

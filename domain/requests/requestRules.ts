@@ -1,0 +1,29 @@
+import { orderBy } from 'es-toolkit';
+
+import { hasRole } from '@/domain/people/roles';
+import type { Role, User } from '@/domain/people/types';
+import type { RecordSource } from '@/domain/records/RecordStore';
+
+import type { EquipmentRequest } from './types';
+
+export const ANSWER_ROLES: readonly Role[] = ['warehouse', 'manager'];
+
+export function canAnswerRequest(user: User, request: EquipmentRequest): boolean {
+  return request.state === 'submitted' && hasRole(user, ...ANSWER_ROLES);
+}
+
+export function canFulfillRequest(user: User, request: EquipmentRequest): boolean {
+  return (request.state === 'approved' || request.state === 'partly') && hasRole(user, 'warehouse');
+}
+
+/** Lists the requests that `user` made or can answer: open ones by needed-by date, then the last closed. */
+export function listUserRequests(source: RecordSource, user: User): EquipmentRequest[] {
+  const requests = hasRole(user, ...ANSWER_ROLES)
+    ? source.listRecords('equipmentRequests')
+    : source.queryRecords('equipmentRequests', 'requesterId', user.id);
+  return orderBy(
+    requests,
+    [(request) => request.closedAt ?? Infinity, 'neededBy', 'createdAt'],
+    ['desc', 'asc', 'asc'],
+  );
+}

@@ -1,0 +1,110 @@
+import { findOpenReorder } from '@/domain/materials/stockLevels';
+import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
+import { addBin } from '@/tests/support/fieldRecords';
+
+function pickQuantity(random) {
+  return random.getInteger(1, 60) / 10;
+}
+
+function pickPlaceId({ view, random }) {
+  return random.pickOne(view.listRecords('places'))?.id;
+}
+
+function pickDestination(phone, itemId) {
+  const { view, random } = phone;
+  const bin = random.pickOne(view.queryRecords('bins', 'itemId', itemId));
+  return bin && random.getBoolean(0.8)
+    ? toBinReference(bin)
+    : { placeId: pickPlaceId(phone), qrCode: random.createLabelCode() };
+}
+
+/** Returns a generator that passes one random record of `collection` to `createPayload`. */
+function withRecord(collection, createPayload) {
+  return (phone) => {
+    const record = phone.random.pickOne(phone.view.listRecords(collection));
+    return record ? createPayload(record, phone) : null;
+  };
+}
+
+/** Balances are small and near the minimum, so that clamps and drafts are frequent. */
+export function seedCompany(company) {
+  const { itemId } = addBin(company, { name: 'Wire nuts', balance: 10, minQty: 8 });
+  addBin(company, { itemId, balance: 2.5, placeId: 'crew-van' });
+  addBin(company, { name: 'Conduit', balance: 6, minQty: 5, reorderQty: 4 });
+}
+
+export const payloadGenerators = {
+  createItem: ({ random }) => ({
+    sku: `SKU-${random.getInteger(1, 6)}`,
+    name: 'Tape',
+    unit: 'roll',
+    minQty: pickQuantity(random),
+    reorderQty: pickQuantity(random),
+  }),
+  updateItem: withRecord('items', (item, { random }) => ({
+    itemId: item.id,
+    minQty: random.getInteger(0, 15),
+  })),
+  createBin: withRecord('items', (item, phone) => ({
+    itemId: item.id,
+    placeId: pickPlaceId(phone),
+    qrCode: phone.random.createLabelCode(),
+    balance: pickQuantity(phone.random),
+  })),
+  updateBin: withRecord('bins', (bin, phone) => ({ binId: bin.id, placeId: pickPlaceId(phone) })),
+  takeStock: withRecord('bins', (bin, { random }) => ({
+    ...toStockSource(bin),
+    qty: Math.min(bin.balance, pickQuantity(random)),
+    projectId: 'project',
+  })),
+  receiveStock: withRecord('items', (item, phone) => ({
+    itemId: item.id,
+    qty: pickQuantity(phone.random),
+    to: pickDestination(phone, item.id),
+    reorderId: findOpenReorder(phone.view, item.id)?.id,
+  })),
+  moveStock: withRecord('bins', (bin, phone) => ({
+    from: toStockSource(bin),
+    to: pickDestination(phone, bin.itemId),
+    qty: Math.min(bin.balance, pickQuantity(phone.random)),
+  })),
+  countStock: ({ view, random }) => ({
+    lines: random.pickSome(view.listRecords('bins'), 3).map((bin) => ({
+      binId: bin.id,
+      countedQty: pickQuantity(random),
+      ageMs: random.getInteger(0, 5000),
+      seenChangedAt: bin.changedAt,
+    })),
+  }),
+  setReorderQty: withRecord('reorders', ({ id }, { random }) => ({
+    reorderId: id,
+    qty: pickQuantity(random),
+  })),
+  markReorderOrdered: withRecord('reorders', ({ id, qty }) => ({ reorderId: id, qty })),
+  discardReorder: withRecord('reorders', ({ id }) => ({ reorderId: id })),
+};
+
+function sumThousandths(moves) {
+  return moves.reduce((sum, move) => sum + Math.round(move.qty * 1000), 0);
+}
+
+/** Stock is conserved and never negative, and an item has at most one open reorder. */
+export function listViolations(server) {
+  const violations = [];
+  for (const { id, balance } of server.listRecords('bins')) {
+    const inflow = sumThousandths(server.queryRecords('stockMoves', 'toBinId', id));
+    const outflow = sumThousandths(server.queryRecords('stockMoves', 'fromBinId', id));
+    const expectedBalance = (inflow - outflow) / 1000;
+    if (balance < 0) violations.push(`Bin ${id}: negative balance ${balance}`);
+    if (balance !== expectedBalance) {
+      violations.push(`Bin ${id}: expected balance ${expectedBalance} from its moves, found ${balance}`);
+    }
+  }
+  for (const { id } of server.listRecords('items')) {
+    const openReorders = server
+      .queryRecords('reorders', 'itemId', id)
+      .filter(({ state }) => state === 'draft' || state === 'ordered');
+    if (openReorders.length > 1) violations.push(`Item ${id}: ${openReorders.length} open reorders`);
+  }
+  return violations;
+}
