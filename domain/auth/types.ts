@@ -1,2 +1,16 @@
 export type AuthErrorCode =
-  'invalid_address' | 'code_wrong' | 'code_expired' | 'code_locked' | 'rate_limited' | 'unknown_account';
+  | 'code_wrong'
+  | 'code_expired'
+  | 'code_locked'
+  | 'code_not_sent'
+  | 'rate_limited'
+  | 'unknown_account'
+  | 'sms_unavailable'
+  | 'sms_country_unsupported'
+  | 'sms_limit_reached'
+  | 'invite_expired'
+  | 'invite_used'
+  | 'join_code_wrong'
+  | 'too_many_join_requests'
+  | 'already_member'
+  | 'company_creation_denied';

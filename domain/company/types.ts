@@ -35,4 +35,11 @@ export interface Place extends BaseRecord {
   responsibleUserId: string | null;
 }
 
-export type CompanyErrorCode = never;
+export type CompanyErrorCode =
+  | 'join_code_taken'
+  | 'place_name_taken'
+  | 'place_cycle'
+  | 'place_too_deep'
+  | 'place_in_use'
+  | 'last_warehouse'
+  | 'responsible_user_unavailable';

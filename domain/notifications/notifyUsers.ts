@@ -18,18 +18,19 @@ export function listUserIdsWithRole(reader: RecordReader, ...roles: Role[]): str
 
 /**
  * Creates one notification for each distinct active user in `userIds`. In an operation, the submitting user
- * is skipped and their name is added to `params` as `actorName`.
+ * is skipped unless `includesActor` is set, and their name is added to `params` as `actorName`.
  */
 export function notifyUsers(
   transaction: RecordTransaction,
   userIds: readonly (string | null | undefined)[],
   content: NotificationContent,
+  { includesActor = false } = {},
 ): void {
   const actor = transaction instanceof OperationContext ? transaction.user : null;
   const params = actor ? { actorName: actor.displayName, ...content.params } : content.params;
   for (const userId of new Set(userIds)) {
-    if (!userId || userId === actor?.id || transaction.getRecord('users', userId)?.status !== 'active')
-      continue;
+    if (userId === actor?.id && !includesActor) continue;
+    if (!userId || transaction.getRecord('users', userId)?.status !== 'active') continue;
     transaction.createRecord('notifications', {
       ...content,
       params,

@@ -1,4 +1,4 @@
-import type { BaseRecord, Timestamp } from '@/domain/records/types';
+import type { BaseRecord, CalendarDate, Timestamp } from '@/domain/records/types';
 
 export const ROLES = ['crew', 'foreman', 'warehouse', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
@@ -18,6 +18,8 @@ export interface User extends BaseRecord {
   emailNotificationsEnabled: boolean;
   /** A token is valid only while its claim of the same name equals this value. */
   sessionVersion: number;
+  /** Set while the user is disabled: when, and the places for which they were responsible. */
+  departure: { at: Timestamp; placeIds: string[] } | null;
 }
 
 /** A user's sign-in addresses, which crew cannot read. Its ID is the user's. */
@@ -25,6 +27,10 @@ export interface UserContact extends BaseRecord {
   email: string | null;
   /** In E.164 form. */
   phone: string | null;
+  /** The time of the first sign-in. While it is null, signing in requires an open invite. */
+  joinedAt: Timestamp | null;
+  /** The only invite of this user that can be accepted. */
+  inviteId: string | null;
 }
 
 /** Maps an email address or phone number to its one enabled user. Its ID derives from the address. */
@@ -36,9 +42,21 @@ export interface SignInAddress extends BaseRecord {
 export interface Invite extends BaseRecord {
   userId: string;
   invitedByUserId: string;
+  /** The email address or phone number that the invite was sent to. */
+  address: string;
+  /** The UTC date, by which the daily limits are counted. */
+  sentOn: CalendarDate;
   expiresAt: Timestamp;
   acceptedAt: Timestamp | null;
 }
 
-export type PeopleErrorCode = never;
-export type PeopleNotificationKind = never;
+export type PeopleErrorCode =
+  | 'address_taken'
+  | 'address_required'
+  | 'already_joined'
+  | 'invite_limit_reached'
+  | 'user_status_changed'
+  | 'user_holds_tools'
+  | 'last_manager'
+  | 'cannot_disable_self';
+export type PeopleNotificationKind = 'join_requested' | 'join_approved' | 'tools_to_recover';

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  messages: {
+    title: 'Messages',
+    empty: 'No messages yet',
+    emptyHint: 'Write to anyone in your company. Only the two of you can read it.',
+    newMessage: 'New message',
+    unreadCount_one: '{{count}} new',
+    unreadCount_other: '{{count}} new',
+    ownPreview: 'You: {{text}}',
+    emptyThread: 'No recent messages',
+    emptyThreadHint: 'Only you and {{name}} can read this conversation.',
+    inputLabel: 'Message',
+    send: 'Send',
+    addPhoto: 'Add a photo',
+    loadOlder: 'Show older messages',
+    demoNotice: 'Sending messages is turned off in the demo.',
+  },
+  errors: { recipient_unavailable: 'This person can no longer receive messages.' },
+  notificationKinds: { message_received: '{{actorName}} sent you a message' },
+  operations: { sendMessage: 'Send a message', markConversationRead: 'Mark messages as read' },
+};

@@ -4,14 +4,27 @@ export default {
   auth: {
     tagline: 'Cada herramienta, ubicada',
     title: 'Iniciar sesión',
-    addressLabel: 'Correo',
+    addressLabel: 'Correo o teléfono',
     sendCode: 'Enviar código',
     codeTitle: 'Escribe tu código',
     codeSent: 'Enviamos un código de 6 dígitos a {{address}}.',
+    codeSentIfKnown: 'Si tu oficina tiene registrado el {{address}}, te llegará un código de 6 dígitos.',
     codeLabel: 'Código',
     signIn: 'Entrar',
     resendCode: 'Enviar otro código',
+    resendCodeIn: 'Enviar otro código en {{seconds}} s',
     changeAddress: 'Usar otra dirección',
+    joinAction: 'Unirme con código de empresa',
+    joinTitle: 'Únete a tu empresa',
+    joinCodeLabel: 'Código de empresa',
+    joinCodeHint: 'Pídeselo a tu oficina o a tu capataz.',
+    nameLabel: 'Tu nombre',
+    joiningCompany: 'Vas a pedir unirte a {{companyName}}',
+    askToJoin: 'Pedir unirme',
+    inviteTitle: 'Únete a {{companyName}}',
+    inviteMessage:
+      'Te invitaron con el rol de {{role}}. Para confirmar que eres tú, enviaremos un código a {{address}}.',
+    acceptInvite: 'Aceptar invitación',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
     signOutMessage: 'Necesitarás conexión y un código nuevo para volver a entrar.',
@@ -19,31 +32,75 @@ export default {
       '{{count}} cambio no se ha sincronizado. Se queda en este teléfono y se envía cuando vuelvas a entrar aquí.',
     signOutUnsynced_other:
       '{{count}} cambios no se han sincronizado. Se quedan en este teléfono y se envían cuando vuelvas a entrar aquí.',
+    signInAgain: 'Volver a entrar',
     access: {
       pending: {
         title: 'Solicitud pendiente',
         message: 'La oficina tiene tu solicitud. La app se abrirá sola cuando la aprueben.',
       },
-      disabled: { title: 'Tu acceso terminó', message: 'Habla con la oficina si crees que es un error.' },
+      disabled: {
+        title: 'Tu acceso terminó',
+        message:
+          'La oficina terminó tu acceso o rechazó tu solicitud. Habla con ellos si crees que es un error.',
+      },
       revoked: {
         title: 'Se cerró la sesión en este teléfono',
-        message: 'Cierra la sesión y vuelve a entrar con un código nuevo.',
+        message: 'Vuelve a entrar con un código nuevo.',
       },
     },
     codeEmail: {
       subject: '{{code}} es tu código de Toolmuster',
       body: 'Tu código para entrar a Toolmuster es {{code}}.\n\nSirve una sola vez y vence en {{minutes}} minutos. Si no lo pediste, ignora este correo.',
     },
+    codeSms: '{{code}} es tu código de Toolmuster. Vence en {{minutes}} minutos.',
+    inviteEmail: {
+      subject: 'Únete a {{companyName}} en Toolmuster',
+      body: '{{inviterName}} te invitó a {{companyName}} en Toolmuster, la app que lleva el control de tus herramientas.\n\nAbre este enlace en tu teléfono:\n{{url}}\n\nO abre la app y entra con este correo. La invitación sirve una sola vez y vence en {{days}} días.',
+    },
+    inviteSms: 'Entra a {{companyName}} en Toolmuster: {{url}}',
+  },
+  demo: {
+    explore: 'Explorar la demo',
+    chooseRole: '¿Quién quieres ser?',
+    roleHints: {
+      crew: 'Acepta herramientas, toma material, haz tareas',
+      foreman: 'Entrega herramientas y revisa certificaciones',
+      warehouse: 'Recibe herramientas, cuenta y pide material',
+      manager: 'Mira toda la empresa',
+    },
+    mark: 'Demo',
+    title: 'Estás en la demo',
+    message: 'Una empresa inventada, que compartes con otros visitantes y se reinicia cada noche.',
+    sampleLabels: 'Etiquetas de muestra',
+    sampleLabelsHint:
+      'No hay que imprimir nada. Abre una etiqueta aquí, elige una al escanear o escanea esta pantalla con otro teléfono.',
+    openLabel: 'Abrir',
+    labelTypes: { tool: 'Herramienta', bin: 'Caja', kit: 'Kit', user: 'Gafete' },
+    switchRole: 'Probar otro rol',
+    leave: 'Salir de la demo',
   },
   validation: { signInCode: 'Escribe los 6 dígitos de tu código' },
   errors: {
-    invalid_address: 'Esa dirección no es válida.',
     code_wrong_one: 'Ese código no es correcto. Te queda {{count}} intento.',
     code_wrong_other: 'Ese código no es correcto. Te quedan {{count}} intentos.',
     code_expired: 'Ese código venció. Pide uno nuevo.',
     code_locked: 'Demasiados intentos fallidos. Pide un código nuevo.',
+    code_not_sent: 'No pudimos enviar el código. Revisa la dirección y prueba de nuevo en un minuto.',
     rate_limited_one: 'Demasiados intentos. Prueba de nuevo en {{count}} minuto.',
     rate_limited_other: 'Demasiados intentos. Prueba de nuevo en {{count}} minutos.',
-    unknown_account: 'Ninguna cuenta usa esta dirección. Pide una invitación a tu oficina.',
+    unknown_account:
+      'Ninguna cuenta usa esta dirección. Pide a tu oficina una invitación o el código de empresa.',
+    sms_unavailable: 'Los códigos por mensaje de texto no están activados. Usa tu correo.',
+    sms_country_unsupported: 'No podemos enviar textos a números de ese país. Usa tu correo.',
+    sms_limit_reached: 'Hoy ya no se pueden enviar más códigos por texto. Usa tu correo o prueba mañana.',
+    invite_expired: 'Esta invitación venció o fue reemplazada. Pide otra a tu oficina.',
+    invite_used: 'Esta invitación ya se usó. Entra con tu correo o teléfono.',
+    join_code_wrong: 'Ninguna empresa tiene este código. Confírmalo con tu oficina.',
+    too_many_join_requests:
+      'Hay demasiadas solicitudes pendientes en esta empresa. Pide a la oficina que las responda.',
+    already_member:
+      'Esta dirección ya pertenece a una empresa. Entra con ella, o pide a esa oficina que la desactive.',
+    company_creation_denied:
+      'Esta dirección no puede crear una empresa. Habla con quien administra este servicio de Toolmuster.',
   },
 } satisfies typeof en;

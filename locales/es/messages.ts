@@ -1,3 +1,23 @@
 import type en from '@/locales/en/messages';
 
-export default {} satisfies typeof en;
+export default {
+  messages: {
+    title: 'Mensajes',
+    empty: 'Todavía no hay mensajes',
+    emptyHint: 'Escríbele a cualquier persona de tu empresa. Solo ustedes dos pueden leerlo.',
+    newMessage: 'Nuevo mensaje',
+    unreadCount_one: '{{count}} nuevo',
+    unreadCount_other: '{{count}} nuevos',
+    ownPreview: 'Tú: {{text}}',
+    emptyThread: 'No hay mensajes recientes',
+    emptyThreadHint: 'Solo tú y {{name}} pueden leer esta conversación.',
+    inputLabel: 'Mensaje',
+    send: 'Enviar',
+    addPhoto: 'Agregar una foto',
+    loadOlder: 'Ver mensajes anteriores',
+    demoNotice: 'En la demo no se pueden enviar mensajes.',
+  },
+  errors: { recipient_unavailable: 'Esta persona ya no puede recibir mensajes.' },
+  notificationKinds: { message_received: '{{actorName}} te envió un mensaje' },
+  operations: { sendMessage: 'Enviar un mensaje', markConversationRead: 'Marcar mensajes como leídos' },
+} satisfies typeof en;

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+
+import { canHoldTools } from '@/domain/custody/custodyChecks';
+import { getReceiverUserId } from '@/domain/custody/destinations';
+import type { RecordTransaction } from '@/domain/operations/context';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import type { RecordKey } from '@/domain/records/types';
+import { idSchema, nameSchema } from '@/domain/schemas';
+import { foldText } from '@/domain/text';
+
+import { getRootPlace, listPlaceChain, listPlaceIdsWithin, MAX_PLACE_DEPTH } from './placeTree';
+import { PLACE_TYPES, type Place, type PlaceType } from './types';
+
+export function canHaveResponsibleUser(type: PlaceType): boolean {
+  return type === 'van' || type === 'jobsite';
+}
+
+export const placeSchema = z
+  .object({
+    name: nameSchema,
+    type: z.enum(PLACE_TYPES),
+    /** Ignored unless `type` is `area`. */
+    parentPlaceId: idSchema.nullable().default(null),
+    /** Ignored unless `type` is `van` or `jobsite`. */
+    responsibleUserId: idSchema.nullable().default(null),
+  })
+  .refine((place) => place.type !== 'area' || place.parentPlaceId !== null, {
+    path: ['parentPlaceId'],
+    params: { messageKey: 'required' },
+  });
+
+type PlaceFields = z.output<typeof placeSchema>;
+
+function listPlaceReads({ parentPlaceId, responsibleUserId }: PlaceFields): RecordKey[] {
+  return [...toRecordKeys('places', [parentPlaceId]), ...toRecordKeys('users', [responsibleUserId])];
+}
+
+/** Returns the fields to store for the place with `placeId`, which is null for a new place. */
+function validatePlace(
+  transaction: RecordTransaction,
+  input: PlaceFields,
+  placeId: string | null,
+): PlaceFields {
+  const { name, type } = input;
+  const parentPlaceId = type === 'area' ? input.parentPlaceId : null;
+  const responsibleUserId = canHaveResponsibleUser(type) ? input.responsibleUserId : null;
+  const nameKey = foldText(name);
+  const isNameTaken = transaction
+    .queryRecords('places', 'companyId', transaction.companyId)
+    .some(
+      (place) =>
+        place.id !== placeId && place.parentPlaceId === parentPlaceId && foldText(place.name) === nameKey,
+    );
+  if (parentPlaceId) transaction.requireRecord('places', parentPlaceId);
+  if (isNameTaken) throw new OperationError('place_name_taken', { name });
+  if (responsibleUserId && !canHoldTools(transaction.getRecord('users', responsibleUserId)))
+    throw new OperationError('responsible_user_unavailable');
+  return { name, type, parentPlaceId, responsibleUserId };
+}
+
+function assertDepth(depth: number): void {
+  if (depth > MAX_PLACE_DEPTH) throw new OperationError('place_too_deep', { maximum: MAX_PLACE_DEPTH });
+}
+
+/** Creates a place. A refusal precedes the write. */
+export function addPlace(transaction: RecordTransaction, input: PlaceFields, index?: number): Place {
+  const fields = validatePlace(transaction, input, null);
+  assertDepth(listPlaceChain(transaction, fields.parentPlaceId).length + 1);
+  return transaction.createRecord('places', { ...fields, companyId: transaction.companyId }, index);
+}
+
+/** Throws unless `place` and its areas, together `placeIds`, can be inside `parentPlaceId`. */
+function assertMovable(
+  transaction: RecordTransaction,
+  place: Place,
+  placeIds: string[],
+  parentPlaceId: string | null,
+): void {
+  if (!parentPlaceId || parentPlaceId === place.parentPlaceId) return;
+  if (placeIds.includes(parentPlaceId)) throw new OperationError('place_cycle');
+  const getDepth = (placeId: string | null) => listPlaceChain(transaction, placeId).length;
+  assertDepth(Math.max(...placeIds.map(getDepth)) - getDepth(place.parentPlaceId) + getDepth(parentPlaceId));
+}
+
+export const createPlace = defineOperation({
+  schema: placeSchema,
+  roles: ['manager'],
+  listReads: listPlaceReads,
+  applyPayload(context, payload) {
+    addPlace(context, payload);
+  },
+});
+
+export const updatePlace = defineOperation({
+  schema: placeSchema.safeExtend({ placeId: idSchema }),
+  roles: ['manager'],
+  listReads: listPlaceReads,
+  applyPayload(context, { placeId, ...input }) {
+    const pendingLines = context.queryRecords('transferLines', 'state', 'pending');
+    const fields = validatePlace(context, input, placeId);
+    const place = context.requireRecord('places', placeId);
+    const placeIds = listPlaceIdsWithin(context, placeId);
+    const incomingLines = pendingLines.filter(
+      (line) => line.toType !== 'person' && placeIds.includes(line.toId),
+    );
+    const previousRootType = getRootPlace(context, placeId)?.type;
+    assertMovable(context, place, placeIds, fields.parentPlaceId);
+    context.updateRecord('places', placeId, fields);
+
+    // The type of the root decides a tool's status and who answers a transfer, so only an unused place changes it.
+    if (getRootPlace(context, placeId)?.type !== previousRootType) {
+      const tools = placeIds.flatMap((id) => context.queryRecords('tools', 'expectedPlaceId', id));
+      const projects = context.queryRecords('projects', 'jobsitePlaceId', placeId);
+      if (tools.length + projects.length + incomingLines.length > 0)
+        throw new OperationError('place_in_use', { name: place.name });
+    }
+    if (place.type === 'warehouse' && context.queryRecords('places', 'type', 'warehouse').length === 0)
+      throw new OperationError('last_warehouse');
+    for (const line of incomingLines) {
+      const receiverUserId = getReceiverUserId(context, line);
+      if (receiverUserId !== line.receiverUserId)
+        context.updateRecord('transferLines', line.id, { receiverUserId });
+    }
+  },
+});

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { labelCodeSchema } from '@/domain/codes/labelCodes';
+import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
+import { OperationError } from '@/domain/operations/errors';
+import type { RecordFields } from '@/domain/records/types';
+import { nameSchema } from '@/domain/schemas';
+
+import { contactSchema, listAddresses } from './addresses';
+import { assertAddressesFree, claimAddresses } from './contacts';
+import { assertInviteQuota, issueInvite } from './invites';
+import { LOCALES, ROLES, type User, type UserContact } from './types';
+
+export const USER_DEFAULTS = {
+  isAdmin: false,
+  locale: 'en',
+  status: 'active',
+  emailNotificationsEnabled: true,
+  sessionVersion: 1,
+  departure: null,
+} satisfies Partial<User>;
+
+export const personSchema = contactSchema.extend({
+  displayName: nameSchema,
+  role: z.enum(ROLES),
+  locale: z.enum(LOCALES),
+  badgeCode: labelCodeSchema,
+  sendsInvite: z.boolean().default(true),
+});
+
+/** Creates a user with their contact record and sign-in addresses. A refusal precedes the first write. */
+export function createUser(
+  transaction: RecordTransaction,
+  fields: Pick<User, 'displayName' | 'role' | 'badgeCode'> & Partial<RecordFields<'users'>>,
+  contactFields: Pick<UserContact, 'email' | 'phone' | 'joinedAt'>,
+  index?: number,
+): User {
+  const isBadgeTaken = transaction.queryRecords('users', 'badgeCode', fields.badgeCode).length > 0;
+  assertAddressesFree(transaction, contactFields, null);
+  if (isBadgeTaken) throw new OperationError('invalid_payload', { field: 'badgeCode' });
+  const user = transaction.createRecord(
+    'users',
+    { ...USER_DEFAULTS, companyId: transaction.companyId, ...fields },
+    index,
+  );
+  const contact = { ...contactFields, id: user.id, inviteId: null };
+  // The ID is new, so the write needs no read.
+  transaction.writeRecord('userContacts', contact);
+  claimAddresses(transaction, contact);
+  return user;
+}
+
+/**
+ * Creates an active person, who can hold tools before signing in, and invites them if they have an address.
+ * A refusal precedes the first write, so it can be one line of a larger operation.
+ */
+export function addPerson(
+  context: OperationContext,
+  { displayName, role, locale, badgeCode, email, phone, sendsInvite }: z.output<typeof personSchema>,
+  index?: number,
+): User {
+  const contactFields = { email, phone, joinedAt: null };
+  const isInvited = sendsInvite && listAddresses(contactFields).length > 0;
+  if (isInvited) assertInviteQuota(context, contactFields);
+  const user = createUser(context, { displayName, role, locale, badgeCode }, contactFields, index);
+  if (isInvited) issueInvite(context, user.id);
+  return user;
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import type { OperationContext } from '@/domain/operations/context';
+import { defineOperation } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { idSchema } from '@/domain/schemas';
+
+import type { User } from './types';
+
+export const userPayloadSchema = z.object({ userId: idSchema });
+
+/** Defines an operation of a manager on the user that `userId` names, whose status must be one of `statuses`. */
+export function defineUserOperation<Schema extends z.ZodType<{ userId: string }>>(options: {
+  schema: Schema;
+  statuses: readonly User['status'][];
+  applyToUser(context: OperationContext, user: User, payload: z.output<Schema>): void;
+}) {
+  return defineOperation({
+    schema: options.schema,
+    roles: ['manager'],
+    listReads: ({ userId }) => [
+      { collection: 'users', id: userId },
+      { collection: 'userContacts', id: userId },
+    ],
+    applyPayload(context, payload) {
+      const user = context.requireRecord('users', payload.userId);
+      if (!options.statuses.includes(user.status))
+        throw new OperationError('user_status_changed', { name: user.displayName });
+      options.applyToUser(context, user, payload);
+    },
+  });
+}
