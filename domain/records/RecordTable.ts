@@ -24,11 +24,23 @@ function getFieldValue(record: BaseRecord | undefined, field: string): unknown {
   return record?.[field as keyof BaseRecord];
 }
 
+/** Indexes a string, or each element of an array of strings. */
 function addToIndex(index: FieldIndex, value: unknown, record: BaseRecord): void {
-  if (typeof value !== 'string') return;
-  let matches = index.get(value);
-  if (!matches) index.set(value, (matches = new RecordSet()));
-  matches.setRecord(record.id, record);
+  if (typeof value === 'string') {
+    let matches = index.get(value);
+    if (!matches) index.set(value, (matches = new RecordSet()));
+    matches.setRecord(record.id, record);
+  } else if (Array.isArray(value)) {
+    for (const element of value) addToIndex(index, element, record);
+  }
+}
+
+function removeFromIndex(index: FieldIndex, value: unknown, id: string): void {
+  for (const element of Array.isArray(value) ? value : [value]) {
+    const matches = index.get(element);
+    matches?.setRecord(id, undefined);
+    if (matches?.recordsById.size === 0) index.delete(element);
+  }
 }
 
 /** One collection in memory. A field's index is built by its first query and then maintained per write. */
@@ -63,11 +75,7 @@ export class RecordTable {
     this.indexesByField.forEach((index, field) => {
       const previousValue = getFieldValue(previous, field);
       const value = getFieldValue(record, field);
-      if (previousValue !== value) {
-        const matches = index.get(previousValue);
-        matches?.setRecord(id, undefined);
-        if (matches?.recordsById.size === 0) index.delete(previousValue);
-      }
+      if (previousValue !== value) removeFromIndex(index, previousValue, id);
       if (record) addToIndex(index, value, record);
     });
   }
