@@ -52,6 +52,7 @@ export const pushRequestSchema = sessionSchema.extend({
         payload: z.unknown().default(null),
         schemaVersion: z.number().catch(0),
         occurredAt: z.number().catch(Number.MAX_SAFE_INTEGER),
+        minOccurredAt: z.number().optional().catch(undefined),
       }),
     )
     .min(1)

@@ -65,10 +65,19 @@ export type CollectionName = keyof RecordTypes;
 
 export type RecordFields<C extends CollectionName> = Omit<RecordTypes[C], keyof BaseRecord>;
 
-/** The fields of a collection that hold one string, which are the ones that can be queried. */
+/** The string arrays that can be queried. A query matches any of their elements. */
+const ARRAY_QUERY_FIELDS = ['aliasCodes'] as const;
+
+export function isArrayQueryField(field: string): boolean {
+  return ARRAY_QUERY_FIELDS.some((name) => name === field);
+}
+
+/** The fields of a collection that can be queried: those that hold one string, and `ARRAY_QUERY_FIELDS`. */
 export type QueryField<C extends CollectionName> = string &
   {
-    [F in keyof RecordTypes[C]]-?: RecordTypes[C][F] extends string | null ? F : never;
+    [F in keyof RecordTypes[C]]-?: RecordTypes[C][F] extends string | null
+      ? F
+      : F & (typeof ARRAY_QUERY_FIELDS)[number];
   }[keyof RecordTypes[C]];
 
 export interface RecordKey {

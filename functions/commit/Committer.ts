@@ -1,10 +1,12 @@
 import { RecordTransaction } from '@/domain/operations/context';
 import { RequestError, type SequenceState } from '@/domain/operations/protocol';
+import { isStorableId } from '@/domain/records/paths';
 import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/records/retention';
 import type { RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
 import { listQueuedEmailWrites } from '@/functions/email/queueEmails';
 
-import type { DatabaseWrite, RecordDatabase } from './RecordDatabase';
+import { normalizeJson } from './normalizeJson';
+import { DatabaseRefusalError, type DatabaseWrite, type RecordDatabase } from './RecordDatabase';
 import { RecordLoader } from './RecordLoader';
 
 const MAX_ATTEMPT_COUNT = 12;
@@ -51,13 +53,17 @@ function stampWrite(
   sequenceNumber: number,
   loader: RecordLoader,
 ): DatabaseWrite {
+  if (!isStorableId(record.id))
+    throw new DatabaseRefusalError(new RangeError(`A record ID in ${collection} is not a valid document ID`));
+  const isCreate = !loader.hasDocument(collection, record.id);
   const retention = isHistoryCollection(collection) && {
     replicaExpiresAt: getReplicaExpiresAt(collection, record),
   };
   return {
     collection,
-    record: { ...record, ...retention, sequenceNumber },
-    isCreate: !loader.hasDocument(collection, record.id),
+    record: normalizeJson({ ...record, ...retention, sequenceNumber }),
+    isCreate,
+    previousRecord: isCreate ? undefined : loader.getRecord(collection, record.id),
   };
 }
 
@@ -66,6 +72,10 @@ export class Committer {
   private readonly queueTailsByCompanyId = new Map<string, Promise<unknown>>();
 
   constructor(private readonly options: CommitterOptions) {}
+
+  getTime(): Timestamp {
+    return this.options.getTime();
+  }
 
   /** Commits of one company run in arrival order, so small ones cannot starve a large one in this instance. */
   commitPlan<Value>(companyId: string, planCommit: PlanCommit<Value>): Promise<Value> {

@@ -10,6 +10,8 @@ export interface SequenceSnapshot {
 export interface DatabaseWrite extends RecordWrite {
   /** A create fails the commit if the document exists. */
   isCreate: boolean;
+  /** The record that the write replaces, unless that is a tombstone. */
+  previousRecord?: BaseRecord;
 }
 
 export interface DatabaseCommit {
@@ -19,12 +21,19 @@ export interface DatabaseCommit {
   writes: DatabaseWrite[];
 }
 
+/** The database refused a read or a commit, and would refuse it again. Any other error is retryable. */
+export class DatabaseRefusalError extends Error {
+  constructor(cause: unknown) {
+    super('The database refused the request permanently', { cause });
+  }
+}
+
 /** The storage under the commit function: Firestore in production, memory in the simulation. */
 export interface RecordDatabase {
   readSequence(companyId: string): Promise<SequenceSnapshot | null>;
   /** Returns one entry per key, tombstones included. */
   readRecords(companyId: string, keys: RecordKey[]): Promise<(BaseRecord | undefined)[]>;
-  /** Returns the records whose `field` is any of `values`, tombstones included. */
+  /** Returns the records whose `field` is, or as an array contains, any of `values`. May return tombstones. */
   queryRecords(
     companyId: string,
     collection: CollectionName,

@@ -1,3 +1,4 @@
+import { isStorableId } from '@/domain/records/paths';
 import { RecordStore } from '@/domain/records/RecordStore';
 import { formatRecordKey } from '@/domain/records/types';
 import type { BaseRecord, CollectionName, QueryField, RecordKey, RecordReader } from '@/domain/records/types';
@@ -29,14 +30,16 @@ export class RecordLoader implements RecordReader {
   ) {}
 
   getRecord<C extends CollectionName>(collection: C, id: string | null | undefined) {
-    if (id && !this.existenceByKey.has(formatRecordKey(collection, id))) {
+    // No record can have an ID that is not storable, and such an ID must not reach a document path.
+    if (id && !this.existenceByKey.has(formatRecordKey(collection, id)) && isStorableId(id)) {
       this.missingKeys.set(formatRecordKey(collection, id), { collection, id });
       this.hasMissingReads = true;
     }
     return this.records.getRecord(collection, id);
   }
 
-  queryRecords<C extends CollectionName>(collection: C, field: QueryField<C>, value: string) {
+  queryRecords<C extends CollectionName>(collection: C, field: QueryField<C>, rawValue: string) {
+    const value = rawValue.toWellFormed();
     const fieldKey = `${collection}.${field}`;
     const queries = this.queriesByField.get(fieldKey) ?? {
       collection,

@@ -1,18 +1,103 @@
 import { chunk } from 'es-toolkit';
-import { GrpcStatus, type Firestore, type Timestamp } from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { SequenceState } from '@/domain/operations/protocol';
 import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/records/paths';
-import type { BaseRecord } from '@/domain/records/types';
+import { getDeletionTime, toRecord, TTL_FIELD } from '@/domain/records/retention';
+import { isArrayQueryField, type BaseRecord, type CollectionName } from '@/domain/records/types';
 
-import type { RecordDatabase } from './RecordDatabase';
+import { DatabaseRefusalError, type DatabaseCommit, type RecordDatabase } from './RecordDatabase';
+import { collectUniqueKeyChanges, getUniqueKeyPath, getUniqueValue, isUniqueField } from './uniqueKeys';
+import type { UniqueKeyDocument } from './uniqueKeys';
 
-const MAX_IN_FILTER_VALUE_COUNT = 30;
-const CONFLICT_STATUSES: unknown[] = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.ABORTED,
-];
+const MAX_DISJUNCTION_COUNT = 30;
+
+function hasStatus(error: unknown, ...statuses: GrpcStatus[]): boolean {
+  return error instanceof Error && 'code' in error && statuses.includes(error.code as GrpcStatus);
+}
+
+/** A read fails with `FAILED_PRECONDITION` when its index is not deployed. */
+function rethrowReadError(error: unknown): never {
+  const isPermanent = hasStatus(error, GrpcStatus.INVALID_ARGUMENT, GrpcStatus.FAILED_PRECONDITION);
+  throw isPermanent ? new DatabaseRefusalError(error) : error;
+}
+
+async function readDocuments(firestore: Firestore, paths: string[]) {
+  if (paths.length === 0) return [];
+  return firestore.getAll(...paths.map((path) => firestore.doc(path))).catch(rethrowReadError);
+}
+
+async function readRecordsAt(firestore: Firestore, paths: string[]): Promise<(BaseRecord | undefined)[]> {
+  return (await readDocuments(firestore, paths)).map((snapshot) => {
+    const document = snapshot.data();
+    return document && toRecord(document);
+  });
+}
+
+async function queryUniqueField(
+  firestore: Firestore,
+  companyId: string,
+  collection: CollectionName,
+  field: string,
+  values: string[],
+): Promise<BaseRecord[]> {
+  const keys = await readDocuments(
+    firestore,
+    values.map((value) => getUniqueKeyPath(companyId, collection, field, value)),
+  );
+  const records = await readRecordsAt(
+    firestore,
+    keys
+      .filter((key) => key.exists)
+      .map((key) => getRecordPath(companyId, collection, (key.data() as UniqueKeyDocument).recordId)),
+  );
+  const valueSet = new Set<string | null>(values);
+  return records.filter((record): record is BaseRecord => valueSet.has(getUniqueValue(record, field)));
+}
+
+function buildBatch(
+  firestore: Firestore,
+  companyId: string,
+  { previousSequence, nextSequence, writes }: DatabaseCommit,
+): WriteBatch {
+  const batch = firestore.batch();
+  const sequenceReference = firestore.doc(getSequencePath(companyId));
+  if (previousSequence) {
+    const lastUpdateTime = previousSequence.version as Timestamp;
+    batch.update(sequenceReference, { ...nextSequence }, { lastUpdateTime });
+  } else {
+    batch.create(sequenceReference, nextSequence);
+  }
+  for (const { collection, record, isCreate } of writes) {
+    const reference = firestore.doc(getRecordPath(companyId, collection, record.id));
+    const deletionTime = getDeletionTime(collection, record);
+    const document =
+      deletionTime === null ? record : { ...record, [TTL_FIELD]: Timestamp.fromMillis(deletionTime) };
+    // A root document gets no tombstone: its absence lets `create` decide a race between two companies.
+    if (record.isDeleted && isRootCollection(collection)) batch.delete(reference, { exists: !isCreate });
+    else if (isCreate) batch.create(reference, document);
+    else batch.set(reference, document);
+  }
+  for (const [path, key] of collectUniqueKeyChanges(companyId, writes)) {
+    if (key) batch.set(firestore.doc(path), key);
+    else batch.delete(firestore.doc(path));
+  }
+  return batch;
+}
+
+/** Returns whether `commit` creates a document that existed before it was planned, which no retry resolves. */
+async function hasIdCollision(firestore: Firestore, companyId: string, commit: DatabaseCommit) {
+  if (!commit.previousSequence) return false;
+  const createdPaths = commit.writes
+    .filter(({ collection, isCreate }) => isCreate && !isRootCollection(collection))
+    .map(({ collection, record }) => getRecordPath(companyId, collection, record.id));
+  const [sequence, ...documents] = await readDocuments(firestore, [
+    getSequencePath(companyId),
+    ...createdPaths,
+  ]);
+  const isUnchanged = sequence?.updateTime?.isEqual(commit.previousSequence.version as Timestamp);
+  return isUnchanged && documents.some((document) => document.exists);
+}
 
 export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
   return {
@@ -23,48 +108,44 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
         : null;
     },
 
-    async readRecords(companyId, keys) {
-      const references = keys.map(({ collection, id }) =>
-        firestore.doc(getRecordPath(companyId, collection, id)),
-      );
-      const snapshots = await firestore.getAll(...references);
-      return snapshots.map((snapshot) => snapshot.data() as BaseRecord | undefined);
-    },
+    readRecords: (companyId, keys) =>
+      readRecordsAt(
+        firestore,
+        keys.map(({ collection, id }) => getRecordPath(companyId, collection, id)),
+      ),
 
     async queryRecords(companyId, collection, field, values) {
+      if (isUniqueField(collection, field))
+        return queryUniqueField(firestore, companyId, collection, field, values);
       const reference = firestore.collection(getCollectionPath(companyId, collection));
+      const operator = isArrayQueryField(field) ? 'array-contains-any' : 'in';
       const snapshots = await Promise.all(
-        chunk(values, MAX_IN_FILTER_VALUE_COUNT).map((valueChunk) =>
-          reference.where(field, 'in', valueChunk).get(),
+        chunk(values, MAX_DISJUNCTION_COUNT).map((valueChunk) =>
+          reference.where(field, operator, valueChunk).get(),
         ),
-      );
-      return snapshots.flatMap((snapshot) => snapshot.docs.map((document) => document.data() as BaseRecord));
+      ).catch(rethrowReadError);
+      return snapshots.flatMap((snapshot) => snapshot.docs.map((document) => toRecord(document.data())));
     },
 
-    async commitWrites(companyId, { previousSequence, nextSequence, writes }) {
-      const batch = firestore.batch();
-      const sequenceReference = firestore.doc(getSequencePath(companyId));
-      if (previousSequence) {
-        batch.update(
-          sequenceReference,
-          { ...nextSequence },
-          { lastUpdateTime: previousSequence.version as Timestamp },
-        );
-      } else {
-        batch.create(sequenceReference, nextSequence);
-      }
-      for (const { collection, record, isCreate } of writes) {
-        const reference = firestore.doc(getRecordPath(companyId, collection, record.id));
-        // A root document gets no tombstone: its absence lets `create` decide a race between two companies.
-        if (record.isDeleted && isRootCollection(collection)) batch.delete(reference, { exists: !isCreate });
-        else if (isCreate) batch.create(reference, record);
-        else batch.set(reference, record);
+    async commitWrites(companyId, commit) {
+      let batch: WriteBatch;
+      try {
+        batch = buildBatch(firestore, companyId, commit);
+      } catch (error) {
+        // The SDK validates paths and values as they are added to the batch.
+        throw new DatabaseRefusalError(error);
       }
       try {
         await batch.commit();
         return true;
       } catch (error) {
-        if (error instanceof Error && 'code' in error && CONFLICT_STATUSES.includes(error.code)) return false;
+        const isPermanent =
+          hasStatus(error, GrpcStatus.INVALID_ARGUMENT) ||
+          (hasStatus(error, GrpcStatus.ALREADY_EXISTS) &&
+            (await hasIdCollision(firestore, companyId, commit)));
+        if (isPermanent) throw new DatabaseRefusalError(error);
+        if (hasStatus(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED))
+          return false;
         throw error;
       }
     },

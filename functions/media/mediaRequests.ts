@@ -29,6 +29,10 @@ function isAttached(record: PhotoRecord, reference: PhotoReference): boolean {
   return listPhotoUrls(record).some((url) => url.endsWith(formatPhotoPath(reference)));
 }
 
+function findPendingPhoto(record: PhotoRecord, { photoId }: PhotoReference) {
+  return record.pendingPhotos.find((photo) => photo.photoId === photoId);
+}
+
 /** Stores a photo that its record lists as pending for this user. An attached photo is never replaced. */
 export async function uploadMedia(request: MediaRequest, bytes: Buffer): Promise<void> {
   const { context, user, reference } = request;
@@ -39,11 +43,7 @@ export async function uploadMedia(request: MediaRequest, bytes: Buffer): Promise
   if (!contentType) throw new OperationError('photo_type_unsupported');
   const record = await requireVisibleRecord(request);
   if (isAttached(record, reference)) return;
-  if (
-    !record.pendingPhotos.some((photo) => photo.photoId === reference.photoId && photo.userId === user.id)
-  ) {
-    throw new OperationError('permission_denied');
-  }
+  if (findPendingPhoto(record, reference)?.userId !== user.id) throw new OperationError('permission_denied');
   await writeMediaFile(context.services.firestore, user.companyId, reference, {
     bytes,
     contentType,
@@ -51,13 +51,12 @@ export async function uploadMedia(request: MediaRequest, bytes: Buffer): Promise
   });
 }
 
+/** Returns a photo that a record visible to the user currently lists. */
 export async function downloadMedia(request: MediaRequest): Promise<MediaFile> {
-  await requireVisibleRecord(request);
-  const file = await readMediaFile(
-    request.context.services.firestore,
-    request.user.companyId,
-    request.reference,
-  );
+  const { context, user, reference } = request;
+  const record = await requireVisibleRecord(request);
+  const isListed = isAttached(record, reference) || findPendingPhoto(record, reference);
+  const file = isListed && (await readMediaFile(context.services.firestore, user.companyId, reference));
   if (!file) throw new OperationError('not_found');
   return file;
 }

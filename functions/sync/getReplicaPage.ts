@@ -9,8 +9,7 @@ import {
 } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
 import { getCollectionPath } from '@/domain/records/paths';
-import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/records/retention';
-import type { BaseRecord } from '@/domain/records/types';
+import { getReplicaExpiresAt, isHistoryCollection, toRecord } from '@/domain/records/retention';
 import { getReadScope } from '@/domain/records/visibility';
 import { assertSameSession, requireActiveUser, type Caller } from '@/functions/auth/access';
 import { readRecord } from '@/functions/commit/readRecord';
@@ -46,7 +45,7 @@ async function readPage(query: Query, { collection }: PageToken) {
   let pageLength = 0;
   let nextPageToken: PageToken | null = null;
   for (const [index, document] of snapshot.docs.entries()) {
-    const record = document.data() as BaseRecord;
+    const record = toRecord(document.data());
     if (!record.isDeleted) {
       const json = JSON.stringify(record);
       serializedRecords.push(json);

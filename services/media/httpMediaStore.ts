@@ -1,7 +1,9 @@
 import { OperationError, type Failure } from '@/domain/operations/errors';
 import {
   formatPhotoPath,
+  MAX_PHOTO_BYTES,
   MEDIA_REFUSAL_STATUS,
+  MEDIA_RESPONSE_HEADER,
   MEDIA_URL_PREFIX,
   parsePhotoPath,
 } from '@/domain/photos/photos';
@@ -12,12 +14,7 @@ const MEDIA_TIMEOUT_MS = 180_000;
 
 /** The client of the `media` Cloud Function. */
 export function createHttpMediaStore({ auth, functionsUrl }: FirebaseClients): MediaStore {
-  async function sendRequest(
-    method: string,
-    pathOrUrl: string,
-    expectedType: string,
-    body?: Uint8Array,
-  ): Promise<Uint8Array> {
+  async function sendRequest(method: string, pathOrUrl: string, body?: Uint8Array): Promise<Uint8Array> {
     const reference = parsePhotoPath(pathOrUrl);
     if (!reference) throw new OperationError('not_found');
     await auth.authStateReady();
@@ -33,15 +30,12 @@ export function createHttpMediaStore({ auth, functionsUrl }: FirebaseClients): M
         },
         signal: abortController.signal,
       });
+      // A captive portal can answer with any status and content type.
+      if (!response.headers.has(MEDIA_RESPONSE_HEADER))
+        throw new Error(`The response with status ${response.status} has no ${MEDIA_RESPONSE_HEADER} header`);
       if (response.status === MEDIA_REFUSAL_STATUS)
         throw new OperationError(((await response.json()) as Failure).code);
-      // A captive portal answers 200 with HTML.
-      const contentType = response.headers.get('Content-Type');
-      if (!response.ok || !contentType?.startsWith(expectedType)) {
-        throw new Error(
-          `Expected status 200 with ${expectedType}, received ${response.status} with ${contentType}`,
-        );
-      }
+      if (!response.ok) throw new Error(`Expected status 200, received ${response.status}`);
       return new Uint8Array(await response.arrayBuffer());
     } finally {
       clearTimeout(timer);
@@ -49,9 +43,13 @@ export function createHttpMediaStore({ auth, functionsUrl }: FirebaseClients): M
   }
 
   return {
-    upload: (file, path) =>
-      sendRequest('PUT', path, 'application/json', file).then(() => MEDIA_URL_PREFIX + path),
-    download: (url) => sendRequest('GET', url, 'image/'),
-    remove: async (url) => void (await sendRequest('DELETE', url, 'application/json')),
+    async upload(file, path) {
+      // The platform would refuse a much larger body before the function could name the cause.
+      if (file.length > MAX_PHOTO_BYTES) throw new OperationError('photo_too_large');
+      await sendRequest('PUT', path, file);
+      return MEDIA_URL_PREFIX + path;
+    },
+    download: (url) => sendRequest('GET', url),
+    remove: async (url) => void (await sendRequest('DELETE', url)),
   };
 }

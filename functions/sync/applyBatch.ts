@@ -1,0 +1,91 @@
+import { mapValues, sumBy } from 'es-toolkit';
+
+import { applyOperation, createRejection, type ParsedOperation } from '@/domain/operations/applyOperation';
+import { createFailure, type Failure } from '@/domain/operations/errors';
+import type { SequenceState, Session } from '@/domain/operations/protocol';
+import { isAnonymousOperation } from '@/domain/operations/registry';
+import { getResultId, toOperationResult } from '@/domain/operations/types';
+import type { OperationOutcome, OperationResult, StoredOperationResult } from '@/domain/operations/types';
+import { RecordOverlay } from '@/domain/records/RecordOverlay';
+import type { RecordReader, RecordWrite } from '@/domain/records/types';
+import { estimateValueBytes, estimateWriteBytes, MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
+import type { CommitPlan } from '@/functions/commit/Committer';
+import { normalizeJson } from '@/functions/commit/normalizeJson';
+
+/** Below the 500 KB limit of a stored value on the phone. It also limits one result. */
+export const MAX_RECORD_BYTES = 480_000;
+/** Leaves room for the sequence document and for the longer length prefixes of long strings. */
+const MAX_BATCH_BYTES = MAX_COMMIT_BYTES * 0.97;
+const SHORTENED_PARAM_LENGTH = 40;
+
+export interface BatchOutput {
+  results: OperationResult[];
+  unexpectedErrors: unknown[];
+}
+
+/** Returns the size of an operation's writes and result, or infinity when one of them is oversized. */
+function measureOperation(writes: RecordWrite[], result: StoredOperationResult): number {
+  return sumBy([...writes, { collection: 'operationResults' as const, record: result }], (write) => {
+    const byteCount = estimateWriteBytes(write);
+    return byteCount > MAX_RECORD_BYTES ? Infinity : byteCount;
+  });
+}
+
+function shortenFailure({ code, params }: Failure): Failure {
+  const shortParams = mapValues(params, (value) =>
+    typeof value === 'string' && value.length > SHORTENED_PARAM_LENGTH
+      ? `${value.slice(0, SHORTENED_PARAM_LENGTH)}…`
+      : value,
+  );
+  return { code, params: shortParams };
+}
+
+/** A large outcome keeps every rejected line, with shorter names in its messages. */
+function compactOutcome(outcome: OperationOutcome): OperationOutcome {
+  if (estimateValueBytes(outcome) <= MAX_RECORD_BYTES / 2) return outcome;
+  const rejectedLines = outcome.rejectedLines.map((line) => ({ ...line, error: shortenFailure(line.error) }));
+  return { ...outcome, rejectedLines };
+}
+
+/** Plans the commit of the longest prefix of `batch` that fits in one commit. The prefix is never empty. */
+export function applyBatch(
+  reader: RecordReader,
+  { companyId, userId }: Session,
+  batch: ParsedOperation[],
+  { sequenceNumber, committedAt }: SequenceState,
+  clockOffsetMs: number,
+): CommitPlan<BatchOutput> {
+  const overlay = new RecordOverlay(reader);
+  const environment = { reader: overlay, companyId, userId, now: committedAt, clockOffsetMs };
+  const output: BatchOutput = { results: [], unexpectedErrors: [] };
+  let batchBytes = 0;
+
+  for (const parsed of batch) {
+    const { clientId } = parsed.operation;
+    const resultFields = { id: getResultId(userId, clientId), userId, clientId, sequenceNumber };
+    const storedResult = overlay.getRecord('operationResults', resultFields.id);
+    if (storedResult) {
+      output.results.push(toOperationResult(storedResult));
+      // A stored result adds nothing to the commit. Counting it limits the size of the response.
+      if ((batchBytes += measureOperation([], storedResult)) > MAX_BATCH_BYTES) break;
+      continue;
+    }
+    let effect = applyOperation(parsed, environment);
+    let result: StoredOperationResult = { ...normalizeJson(compactOutcome(effect.outcome)), ...resultFields };
+    let operationBytes = measureOperation(effect.writes, result);
+    if (operationBytes > MAX_BATCH_BYTES) {
+      effect = createRejection(createFailure('payload_too_large'));
+      result = { ...effect.outcome, ...resultFields };
+      operationBytes = measureOperation([], result);
+    }
+    if ((batchBytes += operationBytes) > MAX_BATCH_BYTES) break;
+
+    for (const { collection, record } of effect.writes) overlay.writeRecord(collection, record);
+    if (effect.unexpectedError) output.unexpectedErrors.push(effect.unexpectedError);
+    if (!isAnonymousOperation(parsed.operation)) overlay.writeRecord('operationResults', result);
+    // Without a write there may be no commit, and the client must not wait for its sequence number.
+    else if (effect.writes.length === 0) result.sequenceNumber = sequenceNumber - 1;
+    output.results.push(toOperationResult(result));
+  }
+  return { writes: overlay.listWrites(), value: output };
+}

@@ -1,0 +1,153 @@
+import { describe, expect, test } from 'vitest';
+
+import { OperationError } from '@/domain/operations/errors';
+import { MAX_PHOTO_BYTES } from '@/domain/photos/photos';
+import { connectUser } from '@/tests/support/connectedClients';
+import { getTestServer, seedTestCompany } from '@/tests/support/emulator';
+import { pushOperation } from '@/tests/support/serverOperations';
+import { addTool } from '@/tests/support/testCompany';
+
+const JPEG_SIGNATURE = 'ffd8ffe0';
+const PNG_SIGNATURE = '89504e470d0a1a0a';
+const TOOL_PHOTO_PATH = 'tools/tool/photo';
+
+function createImage(byteCount, signature = JPEG_SIGNATURE) {
+  // The pattern's length does not divide the part size, so parts in the wrong order change the content.
+  const bytes = Buffer.alloc(byteCount, 'thirteen-long');
+  bytes.write(signature, 'hex');
+  return bytes;
+}
+
+/** Stores a tool, a certification and a message, each with the photo `photo` pending from `crew`. */
+function seedPendingPhotos() {
+  const photoFields = { photoUrl: null, pendingPhotos: [{ photoId: 'photo', userId: 'crew' }] };
+  return seedTestCompany((company) => {
+    addTool(company, { id: 'tool', ...photoFields });
+    company.addRecord('certifications', { id: 'card', userId: 'crew', ...photoFields });
+    const participantIds = ['crew', 'warehouse'];
+    company.addRecord('messages', { id: 'message', participantIds, at: company.now, ...photoFields });
+  });
+}
+
+function updateRecord(company, collection, id, changes) {
+  return getTestServer().committer.commitTransaction(company.companyId, (transaction) => {
+    transaction.updateRecord(collection, id, changes);
+  });
+}
+
+function expectRefusal(request, code) {
+  return expect(request).rejects.toMatchObject({ failure: { code } });
+}
+
+async function expectRetryableError(request, status) {
+  await expect(request).rejects.toThrow(`received ${status}`);
+  await expect(request).rejects.not.toBeInstanceOf(OperationError);
+}
+
+describe('upload', () => {
+  test.each([
+    ['a small JPEG', createImage(2000)],
+    ['a PNG of exactly one part', createImage(1_000_000, PNG_SIGNATURE)],
+    ['a JPEG of the maximum size', createImage(MAX_PHOTO_BYTES)],
+  ])('%s reaches another user unchanged', async (_name, image) => {
+    const company = await seedPendingPhotos();
+    const [crew, foreman] = await Promise.all(['crew', 'foreman'].map((id) => connectUser(company, id)));
+    const url = await crew.mediaStore.upload(image, TOOL_PHOTO_PATH);
+    expect(url).toBe('media:/tools/tool/photo');
+    expect(image.equals(await foreman.mediaStore.download(url))).toBe(true);
+  });
+
+  test('refuses other types and sizes, and stores nothing', async () => {
+    const { mediaStore } = await connectUser(await seedPendingPhotos(), 'crew');
+    for (const [bytes, code] of [
+      [createImage(MAX_PHOTO_BYTES + 1), 'photo_too_large'],
+      [createImage(MAX_PHOTO_BYTES * 5), 'photo_too_large'],
+      [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'photo_type_unsupported'],
+      [Buffer.alloc(0), 'photo_type_unsupported'],
+    ]) {
+      await expectRefusal(mediaStore.upload(bytes, TOOL_PHOTO_PATH), code);
+    }
+    await expectRefusal(mediaStore.download(TOOL_PHOTO_PATH), 'not_found');
+  });
+
+  test('the server checks the size itself', async () => {
+    const { clients } = await connectUser(await seedPendingPhotos(), 'crew');
+    const response = await fetch(`${clients.functionsUrl}/media/${TOOL_PHOTO_PATH}`, {
+      method: 'PUT',
+      body: createImage(MAX_PHOTO_BYTES + 1),
+      headers: {
+        Authorization: `Bearer ${await clients.auth.currentUser.getIdToken()}`,
+        'Content-Type': 'application/octet-stream',
+      },
+    });
+    expect(await response.json()).toMatchObject({ code: 'photo_too_large' });
+  });
+
+  test('requires a pending photo of the same user', async () => {
+    const company = await seedPendingPhotos();
+    const [crew, manager] = await Promise.all(['crew', 'manager'].map((id) => connectUser(company, id)));
+    await expectRefusal(manager.mediaStore.upload(createImage(100), TOOL_PHOTO_PATH), 'permission_denied');
+    await expectRefusal(crew.mediaStore.upload(createImage(100), 'tools/tool/other'), 'permission_denied');
+    await expectRefusal(crew.mediaStore.upload(createImage(100), 'tools/other/photo'), 'not_found');
+  });
+
+  test('a shorter second upload leaves no part of the first', async () => {
+    const { mediaStore } = await connectUser(await seedPendingPhotos(), 'crew');
+    await mediaStore.upload(createImage(1_500_000), TOOL_PHOTO_PATH);
+    await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
+    expect(await mediaStore.download(TOOL_PHOTO_PATH)).toHaveLength(100);
+  });
+
+  test('an attached photo can be neither replaced nor removed', async () => {
+    const company = await seedPendingPhotos();
+    const { mediaStore } = await connectUser(company, 'crew');
+    const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
+    const payload = { collection: 'tools', recordId: 'tool', photoId: 'photo', url };
+    expect(await pushOperation(company, 'crew', 'attachPhoto', payload)).toMatchObject({ status: 'applied' });
+    await mediaStore.upload(createImage(200), TOOL_PHOTO_PATH);
+    await expectRefusal(mediaStore.remove(url), 'permission_denied');
+    expect(await mediaStore.download(url)).toHaveLength(100);
+  });
+});
+
+describe('download', () => {
+  test.each([
+    ['certifications/card/photo', ['crew', 'foreman', 'manager']],
+    ['messages/message/photo', ['crew', 'warehouse']],
+  ])('%s is limited to %j', async (path, readerIds) => {
+    const company = await seedPendingPhotos();
+    for (const userId of ['crew', 'crew-2', 'foreman', 'warehouse', 'manager']) {
+      const { mediaStore } = await connectUser(company, userId);
+      if (userId === 'crew') await mediaStore.upload(createImage(100), path);
+      if (readerIds.includes(userId)) expect(await mediaStore.download(path)).toHaveLength(100);
+      else await expectRefusal(mediaStore.download(path), 'not_found');
+    }
+  });
+
+  test('is refused for another company, a signed-out phone and a disabled user', async () => {
+    const [company, otherCompany] = await Promise.all([seedPendingPhotos(), seedPendingPhotos()]);
+    const { mediaStore } = await connectUser(company, 'crew');
+    const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
+    await expectRefusal((await connectUser(otherCompany, 'manager')).mediaStore.download(url), 'not_found');
+    await expectRetryableError((await connectUser(company)).mediaStore.download(url), 401);
+    await updateRecord(company, 'users', 'crew', { status: 'disabled' });
+    await expectRetryableError(mediaStore.download(url), 403);
+  });
+
+  test('is refused once the record no longer lists the photo', async () => {
+    const company = await seedPendingPhotos();
+    const { mediaStore } = await connectUser(company, 'crew');
+    const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
+    await updateRecord(company, 'tools', 'tool', { pendingPhotos: [] });
+    await expectRefusal(mediaStore.download(url), 'not_found');
+  });
+});
+
+test('only its uploader removes a photo', async () => {
+  const company = await seedPendingPhotos();
+  const [crew, manager] = await Promise.all(['crew', 'manager'].map((id) => connectUser(company, id)));
+  const url = await crew.mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
+  await expectRefusal(manager.mediaStore.remove(url), 'permission_denied');
+  await crew.mediaStore.remove(url);
+  await expectRefusal(crew.mediaStore.download(url), 'not_found');
+});

@@ -1,0 +1,24 @@
+import { deleteApp } from 'firebase/app';
+import { onTestFinished } from 'vitest';
+
+import { createFirebaseTransport } from '@/services/backend/firebaseTransport';
+import { createHttpMediaStore } from '@/services/media/httpMediaStore';
+
+import { createTestClients } from './firebaseClients';
+
+/** Signs `userId` in with the client SDK, for the duration of the current test. */
+export async function connectUser(company, userId) {
+  const clients = await createTestClients(company, userId);
+  onTestFinished(() => deleteApp(clients.auth.app));
+  const session = { companyId: company.companyId, userId };
+  const transport = createFirebaseTransport(clients, session);
+  return {
+    clients,
+    session,
+    transport,
+    mediaStore: createHttpMediaStore(clients),
+    pushBatch: async (operations, requestFields = {}) =>
+      (await transport.pushOperations({ ...session, sentAt: Date.now(), operations, ...requestFields }))
+        .results,
+  };
+}
