@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { CalendarDate, Timestamp } from './records/types';
@@ -22,4 +23,9 @@ export function toCalendarDate(time: Date | Timestamp): CalendarDate {
 /** Returns the days from `startDate` to `endDate`. Both parse as UTC, where every day has the same length. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns noon of `date` in the device's time zone, which no change of daylight saving time moves to another day. */
+export function toLocalNoon(date: CalendarDate): Date {
+  return parseISO(`${date}T12:00`);
 }

@@ -24,7 +24,6 @@ export const certificationDetailsSchema = z
   })
   .refine(({ issuedOn, expiresOn }) => !issuedOn || !expiresOn || issuedOn <= expiresOn, {
     path: ['expiresOn'],
-    params: { messageKey: 'expiryBeforeIssue' },
   });
 
 export const cardRejectReasonSchema = createReasonSchema(CARD_REJECT_REASON_CODES);

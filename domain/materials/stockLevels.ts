@@ -1,4 +1,8 @@
+import { maxBy } from 'es-toolkit';
+
+import { getPlaceLabel, getRootPlace } from '@/domain/company/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { sortByText } from '@/domain/text';
 
 import { subtractQuantities, sumQuantities } from './quantity';
 import type { Bin, Item, Quantity, Reorder, StockMove } from './types';
@@ -6,6 +10,22 @@ import type { Bin, Item, Quantity, Reorder, StockMove } from './types';
 /** Returns the sum of the balances of the item's bins. */
 export function getItemTotal(reader: RecordReader, itemId: string): Quantity {
   return sumQuantities(reader.queryRecords('bins', 'itemId', itemId).map((bin) => bin.balance));
+}
+
+/** Lists the item's bins in the order of their places' names. */
+export function listItemBins(reader: RecordReader, itemId: string): (Bin & { placeLabel: string })[] {
+  const bins = reader
+    .queryRecords('bins', 'itemId', itemId)
+    .map((bin) => ({ ...bin, placeLabel: getPlaceLabel(reader, bin.placeId) }));
+  return sortByText(bins, (bin) => bin.placeLabel);
+}
+
+/** Returns the item's fullest bin inside a warehouse, which is the default for deliveries and moves. */
+export function findMainBin(reader: RecordReader, itemId: string): Bin | undefined {
+  const warehouseBins = reader
+    .queryRecords('bins', 'itemId', itemId)
+    .filter((bin) => getRootPlace(reader, bin.placeId)?.type === 'warehouse');
+  return maxBy(warehouseBins, (bin) => bin.balance);
 }
 
 export function isLowStock(item: Item, total: Quantity): boolean {

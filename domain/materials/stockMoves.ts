@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getPlaceLabel } from '@/domain/company/placeTree';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import type { NotificationContent } from '@/domain/notifications/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -53,12 +54,13 @@ function notifyOfClamp(context: OperationContext, bin: Bin, requestedQty: Quanti
   const recipientIds = [...listUserIdsWithRole(context, 'warehouse'), context.user.id];
   const placeName = getPlaceLabel(context, bin.placeId);
   const { name: itemName, unit } = context.requireRecord('items', bin.itemId);
-  notifyUsers(context, recipientIds, {
+  const content: NotificationContent = {
     kind: 'stock_clamped',
     targetType: 'bins',
     targetId: bin.id,
     params: { itemName, unit, placeName, requestedQty, balance: bin.balance },
-  });
+  };
+  notifyUsers(context, recipientIds, content, { includesActor: true });
 }
 
 /** Returns how much of `qty` can leave `source`. */

@@ -50,7 +50,6 @@ export default {
   },
   validation: {
     dateOutOfRange: 'Enter a year from 1950 to 2099',
-    expiryBeforeIssue: 'The expiry date is before the issue date',
   },
   reasons: {
     photo_unreadable: 'Photo is unreadable',

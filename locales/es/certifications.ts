@@ -52,7 +52,6 @@ export default {
   },
   validation: {
     dateOutOfRange: 'Escribe un año entre 1950 y 2099',
-    expiryBeforeIssue: 'El vencimiento es anterior a la emisión',
   },
   reasons: {
     photo_unreadable: 'La foto no se lee',

@@ -1,3 +1,30 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const stockCountDraftSlice = createSlice({ name: 'stockCountDraft', initialState: {}, reducers: {} });
+import type { Quantity } from '@/domain/materials/types';
+import type { Timestamp } from '@/domain/records/types';
+
+/** One counted bin. `id` is the bin's. */
+export interface CountedBin {
+  id: string;
+  countedQty: Quantity;
+  /** The phone's time, and the bin's `balance` and `changedAt`, when the quantity was entered. */
+  enteredAt: Timestamp;
+  seenBalance: Quantity;
+  seenChangedAt: Timestamp | null;
+}
+
+/** The bins of the stock count in progress, latest first. */
+export const stockCountDraftSlice = createSlice({
+  name: 'stockCountDraft',
+  initialState: { countedBins: [] as CountedBin[] },
+  reducers: {
+    setCountedBin(state, { payload }: PayloadAction<CountedBin>) {
+      state.countedBins = [payload, ...state.countedBins.filter(({ id }) => id !== payload.id)];
+    },
+    removeCountedBins(state, { payload: binIds }: PayloadAction<string[]>) {
+      state.countedBins = state.countedBins.filter(({ id }) => !binIds.includes(id));
+    },
+  },
+});
+
+export const { setCountedBin, removeCountedBins } = stockCountDraftSlice.actions;

@@ -1,5 +1,39 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Boxes from 'lucide-react-native/icons/boxes';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+
 import type { AreaModule } from '@/screens/AreaModule';
 
+import { BinScreen } from './BinScreen';
+import { CountStockScreen } from './CountStockScreen';
+import { ItemScreen } from './ItemScreen';
+import { ItemsScreen } from './ItemsScreen';
+import { MoveStockScreen } from './MoveStockScreen';
+import { ReceiveStockScreen } from './ReceiveStockScreen';
+import { ReorderSections } from './ReorderSections';
+import { ReordersScreen } from './ReordersScreen';
 import type { MaterialRoutes } from './routes';
 
-export const materialArea: AreaModule<MaterialRoutes> = { screens: {} };
+const WAREHOUSE_ITEM = { group: 'materials', roles: ['warehouse'] } as const;
+
+export const materialArea: AreaModule<MaterialRoutes> = {
+  screens: {
+    Bin: BinScreen,
+    Item: ItemScreen,
+    Items: ItemsScreen,
+    ReceiveStock: ReceiveStockScreen,
+    MoveStock: MoveStockScreen,
+    CountStock: CountStockScreen,
+    Reorders: ReordersScreen,
+  },
+  menuItems: [
+    { group: 'materials', icon: Boxes, labelKey: 'materials.title', target: ['Items'] },
+    { ...WAREHOUSE_ITEM, icon: PackagePlus, labelKey: 'materials.receiveTitle', target: ['ReceiveStock'] },
+    { ...WAREHOUSE_ITEM, icon: ArrowRightLeft, labelKey: 'materials.moveTitle', target: ['MoveStock'] },
+    { ...WAREHOUSE_ITEM, icon: ListChecks, labelKey: 'stockCount.title', target: ['CountStock'] },
+    { ...WAREHOUSE_ITEM, icon: ShoppingCart, labelKey: 'reorders.title', target: ['Reorders'] },
+  ],
+  homeSections: [{ order: 35, Component: ReorderSections, roles: ['warehouse'] }],
+};

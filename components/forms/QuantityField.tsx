@@ -1,0 +1,71 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { Column, Row } from '@/components/layout/Stack';
+import { colors, radii } from '@/components/theme/tokens';
+import { addQuantities, parseQuantity } from '@/domain/materials/quantity';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { IconButton } from './IconButton';
+import type { FormFieldProps } from './TextField';
+
+interface QuantityFieldProps extends Pick<FieldProps, 'label' | 'hint'> {
+  unit?: string;
+}
+
+/** A decimal input with step buttons, bound to a form field that `quantityTextSchema` parses. */
+export function FormQuantityField<Values extends FieldValues, Output>({
+  control,
+  name,
+  unit,
+  ...fieldProps
+}: FormFieldProps<Values, Output> & QuantityFieldProps) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const parsed = parseQuantity(value);
+  const quantity = typeof parsed === 'number' ? parsed : 0;
+
+  function stepQuantity(step: number): void {
+    onChange(String(Math.max(0, addQuantities(quantity, step))));
+  }
+
+  return (
+    <FieldFrame {...fieldProps} error={fieldState.error?.message}>
+      <Row gap="sm" style={styles.controls}>
+        <IconButton icon={Minus} label={t('materials.decrease')} onPress={() => stepQuantity(-1)} />
+        <Column isFlexible>
+          <TextInput
+            ref={ref}
+            mode="outlined"
+            aria-label={fieldProps.label}
+            inputMode="decimal"
+            enterKeyHint="done"
+            selectTextOnFocus
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            error={fieldState.invalid}
+            right={unit ? <TextInput.Affix text={unit} textStyle={styles.unit} /> : undefined}
+            outlineStyle={styles.outline}
+            style={styles.input}
+          />
+        </Column>
+        <IconButton icon={Plus} label={t('materials.increase')} onPress={() => stepQuantity(1)} />
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { alignItems: 'stretch' },
+  outline: { borderRadius: radii.card },
+  input: { fontSize: 22, fontWeight: '700' },
+  unit: { fontSize: 16, fontWeight: '400', color: colors.secondaryText },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RecordScanner, type ScanOutcome } from '@/components/scanner/RecordScanner';
+import { radii } from '@/components/theme/tokens';
+import type { CodeMatch } from '@/domain/codes';
+import type { Bin } from '@/domain/materials/types';
+import { useRecordView } from '@/hooks/data/useRecords';
+import { useToaster } from '@/hooks/data/useToaster';
+
+interface BinScannerProps {
+  hint: string;
+  isPaused?: boolean;
+  /** Returns the message that explains why `bin` cannot be used, or null. */
+  getRefusal?(bin: Bin): string | null;
+  onBin(bin: Bin): void;
+}
+
+/** A camera panel that accepts only bin labels. */
+export function BinScanner({ getRefusal, onBin, ...scannerProps }: BinScannerProps) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const pushToast = useToaster();
+
+  function handleMatch({ type, id }: CodeMatch): ScanOutcome {
+    const bin = type === 'bin' ? view.getRecord('bins', id) : undefined;
+    const refusal = bin && getRefusal?.(bin);
+    if (!bin || refusal) {
+      pushToast({ tone: 'warning', text: refusal ?? t('materials.notABin') });
+      return 'refused';
+    }
+    onBin(bin);
+    return 'added';
+  }
+
+  return <RecordScanner {...scannerProps} style={styles.scanner} onMatch={handleMatch} />;
+}
+
+const styles = StyleSheet.create({
+  scanner: { minHeight: 220, borderRadius: radii.card, overflow: 'hidden' },
+});

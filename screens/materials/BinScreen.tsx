@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import Boxes from 'lucide-react-native/icons/boxes';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { RowGroup } from '@/components/cards/Card';
+import { DetailRow } from '@/components/cards/DetailRow';
+import { Notice } from '@/components/feedback/Notice';
+import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
+import { Button } from '@/components/forms/Button';
+import { FormQuantityField } from '@/components/forms/QuantityField';
+import { FormSelectField } from '@/components/forms/SelectField';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Grid } from '@/components/layout/Stack';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
+import { getItemTotal, needsCount } from '@/domain/materials/stockLevels';
+import { toStockSource } from '@/domain/materials/stockMoves';
+import type { Bin, Item } from '@/domain/materials/types';
+import { FIELD_ROLES, hasRole } from '@/domain/people/roles';
+import { idSchema } from '@/domain/schemas';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useProjectChoice } from '@/screens/projects/useProjectChoice';
+import type { ScreenProps } from '@/screens/routes';
+
+import { BalanceCard } from './BalanceCard';
+import { formatAmount } from './formatAmount';
+import { RecentMoves } from './RecentMoves';
+import { useStockFailure } from './useStockFailure';
+
+/** A company without projects can still take materials. */
+function createTakeSchema(hasProjects: boolean) {
+  return z.object({
+    qty: positiveQuantityTextSchema,
+    projectId: hasProjects ? idSchema : idSchema.optional(),
+  });
+}
+
+function WarehouseActions({ bin: { id: binId, itemId } }: { bin: Bin }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const actions = [
+    { label: t('materials.receive'), onPress: () => navigate('ReceiveStock', { itemId, binId }) },
+    { label: t('materials.move'), onPress: () => navigate('MoveStock', { binId }) },
+    { label: t('stockCount.countBin'), onPress: () => navigate('CountStock', { binId }) },
+  ];
+  return (
+    <Grid minColumnWidth={90}>
+      {actions.map((action) => (
+        <Button key={action.label} variant="secondary" isCompact {...action} />
+      ))}
+    </Grid>
+  );
+}
+
+function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const placeLabel = useRecordSelector((view) => getPlaceLabel(view, bin.placeId));
+  const total = useRecordSelector((view) => getItemTotal(view, item.id));
+  const isInDoubt = useRecordSelector((view) => needsCount(view, bin));
+  const { projectOptions, defaultProjectId, rememberProject } = useProjectChoice();
+  const hasProjects = projectOptions.length > 0;
+  const { control, handleSubmit, reset, setError, formState } = useValidatedForm(
+    createTakeSchema(hasProjects),
+    {
+      qty: '',
+      projectId: defaultProjectId,
+    },
+  );
+  const { discardSheet } = useDiscardGuard(!!formState.dirtyFields.qty);
+  const [takeStock, isSubmitting] = useOperation('takeStock');
+  const showFailure = useStockFailure(setError);
+  const canTake = hasRole(user, ...FIELD_ROLES);
+
+  const submitTake = handleSubmit(async ({ qty, projectId }) => {
+    const successText = t('materials.taken', { amount: formatAmount(qty, item) });
+    const payload = { ...toStockSource(bin), qty, projectId };
+    if (!(await takeStock(payload, { successText, onFailure: showFailure }))) return;
+    if (projectId) rememberProject(projectId);
+    reset({ qty: '', projectId });
+    Keyboard.dismiss();
+  });
+
+  return (
+    <Screen
+      title={item.name}
+      subtitle={placeLabel}
+      footer={
+        canTake && (
+          <Button
+            icon={PackageMinus}
+            label={t('materials.take')}
+            isLoading={isSubmitting}
+            onPress={submitTake}
+          />
+        )
+      }
+    >
+      <BalanceCard icon={PackageOpen} label={t('materials.balance')} item={item} balance={bin.balance}>
+        <UnsyncedMark collection="bins" id={bin.id} />
+      </BalanceCard>
+      {isInDoubt && (
+        <Notice tone="warning" title={t('materials.needsCount')} message={t('materials.needsCountHint')} />
+      )}
+      {canTake && (
+        <FormQuantityField control={control} name="qty" label={t('materials.quantity')} unit={item.unit} />
+      )}
+      {canTake && hasProjects && (
+        <FormSelectField
+          control={control}
+          name="projectId"
+          label={t('projects.project')}
+          options={projectOptions}
+        />
+      )}
+      {hasRole(user, 'warehouse') && <WarehouseActions bin={bin} />}
+      <RowGroup>
+        <DetailRow
+          icon={Boxes}
+          label={t('materials.allBins')}
+          value={formatAmount(total, item)}
+          onPress={() => navigation.navigate('Item', { itemId: item.id })}
+        />
+      </RowGroup>
+      <RecentMoves binId={bin.id} item={item} />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+export function BinScreen({ route }: ScreenProps<'Bin'>) {
+  const { t } = useTranslation();
+  const bin = useRecord('bins', route.params.binId);
+  const item = useRecord('items', bin?.itemId);
+  if (!bin || !item) return <MissingRecordScreen title={t('materials.bin')} />;
+  return <BinDetail key={bin.id} bin={bin} item={item} />;
+}

@@ -1,0 +1,42 @@
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/forms/Button';
+import { FormQuantityField } from '@/components/forms/QuantityField';
+import { Sheet } from '@/components/sheets/Sheet';
+import type { Quantity } from '@/domain/materials/types';
+import { useRecord } from '@/hooks/data/useRecords';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+
+interface QuantitySheetProps {
+  itemId: string;
+  subtitle?: string;
+  label: string;
+  schema: z.ZodType<Quantity, string>;
+  initialQty: Quantity | undefined;
+  onSave(qty: Quantity): unknown;
+  onClose(): void;
+}
+
+/** Asks for one quantity of an item. */
+export function QuantitySheet({
+  itemId,
+  label,
+  schema,
+  initialQty,
+  onSave,
+  ...sheetProps
+}: QuantitySheetProps) {
+  const { t } = useTranslation();
+  const item = useRecord('items', itemId);
+  const { control, handleSubmit } = useValidatedForm(z.object({ qty: schema }), {
+    qty: String(initialQty ?? ''),
+  });
+  return (
+    <Sheet {...sheetProps} icon={PackageOpen} title={item?.name ?? label}>
+      <FormQuantityField control={control} name="qty" label={label} unit={item?.unit} />
+      <Button label={t('common.save')} onPress={handleSubmit(({ qty }) => onSave(qty))} />
+    </Sheet>
+  );
+}

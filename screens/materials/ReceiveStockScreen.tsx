@@ -1,0 +1,133 @@
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { RowGroup } from '@/components/cards/Card';
+import { SwitchRow } from '@/components/cards/MenuRow';
+import { Button } from '@/components/forms/Button';
+import { FormQuantityField } from '@/components/forms/QuantityField';
+import { FormSelectField } from '@/components/forms/SelectField';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
+import { Screen } from '@/components/layout/Screen';
+import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
+import { findOpenReorder, findMainBin, getOutstandingQty } from '@/domain/materials/stockLevels';
+import type { Bin } from '@/domain/materials/types';
+import type { RecordReader } from '@/domain/records/types';
+import { idSchema } from '@/domain/schemas';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useRecord, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import type { ScreenProps } from '@/screens/routes';
+
+import { BinScanner } from './BinScanner';
+import { formatAmount } from './formatAmount';
+import type { MaterialRoutes } from './routes';
+import { useItemOptions } from './useItems';
+import { useStockDestination } from './useStockDestination';
+
+const receiveFormSchema = z.object({ itemId: idSchema, placeId: idSchema, qty: positiveQuantityTextSchema });
+
+const EMPTY_VALUES = { itemId: '', placeId: '', qty: '' };
+
+function getInitialValues(reader: RecordReader, params: MaterialRoutes['ReceiveStock']) {
+  if (!params) return EMPTY_VALUES;
+  const { itemId, binId } = params;
+  const bin = reader.getRecord('bins', binId) ?? findMainBin(reader, itemId);
+  const reorder = findOpenReorder(reader, itemId);
+  const qty = reorder?.state === 'ordered' ? String(getOutstandingQty(reorder)) : '';
+  return { itemId, placeId: bin?.placeId ?? '', qty };
+}
+
+export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProps<'ReceiveStock'>) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const itemOptions = useItemOptions();
+  const placeOptions = usePlaceOptions();
+  const form = useValidatedForm(receiveFormSchema, getInitialValues(view, params));
+  const { control, handleSubmit, reset, setValue, formState } = form;
+  const [itemId, placeId] = useWatch({ control, name: ['itemId', 'placeId'] });
+  const [scannedBinId, setScannedBinId] = useState(params?.binId);
+  const [isScanning, setIsScanning] = useState(!params);
+  const [isPartOfOrder, setIsPartOfOrder] = useState(true);
+  const item = useRecord('items', itemId);
+  const { destination, destinationHint, renewBinCode } = useStockDestination(item, placeId, scannedBinId);
+  const reorder = useRecordSelector((currentView) => findOpenReorder(currentView, itemId));
+  const order = reorder?.state === 'ordered' ? reorder : undefined;
+  const { discardSheet, allowLeaving } = useDiscardGuard(!!formState.dirtyFields.qty);
+  const [receiveStock, isSubmitting] = useOperation('receiveStock');
+
+  function selectBin(scannedBin: Bin): void {
+    setValue('itemId', scannedBin.itemId, { shouldValidate: true });
+    setValue('placeId', scannedBin.placeId, { shouldValidate: true });
+    setScannedBinId(scannedBin.id);
+    setIsScanning(false);
+  }
+
+  const submitReceipt = handleSubmit(async ({ qty }) => {
+    const reorderId = isPartOfOrder ? order?.id : null;
+    const payload = { itemId, qty, reorderId, to: destination };
+    const successText = t('materials.received', { amount: formatAmount(qty, item) });
+    if (!(await receiveStock(payload, { successText }))) return;
+    reset(EMPTY_VALUES);
+    renewBinCode();
+    if (params) {
+      allowLeaving();
+      navigation.goBack();
+    } else {
+      // A delivery usually has several items, so the form returns to the camera.
+      setIsScanning(true);
+      setIsPartOfOrder(true);
+    }
+  });
+
+  return (
+    <Screen
+      title={t('materials.receiveTitle')}
+      footer={
+        <Button
+          icon={PackagePlus}
+          label={t('materials.receive')}
+          isLoading={isSubmitting}
+          onPress={submitReceipt}
+        />
+      }
+    >
+      {isScanning ? (
+        <BinScanner hint={t('materials.scanDestinationHint')} onBin={selectBin} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon={ScanLine}
+          label={t('materials.scanBin')}
+          onPress={() => setIsScanning(true)}
+        />
+      )}
+      <FormSelectField control={control} name="itemId" label={t('materials.item')} options={itemOptions} />
+      <FormQuantityField control={control} name="qty" label={t('materials.quantity')} unit={item?.unit} />
+      <FormSelectField
+        control={control}
+        name="placeId"
+        label={t('materials.place')}
+        options={placeOptions}
+        hint={destinationHint}
+      />
+      {order && (
+        <RowGroup>
+          <SwitchRow
+            icon={Truck}
+            label={t('materials.againstOrder')}
+            detail={t('reorders.expected', { amount: formatAmount(getOutstandingQty(order), item) })}
+            value={isPartOfOrder}
+            onChange={setIsPartOfOrder}
+          />
+        </RowGroup>
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}

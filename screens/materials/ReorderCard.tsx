@@ -1,0 +1,45 @@
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, type ListCardProps } from '@/components/cards/ListCard';
+import { StatusPill } from '@/components/cards/StatusPill';
+import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
+import { getItemTotal, getOutstandingQty } from '@/domain/materials/stockLevels';
+import type { Reorder } from '@/domain/materials/types';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+
+import { formatAmount } from './formatAmount';
+
+const DRAFT_APPEARANCE = { icon: ShoppingCart, tone: 'warning', labelKey: 'reorders.toOrder' } as const;
+const ORDERED_APPEARANCE = { icon: Truck, tone: 'info', labelKey: 'reorders.expected' } as const;
+
+export function ReorderCard({ reorder, ...cardProps }: { reorder: Reorder } & Partial<ListCardProps>) {
+  const { t } = useTranslation();
+  const item = useRecord('items', reorder.itemId);
+  const total = useRecordSelector((view) => getItemTotal(view, reorder.itemId));
+  if (!item) return null;
+  const { qty, receivedQty } = reorder;
+  const { labelKey, ...appearance } = reorder.state === 'draft' ? DRAFT_APPEARANCE : ORDERED_APPEARANCE;
+  return (
+    <ListCard
+      {...appearance}
+      testID={`reorder-${item.sku}`}
+      title={item.name}
+      subtitle={t('reorders.stockLevel', { amount: formatAmount(total, item), minQty: item.minQty })}
+      pills={
+        <>
+          <StatusPill
+            {...appearance}
+            label={t(labelKey, { amount: formatAmount(getOutstandingQty(reorder), item) })}
+          />
+          {receivedQty > 0 && (
+            <StatusPill tone="neutral" label={t('reorders.partlyReceived', { qty, receivedQty })} />
+          )}
+          <UnsyncedMark collection="reorders" id={reorder.id} />
+        </>
+      }
+      {...cardProps}
+    />
+  );
+}

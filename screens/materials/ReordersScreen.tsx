@@ -1,0 +1,125 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/forms/Button';
+import { ChoiceGroup } from '@/components/forms/Choice';
+import { IconButton } from '@/components/forms/IconButton';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { Column, Row } from '@/components/layout/Stack';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
+import type { Quantity, Reorder } from '@/domain/materials/types';
+import { hasRole } from '@/domain/people/roles';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+import { QuantitySheet } from './QuantitySheet';
+import { ReorderCard } from './ReorderCard';
+import type { OpenReorderState } from './routes';
+import { useReorders } from './useReorders';
+
+const OPEN_STATES: OpenReorderState[] = ['draft', 'ordered'];
+
+export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
+  const { t } = useTranslation();
+  const canEdit = hasRole(useCurrentUser(), 'warehouse');
+  const shownState = route.params?.reorderState ?? 'draft';
+  const reordersByState = { draft: useReorders('draft'), ordered: useReorders('ordered') };
+  const [sheet, setSheet] = useState<{ kind: 'edit' | 'discard'; reorder: Reorder } | null>(null);
+  const sheetItem = useRecord('items', sheet?.reorder.itemId);
+  const [setReorderQty] = useOperation('setReorderQty');
+  const [markOrdered] = useOperation('markReorderOrdered');
+  const [discardReorder] = useOperation('discardReorder');
+  const closeSheet = () => setSheet(null);
+
+  async function saveQuantity(reorderId: string, qty: Quantity): Promise<void> {
+    if (await setReorderQty({ reorderId, qty })) closeSheet();
+  }
+
+  function renderActions(reorder: Reorder) {
+    const { id: reorderId, itemId, qty } = reorder;
+    const isDraft = reorder.state === 'draft';
+    return (
+      <Row gap="sm">
+        <IconButton
+          icon={Trash}
+          label={t('common.discard')}
+          onPress={() => setSheet({ kind: 'discard', reorder })}
+        />
+        {isDraft && (
+          <IconButton
+            icon={Pencil}
+            label={t('reorders.editQuantity')}
+            onPress={() => setSheet({ kind: 'edit', reorder })}
+          />
+        )}
+        <Column isFlexible>
+          <Button
+            isCompact
+            label={t(isDraft ? 'reorders.markOrdered' : 'materials.receive')}
+            onPress={() =>
+              isDraft
+                ? markOrdered({ reorderId, qty }, { successText: t('reorders.markedOrdered') })
+                : navigation.navigate('ReceiveStock', { itemId })
+            }
+          />
+        </Column>
+      </Row>
+    );
+  }
+
+  return (
+    <Screen title={t('reorders.title')} isScrollable={false}>
+      <CardList
+        data={reordersByState[shownState]}
+        ListHeaderComponent={
+          <ChoiceGroup
+            layout="chip"
+            label={t('reorders.title')}
+            options={OPEN_STATES.map((id) => ({
+              id,
+              label: `${t(`reorders.${id}.filter`)} · ${reordersByState[id].length}`,
+            }))}
+            value={shownState}
+            onChange={(reorderState) => navigation.setParams({ reorderState })}
+          />
+        }
+        renderItem={({ item }) => <ReorderCard reorder={item} footer={canEdit && renderActions(item)} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={ShoppingCart}
+            title={t(`reorders.${shownState}.empty`)}
+            message={t(`reorders.${shownState}.emptyHint`)}
+          />
+        }
+      />
+      {sheet?.kind === 'edit' && (
+        <QuantitySheet
+          itemId={sheet.reorder.itemId}
+          label={t('materials.quantity')}
+          schema={positiveQuantityTextSchema}
+          initialQty={sheet.reorder.qty}
+          onSave={(qty) => saveQuantity(sheet.reorder.id, qty)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'discard' && (
+        <ConfirmSheet
+          title={t('reorders.discardTitle')}
+          subtitle={sheetItem?.name}
+          message={t('reorders.discardHint')}
+          confirmLabel={t('common.discard')}
+          isDestructive
+          onConfirm={() => discardReorder({ reorderId: sheet.reorder.id })}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
