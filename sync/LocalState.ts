@@ -1,35 +1,55 @@
+import { noop } from 'es-toolkit';
+
+import { OperationError } from '@/domain/operations/errors';
 import type { OperationResult } from '@/domain/operations/types';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { Outbox } from './outbox/Outbox';
 import { listFailures, needsReplay } from './outbox/outboxItem';
+import { PhotoFiles } from './photos/PhotoFiles';
 import type { ChangeBatch, SyncDependencies } from './ports';
 import type { Replica } from './replica/Replica';
 import { ReplicaStorage } from './replica/ReplicaStorage';
+import { RetryTimer } from './RetryTimer';
 import { SerialQueue } from './SerialQueue';
 import { OptimisticView } from './view/OptimisticView';
 
-/** Keeps the outbox, the replica and the view consistent with each other, in memory and in storage. */
+const STORAGE_BACKOFF = { baseDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
+/** Keeps the search for orphaned photos out of the start of the app. */
+const PHOTO_CLEANUP_DELAY_MS = 5 * SECOND_MS;
+
+/** Keeps the outbox, the replica, the view and the photo files consistent, in memory and in storage. */
 export class LocalState {
   readonly outbox: Outbox;
+  readonly photoFiles: PhotoFiles;
   replica: Replica | null = null;
   view: OptimisticView | null = null;
-  /** Set once the stored replica was deleted to make room for the outbox. It then lives in memory only. */
+  /** True while storage refuses the replica. The stored one is then older than the one in memory, or absent. */
   isStorageFull = false;
+  /** A closed state starts no write, because another client may have opened the same storage. */
+  isClosed = false;
   private readonly replicaStorage: ReplicaStorage;
   private readonly storageQueue = new SerialQueue();
+  private readonly saveRetryTimer: RetryTimer;
   private isSaveScheduled = false;
+  private cancelPhotoCleanup: () => void = noop;
 
   constructor(
     private readonly dependencies: SyncDependencies,
     readonly reportChange: () => void,
   ) {
     this.outbox = new Outbox(dependencies.keyValueStore, dependencies.session);
+    this.photoFiles = new PhotoFiles(dependencies, this);
     this.replicaStorage = new ReplicaStorage(dependencies.keyValueStore, dependencies.session);
+    this.saveRetryTimer = new RetryTimer(dependencies, STORAGE_BACKOFF);
   }
 
   async loadState(): Promise<void> {
-    const [replica] = await Promise.all([this.replicaStorage.loadReplica(), this.outbox.loadItems()]);
-    this.setReplica(replica);
+    // The reads are sequential, because AsyncStorage merges concurrent ones and fails them together.
+    await this.outbox.loadItems();
+    this.setReplica(await this.replicaStorage.loadReplica());
+    // The save deletes the pages and the finished items that a killed process left behind.
+    this.scheduleSave();
   }
 
   /** Applies `batch` to `replica`, which becomes the current replica if it is a newly loaded one. */
@@ -48,67 +68,123 @@ export class LocalState {
 
   applyResults(results: readonly OperationResult[]): void {
     const cursor = this.replica?.cursor ?? 0;
-    const endsReplay = this.outbox
-      .recordResults(results)
-      .some((result) => result.status === 'rejected' || result.sequenceNumber <= cursor);
-    if (endsReplay) this.view?.rebaseItems([], this.outbox.listItems());
-    this.scheduleSave();
+    const newResults = this.outbox.recordResults(results);
+    if (newResults.some((result) => result.status === 'rejected' || result.sequenceNumber <= cursor))
+      this.rebaseView();
+    if (newResults.length > 0) this.scheduleSave();
   }
 
-  /** Runs `writeOutbox`. If storage refuses, deletes the stored replica, which can be rebuilt, and retries. */
+  rebaseView(): void {
+    this.view?.rebaseItems([], this.outbox.listItems());
+  }
+
+  /**
+   * Runs `writeOutbox`, which throws `OperationError` when storage refuses. Before each retry it deletes more of
+   * what the server can send again: first the cached photos, then the stored replica.
+   */
   async writeWithPriority(writeOutbox: () => Promise<void>): Promise<void> {
-    try {
-      await writeOutbox();
-    } catch {
-      this.isStorageFull = true;
-      await this.storageQueue.runTask(() => this.replicaStorage.deleteReplica());
-      await writeOutbox();
+    for (const freeSpace of [() => this.photoFiles.evictPhotos(0), () => this.evictStoredReplica()]) {
+      try {
+        return await writeOutbox();
+      } catch (error) {
+        if (!(error instanceof OperationError)) throw error;
+        await freeSpace().catch(noop);
+      }
     }
+    // The replica is stored again at once if it still fits, as it does when the write was refused anyway.
+    await writeOutbox().finally(() => this.retrySave());
   }
 
+  /** Deletes the company's data and keeps the outbox with its photos. */
   async clearReplica(): Promise<void> {
     this.setReplica(null);
     this.reportChange();
-    await this.storageQueue.runTask(() => this.replicaStorage.deleteReplica());
+    await Promise.all([
+      this.storageQueue.runTask(() => this.replicaStorage.deleteReplica()),
+      this.photoFiles.deleteOrphans(),
+    ]);
   }
 
   /** Reports a change and stores it soon. Changes that arrive during a save share the next one. */
   scheduleSave(): void {
     this.reportChange();
-    if (this.isSaveScheduled) return;
+    if (this.isSaveScheduled || this.isClosed) return;
     this.isSaveScheduled = true;
-    // A failed save leaves the previous consistent state in storage, and the next save repeats its writes.
-    this.storageQueue.runTask(() => this.saveState()).then(this.reportChange, this.reportChange);
+    void this.storageQueue
+      .runTask(() => this.saveState())
+      .catch(() => this.handleSaveFailure())
+      .then(this.reportChange);
   }
 
-  waitUntilSaved(): Promise<void> {
-    return this.storageQueue.waitUntilIdle();
+  /** Repeats a refused save without waiting for its backoff. */
+  retrySave(): void {
+    if (!this.isStorageFull) return;
+    this.saveRetryTimer.cancelRetry();
+    this.scheduleSave();
+  }
+
+  /** Resolves once every write that was started has ended. */
+  async closeState(): Promise<void> {
+    this.isClosed = true;
+    this.saveRetryTimer.cancelRetry();
+    this.cancelPhotoCleanup();
+    await Promise.all([this.storageQueue.waitUntilIdle(), this.photoFiles.waitUntilIdle()]);
   }
 
   private setReplica(replica: Replica | null): void {
+    const { session, clock } = this.dependencies;
     this.replica = replica;
-    this.view = replica && new OptimisticView(this.dependencies.session, replica);
-    this.view?.rebaseItems([], this.outbox.listItems());
+    this.view = replica && new OptimisticView(session, replica);
+    this.rebaseView();
+    this.cancelPhotoCleanup();
+    if (replica)
+      this.cancelPhotoCleanup = clock.startTimer(
+        () => this.cleanUpPhotos().catch(noop),
+        PHOTO_CLEANUP_DELAY_MS,
+      );
+  }
+
+  private async cleanUpPhotos(): Promise<void> {
+    // A newer release may be able to read an unreadable item, whose photos look like orphans until then.
+    if (this.outbox.subsets.unreadable.size > 0) return;
+    await Promise.all([this.photoFiles.deleteOrphans(), this.photoFiles.evictPhotos()]);
+  }
+
+  private evictStoredReplica(): Promise<void> {
+    return this.storageQueue.runTask(() => {
+      this.handleSaveFailure();
+      return this.replicaStorage.deleteReplica();
+    });
+  }
+
+  /** A failed save leaves the previous consistent state in storage, and the retry repeats its writes. */
+  private handleSaveFailure(): void {
+    this.isStorageFull = true;
+    if (!this.saveRetryTimer.isWaiting && !this.isClosed)
+      this.saveRetryTimer.scheduleRetry(() => this.scheduleSave());
   }
 
   /** The order (results, pages, manifest, item deletion) keeps every intermediate stored state consistent. */
   private async saveState(): Promise<void> {
     this.isSaveScheduled = false;
-    const { replica, outbox } = this;
-    if (replica && !this.isStorageFull)
-      await this.replicaStorage.saveReplica(replica, () => outbox.saveChanges());
+    const { replica, outbox, replicaStorage } = this;
+    if (replica && !this.saveRetryTimer.isWaiting)
+      await replicaStorage
+        .saveReplica(replica, () => outbox.saveChanges())
+        .catch(() => this.handleSaveFailure());
     // Without a stored replica, deleting finished items comes first, because it frees space for the results.
-    await this.deleteFinishedItems(this.replicaStorage.storedCursor ?? replica?.cursor ?? 0);
+    await this.deleteFinishedItems(replicaStorage.storedCursor ?? replica?.cursor ?? 0);
     await outbox.saveChanges();
+    if (this.saveRetryTimer.isWaiting) return;
+    this.isStorageFull = false;
+    this.saveRetryTimer.resetBackoff();
   }
 
   private deleteFinishedItems(cursor: number): Promise<void> {
     return this.outbox.deleteItems(
-      this.outbox
-        .listItems()
-        .filter(
-          (item) => !needsReplay(item, cursor) && item.photos.length === 0 && listFailures(item).length === 0,
-        ),
+      Array.from(this.outbox.subsets.answered.values()).filter(
+        (item) => !needsReplay(item, cursor) && item.photos.length === 0 && listFailures(item).length === 0,
+      ),
     );
   }
 }

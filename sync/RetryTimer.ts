@@ -1,14 +1,16 @@
 import type { SyncDependencies } from './ports';
 
-const BASE_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 30_000;
+const NETWORK_BACKOFF = { baseDelayMs: 500, maxDelayMs: 30_000 };
 
 /** Schedules one retry at a time, with exponential backoff and jitter. */
 export class RetryTimer {
   failureCount = 0;
   private cancelTimer: (() => void) | null = null;
 
-  constructor(private readonly dependencies: Pick<SyncDependencies, 'clock' | 'getRandomFraction'>) {}
+  constructor(
+    private readonly dependencies: Pick<SyncDependencies, 'clock' | 'getRandomFraction'>,
+    private readonly backoff = NETWORK_BACKOFF,
+  ) {}
 
   get isWaiting(): boolean {
     return this.cancelTimer !== null;
@@ -16,7 +18,7 @@ export class RetryTimer {
 
   scheduleRetry(runRetry: () => void): void {
     const { clock, getRandomFraction } = this.dependencies;
-    const maxDelayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    const delayMs = Math.min(this.backoff.baseDelayMs * 2 ** this.failureCount, this.backoff.maxDelayMs);
     this.failureCount += 1;
     this.cancelRetry();
     this.cancelTimer = clock.startTimer(
@@ -24,7 +26,7 @@ export class RetryTimer {
         this.cancelTimer = null;
         runRetry();
       },
-      (maxDelayMs * (1 + getRandomFraction())) / 2,
+      (delayMs * (1 + getRandomFraction())) / 2,
     );
   }
 

@@ -1,13 +1,21 @@
+import { noop } from 'es-toolkit';
+
 import { OperationError } from '@/domain/operations/errors';
 import { SCHEMA_VERSION, type Operation, type OperationOutcome } from '@/domain/operations/types';
+import type { PhotoReference } from '@/domain/photos/photos';
 import type { CollectionName, RecordTypes } from '@/domain/records/types';
 
 import type { LocalState } from './LocalState';
 import { createOutboxItem } from './outbox/createOutboxItem';
-import type { OutboxItem } from './outbox/outboxItem';
-import type { LocalPhoto, PhotoFiles } from './photos/PhotoFiles';
+import { listSupersededDetections } from './outbox/listSupersededDetections';
+import { toOperation, type OutboxItem } from './outbox/outboxItem';
+import type { LocalPhoto } from './photos/PhotoFiles';
 import type { SyncDependencies } from './ports';
 import { SerialQueue } from './SerialQueue';
+import type { OperationPreview, OptimisticView } from './view/OptimisticView';
+
+/** The number of unsent anonymous items at which superseded ones are first deleted. */
+export const MIN_COMPACTION_ITEM_COUNT = 25;
 
 /** An operation that is stored in the outbox and visible in the view. */
 export interface Submission {
@@ -17,39 +25,58 @@ export interface Submission {
   listWrittenRecords<C extends CollectionName>(collection: C): RecordTypes[C][];
 }
 
+function assertAccepted({ outcome, unexpectedError }: OperationPreview): void {
+  if (unexpectedError) throw unexpectedError;
+  if (outcome.error) throw new OperationError(outcome.error.code, outcome.error.params);
+}
+
 /** Applies the user's actions to the outbox, one at a time. Methods throw `OperationError` on a refusal. */
 export class Submitter {
   private readonly queue = new SerialQueue();
+  private compactionItemCount = MIN_COMPACTION_ITEM_COUNT;
+  private isStopped = false;
 
   constructor(
     private readonly dependencies: SyncDependencies,
     private readonly state: LocalState,
-    private readonly photoFiles: PhotoFiles,
   ) {}
 
   submitOperation(op: string, payload: unknown, photos: readonly LocalPhoto[]): Promise<Submission> {
-    const operation: Operation = {
-      clientId: this.dependencies.createUuid(),
-      op,
-      // The JSON round trip gives this run, a run after a restart and the server the same payload.
-      payload: JSON.parse(JSON.stringify(payload)),
-      schemaVersion: SCHEMA_VERSION,
-      occurredAt: this.dependencies.clock.getTime(),
-    };
-    return this.queue.runTask(() => this.storeOperation(operation, photos));
+    return this.runAction(async () => {
+      const operation = this.createOperation(op, payload);
+      const preview = this.requireView().previewOperation(operation);
+      assertAccepted(preview);
+      await this.storeOperation(operation, preview, photos);
+      // The operation is stored, so a failed compaction must not report it as refused.
+      await this.compactOutbox().catch(noop);
+      return {
+        clientId: operation.clientId,
+        outcome: preview.outcome,
+        listWrittenRecords: <C extends CollectionName>(collection: C) =>
+          preview.writes
+            .filter((write) => write.collection === collection)
+            .map((write) => write.record as RecordTypes[C]),
+      };
+    });
+  }
+
+  /** Only the server judges an attachment, because the photo's record may have expired from the replica. */
+  submitAttachment(reference: PhotoReference, url: string): Promise<void> {
+    return this.runAction(() => {
+      const operation = this.createOperation('attachPhoto', { ...reference, url });
+      return this.storeOperation(operation, this.requireView().previewOperation(operation), []);
+    });
   }
 
   /** Submits a rejected item again under a new `clientId`, or an accepted item's refused photos. */
   retryItem(clientId: string): Promise<void> {
-    return this.queue.runTask(async () => {
+    return this.runAction(async () => {
       const item = this.state.outbox.getItem(clientId);
       if (item?.result?.status === 'rejected') {
-        const { op, payload, schemaVersion, occurredAt } = item;
-        await this.storeOperation(
-          { op, payload, schemaVersion, occurredAt, clientId: this.dependencies.createUuid() },
-          [],
-          item,
-        );
+        const operation = { ...toOperation(item), clientId: this.dependencies.createUuid() };
+        const preview = this.requireView().previewOperation(operation);
+        assertAccepted(preview);
+        await this.storeOperation(operation, preview, [], item);
       } else if (item) {
         this.state.outbox.updateItem(clientId, {
           photos: item.photos.map((photo) => ({ ...photo, error: null })),
@@ -61,69 +88,79 @@ export class Submitter {
 
   /** Removes the failures of an item. The part of it that the server accepted is unaffected. */
   dismissItem(clientId: string): Promise<void> {
-    return this.queue.runTask(async () => {
-      const { outbox } = this.state;
+    return this.runAction(async () => {
+      const { outbox, photoFiles } = this.state;
       const item = outbox.getItem(clientId);
       if (!item?.result) return;
-      const retainedPhotos =
-        item.result.status === 'rejected' ? [] : item.photos.filter((photo) => !photo.error);
-      if (item.result.status === 'rejected') await outbox.deleteItems([item]);
-      else
-        outbox.updateItem(clientId, {
-          result: { ...item.result, rejectedLines: [] },
-          photos: retainedPhotos,
-        });
+      if (item.result.status === 'rejected') {
+        await outbox.deleteItems([item]);
+      } else {
+        const photos = item.photos.filter((photo) => !photo.error);
+        outbox.updateItem(clientId, { result: { ...item.result, rejectedLines: [] }, photos });
+      }
       this.state.scheduleSave();
-      const discardedPhotos = item.photos.filter((photo) => !retainedPhotos.includes(photo));
-      await Promise.all(discardedPhotos.map(({ photoId }) => this.photoFiles.deletePhoto(photoId)));
+      await photoFiles.deletePhotos(item.photos);
     });
   }
 
-  waitUntilIdle(): Promise<void> {
+  /** Refuses further actions, and resolves once the earlier ones have ended. */
+  stopActions(): Promise<void> {
+    this.isStopped = true;
     return this.queue.waitUntilIdle();
+  }
+
+  private runAction<Value>(action: () => Promise<Value>): Promise<Value> {
+    return this.isStopped
+      ? Promise.reject(new OperationError('permission_denied'))
+      : this.queue.runTask(action);
+  }
+
+  private createOperation(op: string, payload: unknown): Operation {
+    return {
+      clientId: this.dependencies.createUuid(),
+      op,
+      // The JSON round trip gives this run, a run after a restart and the server the same payload.
+      payload: JSON.parse(JSON.stringify(payload ?? null)),
+      schemaVersion: SCHEMA_VERSION,
+      // A clock that was set back must not date this action before the unsent ones that it follows.
+      occurredAt: Math.max(this.dependencies.clock.getTime(), this.state.outbox.latestOccurredAt + 1),
+      minOccurredAt: this.requireView().sequence.committedAt + 1,
+    };
+  }
+
+  private requireView(): OptimisticView {
+    if (!this.state.view) throw new OperationError('permission_denied');
+    return this.state.view;
   }
 
   private async storeOperation(
     operation: Operation,
+    preview: OperationPreview,
     photos: readonly LocalPhoto[],
     replacedItem?: OutboxItem,
-  ): Promise<Submission> {
+  ): Promise<void> {
     const { state } = this;
-    const { view } = state;
-    if (!view) throw new OperationError('permission_denied');
-    const { revision } = view;
-    const effect = view.previewOperation(operation);
-    const { outcome, writes } = effect;
-    if (effect.unexpectedError) throw effect.unexpectedError;
-    if (outcome.error) throw new OperationError(outcome.error.code, outcome.error.params);
-
     const photoIds = (replacedItem?.photos ?? photos).map((photo) => photo.photoId);
     const item = {
-      ...createOutboxItem(operation, writes, photoIds, view),
+      ...createOutboxItem(operation, preview.writes, photoIds, this.requireView()),
       storageId: replacedItem?.storageId ?? operation.clientId,
     };
-    function updateView(): void {
-      // Changes from the server may have arrived while the item was being stored.
-      const isPreviewCurrent = state.view === view && view?.revision === revision;
-      state.view?.applyEffect(operation, isPreviewCurrent ? effect : state.view.previewOperation(operation));
-    }
-    try {
-      await state.writeWithPriority(async () => {
-        for (const photo of photos) await this.photoFiles.writePhoto(photo);
-        await state.outbox.appendItem(item, updateView, replacedItem);
-      });
-    } catch {
-      throw new OperationError('storage_failed');
-    } finally {
+    function publishItem(): void {
+      state.view?.applyEffect(operation, preview);
       state.reportChange();
     }
-    return {
-      clientId: operation.clientId,
-      outcome,
-      listWrittenRecords: <C extends CollectionName>(collection: C) =>
-        writes
-          .filter((write) => write.collection === collection)
-          .map((write) => write.record as RecordTypes[C]),
-    };
+    await state.writeWithPriority(() =>
+      state.photoFiles.stagePhotos(photos, () => state.outbox.appendItem(item, publishItem, replacedItem)),
+    );
+  }
+
+  /** Bounds the detections of a phone that is offline for weeks. The threshold doubles to amortise the scan. */
+  private async compactOutbox(): Promise<void> {
+    const { outbox } = this.state;
+    const items = outbox.subsets.unansweredAnonymous;
+    if (items.size >= this.compactionItemCount) {
+      await outbox.deleteItems(listSupersededDetections(items.values()), () => this.state.rebaseView());
+      this.compactionItemCount = Math.max(MIN_COMPACTION_ITEM_COUNT, 2 * items.size);
+    }
   }
 }

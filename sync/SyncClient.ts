@@ -7,7 +7,7 @@ import type { PhotoSource } from '@/domain/photos/photos';
 import { Emitter } from './Emitter';
 import { LocalState } from './LocalState';
 import type { OutboxItem } from './outbox/outboxItem';
-import { PhotoFiles, type LocalPhoto } from './photos/PhotoFiles';
+import type { LocalPhoto } from './photos/PhotoFiles';
 import { PhotoUploader } from './photos/PhotoUploader';
 import type { SyncDependencies } from './ports';
 import { Puller } from './pull/Puller';
@@ -34,7 +34,6 @@ export class SyncClient {
   /** Reports changes of the status, the outbox and the identity of the view. */
   readonly subscribeToState = this.emitter.addListener;
   private readonly state: LocalState;
-  private readonly photoFiles: PhotoFiles;
   private readonly submitter: Submitter;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
@@ -45,8 +44,7 @@ export class SyncClient {
   private constructor(dependencies: SyncDependencies) {
     this.session = dependencies.session;
     this.state = new LocalState(dependencies, () => this.handleStateChange());
-    this.photoFiles = new PhotoFiles(dependencies);
-    this.submitter = new Submitter(dependencies, this.state, this.photoFiles);
+    this.submitter = new Submitter(dependencies, this.state);
     this.puller = new Puller(dependencies, this.state, () => this.restartSending());
     this.pusher = new Pusher(dependencies, this.state, {
       onSuccess: () => {
@@ -54,8 +52,8 @@ export class SyncClient {
       },
       onAccessRefused: () => this.puller.restartPull({ checksAccess: true }),
     });
-    this.photoUploader = new PhotoUploader(dependencies, this.state, this.photoFiles, (reference, url) =>
-      this.submitOperation('attachPhoto', { ...reference, url }),
+    this.photoUploader = new PhotoUploader(dependencies, this.state, (reference, url) =>
+      this.submitter.submitAttachment(reference, url),
     );
     this.status = this.computeStatus();
   }
@@ -65,8 +63,6 @@ export class SyncClient {
     const client = new SyncClient(dependencies);
     await client.state.loadState();
     client.puller.restartPull();
-    client.pusher.requestPush();
-    client.handleStateChange();
     return client;
   }
 
@@ -76,14 +72,12 @@ export class SyncClient {
   readonly listOutboxItems = (): readonly OutboxItem[] => this.state.outbox.listItems();
 
   /** Resolves once the operation is stored and in the view. Throws `OperationError` when it is refused. */
-  async submitOperation<Name extends OperationName>(
+  submitOperation<Name extends OperationName>(
     op: Name,
     payload: OperationPayload<Name>,
     photos: readonly LocalPhoto[] = [],
   ): Promise<Submission> {
-    const submission = await this.submitter.submitOperation(op, payload, photos);
-    this.pusher.requestPush();
-    return submission;
+    return this.submitter.submitOperation(op, payload, photos);
   }
 
   async retryItem(clientId: string): Promise<void> {
@@ -96,13 +90,14 @@ export class SyncClient {
   }
 
   getPhotoUri(source: PhotoSource): Promise<string | null> {
-    return this.photoFiles.getPhotoUri(source);
+    return this.state.photoFiles.getPhotoUri(source);
   }
 
   /** Retries everything at once. Call it when the app returns to the foreground or the user asks. */
   restartSync(): void {
     this.puller.restartPull({ resetsConnection: true });
     this.restartSending();
+    this.state.retrySave();
   }
 
   /** The device's link state is a retry trigger and a hint for the banner. Requests never depend on it. */
@@ -113,17 +108,14 @@ export class SyncClient {
     this.handleStateChange();
   }
 
-  /** Stops all activity. `clearsReplica` deletes the company's data and keeps the outbox and its photos. */
+  /** Ends all activity for good. `clearsReplica` deletes the company's data and keeps the outbox and its photos. */
   async closeClient({ clearsReplica = false } = {}): Promise<void> {
     this.puller.stopPull();
     this.pusher.stopPush();
     this.photoUploader.stopUpload();
-    await this.submitter.waitUntilIdle();
-    await this.state.waitUntilSaved();
-    if (!clearsReplica) return;
-    await this.state.clearReplica();
-    const photoIds = this.listOutboxItems().flatMap((item) => item.photos.map((photo) => photo.photoId));
-    await this.photoFiles.deletePhotosExcept(new Set(photoIds));
+    await this.submitter.stopActions();
+    await this.state.closeState();
+    if (clearsReplica) await this.state.clearReplica();
   }
 
   private restartSending(): void {
@@ -136,10 +128,12 @@ export class SyncClient {
     return {
       access: this.puller.access,
       isOffline:
-        !this.isConnected || this.puller.hasFailed || (this.pusher.hasFailed && outbox.unsyncedCount > 0),
+        !this.isConnected ||
+        this.puller.hasFailed ||
+        (this.pusher.hasFailed && outbox.subsets.unsynced.size > 0),
       isStorageFull,
-      unsyncedCount: outbox.unsyncedCount,
-      failedCount: outbox.failedCount,
+      unsyncedCount: outbox.subsets.unsynced.size,
+      failedCount: outbox.subsets.failed.size,
       loadedRecordCount: this.puller.load?.recordCount ?? null,
       syncedAt: replica?.position.syncedAt ?? null,
     };
@@ -148,6 +142,7 @@ export class SyncClient {
   private handleStateChange(): void {
     const status = this.computeStatus();
     if (!isEqual(status, this.status)) this.status = status;
+    this.pusher.requestPush();
     this.photoUploader.requestUpload();
     this.emitter.emitEvent();
   }

@@ -17,20 +17,27 @@ export type Unsubscribe = () => void;
 export interface KeyValueStore {
   /** Returns one entry per key, null where the key is absent. */
   getValues(keys: string[]): Promise<(string | null)[]>;
-  /** Each entry is written atomically. The set of entries is not. */
+  /** Each entry is written atomically. The set of entries is not, and a failed call may have written any. */
   setValues(entries: [key: string, value: string][]): Promise<void>;
   deleteValues(keys: string[]): Promise<void>;
   listKeys(prefix: string): Promise<string[]>;
 }
 
+export interface FileInfo {
+  fileName: string;
+  byteCount: number;
+  modifiedAt: number;
+}
+
 /** Files in one flat directory that the system does not purge. */
 export interface FileStore {
+  /** A failed or interrupted write never leaves part of `bytes` under `fileName`. */
   writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
   readFile(fileName: string): Promise<Uint8Array | null>;
   /** Returns a URI that an image component can load, or null when the file is absent. */
   getFileUri(fileName: string): Promise<string | null>;
   deleteFile(fileName: string): Promise<void>;
-  listFileNames(): Promise<string[]>;
+  listFiles(): Promise<FileInfo[]>;
 }
 
 /** Throws `OperationError` for a permanent refusal. Any other error is retryable. */

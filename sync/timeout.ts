@@ -4,11 +4,15 @@ import type { Clock } from './ports';
 const REQUEST_TIMEOUT_MS = 75_000;
 
 /** Rejects when `request` has not settled in time. The request itself may still succeed afterwards. */
-export function applyRequestTimeout<Value>(clock: Clock, request: Promise<Value>): Promise<Value> {
+export function applyRequestTimeout<Value>(
+  clock: Clock,
+  request: Promise<Value>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<Value> {
   return new Promise((resolve, reject) => {
     const cancelTimer = clock.startTimer(
-      () => reject(new Error(`Request exceeded ${REQUEST_TIMEOUT_MS} ms`)),
-      REQUEST_TIMEOUT_MS,
+      () => reject(new Error(`Request exceeded ${timeoutMs} ms`)),
+      timeoutMs,
     );
     void request.then(resolve, reject).finally(cancelTimer);
   });

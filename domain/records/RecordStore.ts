@@ -32,7 +32,7 @@ export class RecordStore implements RecordSource {
     this.getTable(collection).setRecord(record.id, record.isDeleted ? undefined : record);
   }
 
-  private getTable(collection: CollectionName): RecordTable {
+  protected getTable(collection: CollectionName): RecordTable {
     let table = this.tables.get(collection);
     if (!table) this.tables.set(collection, (table = new RecordTable()));
     return table;

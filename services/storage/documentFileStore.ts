@@ -13,10 +13,24 @@ export function createDocumentFileStore(): FileStore {
   }
 
   return {
-    writeFile: async (fileName, bytes) => new File(directory, fileName).write(bytes),
+    async writeFile(fileName, bytes) {
+      // `write` is not atomic. Both calls are synchronous, so all writes can share one temporary file.
+      const temporaryFile = new File(Paths.document, 'photo.tmp');
+      try {
+        temporaryFile.write(bytes);
+        temporaryFile.moveSync(new File(directory, fileName), { overwrite: true });
+      } catch (error) {
+        if (temporaryFile.exists) temporaryFile.delete();
+        throw error;
+      }
+    },
     readFile: async (fileName) => findFile(fileName)?.bytes() ?? null,
     getFileUri: async (fileName) => findFile(fileName)?.uri ?? null,
     deleteFile: async (fileName) => findFile(fileName)?.delete(),
-    listFileNames: async () => directory.list().map((entry) => entry.name),
+    listFiles: async () =>
+      directory
+        .list()
+        .filter((entry) => entry instanceof File)
+        .map((file) => ({ fileName: file.name, byteCount: file.size, modifiedAt: file.lastModified ?? 0 })),
   };
 }

@@ -1,15 +1,32 @@
+import { mapValues, noop } from 'es-toolkit';
+
+import { OperationError } from '@/domain/operations/errors';
 import type { Session } from '@/domain/operations/protocol';
+import { isAnonymousOperation } from '@/domain/operations/registry';
 import type { OperationResult } from '@/domain/operations/types';
 import type { KeyValueStore } from '@/sync/ports';
 import { SerialQueue } from '@/sync/SerialQueue';
 
-import { isUnsynced, listFailures, parseOutboxItem, type OutboxItem } from './outboxItem';
+import { isUnsynced, listFailures, type OutboxItem } from './outboxItem';
+import { isUnreadable, parseOutboxItem } from './parseOutboxItem';
+
+const SUBSET_PREDICATES = {
+  unanswered: (item) => !item.result && !isAnonymousOperation(item),
+  unansweredAnonymous: (item) => !item.result && isAnonymousOperation(item),
+  answered: (item) => item.result !== null,
+  unsynced: isUnsynced,
+  failed: (item) => listFailures(item).length > 0,
+  withPhotos: (item) => item.photos.length > 0,
+  unreadable: isUnreadable,
+} satisfies Record<string, (item: OutboxItem) => boolean>;
+const SUBSET_NAMES = Object.keys(SUBSET_PREDICATES) as (keyof typeof SUBSET_PREDICATES)[];
 
 /** One user's operations in submission order, each stored under its own key. */
 export class Outbox {
-  unsyncedCount = 0;
-  failedCount = 0;
-  readonly itemsWithPhotos = new Map<string, OutboxItem>();
+  /** The items that match each predicate, by `clientId`, so that no submission scans the whole outbox. */
+  readonly subsets = mapValues(SUBSET_PREDICATES, () => new Map<string, OutboxItem>());
+  /** The highest `occurredAt` since the last moment without unanswered items, otherwise zero. */
+  latestOccurredAt = 0;
   private nextIndex = 1;
   /** Insertion order equals `outboxIndex` order. */
   private readonly itemsByClientId = new Map<string, OutboxItem>();
@@ -27,7 +44,7 @@ export class Outbox {
 
   async loadItems(): Promise<void> {
     const keys = await this.store.listKeys(this.keyPrefix);
-    const values = await this.store.getValues(keys);
+    const values = await this.readValues(keys);
     const items = keys.map((key, index) =>
       parseOutboxItem(key.slice(this.keyPrefix.length), values[index] ?? null),
     );
@@ -48,7 +65,7 @@ export class Outbox {
 
   /**
    * Stores an item and then appends it, calling `onAppended` in the same tick. `replacedItem` must have the
-   * same `storageId`, which makes the replacement a single atomic write.
+   * same `storageId`, which makes the replacement a single atomic write. Throws `storage_failed`.
    */
   appendItem(
     fields: Omit<OutboxItem, 'outboxIndex'>,
@@ -57,7 +74,16 @@ export class Outbox {
   ): Promise<void> {
     return this.writeQueue.runTask(async () => {
       const item = { ...fields, outboxIndex: this.nextIndex++ };
-      await this.store.setValues([this.toEntry(item)]);
+      try {
+        await this.writeItems([item]);
+      } catch {
+        // AsyncStorage on iOS keeps a refused value in memory and saves it with the next write. The user is
+        // told that the change failed, so it must not be sent after a restart.
+        await (
+          replacedItem ? this.writeItems([replacedItem]) : this.store.deleteValues([this.getKey(item)])
+        ).catch(noop);
+        throw new OperationError('storage_failed');
+      }
       if (replacedItem) this.setItem(replacedItem.clientId, undefined);
       this.setItem(item.clientId, item);
       onAppended();
@@ -83,43 +109,59 @@ export class Outbox {
     return this.writeQueue.runTask(async () => {
       const items = Array.from(this.unsavedClientIds).flatMap((clientId) => this.getItem(clientId) ?? []);
       if (items.length === 0) return;
-      await this.store.setValues(items.map((item) => this.toEntry(item)));
+      await this.writeItems(items);
       for (const item of items) {
         if (this.getItem(item.clientId) === item) this.unsavedClientIds.delete(item.clientId);
       }
     });
   }
 
-  deleteItems(items: readonly OutboxItem[]): Promise<void> {
+  /** Deletes the stored items and then removes them, calling `onDeleted` in the same tick. */
+  deleteItems(items: readonly OutboxItem[], onDeleted?: () => void): Promise<void> {
     return this.writeQueue.runTask(async () => {
       // A retry may have replaced an item under the same key since the caller selected it.
       const currentItems = items.filter((item) => this.itemsByClientId.has(item.clientId));
       if (currentItems.length === 0) return;
-      await this.store.deleteValues(currentItems.map((item) => this.keyPrefix + item.storageId));
+      await this.store.deleteValues(currentItems.map((item) => this.getKey(item)));
       for (const item of currentItems) this.setItem(item.clientId, undefined);
+      onDeleted?.();
     });
   }
 
-  private toEntry(item: OutboxItem): [string, string] {
-    return [this.keyPrefix + item.storageId, JSON.stringify(item)];
+  /** One unreadable value fails a whole read. Bisection isolates it, so that the other items stay readable. */
+  private async readValues(keys: string[]): Promise<(string | null)[]> {
+    try {
+      return await this.store.getValues(keys);
+    } catch {
+      if (keys.length <= 1) return [null];
+      const middleIndex = Math.floor(keys.length / 2);
+      return (await this.readValues(keys.slice(0, middleIndex))).concat(
+        await this.readValues(keys.slice(middleIndex)),
+      );
+    }
+  }
+
+  private getKey(item: OutboxItem): string {
+    return this.keyPrefix + item.storageId;
+  }
+
+  private writeItems(items: OutboxItem[]): Promise<void> {
+    return this.store.setValues(items.map((item) => [this.getKey(item), JSON.stringify(item)]));
   }
 
   private setItem(clientId: string, item: OutboxItem | undefined): void {
-    this.adjustCounts(this.getItem(clientId), -1);
-    this.adjustCounts(item, 1);
     this.cachedItems = null;
-    if (item?.photos.length) this.itemsWithPhotos.set(clientId, item);
-    else this.itemsWithPhotos.delete(clientId);
+    for (const name of SUBSET_NAMES) {
+      if (item && SUBSET_PREDICATES[name](item)) this.subsets[name].set(clientId, item);
+      else this.subsets[name].delete(clientId);
+    }
+    this.latestOccurredAt =
+      this.subsets.unanswered.size > 0 ? Math.max(this.latestOccurredAt, item?.occurredAt ?? 0) : 0;
     if (item) {
       this.itemsByClientId.set(clientId, item);
     } else {
       this.itemsByClientId.delete(clientId);
       this.unsavedClientIds.delete(clientId);
     }
-  }
-
-  private adjustCounts(item: OutboxItem | undefined, delta: number): void {
-    if (item && isUnsynced(item)) this.unsyncedCount += delta;
-    if (item && listFailures(item).length > 0) this.failedCount += delta;
   }
 }

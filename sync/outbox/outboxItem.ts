@@ -1,4 +1,4 @@
-import { createFailure, type Failure } from '@/domain/operations/errors';
+import type { Failure } from '@/domain/operations/errors';
 import { isAnonymousOperation } from '@/domain/operations/registry';
 import type { Operation, OperationResult } from '@/domain/operations/types';
 import type { PhotoReference } from '@/domain/photos/photos';
@@ -25,6 +25,17 @@ export interface OutboxItem extends Operation {
   subjectCount: number;
 }
 
+export function toOperation({
+  clientId,
+  op,
+  payload,
+  schemaVersion,
+  occurredAt,
+  minOccurredAt,
+}: OutboxItem): Operation {
+  return { clientId, op, payload, schemaVersion, occurredAt, minOccurredAt };
+}
+
 /** Returns whether the view must still apply `item` on top of a replica at `cursor`. */
 export function needsReplay({ result }: OutboxItem, cursor: number): boolean {
   return !result || (result.status !== 'rejected' && result.sequenceNumber > cursor);
@@ -46,31 +57,4 @@ export function listFailures(item: OutboxItem): Failure[] {
   const { error, rejectedLines } = item.result;
   const failures = rejectedLines.length > 0 ? rejectedLines.map((line) => line.error) : [error];
   return [...failures, ...item.photos.map((photo) => photo.error)].filter((failure) => failure !== null);
-}
-
-/** Parses a stored item. An unreadable one becomes a visible failure and stays stored until it is dismissed. */
-export function parseOutboxItem(storageId: string, json: string | null): OutboxItem {
-  try {
-    const item = JSON.parse(json ?? '') as OutboxItem;
-    if (item.formatVersion === OUTBOX_FORMAT_VERSION) return item;
-  } catch {
-    // Invalid JSON is reported below, like an unknown format version.
-  }
-  const error = createFailure('storage_failed');
-  return {
-    formatVersion: OUTBOX_FORMAT_VERSION,
-    storageId,
-    clientId: storageId,
-    op: '',
-    payload: null,
-    schemaVersion: 0,
-    occurredAt: 0,
-    outboxIndex: 0,
-    attempts: 0,
-    lastError: error,
-    result: { clientId: storageId, status: 'rejected', error, rejectedLines: [], sequenceNumber: 0 },
-    photos: [],
-    subjectNames: [],
-    subjectCount: 0,
-  };
 }

@@ -10,23 +10,14 @@ import { fetchReplicaHead, fetchResults, ReplicaLoad } from './loadReplica';
 /** Firestore keeps a listener's whole result in memory, so a subscription restarts after this many documents. */
 const MAX_SUBSCRIPTION_DOCUMENT_COUNT = 1000;
 
-/** Returns whether `replica` can be updated incrementally. `user` is undefined when it did not change. */
-function isCompatible({ position }: Replica, sequence: SequenceState, user: User | undefined): boolean {
-  if (sequence.replicaGeneration !== position.sequence.replicaGeneration) return false;
-  return (
-    !user ||
-    (user.status === 'active' &&
-      user.role === position.viewer.role &&
-      user.isAdmin === position.viewer.isAdmin)
-  );
-}
-
 /** Loads the replica, keeps it current, and rebuilds it when the user's visibility changes. */
 export class Puller {
   access: AccessState = 'active';
   hasFailed = false;
   load: ReplicaLoad | null = null;
   private needsAccessCheck = false;
+  /** True from a failure or a loss of access until the next change batch, which calls `onRecovery`. */
+  private isInterrupted = false;
   /** Increases with each restart. Callbacks of an earlier run compare it and do nothing. */
   private runId = 0;
   private isStopped = false;
@@ -74,19 +65,38 @@ export class Puller {
   private async checkAccess(runId: number): Promise<void> {
     const head = await fetchReplicaHead(this.dependencies);
     if (runId !== this.runId) return;
+    if (!head.access) throw new Error('The response has no access state');
     this.needsAccessCheck = false;
     this.access = head.access;
     this.hasFailed = false;
     if (head.access !== 'active') {
       this.load = null;
+      this.isInterrupted = true;
       return this.state.clearReplica();
     }
     const replica = this.load?.replica ?? this.state.replica;
-    // A sequence number behind the cursor means that the server was restored from a backup.
-    if (!replica || !isCompatible(replica, head, head.user) || head.sequenceNumber < replica.cursor) {
+    if (!replica || !this.isCompatible(replica, head, head.user))
       this.load = new ReplicaLoad(this.dependencies, head);
-    }
     this.state.reportChange();
+  }
+
+  /** Returns whether `replica` can be updated incrementally. `user` is undefined when it did not change. */
+  private isCompatible(replica: Replica, sequence: SequenceState, user: User | undefined): boolean {
+    const { position, cursor } = replica;
+    // A sequence number behind the cursor means that the server was restored from a backup.
+    if (
+      sequence.replicaGeneration !== position.sequence.replicaGeneration ||
+      sequence.sequenceNumber < cursor
+    )
+      return false;
+    if (!user) return true;
+    // Each page is filtered by the role of that moment, which may have changed and changed back during a load.
+    if (replica === this.load?.replica && (user.sequenceNumber ?? 0) > cursor) return false;
+    return (
+      user.status === 'active' &&
+      user.role === position.viewer.role &&
+      user.isAdmin === position.viewer.isAdmin
+    );
   }
 
   private async completeLoad(runId: number, load: ReplicaLoad): Promise<void> {
@@ -114,6 +124,7 @@ export class Puller {
         onStale: () => {
           if (runId !== this.runId) return;
           this.hasFailed = true;
+          this.isInterrupted = true;
           this.state.reportChange();
         },
         onError: () => this.handleFailure(runId),
@@ -127,14 +138,14 @@ export class Puller {
     const userWrite = batch.writes.find(
       ({ collection, record }) => collection === 'users' && record.id === userId,
     );
-    if (batch.sequence.sequenceNumber < replica.cursor) return false;
-    if (!isCompatible(replica, batch.sequence, userWrite?.record as User | undefined)) return false;
-    const hadFailed = this.hasFailed;
+    if (!this.isCompatible(replica, batch.sequence, userWrite?.record as User | undefined)) return false;
+    const { isInterrupted } = this;
+    this.isInterrupted = false;
     this.hasFailed = false;
     this.load = null;
     this.retryTimer.resetBackoff();
     this.state.applyChangeBatch(replica, batch);
-    if (hadFailed) this.onRecovery();
+    if (isInterrupted) this.onRecovery();
     return true;
   }
 
@@ -153,6 +164,7 @@ export class Puller {
     this.cancelRun();
     // The first failure may be a change of access, which the retry's access check reports as such.
     this.hasFailed ||= this.retryTimer.failureCount > 0;
+    this.isInterrupted = true;
     this.retryTimer.scheduleRetry(() => this.restartPull({ checksAccess: true }));
     this.state.reportChange();
   }

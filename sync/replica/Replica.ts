@@ -8,8 +8,6 @@ const MAX_PAGE_RECORD_COUNT = 40;
 export interface ReplicaPage {
   collection: CollectionName;
   records: BaseRecord[];
-  /** Identifies the stored copy of the page. Null when `records` changed since it was stored. */
-  pageNumber: number | null;
 }
 
 export interface ReplicaPosition {
@@ -24,12 +22,14 @@ export interface ReplicaPosition {
 interface CollectionPages {
   pagesByRecordId: Map<string, ReplicaPage>;
   /** Receives new records until it is full. */
-  lastPage: ReplicaPage | null;
+  openPage: ReplicaPage | null;
 }
 
 /** The server-confirmed records, grouped into the pages in which they are stored. */
 export class Replica {
-  readonly pages = new Set<ReplicaPage>();
+  readonly pages: ReplicaPage[] = [];
+  /** The pages that differ from their stored copy. `ReplicaStorage` empties the set. */
+  readonly changedPages = new Set<ReplicaPage>();
   private readonly collections = new Map<CollectionName, CollectionPages>();
 
   constructor(public position: ReplicaPosition) {}
@@ -49,9 +49,9 @@ export class Replica {
     const { pagesByRecordId } = this.getCollection(collection);
     const currentPage = pagesByRecordId.get(record.id);
     if (!currentPage && record.isDeleted) return;
-    const page = currentPage ?? this.getPageWithRoom(collection);
+    const page = currentPage ?? this.getOpenPage(collection);
     const index = currentPage ? page.records.findIndex(({ id }) => id === record.id) : page.records.length;
-    page.pageNumber = null;
+    this.changedPages.add(page);
     if (record.isDeleted) {
       page.records.splice(index, 1);
       pagesByRecordId.delete(record.id);
@@ -65,30 +65,21 @@ export class Replica {
     const collectionPages = this.getCollection(page.collection);
     const { pagesByRecordId } = collectionPages;
     page.records.forEach((record) => pagesByRecordId.set(record.id, page));
-    collectionPages.lastPage = page;
-    this.pages.add(page);
+    if (page.records.length < MAX_PAGE_RECORD_COUNT) collectionPages.openPage = page;
+    this.pages.push(page);
     return page;
   }
 
-  /** Moves the second half of the records of `page` to a new page. */
-  splitPage(page: ReplicaPage): void {
-    this.addPage({
-      collection: page.collection,
-      records: page.records.splice(Math.ceil(page.records.length / 2)),
-      pageNumber: null,
-    });
-  }
-
-  private getPageWithRoom(collection: CollectionName): ReplicaPage {
-    const { lastPage } = this.getCollection(collection);
-    if (lastPage && lastPage.records.length < MAX_PAGE_RECORD_COUNT) return lastPage;
-    return this.addPage({ collection, records: [], pageNumber: null });
+  private getOpenPage(collection: CollectionName): ReplicaPage {
+    const { openPage } = this.getCollection(collection);
+    if (openPage && openPage.records.length < MAX_PAGE_RECORD_COUNT) return openPage;
+    return this.addPage({ collection, records: [] });
   }
 
   private getCollection(collection: CollectionName): CollectionPages {
     let collectionPages = this.collections.get(collection);
     if (!collectionPages)
-      this.collections.set(collection, (collectionPages = { pagesByRecordId: new Map(), lastPage: null }));
+      this.collections.set(collection, (collectionPages = { pagesByRecordId: new Map(), openPage: null }));
     return collectionPages;
   }
 }

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import type { Session } from '@/domain/operations/protocol';
 import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/records/retention';
 import type { KeyValueStore } from '@/sync/ports';
@@ -5,8 +7,10 @@ import type { KeyValueStore } from '@/sync/ports';
 import { Replica, type ReplicaPage, type ReplicaPosition } from './Replica';
 
 export const REPLICA_FORMAT_VERSION = 1;
-/** Characters. At three UTF-8 bytes each, a page stays below 500 KB. */
+/** Characters. At three UTF-8 bytes each, a stored page stays below 500 KB. */
 const MAX_PAGE_LENGTH = 160_000;
+/** Bounds the memory of a save, and the time for which its serialisation blocks the interface. */
+const MAX_PAGES_PER_WRITE = 20;
 
 interface Manifest extends ReplicaPosition {
   formatVersion: number;
@@ -14,15 +18,26 @@ interface Manifest extends ReplicaPosition {
   nextPageNumber: number;
 }
 
-function parsePage(json: string | null, pageNumber: number, serverTime: number): ReplicaPage {
-  const { collection, records } = JSON.parse(json ?? '') as ReplicaPage;
-  if (!isHistoryCollection(collection)) return { collection, records, pageNumber };
-  const retainedRecords = records.filter((record) => getReplicaExpiresAt(collection, record) > serverTime);
-  return {
-    collection,
-    records: retainedRecords,
-    pageNumber: retainedRecords.length === records.length ? pageNumber : null,
-  };
+/** Returns no value for an empty page, and several for a page of large records. */
+function serializePage({ collection, records }: ReplicaPage): string[] {
+  if (records.length === 0) return [];
+  const json = JSON.stringify({ collection, records });
+  if (json.length <= MAX_PAGE_LENGTH || records.length === 1) return [json];
+  return chunk(records, Math.ceil(records.length / 2)).flatMap((half) =>
+    serializePage({ collection, records: half }),
+  );
+}
+
+/** Adds a stored page to `replica`, without the history that has expired by the server's clock. */
+function addStoredPage(replica: Replica, json: string): ReplicaPage {
+  const page = JSON.parse(json) as ReplicaPage;
+  const { collection, records } = page;
+  if (isHistoryCollection(collection)) {
+    const { committedAt } = replica.position.sequence;
+    page.records = records.filter((record) => getReplicaExpiresAt(collection, record) > committedAt);
+    if (page.records.length < records.length) replica.changedPages.add(page);
+  }
+  return replica.addPage(page);
 }
 
 /**
@@ -30,11 +45,14 @@ function parsePage(json: string | null, pageNumber: number, serverTime: number):
  * single write of the manifest moves from one consistent state to the next. Calls must not overlap.
  */
 export class ReplicaStorage {
-  /** The cursor of the stored replica, or null when none is stored. */
+  /** The lowest cursor that a restart can find, or null when no replica is stored. */
   storedCursor: number | null = null;
+  private storedReplica: Replica | null = null;
   private nextPageNumber = 1;
-  /** Every page key that may exist, whether or not the manifest lists it. */
-  private pageKeys = new Set<string>();
+  private listedPageNumbers: number[] = [];
+  private readonly pageNumbersByPage = new Map<ReplicaPage, number[]>();
+  /** Keys of pages that may exist although the manifest does not list them. */
+  private unlistedKeys = new Set<string>();
   private readonly manifestKey: string;
   private readonly pageKeyPrefix: string;
 
@@ -47,51 +65,46 @@ export class ReplicaStorage {
     this.pageKeyPrefix = `${keyPrefix}page/`;
   }
 
-  /** Returns null when no intact replica of this format version is stored; the server then rebuilds it. */
+  /** Returns null when no intact replica of this format version can be read. The server then rebuilds it. */
   async loadReplica(): Promise<Replica | null> {
-    this.pageKeys = new Set(await this.store.listKeys(this.pageKeyPrefix));
-    try {
-      return await this.readReplica();
-    } catch {
-      await this.deleteReplica();
-      return null;
-    }
+    this.unlistedKeys = new Set(await this.store.listKeys(this.pageKeyPrefix));
+    // Nothing is deleted here: after a transient read error, the next start can still work offline.
+    return this.readReplica().catch(() => null);
   }
 
-  /**
-   * Stores `replica` as it is at the time of the call. `beforeWrite` runs after that snapshot is taken, and
-   * nothing is written if it fails.
-   */
+  /** Stores a snapshot of `replica`. `beforeWrite` runs after the snapshot, and nothing is written if it fails. */
   async saveReplica(replica: Replica, beforeWrite: () => Promise<void>): Promise<void> {
-    const changedPages = this.serializeChangedPages(replica);
-    const pageNumbers = Array.from(replica.pages, (page) => page.pageNumber).filter(
-      (pageNumber) => pageNumber !== null,
-    );
-    const manifest: Manifest = {
-      ...replica.position,
-      formatVersion: REPLICA_FORMAT_VERSION,
-      pageNumbers,
-      nextPageNumber: this.nextPageNumber,
-    };
+    const isStored = replica === this.storedReplica;
+    if (!isStored) await this.deleteReplica();
+    const { position, changedPages } = replica;
+    const snapshots = Array.from(isStored ? changedPages : replica.pages, (page) => ({
+      page,
+      collection: page.collection,
+      records: page.records.slice(),
+    }));
+    changedPages.clear();
     try {
       await beforeWrite();
-      if (changedPages.length > 0)
-        await this.store.setValues(changedPages.map(({ key, json }) => [key, json]));
-      await this.store.setValues([[this.manifestKey, JSON.stringify(manifest)]]);
+      await this.writeManifest(position, await this.writePages(snapshots));
     } catch (error) {
-      for (const { page } of changedPages) page.pageNumber = null;
-      await this.deletePages(changedPages.map(({ key }) => key));
+      for (const { page } of snapshots) changedPages.add(page);
       throw error;
     }
-    this.storedCursor = manifest.sequence.sequenceNumber;
-    await this.deleteUnlistedPages(pageNumbers);
+    this.storedReplica = replica;
+    await this.deletePages(Array.from(this.unlistedKeys));
   }
 
   async deleteReplica(): Promise<void> {
+    this.storedReplica = null;
     await this.store.deleteValues([this.manifestKey]);
     this.storedCursor = null;
-    await this.deleteUnlistedPages([]);
+    for (const pageNumber of this.listedPageNumbers) this.unlistedKeys.add(this.getPageKey(pageNumber));
+    this.listedPageNumbers = [];
+    this.pageNumbersByPage.clear();
+    await this.deletePages(Array.from(this.unlistedKeys));
   }
+
+  private readonly getPageKey = (pageNumber: number): string => this.pageKeyPrefix + pageNumber;
 
   private async readReplica(): Promise<Replica> {
     const [manifestJson] = await this.store.getValues([this.manifestKey]);
@@ -101,45 +114,74 @@ export class ReplicaStorage {
     if (formatVersion !== REPLICA_FORMAT_VERSION) {
       throw new Error(`Expected replica formatVersion ${REPLICA_FORMAT_VERSION}, found ${formatVersion}`);
     }
-    const values = await this.store.getValues(
-      pageNumbers.map((pageNumber) => this.pageKeyPrefix + pageNumber),
-    );
+    const keys = pageNumbers.map(this.getPageKey);
+    const values = await this.store.getValues(keys);
     const replica = new Replica(position);
     pageNumbers.forEach((pageNumber, index) =>
-      replica.addPage(parsePage(values[index] ?? null, pageNumber, position.sequence.committedAt)),
+      this.pageNumbersByPage.set(addStoredPage(replica, values[index] ?? ''), [pageNumber]),
     );
-    this.nextPageNumber = nextPageNumber;
+    if (!replica.getRecord('users', position.viewer.id)) throw new Error('The replica lacks its own user');
     this.storedCursor = replica.cursor;
-    await this.deleteUnlistedPages(pageNumbers);
+    this.storedReplica = replica;
+    this.nextPageNumber = nextPageNumber;
+    this.listedPageNumbers = pageNumbers;
+    for (const key of keys) this.unlistedKeys.delete(key);
     return replica;
   }
 
-  private serializeChangedPages(replica: Replica) {
-    const changedPages: { page: ReplicaPage; key: string; json: string }[] = [];
-    // A split adds a page to the set, and this loop then visits it too.
-    for (const page of replica.pages) {
-      if (page.pageNumber !== null || page.records.length === 0) continue;
-      const content = { collection: page.collection, records: page.records };
-      let json = JSON.stringify(content);
-      while (json.length > MAX_PAGE_LENGTH && page.records.length > 1) {
-        replica.splitPage(page);
-        json = JSON.stringify(content);
+  /** Returns the new page numbers of each page. After a failure it frees the space that it took. */
+  private async writePages(
+    snapshots: (ReplicaPage & { page: ReplicaPage })[],
+  ): Promise<Map<ReplicaPage, number[]>> {
+    const pageNumbersByPage = new Map<ReplicaPage, number[]>();
+    try {
+      for (const snapshotChunk of chunk(snapshots, MAX_PAGES_PER_WRITE)) {
+        const entries: [string, string][] = [];
+        for (const snapshot of snapshotChunk) {
+          const pageNumbers = serializePage(snapshot).map((json) => {
+            entries.push([this.getPageKey(this.nextPageNumber), json]);
+            return this.nextPageNumber++;
+          });
+          pageNumbersByPage.set(snapshot.page, pageNumbers);
+        }
+        for (const [key] of entries) this.unlistedKeys.add(key);
+        await this.store.setValues(entries);
       }
-      page.pageNumber = this.nextPageNumber++;
-      const key = this.pageKeyPrefix + page.pageNumber;
-      this.pageKeys.add(key);
-      changedPages.push({ page, key, json });
+    } catch (error) {
+      await this.deletePages(Array.from(pageNumbersByPage.values()).flat().map(this.getPageKey));
+      throw error;
     }
-    return changedPages;
+    return pageNumbersByPage;
   }
 
-  private async deleteUnlistedPages(pageNumbers: number[]): Promise<void> {
-    const listedKeys = new Set(pageNumbers.map((pageNumber) => this.pageKeyPrefix + pageNumber));
-    await this.deletePages(Array.from(this.pageKeys).filter((key) => !listedKeys.has(key)));
+  /** A failed write can still reach the disk on iOS, so it leaves the pages of both manifests in place. */
+  private async writeManifest(
+    position: ReplicaPosition,
+    writtenPages: Map<ReplicaPage, number[]>,
+  ): Promise<void> {
+    const addedNumbers = Array.from(writtenPages.values()).flat();
+    const replacedNumbers = new Set(
+      Array.from(writtenPages.keys()).flatMap((page) => this.pageNumbersByPage.get(page) ?? []),
+    );
+    const manifest: Manifest = {
+      ...position,
+      formatVersion: REPLICA_FORMAT_VERSION,
+      pageNumbers: this.listedPageNumbers
+        .filter((pageNumber) => !replacedNumbers.has(pageNumber))
+        .concat(addedNumbers),
+      nextPageNumber: this.nextPageNumber,
+    };
+    this.storedCursor ??= position.sequence.sequenceNumber;
+    await this.store.setValues([[this.manifestKey, JSON.stringify(manifest)]]);
+    this.storedCursor = position.sequence.sequenceNumber;
+    this.listedPageNumbers = manifest.pageNumbers;
+    writtenPages.forEach((pageNumbers, page) => this.pageNumbersByPage.set(page, pageNumbers));
+    for (const pageNumber of addedNumbers) this.unlistedKeys.delete(this.getPageKey(pageNumber));
+    for (const pageNumber of replacedNumbers) this.unlistedKeys.add(this.getPageKey(pageNumber));
   }
 
   private async deletePages(keys: string[]): Promise<void> {
     if (keys.length > 0) await this.store.deleteValues(keys);
-    for (const key of keys) this.pageKeys.delete(key);
+    for (const key of keys) this.unlistedKeys.delete(key);
   }
 }

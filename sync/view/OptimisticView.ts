@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import { applyOperation, parseOperation, type OperationEffect } from '@/domain/operations/applyOperation';
-import type { Session } from '@/domain/operations/protocol';
+import type { SequenceState, Session } from '@/domain/operations/protocol';
 import { isAnonymousOperation } from '@/domain/operations/registry';
 import type { Operation } from '@/domain/operations/types';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
@@ -20,6 +20,8 @@ import { needsReplay, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { Unsubscribe } from '@/sync/ports';
 import type { Replica } from '@/sync/replica/Replica';
 
+import { ReadLog } from './ReadLog';
+
 export interface RecordChange {
   collection: CollectionName;
   previous: BaseRecord | undefined;
@@ -30,8 +32,14 @@ export interface RecordChange {
 export interface RecordView extends RecordSource {
   /** Increases with every change of the view. */
   readonly revision: number;
+  /** The last commit of the server that the view contains. */
+  readonly sequence: SequenceState;
   subscribeToChanges(listener: (changes: readonly RecordChange[]) => void): Unsubscribe;
   hasUnsyncedChanges(collection: CollectionName, id: string): boolean;
+}
+
+export interface OperationPreview extends OperationEffect {
+  readLog: ReadLog;
 }
 
 /** The replica with the outbox replayed on top of it. */
@@ -41,15 +49,22 @@ export class OptimisticView extends RecordStore implements RecordView {
   readonly subscribeToChanges = this.emitter.addListener;
   /** The records whose value comes from the outbox. */
   private overriddenKeys = new Map<string, RecordKey & { isUnsynced: boolean }>();
+  /** The effects of the replayed items. A rebase runs a handler again only if its reads changed. */
+  private previewsByClientId = new Map<string, OperationPreview>();
 
   constructor(
     private readonly session: Session,
     private readonly replica: Replica,
   ) {
     super();
-    replica.pages.forEach(({ collection, records }) =>
-      records.forEach((record) => this.writeRecord(collection, record)),
-    );
+    for (const { collection, records } of replica.pages) {
+      const table = this.getTable(collection);
+      records.forEach((record) => table.setRecord(record.id, record));
+    }
+  }
+
+  get sequence(): SequenceState {
+    return this.replica.position.sequence;
   }
 
   hasUnsyncedChanges(collection: CollectionName, id: string): boolean {
@@ -57,38 +72,53 @@ export class OptimisticView extends RecordStore implements RecordView {
   }
 
   /** Computes what `operation` would change, without changing the view. */
-  previewOperation(operation: Operation, reader: RecordReader = this): OperationEffect {
-    return applyOperation(parseOperation(operation), { ...this.session, reader, now: operation.occurredAt });
+  previewOperation(operation: Operation, source: RecordReader = this): OperationPreview {
+    const readLog = new ReadLog();
+    const reader = readLog.wrapReader(source);
+    const now = Math.max(operation.occurredAt, operation.minOccurredAt ?? 0);
+    return { ...applyOperation(parseOperation(operation), { ...this.session, reader, now }), readLog };
   }
 
-  /** Applies an effect that was previewed at the current revision. */
-  applyEffect(operation: Operation, effect: OperationEffect): void {
-    this.publishWrites(this.trackVisibleWrites(operation, effect));
+  /** Applies a new last item of the outbox. `preview` may predate changes from the server. */
+  applyEffect(operation: Operation, preview: OperationPreview): void {
+    this.publishWrites(this.replayOperation(operation, preview, this));
   }
 
   /** Applies `confirmedWrites`, which the replica already holds, and replays `items` on top, as one change. */
   rebaseItems(confirmedWrites: readonly RecordWrite[], items: readonly OutboxItem[]): void {
-    const overlay = new RecordOverlay(this);
-    this.overriddenKeys.forEach(({ collection, id }) =>
-      overlay.writeRecord(collection, this.replica.getRecord(collection, id) ?? { id, isDeleted: true }),
-    );
+    const { overriddenKeys, previewsByClientId, replica } = this;
     this.overriddenKeys = new Map();
+    this.previewsByClientId = new Map();
+    const overlay = new RecordOverlay(this);
+    overriddenKeys.forEach(({ collection, id }) =>
+      overlay.writeRecord(collection, replica.getRecord(collection, id) ?? { id, isDeleted: true }),
+    );
     for (const { collection, record } of confirmedWrites) overlay.writeRecord(collection, record);
     for (const item of items) {
-      if (!needsReplay(item, this.replica.cursor)) continue;
-      const writes = this.trackVisibleWrites(item, this.previewOperation(item, overlay));
+      if (!needsReplay(item, replica.cursor)) continue;
+      const writes = this.replayOperation(item, previewsByClientId.get(item.clientId), overlay);
       for (const { collection, record } of writes) overlay.writeRecord(collection, record);
     }
     this.publishWrites(overlay.listWrites());
   }
 
-  /** Drops writes that the server would not show to this user, such as other people's notifications. */
-  private trackVisibleWrites(operation: Operation, effect: OperationEffect): RecordWrite[] {
-    const writes = effect.writes.filter(({ collection, record }) =>
-      canReadRecord(this.replica.position.viewer, collection, record),
+  /** Returns the writes of `operation` that this user may read, which excludes other people's notifications. */
+  private replayOperation(
+    operation: Operation,
+    earlierPreview: OperationPreview | undefined,
+    reader: RecordReader,
+  ): RecordWrite[] {
+    const preview = earlierPreview?.readLog.matchesReader(reader)
+      ? earlierPreview
+      : this.previewOperation(operation, reader);
+    this.previewsByClientId.set(operation.clientId, preview);
+    const { viewer } = this.replica.position;
+    const writes = preview.writes.filter(({ collection, record }) =>
+      canReadRecord(viewer, collection, record),
     );
+    const isAnonymous = isAnonymousOperation(operation);
     for (const { collection, record } of writes) {
-      const isUnsynced = !isAnonymousOperation(operation) || this.hasUnsyncedChanges(collection, record.id);
+      const isUnsynced = !isAnonymous || this.hasUnsyncedChanges(collection, record.id);
       this.overriddenKeys.set(formatRecordKey(collection, record.id), {
         collection,
         id: record.id,
@@ -104,7 +134,7 @@ export class OptimisticView extends RecordStore implements RecordView {
       const previous = this.getRecord(collection, record.id);
       const current = record.isDeleted ? undefined : record;
       // A replay recreates equal records. Keeping the old object spares their components a render.
-      if (isEqual(previous, current)) continue;
+      if (previous === current || isEqual(previous, current)) continue;
       this.writeRecord(collection, record);
       changes.push({ collection, previous, current });
     }
