@@ -1,0 +1,99 @@
+import { OperationError } from '@/domain/operations/errors';
+import { OPERATIONS } from '@/domain/operations/registry';
+import { hasRole } from '@/domain/people/roles';
+import { listFailures } from '@/sync/outbox/outboxItem';
+
+/** A user tries this many random operations until the phone accepts one. */
+const MAX_ATTEMPT_COUNT = 4;
+
+/** Runs one call of the user on `phone`. Returns whether the phone confirmed it. Never settles after a kill. */
+async function runAction(simulation, phone, description, callClient) {
+  const action = { userId: phone.caller.userId, state: 'open', clientIds: [] };
+  phone.action = action;
+  try {
+    await callClient(action);
+    action.state = 'confirmed';
+    simulation.recordEvent(phone, `${description} confirmed as ${action.clientIds}`);
+  } catch (error) {
+    if (!(error instanceof OperationError)) throw error;
+    action.state = 'refused';
+    if (error.failure.code === 'storage_failed')
+      simulation.recordEvent(phone, `${description} refused by storage`);
+  }
+  phone.action = null;
+  return action.state === 'confirmed';
+}
+
+function generatePayload(simulation, phone, user, op) {
+  const { random, phones, clock } = simulation;
+  const photoIds = [];
+  const payload = simulation.payloadGenerators[op]({
+    view: phone.view,
+    user,
+    random,
+    now: clock.now + phone.clockOffsetMs,
+    createPhotoId: () => photoIds[photoIds.push(random.createUuid()) - 1],
+    peerViews: phones
+      .filter((peer) => peer !== phone && peer.isRunning && peer.view)
+      .map((peer) => peer.view),
+  });
+  const json = JSON.stringify(payload ?? null);
+  const photos = photoIds
+    .filter((photoId) => json.includes(photoId))
+    .map((photoId) => ({ photoId, bytes: random.getBytes(8) }));
+  return { payload, json, photos };
+}
+
+export async function submitOperation(simulation, phone) {
+  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT && phone.isUsable; attemptIndex += 1) {
+    const { userId } = phone.caller;
+    const user = phone.view.getRecord('users', userId);
+    const op = simulation.random.pickOne(
+      simulation.operationNames.filter((name) => hasRole(user, ...OPERATIONS[name].roles)),
+    );
+    if (!op) return;
+    const { payload, json, photos } = generatePayload(simulation, phone, user, op);
+    if (!payload) continue;
+    for (const { photoId } of photos) simulation.submittedPhotoIds.add(photoId);
+    const isConfirmed = await runAction(simulation, phone, `${op} ${json}`, async () => {
+      const { clientId } = await phone.client.submitOperation(op, payload, photos);
+      simulation.confirmedChanges.push({ phone, userId, clientId, op });
+    });
+    if (isConfirmed) return;
+  }
+}
+
+/** Presses "Retry now" or "Dismiss" on a failed item. */
+export async function resolveFailure(simulation, phone) {
+  const { random } = simulation;
+  const { client } = phone;
+  const item =
+    phone.isUsable &&
+    random.pickOne(client.listOutboxItems().filter((candidate) => listFailures(candidate).length > 0));
+  if (!item) return;
+  const { clientId, op } = item;
+  const wasClosed = simulation.closedClientIds.has(clientId);
+  simulation.closedClientIds.add(clientId);
+  if (random.getBoolean()) {
+    const photos =
+      op === 'attachPhoto' ? [item.payload] : item.photos.filter((photo) => photo.error || item.result.error);
+    for (const { photoId } of photos) simulation.dismissedPhotoIds.add(photoId);
+    await runAction(simulation, phone, `dismissal of ${clientId}`, () => client.dismissItem(clientId));
+    return;
+  }
+  const isConfirmed = await runAction(simulation, phone, `retry of ${clientId}`, async ({ userId }) => {
+    await client.retryItem(clientId);
+    const newItem = client.listOutboxItems().find(({ storageId }) => storageId === item.storageId);
+    if (newItem) simulation.confirmedChanges.push({ phone, userId, clientId: newItem.clientId, op });
+  });
+  if (!isConfirmed && !wasClosed) simulation.closedClientIds.delete(clientId);
+}
+
+/** Signs out, and signs in as the phone's owner or as anyone else. */
+export async function switchUser(simulation, phone) {
+  if (!phone.isRunning || phone.isSigningOut) return;
+  const { random, phones } = simulation;
+  const userId = phone.caller.userId === phone.ownerId ? random.pickOne(phones).ownerId : phone.ownerId;
+  simulation.recordEvent(phone, `signs out, and ${userId} signs in`);
+  await phone.switchUser(userId);
+}

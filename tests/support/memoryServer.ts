@@ -1,0 +1,157 @@
+import { partition, sortBy } from 'es-toolkit';
+
+import { OperationError } from '@/domain/operations/errors';
+import { pushRequestSchema, replicaHeadRequestSchema, RequestError } from '@/domain/operations/protocol';
+import { getResultId, toOperationResult } from '@/domain/operations/types';
+import { listPhotoUrls, MAX_PHOTO_BYTES, MEDIA_URL_PREFIX, parsePhotoPath } from '@/domain/photos/photos';
+import { getReplicaExpiresAt } from '@/domain/records/retention';
+import { canReadRecord, getReadScope, listReplicaCollections } from '@/domain/records/visibility';
+import { assertSameSession, requireActiveUser } from '@/functions/auth/access';
+import { Committer } from '@/functions/commit/Committer';
+import { getReplicaHead } from '@/functions/sync/getReplicaHead';
+import { pushOperations } from '@/functions/sync/pushOperations';
+
+import { MemoryClock } from './memoryClock';
+import { MemoryDatabase } from './memoryDatabase';
+import { createRandom } from './random';
+
+function parseRequest(schema, request) {
+  const { data, error } = schema.safeParse(request);
+  if (error) throw new RequestError('invalid-argument', error.message);
+  return data;
+}
+
+/**
+ * The back end of one company. Pushes, commits and replica heads run the production code. Replica pages,
+ * listeners and media depend on Firestore and are modelled from the visibility table.
+ */
+export class MemoryServer {
+  database = new MemoryDatabase();
+  records = this.database.records;
+  mediaFilesByUrl = new Map();
+  pageRecordCount = 2500;
+
+  /** `company` is a `CompanyBuilder`. Its records become the first commit. */
+  constructor(company, { random = createRandom(1), instanceCount = 1 } = {}) {
+    this.companyId = company.companyId;
+    this.random = random;
+    this.clock = new MemoryClock(company.now);
+    this.committers = Array.from(
+      { length: instanceCount },
+      () =>
+        new Committer({
+          database: this.database,
+          getTime: this.clock.getTime,
+          waitWithJitter: (maxDelayMs) => this.clock.waitFor(random.getFraction() * maxDelayMs),
+        }),
+    );
+    this.database.storeCommit(
+      { sequenceNumber: 1, replicaGeneration: 0, committedAt: company.now },
+      company.listWrites(),
+    );
+  }
+
+  /** Commits `applyChanges(transaction)`, as a server job does. */
+  commitChanges(applyChanges) {
+    return this.committers[0].commitTransaction(this.companyId, applyChanges);
+  }
+
+  updateRecord(collection, id, changes) {
+    return this.commitChanges((transaction) => transaction.updateRecord(collection, id, changes));
+  }
+
+  startNewGeneration() {
+    return this.committers[0].commitPlan(this.companyId, (reader) => ({
+      writes: [{ collection: 'companies', record: reader.getRecord('companies', this.companyId) }],
+      startsNewGeneration: true,
+    }));
+  }
+
+  getResult(userId, clientId) {
+    return this.records.getRecord('operationResults', getResultId(userId, clientId));
+  }
+
+  pushOperations(caller, request) {
+    return pushOperations(
+      this.random.pickOne(this.committers),
+      caller,
+      parseRequest(pushRequestSchema, request),
+    );
+  }
+
+  getReplicaHead(caller, request) {
+    return getReplicaHead(this.database, caller, parseRequest(replicaHeadRequestSchema, request));
+  }
+
+  getReplicaPage(caller, request) {
+    assertSameSession(caller, request);
+    const user = this.#requireUser(caller);
+    const nextPageTokens = [];
+    const pages = request.pageTokens.map(({ collection, startAfter }) => {
+      const matches = this.records
+        .listRecords(collection)
+        .filter(
+          (record) =>
+            record.id > (startAfter?.id ?? '') &&
+            canReadRecord(user, collection, record) &&
+            getReplicaExpiresAt(collection, record) > this.clock.now,
+        );
+      const records = sortBy(matches, ['id']).slice(0, this.pageRecordCount);
+      if (records.length < matches.length)
+        nextPageTokens.push({ collection, startAfter: { id: records.at(-1).id } });
+      return { collection, recordsJson: JSON.stringify(records) };
+    });
+    return { pages, nextPageTokens };
+  }
+
+  /** Returns what listeners with the queries of `viewer` receive. Throws where the security rules refuse them. */
+  getChangeBatch(caller, viewer, cursor) {
+    const user = this.#requireUser(caller);
+    for (const collection of listReplicaCollections(viewer)) {
+      if (getReadScope(viewer, collection) === 'all' && getReadScope(user, collection) !== 'all')
+        throw new RequestError('permission-denied', `Role ${user.role} cannot list ${collection}`);
+    }
+    const [resultWrites, writes] = partition(
+      this.database
+        .listWritesAfter(cursor)
+        .filter(({ collection, record }) => canReadRecord(viewer, collection, record)),
+      ({ collection }) => collection === 'operationResults',
+    );
+    const results = resultWrites.map(({ record }) => toOperationResult(record));
+    return { sequence: this.database.sequence, writes, results };
+  }
+
+  uploadMedia(caller, { bytes, path }) {
+    const record = this.#requirePhotoRecord(caller, path);
+    const url = MEDIA_URL_PREFIX + path;
+    if (bytes.length > MAX_PHOTO_BYTES) throw new OperationError('photo_too_large');
+    if (listPhotoUrls(record).includes(url)) return url;
+    if (!record.pendingPhotos.some((photo) => path.endsWith(photo.photoId) && photo.userId === caller.userId))
+      throw new OperationError('permission_denied');
+    this.mediaFilesByUrl.set(url, bytes);
+    return url;
+  }
+
+  downloadMedia(caller, url) {
+    this.#requirePhotoRecord(caller, url);
+    if (!this.mediaFilesByUrl.has(url)) throw new OperationError('not_found');
+    return this.mediaFilesByUrl.get(url);
+  }
+
+  removeMedia(caller, url) {
+    this.#requireUser(caller);
+    this.mediaFilesByUrl.delete(url);
+  }
+
+  #requireUser(caller) {
+    return requireActiveUser(caller, this.records.getRecord('users', caller.userId));
+  }
+
+  #requirePhotoRecord(caller, path) {
+    const user = this.#requireUser(caller);
+    const { collection, recordId } = parsePhotoPath(path);
+    const record = this.records.getRecord(collection, recordId);
+    if (!record || !canReadRecord(user, collection, record)) throw new OperationError('not_found');
+    return record;
+  }
+}
