@@ -2,6 +2,7 @@ import { delay } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { CodeSender } from './auth/CodeSender';
 import { Committer } from './commit/Committer';
 import { createFirestoreDatabase } from './commit/firestoreDatabase';
 import type { RecordDatabase } from './commit/RecordDatabase';
@@ -11,6 +12,12 @@ export interface ServerSettings {
   /** The host of label, invite and record links. */
   linkHost: string;
   signInCodeSecret: string;
+  /** The email addresses, in lower case, that may create a company. `*` stands for any. */
+  companyCreatorEmails: string[];
+  /** The ISO 3166 codes, in lower case, of the countries to which SMS is sent. */
+  smsCountries: string[];
+  /** The most SMS that the deployment sends in one UTC day. */
+  smsDailyLimit: number;
 }
 
 /** What an entry point hands to the functions. */
@@ -18,6 +25,7 @@ export interface ServerServices {
   firestore: Firestore;
   auth: Auth;
   emailSender: EmailSender;
+  codeSender: CodeSender;
   /** Called per request, because function parameters cannot be read during deployment. */
   getSettings(): ServerSettings;
   getTime(): number;

@@ -1,22 +1,55 @@
 import { z } from 'zod';
 
+import { joinCodeSchema } from '@/domain/company/joinCodes';
 import type { Session } from '@/domain/operations/protocol';
-import { LOCALES } from '@/domain/people/types';
+import { addressSchema, emailSchema } from '@/domain/people/addresses';
+import { LOCALES, ROLES } from '@/domain/people/types';
+import { nameSchema } from '@/domain/schemas';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 
-export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
+/** Finds the code in a pasted message, which holds other numbers too. */
+const CODE_IN_MESSAGE = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
 export const signInCodeSchema = z
   .string()
-  .max(200)
-  .transform((text) => text.replace(/\D/g, ''))
+  .max(500)
+  .transform((text) => CODE_IN_MESSAGE.exec(text)?.[0] ?? text.replace(/\D/g, ''))
   .refine((digits) => digits.length === SIGN_IN_CODE_LENGTH, { params: { messageKey: 'signInCode' } });
 
-export const requestCodeSchema = z.object({ address: emailSchema, locale: z.enum(LOCALES) });
-export const verifyCodeSchema = z.object({ address: emailSchema, code: signInCodeSchema });
+export const addressFormSchema = z.object({ address: addressSchema });
+export const joinFormSchema = addressFormSchema.extend({ joinCode: joinCodeSchema, displayName: nameSchema });
+export const companyFormSchema = z.object({
+  address: emailSchema,
+  companyName: nameSchema,
+  displayName: nameSchema,
+});
+export const codeFormSchema = z.object({ code: signInCodeSchema });
+
+/** What a person asks for. It takes effect when they enter the code that was sent to `address`. */
+export type SignInRequest =
+  | ({ type: 'signIn' } & z.output<typeof addressFormSchema>)
+  | ({ type: 'join' } & z.output<typeof joinFormSchema>)
+  | ({ type: 'create' } & z.output<typeof companyFormSchema>);
+
+const localeSchema = z.enum(LOCALES);
+const PROOF_FIELDS = { code: signInCodeSchema, locale: localeSchema };
+
+export const requestCodeSchema = addressFormSchema.extend({
+  locale: localeSchema,
+  joinCode: joinCodeSchema.nullish(),
+});
+export const verifyCodeSchema = addressFormSchema.extend(PROOF_FIELDS);
+export const joinCompanySchema = joinFormSchema.extend(PROOF_FIELDS);
+export const createCompanySchema = companyFormSchema.extend(PROOF_FIELDS);
+export const startDemoSchema = z.object({ role: z.enum(ROLES) });
+
+export interface CodeResponse {
+  /** The company of the request's `joinCode`, if it had one. */
+  companyName: string | null;
+}
 
 export interface SignInResponse {
   /** A Firebase custom token. */

@@ -1,4 +1,4 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
@@ -7,8 +7,17 @@ import { OperationError } from '@/domain/operations/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { ServerContext } from '@/functions/serverContext';
 
-const MAX_SENDS_PER_HOUR = 6;
-const MAX_FAILURES_PER_HOUR = 10;
+import { computeHmac } from './computeHmac';
+import { createRateLimitError, type WindowLimit } from './rateLimits';
+
+const SEND_LIMITS: WindowLimit[] = [
+  { maxCount: 15, windowMs: DAY_MS },
+  { maxCount: 6, windowMs: HOUR_MS },
+];
+const FAILURE_LIMITS: WindowLimit[] = [
+  { maxCount: 30, windowMs: DAY_MS },
+  { maxCount: 10, windowMs: HOUR_MS },
+];
 
 interface SignInCodeDocument {
   /** Null once the code is used. */
@@ -21,21 +30,17 @@ interface SignInCodeDocument {
   deleteAt: Timestamp;
 }
 
-function computeHmac({ services }: ServerContext, text: string): string {
-  return createHmac('sha256', services.getSettings().signInCodeSecret).update(text).digest('hex');
-}
-
 function getCodeReference(context: ServerContext, address: string) {
   return context.services.firestore.collection('signInCodes').doc(computeHmac(context, address));
 }
 
-/** Returns the entries of `times` within the last hour, and throws if there are `maxCount` of them. */
-function checkHourlyLimit(times: number[] | undefined, maxCount: number, now: number): number[] {
-  const recentTimes = (times ?? []).filter((time) => time > now - HOUR_MS);
-  if (recentTimes.length < maxCount) return recentTimes;
-  throw new OperationError('rate_limited', {
-    count: Math.ceil((Math.min(...recentTimes) + HOUR_MS - now) / MINUTE_MS),
-  });
+/** Returns the entries of `times` within the last day, and throws if they fill the window of any of `limits`. */
+function checkLimits(times: number[] = [], limits: WindowLimit[], now: number): number[] {
+  for (const { maxCount, windowMs } of limits) {
+    const windowTimes = times.filter((time) => time > now - windowMs);
+    if (windowTimes.length >= maxCount) throw createRateLimitError(Math.min(...windowTimes) + windowMs - now);
+  }
+  return times.filter((time) => time > now - DAY_MS);
 }
 
 /** Replaces the one-time code of `address` and returns the new code. Only its HMAC is stored. */
@@ -49,8 +54,8 @@ export async function issueSignInCode(context: ServerContext, address: string): 
       codeHash: computeHmac(context, `${address}\n${code}`),
       codeExpiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
       attemptCount: 0,
-      sentTimes: [...checkHourlyLimit(previous?.sentTimes, MAX_SENDS_PER_HOUR, now), now],
-      failureTimes: checkHourlyLimit(previous?.failureTimes, MAX_FAILURES_PER_HOUR, now),
+      sentTimes: [...checkLimits(previous?.sentTimes, SEND_LIMITS, now), now],
+      failureTimes: checkLimits(previous?.failureTimes, FAILURE_LIMITS, now),
       deleteAt: Timestamp.fromMillis(now + DAY_MS),
     };
     transaction.set(reference, document);
@@ -71,7 +76,7 @@ export async function consumeSignInCode(
     const now = context.services.getTime();
     if (!document?.codeHash || document.codeExpiresAt <= now) throw new OperationError('code_expired');
     if (document.attemptCount >= MAX_CODE_ATTEMPT_COUNT) throw new OperationError('code_locked');
-    const failureTimes = checkHourlyLimit(document.failureTimes, MAX_FAILURES_PER_HOUR, now);
+    const failureTimes = checkLimits(document.failureTimes, FAILURE_LIMITS, now);
     if (
       timingSafeEqual(
         Buffer.from(document.codeHash),

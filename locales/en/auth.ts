@@ -12,7 +12,7 @@ export default {
     resendCode: 'Send a new code',
     resendCodeIn: 'Send a new code in {{seconds}} s',
     changeAddress: 'Use another address',
-    joinAction: 'Join with a company code',
+    joinAction: 'Use a company code',
     joinTitle: 'Join your company',
     joinCodeLabel: 'Company code',
     joinCodeHint: 'Your office or foreman has it.',

@@ -14,7 +14,7 @@ export default {
     resendCode: 'Enviar otro código',
     resendCodeIn: 'Enviar otro código en {{seconds}} s',
     changeAddress: 'Usar otra dirección',
-    joinAction: 'Unirme con código de empresa',
+    joinAction: 'Usar código de empresa',
     joinTitle: 'Únete a tu empresa',
     joinCodeLabel: 'Código de empresa',
     joinCodeHint: 'Pídeselo a tu oficina o a tu capataz.',

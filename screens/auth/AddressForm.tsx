@@ -1,42 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
-import { LanguageChoice } from '@/components/forms/LanguageChoice';
-import { FormTextField } from '@/components/forms/TextField';
-import { AppText } from '@/components/layout/AppText';
-import { requestCodeSchema } from '@/domain/auth/signIn';
-import { toFailure } from '@/domain/operations/errors';
+import { Grid } from '@/components/layout/Stack';
+import { addressFormSchema } from '@/domain/auth/signIn';
+import type { SignInFlow } from '@/hooks/data/useSignInFlow';
 import { useValidatedForm } from '@/hooks/data/useValidatedForm';
-import { useCodeRequest } from '@/hooks/useSignIn';
-import { formatFailure } from '@/lib/formatMessages';
 
-const formSchema = requestCodeSchema.pick({ address: true });
+import { AddressField } from './AddressField';
+import { AuthHeading } from './AuthHeading';
+import { DemoRoleSheet } from './DemoRoleSheet';
 
-export function AddressForm({ onCodeSent }: { onCodeSent(address: string): void }) {
+export function AddressForm({ flow, onJoin }: { flow: SignInFlow; onJoin(): void }) {
   const { t } = useTranslation();
-  const codeRequest = useCodeRequest();
-  const { control, handleSubmit } = useValidatedForm(formSchema, { address: '' });
-  const sendCode = handleSubmit(({ address }) =>
-    codeRequest.mutate(address, { onSuccess: () => onCodeSent(address) }),
-  );
+  const [isChoosingDemoRole, setIsChoosingDemoRole] = useState(false);
+  const { control, handleSubmit } = useValidatedForm(addressFormSchema, { address: '' });
+  const sendCode = handleSubmit((values) => flow.requestCode({ type: 'signIn', ...values }));
   return (
     <>
-      <AppText variant="headline" role="heading">
-        {t('auth.title')}
-      </AppText>
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('auth.addressLabel')}
-        error={codeRequest.error ? formatFailure(t, toFailure(codeRequest.error)) : undefined}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={() => void sendCode()}
-      />
-      <Button label={t('auth.sendCode')} isLoading={codeRequest.isPending} onPress={sendCode} />
-      <LanguageChoice />
+      <AuthHeading title={t('auth.title')} />
+      <AddressField control={control} name="address" error={flow.errorText} onSubmit={sendCode} />
+      <Button label={t('auth.sendCode')} isLoading={flow.isSending} onPress={sendCode} />
+      <Grid>
+        <Button variant="secondary" label={t('auth.joinAction')} onPress={onJoin} />
+        <Button variant="accent" label={t('demo.explore')} onPress={() => setIsChoosingDemoRole(true)} />
+      </Grid>
+      {isChoosingDemoRole && <DemoRoleSheet onClose={() => setIsChoosingDemoRole(false)} />}
     </>
   );
 }

@@ -1,57 +1,65 @@
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { FormTextField } from '@/components/forms/TextField';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
-import { verifyCodeSchema } from '@/domain/auth/signIn';
-import { toFailure } from '@/domain/operations/errors';
+import { codeFormSchema } from '@/domain/auth/signIn';
+import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
+import type { SentRequest, SignInFlow } from '@/hooks/data/useSignInFlow';
 import { useValidatedForm } from '@/hooks/data/useValidatedForm';
-import { useCodeRequest, useTokenSignIn } from '@/hooks/useSignIn';
-import { formatFailure } from '@/lib/formatMessages';
 
-const formSchema = verifyCodeSchema.pick({ code: true });
+import { AuthHeading } from './AuthHeading';
 
-export function CodeForm({ address, onChangeAddress }: { address: string; onChangeAddress(): void }) {
+export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentRequest }) {
   const { t } = useTranslation();
-  const codeRequest = useCodeRequest();
-  const signIn = useTokenSignIn<{ address: string; code: string }>('verifySignInCode');
-  const { control, handleSubmit, reset } = useValidatedForm(formSchema, { code: '' });
-  const verifyCode = handleSubmit(({ code }) => signIn.mutate({ address, code }));
-  const error = signIn.error ?? codeRequest.error;
+  const { control, handleSubmit, reset } = useValidatedForm(codeFormSchema, { code: '' });
+  const verifyCode = handleSubmit(({ code }) => flow.verifyCode(code));
+  const { companyName } = request.response;
+  const seconds = flow.resendDelaySeconds;
+  // The server texts no number that it does not know, and does not say which it knows.
+  const isSendCertain = request.type === 'join' || isEmailAddress(request.address);
 
   function resendCode(): void {
-    signIn.reset();
     reset();
-    codeRequest.mutate(address);
+    flow.resendCode();
   }
 
   return (
     <>
-      <AppText variant="headline" role="heading">
-        {t('auth.codeTitle')}
+      <AuthHeading title={t('auth.codeTitle')} />
+      {!!companyName && <Notice tone="brand" message={t('auth.joiningCompany', { companyName })} />}
+      <AppText>
+        {t(isSendCertain ? 'auth.codeSent' : 'auth.codeSentIfKnown', {
+          address: formatAddress(request.address),
+        })}
       </AppText>
-      <AppText>{t('auth.codeSent', { address })}</AppText>
       <FormTextField
         control={control}
         name="code"
         label={t('auth.codeLabel')}
-        error={error ? formatFailure(t, toFailure(error)) : undefined}
+        error={flow.errorText}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={() => void verifyCode()}
       />
-      <Button label={t('auth.signIn')} isLoading={signIn.isPending} onPress={verifyCode} />
+      <Button
+        label={t(request.type === 'join' ? 'auth.askToJoin' : 'auth.signIn')}
+        isLoading={flow.isVerifying}
+        onPress={verifyCode}
+      />
       <Column gap="none">
         <Button
           variant="text"
           isCompact
-          label={t('auth.resendCode')}
-          isLoading={codeRequest.isPending}
+          label={seconds > 0 ? t('auth.resendCodeIn', { seconds }) : t('auth.resendCode')}
+          isDisabled={seconds > 0}
+          isLoading={flow.isSending}
           onPress={resendCode}
         />
-        <Button variant="text" isCompact label={t('auth.changeAddress')} onPress={onChangeAddress} />
+        <Button variant="text" isCompact label={t('auth.changeAddress')} onPress={flow.cancelRequest} />
       </Column>
     </>
   );

@@ -15,6 +15,8 @@ export function seedCompany(company) {
       status,
     });
     company.addEmailAddress(id, `${id}@example.com`);
+    if (status === 'disabled')
+      company.writeRecord('signInAddresses', { id: getAddressId(`${id}@example.com`), isDeleted: true });
     if (index === 0) company.updateRecord('userContacts', id, { joinedAt: null });
   });
 }

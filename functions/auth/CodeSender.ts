@@ -1,0 +1,35 @@
+import { SECOND_MS } from '@/domain/time';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+export interface SmsMessage {
+  /** In E.164 form. */
+  to: string;
+  text: string;
+}
+
+/** Sends sign-in codes and invites to phone numbers. */
+export interface CodeSender {
+  isConfigured(): boolean;
+  sendMessage(message: SmsMessage): Promise<void>;
+}
+
+/** Posts each message as JSON to the gateway at `url`, with `token` as the bearer token. An empty `url` disables SMS. */
+export function createHttpCodeSender(getSettings: () => { url: string; token: string }): CodeSender {
+  return {
+    isConfigured: () => getSettings().url !== '',
+    async sendMessage({ to, text }) {
+      const { url, token } = getSettings();
+      if (!url.startsWith('https://')) throw new Error('SMS_GATEWAY_URL must start with https://');
+      const response = await fetch(url, {
+        method: 'POST',
+        headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+        body: JSON.stringify({ to, text }),
+        redirect: 'error',
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      });
+      await response.body?.cancel();
+      if (!response.ok) throw new Error(`The SMS gateway answered with status ${response.status}`);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { getJoinCodeId } from '@/domain/company/joinCodes';
+import type { Company } from '@/domain/company/types';
+import { OperationError } from '@/domain/operations/errors';
+import { getAddressId } from '@/domain/people/addresses';
+import type { SignInAddress } from '@/domain/people/types';
+import { readRecord } from '@/functions/commit/readRecord';
+import type { ServerContext } from '@/functions/serverContext';
+
+import { CLIENT_LIMITS, consumeRateLimit } from './rateLimits';
+
+export function findSignInAddress(
+  { database }: ServerContext,
+  address: string,
+): Promise<SignInAddress | undefined> {
+  return readRecord(database, '', 'signInAddresses', getAddressId(address));
+}
+
+/** Returns the company of `joinCode`. Only a wrong code counts against the client's limit. */
+export async function requireJoinCodeCompany(
+  context: ServerContext,
+  joinCode: string,
+  clientKey: string,
+): Promise<Company> {
+  const refundGuess = await consumeRateLimit(context, CLIENT_LIMITS.joinCodeGuesses, clientKey);
+  const entry = await readRecord(context.database, '', 'joinCodes', getJoinCodeId(joinCode));
+  const company =
+    entry && (await readRecord(context.database, entry.companyId, 'companies', entry.companyId));
+  if (!company || company.isDemo) throw new OperationError('join_code_wrong');
+  await refundGuess();
+  return company;
+}

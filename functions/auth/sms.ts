@@ -1,0 +1,55 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { OperationError } from '@/domain/operations/errors';
+import { DAY_MS } from '@/domain/time';
+import type { ServerContext } from '@/functions/serverContext';
+
+import type { SmsMessage } from './CodeSender';
+import { consumeRateLimit, type RateLimit } from './rateLimits';
+
+/** Separate budgets, so that a leaked company code cannot use up the codes of the company's members. */
+export const DAILY_SMS_LIMITS_PER_COMPANY = { signIn: 300, join: 100, invite: 200 };
+
+export interface SmsBudget {
+  companyId: string;
+  purpose: keyof typeof DAILY_SMS_LIMITS_PER_COMPANY;
+}
+
+function createDailyLimit(name: string, maxCount: number): RateLimit {
+  return { name: `sms.${name}`, maxCount, windowMs: DAY_MS, errorCode: 'sms_limit_reached' };
+}
+
+export function assertSmsSupported({ services }: ServerContext, phone: string): void {
+  if (!services.codeSender.isConfigured()) throw new OperationError('sms_unavailable');
+  const country = parsePhoneNumberFromString(phone)?.country?.toLowerCase() ?? '';
+  if (!services.getSettings().smsCountries.includes(country))
+    throw new OperationError('sms_country_unsupported');
+}
+
+/** The only caller of `CodeSender`. Every message counts against its company's budget and the deployment's. */
+export async function sendSms(
+  context: ServerContext,
+  { companyId, purpose }: SmsBudget,
+  message: SmsMessage,
+): Promise<void> {
+  assertSmsSupported(context, message.to);
+  const refunds = [
+    await consumeRateLimit(
+      context,
+      createDailyLimit(purpose, DAILY_SMS_LIMITS_PER_COMPANY[purpose]),
+      companyId,
+    ),
+    await consumeRateLimit(
+      context,
+      createDailyLimit('total', context.services.getSettings().smsDailyLimit),
+      '',
+    ),
+  ];
+  try {
+    await context.services.codeSender.sendMessage(message);
+  } catch (error) {
+    // Retries during a gateway outage must not use up the day's budget.
+    await Promise.all(refunds.map((refundUse) => refundUse()));
+    throw error;
+  }
+}
