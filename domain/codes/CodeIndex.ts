@@ -1,5 +1,5 @@
 import { listGtins } from './gtin';
-import { parseLabelUrl, type LabelType } from './labelCodes';
+import { labelCodeSchema, parseLabelUrl, type LabelType } from './labelCodes';
 import { normalizeCode } from './normalizeCode';
 
 export interface CodeMatch {
@@ -18,15 +18,19 @@ export interface CodedRecord {
   aliasCodes?: readonly string[];
 }
 
-export type KeyKind = 'label' | 'alias' | 'assetNo' | 'unpaddedAssetNo' | 'serialNumber' | 'barcode';
+type KeyKind = 'label' | 'alias' | 'linkedLabel' | 'assetNo' | 'paddedAssetNo' | 'serialNumber' | 'barcode';
+
+/** Nearly every key has one match, which is stored without a map to save memory. */
+type MatchTable = Map<string, CodeMatch | Map<string, CodeMatch>>;
 
 export function stripLeadingZeros(code: string): string {
-  return code.replace(/^0+(?=.)/, '');
+  return code[0] === '0' ? code.replace(/^0+(?=.)/, '') : code;
 }
 
 /** Returns the key of a normalised alias. A spare label of ours is keyed by its code, whatever its host. */
 export function getAliasKey(code: string): string {
-  return parseLabelUrl(code)?.code ?? code;
+  const labelCode = parseLabelUrl(code)?.code;
+  return labelCode && labelCodeSchema.safeParse(labelCode).success ? labelCode : code;
 }
 
 export function listBarcodeKeys(code: string, format: string | null): string[] {
@@ -34,47 +38,61 @@ export function listBarcodeKeys(code: string, format: string | null): string[] {
   return gtins.length > 0 ? gtins : [code];
 }
 
-function listIndexKeys(record: CodedRecord): string[] {
-  const keys: `${KeyKind}:${string}`[] = [];
+function visitIndexKeys(record: CodedRecord, visitKey: (kind: KeyKind, key: string) => void): void {
   const labelCode = record.qrCode ?? record.badgeCode;
-  if (labelCode) keys.push(`label:${normalizeCode(labelCode)}`);
+  if (labelCode) visitKey('label', normalizeCode(labelCode));
   if (record.assetNo) {
     const assetNo = normalizeCode(record.assetNo);
-    keys.push(`assetNo:${assetNo}`, `unpaddedAssetNo:${stripLeadingZeros(assetNo)}`);
+    const unpaddedAssetNo = stripLeadingZeros(assetNo);
+    visitKey('assetNo', assetNo);
+    if (unpaddedAssetNo !== assetNo) visitKey('paddedAssetNo', unpaddedAssetNo);
   }
-  if (record.serialNumber) keys.push(`serialNumber:${normalizeCode(record.serialNumber)}`);
+  if (record.serialNumber) visitKey('serialNumber', normalizeCode(record.serialNumber));
   if (record.barcode) {
-    for (const key of listBarcodeKeys(normalizeCode(record.barcode), null)) keys.push(`barcode:${key}`);
+    for (const key of listBarcodeKeys(normalizeCode(record.barcode), null)) visitKey('barcode', key);
   }
-  for (const alias of record.aliasCodes ?? []) keys.push(`alias:${getAliasKey(normalizeCode(alias))}`);
-  return keys;
+  for (const aliasCode of record.aliasCodes ?? []) {
+    const alias = normalizeCode(aliasCode);
+    const aliasKey = getAliasKey(alias);
+    visitKey('alias', alias);
+    if (aliasKey !== alias) visitKey('linkedLabel', aliasKey);
+  }
 }
 
 /** Maps normalised codes to records. Updating one record costs the same at any company size. */
 export class CodeIndex {
-  private readonly matchesByKey = new Map<string, CodeMatch | Map<string, CodeMatch>>();
+  private readonly tables: Record<KeyKind, MatchTable> = {
+    label: new Map(),
+    alias: new Map(),
+    linkedLabel: new Map(),
+    assetNo: new Map(),
+    paddedAssetNo: new Map(),
+    serialNumber: new Map(),
+    barcode: new Map(),
+  };
 
+  /** Adding a record a second time changes nothing. */
   addRecord(type: LabelType, record: CodedRecord): void {
     const match = { type, id: record.id };
-    for (const key of listIndexKeys(record)) {
-      const entry = this.matchesByKey.get(key);
-      // Nearly every key has one match, which is stored without a map to save memory.
-      if (!entry) this.matchesByKey.set(key, match);
+    visitIndexKeys(record, (kind, key) => {
+      const table = this.tables[kind];
+      const entry = table.get(key);
+      if (!entry) table.set(key, match);
       else if (entry instanceof Map) entry.set(match.id, match);
-      else this.matchesByKey.set(key, new Map([entry, match].map((value) => [value.id, value])));
-    }
+      else table.set(key, new Map([entry, match].map((value) => [value.id, value])));
+    });
   }
 
   removeRecord(record: CodedRecord): void {
-    for (const key of listIndexKeys(record)) {
-      const entry = this.matchesByKey.get(key);
+    visitIndexKeys(record, (kind, key) => {
+      const entry = this.tables[kind].get(key);
       if (entry instanceof Map) entry.delete(record.id);
-      else if (entry?.id === record.id) this.matchesByKey.delete(key);
-    }
+      else if (entry?.id === record.id) this.tables[kind].delete(key);
+    });
   }
 
-  findMatches(kind: KeyKind, code: string): CodeMatch[] {
-    const entry = this.matchesByKey.get(`${kind}:${code}`);
+  findMatches(kind: KeyKind, key: string): CodeMatch[] {
+    const entry = this.tables[kind].get(key);
     if (entry instanceof Map) return Array.from(entry.values());
     return entry ? [entry] : [];
   }

@@ -7,7 +7,7 @@ const GS1_PATTERNS = [
   /^HTTPS?:\/\/[^?#]*\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/,
 ];
 
-function hasValidCheckDigit(gtin: string): boolean {
+export function hasValidCheckDigit(gtin: string): boolean {
   let sum = 0;
   for (let index = 0; index < gtin.length; index += 1) {
     sum += Number(gtin[index]) * ((gtin.length - index) % 2 === 0 ? 3 : 1);

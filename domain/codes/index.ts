@@ -8,7 +8,7 @@ import {
   type CodedRecord,
   type CodeMatch,
 } from './CodeIndex';
-import { parseLabelUrl } from './labelCodes';
+import { correctTypedLabelCode, parseLabelUrl } from './labelCodes';
 import { normalizeCode } from './normalizeCode';
 
 export type { CodeIndex, CodeMatch };
@@ -42,7 +42,8 @@ function findByLabel(codeIndex: CodeIndex, code: string): CodeMatch[] {
     .filter((match) => !label || match.type === label.type);
 }
 
-function extractAssetNo(code: string): string {
+/** Returns the asset number in another tracker's label URL, or else the normalised `code` itself. */
+export function extractAssetNo(code: string): string {
   const encodedTag = ASSET_TAG_URL.exec(code)?.[1];
   if (!encodedTag) return code;
   const [, tag] = attempt(() => decodeURIComponent(encodedTag));
@@ -50,7 +51,8 @@ function extractAssetNo(code: string): string {
 }
 
 function findByUnpaddedAssetNo(codeIndex: CodeIndex, assetNo: string): CodeMatch[] {
-  const matches = codeIndex.findMatches('unpaddedAssetNo', stripLeadingZeros(assetNo));
+  const key = stripLeadingZeros(assetNo);
+  const matches = [...codeIndex.findMatches('assetNo', key), ...codeIndex.findMatches('paddedAssetNo', key)];
   return matches.length === 1 ? matches : [];
 }
 
@@ -61,11 +63,15 @@ export function resolveCode(codeIndex: CodeIndex, scan: Scan): CodeMatch[] {
   const assetNo = extractAssetNo(code);
   const lookups = [
     () => findByLabel(codeIndex, code),
-    () => codeIndex.findMatches('alias', getAliasKey(code)),
+    () => codeIndex.findMatches('alias', code),
     () => codeIndex.findMatches('assetNo', assetNo),
     // An inexact asset number and another tool's exact serial number are equally likely, so both are offered.
     () => [...findByUnpaddedAssetNo(codeIndex, assetNo), ...codeIndex.findMatches('serialNumber', code)],
     () => listBarcodeKeys(code, scan.format).flatMap((key) => codeIndex.findMatches('barcode', key)),
+    // The inexact forms of our own labels come last, so that they never hide another tool's exact number.
+    () => codeIndex.findMatches('linkedLabel', getAliasKey(code)),
+    () => codeIndex.findMatches('alias', getAliasKey(code)),
+    () => (scan.format ? [] : codeIndex.findMatches('label', correctTypedLabelCode(code))),
   ];
   for (const findMatches of lookups) {
     const matches = findMatches();

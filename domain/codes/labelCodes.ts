@@ -7,7 +7,8 @@ export const LABEL_CODE_LENGTH = 10;
 export const LABEL_PATH_SEGMENTS = { tool: 't', bin: 'b', kit: 'k', user: 'u' } as const;
 export type LabelType = keyof typeof LABEL_PATH_SEGMENTS;
 
-const LABEL_TYPES = Object.keys(LABEL_PATH_SEGMENTS) as LabelType[];
+export const LABEL_COLLECTIONS = { tool: 'tools', bin: 'bins', kit: 'kits', user: 'users' } as const;
+export const LABEL_TYPES = Object.keys(LABEL_PATH_SEGMENTS) as LabelType[];
 const LABEL_URL = /^[a-z][a-z0-9+.-]*:\/\/(?:[^/?#]*\/)?([tbku])\/([0-9a-z]+)\/?(?:[?#].*)?$/i;
 
 export const labelCodeSchema = z.string().regex(/^[0-9A-Z]{8,32}$/);
@@ -15,6 +16,11 @@ export const labelCodeSchema = z.string().regex(/^[0-9A-Z]{8,32}$/);
 /** Returns a code with one character per element of `randomBytes`. */
 export function encodeLabelCode(randomBytes: ArrayLike<number>): string {
   return Array.from(randomBytes, (byte) => CODE_ALPHABET[byte % CODE_ALPHABET.length]).join('');
+}
+
+/** Returns the label code that a person meant, who may type it in groups and read 0 as O, or 1 as I or L. */
+export function correctTypedLabelCode(code: string): string {
+  return code.replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
 }
 
 /** Returns the text of a QR label or NFC tag. */

@@ -5,7 +5,7 @@ import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 
-import type { Destination, TransferLine } from './types';
+import type { DeferredDecision, Destination, LineAddress, TransferLine } from './types';
 
 // A function named `get…Error` returns why the action is refused, or null. Screens and handlers share them.
 
@@ -40,6 +40,30 @@ export function getDestinationError(
   return toId === user.id && !hasRole(user, 'foreman', 'warehouse') ? 'self_transfer_denied' : null;
 }
 
+/** Lists deferred decisions. All callers share one query, which the server then loads once per batch. */
+export function listWaitingDecisions(
+  reader: RecordReader,
+  { userId, transferId }: { userId?: string; transferId?: string },
+): DeferredDecision[] {
+  return reader
+    .queryRecords('deferredDecisions', 'state', 'waiting')
+    .filter((decision) => !userId || decision.userId === userId)
+    .filter((decision) => !transferId || decision.transferId === transferId);
+}
+
+/** A deferred decision stops blocking its author once they have taken the tool through another transfer. */
+function isAwaitingHandover(reader: RecordReader, user: User, tool: Tool): boolean {
+  const ownChangeAt = tool.custodyChangedByUserId === user.id ? tool.custodyChangedAt : 0;
+  return listWaitingDecisions(reader, { userId: user.id }).some(
+    (decision) => decision.occurredAt >= ownChangeAt && decision.toolIds.includes(tool.id),
+  );
+}
+
+function getImmovableToolError(reader: RecordReader, user: User, tool: Tool): ErrorCode | null {
+  if (tool.status === 'in_transit') return 'already_in_transit';
+  return getUnusableToolError(tool) ?? (isAwaitingHandover(reader, user, tool) ? 'handover_waiting' : null);
+}
+
 /** With a null `destination`, checks only what does not depend on it. */
 export function getTransferError(
   reader: RecordReader,
@@ -47,7 +71,7 @@ export function getTransferError(
   tool: Tool,
   destination: Destination | null,
 ): ErrorCode | null {
-  const statusError = tool.status === 'in_transit' ? 'already_in_transit' : getUnusableToolError(tool);
+  const statusError = getImmovableToolError(reader, user, tool);
   if (statusError) return statusError;
   if (!canMoveTool(reader, user, tool)) return 'not_holder';
   if (!destination) return null;
@@ -55,10 +79,23 @@ export function getTransferError(
   return (tool.holderUserId ?? tool.expectedPlaceId) === destination.toId ? 'already_there' : null;
 }
 
+export function getToolRequestError(reader: RecordReader, user: User, tool: Tool): ErrorCode | null {
+  if (!hasRole(user, 'crew')) return 'permission_denied';
+  const statusError = getImmovableToolError(reader, user, tool);
+  if (statusError) return statusError;
+  if (getResponsibleUserId(reader, tool) === user.id) return 'already_holder';
+  return tool.isDamaged ? 'tool_damaged' : null;
+}
+
+/** Returns whether a line names `user`. A return names every warehouse user. */
+export function isReceiver(user: User, { toType, receiverUserId }: LineAddress): boolean {
+  const isNamed = toType === 'warehouse' ? hasRole(user, 'warehouse') : receiverUserId === user.id;
+  return isNamed && canHoldTools(user);
+}
+
 export function canDecideLine(user: User, line: TransferLine): boolean {
-  if (line.toType === 'warehouse') return hasRole(user, 'warehouse');
-  if (line.receiverUserId === user.id) return hasRole(user, ...FIELD_ROLES);
-  return line.toType !== 'person' && hasRole(user, 'foreman', 'warehouse');
+  const isToVanOrJobsite = line.toType === 'van' || line.toType === 'jobsite';
+  return isReceiver(user, line) || (isToVanOrJobsite && hasRole(user, 'foreman', 'warehouse'));
 }
 
 export function canCancelLine(user: User, line: TransferLine): boolean {
@@ -68,6 +105,9 @@ export function canCancelLine(user: User, line: TransferLine): boolean {
 /** A line that was accepted at once can be undone by its sender until the tool's custody next changes. */
 export function canUndoLine(user: User, line: TransferLine, tool: Tool): boolean {
   return (
-    line.fromUserId === user.id && line.state === 'accepted' && tool.custodyOperationId === line.clientId
+    canHoldTools(user) &&
+    line.fromUserId === user.id &&
+    line.state === 'accepted' &&
+    tool.custodyOperationId === line.clientId
   );
 }

@@ -11,7 +11,8 @@ import type { ErrorCode } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import { FIELD_ROLES } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
-import { createIdListSchema, noteSchema } from '@/domain/schemas';
+import { createReasonSchema } from '@/domain/reasons';
+import { createIdListSchema } from '@/domain/schemas';
 import type { Tool } from '@/domain/tools/types';
 
 import { canCancelLine, canDecideLine, canUndoLine } from './custodyChecks';
@@ -22,13 +23,7 @@ import { REJECT_REASON_CODES, type TransferLine } from './types';
 
 const lineIdsSchema = z.object({ lineIds: createIdListSchema(MAX_TRANSFER_LINE_COUNT) });
 
-/** The preset `other` explains nothing by itself, so it requires a note. */
-export const rejectReasonSchema = z
-  .object({ reasonCode: z.enum(REJECT_REASON_CODES), note: noteSchema })
-  .refine(({ reasonCode, note }) => reasonCode !== 'other' || note !== null, {
-    path: ['note'],
-    params: { messageKey: 'required' },
-  });
+export const rejectReasonSchema = createReasonSchema(REJECT_REASON_CODES);
 
 const lineOperationDefaults = {
   roles: FIELD_ROLES,

@@ -1,9 +1,14 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+
 import { getPlaceLabel, getRootPlace } from '@/domain/company/placeTree';
+import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
+import { sortByText } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';
 
-import { canHoldTools } from './custodyChecks';
-import type { Destination } from './types';
+import { canHoldTools, getDestinationError } from './custodyChecks';
+import type { Destination, LineAddress } from './types';
 
 /** Returns the destination for a place or one of its areas, or null for an unknown `placeId`. */
 export function getPlaceDestination(reader: RecordReader, placeId: string): Destination | null {
@@ -23,6 +28,26 @@ export function getReceiverUserId(reader: RecordReader, { toType, toId }: Destin
   if (toType === 'warehouse') return null;
   const responsibleUser = reader.getRecord('users', getRootPlace(reader, toId)?.responsibleUserId);
   return responsibleUser && canHoldTools(responsibleUser) ? responsibleUser.id : null;
+}
+
+export function listInboxUserIds(reader: RecordReader, address: LineAddress): (string | null)[] {
+  return address.toType === 'warehouse' ? listUserIdsWithRole(reader, 'warehouse') : [address.receiverUserId];
+}
+
+/** Lists the still valid destinations of the transfers of `user`, most recent first. */
+export function listRecentDestinations(reader: RecordReader, user: User): Destination[] {
+  const transfers = orderBy(reader.queryRecords('transfers', 'fromUserId', user.id), ['createdAt'], ['desc']);
+  return uniqBy(transfers, (transfer) => transfer.toId)
+    .map(({ toType, toId }) => ({ toType, toId }))
+    .filter((destination) => !getDestinationError(reader, user, destination));
+}
+
+/** Returns the warehouse of the latest return of `user`, else the first one by name. */
+export function getDefaultWarehouse(reader: RecordReader, user: User): Destination | null {
+  const recentWarehouse = listRecentDestinations(reader, user).find(({ toType }) => toType === 'warehouse');
+  if (recentWarehouse) return recentWarehouse;
+  const [warehouse] = sortByText(reader.queryRecords('places', 'type', 'warehouse'), (place) => place.name);
+  return warehouse ? { toType: 'warehouse', toId: warehouse.id } : null;
 }
 
 /** Returns the name of the tool's pending destination, else of its holder, else of its expected place. */

@@ -1,12 +1,44 @@
+import { orderBy } from 'es-toolkit';
+
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
 
-import { canDecideLine } from './custodyChecks';
-import type { TransferLine } from './types';
+import { canDecideLine, isReceiver } from './custodyChecks';
+import type { Transfer, TransferLine } from './types';
+
+/** Some or all lines of one transfer. */
+export interface TransferGroup extends Transfer {
+  lines: TransferLine[];
+}
+
+function listPendingLines(reader: RecordReader): readonly TransferLine[] {
+  return reader.queryRecords('transferLines', 'state', 'pending');
+}
 
 /** Lists the pending lines addressed to `user`. For warehouse staff these include all pending returns. */
 export function listInboxLines(reader: RecordReader, user: User): TransferLine[] {
-  return reader
-    .queryRecords('transferLines', 'state', 'pending')
-    .filter((line) => (line.receiverUserId ?? user.id) === user.id && canDecideLine(user, line));
+  return listPendingLines(reader).filter((line) => isReceiver(user, line));
+}
+
+export function listSentLines(reader: RecordReader, user: User): TransferLine[] {
+  return listPendingLines(reader).filter((line) => line.fromUserId === user.id && !isReceiver(user, line));
+}
+
+/** Lists other people's pending lines to vans and jobsites, which `user` may decide for their receivers. */
+export function listSupervisedLines(reader: RecordReader, user: User): TransferLine[] {
+  return listPendingLines(reader).filter(
+    (line) => line.fromUserId !== user.id && !isReceiver(user, line) && canDecideLine(user, line),
+  );
+}
+
+/** Groups `lines` by transfer, newest first. Line IDs sort in the order of the transfer's payload. */
+export function groupLinesByTransfer(lines: readonly TransferLine[]): TransferGroup[] {
+  const groupsById = new Map<string, TransferGroup>();
+  for (const line of orderBy(lines, ['createdAt', 'id'], ['desc', 'asc'])) {
+    const { transferId: id, fromUserId, toType, toId, createdAt, clientId } = line;
+    const group = groupsById.get(id) ?? { id, fromUserId, toType, toId, createdAt, clientId, lines: [] };
+    group.lines.push(line);
+    groupsById.set(id, group);
+  }
+  return Array.from(groupsById.values());
 }

@@ -5,12 +5,7 @@ import type { Tool, ToolStatus } from '@/domain/tools/types';
 
 import { changeCustody } from './custodyState';
 import type { ToolNotifier } from './ToolNotifier';
-import type { Destination, RejectReasonCode, TransferLine } from './types';
-
-export interface RejectReason {
-  reasonCode: RejectReasonCode;
-  note: string | null;
-}
+import type { Destination, RejectReason, TransferLine } from './types';
 
 export function getTransferTarget(line: TransferLine): RecordKey {
   return { collection: 'transfers', id: line.transferId };
@@ -56,6 +51,10 @@ export function closeLine(
   });
 }
 
+function listPartyUserIds(line: TransferLine): (string | null)[] {
+  return [line.fromUserId, line.receiverUserId, line.previousHolderUserId];
+}
+
 function restorePreviousCustody(context: OperationContext, line: TransferLine, tool: Tool): void {
   const wasRepairedInTransit = line.previousStatus === 'damaged' && !tool.isDamaged;
   changeCustody(context, tool.id, {
@@ -74,7 +73,9 @@ export function acceptLine(
   closeLine(context, line, 'accepted');
   changeCustody(context, tool.id, getArrivalChanges(tool, line, context.occurredAt));
   recordToolEvent(context, tool.id, 'accept', getDestinationEventFields(line));
-  notifier.addTool([line.fromUserId], 'transfer_accepted', tool, { target: getTransferTarget(line) });
+  notifier.addTool([line.fromUserId, line.receiverUserId], 'transfer_accepted', tool, {
+    target: getTransferTarget(line),
+  });
 }
 
 export function rejectLine(
@@ -91,7 +92,7 @@ export function rejectLine(
     reasonCode: reason.reasonCode,
     note: reason.note,
   });
-  notifier.addTool([line.fromUserId, line.previousHolderUserId], 'transfer_rejected', tool, {
+  notifier.addTool(listPartyUserIds(line), 'transfer_rejected', tool, {
     target: getTransferTarget(line),
     params: { reasonCode: reason.reasonCode, note: reason.note ?? '' },
   });
@@ -106,14 +107,7 @@ export function cancelLine(
   closeLine(context, line, 'cancelled');
   restorePreviousCustody(context, line, tool);
   recordToolEvent(context, tool.id, 'cancel', getDestinationEventFields(line));
-  notifier.addTool(
-    [line.fromUserId, line.receiverUserId, line.previousHolderUserId],
-    'transfer_cancelled',
-    tool,
-    {
-      target: getTransferTarget(line),
-    },
-  );
+  notifier.addTool(listPartyUserIds(line), 'transfer_cancelled', tool, { target: getTransferTarget(line) });
 }
 
 /** Cancels the pending line of `tool`, if it has one. */

@@ -1,10 +1,12 @@
 import { checkInTools } from './checkInTools';
+import { decideHandover } from './decideHandover';
 import {
   acceptTransferLines,
   cancelTransferLines,
   rejectTransferLines,
   undoTransferLines,
 } from './decisions';
+import { requestTool } from './requestTool';
 import { transferTools } from './transferTools';
 
 export const custodyOperations = {
@@ -14,4 +16,6 @@ export const custodyOperations = {
   cancelTransferLines,
   undoTransferLines,
   checkInTools,
+  decideHandover,
+  requestTool,
 };

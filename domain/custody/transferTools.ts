@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
-import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation } from '@/domain/operations/defineOperation';
-import { OperationError } from '@/domain/operations/errors';
+import { OperationError, type MessageParams } from '@/domain/operations/errors';
 import { FIELD_ROLES, hasRole } from '@/domain/people/roles';
 import { idSchema } from '@/domain/schemas';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
-import { getDestinationError, getResponsibleUserId, getTransferError } from './custodyChecks';
+import {
+  getDestinationError,
+  getResponsibleUserId,
+  getTransferError,
+  listWaitingDecisions,
+} from './custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
@@ -17,13 +21,15 @@ import {
   listToolLineReads,
   toolLinesSchema,
 } from './custodyState';
-import { getDestinationName, getReceiverUserId } from './destinations';
+import { resolveDeferredDecisions } from './deferredDecisions';
+import { getDestinationName, getReceiverUserId, listInboxUserIds } from './destinations';
 import {
   closeLine,
   getArrivalChanges,
   getDestinationEventFields,
   getTransferTarget,
 } from './lineTransitions';
+import { ToolNotifier } from './ToolNotifier';
 import { DESTINATION_TYPES, type Transfer, type TransferLine } from './types';
 
 function createPendingLine(
@@ -55,6 +61,24 @@ function createPendingLine(
   );
 }
 
+/** Notifies the receivers of the lines that no deferred decision has already answered. */
+function notifyReceivers(
+  context: OperationContext,
+  lineIds: string[],
+  userIds: (string | null)[],
+  params: MessageParams,
+): void {
+  const notifier = new ToolNotifier(context);
+  for (const lineId of lineIds) {
+    const line = context.requireRecord('transferLines', lineId);
+    if (line.state !== 'pending') continue;
+    const kind = line.toType === 'warehouse' ? 'return_received' : 'transfer_received';
+    const tool = context.requireRecord('tools', line.toolId);
+    notifier.addTool(userIds, kind, tool, { target: getTransferTarget(line), params });
+  }
+  notifier.sendNotifications();
+}
+
 /** Transfers tools to a person, van or jobsite, or returns them to a warehouse. */
 export const transferTools = defineOperation({
   schema: z.object({ toType: z.enum(DESTINATION_TYPES), toId: idSchema, lines: toolLinesSchema }),
@@ -72,8 +96,9 @@ export const transferTools = defineOperation({
     const isReturn = destination.toType === 'warehouse';
     const receiverUserId = getReceiverUserId(context, destination);
     const isAcceptedAtOnce = isReturn ? hasRole(user, 'warehouse') : (receiverUserId ?? user.id) === user.id;
-    const inboxUserIds =
-      isReturn && !isAcceptedAtOnce ? listUserIdsWithRole(context, 'warehouse') : [receiverUserId];
+    const inboxUserIds = isAcceptedAtOnce
+      ? []
+      : listInboxUserIds(context, { ...destination, receiverUserId });
     const params = { destinationName: getDestinationName(context, destination) };
     const transfer = context.createRecord('transfers', {
       ...destination,
@@ -81,12 +106,14 @@ export const transferTools = defineOperation({
       createdAt: context.now,
       clientId: context.clientId,
     });
+    const waitingDecisions = listWaitingDecisions(context, { transferId: transfer.id });
 
-    return applyToolLines(context, lines, (tool, notifier, index) => {
+    const lineIds: string[] = [];
+    const outcome = applyToolLines(context, lines, (tool, notifier, index) => {
       assertToolCheck(tool, getTransferError(context, user, tool, destination));
       const responsibleUserId = getResponsibleUserId(context, tool);
       const line = createPendingLine(context, transfer, receiverUserId, tool, index);
-      const options = { target: getTransferTarget(line), params };
+      lineIds.push(line.id);
       recordToolEvent(
         context,
         tool.id,
@@ -98,10 +125,17 @@ export const transferTools = defineOperation({
         changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
       } else {
         changeCustody(context, tool.id, { status: 'in_transit', pendingLineId: line.id });
-        notifier.addTool(inboxUserIds, isReturn ? 'return_received' : 'transfer_received', tool, options);
       }
       if (!inboxUserIds.includes(responsibleUserId))
-        notifier.addTool([responsibleUserId], 'tool_moved', tool, options);
+        notifier.addTool([responsibleUserId], 'tool_moved', tool, {
+          target: getTransferTarget(line),
+          params,
+        });
     });
+    resolveDeferredDecisions(context, waitingDecisions, lineIds);
+    notifyReceivers(context, lineIds, inboxUserIds, params);
+    // A rejected operation writes nothing, but the receiver must learn that their decision has ended. The
+    // sender still sees every failure in `rejectedLines`.
+    return waitingDecisions.length > 0 ? { rejectedLines: outcome.rejectedLines } : outcome;
   },
 });

@@ -24,6 +24,11 @@ export const REJECT_REASON_CODES = [
 ] as const;
 export type RejectReasonCode = (typeof REJECT_REASON_CODES)[number];
 
+export interface RejectReason {
+  reasonCode: RejectReasonCode;
+  note: string | null;
+}
+
 /** Repeats its transfer's fields, because a pending line stays in the replica longer than the transfer. */
 export interface TransferLine extends BaseRecord, Omit<Transfer, keyof BaseRecord> {
   transferId: string;
@@ -41,10 +46,25 @@ export interface TransferLine extends BaseRecord, Omit<Transfer, keyof BaseRecor
   previousExpectedPlaceId: string | null;
 }
 
+/** The fields of a line that determine whose inbox it is in. */
+export type LineAddress = Pick<TransferLine, 'toType' | 'receiverUserId'>;
+
+/** What a handover code says about a transfer. Nothing in it is trusted. */
+export type TransferClaim = Pick<Transfer, 'fromUserId' | 'clientId' | 'toType' | 'toId'>;
+
 /** A receiver's decision that reached the server before the transfer that it answers. */
 export interface DeferredDecision extends BaseRecord {
   userId: string;
   transferId: string;
+  claim: TransferClaim;
+  toolIds: string[];
+  /** Null accepts the tools. */
+  rejectReason: RejectReason | null;
+  /** Only a tombstone is `ended`. */
+  state: 'waiting' | 'ended';
+  clientId: string;
+  occurredAt: Timestamp;
+  createdAt: Timestamp;
 }
 
 export type CustodyErrorCode =
@@ -58,7 +78,14 @@ export type CustodyErrorCode =
   | 'tool_damaged'
   | 'receiver_unavailable'
   | 'self_transfer_denied'
-  | 'invalid_destination';
+  | 'invalid_destination'
+  | 'already_holder'
+  | 'transfer_full'
+  | 'not_in_inbox'
+  | 'handover_waiting'
+  | 'handover_failed'
+  | 'handover_already_answered'
+  | 'too_many_handovers';
 
 export type CustodyNotificationKind =
   | 'transfer_received'
@@ -66,4 +93,9 @@ export type CustodyNotificationKind =
   | 'transfer_rejected'
   | 'transfer_cancelled'
   | 'return_received'
-  | 'tool_moved';
+  | 'transfer_reminder'
+  | 'transfer_unanswered'
+  | 'tool_moved'
+  | 'tool_requested'
+  | 'handover_failed'
+  | 'handover_expired';

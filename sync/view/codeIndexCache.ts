@@ -1,35 +1,49 @@
-import { buildCodeIndex, type CodeIndex } from '@/domain/codes';
-import type { LabelType } from '@/domain/codes/labelCodes';
-import type { CollectionName } from '@/domain/records/types';
+import { CodeIndex } from '@/domain/codes/CodeIndex';
+import { LABEL_COLLECTIONS, LABEL_TYPES } from '@/domain/codes/labelCodes';
 
 import type { RecordView } from './OptimisticView';
 
-const LABEL_TYPES: Partial<Record<CollectionName, LabelType>> = {
-  tools: 'tool',
-  bins: 'bin',
-  kits: 'kit',
-  users: 'user',
-};
+const RECORDS_PER_STEP = 1000;
 
-const codeIndexesByView = new WeakMap<RecordView, CodeIndex>();
+const cacheEntriesByView = new WeakMap<RecordView, { codeIndex: CodeIndex; buildSteps: Iterator<void> }>();
 
-/** Returns the code index of `view`, which is built on first use and then follows each change. */
-export function getCodeIndex(view: RecordView): CodeIndex {
-  const cachedIndex = codeIndexesByView.get(view);
-  if (cachedIndex) return cachedIndex;
-  const codeIndex = buildCodeIndex({
-    tools: view.listRecords('tools'),
-    bins: view.listRecords('bins'),
-    kits: view.listRecords('kits'),
-    users: view.listRecords('users'),
-  });
+function* addExistingRecords(view: RecordView, codeIndex: CodeIndex): Generator<void> {
+  let recordCount = 0;
+  for (const type of LABEL_TYPES) {
+    const collection = LABEL_COLLECTIONS[type];
+    for (const { id } of view.listRecords(collection)) {
+      // The view can change between steps, so the listed record may be stale.
+      const record = view.getRecord(collection, id);
+      if (record) codeIndex.addRecord(type, record);
+      recordCount += 1;
+      if (recordCount % RECORDS_PER_STEP === 0) yield;
+    }
+  }
+}
+
+function getCacheEntry(view: RecordView) {
+  const cachedEntry = cacheEntriesByView.get(view);
+  if (cachedEntry) return cachedEntry;
+  const codeIndex = new CodeIndex();
   view.subscribeToChanges((changes) => {
     for (const { collection, previous, current } of changes) {
-      const type = LABEL_TYPES[collection];
+      const type = LABEL_TYPES.find((candidate) => LABEL_COLLECTIONS[candidate] === collection);
       if (type && previous) codeIndex.removeRecord(previous);
       if (type && current) codeIndex.addRecord(type, current);
     }
   });
-  codeIndexesByView.set(view, codeIndex);
-  return codeIndex;
+  const entry = { codeIndex, buildSteps: addExistingRecords(view, codeIndex) };
+  cacheEntriesByView.set(view, entry);
+  return entry;
+}
+
+/** Does one short step of building the code index of `view`. Returns whether steps remain. */
+export function advanceCodeIndexBuild(view: RecordView): boolean {
+  return !getCacheEntry(view).buildSteps.next().done;
+}
+
+/** Returns the complete code index of `view`, which follows each later change. */
+export function getCodeIndex(view: RecordView): CodeIndex {
+  while (advanceCodeIndexBuild(view));
+  return getCacheEntry(view).codeIndex;
 }

@@ -50,3 +50,19 @@ export const checkInTools = {
     lines: company.listToolLines([addTool(company, { holderUserId: ownerId }).id]),
   }),
 };
+
+export const decideHandover = {
+  ...acceptTransferLines,
+  createPayload: (company, ownerId) => ({
+    claim: { fromUserId: 'foreman-2', clientId: company.createUuid(), toType: 'person', toId: ownerId },
+    toolIds: [addTool(company).id],
+    rejectReason: null,
+  }),
+};
+
+export const requestTool = {
+  ownerRoles: ['crew'],
+  nonOwnerRoles: ['crew'],
+  isAllowedInDemo: true,
+  createPayload: (company) => ({ toolId: addTool(company).id }),
+};

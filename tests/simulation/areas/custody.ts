@@ -1,7 +1,9 @@
+import { pick } from 'es-toolkit';
+
 import { getTransferError } from '@/domain/custody/custodyChecks';
 import { toToolLine } from '@/domain/custody/custodyState';
 import { getPlaceDestination } from '@/domain/custody/destinations';
-import { listInboxLines } from '@/domain/custody/inbox';
+import { groupLinesByTransfer, listInboxLines } from '@/domain/custody/inbox';
 
 function pickLineIds(lines, random) {
   return { lineIds: random.pickSome(lines, 3).map((line) => line.id) };
@@ -29,14 +31,29 @@ export const payloadGenerators = {
     pickLineIds(view.queryRecords('transferLines', 'state', 'pending'), random),
   undoTransferLines: ({ view, user, random }) =>
     pickLineIds(view.queryRecords('transferLines', 'fromUserId', user.id), random),
+  requestTool: ({ view, random }) => ({ toolId: random.pickOne(view.listRecords('tools')).id }),
+  decideHandover({ view, peerViews = [view], user, random }) {
+    // The code is read from another phone's screen, so it can name a transfer that has not synced.
+    const shownLines = peerViews.flatMap((peerView) => listInboxLines(peerView, user));
+    const unsyncedLines = shownLines.filter((line) => !view.getRecord('transferLines', line.id));
+    const group = random.pickOne(groupLinesByTransfer(unsyncedLines.length > 0 ? unsyncedLines : shownLines));
+    if (!group) return null;
+    return {
+      claim: pick(group, ['fromUserId', 'clientId', 'toType', 'toId']),
+      toolIds: random.pickSome(
+        group.lines.map((line) => line.toolId),
+        3,
+      ),
+      rejectReason: random.getBoolean(0.7) ? null : { reasonCode: 'wrong_tool' },
+    };
+  },
   checkInTools: ({ view, random }) => ({
     placeId: 'tool-crib',
     lines: random.pickSome(view.listRecords('tools'), 3).map(toToolLine),
   }),
 };
 
-/** Returns a message for each invariant that the server's records violate. Runs after every commit. */
-export function listViolations(server) {
+function listPendingLineViolations(server) {
   return server.listRecords('tools').flatMap((tool) => {
     const pendingLineIds = server
       .queryRecords('transferLines', 'toolId', tool.id)
@@ -47,4 +64,19 @@ export function listViolations(server) {
       ? []
       : [`Tool ${tool.id}: expected pending lines [${expectedLineIds}], found [${pendingLineIds}]`];
   });
+}
+
+/** Returns a message for each invariant that the server's records violate. Runs after every commit. */
+export function listViolations(server) {
+  return [
+    ...listPendingLineViolations(server),
+    ...server
+      .listRecords('deferredDecisions')
+      .filter((decision) => server.getRecord('transfers', decision.transferId))
+      .map((decision) => `Decision ${decision.id} still waits for a transfer that has arrived`),
+    ...server
+      .queryRecords('transferLines', 'state', 'accepted')
+      .filter((line) => line.toType === 'person' && line.decidedByUserId !== line.toId)
+      .map((line) => `Line ${line.id} to ${line.toId} was accepted by ${line.decidedByUserId}`),
+  ];
 }

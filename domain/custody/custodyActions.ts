@@ -1,0 +1,59 @@
+import { getRootPlace } from '@/domain/company/placeTree';
+import { hasRole } from '@/domain/people/roles';
+import type { User } from '@/domain/people/types';
+import type { RecordReader } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
+
+import {
+  canCancelLine,
+  canDecideLine,
+  canUndoLine,
+  getToolRequestError,
+  getTransferError,
+  getUnusableToolError,
+  isReceiver,
+} from './custodyChecks';
+import type { TransferLine } from './types';
+
+/** In ascending order of prominence. */
+const CUSTODY_ACTIONS = [
+  'undo',
+  'cancel',
+  'checkIn',
+  'return',
+  'request',
+  'transfer',
+  'reject',
+  'accept',
+] as const;
+export type CustodyAction = (typeof CUSTODY_ACTIONS)[number];
+
+/** Returns the pending line of `tool` or, without one, the line that `user` can still undo. */
+export function findActionableLine(reader: RecordReader, user: User, tool: Tool): TransferLine | undefined {
+  return (
+    reader.getRecord('transferLines', tool.pendingLineId) ??
+    reader.queryRecords('transferLines', 'toolId', tool.id).find((line) => canUndoLine(user, line, tool))
+  );
+}
+
+/** Lists what `user` is offered on the card of `tool`. The last action is the main one. */
+export function listCustodyActions(reader: RecordReader, user: User, tool: Tool): CustodyAction[] {
+  const line = findActionableLine(reader, user, tool);
+  const isPending = line?.state === 'pending';
+  const isMovable = !getTransferError(reader, user, tool, null);
+  const isWarehouseUser = hasRole(user, 'warehouse');
+  const isInWarehouse =
+    !tool.holderUserId && getRootPlace(reader, tool.expectedPlaceId)?.type === 'warehouse';
+  const isOffered: Record<CustodyAction, boolean> = {
+    undo: line?.state === 'accepted',
+    // A receiver rejects instead, which gives the sender a reason.
+    cancel: isPending && canCancelLine(user, line) && !isReceiver(user, line),
+    checkIn: isWarehouseUser && !getUnusableToolError(tool),
+    return: isMovable && !isWarehouseUser && !isInWarehouse,
+    request: !getToolRequestError(reader, user, tool),
+    transfer: isMovable && !tool.isDamaged,
+    reject: isPending && canDecideLine(user, line),
+    accept: isPending && canDecideLine(user, line),
+  };
+  return CUSTODY_ACTIONS.filter((action) => isOffered[action]);
+}

@@ -1,0 +1,35 @@
+import type { RecordTransaction } from '@/domain/operations/context';
+import type { Timestamp } from '@/domain/records/types';
+import { DAY_MS } from '@/domain/time';
+
+import { getDestinationName, listInboxUserIds } from './destinations';
+import { getTransferTarget } from './lineTransitions';
+import { ToolNotifier } from './ToolNotifier';
+import type { TransferLine } from './types';
+
+const REMINDER_DELAY_MS = DAY_MS;
+
+export function isReminderDue(line: TransferLine, now: Timestamp): boolean {
+  return line.state === 'pending' && line.remindedAt === null && now - line.createdAt >= REMINDER_DELAY_MS;
+}
+
+/** Reminds the receiver and the sender of those of `lineIds` that are due, once per transfer. */
+export function sendLineReminders(transaction: RecordTransaction, lineIds: readonly string[]): void {
+  const notifier = new ToolNotifier(transaction);
+  for (const lineId of lineIds) {
+    const line = transaction.getRecord('transferLines', lineId);
+    const tool = transaction.getRecord('tools', line?.toolId);
+    if (!line || !tool || !isReminderDue(line, transaction.now)) continue;
+    transaction.updateRecord('transferLines', lineId, { remindedAt: transaction.now });
+    const options = {
+      target: getTransferTarget(line),
+      params: {
+        senderName: transaction.getRecord('users', line.fromUserId)?.displayName ?? '',
+        destinationName: getDestinationName(transaction, line),
+      },
+    };
+    notifier.addTool(listInboxUserIds(transaction, line), 'transfer_reminder', tool, options);
+    notifier.addTool([line.fromUserId], 'transfer_unanswered', tool, options);
+  }
+  notifier.sendNotifications();
+}

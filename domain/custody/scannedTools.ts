@@ -1,0 +1,36 @@
+import type { CodeMatch } from '@/domain/codes';
+import type { ErrorCode } from '@/domain/operations/errors';
+import type { RecordReader } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
+
+import { MAX_TRANSFER_LINE_COUNT } from './custodyState';
+
+export interface ToolRefusal {
+  tool: Tool;
+  errorCode: ErrorCode;
+}
+
+/** Lists the scanned tool, or the tools of a scanned kit. */
+export function listMatchedTools(reader: RecordReader, { type, id }: CodeMatch): readonly Tool[] {
+  if (type === 'kit') return reader.queryRecords('tools', 'kitId', id);
+  const tool = type === 'tool' && reader.getRecord('tools', id);
+  return tool ? [tool] : [];
+}
+
+/** Decides for each of `tools` whether it joins `listedToolIds`. One that is already listed is left out. */
+export function partitionScannedTools(
+  tools: readonly Tool[],
+  listedToolIds: readonly string[],
+  getToolError: (tool: Tool) => ErrorCode | null,
+): { addedTools: Tool[]; refusals: ToolRefusal[] } {
+  const addedTools: Tool[] = [];
+  const refusals: ToolRefusal[] = [];
+  for (const tool of tools) {
+    if (listedToolIds.includes(tool.id)) continue;
+    const isFull = listedToolIds.length + addedTools.length >= MAX_TRANSFER_LINE_COUNT;
+    const errorCode = getToolError(tool) ?? (isFull ? 'transfer_full' : null);
+    if (errorCode) refusals.push({ tool, errorCode });
+    else addedTools.push(tool);
+  }
+  return { addedTools, refusals };
+}
