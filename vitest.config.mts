@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = ['tests/{rules,integration}/**/*.test.ts'];
+const BUILD_TESTS = ['tests/build/*.test.ts'];
 
 export default defineConfig({
   resolve: { tsconfigPaths: true },
@@ -8,12 +9,13 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
+      { extends: true, test: { name: 'build', include: BUILD_TESTS } },
       {
         extends: true,
         test: {
           name: 'unit',
           include: ['**/*.test.{ts,tsx}'],
-          exclude: ['**/node_modules/**', ...EMULATOR_TESTS],
+          exclude: ['**/node_modules/**', ...EMULATOR_TESTS, ...BUILD_TESTS],
         },
       },
       {

@@ -1,8 +1,12 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { build as buildWithEsbuild } from 'esbuild';
 import execa from 'execa';
+
+import { createAssociationFiles } from '@/config/associationFiles';
 
 import { getFunctionsBuildOptions } from './functionsBuild';
 import { assertProductionModules } from './moduleLists';
@@ -22,16 +26,18 @@ async function buildApp(): Promise<void> {
   const outputDirectory = path.join(ROOT_DIRECTORY, 'dist/app');
   // EAS compiles the bytecode of a release. The Hermes compiler has no build for Linux on Arm.
   const exportOptions = ['--no-bytecode', '--source-maps=true', `--output-dir=${outputDirectory}`];
+  // Metro caches in the temporary directory, and a cached module keeps the settings that were inlined into it.
+  const cacheDirectory = await mkdtemp(path.join(tmpdir(), 'toolmuster-build-'));
   await execa(
     'expo',
     ['export', ...PLATFORMS.map((platform) => `--platform=${platform}`), ...exportOptions],
     {
       cwd: ROOT_DIRECTORY,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: cacheDirectory },
       stdout: 'ignore',
       preferLocal: true,
     },
-  );
+  ).finally(() => rm(cacheDirectory, { recursive: true }));
   for (const platform of PLATFORMS) {
     const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
     const mapNames = (await readdir(bundleDirectory)).filter((fileName) => fileName.endsWith('.map'));
@@ -46,13 +52,30 @@ async function buildApp(): Promise<void> {
   }
 }
 
+async function buildConsole(): Promise<void> {
+  const associationFiles = createAssociationFiles(process.env);
+  await execa('vite', ['build', '--config=console/vite.config.mts'], {
+    cwd: ROOT_DIRECTORY,
+    preferLocal: true,
+  });
+  for (const [relativePath, json] of Object.entries(associationFiles)) {
+    const filePath = path.join(ROOT_DIRECTORY, 'dist/console', relativePath);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, json);
+  }
+  console.log('console: built into dist/console');
+}
+
 const BUILDERS = new Map([
   ['functions', buildFunctions],
+  ['console', buildConsole],
   ['app', buildApp],
 ]);
 
 /** Builds the targets named in the arguments, or all of them. */
 async function main(): Promise<void> {
+  const settingsPath = path.join(ROOT_DIRECTORY, '.env');
+  if (existsSync(settingsPath)) process.loadEnvFile(settingsPath);
   const requestedTargets = process.argv.slice(2);
   for (const target of requestedTargets.length > 0 ? requestedTargets : BUILDERS.keys()) {
     const buildTarget = BUILDERS.get(target);
