@@ -17,6 +17,7 @@ import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/o
 import { OperationError } from '@/domain/operations/errors';
 import { FIELD_ROLES } from '@/domain/people/roles';
 import { createPendingPhotos, photoIdsSchema } from '@/domain/photos/photos';
+import { createReasonSchema } from '@/domain/reasons';
 import { idSchema, noteSchema } from '@/domain/schemas';
 
 import { getDamageReportError, getFoundReportError, getMissingReportError } from './reportChecks';
@@ -30,12 +31,18 @@ export const DAMAGE_REASON_CODES = [
   'other',
 ] as const;
 
+const evidenceSchema = z.object({ note: noteSchema, photoIds: photoIdsSchema.min(1) });
+const damageSchema = createReasonSchema(DAMAGE_REASON_CODES).safeExtend(evidenceSchema.shape);
+
+/** What a person enters to report one tool. */
+export const reportFormSchema = z.discriminatedUnion('status', [
+  damageSchema.safeExtend({ status: z.literal('damaged') }),
+  evidenceSchema.extend({ status: z.literal('missing') }),
+]);
+export type ReportForm = z.input<typeof reportFormSchema>;
+
 export const reportDamaged = defineOperation({
-  schema: toolLineSchema.extend({
-    reasonCode: z.enum(DAMAGE_REASON_CODES),
-    note: noteSchema,
-    photoIds: photoIdsSchema.min(1),
-  }),
+  schema: damageSchema.safeExtend(toolLineSchema.shape),
   roles: FIELD_ROLES,
   listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
   applyPayload(context, { toolId, custodyOperationId, reasonCode, note, photoIds }) {

@@ -1,7 +1,9 @@
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import type { OperationContext } from '@/domain/operations/context';
+import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields, Timestamp } from '@/domain/records/types';
 
+import { toAliasCode } from './toolCodes';
 import type { Tool, ToolEvent, ToolEventType } from './types';
 
 type RequiredToolField =
@@ -22,7 +24,6 @@ export function createToolFields(
     category: '',
     serialNumber: null,
     barcode: null,
-    aliasCodes: [],
     nfcUid: null,
     bleTagId: null,
     bleBatteryMillivolts: null,
@@ -41,7 +42,19 @@ export function createToolFields(
     lastSeenPlaceId: null,
     lastSeenPlaceAt: null,
     ...fields,
+    aliasCodes: (fields.aliasCodes ?? []).map(toAliasCode),
   };
+}
+
+export function isUnretired(tool: Tool): boolean {
+  return tool.status !== 'retired';
+}
+
+/** Returns a tool for a catalogue change. A retired tool can only be reinstated. */
+export function requireUnretiredTool(context: OperationContext, toolId: string): Tool {
+  const tool = context.requireRecord('tools', toolId);
+  if (!isUnretired(tool)) throw new OperationError('tool_retired', { toolName: tool.name });
+  return tool;
 }
 
 export function recordToolEvent(

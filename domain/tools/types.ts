@@ -15,7 +15,7 @@ export interface Tool extends BaseRecord, SinglePhotoFields {
   /** The manufacturer's barcode, which names a model and not a unit. */
   barcode: string | null;
   qrCode: string;
-  /** The full text of labels from an earlier system. */
+  /** Further labels that open the tool, each in the form of `toAliasCode` and unique in the company. */
   aliasCodes: string[];
   nfcUid: string | null;
   bleTagId: string | null;
@@ -78,6 +78,13 @@ export interface ToolEvent extends BaseRecord, PhotoListFields {
 }
 
 export type ToolErrorCode =
-  'asset_number_taken' | 'code_taken' | 'tool_not_missing' | 'tool_not_damaged' | 'tool_not_retired';
+  | 'asset_number_taken'
+  | 'code_taken'
+  | 'tool_not_missing'
+  | 'tool_not_damaged'
+  | 'tool_not_retired'
+  | 'tool_has_barcode'
+  | 'too_many_labels'
+  | 'kit_full';
 
 export type ToolNotificationKind = 'tool_damaged' | 'tool_missing' | 'tool_found' | 'tool_retired';

@@ -16,6 +16,79 @@ export const registerTool = {
   }),
 };
 
+export const updateTool = {
+  ownerRoles: CATALOG_ROLES,
+  nonOwnerRoles: CATALOG_ROLES,
+  createPayload: (company, ownerId) => ({
+    toolId: addTool(company, { holderUserId: ownerId }).id,
+    changes: { name: 'Saw' },
+  }),
+};
+
+export const linkToolLabel = {
+  ownerRoles: SUPERVISOR_ROLES,
+  nonOwnerRoles: SUPERVISOR_ROLES,
+  createPayload: (company, ownerId) => ({
+    toolId: addTool(company, { holderUserId: ownerId }).id,
+    scannedCode: 'SPARE-1',
+  }),
+};
+
+export const unlinkToolLabel = {
+  ownerRoles: SUPERVISOR_ROLES,
+  nonOwnerRoles: SUPERVISOR_ROLES,
+  createPayload: (company, ownerId) => ({
+    toolId: addTool(company, { holderUserId: ownerId, aliasCodes: ['SPARE-1'] }).id,
+    scannedCode: 'SPARE-1',
+  }),
+};
+
+export const markRepaired = {
+  ownerRoles: ['warehouse'],
+  nonOwnerRoles: ['warehouse'],
+  createPayload: (company, ownerId) =>
+    addToolLines(company, { holderUserId: ownerId, status: 'damaged', isDamaged: true })[0],
+};
+
+export const retireTool = {
+  ownerRoles: ['warehouse'],
+  nonOwnerRoles: ['warehouse'],
+  createPayload: (company, ownerId) => addToolLines(company, { holderUserId: ownerId })[0],
+};
+
+export const reinstateTool = {
+  ownerRoles: ['warehouse'],
+  nonOwnerRoles: ['warehouse'],
+  createPayload: (company) => addToolLines(company, { status: 'retired' })[0],
+};
+
+function addKit(company) {
+  return company.addRecord('kits', {
+    id: company.createUuid(),
+    name: 'Kit',
+    qrCode: company.createLabelCode(),
+  });
+}
+
+export const createKit = {
+  ownerRoles: CATALOG_ROLES,
+  nonOwnerRoles: CATALOG_ROLES,
+  namesNoRecord: true,
+  createPayload: (company) => ({ name: 'Kit', qrCode: company.createLabelCode() }),
+};
+
+export const updateKit = {
+  ownerRoles: CATALOG_ROLES,
+  nonOwnerRoles: CATALOG_ROLES,
+  createPayload: (company) => ({ kitId: addKit(company).id, addedToolIds: [addTool(company).id] }),
+};
+
+export const deleteKit = {
+  ownerRoles: CATALOG_ROLES,
+  nonOwnerRoles: CATALOG_ROLES,
+  createPayload: (company) => ({ kitId: addKit(company).id }),
+};
+
 export const reportDamaged = {
   ownerRoles: FIELD_ROLES,
   nonOwnerRoles: FIELD_ROLES,

@@ -1,0 +1,181 @@
+import { describe, expect, test } from 'vitest';
+
+import { toToolLine } from '@/domain/custody/custodyState';
+import { ROLES } from '@/domain/people/types';
+import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
+
+import { TOOL_STATUSES } from './types';
+
+const PAYLOAD_FACTORIES = {
+  reportDamaged: (line) => ({ ...line, reasonCode: 'unsafe', photoIds: ['photo'] }),
+  reportMissing: (line) => ({ lines: [line], photoIds: ['photo'] }),
+  reportFound: (line) => ({ lines: [line], placeId: 'jobsite' }),
+  markRepaired: (line) => line,
+  retireTool: (line) => line,
+  reinstateTool: (line) => ({ ...line, placeId: 'tool-crib' }),
+};
+
+/** Runs `op` on the tool as `seenTool` shows it, and returns the outcome with the tool afterwards. */
+function runAction(company, userId, op, seenTool, fields = {}) {
+  const { error, written } = company.tryOperation(userId, op, {
+    ...PAYLOAD_FACTORIES[op](toToolLine(seenTool)),
+    ...fields,
+  });
+  return {
+    errorCode: error?.code ?? null,
+    tool: company.getRecord('tools', seenTool.id),
+    events: written.listRecords('toolEvents'),
+    listRecipientIds: (kind) =>
+      written
+        .queryRecords('notifications', 'kind', kind)
+        .map((notification) => notification.userId)
+        .sort(),
+  };
+}
+
+/** A held tool is held by `crew-2`. */
+function addToolWithStatus(company, status) {
+  const isHeld = ['in_use', 'in_transit', 'damaged'].includes(status);
+  const tool = addTool(company, {
+    status: status === 'in_transit' ? 'in_use' : status,
+    holderUserId: isHeld ? 'crew-2' : null,
+    isDamaged: status === 'damaged',
+  });
+  if (status === 'in_transit') sendTools(company, 'crew-2', 'foreman-2', [tool]);
+  return company.getRecord('tools', tool.id);
+}
+
+const FIELD = ['crew', 'crew-2', 'foreman', 'warehouse'];
+const HOLDER_OR_SUPERVISOR = ['crew-2', 'foreman', 'warehouse'];
+const WAREHOUSE = ['warehouse'];
+
+/** By operation and status: who may run it, and the resulting status. Everything else is refused. */
+const TRANSITIONS = {
+  reportDamaged: {
+    available: [FIELD, 'damaged'],
+    in_use: [FIELD, 'damaged'],
+    in_transit: [FIELD, 'damaged'],
+    damaged: [FIELD, 'damaged'],
+  },
+  reportMissing: {
+    available: [FIELD, 'missing'],
+    in_use: [HOLDER_OR_SUPERVISOR, 'missing'],
+    in_transit: [HOLDER_OR_SUPERVISOR, 'missing'],
+    damaged: [HOLDER_OR_SUPERVISOR, 'missing'],
+  },
+  reportFound: { missing: [FIELD, 'available'] },
+  markRepaired: { damaged: [WAREHOUSE, 'in_use'] },
+  retireTool: {
+    available: [WAREHOUSE, 'retired'],
+    in_use: [WAREHOUSE, 'retired'],
+    damaged: [WAREHOUSE, 'retired'],
+    missing: [WAREHOUSE, 'retired'],
+  },
+  reinstateTool: { retired: [WAREHOUSE, 'available'] },
+};
+
+describe.each(Object.keys(TRANSITIONS))('%s', (op) => {
+  test.each(TOOL_STATUSES.flatMap((status) => [...ROLES, 'crew-2'].map((userId) => [status, userId])))(
+    'of a tool that is %s, by %s',
+    (status, userId) => {
+      const company = createTestCompany();
+      const [allowedUserIds = [], expectedStatus] = TRANSITIONS[op][status] ?? [];
+      const isAllowed = allowedUserIds.includes(userId);
+      const { errorCode, tool } = runAction(company, userId, op, addToolWithStatus(company, status));
+      expect(errorCode === null).toBe(isAllowed);
+      expect(tool.status).toBe(isAllowed ? expectedStatus : status);
+      expect(company.countRecords('transferLines', 'state', 'pending')).toBe(
+        tool.status === 'in_transit' ? 1 : 0,
+      );
+    },
+  );
+});
+
+test.each([
+  [[], 'invalid_payload'],
+  [['a', 'b', 'c', 'd', 'e'], null],
+  [['a', 'b', 'c', 'd', 'e', 'f'], 'invalid_payload'],
+])('a report with the photos %j gives %s', (photoIds, expectedCode) => {
+  const company = createTestCompany();
+  for (const op of ['reportDamaged', 'reportMissing']) {
+    expect(runAction(company, 'crew', op, addTool(company), { photoIds }).errorCode).toBe(expectedCode);
+  }
+});
+
+test('damage survives a loss, a find and retirement, until the repair', () => {
+  const company = createTestCompany();
+  const damaged = runAction(company, 'foreman', 'reportDamaged', addTool(company, { holderUserId: 'crew' }));
+  expect(damaged.tool).toMatchObject({ status: 'damaged', holderUserId: 'crew' });
+  expect(damaged.listRecipientIds('tool_damaged')).toEqual(['crew', 'warehouse', 'warehouse-2']);
+
+  const missing = runAction(company, 'crew', 'reportMissing', damaged.tool);
+  expect(missing.tool).toMatchObject({ holderUserId: null, lastHolderUserId: 'crew', isDamaged: true });
+  expect(missing.listRecipientIds('tool_missing')).toEqual(['warehouse', 'warehouse-2']);
+
+  const found = runAction(company, 'crew-2', 'reportFound', missing.tool);
+  expect(found.tool).toMatchObject({
+    status: 'available',
+    expectedPlaceId: 'jobsite',
+    lastSeenPlaceId: 'jobsite',
+    isDamaged: true,
+  });
+  expect(found.listRecipientIds('tool_found')).toEqual([
+    'crew',
+    'manager',
+    'manager-2',
+    'warehouse',
+    'warehouse-2',
+  ]);
+
+  const retired = runAction(company, 'warehouse', 'retireTool', found.tool);
+  const reinstated = runAction(company, 'warehouse', 'reinstateTool', retired.tool);
+  expect(reinstated.tool).toMatchObject({ status: 'damaged', expectedPlaceId: 'tool-crib' });
+  expect(runAction(company, 'warehouse', 'markRepaired', reinstated.tool).tool).toMatchObject({
+    status: 'available',
+    isDamaged: false,
+  });
+});
+
+test('retiring clears the holder and the kit, and tells the holder', () => {
+  const company = createTestCompany();
+  const retired = runAction(
+    company,
+    'warehouse',
+    'retireTool',
+    addTool(company, { holderUserId: 'crew', kitId: 'kit' }),
+    { note: 'Sold' },
+  );
+  expect(retired.tool).toMatchObject({ holderUserId: null, kitId: null });
+  expect(retired.events).toMatchObject([{ type: 'retire', note: 'Sold' }]);
+  expect(retired.listRecipientIds('tool_retired')).toEqual(['crew']);
+});
+
+test('a repair leaves a pending return open', () => {
+  const company = createTestCompany();
+  const tool = addToolWithStatus(company, 'damaged');
+  const [line] = sendTools(company, 'crew-2', 'main-warehouse', [tool]);
+  expect(
+    runAction(company, 'warehouse', 'markRepaired', company.getRecord('tools', tool.id)).tool.status,
+  ).toBe('in_transit');
+  company.runOperation('warehouse', 'acceptTransferLines', { lineIds: [line.id] });
+  expect(company.getRecord('tools', tool.id)).toMatchObject({ status: 'available', isDamaged: false });
+});
+
+describe('after a transfer that the phone has not seen', () => {
+  function runStaleAction(op) {
+    const company = createTestCompany();
+    const staleTool = addTool(company);
+    sendTools(company, 'foreman', 'crew', [staleTool]);
+    return runAction(company, 'warehouse', op, staleTool);
+  }
+
+  test('a damage report is kept and leaves custody alone', () => {
+    const { tool, events } = runStaleAction('reportDamaged');
+    expect(tool).toMatchObject({ status: 'in_transit', isDamaged: true });
+    expect(events).toMatchObject([{ type: 'damaged', pendingPhotos: [{ photoId: 'photo' }] }]);
+  });
+
+  test.each(['reportMissing', 'retireTool', 'markRepaired'])('%s loses the conflict', (op) => {
+    expect(runStaleAction(op).errorCode).toBe('changed_by_someone_else');
+  });
+});

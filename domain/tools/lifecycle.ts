@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { getResponsibleUserId, getUnusableToolError } from '@/domain/custody/custodyChecks';
+import {
+  applyToolLines,
+  assertToolCheck,
+  changeCustody,
+  listToolLineReads,
+  toolLineSchema,
+} from '@/domain/custody/custodyState';
+import { getUsableStatus } from '@/domain/custody/lineTransitions';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import type { ErrorCode } from '@/domain/operations/errors';
+import { idSchema, noteSchema } from '@/domain/schemas';
+
+import { recordToolEvent } from './toolRecords';
+import type { Tool } from './types';
+
+export const lifecycleNoteSchema = z.object({ note: noteSchema });
+
+export function getRepairError(tool: Tool): ErrorCode | null {
+  return getUnusableToolError(tool) ?? (tool.isDamaged ? null : 'tool_not_damaged');
+}
+
+export function getRetireError(tool: Tool): ErrorCode | null {
+  if (tool.status === 'in_transit') return 'already_in_transit';
+  return tool.status === 'retired' ? 'tool_retired' : null;
+}
+
+export const markRepaired = defineOperation({
+  schema: toolLineSchema.extend(lifecycleNoteSchema.shape),
+  roles: ['warehouse'],
+  listReads: (line) => listToolLineReads([line]),
+  applyPayload: (context, { note, ...line }) =>
+    applyToolLines(context, [line], (tool) => {
+      assertToolCheck(tool, getRepairError(tool));
+      recordToolEvent(context, tool.id, 'repaired', { note });
+      // A pending line stays open, and its decision sets the status.
+      if (tool.status === 'in_transit') context.updateRecord('tools', tool.id, { isDamaged: false });
+      else changeCustody(context, tool.id, { isDamaged: false, status: getUsableStatus(tool.holderUserId) });
+    }),
+});
+
+/** Takes a tool out of service, out of its holder's list and out of its kit. Its history stays. */
+export const retireTool = defineOperation({
+  schema: toolLineSchema.extend(lifecycleNoteSchema.shape),
+  roles: ['warehouse'],
+  listReads: (line) => listToolLineReads([line]),
+  applyPayload: (context, { note, ...line }) =>
+    applyToolLines(context, [line], (tool, notifier) => {
+      assertToolCheck(tool, getRetireError(tool));
+      notifier.addTool([getResponsibleUserId(context, tool)], 'tool_retired', tool, {
+        params: { note: note ?? '' },
+      });
+      recordToolEvent(context, tool.id, 'retire', { note });
+      changeCustody(context, tool.id, {
+        status: 'retired',
+        holderUserId: null,
+        expectedPlaceId: null,
+        kitId: null,
+      });
+    }),
+});
+
+export const reinstateTool = defineOperation({
+  schema: toolLineSchema.extend({ placeId: idSchema.nullish() }),
+  roles: ['warehouse'],
+  listReads: ({ placeId, ...line }) => [...listToolLineReads([line]), ...toRecordKeys('places', [placeId])],
+  applyPayload(context, { placeId, ...line }) {
+    const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
+    return applyToolLines(context, [line], (tool) => {
+      assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
+      recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
+      changeCustody(context, tool.id, { status: tool.isDamaged ? 'damaged' : 'available', expectedPlaceId });
+    });
+  },
+});

@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+
+import { formatFailure } from '@/lib/formatMessages';
+import { getTranslator } from '@/locales/translator';
+import { listFailures } from '@/sync/outbox/outboxItem';
+import { openMemoryPhone } from '@/tests/support/memoryPhone';
+import { MemoryServer } from '@/tests/support/memoryServer';
+import { addTool, createTestCompany } from '@/tests/support/testCompany';
+
+/** Submits one payload on each of two offline phones, and then syncs them in order. */
+async function submitOffline(company, op, payloads) {
+  const server = new MemoryServer(company);
+  const phones = [await openMemoryPhone(server, 'warehouse'), await openMemoryPhone(server, 'warehouse-2')];
+  for (const [index, phone] of phones.entries()) {
+    phone.link.setMode('offline');
+    await phone.client.submitOperation(op, payloads[index]);
+  }
+  for (const phone of [...phones, phones[0]]) {
+    phone.link.setMode('online');
+    await phone.waitUntilSynced();
+  }
+  return phones.map(({ client, view }) => ({
+    tools: view.listRecords('tools'),
+    messages: client
+      .listOutboxItems()
+      .flatMap(listFailures)
+      .map((failure) => formatFailure(getTranslator('en'), failure)),
+  }));
+}
+
+test('two registrations of one asset number give one tool and one clear rejection', async () => {
+  const results = await submitOffline(createTestCompany(), 'registerTool', [
+    { name: 'Band saw', assetNo: 'TL-7', qrCode: 'AAAAAAAAAA' },
+    { name: 'Bender', assetNo: 'tl-7 ', qrCode: 'BBBBBBBBBB' },
+  ]);
+  expect(results).toMatchObject([
+    { tools: [{ name: 'Band saw' }], messages: [] },
+    { tools: [{ name: 'Band saw' }], messages: ['Asset number tl-7 already belongs to Band saw.'] },
+  ]);
+});
+
+test('two edits of different fields both survive', async () => {
+  const company = createTestCompany();
+  const { id: toolId } = addTool(company, { category: 'Drills' });
+  const results = await submitOffline(company, 'updateTool', [
+    { toolId, changes: { name: 'Core drill' } },
+    { toolId, changes: { serialNumber: 'SN1' } },
+  ]);
+  const expectedResult = {
+    tools: [{ name: 'Core drill', serialNumber: 'SN1', category: 'Drills' }],
+    messages: [],
+  };
+  expect(results).toMatchObject([expectedResult, expectedResult]);
+});

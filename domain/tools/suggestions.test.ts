@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+
+import { listCategories, matchCategory, suggestAssetNo } from './suggestions';
+
+test.each([
+  [[], undefined, 'TL-0001'],
+  [['LADDER'], undefined, 'TL-0001'],
+  [['TL-0099', 'TL-0007', 'GEN-500'], undefined, 'TL-0100'],
+  [['TL-0099', 'TL-0007', 'GEN-500'], 'GEN-500', 'GEN-501'],
+  [['TL-9', 'TL-10', 'LADDER'], 'LADDER', 'TL-11'],
+  [['999'], undefined, '1000'],
+  [['12345678901234567890'], undefined, '12345678901234567891'],
+])('after %j and the previous number %s, suggests %s', (assetNoKeys, previousAssetNoKey, expectedAssetNo) => {
+  expect(
+    suggestAssetNo(
+      assetNoKeys.map((assetNoKey) => ({ assetNoKey })),
+      previousAssetNoKey,
+    ),
+  ).toBe(expectedAssetNo);
+});
+
+test('lists categories by use and keeps their spelling', () => {
+  const categories = listCategories(['Saws', '', 'Medición', 'Medición'].map((category) => ({ category })));
+  expect(categories).toEqual(['Medición', 'Saws']);
+  expect(matchCategory(categories, 'MEDICION')).toBe('Medición');
+  expect(matchCategory(categories, 'Lifts')).toBe('Lifts');
+});

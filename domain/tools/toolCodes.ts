@@ -1,0 +1,108 @@
+import { z } from 'zod';
+
+import { extractAssetNo } from '@/domain/codes';
+import { getAliasKey, listBarcodeKeys, stripLeadingZeros, type CodeIndex } from '@/domain/codes/CodeIndex';
+import { hasValidCheckDigit, listGtins } from '@/domain/codes/gtin';
+import { labelCodeSchema, parseLabelUrl } from '@/domain/codes/labelCodes';
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { OperationError } from '@/domain/operations/errors';
+import type { RecordReader } from '@/domain/records/types';
+
+import type { Tool } from './types';
+
+export const MAX_ALIAS_LENGTH = 300;
+export const MAX_ALIAS_COUNT = 10;
+
+/** A zero-padded counter on an asset label, one in ten of which has a valid GTIN check digit by chance. */
+const PADDED_COUNTER = /^0000\d{4,9}$/;
+
+/** Returns the form in which `Tool.aliasCodes` stores the label `text`, so that a query finds its owner. */
+export function toAliasCode(text: string): string {
+  return getAliasKey(normalizeCode(text));
+}
+
+export const scannedCodeSchema = z
+  .string()
+  .max(MAX_ALIAS_LENGTH)
+  .refine((text) => normalizeCode(text) !== '');
+
+export interface ScannedCode {
+  /** `label`: a spare tool label of ours. `barcode`: a manufacturer's code. `alias`: any other label. */
+  kind: 'label' | 'barcode' | 'alias';
+  /** The value to store. */
+  code: string;
+}
+
+export function classifyScannedCode(text: string): ScannedCode {
+  const code = normalizeCode(text);
+  const label = parseLabelUrl(code);
+  if (label?.type === 'tool' && labelCodeSchema.safeParse(label.code).success) {
+    return { kind: 'label', code: label.code };
+  }
+  const gtin = PADDED_COUNTER.test(code) ? undefined : listGtins(code, null).find(hasValidCheckDigit);
+  if (gtin) return { kind: 'barcode', code: /^\d{8,14}$/.test(code) ? code : gtin };
+  return { kind: 'alias', code: getAliasKey(code) };
+}
+
+/** Returns a tool of the model that the normalised manufacturer `barcode` names. */
+export function findModelTool(reader: RecordReader, codeIndex: CodeIndex, barcode: string): Tool | undefined {
+  const [match] = listBarcodeKeys(barcode, null).flatMap((key) => codeIndex.findMatches('barcode', key));
+  return reader.getRecord('tools', match?.id);
+}
+
+/** Lists the tools whose own label or alias is the normalised `code`. These win over every other match. */
+export function listLabelledTools(reader: RecordReader, code: string): Tool[] {
+  return [
+    ...reader.queryRecords('tools', 'qrCode', code),
+    ...reader.queryRecords('tools', 'aliasCodes', code),
+  ];
+}
+
+/** Returns the name of the bin, kit, person or tool, other than `ownToolId`, whose label has `code`. */
+function findLabelOwnerName(
+  reader: RecordReader,
+  code: string,
+  ownToolId: string | null,
+): string | undefined {
+  return [
+    ...listLabelledTools(reader, code).flatMap((tool) => (tool.id === ownToolId ? [] : tool.name)),
+    ...reader.queryRecords('kits', 'qrCode', code).map((kit) => kit.name),
+    ...reader.queryRecords('users', 'badgeCode', code).map((user) => user.displayName),
+    ...reader
+      .queryRecords('bins', 'qrCode', code)
+      .map((bin) => reader.getRecord('items', bin.itemId)?.name ?? ''),
+  ][0];
+}
+
+/** Returns the name of the record, other than the tool `ownToolId`, that scanning `text` already opens. */
+export function findCodeOwnerName(
+  reader: RecordReader,
+  text: string,
+  ownToolId: string | null,
+): string | undefined {
+  const code = toAliasCode(text);
+  const assetNo = extractAssetNo(code);
+  const identifiedTools = [
+    ...reader.queryRecords('tools', 'assetNoKey', assetNo),
+    ...reader.queryRecords('tools', 'assetNoKey', stripLeadingZeros(assetNo)),
+    ...reader.queryRecords('tools', 'serialNumber', code),
+    ...reader.queryRecords('tools', 'barcode', code),
+  ];
+  return (
+    findLabelOwnerName(reader, code, ownToolId) ?? identifiedTools.find((tool) => tool.id !== ownToolId)?.name
+  );
+}
+
+function assertNoOwner(name: string | undefined): void {
+  if (name !== undefined) throw new OperationError('code_taken', { name });
+}
+
+/** Refuses a `qrCode` for a new record when it is already on a label. */
+export function assertLabelCodeUnused(reader: RecordReader, qrCode: string): void {
+  assertNoOwner(findLabelOwnerName(reader, qrCode, null));
+}
+
+/** Refuses an alias that would take over the scans of another record. */
+export function assertAliasUnused(reader: RecordReader, text: string, ownToolId: string | null): void {
+  assertNoOwner(findCodeOwnerName(reader, text, ownToolId));
+}

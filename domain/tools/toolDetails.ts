@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { OperationError } from '@/domain/operations/errors';
+import type { RecordReader } from '@/domain/records/types';
+import { createOptionalTextSchema, MAX_NAME_LENGTH, nameSchema } from '@/domain/schemas';
+
+import { listLabelledTools, toAliasCode } from './toolCodes';
+
+export const MAX_IDENTIFIER_LENGTH = 64;
+
+/** The typed fields by which a scan can find a tool. */
+export const IDENTIFIER_FIELDS = ['assetNo', 'serialNumber', 'barcode'] as const;
+
+/** The fields that a person types, shared by the forms, the import and the server. */
+export const toolDetailsSchema = z.object({
+  name: nameSchema,
+  assetNo: z
+    .string()
+    .trim()
+    .min(1)
+    .max(MAX_IDENTIFIER_LENGTH)
+    .refine((assetNo) => normalizeCode(assetNo) !== '', { params: { messageKey: 'required' } }),
+  category: createOptionalTextSchema(MAX_NAME_LENGTH).transform((category) => category ?? ''),
+  serialNumber: createOptionalTextSchema(MAX_IDENTIFIER_LENGTH),
+  barcode: createOptionalTextSchema(MAX_IDENTIFIER_LENGTH),
+});
+
+export type ToolDetails = z.output<typeof toolDetailsSchema>;
+
+/** Refuses another tool's asset number, and any identifier that another tool's label would shadow in a scan. */
+export function assertIdentifiersUnused(
+  reader: RecordReader,
+  details: Partial<ToolDetails>,
+  ownToolId: string | null,
+): void {
+  const { assetNo } = details;
+  const [assetNoOwner] = assetNo ? reader.queryRecords('tools', 'assetNoKey', normalizeCode(assetNo)) : [];
+  if (assetNo && assetNoOwner && assetNoOwner.id !== ownToolId) {
+    throw new OperationError('asset_number_taken', {
+      field: 'assetNo',
+      assetNo,
+      toolName: assetNoOwner.name,
+    });
+  }
+  for (const field of IDENTIFIER_FIELDS) {
+    const value = details[field];
+    const labelOwner =
+      value && listLabelledTools(reader, toAliasCode(value)).find((tool) => tool.id !== ownToolId);
+    if (labelOwner) throw new OperationError('code_taken', { field, name: labelOwner.name });
+  }
+}

@@ -1,0 +1,43 @@
+import { isUndefined, omitBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import type { OperationContext } from '@/domain/operations/context';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { CATALOG_ROLES } from '@/domain/people/roles';
+import { createPendingPhotos, MAX_PHOTO_COUNT } from '@/domain/photos/photos';
+import { idSchema } from '@/domain/schemas';
+
+import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
+import { requireUnretiredTool } from './toolRecords';
+import type { Tool } from './types';
+
+function getPhotoChanges(context: OperationContext, tool: Tool, photoId: string | null): Partial<Tool> {
+  if (photoId === null) return { photoUrl: null, pendingPhotos: [] };
+  // One user's photos upload in order. Another user's could arrive last and replace the newer photo.
+  const ownPhotos = tool.pendingPhotos.filter((photo) => photo.userId === context.user.id);
+  return {
+    pendingPhotos: [...ownPhotos, ...createPendingPhotos(context, [photoId])].slice(-MAX_PHOTO_COUNT),
+  };
+}
+
+/** Writes only the fields in `changes`, so that concurrent edits of different fields both survive. */
+export const updateTool = defineOperation({
+  schema: z.object({
+    toolId: idSchema,
+    changes: toolDetailsSchema.partial(),
+    /** Absent keeps the photo, and null removes it. */
+    photoId: idSchema.nullish(),
+  }),
+  roles: CATALOG_ROLES,
+  listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
+  applyPayload(context, { toolId, changes, photoId }) {
+    const tool = requireUnretiredTool(context, toolId);
+    assertIdentifiersUnused(context, changes, toolId);
+    context.updateRecord('tools', toolId, {
+      ...omitBy(changes, isUndefined),
+      assetNoKey: normalizeCode(changes.assetNo ?? tool.assetNo),
+      ...(photoId !== undefined && getPhotoChanges(context, tool, photoId)),
+    });
+  },
+});

@@ -1,0 +1,105 @@
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { toToolLine } from '@/domain/custody/custodyState';
+
+/** Few distinct values, so that offline phones often claim the same asset number or label. */
+function pickCode(random) {
+  return `new-${random.getInteger(1, 12)}`;
+}
+
+function pickTool({ view, random }, isIncluded = () => true) {
+  return random.pickOne(view.listRecords('tools').filter(isIncluded));
+}
+
+function pickToolIds({ view, random }) {
+  return random.pickSome(view.listRecords('tools'), 3).map((tool) => tool.id);
+}
+
+/** Returns a generator for a random tool that satisfies `isIncluded`. */
+function createToolGenerator(createPayload, isIncluded) {
+  return (phone) => {
+    const tool = pickTool(phone, isIncluded);
+    return tool ? createPayload(tool, phone) : null;
+  };
+}
+
+export const payloadGenerators = {
+  registerTool: ({ random, createPhotoId }) => ({
+    name: 'New drill',
+    assetNo: pickCode(random),
+    qrCode: random.createLabelCode(),
+    placeId: 'tool-crib',
+    photoId: random.getBoolean(0.2) ? createPhotoId() : null,
+  }),
+  updateTool: createToolGenerator((tool, { random }) => ({
+    toolId: tool.id,
+    changes: random.pickOne([{ name: `Drill ${random.getInteger(1, 99)}` }, { assetNo: pickCode(random) }]),
+  })),
+  linkToolLabel: createToolGenerator((tool, { random }) => ({
+    toolId: tool.id,
+    scannedCode: pickCode(random),
+  })),
+  unlinkToolLabel: createToolGenerator(
+    (tool) => ({ toolId: tool.id, scannedCode: tool.aliasCodes[0] }),
+    (tool) => tool.aliasCodes.length > 0,
+  ),
+  reportDamaged: createToolGenerator((tool, { createPhotoId }) => ({
+    ...toToolLine(tool),
+    reasonCode: 'broken_part',
+    photoIds: [createPhotoId()],
+  })),
+  reportMissing: createToolGenerator((tool, { createPhotoId }) => ({
+    lines: [toToolLine(tool)],
+    photoIds: [createPhotoId()],
+  })),
+  reportFound: createToolGenerator(
+    (tool, { view, random }) => ({
+      lines: [toToolLine(tool)],
+      placeId: random.pickOne(view.listRecords('places')).id,
+    }),
+    (tool) => tool.status === 'missing',
+  ),
+  markRepaired: createToolGenerator(toToolLine, (tool) => tool.isDamaged),
+  retireTool: createToolGenerator(toToolLine),
+  reinstateTool: createToolGenerator(
+    (tool) => ({ ...toToolLine(tool), placeId: 'tool-crib' }),
+    (tool) => tool.status === 'retired',
+  ),
+  recordDetections: (phone) => ({
+    detections: pickToolIds(phone).map((toolId) => ({ toolId })),
+    coordinates: { lat: phone.random.getInteger(-90, 90), lng: 0 },
+  }),
+  createKit: (phone) => ({
+    name: 'Kit',
+    qrCode: phone.random.createLabelCode(),
+    toolIds: pickToolIds(phone),
+  }),
+  updateKit(phone) {
+    const kit = phone.random.pickOne(phone.view.listRecords('kits'));
+    return kit
+      ? { kitId: kit.id, addedToolIds: pickToolIds(phone), removedToolIds: pickToolIds(phone) }
+      : null;
+  },
+  deleteKit({ view, random }) {
+    const kit = random.pickOne(view.listRecords('kits'));
+    return kit ? { kitId: kit.id } : null;
+  },
+};
+
+export function listViolations(server) {
+  const violations = [];
+  const toolIdsByCode = new Map();
+  for (const tool of server.listRecords('tools')) {
+    for (const code of new Set([tool.assetNo, tool.qrCode, ...tool.aliasCodes].map(normalizeCode))) {
+      if (toolIdsByCode.has(code))
+        violations.push(`Code ${code} names tools ${toolIdsByCode.get(code)} and ${tool.id}`);
+      toolIdsByCode.set(code, tool.id);
+    }
+    if (tool.kitId && !server.getRecord('kits', tool.kitId))
+      violations.push(`Tool ${tool.id} is in the deleted kit ${tool.kitId}`);
+    if (tool.status === 'damaged' && !tool.isDamaged)
+      violations.push(`Tool ${tool.id} has status damaged without isDamaged`);
+    if (['missing', 'retired'].includes(tool.status) && tool.holderUserId)
+      violations.push(`Tool ${tool.id} has status ${tool.status} and holder ${tool.holderUserId}`);
+  }
+  return violations;
+}
