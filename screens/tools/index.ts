@@ -1,5 +1,46 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+
 import type { AreaModule } from '@/screens/AreaModule';
 
+import { EditKitScreen } from './EditKitScreen';
+import { EditToolScreen } from './EditToolScreen';
+import { KitScreen } from './KitScreen';
+import { LinkLabelScreen } from './LinkLabelScreen';
+import { RegisterToolScreen } from './RegisterToolScreen';
+import { ReportDraftLifecycle } from './report/ReportDraftLifecycle';
+import { ReportToolScreen } from './ReportToolScreen';
 import type { ToolRoutes } from './routes';
+import { ToolGroupsScreen } from './ToolGroupsScreen';
+import { ToolListScreen } from './ToolListScreen';
+import { ToolScreen } from './ToolScreen';
 
-export const toolArea: AreaModule<ToolRoutes> = { screens: {} };
+export const toolArea: AreaModule<ToolRoutes> = {
+  screens: {
+    Tool: ToolScreen,
+    ToolList: ToolListScreen,
+    ToolGroups: ToolGroupsScreen,
+    RegisterTool: RegisterToolScreen,
+    EditTool: EditToolScreen,
+    LinkLabel: LinkLabelScreen,
+    ReportTool: ReportToolScreen,
+    Kit: KitScreen,
+    EditKit: EditKitScreen,
+  },
+  menuItems: [
+    {
+      group: 'tools',
+      icon: CirclePlus,
+      labelKey: 'operations.registerTool',
+      target: ['RegisterTool'],
+      roles: ['warehouse'],
+    },
+    {
+      group: 'tools',
+      icon: BriefcaseBusiness,
+      labelKey: 'tools.groups.kits.title',
+      target: ['ToolGroups', { groupBy: 'kits' }],
+    },
+  ],
+  backgroundComponents: [ReportDraftLifecycle],
+};

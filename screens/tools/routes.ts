@@ -1,10 +1,17 @@
+import type { ReportForm } from '@/domain/tools/reports';
+import type { ToolScope } from '@/domain/tools/toolScope';
 import type { ToolStatus } from '@/domain/tools/types';
 
 export type ToolRoutes = {
   Tool: { toolId: string };
-  ToolList: { status?: ToolStatus; holderUserId?: string; placeId?: string };
+  ToolList: ToolScope & { status?: ToolStatus };
+  ToolGroups: { groupBy: 'people' | 'places' | 'kits' };
   /** `scannedCode` is the text of an unregistered label or barcode. */
   RegisterTool: { scannedCode?: string } | undefined;
+  EditTool: { toolId: string };
   LinkLabel: { scannedCode: string };
+  ReportTool: { toolId: string; status: ReportForm['status'] };
   Kit: { kitId: string };
+  /** Without parameters, it creates a kit. */
+  EditKit: { kitId: string } | undefined;
 };

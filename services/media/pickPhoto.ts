@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -34,4 +35,11 @@ export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedPho
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
   return asset ? encodePhoto(asset) : 'cancelled';
+}
+
+/** Returns the photo of a capture during which Android destroyed the app's activity, if there was one. */
+export async function recoverPhotos(): Promise<PickedPhoto[]> {
+  const result = await getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+  return Promise.all((assets ?? []).map(encodePhoto));
 }

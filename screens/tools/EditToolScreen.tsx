@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/forms/Button';
+import { PhotoField } from '@/components/forms/PhotoField';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { listPhotoSources } from '@/domain/photos/photos';
+import type { Tool } from '@/domain/tools/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useRecord } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+import type { PickedPhoto } from '@/services/media/pickPhoto';
+
+import { DemoNotice } from './form/DemoNotice';
+import { ToolFields } from './form/ToolFields';
+import { useToolForm } from './form/useToolForm';
+
+function EditToolForm({ tool }: { tool: Tool }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Changes are measured against what the form first showed, so that a colleague's edit meanwhile survives.
+  const [initialTool] = useState(tool);
+  const { form, categories, showFailure } = useToolForm(initialTool);
+  // Null while the stored photo is untouched.
+  const [photos, setPhotos] = useState<PickedPhoto[] | null>(null);
+  const [updateTool, isSubmitting] = useOperation('updateTool');
+  const isChanged = form.formState.isDirty || photos !== null;
+  const { discardSheet, allowLeaving } = useDiscardGuard(isChanged);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const payload = {
+      toolId: tool.id,
+      changes: pickBy(values, (value, field) => value !== initialTool[field]),
+      photoId: photos ? (photos[0]?.photoId ?? null) : undefined,
+    };
+    const options = { photos: photos ?? [], successText: t('toolForm.saved'), onFailure: showFailure };
+    if (isChanged && !(await updateTool(payload, options))) return;
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('operations.updateTool')}
+      subtitle={tool.assetNo}
+      footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <DemoNotice />
+      <ToolFields form={form} categories={categories} />
+      <PhotoField
+        label={t('photos.photo')}
+        isOptional
+        storedPhoto={photos ? undefined : listPhotoSources(tool)[0]}
+        photos={photos ?? []}
+        maxCount={1}
+        onChange={setPhotos}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+export function EditToolScreen({ route }: ScreenProps<'EditTool'>) {
+  const { t } = useTranslation();
+  const tool = useRecord('tools', route.params.toolId);
+  return tool ? (
+    <EditToolForm key={tool.id} tool={tool} />
+  ) : (
+    <MissingRecordScreen title={t('operations.updateTool')} />
+  );
+}

@@ -1,0 +1,66 @@
+import Drill from 'lucide-react-native/icons/drill';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Section } from '@/components/layout/Section';
+import { Column } from '@/components/layout/Stack';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+import { ToolGroupCard } from './list/ToolGroupCard';
+import { listRelatedGroups, type ToolGroup } from './list/toolGroups';
+import { ToolSearchScreen } from './list/ToolSearchScreen';
+
+const COLLAPSED_GROUP_COUNT = 3;
+
+function RelatedGroups({ groups, toolsTitle }: { groups: ToolGroup[]; toolsTitle: string }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownGroups = isExpanded ? groups : groups.slice(0, COLLAPSED_GROUP_COUNT);
+  return (
+    <Column>
+      <Section
+        title={t('tools.related')}
+        action={
+          shownGroups.length < groups.length && {
+            label: t('common.seeAll'),
+            onPress: () => setIsExpanded(true),
+          }
+        }
+      >
+        {shownGroups.map((group) => (
+          <ToolGroupCard key={group.id} group={group} />
+        ))}
+      </Section>
+      <Section title={toolsTitle} />
+    </Column>
+  );
+}
+
+export function ToolListScreen({ route: { params } }: ScreenProps<'ToolList'>) {
+  const { t } = useTranslation();
+  const holder = useRecord('users', params.holderUserId);
+  const placeLabel = useRecordSelector((view) => getPlaceLabel(view, params.placeId ?? null));
+  const relatedGroups = useRecordSelector((view) => listRelatedGroups(view, t, params));
+  return (
+    <ToolSearchScreen
+      {...params}
+      title={
+        holder?.displayName ||
+        placeLabel ||
+        t(params.status ? `toolStatuses.${params.status}` : 'tools.title')
+      }
+      listHeader={
+        relatedGroups.length > 0 ? (
+          <RelatedGroups
+            groups={relatedGroups}
+            toolsTitle={t(holder ? 'tools.heldTools' : 'tools.expectedTools')}
+          />
+        ) : undefined
+      }
+      emptyState={<EmptyState icon={Drill} title={t('tools.emptyList')} message={t('tools.emptyListHint')} />}
+    />
+  );
+}

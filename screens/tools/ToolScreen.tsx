@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/forms/Button';
+import { IconButton } from '@/components/forms/IconButton';
+import { AppText } from '@/components/layout/AppText';
+import { CardList } from '@/components/layout/CardList';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Column } from '@/components/layout/Stack';
+import { getFoundReportError } from '@/domain/tools/reportChecks';
+import type { Tool } from '@/domain/tools/types';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+import { LinkedLabels } from './card/LinkedLabels';
+import { RecoveryButton } from './card/RecoveryButton';
+import { ToolConditionActions } from './card/ToolConditionActions';
+import { ToolEventRow } from './card/ToolEventRow';
+import { ToolIdentifiers, ToolWhereabouts } from './card/ToolFacts';
+import { ToolNotices } from './card/ToolNotices';
+import { ToolSummary } from './card/ToolSummary';
+import { useToolHistory } from './card/useToolHistory';
+import { LabelButton } from './sheets/LabelButton';
+import { useCanEditCatalog } from './useCanEditCatalog';
+
+function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
+  const { t } = useTranslation();
+  const { events, hasOlderEvents, isFetching, isError, fetchOlderEvents } = history;
+  return (
+    <Column>
+      {events.length === 0 && (
+        <AppText variant="caption">
+          {t(hasOlderEvents ? 'toolCard.noRecentHistory' : 'toolCard.noHistory')}
+        </AppText>
+      )}
+      {isError && !isFetching && <Notice tone="warning" message={t('toolCard.historyOffline')} />}
+      {hasOlderEvents && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('toolCard.olderHistory')}
+          isLoading={isFetching}
+          onPress={fetchOlderEvents}
+        />
+      )}
+    </Column>
+  );
+}
+
+function ToolCard({ tool }: { tool: Tool }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const canEdit = useCanEditCatalog();
+  const history = useToolHistory(tool.id);
+  const isRetired = tool.status === 'retired';
+
+  function renderMainAction() {
+    if (isRetired) return canEdit && <RecoveryButton op="reinstateTool" tool={tool} />;
+    if (!getFoundReportError(user, tool)) return <RecoveryButton op="reportFound" tool={tool} />;
+    return null;
+  }
+
+  return (
+    <Screen
+      title={tool.assetNo}
+      subtitle={t('toolCard.title')}
+      isScrollable={false}
+      headerActions={
+        <>
+          <LabelButton record={tool}>
+            <LinkedLabels tool={tool} />
+          </LabelButton>
+          {canEdit && !isRetired && (
+            <IconButton
+              variant="onBrand"
+              icon={Pencil}
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('EditTool', { toolId: tool.id })}
+            />
+          )}
+        </>
+      }
+      footer={renderMainAction()}
+    >
+      <CardList
+        data={history.events}
+        renderItem={({ item, index }) => (
+          <ToolEventRow event={item} isLast={index === history.events.length - 1} />
+        )}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={
+          <Column gap="md">
+            <ToolSummary tool={tool} />
+            <ToolNotices tool={tool} events={history.events} />
+            <ToolWhereabouts tool={tool} />
+            <ToolConditionActions tool={tool} />
+            <ToolIdentifiers tool={tool} />
+            <Section title={t('toolCard.history')} />
+          </Column>
+        }
+        ListFooterComponent={<HistoryFooter history={history} />}
+      />
+    </Screen>
+  );
+}
+
+export function ToolScreen({ route }: ScreenProps<'Tool'>) {
+  const { t } = useTranslation();
+  const tool = useRecord('tools', route.params.toolId);
+  return tool ? <ToolCard key={tool.id} tool={tool} /> : <MissingRecordScreen title={t('toolCard.title')} />;
+}

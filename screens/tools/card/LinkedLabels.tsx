@@ -1,0 +1,53 @@
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/cards/ListCard';
+import { IconButton } from '@/components/forms/IconButton';
+import { Section } from '@/components/layout/Section';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { hasRole } from '@/domain/people/roles';
+import { LABEL_ROLES } from '@/domain/tools/toolLabels';
+import type { Tool } from '@/domain/tools/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser } from '@/hooks/data/useRecords';
+
+export function LinkedLabels({ tool }: { tool: Tool }) {
+  const { t } = useTranslation();
+  const canUnlink = hasRole(useCurrentUser(), ...LABEL_ROLES);
+  const [unlinkLabel] = useOperation('unlinkToolLabel');
+  const [selectedCode, setSelectedCode] = useState<string | null>(null);
+  if (tool.aliasCodes.length === 0) return null;
+  return (
+    <Section title={t('toolLabels.linked')}>
+      {tool.aliasCodes.map((code) => (
+        <ListCard
+          key={code}
+          icon={Link}
+          title={code}
+          trailing={
+            canUnlink && (
+              <IconButton
+                icon={Unlink}
+                label={`${t('operations.unlinkToolLabel')}: ${code}`}
+                onPress={() => setSelectedCode(code)}
+              />
+            )
+          }
+        />
+      ))}
+      {selectedCode !== null && (
+        <ConfirmSheet
+          title={t('operations.unlinkToolLabel')}
+          subtitle={selectedCode}
+          message={t('toolLabels.unlinkMessage')}
+          confirmLabel={t('common.remove')}
+          isDestructive
+          onConfirm={() => unlinkLabel({ toolId: tool.id, scannedCode: selectedCode })}
+          onClose={() => setSelectedCode(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchCheck from 'lucide-react-native/icons/search-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wrench from 'lucide-react-native/icons/wrench';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@/components/cards/IconTile';
+import { PhotoStrip } from '@/components/cards/PhotoStrip';
+import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
+import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
+import { Column, Row } from '@/components/layout/Stack';
+import { PLACE_ICONS, TOOL_STATUS_ICONS, type Icon } from '@/components/theme/icons';
+import { colors, spacing, type Tone } from '@/components/theme/tokens';
+import type { ToolEvent, ToolEventType } from '@/domain/tools/types';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { formatReason } from '@/lib/formatMessages';
+import { formatDateTime } from '@/lib/formatTime';
+import { formatToolEvent } from '@/lib/formatToolEvent';
+
+const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }> = {
+  register: { icon: Plus, tone: 'brand' },
+  transfer: { icon: TOOL_STATUS_ICONS.in_transit, tone: 'info' },
+  accept: { icon: Check, tone: 'success' },
+  reject: { icon: X, tone: 'warning' },
+  cancel: { icon: Ban, tone: 'neutral' },
+  return: { icon: Undo2, tone: 'info' },
+  check_in: { icon: PLACE_ICONS.warehouse, tone: 'success' },
+  damaged: { icon: TOOL_STATUS_ICONS.damaged, tone: 'danger' },
+  missing: { icon: TOOL_STATUS_ICONS.missing, tone: 'danger' },
+  found: { icon: SearchCheck, tone: 'success' },
+  repaired: { icon: Wrench, tone: 'success' },
+  retire: { icon: TOOL_STATUS_ICONS.retired, tone: 'neutral' },
+  reinstate: { icon: ArchiveRestore, tone: 'success' },
+  unknown: { icon: Check, tone: 'neutral' },
+};
+
+/** One entry of the timeline. A line joins it to the next one unless it `isLast`. */
+export function ToolEventRow({ event, isLast }: { event: ToolEvent; isLast: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actor = useRecord('users', event.userId);
+  const count = useRecord('counts', event.countId);
+  const title = useRecordSelector((view) => formatToolEvent(t, view, event));
+  const reason = formatReason(t, event.reasonCode, event.note);
+  return (
+    <Row gap="md" testID="tool-event" style={styles.row}>
+      <Column gap="none" style={styles.marker}>
+        <IconTile {...(APPEARANCES[event.type] ?? APPEARANCES.unknown)} size={38} />
+        {!isLast && <View style={styles.line} />}
+      </Column>
+      <Column gap="xs" isFlexible style={styles.content}>
+        <View>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="caption">
+            {[actor?.displayName, formatDateTime(t, event.occurredAt)].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        {!!reason && <AppText>{reason}</AppText>}
+        <PhotoStrip record={event} />
+        {count && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('toolCard.openCount')}
+            onPress={() => navigation.navigate('CountDetail', { countId: count.id })}
+          />
+        )}
+        <UnsyncedMark collection="toolEvents" id={event.id} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  marker: { alignItems: 'center' },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  content: { paddingBottom: spacing.lg },
+});

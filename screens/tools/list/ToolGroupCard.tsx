@@ -1,0 +1,20 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/cards/Avatar';
+import { ListCard } from '@/components/cards/ListCard';
+
+import type { ToolGroup } from './toolGroups';
+
+export function ToolGroupCard({ group: { name, detail, icon, toolCount, target } }: { group: ToolGroup }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard
+      title={name}
+      subtitle={[t('tools.toolCount', { count: toolCount }), detail].filter(Boolean).join(' · ')}
+      {...(icon ? { icon } : { leading: <Avatar name={name} /> })}
+      onPress={() => navigation.dispatch(StackActions.push(target[0], target[1]))}
+    />
+  );
+}

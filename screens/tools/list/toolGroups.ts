@@ -1,0 +1,95 @@
+import type { TFunction } from 'i18next';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Truck from 'lucide-react-native/icons/truck';
+import Users from 'lucide-react-native/icons/users';
+
+import { PLACE_ICONS, type Icon } from '@/components/theme/icons';
+import type { Place } from '@/domain/company/types';
+import { canHoldTools } from '@/domain/custody/custodyChecks';
+import type { User } from '@/domain/people/types';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import { sortByText } from '@/domain/text';
+import { listKitLocationNames } from '@/domain/tools/kits';
+import { countToolsAtPlace, type ToolScope } from '@/domain/tools/toolScope';
+import type { RouteTarget } from '@/screens/routes';
+
+/** A person, place or kit as a row that opens its tools. */
+export interface ToolGroup {
+  id: string;
+  name: string;
+  detail: string;
+  /** Null for a person, who gets an avatar. */
+  icon: Icon | null;
+  toolCount: number;
+  target: RouteTarget;
+}
+
+function toPersonGroup(source: RecordSource, t: TFunction, user: User): ToolGroup {
+  return {
+    id: user.id,
+    name: user.displayName,
+    detail: user.status === 'disabled' ? t('tools.formerMember') : t(`roles.${user.role}`),
+    icon: null,
+    toolCount: source.countRecords('tools', 'holderUserId', user.id),
+    target: ['ToolList', { holderUserId: user.id }],
+  };
+}
+
+function toPlaceGroups(source: RecordSource, t: TFunction, places: readonly Place[]): ToolGroup[] {
+  return sortByText(places, (place) => place.name).map(({ id, name, type, responsibleUserId }) => ({
+    id,
+    name,
+    detail: [t(`placeTypes.${type}`), source.getRecord('users', responsibleUserId)?.displayName]
+      .filter(Boolean)
+      .join(' · '),
+    icon: PLACE_ICONS[type],
+    toolCount: countToolsAtPlace(source, id),
+    target: ['ToolList', { placeId: id }],
+  }));
+}
+
+function listPeople(source: RecordSource, t: TFunction): ToolGroup[] {
+  const users = source
+    .listRecords('users')
+    .filter((user) => canHoldTools(user) || source.countRecords('tools', 'holderUserId', user.id) > 0);
+  return sortByText(users, (user) => user.displayName).map((user) => toPersonGroup(source, t, user));
+}
+
+function listPlaces(source: RecordSource, t: TFunction): ToolGroup[] {
+  return ['warehouse', 'van', 'jobsite'].flatMap((type) =>
+    toPlaceGroups(source, t, source.queryRecords('places', 'type', type)),
+  );
+}
+
+function listKits(source: RecordSource): ToolGroup[] {
+  return sortByText(source.listRecords('kits'), (kit) => kit.name).map(({ id, name }) => ({
+    id,
+    name,
+    detail: listKitLocationNames(source, id).join(' · '),
+    icon: BriefcaseBusiness,
+    toolCount: source.countRecords('tools', 'kitId', id),
+    target: ['Kit', { kitId: id }],
+  }));
+}
+
+export const TOOL_GROUPINGS = {
+  people: { icon: Users, listGroups: listPeople },
+  places: { icon: Truck, listGroups: listPlaces },
+  kits: { icon: BriefcaseBusiness, listGroups: listKits },
+};
+
+/** Lists where else to look: a person's vans and jobsites, or a place's responsible person and its areas. */
+export function listRelatedGroups(
+  source: RecordSource,
+  t: TFunction,
+  { holderUserId, placeId }: ToolScope,
+): ToolGroup[] {
+  const responsibleUser = source.getRecord('users', source.getRecord('places', placeId)?.responsibleUserId);
+  const places = holderUserId
+    ? source.queryRecords('places', 'responsibleUserId', holderUserId)
+    : source.queryRecords('places', 'parentPlaceId', placeId ?? '');
+  return [
+    ...(responsibleUser ? [toPersonGroup(source, t, responsibleUser)] : []),
+    ...toPlaceGroups(source, t, places),
+  ].filter((group) => group.toolCount > 0);
+}

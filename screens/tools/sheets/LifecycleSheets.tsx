@@ -1,0 +1,69 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/forms/Button';
+import { FormTextField } from '@/components/forms/TextField';
+import { AppText } from '@/components/layout/AppText';
+import { Sheet } from '@/components/sheets/Sheet';
+import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { toToolLine } from '@/domain/custody/custodyState';
+import { lifecycleNoteSchema } from '@/domain/tools/lifecycle';
+import type { Tool } from '@/domain/tools/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useStoragePlace } from '@/screens/tools/form/useStoragePlace';
+
+import { PlaceSheet } from './PlaceSheet';
+
+const APPEARANCES = {
+  markRepaired: { icon: Wrench, tone: 'success', variant: 'primary' },
+  retireTool: { icon: TOOL_STATUS_ICONS.retired, tone: 'danger', variant: 'danger' },
+} as const;
+
+interface ToolSheetProps {
+  tool: Tool;
+  onClose(): void;
+}
+
+/** Confirms a repair or a retirement, with a note for the history. */
+export function LifecycleNoteSheet({ op, tool, onClose }: ToolSheetProps & { op: keyof typeof APPEARANCES }) {
+  const { t } = useTranslation();
+  const [submitOperation, isSubmitting] = useOperation(op);
+  const { control, handleSubmit } = useValidatedForm(lifecycleNoteSchema, { note: '' });
+  const { variant, ...appearance } = APPEARANCES[op];
+  const submitForm = handleSubmit(async ({ note }) => {
+    if (await submitOperation({ ...toToolLine(tool), note }, { successText: t(`toolLifecycle.${op}.saved`) }))
+      onClose();
+  });
+  return (
+    <Sheet {...appearance} title={t(`operations.${op}`)} subtitle={tool.name} onClose={onClose}>
+      <AppText>{t(`toolLifecycle.${op}.message`)}</AppText>
+      <FormTextField control={control} name="note" label={t('common.note')} isOptional />
+      <Button variant={variant} label={t(`operations.${op}`)} isLoading={isSubmitting} onPress={submitForm} />
+    </Sheet>
+  );
+}
+
+export function ReinstateSheet({ tool, onClose }: ToolSheetProps) {
+  const { t } = useTranslation();
+  const [reinstateTool] = useOperation('reinstateTool');
+  const [storagePlaceId] = useStoragePlace();
+
+  async function submitPlace(placeId: string): Promise<void> {
+    if (await reinstateTool({ ...toToolLine(tool), placeId }, { successText: t('toolLifecycle.reinstated') }))
+      onClose();
+  }
+
+  return (
+    <PlaceSheet
+      title={t('operations.reinstateTool')}
+      subtitle={tool.name}
+      icon={ArchiveRestore}
+      label={t('toolForm.place')}
+      defaultPlaceId={storagePlaceId}
+      onConfirm={submitPlace}
+      onClose={onClose}
+    />
+  );
+}
