@@ -25,6 +25,11 @@ export function getCertificationStatus(card: Certification, today: CalendarDate)
   return card.state === 'verified' ? getExpiryStatus(card.expiresOn, today) : card.state;
 }
 
+/** Only a verified, unexpired card is valid. */
+export function isCertificationValid(card: Certification, today: CalendarDate): boolean {
+  return card.state === 'verified' && getExpiryStatus(card.expiresOn, today) !== 'expired';
+}
+
 function isSupersededBy(card: Certification, other: Certification): boolean {
   if (other.type !== card.type || card.state === 'pending') return false;
   const isOtherNewer = other.submittedAt > card.submittedAt;
@@ -35,28 +40,28 @@ function isSupersededBy(card: Certification, other: Certification): boolean {
 }
 
 /**
- * Lists the user's cards without the superseded ones. A verified card is superseded by a verified one of its
- * type that lasts longer, and a rejected card by any later submission of its type.
+ * Returns one person's `cards` without the superseded ones. A verified card is superseded by a verified one of
+ * its type that lasts longer, and a rejected card by any later submission of its type.
  */
-export function listCurrentCertifications(reader: RecordReader, userId: string): Certification[] {
-  const cards = reader.queryRecords('certifications', 'userId', userId);
+export function dropSupersededCards(cards: readonly Certification[]): Certification[] {
   return cards.filter((card) => !cards.some((other) => isSupersededBy(card, other)));
 }
 
-/** Lists the `requiredTypes` of which the user has no verified, unexpired card. */
+export function listCurrentCertifications(reader: RecordReader, userId: string): Certification[] {
+  return dropSupersededCards(reader.queryRecords('certifications', 'userId', userId));
+}
+
+/** Lists the `requiredTypes` of which one person's `cards` include no valid one. */
 export function listCertificationGaps(
-  reader: RecordReader,
-  userId: string,
+  cards: readonly Certification[],
   requiredTypes: readonly string[],
   today: CalendarDate,
 ): CertificationGap[] {
-  const cards = reader.queryRecords('certifications', 'userId', userId);
   return requiredTypes.flatMap((type): CertificationGap[] => {
-    const statuses = cards
-      .filter((card) => card.type === type)
-      .map((card) => getCertificationStatus(card, today));
-    if (statuses.includes('valid') || statuses.includes('due_soon')) return [];
-    if (statuses.includes('expired')) return [{ type, cause: 'expired' }];
-    return [{ type, cause: statuses.includes('pending') ? 'unverified' : 'absent' }];
+    const typeCards = cards.filter((card) => card.type === type);
+    if (typeCards.some((card) => isCertificationValid(card, today))) return [];
+    const states = typeCards.map((card) => card.state);
+    if (states.includes('verified')) return [{ type, cause: 'expired' }];
+    return [{ type, cause: states.includes('pending') ? 'unverified' : 'absent' }];
   });
 }

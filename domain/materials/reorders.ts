@@ -11,7 +11,7 @@ import { findOpenReorder, getItemTotal, isLowStock } from './stockLevels';
 import type { Quantity, Reorder } from './types';
 
 /** Drafts a reorder if the item's total is below its minimum and it has no open reorder. */
-export function draftReorderIfLow(context: OperationContext, itemId: string): void {
+export function draftReorderIfLow(context: OperationContext, itemId: string, { notifies = true } = {}): void {
   const total = getItemTotal(context, itemId);
   const item = context.requireRecord('items', itemId);
   if (!isLowStock(item, total) || findOpenReorder(context, itemId)) return;
@@ -24,6 +24,7 @@ export function draftReorderIfLow(context: OperationContext, itemId: string): vo
     createdAt: context.now,
     closedAt: null,
   });
+  if (!notifies) return;
   notifyUsers(context, listUserIdsWithRole(context, 'warehouse'), {
     kind: 'reorder_drafted',
     targetType: 'reorders',

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { createPendingPhotos } from '@/domain/photos/photos';
+import { createPendingPhotos, listPhotoSources, type PhotoSource } from '@/domain/photos/photos';
 import { idSchema, nameSchema } from '@/domain/schemas';
 
 import { countOpenTasks } from './taskRules';
+import type { PlanSheet } from './types';
 
 /** A decoded image of this size takes 64 MB. Android refuses to draw a bitmap above 100 MB. */
 export const MAX_SHEET_EDGE_PIXELS = 4096;
@@ -15,6 +16,11 @@ export const projectDetailsSchema = z.object({ name: nameSchema, jobsitePlaceId:
 
 const edgeSchema = z.int().min(1).max(MAX_SHEET_EDGE_PIXELS);
 const sheetImageSchema = z.object({ photoId: idSchema, width: edgeSchema, height: edgeSchema });
+
+/** Returns the image to show. An attached image stays in use until its replacement is uploaded. */
+export function getSheetImage(sheet: PlanSheet): PhotoSource | undefined {
+  return listPhotoSources(sheet.imageUrl ? { ...sheet, pendingPhotos: [] } : sheet)[0];
+}
 
 function assertJobsite(context: OperationContext, placeId: string): void {
   if (context.requireRecord('places', placeId).type !== 'jobsite') {

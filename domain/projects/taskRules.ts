@@ -16,7 +16,8 @@ export function canChangeTask(user: User, task: Task): boolean {
 }
 
 export function canStartTask(user: User, task: Task): boolean {
-  return task.assigneeId === null ? canWorkOnTasks(user) : canChangeTask(user, task);
+  const isUnclaimed = task.assigneeId === null && task.status !== 'done';
+  return isUnclaimed ? canWorkOnTasks(user) : canChangeTask(user, task);
 }
 
 export function isTaskOverdue(task: Task, today: CalendarDate): boolean {

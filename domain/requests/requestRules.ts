@@ -2,7 +2,6 @@ import { orderBy } from 'es-toolkit';
 
 import { hasRole } from '@/domain/people/roles';
 import type { Role, User } from '@/domain/people/types';
-import type { RecordSource } from '@/domain/records/RecordStore';
 
 import type { EquipmentRequest } from './types';
 
@@ -17,12 +16,9 @@ export function canFulfillRequest(user: User, request: EquipmentRequest): boolea
 }
 
 /** Lists the requests that `user` made or can answer: open ones by needed-by date, then the last closed. */
-export function listUserRequests(source: RecordSource, user: User): EquipmentRequest[] {
-  const requests = hasRole(user, ...ANSWER_ROLES)
-    ? source.listRecords('equipmentRequests')
-    : source.queryRecords('equipmentRequests', 'requesterId', user.id);
+export function listUserRequests(requests: readonly EquipmentRequest[], user: User): EquipmentRequest[] {
   return orderBy(
-    requests,
+    hasRole(user, ...ANSWER_ROLES) ? requests : requests.filter((request) => request.requesterId === user.id),
     [(request) => request.closedAt ?? Infinity, 'neededBy', 'createdAt'],
     ['desc', 'asc', 'asc'],
   );

@@ -14,7 +14,6 @@ export default {
   plans: {
     sheet: 'Plan sheet',
     showList: 'Task list · {{total}}',
-    showPlan: 'Show plan',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     cluster: '{{total}} tasks here',
@@ -27,6 +26,7 @@ export default {
   },
   tasks: {
     task: 'Task',
+    tasks: 'Tasks',
     myTasks: 'My tasks',
     noneAssigned: 'No tasks assigned to you',
     noneAssignedHint: 'Open a plan to find one that you can start.',

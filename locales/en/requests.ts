@@ -30,6 +30,8 @@ export default {
     answerRequest: 'Answer request',
     answerFrom: 'Answer from {{name}}',
     sendAnswer: 'Send answer',
+    fulfillTitle: 'Has everything been sent?',
+    fulfillHint: 'This closes the request and notifies {{name}}.',
     markFulfilled: 'Mark as fulfilled',
   },
   validation: { dateInPast: 'Choose today or a later date' },

@@ -16,7 +16,6 @@ export default {
   plans: {
     sheet: 'Plano',
     showList: 'Lista de tareas · {{total}}',
-    showPlan: 'Ver el plano',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
     cluster: '{{total}} tareas aquí',
@@ -29,6 +28,7 @@ export default {
   },
   tasks: {
     task: 'Tarea',
+    tasks: 'Tareas',
     myTasks: 'Mis tareas',
     noneAssigned: 'No tienes tareas asignadas',
     noneAssignedHint: 'Abre un plano para buscar una que puedas empezar.',

@@ -32,6 +32,8 @@ export default {
     answerRequest: 'Responder solicitud',
     answerFrom: 'Respuesta de {{name}}',
     sendAnswer: 'Enviar respuesta',
+    fulfillTitle: '¿Ya se envió todo?',
+    fulfillHint: 'Esto cierra la solicitud y le avisa a {{name}}.',
     markFulfilled: 'Marcar como surtida',
   },
   validation: { dateInPast: 'Elige hoy o una fecha posterior' },

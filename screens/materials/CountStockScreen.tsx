@@ -1,5 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Bin, Quantity } from '@/domain/materials/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { removeCountedBins, setCountedBin, type CountedBin } from '@/redux/slices/stockCountDraftSlice';
 import type { ScreenProps } from '@/screens/routes';
@@ -39,8 +40,7 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
   const openBin = useRecord('bins', openBinId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, openBin?.placeId ?? null));
   const [countStock, isSubmitting] = useOperation('countStock');
-  // The lines' ages differ between the taps of a double tap, so `useOperation` cannot recognise the repeat.
-  const isSubmittedRef = useRef(false);
+  const runOnce = useDoubleTapGuard();
   const isFull = countedBins.length >= MAX_COUNTED_BIN_COUNT;
 
   function saveQuantity(bin: Bin, countedQty: Quantity): void {
@@ -49,11 +49,8 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
   }
 
   async function submitCount(): Promise<void> {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
     const successText = t('stockCount.submitted', { count: countedBins.length });
-    isSubmittedRef.current = !!(await countStock({ lines: countedBins.map(toCountLine) }, { successText }));
-    if (!isSubmittedRef.current) return;
+    if (!(await countStock({ lines: countedBins.map(toCountLine) }, { successText }))) return;
     dispatch(removeCountedBins(countedBins.map(({ id }) => id)));
     navigation.goBack();
   }
@@ -69,7 +66,7 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
           label={t('stockCount.submit')}
           isDisabled={countedBins.length === 0}
           isLoading={isSubmitting}
-          onPress={submitCount}
+          onPress={() => runOnce(submitCount)}
         />
       }
     >

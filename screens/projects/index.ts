@@ -1,5 +1,32 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MapIcon from 'lucide-react-native/icons/map';
+
+import { TASK_ROLES } from '@/domain/projects/taskRules';
 import type { AreaModule } from '@/screens/AreaModule';
 
+import { MyTasksSection } from './MyTasksSection';
+import { PlanSheetScreen } from './PlanSheetScreen';
+import { ProjectScreen } from './ProjectScreen';
+import { ProjectsScreen } from './ProjectsScreen';
 import type { ProjectRoutes } from './routes';
+import { TaskFormScreen } from './TaskFormScreen';
+import { TaskScreen } from './TaskScreen';
+import { TaskSheetPrefetcher } from './TaskSheetPrefetcher';
+import { TasksScreen } from './TasksScreen';
 
-export const projectArea: AreaModule<ProjectRoutes> = { screens: {} };
+export const projectArea: AreaModule<ProjectRoutes> = {
+  screens: {
+    Projects: ProjectsScreen,
+    Project: ProjectScreen,
+    PlanSheet: PlanSheetScreen,
+    Tasks: TasksScreen,
+    Task: TaskScreen,
+    TaskForm: TaskFormScreen,
+  },
+  menuItems: [
+    { group: 'work', icon: ClipboardList, labelKey: 'tasks.myTasks', target: ['Tasks'], roles: TASK_ROLES },
+    { group: 'work', icon: MapIcon, labelKey: 'projects.title', target: ['Projects'] },
+  ],
+  homeSections: [{ order: 55, Component: MyTasksSection, roles: TASK_ROLES }],
+  backgroundComponents: [TaskSheetPrefetcher],
+};

@@ -1,1 +1,1 @@
-export type RequestRoutes = { Request: { requestId: string } };
+export type RequestRoutes = { Requests: undefined; Request: { requestId: string }; NewRequest: undefined };

@@ -1,0 +1,52 @@
+import Plus from 'lucide-react-native/icons/plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/cards/Card';
+import { DetailRow } from '@/components/cards/DetailRow';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/forms/Button';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { hasRole } from '@/domain/people/roles';
+import { useCompany, useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { formatReason } from '@/lib/formatMessages';
+import type { ScreenProps } from '@/screens/routes';
+
+import { CertificationFace } from './CertificationFace';
+import { useCardPhotoSheet } from './useCardPhotoSheet';
+import { useCardReview } from './useCardReview';
+
+export function CertificationScreen({ navigation, route }: ScreenProps<'Certification'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { isDemo } = useCompany();
+  const card = useRecord('certifications', route.params.certificationId);
+  const reviewer = useRecord('users', card?.reviewedByUserId);
+  const { photoSheet, enlargePhoto } = useCardPhotoSheet();
+  const { renderReviewButtons, reasonSheet } = useCardReview();
+  if (!card) return <MissingRecordScreen title={t('certifications.card')} />;
+  const canReview = card.state === 'pending' && hasRole(user, 'manager');
+  const resubmitButton = card.state === 'rejected' && card.userId === user.id && !isDemo && (
+    <Button
+      icon={Plus}
+      label={t('certifications.addCard')}
+      onPress={() => navigation.replace('AddCertification')}
+    />
+  );
+  return (
+    <Screen title={t('certifications.card')} footer={canReview ? renderReviewButtons(card) : resubmitButton}>
+      {card.state === 'rejected' && (
+        <Notice tone="danger" title={formatReason(t, card.rejectReasonCode, card.rejectReason)} />
+      )}
+      <CertificationFace card={card} showsHolder onPressPhoto={enlargePhoto} />
+      {reviewer && (
+        <RowGroup>
+          <DetailRow icon={UserCheck} label={t('certifications.reviewedBy')} value={reviewer.displayName} />
+        </RowGroup>
+      )}
+      {photoSheet}
+      {reasonSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/forms/Button';
+import { Grid } from '@/components/layout/Stack';
+import { ReasonSheet } from '@/components/sheets/ReasonSheet';
+import { cardRejectReasonSchema } from '@/domain/certifications/operations';
+import { CARD_REJECT_REASON_CODES, type Certification } from '@/domain/certifications/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+
+/** Returns a renderer of a pending card's Reject and Approve buttons, and the sheet that asks for the reason. */
+export function useCardReview() {
+  const { t } = useTranslation();
+  const runOnce = useDoubleTapGuard();
+  const [rejectedCard, setRejectedCard] = useState<Certification | null>(null);
+  const [verifyCard] = useOperation('verifyCertification');
+  const [rejectCard] = useOperation('rejectCertification');
+
+  function renderReviewButtons(card: Certification) {
+    const successText = t('certifications.approved');
+    return (
+      <Grid>
+        <Button variant="danger" label={t('certifications.reject')} onPress={() => setRejectedCard(card)} />
+        <Button
+          label={t('certifications.approve')}
+          isDisabled={!card.photoUrl}
+          onPress={() => runOnce(() => verifyCard({ certificationId: card.id }, { successText }))}
+        />
+      </Grid>
+    );
+  }
+
+  const reasonSheet = rejectedCard && (
+    <ReasonSheet
+      icon={CircleX}
+      tone="danger"
+      title={t('certifications.rejectTitle')}
+      subtitle={rejectedCard.type}
+      schema={cardRejectReasonSchema}
+      reasonCodes={CARD_REJECT_REASON_CODES}
+      confirmLabel={t('certifications.rejectConfirm')}
+      onConfirm={async (reason) => {
+        if (await rejectCard({ certificationId: rejectedCard.id, ...reason })) setRejectedCard(null);
+      }}
+      onClose={() => setRejectedCard(null)}
+    />
+  );
+  return { renderReviewButtons, reasonSheet };
+}

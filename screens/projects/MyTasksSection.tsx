@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PreviewSection } from '@/components/layout/PreviewSection';
+import { listAssignedOpenTasks } from '@/domain/projects/taskRules';
+import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+
+import { TaskListCard } from './TaskListCard';
+
+export function MyTasksSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const tasks = useRecordSelector((view) => listAssignedOpenTasks(view, user.id));
+  return (
+    <PreviewSection
+      title={t('tasks.myTasks')}
+      rows={tasks}
+      emptyText={t('tasks.noneAssigned')}
+      renderRow={(task) => <TaskListCard task={task} detail="project" />}
+      onSeeAll={() => navigation.navigate('Tasks')}
+    />
+  );
+}

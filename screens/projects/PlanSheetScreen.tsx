@@ -1,0 +1,110 @@
+import { partition } from 'es-toolkit';
+import List from 'lucide-react-native/icons/list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { colors } from '@/components/theme/tokens';
+import { hasRole } from '@/domain/people/roles';
+import { sortTasks } from '@/domain/projects/taskRules';
+import type { Task } from '@/domain/projects/types';
+import { useCompany, useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+import { PlanCanvas } from './PlanCanvas';
+import type { Size } from './planGeometry';
+import { TASK_APPEARANCES } from './taskAppearance';
+
+export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>) {
+  const { t } = useTranslation();
+  const { sheetId, taskId: selectedTaskId } = route.params;
+  const { isDemo } = useCompany();
+  const canAddTask = hasRole(useCurrentUser(), 'foreman') && !isDemo;
+  const sheet = useRecord('planSheets', sheetId);
+  const project = useRecord('projects', sheet?.projectId);
+  const selectedTask = useRecord('tasks', selectedTaskId);
+  const sheetTasks = useRecordQuery('tasks', 'sheetId', sheetId);
+  // The selected task comes first, so that no other pin absorbs it.
+  const tasks = useMemo(
+    () => partition(sortTasks(sheetTasks), (task) => task.id === selectedTaskId).flat(),
+    [sheetTasks, selectedTaskId],
+  );
+  const [frame, setFrame] = useState<Size | null>(null);
+  const [clusterTasks, setClusterTasks] = useState<Task[] | null>(null);
+  if (!sheet) return <MissingRecordScreen title={t('plans.sheet')} />;
+
+  function openTask(taskId: string): void {
+    navigation.navigate('Task', { taskId });
+  }
+
+  function measureFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A browser reports a size of zero while another screen covers this one.
+    if (layout.height > 0) setFrame({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <Screen
+      title={sheet.title}
+      subtitle={project?.name}
+      isScrollable={false}
+      footer={
+        <>
+          {tasks.length === 0 && (
+            <AppText variant="title" isCentered>
+              {t('plans.noTasks')}
+            </AppText>
+          )}
+          {(canAddTask || tasks.length === 0) && (
+            <AppText variant="caption" isCentered>
+              {t(canAddTask ? 'plans.addHint' : 'plans.noTasksHint')}
+            </AppText>
+          )}
+          {tasks.length > 0 && (
+            <Button
+              variant="secondary"
+              icon={List}
+              label={t('plans.showList', { total: tasks.length })}
+              onPress={() => navigation.navigate('Tasks', { sheetId })}
+            />
+          )}
+        </>
+      }
+    >
+      <View style={styles.frame} onLayout={measureFrame}>
+        {frame && (
+          <PlanCanvas
+            frame={frame}
+            sheet={sheet}
+            tasks={tasks}
+            selectedTask={selectedTask}
+            canAddTask={canAddTask}
+            onAddTask={({ x, y }) => navigation.navigate('TaskForm', { sheetId, x, y })}
+            onOpenTasks={(cluster) =>
+              cluster.length > 1 ? setClusterTasks(cluster) : openTask(cluster[0].id)
+            }
+          />
+        )}
+      </View>
+      {clusterTasks && (
+        <PickerSheet
+          title={t('plans.cluster', { total: clusterTasks.length })}
+          options={clusterTasks.map(({ id, title, status }) => ({
+            id,
+            label: title,
+            detail: t(`tasks.statuses.${status}`),
+            icon: TASK_APPEARANCES[status].icon,
+          }))}
+          onSelect={openTask}
+          onClose={() => setClusterTasks(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: colors.border } });

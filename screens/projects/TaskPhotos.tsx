@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { PhotoStrip } from '@/components/cards/PhotoStrip';
+import { PhotoField } from '@/components/forms/PhotoField';
+import { Section } from '@/components/layout/Section';
+import { listPhotoSources } from '@/domain/photos/photos';
+import { canChangeTask } from '@/domain/projects/taskRules';
+import { MAX_TASK_PHOTO_COUNT } from '@/domain/projects/tasks';
+import type { Task } from '@/domain/projects/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+
+export function TaskPhotos({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { isDemo } = useCompany();
+  const [addTaskPhotos] = useOperation('addTaskPhotos');
+  const photoCount = listPhotoSources(task).length;
+  const canAddPhoto = canChangeTask(user, task) && !isDemo && photoCount < MAX_TASK_PHOTO_COUNT;
+  if (photoCount === 0 && !canAddPhoto) return null;
+  return (
+    <Section title={t('photos.photos')} count={photoCount}>
+      <PhotoStrip record={task} />
+      {canAddPhoto && (
+        <PhotoField
+          label={t('tasks.addPhoto')}
+          photos={[]}
+          maxCount={1}
+          onChange={(photos) =>
+            addTaskPhotos({ taskId: task.id, photoIds: photos.map((photo) => photo.photoId) }, { photos })
+          }
+        />
+      )}
+    </Section>
+  );
+}

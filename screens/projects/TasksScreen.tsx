@@ -1,0 +1,43 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/forms/Button';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { sortTasks } from '@/domain/projects/taskRules';
+import { useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+import { TaskListCard } from './TaskListCard';
+
+export function TasksScreen({ navigation, route }: ScreenProps<'Tasks'>) {
+  const { t } = useTranslation();
+  const sheetId = route.params?.sheetId;
+  const user = useCurrentUser();
+  const sheet = useRecord('planSheets', sheetId);
+  const tasks = useRecordQuery('tasks', sheetId ? 'sheetId' : 'assigneeId', sheetId ?? user.id);
+  const sortedTasks = useMemo(() => sortTasks(tasks), [tasks]);
+  return (
+    <Screen title={t(sheetId ? 'tasks.tasks' : 'tasks.myTasks')} subtitle={sheet?.title} isScrollable={false}>
+      <CardList
+        data={sortedTasks}
+        renderItem={({ item }) => <TaskListCard task={item} detail={sheetId ? 'assignee' : 'project'} />}
+        ListEmptyComponent={
+          sheetId ? (
+            <EmptyState icon={MapPin} title={t('plans.noTasks')} message={t('plans.noTasksHint')} />
+          ) : (
+            <EmptyState icon={MapPin} title={t('tasks.noneAssigned')} message={t('tasks.noneAssignedHint')}>
+              <Button
+                variant="secondary"
+                label={t('projects.title')}
+                onPress={() => navigation.navigate('Projects')}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import Play from 'lucide-react-native/icons/play';
+
+import type { Icon } from '@/components/theme/icons';
+import type { Tone } from '@/components/theme/tokens';
+import type { TaskStatus } from '@/domain/projects/types';
+
+export const TASK_APPEARANCES: Record<TaskStatus, { icon: Icon; tone: Tone }> = {
+  open: { icon: Circle, tone: 'brand' },
+  in_progress: { icon: Play, tone: 'info' },
+  blocked: { icon: Ban, tone: 'danger' },
+  done: { icon: Check, tone: 'success' },
+};

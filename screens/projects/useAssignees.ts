@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserIcon from 'lucide-react-native/icons/user';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChoiceOption } from '@/components/forms/Choice';
+import { listCertificationGaps, type CertificationGap } from '@/domain/certifications/certificationStatus';
+import { canWorkOnTasks } from '@/domain/projects/taskRules';
+import { getReadScope } from '@/domain/records/visibility';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/data/useToday';
+import { useCardHolders } from '@/screens/certifications/useCardHolders';
+
+function formatGaps(t: TFunction, gaps: readonly CertificationGap[]): string {
+  return gaps.map(({ type, cause }) => t(`certifications.gaps.${cause}`, { type })).join('\n');
+}
+
+/** Returns the texts that warn of the assignee's missing cards. Null also when the user cannot read those cards. */
+export function useCertificationWarning(assigneeId: string | null, requiredTypes: readonly string[]) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const user = useCurrentUser();
+  const assignee = useRecord('users', assigneeId);
+  const gaps = useRecordSelector((view) =>
+    listCertificationGaps(
+      view.queryRecords('certifications', 'userId', assigneeId ?? ''),
+      requiredTypes,
+      today,
+    ),
+  );
+  const canReadCards = user.id === assigneeId || getReadScope(user, 'certifications') === 'all';
+  if (!assignee || !canReadCards || gaps.length === 0) return null;
+  return {
+    title: t('tasks.certificationWarning', { name: assignee.displayName }),
+    message: formatGaps(t, gaps),
+  };
+}
+
+/** Returns the people who can be assigned, each with the cards that are required and lacking, or expired. */
+export function useAssigneeOptions(requiredTypes: readonly string[]): ChoiceOption[] {
+  const { t } = useTranslation();
+  const today = useToday();
+  const holders = useCardHolders();
+  return useMemo(
+    () =>
+      holders
+        .filter(({ user }) => canWorkOnTasks(user))
+        .map(({ user, cards, alerts }) => {
+          const types = new Set([...requiredTypes, ...alerts.map(({ card }) => card.type)]);
+          const gaps = listCertificationGaps(cards, Array.from(types), today);
+          const option = { id: user.id, label: user.displayName };
+          if (gaps.length > 0) return { ...option, icon: TriangleAlert, detail: formatGaps(t, gaps) };
+          const detailKey =
+            requiredTypes.length > 0 ? 'tasks.certificationsValid' : (`roles.${user.role}` as const);
+          return { ...option, icon: UserIcon, detail: t(detailKey) };
+        }),
+    [holders, requiredTypes, t, today],
+  );
+}

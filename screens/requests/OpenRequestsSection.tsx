@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/forms/Button';
+import { PreviewSection } from '@/components/layout/PreviewSection';
+import { hasRole } from '@/domain/people/roles';
+import { useCurrentUser } from '@/hooks/data/useRecords';
+
+import { RequestListCard } from './RequestListCard';
+import { useRequests } from './useRequests';
+
+export function OpenRequestsSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const openRequests = useRequests().filter((request) => request.closedAt === null);
+  return (
+    <PreviewSection
+      title={t('requests.open')}
+      rows={openRequests}
+      emptyText={t('requests.noneOpen')}
+      renderRow={(request) => <RequestListCard request={request} />}
+      onSeeAll={() => navigation.navigate('Requests')}
+    >
+      {hasRole(user, 'foreman') && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('requests.newRequest')}
+          onPress={() => navigation.navigate('NewRequest')}
+        />
+      )}
+    </PreviewSection>
+  );
+}

@@ -1,0 +1,109 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Drill from 'lucide-react-native/icons/drill';
+import Package from 'lucide-react-native/icons/package';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import UserIcon from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/cards/Card';
+import { DetailRow } from '@/components/cards/DetailRow';
+import { ListCard } from '@/components/cards/ListCard';
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Column, Row } from '@/components/layout/Stack';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRules';
+import type { RequestLine } from '@/domain/requests/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { formatCalendarDate } from '@/lib/formatTime';
+import { formatAmount } from '@/screens/materials/formatAmount';
+import type { ScreenProps } from '@/screens/routes';
+
+import { AnswerSheet } from './AnswerSheet';
+import { REQUEST_APPEARANCES, RequestPills } from './RequestListCard';
+
+function RequestLineCard({ line }: { line: RequestLine }) {
+  const item = useRecord('items', line.itemId);
+  return (
+    <ListCard
+      icon={line.category ? Drill : Package}
+      title={line.category ?? item?.name ?? ''}
+      subtitle={item?.sku}
+      trailing={<AppText variant="title">{formatAmount(line.qty, item)}</AppText>}
+    />
+  );
+}
+
+export function RequestScreen({ route }: ScreenProps<'Request'>) {
+  const { t } = useTranslation();
+  const { requestId } = route.params;
+  const user = useCurrentUser();
+  const request = useRecord('equipmentRequests', requestId);
+  const project = useRecord('projects', request?.projectId);
+  const requester = useRecord('users', request?.requesterId);
+  const answerer = useRecord('users', request?.answeredByUserId);
+  const [openSheet, setOpenSheet] = useState<'answer' | 'fulfill' | null>(null);
+  const [fulfillRequest] = useOperation('fulfillRequest');
+  if (!request) return <MissingRecordScreen title={t('requests.request')} />;
+  const closeSheet = () => setOpenSheet(null);
+  const answerButton = canAnswerRequest(user, request) && (
+    <Button label={t('requests.answerRequest')} onPress={() => setOpenSheet('answer')} />
+  );
+  const fulfillButton = canFulfillRequest(user, request) && (
+    <Button icon={PackageCheck} label={t('requests.markFulfilled')} onPress={() => setOpenSheet('fulfill')} />
+  );
+  return (
+    <Screen title={t('requests.request')} footer={answerButton || fulfillButton}>
+      <Column gap="sm">
+        <AppText variant="headline">{project?.name}</AppText>
+        <Row gap="xs" isWrapping>
+          <RequestPills request={request} />
+        </Row>
+      </Column>
+      {!!request.answer && (
+        <Notice
+          {...REQUEST_APPEARANCES[request.state]}
+          title={t('requests.answerFrom', { name: answerer?.displayName })}
+          message={request.answer}
+        />
+      )}
+      <RowGroup>
+        <DetailRow
+          icon={Calendar}
+          label={t('requests.neededBy')}
+          value={formatCalendarDate(t, request.neededBy)}
+        />
+        <DetailRow icon={UserIcon} label={t('requests.requestedBy')} value={requester?.displayName ?? ''} />
+        {!!request.note && <DetailRow icon={StickyNote} label={t('common.note')} value={request.note} />}
+      </RowGroup>
+      <Section title={t('requests.lines')}>
+        {request.lines.map((line, index) => (
+          <RequestLineCard key={index} line={line} />
+        ))}
+      </Section>
+      <AnswerSheet
+        key={requestId}
+        requestId={requestId}
+        isOpen={openSheet === 'answer'}
+        onClose={closeSheet}
+      />
+      {openSheet === 'fulfill' && (
+        <ConfirmSheet
+          icon={PackageCheck}
+          title={t('requests.fulfillTitle')}
+          message={t('requests.fulfillHint', { name: requester?.displayName })}
+          confirmLabel={t('requests.states.fulfilled')}
+          onConfirm={() => fulfillRequest({ requestId })}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
