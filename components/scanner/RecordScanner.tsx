@@ -1,75 +1,105 @@
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
+import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/forms/Button';
-import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/sheets/Sheet';
 import { resolveCode, type CodeMatch, type Scan } from '@/domain/codes';
-import { getToolLocationName } from '@/domain/custody/destinations';
-import { useRecordView } from '@/hooks/data/useRecords';
+import { trimCode } from '@/domain/codes/normalizeCode';
+import { getHandoverError } from '@/domain/custody/decideHandover';
+import { listHandoverToolIds, parseHandoverCode, type Handover } from '@/domain/custody/handoverCode';
+import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/data/useToaster';
+import { useDetectionReporter } from '@/hooks/useDetectionReporter';
+import { loadSoundPlayers, playFeedback } from '@/services/feedback/playFeedback';
 import { getCodeIndex } from '@/sync/view/codeIndexCache';
 
+import { MatchChooserSheet } from './MatchChooserSheet';
+import type { ScanMessage, ScanOutcome } from './ScanMessageCapsule';
 import { Scanner, type ScannerProps } from './Scanner';
+import { UnregisteredCodeActions } from './UnregisteredCodeActions';
 
-export type ScanOutcome = 'added' | 'duplicate' | 'refused';
+export type { ScanMessage, ScanOutcome };
 
-export interface RecordScannerProps extends Omit<ScannerProps, 'onScan'> {
+export interface RecordScannerProps extends Omit<ScannerProps, 'onScan' | 'onTypedCode' | 'isCameraPaused'> {
   /** Returns what the screen did with the record, which selects the sound and vibration. */
   onMatch(match: CodeMatch): ScanOutcome;
 }
 
-/** A scanner that resolves each code from local data, and handles unknown and ambiguous ones itself. */
+/** A scanner that resolves each code from local data. It handles unknown, ambiguous and handover codes itself. */
 export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScannerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const view = useRecordView();
+  const user = useCurrentUser();
   const pushToast = useToaster();
-  const [unresolved, setUnresolved] = useState<{ scan: Scan; matches: CodeMatch[] } | null>(null);
+  const reportDetection = useDetectionReporter();
+  const [unregisteredCode, setUnregisteredCode] = useState<string | null>(null);
+  const [ambiguousScan, setAmbiguousScan] = useState<{ matches: CodeMatch[]; isTyped: boolean } | null>(null);
 
-  function handleScan(scan: Scan): void {
+  useEffect(() => void loadSoundPlayers(), []);
+
+  function handleMatch(match: CodeMatch, isTyped: boolean): void {
+    playFeedback(onMatch(match));
+    // A typed number does not prove that the tool is where the phone is.
+    if (match.type === 'tool' && !isTyped) reportDetection({ toolId: match.id });
+  }
+
+  function openHandover({ claim, labelCodes }: Handover): ScanOutcome {
+    const errorCode = getHandoverError(view, user, claim);
+    if (errorCode) {
+      pushToast({ tone: 'danger', text: t(`errors.${errorCode}`) });
+      return 'refused';
+    }
+    const toolIds = listHandoverToolIds(getCodeIndex(view), labelCodes);
+    navigation.navigate('Handover', { claim, toolIds, unknownToolCount: labelCodes.length - toolIds.length });
+    return 'added';
+  }
+
+  /** Returns whether the code was recognised. */
+  function resolveScan(scan: Scan, isTyped: boolean): boolean {
+    const handover = parseHandoverCode(scan.text);
+    if (handover) {
+      playFeedback(openHandover(handover));
+      return true;
+    }
     const matches = resolveCode(getCodeIndex(view), scan);
-    if (matches[0] && matches.length === 1) onMatch(matches[0]);
-    else setUnresolved({ scan, matches });
+    if (!matches[0]) playFeedback('refused');
+    else if (matches.length === 1) handleMatch(matches[0], isTyped);
+    else {
+      playFeedback('duplicate');
+      setAmbiguousScan({ matches, isTyped });
+    }
+    return matches.length > 0;
   }
 
-  async function copyCode(text: string): Promise<void> {
-    await setStringAsync(text);
-    pushToast({ tone: 'success', text: t('scan.codeCopied') });
-  }
-
-  const tools = unresolved?.matches.flatMap((match) => view.getRecord('tools', match.id) ?? []) ?? [];
   return (
     <>
-      <Scanner {...scannerProps} isPaused={isPaused || unresolved !== null} onScan={handleScan} />
-      {tools.length > 0 && (
-        <PickerSheet
-          title={t('scan.chooseTool')}
-          options={tools.map((tool) => ({
-            id: tool.id,
-            label: `${tool.assetNo} · ${tool.name}`,
-            detail: getToolLocationName(view, tool),
-          }))}
-          onSelect={(id) => onMatch({ type: 'tool', id })}
-          onClose={() => setUnresolved(null)}
+      <Scanner
+        {...scannerProps}
+        isPaused={isPaused || ambiguousScan !== null}
+        isCameraPaused={unregisteredCode !== null}
+        onScan={(scan) => setUnregisteredCode(resolveScan(scan, false) ? null : trimCode(scan.text))}
+        onTypedCode={(scan) => resolveScan(scan, true)}
+      />
+      {ambiguousScan && (
+        <MatchChooserSheet
+          matches={ambiguousScan.matches}
+          onSelect={(match) => handleMatch(match, ambiguousScan.isTyped)}
+          onClose={() => setAmbiguousScan(null)}
         />
       )}
-      {unresolved && tools.length === 0 && (
+      {unregisteredCode !== null && (
         <Sheet
           title={t('scan.notRegistered')}
-          subtitle={unresolved.scan.text}
+          subtitle={unregisteredCode}
           icon={SearchX}
           tone="warning"
-          onClose={() => setUnresolved(null)}
+          onClose={() => setUnregisteredCode(null)}
         >
-          <Button
-            variant="secondary"
-            icon={Copy}
-            label={t('scan.copyCode')}
-            onPress={() => copyCode(unresolved.scan.text)}
-          />
+          <AppText>{t('scan.notRegisteredHint')}</AppText>
+          <UnregisteredCodeActions scannedCode={unregisteredCode} onClose={() => setUnregisteredCode(null)} />
         </Sheet>
       )}
     </>

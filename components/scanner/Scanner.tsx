@@ -1,112 +1,120 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  CameraView,
-  useCameraPermissions,
-  type BarcodeScanningResult,
-  type BarcodeSettings,
-} from 'expo-camera';
+import { useCameraPermissions, type BarcodeScanningResult } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useRef, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppState, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Button } from '@/components/forms/Button';
-import { IconButton } from '@/components/forms/IconButton';
-import { AppText } from '@/components/layout/AppText';
-import { Row } from '@/components/layout/Stack';
 import { Sheet } from '@/components/sheets/Sheet';
 import { colors, spacing } from '@/components/theme/tokens';
 import type { Scan } from '@/domain/codes';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 
+import { CameraDeniedPanel } from './CameraDeniedPanel';
+import { CameraPanel } from './CameraPanel';
+import { KeyboardScannerInput } from './KeyboardScannerInput';
 import { ManualCodeForm } from './ManualCodeForm';
-import { Viewfinder } from './Viewfinder';
+import { ScanDeduplicator } from './ScanDeduplicator';
+import { ScanMessageCapsule, type ScanMessage } from './ScanMessageCapsule';
 
-const BARCODE_SETTINGS: BarcodeSettings = {
-  barcodeTypes: ['qr', 'ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'datamatrix'],
-};
-/** A code counts again only after it was out of view for this long. */
-const OUT_OF_VIEW_MS = 2500;
+/** A scanner up to this height puts its controls beside the viewfinder instead of below it. */
+const MAX_COMPACT_HEIGHT = 340;
 
-export interface ScannerProps {
+export interface ScannerProps extends PropsWithChildren {
   hint: string;
-  /** Ignores the camera, for example while a sheet is open. */
+  /** Each new object is shown over the camera for a few seconds. */
+  message?: ScanMessage | null;
+  /** Ignores the camera and handheld scanners, for example while a sheet is open. */
   isPaused?: boolean;
+  /** Ignores the camera only. A handheld scanner reads only when its user means it to. */
+  isCameraPaused?: boolean;
   /** Must give the scanner a height. */
   style: StyleProp<ViewStyle>;
   onScan(scan: Scan): void;
+  /** Replaces `onScan` for manual entry. Returning false keeps the entry open with "Not registered". */
+  onTypedCode?(scan: Scan): boolean;
 }
 
-/** The camera with its torch and manual entry. A label that stays in view is reported once. */
-export function Scanner({ hint, isPaused, style, onScan }: ScannerProps) {
+/** Reads codes from the camera, a handheld scanner or manual entry. A label that stays in view counts once. */
+export function Scanner({
+  hint,
+  message,
+  isPaused = false,
+  isCameraPaused = false,
+  style,
+  onScan,
+  onTypedCode,
+  children,
+}: ScannerProps) {
   const { t } = useTranslation();
-  const [permission, requestPermission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({ request: true });
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const isActive = useIsForeground() && isFocused;
+  const [isCompact, setIsCompact] = useState(true);
   const [isTyping, setIsTyping] = useState(false);
-  const lastSeenTimesRef = useRef(new Map<string, number>());
-  const isDenied = permission?.granted === false;
+  const [dismissedMessage, setDismissedMessage] = useState<ScanMessage | null>(null);
+  const [deduplicator] = useState(() => new ScanDeduplicator());
+
+  useEffect(() => {
+    if (isActive) deduplicator.restartTimeouts(performance.now());
+  }, [deduplicator, isActive]);
+
+  useEffect(() => {
+    // The user may have granted the permission in the phone's settings.
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && refreshPermission(),
+    );
+    return () => subscription.remove();
+  }, [refreshPermission]);
 
   const handleBarcode = useLatestCallback(({ raw, data, type }: BarcodeScanningResult) => {
     const text = raw ?? data;
-    const now = performance.now();
-    const isStillInView = now - (lastSeenTimesRef.current.get(text) ?? -Infinity) < OUT_OF_VIEW_MS;
-    if (!isStillInView && (isPaused || isTyping)) return;
-    lastSeenTimesRef.current.set(text, now);
-    if (!isStillInView) onScan({ text, format: type });
+    const isIgnored = isPaused || isCameraPaused || isTyping;
+    if (isActive && deduplicator.recordFrame(text, performance.now(), isIgnored))
+      onScan({ text, format: type });
   });
 
-  function handleTypedCode(text: string): void {
-    setIsTyping(false);
-    onScan({ text, format: null });
+  function submitTypedCode(text: string): boolean {
+    const scan = { text, format: null };
+    if (onTypedCode) return onTypedCode(scan);
+    onScan(scan);
+    return true;
   }
 
   return (
-    <View style={[styles.scanner, style]}>
-      {permission?.granted && isFocused && isForeground && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          facing="back"
-          enableTorch={isTorchOn}
-          barcodeScannerSettings={BARCODE_SETTINGS}
-          onBarcodeScanned={handleBarcode}
+    <View
+      style={[styles.scanner, style]}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height <= MAX_COMPACT_HEIGHT)}
+    >
+      {isActive && !isPaused && !isTyping && (
+        <KeyboardScannerInput onCode={(text) => onScan({ text, format: null })} />
+      )}
+      {permission?.granted && isActive && (
+        <CameraPanel
+          hint={hint}
+          isCompact={isCompact}
+          onBarcode={handleBarcode}
+          onTypeCode={() => setIsTyping(true)}
+        >
+          {children}
+        </CameraPanel>
+      )}
+      {permission?.granted === false && (
+        <CameraDeniedPanel
+          isCompact={isCompact}
+          onAllowCamera={permission.canAskAgain ? requestPermission : openSettings}
+          onTypeCode={() => setIsTyping(true)}
         />
       )}
-      {!isDenied && <Viewfinder />}
-      <AppText variant="label" color={colors.onBrand} isCentered>
-        {isDenied ? `${t('scan.cameraOff')}. ${t('scan.cameraOffHint')}` : hint}
-      </AppText>
-      <Row isWrapping style={styles.controls}>
-        {isDenied ? (
-          <Button
-            variant="accent"
-            isCompact
-            label={t('scan.allowCamera')}
-            onPress={permission.canAskAgain ? requestPermission : openSettings}
-          />
-        ) : (
-          <IconButton
-            variant={isTorchOn ? 'accent' : 'onCamera'}
-            icon={Flashlight}
-            label={t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn')}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        )}
-        <Button
-          variant="secondary"
-          isCompact
-          icon={Keyboard}
-          label={t('scan.typeCode')}
-          onPress={() => setIsTyping(true)}
-        />
-      </Row>
+      {message && message !== dismissedMessage && (
+        <ScanMessageCapsule message={message} onDismiss={setDismissedMessage} />
+      )}
       {isTyping && (
         <Sheet title={t('scan.typeCode')} icon={Keyboard} onClose={() => setIsTyping(false)}>
-          <ManualCodeForm onSubmit={handleTypedCode} />
+          <ManualCodeForm onSubmit={submitTypedCode} onClose={() => setIsTyping(false)} />
         </Sheet>
       )}
     </View>
@@ -115,5 +123,4 @@ export function Scanner({ hint, isPaused, style, onScan }: ScannerProps) {
 
 const styles = StyleSheet.create({
   scanner: { justifyContent: 'space-between', padding: spacing.md, backgroundColor: colors.navy },
-  controls: { justifyContent: 'space-between' },
 });

@@ -52,16 +52,20 @@ export function listWaitingDecisions(
 }
 
 /** A deferred decision stops blocking its author once they have taken the tool through another transfer. */
-function isAwaitingHandover(reader: RecordReader, user: User, tool: Tool): boolean {
+export function findBlockingDecision(
+  reader: RecordReader,
+  user: User,
+  tool: Tool,
+): DeferredDecision | undefined {
   const ownChangeAt = tool.custodyChangedByUserId === user.id ? tool.custodyChangedAt : 0;
-  return listWaitingDecisions(reader, { userId: user.id }).some(
+  return listWaitingDecisions(reader, { userId: user.id }).find(
     (decision) => decision.occurredAt >= ownChangeAt && decision.toolIds.includes(tool.id),
   );
 }
 
 function getImmovableToolError(reader: RecordReader, user: User, tool: Tool): ErrorCode | null {
   if (tool.status === 'in_transit') return 'already_in_transit';
-  return getUnusableToolError(tool) ?? (isAwaitingHandover(reader, user, tool) ? 'handover_waiting' : null);
+  return getUnusableToolError(tool) ?? (findBlockingDecision(reader, user, tool) ? 'handover_waiting' : null);
 }
 
 /** With a null `destination`, checks only what does not depend on it. */

@@ -7,7 +7,7 @@ import {
   defineOperation,
   toRecordKeys,
 } from '@/domain/operations/defineOperation';
-import { OperationError, type ErrorCode } from '@/domain/operations/errors';
+import { OperationError } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import { FIELD_ROLES } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
@@ -36,7 +36,11 @@ const schema = z.object({
 type HandoverDecision = z.output<typeof schema>;
 
 /** Returns why `user` cannot answer a code, going by what the code itself says. */
-export function getHandoverError(reader: RecordReader, user: User, claim: TransferClaim): ErrorCode | null {
+export function getHandoverError(
+  reader: RecordReader,
+  user: User,
+  claim: TransferClaim,
+): 'not_receiver' | null {
   const address = { toType: claim.toType, receiverUserId: getReceiverUserId(reader, claim) };
   return claim.fromUserId !== user.id && isReceiver(user, address) ? null : 'not_receiver';
 }

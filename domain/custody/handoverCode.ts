@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { CodeIndex } from '@/domain/codes';
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { trimCode } from '@/domain/codes/normalizeCode';
 import { deriveRecordId, getIdSeed } from '@/domain/records/recordIds';
@@ -56,4 +57,12 @@ export function parseHandoverCode(text: string): Handover | null {
   const [prefix, fromUserId, clientId, toType, toId, ...labelCodes] = trimCode(text).split(FIELD_SEPARATOR);
   if (prefix !== CODE_PREFIX) return null;
   return handoverSchema.safeParse({ claim: { fromUserId, clientId, toType, toId }, labelCodes }).data ?? null;
+}
+
+/** Omits a tool that this phone does not know yet, such as one that the sender registered offline. */
+export function listHandoverToolIds(codeIndex: CodeIndex, labelCodes: readonly string[]): string[] {
+  return labelCodes
+    .flatMap((labelCode) => codeIndex.findMatches('label', labelCode))
+    .filter((match) => match.type === 'tool')
+    .map((match) => match.id);
 }

@@ -1,14 +1,21 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
 
-import { canDecideLine, isReceiver } from './custodyChecks';
-import type { Transfer, TransferLine } from './types';
+import { canDecideLine, isReceiver, listWaitingDecisions } from './custodyChecks';
+import type { Transfer, TransferClaim, TransferLine } from './types';
 
 /** Some or all lines of one transfer. */
 export interface TransferGroup extends Transfer {
   lines: TransferLine[];
+}
+
+/** The deferred decisions on one transfer, whose ID is `id`. */
+export interface WaitingHandover {
+  id: string;
+  claim: TransferClaim;
+  toolIds: string[];
 }
 
 function listPendingLines(reader: RecordReader): readonly TransferLine[] {
@@ -41,4 +48,13 @@ export function groupLinesByTransfer(lines: readonly TransferLine[]): TransferGr
     groupsById.set(id, group);
   }
   return Array.from(groupsById.values());
+}
+
+export function listWaitingHandovers(reader: RecordReader, user: User): WaitingHandover[] {
+  const decisions = orderBy(listWaitingDecisions(reader, { userId: user.id }), ['createdAt'], ['desc']);
+  return uniqBy(decisions, (decision) => decision.transferId).map(({ transferId: id, claim }) => ({
+    id,
+    claim,
+    toolIds: decisions.flatMap((decision) => (decision.transferId === id ? decision.toolIds : [])),
+  }));
 }

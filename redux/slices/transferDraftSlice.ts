@@ -1,3 +1,40 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { difference, union } from 'es-toolkit';
 
-export const transferDraftSlice = createSlice({ name: 'transferDraft', initialState: {}, reducers: {} });
+import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
+import type { Destination } from '@/domain/custody/types';
+
+export type DraftName = 'transfer' | 'checkIn';
+
+interface ToolDraft {
+  /** In the order of scanning. */
+  toolIds: string[];
+  destination: Destination | null;
+}
+
+type DraftAction<Fields> = PayloadAction<{ draftName: DraftName } & Fields>;
+
+export const EMPTY_DRAFT: ToolDraft = { toolIds: [], destination: null };
+
+const initialState: Record<DraftName, ToolDraft> = { transfer: EMPTY_DRAFT, checkIn: EMPTY_DRAFT };
+
+/** The unconfirmed transfer and check-in. Like every slice, they survive a restart of the app. */
+export const transferDraftSlice = createSlice({
+  name: 'transferDraft',
+  initialState,
+  reducers: {
+    addDraftTools(state, { payload }: DraftAction<{ toolIds: readonly string[] }>) {
+      const draft = state[payload.draftName];
+      draft.toolIds = union(draft.toolIds, payload.toolIds).slice(0, MAX_TRANSFER_LINE_COUNT);
+    },
+    removeDraftTools(state, { payload }: DraftAction<{ toolIds: readonly string[] }>) {
+      const draft = state[payload.draftName];
+      draft.toolIds = difference(draft.toolIds, payload.toolIds);
+    },
+    updateDraft(state, { payload: { draftName, ...changes } }: DraftAction<Partial<ToolDraft>>) {
+      Object.assign(state[draftName], changes);
+    },
+  },
+});
+
+export const { addDraftTools, removeDraftTools, updateDraft } = transferDraftSlice.actions;

@@ -3,19 +3,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
 import { Screen } from '@/components/layout/Screen';
 import { RecordScanner, type ScanOutcome } from '@/components/scanner/RecordScanner';
-import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Sheet } from '@/components/sheets/Sheet';
 import { spacing } from '@/components/theme/tokens';
 import type { CodeMatch } from '@/domain/codes';
-import { useRecord } from '@/hooks/data/useRecords';
+import { canHoldTools, getDestinationError } from '@/domain/custody/custodyChecks';
+import { createFailure } from '@/domain/operations/errors';
+import { useCurrentUser, useRecord, useRecordView } from '@/hooks/data/useRecords';
+import { formatFailure } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const view = useRecordView();
+  const user = useCurrentUser();
   const [badgeUserId, setBadgeUserId] = useState<string | null>(null);
   const badgeUser = useRecord('users', badgeUserId);
+  const badgeError = badgeUser && getDestinationError(view, user, { toType: 'person', toId: badgeUser.id });
 
   function openMatch({ type, id }: CodeMatch): ScanOutcome {
     if (type === 'tool') navigation.navigate('Tool', { toolId: id });
@@ -34,14 +43,24 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
         onMatch={openMatch}
       />
       {badgeUser && (
-        <ConfirmSheet
+        <Sheet
           icon={IdCard}
           title={badgeUser.displayName}
-          message={t('scan.badgeOutsideTransfer')}
-          confirmLabel={t('scan.startTransfer')}
-          onConfirm={() => navigation.replace('Transfer', { toUserId: badgeUser.id })}
+          subtitle={t(`roles.${badgeUser.role}`)}
           onClose={() => setBadgeUserId(null)}
-        />
+        >
+          <AppText>{t('scan.badgeOutsideTransfer')}</AppText>
+          {badgeError ? (
+            <Notice tone="neutral" message={formatFailure(t, createFailure(badgeError))} />
+          ) : (
+            canHoldTools(user) && (
+              <Button
+                label={t('scan.startTransfer')}
+                onPress={() => navigation.replace('Transfer', { toUserId: badgeUser.id })}
+              />
+            )
+          )}
+        </Sheet>
       )}
     </Screen>
   );

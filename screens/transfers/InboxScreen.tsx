@@ -1,68 +1,101 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
+import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
 import { Grid } from '@/components/layout/Stack';
-import { ReasonSheet } from '@/components/sheets/ReasonSheet';
-import { rejectReasonSchema } from '@/domain/custody/decisions';
-import { listInboxLines } from '@/domain/custody/inbox';
-import { REJECT_REASON_CODES } from '@/domain/custody/types';
-import { useOperation } from '@/hooks/data/useOperation';
+import type { RecordReader } from '@/domain/records/types';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+
+import { CustodyButton } from './CustodyButton';
+import { listInboxRows, type InboxRow } from './inboxRows';
+import { IncomingTransferCard } from './IncomingTransferCard';
+import { ScanToCheckButton, ShowCodeButton } from './transferButtons';
+import { TransferLineCard } from './TransferLineCard';
+import { TransferSummaryCard } from './TransferSummaryCard';
+import { useLineActions } from './useLineActions';
+import { WaitingHandoverCard } from './WaitingHandovers';
 
 export function InboxScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
-  const [acceptLines] = useOperation('acceptTransferLines');
-  const [rejectLines] = useOperation('rejectTransferLines');
-  const [rejectedLineId, setRejectedLineId] = useState<string | null>(null);
-  const rows = useRecordSelector((view) =>
-    listInboxLines(view, user).flatMap(({ id, toolId }) => {
-      const tool = view.getRecord('tools', toolId);
-      return tool ? [{ id, tool }] : [];
-    }),
-  );
-  return (
-    <Screen title={t('tabs.Inbox')} isTab isScrollable={false}>
-      <CardList
-        data={rows}
-        renderItem={({ item }) => (
-          <ToolListCard
-            tool={item.tool}
-            footer={
-              <Grid>
-                <Button
-                  variant="danger"
-                  isCompact
-                  label={t('operations.rejectTransferLines')}
-                  onPress={() => setRejectedLineId(item.id)}
-                />
-                <Button
-                  variant="success"
-                  isCompact
-                  label={t('operations.acceptTransferLines')}
-                  onPress={() => acceptLines({ lineIds: [item.id] })}
-                />
-              </Grid>
-            }
+  const { acceptLines, startRejection, startCancellation, actionSheets } = useLineActions();
+  const rows = useRecordSelector(useCallback((view: RecordReader) => listInboxRows(view, user), [user]));
+  const inboxLines = rows.flatMap((row) => (row.type === 'line' ? row.line : []));
+  const scanCodeProps = {
+    icon: QrCode,
+    label: t('inbox.scanHandover'),
+    onPress: () => navigation.navigate('Scan'),
+  };
+
+  function renderRow(row: InboxRow) {
+    switch (row.type) {
+      case 'empty':
+        return (
+          <EmptyState icon={Inbox} title={t('inbox.emptyTitle')} message={t('inbox.emptyHint')}>
+            <Button variant="secondary" isCompact {...scanCodeProps} />
+          </EmptyState>
+        );
+      case 'heading':
+        return <Section title={t(`inbox.${row.section}`)} count={row.toolCount} />;
+      case 'incoming':
+        return <TransferSummaryCard group={row.group} />;
+      case 'line':
+        return (
+          <TransferLineCard
+            line={row.line}
+            decision={{ onAccept: () => acceptLines([row.line]), onReject: () => startRejection(row.line) }}
           />
-        )}
-      />
-      {rejectedLineId && (
-        <ReasonSheet
-          title={t('operations.rejectTransferLines')}
-          confirmLabel={t('operations.rejectTransferLines')}
-          schema={rejectReasonSchema}
-          reasonCodes={REJECT_REASON_CODES}
-          onConfirm={(reason) =>
-            rejectLines({ lineIds: [rejectedLineId], ...reason }).then(() => setRejectedLineId(null))
-          }
-          onClose={() => setRejectedLineId(null)}
-        />
-      )}
+        );
+      case 'waiting':
+        return <WaitingHandoverCard handover={row.handover} />;
+      case 'sent':
+        return (
+          <TransferSummaryCard group={row.group}>
+            <CustodyButton
+              action="cancel"
+              variant="secondary"
+              isCompact
+              label={t('common.cancel')}
+              onPress={() => startCancellation(row.group.lines)}
+            />
+            <ShowCodeButton transferId={row.group.id} isCompact />
+          </TransferSummaryCard>
+        );
+      case 'supervised':
+        return <IncomingTransferCard group={row.group} />;
+    }
+  }
+
+  return (
+    <Screen
+      title={t('tabs.Inbox')}
+      isTab
+      isScrollable={false}
+      headerActions={rows[0]?.type !== 'empty' && <IconButton variant="onBrand" {...scanCodeProps} />}
+      footer={
+        inboxLines.length > 0 && (
+          <Grid>
+            <ScanToCheckButton />
+            <CustodyButton
+              action="accept"
+              label={t('inbox.acceptAll')}
+              onPress={() => acceptLines(inboxLines)}
+            />
+          </Grid>
+        )
+      }
+    >
+      <CardList data={rows} getItemType={(row) => row.type} renderItem={({ item }) => renderRow(item)} />
+      {actionSheets}
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { partition } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PickerSheet } from '@/components/sheets/PickerSheet';
+import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import type { CodeMatch } from '@/domain/codes';
+import { getToolLocationName } from '@/domain/custody/destinations';
+import { sortByText } from '@/domain/text';
+import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
+
+interface MatchChooserSheetProps {
+  matches: readonly CodeMatch[];
+  onSelect(match: CodeMatch): void;
+  onClose(): void;
+}
+
+/** Asks which of the tools that share a code was scanned. The user's own tools come first. */
+export function MatchChooserSheet({ matches, onSelect, onClose }: MatchChooserSheetProps) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const userId = useCurrentUser().id;
+  const options = useMemo(() => {
+    const tools = matches.flatMap((match) => view.getRecord('tools', match.id) ?? []);
+    const sortedTools = sortByText(tools, (tool) => tool.assetNo);
+    return partition(sortedTools, (tool) => tool.holderUserId === userId)
+      .flat()
+      .map((tool) => ({
+        id: tool.id,
+        icon: TOOL_STATUS_ICONS[tool.status],
+        label: `${tool.assetNo} · ${tool.name}`,
+        detail: [
+          t(`toolStatuses.${tool.status}`),
+          tool.isDamaged && tool.status !== 'damaged' && t('toolStatuses.damaged'),
+          getToolLocationName(view, tool),
+        ]
+          .filter(Boolean)
+          .join(' · '),
+      }));
+  }, [matches, t, userId, view]);
+  return (
+    <PickerSheet
+      title={t('scan.chooseTool')}
+      options={options}
+      onSelect={(id) => onSelect({ type: 'tool', id })}
+      onClose={onClose}
+    />
+  );
+}

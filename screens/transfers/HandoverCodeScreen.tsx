@@ -1,0 +1,81 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { QrLabel } from '@/components/cards/QrLabel';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/forms/Button';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Grid } from '@/components/layout/Stack';
+import { spacing } from '@/components/theme/tokens';
+import { getDestinationName } from '@/domain/custody/destinations';
+import { formatHandoverCodes } from '@/domain/custody/handoverCode';
+import { groupLinesByTransfer } from '@/domain/custody/inbox';
+import { useRecordQuery, useRecordView } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+const MAX_CODE_SIZE = 340;
+/** The page gutter, the card's padding and the quiet zone, on both sides. */
+const HORIZONTAL_MARGIN = 6 * spacing.gutter;
+
+/** Shows the pending lines of a transfer as QR codes, for a receiver whose phone has no signal. */
+export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverCode'>) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const { width } = useWindowDimensions();
+  const { transferId } = route.params;
+  const [group] = groupLinesByTransfer(useRecordQuery('transferLines', 'transferId', transferId));
+  const [advanceCount, setAdvanceCount] = useState(0);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  if (!group) return <MissingRecordScreen title={t('handover.title')} />;
+
+  const pendingLines = group.lines.filter((line) => line.state === 'pending');
+  const codes = formatHandoverCodes(view, pendingLines);
+  const codeIndex = advanceCount % codes.length;
+  const code = codes[codeIndex];
+  const hasPages = codes.length > 1;
+  const pageText = hasPages ? ` · ${t('handover.page', { number: codeIndex + 1, total: codes.length })}` : '';
+  return (
+    <Screen
+      title={t('handover.title')}
+      subtitle={code && t('transfers.toolCount', { count: pendingLines.length }) + pageText}
+      footer={
+        <Grid>
+          <Button
+            variant={hasPages ? 'secondary' : 'primary'}
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+          {hasPages && (
+            <Button label={t('handover.nextCode')} onPress={() => setAdvanceCount(advanceCount + 1)} />
+          )}
+        </Grid>
+      }
+    >
+      {code ? (
+        <QrLabel
+          text={code}
+          title={t('transfers.toName', { name: getDestinationName(view, group) })}
+          subtitle={t('handover.instructions')}
+          size={Math.min(MAX_CODE_SIZE, width - HORIZONTAL_MARGIN)}
+        />
+      ) : (
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title={t('handover.answeredTitle')}
+          message={t('handover.answeredHint')}
+        >
+          <Button
+            variant="secondary"
+            label={t('inbox.review')}
+            onPress={() => navigation.replace('TransferDetail', { transferId })}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { difference, partition, union, xor } from 'es-toolkit';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusPill } from '@/components/cards/StatusPill';
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ProgressMeter } from '@/components/feedback/ProgressMeter';
+import { IconButton } from '@/components/forms/IconButton';
+import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
+import { RecordScanner } from '@/components/scanner/RecordScanner';
+import { listInboxLines } from '@/domain/custody/inbox';
+import type { Tool } from '@/domain/tools/types';
+import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+import type { ScreenProps } from '@/screens/routes';
+
+import { CustodyButton } from './CustodyButton';
+import { KitRefusalNotice } from './KitRefusalNotice';
+import { useLineActions } from './useLineActions';
+import { useToolScanning } from './useToolScanning';
+
+/** A tool with an unreadable label is checked off by a tap. */
+function ChecklistCard({ tool, isChecked, onToggle }: { tool: Tool; isChecked: boolean; onToggle(): void }) {
+  const { t } = useTranslation();
+  return (
+    <ToolListCard
+      tool={tool}
+      tone={isChecked ? 'success' : 'neutral'}
+      subtitle={tool.assetNo}
+      pills={isChecked && <StatusPill tone="success" label={t('inbox.receive.checked')} />}
+      isSelected={isChecked}
+      trailing={
+        <IconButton
+          variant={isChecked ? 'accent' : 'neutral'}
+          icon={isChecked ? CircleCheck : Circle}
+          label={t(isChecked ? 'inbox.receive.uncheck' : 'inbox.receive.check', { name: tool.name })}
+          onPress={onToggle}
+        />
+      }
+      onPress={onToggle}
+    />
+  );
+}
+
+/** Checks off what arrived against the inbox. Tools that are not checked stay pending. */
+export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { acceptLines } = useLineActions();
+  const [checkedToolIds, setCheckedToolIds] = useState<string[]>([]);
+  const rows = useRecordSelector((view) =>
+    listInboxLines(view, user).flatMap((line) => {
+      const tool = view.getRecord('tools', line.toolId);
+      return tool ? [{ id: tool.id, tool, line }] : [];
+    }),
+  );
+  const [checkedRows, uncheckedRows] = partition(rows, (row) => checkedToolIds.includes(row.id));
+  const { discardSheet, allowLeaving } = useDiscardGuard(checkedRows.length > 0);
+  const { scannerProps, noticeProps } = useToolScanning({
+    toolIds: checkedRows.map((row) => row.id),
+    stringPrefix: 'inbox.receive',
+    getToolError: (tool) => (rows.some((row) => row.id === tool.id) ? null : 'not_in_inbox'),
+    onAdd: (toolIds) => setCheckedToolIds((previous) => union(previous, toolIds)),
+    onRemove: (toolIds) => setCheckedToolIds((previous) => difference(previous, toolIds)),
+  });
+  const progressText = t('inbox.receive.progress', { checkedCount: checkedRows.length, total: rows.length });
+
+  async function acceptCheckedTools(): Promise<void> {
+    if (!(await acceptLines(checkedRows.map((row) => row.line)))) return;
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('inbox.scanToCheck')}
+      subtitle={progressText}
+      footer={
+        <CustodyButton
+          action="accept"
+          label={t('inbox.receive.acceptChecked')}
+          isDisabled={checkedRows.length === 0}
+          onPress={acceptCheckedTools}
+        />
+      }
+      isScrollable={false}
+    >
+      <RecordScanner {...scannerProps} hint={t('inbox.receive.hint')} isPaused={!!discardSheet} />
+      <CardList
+        data={[...uncheckedRows, ...checkedRows]}
+        ListHeaderComponent={
+          <Column>
+            <ProgressMeter label={progressText} fraction={checkedRows.length / Math.max(1, rows.length)} />
+            <KitRefusalNotice {...noticeProps} />
+          </Column>
+        }
+        renderItem={({ item: { id, tool } }) => (
+          <ChecklistCard
+            tool={tool}
+            isChecked={checkedToolIds.includes(id)}
+            onToggle={() => setCheckedToolIds((previous) => xor(previous, [id]))}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon={Inbox} title={t('inbox.emptyTitle')} message={t('inbox.emptyHint')} />
+        }
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,176 @@
+import { partition } from 'es-toolkit';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StatusPill } from '@/components/cards/StatusPill';
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { Button } from '@/components/forms/Button';
+import { IconButton } from '@/components/forms/IconButton';
+import { AppText } from '@/components/layout/AppText';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
+import { RecordScanner } from '@/components/scanner/RecordScanner';
+import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
+import { colors, spacing } from '@/components/theme/tokens';
+import { createFailure } from '@/domain/operations/errors';
+import type { Tool } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useToaster } from '@/hooks/data/useToaster';
+import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { formatFailure } from '@/lib/formatMessages';
+import {
+  addDraftTools,
+  EMPTY_DRAFT,
+  removeDraftTools,
+  updateDraft,
+  type DraftName,
+} from '@/redux/slices/transferDraftSlice';
+
+import { KitRefusalNotice } from './KitRefusalNotice';
+import { useToolScanning, type ToolScanningOptions } from './useToolScanning';
+
+interface ToolDraftScreenProps extends Pick<ToolScanningOptions, 'getToolError' | 'onBadge'> {
+  draftName: DraftName;
+  title: string;
+  /** Set while a sheet among the children is open. */
+  isPaused: boolean;
+  destinationBar: ReactNode;
+  /** Gets the draft's tools that can still go, in the order of scanning. */
+  renderFooter(readyTools: Tool[]): ReactNode;
+}
+
+/** The scanner above the running list of a transfer or a check-in. */
+export function ToolDraftScreen({
+  draftName,
+  title,
+  isPaused,
+  destinationBar,
+  getToolError,
+  onBadge,
+  renderFooter,
+  children,
+}: PropsWithChildren<ToolDraftScreenProps>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const pushToast = useToaster();
+  const draft = useAppSelector((state) => state.transferDraft[draftName]);
+  const [isPicking, setIsPicking] = useState(false);
+  const isPickable = useLatestCallback((tool: Tool) => !getToolError(tool));
+
+  // The destination or the tool can change after the scan, so every row is checked again.
+  const rows = useRecordSelector((view) =>
+    draft.toolIds.flatMap((id) => {
+      const tool = view.getRecord('tools', id);
+      return tool ? [{ id, tool, errorCode: getToolError(tool) }] : [];
+    }),
+  );
+  const [readyRows, blockedRows] = partition(rows, (row) => !row.errorCode);
+
+  function removeTools(toolIds: string[]): void {
+    dispatch(removeDraftTools({ draftName, toolIds }));
+  }
+
+  const { scannerProps, noticeProps } = useToolScanning({
+    toolIds: draft.toolIds,
+    stringPrefix: 'transfers.batch',
+    getToolError,
+    onBadge,
+    onAdd: (toolIds) => dispatch(addDraftTools({ draftName, toolIds })),
+    onRemove: removeTools,
+  });
+
+  function togglePickedTool({ id }: Tool): void {
+    if (draft.toolIds.includes(id)) removeTools([id]);
+    // Closing the sheet uncovers the reason.
+    else if (scannerProps.onMatch({ type: 'tool', id }) === 'refused') setIsPicking(false);
+  }
+
+  function clearDraft(): void {
+    dispatch(updateDraft({ draftName, ...EMPTY_DRAFT }));
+    pushToast({
+      tone: 'info',
+      text: t('transfers.batch.cleared'),
+      action: { label: t('common.undo'), onPress: () => dispatch(updateDraft({ draftName, ...draft })) },
+    });
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={rows.length > 0 ? t('transfers.toolCount', { count: rows.length }) : undefined}
+      headerActions={
+        rows.length > 0 && (
+          <IconButton
+            variant="onBrand"
+            icon={Trash}
+            label={t('transfers.batch.clear')}
+            onPress={clearDraft}
+          />
+        )
+      }
+      footer={renderFooter(readyRows.map((row) => row.tool))}
+      isScrollable={false}
+    >
+      <RecordScanner
+        {...scannerProps}
+        hint={t(onBadge ? 'transfers.batch.hint' : 'transfers.batch.toolHint')}
+        isPaused={isPaused || isPicking}
+      />
+      {destinationBar}
+      <CardList
+        data={[...readyRows, ...blockedRows].reverse()}
+        ListHeaderComponent={noticeProps.refusals.length > 0 ? <KitRefusalNotice {...noticeProps} /> : null}
+        renderItem={({ item: { tool, errorCode } }) => (
+          <ToolListCard
+            tool={tool}
+            pills={
+              errorCode && <StatusPill tone="danger" label={formatFailure(t, createFailure(errorCode))} />
+            }
+            trailing={
+              <IconButton
+                variant="plain"
+                icon={X}
+                label={t('transfers.batch.remove', { name: tool.name })}
+                onPress={() => removeTools([tool.id])}
+              />
+            }
+          />
+        )}
+        ListFooterComponent={
+          <Column style={rows.length > 0 && styles.listFooter}>
+            {rows.length === 0 && (
+              <AppText color={colors.secondaryText} isCentered>
+                {t('transfers.batch.emptyHint')}
+              </AppText>
+            )}
+            <Button
+              variant="secondary"
+              isCompact
+              icon={ListPlus}
+              label={t('transfers.batch.pick')}
+              onPress={() => setIsPicking(true)}
+            />
+          </Column>
+        }
+      />
+      {isPicking && (
+        <ToolPickerSheet
+          title={t('transfers.batch.pick')}
+          isIncluded={isPickable}
+          selectedIds={draft.toolIds}
+          onSelect={togglePickedTool}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ listFooter: { paddingTop: spacing.cardGap } });

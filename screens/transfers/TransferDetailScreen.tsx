@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { CardList } from '@/components/layout/CardList';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Grid } from '@/components/layout/Stack';
+import { canCancelLine, canDecideLine, canUndoLine, isReceiver } from '@/domain/custody/custodyChecks';
+import { groupLinesByTransfer, type TransferGroup } from '@/domain/custody/inbox';
+import type { TransferLine } from '@/domain/custody/types';
+import { useCurrentUser, useRecord, useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
+import { formatDateTime } from '@/lib/formatTime';
+import type { ScreenProps } from '@/screens/routes';
+
+import { CustodyButton } from './CustodyButton';
+import { CUSTODY_ACTION_ICONS } from './custodyIcons';
+import { ScanToCheckButton, ShowCodeButton } from './transferButtons';
+import { TransferLineCard } from './TransferLineCard';
+import { TransferParties } from './TransferParties';
+import { useLineActions } from './useLineActions';
+
+function TransferLines({ group }: { group: TransferGroup }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { acceptLines, startRejection, startCancellation, undoLines, actionSheets } = useLineActions();
+  const pendingLines = group.lines.filter((line) => line.state === 'pending');
+  const undoableLines = useRecordSelector((view) =>
+    group.lines.filter((line) => {
+      const tool = view.getRecord('tools', line.toolId);
+      return tool && canUndoLine(user, line, tool);
+    }),
+  );
+  const isForUser = pendingLines.some((line) => isReceiver(user, line));
+  const canDecide = pendingLines.some((line) => canDecideLine(user, line));
+  const canCancel = !isForUser && pendingLines.some((line) => canCancelLine(user, line));
+
+  function getReversal(line: TransferLine) {
+    if (line.state === 'pending')
+      return canCancel && { action: 'cancel' as const, onPress: () => startCancellation([line]) };
+    return (
+      undoableLines.some(({ id }) => id === line.id) && {
+        action: 'undo' as const,
+        onPress: () => undoLines([line]),
+      }
+    );
+  }
+
+  const footer = (canDecide || canCancel || undoableLines.length > 0) && (
+    <Grid>
+      {undoableLines.length > 0 && (
+        <CustodyButton action="undo" variant="secondary" onPress={() => undoLines(undoableLines)} />
+      )}
+      {canCancel && (
+        <CustodyButton action="cancel" variant="secondary" onPress={() => startCancellation(pendingLines)} />
+      )}
+      {canCancel && group.fromUserId === user.id && <ShowCodeButton transferId={group.id} />}
+      {isForUser && <ScanToCheckButton />}
+      {canDecide && (
+        <CustodyButton
+          action="accept"
+          label={t('inbox.acceptAll')}
+          onPress={() => acceptLines(pendingLines)}
+        />
+      )}
+    </Grid>
+  );
+
+  return (
+    <Screen
+      title={t(group.toType === 'warehouse' ? 'transfers.returnDetailTitle' : 'transfers.title')}
+      subtitle={`${t('transfers.toolCount', { count: group.lines.length })} · ${formatDateTime(t, group.createdAt)}`}
+      footer={footer}
+      isScrollable={false}
+    >
+      <CardList
+        data={group.lines}
+        ListHeaderComponent={<TransferParties transfer={group} />}
+        renderItem={({ item: line }) => (
+          <TransferLineCard
+            line={line}
+            decision={
+              canDecide &&
+              line.state === 'pending' && {
+                onAccept: () => acceptLines([line]),
+                onReject: () => startRejection(line),
+              }
+            }
+            reversal={getReversal(line)}
+          />
+        )}
+      />
+      {actionSheets}
+    </Screen>
+  );
+}
+
+export function TransferDetail({ transferId }: { transferId: string }) {
+  const { t } = useTranslation();
+  const transfer = useRecord('transfers', transferId);
+  const [group] = groupLinesByTransfer(useRecordQuery('transferLines', 'transferId', transferId));
+  if (group) return <TransferLines group={group} />;
+  if (!transfer) return <MissingRecordScreen title={t('transfers.title')} />;
+  return (
+    <Screen title={t('transfers.title')}>
+      <EmptyState
+        icon={CUSTODY_ACTION_ICONS.cancel}
+        tone="danger"
+        title={t('handover.failedTitle')}
+        message={t('handover.failedHint')}
+      />
+    </Screen>
+  );
+}
+
+export function TransferDetailScreen({ route }: ScreenProps<'TransferDetail'>) {
+  return <TransferDetail transferId={route.params.transferId} />;
+}

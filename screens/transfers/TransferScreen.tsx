@@ -1,0 +1,114 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/forms/Button';
+import type { ScanMessage } from '@/components/scanner/RecordScanner';
+import { Sheet } from '@/components/sheets/Sheet';
+import { getDestinationError, getTransferError } from '@/domain/custody/custodyChecks';
+import { getDestinationName } from '@/domain/custody/destinations';
+import type { Destination } from '@/domain/custody/types';
+import { createFailure } from '@/domain/operations/errors';
+import type { Tool } from '@/domain/tools/types';
+import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
+import { useSyncClient } from '@/hooks/data/useSyncClient';
+import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
+import { formatFailure } from '@/lib/formatMessages';
+import { EMPTY_DRAFT, updateDraft } from '@/redux/slices/transferDraftSlice';
+import type { ScreenProps } from '@/screens/routes';
+
+import { DestinationBar } from './DestinationBar';
+import { DestinationPicker, RecentDestinations } from './DestinationPicker';
+import { ToolDraftScreen } from './ToolDraftScreen';
+import { useDraftParams } from './useDraftParams';
+import { useToolMoves } from './useToolMoves';
+
+export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const client = useSyncClient();
+  const view = useRecordView();
+  const user = useCurrentUser();
+  const draft = useAppSelector((state) => state.transferDraft.transfer);
+  const unfinishedDraftSheet = useDraftParams({ navigation, route });
+  const { sendTools, isSubmitting } = useToolMoves();
+  const [isChoosing, setIsChoosing] = useState(false);
+  // A stored destination can become invalid, for example when the office disables the receiver.
+  const destination = useRecordSelector((reader) =>
+    draft.destination && !getDestinationError(reader, user, draft.destination) ? draft.destination : null,
+  );
+  const isReturn = destination?.toType === 'warehouse';
+
+  function selectDestination(selectedDestination: Destination): void {
+    setIsChoosing(false);
+    dispatch(updateDraft({ draftName: 'transfer', destination: selectedDestination }));
+  }
+
+  function handleBadge(toId: string): ScanMessage {
+    const receiver: Destination = { toType: 'person', toId };
+    const errorCode = getDestinationError(view, user, receiver);
+    if (errorCode) return { outcome: 'refused', text: formatFailure(t, createFailure(errorCode)) };
+    selectDestination(receiver);
+    return {
+      outcome: toId === destination?.toId ? 'duplicate' : 'added',
+      text: t('transfers.toName', { name: getDestinationName(view, receiver) }),
+    };
+  }
+
+  async function confirmTransfer(tools: Tool[], confirmedDestination: Destination): Promise<void> {
+    const [line] = await sendTools(tools, confirmedDestination, draft.toolIds.length);
+    if (!line) return;
+    dispatch(updateDraft({ draftName: 'transfer', ...EMPTY_DRAFT }));
+    const needsCode = line.state === 'pending' && client.getStatus().isOffline;
+    if (needsCode) navigation.replace('HandoverCode', { transferId: line.transferId });
+    else navigation.goBack();
+  }
+
+  function renderFooter(tools: Tool[]) {
+    if (!destination) {
+      return (
+        <Button
+          variant={tools.length > 0 ? 'primary' : 'secondary'}
+          label={t('transfers.draft.chooseDestination')}
+          onPress={() => setIsChoosing(true)}
+        />
+      );
+    }
+    return (
+      <Button
+        icon={Check}
+        label={t(isReturn ? 'transfers.draft.confirmReturn' : 'transfers.draft.confirmTransfer')}
+        isDisabled={tools.length === 0}
+        isLoading={isSubmitting}
+        onPress={() => confirmTransfer(tools, destination)}
+      />
+    );
+  }
+
+  return (
+    <ToolDraftScreen
+      draftName="transfer"
+      title={t(isReturn ? 'transfers.returnTitle' : 'transfers.title')}
+      isPaused={isChoosing || unfinishedDraftSheet !== null}
+      destinationBar={
+        <DestinationBar destination={destination} onPress={() => setIsChoosing(true)}>
+          {!destination && <RecentDestinations onSelect={selectDestination} />}
+        </DestinationBar>
+      }
+      getToolError={(tool) => getTransferError(view, user, tool, destination)}
+      onBadge={handleBadge}
+      renderFooter={renderFooter}
+    >
+      {unfinishedDraftSheet}
+      {isChoosing && (
+        <Sheet
+          title={t('transfers.draft.chooseDestination')}
+          isFullHeight
+          onClose={() => setIsChoosing(false)}
+        >
+          <DestinationPicker selectedId={destination?.toId} onSelect={selectDestination} />
+        </Sheet>
+      )}
+    </ToolDraftScreen>
+  );
+}

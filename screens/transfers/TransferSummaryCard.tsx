@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/cards/ListCard';
+import { ToolStatusPill } from '@/components/cards/ToolListCard';
+import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
+import { AppText } from '@/components/layout/AppText';
+import { Grid } from '@/components/layout/Stack';
+import { getDestinationName } from '@/domain/custody/destinations';
+import type { TransferGroup } from '@/domain/custody/inbox';
+import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+import { formatDateTime } from '@/lib/formatTime';
+
+import { DestinationSymbol } from './DestinationBar';
+
+const MAX_NAMED_TOOL_COUNT = 3;
+
+/** One transfer in a list, named after the other party. With buttons as children, it also names its tools. */
+export function TransferSummaryCard({ group, children }: PropsWithChildren<{ group: TransferGroup }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const { senderName, destinationName, toolNames, hasDamagedTool } = useRecordSelector((view) => {
+    const tools = group.lines.flatMap((line) => view.getRecord('tools', line.toolId) ?? []);
+    return {
+      senderName: view.getRecord('users', group.fromUserId)?.displayName ?? '',
+      destinationName: getDestinationName(view, group),
+      toolNames: tools.slice(0, MAX_NAMED_TOOL_COUNT).map((tool) => tool.name),
+      hasDamagedTool: tools.some((tool) => tool.isDamaged),
+    };
+  });
+  const isSent = group.fromUserId === user.id;
+  const destinationText = t('transfers.toName', { name: destinationName });
+  const details = [
+    t('transfers.toolCount', { count: group.lines.length }),
+    !isSent && group.toId !== user.id && destinationText,
+    formatDateTime(t, group.createdAt),
+  ];
+  const names = toolNames.join(', ');
+  const unnamedCount = group.lines.length - toolNames.length;
+  return (
+    <ListCard
+      leading={
+        <DestinationSymbol
+          toType={isSent ? group.toType : 'person'}
+          name={isSent ? destinationName : senderName}
+        />
+      }
+      title={isSent ? destinationText : t('transfers.fromName', { name: senderName })}
+      subtitle={details.filter(Boolean).join(' · ')}
+      pills={
+        <>
+          {hasDamagedTool && <ToolStatusPill status="damaged" />}
+          <UnsyncedMark collection="transfers" id={group.id} />
+        </>
+      }
+      isSelected={!isSent}
+      footer={
+        !!children && (
+          <>
+            <AppText numberOfLines={3}>
+              {unnamedCount > 0 ? t('transfers.moreTools', { names, total: unnamedCount }) : names}
+            </AppText>
+            <Grid>{children}</Grid>
+          </>
+        )
+      }
+      onPress={() => navigation.navigate('TransferDetail', { transferId: group.id })}
+    />
+  );
+}

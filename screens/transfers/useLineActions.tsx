@@ -1,0 +1,76 @@
+import { chunk } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
+import type { TransferLine } from '@/domain/custody/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useToaster } from '@/hooks/data/useToaster';
+
+import { CUSTODY_ACTION_ICONS } from './custodyIcons';
+import { RejectSheet } from './RejectSheet';
+
+function toPayload(lines: readonly TransferLine[]) {
+  return { lineIds: lines.map((line) => line.id) };
+}
+
+/** The decisions on transfer lines, with their questions and confirmations. Render `actionSheets`. */
+export function useLineActions() {
+  const { t } = useTranslation();
+  const pushToast = useToaster();
+  const [submitAccept] = useOperation('acceptTransferLines');
+  const [submitReject] = useOperation('rejectTransferLines');
+  const [submitCancel] = useOperation('cancelTransferLines');
+  const [submitUndo] = useOperation('undoTransferLines');
+  const [lineToReject, setLineToReject] = useState<TransferLine | null>(null);
+  const [linesToCancel, setLinesToCancel] = useState<readonly TransferLine[] | null>(null);
+
+  /** Resolves to whether the decision was stored. An inbox can hold more lines than one operation takes. */
+  async function acceptLines(lines: readonly TransferLine[]): Promise<boolean> {
+    let count = 0;
+    for (const lineChunk of chunk(lines, MAX_TRANSFER_LINE_COUNT)) {
+      const submission = await submitAccept(toPayload(lineChunk));
+      if (!submission) return false;
+      count += lineChunk.length - submission.outcome.rejectedLines.length;
+    }
+    pushToast({ tone: 'success', text: t('transfers.results.accepted', { count }) });
+    return true;
+  }
+
+  const actionSheets = (
+    <>
+      {lineToReject && (
+        <RejectSheet
+          toolId={lineToReject.toolId}
+          onReject={(reason, options) => submitReject({ lineIds: [lineToReject.id], ...reason }, options)}
+          onClose={() => setLineToReject(null)}
+        />
+      )}
+      {linesToCancel && (
+        <ConfirmSheet
+          icon={CUSTODY_ACTION_ICONS.cancel}
+          tone="danger"
+          title={t('transfers.cancelTitle')}
+          message={t('transfers.cancelMessage', { count: linesToCancel.length })}
+          confirmLabel={t('transfers.actions.cancel')}
+          cancelLabel={t('transfers.keepTransfer')}
+          isDestructive
+          onConfirm={() =>
+            submitCancel(toPayload(linesToCancel), { successText: t('transfers.results.cancelled') })
+          }
+          onClose={() => setLinesToCancel(null)}
+        />
+      )}
+    </>
+  );
+
+  return {
+    actionSheets,
+    acceptLines,
+    startRejection: setLineToReject,
+    startCancellation: setLinesToCancel,
+    undoLines: (lines: readonly TransferLine[]) =>
+      submitUndo(toPayload(lines), { successText: t('transfers.results.undone') }),
+  };
+}

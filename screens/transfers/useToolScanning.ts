@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { ScanMessage, ScanOutcome } from '@/components/scanner/RecordScanner';
+import type { CodeMatch } from '@/domain/codes';
+import { listMatchedTools, partitionScannedTools, type ToolRefusal } from '@/domain/custody/scannedTools';
+import { createFailure, type ErrorCode } from '@/domain/operations/errors';
+import type { Tool } from '@/domain/tools/types';
+import { useRecordView } from '@/hooks/data/useRecords';
+import { formatFailure } from '@/lib/formatMessages';
+
+const SCANNER_HEIGHT_FRACTION = 0.28;
+const MIN_SCANNER_HEIGHT = 176;
+
+export interface ToolScanningOptions {
+  toolIds: readonly string[];
+  /** Selects the wording: tools are added to a draft, or checked against the inbox. */
+  stringPrefix: 'transfers.batch' | 'inbox.receive';
+  getToolError(tool: Tool): ErrorCode | null;
+  onAdd(toolIds: string[]): void;
+  onRemove(toolIds: string[]): void;
+  /** Without it, a badge is refused. */
+  onBadge?(userId: string): ScanMessage;
+}
+
+/** Continuous scanning of tools and kits into a list, with a message and an undo for each scan. */
+export function useToolScanning({
+  toolIds,
+  stringPrefix,
+  getToolError,
+  onAdd,
+  onRemove,
+  onBadge,
+}: ToolScanningOptions) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const view = useRecordView();
+  const { height: windowHeight } = useWindowDimensions();
+  const [message, setMessage] = useState<ScanMessage | null>(null);
+  const [kitRefusals, setKitRefusals] = useState<ToolRefusal[]>([]);
+
+  function describeRefusal({ tool, errorCode }: ToolRefusal): ScanMessage {
+    const reportFoundAction = {
+      label: t('operations.reportFound'),
+      onPress: () => navigation.navigate('Tool', { toolId: tool.id }),
+    };
+    return {
+      outcome: 'refused',
+      text: `${tool.assetNo}: ${formatFailure(t, createFailure(errorCode))}`,
+      action: errorCode === 'tool_missing' ? reportFoundAction : undefined,
+    };
+  }
+
+  function applyMatch(match: CodeMatch): ScanMessage {
+    if (match.type === 'user' && onBadge) return onBadge(match.id);
+    if (match.type === 'user' || match.type === 'bin') {
+      return { outcome: 'refused', text: t(`transfers.batch.wrongLabel.${match.type}`) };
+    }
+    const tools = listMatchedTools(view, match);
+    if (tools.length === 0) return { outcome: 'refused', text: t('transfers.batch.emptyKit') };
+    const { addedTools, refusals } = partitionScannedTools(tools, toolIds, getToolError);
+    if (match.type === 'tool' && refusals[0]) return describeRefusal(refusals[0]);
+    if (addedTools.length + refusals.length === 0)
+      return { outcome: 'duplicate', text: t(`${stringPrefix}.duplicate`) };
+
+    const addedIds = addedTools.map((tool) => tool.id);
+    onAdd(addedIds);
+    setKitRefusals((previous) => [
+      ...refusals,
+      ...previous.filter(({ tool }) => !tools.some(({ id }) => id === tool.id)),
+    ]);
+    const texts = [
+      addedIds.length > 0 &&
+        t(`${stringPrefix}.added`, { count: addedIds.length, name: addedTools[0]?.name }),
+      refusals.length > 0 && t('transfers.batch.refused', { count: refusals.length }),
+    ];
+    return {
+      // A partly refused kit sounds refused, so that the user looks at the screen.
+      outcome: refusals.length > 0 ? 'refused' : 'added',
+      text: texts.filter(Boolean).join(' · '),
+      action:
+        addedIds.length > 0 ? { label: t('common.undo'), onPress: () => onRemove(addedIds) } : undefined,
+    };
+  }
+
+  function handleMatch(match: CodeMatch): ScanOutcome {
+    const nextMessage = applyMatch(match);
+    setMessage(nextMessage);
+    return nextMessage.outcome;
+  }
+
+  const style = { height: Math.max(MIN_SCANNER_HEIGHT, windowHeight * SCANNER_HEIGHT_FRACTION) };
+  return {
+    scannerProps: { message, style, onMatch: handleMatch },
+    noticeProps: { refusals: kitRefusals, onDismiss: () => setKitRefusals([]) },
+  };
+}
