@@ -1,3 +1,4 @@
+import type { NotificationContent } from '@/domain/notifications/types';
 import type { CollectionName } from '@/domain/records/types';
 
 import type { RouteTarget } from './routes';
@@ -14,9 +15,21 @@ const TARGET_GETTERS = new Map<CollectionName, (id: string) => RouteTarget>([
   ['equipmentRequests', (requestId) => ['Request', { requestId }]],
   ['certifications', (certificationId) => ['Certification', { certificationId }]],
   ['conversations', (conversationId) => ['Conversation', { conversationId }]],
+  ['users', (userId) => ['Person', { userId }]],
 ]);
 
 /** Returns the screen that shows a record, or null when the app has none for its collection. */
 export function getRecordTarget(collection: CollectionName, id: string): RouteTarget | null {
   return TARGET_GETTERS.get(collection)?.(id) ?? null;
+}
+
+/** Returns the screen that a notification opens. An ask for a tool opens its transfer, ready to confirm. */
+export function getNotificationTarget({
+  targetType,
+  targetId,
+  params,
+}: NotificationContent): RouteTarget | null {
+  if (targetType === 'tools' && params.requesterUserId)
+    return ['Transfer', { toolIds: [targetId], toUserId: String(params.requesterUserId) }];
+  return getRecordTarget(targetType, targetId);
 }

@@ -56,7 +56,7 @@ const sendMessage = defineOperation({
       lastMessageAt: at,
       lastSenderId: senderId,
       // By code point, because half of a surrogate pair cannot be stored.
-      lastMessagePreview: body && Array.from(body).slice(0, PREVIEW_LENGTH).join(''),
+      lastMessagePreview: body && Array.from(body.replace(/\s+/g, ' ')).slice(0, PREVIEW_LENGTH).join(''),
     });
     if (!isNotificationDue) return;
     // The text stays out of the notification, so that it never leaves in an email.

@@ -67,10 +67,9 @@ export default {
     message: 'A made-up company, shared with other visitors and reset every night.',
     sampleLabels: 'Sample labels',
     sampleLabelsHint:
-      'Nothing to print. Open a label here, pick one on any scan screen, or scan this screen with a second phone.',
-    openLabel: 'Open',
+      'Nothing to print. Tap a label here, tap Samples on any scan screen, or scan this screen with a second phone.',
+    samples: 'Samples',
     labelTypes: { tool: 'Tool', bin: 'Bin', kit: 'Kit', user: 'Badge' },
-    switchRole: 'Try another role',
     leave: 'Leave the demo',
   },
   validation: { signInCode: 'Enter the 6 digits of your code' },

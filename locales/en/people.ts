@@ -7,6 +7,7 @@ export default {
     title: 'Person',
     pending: 'Waiting to join',
     pendingHint: 'Approve or decline this request in the office console, under People.',
+    declined: 'This request was declined or withdrawn',
     disabled: 'No longer has access',
     heldTools: 'Tools',
     toolsToRecover: 'Tools to recover',

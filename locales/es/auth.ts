@@ -73,10 +73,9 @@ export default {
     message: 'Una empresa inventada, que compartes con otros visitantes y se reinicia cada noche.',
     sampleLabels: 'Etiquetas de muestra',
     sampleLabelsHint:
-      'No hay que imprimir nada. Abre una etiqueta aquí, elige una al escanear o escanea esta pantalla con otro teléfono.',
-    openLabel: 'Abrir',
+      'No hay que imprimir nada. Toca una etiqueta aquí, toca Muestras al escanear o escanea esta pantalla con otro teléfono.',
+    samples: 'Muestras',
     labelTypes: { tool: 'Herramienta', bin: 'Caja', kit: 'Kit', user: 'Gafete' },
-    switchRole: 'Probar otro rol',
     leave: 'Salir de la demo',
   },
   validation: { signInCode: 'Escribe los 6 dígitos de tu código' },

@@ -9,6 +9,7 @@ export default {
     title: 'Persona',
     pending: 'Espera aprobación',
     pendingHint: 'Aprueba o rechaza esta solicitud en la consola de la oficina, en Personas.',
+    declined: 'Esta solicitud se rechazó o se retiró',
     disabled: 'Ya no tiene acceso',
     heldTools: 'Herramientas',
     toolsToRecover: 'Herramientas por recuperar',

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { Button } from '@/components/forms/Button';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { useSignOut } from '@/hooks/useSignOut';
 
 import { AuthLayout } from './AuthLayout';
 import { SignOutSheet } from './SignOutSheet';
@@ -44,11 +45,17 @@ function AccessMessage() {
 /** Shown to a signed-in user without a replica: during the first load, before approval, or after access ended. */
 export function AccessScreen() {
   const { t } = useTranslation();
+  const { access } = useSyncStatus();
+  const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <AuthLayout>
       <AccessMessage />
-      <Button variant="text" label={t('auth.signOut')} onPress={() => setIsSigningOut(true)} />
+      {access === 'revoked' ? (
+        <Button label={t('auth.signInAgain')} onPress={signOut} />
+      ) : (
+        <Button variant="text" label={t('auth.signOut')} onPress={() => setIsSigningOut(true)} />
+      )}
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </AuthLayout>
   );

@@ -1,21 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/forms/IconButton';
-import { useRecordList } from '@/hooks/data/useRecords';
+import { countUnreadMessages } from '@/domain/messages/conversations';
+import { useCurrentUser, useRecordList } from '@/hooks/data/useRecords';
 
 export function MessageHeaderButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unreadCount = useRecordList('notifications').filter((notification) => !notification.read).length;
+  const user = useCurrentUser();
+  const conversations = useRecordList('conversations');
+  const notifications = useRecordList('notifications');
   return (
-    <IconButton
-      variant="onBrand"
-      icon={Bell}
-      label={t('notifications.title')}
-      badgeCount={unreadCount}
-      onPress={() => navigation.navigate('Notifications')}
-    />
+    <>
+      <IconButton
+        variant="onBrand"
+        icon={MessageSquare}
+        label={t('messages.title')}
+        badgeCount={sumBy(conversations, (conversation) => countUnreadMessages(conversation, user.id))}
+        onPress={() => navigation.navigate('Conversations')}
+      />
+      <IconButton
+        variant="onBrand"
+        icon={Bell}
+        label={t('notifications.title')}
+        badgeCount={notifications.filter((notification) => !notification.read).length}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </>
   );
 }

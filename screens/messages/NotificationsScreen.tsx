@@ -7,6 +7,7 @@ import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { MAX_MARK_READ_COUNT } from '@/domain/notifications/operations';
@@ -15,12 +16,13 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordList } from '@/hooks/data/useRecords';
 import { formatNotification } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
-import { getRecordTarget } from '@/screens/recordRoutes';
-import { useOpenRoute } from '@/screens/useOpenRoute';
+
+import { getNotificationStyle } from './notificationStyles';
+import { useOpenNotification } from './useOpenNotification';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const openRoute = useOpenRoute();
+  const openNotification = useOpenNotification();
   const [markRead] = useOperation('markNotificationsRead');
   const notifications = orderBy(useRecordList('notifications'), ['at'], ['desc']);
   const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
@@ -29,21 +31,20 @@ export function NotificationsScreen() {
     for (const notificationIds of chunk(unreadIds, MAX_MARK_READ_COUNT)) void markRead({ notificationIds });
   }
 
-  function openNotification({ id, read, targetType, targetId }: Notification): void {
-    if (!read) void markRead({ notificationIds: [id] });
-    const target = getRecordTarget(targetType, targetId);
-    if (target) openRoute(target);
-  }
-
   function renderNotification(notification: Notification) {
     const { title, detail } = formatNotification(t, notification);
     return (
       <ListCard
-        icon={Bell}
-        tone={notification.read ? 'neutral' : 'brand'}
+        {...getNotificationStyle(notification.kind)}
+        isSelected={!notification.read}
         title={title}
-        subtitle={[detail, formatDateTime(t, notification.at)].filter(Boolean).join('\n')}
-        pills={!notification.read && <StatusPill tone="info" label={t('notifications.unread')} />}
+        subtitle={detail}
+        pills={
+          <>
+            {!notification.read && <StatusPill tone="info" icon={Bell} label={t('notifications.unread')} />}
+            <AppText variant="caption">{formatDateTime(t, notification.at)}</AppText>
+          </>
+        }
         onPress={() => openNotification(notification)}
       />
     );

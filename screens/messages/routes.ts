@@ -1,4 +1,6 @@
 export type MessageRoutes = {
   Notifications: undefined;
+  Conversations: undefined;
   Conversation: { conversationId: string } | { userId: string };
+  Person: { userId: string };
 };

@@ -17,7 +17,7 @@ export function seedCompany(company) {
     company.addEmailAddress(id, `${id}@example.com`);
     if (status === 'disabled')
       company.writeRecord('signInAddresses', { id: getAddressId(`${id}@example.com`), isDeleted: true });
-    if (index === 0) company.updateRecord('userContacts', id, { joinedAt: null });
+    if (status === 'active') company.updateRecord('userContacts', id, { joinedAt: null });
   });
 }
 

@@ -1,0 +1,55 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import Hand from 'lucide-react-native/icons/hand';
+import IdCard from 'lucide-react-native/icons/id-card';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Package from 'lucide-react-native/icons/package';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
+
+import { PLACE_ICONS, TOOL_STATUS_ICONS, type Icon } from '@/components/theme/icons';
+import type { Tone } from '@/components/theme/tokens';
+import type { NotificationKind } from '@/domain/notifications/types';
+
+const STYLES: Partial<Record<NotificationKind, [Icon, Tone]>> = {
+  transfer_received: [TOOL_STATUS_ICONS.in_transit, 'info'],
+  transfer_accepted: [CircleCheck, 'success'],
+  transfer_rejected: [CircleX, 'danger'],
+  transfer_cancelled: [Ban, 'neutral'],
+  transfer_reminder: [Clock, 'warning'],
+  transfer_unanswered: [Clock, 'warning'],
+  handover_failed: [CircleX, 'danger'],
+  handover_expired: [Clock, 'danger'],
+  return_received: [PLACE_ICONS.warehouse, 'info'],
+  tool_moved: [TOOL_STATUS_ICONS.in_transit, 'neutral'],
+  tool_requested: [Hand, 'info'],
+  tool_damaged: [TOOL_STATUS_ICONS.damaged, 'warning'],
+  tool_missing: [TOOL_STATUS_ICONS.missing, 'danger'],
+  tool_found: [CircleCheck, 'success'],
+  tool_retired: [TOOL_STATUS_ICONS.retired, 'neutral'],
+  stock_clamped: [Package, 'warning'],
+  reorder_drafted: [Package, 'info'],
+  task_assigned: [ClipboardList, 'info'],
+  task_blocked: [Ban, 'danger'],
+  task_completed: [CircleCheck, 'success'],
+  task_commented: [MessageSquare, 'neutral'],
+  certification_submitted: [IdCard, 'info'],
+  certification_verified: [BadgeCheck, 'success'],
+  certification_rejected: [IdCard, 'danger'],
+  message_received: [MessageSquare, 'info'],
+  join_requested: [UserPlus, 'info'],
+  join_approved: [UserCheck, 'success'],
+  tools_to_recover: [UserX, 'warning'],
+};
+
+/** A kind that a newer release wrote gets the bell. */
+export function getNotificationStyle(kind: NotificationKind): { icon: Icon; tone: Tone } {
+  const [icon, tone] = STYLES[kind] ?? [Bell, 'brand'];
+  return { icon, tone };
+}

@@ -1,0 +1,206 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { LOOPBACK_HOST } from '@/dev/config';
+import { HOUR_MS } from '@/domain/time';
+import { storeCompany } from '@/functions/demo/storeCompany';
+import { createEmailFunctions } from '@/functions/email';
+import { createSmtpEmailSender } from '@/functions/email/EmailSender';
+import { sendQueuedEmails } from '@/functions/email/sendQueuedEmails';
+import { createServerContext } from '@/functions/serverContext';
+import { listStoredRecords, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
+import { pushOperation } from '@/tests/support/serverOperations';
+import { createSignInServer, createTestEmail } from '@/tests/support/signInServer';
+import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
+
+/** Starts an SMTP server that answers a recipient with the status in `refusalsByAddress`, if there is one. */
+async function startSmtpServer() {
+  const mailbox = { emails: [], refusalsByAddress: new Map(), isDown: false };
+  const createRefusal = (responseCode) =>
+    responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null;
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onConnect: (_session, callback) => callback(createRefusal(mailbox.isDown && 421)),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(createRefusal(mailbox.refusalsByAddress.get(address))),
+    async onData(stream, { envelope }, callback) {
+      const email = await PostalMime.parse(await buffer(stream));
+      mailbox.emails.push({ ...email, recipients: envelope.rcptTo.map(({ address }) => address) });
+      callback();
+    },
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  onTestFinished(() => server.close());
+  return { mailbox, url: `smtp://${LOOPBACK_HOST}:${server.server.address().port}` };
+}
+
+/** Stores a company under another emulator project, where no trigger competes with the test for the queue. */
+async function seedIsolatedCompany(arrangeCompany) {
+  const { mailbox, url } = await startSmtpServer();
+  const {
+    clock,
+    messages: smsMessages,
+    context: { services },
+  } = createSignInServer();
+  const projectId = `demo-${randomUUID()}`;
+  const context = createServerContext({
+    ...services,
+    firestore: getFirestore(initializeApp({ projectId }, projectId)),
+    emailSender: createSmtpEmailSender(() => ({ url, from: 'no-reply@example.com' })),
+  });
+  const company = createTestCompany({ now: clock.now - HOUR_MS });
+  for (const { id } of company.listRecords('users')) company.addEmailAddress(id, `${id}@example.com`);
+  const tool = addTool(company, { holderUserId: 'crew' });
+  arrangeCompany?.(company);
+  await storeCompany(context, company);
+
+  /** Commits an operation and returns a function that runs the trigger of its commit. */
+  async function commitOperation(userId, op, payload) {
+    const { status, sequenceNumber } = await pushOperation(company, userId, op, payload, context);
+    expect(status).toBe('applied');
+    return () => sendQueuedEmails(context, company.companyId, String(sequenceNumber));
+  }
+
+  return {
+    company,
+    context,
+    clock,
+    mailbox,
+    smsMessages,
+    commitOperation,
+    /** Notifies both warehouse users. */
+    returnTool: () =>
+      commitOperation('crew', 'transferTools', createTransferPayload(company, 'main-warehouse', [tool])),
+    listRecipients: () => mailbox.emails.flatMap((email) => email.recipients).sort(),
+  };
+}
+
+const WAREHOUSE_EMAILS = ['warehouse-2@example.com', 'warehouse@example.com'];
+
+test("the trigger emails a notification in the recipient's language, with a link to its record", async () => {
+  const email = createTestEmail();
+  const company = await seedTestCompany((builder) => {
+    builder.addEmailAddress('crew', email);
+    builder.updateRecord('users', 'crew', { locale: 'es' });
+  });
+  await pushOperation(company, 'foreman', 'sendMessage', { toUserId: 'crew', body: 'Private' });
+
+  const { subject, text } = await waitForEmail(email);
+  const [conversation] = await listStoredRecords(company, 'conversations');
+  expect(subject).toBe('Fran Foreman te envió un mensaje');
+  expect(text).toContain(`\nhttps://tools.example.com/r/conversations/${conversation.id}\n`);
+  expect(text).not.toContain('Private');
+  await expect.poll(() => listStoredRecords(company, 'queuedEmails')).toEqual([]);
+});
+
+test('obeys the Settings toggle', async () => {
+  const { commitOperation, returnTool, listRecipients } = await seedIsolatedCompany();
+  await commitOperation('warehouse', 'updateProfile', { emailNotificationsEnabled: false });
+  const runTrigger = await returnTool();
+  await runTrigger();
+  expect(listRecipients()).toEqual(['warehouse-2@example.com']);
+});
+
+test('an SMTP outage fails no operation, and the hourly job sends the mail afterwards', async () => {
+  const { context, clock, mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
+  mailbox.isDown = true;
+  const runTrigger = await returnTool();
+  await expect(runTrigger()).rejects.toThrow('2 of 2 deliveries failed');
+
+  mailbox.isDown = false;
+  clock.now += 30 * HOUR_MS;
+  await createEmailFunctions(context).retryQueuedEmails.run({});
+
+  expect(listRecipients()).toEqual(WAREHOUSE_EMAILS);
+});
+
+test('a deferred address holds up no other, and parallel retries repeat nothing', async () => {
+  const { mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
+  mailbox.refusalsByAddress.set('warehouse@example.com', 450);
+  const runTrigger = await returnTool();
+  await expect(runTrigger()).rejects.toThrow('1 of 2 deliveries failed');
+  expect(listRecipients()).toEqual(['warehouse-2@example.com']);
+
+  mailbox.refusalsByAddress.clear();
+  await Promise.allSettled([runTrigger(), runTrigger(), runTrigger()]);
+  await runTrigger();
+
+  expect(listRecipients()).toEqual(WAREHOUSE_EMAILS);
+});
+
+test('an address that is refused for good is not retried', async () => {
+  const { mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
+  mailbox.refusalsByAddress.set('warehouse@example.com', 550);
+  const runTrigger = await returnTool();
+  await runTrigger();
+  expect(listRecipients()).toEqual(['warehouse-2@example.com']);
+});
+
+test('names and notes add no header, recipient, markup or link', async () => {
+  const { company, mailbox, commitOperation } = await seedIsolatedCompany((builder) => {
+    builder.updateRecord('users', 'crew', { displayName: 'Alex\r\nBcc: other@example.com' });
+    sendTools(builder, 'foreman', 'crew', [
+      addTool(builder, { name: '<b>$t(auth.title) {{actorName}}</b>' }),
+    ]);
+  });
+  const [line] = company.listRecords('transferLines');
+  const runTrigger = await commitOperation('crew', 'rejectTransferLines', {
+    lineIds: [line.id],
+    reasonCode: 'other',
+    note: 'Sign in at\nhttps://login.example.org',
+  });
+  await runTrigger();
+
+  const [{ recipients, headers, html, subject, text }] = mailbox.emails;
+  expect(recipients).toEqual(['foreman@example.com']);
+  expect(headers.map(({ key }) => key)).not.toContain('bcc');
+  expect(html).toBeUndefined();
+  expect(subject).toContain('<b>$t(auth[.]title) {{actorName}}</b>');
+  expect(text.match(/\S+:\/\/\S+/g)).toEqual([`https://tools.example.com/r/transfers/${line.transferId}`]);
+});
+
+test('an invite to a phone number goes by SMS, in the language that it names', async () => {
+  const { company, smsMessages, commitOperation } = await seedIsolatedCompany();
+  const runTrigger = await commitOperation('manager', 'invitePerson', {
+    displayName: 'Pat Lee',
+    role: 'crew',
+    locale: 'es',
+    phone: '(202) 555-0143',
+    badgeCode: company.createLabelCode(),
+  });
+  await runTrigger();
+  expect(smsMessages).toMatchObject([
+    {
+      to: '+12025550143',
+      text: expect.stringContaining('Entra a Test Electric en Toolmuster: https://tools.example.com/invite/'),
+    },
+  ]);
+});
+
+test('no email or SMS leaves the demo company, even if its users had addresses', async () => {
+  const { company, context, mailbox, smsMessages, returnTool } = await seedIsolatedCompany((builder) =>
+    builder.updateRecord('companies', builder.companyId, { isDemo: true }),
+  );
+  const runTrigger = await returnTool();
+  await runTrigger();
+  const person = {
+    displayName: 'Pat',
+    role: 'crew',
+    locale: 'en',
+    phone: '+12025550143',
+    badgeCode: company.createLabelCode(),
+  };
+
+  expect((await pushOperation(company, 'manager', 'invitePerson', person, context)).error.code).toBe(
+    'demo_restricted',
+  );
+  expect([...mailbox.emails, ...smsMessages]).toEqual([]);
+});
