@@ -21,6 +21,8 @@ const BARCODE_SETTINGS: BarcodeSettings = {
 interface CameraPanelProps {
   hint: string;
   isCompact: boolean;
+  /** False while the permission prompt is open, when only the controls are shown. */
+  hasPermission: boolean;
   /** Must keep its identity: in a browser, the camera keeps the first function that it was given. */
   onBarcode(result: BarcodeScanningResult): void;
   onTypeCode(): void;
@@ -30,6 +32,7 @@ interface CameraPanelProps {
 export function CameraPanel({
   hint,
   isCompact,
+  hasPermission,
   onBarcode,
   onTypeCode,
   children,
@@ -41,13 +44,15 @@ export function CameraPanel({
   const typeCodeProps = { icon: Keyboard, label: t('scan.typeCode'), onPress: onTypeCode };
   return (
     <>
-      <CameraView
-        style={StyleSheet.absoluteFill}
-        facing="back"
-        enableTorch={isTorchOn}
-        barcodeScannerSettings={BARCODE_SETTINGS}
-        onBarcodeScanned={onBarcode}
-      />
+      {hasPermission && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={BARCODE_SETTINGS}
+          onBarcodeScanned={onBarcode}
+        />
+      )}
       <Viewfinder isCompact={isCompact} />
       <AppText
         variant={isCompact ? 'captionStrong' : 'label'}

@@ -47,7 +47,11 @@ export function ScanMessageCapsule({
   return (
     <Row gap="sm" role="status" style={[styles.capsule, { backgroundColor: tones[tone].fill }]}>
       <ToneIcon size={22} color={tones[tone].text} />
-      <AppText color={tones[tone].text} numberOfLines={4} style={styles.text}>
+      <AppText
+        color={tones[tone].text}
+        numberOfLines={outcome === 'refused' ? undefined : 2}
+        style={styles.text}
+      >
         {text}
       </AppText>
       {action && <Button variant="text" isCompact label={action.label} onPress={runAction} />}

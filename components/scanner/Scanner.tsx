@@ -92,10 +92,11 @@ export function Scanner({
       {isActive && !isPaused && !isTyping && (
         <KeyboardScannerInput onCode={(text) => onScan({ text, format: null })} />
       )}
-      {permission?.granted && isActive && (
+      {permission?.granted !== false && isActive && (
         <CameraPanel
           hint={hint}
           isCompact={isCompact}
+          hasPermission={permission !== null}
           onBarcode={handleBarcode}
           onTypeCode={() => setIsTyping(true)}
         >

@@ -93,6 +93,7 @@ export default {
     scanToCheck: 'Scan to check',
     emptyTitle: 'Nothing to accept',
     emptyHint: 'Tools sent to you show up here. With no signal, scan the code on the sender’s phone.',
+    managerHint: 'Managers do not hold tools. Open Tools to see what is in transit.',
     scanHandover: 'Scan a transfer code',
     receive: {
       hint: 'Scan each tool that arrived',

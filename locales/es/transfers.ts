@@ -96,6 +96,7 @@ export default {
     emptyTitle: 'Nada por aceptar',
     emptyHint:
       'Aquí llegan las herramientas que te envíen. Sin señal, escanea el código en el teléfono de quien envía.',
+    managerHint: 'Los gerentes no reciben herramientas. Abre Equipo para ver cuáles están en tránsito.',
     scanHandover: 'Escanear código de transferencia',
     receive: {
       hint: 'Escanea cada herramienta que llegó',
@@ -111,7 +112,7 @@ export default {
   },
   handover: {
     title: 'Código de transferencia',
-    showCode: 'Mostrar código',
+    showCode: 'Ver código',
     instructions:
       '¿Sin señal? Quien recibe escanea este código para aceptar o rechazar. Los teléfonos se sincronizan después.',
     page: 'Código {{number}} de {{total}}',

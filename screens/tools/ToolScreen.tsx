@@ -15,6 +15,8 @@ import { getFoundReportError } from '@/domain/tools/reportChecks';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
+import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
+import { ToolHandoverNotice } from '@/screens/transfers/WaitingHandovers';
 
 import { LinkedLabels } from './card/LinkedLabels';
 import { RecoveryButton } from './card/RecoveryButton';
@@ -57,12 +59,13 @@ function ToolCard({ tool }: { tool: Tool }) {
   const user = useCurrentUser();
   const canEdit = useCanEditCatalog();
   const history = useToolHistory(tool.id);
+  const custodyActions = useCustodyActions(tool);
   const isRetired = tool.status === 'retired';
 
   function renderMainAction() {
     if (isRetired) return canEdit && <RecoveryButton op="reinstateTool" tool={tool} />;
     if (!getFoundReportError(user, tool)) return <RecoveryButton op="reportFound" tool={tool} />;
-    return null;
+    return custodyActions.length > 0 && <ToolCustodyActions tool={tool} />;
   }
 
   return (
@@ -97,6 +100,7 @@ function ToolCard({ tool }: { tool: Tool }) {
           <Column gap="md">
             <ToolSummary tool={tool} />
             <ToolNotices tool={tool} events={history.events} />
+            <ToolHandoverNotice tool={tool} />
             <ToolWhereabouts tool={tool} />
             <ToolConditionActions tool={tool} />
             <ToolIdentifiers tool={tool} />

@@ -11,6 +11,7 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Grid } from '@/components/layout/Stack';
+import { canHoldTools } from '@/domain/custody/custodyChecks';
 import type { RecordReader } from '@/domain/records/types';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -40,8 +41,12 @@ export function InboxScreen() {
     switch (row.type) {
       case 'empty':
         return (
-          <EmptyState icon={Inbox} title={t('inbox.emptyTitle')} message={t('inbox.emptyHint')}>
-            <Button variant="secondary" isCompact {...scanCodeProps} />
+          <EmptyState
+            icon={Inbox}
+            title={t('inbox.emptyTitle')}
+            message={t(canHoldTools(user) ? 'inbox.emptyHint' : 'inbox.managerHint')}
+          >
+            {canHoldTools(user) && <Button variant="secondary" isCompact {...scanCodeProps} />}
           </EmptyState>
         );
       case 'heading':

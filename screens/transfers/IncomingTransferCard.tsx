@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import type { TransferGroup } from '@/domain/custody/inbox';
 
-import { CustodyButton } from './CustodyButton';
 import { TransferSummaryCard } from './TransferSummaryCard';
 import { useLineActions } from './useLineActions';
 
@@ -21,10 +20,9 @@ export function IncomingTransferCard({ group }: { group: TransferGroup }) {
         label={t('inbox.review')}
         onPress={() => navigation.navigate('TransferDetail', { transferId: group.id })}
       />
-      <CustodyButton
-        action="accept"
+      <Button
         isCompact
-        label={group.lines.length > 1 ? t('inbox.acceptAll') : undefined}
+        label={t(group.lines.length > 1 ? 'inbox.acceptAll' : 'transfers.actions.accept')}
         onPress={() => acceptLines(group.lines)}
       />
     </TransferSummaryCard>

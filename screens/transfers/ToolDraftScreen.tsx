@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { StatusPill } from '@/components/cards/StatusPill';
 import { ToolListCard } from '@/components/cards/ToolListCard';
@@ -16,7 +15,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
-import { colors, spacing } from '@/components/theme/tokens';
+import { colors } from '@/components/theme/tokens';
 import { createFailure } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
@@ -76,7 +75,7 @@ export function ToolDraftScreen({
     dispatch(removeDraftTools({ draftName, toolIds }));
   }
 
-  const { scannerProps, noticeProps } = useToolScanning({
+  const { scannerProps, noticeProps, foundSheet } = useToolScanning({
     toolIds: draft.toolIds,
     stringPrefix: 'transfers.batch',
     getToolError,
@@ -100,18 +99,22 @@ export function ToolDraftScreen({
     });
   }
 
+  const pickProps = { icon: ListPlus, label: t('transfers.batch.pick'), onPress: () => setIsPicking(true) };
   return (
     <Screen
       title={title}
       subtitle={rows.length > 0 ? t('transfers.toolCount', { count: rows.length }) : undefined}
       headerActions={
         rows.length > 0 && (
-          <IconButton
-            variant="onBrand"
-            icon={Trash}
-            label={t('transfers.batch.clear')}
-            onPress={clearDraft}
-          />
+          <>
+            <IconButton
+              variant="onBrand"
+              icon={Trash}
+              label={t('transfers.batch.clear')}
+              onPress={clearDraft}
+            />
+            <IconButton variant="onBrand" {...pickProps} />
+          </>
         )
       }
       footer={renderFooter(readyRows.map((row) => row.tool))}
@@ -120,7 +123,7 @@ export function ToolDraftScreen({
       <RecordScanner
         {...scannerProps}
         hint={t(onBadge ? 'transfers.batch.hint' : 'transfers.batch.toolHint')}
-        isPaused={isPaused || isPicking}
+        isPaused={isPaused || isPicking || !!foundSheet}
       />
       {destinationBar}
       <CardList
@@ -142,20 +145,12 @@ export function ToolDraftScreen({
             }
           />
         )}
-        ListFooterComponent={
-          <Column style={rows.length > 0 && styles.listFooter}>
-            {rows.length === 0 && (
-              <AppText color={colors.secondaryText} isCentered>
-                {t('transfers.batch.emptyHint')}
-              </AppText>
-            )}
-            <Button
-              variant="secondary"
-              isCompact
-              icon={ListPlus}
-              label={t('transfers.batch.pick')}
-              onPress={() => setIsPicking(true)}
-            />
+        ListEmptyComponent={
+          <Column>
+            <AppText color={colors.secondaryText} isCentered>
+              {t('transfers.batch.emptyHint')}
+            </AppText>
+            <Button variant="secondary" isCompact {...pickProps} />
           </Column>
         }
       />
@@ -168,9 +163,8 @@ export function ToolDraftScreen({
           onClose={() => setIsPicking(false)}
         />
       )}
+      {foundSheet}
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ listFooter: { paddingTop: spacing.cardGap } });

@@ -2,8 +2,10 @@ import { pick } from 'es-toolkit';
 
 import { getTransferError } from '@/domain/custody/custodyChecks';
 import { toToolLine } from '@/domain/custody/custodyState';
+import { expireDeferredDecisions } from '@/domain/custody/deferredDecisions';
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import { groupLinesByTransfer, listInboxLines } from '@/domain/custody/inbox';
+import { sendLineReminders } from '@/domain/custody/reminders';
 
 function pickLineIds(lines, random) {
   return { lineIds: random.pickSome(lines, 3).map((line) => line.id) };
@@ -32,7 +34,7 @@ export const payloadGenerators = {
   undoTransferLines: ({ view, user, random }) =>
     pickLineIds(view.queryRecords('transferLines', 'fromUserId', user.id), random),
   requestTool: ({ view, random }) => ({ toolId: random.pickOne(view.listRecords('tools')).id }),
-  decideHandover({ view, peerViews = [view], user, random }) {
+  decideHandover({ view, peerViews, user, random }) {
     // The code is read from another phone's screen, so it can name a transfer that has not synced.
     const shownLines = peerViews.flatMap((peerView) => listInboxLines(peerView, user));
     const unsyncedLines = shownLines.filter((line) => !view.getRecord('transferLines', line.id));
@@ -51,6 +53,15 @@ export const payloadGenerators = {
     placeId: 'tool-crib',
     lines: random.pickSome(view.listRecords('tools'), 3).map(toToolLine),
   }),
+};
+
+export const serverJobs = {
+  checkOverdueTransfers(transaction) {
+    const listIds = (collection, state) =>
+      transaction.queryRecords(collection, 'state', state).map(({ id }) => id);
+    sendLineReminders(transaction, listIds('transferLines', 'pending'));
+    expireDeferredDecisions(transaction, listIds('deferredDecisions', 'waiting'));
+  },
 };
 
 function listPendingLineViolations(server) {

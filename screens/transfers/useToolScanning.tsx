@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -8,8 +7,9 @@ import type { CodeMatch } from '@/domain/codes';
 import { listMatchedTools, partitionScannedTools, type ToolRefusal } from '@/domain/custody/scannedTools';
 import { createFailure, type ErrorCode } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
-import { useRecordView } from '@/hooks/data/useRecords';
+import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
+import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';
 
 const SCANNER_HEIGHT_FRACTION = 0.28;
 const MIN_SCANNER_HEIGHT = 176;
@@ -35,16 +35,17 @@ export function useToolScanning({
   onBadge,
 }: ToolScanningOptions) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const view = useRecordView();
   const { height: windowHeight } = useWindowDimensions();
   const [message, setMessage] = useState<ScanMessage | null>(null);
   const [kitRefusals, setKitRefusals] = useState<ToolRefusal[]>([]);
+  const [missingToolId, setMissingToolId] = useState<string | null>(null);
+  const missingTool = useRecord('tools', missingToolId);
 
   function describeRefusal({ tool, errorCode }: ToolRefusal): ScanMessage {
     const reportFoundAction = {
       label: t('operations.reportFound'),
-      onPress: () => navigation.navigate('Tool', { toolId: tool.id }),
+      onPress: () => setMissingToolId(tool.id),
     };
     return {
       outcome: 'refused',
@@ -91,9 +92,18 @@ export function useToolScanning({
     return nextMessage.outcome;
   }
 
+  /** A tool that was reported found joins the list without a second scan. */
+  function closeFoundSheet(id: string): void {
+    setMissingToolId(null);
+    if (view.getRecord('tools', id)?.status !== 'missing') handleMatch({ type: 'tool', id });
+  }
+
   const style = { height: Math.max(MIN_SCANNER_HEIGHT, windowHeight * SCANNER_HEIGHT_FRACTION) };
   return {
     scannerProps: { message, style, onMatch: handleMatch },
+    foundSheet: missingTool && (
+      <ReportFoundSheet tool={missingTool} onClose={() => closeFoundSheet(missingTool.id)} />
+    ),
     noticeProps: { refusals: kitRefusals, onDismiss: () => setKitRefusals([]) },
   };
 }

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+
+import { resolveCode } from '@/domain/codes';
+import { createCompanyView } from '@/tests/support/companyView';
+import { createLargeCompany } from '@/tests/support/largeCompany';
+
+import { advanceCodeIndexBuild, getCodeIndex } from './codeIndexCache';
+
+test('an edit during the build is indexed, whether or not the build has reached its tool', () => {
+  const company = createLargeCompany({ seed: 1, toolCount: 2500 });
+  const view = createCompanyView(company, 'warehouse');
+  const tools = view.listRecords('tools');
+  const editedTools = [tools[0], tools.at(-1)];
+  const resolveIds = (text) => resolveCode(getCodeIndex(view), { text, format: null }).map(({ id }) => id);
+
+  expect(advanceCodeIndexBuild(view)).toBe(true);
+  for (const { id, assetNo } of editedTools) {
+    const payload = { toolId: id, changes: { assetNo: `NEW-${assetNo}` } };
+    const operation = { clientId: id, op: 'updateTool', payload, schemaVersion: 1, occurredAt: company.now };
+    view.applyEffect(operation, view.previewOperation(operation));
+  }
+
+  for (const { id, assetNo, qrCode } of editedTools) {
+    expect([assetNo, `NEW-${assetNo}`, qrCode].map(resolveIds)).toEqual([[], [id], [id]]);
+  }
+  expect(resolveIds(company.getRecord('users', 'crew').badgeCode)).toEqual(['crew']);
+  expect(advanceCodeIndexBuild(view)).toBe(false);
+});
