@@ -51,3 +51,9 @@ test.each([true, false])(
     ]);
   },
 );
+
+test('Spanish numbers use US separators', () => {
+  expect(createI18n().getFixedT('es')('sync.loadedCount', { count: 50_000 })).toBe(
+    '50,000 registros cargados',
+  );
+});

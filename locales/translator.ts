@@ -40,6 +40,11 @@ export function createI18n(): i18n {
     // React escapes text itself, and emails are plain text.
     interpolation: { escapeValue: false },
   });
+  // Crews in the US write 1,500.5 in both languages; plain `es` would format as Spain does.
+  instance.services.formatter?.addCached(
+    'number',
+    (language) => new Intl.NumberFormat(`${language}-US`).format,
+  );
   return instance;
 }
 

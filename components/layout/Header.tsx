@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DemoMark } from '@/components/feedback/DemoMark';
 import { IconButton } from '@/components/forms/IconButton';
 import { colors, sizes, spacing } from '@/components/theme/tokens';
 
@@ -55,6 +56,9 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
               {subtitle}
             </AppText>
           )}
+        </Column>
+        <Column>
+          <DemoMark />
         </Column>
         {!!headerActions && <Row gap="sm">{headerActions}</Row>}
       </Row>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DemoMark } from '@/components/feedback/DemoMark';
 import { AppText } from '@/components/layout/AppText';
 import { Logo } from '@/components/layout/Logo';
 import { Column, Row } from '@/components/layout/Stack';
@@ -38,6 +39,7 @@ export function HomeHeader() {
         >
           {t('home.greeting', { name: user.displayName.split(' ')[0], role: t(`roles.${user.role}`) })}
         </AppText>
+        <DemoMark />
       </Column>
       <Row gap="sm">
         <MessageHeaderButtons />
