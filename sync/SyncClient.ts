@@ -80,9 +80,9 @@ export class SyncClient {
     return this.submitter.submitOperation(op, payload, photos);
   }
 
-  async retryItem(clientId: string): Promise<void> {
-    await this.submitter.retryItem(clientId);
+  retryItem(clientId: string): Promise<void> {
     this.restartSending();
+    return this.submitter.retryItem(clientId);
   }
 
   dismissItem(clientId: string): Promise<void> {

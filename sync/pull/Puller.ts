@@ -36,6 +36,8 @@ export class Puller {
     if (this.isStopped) return;
     this.cancelRun();
     this.needsAccessCheck ||= checksAccess;
+    // Whoever resets the connection has restarted the sending too, which `onRecovery` would then repeat.
+    if (resetsConnection) this.isInterrupted = false;
     const { runId } = this;
     this.runPull(runId, resetsConnection).catch(() => this.handleFailure(runId));
   }
