@@ -2,9 +2,13 @@ import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/htt
 import type { z } from 'zod';
 
 import { OperationError } from '@/domain/operations/errors';
-import { RequestError, type Session } from '@/domain/operations/protocol';
+import { RequestError, type RequestErrorDetails, type Session } from '@/domain/operations/protocol';
 
 import { parseCaller, type Caller } from './auth/access';
+
+function toHttpsError({ code, message }: RequestError): HttpsError {
+  return new HttpsError(code, message, { requestErrorCode: code } satisfies RequestErrorDetails);
+}
 
 /** Defines a callable with validated input. An `OperationError` reaches the client as the error's `details`. */
 export function defineCallable<Schema extends z.ZodType>(
@@ -15,12 +19,12 @@ export function defineCallable<Schema extends z.ZodType>(
     const parsed = schema.safeParse(request.data);
     if (!parsed.success) {
       const [issue] = parsed.error.issues;
-      throw new HttpsError('invalid-argument', `${issue?.path.join('.')}: ${issue?.message}`);
+      throw toHttpsError(new RequestError('invalid-argument', `${issue?.path.join('.')}: ${issue?.message}`));
     }
     try {
       return await handleRequest(parsed.data, request);
     } catch (error) {
-      if (error instanceof RequestError) throw new HttpsError(error.code, error.message);
+      if (error instanceof RequestError) throw toHttpsError(error);
       if (error instanceof OperationError)
         throw new HttpsError('failed-precondition', error.message, error.failure);
       throw error;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { User } from '@/domain/people/types';
+import { isStorableId } from '@/domain/records/paths';
 import type { CollectionName, Timestamp } from '@/domain/records/types';
 import { COLLECTION_NAMES } from '@/domain/records/visibility';
 import { idSchema } from '@/domain/schemas';
@@ -13,6 +14,9 @@ export const MAX_PAYLOAD_LENGTH = 400_000;
 /** Characters of JSON in all payloads of one push. */
 export const MAX_BATCH_LENGTH = 2_000_000;
 export const MAX_RESULT_LOOKUP_COUNT = 1000;
+/** Records in one `getReplicaPage` response. A slow link asks for fewer, down to the minimum. */
+export const MAX_PAGE_RECORD_COUNT = 5000;
+export const MIN_PAGE_RECORD_COUNT = 100;
 
 const sessionSchema = z.object({ companyId: idSchema, userId: idSchema });
 
@@ -30,6 +34,11 @@ export interface SequenceState {
 
 /** The callable status codes that the server uses. */
 export type RequestErrorCode = 'invalid-argument' | 'unauthenticated' | 'permission-denied' | 'unavailable';
+
+/** The `details` of a callable error that carries a `RequestError`. */
+export interface RequestErrorDetails {
+  requestErrorCode: RequestErrorCode;
+}
 
 /** Refuses a whole request. Nothing of it is stored, so the client may send it again. */
 export class RequestError extends Error {
@@ -82,13 +91,14 @@ export type ReplicaHead =
 const pageTokenSchema = z.object({
   collection: z.enum(COLLECTION_NAMES),
   /** The sort key of the last record received; null for the first page. */
-  startAfter: z.object({ id: idSchema, replicaExpiresAt: z.number() }).nullable(),
+  startAfter: z.object({ id: z.string().refine(isStorableId), replicaExpiresAt: z.number() }).nullable(),
 });
 
 export type PageToken = z.infer<typeof pageTokenSchema>;
 
 export const replicaPageRequestSchema = sessionSchema.extend({
   pageTokens: z.array(pageTokenSchema).max(COLLECTION_NAMES.length),
+  maxRecordCount: z.int().min(MIN_PAGE_RECORD_COUNT).max(MAX_PAGE_RECORD_COUNT).optional(),
 });
 
 export type ReplicaPageRequest = z.infer<typeof replicaPageRequestSchema>;

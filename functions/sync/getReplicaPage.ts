@@ -1,65 +1,65 @@
 import { uniqBy } from 'es-toolkit';
-import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import {
-  RequestError,
-  type PageToken,
-  type ReplicaPageRequest,
-  type ReplicaPageResponse,
-} from '@/domain/operations/protocol';
+import { MAX_PAGE_RECORD_COUNT, RequestError } from '@/domain/operations/protocol';
+import type { PageToken, ReplicaPageRequest, ReplicaPageResponse } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
 import { getCollectionPath } from '@/domain/records/paths';
-import { getReplicaExpiresAt, isHistoryCollection, toRecord } from '@/domain/records/retention';
+import { describePageQuery } from '@/domain/records/queries';
+import { getReplicaExpiresAt, toRecord } from '@/domain/records/retention';
 import { getReadScope } from '@/domain/records/visibility';
 import { assertSameSession, requireActiveUser, type Caller } from '@/functions/auth/access';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
 
-const MAX_PAGE_RECORD_COUNT = 2500;
-const MAX_PAGE_LENGTH = 2_500_000;
+/** The record JSON of one response. Escaping at most doubles it, which is far below a callable's 32 MB. */
+export const MAX_RESPONSE_BYTES = 5_000_000;
 
-function buildPageQuery(
-  firestore: Firestore,
-  user: User,
-  { collection, startAfter }: PageToken,
-  now: number,
-): Query {
-  const scope = getReadScope(user, collection);
-  if (!scope)
-    throw new RequestError('permission-denied', `Role ${user.role} cannot read collection ${collection}`);
-  let query: Query = firestore.collection(getCollectionPath(user.companyId, collection));
-  if (collection === 'companies') return query.where(FieldPath.documentId(), '==', user.companyId);
-  if (scope !== 'all') query = query.where(scope.field, scope.operator, user.id);
-  const isHistory = isHistoryCollection(collection);
-  if (isHistory) query = query.where('replicaExpiresAt', '>', now).orderBy('replicaExpiresAt');
-  query = query.orderBy(FieldPath.documentId()).limit(MAX_PAGE_RECORD_COUNT);
-  if (!startAfter) return query;
-  return isHistory
-    ? query.startAfter(startAfter.replicaExpiresAt, startAfter.id)
-    : query.startAfter(startAfter.id);
+/** Shared by the pages of one response. */
+interface ResponseBudget {
+  remainingBytes: number;
+  recordCountPerPage: number;
 }
 
-async function readPage(query: Query, { collection }: PageToken) {
-  const snapshot = await query.get();
+function buildPageQuery(firestore: Firestore, user: User, token: PageToken, now: number): Query {
+  const { collection, startAfter } = token;
+  if (!getReadScope(user, collection))
+    throw new RequestError('permission-denied', `Role ${user.role} cannot read collection ${collection}`);
+  let query: Query = firestore.collection(getCollectionPath(user.companyId, collection));
+  if (collection === 'companies') query = query.where(FieldPath.documentId(), '==', user.companyId);
+  const { filters, sortOrder } = describePageQuery(user, collection);
+  for (const { field, operator, value } of filters) query = query.where(field, operator, value);
+  if (!sortOrder) return startAfter ? query.orderBy(FieldPath.documentId()).startAfter(startAfter.id) : query;
+  // The first page of history starts after the records that have left the replica.
+  const cursorValues = startAfter ? [startAfter.replicaExpiresAt, startAfter.id] : [now];
+  return query
+    .orderBy(sortOrder.field, sortOrder.direction)
+    .orderBy(FieldPath.documentId())
+    .startAfter(...cursorValues);
+}
+
+async function readPage(query: Query, token: PageToken, budget: ResponseBudget) {
+  const { collection } = token;
   const serializedRecords: string[] = [];
-  let pageLength = 0;
-  let nextPageToken: PageToken | null = null;
-  for (const [index, document] of snapshot.docs.entries()) {
-    const record = toRecord(document.data());
-    if (!record.isDeleted) {
-      const json = JSON.stringify(record);
-      serializedRecords.push(json);
-      pageLength += json.length;
-    }
-    if (pageLength >= MAX_PAGE_LENGTH || index + 1 === MAX_PAGE_RECORD_COUNT) {
-      nextPageToken = {
-        collection,
-        startAfter: { id: record.id, replicaExpiresAt: getReplicaExpiresAt(collection, record) },
-      };
-      break;
-    }
+  let { startAfter } = token;
+  let documentCount = 0;
+  let isTruncated = false;
+  for await (const document of query.limit(budget.recordCountPerPage).stream()) {
+    documentCount += 1;
+    // The remainder is drained, because the SDK does not cancel the request of an abandoned stream.
+    if ((isTruncated ||= budget.remainingBytes <= 0)) continue;
+    const record = toRecord((document as unknown as QueryDocumentSnapshot).data());
+    startAfter = { id: record.id, replicaExpiresAt: getReplicaExpiresAt(collection, record) };
+    if (record.isDeleted) continue;
+    const json = JSON.stringify(record);
+    serializedRecords.push(json);
+    budget.remainingBytes -= Buffer.byteLength(json);
   }
-  return { page: { collection, recordsJson: `[${serializedRecords.join(',')}]` }, nextPageToken };
+  const hasNextPage = isTruncated || documentCount === budget.recordCountPerPage;
+  return {
+    page: { collection, recordsJson: `[${serializedRecords.join(',')}]` },
+    nextPageToken: hasNextPage ? { collection, startAfter } : null,
+  };
 }
 
 /** Returns one page of each requested collection, limited to what the caller may read. */
@@ -73,11 +73,15 @@ export async function getReplicaPage(
     caller,
     await readRecord(database, caller.companyId, 'users', caller.userId),
   );
-  const results = await Promise.all(
-    uniqBy(request.pageTokens, (token) => token.collection).map(async (token) =>
-      readPage(buildPageQuery(services.firestore, user, token, services.getTime()), token),
-    ),
-  );
+  const pageQueries = uniqBy(request.pageTokens, (token) => token.collection).map((token) => ({
+    token,
+    query: buildPageQuery(services.firestore, user, token, services.getTime()),
+  }));
+  const budget: ResponseBudget = {
+    remainingBytes: MAX_RESPONSE_BYTES,
+    recordCountPerPage: Math.floor((request.maxRecordCount ?? MAX_PAGE_RECORD_COUNT) / pageQueries.length),
+  };
+  const results = await Promise.all(pageQueries.map(({ query, token }) => readPage(query, token, budget)));
   return {
     pages: results.map((result) => result.page),
     nextPageTokens: results.flatMap((result) => result.nextPageToken ?? []),

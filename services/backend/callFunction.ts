@@ -1,23 +1,18 @@
 import { FunctionsError, httpsCallable, type Functions } from 'firebase/functions';
 
 import { OperationError, type Failure } from '@/domain/operations/errors';
-import { RequestError, type RequestErrorCode } from '@/domain/operations/protocol';
+import { RequestError, type RequestErrorDetails } from '@/domain/operations/protocol';
 
-const REQUEST_ERROR_CODES: RequestErrorCode[] = [
-  'invalid-argument',
-  'unauthenticated',
-  'permission-denied',
-  'unavailable',
-];
-
+/** The SDK derives `code` from the HTTP status, so only `details` tells our server from a captive portal. */
 function convertError(error: unknown): Error {
   if (!(error instanceof FunctionsError)) return new OperationError('server_unreachable');
-  const failure = error.details as Failure | undefined;
-  if (error.code === 'functions/failed-precondition' && failure?.code)
-    return new OperationError(failure.code, failure.params);
-  const code = REQUEST_ERROR_CODES.find((candidate) => error.code === `functions/${candidate}`);
-  // The SDK reports a missing connection and a captive portal's HTML reply as `internal`.
-  return code ? new RequestError(code, error.message) : new OperationError('server_unreachable');
+  const details = error.details as Partial<Failure & RequestErrorDetails> | undefined;
+  if (details?.requestErrorCode) return new RequestError(details.requestErrorCode, error.message);
+  if (error.code === 'functions/failed-precondition' && details?.code)
+    return new OperationError(details.code, details.params);
+  // The callable framework refuses an invalid token before our code runs.
+  if (error.code === 'functions/unauthenticated') return new RequestError('unauthenticated', error.message);
+  return new OperationError('server_unreachable');
 }
 
 /** Calls a callable function and rethrows its errors as `OperationError` or `RequestError`. */

@@ -5,15 +5,15 @@ import {
   orderBy,
   query,
   startAfter,
-  where,
   type Firestore,
 } from 'firebase/firestore';
 
 import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
+import { listVisibilityFilters, type QueryDescription } from '@/domain/records/queries';
 import type { RecordTypes, Timestamp } from '@/domain/records/types';
 
-import { buildVisibleQuery } from './subscribeToChanges';
+import { buildQuery } from './buildQuery';
 
 /** For each collection that can be paged by `at`, the field that names the record it belongs to. */
 export const HISTORY_PARENT_FIELDS = {
@@ -34,6 +34,16 @@ export interface HistoryQuery<C extends HistoryCollection> {
   pageSize: number;
 }
 
+export function describeHistoryQuery(
+  user: User,
+  collection: HistoryCollection,
+  parentId: string | null,
+): QueryDescription {
+  const filters = listVisibilityFilters(user, collection);
+  if (parentId) filters.push({ field: HISTORY_PARENT_FIELDS[collection], operator: '==', value: parentId });
+  return { collection, filters, sortOrder: { field: 'at', direction: 'desc' } };
+}
+
 /** Reads one page of history from the server, newest first. It includes records that left the replica. */
 export async function fetchHistory<C extends HistoryCollection>(
   firestore: Firestore,
@@ -41,9 +51,7 @@ export async function fetchHistory<C extends HistoryCollection>(
   { collection, parentId, olderThan, pageSize }: HistoryQuery<C>,
 ): Promise<RecordTypes[C][]> {
   const pageQuery = query(
-    buildVisibleQuery(firestore, user.companyId, user, collection),
-    ...(parentId ? [where(HISTORY_PARENT_FIELDS[collection], '==', parentId)] : []),
-    orderBy('at', 'desc'),
+    buildQuery(firestore, user.companyId, describeHistoryQuery(user, collection, parentId)),
     orderBy(documentId(), 'desc'),
     ...(olderThan ? [startAfter(olderThan.at, olderThan.id)] : []),
     limit(pageSize),

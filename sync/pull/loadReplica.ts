@@ -1,14 +1,18 @@
 import { chunk } from 'es-toolkit';
 
 import {
+  MAX_PAGE_RECORD_COUNT,
   MAX_RESULT_LOOKUP_COUNT,
+  MIN_PAGE_RECORD_COUNT,
   RequestError,
   type PageToken,
   type ReplicaHead,
+  type ReplicaPageResponse,
 } from '@/domain/operations/protocol';
 import type { OperationResult } from '@/domain/operations/types';
 import type { BaseRecord } from '@/domain/records/types';
 import { listReplicaCollections } from '@/domain/records/visibility';
+import { MINUTE_MS } from '@/domain/time';
 import type { SyncDependencies } from '@/sync/ports';
 import { Replica } from '@/sync/replica/Replica';
 import { applyRequestTimeout } from '@/sync/timeout';
@@ -43,6 +47,7 @@ export class ReplicaLoad {
   readonly replica: Replica;
   recordCount = 0;
   private pageTokens: PageToken[];
+  private maxRecordCount = MAX_PAGE_RECORD_COUNT;
 
   constructor(
     private readonly dependencies: SyncDependencies,
@@ -62,9 +67,8 @@ export class ReplicaLoad {
   }
 
   async loadNextPages(): Promise<void> {
-    const { transport, session, clock } = this.dependencies;
     const { pageTokens } = this;
-    const response = await applyRequestTimeout(clock, transport.getReplicaPage({ ...session, pageTokens }));
+    const response = await this.fetchPages();
     // An abandoned request can answer after its retry did, and its records would then be outdated.
     if (this.pageTokens !== pageTokens) return;
     for (const { collection, recordsJson } of response.pages) {
@@ -73,5 +77,21 @@ export class ReplicaLoad {
       this.recordCount += records.length;
     }
     this.pageTokens = response.nextPageTokens;
+  }
+
+  /** A request that takes a minute makes the next one smaller, so that a slow link does not always time out. */
+  private async fetchPages(): Promise<ReplicaPageResponse> {
+    const { transport, session, clock } = this.dependencies;
+    const { pageTokens, maxRecordCount } = this;
+    const startTime = clock.getTime();
+    try {
+      return await applyRequestTimeout(
+        clock,
+        transport.getReplicaPage({ ...session, pageTokens, maxRecordCount }),
+      );
+    } finally {
+      if (clock.getTime() - startTime >= MINUTE_MS)
+        this.maxRecordCount = Math.max(Math.floor(maxRecordCount / 4), MIN_PAGE_RECORD_COUNT);
+    }
   }
 }

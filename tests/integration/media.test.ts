@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { OperationError } from '@/domain/operations/errors';
 import { MAX_PHOTO_BYTES } from '@/domain/photos/photos';
 import { connectUser } from '@/tests/support/connectedClients';
-import { getTestServer, seedTestCompany } from '@/tests/support/emulator';
+import { seedTestCompany } from '@/tests/support/emulator';
+import { commitChanges } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
 
@@ -26,12 +27,6 @@ function seedPendingPhotos() {
     company.addRecord('certifications', { id: 'card', userId: 'crew', ...photoFields });
     const participantIds = ['crew', 'warehouse'];
     company.addRecord('messages', { id: 'message', participantIds, at: company.now, ...photoFields });
-  });
-}
-
-function updateRecord(company, collection, id, changes) {
-  return getTestServer().committer.commitTransaction(company.companyId, (transaction) => {
-    transaction.updateRecord(collection, id, changes);
   });
 }
 
@@ -130,7 +125,9 @@ describe('download', () => {
     const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
     await expectRefusal((await connectUser(otherCompany, 'manager')).mediaStore.download(url), 'not_found');
     await expectRetryableError((await connectUser(company)).mediaStore.download(url), 401);
-    await updateRecord(company, 'users', 'crew', { status: 'disabled' });
+    await commitChanges(company, (transaction) =>
+      transaction.updateRecord('users', 'crew', { status: 'disabled' }),
+    );
     await expectRetryableError(mediaStore.download(url), 403);
   });
 
@@ -138,7 +135,9 @@ describe('download', () => {
     const company = await seedPendingPhotos();
     const { mediaStore } = await connectUser(company, 'crew');
     const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
-    await updateRecord(company, 'tools', 'tool', { pendingPhotos: [] });
+    await commitChanges(company, (transaction) =>
+      transaction.updateRecord('tools', 'tool', { pendingPhotos: [] }),
+    );
     await expectRefusal(mediaStore.download(url), 'not_found');
   });
 });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getTestServer, seedTestCompany } from '@/tests/support/emulator';
+import { commitChanges } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
 
@@ -11,12 +12,8 @@ function seedTools() {
   });
 }
 
-function runTransaction(company, applyChanges) {
-  return getTestServer().committer.commitTransaction(company.companyId, applyChanges);
-}
-
 function findToolIds(company, field, values) {
-  return runTransaction(company, (transaction) =>
+  return commitChanges(company, (transaction) =>
     values.map((value) => transaction.queryRecords('tools', field, value).map((tool) => tool.id)),
   );
 }
@@ -35,7 +32,7 @@ test('finds a record by a unique value, in its own company only', async () => {
 
 test('two records can exchange their values in one commit', async () => {
   const company = await seedTools();
-  await runTransaction(company, (transaction) => {
+  await commitChanges(company, (transaction) => {
     transaction.updateRecord('tools', 'drill', { assetNoKey: '__b__' });
     transaction.updateRecord('tools', 'saw', { assetNoKey: 'a/1' });
   });
@@ -44,7 +41,7 @@ test('two records can exchange their values in one commit', async () => {
 
 test('a change or a deletion releases the value', async () => {
   const company = await seedTools();
-  await runTransaction(company, (transaction) => {
+  await commitChanges(company, (transaction) => {
     transaction.updateRecord('tools', 'drill', { assetNoKey: 'c' });
     transaction.deleteRecord('tools', 'saw');
   });

@@ -4,6 +4,7 @@ import { onTestFinished } from 'vitest';
 import { createFirebaseTransport } from '@/services/backend/firebaseTransport';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 
+import { openEmulatorClient, waitForState } from './emulatorPhone';
 import { createTestClients } from './firebaseClients';
 
 /** Signs `userId` in with the client SDK, for the duration of the current test. */
@@ -21,4 +22,13 @@ export async function connectUser(company, userId) {
       (await transport.pushOperations({ ...session, sentAt: Date.now(), operations, ...requestFields }))
         .results,
   };
+}
+
+/** Opens the data layer of `userId` for the duration of the current test, and waits for its first load. */
+export async function openTestPhone(company, userId, options) {
+  const { clients, session } = await connectUser(company, userId);
+  const client = await openEmulatorClient(clients, session, options);
+  onTestFinished(() => client.closeClient());
+  await waitForState(client, client.getView);
+  return { clients, client };
 }

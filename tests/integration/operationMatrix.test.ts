@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import { Firestore } from 'firebase-admin/firestore';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { applyOperation, parseOperation } from '@/domain/operations/applyOperation';
+import { ROLES } from '@/domain/people/types';
+import { normalizeJson } from '@/functions/commit/normalizeJson';
+import { storeCompany } from '@/functions/demo/storeCompany';
+import { createTestServer, getTestServer } from '@/tests/support/emulator';
+import { createRecordingServer } from '@/tests/support/serverCommits';
+import { createOperation, pushOperation } from '@/tests/support/serverOperations';
+import { createTestCompany } from '@/tests/support/testCompany';
+
+const ROWS = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('../permissions/rows/*.ts', { eager: true })),
+);
+
+/** Rows use fixed addresses and company codes, which are unique across companies, so each gets an empty project. */
+function createIsolatedServer() {
+  // Points the admin SDK at the emulator.
+  getTestServer();
+  const firestore = new Firestore({ projectId: `demo-${randomUUID().slice(0, 8)}` });
+  onTestFinished(() => firestore.terminate());
+  return createRecordingServer(createTestServer({ firestore }));
+}
+
+function listChangedCollections(writes) {
+  return writes
+    .map((write) => write.collection)
+    .filter((collection) => !['operationResults', 'queuedEmails'].includes(collection))
+    .sort();
+}
+
+test.each(Object.entries(ROWS))('%s commits for its owner only', async (op, row) => {
+  const server = createIsolatedServer();
+  const [ownerId] = row.ownerRoles;
+  const [company, otherCompany] = ['company-a', 'company-b'].map((companyId) =>
+    createTestCompany({ companyId, now: Date.now() - 60_000 }),
+  );
+  const payload = row.createPayload(company, ownerId);
+  await Promise.all([storeCompany(server, company), storeCompany(server, otherCompany)]);
+
+  async function pushPayload(targetCompany, userId) {
+    server.commits.length = 0;
+    const result = await pushOperation(targetCompany, userId, op, payload, server);
+    return { ...result, collections: listChangedCollections(server.commits[0]?.writes ?? []) };
+  }
+
+  for (const role of ROLES.filter((candidate) => !row.nonOwnerRoles.includes(candidate)))
+    expect(await pushPayload(company, `${role}-2`)).toMatchObject({ status: 'rejected', collections: [] });
+
+  if (!row.namesNoRecord) expect(await pushPayload(otherCompany, ownerId)).toMatchObject({ collections: [] });
+
+  const { writes } = applyOperation(parseOperation(createOperation(op, payload)), {
+    reader: company,
+    companyId: company.companyId,
+    userId: ownerId,
+    now: Date.now(),
+  });
+  expect(normalizeJson(writes)).toStrictEqual(writes);
+  expect(await pushPayload(company, ownerId)).toMatchObject({
+    error: null,
+    rejectedLines: [],
+    collections: listChangedCollections(writes),
+  });
+});
