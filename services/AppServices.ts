@@ -1,9 +1,15 @@
+import type { BleScanner } from './ble/BleScanner';
 import type { DataServices } from './DataServices';
+import type { LinkDispatcher } from './links/LinkDispatcher';
 import type { LocationProvider } from './location/LocationProvider';
+import type { NfcTagClient } from './nfc/NfcTagClient';
 import type { PushGateway } from './push/PushGateway';
 
 /** What an entry point hands to the app. */
 export interface AppServices extends DataServices {
+  bleScanner: BleScanner;
+  nfcTagClient: NfcTagClient;
+  linkDispatcher: LinkDispatcher;
   locationProvider: LocationProvider;
   pushGateway: PushGateway;
 }

@@ -1,15 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
+import { AppState } from 'react-native';
 
 import { createFirebaseClients } from '@/lib/firebase';
 import { requireSetting } from '@/lib/settings';
 
 import type { AppServices } from './AppServices';
 import { createFirebaseBackend } from './backend/Backend';
+import { createBlePlxRadio } from './ble/blePlxRadio';
+import { SharedBleScanner } from './ble/SharedBleScanner';
 import { createNetInfoConnectivity } from './connectivity/netInfoConnectivity';
+import { systemClock } from './DataServices';
+import { expoLinkSource } from './links/expoLinkSource';
+import { LinkDispatcher } from './links/LinkDispatcher';
 import { expoLocationProvider } from './location/expoLocationProvider';
 import { createHttpMediaStore } from './media/httpMediaStore';
+import { createNfcManagerClient } from './nfc/nfcManagerClient';
 import { createListenerPushGateway } from './push/PushGateway';
 import { asyncStorageStore } from './storage/asyncStorageStore';
 import { createDocumentFileStore } from './storage/documentFileStore';
@@ -28,6 +35,9 @@ export function createProductionServices(): AppServices {
     mediaStore: createHttpMediaStore(clients),
     connectivity: createNetInfoConnectivity(),
     createUuid: randomUUID,
+    bleScanner: new SharedBleScanner(createBlePlxRadio(asyncStorageStore), systemClock, AppState),
+    nfcTagClient: createNfcManagerClient(),
+    linkDispatcher: new LinkDispatcher(expoLinkSource),
     locationProvider: expoLocationProvider,
     pushGateway: createListenerPushGateway(),
   };

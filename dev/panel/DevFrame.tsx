@@ -7,6 +7,7 @@ import { useAppStore } from '@/hooks/useInterfaceStore';
 
 import { createDevControls } from './devControls';
 import { DevPanel } from './DevPanel';
+import { useRadioScene } from './useRadioScene';
 
 const PHONE_WIDTH = 390;
 const MIN_SIDE_BY_SIDE_WIDTH = 760;
@@ -17,13 +18,14 @@ export function DevFrame({ children }: PropsWithChildren) {
   const controls = useMemo(() => createDevControls(store), [store]);
   const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
+  const radioScene = useRadioScene(isWide || isOpen);
   useEffect(() => void Object.assign(globalThis, { toolmusterDev: controls }), [controls]);
   return (
     <View style={styles.frame}>
       <View style={isWide ? styles.phone : styles.fullWidth}>{children}</View>
       {(isWide || isOpen) && (
         <SafeAreaView style={[styles.panel, isWide ? styles.sidePanel : StyleSheet.absoluteFill]}>
-          <DevPanel controls={controls} />
+          <DevPanel controls={controls} radioScene={radioScene} />
         </SafeAreaView>
       )}
       {!isWide && (

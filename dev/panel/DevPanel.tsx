@@ -12,9 +12,12 @@ import { useAppSelector } from '@/hooks/useInterfaceStore';
 
 import type { DevControls } from './devControls';
 import { DevSwitchRow } from './DevSwitchRow';
+import { NfcControls } from './NfcControls';
+import { RadioControls } from './RadioControls';
 import { SampleLabels } from './SampleLabels';
+import type { RadioScene } from './useRadioScene';
 
-export function DevPanel({ controls }: { controls: DevControls }) {
+export function DevPanel({ controls, radioScene }: { controls: DevControls; radioScene: RadioScene }) {
   const userId = useAppSelector((state) => state.session?.userId);
   return (
     <ScrollContent>
@@ -42,6 +45,8 @@ export function DevPanel({ controls }: { controls: DevControls }) {
           />
         </RowGroup>
       </Section>
+      <RadioControls radio={controls.radio} scene={radioScene} />
+      <NfcControls nfc={controls.nfc} />
       <Section title="Sample labels">
         <SampleLabels />
       </Section>

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 
 import { navigationRef } from '@/app/navigationRef';
-import { devServices } from '@/dev/services/devServices';
+import { devServices, simulatedNfcClient, simulatedRadio } from '@/dev/services/devServices';
 import { locationPermissionSwitch } from '@/dev/services/fakeLocationProvider';
 import { signalSwitch } from '@/dev/services/simulatedSignal';
 import type { SignInResponse } from '@/domain/auth/signIn';
@@ -20,6 +20,8 @@ export function createDevControls(store: InterfaceStore) {
 
   return {
     services: devServices,
+    radio: simulatedRadio,
+    nfc: simulatedNfcClient,
     signalSwitch,
     locationPermissionSwitch,
     startTestSession,

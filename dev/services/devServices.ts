@@ -1,20 +1,31 @@
 import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
 
 import { DEV_LINK_HOST, getPorts, LOOPBACK_HOST } from '@/dev/config';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseBackend } from '@/services/backend/Backend';
+import { SharedBleScanner } from '@/services/ble/SharedBleScanner';
+import { systemClock } from '@/services/DataServices';
+import { expoLinkSource } from '@/services/links/expoLinkSource';
+import { LinkDispatcher } from '@/services/links/LinkDispatcher';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 
 import { createEmulatorClients } from './emulatorClients';
 import { fakeLocationProvider } from './fakeLocationProvider';
 import { createFakePushGateway } from './fakePushGateway';
 import { createBrowserPlatform, createPhonePlatform } from './platformServices';
+import { SAMPLE_NFC_TAGS } from './sampleNfcTags';
+import { SimulatedNfcClient } from './SimulatedNfcClient';
+import { SimulatedRadio } from './SimulatedRadio';
 import { addSignalSwitch } from './simulatedSignal';
 
 const { serverUrl, persistence, connectivity, ...stores } =
   process.env.EXPO_OS === 'web' ? createBrowserPlatform() : createPhonePlatform();
 const emulatorHost = serverUrl.hostname === 'localhost' ? LOOPBACK_HOST : serverUrl.hostname;
-const clients = createEmulatorClients(emulatorHost, getPorts(Number(serverUrl.port)), persistence);
+export const clients = createEmulatorClients(emulatorHost, getPorts(Number(serverUrl.port)), persistence);
+
+export const simulatedRadio = new SimulatedRadio(systemClock, Math.random);
+export const simulatedNfcClient = new SimulatedNfcClient(Object.values(SAMPLE_NFC_TAGS));
 
 export const devServices = {
   ...stores,
@@ -24,6 +35,13 @@ export const devServices = {
   ),
   linkHost: DEV_LINK_HOST,
   createUuid: randomUUID,
+  bleScanner: new SharedBleScanner(simulatedRadio, systemClock, AppState),
+  nfcTagClient: simulatedNfcClient,
+  // The page's own URL stands in for the link that starts the app, and simulated taps for later links.
+  linkDispatcher: new LinkDispatcher({
+    ...expoLinkSource,
+    subscribeToUrls: simulatedNfcClient.subscribeToUrls,
+  }),
   locationProvider: fakeLocationProvider,
   pushGateway: createFakePushGateway(),
 } satisfies AppServices;

@@ -15,6 +15,7 @@ import { getFoundReportError } from '@/domain/tools/reportChecks';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
+import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
 import { ToolHandoverNotice } from '@/screens/transfers/WaitingHandovers';
 
@@ -102,6 +103,7 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />
             <ToolWhereabouts tool={tool} />
+            <ToolTagSection tool={tool} />
             <ToolConditionActions tool={tool} />
             <ToolIdentifiers tool={tool} />
             <Section title={t('toolCard.history')} />

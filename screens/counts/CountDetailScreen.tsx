@@ -1,0 +1,135 @@
+import { uniq, xor } from 'es-toolkit';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { Notice } from '@/components/feedback/Notice';
+import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
+import { Button } from '@/components/forms/Button';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getCountTally, getReviewActions, hasChangedSinceCount } from '@/domain/counts/review';
+import { isToolCount, type ToolCount } from '@/domain/counts/types';
+import type { Tool } from '@/domain/tools/types';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { formatDateTime } from '@/lib/formatTime';
+import type { ScreenProps } from '@/screens/routes';
+
+import { CountProgress } from './CountProgress';
+import { ReviewCard } from './ReviewCard';
+import { TallyList, type TallyGroup } from './TallyList';
+import { REVIEW_ACTION_ICONS, useReviewActions } from './useReviewActions';
+
+function getFirstGroup({ results }: ToolCount): TallyGroup {
+  if (results.missingToolIds.length > 0) return 'missing';
+  return results.unexpectedToolIds.length > 0 ? 'unexpected' : 'found';
+}
+
+function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const counter = useRecord('users', count.userId);
+  const placeLabel = useRecordSelector((view) => getPlaceLabel(view, count.placeId));
+  const tally = useRecordSelector(useCallback((view) => getCountTally(view, count), [count]));
+  const actionsByToolId = useRecordSelector(
+    useCallback((view) => getReviewActions(view, user, count), [count, user]),
+  );
+  const { requestAction, confirmationSheet } = useReviewActions(count);
+  const [group, setGroup] = useState(getFirstGroup(count));
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  const actionableTools = tally[`${group}Tools`].filter((tool) => actionsByToolId.has(tool.id));
+  const selectedIdSet = new Set(actionableTools.length > 1 ? selectedIds : []);
+  const selectedTools = actionableTools.filter((tool) => selectedIdSet.has(tool.id));
+  const isAllSelected = selectedTools.length === actionableTools.length;
+  const { sweepWarning } = count.results;
+
+  function renderTool(tool: Tool) {
+    if (group === 'found') return <ToolListCard tool={tool} />;
+    return (
+      <ReviewCard
+        tool={tool}
+        action={actionsByToolId.get(tool.id)}
+        hasChanged={hasChangedSinceCount(count, tool)}
+        isSelected={actionableTools.length > 1 ? selectedIdSet.has(tool.id) : undefined}
+        onToggle={() => setSelectedIds(xor(selectedIds, [tool.id]))}
+        onAction={(action) => requestAction(action, [tool])}
+      />
+    );
+  }
+
+  const selectionButtons = uniq(selectedTools.flatMap((tool) => actionsByToolId.get(tool.id) ?? [])).map(
+    (action) => {
+      const tools = selectedTools.filter((tool) => actionsByToolId.get(tool.id) === action);
+      return (
+        <Button
+          key={action}
+          icon={REVIEW_ACTION_ICONS[action]}
+          label={`${t(`counts.review.${action}.label`)} (${tools.length})`}
+          onPress={() => requestAction(action, tools)}
+        />
+      );
+    },
+  );
+  const header = (
+    <>
+      <CountProgress
+        tally={tally}
+        icon={count.method === 'ble' ? Bluetooth : ScanLine}
+        status={t(`counts.methods.${count.method}`)}
+        detail={[counter?.displayName, formatDateTime(t, count.occurredAt)].filter(Boolean).join(' · ')}
+      />
+      <UnsyncedMark collection="counts" id={count.id} />
+      {!!sweepWarning && (
+        <Notice
+          tone="warning"
+          title={t(`counts.sweepWarnings.${sweepWarning}.title`)}
+          message={t('counts.review.uncertain')}
+        />
+      )}
+    </>
+  );
+  const selectAllAction = {
+    label: t(isAllSelected ? 'counts.review.selectNone' : 'counts.review.selectAll'),
+    onPress: () => setSelectedIds(isAllSelected ? [] : actionableTools.map((tool) => tool.id)),
+  };
+  return (
+    <Screen
+      title={t('counts.resultTitle')}
+      subtitle={placeLabel}
+      isScrollable={false}
+      footer={
+        selectedTools.length > 0 ? selectionButtons : <Button label={t('common.done')} onPress={onDone} />
+      }
+    >
+      <TallyList
+        tally={tally}
+        group={group}
+        header={header}
+        toolbar={
+          actionableTools.length > 1 && (
+            <Section
+              title={t('counts.review.title')}
+              count={actionableTools.length}
+              action={selectAllAction}
+            />
+          )
+        }
+        renderTool={renderTool}
+        onGroupChange={setGroup}
+      />
+      {confirmationSheet}
+    </Screen>
+  );
+}
+
+export function CountDetailScreen({ navigation, route }: ScreenProps<'CountDetail'>) {
+  const { t } = useTranslation();
+  const count = useRecord('counts', route.params.countId) ?? route.params.olderCount;
+  if (!count || !isToolCount(count)) return <MissingRecordScreen title={t('counts.resultTitle')} />;
+  return <CountReview key={count.id} count={count} onDone={() => navigation.goBack()} />;
+}

@@ -1,0 +1,163 @@
+import type { TFunction } from 'i18next';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import Nfc from 'lucide-react-native/icons/nfc';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StatusPill } from '@/components/cards/StatusPill';
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { Button } from '@/components/forms/Button';
+import { IconButton } from '@/components/forms/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { Grid } from '@/components/layout/Stack';
+import { RecordScanner } from '@/components/scanner/RecordScanner';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import type { Place } from '@/domain/company/types';
+import { MIN_SWEEP_DURATION_MS, type Sweep } from '@/domain/counts/sweep';
+import type { Tally } from '@/domain/counts/tally';
+import { SECOND_MS } from '@/domain/time';
+import type { Tool } from '@/domain/tools/types';
+import { useCountSweep, useCountTally } from '@/hooks/useCountSweep';
+import { useBleStatus } from '@/hooks/useTagSweep';
+import type { CountDraft } from '@/redux/slices/countDraftSlice';
+import { BluetoothNotice } from '@/screens/tags/BluetoothNotice';
+import { HeardMissingNotices } from '@/screens/tags/HeardMissingNotice';
+import { NfcReadSheet } from '@/screens/tags/NfcReadSheet';
+import { useSweepReporter } from '@/screens/tags/useHeardTags';
+import { useNfcAvailability } from '@/screens/tags/useNfcSession';
+
+import { CountProgress } from './CountProgress';
+import { SubmitCountButton } from './SubmitCountButton';
+import { TALLY_GROUPS, TallyList, type TallyGroup } from './TallyList';
+import { useCountScans } from './useCountScans';
+
+/** Returns what the user should do next. `sweep` is null for a count without Bluetooth. */
+function formatNextStep(t: TFunction, { missingTools }: Tally, sweep: Sweep | null): string {
+  if (missingTools.length === 0) return t('counts.nextStep.submit');
+  if (!sweep || !missingTools.some((tool) => tool.bleTagId)) return t('counts.nextStep.scan');
+  const remainingSeconds = Math.ceil((MIN_SWEEP_DURATION_MS - sweep.durationMs) / SECOND_MS);
+  return remainingSeconds > 0
+    ? t('counts.nextStep.wait', { count: remainingSeconds })
+    : t('counts.nextStep.walk');
+}
+
+interface LiveCountProps {
+  place: Place;
+  draft: CountDraft;
+  isActive: boolean;
+  onRestart(): void;
+}
+
+export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps) {
+  const { t } = useTranslation();
+  const { blocker, scanState } = useBleStatus();
+  const usesBluetooth = draft.method === 'ble' && !blocker;
+  const hasNfc = useNfcAvailability().data !== 'unsupported';
+  const [group, setGroup] = useState<TallyGroup>('missing');
+  const [isCameraOpen, setIsCameraOpen] = useState(draft.method === 'scan');
+  const [openSheet, setOpenSheet] = useState<'nfc' | 'restart' | null>(null);
+  const { scanMessage, addScannedRecord, addTappedLink } = useCountScans(place.id, isActive);
+  const tally = useCountTally(place.id, draft.sightings);
+  useCountSweep(place.id, isActive && draft.method === 'ble', useSweepReporter());
+
+  function renderPill(tool: Tool) {
+    if (group === 'unexpected') return undefined;
+    if (group === 'found') return <StatusPill tone="success" label={t('counts.foundPill')} />;
+    return usesBluetooth && tool.bleTagId ? (
+      <StatusPill tone="neutral" icon={BluetoothSearching} label={t('counts.notHeardYet')} />
+    ) : (
+      <StatusPill tone="info" icon={ScanLine} label={t('counts.scanToConfirm')} />
+    );
+  }
+
+  const footer = (
+    <>
+      <Grid>
+        <Button
+          variant={isCameraOpen ? 'secondary' : 'accent'}
+          isCompact
+          icon={isCameraOpen ? X : ScanLine}
+          label={t(isCameraOpen ? 'counts.closeCamera' : 'counts.scanLabels')}
+          onPress={() => setIsCameraOpen(!isCameraOpen)}
+        />
+        {hasNfc && (
+          <Button
+            variant="secondary"
+            isCompact
+            icon={Nfc}
+            label={t('counts.tapTag')}
+            onPress={() => setOpenSheet('nfc')}
+          />
+        )}
+      </Grid>
+      <SubmitCountButton placeId={place.id} draft={draft} tally={tally} />
+    </>
+  );
+  const header = (
+    <>
+      {draft.method === 'ble' && <BluetoothNotice />}
+      {!isCameraOpen && (
+        <CountProgress
+          tally={tally}
+          icon={usesBluetooth ? BluetoothSearching : ScanLine}
+          status={t(usesBluetooth ? `counts.scanStates.${scanState}` : 'counts.methods.scan')}
+          detail={formatNextStep(t, tally, usesBluetooth && scanState !== 'failed' ? draft.sweep : null)}
+        />
+      )}
+      <HeardMissingNotices nearbyTools={tally.unexpectedTools} />
+    </>
+  );
+  return (
+    <Screen
+      title={t('counts.title')}
+      subtitle={place.name}
+      isScrollable={false}
+      headerActions={
+        <IconButton
+          variant="onBrand"
+          icon={RotateCcw}
+          label={t('counts.startOver')}
+          onPress={() => setOpenSheet('restart')}
+        />
+      }
+      footer={footer}
+    >
+      {isCameraOpen && (
+        <RecordScanner
+          hint={t('counts.scanHint')}
+          isPaused={openSheet !== null}
+          message={scanMessage}
+          style={styles.scanner}
+          onMatch={addScannedRecord}
+        />
+      )}
+      <TallyList
+        tally={tally}
+        group={group}
+        header={header}
+        renderTool={(tool) => (
+          <ToolListCard tool={tool} tone={TALLY_GROUPS[group].tone} pills={renderPill(tool)} />
+        )}
+        onGroupChange={setGroup}
+      />
+      {openSheet === 'nfc' && <NfcReadSheet onLink={addTappedLink} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'restart' && (
+        <ConfirmSheet
+          icon={RotateCcw}
+          title={t('counts.startOverTitle')}
+          message={t('counts.startOverMessage')}
+          confirmLabel={t('counts.startOver')}
+          isDestructive
+          onConfirm={onRestart}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ scanner: { height: '46%', minHeight: 200 } });

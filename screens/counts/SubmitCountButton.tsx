@@ -1,0 +1,113 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { range } from 'es-toolkit';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/forms/Button';
+import { Grid } from '@/components/layout/Stack';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Sheet } from '@/components/sheets/Sheet';
+import { listCountPages } from '@/domain/counts/operations';
+import { getSweepWarning } from '@/domain/counts/sweep';
+import { toCountLists, type Tally } from '@/domain/counts/tally';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useAppDispatch } from '@/hooks/useInterfaceStore';
+import { useBleStatus } from '@/hooks/useTagSweep';
+import {
+  discardCountDraft,
+  restartSweep,
+  updateCountDraft,
+  type CountDraft,
+} from '@/redux/slices/countDraftSlice';
+
+interface SubmitCountButtonProps {
+  placeId: string;
+  draft: CountDraft;
+  tally: Tally;
+}
+
+/** Submits a count, after a warning when it may list tools as missing that are there. A failed sweep is refused. */
+export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { blocker, scanState } = useBleStatus();
+  const [submitCount, isSubmittingCount] = useOperation('submitCount');
+  const [applyCountPage, isSubmittingPage] = useOperation('applyCountPage');
+  const [isAsking, setIsAsking] = useState(false);
+
+  const method = blocker && draft.sweep.durationMs === 0 ? 'scan' : draft.method;
+  const hasSweepFailed = method === 'ble' && scanState === 'failed';
+  const sweepWarning =
+    method === 'ble' ? getSweepWarning(draft.sweep, tally.missingTools, scanState === 'scanning') : null;
+  const unscannedCount = tally.missingTools.filter((tool) => method === 'scan' || !tool.bleTagId).length;
+  const needsQuestion = hasSweepFailed || sweepWarning !== null || unscannedCount > 0;
+
+  async function submitDraft(): Promise<void> {
+    setIsAsking(false);
+    const lists = toCountLists(tally);
+    const submission = await submitCount({ placeId, method, sweepWarning, ...lists });
+    const countId = submission?.listWrittenRecords('counts')[0]?.id;
+    if (!countId) return;
+    for (const pageIndex of range(1, listCountPages(lists).length))
+      await applyCountPage({ countId, pageIndex });
+    navigation.dispatch(StackActions.replace('CountDetail', { countId }));
+    dispatch(discardCountDraft(placeId));
+  }
+
+  function keepCounting(): void {
+    setIsAsking(false);
+    if (sweepWarning === 'interrupted') dispatch(restartSweep({ placeId, now: Date.now() }));
+  }
+
+  return (
+    <>
+      <Button
+        icon={ClipboardCheck}
+        label={t('counts.submit')}
+        isLoading={isSubmittingCount || isSubmittingPage}
+        onPress={needsQuestion ? () => setIsAsking(true) : submitDraft}
+      />
+      {isAsking && hasSweepFailed && (
+        <ConfirmSheet
+          icon={BluetoothOff}
+          tone="danger"
+          title={t('counts.sweepFailed')}
+          message={t('counts.sweepFailedMessage')}
+          cancelLabel={t('counts.keepTrying')}
+          confirmLabel={t('counts.finishByScanning')}
+          onConfirm={() => dispatch(updateCountDraft({ placeId, now: Date.now(), method: 'scan' }))}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+      {isAsking && !hasSweepFailed && (
+        <Sheet
+          icon={ClipboardCheck}
+          title={t('counts.submitQuestion', { count: tally.missingTools.length })}
+          onClose={() => setIsAsking(false)}
+        >
+          {sweepWarning && (
+            <Notice
+              tone="warning"
+              icon={BluetoothSearching}
+              title={t(`counts.sweepWarnings.${sweepWarning}.title`)}
+              message={t(`counts.sweepWarnings.${sweepWarning}.message`)}
+            />
+          )}
+          {unscannedCount > 0 && (
+            <Notice tone="info" icon={ScanLine} message={t('counts.unscanned', { count: unscannedCount })} />
+          )}
+          <Grid>
+            <Button variant="secondary" label={t('counts.submitAnyway')} onPress={submitDraft} />
+            <Button label={t('counts.keepCounting')} onPress={keepCounting} />
+          </Grid>
+        </Sheet>
+      )}
+    </>
+  );
+}

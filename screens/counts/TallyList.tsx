@@ -1,0 +1,127 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { AppText } from '@/components/layout/AppText';
+import { CardList } from '@/components/layout/CardList';
+import { Column, Row } from '@/components/layout/Stack';
+import { Touchable } from '@/components/layout/Touchable';
+import { colors, radii, spacing, tones } from '@/components/theme/tokens';
+import type { Tally } from '@/domain/counts/tally';
+import type { Tool } from '@/domain/tools/types';
+import { UnknownTagCard } from '@/screens/tags/UnknownTagCard';
+
+export const TALLY_GROUPS = {
+  found: { icon: CircleCheck, tone: 'success' },
+  missing: { icon: SearchX, tone: 'danger' },
+  unexpected: { icon: CircleQuestionMark, tone: 'warning' },
+} as const;
+export type TallyGroup = keyof typeof TALLY_GROUPS;
+export const TALLY_GROUP_NAMES = Object.keys(TALLY_GROUPS) as TallyGroup[];
+
+function listGroupRows(tally: Tally, group: TallyGroup): (Tool | { id: string })[] {
+  const unknownTags = group === 'unexpected' ? tally.unknownTagIds.map((id) => ({ id })) : [];
+  return [...tally[`${group}Tools`], ...unknownTags];
+}
+
+interface GroupTabProps {
+  group: TallyGroup;
+  rowCount: number;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function GroupTab({ group, rowCount, isSelected, onPress }: GroupTabProps) {
+  const { t } = useTranslation();
+  const { icon: GroupIcon, tone } = TALLY_GROUPS[group];
+  const { text: color, fill } = tones[rowCount > 0 ? tone : 'neutral'];
+  const label = t(`counts.groups.${group}.label`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={`${label}: ${rowCount}`}
+      onPress={onPress}
+      style={[styles.tab, isSelected && [styles.selectedTab, { borderColor: color, backgroundColor: fill }]]}
+    >
+      <Row gap="xs">
+        <GroupIcon size={18} strokeWidth={2.4} color={color} />
+        <AppText variant="headline" color={color} maxFontSizeMultiplier={1.2}>
+          {rowCount}
+        </AppText>
+      </Row>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.15}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface TallyListProps {
+  tally: Tally;
+  group: TallyGroup;
+  header: ReactNode;
+  /** Shown between the tabs and the rows. */
+  toolbar?: ReactNode;
+  renderTool(tool: Tool): ReactElement;
+  onGroupChange(group: TallyGroup): void;
+}
+
+/** The found, missing and unexpected lists of a count, under tabs that show their sizes. */
+export function TallyList({ tally, group, header, toolbar, renderTool, onGroupChange }: TallyListProps) {
+  const { t } = useTranslation();
+  const rows = useMemo(() => listGroupRows(tally, group), [group, tally]);
+  return (
+    <CardList
+      data={rows}
+      getItemType={(row) => ('assetNo' in row ? 'tool' : 'tag')}
+      renderItem={({ item }) =>
+        'assetNo' in item ? renderTool(item) : <UnknownTagCard bleTagId={item.id} />
+      }
+      ListHeaderComponent={
+        <Column>
+          {header}
+          <Row gap="sm" role="tablist">
+            {TALLY_GROUP_NAMES.map((name) => (
+              <GroupTab
+                key={name}
+                group={name}
+                rowCount={
+                  tally[`${name}Tools`].length + (name === 'unexpected' ? tally.unknownTagIds.length : 0)
+                }
+                isSelected={name === group}
+                onPress={() => onGroupChange(name)}
+              />
+            ))}
+          </Row>
+          {toolbar}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={group === 'found' ? SearchX : CircleCheck}
+          tone={group === 'found' ? 'neutral' : 'success'}
+          title={t(`counts.groups.${group}.empty`)}
+          message={t(`counts.groups.${group}.emptyHint`)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedTab: { borderWidth: 2, paddingVertical: spacing.sm - 1 },
+});

@@ -1,0 +1,89 @@
+import { chunk } from 'es-toolkit';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import SearchCheck from 'lucide-react-native/icons/search-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import { isCheckIn, listOtherHolderNames, type ReviewAction } from '@/domain/counts/review';
+import type { ToolCount } from '@/domain/counts/types';
+import { MAX_TRANSFER_LINE_COUNT, toToolLine, type ToolLine } from '@/domain/custody/custodyState';
+import { getPlaceDestination } from '@/domain/custody/destinations';
+import type { Tool } from '@/domain/tools/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
+import { useToaster } from '@/hooks/data/useToaster';
+import { formatFailure } from '@/lib/formatMessages';
+
+export const REVIEW_ACTION_ICONS = {
+  report_missing: SearchX,
+  report_found: SearchCheck,
+  move_here: ArrowDownToLine,
+};
+
+/** Acts on the differences of `count`. Render `confirmationSheet`, which asks before anyone loses a tool. */
+export function useReviewActions(count: ToolCount) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const user = useCurrentUser();
+  const pushToast = useToaster();
+  const [reportMissing] = useOperation('reportMissing');
+  const [reportFound] = useOperation('reportFound');
+  const [checkInTools] = useOperation('checkInTools');
+  const [transferTools] = useOperation('transferTools');
+  const [question, setQuestion] = useState<{ action: 'report_missing' | 'move_here'; tools: Tool[] } | null>(
+    null,
+  );
+  const { placeId } = count;
+
+  function submitLines(action: ReviewAction, lines: ToolLine[]) {
+    if (action === 'report_missing') return reportMissing({ lines, photoIds: [], countId: count.id });
+    if (action === 'report_found') return reportFound({ lines, placeId });
+    const destination = getPlaceDestination(view, placeId);
+    return (
+      destination &&
+      (isCheckIn(user, destination)
+        ? checkInTools({ placeId, lines })
+        : transferTools({ ...destination, lines }))
+    );
+  }
+
+  async function applyAction(action: ReviewAction, tools: Tool[]): Promise<void> {
+    const rejectedLines = [];
+    for (const lines of chunk(tools.map(toToolLine), MAX_TRANSFER_LINE_COUNT)) {
+      const submission = await submitLines(action, lines);
+      if (!submission) return;
+      rejectedLines.push(...submission.outcome.rejectedLines);
+    }
+    if (rejectedLines[0]) pushToast({ tone: 'danger', text: formatFailure(t, rejectedLines[0].error) });
+    else pushToast({ tone: 'success', text: t(`counts.review.${action}.done`, { count: tools.length }) });
+  }
+
+  function requestAction(action: ReviewAction, tools: Tool[]): void {
+    const takesFromHolder = action === 'move_here' && listOtherHolderNames(view, user, tools).length > 0;
+    if (action === 'report_missing' || takesFromHolder) setQuestion({ action, tools });
+    else void applyAction(action, tools);
+  }
+
+  const messageParams = question && {
+    count: question.tools.length,
+    toolName: question.tools[0]?.name,
+    names: listOtherHolderNames(view, user, question.tools).join(', '),
+    placeName: getPlaceLabel(view, placeId),
+  };
+  const confirmationSheet = question && messageParams && (
+    <ConfirmSheet
+      icon={REVIEW_ACTION_ICONS[question.action]}
+      tone="warning"
+      title={t(`counts.review.${question.action}.question`, messageParams)}
+      message={t(`counts.review.${question.action}.consequence`, messageParams)}
+      confirmLabel={t(`counts.review.${question.action}.label`)}
+      isDestructive={question.action === 'report_missing'}
+      onConfirm={() => applyAction(question.action, question.tools)}
+      onClose={() => setQuestion(null)}
+    />
+  );
+  return { requestAction, confirmationSheet };
+}

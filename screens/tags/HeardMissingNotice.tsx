@@ -1,0 +1,49 @@
+import Radar from 'lucide-react-native/icons/radar';
+import SearchCheck from 'lucide-react-native/icons/search-check';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/forms/Button';
+import { getFoundReportError } from '@/domain/tools/reportChecks';
+import type { Tool } from '@/domain/tools/types';
+import { useCurrentUser } from '@/hooks/data/useRecords';
+import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';
+import { playFeedback } from '@/services/feedback/playFeedback';
+
+/** More notices would push the screen's list out of view. Each report makes room for the next. */
+const MAX_NOTICE_COUNT = 2;
+
+function HeardMissingNotice({ tool }: { tool: Tool }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [isReporting, setIsReporting] = useState(false);
+  useEffect(() => playFeedback('added'), []);
+  return (
+    <Notice
+      tone="danger"
+      icon={Radar}
+      title={t('find.missingNearby')}
+      message={t('find.missingNearbyDetail', { toolName: tool.name, assetNo: tool.assetNo })}
+    >
+      {!getFoundReportError(user, tool) && (
+        <Button
+          isCompact
+          icon={SearchCheck}
+          label={t('operations.reportFound')}
+          onPress={() => setIsReporting(true)}
+        />
+      )}
+      {isReporting && <ReportFoundSheet tool={tool} onClose={() => setIsReporting(false)} />}
+    </Notice>
+  );
+}
+
+/** Announces those of the `nearbyTools` that are reported missing. */
+export function HeardMissingNotices({ nearbyTools }: { nearbyTools: readonly Tool[] }) {
+  return nearbyTools
+    .filter((tool) => tool.status === 'missing')
+    .sort((left, right) => (left.id < right.id ? -1 : 1))
+    .slice(0, MAX_NOTICE_COUNT)
+    .map((tool) => <HeardMissingNotice key={tool.id} tool={tool} />);
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/layout/AppText';
+import { Column } from '@/components/layout/Stack';
+import { colors } from '@/components/theme/tokens';
+import { getSignalLevel, SIGNAL_LEVELS } from '@/domain/ble/tagSignal';
+
+const BAR_HEIGHT_STEP = 6;
+
+/** The strength of a tag in a list. */
+export function SignalBars({ rssi }: { rssi: number }) {
+  const { t } = useTranslation();
+  const level = getSignalLevel(rssi);
+  return (
+    <Column gap="xs" style={styles.indicator}>
+      <View aria-hidden style={styles.bars}>
+        {SIGNAL_LEVELS.map((barLevel, index) => (
+          <View
+            key={barLevel}
+            style={[
+              styles.bar,
+              { height: (index + 1) * BAR_HEIGHT_STEP },
+              index <= SIGNAL_LEVELS.indexOf(level) && styles.litBar,
+            ]}
+          />
+        ))}
+      </View>
+      <AppText variant="captionStrong" color={colors.brand} isCentered maxFontSizeMultiplier={1.3}>
+        {t(`find.levels.${level}`)}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed width keeps the row's text from wrapping differently when the level changes.
+  indicator: { width: 76, alignItems: 'center' },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bar: { width: 7, borderRadius: 2, backgroundColor: colors.border },
+  litBar: { backgroundColor: colors.brand },
+});

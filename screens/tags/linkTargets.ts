@@ -1,0 +1,25 @@
+import { resolveCode, type CodeMatch } from '@/domain/codes';
+import { parseRecordLink } from '@/domain/links/appLinks';
+import { COLLECTION_NAMES } from '@/domain/records/visibility';
+import { getRecordTarget } from '@/screens/recordRoutes';
+import type { RouteTarget } from '@/screens/routes';
+import { getCodeIndex } from '@/sync/view/codeIndexCache';
+import type { RecordView } from '@/sync/view/OptimisticView';
+
+const COLLECTIONS_BY_LABEL_TYPE = { tool: 'tools', bin: 'bins', kit: 'kits' } as const;
+
+/** Returns the record whose label or NFC tag holds `url`. */
+export function findLinkMatch(view: RecordView, url: string): CodeMatch | undefined {
+  return resolveCode(getCodeIndex(view), { text: url, format: 'qr' })[0];
+}
+
+/** Returns the screen that `url` opens, from local data alone. A badge and an unknown code have none. */
+export function getLinkTarget(view: RecordView, url: string): RouteTarget | null {
+  const recordLink = parseRecordLink(url);
+  const collection = COLLECTION_NAMES.find((name) => name === recordLink?.collection);
+  if (recordLink && collection) return getRecordTarget(collection, recordLink.id);
+  const match = findLinkMatch(view, url);
+  return match && match.type !== 'user'
+    ? getRecordTarget(COLLECTIONS_BY_LABEL_TYPE[match.type], match.id)
+    : null;
+}
