@@ -1,4 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,18 +14,27 @@ interface CameraDeniedPanelProps {
   onTypeCode(): void;
 }
 
-export function CameraDeniedPanel({ isCompact, onAllowCamera, onTypeCode }: CameraDeniedPanelProps) {
+/** Replaces the camera when its permission is denied. The children are further controls. */
+export function CameraDeniedPanel({
+  isCompact,
+  onAllowCamera,
+  onTypeCode,
+  children,
+}: PropsWithChildren<CameraDeniedPanelProps>) {
   const { t } = useTranslation();
   return (
     <>
-      <Column gap="xs" isFlexible style={styles.explanation}>
-        <CameraOff size={isCompact ? 26 : 56} color={colors.accent} />
-        <AppText variant="title" color={colors.onBrand} isCentered>
-          {t('scan.cameraOff')}
-        </AppText>
-        <AppText variant={isCompact ? 'caption' : 'body'} color={colors.onBrandSecondary} isCentered>
-          {t('scan.cameraOffHint')}
-        </AppText>
+      <Column gap="md" isFlexible style={[styles.explanation, isCompact && styles.compactExplanation]}>
+        {!isCompact && <CameraOff size={56} color={colors.accent} />}
+        <Column gap="xs" isFlexible={isCompact}>
+          <AppText variant={isCompact ? 'label' : 'title'} color={colors.onBrand} isCentered>
+            {t('scan.cameraOff')}
+          </AppText>
+          <AppText variant={isCompact ? 'caption' : 'body'} color={colors.onBrandSecondary} isCentered>
+            {t('scan.cameraOffHint')}
+          </AppText>
+        </Column>
+        {children}
       </Column>
       <Grid>
         <Button
@@ -41,4 +51,5 @@ export function CameraDeniedPanel({ isCompact, onAllowCamera, onTypeCode }: Came
 
 const styles = StyleSheet.create({
   explanation: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  compactExplanation: { flexDirection: 'row' },
 });

@@ -16,13 +16,17 @@ import { loadSoundPlayers, playFeedback } from '@/services/feedback/playFeedback
 import { getCodeIndex } from '@/sync/view/codeIndexCache';
 
 import { MatchChooserSheet } from './MatchChooserSheet';
+import { SampleLabelButton } from './SampleLabelButton';
 import type { ScanMessage, ScanOutcome } from './ScanMessageCapsule';
 import { Scanner, type ScannerProps } from './Scanner';
 import { UnregisteredCodeActions } from './UnregisteredCodeActions';
 
 export type { ScanMessage, ScanOutcome };
 
-export interface RecordScannerProps extends Omit<ScannerProps, 'onScan' | 'onTypedCode' | 'isCameraPaused'> {
+export interface RecordScannerProps extends Omit<
+  ScannerProps,
+  'onScan' | 'onTypedCode' | 'isCameraPaused' | 'children'
+> {
   /** Returns what the screen did with the record, which selects the sound and vibration. */
   onMatch(match: CodeMatch): ScanOutcome;
 }
@@ -82,7 +86,9 @@ export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScan
         isCameraPaused={unregisteredCode !== null}
         onScan={(scan) => setUnregisteredCode(resolveScan(scan, false) ? null : trimCode(scan.text))}
         onTypedCode={(scan) => resolveScan(scan, true)}
-      />
+      >
+        <SampleLabelButton onScan={(scan) => resolveScan(scan, true)} />
+      </Scanner>
       {ambiguousScan && (
         <MatchChooserSheet
           matches={ambiguousScan.matches}

@@ -108,7 +108,9 @@ export function Scanner({
           isCompact={isCompact}
           onAllowCamera={permission.canAskAgain ? requestPermission : openSettings}
           onTypeCode={() => setIsTyping(true)}
-        />
+        >
+          {children}
+        </CameraDeniedPanel>
       )}
       {message && message !== dismissedMessage && (
         <ScanMessageCapsule message={message} onDismiss={setDismissedMessage} />

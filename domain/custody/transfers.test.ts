@@ -22,14 +22,14 @@ const getUser = (userId) => company.getRecord('users', userId);
 
 test('200 tools make one notification for the receiver and one for their holder, and 201 are refused', () => {
   const tools = addTools(201, { holderUserId: 'crew-2' });
-  const transfer = (count) =>
+  const tryTransfer = (count) =>
     company.tryOperation(
       'foreman',
       'transferTools',
       createTransferPayload(company, 'crew', tools.slice(0, count)),
     );
-  expect(transfer(201).error.code).toBe('invalid_payload');
-  expect(describeNotifications(transfer(200).written)).toEqual([
+  expect(tryTransfer(201).error.code).toBe('invalid_payload');
+  expect(describeNotifications(tryTransfer(200).written)).toEqual([
     'crew transfer_received 200',
     'crew-2 tool_moved 200',
   ]);

@@ -6,6 +6,16 @@ import { expireDeferredDecisions } from '@/domain/custody/deferredDecisions';
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import { groupLinesByTransfer, listInboxLines } from '@/domain/custody/inbox';
 import { sendLineReminders } from '@/domain/custody/reminders';
+import { addTool, sendTools } from '@/tests/support/testCompany';
+
+/** A simulated phone can decide a transfer to any of these. */
+const DESTINATION_IDS_WITH_PHONE = ['crew', 'foreman', 'warehouse', 'crew-van', 'main-warehouse'];
+
+export function seedCompany(company) {
+  for (const toId of DESTINATION_IDS_WITH_PHONE) {
+    sendTools(company, 'crew-2', toId, [addTool(company, { holderUserId: 'crew-2' })]);
+  }
+}
 
 function pickLineIds(lines, random) {
   return { lineIds: random.pickSome(lines, 3).map((line) => line.id) };
@@ -18,7 +28,9 @@ function pickLineIds(lines, random) {
 export const payloadGenerators = {
   transferTools({ view, user, random }) {
     const tools = view.listRecords('tools').filter((tool) => !getTransferError(view, user, tool, null));
-    const toId = random.pickOne([...view.listRecords('users'), ...view.listRecords('places')]).id;
+    const toId = random.getBoolean(0.7)
+      ? random.pickOne(DESTINATION_IDS_WITH_PHONE)
+      : random.pickOne([...view.listRecords('users'), ...view.listRecords('places')]).id;
     return {
       ...(getPlaceDestination(view, toId) ?? { toType: 'person', toId }),
       lines: random.pickSome(tools, 3).map(toToolLine),
