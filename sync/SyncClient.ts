@@ -1,12 +1,13 @@
 import { isEqual } from 'es-toolkit';
 
+import type { Failure } from '@/domain/operations/errors';
 import type { AccessState, Session } from '@/domain/operations/protocol';
 import type { OperationName, OperationPayload } from '@/domain/operations/registry';
 import type { PhotoSource } from '@/domain/photos/photos';
 
 import { Emitter } from './Emitter';
 import { LocalState } from './LocalState';
-import type { OutboxItem } from './outbox/outboxItem';
+import { listFailures, type OutboxItem } from './outbox/outboxItem';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import { PhotoUploader } from './photos/PhotoUploader';
 import type { SyncDependencies } from './ports';
@@ -22,6 +23,8 @@ export interface SyncStatus {
   isStorageFull: boolean;
   unsyncedCount: number;
   failedCount: number;
+  /** Why the most recently failed item was refused. */
+  latestFailure: Failure | null;
   /** Records received by a first load in progress, otherwise null. */
   loadedRecordCount: number | null;
   syncedAt: number | null;
@@ -134,6 +137,7 @@ export class SyncClient {
       isStorageFull,
       unsyncedCount: outbox.subsets.unsynced.size,
       failedCount: outbox.subsets.failed.size,
+      latestFailure: Array.from(outbox.subsets.failed.values()).slice(-1).flatMap(listFailures)[0] ?? null,
       loadedRecordCount: this.puller.load?.recordCount ?? null,
       syncedAt: replica?.position.syncedAt ?? null,
     };

@@ -11,8 +11,19 @@ export default {
     unsyncedMark: 'Not synced',
     upToDate: 'Everything is synced',
     lastSynced: 'Last synced: {{time}}',
+    nothingWaiting: 'No changes are waiting',
+    explanation:
+      'You can keep working without signal. Changes are saved on this phone and sync by themselves while the app is open and has signal.',
+    storageFullTitle: 'This phone is out of space',
     storageFull:
-      'This phone is out of space. Your changes are safe, but the app needs a connection the next time it starts.',
+      'Your changes are safe. Free some space, or the app may need signal the next time it starts.',
+    updateRequired:
+      'This version of the app is out of date. Close it and open it again with signal to update it.',
+    unreadable: 'This saved change cannot be read. Check your latest work and redo what is missing.',
+    partlyApplied: 'The rest of this change went through.',
+    retrying: 'Trying to sync…',
+    dismissPhotosTitle: 'Delete the photos too?',
+    dismissPhotos: 'The photos that did not upload are only on this phone. Dismissing deletes them.',
     failedSection: 'Did not go through',
     pendingSection: 'Waiting to sync',
     retryNow: 'Retry now',

@@ -13,8 +13,19 @@ export default {
     unsyncedMark: 'Sin sincronizar',
     upToDate: 'Todo está sincronizado',
     lastSynced: 'Última sincronización: {{time}}',
+    nothingWaiting: 'No hay cambios pendientes',
+    explanation:
+      'Puedes seguir trabajando sin señal. Los cambios se guardan en este teléfono y se sincronizan solos cuando la app está abierta y hay señal.',
+    storageFullTitle: 'Este teléfono no tiene espacio',
     storageFull:
-      'Este teléfono no tiene espacio. Tus cambios están a salvo, pero la app necesitará conexión la próxima vez que la abras.',
+      'Tus cambios están a salvo. Libera espacio o la app podría necesitar señal la próxima vez que la abras.',
+    updateRequired:
+      'Esta versión de la app está desactualizada. Ciérrala y ábrela de nuevo con señal para actualizarla.',
+    unreadable: 'No se puede leer este cambio guardado. Revisa lo último que hiciste y repite lo que falte.',
+    partlyApplied: 'El resto de este cambio sí se aplicó.',
+    retrying: 'Intentando sincronizar…',
+    dismissPhotosTitle: '¿Borrar también las fotos?',
+    dismissPhotos: 'Las fotos que no se subieron solo están en este teléfono. Si lo descartas, se borran.',
     failedSection: 'No se aplicaron',
     pendingSection: 'Por sincronizar',
     retryNow: 'Reintentar ahora',

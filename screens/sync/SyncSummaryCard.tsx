@@ -1,18 +1,21 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, type ListCardProps } from '@/components/cards/ListCard';
-import { Button } from '@/components/forms/Button';
+import { StatusPill } from '@/components/cards/StatusPill';
 import { TONE_ICONS } from '@/components/theme/icons';
-import { useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
+import { useSyncStatus } from '@/hooks/data/useSyncClient';
 import { formatDateTime } from '@/lib/formatTime';
 
+import { canRetrySync, RetrySyncButton } from './RetrySyncButton';
+
+/** With `onPress` the card links to the Sync screen and has its own "Retry now". */
 export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
   const { t } = useTranslation();
-  const client = useSyncClient();
-  const { unsyncedCount, failedCount, isOffline, syncedAt } = useSyncStatus();
+  const status = useSyncStatus();
+  const { unsyncedCount, failedCount, isOffline, syncedAt } = status;
 
   function getSummary(): ListCardProps {
     if (unsyncedCount > 0)
@@ -23,6 +26,7 @@ export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
         tone: 'danger',
         title: t('sync.failedCount', { count: failedCount }),
       };
+    if (isOffline) return { icon: CloudCheck, tone: 'neutral', title: t('sync.nothingWaiting') };
     return { icon: CloudCheck, tone: 'success', title: t('sync.upToDate') };
   }
 
@@ -30,18 +34,9 @@ export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
     <ListCard
       {...getSummary()}
       subtitle={syncedAt ? t('sync.lastSynced', { time: formatDateTime(t, syncedAt) }) : undefined}
+      pills={isOffline && <StatusPill tone="warning" icon={CloudOff} label={t('sync.offline')} />}
       onPress={onPress}
-      footer={
-        (unsyncedCount > 0 || isOffline) && (
-          <Button
-            variant="secondary"
-            isCompact
-            icon={RefreshCw}
-            label={t('sync.retryNow')}
-            onPress={() => client.restartSync()}
-          />
-        )
-      }
+      footer={onPress && canRetrySync(status) && <RetrySyncButton isCompact />}
     />
   );
 }

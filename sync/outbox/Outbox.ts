@@ -7,8 +7,8 @@ import type { OperationResult } from '@/domain/operations/types';
 import type { KeyValueStore } from '@/sync/ports';
 import { SerialQueue } from '@/sync/SerialQueue';
 
-import { isUnsynced, listFailures, type OutboxItem } from './outboxItem';
-import { isUnreadable, parseOutboxItem } from './parseOutboxItem';
+import { isUnreadable, isUnsynced, listFailures, type OutboxItem } from './outboxItem';
+import { parseOutboxItem } from './parseOutboxItem';
 
 const SUBSET_PREDICATES = {
   unanswered: (item) => !item.result && !isAnonymousOperation(item),

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 import type { Operation } from '@/domain/operations/types';
 import { PHOTO_COLLECTIONS, type PhotoRecord } from '@/domain/photos/photos';
 import { getRecordName } from '@/domain/records/recordNames';
@@ -21,15 +23,22 @@ function locatePhoto(writes: readonly RecordWrite[], photoId: string): OutboxPho
   throw new Error(`No written record lists photoId ${photoId} as pending`);
 }
 
+/** Lists the named records among `writes`. Two tools of one model count twice; an item and its bins count once. */
+function listSubjects(writes: readonly RecordWrite[], reader: RecordReader) {
+  const subjects = writes.flatMap(({ collection, record }) => {
+    const name = getRecordName(reader, collection, record);
+    return name ? [{ name, key: { collection, id: record.id } }] : [];
+  });
+  return uniqBy(subjects, ({ name, key }) => (key.collection === 'tools' ? key.id : name));
+}
+
 export function createOutboxItem(
   operation: Operation,
   writes: readonly RecordWrite[],
   photoIds: readonly string[],
   reader: RecordReader,
 ): Omit<OutboxItem, 'outboxIndex'> {
-  const names = new Set(
-    writes.flatMap(({ collection, record }) => getRecordName(reader, collection, record) ?? []),
-  );
+  const subjects = listSubjects(writes, reader);
   return {
     ...operation,
     formatVersion: OUTBOX_FORMAT_VERSION,
@@ -38,7 +47,8 @@ export function createOutboxItem(
     lastError: null,
     result: null,
     photos: photoIds.map((photoId) => locatePhoto(writes, photoId)),
-    subjectNames: Array.from(names).slice(0, MAX_SUBJECT_NAME_COUNT),
-    subjectCount: names.size,
+    subjectNames: subjects.slice(0, MAX_SUBJECT_NAME_COUNT).map((subject) => subject.name),
+    subjectCount: subjects.length,
+    subjectKey: (subjects.length === 1 && subjects[0]?.key) || null,
   };
 }

@@ -2,6 +2,7 @@ import type { Failure } from '@/domain/operations/errors';
 import { isAnonymousOperation } from '@/domain/operations/registry';
 import type { Operation, OperationResult } from '@/domain/operations/types';
 import type { PhotoReference } from '@/domain/photos/photos';
+import type { RecordKey } from '@/domain/records/types';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 
@@ -23,6 +24,8 @@ export interface OutboxItem extends Operation {
   /** Names of the first records that the operation changed, for display. */
   subjectNames: string[];
   subjectCount: number;
+  /** The record that the item opens, if it has exactly one subject. */
+  subjectKey: RecordKey | null;
 }
 
 export function toOperation({
@@ -57,4 +60,15 @@ export function listFailures(item: OutboxItem): Failure[] {
   const { error, rejectedLines } = item.result;
   const failures = rejectedLines.length > 0 ? rejectedLines.map((line) => line.error) : [error];
   return [...failures, ...item.photos.map((photo) => photo.error)].filter((failure) => failure !== null);
+}
+
+/** Returns whether `item` stands for a stored value that could not be parsed. */
+export function isUnreadable(item: OutboxItem): boolean {
+  return item.op === '';
+}
+
+export function isRetryable(item: OutboxItem): boolean {
+  if (!item.result?.error) return item.photos.some((photo) => photo.error);
+  // A lost conflict names a state that will never return, so its retry cannot succeed.
+  return item.result.error.code !== 'changed_by_someone_else' && !isUnreadable(item);
 }

@@ -22,10 +22,6 @@ const storedItemSchema = z.object({
   subjectNames: z.array(z.string()),
 });
 
-export function isUnreadable(item: OutboxItem): boolean {
-  return item.op === '';
-}
-
 /** Parses a stored item. An unreadable one becomes a visible failure and stays stored until it is dismissed. */
 export function parseOutboxItem(storageId: string, json: string | null): OutboxItem {
   const [, item] = attempt(() => JSON.parse(json ?? '') as OutboxItem | null);
@@ -46,5 +42,6 @@ export function parseOutboxItem(storageId: string, json: string | null): OutboxI
     photos: [],
     subjectNames: [],
     subjectCount: 0,
+    subjectKey: null,
   };
 }

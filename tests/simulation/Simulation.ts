@@ -41,6 +41,12 @@ function pickAction(random) {
   return WEIGHTED_ACTIONS.find(([weight]) => (remainder -= weight) <= 0)[1];
 }
 
+/** Most runs use few areas, and many only custody, which makes conflicts and dependent operations likely. */
+function pickAreas(areas, random) {
+  if (random.getBoolean(0.2)) return areas.filter((area) => 'transferTools' in area.payloadGenerators);
+  return random.getBoolean(0.2) ? areas : random.pickSome(areas, 3);
+}
+
 function createCompany(areas, random) {
   const company = createTestCompany({ locationCaptureEnabled: random.getBoolean() });
   for (const holderUserId of ['crew', 'crew-2', 'foreman', null, null]) addTool(company, { holderUserId });
@@ -66,9 +72,7 @@ export class Simulation {
     Object.assign(this, { areas, random, server, clock: server.clock, startTime: server.clock.now });
     this.payloadGenerators = Object.assign({}, ...areas.map((area) => area.payloadGenerators));
     this.serverJobs = areas.flatMap((area) => Object.entries(area.serverJobs ?? {}));
-    // Most runs use few areas, which makes conflicts and long chains of dependent operations likely.
-    const activeAreas = random.getBoolean(0.2) ? areas : random.pickSome(areas, 3);
-    this.operationNames = activeAreas.flatMap((area) => Object.keys(area.payloadGenerators));
+    this.operationNames = pickAreas(areas, random).flatMap((area) => Object.keys(area.payloadGenerators));
     this.phones = [...PHONE_OWNER_IDS, random.pickOne(EXTRA_OWNER_IDS)].map(
       (ownerId, index) => new SimulatedPhone(this, `phone ${index + 1}`, ownerId),
     );
@@ -76,7 +80,7 @@ export class Simulation {
     this.clock.onIdle = () => this.#checkViews();
   }
 
-  /** Resolves to `{ violations, trace, appliedOperationNames }`. A run ends at its first violation. */
+  /** Resolves to `{ violations, trace, appliedOperationNames, rejectionCodes }`. A run ends at its first violation. */
   async runSteps() {
     try {
       this.#checkCommit(this.server.database.commits[0]);
@@ -91,6 +95,9 @@ export class Simulation {
       violations: this.violations,
       trace: this.trace,
       appliedOperationNames: this.#listAppliedOperationNames(),
+      rejectionCodes: this.server.records
+        .listRecords('operationResults')
+        .flatMap(({ error }) => error?.code ?? []),
     };
   }
 

@@ -14,6 +14,13 @@ function parseCount(name, text) {
   return Number(text);
 }
 
+function formatCounts(countsByName) {
+  return Object.entries(countsByName)
+    .sort(([, left], [, right]) => left - right)
+    .map((entry) => entry.join(' '))
+    .join(', ');
+}
+
 runScript(async () => {
   const { values } = parseArgs({
     options: { seed: { type: 'string', default: '1' }, runs: { type: 'string', default: '100' } },
@@ -22,6 +29,7 @@ runScript(async () => {
   const runCount = parseCount('runs', values.runs);
   const areas = await loadAreas();
   const appliedCounts = Object.fromEntries(Object.keys(OPERATIONS).map((name) => [name, 0]));
+  const rejectionCounts = {};
   const startTime = performance.now();
   console.log(`Running seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
   for (let seed = firstSeed; seed < firstSeed + runCount; seed += 1) {
@@ -32,10 +40,11 @@ runScript(async () => {
       return 1;
     }
     for (const name of run.appliedOperationNames) appliedCounts[name] += 1;
+    for (const code of run.rejectionCodes) rejectionCounts[code] = (rejectionCounts[code] ?? 0) + 1;
     if (seed % PROGRESS_INTERVAL === 0) console.log(`Passed up to seed ${seed}`);
   }
-  const counts = Object.entries(appliedCounts).sort(([, left], [, right]) => left - right);
-  console.log(`Applied operations: ${counts.map(([name, count]) => `${name} ${count}`).join(', ')}`);
+  console.log(`Applied operations: ${formatCounts(appliedCounts)}`);
+  console.log(`Rejected by the server: ${formatCounts(rejectionCounts)}`);
   console.log(`${runCount} runs passed, ${Math.round((performance.now() - startTime) / runCount)} ms each`);
   return 0;
 });

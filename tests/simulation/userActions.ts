@@ -1,10 +1,12 @@
+import { minBy } from 'es-toolkit';
+
 import { OperationError } from '@/domain/operations/errors';
 import { OPERATIONS } from '@/domain/operations/registry';
 import { hasRole } from '@/domain/people/roles';
 import { listFailures } from '@/sync/outbox/outboxItem';
 
 /** A user tries this many random operations until the phone accepts one. */
-const MAX_ATTEMPT_COUNT = 4;
+const MAX_ATTEMPT_COUNT = 8;
 
 /** Runs one call of the user on `phone`. Returns whether the phone confirmed it. Never settles after a kill. */
 async function runAction(simulation, phone, description, callClient) {
@@ -44,13 +46,20 @@ function generatePayload(simulation, phone, user, op) {
   return { payload, json, photos };
 }
 
+/** Returns the less used of two random operations, which favours those that are seldom possible. */
+function pickOperationName({ random, operationNames, confirmedChanges }, user) {
+  const names = operationNames.filter((name) => hasRole(user, ...OPERATIONS[name].roles));
+  return minBy(
+    [random.pickOne(names), random.pickOne(names)],
+    (name) => confirmedChanges.filter(({ op }) => op === name).length,
+  );
+}
+
 export async function submitOperation(simulation, phone) {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT && phone.isUsable; attemptIndex += 1) {
     const { userId } = phone.caller;
     const user = phone.view.getRecord('users', userId);
-    const op = simulation.random.pickOne(
-      simulation.operationNames.filter((name) => hasRole(user, ...OPERATIONS[name].roles)),
-    );
+    const op = pickOperationName(simulation, user);
     if (!op) return;
     const { payload, json, photos } = generatePayload(simulation, phone, user, op);
     if (!payload) continue;
