@@ -1,0 +1,105 @@
+import { difference, flattenObject, pick, uniq } from 'es-toolkit';
+
+import { es } from '@/locales/es';
+import { seedSampleCompany } from '@/tests/support/emulator';
+
+import { expect, findButton, findText, openRoute, signInAs, test } from './support/fixtures';
+import {
+  listAxeViolations,
+  listClippedTexts,
+  listScreenTexts,
+  listUndersizedElements,
+} from './support/screenAudits';
+import { listScreenVisits } from './support/screenCatalog';
+
+/** The record fields that hold what people typed, which is shown untranslated. */
+const USER_TEXT_FIELDS =
+  'name displayName title category assetNo sku unit body note answer number reason blockReason rejectReason certificationTypes qrCode badgeCode'.split(
+    ' ',
+  );
+const SPANISH_DATE_TEXT = 'ene feb mar abr may jun jul ago sep oct nov dic';
+const LARGE_FONT_SCALE = 1.5;
+
+function listWords(texts) {
+  const tokens =
+    texts
+      .join(' ')
+      .replace(/https?:\S+/g, '')
+      .toLowerCase()
+      .match(/[\p{L}\d]{2,}/gu) ?? [];
+  return tokens.filter((token) => !/\d/.test(token));
+}
+
+function createVocabulary(company) {
+  const userTexts = company
+    .listWrites()
+    .flatMap(({ record }) => Object.values(pick(record, USER_TEXT_FIELDS)));
+  const initials = company.listRecords('users').map((user) => user.displayName.replace(/\P{Lu}/gu, ''));
+  return new Set(
+    listWords([...initials, ...Object.values(flattenObject(es)), ...userTexts, SPANISH_DATE_TEXT]),
+  );
+}
+
+async function listScreenProblems(page, vocabulary) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  const axeViolations = await listAxeViolations(page);
+  const unknownWords = uniq(listWords(await listScreenTexts(page))).filter((word) => !vocabulary.has(word));
+  return [
+    ...unknownWords.map((word) => `Untranslated: ${word}`),
+    ...axeViolations,
+    ...(await listUndersizedElements(page)),
+    ...(await listClippedTexts(page, LARGE_FONT_SCALE)),
+  ];
+}
+
+test('acceptance 11: after switching to Spanish, every screen is in Spanish and accessible', async ({
+  openPhone,
+}) => {
+  test.slow();
+  const company = await seedSampleCompany();
+  const vocabulary = createVocabulary(company);
+  const visitsByUserId = listScreenVisits(company);
+  const page = await openPhone({
+    company,
+    userId: 'manager',
+    viewport: { width: 360, height: 640 },
+    reducedMotion: 'reduce',
+  });
+  const problems = [];
+
+  async function auditScreen(screenName) {
+    problems.push(
+      ...(await listScreenProblems(page, vocabulary)).map((problem) => `${screenName}: ${problem}`),
+    );
+  }
+
+  const registeredNames = await page.evaluate(() => globalThis.toolmusterDev.listRouteNames());
+  expect(
+    difference(
+      registeredNames,
+      Object.values(visitsByUserId)
+        .flat()
+        .map(([name]) => name),
+    ),
+  ).toEqual([]);
+
+  await openRoute(page, 'Settings');
+  expect(await listScreenProblems(page, vocabulary)).toContain('Untranslated: settings');
+  await page.getByRole('radio', { name: 'Español' }).click();
+
+  for (const [userId, visits] of Object.entries(visitsByUserId)) {
+    await signInAs(page, company, userId, 'es');
+    for (const [name, params] of visits) {
+      await openRoute(page, name, params);
+      await auditScreen(`${userId} ${params?.screen ?? name}`);
+    }
+  }
+  await openRoute(page, 'Settings');
+  await findButton(page, 'Cerrar sesión').click();
+  await auditScreen('sign-out sheet');
+  await findButton(page.getByRole('dialog'), 'Cerrar sesión').click();
+  await expect(findText(page, es.auth.title)).toBeVisible();
+  await auditScreen('SignIn');
+
+  expect(problems).toEqual([]);
+});
