@@ -23,7 +23,9 @@ export function KeyboardScannerInput({ onCode }: { onCode(text: string): void })
 
   useEffect(() => {
     function takeUnusedFocus(): void {
-      if (!hasFocusedTextInput()) inputRef.current?.focus();
+      // Without the option, which phones ignore, a browser scrolls the list back to the scanner.
+      const input: { focus(options: { preventScroll: boolean }): void } | null = inputRef.current;
+      if (!hasFocusedTextInput()) input?.focus({ preventScroll: true });
     }
     takeUnusedFocus();
     // No event reports that another field has lost the focus.

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/layout/AppText';
@@ -12,7 +12,7 @@ import { listHandoverToolIds, parseHandoverCode, type Handover } from '@/domain/
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/data/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
-import { loadSoundPlayers, playFeedback } from '@/services/feedback/playFeedback';
+import { playFeedback } from '@/services/feedback/playFeedback';
 import { getCodeIndex } from '@/sync/view/codeIndexCache';
 
 import { MatchChooserSheet } from './MatchChooserSheet';
@@ -41,8 +41,6 @@ export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScan
   const reportDetection = useDetectionReporter();
   const [unregisteredCode, setUnregisteredCode] = useState<string | null>(null);
   const [ambiguousScan, setAmbiguousScan] = useState<{ matches: CodeMatch[]; isTyped: boolean } | null>(null);
-
-  useEffect(() => void loadSoundPlayers(), []);
 
   function handleMatch(match: CodeMatch, isTyped: boolean): void {
     playFeedback(onMatch(match));

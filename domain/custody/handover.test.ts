@@ -172,6 +172,18 @@ describe('a deferred decision', () => {
     expect(syncDecision('crew', claim, [tools[1]]).error.code).toBe('handover_failed');
   });
 
+  test('wins over a cancellation that reaches the server after the transfer', () => {
+    const { claim, syncSender } = confirmOffline();
+    syncDecision('crew', claim, tools);
+    const lineIds = syncSender()
+      .written.listRecords('transferLines')
+      .map(({ id }) => id);
+    expect(company.tryOperation('foreman', 'cancelTransferLines', { lineIds }).error).toMatchObject({
+      code: 'changed_by_someone_else',
+      params: { userName: 'Alex Crew' },
+    });
+  });
+
   test('is not applied once its author is disabled', () => {
     const { claim, syncSender } = confirmOffline('main-warehouse');
     syncDecision('warehouse', claim, tools);

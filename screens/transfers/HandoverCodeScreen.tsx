@@ -37,11 +37,13 @@ export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverC
   const codeIndex = advanceCount % codes.length;
   const code = codes[codeIndex];
   const hasPages = codes.length > 1;
-  const pageText = hasPages ? ` · ${t('handover.page', { number: codeIndex + 1, total: codes.length })}` : '';
+  const subtitle = hasPages
+    ? t('handover.page', { number: codeIndex + 1, total: codes.length })
+    : t('transfers.toolCount', { count: pendingLines.length });
   return (
     <Screen
       title={t('handover.title')}
-      subtitle={code && t('transfers.toolCount', { count: pendingLines.length }) + pageText}
+      subtitle={code && subtitle}
       footer={
         <Grid>
           <Button

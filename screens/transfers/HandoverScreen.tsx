@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/screens/routes';
 
 import { CustodyButton } from './CustodyButton';
 import { RejectSheet } from './RejectSheet';
+import { RejectAllButton } from './transferButtons';
 import { TransferDetail } from './TransferDetailScreen';
 import { TransferLineCard, type LineSummary } from './TransferLineCard';
 import { TransferParties } from './TransferParties';
@@ -39,7 +40,7 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   );
   const decisions = useRecordSelector((view) => listWaitingDecisions(view, { transferId }));
   const [decideHandover] = useOperation('decideHandover');
-  const [toolIdToReject, setToolIdToReject] = useState<string | null>(null);
+  const [toolIdsToReject, setToolIdsToReject] = useState<string[] | null>(null);
   const lines = toolIds.map((toolId) => summarizeLine(toolId, decisions));
   const undecidedToolIds = lines.filter((line) => line.state === 'pending').map((line) => line.toolId);
 
@@ -81,13 +82,18 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
           <CardList
             data={lines}
             ListHeaderComponent={header}
+            ListFooterComponent={
+              undecidedToolIds.length > 1 ? (
+                <RejectAllButton onPress={() => setToolIdsToReject(undecidedToolIds)} />
+              ) : null
+            }
             renderItem={({ item: line }) => (
               <TransferLineCard
                 line={line}
                 decision={
                   line.state === 'pending' && {
                     onAccept: () => acceptTools([line.toolId]),
-                    onReject: () => setToolIdToReject(line.toolId),
+                    onReject: () => setToolIdsToReject([line.toolId]),
                   }
                 }
               />
@@ -95,13 +101,13 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
           />
         </Screen>
       )}
-      {toolIdToReject && (
+      {toolIdsToReject && (
         <RejectSheet
-          toolId={toolIdToReject}
+          toolIds={toolIdsToReject}
           onReject={(rejectReason, options) =>
-            decideHandover({ claim, toolIds: [toolIdToReject], rejectReason }, options)
+            decideHandover({ claim, toolIds: toolIdsToReject, rejectReason }, options)
           }
-          onClose={() => setToolIdToReject(null)}
+          onClose={() => setToolIdsToReject(null)}
         />
       )}
     </>

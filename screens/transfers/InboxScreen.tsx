@@ -57,7 +57,7 @@ export function InboxScreen() {
         return (
           <TransferLineCard
             line={row.line}
-            decision={{ onAccept: () => acceptLines([row.line]), onReject: () => startRejection(row.line) }}
+            decision={{ onAccept: () => acceptLines([row.line]), onReject: () => startRejection([row.line]) }}
           />
         );
       case 'waiting':

@@ -7,25 +7,26 @@ import { useRecord } from '@/hooks/data/useRecords';
 import type { Submission } from '@/sync/Submitter';
 
 interface RejectSheetProps {
-  toolId: string;
+  toolIds: readonly string[];
   /** Resolves to null after a refusal, which keeps the sheet open with its text. */
   onReject(reason: RejectReason, options: { successText: string }): Promise<Submission | null>;
   onClose(): void;
 }
 
-export function RejectSheet({ toolId, onReject, onClose }: RejectSheetProps) {
+export function RejectSheet({ toolIds, onReject, onClose }: RejectSheetProps) {
   const { t } = useTranslation();
-  const tool = useRecord('tools', toolId);
+  const count = toolIds.length;
+  const tool = useRecord('tools', count === 1 ? toolIds[0] : null);
 
   async function confirmRejection(reason: RejectReason): Promise<void> {
-    if (await onReject(reason, { successText: t('transfers.results.rejected') })) onClose();
+    if (await onReject(reason, { successText: t('transfers.results.rejected', { count }) })) onClose();
   }
 
   return (
     <ReasonSheet
-      title={t('transfers.rejectTitle')}
-      subtitle={tool && `${tool.name} · ${tool.assetNo}`}
-      confirmLabel={t('transfers.confirmReject')}
+      title={t('transfers.rejectTitle', { count })}
+      subtitle={tool ? `${tool.name} · ${tool.assetNo}` : t('transfers.toolCount', { count })}
+      confirmLabel={t('transfers.confirmReject', { count })}
       schema={rejectReasonSchema}
       reasonCodes={REJECT_REASON_CODES}
       onConfirm={confirmRejection}

@@ -57,7 +57,7 @@ export function ToolCustodyActions({ tool }: { tool: Tool }) {
     checkIn: () => startWarehouseAction('checkIn'),
     request: () => requestTool({ toolId: tool.id }, { successText: t('transfers.results.requested') }),
     accept: () => line && acceptLines([line]),
-    reject: () => line && startRejection(line),
+    reject: () => line && startRejection([line]),
     cancel: () => line && startCancellation([line]),
     undo: () => line && undoLines([line]),
   };

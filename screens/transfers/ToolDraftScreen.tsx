@@ -4,15 +4,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { StatusPill } from '@/components/cards/StatusPill';
 import { ToolListCard } from '@/components/cards/ToolListCard';
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { colors } from '@/components/theme/tokens';
@@ -104,20 +105,12 @@ export function ToolDraftScreen({
     <Screen
       title={title}
       subtitle={rows.length > 0 ? t('transfers.toolCount', { count: rows.length }) : undefined}
-      headerActions={
-        rows.length > 0 && (
-          <>
-            <IconButton
-              variant="onBrand"
-              icon={Trash}
-              label={t('transfers.batch.clear')}
-              onPress={clearDraft}
-            />
-            <IconButton variant="onBrand" {...pickProps} />
-          </>
-        )
+      footer={
+        <Row style={styles.footer}>
+          {rows.length > 0 && <IconButton {...pickProps} />}
+          <Column isFlexible>{renderFooter(readyRows.map((row) => row.tool))}</Column>
+        </Row>
       }
-      footer={renderFooter(readyRows.map((row) => row.tool))}
       isScrollable={false}
     >
       <RecordScanner
@@ -132,8 +125,9 @@ export function ToolDraftScreen({
         renderItem={({ item: { tool, errorCode } }) => (
           <ToolListCard
             tool={tool}
-            pills={
-              errorCode && <StatusPill tone="danger" label={formatFailure(t, createFailure(errorCode))} />
+            pills={null}
+            footer={
+              errorCode && <Notice tone="danger" message={formatFailure(t, createFailure(errorCode))} />
             }
             trailing={
               <IconButton
@@ -145,6 +139,11 @@ export function ToolDraftScreen({
             }
           />
         )}
+        ListFooterComponent={
+          rows.length > 1 ? (
+            <Button variant="text" icon={Trash} label={t('transfers.batch.clear')} onPress={clearDraft} />
+          ) : null
+        }
         ListEmptyComponent={
           <Column>
             <AppText color={colors.secondaryText} isCentered>
@@ -168,3 +167,5 @@ export function ToolDraftScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { alignItems: 'stretch' } });

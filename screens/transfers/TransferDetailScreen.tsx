@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/screens/routes';
 
 import { CustodyButton } from './CustodyButton';
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
-import { ScanToCheckButton, ShowCodeButton } from './transferButtons';
+import { RejectAllButton, ScanToCheckButton, ShowCodeButton } from './transferButtons';
 import { TransferLineCard } from './TransferLineCard';
 import { TransferParties } from './TransferParties';
 import { useLineActions } from './useLineActions';
@@ -74,6 +74,11 @@ function TransferLines({ group }: { group: TransferGroup }) {
     >
       <CardList
         data={group.lines}
+        ListFooterComponent={
+          canDecide && pendingLines.length > 1 ? (
+            <RejectAllButton onPress={() => startRejection(pendingLines)} />
+          ) : null
+        }
         ListHeaderComponent={<TransferParties transfer={group} />}
         renderItem={({ item: line }) => (
           <TransferLineCard
@@ -82,7 +87,7 @@ function TransferLines({ group }: { group: TransferGroup }) {
               canDecide &&
               line.state === 'pending' && {
                 onAccept: () => acceptLines([line]),
-                onReject: () => startRejection(line),
+                onReject: () => startRejection([line]),
               }
             }
             reversal={getReversal(line)}

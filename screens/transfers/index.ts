@@ -1,6 +1,6 @@
 import { FIELD_ROLES } from '@/domain/people/roles';
 import type { AreaModule } from '@/screens/AreaModule';
-import { CodeIndexBuilder } from '@/screens/scan/CodeIndexBuilder';
+import { ScannerPreloader } from '@/screens/scan/ScannerPreloader';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
 
 import { CheckInScreen } from './CheckInScreen';
@@ -50,5 +50,5 @@ export const transferArea: AreaModule<TransferRoutes> = {
     { order: 10, Component: PendingAcceptancesSection, roles: FIELD_ROLES },
     { order: 22, Component: PendingReturnsSection, roles: ['warehouse'] },
   ],
-  backgroundComponents: [CodeIndexBuilder],
+  backgroundComponents: [ScannerPreloader],
 };

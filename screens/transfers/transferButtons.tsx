@@ -2,8 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/forms/Button';
+import { spacing } from '@/components/theme/tokens';
+
+import { CustodyButton } from './CustodyButton';
 
 export function ScanToCheckButton() {
   const { t } = useTranslation();
@@ -31,3 +35,21 @@ export function ShowCodeButton({ transferId, isCompact }: { transferId: string; 
     />
   );
 }
+
+/** Follows the last tool of a transfer, away from Accept all in the footer. */
+export function RejectAllButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.listFooter}>
+      <CustodyButton
+        action="reject"
+        variant="danger"
+        isCompact
+        label={t('inbox.rejectAll')}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ listFooter: { paddingTop: spacing.gutter } });

@@ -23,7 +23,7 @@ export function useLineActions() {
   const [submitReject] = useOperation('rejectTransferLines');
   const [submitCancel] = useOperation('cancelTransferLines');
   const [submitUndo] = useOperation('undoTransferLines');
-  const [lineToReject, setLineToReject] = useState<TransferLine | null>(null);
+  const [linesToReject, setLinesToReject] = useState<readonly TransferLine[] | null>(null);
   const [linesToCancel, setLinesToCancel] = useState<readonly TransferLine[] | null>(null);
 
   /** Resolves to whether the decision was stored. An inbox can hold more lines than one operation takes. */
@@ -40,11 +40,11 @@ export function useLineActions() {
 
   const actionSheets = (
     <>
-      {lineToReject && (
+      {linesToReject && (
         <RejectSheet
-          toolId={lineToReject.toolId}
-          onReject={(reason, options) => submitReject({ lineIds: [lineToReject.id], ...reason }, options)}
-          onClose={() => setLineToReject(null)}
+          toolIds={linesToReject.map((line) => line.toolId)}
+          onReject={(reason, options) => submitReject({ ...toPayload(linesToReject), ...reason }, options)}
+          onClose={() => setLinesToReject(null)}
         />
       )}
       {linesToCancel && (
@@ -68,7 +68,7 @@ export function useLineActions() {
   return {
     actionSheets,
     acceptLines,
-    startRejection: setLineToReject,
+    startRejection: setLinesToReject,
     startCancellation: setLinesToCancel,
     undoLines: (lines: readonly TransferLine[]) =>
       submitUndo(toPayload(lines), { successText: t('transfers.results.undone') }),

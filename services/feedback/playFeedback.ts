@@ -17,7 +17,7 @@ const FEEDBACK = {
 
 export type FeedbackKind = keyof typeof FEEDBACK;
 
-/** Loads the sounds, once per process. A screen calls it on mount, so that its first sound is not late. */
+/** Loads the sounds, once per process. Call it ahead of time, so that the first sound is not late. */
 export const loadSoundPlayers = once(() => {
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
   return mapValues(FEEDBACK, ({ sound }) => createAudioPlayer(sound, { keepAudioSessionActive: true }));

@@ -8,7 +8,7 @@ import { showImage, showLabel } from './support/camera';
 import { expectStoredCustody, openInbox, rejectTool } from './support/custody';
 import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
 
-/** A browser fetches the decoder and the sounds on first use, whereas a phone has them installed. */
+/** A browser fetches the decoder on first use, whereas a phone has it installed. */
 async function openLoadedScanner(page) {
   await page.getByRole('tab', { name: 'Scan' }).click();
   await showLabel(page, 'unknown');
@@ -28,9 +28,10 @@ for (const [firstPhone, toolCount] of [
       times(toolCount, () => addTool(builder, { holderUserId: 'crew' })),
     );
     const toolIds = company.listRecords('tools').map((tool) => tool.id);
-    const [sender, receiver] = await Promise.all(
-      ['crew', 'foreman'].map((userId) => openPhone({ company, userId })),
-    );
+    const [sender, receiver] = await Promise.all([
+      openPhone({ company, userId: 'crew', permissions: [] }),
+      openPhone({ company, userId: 'foreman' }),
+    ]);
     await openRoute(sender, 'Transfer', { toolIds, toUserId: 'foreman' });
     await openLoadedScanner(receiver);
     await Promise.all([sender, receiver].map((page) => page.context().setOffline(true)));

@@ -57,6 +57,14 @@ test('the camera reads each symbology, and handles shared, unknown and badge cod
   await expect(findText(page, 'Scan badges inside a transfer')).toBeVisible();
   await findButton(page, 'Start a transfer').click();
   await expect(findButton(page, 'To: Alex Crew')).toBeVisible();
+
+  await test.step('the scan line stops under reduced motion', async () => {
+    await expect(page.getByTestId('scan-line')).not.toHaveCSS('animation-name', 'none');
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.reload();
+    await page.getByRole('tab', { name: 'Scan' }).click();
+    await expect(page.getByTestId('scan-line')).toHaveCSS('animation-name', 'none');
+  });
 });
 
 test('with the camera denied, manual entry and a handheld scanner still work', async ({ openPhone }) => {
