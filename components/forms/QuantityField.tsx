@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { AppText } from '@/components/layout/AppText';
 import { Column, Row } from '@/components/layout/Stack';
-import { colors, radii } from '@/components/theme/tokens';
+import { colors, radii, spacing } from '@/components/theme/tokens';
 import { addQuantities, parseQuantity } from '@/domain/materials/quantity';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -40,7 +41,7 @@ export function FormQuantityField<Values extends FieldValues, Output>({
     <FieldFrame {...fieldProps} error={fieldState.error?.message}>
       <Row gap="sm" style={styles.controls}>
         <IconButton icon={Minus} label={t('materials.decrease')} onPress={() => stepQuantity(-1)} />
-        <Column isFlexible>
+        <Column isFlexible style={styles.inputFrame}>
           <TextInput
             ref={ref}
             mode="outlined"
@@ -52,10 +53,13 @@ export function FormQuantityField<Values extends FieldValues, Output>({
             onChangeText={onChange}
             onBlur={onBlur}
             error={fieldState.invalid}
-            right={unit ? <TextInput.Affix text={unit} textStyle={styles.unit} /> : undefined}
             outlineStyle={styles.outline}
             style={styles.input}
           />
+          {/* Paper's affix is hidden while the input is empty, which is when the unit matters most. */}
+          <AppText color={colors.secondaryText} numberOfLines={1} style={styles.unit}>
+            {unit}
+          </AppText>
         </Column>
         <IconButton icon={Plus} label={t('materials.increase')} onPress={() => stepQuantity(1)} />
       </Row>
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
   controls: { alignItems: 'stretch' },
   outline: { borderRadius: radii.card },
   input: { fontSize: 22, fontWeight: '700' },
-  unit: { fontSize: 16, fontWeight: '400', color: colors.secondaryText },
+  inputFrame: { justifyContent: 'center' },
+  unit: { position: 'absolute', right: spacing.gutter, maxWidth: '35%', pointerEvents: 'none' },
 });

@@ -46,9 +46,12 @@ describe.each([
   });
 });
 
-test.each(['2027-02-29', '2027-13-01', '0027-01-01', '01/02/2027', '2027-01-01T00:00'])('refuses the date %s', (date) => {
-  expect(calendarDateSchema.safeParse(date).success).toBe(false);
-});
+test.each(['2027-02-29', '2027-13-01', '0027-01-01', '01/02/2027', '2027-01-01T00:00'])(
+  'refuses the date %s',
+  (date) => {
+    expect(calendarDateSchema.safeParse(date).success).toBe(false);
+  },
+);
 
 describe('the cards of one person', () => {
   const EXPIRED = { expiresOn: '2027-03-09' };
@@ -62,7 +65,12 @@ describe('the cards of one person', () => {
     ['a rejected card', [{ state: 'rejected' }], 'absent', [0]],
     ['a rejected card, submitted again', [{ state: 'rejected' }, { state: 'pending' }], 'unverified', [1]],
     ['an expired card', [EXPIRED], 'expired', [0]],
-    ['an expired card with a pending renewal', [EXPIRED, { ...RENEWED, state: 'pending' }], 'expired', [0, 1]],
+    [
+      'an expired card with a pending renewal',
+      [EXPIRED, { ...RENEWED, state: 'pending' }],
+      'expired',
+      [0, 1],
+    ],
     ['an expired card with a verified renewal', [EXPIRED, RENEWED], undefined, [1]],
     ['a renewal that was verified before the old card', [RENEWED, EXPIRED], undefined, [0]],
   ])('%s', (_title, cardFields, expectedCause, currentIndexes) => {

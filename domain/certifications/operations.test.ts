@@ -12,7 +12,11 @@ beforeEach(() => {
 });
 
 test('a submitted card is pending and its submitter’s, whatever else the payload says', () => {
-  const written = company.runOperation('crew', 'submitCertification', { ...CARD, userId: 'crew-2', state: 'verified' });
+  const written = company.runOperation('crew', 'submitCertification', {
+    ...CARD,
+    userId: 'crew-2',
+    state: 'verified',
+  });
   expect(written.listRecords('certifications')).toMatchObject([{ userId: 'crew', state: 'pending' }]);
   expect(written.listRecords('notifications').map(({ userId }) => userId)).toEqual(['manager', 'manager-2']);
 });
@@ -33,7 +37,10 @@ test('a rejection needs a reason, tells it to the owner, and is final', () => {
   const payload = { certificationId, reasonCode: 'other', note: ' ' };
   expect(company.tryOperation('manager', 'rejectCertification', payload).error.code).toBe('invalid_payload');
 
-  const written = company.runOperation('manager', 'rejectCertification', { ...payload, note: 'Back side only' });
+  const written = company.runOperation('manager', 'rejectCertification', {
+    ...payload,
+    note: 'Back side only',
+  });
   expect(written.listRecords('notifications')).toMatchObject([
     { userId: 'crew', kind: 'certification_rejected', params: { note: 'Back side only' } },
   ]);

@@ -20,7 +20,9 @@ function syncEvents(events) {
       countStock: { lines: [{ binId: bin.id, countedQty: qty, seenChangedAt: bin.changedAt }] },
     };
     const op = `${kind}Stock`;
-    const result = company.tryOperation('warehouse', op, payloads[op], { occurredAt: startTime + minute * MINUTE_MS });
+    const result = company.tryOperation('warehouse', op, payloads[op], {
+      occurredAt: startTime + minute * MINUTE_MS,
+    });
     expect(result.error).toBeNull();
   }
   return { company, balance: company.getRecord('bins', bin.id).balance };
@@ -82,6 +84,9 @@ test('each bin is the truth at the time it was counted, not at the submission', 
     ],
   });
   expect(company.listRecords('bins').map((bin) => bin.balance)).toEqual([7, 8]);
-  expect(written.listRecords('counts').map((count) => count.placeId)).toEqual(['main-warehouse', 'tool-crib']);
+  expect(written.listRecords('counts').map((count) => count.placeId)).toEqual([
+    'main-warehouse',
+    'tool-crib',
+  ]);
   expect(written.listRecords('reorders')).toMatchObject([{ itemId: bins[1].itemId }]);
 });

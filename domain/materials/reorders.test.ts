@@ -94,7 +94,9 @@ test('receives a delivery whose reorder someone else discarded', () => {
 
 test('refuses to order twice or to edit a closed reorder', () => {
   const payload = { reorderId: addOrder(10).id, qty: 30 };
-  expect(company.tryOperation('warehouse-2', 'markReorderOrdered', payload).error.code).toBe('reorder_already_ordered');
+  expect(company.tryOperation('warehouse-2', 'markReorderOrdered', payload).error.code).toBe(
+    'reorder_already_ordered',
+  );
   company.runOperation('warehouse', 'discardReorder', payload);
   expect(company.tryOperation('warehouse-2', 'setReorderQty', payload).error.code).toBe('reorder_closed');
 });

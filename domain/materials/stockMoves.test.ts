@@ -79,7 +79,11 @@ describe('moveStock', () => {
     const source = addBin(company);
     const destination = addBin(company, { itemId: source.itemId, placeId: 'crew-van', balance: 0 });
     company.runOperation('crew', 'takeStock', createTakePayload(source, 7));
-    company.runOperation('warehouse', 'moveStock', { from: toStockSource(source), to: toBinReference(destination), qty: 5 });
+    company.runOperation('warehouse', 'moveStock', {
+      from: toStockSource(source),
+      to: toBinReference(destination),
+      qty: 5,
+    });
     expect([reloadBin(source).balance, reloadBin(destination).balance]).toEqual([0, 3]);
   });
 
@@ -93,9 +97,15 @@ describe('moveStock', () => {
 
   test('refuses the same bin, a bin of another item and a label in use', () => {
     const source = addBin(company);
-    const destinations = [toBinReference(source), toBinReference(addBin(company)), { placeId: 'jobsite', qrCode: source.qrCode }];
+    const destinations = [
+      toBinReference(source),
+      toBinReference(addBin(company)),
+      { placeId: 'jobsite', qrCode: source.qrCode },
+    ];
     const codes = destinations.map(
-      (to) => company.tryOperation('warehouse', 'moveStock', { from: toStockSource(source), to, qty: 1 }).error.code,
+      (to) =>
+        company.tryOperation('warehouse', 'moveStock', { from: toStockSource(source), to, qty: 1 }).error
+          .code,
     );
     expect(codes).toEqual(['same_bin', 'bin_holds_other_item', 'code_taken']);
   });

@@ -28,7 +28,9 @@ test('the first to start an unassigned task gets it', () => {
 test('blocking needs a reason, tells the foreman, and resuming clears it', () => {
   const taskId = addTask(company, { assigneeId: 'crew' }).id;
   expect(getErrorCode('crew', 'blockTask', { taskId })).toBe('invalid_payload');
-  expect(getErrorCode('crew', 'blockTask', { taskId, reasonCode: 'other', note: ' ' })).toBe('invalid_payload');
+  expect(getErrorCode('crew', 'blockTask', { taskId, reasonCode: 'other', note: ' ' })).toBe(
+    'invalid_payload',
+  );
 
   const reason = { reasonCode: 'no_access', note: 'Room is locked' };
   const written = company.runOperation('crew', 'blockTask', { taskId, ...reason });
@@ -44,14 +46,20 @@ test('a late Start or Block does not undo a completion, and Reopen does', () => 
   company.runOperation('foreman', 'completeTask', { taskId });
   expect(getErrorCode('crew', 'startTask', { taskId })).toBe('task_done');
   expect(getErrorCode('crew', 'blockTask', { taskId, reasonCode: 'no_access' })).toBe('task_done');
-  expect(company.runOperation('crew', 'reopenTask', { taskId }).getRecord('tasks', taskId).status).toBe('open');
+  expect(company.runOperation('crew', 'reopenTask', { taskId }).getRecord('tasks', taskId).status).toBe(
+    'open',
+  );
 });
 
 test('an edit keeps the fields that it omits, and notifies only a new assignee', () => {
   const task = addTask(company, { requiredCertTypes: ['OSHA 10'] });
   company.runOperation('foreman', 'updateTask', { taskId: task.id, assigneeId: 'crew' });
   company.runOperation('foreman-2', 'updateTask', { taskId: task.id, title: 'Mount panel LP-2' });
-  expect(company.getRecord('tasks', task.id)).toEqual({ ...task, assigneeId: 'crew', title: 'Mount panel LP-2' });
+  expect(company.getRecord('tasks', task.id)).toEqual({
+    ...task,
+    assigneeId: 'crew',
+    title: 'Mount panel LP-2',
+  });
   expect(company.listRecords('notifications')).toMatchObject([{ userId: 'crew', kind: 'task_assigned' }]);
 });
 
@@ -72,7 +80,9 @@ test('a comment is its submitter’s, whatever else the payload says', () => {
 
 test('a task holds 20 photos', () => {
   const taskId = addTask(company).id;
-  const codes = range(21).map((index) => getErrorCode('foreman', 'addTaskPhotos', { taskId, photoIds: [`p${index}`] }));
+  const codes = range(21).map((index) =>
+    getErrorCode('foreman', 'addTaskPhotos', { taskId, photoIds: [`p${index}`] }),
+  );
   expect(codes.indexOf('too_many_task_photos')).toBe(20);
 });
 
@@ -80,7 +90,9 @@ test('the demo refuses a new title and a block note', () => {
   const taskId = addTask(company).id;
   company.updateRecord('companies', company.companyId, { isDemo: true });
   expect(getErrorCode('foreman', 'updateTask', { taskId, title: 'Text' })).toBe('demo_restricted');
-  expect(getErrorCode('foreman', 'blockTask', { taskId, reasonCode: 'other', note: 'Text' })).toBe('demo_restricted');
+  expect(getErrorCode('foreman', 'blockTask', { taskId, reasonCode: 'other', note: 'Text' })).toBe(
+    'demo_restricted',
+  );
 });
 
 test('a sheet can be deleted only when its tasks are done', () => {
@@ -91,8 +103,13 @@ test('a sheet can be deleted only when its tasks are done', () => {
 });
 
 test('a sheet shows its old image until the replacement is uploaded', () => {
-  const { id } = company.updateRecord('planSheets', addPlanSheet(company).id, { imageUrl: 'media:/planSheets/a/old' });
-  company.runOperation('manager', 'updatePlanSheet', { sheetId: id, image: { photoId: 'new', width: 8, height: 6 } });
+  const { id } = company.updateRecord('planSheets', addPlanSheet(company).id, {
+    imageUrl: 'media:/planSheets/a/old',
+  });
+  company.runOperation('manager', 'updatePlanSheet', {
+    sheetId: id,
+    image: { photoId: 'new', width: 8, height: 6 },
+  });
   expect(getSheetImage(company.getRecord('planSheets', id)).photoId).toBe('old');
 });
 

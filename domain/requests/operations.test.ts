@@ -29,11 +29,16 @@ test('the first answer wins, and a declined request cannot be fulfilled', () => 
   company.runOperation('manager', 'answerRequest', { requestId, state: 'declined', answer: 'None left' });
   const answer = company.tryOperation('warehouse', 'answerRequest', { requestId, state: 'approved' });
   expect(answer.error.code).toBe('request_already_answered');
-  expect(company.tryOperation('warehouse', 'fulfillRequest', { requestId }).error.code).toBe('request_not_approved');
+  expect(company.tryOperation('warehouse', 'fulfillRequest', { requestId }).error.code).toBe(
+    'request_not_approved',
+  );
 });
 
 test.each(['partly', 'declined'])('the decision %s needs an answer', (state) => {
-  const result = company.tryOperation('warehouse', 'answerRequest', { requestId: addRequest(company).id, state });
+  const result = company.tryOperation('warehouse', 'answerRequest', {
+    requestId: addRequest(company).id,
+    state,
+  });
   expect(result.error).toEqual({ code: 'invalid_payload', params: { field: 'answer' } });
 });
 
@@ -49,7 +54,9 @@ test.each([
 
 test('the demo accepts only a category that a tool has', () => {
   company.updateRecord('companies', company.companyId, { isDemo: true });
-  expect(company.tryOperation('foreman', 'submitRequest', createRequestPayload()).error.code).toBe('demo_restricted');
+  expect(company.tryOperation('foreman', 'submitRequest', createRequestPayload()).error.code).toBe(
+    'demo_restricted',
+  );
   addTool(company, { category: 'Drills' });
   expect(company.tryOperation('foreman', 'submitRequest', createRequestPayload()).error).toBeNull();
 });
@@ -60,7 +67,9 @@ test('lists open requests first, by needed-by date, and to a foreman only their 
   );
   company.runOperation('manager', 'answerRequest', { requestId: closedId, state: 'declined', answer: 'No' });
   const listIds = (userId) =>
-    listUserRequests(company.listRecords('equipmentRequests'), company.getRecord('users', userId)).map(({ id }) => id);
+    listUserRequests(company.listRecords('equipmentRequests'), company.getRecord('users', userId)).map(
+      ({ id }) => id,
+    );
   expect(listIds('warehouse')).toEqual([soonerId, laterId, closedId]);
   expect(listIds('foreman-2')).toEqual([]);
 });

@@ -1,12 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RecordScanner, type ScanOutcome } from '@/components/scanner/RecordScanner';
+import { RecordScanner, type ScanMessage, type ScanOutcome } from '@/components/scanner/RecordScanner';
 import { radii } from '@/components/theme/tokens';
 import type { CodeMatch } from '@/domain/codes';
 import type { Bin } from '@/domain/materials/types';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
 
 interface BinScannerProps {
   hint: string;
@@ -20,20 +20,21 @@ interface BinScannerProps {
 export function BinScanner({ getRefusal, onBin, ...scannerProps }: BinScannerProps) {
   const { t } = useTranslation();
   const view = useRecordView();
-  const pushToast = useToaster();
+  const [message, setMessage] = useState<ScanMessage | null>(null);
 
   function handleMatch({ type, id }: CodeMatch): ScanOutcome {
     const bin = type === 'bin' ? view.getRecord('bins', id) : undefined;
     const refusal = bin && getRefusal?.(bin);
     if (!bin || refusal) {
-      pushToast({ tone: 'warning', text: refusal ?? t('materials.notABin') });
+      setMessage({ outcome: 'refused', text: refusal ?? t('materials.notABin') });
       return 'refused';
     }
+    setMessage(null);
     onBin(bin);
     return 'added';
   }
 
-  return <RecordScanner {...scannerProps} style={styles.scanner} onMatch={handleMatch} />;
+  return <RecordScanner {...scannerProps} message={message} style={styles.scanner} onMatch={handleMatch} />;
 }
 
 const styles = StyleSheet.create({

@@ -122,7 +122,6 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
           options={projectOptions}
         />
       )}
-      {hasRole(user, 'warehouse') && <WarehouseActions bin={bin} />}
       <RowGroup>
         <DetailRow
           icon={Boxes}
@@ -131,6 +130,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
           onPress={() => navigation.navigate('Item', { itemId: item.id })}
         />
       </RowGroup>
+      {hasRole(user, 'warehouse') && <WarehouseActions bin={bin} />}
       <RecentMoves binId={bin.id} item={item} />
       {discardSheet}
     </Screen>

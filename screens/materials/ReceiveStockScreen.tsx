@@ -10,7 +10,7 @@ import { RowGroup } from '@/components/cards/Card';
 import { SwitchRow } from '@/components/cards/MenuRow';
 import { Button } from '@/components/forms/Button';
 import { FormQuantityField } from '@/components/forms/QuantityField';
-import { FormSelectField } from '@/components/forms/SelectField';
+import { FormSelectField, SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { Screen } from '@/components/layout/Screen';
@@ -61,6 +61,13 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
   const { discardSheet, allowLeaving } = useDiscardGuard(!!formState.dirtyFields.qty);
   const [receiveStock, isSubmitting] = useOperation('receiveStock');
 
+  function selectItem(id: string): void {
+    setValue('itemId', id, { shouldValidate: true });
+    if (!placeId)
+      setValue('placeId', findMainBin(view, id)?.placeId ?? '', { shouldValidate: formState.isSubmitted });
+    setIsScanning(false);
+  }
+
   function selectBin(scannedBin: Bin): void {
     setValue('itemId', scannedBin.itemId, { shouldValidate: true });
     setValue('placeId', scannedBin.placeId, { shouldValidate: true });
@@ -107,7 +114,13 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
           onPress={() => setIsScanning(true)}
         />
       )}
-      <FormSelectField control={control} name="itemId" label={t('materials.item')} options={itemOptions} />
+      <SelectField
+        label={t('materials.item')}
+        options={itemOptions}
+        value={itemId}
+        error={formState.errors.itemId?.message}
+        onChange={selectItem}
+      />
       <FormQuantityField control={control} name="qty" label={t('materials.quantity')} unit={item?.unit} />
       <FormSelectField
         control={control}

@@ -24,15 +24,14 @@ function MoveCard({ move, binId, item }: RecentMovesProps & { move: StockMove })
   const { t } = useTranslation();
   const user = useRecord('users', move.userId);
   const project = useRecord('projects', move.projectId);
+  const actorText = [user?.displayName, project?.name].filter(Boolean).join(' · ');
   const isInflow = move.toBinId === binId;
   return (
     <ListCard
       icon={isInflow ? ArrowDownToLine : ArrowUpFromLine}
       tone={isInflow ? 'success' : 'neutral'}
       title={`${t(`materials.moveKinds.${move.kind}`)} ${isInflow ? '+' : '−'}${formatAmount(move.qty, item)}`}
-      subtitle={[user?.displayName, project?.name, formatDateTime(t, move.occurredAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={`${actorText}\n${formatDateTime(t, move.occurredAt)}`}
       pills={
         move.adjustFlag && (
           <StatusPill

@@ -17,6 +17,7 @@ import type { Quantity, Reorder } from '@/domain/materials/types';
 import { hasRole } from '@/domain/people/roles';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { ScreenProps } from '@/screens/routes';
 
 import { QuantitySheet } from './QuantitySheet';
@@ -36,6 +37,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const [setReorderQty] = useOperation('setReorderQty');
   const [markOrdered] = useOperation('markReorderOrdered');
   const [discardReorder] = useOperation('discardReorder');
+  const runOnce = useDoubleTapGuard();
   const closeSheet = () => setSheet(null);
 
   async function saveQuantity(reorderId: string, qty: Quantity): Promise<void> {
@@ -65,7 +67,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
             label={t(isDraft ? 'reorders.markOrdered' : 'materials.receive')}
             onPress={() =>
               isDraft
-                ? markOrdered({ reorderId, qty }, { successText: t('reorders.markedOrdered') })
+                ? runOnce(() => markOrdered({ reorderId, qty }, { successText: t('reorders.markedOrdered') }))
                 : navigation.navigate('ReceiveStock', { itemId })
             }
           />

@@ -4,7 +4,14 @@ import { expect, test } from 'vitest';
 import { createRandom } from '@/tests/support/random';
 
 import { clusterPins, isNearFrame, PIN_SIZE } from './pinClusters';
-import { createPlanLayout, MAX_ZOOM, panViewport, toFramePoint, toSheetPoint, zoomViewport } from './planGeometry';
+import {
+  createPlanLayout,
+  MAX_ZOOM,
+  panViewport,
+  toFramePoint,
+  toSheetPoint,
+  zoomViewport,
+} from './planGeometry';
 
 const LAYOUT = createPlanLayout({ width: 416, height: 600 }, { width: 2000, height: 1000 });
 const FITTED = { x: 0.5, y: 0.5, zoom: 1 };
@@ -18,11 +25,18 @@ test.each([1.5, 4, 100])('a pinch by %d keeps the point under the fingers', (fac
   const focalPoint = { x: 108, y: 350 };
   const zoomed = zoomViewport(LAYOUT, FITTED, factor, focalPoint);
   expect(zoomed.zoom).toBe(Math.min(factor, MAX_ZOOM));
-  expect(toSheetPoint(LAYOUT, zoomed, focalPoint)).toEqual({ x: expect.closeTo(0.25, 9), y: expect.closeTo(0.75, 9) });
+  expect(toSheetPoint(LAYOUT, zoomed, focalPoint)).toEqual({
+    x: expect.closeTo(0.25, 9),
+    y: expect.closeTo(0.75, 9),
+  });
 });
 
 test('a pan follows the finger and stops at the edge of the sheet', () => {
-  expect(panViewport(LAYOUT, { ...FITTED, zoom: 2 }, { x: 200, y: -9000 })).toEqual({ x: 0.25, y: 1, zoom: 2 });
+  expect(panViewport(LAYOUT, { ...FITTED, zoom: 2 }, { x: 200, y: -9000 })).toEqual({
+    x: 0.25,
+    y: 1,
+    zoom: 2,
+  });
 });
 
 test.each([1, 3, MAX_ZOOM])('1,000 pins at zoom %d are all reachable, and few are mounted', (zoom) => {
@@ -32,7 +46,10 @@ test.each([1, 3, MAX_ZOOM])('1,000 pins at zoom %d are all reachable, and few ar
   const clusters = clusterPins(pins, LAYOUT, zoom);
   const points = clusters.map(([pin]) => toFramePoint(LAYOUT, viewport, pin));
   const overlappingPoints = points.filter((point) =>
-    points.some((other) => other !== point && Math.max(Math.abs(other.x - point.x), Math.abs(other.y - point.y)) < PIN_SIZE),
+    points.some(
+      (other) =>
+        other !== point && Math.max(Math.abs(other.x - point.x), Math.abs(other.y - point.y)) < PIN_SIZE,
+    ),
   );
   expect(new Set(clusters.flat()).size).toBe(1000);
   expect(overlappingPoints).toEqual([]);

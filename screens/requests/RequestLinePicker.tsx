@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerSheet } from '@/components/sheets/PickerSheet';
-import { sortByText } from '@/domain/text';
+import { listCategories } from '@/domain/tools/suggestions';
 import { useRecordList } from '@/hooks/data/useRecords';
 import { useItemOptions } from '@/screens/materials/useItems';
 
@@ -20,9 +20,9 @@ export function ItemPicker(pickerProps: LinePickerProps) {
 export function CategoryPicker(pickerProps: LinePickerProps) {
   const { t } = useTranslation();
   const tools = useRecordList('tools');
-  const options = useMemo(() => {
-    const categories = Array.from(new Set(tools.map((tool) => tool.category))).filter(Boolean);
-    return sortByText(categories, String).map((category) => ({ id: category, label: category }));
-  }, [tools]);
+  const options = useMemo(
+    () => listCategories(tools).map((category) => ({ id: category, label: category })),
+    [tools],
+  );
   return <PickerSheet {...pickerProps} title={t('requests.addTools')} options={options} />;
 }

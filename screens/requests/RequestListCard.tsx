@@ -38,15 +38,17 @@ export function RequestListCard({ request }: { request: EquipmentRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useRecord('projects', request.projectId);
-  const lineNames = useRecordSelector((view) =>
-    request.lines.map(({ itemId, category }) => category ?? view.getRecord('items', itemId)?.name),
+  const lineTexts = useRecordSelector((view) =>
+    request.lines.map(
+      ({ itemId, category, qty }) => `${category ?? view.getRecord('items', itemId)?.name} (${qty})`,
+    ),
   );
   const dateText = t('requests.neededByDate', { date: formatCalendarDate(t, request.neededBy) });
   return (
     <ListCard
       icon={ClipboardPen}
       tone={REQUEST_APPEARANCES[request.state].tone}
-      title={lineNames.join(', ')}
+      title={lineTexts.join(', ')}
       subtitle={[project?.name, dateText].filter(Boolean).join('\n')}
       pills={<RequestPills request={request} />}
       onPress={() => navigation.navigate('Request', { requestId: request.id })}

@@ -74,6 +74,11 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
           message={request.answer}
         />
       )}
+      <Section title={t('requests.lines')}>
+        {request.lines.map((line, index) => (
+          <RequestLineCard key={index} line={line} />
+        ))}
+      </Section>
       <RowGroup>
         <DetailRow
           icon={Calendar}
@@ -83,11 +88,6 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
         <DetailRow icon={UserIcon} label={t('requests.requestedBy')} value={requester?.displayName ?? ''} />
         {!!request.note && <DetailRow icon={StickyNote} label={t('common.note')} value={request.note} />}
       </RowGroup>
-      <Section title={t('requests.lines')}>
-        {request.lines.map((line, index) => (
-          <RequestLineCard key={index} line={line} />
-        ))}
-      </Section>
       <AnswerSheet
         key={requestId}
         requestId={requestId}

@@ -23,7 +23,10 @@ test('acceptance 07: a submitted card is pending, then verified and due soon', a
   await expect(findText(crewPage, 'No certifications yet — add your first card')).toBeVisible();
 
   await findButton(crewPage, 'Add card').click();
-  const [chooser] = await Promise.all([crewPage.waitForEvent('filechooser'), findButton(crewPage, 'From library').click()]);
+  const [chooser] = await Promise.all([
+    crewPage.waitForEvent('filechooser'),
+    findButton(crewPage, 'From library').click(),
+  ]);
   await chooser.setFiles('assets/images/icon.png');
   await expect(findButton(crewPage, 'Remove photo 1')).toBeVisible();
   await chooseOption(crewPage, 'Type', 'OSHA 10');
@@ -40,14 +43,23 @@ test('acceptance 07: a submitted card is pending, then verified and due soon', a
   await expect(findText(card, 'Verified')).toBeVisible();
   await expect(findText(card, 'Due soon')).toBeVisible();
   await expect(card).toContainText(`Expires ${formatCalendarDate(getTranslator('en'), expiresOn)}`);
-  expect(await listStoredRecords(company, 'certifications')).toMatchObject([{ state: 'verified', expiresOn }]);
+  expect(await listStoredRecords(company, 'certifications')).toMatchObject([
+    { state: 'verified', expiresOn },
+  ]);
 });
 
-test('inspector mode shows card photos offline and keeps the screen awake until it closes', async ({ openPhone }) => {
+test('inspector mode shows card photos offline and keeps the screen awake until it closes', async ({
+  openPhone,
+}) => {
   const company = await seedTestCompany((builder) => {
     const payload = { type: 'OSHA 10', number: 'EX-104418', expiresOn: null, photoId: 'photo' };
-    const [{ id }] = builder.runOperation('crew', 'submitCertification', payload).listRecords('certifications');
-    builder.attachPhoto({ collection: 'certifications', recordId: id, photoId: 'photo' }, getSampleImage(payload.number, 'crew'));
+    const [{ id }] = builder
+      .runOperation('crew', 'submitCertification', payload)
+      .listRecords('certifications');
+    builder.attachPhoto(
+      { collection: 'certifications', recordId: id, photoId: 'photo' },
+      getSampleImage(payload.number, 'crew'),
+    );
   });
   const page = await openPhone();
   await Promise.all([waitForPhotoDownload(page, 'certifications'), signInAs(page, company, 'crew')]);

@@ -16,20 +16,27 @@ function pollBalance(company, bin) {
 }
 
 test('acceptance 05: falling below the minimum drafts one reorder', async ({ openPhone }) => {
-  const company = await seedTestCompany((builder) => addBin(builder, { balance: 6, minQty: 5, reorderQty: 20 }));
+  const company = await seedTestCompany((builder) =>
+    addBin(builder, { balance: 6, minQty: 5, reorderQty: 20 }),
+  );
   const [bin] = company.listRecords('bins');
   const page = await openPhone({ company, userId: 'warehouse' });
   await expect(findText(page, 'Nothing to reorder')).toBeVisible();
 
   await showLabel(page, getLabelUrl('bin', bin));
-  for (const [qty, expectedBalance] of [['2', 4], ['1', 3]]) {
+  for (const [qty, expectedBalance] of [
+    ['2', 4],
+    ['1', 3],
+  ]) {
     await openRoute(page, 'Scan');
     await takeQuantity(page, qty);
     await expect(findTestId(page, 'balance')).toHaveText(`${expectedBalance} ea`);
     await pollBalance(company, bin).toBe(expectedBalance);
 
     await openRoute(page, 'Tabs');
-    await expect(findTestId(page, /^reorder-/)).toHaveText([new RegExp(`${expectedBalance} ea in stock.*Order 20 ea`)]);
+    await expect(findTestId(page, /^reorder-/)).toHaveText([
+      new RegExp(`${expectedBalance} ea in stock.*Order 20 ea`),
+    ]);
     expect(await listStoredRecords(company, 'reorders')).toMatchObject([{ state: 'draft', qty: 20 }]);
   }
 });
@@ -50,7 +57,11 @@ test('names the cause of a refused quantity, and takes decimals exactly', async 
     await takeQuantity(page, text);
     await expect(findText(page, expectedMessage)).toBeVisible();
   }
-  for (const [text, expectedBalance] of [['0.1', '0.2 gal'], ['0,1', '0.1 gal'], ['.1', '0 gal']]) {
+  for (const [text, expectedBalance] of [
+    ['0.1', '0.2 gal'],
+    ['0,1', '0.1 gal'],
+    ['.1', '0 gal'],
+  ]) {
     await takeQuantity(page, text);
     await expect(findTestId(page, 'balance')).toHaveText(expectedBalance);
     await expect(findTextbox(page, 'Quantity')).toBeEmpty();

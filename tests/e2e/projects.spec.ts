@@ -2,7 +2,13 @@ import { getSampleImage } from '@/functions/demo/sample/sampleValues';
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
 import { addCertification, addPlanSheet, addTask } from '@/tests/support/fieldRecords';
 
-import { chooseOption, findTestId, findTextbox, openMenuItem, waitForPhotoDownload } from './support/fieldSteps';
+import {
+  chooseOption,
+  findTestId,
+  findTextbox,
+  openMenuItem,
+  waitForPhotoDownload,
+} from './support/fieldSteps';
 import { expect, findButton, findText, openRoute, signInAs, test } from './support/fixtures';
 
 function addSheetWithImage(company) {
@@ -15,20 +21,32 @@ function addSheetWithImage(company) {
 /** Returns the position of the pin's tip as fractions of the drawing on screen. */
 async function getPinPosition(page, pin) {
   const [image, box] = [await findTestId(page, 'plan-image').boundingBox(), await pin.boundingBox()];
-  return { x: (box.x + box.width / 2 - image.x) / image.width, y: (box.y + box.height - image.y) / image.height };
+  return {
+    x: (box.x + box.width / 2 - image.x) / image.width,
+    y: (box.y + box.height - image.y) / image.height,
+  };
 }
 
 /** Moves one finger along each of `paths`, given as `[startX, endX]`, at the height `y`. */
 async function dragFingers(page, y, paths) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= 10; step += 1) {
-    const touchPoints = paths.map(([startX, endX], id) => ({ id, y, x: startX + ((endX - startX) * step) / 10 }));
-    await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+    const touchPoints = paths.map(([startX, endX], id) => ({
+      id,
+      y,
+      x: startX + ((endX - startX) * step) / 10,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('acceptance 08: assigning to someone with an expired card warns before saving', async ({ openPhone }) => {
+test('acceptance 08: assigning to someone with an expired card warns before saving', async ({
+  openPhone,
+}) => {
   const company = await seedTestCompany((builder) => {
     addCertification(builder, 'crew', { type: 'Aerial Lift', expiresOn: '2020-01-31' });
     addTask(builder, { requiredCertTypes: ['Aerial Lift'] });
@@ -69,7 +87,12 @@ test('acceptance 09: blocking a task needs a reason, which is then visible', asy
 
 test('a long press adds a pin, which stays on its spot through pinch and pan', async ({ openPhone }) => {
   const company = await seedTestCompany(addSheetWithImage);
-  const page = await openPhone({ company, userId: 'foreman', hasTouch: true, timezoneId: 'Pacific/Kiritimati' });
+  const page = await openPhone({
+    company,
+    userId: 'foreman',
+    hasTouch: true,
+    timezoneId: 'Pacific/Kiritimati',
+  });
   await openMenuItem(page, 'Projects and plans');
   await page.getByRole('button', { name: 'Clinic fit-out' }).click();
   await findButton(page, 'Level 1').click();
@@ -87,11 +110,16 @@ test('a long press adds a pin, which stays on its spot through pinch and pan', a
 
   const pin = findButton(page, 'Set floor box, Open');
   const expectedPosition = { x: expect.closeTo(0.4, 2), y: expect.closeTo(0.7, 2) };
-  await expect.poll(() => listStoredRecords(company, 'tasks')).toMatchObject([{ ...expectedPosition, dueDate: '2031-01-01' }]);
+  await expect
+    .poll(() => listStoredRecords(company, 'tasks'))
+    .toMatchObject([{ ...expectedPosition, dueDate: '2031-01-01' }]);
   await expect.poll(() => getPinPosition(page, pin)).toEqual(expectedPosition);
 
   const centerY = fitted.y + fitted.height / 2;
-  await dragFingers(page, centerY, [[165, 45], [225, 345]]);
+  await dragFingers(page, centerY, [
+    [165, 45],
+    [225, 345],
+  ]);
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * fitted.width);
   const zoomed = await image.boundingBox();
   await dragFingers(page, centerY, [[200, 320]]);
@@ -116,12 +144,19 @@ test('my task and its sheet work offline', async ({ openPhone }) => {
   await findButton(page, 'Start').click();
   await findTextbox(page, 'Add a comment').fill('Panel is up');
   await findButton(page, 'Post comment').click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), findButton(page, 'From library').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    findButton(page, 'From library').click(),
+  ]);
   await chooser.setFiles('assets/images/icon.png');
   await expect(findText(page, 'Photo pending')).toBeVisible();
   await findButton(page, 'Complete').click();
 
   await page.context().setOffline(false);
-  await expect.poll(() => listStoredRecords(company, 'tasks')).toMatchObject([{ status: 'done', photoUrls: [expect.any(String)] }]);
-  expect(await listStoredRecords(company, 'comments')).toMatchObject([{ userId: 'crew', body: 'Panel is up' }]);
+  await expect
+    .poll(() => listStoredRecords(company, 'tasks'))
+    .toMatchObject([{ status: 'done', photoUrls: [expect.any(String)] }]);
+  expect(await listStoredRecords(company, 'comments')).toMatchObject([
+    { userId: 'crew', body: 'Panel is up' },
+  ]);
 });

@@ -26,7 +26,7 @@ test('a request is partly approved and fulfilled, and its requester is notified'
   await findButton(foremanPage, 'Send request').click();
 
   const warehousePage = await openPhone({ company, userId: 'warehouse' });
-  await warehousePage.getByRole('button', { name: 'Drills, Wire nuts' }).click();
+  await warehousePage.getByRole('button', { name: 'Drills (1), Wire nuts (200)' }).click();
   await expect(findText(warehousePage, '200 ea')).toBeVisible();
   await findButton(warehousePage, 'Answer request').click();
   await warehousePage.getByRole('radio', { name: 'Partly approve' }).click();

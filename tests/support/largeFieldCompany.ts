@@ -3,11 +3,28 @@ import { range } from 'es-toolkit';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { DAY_MS } from '@/domain/time';
 
-import { addBin, addCertification, addPlanSheet, addProject, addRequest, addTask, createTakePayload } from './fieldRecords';
+import {
+  addBin,
+  addCertification,
+  addPlanSheet,
+  addProject,
+  addRequest,
+  addTask,
+  createTakePayload,
+} from './fieldRecords';
 import { createRandom } from './random';
 import { createTestCompany } from './testCompany';
 
-const MATERIALS = ['THHN wire', 'EMT conduit', 'Coupling', 'Breaker', 'Caja metálica', 'Strap', 'Ángulo', 'Bushing'];
+const MATERIALS = [
+  'THHN wire',
+  'EMT conduit',
+  'Coupling',
+  'Breaker',
+  'Caja metálica',
+  'Strap',
+  'Ángulo',
+  'Bushing',
+];
 const FIRST_NAMES = ['Alex', 'Ángel', 'Casey', 'Dana', 'José', 'Lucía', 'Morgan', 'Sam'];
 
 /** At `scale` 1: 1,000 items in 2,000 bins, 100 people with 4 cards each, and 100 pins on one sheet. */
@@ -17,10 +34,20 @@ export function createLargeFieldCompany({ seed, scale }) {
   const pickDate = () => toCalendarDate(company.now + random.getInteger(-30, 700) * DAY_MS);
   for (const index of range(1000 * scale)) {
     const name = `${random.pickOne(MATERIALS)} ${random.getInteger(1, 999)} ${random.pickOne(['black', 'red', 'steel'])}`;
-    const details = { sku: `M-${index}`, name, unit: 'ea', minQty: index % 50 === 0 ? 199 : 5, reorderQty: 100 };
+    const details = {
+      sku: `M-${index}`,
+      name,
+      unit: 'ea',
+      minQty: index % 50 === 0 ? 199 : 5,
+      reorderQty: 100,
+    };
     const [{ id: itemId }] = company.runOperation('warehouse', 'createItem', details).listRecords('items');
     for (const placeId of ['main-warehouse', 'crew-van']) {
-      company.runOperation('crew', 'takeStock', createTakePayload(addBin(company, { itemId, placeId, balance: 100 }), 1));
+      company.runOperation(
+        'crew',
+        'takeStock',
+        createTakePayload(addBin(company, { itemId, placeId, balance: 100 }), 1),
+      );
     }
   }
   for (const index of range(20 * scale)) {
@@ -40,7 +67,11 @@ export function createLargeFieldCompany({ seed, scale }) {
       assigneeId: index % 10 === 0 ? 'crew' : id,
     });
     for (const type of ['OSHA 10', 'OSHA 10', 'Aerial Lift', 'First Aid']) {
-      addCertification(company, id, { type, expiresOn: pickDate(), state: random.getBoolean(0.1) ? 'pending' : 'verified' });
+      addCertification(company, id, {
+        type,
+        expiresOn: pickDate(),
+        state: random.getBoolean(0.1) ? 'pending' : 'verified',
+      });
     }
   }
   return { company, sheetId };
