@@ -10,9 +10,15 @@ import { HOUR_MS } from '@/domain/time';
 
 import { getConversationId, getParticipantState } from './conversations';
 
-const PREVIEW_LENGTH = 80;
+const PREVIEW_LENGTH = 60;
 /** A running conversation notifies, and so emails, each participant at most once in this interval. */
 const NOTIFICATION_INTERVAL_MS = HOUR_MS;
+
+function createPreview(body: string): string {
+  // By code point, so that no surrogate pair is split.
+  const characters = Array.from(body.replace(/\s+/g, ' '));
+  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
+}
 
 const sendMessage = defineOperation({
   schema: z
@@ -55,8 +61,7 @@ const sendMessage = defineOperation({
       },
       lastMessageAt: at,
       lastSenderId: senderId,
-      // By code point, because half of a surrogate pair cannot be stored.
-      lastMessagePreview: body && Array.from(body.replace(/\s+/g, ' ')).slice(0, PREVIEW_LENGTH).join(''),
+      lastMessagePreview: body && createPreview(body),
     });
     if (!isNotificationDue) return;
     // The text stays out of the notification, so that it never leaves in an email.

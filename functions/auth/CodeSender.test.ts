@@ -1,5 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { UndeliverableError } from '@/functions/email/EmailSender';
+
 import { createHttpCodeSender } from './CodeSender';
 
 const MESSAGE = { to: '+12025550143', text: '123456 is your code' };
@@ -21,8 +23,16 @@ test('posts the message as JSON with the bearer token', async () => {
   ]);
 });
 
-test('fails when the gateway refuses', async () => {
-  await expect(createSender('https://sms.example.com/send', 429).sendMessage(MESSAGE)).rejects.toThrow('429');
+test.each([
+  [422, true],
+  [429, false],
+  [503, false],
+])('a status of %i is a permanent failure: %s', async (status, isPermanent) => {
+  const error = await createSender('https://sms.example.com/send', status)
+    .sendMessage(MESSAGE)
+    .catch((reason) => reason);
+  expect(error.message).toContain(String(status));
+  expect(error instanceof UndeliverableError).toBe(isPermanent);
 });
 
 test('is unconfigured without a URL, and sends nothing without TLS', async () => {

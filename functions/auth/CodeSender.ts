@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@/domain/time';
+import { UndeliverableError } from '@/functions/email/EmailSender';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const PERMANENT_REFUSAL_STATUSES = [400, 422];
 
 export interface SmsMessage {
   /** In E.164 form. */
@@ -29,7 +31,11 @@ export function createHttpCodeSender(getSettings: () => { url: string; token: st
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
       await response.body?.cancel();
-      if (!response.ok) throw new Error(`The SMS gateway answered with status ${response.status}`);
+      if (response.ok) return;
+      const message = `The SMS gateway answered with status ${response.status}`;
+      throw PERMANENT_REFUSAL_STATUSES.includes(response.status)
+        ? new UndeliverableError(message)
+        : new Error(message);
     },
   };
 }

@@ -48,8 +48,9 @@ export async function sendSms(
   try {
     await context.services.codeSender.sendMessage(message);
   } catch (error) {
-    // Retries during a gateway outage must not use up the day's budget.
-    await Promise.all(refunds.map((refundUse) => refundUse()));
+    // Retries during a gateway outage must not use up the day's budget. After a timeout, the SMS may be billed.
+    if (!(error instanceof Error && error.name === 'TimeoutError'))
+      await Promise.all(refunds.map((refundUse) => refundUse()));
     throw error;
   }
 }

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { FormTextField } from '@/components/forms/TextField';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
+import { colors, sizes } from '@/components/theme/tokens';
 import { codeFormSchema } from '@/domain/auth/signIn';
 import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
 import type { SentRequest, SignInFlow } from '@/hooks/data/useSignInFlow';
@@ -51,16 +53,25 @@ export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentReq
         onPress={verifyCode}
       />
       <Column gap="none">
-        <Button
-          variant="text"
-          isCompact
-          label={seconds > 0 ? t('auth.resendCodeIn', { seconds }) : t('auth.resendCode')}
-          isDisabled={seconds > 0}
-          isLoading={flow.isSending}
-          onPress={resendCode}
-        />
+        {seconds > 0 ? (
+          <Column style={styles.countdown}>
+            <AppText color={colors.secondaryText} isCentered>
+              {t('auth.resendCodeIn', { seconds })}
+            </AppText>
+          </Column>
+        ) : (
+          <Button
+            variant="text"
+            isCompact
+            label={t('auth.resendCode')}
+            isLoading={flow.isSending}
+            onPress={resendCode}
+          />
+        )}
         <Button variant="text" isCompact label={t('auth.changeAddress')} onPress={flow.cancelRequest} />
       </Column>
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' } });

@@ -1,7 +1,8 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -47,6 +48,15 @@ export function MessageList({ conversationId, otherName }: { conversationId: str
   );
   const totalCount = sumBy(Object.values(conversation?.statesByUserId ?? {}), (state) => state.receivedCount);
 
+  // The list follows a received message only near its end, and the user's own from anywhere.
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const lastOwnMessageId = recentMessages.findLast(({ senderId }) => senderId === user.id)?.id;
+  const initialOwnMessageIdRef = useRef(lastOwnMessageId);
+  useEffect(() => {
+    if (lastOwnMessageId !== initialOwnMessageIdRef.current)
+      listRef.current?.scrollToEnd({ animated: false });
+  }, [lastOwnMessageId]);
+
   const olderButton = totalCount > messages.length && (
     <Column>
       {isError && <Notice tone="warning" message={t('errors.server_unreachable')} />}
@@ -72,6 +82,7 @@ export function MessageList({ conversationId, otherName }: { conversationId: str
   }
   return (
     <CardList
+      ref={listRef}
       data={messages}
       renderItem={({ item }) => <MessageBubble message={item} />}
       maintainVisibleContentPosition={FOLLOW_NEWEST}

@@ -12,6 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+import { useSignOut } from '@/hooks/useSignOut';
 import { SignOutSheet } from '@/screens/auth/SignOutSheet';
 import type { ScreenProps } from '@/screens/routes';
 import { SyncSummaryCard } from '@/screens/sync/SyncSummaryCard';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const user = useCurrentUser();
   const company = useCompany();
   const [updateProfile] = useOperation('updateProfile');
+  const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <Screen title={t('settings.title')}>
@@ -48,8 +50,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <MenuRow
             icon={LogOut}
             tone="danger"
-            label={t('auth.signOut')}
-            onPress={() => setIsSigningOut(true)}
+            label={t(company.isDemo ? 'demo.leave' : 'auth.signOut')}
+            onPress={() => (company.isDemo ? void signOut() : setIsSigningOut(true))}
           />
         </RowGroup>
       </Section>

@@ -24,14 +24,19 @@ async function openSignOutSheet(page) {
 
 test('a message with a photo is sent offline and read by the other person', async ({ openPhone }) => {
   const company = await seedTestCompany();
-  const [sender, reader] = await Promise.all(['crew', 'foreman'].map((userId) => openPhone({ company, userId })));
+  const [sender, reader] = await Promise.all(
+    ['crew', 'foreman'].map((userId) => openPhone({ company, userId })),
+  );
 
   await sender.context().setOffline(true);
   await findButton(sender, 'Messages').click();
   await findButton(sender, 'New message').click();
   await sender.getByRole('radio', { name: 'Fran Foreman' }).click();
   await findButton(sender, 'Add a photo').click();
-  const [fileChooser] = await Promise.all([sender.waitForEvent('filechooser'), findButton(sender, 'From library').click()]);
+  const [fileChooser] = await Promise.all([
+    sender.waitForEvent('filechooser'),
+    findButton(sender, 'From library').click(),
+  ]);
   await fileChooser.setFiles(PHOTO_PATH);
   await expect(findButton(sender, 'Remove photo 1')).toBeVisible();
   await sendMessage(sender, 'Is this the right panel?');
@@ -55,7 +60,8 @@ test('a long conversation opens at its end and loads older messages on request',
     builder.now -= 40 * DAY_MS;
     builder.runOperation('foreman', 'sendMessage', { toUserId: 'crew', body: 'From last month' });
     builder.now += 39 * DAY_MS;
-    for (let index = 1; index <= 40; index += 1) builder.runOperation('foreman', 'sendMessage', { toUserId: 'crew', body: `Note ${index}` });
+    for (let index = 1; index <= 40; index += 1)
+      builder.runOperation('foreman', 'sendMessage', { toUserId: 'crew', body: `Note ${index}` });
   });
   const page = await openPhone({ company, userId: 'crew' });
   await openRoute(page, 'Conversation', { conversationId: getConversationId('crew', 'foreman') });
@@ -97,7 +103,8 @@ test('a banner opens its record, and the list counts what is unread', async ({ o
 test('signing out warns about unsynced changes and keeps them for that user alone', async ({ openPhone }) => {
   const company = await seedTestCompany();
   const page = await openPhone({ company, userId: 'crew' });
-  const listSentMessages = async () => (await listStoredRecords(company, 'messages')).map(({ senderId, body }) => `${senderId}: ${body}`).sort();
+  const listSentMessages = async () =>
+    (await listStoredRecords(company, 'messages')).map(({ senderId, body }) => `${senderId}: ${body}`).sort();
 
   await page.context().setOffline(true);
   await openRoute(page, 'Conversation', { userId: 'foreman' });

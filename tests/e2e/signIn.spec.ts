@@ -19,7 +19,8 @@ test('signs in with the code from the email, after a locked one and a resend', a
 
   await page.getByLabel('Email or phone').fill(` ${email.toUpperCase()} `);
   await findButton(page, 'Send code').click();
-  await expect(page.getByRole('button', { name: /^Send a new code in \d+ s$/ })).toBeDisabled();
+  await expect(findText(page, /^Send a new code in \d+ s$/)).toBeVisible();
+  await expect(findButton(page, 'Send a new code')).toBeHidden();
   const wrongCode = getWrongCode(extractCode(await waitForEmail(email)));
   for (const remainder of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await enterCode(page, wrongCode);
@@ -29,7 +30,7 @@ test('signs in with the code from the email, after a locked one and a resend', a
   await expect(findText(page, 'Too many wrong tries. Ask for a new code.')).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 30_000);
   await findButton(page, 'Send a new code').click();
-  await expect(page.getByRole('button', { name: /^Send a new code in/ })).toBeVisible();
+  await expect(findText(page, /^Send a new code in/)).toBeVisible();
   await enterCode(page, (await waitForEmail(email, 2)).subject);
 
   await expect(findText(page, 'No tools assigned to you')).toBeVisible();
@@ -55,7 +56,13 @@ test('signs in by phone, and is signed out when the office reports the phone los
 test('an invite leads from the received email to Home, once', async ({ openPhone }) => {
   const email = createTestEmail();
   const company = await seedTestCompany();
-  const person = { displayName: 'Pat Lee', role: 'foreman', locale: 'en', email, badgeCode: company.createLabelCode() };
+  const person = {
+    displayName: 'Pat Lee',
+    role: 'foreman',
+    locale: 'en',
+    email,
+    badgeCode: company.createLabelCode(),
+  };
   await pushOperation(company, 'manager', 'invitePerson', person);
   const url = APP_URL + new URL((await waitForEmail(email)).text.match(/https:\S+/)[0]).pathname;
 

@@ -82,7 +82,8 @@ test('one number gets 6 codes an hour and 15 a day', async () => {
   const server = createSignInServer();
   const sentCounts = [];
   for (let hourIndex = 0; hourIndex < 4; hourIndex += 1) {
-    for (let sendIndex = 0; sendIndex < 8; sendIndex += 1) await getOutcome(server.requestCode(phone, { joinCode }));
+    for (let sendIndex = 0; sendIndex < 8; sendIndex += 1)
+      await getOutcome(server.requestCode(phone, { joinCode }));
     sentCounts.push(server.messages.length);
     server.clock.now += HOUR_MS;
   }

@@ -14,9 +14,6 @@ export const payloadGenerators = {
       readCount: getParticipantState(conversation, user.id).receivedCount,
     };
   },
-  markNotificationsRead: ({ view, random }) => ({
-    notificationIds: random.pickSome(view.listRecords('notifications'), 3).map(({ id }) => id),
-  }),
 };
 
 export function listViolations(server) {

@@ -1,0 +1,42 @@
+import { sumBy } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { resolveCode } from '@/domain/codes';
+import { formatLabelUrl } from '@/domain/codes/labelCodes';
+import { listSampleLabels } from '@/domain/demo/sampleLabels';
+import { ROLES } from '@/domain/people/types';
+import { listReplicaCollections } from '@/domain/records/visibility';
+import { estimateWriteBytes, MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
+import { getCodeIndex } from '@/sync/view/codeIndexCache';
+import { createCompanyView } from '@/tests/support/companyView';
+
+import { buildSampleCompany } from '.';
+
+const COLLECTIONS_WITHOUT_SCREEN = ['userContacts', 'invites', 'deferredDecisions'];
+
+const demo = buildSampleCompany('demo', Date.UTC(2027, 0, 15, 9), true);
+
+test.each(ROLES)('a %s visitor has records in every collection that a screen shows', (role) => {
+  const view = createCompanyView(demo, role);
+  const emptyCollections = listReplicaCollections(demo.getRecord('users', role)).filter(
+    (collection) =>
+      !COLLECTIONS_WITHOUT_SCREEN.includes(collection) && view.listRecords(collection).length === 0,
+  );
+  expect(emptyCollections).toEqual([]);
+});
+
+test('there is a sample label of each type, and each opens its record', () => {
+  const view = createCompanyView(demo, 'crew');
+  const labels = listSampleLabels(view, demo.getRecord('users', 'crew'));
+
+  expect(new Set(labels.map(({ type }) => type))).toEqual(new Set(['tool', 'bin', 'kit', 'user']));
+  for (const { type, id, code } of labels) {
+    const scan = { text: formatLabelUrl('tools.example.com', type, code), format: 'qr' };
+    expect(resolveCode(getCodeIndex(view), scan)).toMatchObject([{ type, id }]);
+  }
+});
+
+test('the demo claims no address or company code, and leaves room in the commit of its reset', () => {
+  expect([...demo.listRecords('signInAddresses'), ...demo.listRecords('joinCodes')]).toEqual([]);
+  expect(sumBy(demo.listWrites(), estimateWriteBytes)).toBeLessThan(MAX_COMMIT_BYTES / 2);
+});
