@@ -1,4 +1,3 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,13 +28,7 @@ export function SampleLabelButton({ onScan }: { onScan(scan: Scan): void }) {
   if (!isDemo) return null;
   return (
     <>
-      <Button
-        variant="accent"
-        isCompact
-        icon={QrCode}
-        label={t('demo.samples')}
-        onPress={() => setIsOpen(true)}
-      />
+      <Button variant="accent" isCompact label={t('demo.samples')} onPress={() => setIsOpen(true)} />
       {isOpen && <SampleLabelSheet onScan={onScan} onClose={() => setIsOpen(false)} />}
     </>
   );

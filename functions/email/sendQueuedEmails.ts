@@ -2,10 +2,12 @@ import { groupBy, limitAsync } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import type { Notification, QueuedEmail } from '@/domain/notifications/types';
-import { OperationError } from '@/domain/operations/errors';
+import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
 import { getRecordPath } from '@/domain/records/paths';
+import { DAY_MS } from '@/domain/time';
 import { readOpenInvite } from '@/functions/auth/getInvite';
+import { consumeRateLimit } from '@/functions/auth/rateLimits';
 import { sendSms } from '@/functions/auth/sms';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
@@ -15,6 +17,8 @@ import { deliverOnce } from './deliverOnce';
 import { UndeliverableError, type EmailMessage } from './EmailSender';
 
 const MAX_PARALLEL_SEND_COUNT = 5;
+const COMPANY_EMAIL_LIMIT = { name: 'emails', maxCount: 10_000, windowMs: DAY_MS };
+const DAILY_LIMIT_ERROR_CODES: ErrorCode[] = ['rate_limited', 'sms_limit_reached'];
 
 interface Delivery {
   /** Unique within its queue entry. */
@@ -84,16 +88,24 @@ async function listDeliveries(
 }
 
 function isPermanentFailure(error: unknown): boolean {
-  return (
-    error instanceof UndeliverableError ||
-    (error instanceof OperationError && error.failure.code !== 'sms_limit_reached')
-  );
+  if (error instanceof OperationError) return !DAILY_LIMIT_ERROR_CODES.includes(error.failure.code);
+  return error instanceof UndeliverableError;
+}
+
+async function sendEmail(context: ServerContext, companyId: string, message: EmailMessage): Promise<void> {
+  const refundUse = await consumeRateLimit(context, COMPANY_EMAIL_LIMIT, companyId);
+  try {
+    await context.services.emailSender.sendEmail(message);
+  } catch (error) {
+    if (!isPermanentFailure(error)) await refundUse();
+    throw error;
+  }
 }
 
 async function sendMessage(context: ServerContext, companyId: string, message: EmailMessage): Promise<void> {
   try {
     await (isEmailAddress(message.to)
-      ? context.services.emailSender.sendEmail(message)
+      ? sendEmail(context, companyId, message)
       : sendSms(context, { companyId, purpose: 'invite' }, message));
   } catch (error) {
     if (!isPermanentFailure(error)) throw error;

@@ -144,6 +144,24 @@ test('an address that is refused for good is not retried', async () => {
   expect(listRecipients()).toEqual(['warehouse-2@example.com']);
 });
 
+test("mail past the company's daily limit waits for the next day", async () => {
+  const { context, clock, commitOperation, returnTool, listRecipients } = await seedIsolatedCompany();
+  const runMessageTrigger = await commitOperation('crew', 'sendMessage', {
+    toUserId: 'foreman',
+    body: 'Hello',
+  });
+  await runMessageTrigger();
+  const [counter] = await context.services.firestore.collection('rateLimits').listDocuments();
+  await counter.update({ count: 10_000 });
+  const runTrigger = await returnTool();
+  await expect(runTrigger()).rejects.toThrow('2 of 2 deliveries failed');
+
+  clock.now += 24 * HOUR_MS;
+  await runTrigger();
+
+  expect(listRecipients()).toEqual(['foreman@example.com', ...WAREHOUSE_EMAILS]);
+});
+
 test('names and notes add no header, recipient, markup or link', async () => {
   const { company, mailbox, commitOperation } = await seedIsolatedCompany((builder) => {
     builder.updateRecord('users', 'crew', { displayName: 'Alex\r\nBcc: other@example.com' });
