@@ -1,1 +1,1 @@
-export type ImportErrorCode = never;
+export type ImportErrorCode = 'too_many_old_labels';

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { binDetailsSchema, createItemFields, insertBin, itemDetailsSchema } from '@/domain/materials/catalog';
+import { draftReorderIfLow } from '@/domain/materials/reorders';
+import { toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { getRecordName } from '@/domain/records/recordNames';
+import { idSchema } from '@/domain/schemas';
+
+import { defineImport } from './defineImport';
+
+export const MAX_ITEM_LINE_COUNT = 500;
+export const MAX_BINS_PER_LINE = 1000;
+
+const binsSchema = z.array(binDetailsSchema.omit({ itemId: true })).max(MAX_BINS_PER_LINE);
+const lineSchema = z.union([
+  z.object({ itemId: idSchema, changes: itemDetailsSchema.omit({ sku: true }).partial(), bins: binsSchema }),
+  z.object({ details: itemDetailsSchema, bins: binsSchema }),
+]);
+
+export type ItemImportLine = z.input<typeof lineSchema>;
+
+/** Creates or updates items, and adds a bin only where the item has none, so no balance is ever overwritten. */
+export const importItems = defineImport({
+  lineSchema,
+  maxLineCount: MAX_ITEM_LINE_COUNT,
+  listLineReads: (line) => [
+    ...toRecordKeys('items', 'itemId' in line ? [line.itemId] : []),
+    ...toRecordKeys(
+      'places',
+      line.bins.map((bin) => bin.placeId),
+    ),
+  ],
+  applyLine(context, line, lineIndex) {
+    const [codeOwner] = line.bins.flatMap(({ qrCode }) => context.queryRecords('bins', 'qrCode', qrCode));
+    if (codeOwner)
+      throw new OperationError('code_taken', { name: getRecordName(context, 'bins', codeOwner) ?? '' });
+    for (const { placeId } of line.bins) context.requireRecord('places', placeId);
+    const { id: itemId } =
+      'itemId' in line
+        ? context.updateRecord('items', line.itemId, line.changes)
+        : (context.queryRecords('items', 'skuKey', normalizeCode(line.details.sku))[0] ??
+          context.createRecord('items', createItemFields(line.details), lineIndex));
+    const stockedPlaceIds = new Set(context.queryRecords('bins', 'itemId', itemId).map((bin) => bin.placeId));
+    line.bins.forEach((bin, binIndex) => {
+      if (stockedPlaceIds.has(bin.placeId)) return;
+      stockedPlaceIds.add(bin.placeId);
+      insertBin(context, { ...bin, itemId }, lineIndex * MAX_BINS_PER_LINE + binIndex);
+    });
+    draftReorderIfLow(context, itemId, { notifies: false });
+  },
+});
