@@ -23,6 +23,7 @@ Toolmuster is running. Ctrl-C stops it and keeps its data.
 
   App            http://localhost:${ports.app}
   Second login   http://${LOOPBACK_HOST}:${ports.app}
+  Console        http://${LOOPBACK_HOST}:${ports.console}
   Mailbox        http://${LOOPBACK_HOST}:${ports.mailbox}
   Test logins    ${ROLES.map(getTestLoginEmail).join(', ')}
 `);
@@ -35,6 +36,7 @@ runScript(async () => {
   const ports = getPorts(basePort);
   const cancelSignal = createExitSignal();
   await assertPortFree('app', ports.app, host);
+  await assertPortFree('console', ports.console, LOOPBACK_HOST);
   console.log('Starting the Firebase emulators…');
   return runWithBackend(
     { basePort, host, dataDirectory: path.join(ROOT_DIRECTORY, '.dev-data/emulators') },
@@ -48,6 +50,9 @@ runScript(async () => {
         `--port=${ports.app}`,
         values.lan ? '--lan' : '--localhost',
       ];
+      // Web Locks need a secure context, so the console stays on loopback even with `--lan`.
+      const viteArguments = [`--host=${LOOPBACK_HOST}`, `--port=${ports.console}`];
+      void runCommand('vite', viteArguments, cancelSignal, { cwd: path.join(DEV_DIRECTORY, 'console') });
       const exitCode = await runCommand('expo', metroArguments, cancelSignal, {
         cwd: DEV_DIRECTORY,
         // Makes `localhost` the IPv4 loopback address, so that both printed URLs reach Metro.

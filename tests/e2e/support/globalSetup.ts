@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
+import { once as callOnce } from 'es-toolkit';
 import execa from 'execa';
 import sirv from 'sirv';
 
@@ -9,13 +10,28 @@ import { LOOPBACK_HOST } from '@/dev/config';
 import { DEV_DIRECTORY, EXPO_ENVIRONMENT } from '@/dev/scripts/environment';
 import { TEST_PORTS } from '@/tests/support/emulator';
 
-async function serveDirectory(directory, port) {
-  const server = createServer(sirv(directory, { single: true, dev: true }));
+async function serveDirectory(directory, port, waitUntilBuilt = async () => {}) {
+  const serveFile = sirv(directory, { single: true, dev: true });
+  const server = createServer((request, response) =>
+    waitUntilBuilt().then(
+      () => serveFile(request, response),
+      (error) => response.writeHead(500).end(error.message),
+    ),
+  );
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return server;
 }
 
-/** Builds and serves the dev entry. `TOOLMUSTER_SKIP_BUILD=1` reuses the previous build. */
+/** Runs on the first request for the console, so that a run without console tests does not wait for it. */
+const buildConsole = callOnce(() =>
+  execa('vite', ['build'], {
+    cwd: path.join(DEV_DIRECTORY, 'console'),
+    preferLocal: true,
+    stderr: 'inherit',
+  }),
+);
+
+/** Builds and serves the dev entries. `TOOLMUSTER_SKIP_BUILD=1` reuses the previous build of the app. */
 export default async function startWebServers() {
   const appDirectory = path.join(DEV_DIRECTORY, 'dist/app');
   if (!process.env.TOOLMUSTER_SKIP_BUILD) {
@@ -25,6 +41,9 @@ export default async function startWebServers() {
       preferLocal: true,
     });
   }
-  const servers = [await serveDirectory(appDirectory, TEST_PORTS.app)];
+  const servers = [
+    await serveDirectory(appDirectory, TEST_PORTS.app),
+    await serveDirectory(path.join(DEV_DIRECTORY, 'dist/console'), TEST_PORTS.console, buildConsole),
+  ];
   return () => servers.forEach((server) => server.close());
 }

@@ -1,0 +1,3 @@
+import { startPage } from './src/startPage';
+
+startPage(async () => (await import('./src/productionServices')).createProductionServices());

@@ -1,0 +1,29 @@
+import type { User } from '@/domain/people/types';
+import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import type { FirebaseClients } from '@/lib/firebase';
+import { createFirebaseBackend } from '@/services/backend/Backend';
+import { browserConnectivity } from '@/services/connectivity/browserConnectivity';
+import type { DataServices } from '@/services/DataServices';
+import { createHttpMediaStore } from '@/services/media/httpMediaStore';
+import { createIndexedDbFileStore, createIndexedDbKeyValueStore } from '@/services/storage/indexedDbStores';
+
+import { fetchCollection } from './export/fetchCollection';
+
+const DATABASE_NAME = 'toolmuster-console';
+
+export interface ConsoleServices extends DataServices {
+  fetchCollection(user: User, collection: CollectionName): Promise<BaseRecord[]>;
+}
+
+export function createBrowserServices(clients: FirebaseClients, linkHost: string): ConsoleServices {
+  return {
+    linkHost,
+    backend: createFirebaseBackend(clients),
+    keyValueStore: createIndexedDbKeyValueStore(DATABASE_NAME),
+    fileStore: createIndexedDbFileStore(DATABASE_NAME),
+    mediaStore: createHttpMediaStore(clients),
+    connectivity: browserConnectivity,
+    fetchCollection: (user, collection) => fetchCollection(clients.firestore, user, collection),
+    createUuid: () => crypto.randomUUID(),
+  };
+}

@@ -1,0 +1,54 @@
+import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DialogProps } from '@/console/src/hooks/useDialog';
+
+export function Dialog({
+  title,
+  size,
+  onClose,
+  children,
+}: PropsWithChildren<DialogProps & { title: string; size?: string }>) {
+  const { t } = useTranslation();
+  // Mantine returns the focus only when a mounted modal closes.
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+  return (
+    <Modal
+      opened
+      title={title}
+      size={size}
+      onClose={onClose}
+      closeButtonProps={{ 'aria-label': t('common.close') }}
+    >
+      <Stack>{children}</Stack>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps extends DialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** A falsy result means a refusal, which keeps the dialog open. */
+  onConfirm(): Promise<unknown>;
+}
+
+/** Asks before an action that is hard to undo. */
+export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onClose }: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text>{message}</Text>
+      <Group justify="flex-end" gap="xs">
+        <Button variant="default" onClick={onClose} data-autofocus>
+          {t('common.cancel')}
+        </Button>
+        <Button color="danger" onClick={async () => (await onConfirm()) && onClose()}>
+          {confirmLabel}
+        </Button>
+      </Group>
+    </Dialog>
+  );
+}

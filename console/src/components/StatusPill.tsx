@@ -1,0 +1,63 @@
+import { Badge } from '@mantine/core';
+import {
+  Archive,
+  ArrowRightLeft,
+  CircleCheck,
+  SearchX,
+  TriangleAlert,
+  Wrench,
+  type LucideIcon,
+} from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+
+import { tones, type Tone } from '@/components/theme/tokens';
+import { TOOL_STATUS_TONES } from '@/components/theme/toolStatusTones';
+import type { ToolStatus } from '@/domain/tools/types';
+
+import { TONE_ICONS } from './toneIcons';
+
+const TOOL_STATUS_ICONS: Record<ToolStatus, LucideIcon> = {
+  available: CircleCheck,
+  in_use: Wrench,
+  in_transit: ArrowRightLeft,
+  damaged: TriangleAlert,
+  missing: SearchX,
+  retired: Archive,
+};
+
+interface StatusPillProps {
+  tone: Tone;
+  label: string;
+  icon?: LucideIcon;
+}
+
+export function StatusPill({ tone, label, icon: Icon = TONE_ICONS[tone] }: StatusPillProps) {
+  const { fill, text, border } = tones[tone];
+  return (
+    <Badge
+      component="span"
+      leftSection={<Icon size={14} />}
+      bg={fill}
+      c={text}
+      bd={`1px solid ${border}`}
+      h={24}
+      fz="xs"
+      tt="none"
+      lts={0}
+      style={{ verticalAlign: 'middle', cursor: 'inherit' }}
+    >
+      {label}
+    </Badge>
+  );
+}
+
+export function ToolStatusPill({ status }: { status: ToolStatus }) {
+  const { t } = useTranslation();
+  return (
+    <StatusPill
+      tone={TOOL_STATUS_TONES[status]}
+      icon={TOOL_STATUS_ICONS[status]}
+      label={t(`toolStatuses.${status}`)}
+    />
+  );
+}

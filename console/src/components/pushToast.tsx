@@ -1,0 +1,22 @@
+import { notifications } from '@mantine/notifications';
+
+import { tones } from '@/components/theme/tokens';
+import { consoleI18n } from '@/console/src/locales/i18n';
+import type { PushToast } from '@/hooks/data/useToaster';
+
+import { TONE_ICONS } from './toneIcons';
+
+const SUCCESS_DURATION_MS = 4000;
+const PROBLEM_DURATION_MS = 12_000;
+
+export const pushToast: PushToast = ({ tone, text }) => {
+  const Icon = TONE_ICONS[tone];
+  notifications.show({
+    message: text,
+    color: tones[tone].text,
+    icon: <Icon size={18} />,
+    withBorder: true,
+    autoClose: tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS,
+    closeButtonProps: { 'aria-label': consoleI18n.t('common.close') },
+  });
+};

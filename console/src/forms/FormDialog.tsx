@@ -1,0 +1,76 @@
+import { Button, Group, Stack } from '@mantine/core';
+import { useState, type PropsWithChildren } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/console/src/components/Dialog';
+import { Notice } from '@/console/src/components/Notice';
+import type { DialogProps } from '@/console/src/hooks/useDialog';
+import type { Failure } from '@/domain/operations/errors';
+import { formatFailure } from '@/lib/formatMessages';
+
+export interface SaveOptions {
+  successText: string;
+  onFailure(failure: Failure): void;
+}
+
+interface FormDialogProps<Input extends FieldValues, Output> extends DialogProps {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  submitLabel?: string;
+  /** Passes `options` on to the operation. A falsy result means a refusal, which keeps the form open. */
+  onSave(values: Output, options: SaveOptions): Promise<unknown>;
+}
+
+export function FormDialog<Input extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  onSave,
+  onClose,
+  children,
+}: PropsWithChildren<FormDialogProps<Input, Output>>) {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+
+  const submitForm = form.handleSubmit(async (values) => {
+    setFailure(null);
+    if (await onSave(values, { successText: t('console.common.saved'), onFailure: setFailure })) onClose();
+  });
+
+  return (
+    <Dialog title={title} onClose={requestClose}>
+      <form noValidate onSubmit={submitForm}>
+        <Stack>
+          {children}
+          {failure && <Notice tone="danger" text={formatFailure(t, failure)} />}
+          {isConfirmingDiscard && (
+            <Notice
+              tone="warning"
+              text={t('common.discardTitle')}
+              action={
+                <Button color="danger" onClick={onClose} autoFocus>
+                  {t('common.discard')}
+                </Button>
+              }
+            />
+          )}
+          <Group justify="flex-end" gap="xs" mt="xs">
+            <Button
+              variant="default"
+              onClick={isConfirmingDiscard ? () => setIsConfirmingDiscard(false) : requestClose}
+            >
+              {t(isConfirmingDiscard ? 'common.keepEditing' : 'common.cancel')}
+            </Button>
+            <Button type="submit" loading={isSubmitting}>
+              {submitLabel ?? t('common.save')}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Dialog>
+  );
+}

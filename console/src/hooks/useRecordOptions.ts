@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+
+import { sortRows } from '@/console/src/tables/sortRows';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import type { PlaceType } from '@/domain/company/types';
+import { canHoldTools } from '@/domain/custody/custodyChecks';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import type { BaseRecord } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
+
+import { useViewValue } from './useViewValue';
+
+export interface Option {
+  value: string;
+  label: string;
+}
+
+const LABEL_ORDER = { getValue: (option: Option) => option.label };
+
+function getToolLabel({ assetNo, name }: Tool): string {
+  return `${assetNo} · ${name}`;
+}
+
+function toOptions<T extends BaseRecord>(records: readonly T[], getLabel: (record: T) => string): Option[] {
+  const options = records.map((record) => ({ value: record.id, label: getLabel(record) }));
+  return sortRows(options, LABEL_ORDER);
+}
+
+const OPTION_SELECTORS = {
+  holders: (view: RecordSource) =>
+    toOptions(view.listRecords('users').filter(canHoldTools), (user) => user.displayName),
+  items: (view: RecordSource) => toOptions(view.listRecords('items'), (item) => `${item.name} · ${item.sku}`),
+  tools: (view: RecordSource) => toOptions(view.listRecords('tools'), getToolLabel),
+  unretiredTools: (view: RecordSource) =>
+    toOptions(
+      view.listRecords('tools').filter((tool) => tool.status !== 'retired'),
+      getToolLabel,
+    ),
+};
+
+export function useRecordOptions(kind: keyof typeof OPTION_SELECTORS): Option[] {
+  return useViewValue(OPTION_SELECTORS[kind]);
+}
+
+export function usePlaceOptions(type?: PlaceType): Option[] {
+  return useViewValue(
+    useCallback(
+      (view) =>
+        toOptions(type ? view.queryRecords('places', 'type', type) : view.listRecords('places'), (place) =>
+          getPlaceLabel(view, place.id),
+        ),
+      [type],
+    ),
+  );
+}

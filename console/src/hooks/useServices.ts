@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { ConsoleServices } from '@/console/src/browserServices';
+import { useRequiredContext } from '@/hooks/data/useRequiredContext';
+
+export const ServicesContext = createContext<ConsoleServices | null>(null);
+
+export function useServices(): ConsoleServices {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

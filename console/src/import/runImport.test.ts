@@ -1,0 +1,90 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { parseText } from '@/tests/support/importFiles';
+import { openMemoryPhone } from '@/tests/support/memoryPhone';
+import { MemoryServer } from '@/tests/support/memoryServer';
+import { createTestCompany } from '@/tests/support/testCompany';
+
+import { planImport } from './plan/planImport';
+import { runImport } from './runImport';
+
+const ROW_COUNT = 1700;
+const LARGE_TEXT = [
+  'Name,Place',
+  ...range(ROW_COUNT).map((index) => `Drill ${index % 7},Truck ${index % 3}`),
+].join('\n');
+
+async function startImport(
+  device,
+  text,
+  { signal = new AbortController().signal, onProgress = () => {} } = {},
+) {
+  const file = await parseText('tools', text);
+  return runImport(device.client, (source) => planImport(source, 'tools', file, { locale: 'en' }), {
+    signal,
+    onProgress,
+  });
+}
+
+async function runUntilSettled(server, promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => (isSettled = true));
+  expect(await server.clock.advanceUntil(() => isSettled)).toBe(true);
+  return promise;
+}
+
+test('an import without asset numbers that is stopped and restarted stores each row once', async () => {
+  const server = new MemoryServer(createTestCompany());
+  const device = await openMemoryPhone(server, 'warehouse');
+  const controller = new AbortController();
+  const stoppedImport = startImport(device, LARGE_TEXT, {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+  await expect(runUntilSettled(server, stoppedImport)).rejects.toMatchObject({ name: 'AbortError' });
+  expect(server.records.listRecords('tools').length).toBeLessThan(ROW_COUNT);
+
+  await device.startApp();
+  const fractions = [];
+  await runUntilSettled(
+    server,
+    startImport(device, LARGE_TEXT, { onProgress: (fraction) => fractions.push(fraction) }),
+  );
+
+  expect(server.records.listRecords('tools')).toHaveLength(ROW_COUNT);
+  expect(server.records.queryRecords('places', 'name', 'Truck 0')).toHaveLength(1);
+  expect(fractions).toEqual([500 / 700, 1]);
+});
+
+test('two people who import one file at once make no duplicates', async () => {
+  const server = new MemoryServer(createTestCompany());
+  const devices = [await openMemoryPhone(server, 'warehouse'), await openMemoryPhone(server, 'manager')];
+  const text = 'Name,Tag,Place\nDrill,,Annex\nDrill,,Annex\nSaw,A-1,Annex';
+  const results = await runUntilSettled(
+    server,
+    Promise.all(devices.map((device) => startImport(device, text))),
+  );
+
+  expect(results.map((result) => result.failuresByRowNumber.size)).toEqual([0, 0]);
+  expect(server.records.listRecords('tools')).toHaveLength(3);
+  expect(server.records.queryRecords('places', 'name', 'Annex')).toHaveLength(1);
+});
+
+test('a row that only the server refuses is reported by its number', async () => {
+  const server = new MemoryServer(createTestCompany());
+  const [device, phone] = [
+    await openMemoryPhone(server, 'manager'),
+    await openMemoryPhone(server, 'warehouse'),
+  ];
+  device.link.setMode('offline');
+  const pendingImport = startImport(device, 'Name,Tag\nDrill,A-1\n\nSaw,A-2');
+  await phone.client.submitOperation('registerTool', { name: 'Level', assetNo: 'A-2', qrCode: 'LEVEL77777' });
+  await phone.waitUntilSynced();
+  device.link.setMode('online');
+  const { failuresByRowNumber } = await runUntilSettled(server, pendingImport);
+
+  expect([...failuresByRowNumber]).toMatchObject([[4, { code: 'asset_number_taken' }]]);
+  expect(server.records.listRecords('tools').map((tool) => tool.name)).toEqual(['Level', 'Drill']);
+  expect(device.status).toMatchObject({ unsyncedCount: 0, failedCount: 0 });
+});

@@ -1,0 +1,71 @@
+export default {
+  reports: {
+    holders: {
+      title: 'Who has what',
+      description: 'Every tool that is with a person, in a van or on a jobsite.',
+      emptyHint: 'Tools appear here once they leave the warehouse.',
+    },
+    problems: {
+      title: 'Missing and damaged',
+      description: 'With the last person who had each tool.',
+      emptyHint: 'No tool is reported missing or damaged.',
+    },
+    transfers: {
+      title: 'Transfers waiting',
+      description: 'Tools that were sent over a day ago and are not accepted yet.',
+      emptyHint: 'No transfer has waited more than a day.',
+    },
+    recovery: {
+      title: 'Tools to recover',
+      description: 'Still with people who have left. Check each one in with the app.',
+      emptyHint: 'Nobody who has left still has tools.',
+    },
+    history: {
+      title: 'Tool history',
+      description: 'Everything that has happened to one tool.',
+      emptyHint: 'Events appear here once they have synced.',
+    },
+    counts: {
+      title: 'Counts',
+      description: 'Tool and stock counts, with what did not match.',
+      emptyHint: 'Nothing was counted in this period. Counts are made in the app.',
+    },
+    usage: {
+      title: 'Materials by project',
+      description: 'How much of each item was taken for each project.',
+      emptyHint: 'No materials were taken in this period.',
+    },
+    certifications: {
+      title: 'Certifications',
+      description: 'Everyone’s current cards and when they expire.',
+      emptyHint: 'People submit their cards in the app.',
+    },
+    archive: {
+      title: 'Export everything',
+      description:
+        'Every record that you may read, with its full history, as CSV and JSON. Photos are not included.',
+      download: 'Download ZIP',
+    },
+    empty: 'Nothing to report',
+    offline: 'This needs a connection to the server. Check yours and try again.',
+    chooseTool: 'Choose a tool',
+    chooseToolHint: 'Type its name or asset number above.',
+    period: 'Period',
+    periods: { month: '30 days', quarter: '90 days', year: '1 year', all: 'All' },
+    expiring: 'Expired or due soon',
+    project: 'Project',
+    issuedOn: 'Issued',
+    expiresOn: 'Expires',
+    person: 'Person',
+    lastHolder: 'Last holder',
+    since: 'Since',
+    when: 'When',
+    event: 'Event',
+    by: 'By',
+    from: 'From',
+    to: 'To',
+    matching: 'Matched',
+    shortages: 'Missing or short',
+    surpluses: 'Extra or over',
+  },
+};

@@ -1,0 +1,6 @@
+import imports from './imports';
+import records from './records';
+import reports from './reports';
+import shell from './shell';
+
+export const es = { ...imports, ...records, ...reports, ...shell };

@@ -1,0 +1,75 @@
+import { SimpleGrid, Text } from '@mantine/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkCard } from '@/console/src/components/LinkCard';
+import { Page } from '@/console/src/components/Page';
+import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useViewValue } from '@/console/src/hooks/useViewValue';
+import { listItemStock } from '@/console/src/pages/materials/itemStock';
+import { PeopleNotices } from '@/console/src/pages/people/PeopleNotices';
+import { REPORT_ICONS } from '@/console/src/pages/reports/reportNames';
+import {
+  listCertificationRows,
+  listOverdueTools,
+  needsRenewal,
+} from '@/console/src/pages/reports/reportRows';
+import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { useToday } from '@/hooks/data/useToday';
+
+import { Checklist } from './Checklist';
+import { PlaceChart, StatusChart } from './toolCharts';
+
+const ALERTS = [
+  { name: 'overdue', path: '/reports/transfers', icon: REPORT_ICONS.transfers },
+  { name: 'lowStock', path: '/materials?status=low', icon: SECTION_ICONS.materials },
+  { name: 'expiring', path: '/reports/certifications?status=expiring', icon: REPORT_ICONS.certifications },
+] as const;
+
+export default function DashboardPage() {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  const today = useToday();
+  const counts = useViewValue(
+    useCallback(
+      (view) => ({
+        tools: view.listRecords('tools').length,
+        overdue: listOverdueTools(view).length,
+        lowStock: listItemStock(view).filter((item) => item.isLow).length,
+        expiring: listCertificationRows(view, today).filter(needsRenewal).length,
+      }),
+      [today],
+    ),
+  );
+  const alerts = ALERTS.filter(({ name }) => isManager || name !== 'expiring');
+  return (
+    <Page title={t('console.sections.dashboard')}>
+      {isManager && <Checklist />}
+      {isManager && <PeopleNotices />}
+      <SimpleGrid cols={{ base: 1, md: alerts.length }}>
+        {alerts.map(({ name, path, icon }) => (
+          <LinkCard
+            key={name}
+            path={path}
+            icon={icon}
+            size={52}
+            tone={counts[name] > 0 ? 'warning' : 'neutral'}
+          >
+            <Text ff="heading" fw={800} fz={28} lh={1.2}>
+              {t('console.common.number', { value: counts[name] })}
+            </Text>
+            <Text size="sm" c="dimmed">
+              {t(`console.dashboard.${name}`, { count: counts[name] })}
+            </Text>
+          </LinkCard>
+        ))}
+      </SimpleGrid>
+      {counts.tools > 0 && (
+        <SimpleGrid cols={{ base: 1, lg: 2 }}>
+          <StatusChart />
+          <PlaceChart />
+        </SimpleGrid>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import { Button, Progress } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
+import { useTranslation } from 'react-i18next';
+import { useBlocker } from 'react-router';
+
+import { colors } from '@/components/theme/tokens';
+import { ConfirmDialog } from '@/console/src/components/Dialog';
+import { Notice } from '@/console/src/components/Notice';
+import { Page, Panel } from '@/console/src/components/Page';
+import { useSyncStatus } from '@/hooks/data/useSyncClient';
+
+import type { ImportRun } from './useImportRun';
+
+export function ImportProgress({ fileName, run }: { fileName: string; run: ImportRun }) {
+  const { t } = useTranslation();
+  const { isOffline } = useSyncStatus();
+  const blocker = useBlocker(true);
+  useWindowEvent('beforeunload', (event) => event.preventDefault());
+  const percent = Math.floor(run.storedFraction * 100);
+  return (
+    <Page title={t('console.import.running')} description={fileName}>
+      <Panel
+        title={t('console.import.progress', { percent })}
+        description={t('console.import.runningHint')}
+        actions={
+          <Button variant="default" onClick={run.stopRun}>
+            {t('console.import.stop')}
+          </Button>
+        }
+      >
+        <Progress
+          aria-label={t('console.import.running')}
+          value={percent}
+          size="xl"
+          color={colors.accent}
+          transitionDuration={200}
+        />
+        {isOffline && <Notice tone="warning" text={t('console.import.offline')} />}
+      </Panel>
+      {blocker.state === 'blocked' && (
+        <ConfirmDialog
+          title={t('console.import.stopTitle')}
+          message={t('console.import.stopHint')}
+          confirmLabel={t('console.import.stop')}
+          onConfirm={async () => blocker.proceed()}
+          onClose={blocker.reset}
+        />
+      )}
+    </Page>
+  );
+}

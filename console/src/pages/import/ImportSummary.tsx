@@ -1,0 +1,54 @@
+import { Button } from '@mantine/core';
+import { countBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PrintLabelsButton } from '@/console/src/components/actionButtons';
+import { Notice } from '@/console/src/components/Notice';
+import { Page } from '@/console/src/components/Page';
+import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
+import type { PlannedRow } from '@/console/src/import/plan/importPlan';
+import type { ImportResult } from '@/console/src/import/runImport';
+import { formatFailure } from '@/lib/formatMessages';
+
+import { PlanTable } from './PlanTable';
+import { IMPORT_TARGETS } from './recordTypes';
+
+interface ImportSummaryProps {
+  result: ImportResult;
+  recordType: ImportRecordType;
+  onClose(): void;
+}
+
+export function ImportSummary({ result, recordType, onClose }: ImportSummaryProps) {
+  const { t } = useTranslation();
+  const rows = useMemo(
+    () =>
+      result.plan.rows.map((row): PlannedRow => {
+        const failure = result.failuresByRowNumber.get(row.rowNumber);
+        return failure ? { ...row, action: 'refuse', message: formatFailure(t, failure) } : row;
+      }),
+    [result, t],
+  );
+  const { create = 0, update = 0, refuse = 0 } = countBy(rows, (row) => row.action);
+  const savedText = t('console.import.saved', { count: create + update });
+  return (
+    <Page
+      title={t('console.import.finished')}
+      actions={
+        <>
+          <Button variant="default" onClick={onClose}>
+            {t('console.import.otherFile')}
+          </Button>
+          <PrintLabelsButton type={IMPORT_TARGETS[recordType].labelType} />
+        </>
+      }
+    >
+      <Notice
+        tone={refuse > 0 ? 'warning' : 'success'}
+        text={refuse > 0 ? `${savedText} ${t('console.import.refused', { count: refuse })}` : savedText}
+      />
+      <PlanTable recordType={recordType} rows={rows} tense="done" />
+    </Page>
+  );
+}

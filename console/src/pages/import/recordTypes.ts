@@ -1,0 +1,14 @@
+import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
+import type { SectionName } from '@/console/src/shell/sections';
+import type { LabelType } from '@/domain/codes/labelCodes';
+
+/** Where imported records are listed, and the kind of label that they need next. */
+export const IMPORT_TARGETS = {
+  tools: { section: 'tools', labelType: 'tool' },
+  items: { section: 'materials', labelType: 'bin' },
+  users: { section: 'people', labelType: 'user' },
+} as const satisfies Record<ImportRecordType, { section: SectionName; labelType: LabelType }>;
+
+export function listImportTypes(isManager: boolean): ImportRecordType[] {
+  return isManager ? ['tools', 'items', 'users'] : ['tools', 'items'];
+}

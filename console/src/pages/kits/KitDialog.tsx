@@ -1,0 +1,60 @@
+import { difference } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { MultiSelectField, TextField } from '@/console/src/forms/fields';
+import { FormDialog } from '@/console/src/forms/FormDialog';
+import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
+import { createRandomCode } from '@/console/src/randomCodes';
+import { idSchema } from '@/domain/schemas';
+import { kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/tools/kits';
+import type { Kit } from '@/domain/tools/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordView } from '@/hooks/data/useRecords';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+
+const formSchema = kitDetailsSchema.extend({ toolIds: z.array(idSchema) });
+
+export function KitDialog({ kit, onClose }: DialogProps & { kit?: Kit }) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const toolOptions = useRecordOptions('unretiredTools');
+  const [createKit] = useOperation('createKit');
+  const [updateKit] = useOperation('updateKit');
+  const [initialIds] = useState(() =>
+    view.queryRecords('tools', 'kitId', kit?.id ?? '').map((tool) => tool.id),
+  );
+  const form = useValidatedForm(formSchema, { name: kit?.name ?? '', toolIds: initialIds });
+  return (
+    <FormDialog
+      title={t(kit ? 'console.kits.edit' : 'console.kits.add')}
+      form={form}
+      onClose={onClose}
+      onSave={({ name, toolIds }, options) =>
+        kit
+          ? updateKit(
+              {
+                kitId: kit.id,
+                name,
+                addedToolIds: difference(toolIds, initialIds),
+                removedToolIds: difference(initialIds, toolIds),
+              },
+              options,
+            )
+          : createKit({ name, toolIds, qrCode: createRandomCode() }, options)
+      }
+    >
+      <TextField control={form.control} name="name" label={t('console.fields.name')} autoFocus />
+      <MultiSelectField
+        control={form.control}
+        name="toolIds"
+        label={t('console.sections.tools')}
+        description={t('console.kits.toolsHint')}
+        data={toolOptions}
+        maxValues={MAX_KIT_TOOL_COUNT}
+      />
+    </FormDialog>
+  );
+}

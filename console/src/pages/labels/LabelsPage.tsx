@@ -1,0 +1,83 @@
+import { Button, SegmentedControl } from '@mantine/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocation } from 'react-router';
+
+import { Notice } from '@/console/src/components/Notice';
+import { Page } from '@/console/src/components/Page';
+import { SearchSelect } from '@/console/src/forms/SearchSelect';
+import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
+import { useSearchParam } from '@/console/src/hooks/useSearchParam';
+import { useServices } from '@/console/src/hooks/useServices';
+import { useViewValue } from '@/console/src/hooks/useViewValue';
+import { listLabelContents, type LabelContent } from '@/console/src/labels/labelContents';
+import { sortRows } from '@/console/src/tables/sortRows';
+import { LABEL_PATH_SEGMENTS, type LabelType } from '@/domain/codes/labelCodes';
+
+import { PrintPanel } from './PrintPanel';
+
+const LABEL_TYPES = Object.keys(LABEL_PATH_SEGMENTS) as LabelType[];
+/** Bins print place by place, in the order in which someone walks around to stick them on. */
+const PRINT_ORDER = {
+  getValue: ({ detail, identifier, name }: LabelContent) => `${detail} ${identifier || name}`,
+};
+
+export function LabelsPage() {
+  const { t } = useTranslation();
+  const { linkHost } = useServices();
+  const selectedIds = useLocation().state as string[] | null;
+  const [typeParam, setType] = useSearchParam('type');
+  const [placeId, setPlaceId] = useSearchParam('place');
+  const places = usePlaceOptions();
+  const type = LABEL_TYPES.find((candidate) => candidate === typeParam) ?? 'tool';
+  const labels = useViewValue(
+    useCallback(
+      (view) => {
+        const selection = selectedIds && new Set(selectedIds);
+        const contents = listLabelContents(view, type, placeId, linkHost);
+        return sortRows(
+          contents.filter(({ id }) => !selection || selection.has(id)),
+          PRINT_ORDER,
+        );
+      },
+      [linkHost, placeId, selectedIds, type],
+    ),
+  );
+
+  return (
+    <Page title={t('console.sections.labels')} description={t('console.labels.description')}>
+      <PrintPanel
+        title={`${t('console.sections.labels')} ${t(`console.labels.types.${type}`)}`}
+        labels={labels}
+      >
+        <SegmentedControl
+          aria-label={t('console.common.type')}
+          data={LABEL_TYPES.map((value) => ({ value, label: t(`console.labels.types.${value}`) }))}
+          value={type}
+          onChange={setType}
+        />
+        {selectedIds && (
+          <Notice
+            tone="brand"
+            text={t('console.table.selectedCount', { count: labels.length })}
+            action={
+              <Button variant="default" onClick={() => setType(type)}>
+                {t('console.common.clear')}
+              </Button>
+            }
+          />
+        )}
+        {!selectedIds && type !== 'user' && (
+          <SearchSelect
+            clearable
+            label={t('console.fields.placeName')}
+            placeholder={t('console.labels.everywhere')}
+            data={places}
+            value={placeId}
+            onChange={setPlaceId}
+          />
+        )}
+      </PrintPanel>
+    </Page>
+  );
+}

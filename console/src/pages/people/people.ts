@@ -1,0 +1,30 @@
+import type { Tone } from '@/components/theme/tokens';
+import type { Addresses } from '@/domain/people/addresses';
+import { getContact } from '@/domain/people/contacts';
+import { getInviteState, type InviteState } from '@/domain/people/invites';
+import type { User } from '@/domain/people/types';
+import type { RecordSource } from '@/domain/records/RecordStore';
+
+export type PersonState = InviteState | Exclude<User['status'], 'active'>;
+export type Person = User & Addresses & { state: PersonState };
+
+export const PERSON_STATE_TONES: Record<PersonState, Tone> = {
+  pending: 'warning',
+  joined: 'success',
+  invited: 'info',
+  expired: 'warning',
+  not_invited: 'neutral',
+  disabled: 'neutral',
+};
+
+export function listPeople(source: RecordSource): Person[] {
+  return source.listRecords('users').map((user) => {
+    const { email, phone } = getContact(source, user.id);
+    return {
+      ...user,
+      email,
+      phone,
+      state: user.status === 'active' ? getInviteState(source, user.id, Date.now()) : user.status,
+    };
+  });
+}

@@ -1,0 +1,90 @@
+import { Check, IdCard, PackageSearch, Pencil, Send, Smartphone, UserCheck, UserX, X } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+
+import { ConfirmDialog } from '@/console/src/components/Dialog';
+import type { OpenDialog } from '@/console/src/hooks/useDialog';
+import type { RowAction } from '@/console/src/tables/RowMenu';
+import { formatAddress, listAddresses } from '@/domain/people/addresses';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser } from '@/hooks/data/useRecords';
+
+import type { Person } from './people';
+import { ProfileDialog, RoleDialog } from './personDialogs';
+
+/** Returns a function that lists the office's operations on a person in their current state. */
+export function usePersonActions(openDialog: OpenDialog) {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const currentUser = useCurrentUser();
+  const [resendInvite] = useOperation('resendInvite');
+  const [enableUser] = useOperation('enableUser');
+  const confirmedOperations = {
+    decline: useOperation('declineUser')[0],
+    revoke: useOperation('revokeSessions')[0],
+    disable: useOperation('disableUser')[0],
+  };
+
+  return function listActions(person: Person): (RowAction | false)[] {
+    const { id: userId, displayName: name, state } = person;
+    const [address] = listAddresses(person).map(formatAddress);
+    const savedOptions = { successText: t('console.common.saved') };
+    const editRole = () => openDialog((props) => <RoleDialog person={person} {...props} />);
+    const profileAction = {
+      label: t('console.people.editProfile'),
+      icon: Pencil,
+      onSelect: () => openDialog((props) => <ProfileDialog person={person} {...props} />),
+    };
+
+    function createConfirmedAction(
+      kind: keyof typeof confirmedOperations,
+      icon: RowAction['icon'],
+    ): RowAction {
+      const label = t(`console.people.${kind}.action`);
+      const onSelect = () =>
+        openDialog((props) => (
+          <ConfirmDialog
+            title={t(`console.people.${kind}.title`, { name })}
+            message={t(`console.people.${kind}.message`)}
+            confirmLabel={label}
+            onConfirm={() => confirmedOperations[kind]({ userId }, savedOptions)}
+            {...props}
+          />
+        ));
+      return { label, icon, isDestructive: true, onSelect };
+    }
+
+    if (state === 'pending')
+      return [
+        { label: t('console.people.approve'), icon: Check, onSelect: editRole },
+        createConfirmedAction('decline', X),
+      ];
+    if (state === 'disabled')
+      return [
+        profileAction,
+        {
+          label: t('console.reports.recovery.title'),
+          icon: PackageSearch,
+          onSelect: () => navigate('/reports/recovery'),
+        },
+        {
+          label: t('console.people.enable'),
+          icon: UserCheck,
+          onSelect: () => enableUser({ userId }, savedOptions),
+        },
+      ];
+    return [
+      profileAction,
+      { label: t('console.people.changeRole'), icon: IdCard, onSelect: editRole },
+      state !== 'joined' &&
+        !!address && {
+          label: t('console.people.sendInvite'),
+          icon: Send,
+          onSelect: () =>
+            resendInvite({ userId }, { successText: t('console.people.inviteSent', { address }) }),
+        },
+      state === 'joined' && createConfirmedAction('revoke', Smartphone),
+      userId !== currentUser.id && createConfirmedAction('disable', UserX),
+    ];
+  };
+}

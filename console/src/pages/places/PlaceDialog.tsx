@@ -1,0 +1,61 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField, TextField } from '@/console/src/forms/fields';
+import { FormDialog } from '@/console/src/forms/FormDialog';
+import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { usePlaceOptions, useRecordOptions } from '@/console/src/hooks/useRecordOptions';
+import { canHaveResponsibleUser, placeSchema } from '@/domain/company/places';
+import { PLACE_TYPES, type Place } from '@/domain/company/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+
+export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place }) {
+  const { t } = useTranslation();
+  const parents = usePlaceOptions().filter((option) => option.value !== place?.id);
+  const holders = useRecordOptions('holders');
+  const [createPlace] = useOperation('createPlace');
+  const [updatePlace] = useOperation('updatePlace');
+  const form = useValidatedForm(
+    placeSchema,
+    place ?? { name: '', type: 'van', parentPlaceId: null, responsibleUserId: null },
+  );
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+  return (
+    <FormDialog
+      title={t(place ? 'console.places.edit' : 'console.places.add')}
+      form={form}
+      onClose={onClose}
+      onSave={(fields, options) =>
+        place ? updatePlace({ ...fields, placeId: place.id }, options) : createPlace(fields, options)
+      }
+    >
+      <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
+      <SelectField
+        control={control}
+        name="type"
+        label={t('console.common.type')}
+        data={PLACE_TYPES.map((value) => ({ value, label: t(`placeTypes.${value}`) }))}
+      />
+      {type === 'area' && (
+        <SelectField
+          control={control}
+          name="parentPlaceId"
+          label={t('console.places.parent')}
+          data={parents}
+        />
+      )}
+      {canHaveResponsibleUser(type) && (
+        <SelectField
+          control={control}
+          name="responsibleUserId"
+          label={t('console.places.responsible')}
+          description={t('console.places.responsibleHint')}
+          data={holders}
+          isOptional
+        />
+      )}
+    </FormDialog>
+  );
+}

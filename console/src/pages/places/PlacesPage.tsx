@@ -1,0 +1,72 @@
+import { Pencil, QrCode } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+
+import { AddButton } from '@/console/src/components/actionButtons';
+import { Page } from '@/console/src/components/Page';
+import { useDialog } from '@/console/src/hooks/useDialog';
+import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useViewValue } from '@/console/src/hooks/useViewValue';
+import { listToolsAt } from '@/console/src/pages/tools/toolsByPlace';
+import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { DataTable } from '@/console/src/tables/DataTable';
+import { getUserName, useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import type { Place } from '@/domain/company/types';
+import type { RecordSource } from '@/domain/records/RecordStore';
+
+import { PlaceDialog } from './PlaceDialog';
+
+type PlaceRow = Place & { toolCount: number };
+
+function listPlaceRows(view: RecordSource): PlaceRow[] {
+  return view
+    .listRecords('places')
+    .map((place) => ({ ...place, toolCount: listToolsAt(view, place.id).length }));
+}
+
+const createColumns: ColumnFactory<PlaceRow> = (t, view) => [
+  { header: t('console.fields.name'), getValue: (place) => getPlaceLabel(view, place.id), width: 260 },
+  { header: t('console.common.type'), getValue: (place) => t(`placeTypes.${place.type}`), width: 110 },
+  {
+    header: t('console.places.responsible'),
+    getValue: (place) => getUserName(view, place.responsibleUserId),
+    width: 180,
+  },
+  { header: t('console.sections.tools'), getValue: (place) => place.toolCount, isNumeric: true },
+];
+
+export function PlacesPage() {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const isManager = useIsManager();
+  const [dialog, openDialog] = useDialog();
+  const editPlace = (place?: Place) => openDialog((props) => <PlaceDialog place={place} {...props} />);
+  return (
+    <Page
+      title={t('console.sections.places')}
+      actions={isManager && <AddButton label={t('console.places.add')} onClick={() => editPlace()} />}
+    >
+      <DataTable
+        label={t('console.sections.places')}
+        rows={useViewValue(listPlaceRows)}
+        columns={useColumns(createColumns)}
+        onOpenRow={isManager ? editPlace : undefined}
+        listRowActions={(place) => [
+          isManager && { label: t('common.edit'), icon: Pencil, onSelect: () => editPlace(place) },
+          {
+            label: t('console.places.seeTools'),
+            icon: SECTION_ICONS.tools,
+            onSelect: () => navigate(`/tools?place=${place.id}`),
+          },
+          {
+            label: t('console.labels.print'),
+            icon: QrCode,
+            onSelect: () => navigate(`/labels?place=${place.id}`),
+          },
+        ]}
+      />
+      {dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { SelectField, TextField } from '@/console/src/forms/fields';
+import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
+import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
+import { projectDetailsSchema } from '@/domain/projects/projects';
+import type { Project } from '@/domain/projects/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+
+const NEW_JOBSITE_ID = 'new';
+
+export function ProjectDialog({ project, onClose }: DialogProps & { project?: Project }) {
+  const { t } = useTranslation();
+  const jobsites = [
+    { value: NEW_JOBSITE_ID, label: t('console.projects.newJobsite') },
+    ...usePlaceOptions('jobsite'),
+  ];
+  const [createPlace] = useOperation('createPlace');
+  const [createProject] = useOperation('createProject');
+  const [updateProject] = useOperation('updateProject');
+  const form = useValidatedForm(
+    projectDetailsSchema,
+    project ?? { name: '', jobsitePlaceId: NEW_JOBSITE_ID },
+  );
+
+  async function saveProject({ name, jobsitePlaceId: chosenId }: Omit<Project, 'id'>, options: SaveOptions) {
+    const jobsitePlaceId =
+      chosenId === NEW_JOBSITE_ID
+        ? (
+            await createPlace({ name, type: 'jobsite' }, { onFailure: options.onFailure })
+          )?.listWrittenRecords('places')[0]?.id
+        : chosenId;
+    if (!jobsitePlaceId) return null;
+    return project
+      ? updateProject({ projectId: project.id, name, jobsitePlaceId }, options)
+      : createProject({ name, jobsitePlaceId }, options);
+  }
+
+  return (
+    <FormDialog
+      title={t(project ? 'console.projects.edit' : 'console.projects.add')}
+      form={form}
+      onClose={onClose}
+      onSave={saveProject}
+    >
+      <TextField control={form.control} name="name" label={t('console.fields.name')} autoFocus />
+      <SelectField
+        control={form.control}
+        name="jobsitePlaceId"
+        label={t('placeTypes.jobsite')}
+        data={jobsites}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,71 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '@/components/theme/tokens';
+import { StatusPill } from '@/console/src/components/StatusPill';
+import { useSearchParam } from '@/console/src/hooks/useSearchParam';
+import { useViewValue } from '@/console/src/hooks/useViewValue';
+import { FilterSelect } from '@/console/src/tables/FilterSelect';
+import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import type { CertificationStatus } from '@/domain/certifications/certificationStatus';
+import { useToday } from '@/hooks/data/useToday';
+import { formatCalendarDate } from '@/lib/formatTime';
+
+import { listCertificationRows, needsRenewal, type CertificationRow } from './reportRows';
+import { ReportTable } from './ReportTable';
+
+const STATUS_TONES: Record<CertificationStatus, Tone> = {
+  valid: 'success',
+  due_soon: 'warning',
+  expired: 'danger',
+  pending: 'info',
+  rejected: 'neutral',
+};
+
+const createColumns: ColumnFactory<CertificationRow> = (t, view) => [
+  { header: t('console.reports.person'), getValue: (card) => getUserName(view, card.userId), width: 180 },
+  { header: t('console.common.type'), getValue: (card) => card.type, width: 180 },
+  { header: t('certifications.number'), getValue: (card) => card.number, width: 170 },
+  { header: t('console.reports.issuedOn'), getValue: (card) => card.issuedOn, isHidden: true },
+  {
+    header: t('console.reports.expiresOn'),
+    getValue: (card) => card.expiresOn,
+    renderCell: ({ expiresOn }) =>
+      expiresOn ? formatCalendarDate(t, expiresOn) : t('certifications.noExpiry'),
+    width: 200,
+  },
+  {
+    header: t('console.fields.status'),
+    getValue: ({ status }) => t(`certifications.statuses.${status}`),
+    renderCell: ({ status }) => (
+      <StatusPill tone={STATUS_TONES[status]} label={t(`certifications.statuses.${status}`)} />
+    ),
+  },
+];
+
+export function CertificationsReport() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [status] = useSearchParam('status');
+  const rows = useViewValue(
+    useCallback(
+      (view) => listCertificationRows(view, today).filter((row) => !status || needsRenewal(row)),
+      [status, today],
+    ),
+  );
+  return (
+    <ReportTable
+      name="certifications"
+      rows={rows}
+      createColumns={createColumns}
+      filters={
+        <FilterSelect
+          name="status"
+          label={t('console.fields.status')}
+          data={[{ value: 'expiring', label: t('console.reports.expiring') }]}
+        />
+      }
+      {...(status && { emptyState: undefined })}
+    />
+  );
+}

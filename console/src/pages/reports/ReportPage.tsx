@@ -1,0 +1,39 @@
+import { createElement, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Navigate, useParams } from 'react-router';
+
+import { Page } from '@/console/src/components/Page';
+import { useIsManager } from '@/console/src/hooks/useIsManager';
+
+import { CertificationsReport } from './CertificationsReport';
+import { CountsReport, UsageReport } from './periodReports';
+import { listReportNames, type ReportName } from './reportNames';
+import { ToolHistoryReport } from './ToolHistoryReport';
+import { HoldersReport, ProblemsReport, RecoveryReport, TransfersReport } from './toolReports';
+
+const REPORTS: Record<ReportName, ComponentType> = {
+  holders: HoldersReport,
+  problems: ProblemsReport,
+  transfers: TransfersReport,
+  recovery: RecoveryReport,
+  history: ToolHistoryReport,
+  counts: CountsReport,
+  usage: UsageReport,
+  certifications: CertificationsReport,
+};
+
+export function ReportPage() {
+  const { t } = useTranslation();
+  const { reportName } = useParams();
+  const name = listReportNames(useIsManager()).find((candidate) => candidate === reportName);
+  if (!name) return <Navigate to="/reports" replace />;
+  return (
+    <Page
+      title={t(`console.reports.${name}.title`)}
+      description={t(`console.reports.${name}.description`)}
+      parentSection="reports"
+    >
+      {createElement(REPORTS[name])}
+    </Page>
+  );
+}

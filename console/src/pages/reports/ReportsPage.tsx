@@ -1,0 +1,63 @@
+import { Button, SimpleGrid, Text } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { Download } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkCard } from '@/console/src/components/LinkCard';
+import { Notice } from '@/console/src/components/Notice';
+import { Page, Panel } from '@/console/src/components/Page';
+import { createCompanyArchive } from '@/console/src/export/companyArchive';
+import { downloadFile } from '@/console/src/export/downloadFile';
+import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useServices } from '@/console/src/hooks/useServices';
+import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
+
+import { listReportNames, REPORT_ICONS } from './reportNames';
+
+function ArchivePanel() {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const user = useCurrentUser();
+  const { fetchCollection } = useServices();
+  const download = useMutation({
+    mutationFn: async () =>
+      downloadFile(t('common.appName'), 'zip', await createCompanyArchive(view, user, fetchCollection)),
+  });
+  return (
+    <Panel
+      title={t('console.reports.archive.title')}
+      description={t('console.reports.archive.description')}
+      actions={
+        <Button
+          leftSection={<Download size={16} />}
+          loading={download.isPending}
+          onClick={() => download.mutate()}
+        >
+          {t('console.reports.archive.download')}
+        </Button>
+      }
+    >
+      {download.isError && <Notice tone="danger" text={t('console.reports.offline')} />}
+    </Panel>
+  );
+}
+
+export function ReportsPage() {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  return (
+    <Page title={t('console.sections.reports')}>
+      <SimpleGrid cols={{ base: 1, md: 2 }}>
+        {listReportNames(isManager).map((name) => (
+          <LinkCard key={name} path={`/reports/${name}`} icon={REPORT_ICONS[name]}>
+            <Text fw={700}>{t(`console.reports.${name}.title`)}</Text>
+            <Text size="sm" c="dimmed">
+              {t(`console.reports.${name}.description`)}
+            </Text>
+          </LinkCard>
+        ))}
+      </SimpleGrid>
+      {isManager && <ArchivePanel />}
+    </Page>
+  );
+}

@@ -1,0 +1,76 @@
+import { Paper } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/console/src/components/EmptyState';
+import { SearchSelect } from '@/console/src/forms/SearchSelect';
+import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
+import { useSearchParam } from '@/console/src/hooks/useSearchParam';
+import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
+import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import type { ToolEvent } from '@/domain/tools/types';
+import { formatReason } from '@/lib/formatMessages';
+
+import { HistoryLoader } from './HistoryLoader';
+import { REPORT_ICONS } from './reportNames';
+import { ReportTable } from './ReportTable';
+
+const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
+  { header: t('console.reports.when'), getValue: (event) => new Date(event.occurredAt), width: 170 },
+  {
+    header: t('console.fields.assetNo'),
+    getValue: (event) => view.getRecord('tools', event.toolId)?.assetNo ?? '',
+    isHidden: true,
+  },
+  { header: t('console.reports.event'), getValue: (event) => t(`toolEvents.${event.type}`), width: 170 },
+  { header: t('console.reports.by'), getValue: (event) => getUserName(view, event.userId) },
+  { header: t('console.reports.to'), getValue: (event) => getUserName(view, event.toUserId) },
+  {
+    header: t('console.fields.placeName'),
+    getValue: (event) => getPlaceLabel(view, event.placeId),
+    width: 180,
+  },
+  {
+    header: t('common.note'),
+    getValue: (event) => formatReason(t, event.reasonCode, event.note),
+    width: 200,
+    isWrapped: true,
+  },
+];
+
+export function ToolHistoryReport() {
+  const { t } = useTranslation();
+  const [toolId, setToolId] = useSearchParam('tool');
+  return (
+    <>
+      <SearchSelect
+        aria-label={t('console.reports.chooseTool')}
+        placeholder={t('console.reports.chooseTool')}
+        data={useRecordOptions('tools')}
+        value={toolId}
+        onChange={setToolId}
+        maw={440}
+      />
+      {toolId ? (
+        <HistoryLoader collection="toolEvents" parentId={toolId}>
+          {(events) => (
+            <ReportTable
+              name="history"
+              rows={events}
+              createColumns={createColumns}
+              initialSortOrder={FIRST_COLUMN_DESCENDING}
+            />
+          )}
+        </HistoryLoader>
+      ) : (
+        <Paper withBorder py="xl">
+          <EmptyState
+            icon={REPORT_ICONS.history}
+            title={t('console.reports.chooseTool')}
+            hint={t('console.reports.chooseToolHint')}
+          />
+        </Paper>
+      )}
+    </>
+  );
+}

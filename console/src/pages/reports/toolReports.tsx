@@ -1,0 +1,92 @@
+import { useViewValue } from '@/console/src/hooks/useViewValue';
+import { defineToolColumns } from '@/console/src/pages/tools/toolColumns';
+import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
+import { getToolLocationName } from '@/domain/custody/destinations';
+import type { Tool } from '@/domain/tools/types';
+
+import {
+  getLastHolderId,
+  listIssuedTools,
+  listOverdueTools,
+  listProblemTools,
+  listRecoveryRows,
+  type RecoveryRow,
+} from './reportRows';
+import { ReportTable } from './ReportTable';
+
+const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
+  const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
+  const person = {
+    header: t('console.reports.person'),
+    getValue: (tool: Tool) => getUserName(view, getResponsibleUserId(view, tool)),
+  };
+  return [person, place, assetNo, name, status, since, serialNumber];
+};
+
+export function HoldersReport() {
+  return (
+    <ReportTable name="holders" rows={useViewValue(listIssuedTools)} createColumns={createHolderColumns} />
+  );
+}
+
+const createProblemColumns: ColumnFactory<Tool> = (t, view) => {
+  const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
+  const lastHolder = {
+    header: t('console.reports.lastHolder'),
+    getValue: (tool: Tool) => getUserName(view, getLastHolderId(view, tool)),
+    width: 170,
+  };
+  return [assetNo, name, status, lastHolder, place, since, serialNumber];
+};
+
+export function ProblemsReport() {
+  return (
+    <ReportTable name="problems" rows={useViewValue(listProblemTools)} createColumns={createProblemColumns} />
+  );
+}
+
+const createTransferColumns: ColumnFactory<Tool> = (t, view) => {
+  const { assetNo, name, since } = defineToolColumns(t, view);
+  const getSenderName = (tool: Tool) =>
+    getUserName(view, view.getRecord('transferLines', tool.pendingLineId)?.fromUserId ?? null);
+  return [
+    since,
+    assetNo,
+    name,
+    { header: t('console.reports.from'), getValue: getSenderName },
+    { header: t('console.reports.to'), getValue: (tool) => getToolLocationName(view, tool) },
+  ];
+};
+
+export function TransfersReport() {
+  return (
+    <ReportTable
+      name="transfers"
+      rows={useViewValue(listOverdueTools)}
+      createColumns={createTransferColumns}
+    />
+  );
+}
+
+const createRecoveryColumns: ColumnFactory<RecoveryRow> = (t, view) => {
+  const { assetNo, name, status, place, serialNumber } = defineToolColumns(t, view);
+  return [
+    { header: t('console.reports.person'), getValue: (row) => row.personName },
+    assetNo,
+    name,
+    status,
+    place,
+    serialNumber,
+  ];
+};
+
+export function RecoveryReport() {
+  return (
+    <ReportTable
+      name="recovery"
+      rows={useViewValue(listRecoveryRows)}
+      createColumns={createRecoveryColumns}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { Button, Switch } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+import { Panel } from '@/console/src/components/Page';
+import { useDialog } from '@/console/src/hooks/useDialog';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCompany } from '@/hooks/data/useRecords';
+
+import { NameDialog } from './NameDialog';
+
+export function CompanyPanel() {
+  const { t } = useTranslation();
+  const company = useCompany();
+  const [updateCompany] = useOperation('updateCompany');
+  const [dialog, openDialog] = useDialog();
+  const editName = () =>
+    openDialog((props) => (
+      <NameDialog
+        title={t('console.settings.rename')}
+        label={t('console.settings.companyName')}
+        initialName={company.name}
+        onSave={updateCompany}
+        {...props}
+      />
+    ));
+  return (
+    <Panel
+      title={t('console.settings.company')}
+      description={company.name}
+      actions={
+        <Button variant="default" onClick={editName}>
+          {t('console.settings.rename')}
+        </Button>
+      }
+    >
+      <Switch
+        size="md"
+        label={t('console.settings.locationCapture')}
+        description={t('console.settings.locationCaptureHint')}
+        checked={company.locationCaptureEnabled}
+        onChange={(event) =>
+          updateCompany(
+            { locationCaptureEnabled: event.currentTarget.checked },
+            { successText: t('console.common.saved') },
+          )
+        }
+      />
+      {dialog}
+    </Panel>
+  );
+}

@@ -1,0 +1,35 @@
+import { Stack } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageControl } from '@/console/src/components/LanguageControl';
+import { Page, Panel } from '@/console/src/components/Page';
+import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useOperation } from '@/hooks/data/useOperation';
+
+import { CertificationTypesPanel } from './CertificationTypesPanel';
+import { CompanyPanel } from './CompanyPanel';
+import { JoinCodePanel } from './JoinCodePanel';
+
+export function SettingsPage() {
+  const { t } = useTranslation();
+  const isManager = useIsManager();
+  const [updateProfile] = useOperation('updateProfile');
+  return (
+    <Page title={t('console.sections.settings')}>
+      <Stack maw={760}>
+        <Panel
+          title={t('languages.label')}
+          description={t('console.settings.languageHint')}
+          actions={<LanguageControl onChange={(locale) => updateProfile({ locale })} />}
+        />
+        {isManager && (
+          <>
+            <CompanyPanel />
+            <JoinCodePanel />
+            <CertificationTypesPanel />
+          </>
+        )}
+      </Stack>
+    </Page>
+  );
+}

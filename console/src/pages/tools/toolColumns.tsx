@@ -1,0 +1,76 @@
+import { Group } from '@mantine/core';
+import type { TFunction } from 'i18next';
+import { TriangleAlert } from 'lucide-react';
+
+import { colors } from '@/components/theme/tokens';
+import { ToolStatusPill } from '@/console/src/components/StatusPill';
+import type { Column } from '@/console/src/tables/columns';
+import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { getPlaceLabel } from '@/domain/company/placeTree';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import type { Tool } from '@/domain/tools/types';
+
+export function defineToolColumns(t: TFunction, view: RecordSource) {
+  return {
+    assetNo: { header: t('console.fields.assetNo'), getValue: (tool) => tool.assetNo, width: 150 },
+    name: { header: t('console.fields.name'), getValue: (tool) => tool.name, width: 200 },
+    category: { header: t('console.fields.category'), getValue: (tool) => tool.category, width: 110 },
+    status: {
+      header: t('console.fields.status'),
+      getValue: (tool) => t(`toolStatuses.${tool.status}`),
+      renderCell: ({ status, isDamaged }) => (
+        <Group gap={4} wrap="nowrap">
+          <ToolStatusPill status={status} />
+          {isDamaged && status !== 'damaged' && (
+            <TriangleAlert
+              role="img"
+              aria-label={t('toolStatuses.damaged')}
+              size={16}
+              color={colors.danger}
+            />
+          )}
+        </Group>
+      ),
+    },
+    holder: {
+      header: t('console.fields.holderName'),
+      getValue: (tool) => getUserName(view, tool.holderUserId),
+      width: 130,
+    },
+    place: {
+      header: t('console.fields.placeName'),
+      getValue: (tool) => getPlaceLabel(view, tool.expectedPlaceId),
+      width: 190,
+    },
+    since: {
+      header: t('console.reports.since'),
+      getValue: (tool) => new Date(tool.custodyChangedAt),
+      width: 160,
+    },
+    serialNumber: {
+      header: t('console.fields.serialNumber'),
+      getValue: (tool) => tool.serialNumber,
+      isHidden: true,
+    },
+  } satisfies Record<string, Column<Tool>>;
+}
+
+/** The columns of the Tools page. Their export has every field that an import reads. */
+export const createToolColumns: ColumnFactory<Tool> = (t, view) => {
+  const { assetNo, name, category, status, holder, place, serialNumber } = defineToolColumns(t, view);
+  return [
+    ...[assetNo, name, category, status, holder, place, serialNumber],
+    { header: t('console.fields.barcode'), getValue: (tool) => tool.barcode, isHidden: true },
+    {
+      header: t('console.fields.kitName'),
+      getValue: (tool) => view.getRecord('kits', tool.kitId)?.name ?? '',
+      isHidden: true,
+    },
+    { header: t('console.fields.qrCode'), getValue: (tool) => tool.qrCode, isHidden: true },
+    {
+      header: t('console.fields.aliasCodes'),
+      getValue: (tool) => tool.aliasCodes.join('\n'),
+      isHidden: true,
+    },
+  ];
+};

@@ -1,0 +1,66 @@
+import { Button } from '@mantine/core';
+import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/console/src/hooks/useServices';
+import { useStoredLocale, useStoredSession } from '@/console/src/hooks/useStoredState';
+import { consoleI18n } from '@/console/src/locales/i18n';
+import { Shell } from '@/console/src/shell/Shell';
+import type { Session } from '@/domain/operations/protocol';
+import { CATALOG_ROLES, hasRole } from '@/domain/people/roles';
+import { RecordViewContext, useCurrentUser } from '@/hooks/data/useRecords';
+import { useSessionClient } from '@/hooks/data/useSessionClient';
+import { SyncClientContext, useSyncClient } from '@/hooks/data/useSyncClient';
+
+import { AccessPage } from './AccessPage';
+import { BrandLayout } from './BrandLayout';
+import { SignInPage } from './SignInPage';
+import { useSignOut } from './useSignOut';
+import { requestLockRelease, useLockReleaseOnRequest, useWriterLock } from './writerLock';
+
+function RoleGate() {
+  return hasRole(useCurrentUser(), ...CATALOG_ROLES) ? <Shell /> : <AccessPage isFieldRole />;
+}
+
+function ViewGate() {
+  const { backend } = useServices();
+  const client = useSyncClient();
+  const signOut = useSignOut();
+  const view = useSyncExternalStore(client.subscribeToState, client.getView);
+  useLockReleaseOnRequest(client);
+  useEffect(() => backend.subscribeToAuthUser((userId) => void (userId ?? signOut())), [backend, signOut]);
+  return <RecordViewContext value={view}>{view ? <RoleGate /> : <AccessPage />}</RecordViewContext>;
+}
+
+function ClientGate({ session }: { session: Session }) {
+  const client = useSessionClient(useServices(), session);
+  return <SyncClientContext value={client}>{client && <ViewGate />}</SyncClientContext>;
+}
+
+function LockGate({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const lockState = useWriterLock(session);
+  if (lockState === 'requesting') return null;
+  if (lockState === 'held') return <ClientGate session={session} />;
+  return (
+    <BrandLayout title={t('console.access.otherTab.title')} message={t('console.access.otherTab.message')}>
+      <Button size="md" onClick={() => requestLockRelease(session)}>
+        {t('console.access.otherTab.action')}
+      </Button>
+    </BrandLayout>
+  );
+}
+
+export function SessionSwitch() {
+  const [session] = useStoredSession();
+  const [locale] = useStoredLocale();
+  useLayoutEffect(() => {
+    document.documentElement.lang = locale;
+    void consoleI18n.changeLanguage(locale);
+  }, [locale]);
+  return session ? (
+    <LockGate key={`${session.companyId}/${session.userId}`} session={session} />
+  ) : (
+    <SignInPage />
+  );
+}

@@ -1,0 +1,77 @@
+import { AppShell, Burger, Group, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { createElement, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Navigate, NavLink, Outlet, useLocation } from 'react-router';
+
+import { colors, sizes } from '@/components/theme/tokens';
+import { LoadingState } from '@/console/src/components/LoadingState';
+import { LOGO_URL } from '@/console/src/theme/logoUrl';
+import { hasRole } from '@/domain/people/roles';
+import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+
+import { MANAGER_SECTION_NAMES, SECTION_ICONS, SECTION_NAMES } from './sections';
+import { SignOutButton } from './SignOutButton';
+import { SyncButton } from './SyncButton';
+
+const NAVIGATION_WIDTH = 216;
+
+export function Shell() {
+  const { t } = useTranslation();
+  const company = useCompany();
+  const user = useCurrentUser();
+  const [, currentSection = ''] = useLocation().pathname.split('/');
+  const [isMenuOpen, menu] = useDisclosure();
+  const canOpenSection = (name: string) => hasRole(user, 'manager') || !MANAGER_SECTION_NAMES.includes(name);
+
+  return (
+    <AppShell
+      header={{ height: sizes.header }}
+      navbar={{ width: NAVIGATION_WIDTH, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
+      padding={{ base: 12, sm: 20 }}
+      withBorder={false}
+    >
+      <AppShell.Header className="on-brand" bg={colors.brand} c={colors.onBrand}>
+        <Group h="100%" px="md" gap="sm" wrap="nowrap">
+          <Burger
+            hiddenFrom="sm"
+            aria-label={t('console.shell.menu')}
+            aria-expanded={isMenuOpen}
+            color={colors.onBrand}
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+          />
+          <Group gap={6} w={NAVIGATION_WIDTH - 8} flex="none" visibleFrom="sm">
+            <img src={LOGO_URL} alt="" width={36} height={36} />
+            <Text ff="heading" fw={800} size="xl">
+              {t('common.appName')}
+            </Text>
+          </Group>
+          <Text fw={700} truncate flex={1}>
+            {company.name}
+          </Text>
+          <Text c={colors.onBrandSecondary} size="sm" truncate maw={320} visibleFrom="md">
+            {user.displayName} · {t(`roles.${user.role}`)}
+          </Text>
+          <SyncButton />
+        </Group>
+      </AppShell.Header>
+      <AppShell.Navbar className="on-brand" bg={colors.brand} p="xs" style={{ overflowY: 'auto' }}>
+        <AppShell.Section grow>
+          {SECTION_NAMES.filter(canOpenSection).map((name) => (
+            <NavLink key={name} to={`/${name}`} className="nav-link" onClick={menu.close}>
+              {createElement(SECTION_ICONS[name], { size: 20 })}
+              {t(`console.sections.${name}`)}
+            </NavLink>
+          ))}
+        </AppShell.Section>
+        <SignOutButton />
+      </AppShell.Navbar>
+      <AppShell.Main>
+        <Suspense key={currentSection} fallback={<LoadingState />}>
+          {canOpenSection(currentSection) ? <Outlet /> : <Navigate to="/dashboard" replace />}
+        </Suspense>
+      </AppShell.Main>
+    </AppShell>
+  );
+}

@@ -1,0 +1,47 @@
+import { lazy } from 'react';
+import { Navigate, type RouteObject } from 'react-router';
+
+import { KitsPage } from '@/console/src/pages/kits/KitsPage';
+import { LabelsPage } from '@/console/src/pages/labels/LabelsPage';
+import { BinsPage } from '@/console/src/pages/materials/BinsPage';
+import { MaterialsPage } from '@/console/src/pages/materials/MaterialsPage';
+import { PeoplePage } from '@/console/src/pages/people/PeoplePage';
+import { PlacesPage } from '@/console/src/pages/places/PlacesPage';
+import { ProjectPage } from '@/console/src/pages/projects/ProjectPage';
+import { ProjectsPage } from '@/console/src/pages/projects/ProjectsPage';
+import { ReportPage } from '@/console/src/pages/reports/ReportPage';
+import { ReportsPage } from '@/console/src/pages/reports/ReportsPage';
+import { SettingsPage } from '@/console/src/pages/settings/SettingsPage';
+import { ToolsPage } from '@/console/src/pages/tools/ToolsPage';
+import { SessionSwitch } from '@/console/src/session/SessionSwitch';
+
+import { ErrorPage } from './ErrorPage';
+
+// These two pages bring large libraries: charts, and the spreadsheet readers.
+const DashboardPage = lazy(() => import('@/console/src/pages/dashboard/DashboardPage'));
+const ImportPage = lazy(() => import('@/console/src/pages/import/ImportPage'));
+
+export const ROUTES: RouteObject[] = [
+  {
+    Component: SessionSwitch,
+    ErrorBoundary: ErrorPage,
+    children: [
+      { index: true, element: <Navigate to="/dashboard" replace /> },
+      { path: 'dashboard', Component: DashboardPage },
+      { path: 'tools', Component: ToolsPage },
+      { path: 'kits', Component: KitsPage },
+      { path: 'materials', Component: MaterialsPage },
+      { path: 'bins', Component: BinsPage },
+      { path: 'places', Component: PlacesPage },
+      { path: 'projects', Component: ProjectsPage },
+      { path: 'projects/:projectId', Component: ProjectPage },
+      { path: 'people', Component: PeoplePage },
+      { path: 'import', Component: ImportPage },
+      { path: 'labels', Component: LabelsPage },
+      { path: 'reports', Component: ReportsPage },
+      { path: 'reports/:reportName', Component: ReportPage },
+      { path: 'settings', Component: SettingsPage },
+      { path: '*', element: <Navigate to="/dashboard" replace /> },
+    ],
+  },
+];

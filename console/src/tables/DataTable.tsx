@@ -1,0 +1,128 @@
+import { Button, CloseButton, Divider, Flex, Group, Paper, Text, TextInput } from '@mantine/core';
+import { Download, Search, SearchX } from 'lucide-react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '@/components/theme/tokens';
+import { EmptyState, type EmptyStateProps } from '@/console/src/components/EmptyState';
+import { downloadFile } from '@/console/src/export/downloadFile';
+import { formatTableCsv } from '@/console/src/export/formatCsv';
+import { createTextFilter } from '@/domain/text';
+
+import type { Column } from './columns';
+import type { RowBehavior } from './DataRow';
+import { sortRows } from './sortRows';
+import { VirtualTable, type SortOrder } from './VirtualTable';
+
+const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
+export const FIRST_COLUMN_DESCENDING: SortOrder = { columnIndex: 0, isDescending: true };
+
+interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>> {
+  /** The table's accessible name and the name of its CSV file. */
+  label: string;
+  /** `rows` and `columns` must keep their identity between renders: a change sorts and indexes again. */
+  rows: readonly Row[];
+  columns: readonly Column<Row>[];
+  initialSortOrder?: SortOrder;
+  filters?: ReactNode;
+  /** Shown when there are no rows and no search. Omit it while a filter is set. */
+  emptyState?: EmptyStateProps;
+  /** Makes rows selectable. */
+  renderSelectionActions?(selectedIds: string[]): ReactNode;
+}
+
+/** A table with search, sorting, selection and CSV export of the rows that match. */
+export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>) {
+  const {
+    label,
+    rows,
+    columns,
+    initialSortOrder,
+    filters,
+    emptyState,
+    renderSelectionActions,
+    ...rowBehavior
+  } = props;
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [sortOrder, setSortOrder] = useState(initialSortOrder ?? FIRST_COLUMN_ASCENDING);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const deferredQuery = useDeferredValue(query);
+  const visibleColumns = useMemo(() => columns.filter((column) => !column.isHidden), [columns]);
+  const filterRows = useMemo(() => {
+    const sortColumn = visibleColumns[sortOrder.columnIndex];
+    return createTextFilter(sortColumn ? sortRows(rows, sortColumn, sortOrder.isDescending) : rows, (row) =>
+      columns
+        .map((column) => column.getValue(row))
+        .filter((value) => typeof value === 'string')
+        .join(' '),
+    );
+  }, [rows, columns, visibleColumns, sortOrder]);
+  const matchingRows = useMemo(() => filterRows(deferredQuery), [filterRows, deferredQuery]);
+  const noMatchesState = {
+    icon: SearchX,
+    title: t('common.noMatches'),
+    hint: t('console.table.noMatchesHint'),
+  };
+
+  return (
+    <Paper withBorder flex="1 0 auto" display="flex" style={{ flexDirection: 'column', overflow: 'hidden' }}>
+      <Group gap="xs" p="sm">
+        <TextInput
+          aria-label={t('common.search')}
+          placeholder={t('common.search')}
+          leftSection={<Search size={16} />}
+          rightSection={
+            query && <CloseButton aria-label={t('common.clearSearch')} onClick={() => setQuery('')} />
+          }
+          value={query}
+          onChange={(event) => setQuery(event.currentTarget.value)}
+          flex="1 1 180px"
+          maw={{ sm: 280 }}
+        />
+        {filters}
+        <Group gap="sm" ml="auto">
+          <Text role="status" c="dimmed" size="sm">
+            {t('console.table.rowCount', { count: matchingRows.length })}
+          </Text>
+          <Button
+            variant="default"
+            leftSection={<Download size={16} />}
+            disabled={matchingRows.length === 0}
+            onClick={() => downloadFile(label, 'csv', formatTableCsv(columns, matchingRows))}
+          >
+            {t('console.table.exportCsv')}
+          </Button>
+        </Group>
+      </Group>
+      <Divider color={colors.border} />
+      <Flex pos="relative" flex={1} mih={360}>
+        {matchingRows.length === 0 ? (
+          <EmptyState {...(rows.length === 0 && emptyState ? emptyState : noMatchesState)} />
+        ) : (
+          <VirtualTable
+            label={label}
+            rows={matchingRows}
+            columns={visibleColumns}
+            query={deferredQuery}
+            sortOrder={sortOrder}
+            onSort={setSortOrder}
+            selection={renderSelectionActions && { selectedIds, onChange: setSelectedIds }}
+            {...rowBehavior}
+          />
+        )}
+      </Flex>
+      {selectedIds.size > 0 && (
+        <Group gap="xs" p="sm" bg={colors.selected} style={{ borderTop: `1px solid ${colors.border}` }}>
+          <Text size="sm" fw={600} mr="auto">
+            {t('console.table.selectedCount', { count: selectedIds.size })}
+          </Text>
+          <Button variant="default" onClick={() => setSelectedIds(new Set())}>
+            {t('console.common.clear')}
+          </Button>
+          {renderSelectionActions?.([...selectedIds])}
+        </Group>
+      )}
+    </Paper>
+  );
+}

@@ -1,0 +1,152 @@
+import { Box, Checkbox, Group, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { sumBy } from 'es-toolkit';
+import { ArrowDown, ArrowUp } from 'lucide-react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { colors } from '@/components/theme/tokens';
+
+import type { Column } from './columns';
+import { DataRow, ROW_HEIGHT, type RowBehavior } from './DataRow';
+
+const DEFAULT_COLUMN_WIDTH = 140;
+const CONTROL_COLUMN_WIDTH = 48;
+
+export interface SortOrder {
+  /** An index into the visible columns. */
+  columnIndex: number;
+  isDescending: boolean;
+}
+
+export interface TableSelection {
+  selectedIds: ReadonlySet<string>;
+  onChange(selectedIds: ReadonlySet<string>): void;
+}
+
+interface VirtualTableProps<Row> extends RowBehavior<Row> {
+  label: string;
+  rows: readonly Row[];
+  columns: readonly Column<Row>[];
+  query: string;
+  sortOrder: SortOrder;
+  onSort(sortOrder: SortOrder): void;
+  selection?: TableSelection;
+}
+
+/** Renders only the rows in view, between two spacer rows. */
+export function VirtualTable<Row extends { id: string }>(props: VirtualTableProps<Row>) {
+  const { label, rows, columns, query, sortOrder, onSort, selection, ...rowBehavior } = props;
+  const { t } = useTranslation();
+  const scrollRef = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- The console does not use the React Compiler.
+  const virtualizer = useVirtualizer({
+    count: rows.length,
+    getScrollElement: () => scrollRef.current,
+    estimateSize: () => ROW_HEIGHT,
+    overscan: 6,
+  });
+  useEffect(() => void scrollRef.current?.scrollTo({ top: 0 }), [query, sortOrder]);
+  const virtualRows = virtualizer.getVirtualItems();
+  const totalWidth = sumBy(columns, (column) => column.width ?? DEFAULT_COLUMN_WIDTH);
+  const isAllSelected = !!selection && rows.every((row) => selection.selectedIds.has(row.id));
+  const SortIcon = sortOrder.isDescending ? ArrowDown : ArrowUp;
+
+  function selectRows(changedRows: readonly Row[], isSelected: boolean): void {
+    const selectedIds = new Set(selection?.selectedIds);
+    for (const { id } of changedRows) selectedIds[isSelected ? 'add' : 'delete'](id);
+    selection?.onChange(selectedIds);
+  }
+
+  return (
+    <Box
+      ref={scrollRef}
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      pos="absolute"
+      inset={0}
+      style={{ overflow: 'auto', overflowAnchor: 'none', outlineOffset: -2 }}
+    >
+      <Table
+        className="data-table"
+        aria-label={label}
+        aria-rowcount={rows.length + 1}
+        layout="fixed"
+        stickyHeader
+        horizontalSpacing="sm"
+        borderColor={colors.border}
+        miw={
+          totalWidth + CONTROL_COLUMN_WIDTH * [selection, rowBehavior.listRowActions].filter(Boolean).length
+        }
+      >
+        <Table.Thead>
+          <Table.Tr aria-rowindex={1}>
+            {selection && (
+              <Table.Th w={CONTROL_COLUMN_WIDTH}>
+                <Checkbox
+                  aria-label={t('console.table.selectAll')}
+                  checked={isAllSelected}
+                  onChange={() => selectRows(rows, !isAllSelected)}
+                />
+              </Table.Th>
+            )}
+            {columns.map(({ header, width = DEFAULT_COLUMN_WIDTH, isNumeric }, columnIndex) => {
+              const isSorted = sortOrder.columnIndex === columnIndex;
+              const direction = sortOrder.isDescending ? 'descending' : 'ascending';
+              return (
+                <Table.Th
+                  key={header}
+                  w={`${(100 * width) / totalWidth}%`}
+                  aria-sort={isSorted ? direction : undefined}
+                >
+                  <UnstyledButton
+                    className="section-label"
+                    w="100%"
+                    h={40}
+                    onClick={() => onSort({ columnIndex, isDescending: isSorted && !sortOrder.isDescending })}
+                  >
+                    <Group
+                      component="span"
+                      gap={4}
+                      wrap="nowrap"
+                      justify={isNumeric ? 'flex-end' : undefined}
+                    >
+                      {header}
+                      {isSorted && <SortIcon size={14} />}
+                    </Group>
+                  </UnstyledButton>
+                </Table.Th>
+              );
+            })}
+            {rowBehavior.listRowActions && (
+              <Table.Th w={CONTROL_COLUMN_WIDTH}>
+                <VisuallyHidden>{t('console.table.actions')}</VisuallyHidden>
+              </Table.Th>
+            )}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          <tr aria-hidden style={{ height: virtualRows[0]?.start ?? 0 }} />
+          {virtualRows.map(({ index }) => {
+            const row = rows[index];
+            if (!row) return null;
+            const isSelected = !!selection?.selectedIds.has(row.id);
+            return (
+              <DataRow
+                key={row.id}
+                ref={virtualizer.measureElement}
+                row={row}
+                rowIndex={index}
+                columns={columns}
+                selection={selection && { isSelected, onToggle: () => selectRows([row], !isSelected) }}
+                {...rowBehavior}
+              />
+            );
+          })}
+          <tr aria-hidden style={{ height: virtualizer.getTotalSize() - (virtualRows.at(-1)?.end ?? 0) }} />
+        </Table.Tbody>
+      </Table>
+    </Box>
+  );
+}

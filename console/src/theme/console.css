@@ -1,0 +1,151 @@
+body {
+  background: var(--color-page);
+}
+
+.mantine-Paper-root {
+  --paper-border-color: var(--color-border);
+}
+
+.mantine-Input-wrapper:not([data-error]) {
+  --input-bd: var(--color-input-border);
+}
+
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
+  border-color: var(--color-input-border);
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--color-input-border);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-weight: 600;
+}
+
+.mantine-Modal-title {
+  font: 800 var(--mantine-h2-font-size) var(--mantine-font-family-headings);
+}
+
+.mantine-Modal-content {
+  overflow-wrap: anywhere;
+}
+
+.on-brand :focus-visible {
+  outline-color: var(--color-accent);
+}
+
+.nav-link {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  width: 100%;
+  min-height: 48px;
+  padding: 0 14px;
+  border-radius: 12px;
+  color: var(--color-on-brand);
+  font-size: 15px;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.nav-link:hover {
+  background: var(--color-on-brand-fill);
+}
+
+.nav-link[aria-current='page'] {
+  background: var(--color-accent);
+  color: var(--color-on-accent);
+}
+
+.link-card {
+  color: inherit;
+  text-decoration: none;
+}
+
+.link-card:hover {
+  border-color: var(--color-selected-border);
+  background: var(--color-selected);
+}
+
+.data-table :is(th, td) {
+  overflow: hidden;
+  padding-block: 0;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  font-variant-numeric: tabular-nums;
+}
+
+.data-table thead th {
+  height: 44px;
+  background: var(--color-page);
+}
+
+.data-table tbody tr[aria-rowindex]:is(:hover, [data-selected]) {
+  background: var(--color-selected);
+}
+
+.section-label {
+  color: var(--mantine-color-dimmed);
+  font-size: 12px;
+  font-weight: 700;
+  letter-spacing: 0.04em;
+  text-transform: uppercase;
+}
+
+.lucide {
+  flex: none;
+}
+
+.row-button {
+  display: block;
+  overflow: hidden;
+  width: 100%;
+  height: 44px;
+  font: inherit;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.row-button:hover {
+  text-decoration: underline;
+}
+
+.data-table td[data-wrapped] {
+  padding-block: 6px;
+  white-space: normal;
+  overflow-wrap: anywhere;
+}
+
+.chart-row {
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  min-height: 44px;
+  margin-inline: -8px;
+  padding-inline: 8px;
+  border-radius: 8px;
+  font-size: 15px;
+}
+
+.label-position {
+  overflow: hidden;
+  padding-inline: 6px;
+  border: 1px dashed var(--color-input-border);
+  border-radius: 6px;
+  font-size: 12px;
+  font-weight: 600;
+  text-align: center;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.label-position[data-filled] {
+  border: 1px solid var(--color-selected-border);
+  background: var(--color-selected);
+}
+
+.label-position:is(:hover, [aria-pressed='true']) {
+  border: 1px solid var(--color-on-accent);
+  background: var(--color-accent);
+}

@@ -1,0 +1,11 @@
+// The parts of `vite/client` that the console uses. The whole of it would also retype the app's assets.
+interface ImportMeta {
+  readonly env: Record<string, string | undefined>;
+}
+
+declare module '*?url' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.css';

@@ -1,0 +1,20 @@
+import { indexedDBLocalPersistence } from 'firebase/auth';
+
+import { createBrowserServices } from '@/console/src/browserServices';
+import { getPorts, LOOPBACK_HOST, DEV_LINK_HOST } from '@/dev/config';
+import { createEmulatorClients } from '@/dev/services/emulatorClients';
+
+const { hostname, port } = window.location;
+const ports = getPorts(Number(port) - getPorts(0).console);
+
+export const devServices = createBrowserServices(
+  createEmulatorClients(
+    hostname === 'localhost' ? LOOPBACK_HOST : hostname,
+    ports,
+    indexedDBLocalPersistence,
+  ),
+  DEV_LINK_HOST,
+);
+
+// Browser tests sign in with a token from the test backend.
+Object.assign(globalThis, { toolmusterDev: { signInWithToken: devServices.backend.signInWithToken } });

@@ -1,0 +1,3 @@
+import { startPage } from '@/console/src/startPage';
+
+startPage(async () => (await import('./devServices')).devServices);
