@@ -53,7 +53,7 @@ export function Button({
       ) : (
         ButtonIcon && <ButtonIcon size={20} strokeWidth={2.4} color={text} style={styles.icon} />
       )}
-      <AppText variant="label" color={text} isCentered>
+      <AppText variant="label" color={text} isCentered={!ButtonIcon}>
         {label}
       </AppText>
     </Touchable>

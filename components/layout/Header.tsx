@@ -27,7 +27,7 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <Row gap="md" style={styles.row}>
+      <Row style={styles.row}>
         {!isTab && (
           <IconButton
             variant="onBrand"
@@ -42,6 +42,7 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
             role="heading"
             color={colors.onBrand}
             numberOfLines={2}
+            style={!!headerActions && styles.narrowTitle}
             maxFontSizeMultiplier={1.4}
           >
             {title}
@@ -56,8 +57,6 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
               {subtitle}
             </AppText>
           )}
-        </Column>
-        <Column>
           <DemoMark />
         </Column>
         {!!headerActions && <Row gap="sm">{headerActions}</Row>}
@@ -68,5 +67,6 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.brand },
+  narrowTitle: { fontSize: 16, lineHeight: 21 },
   row: { minHeight: sizes.header, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -4,9 +4,9 @@ export default {
   home: {
     greeting: 'Hola, {{name}} · {{role}}',
     scanTitle: 'Escanear',
-    scanSubtitle: 'Herramienta, caja o kit',
+    scanSubtitle: 'Equipo, caja o kit',
     transferTitle: 'Transferir',
-    transferSubtitle: 'Entregar herramientas',
+    transferSubtitle: 'Entregar equipo',
     myTools: 'Mis herramientas',
     noTools: 'No tienes herramientas asignadas',
     noToolsHint: 'Muestra tu gafete a quien te entregue una herramienta.',
