@@ -1,6 +1,7 @@
-import type { RecordWrite } from '@/domain/records/types';
+import { sumBy, xor } from 'es-toolkit';
 
-import { listUniqueFields } from './uniqueKeys';
+import { listLookupFields, listLookupValues } from './lookupKeys';
+import type { DatabaseWrite } from './RecordDatabase';
 
 /** The size of one commit on the wire. It is gRPC's default message limit, which the emulator enforces. */
 export const MAX_COMMIT_BYTES = 4 * 1024 * 1024;
@@ -10,6 +11,8 @@ const VALUE_OVERHEAD_BYTES = 10;
 const NUMBER_BYTES = 8;
 /** A document's path, its precondition, the fields that the commit adds and its entry in the email queue. */
 const DOCUMENT_OVERHEAD_BYTES = 300;
+/** A key document's path and one entry, whose name also stands in the update mask. */
+const LOOKUP_KEY_BYTES = 350;
 
 /** Returns an upper estimate of the bytes that a JSON value takes in a commit. */
 export function estimateValueBytes(value: unknown): number {
@@ -23,6 +26,11 @@ export function estimateValueBytes(value: unknown): number {
 }
 
 /** Returns an upper estimate of the bytes that `write` adds to a commit, its key documents included. */
-export function estimateWriteBytes({ collection, record }: RecordWrite): number {
-  return estimateValueBytes(record) + DOCUMENT_OVERHEAD_BYTES * (1 + listUniqueFields(collection).length);
+export function estimateWriteBytes(write: Omit<DatabaseWrite, 'isCreate'>): number {
+  const { collection, record, previousRecord } = write;
+  const keyCount = sumBy(
+    listLookupFields(collection),
+    (field) => xor(listLookupValues(record, field), listLookupValues(previousRecord, field)).length,
+  );
+  return estimateValueBytes(record) + DOCUMENT_OVERHEAD_BYTES + keyCount * LOOKUP_KEY_BYTES;
 }

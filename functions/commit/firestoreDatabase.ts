@@ -6,9 +6,15 @@ import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } f
 import { getDeletionTime, toRecord, TTL_FIELD } from '@/domain/records/retention';
 import { isArrayQueryField, type BaseRecord, type CollectionName } from '@/domain/records/types';
 
+import { createDocumentReader, type DocumentReader } from './documentReader';
+import {
+  collectLookupKeyChanges,
+  getLookupKeyPath,
+  listKeyRecordIds,
+  listLookupFields,
+  listLookupValues,
+} from './lookupKeys';
 import { DatabaseRefusalError, type DatabaseCommit, type RecordDatabase } from './RecordDatabase';
-import { collectUniqueKeyChanges, getUniqueKeyPath, getUniqueValue, isUniqueField } from './uniqueKeys';
-import type { UniqueKeyDocument } from './uniqueKeys';
 
 const MAX_DISJUNCTION_COUNT = 30;
 
@@ -22,37 +28,29 @@ function rethrowReadError(error: unknown): never {
   throw isPermanent ? new DatabaseRefusalError(error) : error;
 }
 
-async function readDocuments(firestore: Firestore, paths: string[]) {
-  if (paths.length === 0) return [];
-  return firestore.getAll(...paths.map((path) => firestore.doc(path))).catch(rethrowReadError);
-}
-
-async function readRecordsAt(firestore: Firestore, paths: string[]): Promise<(BaseRecord | undefined)[]> {
-  return (await readDocuments(firestore, paths)).map((snapshot) => {
+async function readRecordsAt(readDocuments: DocumentReader, paths: string[]) {
+  return (await readDocuments(paths).catch(rethrowReadError)).map((snapshot) => {
     const document = snapshot.data();
     return document && toRecord(document);
   });
 }
 
-async function queryUniqueField(
-  firestore: Firestore,
+async function queryLookupField(
+  readDocuments: DocumentReader,
   companyId: string,
   collection: CollectionName,
   field: string,
   values: string[],
 ): Promise<BaseRecord[]> {
-  const keys = await readDocuments(
-    firestore,
-    values.map((value) => getUniqueKeyPath(companyId, collection, field, value)),
+  const keys = await readDocuments(values.map((value) => getLookupKeyPath(companyId, value)));
+  const recordPaths = keys
+    .flatMap((key) => listKeyRecordIds(key.data() ?? {}, collection, field))
+    .map((id) => getRecordPath(companyId, collection, id));
+  const valueSet = new Set(values);
+  // A record can change between the two reads.
+  return (await readRecordsAt(readDocuments, recordPaths)).filter((record): record is BaseRecord =>
+    listLookupValues(record, field).some((value) => valueSet.has(value)),
   );
-  const records = await readRecordsAt(
-    firestore,
-    keys
-      .filter((key) => key.exists)
-      .map((key) => getRecordPath(companyId, collection, (key.data() as UniqueKeyDocument).recordId)),
-  );
-  const valueSet = new Set<string | null>(values);
-  return records.filter((record): record is BaseRecord => valueSet.has(getUniqueValue(record, field)));
 }
 
 function buildBatch(
@@ -78,28 +76,24 @@ function buildBatch(
     else if (isCreate) batch.create(reference, document);
     else batch.set(reference, document);
   }
-  for (const [path, key] of collectUniqueKeyChanges(companyId, writes)) {
-    if (key) batch.set(firestore.doc(path), key);
-    else batch.delete(firestore.doc(path));
-  }
+  for (const [path, change] of collectLookupKeyChanges(companyId, writes))
+    batch.set(firestore.doc(path), change, { merge: true });
   return batch;
 }
 
 /** Returns whether `commit` creates a document that existed before it was planned, which no retry resolves. */
-async function hasIdCollision(firestore: Firestore, companyId: string, commit: DatabaseCommit) {
+async function hasIdCollision(readDocuments: DocumentReader, companyId: string, commit: DatabaseCommit) {
   if (!commit.previousSequence) return false;
   const createdPaths = commit.writes
     .filter(({ collection, isCreate }) => isCreate && !isRootCollection(collection))
     .map(({ collection, record }) => getRecordPath(companyId, collection, record.id));
-  const [sequence, ...documents] = await readDocuments(firestore, [
-    getSequencePath(companyId),
-    ...createdPaths,
-  ]);
+  const [sequence, ...documents] = await readDocuments([getSequencePath(companyId), ...createdPaths]);
   const isUnchanged = sequence?.updateTime?.isEqual(commit.previousSequence.version as Timestamp);
   return isUnchanged && documents.some((document) => document.exists);
 }
 
 export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
+  const readDocuments = createDocumentReader(firestore);
   return {
     async readSequence(companyId) {
       const snapshot = await firestore.doc(getSequencePath(companyId)).get();
@@ -110,13 +104,13 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
 
     readRecords: (companyId, keys) =>
       readRecordsAt(
-        firestore,
+        readDocuments,
         keys.map(({ collection, id }) => getRecordPath(companyId, collection, id)),
       ),
 
     async queryRecords(companyId, collection, field, values) {
-      if (isUniqueField(collection, field))
-        return queryUniqueField(firestore, companyId, collection, field, values);
+      if (listLookupFields(collection).includes(field))
+        return queryLookupField(readDocuments, companyId, collection, field, values);
       const reference = firestore.collection(getCollectionPath(companyId, collection));
       const operator = isArrayQueryField(field) ? 'array-contains-any' : 'in';
       const snapshots = await Promise.all(
@@ -142,7 +136,7 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
         const isPermanent =
           hasStatus(error, GrpcStatus.INVALID_ARGUMENT) ||
           (hasStatus(error, GrpcStatus.ALREADY_EXISTS) &&
-            (await hasIdCollision(firestore, companyId, commit)));
+            (await hasIdCollision(readDocuments, companyId, commit)));
         if (isPermanent) throw new DatabaseRefusalError(error);
         if (hasStatus(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED))
           return false;

@@ -24,11 +24,20 @@ export interface BatchOutput {
 }
 
 /** Returns the size of an operation's writes and result, or infinity when one of them is oversized. */
-function measureOperation(writes: RecordWrite[], result: StoredOperationResult): number {
-  return sumBy([...writes, { collection: 'operationResults' as const, record: result }], (write) => {
-    const byteCount = estimateWriteBytes(write);
-    return byteCount > MAX_RECORD_BYTES ? Infinity : byteCount;
-  });
+function measureOperation(
+  reader: RecordReader,
+  writes: RecordWrite[],
+  result: StoredOperationResult,
+): number {
+  return sumBy(
+    [...writes, { collection: 'operationResults' as const, record: result }],
+    ({ collection, record }) => {
+      // Only a record that was read has a sequence number, so this causes no further read.
+      const previousRecord = record.sequenceNumber ? reader.getRecord(collection, record.id) : undefined;
+      const byteCount = estimateWriteBytes({ collection, record, previousRecord });
+      return byteCount > MAX_RECORD_BYTES ? Infinity : byteCount;
+    },
+  );
 }
 
 function shortenFailure({ code, params }: Failure): Failure {
@@ -67,16 +76,16 @@ export function applyBatch(
     if (storedResult) {
       output.results.push(toOperationResult(storedResult));
       // A stored result adds nothing to the commit. Counting it limits the size of the response.
-      if ((batchBytes += measureOperation([], storedResult)) > MAX_BATCH_BYTES) break;
+      if ((batchBytes += measureOperation(reader, [], storedResult)) > MAX_BATCH_BYTES) break;
       continue;
     }
     let effect = applyOperation(parsed, environment);
     let result: StoredOperationResult = { ...normalizeJson(compactOutcome(effect.outcome)), ...resultFields };
-    let operationBytes = measureOperation(effect.writes, result);
+    let operationBytes = measureOperation(reader, effect.writes, result);
     if (operationBytes > MAX_BATCH_BYTES) {
       effect = createRejection(createFailure('payload_too_large'));
       result = { ...effect.outcome, ...resultFields };
-      operationBytes = measureOperation([], result);
+      operationBytes = measureOperation(reader, [], result);
     }
     if ((batchBytes += operationBytes) > MAX_BATCH_BYTES) break;
 

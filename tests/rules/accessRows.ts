@@ -74,7 +74,7 @@ export const SERVER_COLLECTION_PATHS = [
   'unknownCollection',
   'companies/company-a/media',
   'companies/company-a/media/tools.tool.photo/mediaParts',
-  'companies/company-a/uniqueKeys',
+  'companies/company-a/lookupKeys',
   'companies/company-a/unknownCollection',
   'companies/company-a/tools/colleague/unknownCollection',
 ];

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getTestServer, seedTestCompany } from '@/tests/support/emulator';
+import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 import { commitChanges } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
@@ -18,9 +18,9 @@ function findToolIds(company, field, values) {
   );
 }
 
-async function countKeyDocuments({ companyId }) {
-  return (await getTestServer().services.firestore.collection(`companies/${companyId}/uniqueKeys`).get())
-    .size;
+async function countToolKeyEntries(company) {
+  const entryNames = (await listStoredRecords(company, 'lookupKeys')).flatMap(Object.keys);
+  return entryNames.filter((name) => name.startsWith('tools:')).length;
 }
 
 test('finds a record by a unique value, in its own company only', async () => {
@@ -46,7 +46,7 @@ test('a change or a deletion releases the value', async () => {
     transaction.deleteRecord('tools', 'saw');
   });
   expect(await findToolIds(company, 'assetNoKey', ['a/1', '__b__', 'c'])).toEqual([[], [], ['drill']]);
-  expect(await countKeyDocuments(company)).toBe(2);
+  expect(await countToolKeyEntries(company)).toBe(4);
 });
 
 test('an asset number is registered once', async () => {
@@ -59,7 +59,18 @@ test('an asset number is registered once', async () => {
   expect(errors).toEqual([undefined, 'asset_number_taken']);
 });
 
-test('a query on an array field matches any element', async () => {
-  const values = ['old-1', 'old-2', 'old-3'];
-  expect(await findToolIds(await seedTools(), 'aliasCodes', values)).toEqual([['drill'], ['drill'], []]);
+test('a value can be shared by records and by fields, and an array matches by any element', async () => {
+  const company = await seedTools();
+  await commitChanges(company, (transaction) => {
+    transaction.updateRecord('tools', 'drill', { aliasCodes: ['old-2', 'old-3'] });
+    transaction.updateRecord('tools', 'saw', { aliasCodes: ['old-3', 'a/1'] });
+  });
+  const values = ['old-1', 'old-2', 'old-3', 'a/1'];
+  expect(await findToolIds(company, 'aliasCodes', values)).toEqual([
+    [],
+    ['drill'],
+    ['drill', 'saw'],
+    ['saw'],
+  ]);
+  expect(await findToolIds(company, 'assetNoKey', values)).toEqual([[], [], [], ['drill']]);
 });

@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+
+import { difference } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { BaseRecord, CollectionName, QueryField } from '@/domain/records/types';
+
+import type { DatabaseWrite } from './RecordDatabase';
+
+/**
+ * Fields with few records per value, which batches and imports look up by many values at once. Each value has
+ * one key document for all of these fields, so a batched read replaces one query per field and 30 values.
+ */
+const LOOKUP_FIELDS: { [C in CollectionName]?: QueryField<C>[] } = {
+  tools: ['assetNoKey', 'qrCode', 'aliasCodes'],
+  kits: ['qrCode'],
+  users: ['badgeCode'],
+  items: ['skuKey'],
+  bins: ['qrCode', 'itemId'],
+};
+
+/** A key document has one entry, named `<collection>:<field>:<record ID>`, for each use of its value. */
+type LookupKeyChange = Record<string, true | FieldValue>;
+
+function getEntryPrefix(collection: CollectionName, field: string): string {
+  return `${collection}:${field}:`;
+}
+
+export function listLookupFields(collection: CollectionName): string[] {
+  return LOOKUP_FIELDS[collection] ?? [];
+}
+
+/** The value is hashed, because a scanned code must never be a path segment. */
+export function getLookupKeyPath(companyId: string, value: string): string {
+  return `companies/${companyId}/lookupKeys/${createHash('sha256').update(value).digest('hex')}`;
+}
+
+/** Lists the strings in `field`. A tombstone has none. */
+export function listLookupValues(record: BaseRecord | undefined, field: string): string[] {
+  const values: unknown[] = record?.isDeleted ? [] : [record?.[field as keyof BaseRecord]].flat();
+  return values.filter((value) => typeof value === 'string');
+}
+
+export function listKeyRecordIds(keyDocument: object, collection: CollectionName, field: string): string[] {
+  const prefix = getEntryPrefix(collection, field);
+  return Object.keys(keyDocument).flatMap((name) =>
+    name.startsWith(prefix) ? name.slice(prefix.length) : [],
+  );
+}
+
+/** Returns, by path, what to merge into each key document that `writes` change. */
+export function collectLookupKeyChanges(
+  companyId: string,
+  writes: readonly DatabaseWrite[],
+): Map<string, LookupKeyChange> {
+  const changes = new Map<string, LookupKeyChange>();
+  function changeEntries(values: string[], entryName: string, entry: true | FieldValue): void {
+    for (const value of values) {
+      const path = getLookupKeyPath(companyId, value);
+      changes.set(path, Object.assign(changes.get(path) ?? {}, { [entryName]: entry }));
+    }
+  }
+  for (const { collection, record, previousRecord } of writes) {
+    for (const field of listLookupFields(collection)) {
+      const entryName = getEntryPrefix(collection, field) + record.id;
+      const previousValues = listLookupValues(previousRecord, field);
+      const values = listLookupValues(record, field);
+      changeEntries(difference(values, previousValues), entryName, true);
+      changeEntries(difference(previousValues, values), entryName, FieldValue.delete());
+    }
+  }
+  return changes;
+}
