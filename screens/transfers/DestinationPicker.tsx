@@ -1,17 +1,13 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Choice, type ChoiceOption } from '@/components/forms/Choice';
-import { SearchField } from '@/components/forms/SearchField';
-import { CardList } from '@/components/layout/CardList';
+import { SearchableList } from '@/components/layout/SearchableList';
 import { spacing } from '@/components/theme/tokens';
 import { DESTINATION_TYPES, type Destination } from '@/domain/custody/types';
-import { createTextFilter } from '@/domain/text';
 
-import { useDestinationOptions } from './useDestinationOptions';
+import { useDestinationOptions, type DestinationOption } from './useDestinationOptions';
 
 interface ChipRowProps<Option> {
   label: string;
@@ -32,7 +28,7 @@ function ChipRow<Option extends ChoiceOption>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.controls}
+        contentContainerStyle={styles.chips}
       >
         {options.map((option) => (
           <Choice
@@ -61,6 +57,10 @@ export function RecentDestinations({ onSelect }: { onSelect(destination: Destina
   );
 }
 
+function getSearchText({ label, detail }: DestinationOption): string {
+  return `${label} ${detail}`;
+}
+
 /** Every destination, with a search and a filter by type. It fills a full-height sheet. */
 export function DestinationPicker({
   selectedId,
@@ -71,11 +71,10 @@ export function DestinationPicker({
 }) {
   const { t } = useTranslation();
   const options = useDestinationOptions();
-  const [query, setQuery] = useState('');
   const [typeFilter, setTypeFilter] = useState('all');
-  const filterOptions = useMemo(
-    () => createTextFilter(options, ({ label, detail }) => `${label} ${detail}`),
-    [options],
+  const rows = useMemo(
+    () => options.filter(({ destination }) => typeFilter === 'all' || destination.toType === typeFilter),
+    [options, typeFilter],
   );
   const typeOptions = [
     { id: 'all', label: t('transfers.draft.allTypes') },
@@ -86,34 +85,23 @@ export function DestinationPicker({
   ];
   return (
     <>
-      <View style={styles.controls}>
-        <SearchField value={query} onChange={setQuery} />
-      </View>
       <ChipRow
         label={t('transfers.to')}
         options={typeOptions}
         selectedId={typeFilter}
         onSelect={({ id }) => setTypeFilter(id)}
       />
-      <CardList
-        data={filterOptions(query).filter(
-          ({ destination }) => typeFilter === 'all' || destination.toType === typeFilter,
+      <SearchableList
+        rows={rows}
+        getSearchText={getSearchText}
+        renderRow={(row) => (
+          <Choice option={row} isSelected={row.id === selectedId} onPress={() => onSelect(row.destination)} />
         )}
-        renderItem={({ item }) => (
-          <Choice
-            option={item}
-            isSelected={item.id === selectedId}
-            onPress={() => onSelect(item.destination)}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-        }
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });
