@@ -15,7 +15,7 @@ interface StatusPillProps {
 export function StatusPill({ label, tone, icon: PillIcon = TONE_ICONS[tone] }: StatusPillProps) {
   return (
     <Row gap="xs" style={[styles.pill, toneStyles[tone]]}>
-      <PillIcon size={14} strokeWidth={2.4} color={tones[tone].text} />
+      <PillIcon size={14} strokeWidth={2.4} color={tones[tone].text} style={styles.icon} />
       <AppText variant="captionStrong" color={tones[tone].text}>
         {label}
       </AppText>
@@ -24,6 +24,7 @@ export function StatusPill({ label, tone, icon: PillIcon = TONE_ICONS[tone] }: S
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
