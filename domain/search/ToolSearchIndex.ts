@@ -29,7 +29,7 @@ function toCompactAssetNo(foldedText: string): string {
 }
 
 /** Returns a key that sorts "8 ft" before "12 ft" without a collator, which is too slow for 50,000 names. */
-function toNaturalKey(foldedText: string): string {
+export function toNaturalKey(foldedText: string): string {
   return foldedText.replace(DIGIT_RUN, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0'));
 }
 

@@ -32,6 +32,7 @@ test.each([
   ['07315820', 'barcode', '07315820'],
   ['(01)00412345006782(21)S9', 'barcode', '00412345006782'],
   ['412345006783', 'alias', '412345006783'],
+  ['0000412345676', 'barcode', '0000412345676'],
   ['00000123', 'alias', '00000123'],
   [']Q1https://assets.example.com/hardware/77\r\n', 'alias', 'HTTPS://ASSETS.EXAMPLE.COM/HARDWARE/77'],
 ])('classifies %j as %s', (text, kind, code) => {

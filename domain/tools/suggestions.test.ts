@@ -8,6 +8,7 @@ test.each([
   [['TL-0099', 'TL-0007', 'GEN-500'], undefined, 'TL-0100'],
   [['TL-0099', 'TL-0007', 'GEN-500'], 'GEN-500', 'GEN-501'],
   [['TL-9', 'TL-10', 'LADDER'], 'LADDER', 'TL-11'],
+  [['TL-07'], 'TL-08', 'TL-09'],
   [['999'], undefined, '1000'],
   [['12345678901234567890'], undefined, '12345678901234567891'],
 ])('after %j and the previous number %s, suggests %s', (assetNoKeys, previousAssetNoKey, expectedAssetNo) => {

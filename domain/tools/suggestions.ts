@@ -22,7 +22,8 @@ function splitAssetNo(assetNo: string): { prefix: string; counter: string } | nu
 /** Returns the next free number in the series of `previousAssetNoKey`, by default in the company's largest series. */
 export function suggestAssetNo(tools: readonly Pick<Tool, 'assetNoKey'>[], previousAssetNoKey = ''): string {
   const seriesByPrefix = new Map<string, AssetSeries>();
-  for (const { assetNoKey } of tools) {
+  // The previous number counts as used: the server may have refused it before its owner reached this phone.
+  for (const { assetNoKey } of [...tools, { assetNoKey: previousAssetNoKey }]) {
     const parts = splitAssetNo(assetNoKey);
     if (!parts) continue;
     const series = seriesByPrefix.get(parts.prefix) ?? {

@@ -14,7 +14,7 @@ export const MAX_ALIAS_LENGTH = 300;
 export const MAX_ALIAS_COUNT = 10;
 
 /** A zero-padded counter on an asset label, one in ten of which has a valid GTIN check digit by chance. */
-const PADDED_COUNTER = /^0000\d{4,9}$/;
+const PADDED_COUNTER = /^0{3,}\d{1,6}$/;
 
 /** Returns the form in which `Tool.aliasCodes` stores the label `text`, so that a query finds its owner. */
 export function toAliasCode(text: string): string {

@@ -1,4 +1,4 @@
-import { difference, without } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
@@ -14,34 +14,31 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { RecordScanner, type ScanOutcome } from '@/components/scanner/RecordScanner';
+import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { radii, spacing } from '@/components/theme/tokens';
-import type { CodeMatch } from '@/domain/codes';
-import { kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/tools/kits';
+import { kitDetailsSchema } from '@/domain/tools/kits';
 import { isUnretired } from '@/domain/tools/toolRecords';
-import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
 import { useValidatedForm } from '@/hooks/data/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 import { createLabelCode } from '@/services/labelCodes';
 
 import { DemoNotice } from './form/DemoNotice';
+import { useKitTools } from './form/useKitTools';
 
 export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
   const { t } = useTranslation();
   const view = useRecordView();
-  const pushToast = useToaster();
   const kitId = route.params?.kitId;
   // Changes are measured against what the form first showed, so that a colleague's edit meanwhile survives.
   const [initialKit] = useState(() => ({
     ...(view.getRecord('kits', kitId) ?? { name: '', qrCode: createLabelCode() }),
     toolIds: kitId ? view.queryRecords('tools', 'kitId', kitId).map((tool) => tool.id) : [],
   }));
-  const [toolIds, setToolIds] = useState(initialKit.toolIds);
+  const { toolIds, scanMessage, addScannedTool, toggleTool } = useKitTools(kitId, initialKit.toolIds);
   const [openSheet, setOpenSheet] = useState<'picker' | 'delete' | null>(null);
   const tools = useRecordSelector((records) =>
     toolIds.flatMap((toolId) => records.getRecord('tools', toolId) ?? []),
@@ -55,35 +52,6 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
   const { discardSheet, allowLeaving } = useDiscardGuard(
     formState.isDirty || addedToolIds.length + removedToolIds.length > 0,
   );
-
-  function refuseScan(text: string): ScanOutcome {
-    pushToast({ tone: 'danger', text });
-    return 'refused';
-  }
-
-  function addTool(tool: Tool): ScanOutcome {
-    if (toolIds.includes(tool.id)) return 'duplicate';
-    if (!isUnretired(tool)) return refuseScan(t('errors.tool_retired'));
-    if (toolIds.length >= MAX_KIT_TOOL_COUNT)
-      return refuseScan(t('errors.kit_full', { maximum: MAX_KIT_TOOL_COUNT }));
-    const otherKit = tool.kitId !== kitId && view.getRecord('kits', tool.kitId);
-    if (otherKit)
-      pushToast({
-        tone: 'warning',
-        text: t('kits.leavesOtherKit', { toolName: tool.name, kitName: otherKit.name }),
-      });
-    setToolIds((currentIds) => [tool.id, ...without(currentIds, tool.id)]);
-    return 'added';
-  }
-
-  function removeTool(tool: Tool): void {
-    setToolIds((currentIds) => without(currentIds, tool.id));
-  }
-
-  function handleMatch({ type, id }: CodeMatch): ScanOutcome {
-    const tool = type === 'tool' && view.getRecord('tools', id);
-    return tool ? addTool(tool) : refuseScan(t('kits.toolsOnly'));
-  }
 
   const submitForm = handleSubmit(async ({ name }) => {
     const options = { successText: t('kits.saved') };
@@ -134,7 +102,7 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
               <IconButton
                 icon={X}
                 label={`${t('common.remove')}: ${item.assetNo}`}
-                onPress={() => removeTool(item)}
+                onPress={() => toggleTool(item)}
               />
             }
           />
@@ -147,7 +115,8 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
               hint={t('kits.scanHint')}
               isPaused={openSheet !== null || !!discardSheet}
               style={styles.scanner}
-              onMatch={handleMatch}
+              message={scanMessage}
+              onMatch={addScannedTool}
             />
           </Column>
         }
@@ -166,7 +135,7 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
           title={t('kits.pick')}
           isIncluded={isUnretired}
           selectedIds={toolIds}
-          onSelect={(tool) => (toolIds.includes(tool.id) ? removeTool(tool) : addTool(tool))}
+          onSelect={toggleTool}
           onClose={() => setOpenSheet(null)}
         />
       )}

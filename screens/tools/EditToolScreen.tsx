@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { pickBy } from 'es-toolkit';
+import { pickBy, without } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { listPhotoSources } from '@/domain/photos/photos';
+import { matchCategory } from '@/domain/tools/suggestions';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord } from '@/hooks/data/useRecords';
@@ -32,9 +33,12 @@ function EditToolForm({ tool }: { tool: Tool }) {
   const { discardSheet, allowLeaving } = useDiscardGuard(isChanged);
 
   const submitForm = form.handleSubmit(async (values) => {
+    const changes = pickBy(values, (value, field) => value !== initialTool[field]);
+    if (changes.category)
+      changes.category = matchCategory(without(categories, initialTool.category), changes.category);
     const payload = {
       toolId: tool.id,
-      changes: pickBy(values, (value, field) => value !== initialTool[field]),
+      changes,
       photoId: photos ? (photos[0]?.photoId ?? null) : undefined,
     };
     const options = { photos: photos ?? [], successText: t('toolForm.saved'), onFailure: showFailure };

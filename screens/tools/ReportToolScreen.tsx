@@ -25,7 +25,7 @@ import { useReportDraft } from './report/useReportDraft';
 function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> & { tool: Tool }) {
   const { t } = useTranslation();
   const { status } = route.params;
-  const { form, photos, changePhotos } = useReportDraft(route.params);
+  const { form, photos, changePhotos, isRestoring } = useReportDraft(route.params);
   const { control, formState } = form;
   const reason = useController({ control, name: 'reasonCode' });
   const note = useWatch({ control, name: 'note' });
@@ -46,7 +46,13 @@ function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> &
   return (
     <Screen
       title={t(status === 'damaged' ? 'operations.reportDamaged' : 'operations.reportMissing')}
-      footer={<Button label={t('toolReport.send')} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('toolReport.send')}
+          isLoading={isRestoring || formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <DemoNotice />
       <ToolListCard tool={tool} onPress={undefined} />

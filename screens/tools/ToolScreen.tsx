@@ -103,8 +103,8 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />
             <ToolWhereabouts tool={tool} />
-            <ToolTagSection tool={tool} />
             <ToolConditionActions tool={tool} />
+            <ToolTagSection tool={tool} />
             <ToolIdentifiers tool={tool} />
             <Section title={t('toolCard.history')} />
           </Column>

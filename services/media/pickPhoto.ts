@@ -20,7 +20,7 @@ export interface PickedPhoto extends LocalPhoto {
 }
 
 /** Shrinks and re-encodes `asset`. Encoding from pixels removes all EXIF data, the GPS position included. */
-export async function encodePhoto({ uri, width, height }: ImagePickerAsset): Promise<PickedPhoto> {
+async function encodePhoto({ uri, width, height }: ImagePickerAsset): Promise<PickedPhoto> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
     context.resize(width > height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });

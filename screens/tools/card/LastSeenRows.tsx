@@ -20,6 +20,7 @@ export function LastSeenRows({ tool }: { tool: Tool }) {
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, tool.lastSeenPlaceId));
   const placeText =
     placeLabel && lastSeenPlaceAt ? `${placeLabel} · ${formatDateTime(t, lastSeenPlaceAt)}` : null;
+  const isPlaceLatest = placeText !== null && (lastSeenPlaceAt ?? 0) >= (lastSeenAt ?? 0);
   const coordinates = lat === null || lng === null ? undefined : { lat, lng };
 
   function openMap(position: Coordinates): void {
@@ -29,12 +30,16 @@ export function LastSeenRows({ tool }: { tool: Tool }) {
   return (
     <>
       {(placeText !== null || lastSeenAt === null) && (
-        <DetailRow icon={Eye} label={t('toolCard.lastSeen')} value={placeText ?? t('toolCard.neverSeen')} />
+        <DetailRow
+          icon={Eye}
+          label={t(placeText && !isPlaceLatest ? 'toolCard.lastPlace' : 'toolCard.lastSeen')}
+          value={placeText ?? t('toolCard.neverSeen')}
+        />
       )}
       {lastSeenAt !== null && (
         <DetailRow
           icon={coordinates ? MapPinned : ScanLine}
-          label={t(placeText ? 'toolCard.lastDetected' : 'toolCard.lastSeen')}
+          label={t(isPlaceLatest ? 'toolCard.lastDetected' : 'toolCard.lastSeen')}
           value={[formatDateTime(t, lastSeenAt), coordinates && t('toolCard.openMap')]
             .filter(Boolean)
             .join(' · ')}

@@ -28,7 +28,7 @@ export function ToolNotices({ tool, events }: { tool: Tool; events: readonly Too
           tone="danger"
           icon={TOOL_STATUS_ICONS.damaged}
           title={t('toolCard.damagedTitle')}
-          message={damageReason || t('errors.tool_damaged')}
+          message={damageReason}
         />
       )}
     </>

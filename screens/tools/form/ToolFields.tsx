@@ -8,16 +8,14 @@ import { TextInput } from 'react-native-paper';
 import { ChoiceGroup } from '@/components/forms/Choice';
 import { FormTextField } from '@/components/forms/TextField';
 import { Column } from '@/components/layout/Stack';
-import { Scanner } from '@/components/scanner/Scanner';
-import { Sheet } from '@/components/sheets/Sheet';
 import { colors, radii, sizes } from '@/components/theme/tokens';
-import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { createTextFilter } from '@/domain/text';
 import { classifyScannedCode, findModelTool } from '@/domain/tools/toolCodes';
 import type { ToolDetails } from '@/domain/tools/toolDetails';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { getCodeIndex } from '@/sync/view/codeIndexCache';
 
+import { ManufacturerCodeSheet } from './ManufacturerCodeSheet';
 import type { useToolForm } from './useToolForm';
 
 const MAX_CATEGORY_SUGGESTION_COUNT = 6;
@@ -50,10 +48,9 @@ export function ToolFields({
     }
   }
 
-  function handleScan({ text }: { text: string }): void {
+  function handleCode(text: string): void {
     if (scannedField === 'barcode') setBarcode(text);
-    else setField('serialNumber', normalizeCode(text));
-    setScannedField(null);
+    else setField('serialNumber', text);
   }
 
   return (
@@ -107,13 +104,11 @@ export function ToolFields({
         />
       ))}
       {scannedField && (
-        <Sheet
+        <ManufacturerCodeSheet
           title={t(`toolForm.scan.${scannedField}`)}
-          icon={ScanBarcode}
+          onCode={handleCode}
           onClose={() => setScannedField(null)}
-        >
-          <Scanner hint={t('toolForm.scanHint')} style={styles.scanner} onScan={handleScan} />
-        </Sheet>
+        />
       )}
     </>
   );
@@ -121,5 +116,4 @@ export function ToolFields({
 
 const styles = StyleSheet.create({
   scanButton: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.tile },
-  scanner: { height: 340, borderRadius: radii.card, overflow: 'hidden' },
 });

@@ -21,6 +21,7 @@ export function useReportDraft({ toolId, status }: ToolRoutes['ReportTool']) {
   });
   const form = useValidatedForm(reportFormSchema, storedDraft ?? { status, note: '', photoIds: [] });
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
+  const [isRestoring, setIsRestoring] = useState(storedDraft !== null);
 
   const changePhotos = useLatestCallback(
     (nextPhotos: PickedPhoto[], storedPhotos: PickedPhoto[] = photos) => {
@@ -45,13 +46,13 @@ export function useReportDraft({ toolId, status }: ToolRoutes['ReportTool']) {
 
   useEffect(() => {
     if (!storedDraft) return;
-    void Promise.all([
-      readDraftPhotos(fileStore, storedDraft.photoIds),
-      recoverPhotos().catch(() => []),
-    ]).then(([storedPhotos, recoveredPhotos]) =>
-      changePhotos([...storedPhotos, ...recoveredPhotos], storedPhotos),
-    );
+    // An unreadable photo is left out, and the form then asks for another.
+    const photoPromises = [readDraftPhotos(fileStore, storedDraft.photoIds), recoverPhotos()];
+    void Promise.all(photoPromises.map((promise) => promise.catch(() => []))).then((photoLists) => {
+      changePhotos(photoLists.flat(), photoLists[0]);
+      setIsRestoring(false);
+    });
   }, [changePhotos, fileStore, storedDraft]);
 
-  return { form, photos, changePhotos };
+  return { form, photos, changePhotos, isRestoring };
 }

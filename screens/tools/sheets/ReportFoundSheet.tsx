@@ -8,7 +8,14 @@ import { useLastChoice } from '@/hooks/useLastChoice';
 
 import { PlaceSheet } from './PlaceSheet';
 
-export function ReportFoundSheet({ tool, onClose }: { tool: Tool; onClose(): void }) {
+interface ReportFoundSheetProps {
+  tool: Tool;
+  /** Defaults to the user's last choice. */
+  defaultPlaceId?: string;
+  onClose(): void;
+}
+
+export function ReportFoundSheet({ tool, defaultPlaceId, onClose }: ReportFoundSheetProps) {
   const { t } = useTranslation();
   const [reportFound] = useOperation('reportFound');
   const [lastPlaceId, setLastPlaceId] = useLastChoice('foundPlace', 'places');
@@ -32,7 +39,7 @@ export function ReportFoundSheet({ tool, onClose }: { tool: Tool; onClose(): voi
       icon={SearchCheck}
       tone="success"
       label={t('toolReport.foundPlace')}
-      defaultPlaceId={lastPlaceId}
+      defaultPlaceId={defaultPlaceId ?? lastPlaceId}
       onConfirm={submitReport}
       onClose={onClose}
     />

@@ -1,5 +1,6 @@
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { toToolLine } from '@/domain/custody/custodyState';
+import { addTool } from '@/tests/support/testCompany';
 
 /** Few distinct values, so that offline phones often claim the same asset number or label. */
 function pickCode(random) {
@@ -20,6 +21,12 @@ function createToolGenerator(createPayload, isIncluded) {
     const tool = pickTool(phone, isIncluded);
     return tool ? createPayload(tool, phone) : null;
   };
+}
+
+export function seedCompany(company) {
+  const kit = company.addRecord('kits', { id: 'kit', name: 'Kit', qrCode: company.createLabelCode() });
+  addTool(company, { kitId: kit.id, status: 'damaged', isDamaged: true });
+  addTool(company, { status: 'retired' });
 }
 
 export const payloadGenerators = {
