@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { listCurrentCertifications } from '@/domain/certifications/certificationStatus';
 import { sortByText } from '@/domain/text';
 import { useCompany, useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useToaster } from '@/hooks/data/useToaster';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CertificationListCard } from './CertificationListCard';
@@ -17,6 +18,7 @@ import { CertificationListCard } from './CertificationListCard';
 export function CertificationsScreen({ navigation, route }: ScreenProps<'Certifications'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const pushToast = useToaster();
   const { isDemo } = useCompany();
   const holder = useRecord('users', route.params?.userId) ?? user;
   const cards = useRecordSelector((view) =>
@@ -24,6 +26,12 @@ export function CertificationsScreen({ navigation, route }: ScreenProps<'Certifi
   );
   const isOwnList = holder.id === user.id;
   const hasCards = cards.some((card) => card.state !== 'rejected');
+
+  function openCardForm(): void {
+    if (isDemo) pushToast({ tone: 'info', text: t('errors.demo_restricted') });
+    else navigation.navigate('AddCertification');
+  }
+
   return (
     <Screen
       title={isOwnList ? t('certifications.mine') : holder.displayName}
@@ -36,8 +44,7 @@ export function CertificationsScreen({ navigation, route }: ScreenProps<'Certifi
               icon={Plus}
               label={t('certifications.addCard')}
               isCompact={hasCards}
-              isDisabled={isDemo}
-              onPress={() => navigation.navigate('AddCertification')}
+              onPress={openCardForm}
             />
             {hasCards && (
               <Button

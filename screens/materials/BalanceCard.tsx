@@ -10,6 +10,9 @@ import type { Item, Quantity } from '@/domain/materials/types';
 import { formatAmount } from './formatAmount';
 import { StockPills } from './StockPills';
 
+/** The header can cut a longer name, whose end is often what distinguishes two items. */
+const MAX_HEADER_NAME_LENGTH = 36;
+
 interface BalanceCardProps {
   icon: Icon;
   label: string;
@@ -21,6 +24,7 @@ interface BalanceCardProps {
 export function BalanceCard({ icon, label, item, balance, children }: PropsWithChildren<BalanceCardProps>) {
   return (
     <Card>
+      {item.name.length > MAX_HEADER_NAME_LENGTH && <AppText variant="label">{item.name}</AppText>}
       <Row gap="gutter">
         <IconTile icon={icon} size={60} />
         <Column gap="xs" isFlexible>

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 
 import type { ChoiceOption } from '@/components/forms/Choice';
+import { sortItems } from '@/domain/materials/sortItems';
 import type { Item } from '@/domain/materials/types';
-import { sortByText } from '@/domain/text';
 import { useRecordList } from '@/hooks/data/useRecords';
 
-export function useSortedItems(): Item[] {
-  const items = useRecordList('items');
-  return useMemo(() => sortByText(items, (item) => item.name), [items]);
+export function useSortedItems(): readonly Item[] {
+  return sortItems(useRecordList('items'));
 }
 
 export function useItemOptions(): ChoiceOption[] {

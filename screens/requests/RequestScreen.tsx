@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/cards/Card';
 import { DetailRow } from '@/components/cards/DetailRow';
-import { ListCard } from '@/components/cards/ListCard';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
@@ -29,14 +28,13 @@ import type { ScreenProps } from '@/screens/routes';
 import { AnswerSheet } from './AnswerSheet';
 import { REQUEST_APPEARANCES, RequestPills } from './RequestListCard';
 
-function RequestLineCard({ line }: { line: RequestLine }) {
+function RequestLineRow({ line }: { line: RequestLine }) {
   const item = useRecord('items', line.itemId);
   return (
-    <ListCard
+    <DetailRow
       icon={line.category ? Drill : Package}
-      title={line.category ?? item?.name ?? ''}
-      subtitle={item?.sku}
-      trailing={<AppText variant="title">{formatAmount(line.qty, item)}</AppText>}
+      label={line.category ?? `${item?.name} · ${item?.sku}`}
+      value={formatAmount(line.qty, item)}
     />
   );
 }
@@ -75,9 +73,11 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
         />
       )}
       <Section title={t('requests.lines')}>
-        {request.lines.map((line, index) => (
-          <RequestLineCard key={index} line={line} />
-        ))}
+        <RowGroup>
+          {request.lines.map((line, index) => (
+            <RequestLineRow key={index} line={line} />
+          ))}
+        </RowGroup>
       </Section>
       <RowGroup>
         <DetailRow
