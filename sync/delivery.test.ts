@@ -23,6 +23,7 @@ import {
   takeStock,
 } from '@/tests/support/syncScenario';
 
+import { MAX_CATCH_UP_COMMIT_COUNT } from './pull/Puller';
 import { MIN_COMPACTION_ITEM_COUNT } from './Submitter';
 
 function listBatchSizes(phone) {
@@ -63,11 +64,28 @@ describe('a take of 3 from 10 applies once and shows only 7', () => {
     await takeStock(phone, 3);
     expect(phone.status.unsyncedCount).toBe(1);
     expect(phone.view.hasUnsyncedChanges('bins', id)).toBe(true);
+    // A repeated request gets the stored result, even before a slow listener reports it.
+    await clock.advanceBy(3 * MINUTE_MS);
+    expect(phone.status.unsyncedCount).toBe(0);
     await clock.advanceBy(10 * MINUTE_MS);
     expect(balances).toEqual([10, 7]);
     expect(getBin(server.records).balance).toBe(7);
     expect(phone.view.hasUnsyncedChanges('bins', id)).toBe(false);
     expect(phone.client.listOutboxItems()).toEqual([]);
+  });
+
+  test('when an older change and a restart come between the result and its effect', async () => {
+    const { server, clock, phone } = await createSyncScenario();
+    const balances = recordBalances(phone);
+    phone.link.getLatencyMs = (name) => (name === 'listener' ? MINUTE_MS : 10);
+    await server.updateRecord('tools', 'saw', { name: 'Miter saw' });
+    await takeStock(phone, 3);
+    await clock.advanceUntil(() => phone.view.getRecord('tools', 'saw').name === 'Miter saw');
+    expect(phone.status.unsyncedCount).toBe(0);
+    expect(balances).toEqual([10, 7]);
+
+    await restartOffline(phone);
+    expect(getBin(phone.view).balance).toBe(7);
   });
 });
 
@@ -140,6 +158,22 @@ describe('an unusable connection', () => {
     expect([phone.view, otherPhone.view, server.records].map((records) => getBin(records).balance)).toEqual([
       700, 700, 700,
     ]);
+  });
+
+  test('a replica that is weeks and thousands of commits behind is loaded in pages again', async () => {
+    const { server, clock, phone } = await createSyncScenario();
+    await queueTakes(phone, 1);
+    phone.killApp();
+    clock.skipTime(30 * DAY_MS);
+    for (const index of range(MAX_CATCH_UP_COMMIT_COUNT + 1))
+      await server.updateRecord('tools', 'saw', { name: `Saw ${index}` });
+
+    await restartOffline(phone);
+    expect(getBin(phone.view).balance).toBe(9);
+    await reconnectPhone(phone);
+    expect(listReceivedRequests(phone, 'getReplicaPage')).toHaveLength(2);
+    expect(phone.view.getRecord('tools', 'saw').name).toBe(`Saw ${MAX_CATCH_UP_COMMIT_COUNT}`);
+    expect(getBin(phone.view).balance).toBe(9);
   });
 
   test('30 days of detections stay few and keep the latest sighting and battery level of each tool', async () => {

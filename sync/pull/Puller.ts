@@ -1,5 +1,6 @@
 import type { AccessState, SequenceState } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
+import { DAY_MS } from '@/domain/time';
 import type { LocalState } from '@/sync/LocalState';
 import type { ChangeBatch, SyncDependencies, Unsubscribe } from '@/sync/ports';
 import type { Replica } from '@/sync/replica/Replica';
@@ -9,6 +10,16 @@ import { fetchReplicaHead, fetchResults, ReplicaLoad } from './loadReplica';
 
 /** Firestore keeps a listener's whole result in memory, so a subscription restarts after this many documents. */
 const MAX_SUBSCRIPTION_DOCUMENT_COUNT = 1000;
+export const MAX_CATCH_UP_COMMIT_COUNT = 2000;
+const MAX_CATCH_UP_MS = 7 * DAY_MS;
+
+/** A listener delivers its whole backlog as one snapshot, whereas a paged load resumes and needs less memory. */
+function isFarBehind({ cursor, position }: Replica, head: SequenceState): boolean {
+  return (
+    head.sequenceNumber - cursor > MAX_CATCH_UP_COMMIT_COUNT &&
+    head.committedAt - position.sequence.committedAt > MAX_CATCH_UP_MS
+  );
+}
 
 /** Loads the replica, keeps it current, and rebuilds it when the user's visibility changes. */
 export class Puller {
@@ -56,12 +67,18 @@ export class Puller {
 
   private async runPull(runId: number, resetsConnection: boolean): Promise<void> {
     if (resetsConnection) await this.dependencies.transport.resetConnection();
-    if (runId === this.runId && (this.needsAccessCheck || !this.state.replica)) await this.checkAccess(runId);
+    if (runId === this.runId && this.needsHead()) await this.checkAccess(runId);
     if (runId === this.runId && this.load) await this.completeLoad(runId, this.load);
     if (runId !== this.runId) return;
     const replica = this.load?.replica ?? this.state.replica;
     if (replica) this.followChanges(runId, replica);
     else this.followUserStatus(runId);
+  }
+
+  private needsHead(): boolean {
+    const { replica } = this.state;
+    if (this.needsAccessCheck || !replica) return true;
+    return this.dependencies.clock.getTime() - replica.position.syncedAt > MAX_CATCH_UP_MS;
   }
 
   private async checkAccess(runId: number): Promise<void> {
@@ -77,7 +94,7 @@ export class Puller {
       return this.state.clearReplica();
     }
     const replica = this.load?.replica ?? this.state.replica;
-    if (!replica || !this.isCompatible(replica, head, head.user))
+    if (!replica || !this.isCompatible(replica, head, head.user) || isFarBehind(replica, head))
       this.load = new ReplicaLoad(this.dependencies, head);
     this.state.reportChange();
   }
