@@ -1,24 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/layout/AppText';
+import { Column } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import { TONE_ICONS, type Icon } from '@/components/theme/icons';
 import { radii, spacing, tones, type Tone } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { formatFailure } from '@/lib/formatMessages';
 
 interface BannerRowProps {
   tone: Tone;
   icon: Icon;
   text: string;
+  detail?: string;
   isRounded?: boolean;
 }
 
-function BannerRow({ tone, icon: BannerIcon, text, isRounded }: BannerRowProps) {
+function BannerRow({ tone, icon: BannerIcon, text, detail, isRounded }: BannerRowProps) {
   const navigation = useNavigation();
   const color = tones[tone].text;
   return (
@@ -28,31 +31,49 @@ function BannerRow({ tone, icon: BannerIcon, text, isRounded }: BannerRowProps) 
       style={[styles.banner, toneStyles[tone], isRounded && styles.rounded]}
     >
       <BannerIcon size={20} color={color} />
-      <AppText variant="captionStrong" color={color} style={styles.text}>
-        {text}
-      </AppText>
+      <Column gap="none" isFlexible style={styles.texts}>
+        <AppText variant="captionStrong" color={color} style={styles.text}>
+          {text}
+        </AppText>
+        {!!detail && (
+          <AppText variant="caption" color={color} numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
+      </Column>
       <ChevronRight size={18} color={color} />
     </Touchable>
   );
 }
 
-/** Shows on every screen that the phone is offline, and any refused change until the user dismisses it. */
+/** Shows on every screen that the phone is offline or full, and any refused change until the user dismisses it. */
 export function SyncBanner({ isRounded }: { isRounded?: boolean }) {
   const { t } = useTranslation();
-  const { isOffline, unsyncedCount, failedCount } = useSyncStatus();
+  const { isOffline, unsyncedCount, failedCount, latestFailure, isStorageFull } = useSyncStatus();
+  // The Sync screen shows all of this in full.
+  if (useRoute().name === 'SyncQueue') return null;
   const offlineText =
     unsyncedCount > 0 ? t('sync.offlineWithChanges', { count: unsyncedCount }) : t('sync.offline');
   return (
     <>
-      {failedCount > 0 && (
+      {latestFailure && (
         <BannerRow
           tone="danger"
           icon={TONE_ICONS.danger}
           text={t('sync.failedCount', { count: failedCount })}
+          detail={formatFailure(t, latestFailure).split('\n')[0]}
           isRounded={isRounded}
         />
       )}
       {isOffline && <BannerRow tone="warning" icon={CloudOff} text={offlineText} isRounded={isRounded} />}
+      {isStorageFull && (
+        <BannerRow
+          tone="warning"
+          icon={TONE_ICONS.warning}
+          text={t('sync.storageFullTitle')}
+          isRounded={isRounded}
+        />
+      )}
     </>
   );
 }
@@ -65,5 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   rounded: { borderRadius: radii.card },
-  text: { flex: 1, fontSize: 14 },
+  texts: { paddingVertical: spacing.xs },
+  text: { fontSize: 14 },
 });
