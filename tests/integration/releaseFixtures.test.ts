@@ -1,0 +1,89 @@
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+
+import { listPhotoSources } from '@/domain/photos/photos';
+import { getCollectionPath } from '@/domain/records/paths';
+import { COLLECTION_NAMES } from '@/domain/records/visibility';
+import { version as currentVersion } from '@/package.json';
+import { openInterfaceStore } from '@/redux/persistence';
+import { listFailures } from '@/sync/outbox/outboxItem';
+import { listFixtureVersions, readFixture, replaceCompanyDocuments } from '@/tests/releases/releaseFixture';
+import { connectUser } from '@/tests/support/connectedClients';
+import { listStoredRecords } from '@/tests/support/emulator';
+import { openEmulatorClient, waitForState } from '@/tests/support/emulatorPhone';
+
+/** These mean that an item, a payload, a record or a file could not be interpreted. */
+const FORMAT_ERROR_CODES = [
+  'invalid_payload',
+  'unknown_operation',
+  'internal_error',
+  'storage_failed',
+  'photo_file_missing',
+];
+
+function listStoredValues(disk, prefix) {
+  return disk.listKeys(prefix).map((key) => JSON.parse(disk.values.get(key)));
+}
+
+test('the fixture of this release has a document of every collection', async () => {
+  const { documents, disk } = readFixture(currentVersion);
+  const { companyId } = (await openInterfaceStore(disk.openStores().keyValueStore)).getState().session;
+  const missingCollections = COLLECTION_NAMES.filter(
+    (collection) =>
+      !documents.some(([path]) => path.startsWith(`${getCollectionPath(companyId, collection)}/`)),
+  );
+  expect(missingCollections).toEqual([]);
+});
+
+describe.each(listFixtureVersions())('the stored data of release %s', (version) => {
+  test('opens whole, and its outbox reaches the server', async () => {
+    const { documents, disk } = readFixture(version);
+    const stores = disk.openStores();
+    const storedPages = listStoredValues(disk, 'replica/').filter((value) => value.records);
+    const storedItems = listStoredValues(disk, 'outbox/');
+    const [{ bytes: photoBytes }] = disk.files.values();
+
+    const { session, ...interfaceState } = (await openInterfaceStore(stores.keyValueStore)).getState();
+    expect(interfaceState).toMatchObject({
+      preferences: { locale: 'es' },
+      lastChoices: { project: 'project' },
+      transferDraft: { transfer: { toolIds: ['meter'] } },
+    });
+
+    await replaceCompanyDocuments(session.companyId, documents);
+    onTestFinished(() => replaceCompanyDocuments(session.companyId, []));
+    const { clients, mediaStore } = await connectUser(session, session.userId);
+    const getReplicaPage = vi.fn();
+    const client = await openEmulatorClient(clients, session, {
+      ...stores,
+      getOverrides: () => ({ getReplicaPage }),
+    });
+    onTestFinished(() => client.closeClient());
+    const view = client.getView();
+    expect(client.listOutboxItems()).toHaveLength(storedItems.length);
+    expect(client.listOutboxItems().flatMap(listFailures)).toMatchObject([
+      { code: 'changed_by_someone_else' },
+    ]);
+    expect(view.queryRecords('toolEvents', 'toolId', 'drill')[0]).toMatchObject({ type: 'damaged' });
+    for (const { collection, records } of storedPages) {
+      for (const record of records.filter(({ id }) => !view.hasUnsyncedChanges(collection, id)))
+        expect(view.getRecord(collection, record.id)?.sequenceNumber).toBe(record.sequenceNumber);
+    }
+
+    await waitForState(client, () => client.listOutboxItems().length === client.getStatus().failedCount);
+    const failures = client.listOutboxItems().flatMap(listFailures);
+    expect(failures.filter(({ code }) => FORMAT_ERROR_CODES.includes(code))).toEqual([]);
+    expect(getReplicaPage).not.toHaveBeenCalled();
+    const { clientId } = storedItems.find((item) => item.op === 'takeStock');
+    expect(
+      (await listStoredRecords(session, 'stockMoves')).filter((move) => move.clientId === clientId),
+    ).toMatchObject([{ qty: 3 }]);
+    // The saw's photo was on the server, and the drill's was queued.
+    for (const toolId of ['saw', 'drill']) {
+      const { url } = view
+        .queryRecords('toolEvents', 'toolId', toolId)
+        .flatMap(listPhotoSources)
+        .find(({ photoId }) => photoId === `${toolId}-photo`);
+      expect(await mediaStore.download(url)).toEqual(photoBytes);
+    }
+  });
+});
