@@ -1,10 +1,14 @@
-import { range } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
+
+import { OPERATIONS } from '@/domain/operations/registry';
 
 import { loadAreas } from './loadAreas';
 import { formatFailedRun, Simulation } from './Simulation';
 
-const SEEDS = range(1, 41);
+/** Seeds start at 1. Runs beyond the minimum happen only until the rarest operation was applied. */
+const MIN_RUN_COUNT = 50;
+const MAX_RUN_COUNT = 150;
 
 let areas;
 
@@ -12,12 +16,25 @@ beforeAll(async () => {
   areas = await loadAreas();
 });
 
-test('keeps every invariant under random operations and faults', async () => {
-  for (const seed of SEEDS) {
-    const run = await new Simulation(areas, seed).runSteps();
-    expect(run.violations, formatFailedRun(seed, run)).toEqual([]);
-  }
+test('has a payload generator for every operation that a user submits', () => {
+  const generatedNames = areas.flatMap((area) => Object.keys(area.payloadGenerators));
+  // The photo queue submits `attachPhoto` by itself.
+  expect(difference(Object.keys(OPERATIONS), generatedNames)).toEqual(['attachPhoto']);
 });
+
+test(
+  'keeps every invariant under random faults, and applies every operation',
+  { timeout: 300_000 },
+  async () => {
+    let unappliedNames = Object.keys(OPERATIONS);
+    for (let seed = 1; seed <= (unappliedNames.length > 0 ? MAX_RUN_COUNT : MIN_RUN_COUNT); seed += 1) {
+      const run = await new Simulation(areas, seed).runSteps();
+      expect(run.violations, formatFailedRun(seed, run)).toEqual([]);
+      unappliedNames = difference(unappliedNames, run.appliedOperationNames);
+    }
+    expect(unappliedNames).toEqual([]);
+  },
+);
 
 test('repeats a run exactly from its seed', async () => {
   const { trace } = await new Simulation(areas, 1).runSteps();
