@@ -1,0 +1,114 @@
+import { format, resolveConfig } from 'prettier';
+import { expect, test } from 'vitest';
+
+import { ROLES } from '@/domain/people/types';
+import { describeChangesQuery, describePageQuery, listVisibilityFilters } from '@/domain/records/queries';
+import { TTL_COLLECTIONS } from '@/domain/records/retention';
+import { COLLECTION_NAMES, listReplicaCollections } from '@/domain/records/visibility';
+import { listLookupFields } from '@/functions/commit/lookupKeys';
+import { describeHistoryQuery, HISTORY_PARENT_FIELDS } from '@/services/backend/fetchHistory';
+
+import { deriveIndexFile, listRequiredIndexes } from './deriveIndexes';
+import { findSourceFiles, listHandlerQueries } from './sourceQueries';
+
+const SOURCE_DIRECTORIES = [
+  'app',
+  'components',
+  'console/src',
+  'functions',
+  'hooks',
+  'lib',
+  'screens',
+  'services',
+];
+/** Firestore's limit for composite indexes and for field overrides, in a project without billing. */
+const MAX_INDEX_DEFINITION_COUNT = 200;
+const VIEWERS = ROLES.map((role) => ({ id: 'user', role, isAdmin: false }));
+
+/** Collections outside the commit function, by the file that writes their TTL field. */
+const TTL_COLLECTIONS_BY_FILE = {
+  'functions/auth/rateLimits.ts': 'rateLimits',
+  'functions/auth/signInCodes.ts': 'signInCodes',
+  'functions/email/deliverOnce.ts': 'emailDeliveries',
+};
+
+function describeEqualityQuery(collection, ...fields) {
+  const filters = fields.map((field) => ({ field, operator: '==' }));
+  return { collection, filters, sortOrder: null };
+}
+
+function describeForEveryViewer(describeQuery, furtherCollections = []) {
+  return VIEWERS.flatMap((viewer) =>
+    [...listReplicaCollections(viewer), ...furtherCollections]
+      .filter((collection) => collection !== 'companies')
+      .map((collection) => describeQuery(viewer, collection)),
+  );
+}
+
+/** Every file that filters or sorts a Firestore query, with the queries that it makes. */
+const QUERIES_BY_FILE = {
+  'console/src/export/fetchCollection.ts': describeForEveryViewer((viewer, collection) => ({
+    collection,
+    filters: listVisibilityFilters(viewer, collection),
+  })),
+  'functions/commit/firestoreDatabase.ts': listHandlerQueries()
+    .filter(({ collection, field }) => !listLookupFields(collection).includes(field))
+    .map(({ collection, field }) => describeEqualityQuery(collection, field)),
+  'functions/custody/processOverdueTransfers.ts': [
+    describeEqualityQuery('transferLines', 'state', 'remindedAt'),
+    describeEqualityQuery('deferredDecisions', 'state'),
+  ],
+  'functions/sync/getReplicaPage.ts': describeForEveryViewer(describePageQuery),
+  // It only converts the descriptions of its callers.
+  'services/backend/buildQuery.ts': [],
+  'services/backend/fetchHistory.ts': VIEWERS.flatMap((viewer) =>
+    Object.keys(HISTORY_PARENT_FIELDS).flatMap((collection) =>
+      ['parent', null].map((parentId) => describeHistoryQuery(viewer, collection, parentId)),
+    ),
+  ),
+  'services/backend/subscribeToChanges.ts': describeForEveryViewer(describeChangesQuery, [
+    'operationResults',
+  ]),
+};
+
+test('every file that filters or sorts a Firestore query lists its queries', () => {
+  const paths = findSourceFiles(SOURCE_DIRECTORIES, /firestore/, /\b(where|orderBy|buildQuery)\(/);
+  expect(paths).toEqual(Object.keys(QUERIES_BY_FILE));
+});
+
+test('every function that writes the TTL field names its collection', () => {
+  expect(findSourceFiles(['functions'], /\bdeleteAt\b/)).toEqual(Object.keys(TTL_COLLECTIONS_BY_FILE));
+});
+
+test('a filter with a sort order requires one composite index', () => {
+  expect(listRequiredIndexes(describeHistoryQuery(VIEWERS[0], 'messages', 'conversation'))).toEqual([
+    [
+      { fieldPath: 'participantIds', arrayConfig: 'CONTAINS' },
+      { fieldPath: 'conversationId', order: 'ASCENDING' },
+      { fieldPath: 'at', order: 'DESCENDING' },
+    ],
+  ]);
+});
+
+// The emulator ignores indexes, so no other test notices a missing one.
+test('firestore.indexes.json serves every query (update it with `npx vitest run tests/indexes -u`)', async () => {
+  const serverCollections = Object.values(TTL_COLLECTIONS_BY_FILE);
+  const indexFile = deriveIndexFile({
+    queries: Object.values(QUERIES_BY_FILE).flat(),
+    collectionGroups: [
+      ...COLLECTION_NAMES,
+      ...serverCollections,
+      'sync',
+      'lookupKeys',
+      'media',
+      'mediaParts',
+    ],
+    ttlCollectionGroups: [...TTL_COLLECTIONS, ...serverCollections],
+  });
+  for (const definitions of Object.values(indexFile))
+    expect(definitions.length).toBeLessThanOrEqual(MAX_INDEX_DEFINITION_COUNT);
+  const options = { ...(await resolveConfig('firestore.indexes.json')), parser: 'json' };
+  await expect(await format(JSON.stringify(indexFile), options)).toMatchFileSnapshot(
+    '../../firestore.indexes.json',
+  );
+});
