@@ -1,3 +1,4 @@
+import { takeRightWhile } from 'es-toolkit';
 import { z } from 'zod';
 
 import { defineOperation } from '@/domain/operations/defineOperation';
@@ -24,10 +25,12 @@ const attachPhoto = defineOperation({
     if (!pendingPhoto && listPhotoUrls(record).includes(url)) return;
     if (!pendingPhoto) throw new OperationError('not_found', { collection });
     if (pendingPhoto.userId !== context.user.id) throw new OperationError('permission_denied');
-    context.updateRecord(collection, recordId, {
-      ...getUrlChanges(record, url),
-      pendingPhotos: record.pendingPhotos.filter((photo) => photo.photoId !== photoId),
-    });
+    // A single photo supersedes earlier ones, which would otherwise hide it or replace it when they arrive.
+    const pendingPhotos =
+      'photoUrls' in record
+        ? record.pendingPhotos.filter((photo) => photo.photoId !== photoId)
+        : takeRightWhile(record.pendingPhotos, (photo) => photo.photoId !== photoId);
+    context.updateRecord(collection, recordId, { ...getUrlChanges(record, url), pendingPhotos });
   },
 });
 
