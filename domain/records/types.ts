@@ -65,19 +65,13 @@ export type CollectionName = keyof RecordTypes;
 
 export type RecordFields<C extends CollectionName> = Omit<RecordTypes[C], keyof BaseRecord>;
 
-/** The string arrays that can be queried. A query matches any of their elements. */
-const ARRAY_QUERY_FIELDS = ['aliasCodes'] as const;
+/** A query on this string array matches any element. The server answers it from key documents. */
+type ArrayQueryField = 'aliasCodes';
 
-export function isArrayQueryField(field: string): boolean {
-  return ARRAY_QUERY_FIELDS.some((name) => name === field);
-}
-
-/** The fields of a collection that can be queried: those that hold one string, and `ARRAY_QUERY_FIELDS`. */
+/** The fields of a collection that can be queried: those that hold one string, and `ArrayQueryField`. */
 export type QueryField<C extends CollectionName> = string &
   {
-    [F in keyof RecordTypes[C]]-?: RecordTypes[C][F] extends string | null
-      ? F
-      : F & (typeof ARRAY_QUERY_FIELDS)[number];
+    [F in keyof RecordTypes[C]]-?: RecordTypes[C][F] extends string | null ? F : F & ArrayQueryField;
   }[keyof RecordTypes[C]];
 
 export interface RecordKey {

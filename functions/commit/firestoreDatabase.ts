@@ -4,7 +4,7 @@ import { GrpcStatus, Timestamp, type Firestore, type WriteBatch } from 'firebase
 import type { SequenceState } from '@/domain/operations/protocol';
 import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/records/paths';
 import { getDeletionTime, toRecord, TTL_FIELD } from '@/domain/records/retention';
-import { isArrayQueryField, type BaseRecord, type CollectionName } from '@/domain/records/types';
+import type { BaseRecord, CollectionName } from '@/domain/records/types';
 
 import { createDocumentReader, type DocumentReader } from './documentReader';
 import {
@@ -112,10 +112,9 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
       if (listLookupFields(collection).includes(field))
         return queryLookupField(readDocuments, companyId, collection, field, values);
       const reference = firestore.collection(getCollectionPath(companyId, collection));
-      const operator = isArrayQueryField(field) ? 'array-contains-any' : 'in';
       const snapshots = await Promise.all(
         chunk(values, MAX_DISJUNCTION_COUNT).map((valueChunk) =>
-          reference.where(field, operator, valueChunk).get(),
+          reference.where(field, 'in', valueChunk).get(),
         ),
       ).catch(rethrowReadError);
       return snapshots.flatMap((snapshot) => snapshot.docs.map((document) => toRecord(document.data())));

@@ -1,6 +1,11 @@
 import { mapValues, sumBy } from 'es-toolkit';
 
-import { applyOperation, createRejection, type ParsedOperation } from '@/domain/operations/applyOperation';
+import { applyOperation } from '@/domain/operations/applyOperation';
+import type {
+  OperationEffect,
+  OperationEnvironment,
+  ParsedOperation,
+} from '@/domain/operations/applyOperation';
 import { createFailure, type Failure } from '@/domain/operations/errors';
 import type { SequenceState, Session } from '@/domain/operations/protocol';
 import { isAnonymousOperation } from '@/domain/operations/registry';
@@ -11,6 +16,7 @@ import type { RecordReader, RecordWrite } from '@/domain/records/types';
 import { estimateValueBytes, estimateWriteBytes, MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
 import type { CommitPlan } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
+import { ReadMemo } from '@/functions/commit/ReadMemo';
 
 /** Below the 500 KB limit of a stored value on the phone. It also limits one result. */
 export const MAX_RECORD_BYTES = 480_000;
@@ -21,6 +27,21 @@ const SHORTENED_PARAM_LENGTH = 40;
 export interface BatchOutput {
   results: OperationResult[];
   unexpectedErrors: unknown[];
+}
+
+interface EvaluatedOperation {
+  effect: OperationEffect;
+  result: StoredOperationResult;
+  byteCount: number;
+}
+
+/** An effect depends on the time of the commit, and each attempt has a sequence state of its own. */
+const memosByAttempt = new WeakMap<SequenceState, ReadMemo<ParsedOperation, EvaluatedOperation>>();
+
+function getAttemptMemo(sequence: SequenceState): ReadMemo<ParsedOperation, EvaluatedOperation> {
+  const memo = memosByAttempt.get(sequence) ?? new ReadMemo();
+  memosByAttempt.set(sequence, memo);
+  return memo;
 }
 
 /** Returns the size of an operation's writes and result, or infinity when one of them is oversized. */
@@ -56,44 +77,63 @@ function compactOutcome(outcome: OperationOutcome): OperationOutcome {
   return { ...outcome, rejectedLines };
 }
 
+/** Applies one operation, or rejects it when no commit could hold it. */
+function evaluateOperation(
+  parsed: ParsedOperation,
+  environment: OperationEnvironment,
+  sequenceNumber: number,
+): EvaluatedOperation {
+  const { operation } = parsed;
+  const { reader, userId } = environment;
+  const { clientId } = operation;
+  const effect = applyOperation(parsed, environment);
+  const outcome = normalizeJson(compactOutcome(effect.outcome));
+  const result = { id: getResultId(userId, clientId), userId, clientId, sequenceNumber, ...outcome };
+  // Without a write there may be no commit, and the client must not wait for its sequence number.
+  if (isAnonymousOperation(operation) && effect.writes.length === 0) result.sequenceNumber -= 1;
+  const byteCount = measureOperation(reader, effect.writes, result);
+  if (byteCount <= MAX_BATCH_BYTES) return { effect, result, byteCount };
+  const rejection = { operation, reads: [], error: createFailure('payload_too_large') };
+  return evaluateOperation(rejection, environment, sequenceNumber);
+}
+
 /** Plans the commit of the longest prefix of `batch` that fits in one commit. The prefix is never empty. */
 export function applyBatch(
   reader: RecordReader,
   { companyId, userId }: Session,
   batch: ParsedOperation[],
-  { sequenceNumber, committedAt }: SequenceState,
+  sequence: SequenceState,
   clockOffsetMs: number,
 ): CommitPlan<BatchOutput> {
+  const { sequenceNumber, committedAt: now } = sequence;
+  const memo = getAttemptMemo(sequence);
   const overlay = new RecordOverlay(reader);
-  const environment = { reader: overlay, companyId, userId, now: committedAt, clockOffsetMs };
   const output: BatchOutput = { results: [], unexpectedErrors: [] };
   let batchBytes = 0;
 
   for (const parsed of batch) {
-    const { clientId } = parsed.operation;
-    const resultFields = { id: getResultId(userId, clientId), userId, clientId, sequenceNumber };
-    const storedResult = overlay.getRecord('operationResults', resultFields.id);
+    const storedResult = overlay.getRecord(
+      'operationResults',
+      getResultId(userId, parsed.operation.clientId),
+    );
     if (storedResult) {
       output.results.push(toOperationResult(storedResult));
       // A stored result adds nothing to the commit. Counting it limits the size of the response.
-      if ((batchBytes += measureOperation(reader, [], storedResult)) > MAX_BATCH_BYTES) break;
+      if ((batchBytes += estimateValueBytes(storedResult)) > MAX_BATCH_BYTES) break;
       continue;
     }
-    let effect = applyOperation(parsed, environment);
-    let result: StoredOperationResult = { ...normalizeJson(compactOutcome(effect.outcome)), ...resultFields };
-    let operationBytes = measureOperation(reader, effect.writes, result);
-    if (operationBytes > MAX_BATCH_BYTES) {
-      effect = createRejection(createFailure('payload_too_large'));
-      result = { ...effect.outcome, ...resultFields };
-      operationBytes = measureOperation(reader, [], result);
-    }
-    if ((batchBytes += operationBytes) > MAX_BATCH_BYTES) break;
+    const { effect, result, byteCount } = memo.getValue(parsed, overlay, (trackedReader) =>
+      evaluateOperation(
+        parsed,
+        { reader: trackedReader, companyId, userId, now, clockOffsetMs },
+        sequenceNumber,
+      ),
+    );
+    if ((batchBytes += byteCount) > MAX_BATCH_BYTES) break;
 
     for (const { collection, record } of effect.writes) overlay.writeRecord(collection, record);
     if (effect.unexpectedError) output.unexpectedErrors.push(effect.unexpectedError);
     if (!isAnonymousOperation(parsed.operation)) overlay.writeRecord('operationResults', result);
-    // Without a write there may be no commit, and the client must not wait for its sequence number.
-    else if (effect.writes.length === 0) result.sequenceNumber = sequenceNumber - 1;
     output.results.push(toOperationResult(result));
   }
   return { writes: overlay.listWrites(), value: output };

@@ -1,14 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
-import { Firestore } from 'firebase-admin/firestore';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { applyOperation, parseOperation } from '@/domain/operations/applyOperation';
 import { ROLES } from '@/domain/people/types';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
 import { storeCompany } from '@/functions/demo/storeCompany';
-import { createTestServer, getTestServer } from '@/tests/support/emulator';
-import { createRecordingServer } from '@/tests/support/serverCommits';
+import { createIsolatedServer } from '@/tests/support/serverCommits';
 import { createOperation, pushOperation } from '@/tests/support/serverOperations';
 import { createTestCompany } from '@/tests/support/testCompany';
 
@@ -16,15 +12,6 @@ const ROWS = Object.assign(
   {},
   ...Object.values(import.meta.glob('../permissions/rows/*.ts', { eager: true })),
 );
-
-/** Rows use fixed addresses and company codes, which are unique across companies, so each gets an empty project. */
-function createIsolatedServer() {
-  // Points the admin SDK at the emulator.
-  getTestServer();
-  const firestore = new Firestore({ projectId: `demo-${randomUUID().slice(0, 8)}` });
-  onTestFinished(() => firestore.terminate());
-  return createRecordingServer(createTestServer({ firestore }));
-}
 
 function listChangedCollections(writes) {
   return writes
@@ -34,7 +21,9 @@ function listChangedCollections(writes) {
 }
 
 test.each(Object.entries(ROWS))('%s commits for its owner only', async (op, row) => {
+  // Rows use fixed addresses and company codes, which must be unique across the companies of a project.
   const server = createIsolatedServer();
+  onTestFinished(() => server.services.firestore.terminate());
   const [ownerId] = row.ownerRoles;
   const [company, otherCompany] = ['company-a', 'company-b'].map((companyId) =>
     createTestCompany({ companyId, now: Date.now() - 60_000 }),

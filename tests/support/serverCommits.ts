@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { delay } from 'es-toolkit';
+import { Firestore } from 'firebase-admin/firestore';
 
 import { Committer } from '@/functions/commit/Committer';
 import { pushOperations } from '@/functions/sync/pushOperations';
 
-import { getTestServer } from './emulator';
+import { createTestServer, getTestServer } from './emulator';
 
 /** Returns a function instance that lists its successful commits in `commits`. */
 export function createRecordingServer({ services, database } = getTestServer()) {
@@ -19,6 +22,14 @@ export function createRecordingServer({ services, database } = getTestServer()) 
     waitWithJitter: delay,
   });
   return { services, database, committer, commits };
+}
+
+/** Returns a recording instance on an empty project of the emulator, where no trigger runs. */
+export function createIsolatedServer() {
+  // Points the admin SDK at the emulator.
+  getTestServer();
+  const firestore = new Firestore({ projectId: `demo-${randomUUID().slice(0, 8)}` });
+  return createRecordingServer(createTestServer({ firestore }));
 }
 
 /** Sends a batch to the function instance `server`, without the callable around it. */
