@@ -5,12 +5,26 @@ import { Button } from '@/components/forms/Button';
 import { ChoiceGroup } from '@/components/forms/Choice';
 import { Section } from '@/components/layout/Section';
 import { decodeNdefUrl, type SimulatedNfcClient } from '@/dev/services/SimulatedNfcClient';
+import { isAppLink } from '@/domain/links/appLinks';
 
 const AVAILABILITY_OPTIONS = [
   { id: 'ready', label: 'On' },
   { id: 'off', label: 'Off' },
   { id: 'unsupported', label: 'No NFC' },
 ] as const;
+
+/** In a browser, loading the page at the link's path is a tap with the app closed. */
+function renderLaunchButton(url: string | null) {
+  if (!url || !isAppLink(url) || process.env.EXPO_OS !== 'web') return null;
+  return (
+    <Button
+      variant="secondary"
+      isCompact
+      label="Tap with the app closed"
+      onPress={() => window.location.assign(new URL(url).pathname)}
+    />
+  );
+}
 
 export function NfcControls({ nfc }: { nfc: SimulatedNfcClient }) {
   const availability = useSyncExternalStore(nfc.subscribeToChanges, nfc.peekAvailability);
@@ -29,6 +43,7 @@ export function NfcControls({ nfc }: { nfc: SimulatedNfcClient }) {
           key={uid}
           title={description}
           subtitle={`${decodeNdefUrl(ndefBytes) ?? 'Empty'}${isLocked ? ' · locked' : ''}`}
+          footer={renderLaunchButton(decodeNdefUrl(ndefBytes))}
           trailing={
             <Button
               variant="secondary"

@@ -91,7 +91,7 @@ export default {
     keepTrying: 'Keep trying',
     finishByScanning: 'Finish by scanning',
     stale: 'You have an unfinished count here',
-    staleHint: 'Last counted: {{time}}. Tools may have moved since then.',
+    staleHint: 'Tools may have moved since you left it ({{time}}).',
     continue: 'Continue that count',
     startOver: 'Start over',
     startOverTitle: 'Start this count over?',
@@ -103,6 +103,8 @@ export default {
       title: 'To review',
       selectAll: 'Select all',
       selectNone: 'Select none',
+      notHeard: 'Not heard',
+      notScanned: 'Not scanned',
       changed: 'Updated since',
       uncertain: 'Look for these tools before reporting them missing.',
       report_missing: {

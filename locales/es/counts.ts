@@ -32,8 +32,8 @@ export default {
       failed: 'No está buscando',
     },
     nextStep: {
-      wait_one: 'Recorre el lugar {{count}} segundo más',
-      wait_other: 'Recorre el lugar {{count}} segundos más',
+      wait_one: 'Camina {{count}} segundo más',
+      wait_other: 'Camina {{count}} segundos más',
       walk: 'Abre los cajones de metal y escanea las que sigan sin señal',
       scan: 'Escanea las que faltan',
       submit: 'Listo para enviar',
@@ -97,7 +97,7 @@ export default {
     keepTrying: 'Seguir intentando',
     finishByScanning: 'Terminar escaneando',
     stale: 'Tienes un conteo sin terminar aquí',
-    staleHint: 'Último avance: {{time}}. Las herramientas se pudieron mover desde entonces.',
+    staleHint: 'Las herramientas se pudieron mover desde que lo dejaste ({{time}}).',
     continue: 'Continuar ese conteo',
     startOver: 'Empezar de nuevo',
     startOverTitle: '¿Empezar este conteo de nuevo?',
@@ -109,6 +109,8 @@ export default {
       title: 'Por revisar',
       selectAll: 'Marcar todas',
       selectNone: 'Desmarcar todas',
+      notHeard: 'Sin señal',
+      notScanned: 'Sin escanear',
       changed: 'Ya se actualizó',
       uncertain: 'Busca estas herramientas antes de reportarlas perdidas.',
       report_missing: {

@@ -25,8 +25,7 @@ export default {
     unknownTag: 'Etiqueta desconocida',
     batteryLevel: 'Pila {{volts}} V',
     lowBattery: 'La etiqueta tiene poca pila',
-    lowBatteryHint:
-      'Pide en bodega que la cambien pronto, o esta herramienta dejará de salir al buscar y contar.',
+    lowBatteryHint: 'Hay que cambiarla pronto, o esta herramienta dejará de salir al buscar y contar.',
     lowBatteries: 'Etiquetas con poca pila',
     noLowBatteries: 'Ninguna tiene poca pila',
     noLowBatteriesHint: 'Las etiquetas avisan cuánta pila tienen cada vez que un teléfono las detecta.',
@@ -80,7 +79,13 @@ export default {
     nothingHeardHint:
       'Camina despacio. Algunas etiquetas tardan 10 segundos en salir, y las cajas de metal cerradas tapan la señal.',
     signal: 'Señal',
-    levels: { weak: 'Débil', medium: 'Media', strong: 'Fuerte', very_strong: 'Muy fuerte' },
+    levels: {
+      none: 'Sin señal',
+      weak: 'Débil',
+      medium: 'Media',
+      strong: 'Fuerte',
+      very_strong: 'Muy fuerte',
+    },
     trends: { closer: 'Te estás acercando', farther: 'Te estás alejando', steady: 'Sin cambio' },
     notHeard_one: 'Sin señal por {{count}} segundo',
     notHeard_other: 'Sin señal por {{count}} segundos',

@@ -55,6 +55,13 @@ export const countDraftSlice = createSlice({
       sightings?.toolIds.forEach((toolId) => draft.sightings.toolIds.push(toolId));
       sightings?.unknownTagIds.forEach((tagId) => draft.sightings.unknownTagIds.push(tagId));
     },
+    removeSighting(
+      state,
+      { payload: { placeId, toolId } }: PayloadAction<{ placeId: string; toolId: string }>,
+    ) {
+      const sightings = state[placeId]?.sightings;
+      if (sightings) sightings.toolIds = sightings.toolIds.filter((id) => id !== toolId);
+    },
     /** Listens for the full time again, and keeps what was found. */
     restartSweep(state, { payload: { placeId, now } }: DraftAction) {
       const draft = state[placeId];
@@ -66,4 +73,5 @@ export const countDraftSlice = createSlice({
   },
 });
 
-export const { openCountDraft, updateCountDraft, restartSweep, discardCountDraft } = countDraftSlice.actions;
+export const { openCountDraft, updateCountDraft, removeSighting, restartSweep, discardCountDraft } =
+  countDraftSlice.actions;

@@ -12,7 +12,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { getPlaceLabel } from '@/domain/company/placeTree';
-import { getCountTally, getReviewActions, hasChangedSinceCount } from '@/domain/counts/review';
+import { getCountTally, getReviewActions } from '@/domain/counts/review';
 import { isToolCount, type ToolCount } from '@/domain/counts/types';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -52,9 +52,10 @@ function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
     if (group === 'found') return <ToolListCard tool={tool} />;
     return (
       <ReviewCard
+        count={count}
+        group={group}
         tool={tool}
         action={actionsByToolId.get(tool.id)}
-        hasChanged={hasChangedSinceCount(count, tool)}
         isSelected={actionableTools.length > 1 ? selectedIdSet.has(tool.id) : undefined}
         onToggle={() => setSelectedIds(xor(selectedIds, [tool.id]))}
         onAction={(action) => requestAction(action, [tool])}

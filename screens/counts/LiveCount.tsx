@@ -60,7 +60,10 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
   const [group, setGroup] = useState<TallyGroup>('missing');
   const [isCameraOpen, setIsCameraOpen] = useState(draft.method === 'scan');
   const [openSheet, setOpenSheet] = useState<'nfc' | 'restart' | null>(null);
-  const { scanMessage, addScannedRecord, addTappedLink } = useCountScans(place.id, isActive);
+  const { scanMessage, scannedToolIds, addScannedRecord, addTappedLink, removeScannedTool } = useCountScans(
+    place.id,
+    isActive,
+  );
   const tally = useCountTally(place.id, draft.sightings);
   useCountSweep(place.id, isActive && draft.method === 'ble', useSweepReporter());
 
@@ -71,6 +74,24 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
       <StatusPill tone="neutral" icon={BluetoothSearching} label={t('counts.notHeardYet')} />
     ) : (
       <StatusPill tone="info" icon={ScanLine} label={t('counts.scanToConfirm')} />
+    );
+  }
+
+  function renderTool(tool: Tool) {
+    const removeButton = scannedToolIds.includes(tool.id) && (
+      <IconButton
+        icon={X}
+        label={`${t('common.remove')}: ${tool.name}`}
+        onPress={() => removeScannedTool(tool.id)}
+      />
+    );
+    return (
+      <ToolListCard
+        tool={tool}
+        tone={TALLY_GROUPS[group].tone}
+        pills={renderPill(tool)}
+        trailing={removeButton}
+      />
     );
   }
 
@@ -139,9 +160,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
         tally={tally}
         group={group}
         header={header}
-        renderTool={(tool) => (
-          <ToolListCard tool={tool} tone={TALLY_GROUPS[group].tone} pills={renderPill(tool)} />
-        )}
+        renderTool={renderTool}
         onGroupChange={setGroup}
       />
       {openSheet === 'nfc' && <NfcReadSheet onLink={addTappedLink} onClose={() => setOpenSheet(null)} />}

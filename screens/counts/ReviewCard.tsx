@@ -1,23 +1,27 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ListCardProps } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { ToolListCard, ToolStatusPill } from '@/components/cards/ToolListCard';
 import { Button } from '@/components/forms/Button';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors } from '@/components/theme/tokens';
-import type { ReviewAction } from '@/domain/counts/review';
+import { hasChangedSinceCount, type ReviewAction } from '@/domain/counts/review';
+import type { ToolCount } from '@/domain/counts/types';
 import type { Tool } from '@/domain/tools/types';
 
 import { REVIEW_ACTION_ICONS } from './useReviewActions';
 
 interface ReviewCardProps {
+  count: ToolCount;
+  group: 'missing' | 'unexpected';
   tool: Tool;
   action: ReviewAction | undefined;
-  /** Whether the tool's custody has changed since the count. */
-  hasChanged: boolean;
   /** Undefined when the tool is the only one with an action. */
   isSelected: boolean | undefined;
   onToggle(): void;
@@ -25,22 +29,37 @@ interface ReviewCardProps {
 }
 
 /** One difference of a submitted count, with what the user can do about it. */
-export function ReviewCard({ tool, action, hasChanged, isSelected, onToggle, onAction }: ReviewCardProps) {
+export function ReviewCard({ count, group, tool, action, isSelected, onToggle, onAction }: ReviewCardProps) {
   const { t } = useTranslation();
   const toolLabel = `${tool.name}, ${tool.assetNo}`;
   const CheckboxIcon = isSelected ? SquareCheck : Square;
+
+  function getAppearance(): Partial<ListCardProps> {
+    if (hasChangedSinceCount(count, tool)) {
+      const statusPill = tool.status !== 'damaged' && <ToolStatusPill status={tool.status} />;
+      return {
+        pills: (
+          <>
+            {statusPill}
+            <StatusPill tone="neutral" label={t('counts.review.changed')} />
+          </>
+        ),
+      };
+    }
+    if (group === 'unexpected') return { tone: 'warning' };
+    const couldBeHeard = count.method === 'ble' && tool.bleTagId !== null;
+    const label = t(couldBeHeard ? 'counts.review.notHeard' : 'counts.review.notScanned');
+    return {
+      tone: 'danger',
+      pills: <StatusPill tone="neutral" icon={couldBeHeard ? Bluetooth : ScanLine} label={label} />,
+    };
+  }
+
   return (
     <ToolListCard
       tool={tool}
       isSelected={!!action && isSelected}
-      pills={
-        hasChanged ? (
-          <>
-            {tool.status !== 'damaged' && <ToolStatusPill status={tool.status} />}
-            <StatusPill tone="neutral" label={t('counts.review.changed')} />
-          </>
-        ) : undefined
-      }
+      {...getAppearance()}
       trailing={
         action &&
         isSelected !== undefined && (

@@ -9,7 +9,7 @@ import { useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/data/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
 import { useAppStore } from '@/hooks/useInterfaceStore';
-import { updateCountDraft } from '@/redux/slices/countDraftSlice';
+import { removeSighting, updateCountDraft } from '@/redux/slices/countDraftSlice';
 import { findLinkMatch } from '@/screens/tags/linkTargets';
 import { useLinkHandler } from '@/screens/tags/useLinks';
 import { playFeedback } from '@/services/feedback/playFeedback';
@@ -25,6 +25,7 @@ export function useCountScans(placeId: string, isActive: boolean) {
   const pushToast = useToaster();
   const reportDetection = useDetectionReporter();
   const [scanMessage, setScanMessage] = useState<ScanMessage>();
+  const [scannedToolIds, setScannedToolIds] = useState<string[]>([]);
 
   function addMatch(match: CodeMatch | undefined): ScanMessage {
     const tool = match?.type === 'tool' ? view.getRecord('tools', match.id) : undefined;
@@ -35,6 +36,7 @@ export function useCountScans(placeId: string, isActive: boolean) {
     store.dispatch(
       updateCountDraft({ placeId, now: Date.now(), sightings: { toolIds: [tool.id], unknownTagIds: [] } }),
     );
+    setScannedToolIds((toolIds) => [...toolIds, tool.id]);
     const isExpected = listExpectedTools(view, placeId).includes(tool);
     return {
       outcome: 'added',
@@ -57,8 +59,14 @@ export function useCountScans(placeId: string, isActive: boolean) {
     return true;
   }
 
+  /** Takes back a tool that was scanned or typed by mistake. */
+  function removeScannedTool(toolId: string): void {
+    store.dispatch(removeSighting({ placeId, toolId }));
+    setScannedToolIds((toolIds) => toolIds.filter((id) => id !== toolId));
+  }
+
   // A tag that the phone reads by itself joins the count instead of opening its Tool card.
   useLinkHandler(isActive, (link) => parseLabelUrl(link.url)?.type === 'tool' && addTappedLink(link));
 
-  return { scanMessage, addScannedRecord, addTappedLink };
+  return { scanMessage, scannedToolIds, addScannedRecord, addTappedLink, removeScannedTool };
 }

@@ -6,6 +6,7 @@ import { AppText } from '@/components/layout/AppText';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
+import { isSignalSilent } from '@/domain/ble/tagSignal';
 import { findToolByBleTag } from '@/domain/ble/toolTags';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useBleStatus } from '@/hooks/useTagSweep';
@@ -21,12 +22,12 @@ import { useHeardTags } from './useHeardTags';
 export function FindNearbyScreen({ navigation }: ScreenProps<'FindNearby'>) {
   const { t } = useTranslation();
   const { blocker, scanState } = useBleStatus();
-  const signals = useHeardTags()?.signals ?? [];
+  const { signals = [], now = 0 } = useHeardTags() ?? {};
   const rows = useRecordSelector((view) =>
-    signals.map(({ bleTagId, baselineRssi }) => ({
-      id: bleTagId,
-      rssi: baselineRssi,
-      tool: findToolByBleTag(view, bleTagId),
+    signals.map((signal) => ({
+      id: signal.bleTagId,
+      rssi: isSignalSilent(signal, now) ? null : signal.baselineRssi,
+      tool: findToolByBleTag(view, signal.bleTagId),
     })),
   );
   const isListening = !blocker && scanState !== 'failed';

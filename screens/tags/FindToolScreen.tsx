@@ -130,8 +130,8 @@ export function FindToolScreen({ route }: ScreenProps<'FindTool'>) {
       ) : (
         <EmptyState icon={BluetoothOff} title={t('find.noTag')} message={t('find.noTagHint')} />
       )}
-      <LowBatteryNotice tool={tool} />
       <ToolWhereabouts tool={tool} />
+      <LowBatteryNotice tool={tool} />
       {!!tool.bleTagId && (
         <AppText variant="caption" isCentered>
           {t('find.meterHint')}

@@ -32,22 +32,31 @@ export function LinkScreen({ navigation, route }: ScreenProps<'Link'>) {
     navigation.dispatch((state) => ({ ...action, source: route.key, target: state.key }));
   }, [navigation, route.key, target]);
 
-  function renderExplanation() {
-    if (badgeUser) {
-      return (
-        <EmptyState icon={IdCard} title={badgeUser.displayName} message={t('scan.badgeOutsideTransfer')}>
-          {canHoldTools(user) && (
-            <Button
-              label={t('scan.startTransfer')}
-              onPress={() => navigation.replace('Transfer', { toUserId: badgeUser.id })}
-            />
-          )}
-        </EmptyState>
-      );
-    }
-    if (parseRecordLink(url))
-      return <EmptyState icon={Unlink} title={t('links.noScreen')} message={t('links.noScreenHint')} />;
+  const title = t('links.title');
+  if (target) return <Screen title={title} />;
+  if (badgeUser) {
+    const startTransfer = () => navigation.replace('Transfer', { toUserId: badgeUser.id });
     return (
+      <Screen
+        title={title}
+        footer={canHoldTools(user) && <Button label={t('scan.startTransfer')} onPress={startTransfer} />}
+      >
+        <EmptyState icon={IdCard} title={badgeUser.displayName} message={t('scan.badgeOutsideTransfer')} />
+      </Screen>
+    );
+  }
+  if (parseRecordLink(url)) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon={Unlink} title={t('links.noScreen')} message={t('links.noScreenHint')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      footer={<UnregisteredCodeActions scannedCode={url} onClose={() => navigation.goBack()} />}
+    >
       <EmptyState
         icon={SearchX}
         tone="warning"
@@ -57,10 +66,7 @@ export function LinkScreen({ navigation, route }: ScreenProps<'Link'>) {
         <AppText variant="caption" isCentered numberOfLines={3}>
           {url}
         </AppText>
-        <UnregisteredCodeActions scannedCode={url} onClose={() => navigation.goBack()} />
       </EmptyState>
-    );
-  }
-
-  return <Screen title={t('links.title')}>{!target && renderExplanation()}</Screen>;
+    </Screen>
+  );
 }

@@ -8,10 +8,11 @@ import { getSignalLevel, SIGNAL_LEVELS } from '@/domain/ble/tagSignal';
 
 const BAR_HEIGHT_STEP = 6;
 
-/** The strength of a tag in a list. */
-export function SignalBars({ rssi }: { rssi: number }) {
+/** The strength of a tag in a list. `rssi` is null for a tag that has gone silent. */
+export function SignalBars({ rssi }: { rssi: number | null }) {
   const { t } = useTranslation();
-  const level = getSignalLevel(rssi);
+  const level = rssi === null ? null : getSignalLevel(rssi);
+  const litBarCount = level ? SIGNAL_LEVELS.indexOf(level) + 1 : 0;
   return (
     <Column gap="xs" style={styles.indicator}>
       <View aria-hidden style={styles.bars}>
@@ -21,13 +22,13 @@ export function SignalBars({ rssi }: { rssi: number }) {
             style={[
               styles.bar,
               { height: (index + 1) * BAR_HEIGHT_STEP },
-              index <= SIGNAL_LEVELS.indexOf(level) && styles.litBar,
+              index < litBarCount && styles.litBar,
             ]}
           />
         ))}
       </View>
       <AppText variant="captionStrong" color={colors.brand} isCentered maxFontSizeMultiplier={1.3}>
-        {t(`find.levels.${level}`)}
+        {t(`find.levels.${level ?? 'none'}`)}
       </AppText>
     </Column>
   );

@@ -1,0 +1,50 @@
+import { expect, findButton } from './fixtures';
+
+/** Calls a method of the simulated Bluetooth radio. */
+export function callRadio(page, methodName, ...methodArguments) {
+  return page.evaluate(
+    ([name, values]) => globalThis.toolmusterDev.radio[name](...values),
+    [methodName, methodArguments],
+  );
+}
+
+/** Calls a method of the simulated NFC reader. */
+export function callNfc(page, methodName, argument) {
+  return page.evaluate(([name, value]) => globalThis.toolmusterDev.nfc[name](value), [methodName, argument]);
+}
+
+/** Holds a simulated tag to the phone once the app is waiting for one. */
+export async function presentNfcTag(page, { uid }) {
+  await page.waitForFunction(() => globalThis.toolmusterDev.nfc.isWaitingForTag());
+  await callNfc(page, 'tapTag', uid);
+}
+
+/** Moves the page's wall clock ahead and leaves its timers alone. */
+export function advanceWallClock(page, durationMs) {
+  return page.evaluate((offsetMs) => {
+    const getTime = Date.now;
+    Date.now = () => getTime() + offsetMs;
+  }, durationMs);
+}
+
+/** Sends the app to the background, as a phone call does, or brings it back. */
+export function setAppVisible(page, isVisible) {
+  return page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isVisible ? 'visible' : 'hidden',
+  );
+}
+
+export async function expectTally(page, { found, missing, unexpected }) {
+  for (const name of [`Found: ${found}`, `Missing: ${missing}`, `Unexpected: ${unexpected}`]) {
+    await expect(page.getByRole('tab', { name, exact: true })).toBeVisible();
+  }
+}
+
+export async function openFindAndCount(page) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await findButton(page, 'Find and count').click();
+}
