@@ -129,7 +129,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
           detail={formatNextStep(t, tally, usesBluetooth && scanState !== 'failed' ? draft.sweep : null)}
         />
       )}
-      <HeardMissingNotices nearbyTools={tally.unexpectedTools} />
+      <HeardMissingNotices nearbyTools={tally.unexpectedTools} placeId={place.id} />
     </>
   );
   return (

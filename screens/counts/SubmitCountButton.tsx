@@ -56,7 +56,7 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
     if (!countId) return;
     for (const pageIndex of range(1, listCountPages(lists).length))
       await applyCountPage({ countId, pageIndex });
-    navigation.dispatch(StackActions.replace('CountDetail', { countId }));
+    if (navigation.isFocused()) navigation.dispatch(StackActions.replace('CountDetail', { countId }));
     dispatch(discardCountDraft(placeId));
   }
 

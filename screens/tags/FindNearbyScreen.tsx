@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Radar from 'lucide-react-native/icons/radar';
+import { createContext, memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToolListCard } from '@/components/cards/ToolListCard';
@@ -8,9 +10,10 @@ import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { isSignalSilent } from '@/domain/ble/tagSignal';
 import { findToolByBleTag } from '@/domain/ble/toolTags';
+import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useBleStatus } from '@/hooks/useTagSweep';
-import type { ScreenProps } from '@/screens/routes';
+import type { SweepUpdate } from '@/services/ble/startTagSweep';
 
 import { BluetoothNotice } from './BluetoothNotice';
 import { RadioPrompt } from './BrandPanel';
@@ -19,17 +22,39 @@ import { SignalBars } from './SignalBars';
 import { UnknownTagCard } from './UnknownTagCard';
 import { useHeardTags } from './useHeardTags';
 
-export function FindNearbyScreen({ navigation }: ScreenProps<'FindNearby'>) {
+interface NearbyRow {
+  /** The tag's identity. */
+  id: string;
+  tool: Tool | undefined;
+}
+
+/** Takes each update straight to the bars, so that the list lays itself out only when its order changes. */
+const SweepUpdateContext = createContext<SweepUpdate | null>(null);
+
+function LiveSignalBars({ bleTagId }: { bleTagId: string }) {
+  const update = use(SweepUpdateContext);
+  const signal = update?.signals.find(
+    (candidate) => candidate.bleTagId === bleTagId && !isSignalSilent(candidate, update.now),
+  );
+  return <SignalBars rssi={signal?.baselineRssi ?? null} />;
+}
+
+function NearbyCard({ id, tool }: NearbyRow) {
+  const navigation = useNavigation();
+  const bars = <LiveSignalBars bleTagId={id} />;
+  if (!tool) return <UnknownTagCard bleTagId={id} trailing={bars} />;
+  return (
+    <ToolListCard
+      tool={tool}
+      trailing={bars}
+      onPress={() => navigation.navigate('FindTool', { toolId: tool.id })}
+    />
+  );
+}
+
+const NearbyList = memo(function NearbyList({ rows }: { rows: NearbyRow[] }) {
   const { t } = useTranslation();
   const { blocker, scanState } = useBleStatus();
-  const { signals = [], now = 0 } = useHeardTags() ?? {};
-  const rows = useRecordSelector((view) =>
-    signals.map((signal) => ({
-      id: signal.bleTagId,
-      rssi: isSignalSilent(signal, now) ? null : signal.baselineRssi,
-      tool: findToolByBleTag(view, signal.bleTagId),
-    })),
-  );
   const isListening = !blocker && scanState !== 'failed';
   return (
     <Screen
@@ -40,17 +65,7 @@ export function FindNearbyScreen({ navigation }: ScreenProps<'FindNearby'>) {
       <CardList
         data={rows}
         getItemType={(row) => (row.tool ? 'tool' : 'tag')}
-        renderItem={({ item: { id, rssi, tool } }) =>
-          tool ? (
-            <ToolListCard
-              tool={tool}
-              trailing={<SignalBars rssi={rssi} />}
-              onPress={() => navigation.navigate('FindTool', { toolId: tool.id })}
-            />
-          ) : (
-            <UnknownTagCard bleTagId={id} trailing={<SignalBars rssi={rssi} />} />
-          )
-        }
+        renderItem={({ item }) => <NearbyCard {...item} />}
         ListHeaderComponent={
           <Column>
             <BluetoothNotice />
@@ -65,5 +80,17 @@ export function FindNearbyScreen({ navigation }: ScreenProps<'FindNearby'>) {
         }
       />
     </Screen>
+  );
+});
+
+export function FindNearbyScreen() {
+  const update = useHeardTags();
+  const rows = useRecordSelector((view) =>
+    (update?.signals ?? []).map(({ bleTagId }) => ({ id: bleTagId, tool: findToolByBleTag(view, bleTagId) })),
+  );
+  return (
+    <SweepUpdateContext value={update}>
+      <NearbyList rows={rows} />
+    </SweepUpdateContext>
   );
 }

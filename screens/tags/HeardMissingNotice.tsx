@@ -14,7 +14,7 @@ import { playFeedback } from '@/services/feedback/playFeedback';
 /** More notices would push the screen's list out of view. Each report makes room for the next. */
 const MAX_NOTICE_COUNT = 2;
 
-function HeardMissingNotice({ tool }: { tool: Tool }) {
+function HeardMissingNotice({ tool, placeId }: { tool: Tool; placeId?: string }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [isReporting, setIsReporting] = useState(false);
@@ -34,16 +34,24 @@ function HeardMissingNotice({ tool }: { tool: Tool }) {
           onPress={() => setIsReporting(true)}
         />
       )}
-      {isReporting && <ReportFoundSheet tool={tool} onClose={() => setIsReporting(false)} />}
+      {isReporting && (
+        <ReportFoundSheet tool={tool} defaultPlaceId={placeId} onClose={() => setIsReporting(false)} />
+      )}
     </Notice>
   );
 }
 
-/** Announces those of the `nearbyTools` that are reported missing. */
-export function HeardMissingNotices({ nearbyTools }: { nearbyTools: readonly Tool[] }) {
+/** Announces those of the `nearbyTools` that are reported missing. `placeId` is where they were probably found. */
+export function HeardMissingNotices({
+  nearbyTools,
+  placeId,
+}: {
+  nearbyTools: readonly Tool[];
+  placeId?: string;
+}) {
   return nearbyTools
     .filter((tool) => tool.status === 'missing')
     .sort((left, right) => (left.id < right.id ? -1 : 1))
     .slice(0, MAX_NOTICE_COUNT)
-    .map((tool) => <HeardMissingNotice key={tool.id} tool={tool} />);
+    .map((tool) => <HeardMissingNotice key={tool.id} tool={tool} placeId={placeId} />);
 }
