@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -26,11 +26,10 @@ interface ToolSearchListProps {
 export function ToolSearchList({ query, isIncluded, renderTool, header, emptyState }: ToolSearchListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Tool>>(null);
-  // The typed character appears first; the cards follow in an interruptible render.
-  const deferredQuery = useDeferredValue(query);
-  const { tools, isIndexing, loadNextPage } = useToolSearch(deferredQuery, isIncluded);
+  // The query is not deferred: FlashList mutates its layout while rendering, so a render must not be abandoned.
+  const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded);
 
-  useEffect(() => listRef.current?.scrollToTop(), [deferredQuery, isIncluded]);
+  useEffect(() => listRef.current?.scrollToTop(), [query, isIncluded]);
 
   if (isIndexing) return <LoadingState />;
   return (

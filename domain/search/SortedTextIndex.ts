@@ -69,6 +69,7 @@ export class SortedTextIndex<Entry extends TextEntry> {
   findEntries(terms: readonly string[], isIncluded: (entry: Entry) => boolean, limit: number): Entry[] {
     const matches: Entry[] = [];
     for (const block of this.blocks) {
+      if (matches.length >= limit) break;
       if (terms.length > 0) {
         block.text ??= block.entries.map((entry) => entry.text).join('\n');
         if (!containsTerms(block.text, terms)) continue;

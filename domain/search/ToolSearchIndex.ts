@@ -1,4 +1,4 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { isEqual, memoize, sortBy } from 'es-toolkit';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { listPlaceChain, listPlaceIdsWithin } from '@/domain/company/placeTree';
@@ -31,6 +31,16 @@ function toCompactAssetNo(foldedText: string): string {
 /** Returns a key that sorts "8 ft" before "12 ft" without a collator, which is too slow for 50,000 names. */
 export function toNaturalKey(foldedText: string): string {
   return foldedText.replace(DIGIT_RUN, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0'));
+}
+
+/**
+ * Lists the terms of each pass of a search. Nearly every serial number contains a 2, so for "van 2" the first
+ * pass requires the 2 to be a whole word.
+ */
+function listTermTiers(query: string): string[][] {
+  const terms = splitSearchTerms(query);
+  const strictTerms = terms.map((term) => term.replace(/^\d+$/, ' $& '));
+  return isEqual(strictTerms, terms) ? [terms] : [strictTerms, terms];
 }
 
 /**
@@ -83,7 +93,7 @@ export class ToolSearchIndex {
     });
   }
 
-  /** Results start with the tool whose asset number is the query, then go by name, with retired tools last. */
+  /** Results start with the tool whose asset number is the query, then each tier goes by name, retired tools last. */
   searchTools({ query, limit, isIncluded = () => true }: ToolSearch): Tool[] {
     this.buildSlice(Infinity);
     this.staleToolIds.forEach((toolId) => this.indexTool(toolId));
@@ -94,12 +104,13 @@ export class ToolSearchIndex {
       (assetNoKey && this.entriesByAssetNo.get(toCompactAssetNo(foldText(query)))) || [],
       [(entry) => entry.tool.assetNoKey !== assetNoKey, 'sortKey'],
     ).filter((entry) => isIncluded(entry.tool));
-    const textEntries = this.textIndex.findEntries(
-      splitSearchTerms(query),
-      (entry) => isIncluded(entry.tool) && !assetNoEntries.includes(entry),
-      limit,
-    );
-    return [...assetNoEntries, ...textEntries].slice(0, limit).map((entry) => entry.tool);
+    const matches = new Set(assetNoEntries.slice(0, limit));
+    for (const terms of listTermTiers(query)) {
+      this.textIndex
+        .findEntries(terms, (entry) => isIncluded(entry.tool) && !matches.has(entry), limit - matches.size)
+        .forEach((entry) => matches.add(entry));
+    }
+    return Array.from(matches, (entry) => entry.tool);
   }
 
   private listLocationIds(tool: Tool): string[] {
@@ -132,11 +143,13 @@ export class ToolSearchIndex {
   private createEntry(tool: Tool): ToolEntry {
     const name = this.foldName(tool.name);
     const assetNo = foldText(tool.assetNo);
+    const locationTexts = this.listLocationIds(tool).map((id) => this.getLocationText(id));
     const ownTexts = [name, assetNo, foldText(tool.serialNumber ?? ''), this.foldName(tool.category)];
     return {
       tool,
       compactAssetNo: toCompactAssetNo(assetNo),
-      text: ownTexts.concat(this.listLocationIds(tool).map((id) => this.getLocationText(id))).join(' '),
+      // The empty ends put a space on both sides of every word.
+      text: [''].concat(ownTexts, locationTexts, '').join(' '),
       sortKey: [
         tool.status === 'retired' ? '1' : '0',
         this.getNameKey(name),

@@ -4,7 +4,7 @@ export default {
     selected: 'Selected',
     searchPlaceholder: 'Name, number, person or place',
     toolCount_one: '{{count}} tool',
-    toolCount_other: '{{count}} tools',
+    toolCount_other: '{{count, number}} tools',
     status: 'Status',
     allStatuses: 'All',
     noMatchesWithStatus: 'You are looking only at tools marked “{{status}}”.',

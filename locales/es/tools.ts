@@ -6,7 +6,7 @@ export default {
     selected: 'Elegida',
     searchPlaceholder: 'Nombre, número, persona o lugar',
     toolCount_one: '{{count}} herramienta',
-    toolCount_other: '{{count}} herramientas',
+    toolCount_other: '{{count, number}} herramientas',
     status: 'Estado',
     allStatuses: 'Todas',
     noMatchesWithStatus: 'Solo estás viendo las que tienen el estado “{{status}}”.',

@@ -36,6 +36,7 @@ describe('a small company', () => {
     ['crib main', ['TL-04170']],
     ['1/2”', ['TL-04170']],
     ['ladder van', ['91']],
+    ['ladder 1', ['91', '000091', 'OLD-1']],
     ['x91y', ['OLD-1']],
     [' tl-0417 ', ['TL-0417', 'TL-04170']],
     ['tl417', ['TL-0417']],
@@ -54,7 +55,20 @@ describe('a small company', () => {
   });
 });
 
-const WORDS = ['drill', 'Cóndor', 'Ñandú', 'van', 'crew', 'main', 'crib', 'saw', 'worker', 'zebra', 'tl-001'];
+const WORDS = [
+  'drill',
+  'Cóndor',
+  'Ñandú',
+  'van',
+  'crew',
+  'main',
+  'crib',
+  'saw',
+  'worker',
+  'zebra',
+  'tl-001',
+  '110',
+];
 
 function changeCompany(company, random) {
   const name = random.pickSome(WORDS, 2).join(' ');
