@@ -16,12 +16,15 @@ import { createFailure } from '@/domain/operations/errors';
 import { useCurrentUser, useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';
+import { NfcReadButton } from '@/screens/tags/NfcReadSheet';
+import { useOpenLink } from '@/screens/tags/useLinks';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const view = useRecordView();
   const user = useCurrentUser();
+  const openLink = useOpenLink();
   const [badgeUserId, setBadgeUserId] = useState<string | null>(null);
   const badgeUser = useRecord('users', badgeUserId);
   const badgeError = badgeUser && getDestinationError(view, user, { toType: 'person', toId: badgeUser.id });
@@ -35,7 +38,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   }
 
   return (
-    <Screen title={t('scan.title')} isScrollable={false}>
+    <Screen title={t('scan.title')} isScrollable={false} headerActions={<NfcReadButton onLink={openLink} />}>
       <RecordScanner
         hint={t('scan.hint')}
         isPaused={!!badgeUser}

@@ -13,7 +13,6 @@ import { readTagUrl, type NfcTag } from '@/services/nfc/NfcTagClient';
 
 import { RadioPrompt } from './BrandPanel';
 import { NfcNotice } from './NfcNotice';
-import { useOpenLink } from './useLinks';
 import { useNfcAvailability, useNfcSession } from './useNfcSession';
 
 async function requireTagUrl(tag: NfcTag): Promise<string> {
@@ -52,16 +51,15 @@ export function NfcReadSheet({ onLink, onClose }: NfcReadSheetProps) {
   );
 }
 
-/** A header button that reads an NFC tag and opens its record. Renders null on a phone without NFC. */
-export function NfcReadButton() {
+/** A header button that reads an NFC tag. Renders null on a phone without NFC. */
+export function NfcReadButton({ onLink }: Pick<NfcReadSheetProps, 'onLink'>) {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
   const [isReading, setIsReading] = useState(false);
   if (useNfcAvailability().data === 'unsupported') return null;
   return (
     <>
       <IconButton variant="onBrand" icon={Nfc} label={t('nfc.read')} onPress={() => setIsReading(true)} />
-      {isReading && <NfcReadSheet onLink={openLink} onClose={() => setIsReading(false)} />}
+      {isReading && <NfcReadSheet onLink={onLink} onClose={() => setIsReading(false)} />}
     </>
   );
 }

@@ -1,10 +1,16 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { ScanOutcome } from '@/components/scanner/RecordScanner';
+import type { CodeMatch } from '@/domain/codes';
+import { parseLabelUrl } from '@/domain/codes/labelCodes';
 import { useRecordView } from '@/hooks/data/useRecords';
+import { useToaster } from '@/hooks/data/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useServices } from '@/hooks/useServices';
 import { useOpenRoute } from '@/screens/useOpenRoute';
+import { playFeedback } from '@/services/feedback/playFeedback';
 import type { IncomingLink, LinkHandler } from '@/services/links/LinkDispatcher';
 
 import { findLinkMatch, getLinkTarget } from './linkTargets';
@@ -20,7 +26,7 @@ export function useLinkHandler(isActive: boolean, handler: LinkHandler): void {
 }
 
 /** Returns a function that opens the screen of a link. */
-export function useOpenLink(): (link: IncomingLink) => true {
+export function useOpenLink(): LinkHandler {
   const view = useRecordView();
   const openRoute = useOpenRoute();
   const reportDetection = useDetectionReporter();
@@ -30,6 +36,28 @@ export function useOpenLink(): (link: IncomingLink) => true {
     openRoute(getLinkTarget(view, url) ?? ['Link', { url }]);
     return true;
   };
+}
+
+/**
+ * While `isActive`, a tool's tag that the phone reads by itself goes to `onMatch` like a scan, instead of opening
+ * its card. Returns the same handling for a tag that is read inside the app.
+ */
+export function useTagTaps(isActive: boolean, onMatch: (match: CodeMatch) => ScanOutcome): LinkHandler {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const pushToast = useToaster();
+  const reportDetection = useDetectionReporter();
+
+  function handleTap({ url }: IncomingLink): true {
+    const match = findLinkMatch(view, url);
+    if (!match) pushToast({ tone: 'warning', text: t('scan.notRegistered') });
+    if (match?.type === 'tool') reportDetection({ toolId: match.id });
+    playFeedback(match ? onMatch(match) : 'refused');
+    return true;
+  }
+
+  useLinkHandler(isActive, (link) => parseLabelUrl(link.url)?.type === 'tool' && handleTap(link));
+  return handleTap;
 }
 
 /** It mounts with the navigator, so a link that arrives earlier waits through sign-in and the first load. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -31,6 +32,8 @@ import {
   updateDraft,
   type DraftName,
 } from '@/redux/slices/transferDraftSlice';
+import { NfcReadButton } from '@/screens/tags/NfcReadSheet';
+import { useTagTaps } from '@/screens/tags/useLinks';
 
 import { KitRefusalNotice } from './KitRefusalNotice';
 import { useToolScanning, type ToolScanningOptions } from './useToolScanning';
@@ -84,6 +87,7 @@ export function ToolDraftScreen({
     onAdd: (toolIds) => dispatch(addDraftTools({ draftName, toolIds })),
     onRemove: removeTools,
   });
+  const addTappedLink = useTagTaps(useIsFocused() && !isPaused, scannerProps.onMatch);
 
   function togglePickedTool({ id }: Tool): void {
     if (draft.toolIds.includes(id)) removeTools([id]);
@@ -105,6 +109,7 @@ export function ToolDraftScreen({
     <Screen
       title={title}
       subtitle={rows.length > 0 ? t('transfers.toolCount', { count: rows.length }) : undefined}
+      headerActions={<NfcReadButton onLink={addTappedLink} />}
       footer={
         <Row style={styles.footer}>
           {rows.length > 0 && <IconButton {...pickProps} />}

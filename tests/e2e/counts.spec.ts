@@ -12,24 +12,13 @@ import {
   callRadio,
   expectTally,
   openFindAndCount,
+  prepareNfcTag,
   presentNfcTag,
   setAppVisible,
 } from './support/tags';
 
 function listBeacons(...tagNumbers) {
   return tagNumbers.map((tagNumber) => ({ bleTagId: createTagId(tagNumber) }));
-}
-
-/** Puts a tool's link on a simulated tag, as another phone would have. */
-async function prepareNfcTag(page, tag, tool) {
-  const session = page.evaluate(
-    (url) =>
-      globalThis.toolmusterDev.nfc.runSession(new AbortController(), (connectedTag) =>
-        connectedTag.writeUrl(url),
-      ),
-    getLabelUrl('tool', tool),
-  );
-  await Promise.all([session, presentNfcTag(page, tag)]);
 }
 
 test('acceptance 12: a Bluetooth count shows 3 found, 1 missing and 1 unexpected', async ({ openPhone }) => {

@@ -6,7 +6,14 @@ import { createTagId } from '@/tests/support/tags';
 import { addTool, getLabelUrl } from '@/tests/support/testCompany';
 
 import { APP_URL, expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
-import { advanceWallClock, callNfc, callRadio, openFindAndCount, presentNfcTag } from './support/tags';
+import {
+  advanceWallClock,
+  callNfc,
+  callRadio,
+  openFindAndCount,
+  prepareNfcTag,
+  presentNfcTag,
+} from './support/tags';
 
 function findToolSummary(page) {
   return page.getByTestId('tool-summary').filter({ visible: true });
@@ -106,6 +113,38 @@ test('a link waits through sign-in, and an unknown code opens once its tool has 
     placeId: 'tool-crib',
   });
   await expect(findToolSummary(page)).toContainText('Laser level');
+});
+
+test('tags add tools to a transfer, and open a card from Scan, as does a cold start from a link offline', async ({
+  openPhone,
+}) => {
+  const { blank, secondBlank } = SAMPLE_NFC_TAGS;
+  const company = await seedTestCompany((builder) =>
+    ['first', 'second'].forEach((id) => addTool(builder, { id })),
+  );
+  const page = await openPhone({ company, userId: 'foreman' });
+  await prepareNfcTag(page, blank, company.getRecord('tools', 'first'));
+  await prepareNfcTag(page, secondBlank, company.getRecord('tools', 'second'));
+
+  await openRoute(page, 'Transfer');
+  await findButton(page, 'Read an NFC tag').click();
+  await presentNfcTag(page, blank);
+  await expect(findToolCard(page, 'TL-1')).toBeVisible();
+  await callNfc(page, 'tapTag', secondBlank.uid);
+  await expect(findToolCard(page, 'TL-2')).toBeVisible();
+
+  await openRoute(page, 'Scan');
+  await findButton(page, 'Read an NFC tag').click();
+  await presentNfcTag(page, blank);
+  await expect(findToolSummary(page)).toContainText('Drill 1');
+
+  // Requests to the backend stall from here on, as without signal.
+  await page.route(
+    (url) => url.origin !== APP_URL,
+    () => {},
+  );
+  await page.goto(`${APP_URL}/r/tools/second`);
+  await expect(findToolSummary(page)).toContainText('Drill 2');
 });
 
 test('pairing asks about equally close tags, refuses a taken one, and shows a low battery', async ({

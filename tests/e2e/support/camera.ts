@@ -2,6 +2,8 @@ import { toBuffer } from 'bwip-js/node';
 
 /** Runs in the page: replaces the camera with a canvas, so that the app decodes real video frames. */
 export function installCanvasCamera() {
+  // A new page starts at about:blank, which has no media devices.
+  if (!navigator.mediaDevices) return;
   const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 720 });
   const context = canvas.getContext('2d');
   const streams = [];

@@ -1,3 +1,5 @@
+import { getLabelUrl } from '@/tests/support/testCompany';
+
 import { expect, findButton } from './fixtures';
 
 /** Calls a method of the simulated Bluetooth radio. */
@@ -17,6 +19,18 @@ export function callNfc(page, methodName, argument) {
 export async function presentNfcTag(page, { uid }) {
   await page.waitForFunction(() => globalThis.toolmusterDev.nfc.isWaitingForTag());
   await callNfc(page, 'tapTag', uid);
+}
+
+/** Puts a tool's link on a simulated tag, as another phone would have. */
+export async function prepareNfcTag(page, tag, tool) {
+  const session = page.evaluate(
+    (url) =>
+      globalThis.toolmusterDev.nfc.runSession(new AbortController(), (connectedTag) =>
+        connectedTag.writeUrl(url),
+      ),
+    getLabelUrl('tool', tool),
+  );
+  await Promise.all([session, presentNfcTag(page, tag)]);
 }
 
 /** Moves the page's wall clock ahead and leaves its timers alone. */
