@@ -58,6 +58,7 @@ export class Pusher {
     const batch = selectBatch(outbox, this.batchSize);
     this.activeBatch = batch;
     if (batch.length > 0) void this.pushBatch(batch);
+    else this.hasFailed = false;
   }
 
   /** Sends at once, without waiting for a request in flight. That is safe because the server ignores duplicates. */

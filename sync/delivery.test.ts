@@ -125,6 +125,16 @@ describe('an unusable connection', () => {
     expect(getBin(phone.view).balance).toBe(7);
   });
 
+  test('a failed response whose result came through the listener does not show the next change as offline', async () => {
+    const { clock, phone } = await createSyncScenario();
+    phone.link.injectFault('pushOperations', 'failResponse');
+    phone.link.getLatencyMs = (name) => (name === 'listener' ? 100 : 10);
+    await takeStock(phone, 3);
+    await clock.advanceBy(MINUTE_MS);
+    await takeStock(phone, 1);
+    expect(phone.status).toMatchObject({ unsyncedCount: 1, isOffline: false });
+  });
+
   test('a recovered listener ends the wait for a request that was lost', async () => {
     const { server, clock, phone } = await createSyncScenario();
     phone.link.setMode('stalled');

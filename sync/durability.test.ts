@@ -98,6 +98,20 @@ describe('full storage', () => {
     expect(phone.view.listRecords('tools')).toHaveLength(2);
   });
 
+  test('the replica gives way where a deletion needs space itself', async () => {
+    const { phone } = await createSyncScenario();
+    const { keyValueStore } = phone.disk.openStores();
+    async function deleteValues(keys) {
+      await keyValueStore.deleteValues(keys);
+      if (phone.disk.freeBytes < 1000) throw new Error('Failed to write manifest file.');
+    }
+    await phone.startApp({ keyValueStore: { ...keyValueStore, deleteValues } });
+    phone.disk.freeBytes = 0;
+
+    await takeStock(phone, 3);
+    expect(phone.disk.listKeys('outbox/')).toHaveLength(1);
+  });
+
   test('cached photos give way before the replica does', async () => {
     const { phone } = await createSyncScenario();
     await reportDamage(phone, new Uint8Array(50_000));

@@ -96,12 +96,17 @@ export class ReplicaStorage {
 
   async deleteReplica(): Promise<void> {
     this.storedReplica = null;
-    await this.store.deleteValues([this.manifestKey]);
+    // One call: AsyncStorage on iOS rewrites its index after each, which on a full disk needs the pages' space.
+    // The order does not matter, because a manifest without one of its pages counts as no replica.
+    await this.store.deleteValues([
+      this.manifestKey,
+      ...this.listedPageNumbers.map(this.getPageKey),
+      ...this.unlistedKeys,
+    ]);
     this.storedCursor = null;
-    for (const pageNumber of this.listedPageNumbers) this.unlistedKeys.add(this.getPageKey(pageNumber));
     this.listedPageNumbers = [];
     this.pageNumbersByPage.clear();
-    await this.deletePages(Array.from(this.unlistedKeys));
+    this.unlistedKeys.clear();
   }
 
   private readonly getPageKey = (pageNumber: number): string => this.pageKeyPrefix + pageNumber;
