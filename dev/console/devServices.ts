@@ -17,4 +17,6 @@ export const devServices = createBrowserServices(
 );
 
 // Browser tests sign in with a token from the test backend.
-Object.assign(globalThis, { toolmusterDev: { signInWithToken: devServices.backend.signInWithToken } });
+Object.assign(globalThis, {
+  toolmusterDev: { services: devServices, signInWithToken: devServices.backend.signInWithToken },
+});

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { binDetailsSchema, createItemFields, insertBin, itemDetailsSchema } from '@/domain/materials/catalog';
 import { draftReorderIfLow } from '@/domain/materials/reorders';
+import type { Item } from '@/domain/materials/types';
+import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getRecordName } from '@/domain/records/recordNames';
@@ -20,6 +22,18 @@ const lineSchema = z.union([
 ]);
 
 export type ItemImportLine = z.input<typeof lineSchema>;
+
+/** Returns the item that an earlier run of the same line created, or a new one. */
+function createItemOnce(
+  context: OperationContext,
+  details: z.output<typeof itemDetailsSchema>,
+  index: number,
+): Item {
+  const [item] = context.queryRecords('items', 'skuKey', normalizeCode(details.sku));
+  if (item && (item.name !== details.name || item.unit !== details.unit))
+    throw new OperationError('sku_taken', { sku: details.sku, itemName: item.name });
+  return item ?? context.createRecord('items', createItemFields(details), index);
+}
 
 /** Creates or updates items, and adds a bin only where the item has none, so no balance is ever overwritten. */
 export const importItems = defineImport({
@@ -40,8 +54,7 @@ export const importItems = defineImport({
     const { id: itemId } =
       'itemId' in line
         ? context.updateRecord('items', line.itemId, line.changes)
-        : (context.queryRecords('items', 'skuKey', normalizeCode(line.details.sku))[0] ??
-          context.createRecord('items', createItemFields(line.details), lineIndex));
+        : createItemOnce(context, line.details, lineIndex);
     const stockedPlaceIds = new Set(context.queryRecords('bins', 'itemId', itemId).map((bin) => bin.placeId));
     line.bins.forEach((bin, binIndex) => {
       if (stockedPlaceIds.has(bin.placeId)) return;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/console/src/components/Dialog';
 import { Notice } from '@/console/src/components/Notice';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { useLeaveBlocker } from '@/console/src/hooks/useLeaveBlocker';
 import type { Failure } from '@/domain/operations/errors';
 import { formatFailure } from '@/lib/formatMessages';
 
@@ -33,8 +34,20 @@ export function FormDialog<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<Failure | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const blocker = useLeaveBlocker(isDirty);
+  const isConfirmingDiscard = isCloseRequested || blocker.state === 'blocked';
+  const requestClose = () => (isDirty ? setIsCloseRequested(true) : onClose());
+
+  function discardChanges(): void {
+    blocker.proceed?.();
+    onClose();
+  }
+
+  function keepEditing(): void {
+    blocker.reset?.();
+    setIsCloseRequested(false);
+  }
 
   const submitForm = form.handleSubmit(async (values) => {
     setFailure(null);
@@ -52,17 +65,14 @@ export function FormDialog<Input extends FieldValues, Output>({
               tone="warning"
               text={t('common.discardTitle')}
               action={
-                <Button color="danger" onClick={onClose} autoFocus>
+                <Button color="danger" onClick={discardChanges} autoFocus>
                   {t('common.discard')}
                 </Button>
               }
             />
           )}
           <Group justify="flex-end" gap="xs" mt="xs">
-            <Button
-              variant="default"
-              onClick={isConfirmingDiscard ? () => setIsConfirmingDiscard(false) : requestClose}
-            >
+            <Button variant="default" onClick={isConfirmingDiscard ? keepEditing : requestClose}>
               {t(isConfirmingDiscard ? 'common.keepEditing' : 'common.cancel')}
             </Button>
             <Button type="submit" loading={isSubmitting}>

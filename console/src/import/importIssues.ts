@@ -3,6 +3,9 @@ import type { TFunction } from 'i18next';
 import type importStrings from '@/console/src/locales/en/imports';
 import type { MessageParams } from '@/domain/operations/errors';
 
+/** The characters of a cell that a message quotes. */
+export const MAX_QUOTED_LENGTH = 60;
+
 export type ImportIssueCode = keyof (typeof importStrings)['importIssues'];
 
 /** Why a file or row is refused, or what the user should know about a row. */

@@ -80,6 +80,8 @@ describe('a file as people save it equals the clean one', () => {
   test.each(['macintosh', 'cp850'])('%s is refused until its encoding is named', async (encoding) => {
     const bytes = iconv.encode(CLEAN_TEXT, encoding);
     expect(await parseText('items', bytes)).toMatchObject({ rows: [], errors: [{ code: 'garbledText' }] });
+    for (const name of ['Peña', 'García', 'López'])
+      expect((await parseText('users', iconv.encode(`Name\n${name}`, encoding))).rows).toEqual([]);
     expect((await parseText('items', bytes, { encoding })).rows).toMatchObject(EXPECTED_ITEMS);
   });
 });

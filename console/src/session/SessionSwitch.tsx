@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +29,8 @@ function ViewGate() {
   const signOut = useSignOut();
   const view = useSyncExternalStore(client.subscribeToState, client.getView);
   useLockReleaseOnRequest(client);
+  // A computer that slept has lost its sockets without any event.
+  useWindowEvent('visibilitychange', () => document.hidden || client.restartSync());
   useEffect(() => backend.subscribeToAuthUser((userId) => void (userId ?? signOut())), [backend, signOut]);
   return <RecordViewContext value={view}>{view ? <RoleGate /> : <AccessPage />}</RecordViewContext>;
 }

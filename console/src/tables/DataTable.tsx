@@ -50,8 +50,11 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const deferredQuery = useDeferredValue(query);
   const visibleColumns = useMemo(() => columns.filter((column) => !column.isHidden), [columns]);
   const filterRows = useMemo(() => {
-    const sortColumn = visibleColumns[sortOrder.columnIndex];
-    return createTextFilter(sortColumn ? sortRows(rows, sortColumn, sortOrder.isDescending) : rows, (row) =>
+    const { columnIndex, isDescending } = sortOrder;
+    const [sortColumn, tieColumn] = [visibleColumns[columnIndex], visibleColumns[columnIndex === 0 ? 1 : 0]];
+    const sortedRows =
+      sortColumn && tieColumn ? sortRows(sortRows(rows, tieColumn), sortColumn, isDescending) : rows;
+    return createTextFilter(sortedRows, (row) =>
       columns
         .map((column) => column.getValue(row))
         .filter((value) => typeof value === 'string')

@@ -57,7 +57,7 @@ G,Vacuum,Annex,,`,
 
   test('a second import updates details and keeps custody that changed in the field', async () => {
     const company = createTestCompany();
-    await importText(company, 'tools', 'Tag,Name,Serial\nA,Drill,S1');
+    await importText(company, 'tools', 'Tag,Name,Serial,Category\nA,Drill,S1,Drills');
     sendTools(company, 'warehouse', 'spare-van', company.listRecords('tools'));
     const rows = await importText(
       company,
@@ -65,10 +65,14 @@ G,Vacuum,Annex,,`,
       'Tag,Name,Serial,Holder,Place\na,Hammer drill,,Alex Crew,Annex',
     );
     expect(rows).toMatchObject([
-      { action: 'update', message: 'It keeps its current holder, place and status.' },
+      {
+        action: 'update',
+        message:
+          'Name changes from “Drill” to “Hammer drill”. It keeps its current holder, place and status.',
+      },
     ]);
     expect(describeTools(company)).toEqual(['A Hammer drill: in_use Van 2']);
-    expect(company.listRecords('tools')[0].serialNumber).toBe('S1');
+    expect(company.listRecords('tools')[0]).toMatchObject({ serialNumber: 'S1', category: 'Drills' });
     expect(company.queryRecords('places', 'name', 'Annex')).toEqual([]);
   });
 
@@ -226,6 +230,16 @@ describe('materials', () => {
     expect(listActions(rows)).toEqual(['unchanged', 'unchanged', 'update']);
     expect(rows[0].message).toContain('keeps its current quantity');
     expect(listBalances(company)).toEqual([7, 5.5, 2]);
+  });
+
+  test('stock never joins another item that took the same SKU after the preview', () => {
+    const company = createTestCompany();
+    addBin(company, { sku: 'MAT-0001', name: 'Tape' });
+    const details = { sku: 'MAT-0001', name: 'Wire', unit: 'ea', minQty: 0, reorderQty: 0 };
+    const bins = [{ placeId: 'jobsite', qrCode: company.createLabelCode(), balance: 5 }];
+    expect(company.tryOperation('manager', 'importItems', { lines: [{ details, bins }] }).error.code).toBe(
+      'sku_taken',
+    );
   });
 
   test('another unit, or another name for the same SKU, is refused', async () => {

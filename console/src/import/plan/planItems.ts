@@ -8,7 +8,7 @@ import { MAX_BINS_PER_LINE, MAX_ITEM_LINE_COUNT, type ItemImportLine } from '@/d
 import { sumQuantities } from '@/domain/materials/quantity';
 import type { Item } from '@/domain/materials/types';
 
-import { pickChangedFields } from './changedFields';
+import { describeChanges, pickChangedFields } from './changedFields';
 import { groupByKey } from './groupByKey';
 import {
   packLines,
@@ -26,7 +26,8 @@ interface ItemDraft extends PlannedLine<ItemImportLine> {
   firstRowNumber: number;
   existingItem: Item | undefined;
   details: Pick<Item, 'sku' | (typeof DETAIL_FIELDS)[number]>;
-  isChanged: boolean;
+  /** What the first row changes in the existing item. */
+  changeNotes: ImportIssue[];
   rowNumbersByPlace: Map<string, number>;
 }
 
@@ -60,7 +61,7 @@ export function planItems({ t, source, places }: PlanContext, rows: readonly Ite
         ...draft,
         line,
         details: { ...existingItem, ...changes },
-        isChanged: Object.keys(changes).length > 0,
+        changeNotes: describeChanges(t, changes, existingItem),
       };
     }
     const details = {
@@ -70,7 +71,7 @@ export function planItems({ t, source, places }: PlanContext, rows: readonly Ite
       minQty: row.minQty ?? 0,
       reorderQty: row.reorderQty ?? 0,
     };
-    return { ...draft, line: { details, bins: [] }, details, isChanged: true };
+    return { ...draft, line: { details, bins: [] }, details, changeNotes: [] };
   }
 
   /** A quantity in another unit would be added to, or relabel, the item's other balances. */
@@ -103,17 +104,13 @@ export function planItems({ t, source, places }: PlanContext, rows: readonly Ite
     const isNewBin = bins.length === 0;
     const balance = isNewBin ? (row.quantity ?? 0) : sumQuantities(bins.map((bin) => bin.balance));
     if (isNewBin) line.bins.push({ placeId: place.id ?? '', qrCode: createRandomCode(), balance });
-    const notes: ImportIssue[] = [];
+    const notes = row.rowNumber === firstRowNumber ? [...draft.changeNotes] : [];
+    const action = isNewBin ? 'create' : notes.length > 0 ? 'update' : 'unchanged';
     if (isNewBin && row.quantity === null) notes.push({ code: 'noQuantity' });
     if (isNewBin && itemBins.length > 0) notes.push({ code: 'additionalBin' });
     if (row.quantity !== null && row.quantity !== balance) notes.push({ code: 'balanceKept' });
     if (Object.keys(pickChangedFields(row, details, ['minQty', 'reorderQty'])).length > 0)
       notes.push({ code: 'minimumFromFirstRow', params: { firstRowNumber } });
-    const action = isNewBin
-      ? 'create'
-      : draft.isChanged && row.rowNumber === firstRowNumber
-        ? 'update'
-        : 'unchanged';
     if (action !== 'unchanged') draft.rowNumbers.push(row.rowNumber);
     return { action, identifier: details.sku, detail: `${balance} ${details.unit} · ${place.label}`, notes };
   }

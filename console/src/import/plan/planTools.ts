@@ -14,7 +14,7 @@ import { assertLabelCodeUnused, findCodeOwnerName, toAliasCode } from '@/domain/
 import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
 import type { Tool } from '@/domain/tools/types';
 
-import { pickChangedFields } from './changedFields';
+import { describeChanges, pickChangedFields } from './changedFields';
 import { groupByKey } from './groupByKey';
 import { createHolderLookup } from './holders';
 import {
@@ -113,6 +113,7 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
     assertIdentifiersUnused(source, changes, tool.id);
     const holder = canAssignHolder(tool) && !row.condition ? findHolder(row, notes) : undefined;
     if (!holder && notes.length === 0 && !hasFileCustody(row, tool)) notes.push({ code: 'custodyKept' });
+    notes.unshift(...describeChanges(t, changes, tool));
     const aliasCodes = listNewAliases(row, tool, notes);
     const currentKitKey = toNameKey(source.getRecord('kits', tool.kitId)?.name ?? '');
     const newKitName = row.kitName && toNameKey(row.kitName) !== currentKitKey ? row.kitName : undefined;

@@ -6,8 +6,8 @@ export interface Sheet {
   name: string;
   /** Blank rows are kept, so that an index plus one is the row number that a spreadsheet shows. */
   rows: Cell[][];
-  /** Whether a number format of the workbook displays leading zeros that the stored numbers lack. */
-  hasZeroPaddedFormat: boolean;
+  /** The most digits to which a number format of the workbook pads with zeros that are not stored. */
+  paddedDigitCount: number;
 }
 
 const INVISIBLE_CHARACTERS = /\x1b\[[\d;]*m|[\u00ad\u200b\ufeff]/g;

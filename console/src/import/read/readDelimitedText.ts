@@ -4,7 +4,7 @@ import { detect as detectEncoding } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
-import { ImportError } from '@/console/src/import/importIssues';
+import { ImportError, MAX_QUOTED_LENGTH } from '@/console/src/import/importIssues';
 
 import type { Cell, Sheet } from './cells';
 import { HEADER_SEARCH_ROW_COUNT, MAX_LINE_COUNT, MAX_ROW_COUNT } from './limits';
@@ -12,6 +12,18 @@ import { HEADER_SEARCH_ROW_COUNT, MAX_LINE_COUNT, MAX_ROW_COUNT } from './limits
 /** The encodings in which Excel saves CSV. The last two look like Windows text, so the user must name them. */
 export const TEXT_ENCODINGS = ['utf8', 'win1252', 'macintosh', 'cp850'] as const;
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
+
+/** What Spanish accents, or other scripts, turn into when one legacy encoding is read as another. */
+const GARBLED_TEXT =
+  /[A-Za-z][‡‚¡¢£¤–—][a-z]|[a-z]’(?!(?:[stdm]|ll|re|ve)\b)[a-z]|[À-ÿ]{4}|[\u0100-\u1fff\u3000-\uffff]/;
+
+function assertTextLegible(rows: string[][], encoding: string): void {
+  const pattern = encoding.startsWith('UTF') ? /\ufffd/ : GARBLED_TEXT;
+  rows.forEach((cells, index) => {
+    const value = cells.find((cell) => pattern.test(cell));
+    if (value) throw new ImportError('garbledText', { value: value.slice(0, MAX_QUOTED_LENGTH) }, index + 1);
+  });
+}
 
 export function readDelimitedText(
   bytes: Uint8Array,
@@ -29,5 +41,6 @@ export function readDelimitedText(
   // An unbalanced quote swallows the rows after it, so no part of the file is trustworthy.
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) throw new ImportError('unbalancedQuote', {}, (quoteError.row ?? 0) + 1);
-  return { name: '', rows: data, hasZeroPaddedFormat: false };
+  if (!chosenEncoding) assertTextLegible(data, encoding);
+  return { name: '', rows: data, paddedDigitCount: 0 };
 }

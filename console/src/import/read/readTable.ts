@@ -4,15 +4,12 @@ import type { ImportRecordType } from '@/console/src/import/columns/columnNames'
 import { findHeader, listColumnNames } from '@/console/src/import/columns/mapColumns';
 import { ImportError } from '@/console/src/import/importIssues';
 
-import { countFilledCells, type Cell, type Sheet } from './cells';
+import { countFilledCells, type Cell } from './cells';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT, MEGABYTE } from './limits';
 import { readDelimitedText, type TextEncoding } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
 
 export const FILE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx'];
-
-/** What English or Spanish text, or another script, turns into when it is decoded with the wrong encoding. */
-const GARBLED_TEXT = /\ufffd|[A-Za-z][Ž‡‚¡¢£¤][a-z]|ci—n|[À-ÿ]{4}|Ã[¡©\u00ad³º±]/;
 
 export interface TableOptions {
   sheetName?: string;
@@ -21,20 +18,13 @@ export interface TableOptions {
 
 export interface Table {
   isDelimitedText: boolean;
-  hasZeroPaddedFormat: boolean;
+  paddedDigitCount: number;
   sheetName: string;
   /** The workbook's sheets that are not empty. */
   sheetNames: string[];
   columnNames: string[];
   /** The rows below the header that are not blank. */
   rows: { rowNumber: number; cells: Cell[] }[];
-}
-
-function assertTextLegible({ rows }: Sheet): void {
-  rows.forEach((cells, index) => {
-    const value = cells.find((cell) => GARBLED_TEXT.test(String(cell)));
-    if (value) throw new ImportError('garbledText', { value: String(value).slice(0, 60) }, index + 1);
-  });
 }
 
 /** Reads the chosen sheet or, by default, the one whose header names the most fields of `recordType`. */
@@ -57,7 +47,6 @@ export async function readTable(
     sheets.find(({ name }) => name === sheetName) ??
     maxBy(sheets, ({ rows }) => findHeader(rows, recordType).fieldCount);
   if (!sheet) throw new ImportError('noRows');
-  if (isDelimitedText && !encoding) assertTextLegible(sheet);
   const headerIndex = findHeader(sheet.rows, recordType).index;
   const rows = sheet.rows
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
@@ -65,7 +54,7 @@ export async function readTable(
   if (rows.length > MAX_ROW_COUNT) throw new ImportError('tooManyRows', { maximum: MAX_ROW_COUNT });
   return {
     isDelimitedText,
-    hasZeroPaddedFormat: sheet.hasZeroPaddedFormat,
+    paddedDigitCount: sheet.paddedDigitCount,
     sheetName: sheet.name,
     sheetNames: sheets.map(({ name }) => name),
     columnNames: listColumnNames(sheet.rows[headerIndex] ?? []),

@@ -8,7 +8,7 @@ import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_MEGABYTES, MEGABYTE } fro
 
 /** A filled cell after column IZ (`MAX_COLUMN_COUNT`) or from row 100,000 (`MAX_LINE_COUNT`). */
 const DISTANT_CELL = /<(?:\w+:)?c [^>]*?\br="((?:[A-Z]{3}|[J-Z][A-Z])\d+|[A-Z]+\d{6,})"[^>/]*>/;
-const ZERO_PADDED_FORMAT = /formatCode="0(?:\\?-?0)+"/;
+const ZERO_PADDED_FORMAT = /formatCode="0(?:\\?-?0)+"/g;
 
 /** Unpacks the workbook's XML. Each entry's size is checked before it is inflated. */
 function unpackXmlParts(bytes: Uint8Array): string[] {
@@ -31,9 +31,10 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     const [address] = xmlParts.flatMap((xml) => DISTANT_CELL.exec(xml)?.[1] ?? []);
     if (address)
       throw new ImportError('distantCell', { address, rows: MAX_ROW_COUNT, columns: MAX_COLUMN_COUNT });
-    const hasZeroPaddedFormat = xmlParts.some((xml) => ZERO_PADDED_FORMAT.test(xml));
+    const paddedFormats = xmlParts.flatMap((xml) => xml.match(ZERO_PADDED_FORMAT) ?? []);
+    const paddedDigitCount = Math.max(0, ...paddedFormats.map((format) => format.replace(/\D/g, '').length));
     const sheets = await readXlsxFile(bytes);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][], hasZeroPaddedFormat }));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][], paddedDigitCount }));
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError('unreadableFile');
   }

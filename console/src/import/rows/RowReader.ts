@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { ImportField } from '@/console/src/import/columns/columnNames';
 import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
-import { ImportError, type ImportIssueCode } from '@/console/src/import/importIssues';
+import { ImportError, MAX_QUOTED_LENGTH, type ImportIssueCode } from '@/console/src/import/importIssues';
 import { getCellText, type Cell } from '@/console/src/import/read/cells';
 import { listNumberReadings, type DecimalSeparator } from '@/console/src/import/read/numbers';
 import { MAX_PLACE_DEPTH } from '@/domain/company/placeTree';
@@ -18,13 +18,12 @@ const FORMULA_ERROR = /^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 /** The digits that a spreadsheet keeps of a number. */
 const SPREADSHEET_PRECISION = 15;
-const MAX_QUOTED_LENGTH = 40;
 
 export interface TableContext {
   columnNames: readonly string[];
   mapping: ColumnMapping;
   decimalSeparator: DecimalSeparator | undefined;
-  hasZeroPaddedFormat: boolean;
+  paddedDigitCount: number;
   /** The first spelling of each place in the file. */
   placeNamesByKey: Map<string, string>;
 }
@@ -57,7 +56,8 @@ export class RowReader {
     const isNumber = typeof cell === 'number';
     if (ROUNDED_NUMBER.test(text) || (isNumber && cell >= 10 ** SPREADSHEET_PRECISION))
       throw this.createError('roundedNumber', index);
-    if (isNumber && this.table.hasZeroPaddedFormat) throw this.createError('zeroPaddedNumber', index);
+    if (isNumber && text.length < this.table.paddedDigitCount)
+      throw this.createError('zeroPaddedNumber', index);
     return text;
   }
 

@@ -123,6 +123,8 @@ export default {
     unknownStatus: 'The status “{{value}}” is unknown, so the tool counts as usable.',
     singleTool: 'The quantity is {{quantity}}, but a row is one tool.',
     sharedLabel: 'The old label “{{value}}” is left out, because it also names something else.',
+    valueAdded: '{{column}} becomes “{{value}}”.',
+    valueReplaced: '{{column}} changes from “{{previous}}” to “{{value}}”.',
     custodyKept: 'It keeps its current holder, place and status.',
     noQuantity: 'No quantity, so the bin starts empty.',
     additionalBin: 'This adds a bin to an item that is already stocked elsewhere.',

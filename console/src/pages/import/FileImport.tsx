@@ -18,6 +18,7 @@ import { ImportProgress } from './ImportProgress';
 import { ImportSummary } from './ImportSummary';
 import { PlanChoices, type Choices } from './PlanChoices';
 import { PlanTable } from './PlanTable';
+import { IMPORT_TARGETS } from './recordTypes';
 import { useImportRun } from './useImportRun';
 
 interface FileImportProps {
@@ -47,6 +48,7 @@ export function FileImport({ file, recordType, onClose }: FileImportProps) {
   const { t } = useTranslation();
   const view = useRecordView();
   const [locale] = useStoredLocale();
+  const [earlierRecords] = useState(() => view.listRecords(IMPORT_TARGETS[recordType].labelCollection));
   const [parseOptions, setParseOptions] = useState<ParseOptions>({});
   const [choices, setChoices] = useState<Choices>({});
   const {
@@ -63,7 +65,15 @@ export function FileImport({ file, recordType, onClose }: FileImportProps) {
         : null,
     [choices, locale, parsedFile, recordType, view],
   );
-  if (run.result) return <ImportSummary result={run.result} recordType={recordType} onClose={onClose} />;
+  if (run.result)
+    return (
+      <ImportSummary
+        result={run.result}
+        earlierRecords={earlierRecords}
+        recordType={recordType}
+        onClose={onClose}
+      />
+    );
   if (run.isRunning) return <ImportProgress fileName={file.name} run={run} />;
   const changeCount =
     plan?.rows.filter(({ action }) => action === 'create' || action === 'update').length ?? 0;

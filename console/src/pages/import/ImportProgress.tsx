@@ -1,12 +1,11 @@
 import { Button, Progress } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
 
 import { colors } from '@/components/theme/tokens';
 import { ConfirmDialog } from '@/console/src/components/Dialog';
 import { Notice } from '@/console/src/components/Notice';
 import { Page, Panel } from '@/console/src/components/Page';
+import { useLeaveBlocker } from '@/console/src/hooks/useLeaveBlocker';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import type { ImportRun } from './useImportRun';
@@ -14,8 +13,7 @@ import type { ImportRun } from './useImportRun';
 export function ImportProgress({ fileName, run }: { fileName: string; run: ImportRun }) {
   const { t } = useTranslation();
   const { isOffline } = useSyncStatus();
-  const blocker = useBlocker(true);
-  useWindowEvent('beforeunload', (event) => event.preventDefault());
+  const blocker = useLeaveBlocker(true);
   const percent = Math.floor(run.storedFraction * 100);
   return (
     <Page title={t('console.import.running')} description={fileName}>

@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { countBy } from 'es-toolkit';
+import { countBy, differenceBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,8 @@ import { Page } from '@/console/src/components/Page';
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
 import type { PlannedRow } from '@/console/src/import/plan/importPlan';
 import type { ImportResult } from '@/console/src/import/runImport';
+import type { BaseRecord } from '@/domain/records/types';
+import { useRecordList } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
 
 import { PlanTable } from './PlanTable';
@@ -16,11 +18,13 @@ import { IMPORT_TARGETS } from './recordTypes';
 
 interface ImportSummaryProps {
   result: ImportResult;
+  /** The tools, bins or people from before the import, which need no new label. */
+  earlierRecords: readonly BaseRecord[];
   recordType: ImportRecordType;
   onClose(): void;
 }
 
-export function ImportSummary({ result, recordType, onClose }: ImportSummaryProps) {
+export function ImportSummary({ result, earlierRecords, recordType, onClose }: ImportSummaryProps) {
   const { t } = useTranslation();
   const rows = useMemo(
     () =>
@@ -31,6 +35,10 @@ export function ImportSummary({ result, recordType, onClose }: ImportSummaryProp
     [result, t],
   );
   const { create = 0, update = 0, refuse = 0 } = countBy(rows, (row) => row.action);
+  const { labelType, labelCollection } = IMPORT_TARGETS[recordType];
+  const newIds = differenceBy(useRecordList(labelCollection), earlierRecords, ({ id }) => id).map(
+    ({ id }) => id,
+  );
   const savedText = t('console.import.saved', { count: create + update });
   return (
     <Page
@@ -40,7 +48,7 @@ export function ImportSummary({ result, recordType, onClose }: ImportSummaryProp
           <Button variant="default" onClick={onClose}>
             {t('console.import.otherFile')}
           </Button>
-          <PrintLabelsButton type={IMPORT_TARGETS[recordType].labelType} />
+          {newIds.length > 0 && <PrintLabelsButton type={labelType} ids={newIds} />}
         </>
       }
     >

@@ -1,13 +1,17 @@
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
 import type { SectionName } from '@/console/src/shell/sections';
 import type { LabelType } from '@/domain/codes/labelCodes';
+import type { CollectionName } from '@/domain/records/types';
 
 /** Where imported records are listed, and the kind of label that they need next. */
 export const IMPORT_TARGETS = {
-  tools: { section: 'tools', labelType: 'tool' },
-  items: { section: 'materials', labelType: 'bin' },
-  users: { section: 'people', labelType: 'user' },
-} as const satisfies Record<ImportRecordType, { section: SectionName; labelType: LabelType }>;
+  tools: { section: 'tools', labelType: 'tool', labelCollection: 'tools' },
+  items: { section: 'materials', labelType: 'bin', labelCollection: 'bins' },
+  users: { section: 'people', labelType: 'user', labelCollection: 'users' },
+} as const satisfies Record<
+  ImportRecordType,
+  { section: SectionName; labelType: LabelType; labelCollection: CollectionName }
+>;
 
 export function listImportTypes(isManager: boolean): ImportRecordType[] {
   return isManager ? ['tools', 'items', 'users'] : ['tools', 'items'];

@@ -16,7 +16,7 @@ import { REPORT_ICONS } from './reportNames';
 import { ReportTable } from './ReportTable';
 
 const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
-  { header: t('console.reports.when'), getValue: (event) => new Date(event.occurredAt), width: 170 },
+  { header: t('console.reports.when'), getValue: (event) => new Date(event.occurredAt), width: 195 },
   {
     header: t('console.fields.assetNo'),
     getValue: (event) => view.getRecord('tools', event.toolId)?.assetNo ?? '',
@@ -29,6 +29,7 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
     header: t('console.fields.placeName'),
     getValue: (event) => getPlaceLabel(view, event.placeId),
     width: 180,
+    isWrapped: true,
   },
   {
     header: t('common.note'),

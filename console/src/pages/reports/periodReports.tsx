@@ -36,11 +36,17 @@ function PeriodLoader<C extends HistoryCollection>(props: ComponentProps<typeof 
 }
 
 const createCountColumns: ColumnFactory<CountRow> = (t, view) => [
-  { header: t('console.reports.when'), getValue: (count) => new Date(count.occurredAt), width: 160 },
+  {
+    header: t('console.reports.when'),
+    getValue: (count) => new Date(count.occurredAt),
+    width: 160,
+    isWrapped: true,
+  },
   {
     header: t('console.fields.placeName'),
     getValue: (count) => getPlaceLabel(view, count.placeId),
     width: 170,
+    isWrapped: true,
   },
   { header: t('console.reports.by'), getValue: (count) => getUserName(view, count.userId), width: 130 },
   {

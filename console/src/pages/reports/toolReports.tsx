@@ -21,7 +21,7 @@ const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
     header: t('console.reports.person'),
     getValue: (tool: Tool) => getUserName(view, getResponsibleUserId(view, tool)),
   };
-  return [person, place, assetNo, name, status, since, serialNumber];
+  return [person, assetNo, name, place, status, since, serialNumber];
 };
 
 export function HoldersReport() {

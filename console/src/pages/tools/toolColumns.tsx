@@ -13,7 +13,7 @@ import type { Tool } from '@/domain/tools/types';
 export function defineToolColumns(t: TFunction, view: RecordSource) {
   return {
     assetNo: { header: t('console.fields.assetNo'), getValue: (tool) => tool.assetNo, width: 150 },
-    name: { header: t('console.fields.name'), getValue: (tool) => tool.name, width: 200 },
+    name: { header: t('console.fields.name'), getValue: (tool) => tool.name, width: 200, isWrapped: true },
     category: { header: t('console.fields.category'), getValue: (tool) => tool.category, width: 110 },
     status: {
       header: t('console.fields.status'),
@@ -41,11 +41,12 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
       header: t('console.fields.placeName'),
       getValue: (tool) => getPlaceLabel(view, tool.expectedPlaceId),
       width: 190,
+      isWrapped: true,
     },
     since: {
       header: t('console.reports.since'),
       getValue: (tool) => new Date(tool.custodyChangedAt),
-      width: 160,
+      width: 195,
     },
     serialNumber: {
       header: t('console.fields.serialNumber'),
