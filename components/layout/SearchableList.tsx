@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,9 +27,8 @@ export function SearchableList<Row extends { id: string }>({
 }: SearchableListProps<Row>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const filterRows = useMemo(() => createTextFilter(rows, getSearchText), [rows, getSearchText]);
-  const matchingRows = useMemo(() => filterRows(deferredQuery), [filterRows, deferredQuery]);
+  const matchingRows = useMemo(() => filterRows(query), [filterRows, query]);
   return (
     <>
       <View style={styles.search}>
