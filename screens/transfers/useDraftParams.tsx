@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
@@ -43,6 +43,12 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
     if (toolIds) dispatch(addDraftTools({ draftName, toolIds }));
     clearParams();
   });
+
+  // A draft without tools was abandoned. Its destination would misdirect the next transfer.
+  const resetEmptyDraft = useLatestCallback(() => {
+    if (draftToolIds.length === 0) dispatch(updateDraft({ draftName, ...EMPTY_DRAFT }));
+  });
+  useLayoutEffect(() => resetEmptyDraft(), [resetEmptyDraft]);
 
   useEffect(() => {
     if (hasParams && !needsQuestion) applyParams('replace');
