@@ -2,6 +2,8 @@ import { orderBy } from 'es-toolkit';
 
 import { hasRole } from '@/domain/people/roles';
 import type { Role, User } from '@/domain/people/types';
+import { listCategories } from '@/domain/tools/suggestions';
+import type { Tool } from '@/domain/tools/types';
 
 import type { EquipmentRequest } from './types';
 
@@ -13,6 +15,15 @@ export function canAnswerRequest(user: User, request: EquipmentRequest): boolean
 
 export function canFulfillRequest(user: User, request: EquipmentRequest): boolean {
   return (request.state === 'approved' || request.state === 'partly') && hasRole(user, 'warehouse');
+}
+
+/** Lists what a request line can name, most numerous first. A tool without a category is listed by its name. */
+export function listRequestableCategories(tools: readonly Tool[]): string[] {
+  return listCategories(
+    tools
+      .filter((tool) => tool.status !== 'retired')
+      .map((tool) => ({ category: tool.category || tool.name })),
+  );
 }
 
 /** Lists the requests that `user` made or can answer: open ones by needed-by date, then the last closed. */

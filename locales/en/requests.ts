@@ -15,6 +15,7 @@ export default {
     neededBy: 'Needed by',
     neededByDate: 'Needed by {{date}}',
     requestedBy: 'Requested by',
+    approvedBy: 'Approved by',
     submit: 'Send request',
     submitted: 'Request sent',
     states: {

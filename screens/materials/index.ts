@@ -33,7 +33,13 @@ export const materialArea: AreaModule<MaterialRoutes> = {
     { ...WAREHOUSE_ITEM, icon: PackagePlus, labelKey: 'materials.receiveTitle', target: ['ReceiveStock'] },
     { ...WAREHOUSE_ITEM, icon: ArrowRightLeft, labelKey: 'materials.moveTitle', target: ['MoveStock'] },
     { ...WAREHOUSE_ITEM, icon: ListChecks, labelKey: 'stockCount.title', target: ['CountStock'] },
-    { ...WAREHOUSE_ITEM, icon: ShoppingCart, labelKey: 'reorders.title', target: ['Reorders'] },
+    {
+      group: 'materials',
+      icon: ShoppingCart,
+      labelKey: 'reorders.title',
+      target: ['Reorders'],
+      roles: ['warehouse', 'manager'],
+    },
   ],
   homeSections: [{ order: 35, Component: ReorderSections, roles: ['warehouse'] }],
 };

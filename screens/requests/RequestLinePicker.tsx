@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerSheet } from '@/components/sheets/PickerSheet';
-import { listCategories } from '@/domain/tools/suggestions';
+import { listRequestableCategories } from '@/domain/requests/requestRules';
 import { useRecordList } from '@/hooks/data/useRecords';
 import { useItemOptions } from '@/screens/materials/useItems';
 
@@ -21,7 +21,7 @@ export function CategoryPicker(pickerProps: LinePickerProps) {
   const { t } = useTranslation();
   const tools = useRecordList('tools');
   const options = useMemo(
-    () => listCategories(tools).map((category) => ({ id: category, label: category })),
+    () => listRequestableCategories(tools).map((category) => ({ id: category, label: category })),
     [tools],
   );
   return <PickerSheet {...pickerProps} title={t('requests.addTools')} options={options} />;

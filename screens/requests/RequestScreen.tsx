@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Drill from 'lucide-react-native/icons/drill';
 import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserIcon from 'lucide-react-native/icons/user';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,22 +26,25 @@ import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { formatCalendarDate } from '@/lib/formatTime';
 import { formatAmount } from '@/screens/materials/formatAmount';
 import type { ScreenProps } from '@/screens/routes';
+import { CUSTODY_ACTION_ICONS } from '@/screens/transfers/custodyIcons';
 
 import { AnswerSheet } from './AnswerSheet';
 import { REQUEST_APPEARANCES, RequestPills } from './RequestListCard';
 
 function RequestLineRow({ line }: { line: RequestLine }) {
+  const navigation = useNavigation();
   const item = useRecord('items', line.itemId);
   return (
     <DetailRow
       icon={line.category ? Drill : Package}
       label={line.category ?? `${item?.name} · ${item?.sku}`}
       value={formatAmount(line.qty, item)}
+      onPress={item && (() => navigation.navigate('Item', { itemId: item.id }))}
     />
   );
 }
 
-export function RequestScreen({ route }: ScreenProps<'Request'>) {
+export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   const { t } = useTranslation();
   const { requestId } = route.params;
   const user = useCurrentUser();
@@ -54,11 +59,24 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
   const answerButton = canAnswerRequest(user, request) && (
     <Button label={t('requests.answerRequest')} onPress={() => setOpenSheet('answer')} />
   );
-  const fulfillButton = canFulfillRequest(user, request) && (
-    <Button icon={PackageCheck} label={t('requests.markFulfilled')} onPress={() => setOpenSheet('fulfill')} />
+  const fulfillButtons = canFulfillRequest(user, request) && (
+    <>
+      <Button
+        variant="secondary"
+        isCompact
+        icon={CUSTODY_ACTION_ICONS.transfer}
+        label={t('operations.transferTools')}
+        onPress={() => navigation.navigate('Transfer', { toUserId: request.requesterId })}
+      />
+      <Button
+        icon={PackageCheck}
+        label={t('requests.markFulfilled')}
+        onPress={() => setOpenSheet('fulfill')}
+      />
+    </>
   );
   return (
-    <Screen title={t('requests.request')} footer={answerButton || fulfillButton}>
+    <Screen title={t('requests.request')} footer={answerButton || fulfillButtons}>
       <Column gap="sm">
         <AppText variant="headline">{project?.name}</AppText>
         <Row gap="xs" isWrapping>
@@ -86,6 +104,9 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
           value={formatCalendarDate(t, request.neededBy)}
         />
         <DetailRow icon={UserIcon} label={t('requests.requestedBy')} value={requester?.displayName ?? ''} />
+        {answerer && !request.answer && (
+          <DetailRow icon={UserCheck} label={t('requests.approvedBy')} value={answerer.displayName} />
+        )}
         {!!request.note && <DetailRow icon={StickyNote} label={t('common.note')} value={request.note} />}
       </RowGroup>
       <AnswerSheet

@@ -38,6 +38,9 @@ test('a request is partly approved and fulfilled, and its requester is notified'
   await expect(findText(foremanPage, 'Partly approved')).toBeVisible();
   await expect(findText(foremanPage, 'Only 150 wire nuts')).toBeVisible();
 
+  await findButton(warehousePage, 'Transfer tools').click();
+  await expect(findButton(warehousePage, 'To: Fran Foreman')).toBeVisible();
+  await findButton(warehousePage, 'Back').click();
   await findButton(warehousePage, 'Mark as fulfilled').click();
   await findButton(warehousePage, 'Fulfilled').click();
   await expect(findText(foremanPage, 'Fulfilled')).toBeVisible();
