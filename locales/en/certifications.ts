@@ -12,7 +12,7 @@ export default {
     type: 'Type',
     number: 'Card number',
     numberValue: 'No. {{number}}',
-    expiresOn: 'Expiry date',
+    expiresOn: 'Expiration date',
     noExpiry: 'Does not expire',
     expires: 'Expires {{date}}',
     expired: 'Expired {{date}}',

@@ -78,7 +78,7 @@ export default {
     unknown_operation: 'El servidor aún no reconoce este tipo de cambio. Intenta más tarde.',
     permission_denied: 'No tienes permiso para hacer esto.',
     not_found: 'Ese registro ya no existe.',
-    demo_restricted: 'Esto no está disponible en la demostración.',
+    demo_restricted: 'Esto no está disponible en la demo.',
     storage_failed: 'Este teléfono no pudo guardar el cambio. Libera espacio y hazlo de nuevo.',
     server_unreachable: 'Sin conexión. Revisa tu señal e intenta de nuevo.',
     internal_error: 'Algo salió mal. Intenta de nuevo.',

@@ -4,7 +4,7 @@ export default {
   company: { firstWarehouseName: 'Bodega principal' },
   validation: { joinCode: 'El código de empresa tiene 8 letras y números' },
   errors: {
-    join_code_taken: 'Ese código de empresa ya está en uso. Prueba de nuevo.',
+    join_code_taken: 'Ese código de empresa ya está en uso. Intenta de nuevo.',
     place_name_taken: 'Ya hay ahí un lugar llamado {{name}}.',
     place_cycle: 'Un lugar no puede estar dentro de sí mismo ni de una de sus áreas.',
     place_too_deep: 'Los lugares pueden tener como máximo {{maximum}} niveles.',

@@ -4,9 +4,9 @@ export default {
   home: {
     greeting: 'Hola, {{name}} · {{role}}',
     scanTitle: 'Escanear',
-    scanSubtitle: 'Equipo, caja o kit',
+    scanSubtitle: 'Herramienta, caja o kit',
     transferTitle: 'Transferir',
-    transferSubtitle: 'Entregar equipo',
+    transferSubtitle: 'Entregar herramientas',
     myTools: 'Mis herramientas',
     noTools: 'No tienes herramientas asignadas',
     noToolsHint: 'Muestra tu gafete a quien te entregue una herramienta.',

@@ -66,7 +66,7 @@ export default {
       title: 'Pedidos por hacer',
       filter: 'Por hacer',
       empty: 'No hay nada que pedir',
-      emptyHint: 'Aquí aparece un borrador cuando un artículo baja de su mínimo.',
+      emptyHint: 'Aquí aparece un pedido por hacer cuando un artículo baja de su mínimo.',
     },
     ordered: {
       title: 'Entregas por llegar',
@@ -82,7 +82,7 @@ export default {
     markOrdered: 'Marcar como pedido',
     markedOrdered: 'Pasó a entregas por llegar',
     discardTitle: '¿Descartar este pedido?',
-    discardHint: 'Si sigue quedando poco, habrá otro borrador tras el próximo movimiento.',
+    discardHint: 'Si sigue quedando poco, habrá otro pedido por hacer tras el próximo movimiento.',
   },
   validation: {
     quantityRequired: 'Escribe una cantidad',

@@ -3,7 +3,7 @@ import type en from '@/locales/en/messages';
 export default {
   messages: {
     title: 'Mensajes',
-    empty: 'Todavía no hay mensajes',
+    empty: 'Aún no hay mensajes',
     emptyHint: 'Escríbele a cualquier persona de tu empresa. Solo ustedes dos pueden leerlo.',
     newMessage: 'Nuevo mensaje',
     unreadCount_one: '{{count}} nuevo',

@@ -8,7 +8,7 @@ export default {
   person: {
     title: 'Persona',
     pending: 'Espera aprobación',
-    pendingHint: 'Aprueba o rechaza esta solicitud en la consola de la oficina, en Personas.',
+    pendingHint: 'Aprueba o rechaza esta solicitud en la consola de la oficina, en Personal.',
     declined: 'Esta solicitud se rechazó o se retiró',
     disabled: 'Ya no tiene acceso',
     heldTools: 'Herramientas',
@@ -25,7 +25,7 @@ export default {
     address_required: 'Esta persona necesita un correo o un teléfono.',
     already_joined: 'Esta persona ya entró y no necesita invitación.',
     invite_limit_reached:
-      'El límite diario es de {{total}} invitaciones, {{sms}} de ellas por mensaje de texto, y {{perAddress}} a una misma dirección. Prueba de nuevo mañana.',
+      'El límite diario es de {{total}} invitaciones, {{sms}} de ellas por mensaje de texto, y {{perAddress}} a un mismo correo o teléfono. Intenta de nuevo mañana.',
     user_status_changed: 'El estado de {{name}} no lo permite. Puede que alguien lo haya cambiado.',
     user_holds_tools_one:
       '{{name}} tiene {{count}} herramienta, y un gerente no tiene ninguna. Transfiérela primero, o deja su rol y dale permisos de administrador.',

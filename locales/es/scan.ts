@@ -4,7 +4,7 @@ export default {
   scan: {
     title: 'Escanear',
     hint: 'Apunta la cámara a una etiqueta o código de barras',
-    torchOn: 'Encender la luz',
+    torchOn: 'Prender la luz',
     torchOff: 'Apagar la luz',
     typeCode: 'Escribir código',
     codeLabel: 'Código o número de activo',
@@ -16,7 +16,7 @@ export default {
     notRegisteredHint: 'Ninguna herramienta, kit, caja ni gafete en este teléfono tiene ese código.',
     registerTool: 'Registrar herramienta',
     linkToTool: 'Vincular a una herramienta',
-    handheldScanner: 'Lector de mano',
+    handheldScanner: 'Escáner de mano',
     copyCode: 'Copiar código',
     codeCopied: 'Código copiado',
     chooseTool: '¿Cuál herramienta es?',

@@ -33,7 +33,7 @@ export default {
     moreSubjects: '{{names}} y {{total}} más',
     unknownChange: 'Cambio',
     conflictDetail: '{{toolName}}: {{cause}}. Por {{userName}} · {{time}}',
-    firstLoad: 'Descargando las herramientas de tu compañía',
+    firstLoad: 'Descargando las herramientas de tu empresa',
     loadedCount_one: '{{count, number}} registro cargado',
     loadedCount_other: '{{count, number}} registros cargados',
     firstLoadOffline: 'El primer inicio necesita conexión. Continuará solo cuando tengas señal.',

@@ -30,7 +30,7 @@ test('acceptance 07: a submitted card is pending, then verified and due soon', a
   await chooser.setFiles('assets/images/icon.png');
   await expect(findButton(crewPage, 'Remove photo 1')).toBeVisible();
   await chooseOption(crewPage, 'Type', 'OSHA 10');
-  await crewPage.getByLabel('Expiry date').fill(expiresOn);
+  await crewPage.getByLabel('Expiration date').fill(expiresOn);
   await findButton(crewPage, 'Submit for verification').click();
   const card = findTestId(crewPage, 'certification-OSHA 10');
   await expect(findText(card, 'Pending')).toBeVisible();
