@@ -1,9 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { sizes } from '@/components/theme/tokens';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
+
+import { KeyboardScanBuffer } from './KeyboardScanBuffer';
 
 /** Ends the code of a scanner that sends no Enter key. */
 const IDLE_TIMEOUT_MS = 750;
@@ -20,6 +22,7 @@ export function KeyboardScannerInput({ onCode }: { onCode(text: string): void })
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [buffer] = useState(() => new KeyboardScanBuffer());
 
   useEffect(() => {
     function takeUnusedFocus(): void {
@@ -38,8 +41,9 @@ export function KeyboardScannerInput({ onCode }: { onCode(text: string): void })
 
   const submitText = useLatestCallback((text: string) => {
     clearTimeout(idleTimerRef.current);
-    inputRef.current?.clear();
-    if (text.trim() !== '') onCode(text);
+    const code = buffer.consumeText(text);
+    if (buffer.shouldClearInput()) inputRef.current?.clear();
+    if (code.trim() !== '') onCode(code);
   });
 
   function restartIdleTimer(text: string): void {

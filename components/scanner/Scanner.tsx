@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCameraPermissions, type BarcodeScanningResult } from 'expo-camera';
-import { openSettings } from 'expo-linking';
+import type { BarcodeScanningResult } from 'expo-camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Sheet } from '@/components/sheets/Sheet';
 import { colors, spacing } from '@/components/theme/tokens';
@@ -18,6 +17,7 @@ import { KeyboardScannerInput } from './KeyboardScannerInput';
 import { ManualCodeForm } from './ManualCodeForm';
 import { ScanDeduplicator } from './ScanDeduplicator';
 import { ScanMessageCapsule, type ScanMessage } from './ScanMessageCapsule';
+import { useCameraAccess } from './useCameraAccess';
 
 /** A scanner up to this height puts its controls beside the viewfinder instead of below it. */
 const MAX_COMPACT_HEIGHT = 340;
@@ -49,7 +49,7 @@ export function Scanner({
   children,
 }: ScannerProps) {
   const { t } = useTranslation();
-  const [permission, requestPermission, refreshPermission] = useCameraPermissions({ request: true });
+  const { permission, allowCamera } = useCameraAccess();
   const isFocused = useIsFocused();
   const isActive = useIsForeground() && isFocused;
   const [isCompact, setIsCompact] = useState(true);
@@ -60,15 +60,6 @@ export function Scanner({
   useEffect(() => {
     if (isActive) deduplicator.restartTimeouts(performance.now());
   }, [deduplicator, isActive]);
-
-  useEffect(() => {
-    // The user may have granted the permission in the phone's settings.
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && refreshPermission(),
-    );
-    return () => subscription.remove();
-  }, [refreshPermission]);
 
   const handleBarcode = useLatestCallback(({ raw, data, type }: BarcodeScanningResult) => {
     const text = raw ?? data;
@@ -106,7 +97,7 @@ export function Scanner({
       {permission?.granted === false && (
         <CameraDeniedPanel
           isCompact={isCompact}
-          onAllowCamera={permission.canAskAgain ? requestPermission : openSettings}
+          onAllowCamera={allowCamera}
           onTypeCode={() => setIsTyping(true)}
         >
           {children}
