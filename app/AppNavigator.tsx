@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '@/components/sheets/SheetHost';
 import { colors } from '@/components/theme/tokens';
 import { AREAS } from '@/screens/areas';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -41,7 +41,7 @@ export function AppNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       {/* Sheets render at this host, where they can read the view and navigate. */}
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {SCREENS.map(([name, Component]) => (
@@ -51,7 +51,7 @@ export function AppNavigator() {
         {BACKGROUND_COMPONENTS.map((Component, index) => (
           <Component key={index} />
         ))}
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

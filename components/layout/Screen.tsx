@@ -35,8 +35,9 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const insets = useSafeAreaInsets();
   const bottomInset = headerProps.isTab ? spacing.sm : insets.bottom;
+  // The keyboard covers the home bar, so the offset lets it cover the inset too.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
       <Header {...headerProps} />
       <SyncBanner />
       <Column gap="none" isFlexible>

@@ -2,8 +2,7 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } f
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconTile } from '@/components/cards/IconTile';
@@ -12,6 +11,9 @@ import { AppText } from '@/components/layout/AppText';
 import { Column, Row } from '@/components/layout/Stack';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, spacing, type Tone } from '@/components/theme/tokens';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+
+import { SheetPortal } from './SheetHost';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 160 };
@@ -50,15 +52,22 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // The newest back handler runs first, so subscribing again would put this sheet ahead of one above it.
+  const closeSheet = useLatestCallback(onClose);
+
+  useEffect(() => {
+    // `KeyboardAvoidingView` misses a keyboard that opened before it mounted, which would cover the sheet.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     if (process.env.EXPO_OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [closeSheet]);
 
   const header = (
     <Row gap="md" style={styles.header}>
@@ -78,12 +87,13 @@ export function Sheet({
   );
 
   return (
-    <Portal>
+    <SheetPortal>
       <KeyboardAvoidingView
         behavior="padding"
         role="dialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
         style={styles.overlay}
       >
         <View style={styles.fill}>
@@ -119,7 +129,7 @@ export function Sheet({
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </SheetPortal>
   );
 }
 

@@ -1,0 +1,64 @@
+import { noop, without } from 'es-toolkit';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+/** The open sheets, from the bottom to the top. */
+const SheetStackContext = createContext<{
+  sheetIds: string[];
+  setSheetIds: Dispatch<SetStateAction<string[]>>;
+}>({ sheetIds: [], setSheetIds: noop });
+
+/** `aria-modal` does not hide what a sheet covers: Android ignores it, and iOS applies it only to siblings. */
+function CoverableView({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>) {
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Renders the sheets of `children` above them. A phone's screen reader reaches only the top layer. */
+export function SheetHost({ children }: PropsWithChildren) {
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
+  return (
+    <SheetStackContext value={stack}>
+      <Portal.Host>
+        <CoverableView isCovered={sheetIds.length > 0}>{children}</CoverableView>
+      </Portal.Host>
+    </SheetStackContext>
+  );
+}
+
+/** Renders `children` as the top layer of the nearest `SheetHost`. */
+export function SheetPortal({ children }: PropsWithChildren) {
+  const sheetId = useId();
+  const { sheetIds, setSheetIds } = use(SheetStackContext);
+  useEffect(() => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => without(ids, sheetId));
+  }, [setSheetIds, sheetId]);
+  return (
+    <Portal>
+      <CoverableView isCovered={sheetIds.slice(0, -1).includes(sheetId)}>{children}</CoverableView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
