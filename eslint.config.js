@@ -57,6 +57,9 @@ const MISSING_IN_HERMES = [
   { object: 'Map', property: 'groupBy' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'DisplayNames' },
   { property: 'localeCompare' },
 ].map((restriction) => ({ ...restriction, message: 'Absent or slow on Hermes.' }));
 

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/tool
 
 import { countDraftSlice } from './slices/countDraftSlice';
 import { lastChoicesSlice } from './slices/lastChoicesSlice';
+import { pendingCaptureSlice } from './slices/pendingCaptureSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { reportDraftSlice } from './slices/reportDraftSlice';
 import { endSession, sessionSlice, startSession } from './slices/sessionSlice';
@@ -14,6 +15,7 @@ const reduceSlices = combineSlices(
   lastChoicesSlice,
   transferDraftSlice,
   reportDraftSlice,
+  pendingCaptureSlice,
   countDraftSlice,
   stockCountDraftSlice,
 );

@@ -51,6 +51,7 @@ interface PhotoFieldProps extends FieldProps {
   storedPhoto?: PhotoSource;
   maxCount: number;
   onChange(photos: PickedPhoto[]): void;
+  onPickerToggle?(isPickerOpen: boolean): void;
 }
 
 export function PhotoField({
@@ -58,6 +59,7 @@ export function PhotoField({
   storedPhoto,
   maxCount,
   onChange,
+  onPickerToggle,
   error,
   ...fieldProps
 }: PhotoFieldProps) {
@@ -69,8 +71,10 @@ export function PhotoField({
 
   async function addPhoto(source: PickerSource): Promise<void> {
     setActiveSource(source);
+    onPickerToggle?.(true);
     const result = await pickPhoto(source).catch(() => 'failed' as const);
     const messages = { denied: t('photos.cameraDenied'), failed: t('photos.failed'), cancelled: undefined };
+    onPickerToggle?.(false);
     setActiveSource(null);
     setPickerError(typeof result === 'string' ? messages[result] : undefined);
     if (typeof result !== 'string') appendPhoto(result);

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/cards/Card';
 import { SwitchRow } from '@/components/cards/MenuRow';
 import { Button } from '@/components/forms/Button';
+import { useCaptureRecovery } from '@/components/forms/captureRecovery';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { FormSelectField } from '@/components/forms/SelectField';
@@ -23,12 +24,13 @@ export function AddCertificationScreen({ navigation }: ScreenProps<'AddCertifica
   const { t } = useTranslation();
   const { certificationTypes } = useCompany();
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
-  const { control, handleSubmit, setValue, formState } = useValidatedForm(certificationDetailsSchema, {
+  const form = useValidatedForm(certificationDetailsSchema, {
     photoId: '',
     type: '',
     number: '',
     expiresOn: '',
   });
+  const { control, handleSubmit, setValue, formState } = form;
   const hasExpiry = useWatch({ control, name: 'expiresOn' }) !== null;
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
   const [submitCertification, isSubmitting] = useOperation('submitCertification');
@@ -38,6 +40,8 @@ export function AddCertificationScreen({ navigation }: ScreenProps<'AddCertifica
     setPhotos(nextPhotos);
     setValue('photoId', nextPhotos[0]?.photoId ?? '', changeOptions);
   }
+
+  const trackCapture = useCaptureRecovery(changePhotos, form);
 
   const submitCard = handleSubmit(async (details) => {
     if (!(await submitCertification(details, { photos, successText: t('certifications.submitted') }))) return;
@@ -56,6 +60,7 @@ export function AddCertificationScreen({ navigation }: ScreenProps<'AddCertifica
         maxCount={1}
         error={formState.errors.photoId && t('certifications.photoRequired')}
         onChange={changePhotos}
+        onPickerToggle={trackCapture}
       />
       <FormSelectField
         control={control}

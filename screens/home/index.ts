@@ -1,5 +1,6 @@
 import IdCard from 'lucide-react-native/icons/id-card';
 
+import { PendingCaptureOpener } from '@/components/forms/captureRecovery';
 import { FIELD_ROLES } from '@/domain/people/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
@@ -18,4 +19,5 @@ export const homeArea: AreaModule<{ Badge: undefined }> = {
     { order: 50, Component: MyToolsSection, roles: FIELD_ROLES },
     { order: 45, Component: StatusCountsSection, roles: ['manager', 'warehouse'] },
   ],
+  backgroundComponents: [PendingCaptureOpener],
 };

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { useCaptureRecovery } from '@/components/forms/captureRecovery';
 import { IconButton } from '@/components/forms/IconButton';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -23,6 +24,10 @@ export function MessageComposer({ toUserId }: { toUserId: string }) {
   const hasDraft = body.trim() !== '' || photos.length > 0;
   const isTooLong = !noteSchema.safeParse(body).success;
   const { discardSheet } = useDiscardGuard(hasDraft);
+  const trackCapture = useCaptureRecovery(setPhotos, {
+    getValues: () => body,
+    setValues: (text: string) => setBody(text),
+  });
 
   async function sendDraft(): Promise<void> {
     if (!(await sendMessage({ toUserId, body, photoId: photos[0]?.photoId }, { photos }))) return;
@@ -34,8 +39,14 @@ export function MessageComposer({ toUserId }: { toUserId: string }) {
 
   return (
     <>
-      {isAddingPhoto && (
-        <PhotoField label={t('photos.photo')} photos={photos} maxCount={1} onChange={setPhotos} />
+      {(isAddingPhoto || photos.length > 0) && (
+        <PhotoField
+          label={t('photos.photo')}
+          photos={photos}
+          maxCount={1}
+          onChange={setPhotos}
+          onPickerToggle={trackCapture}
+        />
       )}
       <Row gap="sm" style={styles.row}>
         <IconButton

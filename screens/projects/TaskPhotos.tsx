@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PhotoStrip } from '@/components/cards/PhotoStrip';
+import { useCaptureRecovery } from '@/components/forms/captureRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { Section } from '@/components/layout/Section';
 import { listPhotoSources } from '@/domain/photos/photos';
@@ -9,12 +10,16 @@ import { MAX_TASK_PHOTO_COUNT } from '@/domain/projects/tasks';
 import type { Task } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+import type { PickedPhoto } from '@/services/media/pickPhoto';
 
 export function TaskPhotos({ task }: { task: Task }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { isDemo } = useCompany();
   const [addTaskPhotos] = useOperation('addTaskPhotos');
+  const addPhotos = (photos: PickedPhoto[]) =>
+    addTaskPhotos({ taskId: task.id, photoIds: photos.map((photo) => photo.photoId) }, { photos });
+  const trackCapture = useCaptureRecovery(addPhotos);
   const photoCount = listPhotoSources(task).length;
   const canAddPhoto = canChangeTask(user, task) && !isDemo && photoCount < MAX_TASK_PHOTO_COUNT;
   if (photoCount === 0 && !canAddPhoto) return null;
@@ -26,9 +31,8 @@ export function TaskPhotos({ task }: { task: Task }) {
           label={t('tasks.addPhoto')}
           photos={[]}
           maxCount={1}
-          onChange={(photos) =>
-            addTaskPhotos({ taskId: task.id, photoIds: photos.map((photo) => photo.photoId) }, { photos })
-          }
+          onChange={addPhotos}
+          onPickerToggle={trackCapture}
         />
       )}
     </Section>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
+import { useCaptureRecovery } from '@/components/forms/captureRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
@@ -31,6 +32,10 @@ function EditToolForm({ tool }: { tool: Tool }) {
   const [updateTool, isSubmitting] = useOperation('updateTool');
   const isChanged = form.formState.isDirty || photos !== null;
   const { discardSheet, allowLeaving } = useDiscardGuard(isChanged);
+  const trackCapture = useCaptureRecovery(setPhotos, {
+    getValues: () => pickBy(form.getValues(), (value, field) => value !== (initialTool[field] ?? '')),
+    setValues: form.setValues,
+  });
 
   const submitForm = form.handleSubmit(async (values) => {
     const changes = pickBy(values, (value, field) => value !== initialTool[field]);
@@ -62,6 +67,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
         photos={photos ?? []}
         maxCount={1}
         onChange={setPhotos}
+        onPickerToggle={trackCapture}
       />
       {discardSheet}
     </Screen>

@@ -38,6 +38,8 @@ export function RegisterToolScreen({ navigation, route }: ScreenProps<'RegisterT
   ): void {
     const assetNo = suggestAssetNo(view.listRecords('tools'), previousTool.assetNoKey);
     setDefaults({ details: { ...pick(previousTool, copiedFields), assetNo }, scannedCode });
+    // An interrupted capture reopens the screen with its parameters.
+    navigation.setParams({ scannedCode });
     setTool(null);
   }
 

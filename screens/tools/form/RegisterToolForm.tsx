@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
+import { useCaptureRecovery } from '@/components/forms/captureRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -45,6 +46,7 @@ export function RegisterToolForm({
   const placeOptions = usePlaceOptions();
   const [registerTool, isSubmitting] = useOperation('registerTool');
   const { discardSheet } = useDiscardGuard(form.formState.isDirty || photos.length > 0);
+  const trackCapture = useCaptureRecovery(setPhotos, form);
 
   const submitForm = form.handleSubmit(async (values) => {
     const submission = await registerTool(
@@ -86,7 +88,14 @@ export function RegisterToolForm({
           onChange={setPlaceId}
         />
       )}
-      <PhotoField label={t('photos.photo')} isOptional photos={photos} maxCount={1} onChange={setPhotos} />
+      <PhotoField
+        label={t('photos.photo')}
+        isOptional
+        photos={photos}
+        maxCount={1}
+        onChange={setPhotos}
+        onPickerToggle={trackCapture}
+      />
       {discardSheet}
     </Screen>
   );
