@@ -73,7 +73,7 @@ export function Sheet({
     <Row gap="md" style={styles.header}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Column gap="none" isFlexible>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" numberOfLines={4}>
           {title}
         </AppText>
         {!!subtitle && (
