@@ -5,6 +5,7 @@ import { OperationError } from '@/domain/operations/errors';
 import { RequestError, type RequestErrorDetails, type Session } from '@/domain/operations/protocol';
 
 import { parseCaller, type Caller } from './auth/access';
+import { getClientKey } from './auth/clientKey';
 
 function toHttpsError({ code, message }: RequestError): HttpsError {
   return new HttpsError(code, message, { requestErrorCode: code } satisfies RequestErrorDetails);
@@ -35,9 +36,13 @@ export function defineCallable<Schema extends z.ZodType>(
 /** Defines a callable that requires an ID token with a company claim. */
 export function defineMemberCallable<Schema extends z.ZodType<Session>>(
   schema: Schema,
-  handleRequest: (caller: Caller, data: z.output<Schema>) => Promise<unknown>,
+  handleRequest: (caller: Caller, data: z.output<Schema>, clientKey: string) => Promise<unknown>,
 ) {
   return defineCallable(schema, async (data, request) =>
-    handleRequest(parseCaller(request.auth?.token), data),
+    handleRequest(
+      parseCaller(request.auth?.token),
+      data,
+      getClientKey(request.rawRequest.get('x-forwarded-for')),
+    ),
   );
 }

@@ -23,6 +23,7 @@ export const CLIENT_LIMITS = {
   joinCodeGuesses: { name: 'joinCodeGuesses', maxCount: 30, windowMs: HOUR_MS },
   companyCreations: { name: 'companyCreations', maxCount: 50, windowMs: DAY_MS },
   demoSessions: { name: 'demoSessions', maxCount: 120, windowMs: HOUR_MS },
+  demoChanges: { name: 'demoChanges', maxCount: 1000, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 
 export function createRateLimitError(remainingMs: number): OperationError {
@@ -30,13 +31,14 @@ export function createRateLimitError(remainingMs: number): OperationError {
 }
 
 /**
- * Counts one use of `limit` by `key` in the current fixed window, or throws. Resolves to a function that takes
- * the use back. The increment precedes the read, so parallel requests cannot exceed the limit and hold no lock.
+ * Counts `useCount` uses of `limit` by `key` in the current fixed window, or throws. Resolves to a function that takes
+ * the uses back. The increment precedes the read, so parallel requests cannot exceed the limit and hold no lock.
  */
 export async function consumeRateLimit(
   context: ServerContext,
   { name, maxCount, windowMs, errorCode }: RateLimit,
   key: string,
+  useCount = 1,
 ): Promise<() => Promise<unknown>> {
   const now = context.services.getTime();
   const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
@@ -44,10 +46,10 @@ export async function consumeRateLimit(
     .collection('rateLimits')
     .doc(computeHmac(context, `${name}\n${key}\n${windowEnd}`));
   await reference.set(
-    { count: FieldValue.increment(1), deleteAt: Timestamp.fromMillis(windowEnd) },
+    { count: FieldValue.increment(useCount), deleteAt: Timestamp.fromMillis(windowEnd) },
     { merge: true },
   );
   if ((await reference.get()).get('count') > maxCount)
     throw errorCode ? new OperationError(errorCode) : createRateLimitError(windowEnd - now);
-  return () => reference.update({ count: FieldValue.increment(-1) });
+  return () => reference.update({ count: FieldValue.increment(-useCount) });
 }

@@ -4,6 +4,7 @@ import {
   replicaPageRequestSchema,
 } from '@/domain/operations/protocol';
 import { defineMemberCallable } from '@/functions/callables';
+import { limitDemoPush } from '@/functions/demo/limitDemoPush';
 import type { ServerContext } from '@/functions/serverContext';
 
 import { getReplicaHead } from './getReplicaHead';
@@ -12,9 +13,10 @@ import { pushOperations } from './pushOperations';
 
 export function createSyncFunctions(context: ServerContext) {
   return {
-    pushOperations: defineMemberCallable(pushRequestSchema, (caller, request) =>
-      pushOperations(context.committer, caller, request),
-    ),
+    pushOperations: defineMemberCallable(pushRequestSchema, async (caller, request, clientKey) => {
+      await limitDemoPush(context, caller, request.operations, clientKey);
+      return pushOperations(context.committer, caller, request);
+    }),
     getReplicaHead: defineMemberCallable(replicaHeadRequestSchema, (caller, request) =>
       getReplicaHead(context.database, caller, request),
     ),
