@@ -8,7 +8,7 @@ import type { CollectionName, RecordTypes } from '@/domain/records/types';
 import type { LocalState } from './LocalState';
 import { createOutboxItem } from './outbox/createOutboxItem';
 import { listSupersededDetections } from './outbox/listSupersededDetections';
-import { toOperation, type OutboxItem } from './outbox/outboxItem';
+import { listRefusedPhotos, toOperation, type OutboxItem } from './outbox/outboxItem';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import type { SyncDependencies } from './ports';
 import { SerialQueue } from './SerialQueue';
@@ -60,12 +60,8 @@ export class Submitter {
     });
   }
 
-  /** Only the server judges an attachment, because the photo's record may have expired from the replica. */
   submitAttachment(reference: PhotoReference, url: string): Promise<void> {
-    return this.runAction(() => {
-      const operation = this.createOperation('attachPhoto', { ...reference, url });
-      return this.storeOperation(operation, this.requireView().previewOperation(operation), []);
-    });
+    return this.runAction(() => this.storePhotoOperation('attachPhoto', { ...reference, url }));
   }
 
   /** Submits a rejected item again under a new `clientId`, or an accepted item's refused photos. */
@@ -92,6 +88,8 @@ export class Submitter {
       const { outbox, photoFiles } = this.state;
       const item = outbox.getItem(clientId);
       if (!item?.result) return;
+      for (const { collection, recordId, photoId } of listRefusedPhotos(item))
+        await this.storePhotoOperation('discardPhoto', { collection, recordId, photoId });
       if (item.result.status === 'rejected') {
         await outbox.deleteItems([item]);
       } else {
@@ -131,6 +129,12 @@ export class Submitter {
   private requireView(): OptimisticView {
     if (!this.state.view) throw new OperationError('permission_denied');
     return this.state.view;
+  }
+
+  /** Only the server judges these operations, because the photo's record may have expired from the replica. */
+  private storePhotoOperation(op: 'attachPhoto' | 'discardPhoto', payload: unknown): Promise<void> {
+    const operation = this.createOperation(op, payload);
+    return this.storeOperation(operation, this.requireView().previewOperation(operation), []);
   }
 
   private async storeOperation(

@@ -79,6 +79,7 @@ const markConversationRead = defineOperation({
   schema: z.object({ conversationId: idSchema, readCount: z.int().min(0) }),
   roles: ROLES,
   isAllowedInDemo: true,
+  isSilent: true,
   listReads: ({ conversationId }) => [{ collection: 'conversations', id: conversationId }],
   applyPayload(context, payload) {
     const userId = context.user.id;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { ROLES } from '@/domain/people/types';
 import { createIdListSchema } from '@/domain/schemas';
@@ -11,13 +11,14 @@ const markNotificationsRead = defineOperation({
   schema: z.object({ notificationIds: createIdListSchema(MAX_MARK_READ_COUNT) }),
   roles: ROLES,
   isAllowedInDemo: true,
+  isSilent: true,
   listReads: ({ notificationIds }) => toRecordKeys('notifications', notificationIds),
   applyPayload(context, { notificationIds }) {
-    for (const id of notificationIds) {
+    return applyLines(notificationIds, String, (id) => {
       const notification = context.requireRecord('notifications', id);
       if (notification.userId !== context.user.id) throw new OperationError('permission_denied');
       if (!notification.read) context.updateRecord('notifications', id, { read: true });
-    }
+    });
   },
 });
 

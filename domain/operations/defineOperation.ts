@@ -17,6 +17,8 @@ export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
    * an unsynced change. Its handler must be idempotent and must not record the user.
    */
   isAnonymous?: boolean;
+  /** Bookkeeping that the app submits by itself. It is never shown as an unsynced or failed change. */
+  isSilent?: boolean;
   /**
    * Lists the records that `payload` names, which the server fetches in its first bulk read. Each level of
    * further reads by the handler costs one more bulk read for the whole batch.

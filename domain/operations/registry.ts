@@ -46,3 +46,7 @@ export function getOperationDefinition(op: string): OperationDefinition | undefi
 export function isAnonymousOperation({ op }: { op: string }): boolean {
   return definitionsByName.get(op)?.isAnonymous ?? false;
 }
+
+export function isSilentOperation(operation: { op: string }): boolean {
+  return definitionsByName.get(operation.op)?.isSilent ?? isAnonymousOperation(operation);
+}

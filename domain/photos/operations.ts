@@ -34,4 +34,21 @@ const attachPhoto = defineOperation({
   },
 });
 
-export const photoOperations = { attachPhoto };
+/** Removes a pending photo that will never be uploaded. Idempotent. */
+const discardPhoto = defineOperation({
+  schema: photoReferenceSchema,
+  roles: ROLES,
+  isSilent: true,
+  listReads: ({ collection, recordId }) => [{ collection, id: recordId }],
+  applyPayload(context, { collection, recordId, photoId }) {
+    const { pendingPhotos } = context.requireRecord(collection, recordId);
+    const pendingPhoto = pendingPhotos.find((photo) => photo.photoId === photoId);
+    if (!pendingPhoto) return;
+    if (pendingPhoto.userId !== context.user.id) throw new OperationError('permission_denied');
+    context.updateRecord(collection, recordId, {
+      pendingPhotos: pendingPhotos.filter((photo) => photo.photoId !== photoId),
+    });
+  },
+});
+
+export const photoOperations = { attachPhoto, discardPhoto };

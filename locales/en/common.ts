@@ -84,6 +84,6 @@ export default {
     photo_type_unsupported: 'Only JPEG and PNG photos can be uploaded.',
     photo_file_missing: 'The photo is no longer on this phone.',
   },
-  operations: { attachPhoto: 'Attach photo', recordDetections: 'Tool seen' },
+  operations: { attachPhoto: 'Attach photo', discardPhoto: 'Discard photo', recordDetections: 'Tool seen' },
   reasons: { other: 'Other' },
 };

@@ -7,6 +7,7 @@ export default {
     unreadCount_one: '{{count}} new',
     unreadCount_other: '{{count}} new',
     ownPreview: 'You: {{text}}',
+    photoNotSent: 'The photo could not be sent.',
     ownTime: 'You · {{time}}',
     emptyThread: 'No recent messages',
     emptyThreadHint: 'Only you and {{name}} can read this conversation.',

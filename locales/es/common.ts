@@ -86,6 +86,10 @@ export default {
     photo_type_unsupported: 'Solo se pueden subir fotos JPEG y PNG.',
     photo_file_missing: 'La foto ya no está en este teléfono.',
   },
-  operations: { attachPhoto: 'Adjuntar foto', recordDetections: 'Herramienta vista' },
+  operations: {
+    attachPhoto: 'Adjuntar foto',
+    discardPhoto: 'Descartar foto',
+    recordDetections: 'Herramienta vista',
+  },
   reasons: { other: 'Otro' },
 } satisfies typeof en;

@@ -9,6 +9,7 @@ export default {
     unreadCount_one: '{{count}} nuevo',
     unreadCount_other: '{{count}} nuevos',
     ownPreview: 'Tú: {{text}}',
+    photoNotSent: 'No se pudo enviar la foto.',
     ownTime: 'Tú · {{time}}',
     emptyThread: 'No hay mensajes recientes',
     emptyThreadHint: 'Solo tú y {{name}} pueden leer esta conversación.',

@@ -8,6 +8,7 @@ import { AppText } from '@/components/layout/AppText';
 import { Row } from '@/components/layout/Stack';
 import { spacing } from '@/components/theme/tokens';
 import type { Message } from '@/domain/messages/types';
+import { listPhotoSources } from '@/domain/photos/photos';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 
@@ -21,6 +22,9 @@ export function MessageBubble({ message }: { message: Message }) {
     <Card testID="message" isSelected={isOwn} style={[styles.bubble, isOwn ? styles.own : styles.received]}>
       <PhotoStrip record={message} size={PHOTO_SIZE} />
       {!!message.body && <AppText selectable>{message.body}</AppText>}
+      {!message.body && listPhotoSources(message).length === 0 && (
+        <AppText variant="caption">{t('messages.photoNotSent')}</AppText>
+      )}
       <Row gap="sm" isWrapping>
         <AppText variant="caption">{isOwn ? t('messages.ownTime', { time }) : time}</AppText>
         <UnsyncedMark collection="messages" id={message.id} />

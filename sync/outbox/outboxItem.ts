@@ -1,5 +1,5 @@
 import type { Failure } from '@/domain/operations/errors';
-import { isAnonymousOperation } from '@/domain/operations/registry';
+import { isSilentOperation } from '@/domain/operations/registry';
 import type { Operation, OperationResult } from '@/domain/operations/types';
 import type { PhotoReference } from '@/domain/photos/photos';
 import type { RecordKey } from '@/domain/records/types';
@@ -50,16 +50,22 @@ export function isAccepted(item: OutboxItem): boolean {
 
 /** Returns whether the user should see `item` as a change that the server does not have in full. */
 export function isUnsynced(item: OutboxItem): boolean {
-  if (isAnonymousOperation(item)) return false;
+  if (isSilentOperation(item)) return false;
   return !item.result || (isAccepted(item) && item.photos.some((photo) => !photo.error));
 }
 
 /** Lists what the server refused: the operation, some of its lines, or its photos. */
 export function listFailures(item: OutboxItem): Failure[] {
-  if (!item.result || isAnonymousOperation(item)) return [];
+  if (!item.result || isSilentOperation(item)) return [];
   const { error, rejectedLines } = item.result;
   const failures = rejectedLines.length > 0 ? rejectedLines.map((line) => line.error) : [error];
   return [...failures, ...item.photos.map((photo) => photo.error)].filter((failure) => failure !== null);
+}
+
+/** Lists the photos of a failed `item` that the server still lists as pending. */
+export function listRefusedPhotos(item: OutboxItem): PhotoReference[] {
+  if (isAccepted(item)) return item.photos.filter((photo) => photo.error);
+  return item.op === 'attachPhoto' ? [item.payload as PhotoReference] : [];
 }
 
 /** Returns whether `item` stands for a stored value that could not be parsed. */

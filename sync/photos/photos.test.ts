@@ -100,6 +100,8 @@ describe('the photo queue', () => {
     await phone.client.dismissItem(clientId);
     expect(phone.status.failedCount).toBe(0);
     expect(phone.disk.files.size).toBe(0);
+    await phone.waitUntilSynced();
+    expect(getReport(server.records).pendingPhotos).toEqual([]);
     expect(server.records.getRecord('tools', 'drill').isDamaged).toBe(true);
   });
 

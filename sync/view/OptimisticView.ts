@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import { applyOperation, parseOperation, type OperationEffect } from '@/domain/operations/applyOperation';
 import type { SequenceState, Session } from '@/domain/operations/protocol';
-import { isAnonymousOperation } from '@/domain/operations/registry';
+import { isSilentOperation } from '@/domain/operations/registry';
 import type { Operation } from '@/domain/operations/types';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import { RecordStore, type RecordSource } from '@/domain/records/RecordStore';
@@ -116,9 +116,9 @@ export class OptimisticView extends RecordStore implements RecordView {
     const writes = preview.writes.filter(({ collection, record }) =>
       canReadRecord(viewer, collection, record),
     );
-    const isAnonymous = isAnonymousOperation(operation);
+    const isSilent = isSilentOperation(operation);
     for (const { collection, record } of writes) {
-      const isUnsynced = !isAnonymous || this.hasUnsyncedChanges(collection, record.id);
+      const isUnsynced = !isSilent || this.hasUnsyncedChanges(collection, record.id);
       this.overriddenKeys.set(formatRecordKey(collection, record.id), {
         collection,
         id: record.id,

@@ -1,4 +1,5 @@
-import { isAnonymousOperation } from '@/domain/operations/registry';
+import { isSilentOperation } from '@/domain/operations/registry';
+import { photoOperations } from '@/domain/photos/operations';
 import { listPhotoUrls, PHOTO_COLLECTIONS } from '@/domain/photos/photos';
 
 function listStoredItems({ disk }) {
@@ -10,7 +11,7 @@ function* checkSenders({ phones, actionsByClientId }) {
   for (const { name, caller, request } of phones.flatMap((phone) => phone.link.receivedRequests)) {
     for (const { clientId, op } of name === 'pushOperations' ? request.operations : []) {
       const action = actionsByClientId.get(clientId);
-      if (op === 'attachPhoto') continue;
+      if (op in photoOperations) continue;
       if (action?.userId !== caller.userId)
         yield `${op} ${clientId} of ${action?.userId} was sent as ${caller.userId}`;
       else if (action.state === 'refused')
@@ -22,7 +23,7 @@ function* checkSenders({ phones, actionsByClientId }) {
 /** Every confirmed change reached the server or is still stored, and every refusal is visible or was dismissed. */
 function* checkConfirmedChanges({ server, confirmedChanges, closedClientIds }) {
   for (const { phone, userId, clientId, op } of confirmedChanges) {
-    if (isAnonymousOperation({ op }) || closedClientIds.has(clientId)) continue;
+    if (isSilentOperation({ op }) || closedClientIds.has(clientId)) continue;
     const result = server.getResult(userId, clientId);
     if (result && !result.error && result.rejectedLines.length === 0) continue;
     const item = listStoredItems(phone).find((storedItem) => storedItem.clientId === clientId);
@@ -35,7 +36,7 @@ function* checkConfirmedChanges({ server, confirmedChanges, closedClientIds }) {
 /** Every attached photo has a file on the server, and every pending one is still queued or visibly failed. */
 function* checkPhotos({ server, phones, submittedPhotoIds, dismissedPhotoIds }) {
   const queuedPhotos = phones.flatMap((phone) =>
-    listStoredItems(phone).flatMap((item) => (item.op === 'attachPhoto' ? [item.payload] : item.photos)),
+    listStoredItems(phone).flatMap((item) => (item.op in photoOperations ? [item.payload] : item.photos)),
   );
   for (const { photoId, error } of queuedPhotos) {
     if (error?.code === 'photo_file_missing' && !dismissedPhotoIds.has(photoId))
@@ -47,8 +48,7 @@ function* checkPhotos({ server, phones, submittedPhotoIds, dismissedPhotoIds }) 
         yield `${url} has no file`;
     }
     for (const { photoId } of record.pendingPhotos) {
-      const isExplained =
-        dismissedPhotoIds.has(photoId) || queuedPhotos.some((photo) => photo.photoId === photoId);
+      const isExplained = queuedPhotos.some((photo) => photo.photoId === photoId);
       if (submittedPhotoIds.has(photoId) && !isExplained)
         yield `Photo ${photoId} of ${record.id} stays pending`;
     }

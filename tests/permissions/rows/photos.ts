@@ -9,3 +9,5 @@ export const attachPhoto = {
     return { collection: 'tools', recordId: tool.id, photoId: 'photo', url: `media:/tools/${tool.id}/photo` };
   },
 };
+
+export const discardPhoto = attachPhoto;
