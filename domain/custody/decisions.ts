@@ -17,7 +17,7 @@ import type { Tool } from '@/domain/tools/types';
 
 import { canCancelLine, canDecideLine, canUndoLine } from './custodyChecks';
 import { assertToolCheck, createConflictError, MAX_TRANSFER_LINE_COUNT } from './custodyState';
-import { acceptLine, cancelLine, rejectLine } from './lineTransitions';
+import { acceptLine, cancelLine, rejectLine, undoLine } from './lineTransitions';
 import { ToolNotifier } from './ToolNotifier';
 import { REJECT_REASON_CODES, type TransferLine } from './types';
 
@@ -96,6 +96,6 @@ export const undoTransferLines = defineOperation({
     decideLines(context, lineIds, {
       getPermissionError: (user, line) => (line.fromUserId === user.id ? null : 'permission_denied'),
       isApplicable: canUndoLine,
-      applyDecision: cancelLine,
+      applyDecision: undoLine,
     }),
 });

@@ -110,6 +110,18 @@ export function cancelLine(
   notifier.addTool(listPartyUserIds(line), 'transfer_cancelled', tool, { target: getTransferTarget(line) });
 }
 
+/** Cancels a line that was accepted at once, and withdraws the sighting that its acceptance recorded. */
+export function undoLine(
+  context: OperationContext,
+  line: TransferLine,
+  tool: Tool,
+  notifier: ToolNotifier,
+): void {
+  cancelLine(context, line, tool, notifier);
+  if (tool.lastSeenPlaceId === line.toId && tool.lastSeenPlaceAt === tool.custodyChangedAt)
+    context.updateRecord('tools', tool.id, { lastSeenPlaceId: null, lastSeenPlaceAt: null });
+}
+
 /** Cancels the pending line of `tool`, if it has one. */
 export function cancelPendingLine(context: OperationContext, tool: Tool, notifier: ToolNotifier): void {
   const line = context.getRecord('transferLines', tool.pendingLineId);

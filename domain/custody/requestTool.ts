@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { deriveRecordId } from '@/domain/records/recordIds';
 import { idSchema } from '@/domain/schemas';
 import { HOUR_MS } from '@/domain/time';
 
@@ -19,11 +20,16 @@ export const requestTool = defineOperation({
   listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
   applyPayload(context, { toolId }) {
     const requesterUserId = context.user.id;
-    const notifiedUserIds = context
-      .queryRecords('notifications', 'targetId', toolId)
-      .filter(({ params }) => params.requesterUserId === requesterUserId)
-      .filter(({ at }) => context.now - at < MIN_REQUEST_INTERVAL_MS)
-      .map(({ userId }) => userId);
+    function getRecordId(userId: string, time = context.now): string {
+      const intervalIndex = Math.floor(time / MIN_REQUEST_INTERVAL_MS);
+      return deriveRecordId([requesterUserId, toolId, userId, intervalIndex].join('+'), 'notifications');
+    }
+    function wasRecentlyNotified(userId: string): boolean {
+      const startTime = context.now - MIN_REQUEST_INTERVAL_MS;
+      return [startTime, context.now].some(
+        (time) => (context.getRecord('notifications', getRecordId(userId, time))?.at ?? 0) > startTime,
+      );
+    }
     const tool = context.requireRecord('tools', toolId);
     assertToolCheck(tool, getToolRequestError(context, context.user, tool));
     const holder = context.getRecord('users', getResponsibleUserId(context, tool));
@@ -31,13 +37,14 @@ export const requestTool = defineOperation({
       holder && canHoldTools(holder) ? [holder.id] : listUserIdsWithRole(context, 'foreman', 'warehouse');
     notifyUsers(
       context,
-      recipientIds.filter((userId) => !notifiedUserIds.includes(userId)),
+      recipientIds.filter((userId) => !wasRecentlyNotified(userId)),
       {
         kind: 'tool_requested',
         targetType: 'tools',
         targetId: toolId,
         params: { toolName: tool.name, requesterUserId },
       },
+      { getRecordId },
     );
   },
 });

@@ -92,6 +92,13 @@ test('a transfer that was accepted at once can be undone only until custody next
   expect(tools.map(({ id }) => company.getRecord('tools', id).holderUserId)).toEqual(['crew', 'foreman']);
 });
 
+test('an undone transfer does not leave the tool last seen at a place that it never reached', () => {
+  const [tool] = addTools(1, { holderUserId: 'crew' });
+  const lineIds = listIds(sendTools(company, 'crew', 'spare-van', [tool]));
+  company.runOperation('crew', 'undoTransferLines', { lineIds });
+  expect(company.getRecord('tools', tool.id)).toMatchObject({ lastSeenPlaceId: null, lastSeenPlaceAt: null });
+});
+
 test('a check-in accepts a pending return and cancels any other pending line', () => {
   const tools = addTools(2, { holderUserId: 'crew' });
   sendTools(company, 'crew', 'main-warehouse', [tools[0]]);

@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import type { OperationContext } from '@/domain/operations/context';
-import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { CATALOG_ROLES } from '@/domain/people/roles';
-import { getRecordName } from '@/domain/records/recordNames';
 import type { RecordFields } from '@/domain/records/types';
 import { idSchema, nameSchema } from '@/domain/schemas';
+import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 
 import { quantitySchema } from './quantity';
 import { draftReorderIfLow } from './reorders';
@@ -53,14 +53,12 @@ export function insertBin(
   return context.requireRecord('bins', id);
 }
 
-/** Creates a bin of an existing item and place, with a code that no other bin has. */
+/** Creates a bin of an existing item and place, with a code that no other label has. */
 export function addBin(context: OperationContext, details: z.output<typeof binDetailsSchema>): Bin {
-  const [codeOwner] = context.queryRecords('bins', 'qrCode', details.qrCode);
+  assertFreeTextAllowed(context, details.qrCode);
+  assertLabelCodeUnused(context, details.qrCode);
   context.requireRecord('places', details.placeId);
   context.requireRecord('items', details.itemId);
-  if (codeOwner) {
-    throw new OperationError('code_taken', { name: getRecordName(context, 'bins', codeOwner) ?? '' });
-  }
   return insertBin(context, details);
 }
 

@@ -12,7 +12,7 @@ function syncEvents(events) {
   const company = createTestCompany();
   const bin = addBin(company, { balance: 100 });
   const startTime = company.now;
-  company.now += HOUR_MS;
+  company.now += Math.max(HOUR_MS, ...events.map(([, , minute]) => minute * MINUTE_MS));
   for (const [kind, qty, minute] of events) {
     const payloads = {
       takeStock: createTakePayload(bin, qty),
@@ -89,4 +89,19 @@ test('each bin is the truth at the time it was counted, not at the submission', 
     'tool-crib',
   ]);
   expect(written.listRecords('reorders')).toMatchObject([{ itemId: bins[1].itemId }]);
+});
+
+test('a count that syncs weeks late keeps the takes of every week since', () => {
+  const takes = [1, 9, 20, 400].map((day) => ['take', 10, day * 24 * 60]);
+  expect(syncEvents([...takes.slice(0, 3), ['count', 95, 10]]).balance).toBe(65);
+  expect(syncEvents([...takes, ['count', 95, 10]]).balance).toBe(55);
+});
+
+test('a bin that the server does not have costs only its own line', () => {
+  const company = createTestCompany();
+  const bin = addBin(company, { balance: 100 });
+  const lines = ['refused-bin', bin.id].map((binId) => ({ binId, countedQty: 7 }));
+  const { rejectedLines } = company.tryOperation('warehouse', 'countStock', { lines });
+  expect(rejectedLines).toMatchObject([{ id: 'refused-bin', error: { code: 'not_found' } }]);
+  expect(company.getRecord('bins', bin.id).balance).toBe(7);
 });

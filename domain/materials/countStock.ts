@@ -2,14 +2,13 @@ import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { OperationContext } from '@/domain/operations/context';
-import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import type { Timestamp } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 
 import { addQuantities, quantitySchema, subtractQuantities, sumQuantities } from './quantity';
 import { draftReorderIfLow } from './reorders';
-import { recordMove } from './stockLedger';
-import { listBinMoves } from './stockLevels';
+import { listMovesAfter, recordMove } from './stockLedger';
 import type { Bin, Quantity, StockMove } from './types';
 
 export const MAX_COUNTED_BIN_COUNT = 200;
@@ -31,17 +30,10 @@ function getCountTime(context: OperationContext, bin: Bin, line: CountLine): Tim
   return Math.max(context.occurredAt - line.ageMs, knownChangeTime ?? 0);
 }
 
-function listMovesAfter(context: OperationContext, bin: Bin, time: Timestamp): StockMove[] {
-  // The check spares the server from reading the bin's history in the usual case.
-  if ((bin.changedAt ?? 0) <= time) return [];
-  const laterMoves = listBinMoves(context, bin.id).filter((move) => move.occurredAt > time);
-  return sortBy(laterMoves, ['occurredAt']);
-}
-
 /** Makes `line` the truth at its time, and returns the balance that the records gave for that time. */
 function applyCountLine(context: OperationContext, bin: Bin, line: CountLine): Quantity {
   const countedAt = getCountTime(context, bin, line);
-  const laterMoves = listMovesAfter(context, bin, countedAt);
+  const laterMoves = sortBy(listMovesAfter(context, bin, countedAt), ['occurredAt']);
   const getSign = (move: StockMove) => (move.toBinId === bin.id ? 1 : -1);
   const laterChange = sumQuantities(laterMoves.map((move) => getSign(move) * move.qty));
   const expectedQty = Math.max(0, subtractQuantities(bin.balance, laterChange));
@@ -88,12 +80,17 @@ export const countStock = defineOperation({
       lines.map((line) => line.binId),
     ),
   applyPayload(context, { lines }) {
-    const results = lines.map((line) => {
-      const bin = context.requireRecord('bins', line.binId);
-      // Reading every item before the first one is required lets the server load them in one round.
-      context.getRecord('items', bin.itemId);
-      return { bin, countedQty: line.countedQty, expectedQty: applyCountLine(context, bin, line) };
-    });
+    const results: { bin: Bin; countedQty: Quantity; expectedQty: Quantity }[] = [];
+    const outcome = applyLines(
+      lines,
+      (line) => line.binId,
+      (line) => {
+        const bin = context.requireRecord('bins', line.binId);
+        // Reading every item before the first one is required lets the server load them in one round.
+        context.getRecord('items', bin.itemId);
+        results.push({ bin, countedQty: line.countedQty, expectedQty: applyCountLine(context, bin, line) });
+      },
+    );
     for (const [placeId, placeResults] of Object.entries(groupBy(results, ({ bin }) => bin.placeId))) {
       context.createRecord('counts', {
         placeId,
@@ -108,5 +105,6 @@ export const countStock = defineOperation({
       });
     }
     for (const itemId of uniq(results.map(({ bin }) => bin.itemId))) draftReorderIfLow(context, itemId);
+    return outcome;
   },
 });

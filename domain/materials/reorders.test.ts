@@ -1,11 +1,13 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addBin, addReorder, createTakePayload } from '@/tests/support/fieldRecords';
 import { openMemoryPhone } from '@/tests/support/memoryPhone';
 import { MemoryServer } from '@/tests/support/memoryServer';
+import { listPhoneFailures, reconnectPhone } from '@/tests/support/syncScenario';
 import { createTestCompany } from '@/tests/support/testCompany';
 
-import { getItemTotal, getOutstandingQty } from './stockLevels';
+import { toReorderReference } from './reorders';
+import { findOpenReorder, getItemTotal, getOutstandingQty } from './stockLevels';
 
 let company;
 
@@ -99,4 +101,78 @@ test('refuses to order twice or to edit a closed reorder', () => {
   );
   company.runOperation('warehouse', 'discardReorder', payload);
   expect(company.tryOperation('warehouse-2', 'setReorderQty', payload).error.code).toBe('reorder_closed');
+});
+
+test('discarding a draft leaves it alone once someone else has ordered it', () => {
+  const reference = toReorderReference(addOrder(10));
+  expect(company.tryOperation('warehouse-2', 'discardReorder', reference).error?.code).toBe(
+    'reorder_already_ordered',
+  );
+  expect(listStates()).toEqual(['ordered']);
+});
+
+describe('a draft that only an offline phone made', () => {
+  let bin, server, phone, reference;
+
+  beforeEach(async () => {
+    bin = addBin(company, { balance: 6, minQty: 5, reorderQty: 20 });
+    server = new MemoryServer(company);
+    phone = await openMemoryPhone(server, 'warehouse');
+    phone.link.setMode('offline');
+    await phone.client.submitOperation('takeStock', createTakePayload(bin, 2));
+    reference = toReorderReference(findOpenReorder(phone.view, bin.itemId));
+  });
+
+  async function submitOnOtherPhone(op, payload) {
+    const otherPhone = await openMemoryPhone(server, 'warehouse-2');
+    await otherPhone.client.submitOperation(op, payload);
+    await otherPhone.waitUntilSynced();
+  }
+
+  test.each([
+    ['another draft synced first', () => submitOnOtherPhone('takeStock', createTakePayload(bin, 2))],
+    ['the server drafts none', () => submitOnOtherPhone('updateItem', { itemId: bin.itemId, minQty: 0 })],
+  ])('is ordered and received when %s', async (_title, arrangeServer) => {
+    const { itemId, reorderId } = reference;
+    await phone.client.submitOperation('markReorderOrdered', { ...reference, qty: 30 });
+    await phone.client.submitOperation('receiveStock', { itemId, reorderId, qty: 10, to: { binId: bin.id } });
+    await arrangeServer();
+    await reconnectPhone(phone);
+
+    expect(listPhoneFailures(phone)).toEqual([]);
+    expect(server.records.listRecords('reorders')).toMatchObject([
+      { state: 'ordered', qty: 30, receivedQty: 10 },
+    ]);
+  });
+
+  test('is edited and discarded when another draft synced first', async () => {
+    await phone.client.submitOperation('setReorderQty', { ...reference, qty: 30 });
+    await phone.client.submitOperation('discardReorder', reference);
+    await submitOnOtherPhone('takeStock', createTakePayload(bin, 2));
+    await reconnectPhone(phone);
+
+    expect(listPhoneFailures(phone)).toEqual([]);
+    expect(server.records.listRecords('reorders')).toMatchObject([{ state: 'discarded', qty: 30 }]);
+  });
+});
+
+test("an order never lands on another item's draft from the same offline count", async () => {
+  const bins = ['Tape', 'Conduit'].map((name, index) =>
+    addBin(company, { name, balance: 6, minQty: 5 * index }),
+  );
+  const server = new MemoryServer(company);
+  const phone = await openMemoryPhone(server, 'warehouse');
+  phone.link.setMode('offline');
+  await phone.client.submitOperation('countStock', {
+    lines: bins.map(({ id }) => ({ binId: id, countedQty: 1 })),
+  });
+  const reference = toReorderReference(findOpenReorder(phone.view, bins[1].itemId));
+  await phone.client.submitOperation('markReorderOrdered', { ...reference, qty: 30 });
+  await server.updateRecord('items', bins[0].itemId, { minQty: 5 });
+  await reconnectPhone(phone);
+
+  expect(bins.map(({ itemId }) => findOpenReorder(server.records, itemId).state)).toEqual([
+    'draft',
+    'ordered',
+  ]);
 });

@@ -10,20 +10,54 @@ import { addQuantities, positiveQuantitySchema, subtractQuantities } from './qua
 import { findOpenReorder, getItemTotal, isLowStock } from './stockLevels';
 import type { Quantity, Reorder } from './types';
 
-/** Drafts a reorder if the item's total is below its minimum and it has no open reorder. */
-export function draftReorderIfLow(context: OperationContext, itemId: string, { notifies = true } = {}): void {
-  const total = getItemTotal(context, itemId);
-  const item = context.requireRecord('items', itemId);
-  if (!isLowStock(item, total) || findOpenReorder(context, itemId)) return;
-  const reorder = context.createRecord('reorders', {
+/** Names a reorder as the user's phone showed it. */
+const reorderReferenceSchema = z.object({
+  reorderId: idSchema,
+  itemId: idSchema.nullish(),
+  isSeenAsDraft: z.boolean().nullish(),
+});
+
+type ReorderReference = z.output<typeof reorderReferenceSchema>;
+
+export function toReorderReference({ id, itemId, state }: Reorder): ReorderReference {
+  return { reorderId: id, itemId, isSeenAsDraft: state === 'draft' };
+}
+
+/**
+ * A draft that a phone made offline can be absent on the server, or its derived ID can be that of another
+ * item's draft. The item's open reorder then stands for it.
+ */
+export function resolveReorder(
+  context: OperationContext,
+  { reorderId, itemId }: ReorderReference,
+): Reorder | undefined {
+  const reorder = context.getRecord('reorders', reorderId);
+  return itemId && reorder?.itemId !== itemId ? findOpenReorder(context, itemId) : reorder;
+}
+
+function createDraft(context: OperationContext, itemId: string, qty: Quantity): Reorder {
+  return context.createRecord('reorders', {
     itemId,
-    // An item without a reorder quantity is restocked to its minimum.
-    qty: item.reorderQty || subtractQuantities(item.minQty, total),
+    openItemId: itemId,
+    qty,
     receivedQty: 0,
     state: 'draft',
     createdAt: context.now,
     closedAt: null,
   });
+}
+
+function closeReorder(context: OperationContext, reorderId: string, state: 'received' | 'discarded'): void {
+  context.updateRecord('reorders', reorderId, { state, openItemId: null, closedAt: context.now });
+}
+
+/** Drafts a reorder if the item's total is below its minimum and it has no open reorder. */
+export function draftReorderIfLow(context: OperationContext, itemId: string, { notifies = true } = {}): void {
+  const total = getItemTotal(context, itemId);
+  const item = context.requireRecord('items', itemId);
+  if (!isLowStock(item, total) || findOpenReorder(context, itemId)) return;
+  // An item without a reorder quantity is restocked to its minimum.
+  const reorder = createDraft(context, itemId, item.reorderQty || subtractQuantities(item.minQty, total));
   if (!notifies) return;
   notifyUsers(context, listUserIdsWithRole(context, 'warehouse'), {
     kind: 'reorder_drafted',
@@ -36,27 +70,18 @@ export function draftReorderIfLow(context: OperationContext, itemId: string, { n
 /** Credits a delivery to `reorder`. A short delivery leaves it open for the remainder. */
 export function creditDelivery(context: OperationContext, reorder: Reorder, qty: Quantity): void {
   const receivedQty = addQuantities(reorder.receivedQty, qty);
-  context.updateRecord('reorders', reorder.id, {
-    receivedQty,
-    ...(receivedQty >= reorder.qty && { state: 'received', closedAt: context.now }),
-  });
+  context.updateRecord('reorders', reorder.id, { receivedQty });
+  if (receivedQty >= reorder.qty) closeReorder(context, reorder.id, 'received');
 }
 
-function requireOpenReorder(context: OperationContext, reorderId: string): Reorder {
-  const reorder = context.requireRecord('reorders', reorderId);
+function requireOpenReorder(reorder: Reorder | undefined, { requiresDraft = true } = {}): Reorder {
+  if (!reorder) throw new OperationError('not_found', { collection: 'reorders' });
   if (reorder.closedAt !== null) throw new OperationError('reorder_closed');
+  if (requiresDraft && reorder.state !== 'draft') throw new OperationError('reorder_already_ordered');
   return reorder;
 }
 
-function updateDraft(context: OperationContext, reorderId: string, changes: Partial<Reorder>): void {
-  if (requireOpenReorder(context, reorderId).state !== 'draft') {
-    throw new OperationError('reorder_already_ordered');
-  }
-  context.updateRecord('reorders', reorderId, changes);
-}
-
-const reorderIdSchema = z.object({ reorderId: idSchema });
-const reorderQtySchema = reorderIdSchema.extend({ qty: positiveQuantitySchema });
+const reorderQtySchema = reorderReferenceSchema.extend({ qty: positiveQuantitySchema });
 
 const reorderOperationDefaults = {
   roles: ['warehouse'] as const,
@@ -67,21 +92,31 @@ const reorderOperationDefaults = {
 export const setReorderQty = defineOperation({
   ...reorderOperationDefaults,
   schema: reorderQtySchema,
-  applyPayload: (context, { reorderId, qty }) => updateDraft(context, reorderId, { qty }),
+  applyPayload(context, { qty, ...reference }) {
+    context.updateRecord('reorders', requireOpenReorder(resolveReorder(context, reference)).id, { qty });
+  },
 });
 
 /** `qty` is what the user ordered, which a concurrent edit of the draft must not change. */
 export const markReorderOrdered = defineOperation({
   ...reorderOperationDefaults,
   schema: reorderQtySchema,
-  applyPayload: (context, { reorderId, qty }) => updateDraft(context, reorderId, { qty, state: 'ordered' }),
+  applyPayload(context, { qty, ...reference }) {
+    let reorder = resolveReorder(context, reference);
+    // The supplier has the order, so it is recorded even if the server never found the item low.
+    if (reference.itemId)
+      reorder ??= createDraft(context, context.requireRecord('items', reference.itemId).id, qty);
+    context.updateRecord('reorders', requireOpenReorder(reorder).id, { qty, state: 'ordered' });
+  },
 });
 
 export const discardReorder = defineOperation({
   ...reorderOperationDefaults,
-  schema: reorderIdSchema,
-  applyPayload(context, { reorderId }) {
-    requireOpenReorder(context, reorderId);
-    context.updateRecord('reorders', reorderId, { state: 'discarded', closedAt: context.now });
+  schema: reorderReferenceSchema,
+  applyPayload(context, reference) {
+    const reorder = resolveReorder(context, reference);
+    if (!reorder && reference.itemId) return;
+    const { id } = requireOpenReorder(reorder, { requiresDraft: !!reference.isSeenAsDraft });
+    closeReorder(context, id, 'discarded');
   },
 });

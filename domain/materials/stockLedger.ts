@@ -1,10 +1,39 @@
+import { range } from 'es-toolkit';
+
 import type { OperationContext } from '@/domain/operations/context';
-import type { RecordFields } from '@/domain/records/types';
+import type { RecordFields, RecordReader, Timestamp } from '@/domain/records/types';
+import { DAY_MS } from '@/domain/time';
 
 import { addQuantities } from './quantity';
-import type { Quantity, StockMove } from './types';
+import { listBinMoves } from './stockLevels';
+import type { Bin, Quantity, StockMove } from './types';
+
+const WEEK_MS = 7 * DAY_MS;
+/** Bounds the number of queries. A longer interval reads the bin's whole history instead. */
+const MAX_QUERIED_WEEK_COUNT = 30;
 
 type MoveFields = Pick<StockMove, 'kind' | 'itemId' | 'qty'> & Partial<RecordFields<'stockMoves'>>;
+
+function getWeekIndex(time: Timestamp): number {
+  return Math.floor(time / WEEK_MS);
+}
+
+function getItemWeekKey(itemId: string, weekIndex: number): string {
+  return `${itemId}/${weekIndex}`;
+}
+
+/** Lists the moves into and out of `bin` that occurred after `time`. */
+export function listMovesAfter(reader: RecordReader, bin: Bin, time: Timestamp): StockMove[] {
+  if (bin.changedAt === null || bin.changedAt <= time) return [];
+  const weekIndexes = range(getWeekIndex(time), getWeekIndex(bin.changedAt) + 1);
+  const moves =
+    weekIndexes.length > MAX_QUERIED_WEEK_COUNT
+      ? listBinMoves(reader, bin.id)
+      : weekIndexes.flatMap((weekIndex) =>
+          reader.queryRecords('stockMoves', 'itemWeekKey', getItemWeekKey(bin.itemId, weekIndex)),
+        );
+  return moves.filter((move) => move.occurredAt > time && [move.fromBinId, move.toBinId].includes(bin.id));
+}
 
 function changeBalance(context: OperationContext, binId: string, move: StockMove, change: Quantity): void {
   const bin = context.requireRecord('bins', binId);
@@ -18,6 +47,7 @@ function changeBalance(context: OperationContext, binId: string, move: StockMove
 export function recordMove(context: OperationContext, fields: MoveFields): void {
   const requestedQty = fields.requestedQty ?? fields.qty;
   const move = context.createRecord('stockMoves', {
+    itemWeekKey: getItemWeekKey(fields.itemId, getWeekIndex(fields.occurredAt ?? context.occurredAt)),
     fromBinId: null,
     toBinId: null,
     projectId: null,

@@ -34,7 +34,7 @@ export function isLowStock(item: Item, total: Quantity): boolean {
 
 /** Returns the item's draft or ordered reorder. An item has at most one. */
 export function findOpenReorder(reader: RecordReader, itemId: string): Reorder | undefined {
-  return reader.queryRecords('reorders', 'itemId', itemId).find((reorder) => reorder.closedAt === null);
+  return reader.queryRecords('reorders', 'openItemId', itemId)[0];
 }
 
 export function getOutstandingQty({ qty, receivedQty }: Reorder): Quantity {

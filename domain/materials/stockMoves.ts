@@ -12,7 +12,7 @@ import { idSchema } from '@/domain/schemas';
 
 import { addBin, binDetailsSchema } from './catalog';
 import { positiveQuantitySchema } from './quantity';
-import { creditDelivery, draftReorderIfLow } from './reorders';
+import { creditDelivery, draftReorderIfLow, resolveReorder } from './reorders';
 import { recordMove } from './stockLedger';
 import type { Bin, Quantity, StockMove } from './types';
 
@@ -141,7 +141,7 @@ export const receiveStock = defineOperation({
   applyPayload(context, { itemId, qty, to, reorderId }) {
     const destination = resolveDestination(context, itemId, to);
     // The goods arrived, so they are received even if someone else has closed the reorder.
-    const reorder = context.getRecord('reorders', reorderId);
+    const reorder = reorderId ? resolveReorder(context, { reorderId, itemId }) : undefined;
     if (reorder?.state === 'ordered' && reorder.itemId === itemId) creditDelivery(context, reorder, qty);
     applyMovement(context, { kind: 'receive', itemId, qty, destination });
   },

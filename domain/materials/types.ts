@@ -26,6 +26,8 @@ export interface Bin extends BaseRecord {
 
 export interface StockMove extends BaseRecord {
   itemId: string;
+  /** `itemId` and the week of `occurredAt`, so that a query for recent moves reads no older ones. */
+  itemWeekKey: string;
   fromBinId: string | null;
   toBinId: string | null;
   /** What left `fromBinId` and entered `toBinId`. Never negative. */
@@ -44,6 +46,8 @@ export interface StockMove extends BaseRecord {
 
 export interface Reorder extends BaseRecord {
   itemId: string;
+  /** `itemId` until the reorder closes, then null, so that a query for the open one reads no history. */
+  openItemId: string | null;
   qty: Quantity;
   receivedQty: Quantity;
   state: 'draft' | 'ordered' | 'received' | 'discarded';

@@ -16,6 +16,12 @@ export function listUserIdsWithRole(reader: RecordReader, ...roles: Role[]): str
     .map((user) => user.id);
 }
 
+interface NotifyOptions {
+  includesActor?: boolean;
+  /** Gives a recipient's notification a natural key, by which a later operation can read it. */
+  getRecordId?(userId: string): string;
+}
+
 /**
  * Creates one notification for each distinct active user in `userIds`. In an operation, the submitting user
  * is skipped unless `includesActor` is set, and their name is added to `params` as `actorName`.
@@ -24,19 +30,15 @@ export function notifyUsers(
   transaction: RecordTransaction,
   userIds: readonly (string | null | undefined)[],
   content: NotificationContent,
-  { includesActor = false } = {},
+  { includesActor = false, getRecordId }: NotifyOptions = {},
 ): void {
   const actor = transaction instanceof OperationContext ? transaction.user : null;
   const params = actor ? { actorName: actor.displayName, ...content.params } : content.params;
   for (const userId of new Set(userIds)) {
     if (userId === actor?.id && !includesActor) continue;
     if (!userId || transaction.getRecord('users', userId)?.status !== 'active') continue;
-    transaction.createRecord('notifications', {
-      ...content,
-      params,
-      userId,
-      read: false,
-      at: transaction.now,
-    });
+    const fields = { ...content, params, userId, read: false, at: transaction.now };
+    if (getRecordId) transaction.setRecord('notifications', { ...fields, id: getRecordId(userId) });
+    else transaction.createRecord('notifications', fields);
   }
 }

@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
+import { toReorderReference } from '@/domain/materials/reorders';
 import type { Quantity, Reorder } from '@/domain/materials/types';
 import { hasRole } from '@/domain/people/roles';
 import { useOperation } from '@/hooks/data/useOperation';
@@ -40,12 +41,13 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const runOnce = useDoubleTapGuard();
   const closeSheet = () => setSheet(null);
 
-  async function saveQuantity(reorderId: string, qty: Quantity): Promise<void> {
-    if (await setReorderQty({ reorderId, qty })) closeSheet();
+  async function saveQuantity(reorder: Reorder, qty: Quantity): Promise<void> {
+    if (await setReorderQty({ ...toReorderReference(reorder), qty })) closeSheet();
   }
 
   function renderActions(reorder: Reorder) {
-    const { id: reorderId, itemId, qty } = reorder;
+    const { itemId, qty } = reorder;
+    const order = { ...toReorderReference(reorder), qty };
     const isDraft = reorder.state === 'draft';
     return (
       <Row gap="sm">
@@ -67,7 +69,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
             label={t(isDraft ? 'reorders.markOrdered' : 'materials.receive')}
             onPress={() =>
               isDraft
-                ? runOnce(() => markOrdered({ reorderId, qty }, { successText: t('reorders.markedOrdered') }))
+                ? runOnce(() => markOrdered(order, { successText: t('reorders.markedOrdered') }))
                 : navigation.navigate('ReceiveStock', { itemId })
             }
           />
@@ -107,7 +109,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
           label={t('materials.quantity')}
           schema={positiveQuantityTextSchema}
           initialQty={sheet.reorder.qty}
-          onSave={(qty) => saveQuantity(sheet.reorder.id, qty)}
+          onSave={(qty) => saveQuantity(sheet.reorder, qty)}
           onClose={closeSheet}
         />
       )}
@@ -118,7 +120,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
           message={t('reorders.discardHint')}
           confirmLabel={t('common.discard')}
           isDestructive
-          onConfirm={() => discardReorder({ reorderId: sheet.reorder.id })}
+          onConfirm={() => discardReorder(toReorderReference(sheet.reorder))}
           onClose={closeSheet}
         />
       )}

@@ -48,11 +48,11 @@ export const receiveStock = {
 
 export const moveStock = {
   ...WAREHOUSE_ROW,
-  createPayload: (company) => ({
-    from: toStockSource(addBin(company)),
-    to: { placeId: 'crew-van', qrCode: company.createLabelCode() },
-    qty: 1,
-  }),
+  createPayload(company) {
+    const bin = addBin(company);
+    const { id: binId } = addBin(company, { itemId: bin.itemId, placeId: 'crew-van' });
+    return { from: toStockSource(bin), to: { binId }, qty: 1 };
+  },
 };
 
 export const countStock = {

@@ -1,3 +1,4 @@
+import { toReorderReference } from '@/domain/materials/reorders';
 import { findOpenReorder } from '@/domain/materials/stockLevels';
 import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
 import { addBin } from '@/tests/support/fieldRecords';
@@ -76,12 +77,15 @@ export const payloadGenerators = {
       seenChangedAt: bin.changedAt,
     })),
   }),
-  setReorderQty: withRecord('reorders', ({ id }, { random }) => ({
-    reorderId: id,
+  setReorderQty: withRecord('reorders', (reorder, { random }) => ({
+    ...toReorderReference(reorder),
     qty: pickQuantity(random),
   })),
-  markReorderOrdered: withRecord('reorders', ({ id, qty }) => ({ reorderId: id, qty })),
-  discardReorder: withRecord('reorders', ({ id }) => ({ reorderId: id })),
+  markReorderOrdered: withRecord('reorders', (reorder) => ({
+    ...toReorderReference(reorder),
+    qty: reorder.qty,
+  })),
+  discardReorder: withRecord('reorders', toReorderReference),
 };
 
 function sumThousandths(moves) {
