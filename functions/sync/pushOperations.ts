@@ -15,6 +15,9 @@ import { DatabaseRefusalError } from '@/functions/commit/RecordDatabase';
 
 import { applyBatch, type BatchOutput } from './applyBatch';
 
+/** The SDK takes seconds to report a refused query. This allows four refusals per request, within its timeout. */
+const REFUSAL_DIVISOR = 5;
+
 /** Returns the leading operations that this server understands and that may share a commit. */
 function selectCommittablePrefix(operations: Operation[]): Operation[] {
   const isAnonymousBatch = operations.slice(0, 1).some(isAnonymousOperation);
@@ -49,7 +52,7 @@ function prefetchReads(reader: RecordReader, caller: Caller, batch: ParsedOperat
   }
 }
 
-/** Commits a prefix of `batch`. A refusal by the database halves the prefix, until its cause stands alone. */
+/** Commits a prefix of `batch`. A refusal by the database shortens the prefix, until its cause stands alone. */
 async function commitBatch(
   committer: Committer,
   caller: Caller,
@@ -66,7 +69,7 @@ async function commitBatch(
     if (!(error instanceof DatabaseRefusalError) || batch.every((parsed) => parsed.error)) throw error;
     const reducedBatch =
       batch.length > 1
-        ? batch.slice(0, Math.ceil(batch.length / 2))
+        ? batch.slice(0, Math.ceil(batch.length / REFUSAL_DIVISOR))
         : batch.map(({ operation }) => rejectOperation(operation, error));
     return commitBatch(committer, caller, reducedBatch, clockOffsetMs);
   }

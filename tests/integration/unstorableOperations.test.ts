@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { describe, expect, test, vi } from 'vitest';
+import { GrpcStatus, Query } from 'firebase-admin/firestore';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { applyLines } from '@/domain/operations/defineOperation';
@@ -77,7 +77,6 @@ describe('an operation that cannot be stored rejects only itself', () => {
     ['an ID that is a path', createIdWriter('a/b/c')],
     ['an over-long ID', createIdWriter('i'.repeat(1501))],
     ['a create over an existing record', createIdWriter('jobsite')],
-    ['a query on a reserved field', (context) => void context.queryRecords('kits', '__key__', 'value')],
     ['a handler that throws', () => JSON.parse('{')],
   ])('%s', (_name, handler) => expectIsolatedRejection(handler, 'internal_error'));
 
@@ -94,6 +93,17 @@ describe('an operation that cannot be stored rejects only itself', () => {
     expectIsolatedRejection(createKitWriter(), 'internal_error', {
       listReads: (index) => (index === 2 ? JSON.parse('{') : []),
     }));
+
+  test('a query without an index, which only production refuses', () => {
+    const error = Object.assign(new Error('The query requires an index'), {
+      code: GrpcStatus.FAILED_PRECONDITION,
+    });
+    const querySpy = vi.spyOn(Query.prototype, 'get').mockRejectedValue(error);
+    onTestFinished(() => querySpy.mockRestore());
+    const handlers = [(context) => void context.queryRecords('kits', 'name', 'value'), createKitWriter()];
+    const outcome = seedTestCompany().then((company) => pushHandlers(company, handlers));
+    return expect(outcome).resolves.toMatchObject({ errorCodes: ['internal_error', null] });
+  });
 
   test('too many index entries, which only production refuses', () => {
     const server = createTestServer();
