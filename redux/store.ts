@@ -1,4 +1,7 @@
 import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/toolkit';
+import { omit } from 'es-toolkit';
+
+import type { Session } from '@/domain/operations/protocol';
 
 import { countDraftSlice } from './slices/countDraftSlice';
 import { lastChoicesSlice } from './slices/lastChoicesSlice';
@@ -18,14 +21,31 @@ const reduceSlices = combineSlices(
   pendingCaptureSlice,
   countDraftSlice,
   stockCountDraftSlice,
+  // The drafts of signed-out users, by `getUserKey`. Only `reduceState` changes it.
+  { signedOutDrafts: (state: Record<string, object> = {}) => state },
 );
 
 export type InterfaceState = ReturnType<typeof reduceSlices>;
 
-/** Resets everything but the phone's preferences when the user changes, so that no draft reaches another user. */
-function reduceState(state: Partial<InterfaceState> | undefined, action: UnknownAction): InterfaceState {
-  const isUserChange = endSession.match(action) || startSession.match(action);
-  return reduceSlices(isUserChange ? { preferences: state?.preferences } : state, action);
+function getUserKey({ companyId, userId }: Session): string {
+  return `${companyId}/${userId}`;
+}
+
+/** Sets the current user's drafts aside and restores those of `nextSession`, so none is lost or shared. */
+function switchUser(state: Partial<InterfaceState>, nextSession: Session | null): Partial<InterfaceState> {
+  const { session, preferences, signedOutDrafts, ...drafts } = omit(state, ['pendingCapture']);
+  const draftsByUserKey = { ...signedOutDrafts, ...(session && { [getUserKey(session)]: drafts }) };
+  const nextUserKey = nextSession ? getUserKey(nextSession) : '';
+  return {
+    ...draftsByUserKey[nextUserKey],
+    preferences,
+    signedOutDrafts: omit(draftsByUserKey, [nextUserKey]),
+  };
+}
+
+function reduceState(state: Partial<InterfaceState> = {}, action: UnknownAction): InterfaceState {
+  if (startSession.match(action)) return reduceSlices(switchUser(state, action.payload), action);
+  return reduceSlices(endSession.match(action) ? switchUser(state, null) : state, action);
 }
 
 export function createInterfaceStore(preloadedState?: Partial<InterfaceState>) {

@@ -9,7 +9,7 @@ interface PreferencesState {
 
 const initialState: PreferencesState = { locale: null };
 
-/** Preferences of the phone. They are the only state that survives signing out. */
+/** Preferences of the phone, which all of its users share. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
