@@ -17,8 +17,8 @@ const es: typeof en = {
     'Toolmuster usa la cámara para escanear etiquetas y tomar fotos de herramientas, tareas y tarjetas.',
   NSPhotoLibraryUsageDescription: 'Toolmuster agrega las fotos que elijas a reportes, tareas y tarjetas.',
   NSBluetoothAlwaysUsageDescription:
-    'Toolmuster detecta etiquetas Bluetooth para buscar y contar herramientas, solo con la app abierta.',
-  NFCReaderUsageDescription: 'Toolmuster lee y graba las etiquetas NFC de las herramientas.',
+    'Toolmuster detecta tags Bluetooth para localizar y contar herramientas, solo con la app abierta.',
+  NFCReaderUsageDescription: 'Toolmuster lee y graba los tags NFC de las herramientas.',
   NSLocationWhenInUseUsageDescription:
     'Toolmuster guarda dónde se escaneó o detectó una herramienta. No rastrea tus movimientos.',
   NSMotionUsageDescription: 'Toolmuster no lee ni guarda tu actividad física.',

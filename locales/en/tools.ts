@@ -12,6 +12,7 @@ export default {
     noTools: 'No tools yet',
     noToolsHint: 'They appear here once the warehouse registers them.',
     noToolsEditorHint: 'Register them here one by one, or import a spreadsheet in the office console.',
+    noToolsManagerHint: 'Add them or import a spreadsheet in the office console.',
     registerFirst: 'Register the first tool',
     emptyList: 'No tools here right now',
     emptyListHint: 'Search the Tools tab to see who has the one you need.',

@@ -6,10 +6,10 @@ export default {
     title: 'Conteo',
     resultTitle: 'Resultado del conteo',
     jobs: {
-      find: { label: 'Localizar herramientas cerca', detail: 'Mira todas las etiquetas al alcance' },
+      find: { label: 'Localizar herramientas cerca', detail: 'Mira todos los tags al alcance' },
       ble: { label: 'Contar por Bluetooth', detail: 'Recorre un área, camioneta u obra' },
       scan: { label: 'Contar escaneando', detail: 'Usa la cámara, NFC o el teclado' },
-      nfc: { label: 'Leer etiqueta NFC', detail: 'Abre una herramienta con un toque' },
+      nfc: { label: 'Leer tag NFC', detail: 'Abre una herramienta con un toque' },
     },
     methods: { ble: 'Contado por Bluetooth', scan: 'Por escaneo' },
     choosePlace: '¿Qué vas a contar?',
@@ -22,12 +22,13 @@ export default {
     pastCounts: 'Conteos anteriores',
     noCounts: 'No hay conteos en los últimos 30 días',
     noCountsHint: 'Un conteo muestra qué hay, qué falta y qué está de más.',
-    loadOlder: 'Ver conteos más viejos',
-    olderNeedsConnection: 'Los conteos más viejos necesitan conexión. Intenta de nuevo cuando tengas señal.',
+    loadOlder: 'Ver conteos más antiguos',
+    olderNeedsConnection:
+      'Los conteos más antiguos necesitan conexión. Intenta de nuevo cuando tengas señal.',
     progress: 'Hay {{foundCount}} de {{expectedCount}}',
     noneExpected: 'No se espera ninguna',
     scanStates: {
-      scanning: 'Buscando etiquetas',
+      scanning: 'Buscando tags',
       stopped: 'Iniciando Bluetooth…',
       failed: 'No está buscando',
     },
@@ -58,7 +59,7 @@ export default {
         size_one: '{{count}} de más',
         size_other: '{{count}} de más',
         empty: 'No hay nada de más',
-        emptyHint: 'Aquí salen las herramientas de otro lugar y las etiquetas desconocidas.',
+        emptyHint: 'Aquí salen las herramientas de otro lugar y los tags desconocidos.',
       },
     },
     foundPill: 'Encontrada',
@@ -82,7 +83,7 @@ export default {
     sweepWarnings: {
       too_short: {
         title: 'El recorrido fue muy corto',
-        message: 'Algunas etiquetas tardan hasta 30 segundos en detectarse.',
+        message: 'Algunos tags tardan hasta 30 segundos en detectarse.',
       },
       interrupted: {
         title: 'El recorrido se interrumpió',
@@ -114,13 +115,13 @@ export default {
       changed: 'Ya se actualizó',
       uncertain: 'Busca estas herramientas antes de reportarlas perdidas.',
       report_missing: {
-        label: 'Reportar perdida',
+        label: 'Reportar pérdida',
         question_one: '¿Reportar la pérdida de {{toolName}}?',
         question_other: '¿Reportar {{count}} herramientas perdidas?',
         consequence_one:
-          'Una etiqueta puede no detectarse dentro de metal o sin pila. Este conteo sirve en lugar de la foto.',
+          'Un tag puede no detectarse dentro de metal o sin pila. Este conteo sirve en lugar de la foto.',
         consequence_other:
-          'Las etiquetas pueden no detectarse dentro de metal o sin pila. Este conteo sirve en lugar de las fotos.',
+          'Los tags pueden no detectarse dentro de metal o sin pila. Este conteo sirve en lugar de las fotos.',
         done_one: 'Pérdida reportada',
         done_other: '{{count}} herramientas reportadas perdidas',
       },

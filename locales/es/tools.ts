@@ -15,6 +15,7 @@ export default {
     noToolsHint: 'Aparecerán aquí cuando la bodega las registre.',
     noToolsEditorHint:
       'Regístralas aquí una por una o importa una hoja de cálculo en la consola de la oficina.',
+    noToolsManagerHint: 'Agrégalas o importa una hoja de cálculo en la consola de la oficina.',
     registerFirst: 'Registrar la primera',
     emptyList: 'No hay herramientas por ahora',
     emptyListHint: 'Busca en la pestaña Equipo para ver quién tiene la que necesitas.',
@@ -74,16 +75,16 @@ export default {
   toolEvents: {
     register: 'Registrada',
     register_named: 'Registrada en {{name}}',
-    transfer: 'Enviada',
+    transfer: 'Transferida',
     transfer_named: 'Enviada a {{name}}',
     accept: 'Aceptada',
     reject: 'Rechazada',
-    cancel: 'Envío cancelado',
-    cancel_named: 'Envío a {{name}} cancelado',
+    cancel: 'Transferencia cancelada',
+    cancel_named: 'Transferencia a {{name}} cancelada',
     return: 'Devuelta',
     return_named: 'Devuelta a {{name}}',
-    check_in: 'Recibida en bodega',
-    check_in_named: 'Recibida en {{name}}',
+    check_in: 'Ingresada en bodega',
+    check_in_named: 'Ingresada en {{name}}',
     damaged: 'Reportada como dañada',
     missing: 'Reportada como perdida',
     missing_named: 'Reportada como perdida en {{name}}',
@@ -124,7 +125,7 @@ export default {
     rejectedHint:
       'Puede que alguien haya usado antes {{assetNo}} o esta etiqueta. Intenta con el siguiente número libre.',
     saved: 'Cambios guardados',
-    demoNotice: 'Puedes probar este formulario, pero la demostración no lo guarda.',
+    demoNotice: 'Puedes probar este formulario, pero la demo no lo guarda.',
   },
   toolLabels: {
     title: 'Etiqueta QR',
@@ -152,7 +153,7 @@ export default {
       damaged: '¿Qué pasó?',
       missing: '¿Cuándo y dónde la viste por última vez?',
     },
-    cancelsTransfer: 'Este reporte cancela el envío pendiente de la herramienta.',
+    cancelsTransfer: 'Este reporte cancela la transferencia pendiente de la herramienta.',
     send: 'Enviar reporte',
     saved: 'Reporte guardado. Se avisará a la bodega.',
     foundPlace: '¿Dónde está ahora?',
@@ -160,12 +161,12 @@ export default {
   },
   toolLifecycle: {
     markRepaired: {
-      message: 'Se quita el aviso de daño y la herramienta se puede volver a entregar.',
+      message: 'Se quita la advertencia de daño y la herramienta se puede volver a entregar.',
       saved: 'Marcada como reparada',
     },
     retireTool: {
       message:
-        'Deja de estar con su responsable, lugar y kit, y ya no se puede transferir. Su historial se conserva y puedes reactivarla.',
+        'Deja de estar asignada a una persona, un lugar o un kit, y ya no se puede transferir. Su historial se conserva y puedes reactivarla.',
       saved: 'Herramienta dada de baja',
     },
     reinstated: 'Herramienta reactivada',
@@ -205,7 +206,7 @@ export default {
   operations: {
     registerTool: 'Registrar herramienta',
     reportDamaged: 'Reportar daño',
-    reportMissing: 'Reportar perdida',
+    reportMissing: 'Reportar pérdida',
     reportFound: 'Reportar encontrada',
     updateTool: 'Editar herramienta',
     linkToolLabel: 'Vincular etiqueta',
@@ -218,7 +219,7 @@ export default {
     deleteKit: 'Eliminar kit',
   },
   reasons: {
-    does_not_start: 'No enciende',
+    does_not_start: 'No prende',
     broken_part: 'Pieza rota',
     cord_or_battery: 'Cable o batería',
     unsafe: 'Es peligroso usarla',
