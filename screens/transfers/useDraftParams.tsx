@@ -1,4 +1,5 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
@@ -27,6 +28,7 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
   const view = useRecordView();
   const user = useCurrentUser();
   const draftToolIds = useAppSelector((state) => state.transferDraft.transfer.toolIds);
+  const prefilledToolIdsRef = useRef<string[]>([]);
   const { toolIds, toUserId, isReturn } = route.params ?? {};
   const hasParams = !!(toolIds ?? toUserId ?? isReturn);
   const needsQuestion = hasParams && draftToolIds.some((toolId) => !toolIds?.includes(toolId));
@@ -40,15 +42,20 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
     const destination: Destination | null = toUserId ? { toType: 'person', toId: toUserId } : warehouse;
     if (mode === 'replace') dispatch(updateDraft({ draftName, ...EMPTY_DRAFT }));
     if (destination) dispatch(updateDraft({ draftName, destination }));
+    if (toolIds && draftToolIds.length === 0) prefilledToolIdsRef.current = toolIds;
     if (toolIds) dispatch(addDraftTools({ draftName, toolIds }));
     clearParams();
   });
 
-  // A draft without tools was abandoned. Its destination would misdirect the next transfer.
-  const resetEmptyDraft = useLatestCallback(() => {
-    if (draftToolIds.length === 0) dispatch(updateDraft({ draftName, ...EMPTY_DRAFT }));
+  // A draft to which the user added no tool has no work to keep, and would leak into the next transfer.
+  const discardUneditedDraft = useLatestCallback(() => {
+    if (isEqual(draftToolIds, prefilledToolIdsRef.current))
+      dispatch(updateDraft({ draftName, ...EMPTY_DRAFT }));
   });
-  useLayoutEffect(() => resetEmptyDraft(), [resetEmptyDraft]);
+  useLayoutEffect(() => {
+    discardUneditedDraft();
+    return navigation.addListener('beforeRemove', discardUneditedDraft);
+  }, [discardUneditedDraft, navigation]);
 
   useEffect(() => {
     if (hasParams && !needsQuestion) applyParams('replace');

@@ -40,14 +40,19 @@ test('the Tool card decides, cancels, undoes and checks in; a return from More c
   await pressCardAction(3, 'Undo transfer');
   await expectStoredCustody(company, ['in_use foreman', ...restoredCustody, 'in_use foreman']);
 
+  // Neither an abandoned tool nor an abandoned destination reaches the next transfer.
+  await findButton(page, 'Transfer').click();
+  await expect(findToolCard(page, 'TL-4')).toBeVisible();
+  await findButton(page, 'Back').click();
   await findButton(page, 'Back').click();
   await openMenuItem(page, 'Return tools');
   await expect(findButton(page, 'To: Main warehouse')).toBeVisible();
+  await expect(findToolCard(page, 'TL-4')).toBeHidden();
   await findButton(page, 'Back').click();
   await findButton(page, 'Transfer tools').click();
   await expect(findButton(page, 'To: Scan a badge or choose')).toBeVisible();
 
-  await openRoute(page, 'Transfer', { toolIds: toolIds.slice(1, 3) });
+  for (const assetNo of ['TL-2', 'TL-3']) await scanWithHandheld(page, assetNo);
   await findButton(page, 'Clear the list').click();
   await expect(findToolCard(page, 'TL-2')).toBeHidden();
   await findButton(page.getByRole('status').filter({ hasText: 'List cleared' }), 'Undo').click();
