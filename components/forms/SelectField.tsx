@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.inputBorder,

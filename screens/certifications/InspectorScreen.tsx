@@ -39,8 +39,10 @@ export function InspectorScreen() {
           <Row gap="md">
             <Avatar name={user.displayName} size={56} />
             <Column gap="none" isFlexible>
-              <AppText variant="headline">{user.displayName}</AppText>
-              <AppText>{company.name}</AppText>
+              <AppText variant="headline" numberOfLines={3}>
+                {user.displayName}
+              </AppText>
+              <AppText numberOfLines={2}>{company.name}</AppText>
             </Column>
           </Row>
         }

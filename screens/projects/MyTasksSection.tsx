@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/forms/Button';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { listAssignedOpenTasks } from '@/domain/projects/taskRules';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
@@ -19,6 +21,13 @@ export function MyTasksSection() {
       emptyText={t('tasks.noneAssigned')}
       renderRow={(task) => <TaskListCard task={task} detail="project" />}
       onSeeAll={() => navigation.navigate('Tasks')}
-    />
+    >
+      <Button
+        variant="secondary"
+        icon={MapIcon}
+        label={t('projects.title')}
+        onPress={() => navigation.navigate('Projects')}
+      />
+    </PreviewSection>
   );
 }

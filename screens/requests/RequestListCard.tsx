@@ -49,7 +49,7 @@ export function RequestListCard({ request }: { request: EquipmentRequest }) {
       icon={ClipboardPen}
       tone={REQUEST_APPEARANCES[request.state].tone}
       title={lineTexts.join(', ')}
-      subtitle={[project?.name, dateText].filter(Boolean).join('\n')}
+      subtitle={[dateText, project?.name].filter(Boolean).join('\n')}
       pills={<RequestPills request={request} />}
       onPress={() => navigation.navigate('Request', { requestId: request.id })}
     />

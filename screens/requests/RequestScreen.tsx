@@ -61,13 +61,15 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   );
   const fulfillButtons = canFulfillRequest(user, request) && (
     <>
-      <Button
-        variant="secondary"
-        isCompact
-        icon={CUSTODY_ACTION_ICONS.transfer}
-        label={t('operations.transferTools')}
-        onPress={() => navigation.navigate('Transfer', { toUserId: request.requesterId })}
-      />
+      {request.lines.some((line) => line.category) && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={CUSTODY_ACTION_ICONS.transfer}
+          label={t('operations.transferTools')}
+          onPress={() => navigation.navigate('Transfer', { toUserId: request.requesterId })}
+        />
+      )}
       <Button
         icon={PackageCheck}
         label={t('requests.markFulfilled')}

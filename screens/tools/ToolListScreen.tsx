@@ -1,12 +1,14 @@
 import Drill from 'lucide-react-native/icons/drill';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { getPlaceLabel } from '@/domain/company/placeTree';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { ToolGroupCard } from './list/ToolGroupCard';
@@ -39,8 +41,9 @@ function RelatedGroups({ groups, toolsTitle }: { groups: ToolGroup[]; toolsTitle
   );
 }
 
-export function ToolListScreen({ route: { params } }: ScreenProps<'ToolList'>) {
+export function ToolListScreen({ navigation, route: { params } }: ScreenProps<'ToolList'>) {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const holder = useRecord('users', params.holderUserId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, params.placeId ?? null));
   const relatedGroups = useRecordSelector((view) => listRelatedGroups(view, t, params));
@@ -51,6 +54,17 @@ export function ToolListScreen({ route: { params } }: ScreenProps<'ToolList'>) {
         holder?.displayName ||
         placeLabel ||
         t(params.status ? `toolStatuses.${params.status}` : 'tools.title')
+      }
+      headerActions={
+        holder?.status === 'active' &&
+        holder.id !== user.id && (
+          <IconButton
+            variant="onBrand"
+            icon={MessageSquare}
+            label={t('person.sendMessage')}
+            onPress={() => navigation.navigate('Conversation', { userId: holder.id })}
+          />
+        )
       }
       listHeader={
         relatedGroups.length > 0 ? (

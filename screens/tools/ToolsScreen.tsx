@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Drill from 'lucide-react-native/icons/drill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
-import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { Grid } from '@/components/layout/Stack';
@@ -13,6 +10,7 @@ import { Touchable } from '@/components/layout/Touchable';
 import { colors, radii, spacing } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
 
+import { EmptyCatalog } from './EmptyCatalog';
 import { TOOL_GROUPINGS } from './list/toolGroups';
 import { ToolSearchScreen } from './list/ToolSearchScreen';
 import type { ToolRoutes } from './routes';
@@ -39,16 +37,20 @@ export function ToolsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useCanEditCatalog();
-  const registerAction = {
-    icon: Plus,
-    label: t('operations.registerTool'),
-    onPress: () => navigation.navigate('RegisterTool'),
-  };
   return (
     <ToolSearchScreen
       title={t('tools.title')}
       isTab
-      headerActions={canEdit && <IconButton variant="accent" {...registerAction} />}
+      headerActions={
+        canEdit && (
+          <IconButton
+            variant="accent"
+            icon={Plus}
+            label={t('operations.registerTool')}
+            onPress={() => navigation.navigate('RegisterTool')}
+          />
+        )
+      }
       listHeader={
         <Grid minColumnWidth={90}>
           <GroupingTile groupBy="people" />
@@ -56,15 +58,7 @@ export function ToolsScreen() {
           <GroupingTile groupBy="kits" />
         </Grid>
       }
-      emptyState={
-        <EmptyState
-          icon={Drill}
-          title={t('tools.noTools')}
-          message={t(canEdit ? 'tools.noToolsEditorHint' : 'tools.noToolsHint')}
-        >
-          {canEdit && <Button {...registerAction} label={t('tools.registerFirst')} />}
-        </EmptyState>
-      }
+      emptyState={<EmptyCatalog />}
     />
   );
 }

@@ -1,10 +1,12 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 
+import { CATALOG_ROLES } from '@/domain/people/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { EditKitScreen } from './EditKitScreen';
 import { EditToolScreen } from './EditToolScreen';
+import { EmptyCatalogSection } from './EmptyCatalog';
 import { KitScreen } from './KitScreen';
 import { LinkLabelScreen } from './LinkLabelScreen';
 import { RegisterToolScreen } from './RegisterToolScreen';
@@ -42,5 +44,6 @@ export const toolArea: AreaModule<ToolRoutes> = {
       target: ['ToolGroups', { groupBy: 'kits' }],
     },
   ],
+  homeSections: [{ order: 15, Component: EmptyCatalogSection, roles: CATALOG_ROLES }],
   backgroundComponents: [ReportDraftLifecycle],
 };
