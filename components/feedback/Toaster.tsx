@@ -41,7 +41,7 @@ function ToastCapsule({ message, onDismiss }: { message: ToastMessage; onDismiss
     >
       <Row isFlexible style={styles.message}>
         <ToneIcon size={22} color={tones[tone].text} />
-        <AppText color={tones[tone].text} style={styles.text}>
+        <AppText color={tones[tone].text} numberOfLines={tone === 'success' ? 3 : 0} style={styles.text}>
           {text}
         </AppText>
       </Row>
