@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Fragment, Suspense, type ComponentType, type PropsWithChildren } from 'react';
+import { Fragment, Suspense, useEffect, type ComponentType, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -36,15 +36,18 @@ export function registerApp(services: AppServices, { Frame = Fragment, reportCra
     );
   }
 
-  registerRootComponent(() => (
-    <I18nextProvider i18n={i18n}>
-      <SafeAreaProvider>
-        <CrashBoundary onCrash={reportCrash} onRestart={reopenStore}>
-          <Suspense>
-            <AppContent />
-          </Suspense>
-        </CrashBoundary>
-      </SafeAreaProvider>
-    </I18nextProvider>
-  ));
+  registerRootComponent(function AppRoot() {
+    useEffect(() => void services.linkDispatcher.dispatchInitialLink(), []);
+    return (
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider>
+          <CrashBoundary onCrash={reportCrash} onRestart={reopenStore}>
+            <Suspense>
+              <AppContent />
+            </Suspense>
+          </CrashBoundary>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    );
+  });
 }

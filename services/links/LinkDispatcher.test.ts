@@ -15,7 +15,13 @@ function createDispatcher() {
     getInitialUrl: () => new Promise((resolve) => (system.resolveInitialUrl = async (url) => resolve(url))),
     subscribeToUrls: (listener) => (system.emitUrl = listener),
   });
-  return { ...system, dispatcher, handleLink: vi.fn(() => true) };
+  void dispatcher.dispatchInitialLink();
+  return {
+    ...system,
+    resolveInitialUrl: (url) => system.resolveInitialUrl(url),
+    dispatcher,
+    handleLink: vi.fn(() => true),
+  };
 }
 
 test('the latest link waits for a handler, outlasts an invite, and is delivered once', async () => {
@@ -36,6 +42,16 @@ test('a slow initial link still opens, unless a later link has', async () => {
     await resolveInitialUrl(FIRST_URL);
     expect(handleLink.mock.calls.map(([link]) => link.url)).toEqual([laterUrls[0] ?? FIRST_URL]);
   }
+});
+
+test('the link that starts a second activity in the same process opens', async () => {
+  const { dispatcher, resolveInitialUrl, emitUrl, handleLink } = createDispatcher();
+  dispatcher.addHandler(handleLink);
+  await resolveInitialUrl(null);
+  emitUrl(FIRST_URL);
+  void dispatcher.dispatchInitialLink();
+  await resolveInitialUrl(SECOND_URL);
+  expect(handleLink.mock.calls.map(([link]) => link.url)).toEqual([FIRST_URL, SECOND_URL]);
 });
 
 test('a newer handler takes the links that it accepts', () => {

@@ -24,16 +24,23 @@ export type LinkHandler = (link: IncomingLink) => boolean;
 export class LinkDispatcher {
   private handlers: LinkHandler[] = [];
   private pendingUrl: string | null = null;
+  private linkCount = 0;
 
-  constructor(source: LinkSource) {
-    let hasLaterLink = false;
+  constructor(private readonly source: LinkSource) {
     source.subscribeToUrls((url) => {
-      hasLaterLink = true;
+      this.linkCount += 1;
       this.dispatchLink({ url, isImmediate: true });
     });
-    void source
-      .getInitialUrl()
-      .then((url) => url && !hasLaterLink && this.dispatchLink({ url, isImmediate: false }));
+  }
+
+  /**
+   * Dispatches the link that started the app, unless a later one arrives first. Call it whenever the root view
+   * mounts: Android can start a new activity in a running process, and reports that link by no event.
+   */
+  async dispatchInitialLink(): Promise<void> {
+    const { linkCount } = this;
+    const url = await this.source.getInitialUrl();
+    if (url && linkCount === this.linkCount) this.dispatchLink({ url, isImmediate: false });
   }
 
   addHandler(handler: LinkHandler): Unsubscribe {
