@@ -1,9 +1,9 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { Toaster } from '@/components/feedback/Toaster';
+import { SheetHost } from '@/components/sheets/SheetHost';
 import type { Session } from '@/domain/operations/protocol';
 import { RecordViewContext } from '@/hooks/data/useRecords';
 import { useSessionClient } from '@/hooks/data/useSessionClient';
@@ -20,7 +20,7 @@ function VisibleContent({ children }: PropsWithChildren) {
   useEffect(() => hideSplashScreen(), []);
   return (
     <Toaster>
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
     </Toaster>
   );
 }
@@ -35,10 +35,12 @@ function SessionContent() {
   useEffect(() => backend.subscribeToAuthUser((userId) => void (userId ?? signOut())), [backend, signOut]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && client.restartSync(),
-    );
+    // The connection survives the `inactive` state of iOS, as under the NFC sheet or a permission prompt.
+    let wasInBackground = AppState.currentState === 'background';
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && wasInBackground) client.restartSync();
+      if (state !== 'inactive') wasInBackground = state === 'background';
+    });
     return () => subscription.remove();
   }, [client]);
 
