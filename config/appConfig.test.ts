@@ -145,6 +145,17 @@ describe('the generated native configuration', () => {
   });
 });
 
+test('a build uploads source maps only when a Sentry project is configured', () => {
+  const findSentryOptions = (settings) =>
+    createAppConfig({ ...SETTINGS, ...settings }).plugins.find(([name]) => name.startsWith('@sentry'))?.[1];
+  expect(findSentryOptions({})).toBeUndefined();
+  expect(findSentryOptions({ SENTRY_ORG: 'org', SENTRY_PROJECT: 'app' })).toEqual({
+    organization: 'org',
+    project: 'app',
+  });
+  expect(() => findSentryOptions({ SENTRY_ORG: 'org' })).toThrow('Missing required setting SENTRY_PROJECT');
+});
+
 test('the association files name the app, its links and every certificate', () => {
   const fingerprints = ['ab', 'CD'].map((byte) => Array(32).fill(byte).join(':'));
   const files = createAssociationFiles({

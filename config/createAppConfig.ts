@@ -10,6 +10,7 @@ import { LINK_PATH_PREFIXES } from './associationFiles';
 import { readBuildSetting, type Environment } from './buildSettings';
 import { PERMISSION_PROMPTS } from './permissionPrompts';
 import { colors } from '../components/theme/tokens';
+import { requireSetting } from '../lib/settings';
 
 /** Android's default of 6 MB does not hold the replica of a typical company. */
 const ASYNC_STORAGE_SIZE_MB = 512;
@@ -34,7 +35,9 @@ const ANDROID_PERMISSION_ATTRIBUTES = {
   },
 };
 
-function listLibraryPlugins(environment: Environment): ExpoConfig['plugins'] {
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+function listLibraryPlugins(): Plugins {
   const prompts = PERMISSION_PROMPTS.en;
   const cameraPermission = prompts.NSCameraUsageDescription;
   return [
@@ -71,11 +74,14 @@ function listLibraryPlugins(environment: Environment): ExpoConfig['plugins'] {
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: colors.brand },
     ],
-    [
-      '@sentry/react-native/expo',
-      { organization: environment.SENTRY_ORG ?? '', project: environment.SENTRY_PROJECT ?? '' },
-    ],
   ];
+}
+
+/** The plugin only adds the upload of source maps and symbols, which fails a release build without an account. */
+function listSentryPlugins({ SENTRY_ORG, SENTRY_PROJECT }: Environment): Plugins {
+  if (!SENTRY_ORG) return [];
+  const project = requireSetting('SENTRY_PROJECT', SENTRY_PROJECT);
+  return [['@sentry/react-native/expo', { organization: SENTRY_ORG, project }]];
 }
 
 /** Returns the production app's configuration. Throws when `environment` lacks a required setting. */
@@ -124,7 +130,7 @@ export function createAppConfig(environment: Environment): ExpoConfig {
         { action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: linkPatterns },
       ],
     },
-    plugins: listLibraryPlugins(environment),
+    plugins: [...listLibraryPlugins(), ...listSentryPlugins(environment)],
   };
   config = withPermissionAttributes(config, ANDROID_PERMISSION_ATTRIBUTES);
   config = withNdefIntentFilter(config, linkPatterns);
