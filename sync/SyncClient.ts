@@ -83,6 +83,15 @@ export class SyncClient {
     return this.submitter.submitOperation(op, payload, photos);
   }
 
+  /**
+   * Runs `submitChanges` without listening, then loads the replica again. For thousands of new records, pages cost
+   * far less than listeners.
+   */
+  runBulkChange(submitChanges: () => Promise<void>): Promise<void> {
+    this.puller.suspendPull();
+    return submitChanges().finally(() => this.puller.resumeWithReload());
+  }
+
   retryItem(clientId: string): Promise<void> {
     this.restartSending();
     return this.submitter.retryItem(clientId);

@@ -1,6 +1,7 @@
 import { difference, isUndefined, omitBy, union } from 'es-toolkit';
 import { z } from 'zod';
 
+import { extractAssetNo } from '@/domain/codes';
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import type { OperationContext } from '@/domain/operations/context';
@@ -56,12 +57,17 @@ function assertNoToolHasLabel(labelOwners: readonly Tool[]): void {
 function mergeLinks(
   context: OperationContext,
   line: z.output<typeof linksSchema>,
-  current: Pick<Tool, 'aliasCodes' | 'kitId'>,
+  current: Pick<Tool, 'id' | 'aliasCodes' | 'kitId'>,
 ) {
   const aliasCodes = union(current.aliasCodes, line.aliasCodes.map(toAliasCode));
   const kitId = line.kitId ? context.requireRecord('kits', line.kitId).id : current.kitId;
   assertNoToolHasLabel(
-    difference(aliasCodes, current.aliasCodes).flatMap((code) => listLabelledTools(context, code)),
+    difference(aliasCodes, current.aliasCodes)
+      .flatMap((code) => [
+        ...listLabelledTools(context, code),
+        ...context.queryRecords('tools', 'assetNoKey', extractAssetNo(code)),
+      ])
+      .filter((tool) => tool.id !== current.id),
   );
   if (aliasCodes.length > MAX_ALIAS_COUNT)
     throw new OperationError('too_many_old_labels', { maximum: MAX_ALIAS_COUNT });
@@ -78,7 +84,10 @@ function createTool(context: OperationContext, line: z.output<typeof newToolSche
   const { details, custody, qrCode, rowKey } = line;
   const id = rowKey ? getImportedToolId(rowKey) : context.createId('tools', index);
   const [assetNoOwner] = context.queryRecords('tools', 'assetNoKey', normalizeCode(details.assetNo));
-  const labelOwners = context.queryRecords('tools', 'qrCode', qrCode);
+  const labelOwners = [
+    ...context.queryRecords('tools', 'qrCode', qrCode),
+    ...context.queryRecords('tools', 'aliasCodes', toAliasCode(details.assetNo)),
+  ];
   const isRepeat = rowKey ? !!context.getRecord('tools', id) : assetNoOwner?.name === details.name;
   if (isRepeat) return;
   if (assetNoOwner)
@@ -86,7 +95,7 @@ function createTool(context: OperationContext, line: z.output<typeof newToolSche
   assertNoToolHasLabel(labelOwners);
   const fields = createToolFields({
     ...details,
-    ...mergeLinks(context, line, { aliasCodes: [], kitId: null }),
+    ...mergeLinks(context, line, { id, aliasCodes: [], kitId: null }),
     ...getImportedCustody(context, custody),
     ...(!custody.holderUserId && { custodyOperationId: UNASSIGNED_CUSTODY_ID }),
     companyId: context.companyId,

@@ -27,6 +27,8 @@ export class Puller {
   hasFailed = false;
   load: ReplicaLoad | null = null;
   private needsAccessCheck = false;
+  private needsReload = false;
+  private isSuspended = false;
   /** True from a failure or a loss of access until the next change batch, which calls `onRecovery`. */
   private isInterrupted = false;
   /** Increases with each restart. Callbacks of an earlier run compare it and do nothing. */
@@ -58,6 +60,19 @@ export class Puller {
     this.cancelRun();
   }
 
+  /** Stops following changes. Access checks still run. */
+  suspendPull(): void {
+    this.isSuspended = true;
+    this.hasFailed = false;
+    this.cancelRun();
+  }
+
+  resumeWithReload(): void {
+    this.isSuspended = false;
+    this.needsReload = true;
+    this.restartPull({ checksAccess: true });
+  }
+
   private cancelRun(): void {
     this.runId += 1;
     this.unsubscribe?.();
@@ -69,7 +84,7 @@ export class Puller {
     if (resetsConnection) await this.dependencies.transport.resetConnection();
     if (runId === this.runId && this.needsHead()) await this.checkAccess(runId);
     if (runId === this.runId && this.load) await this.completeLoad(runId, this.load);
-    if (runId !== this.runId) return;
+    if (runId !== this.runId || this.isSuspended) return;
     const replica = this.load?.replica ?? this.state.replica;
     if (replica) this.followChanges(runId, replica);
     else this.followUserStatus(runId);
@@ -94,8 +109,14 @@ export class Puller {
       return this.state.clearReplica();
     }
     const replica = this.load?.replica ?? this.state.replica;
-    if (!replica || !this.isCompatible(replica, head, head.user) || isFarBehind(replica, head))
+    if (
+      this.needsReload ||
+      !replica ||
+      !this.isCompatible(replica, head, head.user) ||
+      isFarBehind(replica, head)
+    )
       this.load = new ReplicaLoad(this.dependencies, head);
+    this.needsReload = false;
     this.state.reportChange();
   }
 

@@ -11,6 +11,7 @@ import {
 import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import { listVisibilityFilters } from '@/domain/records/queries';
+import { toRecord } from '@/domain/records/retention';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
 import { buildQuery } from '@/services/backend/buildQuery';
 
@@ -33,7 +34,7 @@ export async function fetchCollection(
     const { docs } = await getDocsFromServer(pageQuery).catch(() => {
       throw new OperationError('server_unreachable');
     });
-    records.push(...docs.map((document) => document.data() as BaseRecord));
+    records.push(...docs.map((document) => toRecord(document.data())));
     if (docs.length < PAGE_SIZE) return records.filter((record) => !record.isDeleted);
   }
 }

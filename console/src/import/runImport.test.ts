@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { once, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { parseText } from '@/tests/support/importFiles';
@@ -47,6 +47,8 @@ test('an import without asset numbers that is stopped and restarted stores each 
 
   await device.startApp();
   const fractions = [];
+  const shownCounts = [];
+  device.client.subscribeToState(() => shownCounts.push(device.view.listRecords('tools').length));
   await runUntilSettled(
     server,
     startImport(device, LARGE_TEXT, { onProgress: (fraction) => fractions.push(fraction) }),
@@ -55,6 +57,29 @@ test('an import without asset numbers that is stopped and restarted stores each 
   expect(server.records.listRecords('tools')).toHaveLength(ROW_COUNT);
   expect(server.records.queryRecords('places', 'name', 'Truck 0')).toHaveLength(1);
   expect(fractions).toEqual([500 / 700, 1]);
+  expect(shownCounts).toEqual(shownCounts.toSorted((left, right) => left - right));
+  expect(device.client.listOutboxItems()).toEqual([]);
+  expect(device.view.listRecords('tools').filter((tool) => tool.sequenceNumber)).toHaveLength(ROW_COUNT);
+});
+
+test('changes by others during and after a stopped bulk import still arrive', async () => {
+  const server = new MemoryServer(createTestCompany());
+  const [device, phone] = [
+    await openMemoryPhone(server, 'warehouse'),
+    await openMemoryPhone(server, 'manager'),
+  ];
+  const controller = new AbortController();
+  const renameCompany = (name) => phone.client.submitOperation('updateCompany', { name });
+  const onProgress = once(() => renameCompany('During').then(() => controller.abort()));
+  await expect(
+    runUntilSettled(server, startImport(device, LARGE_TEXT, { signal: controller.signal, onProgress })),
+  ).rejects.toThrow();
+
+  const waitForName = (name) =>
+    server.clock.advanceUntil(() => device.view.listRecords('companies')[0].name === name);
+  expect(await waitForName('During')).toBe(true);
+  await renameCompany('After');
+  expect(await waitForName('After')).toBe(true);
 });
 
 test('two people who import one file at once make no duplicates', async () => {

@@ -3,14 +3,16 @@ import { sumBy } from 'es-toolkit';
 import { OperationError, toFailure, type Failure } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import { listFailures } from '@/sync/outbox/outboxItem';
+import { listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { SyncClient } from '@/sync/SyncClient';
 
 import type { PlannedOperation } from './plan/importPlan';
 import type { ImportPlan } from './plan/planImport';
 
-/** The view replays every unconfirmed line after each commit, so an unbounded outbox would cost quadratic time. */
-const MAX_UNCONFIRMED_LINE_COUNT = 1000;
+/** Enough to keep the server busy, and few enough that stopping takes effect soon. */
+const MAX_UNANSWERED_LINE_COUNT = 1000;
+/** Up to this size, receiving the new records through listeners is cheaper than loading the replica again. */
+const MIN_BULK_LINE_COUNT = 500;
 
 type Refusal = Pick<OperationOutcome, 'error' | 'rejectedLines'>;
 
@@ -26,34 +28,43 @@ export interface ImportResult {
   failuresByRowNumber: Map<number, Failure>;
 }
 
-/** Resolves once the replica holds the item's effect, with the part that the server refused. */
-function waitForConfirmation(
+/** Resolves with the first outbox state that satisfies `isReached`. */
+function waitForOutbox(
   client: SyncClient,
-  clientId: string,
   signal: AbortSignal,
-): Promise<Refusal | null> {
+  isReached: (items: readonly OutboxItem[]) => boolean,
+): Promise<readonly OutboxItem[]> {
   return new Promise((resolve, reject) => {
-    let refusal: Refusal | null = null;
-    const unsubscribe = client.subscribeToState(checkItem);
-    signal.addEventListener('abort', checkItem);
-    checkItem();
+    const unsubscribe = client.subscribeToState(checkOutbox);
+    signal.addEventListener('abort', checkOutbox);
+    checkOutbox();
 
-    function checkItem(): void {
-      const item = client.listOutboxItems().find((candidate) => candidate.clientId === clientId);
-      if (!item || signal.aborted) {
-        unsubscribe();
-        signal.removeEventListener('abort', checkItem);
-        resolve(refusal);
-      } else if (!refusal && listFailures(item).length > 0) {
-        refusal = item.result;
-        // The import reports the refusal by row, so it need not stay in the sync list.
-        client.dismissItem(clientId).catch(reject);
-      }
+    function checkOutbox(): void {
+      const items = client.listOutboxItems();
+      if (!signal.aborted && !isReached(items)) return;
+      unsubscribe();
+      signal.removeEventListener('abort', checkOutbox);
+      if (signal.aborted) reject(signal.reason);
+      else resolve(items);
     }
   });
 }
 
-/** Submits `operations` in order and returns the refused lines. */
+/** Waits for the server's answer to an item and returns the part that it refused. */
+async function waitForAnswer(
+  client: SyncClient,
+  clientId: string,
+  signal: AbortSignal,
+): Promise<Refusal | null> {
+  const findItem = (items: readonly OutboxItem[]) => items.find((item) => item.clientId === clientId);
+  const item = findItem(await waitForOutbox(client, signal, (items) => findItem(items)?.result !== null));
+  if (!item || listFailures(item).length === 0) return null;
+  // The import reports the refusal by row, so it need not stay in the sync list.
+  await client.dismissItem(clientId);
+  return item.result;
+}
+
+/** Submits `operations` in order. Resolves with the refused lines once the replica holds the others. */
 async function runOperations(
   client: SyncClient,
   operations: PlannedOperation[],
@@ -61,7 +72,8 @@ async function runOperations(
 ) {
   const countLines = (operation: PlannedOperation) => operation.rowNumbersByLine.length;
   const totalLineCount = sumBy(operations, countLines);
-  const unconfirmed: { operation: PlannedOperation; clientId: string }[] = [];
+  const unansweredOperations = new Map<string, PlannedOperation>();
+  const answeredIds = new Set<string>();
   const failures: { rowNumbers: number[]; failure: Failure }[] = [];
   let submittedLineCount = 0;
   let finishedLineCount = 0;
@@ -77,25 +89,29 @@ async function runOperations(
   }
 
   async function waitForCapacity(maxLineCount: number): Promise<void> {
-    while (submittedLineCount - finishedLineCount > maxLineCount) {
-      const oldest = unconfirmed.shift();
-      if (!oldest) break;
-      const refusal = await waitForConfirmation(client, oldest.clientId, signal);
-      signal.throwIfAborted();
-      finishOperation(oldest.operation, refusal);
+    for (const [clientId, operation] of unansweredOperations) {
+      if (submittedLineCount - finishedLineCount <= maxLineCount) return;
+      finishOperation(operation, await waitForAnswer(client, clientId, signal));
+      unansweredOperations.delete(clientId);
+      answeredIds.add(clientId);
     }
   }
 
-  for (const operation of operations) {
-    await waitForCapacity(MAX_UNCONFIRMED_LINE_COUNT - countLines(operation));
-    signal.throwIfAborted();
-    submittedLineCount += countLines(operation);
-    await client.submitOperation(operation.op, operation.payload).then(
-      ({ clientId }) => unconfirmed.push({ operation, clientId }),
-      (error: unknown) => finishOperation(operation, { error: toFailure(error), rejectedLines: [] }),
-    );
+  async function submitOperations(): Promise<void> {
+    for (const operation of operations) {
+      await waitForCapacity(MAX_UNANSWERED_LINE_COUNT - countLines(operation));
+      signal.throwIfAborted();
+      submittedLineCount += countLines(operation);
+      await client.submitOperation(operation.op, operation.payload).then(
+        ({ clientId }) => unansweredOperations.set(clientId, operation),
+        (error: unknown) => finishOperation(operation, { error: toFailure(error), rejectedLines: [] }),
+      );
+    }
+    await waitForCapacity(0);
   }
-  await waitForCapacity(0);
+
+  await (totalLineCount > MIN_BULK_LINE_COUNT ? client.runBulkChange(submitOperations) : submitOperations());
+  await waitForOutbox(client, signal, (items) => !items.some(({ clientId }) => answeredIds.has(clientId)));
   return failures;
 }
 

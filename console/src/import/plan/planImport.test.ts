@@ -161,6 +161,22 @@ G,Vacuum,Annex,,`,
     expect(rows[1].message).toContain('also names something else');
   });
 
+  test('the server refuses a code that began to open another tool after the preview', () => {
+    const company = createTestCompany();
+    addTool(company, { assetNo: 'A', aliasCodes: ['OLD'] });
+    const lines = [
+      ['B', ['a']],
+      ['old', []],
+    ].map(([assetNo, aliasCodes]) => ({
+      details: { name: 'Saw', assetNo },
+      aliasCodes,
+      custody: {},
+      qrCode: company.createLabelCode(),
+    }));
+    const { rejectedLines } = company.tryOperation('manager', 'importTools', { lines });
+    expect(rejectedLines.map((line) => line.error.code)).toEqual(['code_taken', 'code_taken']);
+  });
+
   test('an area name that two places have is refused', async () => {
     const company = createTestCompany();
     company.addPlace({ id: 'site-crib', type: 'area', name: 'Tool crib', parentPlaceId: 'jobsite' });

@@ -56,14 +56,14 @@ export function FileImport({ file, recordType, onClose }: FileImportProps) {
     isFetching,
     isError,
   } = useParsedFile(file, recordType, { ...parseOptions, locale });
-  // A new object plans again, against the rows that the interrupted run stored.
-  const run = useImportRun(() => setChoices({ ...choices }));
+  const run = useImportRun();
+  const isPreviewing = !run.isRunning && !run.result;
   const plan = useMemo(
     () =>
-      parsedFile?.isRefused === false
+      isPreviewing && parsedFile?.isRefused === false
         ? planImport(view, recordType, parsedFile, { ...choices, locale })
         : null,
-    [choices, locale, parsedFile, recordType, view],
+    [choices, isPreviewing, locale, parsedFile, recordType, view],
   );
   if (run.result)
     return (

@@ -7,8 +7,8 @@ import { toFailure } from '@/domain/operations/errors';
 import { useSyncClient } from '@/hooks/data/useSyncClient';
 import { formatFailure } from '@/lib/formatMessages';
 
-/** Runs one import at a time, and stops it when the page closes. `onInterrupted` follows a stop or a failure. */
-export function useImportRun(onInterrupted: () => void) {
+/** Runs one import at a time, and stops it when the page closes. */
+export function useImportRun() {
   const { t } = useTranslation();
   const client = useSyncClient();
   const controllerRef = useRef<AbortController>(null);
@@ -23,7 +23,6 @@ export function useImportRun(onInterrupted: () => void) {
         onProgress: setStoredFraction,
       });
     },
-    onError: onInterrupted,
     gcTime: 0,
   });
   useEffect(() => () => controllerRef.current?.abort(), []);
