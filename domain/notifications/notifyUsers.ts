@@ -34,10 +34,11 @@ export function notifyUsers(
 ): void {
   const actor = transaction instanceof OperationContext ? transaction.user : null;
   const params = actor ? { actorName: actor.displayName, ...content.params } : content.params;
+  const occurredAt = transaction instanceof OperationContext ? transaction.occurredAt : transaction.now;
   for (const userId of new Set(userIds)) {
     if (userId === actor?.id && !includesActor) continue;
     if (!userId || transaction.getRecord('users', userId)?.status !== 'active') continue;
-    const fields = { ...content, params, userId, read: false, at: transaction.now };
+    const fields = { ...content, params, userId, read: false, occurredAt, at: transaction.now };
     if (getRecordId) transaction.setRecord('notifications', { ...fields, id: getRecordId(userId) });
     else transaction.createRecord('notifications', fields);
   }

@@ -34,6 +34,8 @@ export interface NotificationContent {
 export interface Notification extends BaseRecord, NotificationContent {
   userId: string;
   read: boolean;
+  /** Orders the notifications of one commit, which share `at`. */
+  occurredAt: Timestamp;
   at: Timestamp;
 }
 

@@ -1,4 +1,4 @@
-import { chunk, orderBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { AppText } from '@/components/layout/AppText';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { MAX_MARK_READ_COUNT } from '@/domain/notifications/operations';
+import { sortNotifications } from '@/domain/notifications/sortNotifications';
 import type { Notification } from '@/domain/notifications/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordList } from '@/hooks/data/useRecords';
@@ -24,7 +25,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation();
   const openNotification = useOpenNotification();
   const [markRead] = useOperation('markNotificationsRead');
-  const notifications = orderBy(useRecordList('notifications'), ['at'], ['desc']);
+  const notifications = sortNotifications(useRecordList('notifications'));
   const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
 
   function markAllRead(): void {
