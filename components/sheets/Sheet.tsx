@@ -2,7 +2,15 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } f
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconTile } from '@/components/cards/IconTile';
@@ -52,6 +60,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   // The newest back handler runs first, so subscribing again would put this sheet ahead of one above it.
   const closeSheet = useLatestCallback(onClose);
 
@@ -114,7 +123,8 @@ export function Sheet({
             onClose={onClose}
           >
             {isFullHeight ? (
-              <View style={styles.fill}>
+              // The library sets no height until it has measured itself, and an unbounded list renders every row.
+              <View style={[styles.fill, { maxHeight: windowHeight }]}>
                 {header}
                 {children}
               </View>
