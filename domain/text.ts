@@ -1,17 +1,7 @@
 const NON_ASCII = /[^\x20-\x7e]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
-// One shared collator: `localeCompare` constructs one per call on Hermes.
-const nameCollator = new Intl.Collator('es', { numeric: true, sensitivity: 'base' });
-
-export function compareText(left: string, right: string): number {
-  return nameCollator.compare(left, right);
-}
-
-/** Returns a copy of `values` in the alphabetical order of `getText`. */
-export function sortByText<T>(values: readonly T[], getText: (value: T) => string): T[] {
-  return [...values].sort((left, right) => compareText(getText(left), getText(right)));
-}
+const DIGIT_RUN = /\d+/g;
+const SORTED_DIGIT_COUNT = 10;
 
 /** Returns `text` in lower case, without accents and without the typographic punctuation that iOS types. */
 export function foldText(text: string): string {
@@ -24,6 +14,30 @@ export function foldText(text: string): string {
     .replace(/[“”″]/g, '"')
     .replace(/[–—]/g, '-')
     .toLowerCase();
+}
+
+function padDigits(digits: string): string {
+  return digits.padStart(SORTED_DIGIT_COUNT, '0');
+}
+
+/** Returns a key that sorts "8 ft" before "12 ft". */
+export function toNaturalKey(foldedText: string): string {
+  return foldedText.replace(DIGIT_RUN, padDigits);
+}
+
+/**
+ * Returns a copy of `values` in the alphabetical order of `getText`. The sort is stable. It compares string keys,
+ * because `Intl.Collator` costs a native call per comparison on Hermes.
+ */
+export function sortByText<T>(values: readonly T[], getText: (value: T) => string): T[] {
+  return values
+    .map((value, index) => {
+      // In Spanish, ñ is a letter between n and o.
+      const text = foldText(getText(value).replace(/ñ/gi, 'n~'));
+      return `${toNaturalKey(text)}\t${padDigits(String(index))}`;
+    })
+    .sort()
+    .map((key) => values[Number(key.slice(-SORTED_DIGIT_COUNT))] as T);
 }
 
 export function splitSearchTerms(query: string): string[] {

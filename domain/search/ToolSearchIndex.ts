@@ -3,14 +3,12 @@ import { isEqual, memoize, sortBy } from 'es-toolkit';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { listPlaceChain, listPlaceIdsWithin } from '@/domain/company/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import { foldText, splitSearchTerms } from '@/domain/text';
+import { foldText, splitSearchTerms, toNaturalKey } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';
 
 import { SortedTextIndex, type TextEntry } from './SortedTextIndex';
 
 const SEPARATORS_AND_PADDING = /[\s\-_./#]+|(?<!\d)0+(?=\d)/g;
-const DIGIT_RUN = /\d+/g;
-const SORTED_DIGIT_COUNT = 10;
 
 export interface ToolSearch {
   query: string;
@@ -26,11 +24,6 @@ interface ToolEntry extends TextEntry {
 /** Returns the form that "TL-0417", "tl 417" and "TL0417" share. */
 function toCompactAssetNo(foldedText: string): string {
   return foldedText.replace(SEPARATORS_AND_PADDING, '');
-}
-
-/** Returns a key that sorts "8 ft" before "12 ft" without a collator, which is too slow for 50,000 names. */
-export function toNaturalKey(foldedText: string): string {
-  return foldedText.replace(DIGIT_RUN, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0'));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { compareText } from '@/domain/text';
+import { sortByText } from '@/domain/text';
 
 import type { CellValue, Column } from './columns';
 
@@ -9,7 +9,7 @@ function getTextRanks(column: object, values: readonly CellValue[]): Map<string,
   const knownRanks = textRanksByColumn.get(column) ?? new Map<string, number>();
   const newTexts = new Set(values.filter((value) => typeof value === 'string' && !knownRanks.has(value)));
   if (newTexts.size === 0) return knownRanks;
-  const sortedTexts = [...knownRanks.keys(), ...(newTexts as Set<string>)].sort(compareText);
+  const sortedTexts = sortByText([...knownRanks.keys(), ...(newTexts as Set<string>)], (text) => text);
   const ranks = new Map(sortedTexts.map((text, rank) => [text, rank]));
   textRanksByColumn.set(column, ranks);
   return ranks;
