@@ -1,15 +1,15 @@
-import { useDeferredValue, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
+import { memoizeSelector } from '@/domain/records/memoizeSelector';
+import type { RecordSource } from '@/domain/records/RecordStore';
 import { useRecordView } from '@/hooks/data/useRecords';
-import type { RecordView } from '@/sync/view/OptimisticView';
 
 /**
- * Derives a value from the view at low priority, for results too large to compare in depth. `selectValue` must
- * keep its identity between renders.
+ * Derives a value that is too large to compare in depth. `selectValue` runs again only when a collection that it
+ * read changes, and must keep its identity between renders.
  */
-export function useViewValue<Value>(selectValue: (view: RecordView) => Value): Value {
+export function useViewValue<Value>(selectValue: (view: RecordSource) => Value): Value {
   const view = useRecordView();
-  const revision = useDeferredValue(useSyncExternalStore(view.subscribeToChanges, () => view.revision));
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- The view is mutable; `revision` marks its changes.
-  return useMemo(() => selectValue(view), [selectValue, view, revision]);
+  const selectMemoizedValue = useMemo(() => memoizeSelector(selectValue), [selectValue]);
+  return useSyncExternalStore(view.subscribeToChanges, () => selectMemoizedValue(view));
 }

@@ -7,11 +7,11 @@ import { colors } from '@/components/theme/tokens';
 import { EmptyState, type EmptyStateProps } from '@/console/src/components/EmptyState';
 import { downloadFile } from '@/console/src/export/downloadFile';
 import { formatTableCsv } from '@/console/src/export/formatCsv';
-import { createTextFilter } from '@/domain/text';
 
 import type { Column } from './columns';
 import type { RowBehavior } from './DataRow';
 import { sortRows } from './sortRows';
+import { useRowSearch } from './useRowSearch';
 import { VirtualTable, type SortOrder } from './VirtualTable';
 
 const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
@@ -49,19 +49,11 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const deferredQuery = useDeferredValue(query);
   const visibleColumns = useMemo(() => columns.filter((column) => !column.isHidden), [columns]);
-  const filterRows = useMemo(() => {
-    const { columnIndex, isDescending } = sortOrder;
-    const [sortColumn, tieColumn] = [visibleColumns[columnIndex], visibleColumns[columnIndex === 0 ? 1 : 0]];
-    const sortedRows =
-      sortColumn && tieColumn ? sortRows(sortRows(rows, tieColumn), sortColumn, isDescending) : rows;
-    return createTextFilter(sortedRows, (row) =>
-      columns
-        .map((column) => column.getValue(row))
-        .filter((value) => typeof value === 'string')
-        .join(' '),
-    );
-  }, [rows, columns, visibleColumns, sortOrder]);
-  const matchingRows = useMemo(() => filterRows(deferredQuery), [filterRows, deferredQuery]);
+  const sortedRows = useMemo(() => {
+    const sortColumn = visibleColumns[sortOrder.columnIndex];
+    return sortColumn ? sortRows(rows, sortColumn, sortOrder.isDescending) : rows;
+  }, [rows, visibleColumns, sortOrder]);
+  const matchingRows = useRowSearch(sortedRows, columns, deferredQuery);
   const noMatchesState = {
     icon: SearchX,
     title: t('common.noMatches'),

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/cards/Avatar';
 import { ListCard } from '@/components/cards/ListCard';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
-import type { ToolGroup } from './toolGroups';
+import { countGroupTools, type ToolGroup } from './toolGroups';
 
-export function ToolGroupCard({ group: { name, detail, icon, toolCount, target } }: { group: ToolGroup }) {
+export function ToolGroupCard({ group }: { group: ToolGroup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { name, detail, icon, target } = group;
+  const toolCount = useRecordSelector((view) => countGroupTools(view, group));
   return (
     <ListCard
       title={name}

@@ -16,21 +16,27 @@ import type { RouteTarget } from '@/screens/routes';
 /** A person, place or kit as a row that opens its tools. */
 export interface ToolGroup {
   id: string;
+  type: 'person' | 'place' | 'kit';
   name: string;
   detail: string;
   /** Null for a person, who gets an avatar. */
   icon: Icon | null;
-  toolCount: number;
   target: RouteTarget;
+}
+
+/** The count is not a field of the group, so that a transfer renders only the cards whose count changed. */
+export function countGroupTools(source: RecordSource, { id, type }: ToolGroup): number {
+  if (type === 'place') return countToolsAtPlace(source, id);
+  return source.countRecords('tools', type === 'kit' ? 'kitId' : 'holderUserId', id);
 }
 
 function toPersonGroup(source: RecordSource, t: TFunction, user: User): ToolGroup {
   return {
     id: user.id,
+    type: 'person',
     name: user.displayName,
     detail: user.status === 'disabled' ? t('tools.formerMember') : t(`roles.${user.role}`),
     icon: null,
-    toolCount: source.countRecords('tools', 'holderUserId', user.id),
     target: ['ToolList', { holderUserId: user.id }],
   };
 }
@@ -38,12 +44,12 @@ function toPersonGroup(source: RecordSource, t: TFunction, user: User): ToolGrou
 function toPlaceGroups(source: RecordSource, t: TFunction, places: readonly Place[]): ToolGroup[] {
   return sortByText(places, (place) => place.name).map(({ id, name, type, responsibleUserId }) => ({
     id,
+    type: 'place',
     name,
     detail: [t(`placeTypes.${type}`), source.getRecord('users', responsibleUserId)?.displayName]
       .filter(Boolean)
       .join(' · '),
     icon: PLACE_ICONS[type],
-    toolCount: countToolsAtPlace(source, id),
     target: ['ToolList', { placeId: id }],
   }));
 }
@@ -64,10 +70,10 @@ function listPlaces(source: RecordSource, t: TFunction): ToolGroup[] {
 function listKits(source: RecordSource): ToolGroup[] {
   return sortByText(source.listRecords('kits'), (kit) => kit.name).map(({ id, name }) => ({
     id,
+    type: 'kit',
     name,
     detail: listKitLocationNames(source, id).join(' · '),
     icon: BriefcaseBusiness,
-    toolCount: source.countRecords('tools', 'kitId', id),
     target: ['Kit', { kitId: id }],
   }));
 }
@@ -91,5 +97,5 @@ export function listRelatedGroups(
   return [
     ...(responsibleUser ? [toPersonGroup(source, t, responsibleUser)] : []),
     ...toPlaceGroups(source, t, places),
-  ].filter((group) => group.toolCount > 0);
+  ].filter((group) => countGroupTools(source, group) > 0);
 }

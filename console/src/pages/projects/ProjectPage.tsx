@@ -1,5 +1,6 @@
 import { Button, Paper, SimpleGrid } from '@mantine/core';
 import { ImageUp, Pencil, Trash2 } from 'lucide-react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useParams } from 'react-router';
 
@@ -17,6 +18,9 @@ import { ProjectDialog } from './ProjectDialog';
 import { SheetCard } from './SheetCard';
 import { SheetDialog } from './SheetDialog';
 
+/** Each card downloads its full-size image, and a plan set can have hundreds of sheets. */
+const COLLAPSED_SHEET_COUNT = 24;
+
 export function ProjectPage() {
   const { t } = useTranslation();
   const { projectId = '' } = useParams();
@@ -25,7 +29,9 @@ export function ProjectPage() {
   const sheets = useRecordQuery('planSheets', 'projectId', projectId);
   const [deletePlanSheet] = useOperation('deletePlanSheet');
   const [dialog, openDialog] = useDialog();
+  const [maxSheetCount, setMaxSheetCount] = useState(COLLAPSED_SHEET_COUNT);
   if (!project) return <Navigate to="/projects" replace />;
+  const shownSheets = sortByText(sheets, (sheet) => sheet.title).slice(0, maxSheetCount);
 
   const editSheet = (sheet?: PlanSheet) =>
     openDialog((props) => <SheetDialog projectId={projectId} sheet={sheet} {...props} />);
@@ -67,7 +73,7 @@ export function ProjectPage() {
         </Paper>
       )}
       <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }}>
-        {sortByText(sheets, (sheet) => sheet.title).map((sheet) => (
+        {shownSheets.map((sheet) => (
           <SheetCard
             key={sheet.id}
             sheet={sheet}
@@ -83,6 +89,11 @@ export function ProjectPage() {
           />
         ))}
       </SimpleGrid>
+      {shownSheets.length < sheets.length && (
+        <Button variant="default" mx="auto" flex="none" onClick={() => setMaxSheetCount(Infinity)}>
+          {t('common.seeAll')} · {sheets.length}
+        </Button>
+      )}
       {dialog}
     </Page>
   );

@@ -1,4 +1,5 @@
 import { Group } from '@mantine/core';
+import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { TriangleAlert } from 'lucide-react';
 
@@ -8,16 +9,18 @@ import type { Column } from '@/console/src/tables/columns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { getPlaceLabel } from '@/domain/company/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import type { Tool } from '@/domain/tools/types';
+import type { Tool, ToolStatus } from '@/domain/tools/types';
 
 export function defineToolColumns(t: TFunction, view: RecordSource) {
+  // Sorting and searching read every row, and `t` is the slowest part of one.
+  const getStatusLabel = memoize((status: ToolStatus) => t(`toolStatuses.${status}`));
   return {
     assetNo: { header: t('console.fields.assetNo'), getValue: (tool) => tool.assetNo, width: 150 },
     name: { header: t('console.fields.name'), getValue: (tool) => tool.name, width: 200, isWrapped: true },
     category: { header: t('console.fields.category'), getValue: (tool) => tool.category, width: 110 },
     status: {
       header: t('console.fields.status'),
-      getValue: (tool) => t(`toolStatuses.${tool.status}`),
+      getValue: (tool) => getStatusLabel(tool.status),
       renderCell: ({ status, isDamaged }) => (
         <Group gap={4} wrap="nowrap">
           <ToolStatusPill status={status} />
