@@ -20,6 +20,7 @@ export function createDevControls(store: InterfaceStore) {
 
   return {
     services: devServices,
+    navigation: navigationRef,
     radio: simulatedRadio,
     nfc: simulatedNfcClient,
     signalSwitch,

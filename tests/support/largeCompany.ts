@@ -14,15 +14,9 @@ const MODELS_BY_CATEGORY = {
   Site: ['step ladder', 'tower light', 'generator', 'vacuum'],
 };
 
-/** Returns a test company of a realistic shape. The users `crew` and `foreman` each hold 12 of its tools. */
-export function createLargeCompany({
-  seed,
-  toolCount,
-  userCount = Math.ceil(toolCount / 50),
-  ...companyOptions
-}) {
+/** Adds people, places and tools in realistic proportions. The users `crew` and `foreman` each get 12 tools. */
+export function addLargeCatalog(company, { seed, toolCount, userCount = Math.ceil(toolCount / 50) }) {
   const random = createRandom(seed);
-  const company = createTestCompany(companyOptions);
   const users = times(userCount, (index) =>
     company.addUser({
       id: random.createUuid(),
@@ -57,5 +51,11 @@ export function createLargeCompany({
       ...pickCustody(toolIndex),
     });
   }
+  return { users, places };
+}
+
+export function createLargeCompany({ seed, toolCount, userCount, ...companyOptions }) {
+  const company = createTestCompany(companyOptions);
+  addLargeCatalog(company, { seed, toolCount, userCount });
   return company;
 }

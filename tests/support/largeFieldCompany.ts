@@ -27,10 +27,12 @@ const MATERIALS = [
 ];
 const FIRST_NAMES = ['Alex', 'Ángel', 'Casey', 'Dana', 'José', 'Lucía', 'Morgan', 'Sam'];
 
-/** At `scale` 1: 1,000 items in 2,000 bins, 100 people with 4 cards each, and 100 pins on one sheet. */
-export function createLargeFieldCompany({ seed, scale }) {
+/**
+ * At `scale` 1: 1,000 items in 2,000 bins, 100 people with 4 cards each, and 100 pins on one sheet. The people
+ * are new, unless `users` lists existing users of `company`.
+ */
+export function createLargeFieldCompany({ seed, scale, company = createTestCompany(), users = [] }) {
   const random = createRandom(seed);
-  const company = createTestCompany();
   const pickDate = () => toCalendarDate(company.now + random.getInteger(-30, 700) * DAY_MS);
   for (const index of range(1000 * scale)) {
     const name = `${random.pickOne(MATERIALS)} ${random.getInteger(1, 999)} ${random.pickOne(['black', 'red', 'steel'])}`;
@@ -58,7 +60,7 @@ export function createLargeFieldCompany({ seed, scale }) {
   const sheetId = addPlanSheet(company).id;
   for (const index of range(100 * scale)) {
     const displayName = `${random.pickOne(FIRST_NAMES)} Worker ${random.getInteger(1, 9999)}`;
-    const { id } = company.addUser({ id: random.createUuid(), displayName, role: 'crew' });
+    const { id } = users[index] ?? company.addUser({ id: random.createUuid(), displayName, role: 'crew' });
     addTask(company, {
       sheetId,
       x: random.getFraction(),
