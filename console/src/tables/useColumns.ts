@@ -7,6 +7,7 @@ import { useRecordView } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
 
+/** A column may look up names in `view`. Any other value belongs in the row, or its changes are not shown. */
 export type ColumnFactory<Row> = (t: TFunction, view: RecordSource) => Column<Row>[];
 
 export function useColumns<Row>(createColumns: ColumnFactory<Row>): Column<Row>[] {

@@ -16,12 +16,13 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 
 import { ProjectDialog } from './ProjectDialog';
 
-type ProjectRow = Project & { sheets: readonly PlanSheet[] };
+type ProjectRow = Project & { sheets: readonly PlanSheet[]; openTaskCount: number };
 
 function listProjectRows(view: RecordSource): ProjectRow[] {
-  return view
-    .listRecords('projects')
-    .map((project) => ({ ...project, sheets: view.queryRecords('planSheets', 'projectId', project.id) }));
+  return view.listRecords('projects').map((project) => {
+    const sheets = view.queryRecords('planSheets', 'projectId', project.id);
+    return { ...project, sheets, openTaskCount: sumBy(sheets, (sheet) => countOpenTasks(view, sheet.id)) };
+  });
 }
 
 const createColumns: ColumnFactory<ProjectRow> = (t, view) => [
@@ -34,7 +35,7 @@ const createColumns: ColumnFactory<ProjectRow> = (t, view) => [
   { header: t('console.projects.sheets'), getValue: (project) => project.sheets.length, isNumeric: true },
   {
     header: t('console.projects.openTasks'),
-    getValue: ({ sheets }) => sumBy(sheets, (sheet) => countOpenTasks(view, sheet.id)),
+    getValue: (project) => project.openTaskCount,
     isNumeric: true,
     width: 160,
   },
