@@ -34,6 +34,6 @@ export function QrLabel({ text, title, subtitle, size = 220 }: QrLabelProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { alignItems: 'center', gap: spacing.xs },
-  quietZone: { padding: spacing.gutter, backgroundColor: colors.card },
+  label: { gap: spacing.xs },
+  quietZone: { alignSelf: 'center', padding: spacing.gutter, backgroundColor: colors.card },
 });

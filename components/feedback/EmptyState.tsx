@@ -20,11 +20,11 @@ export function EmptyState({ icon, tone, title, message, children }: PropsWithCh
   return (
     <Column gap="sm" style={styles.state}>
       <IconTile icon={icon} tone={tone} size={60} />
-      <AppText variant="title" isCentered>
+      <AppText variant="title" isCentered style={styles.text}>
         {title}
       </AppText>
       {!!message && (
-        <AppText color={colors.secondaryText} isCentered>
+        <AppText color={colors.secondaryText} isCentered style={styles.text}>
           {message}
         </AppText>
       )}
@@ -35,5 +35,6 @@ export function EmptyState({ icon, tone, title, message, children }: PropsWithCh
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+  text: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

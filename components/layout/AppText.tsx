@@ -36,6 +36,6 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  base: { color: colors.text, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  base: { color: colors.text, flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });
