@@ -5,6 +5,7 @@ import { DAY_MS } from '@/domain/time';
 import type { BaseRecord, CollectionName, RecordTypes, Timestamp } from './types';
 
 export const HISTORY_RETENTION_MS = 30 * DAY_MS;
+const SEEN_EVENT_RETENTION_MS = 90 * DAY_MS;
 const QUEUED_EMAIL_RETENTION_MS = 7 * DAY_MS;
 
 /** The document field that Firestore's TTL policies read. It is not part of a record. */
@@ -37,6 +38,7 @@ export function getReplicaExpiresAt(collection: CollectionName, record: BaseReco
 /** The server keeps all other records. A TTL deletion leaves no tombstone, so replicas must expire it too. */
 const DELETION_TIME_GETTERS: { [C in CollectionName]?: (record: RecordTypes[C]) => Timestamp } = {
   invites: (invite) => getReplicaExpiresAt('invites', invite),
+  seenEvents: (event) => event.at + SEEN_EVENT_RETENTION_MS,
   queuedEmails: (email) => email.at + QUEUED_EMAIL_RETENTION_MS,
 };
 
