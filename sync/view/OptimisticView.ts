@@ -4,6 +4,7 @@ import { applyOperation, parseOperation, type OperationEffect } from '@/domain/o
 import type { SequenceState, Session } from '@/domain/operations/protocol';
 import { isSilentOperation } from '@/domain/operations/registry';
 import type { Operation } from '@/domain/operations/types';
+import { ReadLog } from '@/domain/records/ReadLog';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import { RecordStore, type RecordSource } from '@/domain/records/RecordStore';
 import { formatRecordKey } from '@/domain/records/types';
@@ -19,8 +20,6 @@ import { Emitter } from '@/sync/Emitter';
 import { needsReplay, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { Unsubscribe } from '@/sync/ports';
 import type { Replica } from '@/sync/replica/Replica';
-
-import { ReadLog } from './ReadLog';
 
 export interface RecordChange {
   collection: CollectionName;

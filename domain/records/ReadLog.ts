@@ -1,4 +1,4 @@
-import type { CollectionName, QueryField, RecordReader } from '@/domain/records/types';
+import type { CollectionName, QueryField, RecordReader } from './types';
 
 /** Records the reads of a handler. A handler is pure, so its effect holds for as long as those reads do. */
 export class ReadLog {
