@@ -109,7 +109,8 @@ export function planItems({ t, source, places }: PlanContext, rows: readonly Ite
     if (isNewBin && row.quantity === null) notes.push({ code: 'noQuantity' });
     if (isNewBin && itemBins.length > 0) notes.push({ code: 'additionalBin' });
     if (row.quantity !== null && row.quantity !== balance) notes.push({ code: 'balanceKept' });
-    if (Object.keys(pickChangedFields(row, details, ['minQty', 'reorderQty'])).length > 0)
+    const ignoredChanges = pickChangedFields(row, details, ['minQty', 'reorderQty']);
+    if (Object.keys(ignoredChanges).length > 0)
       notes.push({ code: 'minimumFromFirstRow', params: { firstRowNumber } });
     if (action !== 'unchanged') draft.rowNumbers.push(row.rowNumber);
     return { action, identifier: details.sku, detail: `${balance} ${details.unit} · ${place.label}`, notes };
