@@ -33,14 +33,14 @@ test(
   async () => {
     const directory = await mkdtemp(path.join(tmpdir(), 'toolmuster-functions-'));
     onTestFinished(() => rm(directory, { recursive: true }));
-    for (const name of ['package.json', 'dist'])
+    for (const name of ['package.json', 'package-lock.json', 'dist'])
       await cp(`functions/${name}`, path.join(directory, name), { recursive: true });
     const options = {
       cwd: directory,
       env: { GCLOUD_PROJECT: 'demo-toolmuster', METADATA_SERVER_DETECTION: 'none' },
     };
 
-    await execa('npm', ['install', '--ignore-scripts', '--prefer-offline'], options);
+    await execa('npm', ['ci', '--ignore-scripts', '--prefer-offline', '--loglevel=error'], options);
     const { stdout } = await execa('node', ['--print', 'Object.keys(require("./")).join(" ")'], options);
 
     expect(stdout.split(' ')).toEqual(
