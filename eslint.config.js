@@ -16,7 +16,15 @@ const ALLOWED_IMPORTS = {
   screens: ['domain', 'sync', 'lib', 'services', 'redux', 'hooks', 'components', 'assets'],
   app: ['domain', 'sync', 'lib', 'services', 'redux', 'hooks', 'components', 'screens'],
   functions: ['domain', 'locales', 'lib/format', 'lib/settings'],
-  console: ['domain', 'sync', 'lib', 'locales', 'services', 'hooks/data', 'components/theme'],
+  console: [
+    'domain',
+    'sync',
+    'lib',
+    'locales',
+    'services',
+    'hooks/(data|interface|session)',
+    'components/theme',
+  ],
   scripts: ['domain', 'locales', 'lib/settings', 'components/theme', 'config'],
 };
 
@@ -101,7 +109,7 @@ module.exports = defineConfig([
   restrictImports('domain', [UI_AND_FIREBASE_PACKAGES]),
   restrictImports('sync', [UI_AND_FIREBASE_PACKAGES]),
   restrictImports('console', [NATIVE_PACKAGES]),
-  restrictImports('hooks', [NATIVE_PACKAGES], 'hooks/data/**/*.{ts,tsx}'),
+  restrictImports('hooks', [NATIVE_PACKAGES], 'hooks/{data,interface,session}/**/*.{ts,tsx}'),
   restrictImports('app', [], 'index.ts'),
   {
     ignores: ['console/**', 'functions/**', 'tests/**', 'scripts/**', ...TEST_FILES],

@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Clients only read. Every write is an operation that a Cloud Function checks and commits.
-// These rules implement the table in domain/records/visibility.ts; tests/rules compares the two.
+// These rules implement the table in domain/registry/visibility.ts; tests/rules compares the two.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /companies/{companyId} {

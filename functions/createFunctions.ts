@@ -1,7 +1,7 @@
 import { createAuthFunctions } from './auth';
 import { createCustodyFunctions } from './custody';
+import { createDeliveryFunctions } from './delivery';
 import { createDemoFunctions } from './demo';
-import { createEmailFunctions } from './email';
 import { createMediaFunctions } from './media';
 import { createServerContext, type ServerServices } from './serverContext';
 import { createSyncFunctions } from './sync';
@@ -12,8 +12,8 @@ export function createFunctions(services: ServerServices) {
   return {
     ...createAuthFunctions(context),
     ...createCustodyFunctions(context),
+    ...createDeliveryFunctions(context),
     ...createDemoFunctions(context),
-    ...createEmailFunctions(context),
     ...createMediaFunctions(context),
     ...createSyncFunctions(context),
   };

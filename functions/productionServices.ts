@@ -6,8 +6,8 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 
 import { requireSetting } from '@/lib/settings';
 
-import { createHttpCodeSender } from './auth/CodeSender';
-import { createSmtpEmailSender } from './email/EmailSender';
+import { createHttpCodeSender } from './delivery/CodeSender';
+import { createSmtpEmailSender } from './delivery/EmailSender';
 import type { ServerServices } from './serverContext';
 
 const linkHost = defineString('LINK_HOST');

@@ -2,11 +2,11 @@ import { delay } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { CodeSender } from './auth/CodeSender';
 import { Committer } from './commit/Committer';
 import { createFirestoreDatabase } from './commit/firestoreDatabase';
 import type { RecordDatabase } from './commit/RecordDatabase';
-import type { EmailSender } from './email/EmailSender';
+import type { CodeSender } from './delivery/CodeSender';
+import type { EmailSender } from './delivery/EmailSender';
 
 export interface ServerSettings {
   /** The host of label, invite and record links. */

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import type { AppServices } from '@/services/AppServices';
 
-import { useRequiredContext } from './data/useRequiredContext';
+import { useRequiredContext } from './interface/useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

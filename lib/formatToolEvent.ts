@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import type { ToolEvent } from '@/domain/tools/types';
 

@@ -1,7 +1,7 @@
 import { flattenObject } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { OPERATIONS } from '@/domain/operations/registry';
+import { OPERATIONS } from '@/domain/registry/operations';
 
 import { en } from './en';
 import { es } from './es';

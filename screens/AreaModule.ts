@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { Icon } from '@/components/theme/icons';
-import type { Role } from '@/domain/people/types';
+import type { Role } from '@/domain/roles';
 
 import type { RouteName, RouteTarget, ScreenProps } from './routes';
 

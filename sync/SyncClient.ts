@@ -2,8 +2,8 @@ import { isEqual } from 'es-toolkit';
 
 import type { Failure } from '@/domain/operations/errors';
 import type { AccessState, Session } from '@/domain/operations/protocol';
-import type { OperationName, OperationPayload } from '@/domain/operations/registry';
 import type { PhotoSource } from '@/domain/photos/photos';
+import type { OperationName, OperationPayload } from '@/domain/registry/operations';
 
 import { Emitter } from './Emitter';
 import { LocalState } from './LocalState';

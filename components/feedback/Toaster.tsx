@@ -9,7 +9,7 @@ import { Row } from '@/components/layout/Stack';
 import { TONE_ICONS } from '@/components/theme/icons';
 import { radii, sizes, spacing, tones } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
-import { ToasterContext, type ToastMessage } from '@/hooks/data/useToaster';
+import { ToasterContext, type ToastMessage } from '@/hooks/interface/useToaster';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { colors } from '@/components/theme/tokens';
 import { toCalendarDate, toLocalNoon } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/domain/records/types';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 import { useLocale } from '@/hooks/useLocale';
 import { formatCalendarDate } from '@/lib/formatTime';
 

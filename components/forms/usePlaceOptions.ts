@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PLACE_ICONS } from '@/components/theme/icons';
-import { getPlaceLabel, getRootPlace } from '@/domain/company/placeTree';
-import type { PlaceType } from '@/domain/company/types';
+import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
+import type { PlaceType } from '@/domain/places/types';
 import { sortByText } from '@/domain/text';
 import { useRecordList, useRecordView } from '@/hooks/data/useRecords';
 

@@ -10,7 +10,7 @@ import { trimCode } from '@/domain/codes/normalizeCode';
 import { getHandoverError } from '@/domain/custody/decideHandover';
 import { listHandoverToolIds, parseHandoverCode, type Handover } from '@/domain/custody/handoverCode';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
 import { playFeedback } from '@/services/feedback/playFeedback';
 import { getCodeIndex } from '@/sync/view/codeIndexCache';

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 
 /** What the user's role can do with a code that matches nothing. `onClose` runs before another screen opens. */
 export function UnregisteredCodeActions({ scannedCode, onClose }: { scannedCode: string; onClose(): void }) {

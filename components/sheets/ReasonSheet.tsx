@@ -7,7 +7,7 @@ import { ChoiceGroup } from '@/components/forms/Choice';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormTextField } from '@/components/forms/TextField';
 import { useCompany } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatReason } from '@/lib/formatMessages';
 
 import { Sheet, type SheetProps } from './Sheet';

@@ -12,7 +12,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import type { PlaceType } from '@/domain/company/types';
+import type { PlaceType } from '@/domain/places/types';
 import type { ToolStatus } from '@/domain/tools/types';
 
 import type { Tone } from './tokens';

@@ -6,7 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { createHashRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 
-import { ToasterContext } from '@/hooks/data/useToaster';
+import { ToasterContext } from '@/hooks/interface/useToaster';
 import { queryClient } from '@/lib/queryClient';
 
 import type { ConsoleServices } from './browserServices';

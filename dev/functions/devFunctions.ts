@@ -6,7 +6,7 @@ import { listSampleLabels } from '@/domain/demo/sampleLabels';
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
 import { createSignInResponse } from '@/functions/auth/signIn';
-import { defineCallable } from '@/functions/callables';
+import { defineCallable } from '@/functions/callables/defineCallable';
 import { readRecord } from '@/functions/commit/readRecord';
 import { buildSampleCompany } from '@/functions/demo/sample';
 import type { ServerContext } from '@/functions/serverContext';

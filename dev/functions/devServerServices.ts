@@ -5,7 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { DEV_LINK_HOST, DEV_PROJECT_ID, getPorts, LOOPBACK_HOST } from '@/dev/config';
-import { createSmtpEmailSender } from '@/functions/email/EmailSender';
+import { createSmtpEmailSender } from '@/functions/delivery/EmailSender';
 import type { ServerServices, ServerSettings } from '@/functions/serverContext';
 
 import { createFakeCodeSender } from './fakeCodeSender';

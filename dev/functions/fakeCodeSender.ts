@@ -1,5 +1,5 @@
-import type { CodeSender } from '@/functions/auth/CodeSender';
-import type { EmailSender } from '@/functions/email/EmailSender';
+import type { CodeSender } from '@/functions/delivery/CodeSender';
+import type { EmailSender } from '@/functions/delivery/EmailSender';
 
 /** Returns the address under which the local mailbox shows the SMS to `phone`. */
 export function getSmsMailboxAddress(phone: string): string {

@@ -6,9 +6,9 @@ import { DEV_COMPANY_ID } from '@/dev/config';
 import { clients, simulatedRadio } from '@/dev/services/devServices';
 import type { SimulatedBeacon } from '@/dev/services/SimulatedRadio';
 import { listExpectedTools } from '@/domain/counts/tally';
-import { getCollectionPath } from '@/domain/records/paths';
 import { RecordStore } from '@/domain/records/RecordStore';
 import type { BaseRecord } from '@/domain/records/types';
+import { getCollectionPath } from '@/domain/registry/paths';
 import type { Tool } from '@/domain/tools/types';
 import { useAppSelector } from '@/hooks/useInterfaceStore';
 

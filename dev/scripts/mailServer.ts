@@ -6,7 +6,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 import { LOOPBACK_HOST, type Ports } from '@/dev/config';
-import type { EmailMessage } from '@/functions/email/EmailSender';
+import type { EmailMessage } from '@/functions/delivery/EmailSender';
 
 const MAX_MESSAGE_COUNT = 2000;
 

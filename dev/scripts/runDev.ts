@@ -2,7 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DEV_BASE_PORT, getPorts, getTestLoginEmail, LOOPBACK_HOST, type Ports } from '@/dev/config';
-import { ROLES } from '@/domain/people/types';
+import { ROLES } from '@/domain/roles';
 
 import { runWithBackend } from './backend';
 import {

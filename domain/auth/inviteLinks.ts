@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Role } from '@/domain/people/types';
+import type { Role } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 const INVITE_PATH = /\/invite\/([\w-]+)\/([\w-]+)/;

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { joinCodeSchema } from '@/domain/company/joinCodes';
 import type { Session } from '@/domain/operations/protocol';
 import { addressSchema, emailSchema } from '@/domain/people/addresses';
-import { LOCALES, ROLES } from '@/domain/people/types';
+import { LOCALES } from '@/domain/people/types';
+import { ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
 
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -1,8 +1,8 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
 import type { User } from '@/domain/people/types';
-import { canWorkOnTasks } from '@/domain/projects/taskRules';
 import type { CalendarDate } from '@/domain/records/types';
+import { canWorkOnTasks } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 
 import { dropSupersededCards, getCertificationStatus } from './certificationStatus';

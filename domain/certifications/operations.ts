@@ -5,9 +5,9 @@ import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyU
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { ROLES } from '@/domain/people/types';
 import { createPendingPhotos } from '@/domain/photos/photos';
 import { createReasonSchema } from '@/domain/reasons';
+import { ROLES } from '@/domain/roles';
 import { createOptionalTextSchema, idSchema, nameSchema } from '@/domain/schemas';
 
 import { CARD_REJECT_REASON_CODES, type Certification, type CertificationNotificationKind } from './types';

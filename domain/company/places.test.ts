@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
-
-import { MAX_PLACE_DEPTH } from './placeTree';
 
 function updatePlace(company, placeId, changes) {
   return company.tryOperation('manager', 'updatePlace', {

@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
-import { canHoldTools } from '@/domain/custody/custodyChecks';
 import { getReceiverUserId } from '@/domain/custody/destinations';
 import type { RecordTransaction } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { getRootPlace, listPlaceChain, listPlaceIdsWithin, MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
+import { PLACE_TYPES, type Place, type PlaceType } from '@/domain/places/types';
 import type { RecordKey } from '@/domain/records/types';
+import { canHoldTools } from '@/domain/roles';
 import { idSchema, nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
-
-import { getRootPlace, listPlaceChain, listPlaceIdsWithin, MAX_PLACE_DEPTH } from './placeTree';
-import { PLACE_TYPES, type Place, type PlaceType } from './types';
 
 export function canHaveResponsibleUser(type: PlaceType): boolean {
   return type === 'van' || type === 'jobsite';

@@ -1,15 +1,13 @@
 import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
-import { bleOperations } from '@/domain/ble/operations';
 import { bleTagIdSchema } from '@/domain/ble/toolTags';
-import { getPlaceLabel, getRootPlace } from '@/domain/company/placeTree';
-import { nfcOperations } from '@/domain/nfc/operations';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { FIELD_ROLES } from '@/domain/people/roles';
+import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
+import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { getSeenAtPlaceChanges } from '@/domain/tools/toolRecords';
 
@@ -107,4 +105,4 @@ const applyCountPage = defineOperation({
   },
 });
 
-export const countOperations = { ...bleOperations, ...nfcOperations, submitCount, applyCountPage };
+export const countOperations = { submitCount, applyCountPage };

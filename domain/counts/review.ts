@@ -1,10 +1,10 @@
+import { getFoundReportError, getMissingReportError } from '@/domain/condition/reportChecks';
 import { getResponsibleUserId, getTransferError, getUnusableToolError } from '@/domain/custody/custodyChecks';
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import type { Destination } from '@/domain/custody/types';
-import { hasRole } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
-import { getFoundReportError, getMissingReportError } from '@/domain/tools/reportChecks';
+import { hasRole } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
 
 import { listTools, type Tally } from './tally';

@@ -1,7 +1,7 @@
 import { partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { findToolByBleTag } from '@/domain/ble/toolTags';
-import { listPlaceIdsWithin } from '@/domain/company/placeTree';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 

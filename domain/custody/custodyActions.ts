@@ -1,7 +1,7 @@
-import { getRootPlace } from '@/domain/company/placeTree';
-import { hasRole } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
+import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { hasRole } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
 
 import {

@@ -1,8 +1,8 @@
-import { getRootPlace } from '@/domain/company/placeTree';
 import type { ErrorCode } from '@/domain/operations/errors';
-import { FIELD_ROLES, hasRole } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
+import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { canHoldTools, hasRole } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
 
 import type { DeferredDecision, Destination, LineAddress, TransferLine } from './types';
@@ -19,10 +19,6 @@ export function canMoveTool(reader: RecordReader, user: User, tool: Tool): boole
     hasRole(user, 'foreman', 'warehouse') ||
     (hasRole(user, 'crew') && getResponsibleUserId(reader, tool) === user.id)
   );
-}
-
-export function canHoldTools(user: User | undefined): boolean {
-  return user?.status === 'active' && hasRole(user, ...FIELD_ROLES);
 }
 
 export function getUnusableToolError(tool: Tool): ErrorCode | null {

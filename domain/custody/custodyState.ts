@@ -6,6 +6,7 @@ import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import type { RecordFields, RecordKey, RecordReader } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
+import { getCustodyStamp } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
 import { getToolLocationName } from './destinations';
@@ -32,14 +33,6 @@ export function toToolLine(tool: Tool): ToolLine {
 
 export function listToolLineReads(lines: readonly ToolLine[]): RecordKey[] {
   return lines.map((line) => ({ collection: 'tools', id: line.toolId }));
-}
-
-export function getCustodyStamp(context: OperationContext) {
-  return {
-    custodyOperationId: context.clientId,
-    custodyChangedByUserId: context.user.id,
-    custodyChangedAt: context.occurredAt,
-  };
 }
 
 /** Every change of a tool's status, holder or expected place goes through this function. */

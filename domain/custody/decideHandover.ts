@@ -9,9 +9,9 @@ import {
 } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
-import { FIELD_ROLES } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
+import { FIELD_ROLES } from '@/domain/roles';
 import { createIdListSchema } from '@/domain/schemas';
 
 import { isReceiver, listWaitingDecisions } from './custodyChecks';

@@ -9,9 +9,9 @@ import {
 } from '@/domain/operations/defineOperation';
 import type { ErrorCode } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
-import { FIELD_ROLES } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
 import { createReasonSchema } from '@/domain/reasons';
+import { FIELD_ROLES } from '@/domain/roles';
 import { createIdListSchema } from '@/domain/schemas';
 import type { Tool } from '@/domain/tools/types';
 

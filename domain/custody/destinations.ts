@@ -1,13 +1,14 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 
-import { getPlaceLabel, getRootPlace } from '@/domain/company/placeTree';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
 import type { User } from '@/domain/people/types';
+import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { canHoldTools } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';
 
-import { canHoldTools, getDestinationError } from './custodyChecks';
+import { getDestinationError } from './custodyChecks';
 import type { Destination, LineAddress } from './types';
 
 /** Returns the destination for a place or one of its areas, or null for an unknown `placeId`. */

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { deriveRecordId } from '@/domain/records/recordIds';
+import { canHoldTools } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { HOUR_MS } from '@/domain/time';
 
-import { canHoldTools, getResponsibleUserId, getToolRequestError } from './custodyChecks';
+import { getResponsibleUserId, getToolRequestError } from './custodyChecks';
 import { assertToolCheck } from './custodyState';
 
 /** One person's requests for one tool notify each recipient at most once in this interval. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError, type MessageParams } from '@/domain/operations/errors';
-import { FIELD_ROLES, hasRole } from '@/domain/people/roles';
+import { FIELD_ROLES, hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Company } from '@/domain/company/types';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
-import { ROLES } from '@/domain/people/types';
+import { ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 export const MAX_DETECTION_COUNT = 200;

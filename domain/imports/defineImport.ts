@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { OperationContext } from '@/domain/operations/context';
 import { applyLines, defineOperation } from '@/domain/operations/defineOperation';
-import { CATALOG_ROLES } from '@/domain/people/roles';
 import type { RecordKey } from '@/domain/records/types';
+import { CATALOG_ROLES } from '@/domain/roles';
 
 /** Defines an operation whose lines apply independently. The ID of a rejected line is its index. */
 export function defineImport<LineSchema extends z.ZodType>(options: {

@@ -7,7 +7,7 @@ import type { Item } from '@/domain/materials/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { getRecordName } from '@/domain/records/recordNames';
+import { getRecordName } from '@/domain/registry/recordNames';
 import { idSchema } from '@/domain/schemas';
 
 import { defineImport } from './defineImport';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { addPlace } from '@/domain/company/places';
-import { MAX_PLACE_DEPTH } from '@/domain/company/placeTree';
+import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
 import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { getRootPlace } from '@/domain/company/placeTree';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
-import { getCustodyStamp } from '@/domain/custody/custodyState';
 import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
+import { getRootPlace } from '@/domain/places/placeTree';
+import { canHoldTools } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
+import { getCustodyStamp } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
 /** The `custodyOperationId` of a tool that an import created without a holder, until its custody first changes. */

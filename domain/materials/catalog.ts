@@ -5,8 +5,8 @@ import { normalizeCode } from '@/domain/codes/normalizeCode';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { CATALOG_ROLES } from '@/domain/people/roles';
 import type { RecordFields } from '@/domain/records/types';
+import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema, nameSchema } from '@/domain/schemas';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 

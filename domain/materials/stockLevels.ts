@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
-import { getPlaceLabel, getRootPlace } from '@/domain/company/placeTree';
+import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import { sortByText } from '@/domain/text';
 

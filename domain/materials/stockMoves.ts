@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { getPlaceLabel } from '@/domain/company/placeTree';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { NotificationContent } from '@/domain/notifications/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { FIELD_ROLES } from '@/domain/people/roles';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordKey } from '@/domain/records/types';
+import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { addBin, binDetailsSchema } from './catalog';

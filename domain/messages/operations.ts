@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { notifyUsers } from '@/domain/notifications/notifyUsers';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { ROLES } from '@/domain/people/types';
 import { createPendingPhotos } from '@/domain/photos/photos';
+import { ROLES } from '@/domain/roles';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { HOUR_MS } from '@/domain/time';
 

@@ -1,7 +1,6 @@
 import { OperationContext, type RecordTransaction } from '@/domain/operations/context';
-import { hasRole } from '@/domain/people/roles';
-import type { Role } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
+import { hasRole, type Role } from '@/domain/roles';
 
 import type { NotificationContent } from './types';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { ROLES } from '@/domain/people/types';
+import { ROLES } from '@/domain/roles';
 import { createIdListSchema } from '@/domain/schemas';
 
 export const MAX_MARK_READ_COUNT = 500;

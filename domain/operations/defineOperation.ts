@@ -1,10 +1,12 @@
 import type { z } from 'zod';
 
-import type { Role } from '@/domain/people/types';
+import type { Company } from '@/domain/company/types';
+import type { User } from '@/domain/people/types';
 import type { CollectionName, RecordKey } from '@/domain/records/types';
+import { hasRole, type Role } from '@/domain/roles';
 
 import type { OperationContext } from './context';
-import { OperationError } from './errors';
+import { OperationError, type ErrorCode } from './errors';
 import type { OperationOutcome, RejectedLine } from './types';
 
 export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
@@ -30,6 +32,16 @@ export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
 
 export function defineOperation<Schema extends z.ZodType>(definition: OperationDefinition<Schema>) {
   return definition;
+}
+
+/** Returns why `user` cannot submit the operation in `company`, whatever its payload, or null. */
+export function getAccessError(
+  { roles, isAllowedInDemo }: OperationDefinition,
+  user: User,
+  company: Pick<Company, 'isDemo'>,
+): ErrorCode | null {
+  if (user.status !== 'active' || !hasRole(user, ...roles)) return 'permission_denied';
+  return company.isDemo && !isAllowedInDemo ? 'demo_restricted' : null;
 }
 
 export function toRecordKeys(
@@ -61,7 +73,11 @@ export function applyLines<Line>(
   return { status: error ? 'rejected' : 'applied', error, rejectedLines };
 }
 
-/** Refuses free text in the demo company, where other visitors would read it. */
+/** The demo company takes no free text and no photos, because other visitors would see them. */
+export function acceptsUserContent(company: Pick<Company, 'isDemo'>): boolean {
+  return !company.isDemo;
+}
+
 export function assertFreeTextAllowed(context: OperationContext, text: string | null): void {
-  if (text && context.company.isDemo) throw new OperationError('demo_restricted');
+  if (text && !acceptsUserContent(context.company)) throw new OperationError('demo_restricted');
 }

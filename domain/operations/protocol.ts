@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import type { User } from '@/domain/people/types';
-import { isStorableId } from '@/domain/records/paths';
-import type { CollectionName, Timestamp } from '@/domain/records/types';
-import { COLLECTION_NAMES } from '@/domain/records/visibility';
+import type { Timestamp } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 
 import type { OperationResult } from './types';
@@ -14,11 +12,8 @@ export const MAX_PAYLOAD_LENGTH = 400_000;
 /** Characters of JSON in all payloads of one push. */
 export const MAX_BATCH_LENGTH = 2_000_000;
 export const MAX_RESULT_LOOKUP_COUNT = 1000;
-/** Records in one `getReplicaPage` response. A slow link asks for fewer, down to the minimum. */
-export const MAX_PAGE_RECORD_COUNT = 5000;
-export const MIN_PAGE_RECORD_COUNT = 100;
 
-const sessionSchema = z.object({ companyId: idSchema, userId: idSchema });
+export const sessionSchema = z.object({ companyId: idSchema, userId: idSchema });
 
 /** Identifies a signed-in user. Every sync request names it, and the server compares it with the token. */
 export type Session = z.infer<typeof sessionSchema>;
@@ -87,24 +82,3 @@ export type AccessState = User['status'] | 'revoked';
 export type ReplicaHead =
   | { access: Exclude<AccessState, 'active'> }
   | ({ access: 'active'; user: User; results: OperationResult[] } & SequenceState);
-
-const pageTokenSchema = z.object({
-  collection: z.enum(COLLECTION_NAMES),
-  /** The sort key of the last record received; null for the first page. */
-  startAfter: z.object({ id: z.string().refine(isStorableId), replicaExpiresAt: z.number() }).nullable(),
-});
-
-export type PageToken = z.infer<typeof pageTokenSchema>;
-
-export const replicaPageRequestSchema = sessionSchema.extend({
-  pageTokens: z.array(pageTokenSchema).max(COLLECTION_NAMES.length),
-  maxRecordCount: z.int().min(MIN_PAGE_RECORD_COUNT).max(MAX_PAGE_RECORD_COUNT).optional(),
-});
-
-export type ReplicaPageRequest = z.infer<typeof replicaPageRequestSchema>;
-
-export interface ReplicaPageResponse {
-  /** `recordsJson` is a string, so that the callable protocol does not traverse every field. */
-  pages: { collection: CollectionName; recordsJson: string }[];
-  nextPageTokens: PageToken[];
-}

@@ -4,12 +4,13 @@ import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields } from '@/domain/records/types';
+import { ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
 
 import { contactSchema, listAddresses } from './addresses';
 import { assertAddressesFree, claimAddresses } from './contacts';
 import { assertInviteQuota, issueInvite } from './invites';
-import { LOCALES, ROLES, type User, type UserContact } from './types';
+import { LOCALES, type User, type UserContact } from './types';
 
 export const USER_DEFAULTS = {
   isAdmin: false,

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { notifyUsers } from '@/domain/notifications/notifyUsers';
 import { defineOperation } from '@/domain/operations/defineOperation';
+import { ROLES } from '@/domain/roles';
 
 import { addPerson, personSchema } from './addPerson';
 import { listAddressReads } from './contacts';
 import { defineUserOperation, userPayloadSchema } from './defineUserOperation';
 import { issueInvite } from './invites';
 import { deleteJoinRequest } from './joinRequests';
-import { ROLES } from './types';
 
 export const invitePerson = defineOperation({
   schema: personSchema,

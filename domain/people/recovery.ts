@@ -1,7 +1,7 @@
-import { listPlaceIdsWithin } from '@/domain/company/placeTree';
 import { cancelLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import type { OperationContext } from '@/domain/operations/context';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 

@@ -1,7 +1,5 @@
 import type { BaseRecord, CalendarDate, Timestamp } from '@/domain/records/types';
-
-export const ROLES = ['crew', 'foreman', 'warehouse', 'manager'] as const;
-export type Role = (typeof ROLES)[number];
+import type { Role } from '@/domain/roles';
 
 export const LOCALES = ['en', 'es'] as const;
 export type Locale = (typeof LOCALES)[number];

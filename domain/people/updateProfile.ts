@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { defineOperation } from '@/domain/operations/defineOperation';
+import { ROLES } from '@/domain/roles';
 
-import { LOCALES, ROLES } from './types';
+import { LOCALES } from './types';
 
 /** Changes the submitting user's own settings. An absent field keeps its value. */
 export const updateProfile = defineOperation({

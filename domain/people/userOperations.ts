@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { canHoldTools } from '@/domain/custody/custodyChecks';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { OperationError } from '@/domain/operations/errors';
+import { canHoldTools, ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
 
 import { contactSchema, listAddresses } from './addresses';
@@ -10,7 +10,6 @@ import { claimAddresses, getContact, releaseAddresses } from './contacts';
 import { defineUserOperation, userPayloadSchema } from './defineUserOperation';
 import { issueInvite } from './invites';
 import { endCustodyDuties, listToolsToRecover } from './recovery';
-import { ROLES } from './types';
 
 export const renameUser = defineUserOperation({
   schema: userPayloadSchema.extend({ displayName: nameSchema }),

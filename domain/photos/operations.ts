@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { ROLES } from '@/domain/people/types';
+import { ROLES } from '@/domain/roles';
 
 import { formatPhotoPath, listPhotoUrls, photoReferenceSchema, type PhotoRecord } from './photos';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { OperationContext } from '@/domain/operations/context';
+import { acceptsUserContent } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordTypes } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
@@ -58,7 +59,8 @@ export function createPendingPhotos(
   const pendingPhotos = photoIds.flatMap((photoId) =>
     photoId ? [{ photoId, userId: context.user.id }] : [],
   );
-  if (pendingPhotos.length > 0 && context.company.isDemo) throw new OperationError('demo_restricted');
+  if (pendingPhotos.length > 0 && !acceptsUserContent(context.company))
+    throw new OperationError('demo_restricted');
   return pendingPhotos;
 }
 

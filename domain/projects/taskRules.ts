@@ -1,15 +1,8 @@
-import { hasRole } from '@/domain/people/roles';
-import type { Role, User } from '@/domain/people/types';
+import type { User } from '@/domain/people/types';
 import type { CalendarDate, RecordReader } from '@/domain/records/types';
+import { canWorkOnTasks, hasRole } from '@/domain/roles';
 
 import { TASK_PRIORITIES, type Task } from './types';
-
-/** The roles that work on tasks. The others only read them. */
-export const TASK_ROLES: readonly Role[] = ['crew', 'foreman'];
-
-export function canWorkOnTasks(user: User): boolean {
-  return user.status === 'active' && hasRole(user, ...TASK_ROLES);
-}
 
 export function canChangeTask(user: User, task: Task): boolean {
   return hasRole(user, 'foreman') || (canWorkOnTasks(user) && task.assigneeId === user.id);

@@ -9,9 +9,10 @@ import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/o
 import { OperationError, type MessageParams } from '@/domain/operations/errors';
 import { createPendingPhotos, listPhotoSources, photoIdsSchema } from '@/domain/photos/photos';
 import { createReasonSchema } from '@/domain/reasons';
+import { canWorkOnTasks, TASK_ROLES } from '@/domain/roles';
 import { idSchema, MAX_NOTE_LENGTH, nameSchema } from '@/domain/schemas';
 
-import { canChangeTask, canStartTask, canWorkOnTasks, TASK_ROLES } from './taskRules';
+import { canChangeTask, canStartTask } from './taskRules';
 import {
   BLOCK_REASON_CODES,
   TASK_PRIORITIES,

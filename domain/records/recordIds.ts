@@ -4,6 +4,13 @@ const ID_NAMESPACE = '6f1d3c52-8a47-4be0-9c35-2d7e41b0a9f8';
 const INDEX_DIGIT_COUNT = 5;
 const MAX_RECORD_INDEX = 16 ** INDEX_DIGIT_COUNT - 1;
 
+/** Printable ASCII without `/`, except the names that Firestore reserves: `.`, `..` and `__*__`. */
+const STORABLE_ID_PATTERN = /^(?!__.*__$|\.\.?$)[ -.0-~]{1,500}$/;
+
+export function isStorableId(id: string): boolean {
+  return STORABLE_ID_PATTERN.test(id);
+}
+
 /** Returns the seed of the IDs of every record that one operation creates. */
 export function getIdSeed(userId: string, clientId: string): string {
   return `${userId}/${clientId}`;

@@ -1,5 +1,5 @@
 import type { Certification } from '@/domain/certifications/types';
-import type { Company, CompanySecret, JoinCode, Place } from '@/domain/company/types';
+import type { Company, CompanySecret, JoinCode } from '@/domain/company/types';
 import type { Count } from '@/domain/counts/types';
 import type { DeferredDecision, Transfer, TransferLine } from '@/domain/custody/types';
 import type { SeenEvent } from '@/domain/detections/types';
@@ -8,6 +8,7 @@ import type { Conversation, Message } from '@/domain/messages/types';
 import type { Notification, QueuedEmail } from '@/domain/notifications/types';
 import type { StoredOperationResult } from '@/domain/operations/types';
 import type { Invite, SignInAddress, User, UserContact } from '@/domain/people/types';
+import type { Place } from '@/domain/places/types';
 import type { Comment, PlanSheet, Project, Task } from '@/domain/projects/types';
 import type { EquipmentRequest } from '@/domain/requests/types';
 import type { Kit, Tool, ToolEvent } from '@/domain/tools/types';

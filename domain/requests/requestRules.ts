@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
-import { hasRole } from '@/domain/people/roles';
-import type { Role, User } from '@/domain/people/types';
+import type { User } from '@/domain/people/types';
+import { hasRole, type Role } from '@/domain/roles';
 import { listCategories } from '@/domain/tools/suggestions';
 import type { Tool } from '@/domain/tools/types';
 

@@ -1,7 +1,7 @@
 import { isEqual, memoize, sortBy } from 'es-toolkit';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
-import { listPlaceChain, listPlaceIdsWithin } from '@/domain/company/placeTree';
+import { listPlaceChain, listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { foldText, splitSearchTerms, toNaturalKey } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';

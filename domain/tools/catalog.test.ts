@@ -2,9 +2,9 @@ import { times } from 'es-toolkit/compat';
 import { describe, expect, test } from 'vitest';
 
 import { buildCodeIndex, resolveCode } from '@/domain/codes';
+import { MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
 import { addTool, createTestCompany, getLabelUrl } from '@/tests/support/testCompany';
 
-import { MAX_KIT_TOOL_COUNT } from './kits';
 import { classifyScannedCode, MAX_ALIAS_COUNT } from './toolCodes';
 
 const SPARE_LABEL = 'https://tools.example.com/t/7K2M9XQ4TD';

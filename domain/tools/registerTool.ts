@@ -1,13 +1,12 @@
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
-import { getCustodyStamp } from '@/domain/custody/custodyState';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
-import { CATALOG_ROLES } from '@/domain/people/roles';
 import { createPendingPhotos } from '@/domain/photos/photos';
+import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { assertAliasUnused, assertLabelCodeUnused, scannedCodeSchema } from './toolCodes';
 import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
-import { createToolFields, recordToolEvent } from './toolRecords';
+import { createToolFields, getCustodyStamp, recordToolEvent } from './toolRecords';
 
 export const registerTool = defineOperation({
   schema: toolDetailsSchema.extend({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import type { Role } from '@/domain/people/types';
+import type { Role } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import {

@@ -46,6 +46,14 @@ export function createToolFields(
   };
 }
 
+export function getCustodyStamp(context: OperationContext) {
+  return {
+    custodyOperationId: context.clientId,
+    custodyChangedByUserId: context.user.id,
+    custodyChangedAt: context.occurredAt,
+  };
+}
+
 export function isUnretired(tool: Tool): boolean {
   return tool.status !== 'retired';
 }

@@ -1,6 +1,6 @@
 import { countBy, sumBy } from 'es-toolkit';
 
-import { listPlaceIdsWithin } from '@/domain/company/placeTree';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 
 import { countToolsByStatus } from './homeSummary';

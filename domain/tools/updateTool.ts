@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
-import { CATALOG_ROLES } from '@/domain/people/roles';
 import { createPendingPhotos, MAX_PHOTO_COUNT } from '@/domain/photos/photos';
+import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';

@@ -5,10 +5,10 @@ import {
   requestCodeSchema,
   verifyCodeSchema,
 } from '@/domain/auth/signIn';
+import { definePublicCallable } from '@/functions/callables/definePublicCallable';
+import { getInvite } from '@/functions/invites/getInvite';
 import type { ServerContext } from '@/functions/serverContext';
 
-import { definePublicCallable } from './definePublicCallable';
-import { getInvite } from './getInvite';
 import { requestSignInCode } from './requestSignInCode';
 import { verifySignInCode } from './signIn';
 import { createCompany, joinCompany } from './signUp';

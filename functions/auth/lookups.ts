@@ -4,9 +4,8 @@ import { OperationError } from '@/domain/operations/errors';
 import { getAddressId } from '@/domain/people/addresses';
 import type { SignInAddress } from '@/domain/people/types';
 import { readRecord } from '@/functions/commit/readRecord';
+import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
-
-import { CLIENT_LIMITS, consumeRateLimit } from './rateLimits';
 
 export function findSignInAddress(
   { database }: ServerContext,

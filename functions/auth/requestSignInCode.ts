@@ -5,14 +5,14 @@ import type { z } from 'zod';
 import { CODE_LIFETIME_MINUTES, type CodeResponse, type requestCodeSchema } from '@/domain/auth/signIn';
 import { OperationError } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
+import type { SmsMessage } from '@/functions/delivery/CodeSender';
+import { assertSmsSupported, sendSms } from '@/functions/delivery/sms';
+import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 import { getTranslator } from '@/locales/translator';
 
-import type { SmsMessage } from './CodeSender';
 import { findSignInAddress, requireJoinCodeCompany } from './lookups';
-import { CLIENT_LIMITS, consumeRateLimit } from './rateLimits';
 import { issueSignInCode } from './signInCodes';
-import { assertSmsSupported, sendSms } from './sms';
 
 /** Longer than a usual gateway request, so that the response time does not tell whether one was made. */
 const MIN_SMS_RESPONSE_MS = 1200;

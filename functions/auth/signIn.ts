@@ -5,9 +5,9 @@ import { OperationError } from '@/domain/operations/errors';
 import { getAddressId } from '@/domain/people/addresses';
 import { acceptInvite } from '@/domain/people/invites';
 import type { Locale, User } from '@/domain/people/types';
+import { getTokenClaims } from '@/functions/callables/access';
 import type { ServerContext } from '@/functions/serverContext';
 
-import { getTokenClaims } from './access';
 import { findSignInAddress } from './lookups';
 import { consumeSignInCode } from './signInCodes';
 

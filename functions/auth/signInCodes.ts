@@ -5,10 +5,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPT_COUNT, SIGN_IN_CODE_LENGTH } from '@/domain/auth/signIn';
 import { OperationError } from '@/domain/operations/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { computeHmac } from '@/functions/computeHmac';
+import { createRateLimitError, type WindowLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
-
-import { computeHmac } from './computeHmac';
-import { createRateLimitError, type WindowLimit } from './rateLimits';
 
 const SEND_LIMITS: WindowLimit[] = [
   { maxCount: 15, windowMs: DAY_MS },

@@ -8,11 +8,11 @@ import { initializeCompany } from '@/domain/company/initializeCompany';
 import { JOIN_CODE_LENGTH } from '@/domain/company/joinCodes';
 import { OperationError } from '@/domain/operations/errors';
 import { addJoinRequest, withdrawAddress } from '@/domain/people/joinRequests';
+import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 import { getTranslator } from '@/locales/translator';
 
 import { findSignInAddress, requireJoinCodeCompany } from './lookups';
-import { CLIENT_LIMITS, consumeRateLimit } from './rateLimits';
 import { createSignInResponse, signInMember } from './signIn';
 import { consumeSignInCode } from './signInCodes';
 

@@ -1,11 +1,11 @@
 import { RecordTransaction } from '@/domain/operations/context';
 import { RequestError, type SequenceState } from '@/domain/operations/protocol';
-import { isStorableId } from '@/domain/records/paths';
-import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/records/retention';
+import { isStorableId } from '@/domain/records/recordIds';
 import type { RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
-import { listQueuedEmailWrites } from '@/functions/email/queueEmails';
+import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/registry/retention';
 
 import { normalizeJson } from './normalizeJson';
+import { listQueuedEmailWrites } from './queueDeliveries';
 import { DatabaseRefusalError, type DatabaseWrite, type RecordDatabase } from './RecordDatabase';
 import { RecordLoader } from './RecordLoader';
 

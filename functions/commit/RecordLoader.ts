@@ -1,4 +1,4 @@
-import { isStorableId } from '@/domain/records/paths';
+import { isStorableId } from '@/domain/records/recordIds';
 import { RecordStore } from '@/domain/records/RecordStore';
 import { formatRecordKey } from '@/domain/records/types';
 import type { BaseRecord, CollectionName, QueryField, RecordKey, RecordReader } from '@/domain/records/types';

@@ -2,9 +2,9 @@ import { chunk } from 'es-toolkit';
 import { GrpcStatus, Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { SequenceState } from '@/domain/operations/protocol';
-import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/records/paths';
-import { getDeletionTime, toRecord, TTL_FIELD } from '@/domain/records/retention';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/registry/paths';
+import { getDeletionTime, toRecord, TTL_FIELD } from '@/domain/registry/retention';
 
 import { createDocumentReader, type DocumentReader } from './documentReader';
 import {

@@ -4,7 +4,7 @@ import { expireDeferredDecisions } from '@/domain/custody/deferredDecisions';
 import { groupLinesByTransfer } from '@/domain/custody/inbox';
 import { isReminderDue, sendLineReminders } from '@/domain/custody/reminders';
 import type { TransferLine } from '@/domain/custody/types';
-import { getCollectionPath } from '@/domain/records/paths';
+import { getCollectionPath } from '@/domain/registry/paths';
 import type { ServerContext } from '@/functions/serverContext';
 
 /** With 200 lines in each transfer, a commit stays under 2 MiB. */

@@ -3,7 +3,7 @@ import { onRequest, type Request } from 'firebase-functions/https';
 import { OperationError } from '@/domain/operations/errors';
 import { RequestError } from '@/domain/operations/protocol';
 import { MEDIA_REFUSAL_STATUS, MEDIA_RESPONSE_HEADER, parsePhotoPath } from '@/domain/photos/photos';
-import { parseCaller, requireActiveUser } from '@/functions/auth/access';
+import { parseCaller, requireActiveUser } from '@/functions/callables/access';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
 

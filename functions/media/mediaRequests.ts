@@ -2,7 +2,7 @@ import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import { formatPhotoPath, listPhotoUrls, MAX_PHOTO_BYTES, PHOTO_CONTENT_TYPES } from '@/domain/photos/photos';
 import type { PhotoContentType, PhotoRecord, PhotoReference } from '@/domain/photos/photos';
-import { canReadRecord } from '@/domain/records/visibility';
+import { canReadRecord } from '@/domain/registry/visibility';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
 

@@ -8,11 +8,11 @@ import type {
 } from '@/domain/operations/applyOperation';
 import { createFailure, type Failure } from '@/domain/operations/errors';
 import type { SequenceState, Session } from '@/domain/operations/protocol';
-import { isAnonymousOperation } from '@/domain/operations/registry';
 import { getResultId, toOperationResult } from '@/domain/operations/types';
 import type { OperationOutcome, OperationResult, StoredOperationResult } from '@/domain/operations/types';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import type { RecordReader, RecordWrite } from '@/domain/records/types';
+import { isAnonymousOperation } from '@/domain/registry/operations';
 import { estimateValueBytes, estimateWriteBytes, MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
 import type { CommitPlan } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';

@@ -2,7 +2,7 @@ import type { ReplicaHead, ReplicaHeadRequest } from '@/domain/operations/protoc
 import { getResultId, toOperationResult, type StoredOperationResult } from '@/domain/operations/types';
 import type { User } from '@/domain/people/types';
 import type { RecordKey } from '@/domain/records/types';
-import { assertSameSession, getAccessState, type Caller } from '@/functions/auth/access';
+import { assertSameSession, getAccessState, type Caller } from '@/functions/callables/access';
 import type { RecordDatabase } from '@/functions/commit/RecordDatabase';
 
 /** Returns the caller's access and, if active, the cursor for a first load and the results of `clientIds`. */

@@ -1,14 +1,19 @@
 import { uniqBy } from 'es-toolkit';
 import { FieldPath, type Firestore, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { MAX_PAGE_RECORD_COUNT, RequestError } from '@/domain/operations/protocol';
-import type { PageToken, ReplicaPageRequest, ReplicaPageResponse } from '@/domain/operations/protocol';
+import { RequestError } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
-import { getCollectionPath } from '@/domain/records/paths';
-import { describePageQuery } from '@/domain/records/queries';
-import { getReplicaExpiresAt, toRecord } from '@/domain/records/retention';
-import { getReadScope } from '@/domain/records/visibility';
-import { assertSameSession, requireActiveUser, type Caller } from '@/functions/auth/access';
+import { getCollectionPath } from '@/domain/registry/paths';
+import { describePageQuery } from '@/domain/registry/queries';
+import {
+  MAX_PAGE_RECORD_COUNT,
+  type PageToken,
+  type ReplicaPageRequest,
+  type ReplicaPageResponse,
+} from '@/domain/registry/replicaPages';
+import { getReplicaExpiresAt, toRecord } from '@/domain/registry/retention';
+import { getReadScope } from '@/domain/registry/visibility';
+import { assertSameSession, requireActiveUser, type Caller } from '@/functions/callables/access';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
 

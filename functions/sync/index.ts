@@ -1,9 +1,6 @@
-import {
-  pushRequestSchema,
-  replicaHeadRequestSchema,
-  replicaPageRequestSchema,
-} from '@/domain/operations/protocol';
-import { defineMemberCallable } from '@/functions/callables';
+import { pushRequestSchema, replicaHeadRequestSchema } from '@/domain/operations/protocol';
+import { replicaPageRequestSchema } from '@/domain/registry/replicaPages';
+import { defineMemberCallable } from '@/functions/callables/defineCallable';
 import { limitDemoPush } from '@/functions/demo/limitDemoPush';
 import type { ServerContext } from '@/functions/serverContext';
 

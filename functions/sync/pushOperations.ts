@@ -1,14 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
-import { parseOperation, type ParsedOperation } from '@/domain/operations/applyOperation';
+import type { ParsedOperation } from '@/domain/operations/applyOperation';
 import { createFailure } from '@/domain/operations/errors';
 import { MAX_BATCH_LENGTH, RequestError } from '@/domain/operations/protocol';
 import type { PushRequest, PushResponse } from '@/domain/operations/protocol';
-import { isAnonymousOperation } from '@/domain/operations/registry';
 import { getResultId, SCHEMA_VERSION, type Operation } from '@/domain/operations/types';
 import type { RecordReader } from '@/domain/records/types';
-import { assertSameSession, requireActiveUser, type Caller } from '@/functions/auth/access';
+import { isAnonymousOperation } from '@/domain/registry/operations';
+import { parseOperation } from '@/domain/registry/parseOperation';
+import { assertSameSession, requireActiveUser, type Caller } from '@/functions/callables/access';
 import type { Committer } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
 import { DatabaseRefusalError } from '@/functions/commit/RecordDatabase';

@@ -3,13 +3,13 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OperationError, toFailure, type Failure } from '@/domain/operations/errors';
-import type { OperationName, OperationPayload } from '@/domain/operations/registry';
+import type { OperationName, OperationPayload } from '@/domain/registry/operations';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 import type { LocalPhoto } from '@/sync/photos/PhotoFiles';
 import type { Submission } from '@/sync/Submitter';
 
 import { useSyncClient } from './useSyncClient';
-import { useToaster } from './useToaster';
 
 /** Covers a double tap and the screen transition that follows a submission. */
 const REPEAT_WINDOW_MS = 1000;

@@ -5,9 +5,9 @@ import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-s
 import type { Company } from '@/domain/company/types';
 import type { User } from '@/domain/people/types';
 import type { CollectionName, QueryField, RecordTypes } from '@/domain/records/types';
+import { useRequiredContext } from '@/hooks/interface/useRequiredContext';
 import type { RecordView } from '@/sync/view/OptimisticView';
 
-import { useRequiredContext } from './useRequiredContext';
 import { useSyncClient } from './useSyncClient';
 
 export const RecordViewContext = createContext<RecordView | null>(null);

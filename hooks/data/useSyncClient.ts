@@ -1,9 +1,8 @@
 import { createContext, useSyncExternalStore } from 'react';
 
+import { useRequiredContext } from '@/hooks/interface/useRequiredContext';
 import type { OutboxItem } from '@/sync/outbox/outboxItem';
 import type { SyncClient, SyncStatus } from '@/sync/SyncClient';
-
-import { useRequiredContext } from './useRequiredContext';
 
 export const SyncClientContext = createContext<SyncClient | null>(null);
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ReportForm } from '@/domain/tools/reports';
+import type { ReportForm } from '@/domain/condition/reports';
 
 /** The open report form. Android can destroy the app while its camera takes a photo. */
 export type ReportDraft = ReportForm & { toolId: string };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { addressFormSchema } from '@/domain/auth/signIn';
-import type { SignInFlow } from '@/hooks/data/useSignInFlow';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
+import type { SignInFlow } from '@/hooks/session/useSignInFlow';
 
 import { AddressField } from './AddressField';
 import { AuthHeading } from './AuthHeading';

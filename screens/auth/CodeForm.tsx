@@ -9,8 +9,8 @@ import { Column } from '@/components/layout/Stack';
 import { colors, sizes } from '@/components/theme/tokens';
 import { codeFormSchema } from '@/domain/auth/signIn';
 import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
-import type { SentRequest, SignInFlow } from '@/hooks/data/useSignInFlow';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
+import type { SentRequest, SignInFlow } from '@/hooks/session/useSignInFlow';
 
 import { AuthHeading } from './AuthHeading';
 

@@ -8,7 +8,7 @@ import { AppText } from '@/components/layout/AppText';
 import type { InviteKey, InviteSummary } from '@/domain/auth/inviteLinks';
 import { toFailure } from '@/domain/operations/errors';
 import { formatAddress } from '@/domain/people/addresses';
-import type { SignInFlow } from '@/hooks/data/useSignInFlow';
+import type { SignInFlow } from '@/hooks/session/useSignInFlow';
 import { useServices } from '@/hooks/useServices';
 import { formatFailure } from '@/lib/formatMessages';
 

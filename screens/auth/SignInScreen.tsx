@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
 import { Column } from '@/components/layout/Stack';
 import { parseInviteUrl } from '@/domain/auth/inviteLinks';
-import { useSignInFlow } from '@/hooks/data/useSignInFlow';
+import { useSignInFlow } from '@/hooks/session/useSignInFlow';
 import { useSignInOptions } from '@/hooks/useSignIn';
 
 import { AddressForm } from './AddressForm';

@@ -16,7 +16,7 @@ import { Screen } from '@/components/layout/Screen';
 import { certificationDetailsSchema } from '@/domain/certifications/operations';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 import type { PickedPhoto } from '@/services/media/pickPhoto';
 

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import type { CardHolder } from '@/domain/certifications/cardHolders';
 import { isCertificationValid } from '@/domain/certifications/certificationStatus';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { CERTIFICATION_TONES } from './CertificationPills';
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/layout/Touchable';
 import type { Certification } from '@/domain/certifications/types';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { useRecord } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { CertificationPills, formatExpiry } from './CertificationPills';
 

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/cards/ListCard';
 import { getCertificationStatus } from '@/domain/certifications/certificationStatus';
 import type { Certification } from '@/domain/certifications/types';
 import { useRecord } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { CERTIFICATION_TONES, CertificationPills, formatExpiry } from './CertificationPills';
 

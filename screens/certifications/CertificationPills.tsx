@@ -10,7 +10,7 @@ import type { Tone } from '@/components/theme/tokens';
 import { getExpiryStatus, type CertificationStatus } from '@/domain/certifications/certificationStatus';
 import type { Certification } from '@/domain/certifications/types';
 import type { CalendarDate } from '@/domain/records/types';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
 export const CERTIFICATION_TONES: Record<CertificationStatus, Tone> = {

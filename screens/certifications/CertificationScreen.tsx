@@ -8,7 +8,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCompany, useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { formatReason } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';

@@ -10,7 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { listCurrentCertifications } from '@/domain/certifications/certificationStatus';
 import { sortByText } from '@/domain/text';
 import { useCompany, useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CertificationListCard } from './CertificationListCard';

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { listCurrentCertifications } from '@/domain/certifications/certificationStatus';
 import { sortByText } from '@/domain/text';
 import { useCompany, useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
 import { CertificationFace } from './CertificationFace';

@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 
-import { VISIBILITY } from '@/domain/records/visibility';
+import { VISIBILITY } from '@/domain/registry/visibility';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { AddCertificationScreen } from './AddCertificationScreen';

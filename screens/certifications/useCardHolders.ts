@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { listCardHolders, type CardHolder } from '@/domain/certifications/cardHolders';
 import { useRecordList } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 
 export function useCardHolders(): CardHolder[] {
   const users = useRecordList('users');

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
-import type { Place } from '@/domain/company/types';
 import { listExpectedTools } from '@/domain/counts/tally';
+import type { Place } from '@/domain/places/types';
 import { useCurrentUser, useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
 import { useAppSelector } from '@/hooks/useInterfaceStore';
 

@@ -21,7 +21,7 @@ import { Column } from '@/components/layout/Stack';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { spacing } from '@/components/theme/tokens';
 import type { CountMethod } from '@/domain/counts/types';
-import { FIELD_ROLES, hasRole } from '@/domain/people/roles';
+import { FIELD_ROLES, hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 import { useAppSelector } from '@/hooks/useInterfaceStore';
 import { useBleStatus } from '@/hooks/useTagSweep';

@@ -1,6 +1,6 @@
 import Radar from 'lucide-react-native/icons/radar';
 
-import { FIELD_ROLES } from '@/domain/people/roles';
+import { FIELD_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { CheckVanSection } from './CheckVanSection';

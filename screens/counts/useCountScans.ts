@@ -5,7 +5,7 @@ import type { ScanMessage, ScanOutcome } from '@/components/scanner/RecordScanne
 import type { CodeMatch } from '@/domain/codes';
 import { listExpectedTools } from '@/domain/counts/tally';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { useAppStore } from '@/hooks/useInterfaceStore';
 import { removeSighting, updateCountDraft } from '@/redux/slices/countDraftSlice';
 import { useTagTaps } from '@/screens/tags/useLinks';

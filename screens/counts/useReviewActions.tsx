@@ -6,15 +6,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { getPlaceLabel } from '@/domain/company/placeTree';
 import { isCheckIn, listOtherHolderNames, type ReviewAction } from '@/domain/counts/review';
 import type { ToolCount } from '@/domain/counts/types';
 import { MAX_TRANSFER_LINE_COUNT, toToolLine, type ToolLine } from '@/domain/custody/custodyState';
 import { getPlaceDestination } from '@/domain/custody/destinations';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 
 export const REVIEW_ACTION_ICONS = {

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { SyncBanner } from '@/components/feedback/SyncBanner';
 import { ScrollContent } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 import { AREAS } from '@/screens/areas';
 

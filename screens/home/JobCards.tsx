@@ -9,7 +9,7 @@ import { Grid } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, spacing, tones } from '@/components/theme/tokens';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
+import { canHoldTools } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
 const APPEARANCES = {

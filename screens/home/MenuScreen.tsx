@@ -4,7 +4,7 @@ import { RowGroup } from '@/components/cards/Card';
 import { MenuRow } from '@/components/cards/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 import { MENU_GROUPS } from '@/screens/AreaModule';
 import { AREAS } from '@/screens/areas';

@@ -1,7 +1,7 @@
 import IdCard from 'lucide-react-native/icons/id-card';
 
 import { PendingCaptureOpener } from '@/components/forms/captureRecovery';
-import { FIELD_ROLES } from '@/domain/people/roles';
+import { FIELD_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { BadgeScreen } from './BadgeScreen';

@@ -18,7 +18,7 @@ import type { Bin } from '@/domain/materials/types';
 import { idSchema } from '@/domain/schemas';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BinScanner } from './BinScanner';

@@ -7,7 +7,7 @@ import { FormQuantityField } from '@/components/forms/QuantityField';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { Quantity } from '@/domain/materials/types';
 import { useRecord } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 interface QuantitySheetProps {
   itemId: string;

@@ -15,7 +15,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { toReorderReference } from '@/domain/materials/reorders';
 import type { Quantity, Reorder } from '@/domain/materials/types';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/domain/operations/errors';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 
 /** Returns a handler that shows an insufficient balance beside the form's `qty`, and other failures as toasts. */

@@ -6,7 +6,7 @@ import { countUnreadMessages } from '@/domain/messages/conversations';
 import type { Conversation } from '@/domain/messages/types';
 import type { Notification } from '@/domain/notifications/types';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { useServices } from '@/hooks/useServices';
 import { formatNotification } from '@/lib/formatMessages';
 

@@ -10,9 +10,9 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { colors } from '@/components/theme/tokens';
-import { hasRole } from '@/domain/people/roles';
 import { sortTasks } from '@/domain/projects/taskRules';
 import type { Task } from '@/domain/projects/types';
+import { hasRole } from '@/domain/roles';
 import { useCompany, useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 

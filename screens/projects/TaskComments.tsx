@@ -10,12 +10,12 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { AppText } from '@/components/layout/AppText';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
-import { canWorkOnTasks } from '@/domain/projects/taskRules';
 import { commentSchema } from '@/domain/projects/tasks';
 import type { Comment } from '@/domain/projects/types';
+import { canWorkOnTasks } from '@/domain/roles';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatDateTime } from '@/lib/formatTime';
 
 const PAGE_SIZE = 20;

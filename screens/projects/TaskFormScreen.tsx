@@ -17,8 +17,8 @@ import { taskDetailsSchema, type TaskDetails } from '@/domain/projects/tasks';
 import { TASK_PRIORITIES } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useRecord } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useToday } from '@/hooks/interface/useToday';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 
 import { AssignmentFields } from './AssignmentFields';

@@ -10,7 +10,7 @@ import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import { isTaskOverdue } from '@/domain/projects/taskRules';
 import type { Task } from '@/domain/projects/types';
 import { useRecord } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
 import { TASK_APPEARANCES } from './taskAppearance';

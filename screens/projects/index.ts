@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
 
-import { TASK_ROLES } from '@/domain/projects/taskRules';
+import { TASK_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { MyTasksSection } from './MyTasksSection';

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/forms/Choice';
 import { listCertificationGaps, type CertificationGap } from '@/domain/certifications/certificationStatus';
-import { canWorkOnTasks } from '@/domain/projects/taskRules';
-import { getReadScope } from '@/domain/records/visibility';
+import { getReadScope } from '@/domain/registry/visibility';
+import { canWorkOnTasks } from '@/domain/roles';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 import { useCardHolders } from '@/screens/certifications/useCardHolders';
 
 function formatGaps(t: TFunction, gaps: readonly CertificationGap[]): string {

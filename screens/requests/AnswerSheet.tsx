@@ -10,7 +10,7 @@ import { requestAnswerSchema } from '@/domain/requests/operations';
 import { ANSWER_STATES } from '@/domain/requests/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 interface AnswerSheetProps {
   requestId: string;

@@ -21,7 +21,7 @@ import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { createRequestSchema, MAX_REQUEST_LINE_COUNT } from '@/domain/requests/operations';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useRecordView } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useProjectChoice } from '@/screens/projects/useProjectChoice';
 import type { ScreenProps } from '@/screens/routes';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
 import { PreviewSection } from '@/components/layout/PreviewSection';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
 import { RequestListCard } from './RequestListCard';

@@ -11,8 +11,9 @@ import { RecordScanner, type ScanOutcome } from '@/components/scanner/RecordScan
 import { Sheet } from '@/components/sheets/Sheet';
 import { spacing } from '@/components/theme/tokens';
 import type { CodeMatch } from '@/domain/codes';
-import { canHoldTools, getDestinationError } from '@/domain/custody/custodyChecks';
+import { getDestinationError } from '@/domain/custody/custodyChecks';
 import { createFailure } from '@/domain/operations/errors';
+import { canHoldTools } from '@/domain/roles';
 import { useCurrentUser, useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';

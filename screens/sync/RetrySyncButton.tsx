@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
 import { useSyncClient } from '@/hooks/data/useSyncClient';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import type { SyncStatus } from '@/sync/SyncClient';
 
 export function canRetrySync({ unsyncedCount, isOffline, isStorageFull }: SyncStatus): boolean {

@@ -12,7 +12,7 @@ import { COMPANY_FORMAT_VERSION } from '@/domain/company/types';
 import { toFailure } from '@/domain/operations/errors';
 import { useCompany } from '@/hooks/data/useRecords';
 import { useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 import { isUnsynced, listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
-import { getFoundReportError } from '@/domain/tools/reportChecks';
+import { getFoundReportError } from '@/domain/condition/reportChecks';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';

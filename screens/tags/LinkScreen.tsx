@@ -10,8 +10,8 @@ import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { Screen } from '@/components/layout/Screen';
 import { UnregisteredCodeActions } from '@/components/scanner/UnregisteredCodeActions';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
 import { parseRecordLink } from '@/domain/links/appLinks';
+import { canHoldTools } from '@/domain/roles';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 

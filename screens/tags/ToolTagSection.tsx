@@ -13,7 +13,7 @@ import { Button } from '@/components/forms/Button';
 import { Section } from '@/components/layout/Section';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatTagInstance } from '@/domain/ble/toolTags';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';

@@ -1,6 +1,6 @@
 import { resolveCode, type CodeMatch } from '@/domain/codes';
 import { parseRecordLink } from '@/domain/links/appLinks';
-import { COLLECTION_NAMES } from '@/domain/records/visibility';
+import { COLLECTION_NAMES } from '@/domain/registry/visibility';
 import { getRecordTarget } from '@/screens/recordRoutes';
 import type { RouteTarget } from '@/screens/routes';
 import { getCodeIndex } from '@/sync/view/codeIndexCache';

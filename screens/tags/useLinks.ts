@@ -5,7 +5,7 @@ import type { ScanOutcome } from '@/components/scanner/RecordScanner';
 import type { CodeMatch } from '@/domain/codes';
 import { parseLabelUrl } from '@/domain/codes/labelCodes';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useServices } from '@/hooks/useServices';

@@ -18,11 +18,11 @@ import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { radii, spacing } from '@/components/theme/tokens';
-import { kitDetailsSchema } from '@/domain/tools/kits';
+import { kitDetailsSchema } from '@/domain/kits/operations';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 import { createLabelCode } from '@/services/labelCodes';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/cards/Card';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { countToolsByStatus } from '@/domain/tools/homeSummary';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 

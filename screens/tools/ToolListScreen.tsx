@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
-import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 

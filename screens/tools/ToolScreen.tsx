@@ -11,7 +11,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
-import { getFoundReportError } from '@/domain/tools/reportChecks';
+import { getFoundReportError } from '@/domain/condition/reportChecks';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';

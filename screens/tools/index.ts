@@ -1,7 +1,7 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 
-import { CATALOG_ROLES } from '@/domain/people/roles';
+import { CATALOG_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { EditKitScreen } from './EditKitScreen';

@@ -1,4 +1,4 @@
-import type { ReportForm } from '@/domain/tools/reports';
+import type { ReportForm } from '@/domain/condition/reports';
 import type { ToolScope } from '@/domain/tools/toolScope';
 import type { ToolStatus } from '@/domain/tools/types';
 

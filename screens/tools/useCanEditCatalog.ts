@@ -1,4 +1,4 @@
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
 /** A manager edits tools and kits in the console, and is read-only in the app. */

@@ -11,8 +11,8 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Grid } from '@/components/layout/Stack';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
 import type { RecordReader } from '@/domain/records/types';
+import { canHoldTools } from '@/domain/roles';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 
 import { CustodyButton } from './CustodyButton';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
-import { listPlaceIdsWithin } from '@/domain/company/placeTree';
 import { findActionableLine, listCustodyActions, type CustodyAction } from '@/domain/custody/custodyActions';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';

@@ -21,7 +21,7 @@ import { colors } from '@/components/theme/tokens';
 import { createFailure } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { formatFailure } from '@/lib/formatMessages';

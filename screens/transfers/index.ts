@@ -1,4 +1,4 @@
-import { FIELD_ROLES } from '@/domain/people/roles';
+import { FIELD_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 import { ScannerPreloader } from '@/screens/scan/ScannerPreloader';
 import { ScanScreen } from '@/screens/scan/ScanScreen';

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
 import type { TransferLine } from '@/domain/custody/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
 import { RejectSheet } from './RejectSheet';

@@ -6,7 +6,7 @@ import type { Destination, TransferLine } from '@/domain/custody/types';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useToaster, type ToastMessage } from '@/hooks/data/useToaster';
+import { useToaster, type ToastMessage } from '@/hooks/interface/useToaster';
 
 /** Submits transfers and check-ins and reports the result. `listedCount` includes tools that could not go. */
 export function useToolMoves() {

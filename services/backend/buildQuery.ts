@@ -1,7 +1,7 @@
 import { collection, orderBy, query, where, type Firestore, type Query } from 'firebase/firestore';
 
-import { getCollectionPath } from '@/domain/records/paths';
-import type { QueryDescription } from '@/domain/records/queries';
+import { getCollectionPath } from '@/domain/registry/paths';
+import type { QueryDescription } from '@/domain/registry/queries';
 
 export function buildQuery(firestore: Firestore, companyId: string, description: QueryDescription): Query {
   const { filters, sortOrder } = description;

@@ -10,8 +10,8 @@ import {
 
 import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
-import { listVisibilityFilters, type QueryDescription } from '@/domain/records/queries';
 import type { RecordTypes, Timestamp } from '@/domain/records/types';
+import { listVisibilityFilters, type QueryDescription } from '@/domain/registry/queries';
 
 import { buildQuery } from './buildQuery';
 

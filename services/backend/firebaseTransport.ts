@@ -2,7 +2,7 @@ import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firesto
 
 import type { Session } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
-import { getRecordPath } from '@/domain/records/paths';
+import { getRecordPath } from '@/domain/registry/paths';
 import type { FirebaseClients } from '@/lib/firebase';
 import type { SyncTransport } from '@/sync/ports';
 

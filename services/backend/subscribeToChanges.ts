@@ -3,16 +3,16 @@ import { doc, onSnapshot, onSnapshotsInSync, query, where, type Firestore } from
 
 import type { SequenceState } from '@/domain/operations/protocol';
 import { toOperationResult, type StoredOperationResult } from '@/domain/operations/types';
-import { getRecordPath, getSequencePath } from '@/domain/records/paths';
-import { describeChangesQuery } from '@/domain/records/queries';
-import { toRecord } from '@/domain/records/retention';
 import {
   formatRecordKey,
   type BaseRecord,
   type CollectionName,
   type RecordWrite,
 } from '@/domain/records/types';
-import { listReplicaCollections, type Viewer } from '@/domain/records/visibility';
+import { getRecordPath, getSequencePath } from '@/domain/registry/paths';
+import { describeChangesQuery } from '@/domain/registry/queries';
+import { toRecord } from '@/domain/registry/retention';
+import { listReplicaCollections, type Viewer } from '@/domain/registry/visibility';
 import type { ChangeObserver, Unsubscribe } from '@/sync/ports';
 
 import { buildQuery } from './buildQuery';

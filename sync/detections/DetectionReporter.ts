@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 
 import { MAX_DETECTION_COUNT, type Coordinates, type Detection } from '@/domain/detections/operations';
-import type { OperationPayload } from '@/domain/operations/registry';
 import type { Timestamp } from '@/domain/records/types';
+import type { OperationPayload } from '@/domain/registry/operations';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Clock, KeyValueStore, Unsubscribe } from '@/sync/ports';
 

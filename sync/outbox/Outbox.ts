@@ -2,8 +2,8 @@ import { mapValues, noop } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import type { Session } from '@/domain/operations/protocol';
-import { isAnonymousOperation } from '@/domain/operations/registry';
 import type { OperationResult } from '@/domain/operations/types';
+import { isAnonymousOperation } from '@/domain/registry/operations';
 import type { KeyValueStore } from '@/sync/ports';
 import { SerialQueue } from '@/sync/SerialQueue';
 

@@ -2,8 +2,8 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Operation } from '@/domain/operations/types';
 import { PHOTO_COLLECTIONS, type PhotoRecord } from '@/domain/photos/photos';
-import { getRecordName } from '@/domain/records/recordNames';
 import type { RecordReader, RecordWrite } from '@/domain/records/types';
+import { getRecordName } from '@/domain/registry/recordNames';
 
 import { OUTBOX_FORMAT_VERSION, type OutboxItem, type OutboxPhoto } from './outboxItem';
 

@@ -1,4 +1,4 @@
-import { OPERATIONS } from '@/domain/operations/registry';
+import { OPERATIONS } from '@/domain/registry/operations';
 
 import type { OutboxItem } from './outboxItem';
 

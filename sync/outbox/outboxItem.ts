@@ -1,8 +1,8 @@
 import type { Failure } from '@/domain/operations/errors';
-import { isSilentOperation } from '@/domain/operations/registry';
 import type { Operation, OperationResult } from '@/domain/operations/types';
 import type { PhotoReference } from '@/domain/photos/photos';
 import type { RecordKey } from '@/domain/records/types';
+import { isSilentOperation } from '@/domain/registry/operations';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 

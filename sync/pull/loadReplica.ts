@@ -1,17 +1,15 @@
 import { chunk } from 'es-toolkit';
 
-import {
-  MAX_PAGE_RECORD_COUNT,
-  MAX_RESULT_LOOKUP_COUNT,
-  MIN_PAGE_RECORD_COUNT,
-  RequestError,
-  type PageToken,
-  type ReplicaHead,
-  type ReplicaPageResponse,
-} from '@/domain/operations/protocol';
+import { MAX_RESULT_LOOKUP_COUNT, RequestError, type ReplicaHead } from '@/domain/operations/protocol';
 import type { OperationResult } from '@/domain/operations/types';
 import type { BaseRecord } from '@/domain/records/types';
-import { listReplicaCollections } from '@/domain/records/visibility';
+import {
+  MAX_PAGE_RECORD_COUNT,
+  MIN_PAGE_RECORD_COUNT,
+  type PageToken,
+  type ReplicaPageResponse,
+} from '@/domain/registry/replicaPages';
+import { listReplicaCollections } from '@/domain/registry/visibility';
 import { MINUTE_MS } from '@/domain/time';
 import type { SyncDependencies } from '@/sync/ports';
 import { Replica } from '@/sync/replica/Replica';

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import type { Session } from '@/domain/operations/protocol';
-import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/records/retention';
+import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/registry/retention';
 import type { KeyValueStore } from '@/sync/ports';
 
 import { Replica, type ReplicaPage, type ReplicaPosition } from './Replica';

@@ -1,8 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
-import { applyOperation, parseOperation, type OperationEffect } from '@/domain/operations/applyOperation';
+import { applyOperation, type OperationEffect } from '@/domain/operations/applyOperation';
 import type { SequenceState, Session } from '@/domain/operations/protocol';
-import { isSilentOperation } from '@/domain/operations/registry';
 import type { Operation } from '@/domain/operations/types';
 import { ReadLog } from '@/domain/records/ReadLog';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
@@ -15,7 +14,9 @@ import type {
   RecordReader,
   RecordWrite,
 } from '@/domain/records/types';
-import { canReadRecord } from '@/domain/records/visibility';
+import { isSilentOperation } from '@/domain/registry/operations';
+import { parseOperation } from '@/domain/registry/parseOperation';
+import { canReadRecord } from '@/domain/registry/visibility';
 import { Emitter } from '@/sync/Emitter';
 import { needsReplay, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { Unsubscribe } from '@/sync/ports';

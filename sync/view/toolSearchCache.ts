@@ -1,5 +1,5 @@
-import type { Place } from '@/domain/company/types';
 import type { User } from '@/domain/people/types';
+import type { Place } from '@/domain/places/types';
 import { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
 
 import type { RecordView } from './OptimisticView';

@@ -1,6 +1,6 @@
 import { groupBy, isEqual, sortBy, uniqWith } from 'es-toolkit';
 
-import { TTL_FIELD } from '@/domain/records/retention';
+import { TTL_FIELD } from '@/domain/registry/retention';
 
 /** Returns the indexes that serve a `QueryDescription`, each as its list of fields. */
 export function listRequiredIndexes({ filters, sortOrder }) {

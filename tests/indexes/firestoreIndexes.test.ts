@@ -1,10 +1,10 @@
 import { format, resolveConfig } from 'prettier';
 import { expect, test } from 'vitest';
 
-import { ROLES } from '@/domain/people/types';
-import { describeChangesQuery, describePageQuery, listVisibilityFilters } from '@/domain/records/queries';
-import { TTL_COLLECTIONS } from '@/domain/records/retention';
-import { COLLECTION_NAMES, listReplicaCollections } from '@/domain/records/visibility';
+import { describeChangesQuery, describePageQuery, listVisibilityFilters } from '@/domain/registry/queries';
+import { TTL_COLLECTIONS } from '@/domain/registry/retention';
+import { COLLECTION_NAMES, listReplicaCollections } from '@/domain/registry/visibility';
+import { ROLES } from '@/domain/roles';
 import { listLookupFields } from '@/functions/commit/lookupKeys';
 import { describeHistoryQuery, HISTORY_PARENT_FIELDS } from '@/services/backend/fetchHistory';
 
@@ -27,9 +27,9 @@ const VIEWERS = ROLES.map((role) => ({ id: 'user', role, isAdmin: false }));
 
 /** Collections outside the commit function, by the file that writes their TTL field. */
 const TTL_COLLECTIONS_BY_FILE = {
-  'functions/auth/rateLimits.ts': 'rateLimits',
   'functions/auth/signInCodes.ts': 'signInCodes',
-  'functions/email/deliverOnce.ts': 'emailDeliveries',
+  'functions/delivery/deliverOnce.ts': 'emailDeliveries',
+  'functions/limits/rateLimits.ts': 'rateLimits',
 };
 
 function describeEqualityQuery(collection, ...fields) {

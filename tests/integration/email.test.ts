@@ -10,10 +10,10 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { LOOPBACK_HOST } from '@/dev/config';
 import { HOUR_MS } from '@/domain/time';
+import { createDeliveryFunctions } from '@/functions/delivery';
+import { createSmtpEmailSender } from '@/functions/delivery/EmailSender';
+import { sendQueuedEmails } from '@/functions/delivery/sendQueuedEmails';
 import { storeCompany } from '@/functions/demo/storeCompany';
-import { createEmailFunctions } from '@/functions/email';
-import { createSmtpEmailSender } from '@/functions/email/EmailSender';
-import { sendQueuedEmails } from '@/functions/email/sendQueuedEmails';
 import { createServerContext } from '@/functions/serverContext';
 import { listStoredRecords, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
@@ -117,7 +117,7 @@ test('an SMTP outage fails no operation, and the hourly job sends the mail after
 
   mailbox.isDown = false;
   clock.now += 30 * HOUR_MS;
-  await createEmailFunctions(context).retryQueuedEmails.run({});
+  await createDeliveryFunctions(context).retryQueuedEmails.run({});
 
   expect(listRecipients()).toEqual(WAREHOUSE_EMAILS);
 });

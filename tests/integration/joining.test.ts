@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 
 import { encodeLabelCode } from '@/domain/codes/labelCodes';
 import { DAY_MS } from '@/domain/time';
-import { getInvite } from '@/functions/auth/getInvite';
 import { createCompany, joinCompany } from '@/functions/auth/signUp';
+import { getInvite } from '@/functions/invites/getInvite';
 import {
   createTestServer,
   listStoredRecords,

@@ -1,7 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { applyOperation, parseOperation } from '@/domain/operations/applyOperation';
-import { ROLES } from '@/domain/people/types';
+import { applyOperation } from '@/domain/operations/applyOperation';
+import { parseOperation } from '@/domain/registry/parseOperation';
+import { ROLES } from '@/domain/roles';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
 import { storeCompany } from '@/functions/demo/storeCompany';
 import { createIsolatedServer } from '@/tests/support/serverCommits';

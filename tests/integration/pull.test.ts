@@ -1,16 +1,16 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
-import { MIN_PAGE_RECORD_COUNT } from '@/domain/operations/protocol';
-import { ROLES } from '@/domain/people/types';
-import { isRootCollection } from '@/domain/records/paths';
-import { HISTORY_RETENTION_MS } from '@/domain/records/retention';
+import { isRootCollection } from '@/domain/registry/paths';
+import { MIN_PAGE_RECORD_COUNT } from '@/domain/registry/replicaPages';
+import { HISTORY_RETENTION_MS } from '@/domain/registry/retention';
 import {
   canReadRecord,
   COLLECTION_NAMES,
   getReadScope,
   listReplicaCollections,
-} from '@/domain/records/visibility';
+} from '@/domain/registry/visibility';
+import { ROLES } from '@/domain/roles';
 import { DAY_MS } from '@/domain/time';
 import { MAX_RECORD_BYTES } from '@/functions/sync/applyBatch';
 import { MAX_RESPONSE_BYTES } from '@/functions/sync/getReplicaPage';

@@ -2,7 +2,7 @@ import { countBy, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { computeHmac } from '@/functions/auth/computeHmac';
+import { computeHmac } from '@/functions/computeHmac';
 import { seedTestCompany } from '@/tests/support/emulator';
 import {
   createSignInServer,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { applyLines } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { getOperationDefinition } from '@/domain/operations/registry';
+import { getOperationDefinition } from '@/domain/registry/operations';
 import { MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
 import { MAX_RECORD_BYTES } from '@/functions/sync/applyBatch';
 import {
@@ -19,7 +19,7 @@ import { createOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
 
 // No registered operation has these defects, so each test supplies the handlers.
-vi.mock('@/domain/operations/registry', { spy: true });
+vi.mock('@/domain/registry/operations', { spy: true });
 vi.mock('firebase-functions/logger');
 
 /** Pushes one operation per handler and, like a phone, sends each unanswered remainder again. */

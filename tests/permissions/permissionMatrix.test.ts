@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { OPERATIONS } from '@/domain/operations/registry';
-import { ROLES } from '@/domain/people/types';
-import { COLLECTION_NAMES } from '@/domain/records/visibility';
+import { OPERATIONS } from '@/domain/registry/operations';
+import { COLLECTION_NAMES } from '@/domain/registry/visibility';
+import { ROLES } from '@/domain/roles';
 import { createTestCompany } from '@/tests/support/testCompany';
 
 /**

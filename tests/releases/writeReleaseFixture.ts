@@ -2,12 +2,12 @@ import { noop } from 'es-toolkit';
 import { PNG } from 'pngjs';
 
 import { runScript } from '@/dev/scripts/environment';
-import { applyOperation, parseOperation } from '@/domain/operations/applyOperation';
+import { applyOperation } from '@/domain/operations/applyOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { OPERATIONS } from '@/domain/operations/registry';
-import { hasRole } from '@/domain/people/roles';
-import { ROLES } from '@/domain/people/types';
-import { getRecordPath } from '@/domain/records/paths';
+import { OPERATIONS } from '@/domain/registry/operations';
+import { parseOperation } from '@/domain/registry/parseOperation';
+import { getRecordPath } from '@/domain/registry/paths';
+import { hasRole, ROLES } from '@/domain/roles';
 import { storeCompany } from '@/functions/demo/storeCompany';
 import { version } from '@/package.json';
 import { openInterfaceStore } from '@/redux/persistence';

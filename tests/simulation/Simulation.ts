@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
 import { RequestError } from '@/domain/operations/protocol';
-import { isAnonymousOperation } from '@/domain/operations/registry';
 import { SCHEMA_VERSION } from '@/domain/operations/types';
+import { isAnonymousOperation } from '@/domain/registry/operations';
 import { MINUTE_MS } from '@/domain/time';
 import { MemoryServer } from '@/tests/support/memoryServer';
 import { createRandom } from '@/tests/support/random';

@@ -1,10 +1,11 @@
 import { isEqual } from 'es-toolkit';
 
-import { applyOperation, parseOperation } from '@/domain/operations/applyOperation';
+import { applyOperation } from '@/domain/operations/applyOperation';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import { RecordStore } from '@/domain/records/RecordStore';
-import { getReplicaExpiresAt } from '@/domain/records/retention';
-import { canReadRecord, COLLECTION_NAMES } from '@/domain/records/visibility';
+import { parseOperation } from '@/domain/registry/parseOperation';
+import { getReplicaExpiresAt } from '@/domain/registry/retention';
+import { canReadRecord, COLLECTION_NAMES } from '@/domain/registry/visibility';
 
 const VIEW_COLLECTIONS = COLLECTION_NAMES.filter((collection) => collection !== 'operationResults');
 

@@ -1,4 +1,4 @@
-import { ROLES } from '@/domain/people/types';
+import { ROLES } from '@/domain/roles';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { LINK_MODES } from '@/tests/support/memoryLink';
 

@@ -1,6 +1,6 @@
-import { isSilentOperation } from '@/domain/operations/registry';
 import { photoOperations } from '@/domain/photos/operations';
 import { listPhotoUrls, PHOTO_COLLECTIONS } from '@/domain/photos/photos';
+import { isSilentOperation } from '@/domain/registry/operations';
 
 function listStoredItems({ disk }) {
   return disk.listKeys('outbox/').map((key) => JSON.parse(disk.values.get(key)));

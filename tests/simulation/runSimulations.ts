@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { runScript, SetupError } from '@/dev/scripts/environment';
-import { OPERATIONS } from '@/domain/operations/registry';
+import { OPERATIONS } from '@/domain/registry/operations';
 
 import { loadAreas } from './loadAreas';
 import { formatFailedRun, Simulation } from './Simulation';

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 
-import { OPERATIONS } from '@/domain/operations/registry';
+import { OPERATIONS } from '@/domain/registry/operations';
 
 import { loadAreas } from './loadAreas';
 import { formatFailedRun, Simulation } from './Simulation';

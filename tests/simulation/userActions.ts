@@ -1,8 +1,8 @@
 import { minBy } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
-import { OPERATIONS } from '@/domain/operations/registry';
-import { hasRole } from '@/domain/people/roles';
+import { OPERATIONS } from '@/domain/registry/operations';
+import { hasRole } from '@/domain/roles';
 import { listFailures } from '@/sync/outbox/outboxItem';
 
 /** A user tries this many random operations until the phone accepts one. */

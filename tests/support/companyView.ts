@@ -1,4 +1,4 @@
-import { canReadRecord } from '@/domain/records/visibility';
+import { canReadRecord } from '@/domain/registry/visibility';
 import { Replica } from '@/sync/replica/Replica';
 import { OptimisticView } from '@/sync/view/OptimisticView';
 

@@ -5,7 +5,7 @@ import { delay, once } from 'es-toolkit';
 import { getPorts, LOOPBACK_HOST, TEST_BASE_PORT } from '@/dev/config';
 import { createDevServerServices } from '@/dev/functions/devServerServices';
 import { getBasePort } from '@/dev/scripts/environment';
-import { getCollectionPath } from '@/domain/records/paths';
+import { getCollectionPath } from '@/domain/registry/paths';
 import { createSignInResponse } from '@/functions/auth/signIn';
 import { readRecord } from '@/functions/commit/readRecord';
 import { buildSampleCompany } from '@/functions/demo/sample';

@@ -1,5 +1,5 @@
-import { getPlaceLabel } from '@/domain/company/placeTree';
 import { getDestinationName } from '@/domain/custody/destinations';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import { createTextFilter } from '@/domain/text';
 
 /** The obvious search, as the oracle of tests and the baseline of the benchmark: normalise and filter every tool. */

@@ -2,7 +2,7 @@ import { notifications } from '@mantine/notifications';
 
 import { tones } from '@/components/theme/tokens';
 import { consoleI18n } from '@/console/src/locales/i18n';
-import type { PushToast } from '@/hooks/data/useToaster';
+import type { PushToast } from '@/hooks/interface/useToaster';
 
 import { TONE_ICONS } from './toneIcons';
 

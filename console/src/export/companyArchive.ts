@@ -3,9 +3,9 @@ import { strToU8, zipSync, type Zippable } from 'fflate';
 import type { CellValue } from '@/console/src/tables/columns';
 import type { User } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import { isHistoryCollection } from '@/domain/records/retention';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
-import { listReplicaCollections } from '@/domain/records/visibility';
+import { isHistoryCollection } from '@/domain/registry/retention';
+import { listReplicaCollections } from '@/domain/registry/visibility';
 
 import { formatCsv } from './formatCsv';
 

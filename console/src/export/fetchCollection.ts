@@ -10,9 +10,9 @@ import {
 
 import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
-import { listVisibilityFilters } from '@/domain/records/queries';
-import { toRecord } from '@/domain/records/retention';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { listVisibilityFilters } from '@/domain/registry/queries';
+import { toRecord } from '@/domain/registry/retention';
 import { buildQuery } from '@/services/backend/buildQuery';
 
 const PAGE_SIZE = 2000;

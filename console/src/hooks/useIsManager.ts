@@ -1,4 +1,4 @@
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
 export function useIsManager(): boolean {

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
 import { sortRows } from '@/console/src/tables/sortRows';
-import { getPlaceLabel } from '@/domain/company/placeTree';
-import type { PlaceType } from '@/domain/company/types';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
+import { getPlaceLabel } from '@/domain/places/placeTree';
+import type { PlaceType } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { BaseRecord } from '@/domain/records/types';
+import { canHoldTools } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
 
 import { useViewValue } from './useViewValue';

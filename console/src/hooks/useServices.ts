@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 import type { ConsoleServices } from '@/console/src/browserServices';
-import { useRequiredContext } from '@/hooks/data/useRequiredContext';
+import { useRequiredContext } from '@/hooks/interface/useRequiredContext';
 
 export const ServicesContext = createContext<ConsoleServices | null>(null);
 

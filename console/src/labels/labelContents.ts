@@ -1,5 +1,5 @@
 import { formatLabelUrl, type LabelType } from '@/domain/codes/labelCodes';
-import { getPlaceLabel, listPlaceIdsWithin } from '@/domain/company/placeTree';
+import { getPlaceLabel, listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 
 /** 200 sheets of Avery 5160. */

@@ -8,10 +8,10 @@ import { useStoredLocale, useStoredSession } from '@/console/src/hooks/useStored
 import { consoleI18n } from '@/console/src/locales/i18n';
 import { Shell } from '@/console/src/shell/Shell';
 import type { Session } from '@/domain/operations/protocol';
-import { CATALOG_ROLES, hasRole } from '@/domain/people/roles';
+import { CATALOG_ROLES, hasRole } from '@/domain/roles';
 import { RecordViewContext, useCurrentUser } from '@/hooks/data/useRecords';
-import { useSessionClient } from '@/hooks/data/useSessionClient';
 import { SyncClientContext, useSyncClient } from '@/hooks/data/useSyncClient';
+import { useSessionClient } from '@/hooks/session/useSessionClient';
 
 import { AccessPage } from './AccessPage';
 import { BrandLayout } from './BrandLayout';

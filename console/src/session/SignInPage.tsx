@@ -9,8 +9,8 @@ import { useServices } from '@/console/src/hooks/useServices';
 import { useStoredLocale, useStoredSession } from '@/console/src/hooks/useStoredState';
 import { addressFormSchema, codeFormSchema, companyFormSchema } from '@/domain/auth/signIn';
 import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
-import { useSignInFlow, type SignInFlow } from '@/hooks/data/useSignInFlow';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
+import { useSignInFlow, type SignInFlow } from '@/hooks/session/useSignInFlow';
 
 import { BrandLayout } from './BrandLayout';
 

@@ -7,7 +7,7 @@ import { Navigate, NavLink, Outlet, useLocation } from 'react-router';
 import { colors, sizes } from '@/components/theme/tokens';
 import { LoadingState } from '@/console/src/components/LoadingState';
 import { LOGO_URL } from '@/console/src/theme/logoUrl';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 
 import { MANAGER_SECTION_NAMES, SECTION_ICONS, SECTION_NAMES } from './sections';

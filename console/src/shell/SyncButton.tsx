@@ -11,7 +11,7 @@ import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog, type DialogProps } from '@/console/src/hooks/useDialog';
 import { toFailure } from '@/domain/operations/errors';
 import { useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure, formatOperationName } from '@/lib/formatMessages';
 import { listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { SyncStatus } from '@/sync/SyncClient';

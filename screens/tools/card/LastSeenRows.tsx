@@ -4,11 +4,11 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components/cards/DetailRow';
-import { getPlaceLabel } from '@/domain/company/placeTree';
 import type { Coordinates } from '@/domain/detections/operations';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 import { formatDateTime } from '@/lib/formatTime';
 import { openMapsApp } from '@/services/location/openMapsApp';
 

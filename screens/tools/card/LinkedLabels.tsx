@@ -7,7 +7,7 @@ import { ListCard } from '@/components/cards/ListCard';
 import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { LABEL_ROLES } from '@/domain/tools/toolLabels';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScanMessage, ScanOutcome } from '@/components/scanner/RecordScanner';
 import type { CodeMatch } from '@/domain/codes';
-import { MAX_KIT_TOOL_COUNT } from '@/domain/tools/kits';
+import { MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
+import { useToaster } from '@/hooks/interface/useToaster';
 
 /** The unsaved tool list of a kit, the latest addition first. */
 export function useKitTools(kitId: string | undefined, initialToolIds: string[]) {

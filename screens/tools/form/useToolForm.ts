@@ -5,8 +5,8 @@ import type { Failure } from '@/domain/operations/errors';
 import { listCategories } from '@/domain/tools/suggestions';
 import { IDENTIFIER_FIELDS, toolDetailsSchema, type ToolDetails } from '@/domain/tools/toolDetails';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/data/useToaster';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useToaster } from '@/hooks/interface/useToaster';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatFailure } from '@/lib/formatMessages';
 
 /** The form state that Register and Edit share. */

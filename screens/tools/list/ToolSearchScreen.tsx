@@ -12,7 +12,7 @@ import type { HeaderProps } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { colors, spacing } from '@/components/theme/tokens';
-import { listPlaceIdsWithin } from '@/domain/company/placeTree';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import { countScopeToolsByStatus } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';

@@ -4,12 +4,12 @@ import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 
 import { PLACE_ICONS, type Icon } from '@/components/theme/icons';
-import type { Place } from '@/domain/company/types';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
+import { listKitLocationNames } from '@/domain/kits/operations';
 import type { User } from '@/domain/people/types';
+import type { Place } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { canHoldTools } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
-import { listKitLocationNames } from '@/domain/tools/kits';
 import { countToolsAtPlace, type ToolScope } from '@/domain/tools/toolScope';
 import type { RouteTarget } from '@/screens/routes';
 

@@ -1,8 +1,8 @@
 import { cloneDeep, difference, noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
-import { reportFormSchema } from '@/domain/tools/reports';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { reportFormSchema } from '@/domain/condition/reports';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useAppStore } from '@/hooks/useInterfaceStore';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useServices } from '@/hooks/useServices';

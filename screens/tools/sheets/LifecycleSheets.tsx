@@ -7,11 +7,11 @@ import { FormTextField } from '@/components/forms/TextField';
 import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/sheets/Sheet';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { lifecycleNoteSchema } from '@/domain/condition/lifecycle';
 import { toToolLine } from '@/domain/custody/custodyState';
-import { lifecycleNoteSchema } from '@/domain/tools/lifecycle';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useStoragePlace } from '@/screens/tools/form/useStoragePlace';
 
 import { PlaceSheet } from './PlaceSheet';

@@ -1,9 +1,9 @@
 import { JOIN_CODE_LENGTH } from '@/domain/company/joinCodes';
-import { getRootPlace } from '@/domain/company/placeTree';
-import { PLACE_TYPES } from '@/domain/company/types';
 import { getAddressId, listAddresses } from '@/domain/people/addresses';
-import { hasRole } from '@/domain/people/roles';
-import { LOCALES, ROLES } from '@/domain/people/types';
+import { LOCALES } from '@/domain/people/types';
+import { getRootPlace } from '@/domain/places/placeTree';
+import { PLACE_TYPES } from '@/domain/places/types';
+import { hasRole, ROLES } from '@/domain/roles';
 
 /** Adds colleagues without a phone. They are the targets here, so that every simulated phone keeps its access. */
 export function seedCompany(company) {

@@ -1,8 +1,8 @@
 import { ImportError } from '@/console/src/import/importIssues';
 import { toNameKey } from '@/console/src/import/rows/placePaths';
+import { MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import { MAX_KIT_TOOL_COUNT } from '@/domain/tools/kits';
 
 const MAX_NEW_KIT_COUNT = 1000;
 

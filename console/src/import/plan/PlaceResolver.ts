@@ -2,9 +2,9 @@ import { orderBy, sumBy } from 'es-toolkit';
 
 import { ImportError } from '@/console/src/import/importIssues';
 import { joinPlacePath, splitPlaceName, toPlaceKey } from '@/console/src/import/rows/placePaths';
-import { getPlaceLabel, listPlaceIdsWithin } from '@/domain/company/placeTree';
-import type { Place } from '@/domain/company/types';
 import type { RootPlaceType } from '@/domain/imports/importPlaces';
+import { getPlaceLabel, listPlaceIdsWithin } from '@/domain/places/placeTree';
+import type { Place } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { foldText } from '@/domain/text';
 

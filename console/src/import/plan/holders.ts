@@ -1,9 +1,9 @@
 import { toNameKey } from '@/console/src/import/rows/placePaths';
 import type { ToolRow } from '@/console/src/import/rows/toolRows';
-import { canHoldTools } from '@/domain/custody/custodyChecks';
 import { getContact } from '@/domain/people/contacts';
 import type { User } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { canHoldTools } from '@/domain/roles';
 
 import { groupByKey } from './groupByKey';
 

@@ -4,9 +4,9 @@ import { formatImportIssue, ImportError, type ImportIssue } from '@/console/src/
 import type { RootPlaceType } from '@/domain/imports/importPlaces';
 import { OperationError } from '@/domain/operations/errors';
 import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
-import type { OperationName, OperationPayload } from '@/domain/operations/registry';
 import type { Locale } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import type { OperationName, OperationPayload } from '@/domain/registry/operations';
 import { formatFailure } from '@/lib/formatMessages';
 
 import type { PlaceResolver } from './PlaceResolver';

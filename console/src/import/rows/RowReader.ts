@@ -5,9 +5,9 @@ import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
 import { ImportError, MAX_QUOTED_LENGTH, type ImportIssueCode } from '@/console/src/import/importIssues';
 import { getCellText, type Cell } from '@/console/src/import/read/cells';
 import { listNumberReadings, type DecimalSeparator } from '@/console/src/import/read/numbers';
-import { MAX_PLACE_DEPTH } from '@/domain/company/placeTree';
 import { quantitySchema } from '@/domain/materials/quantity';
 import type { MessageParams } from '@/domain/operations/errors';
+import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
 import { MAX_NAME_LENGTH } from '@/domain/schemas';
 
 import { joinPlacePath, splitPlaceName, toPlaceKey } from './placePaths';

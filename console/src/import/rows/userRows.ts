@@ -1,6 +1,7 @@
 import type { ImportIssue } from '@/console/src/import/importIssues';
 import { contactSchema, formatAddress, listAddresses, type Addresses } from '@/domain/people/addresses';
-import { LOCALES, ROLES, type Locale, type Role } from '@/domain/people/types';
+import { LOCALES, type Locale } from '@/domain/people/types';
+import { ROLES, type Role } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 

@@ -6,7 +6,7 @@ import { LinkCard } from '@/console/src/components/LinkCard';
 import { Panel } from '@/console/src/components/Page';
 import { useHasPrintedLabels, useStoredState } from '@/console/src/hooks/useStoredState';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
-import { hasRole } from '@/domain/people/roles';
+import { hasRole } from '@/domain/roles';
 import { useCompany, useRecordSelector } from '@/hooks/data/useRecords';
 
 /** People come before tools, so that the tool spreadsheet can name them as holders. */

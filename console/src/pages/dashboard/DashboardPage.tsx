@@ -15,7 +15,7 @@ import {
   needsRenewal,
 } from '@/console/src/pages/reports/reportRows';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { Checklist } from './Checklist';
 import { PlaceChart, StatusChart } from './toolCharts';

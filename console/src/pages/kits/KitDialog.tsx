@@ -8,12 +8,12 @@ import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
 import { createRandomCode } from '@/console/src/randomCodes';
+import { kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
 import { idSchema } from '@/domain/schemas';
-import { kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/tools/kits';
 import type { Kit } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = kitDetailsSchema.extend({ toolIds: z.array(idSchema) });
 

@@ -9,7 +9,7 @@ import { binDetailsSchema } from '@/domain/materials/catalog';
 import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Bin } from '@/domain/materials/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = binDetailsSchema.omit({ qrCode: true }).extend({ balance: quantityTextSchema });
 

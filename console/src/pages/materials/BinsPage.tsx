@@ -7,8 +7,8 @@ import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/company/placeTree';
 import type { Bin, Item } from '@/domain/materials/types';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 
 import { BinDialog } from './BinDialog';

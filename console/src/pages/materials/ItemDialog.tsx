@@ -9,7 +9,7 @@ import { itemDetailsSchema } from '@/domain/materials/catalog';
 import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Item } from '@/domain/materials/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = itemDetailsSchema.extend({ minQty: quantityTextSchema, reorderQty: quantityTextSchema });
 

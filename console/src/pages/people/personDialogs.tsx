@@ -10,9 +10,10 @@ import { useStoredLocale } from '@/console/src/hooks/useStoredState';
 import { createRandomCode } from '@/console/src/randomCodes';
 import { personSchema } from '@/domain/people/addPerson';
 import { formatAddress, listAddresses } from '@/domain/people/addresses';
-import { LOCALES, ROLES, type Role } from '@/domain/people/types';
+import { LOCALES } from '@/domain/people/types';
+import { ROLES, type Role } from '@/domain/roles';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 import type { Person } from './people';
 

@@ -6,9 +6,9 @@ import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions, useRecordOptions } from '@/console/src/hooks/useRecordOptions';
 import { canHaveResponsibleUser, placeSchema } from '@/domain/company/places';
-import { PLACE_TYPES, type Place } from '@/domain/company/types';
+import { PLACE_TYPES, type Place } from '@/domain/places/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place }) {
   const { t } = useTranslation();

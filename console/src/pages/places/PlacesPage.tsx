@@ -11,8 +11,8 @@ import { listToolsAt } from '@/console/src/pages/tools/toolsByPlace';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { getUserName, useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/company/placeTree';
-import type { Place } from '@/domain/company/types';
+import { getPlaceLabel } from '@/domain/places/placeTree';
+import type { Place } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 
 import { PlaceDialog } from './PlaceDialog';

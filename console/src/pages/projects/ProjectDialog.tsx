@@ -7,7 +7,7 @@ import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { projectDetailsSchema } from '@/domain/projects/projects';
 import type { Project } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const NEW_JOBSITE_ID = 'new';
 

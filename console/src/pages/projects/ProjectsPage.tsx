@@ -9,7 +9,7 @@ import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import { countOpenTasks } from '@/domain/projects/taskRules';
 import type { PlanSheet, Project } from '@/domain/projects/types';
 import type { RecordSource } from '@/domain/records/RecordStore';

@@ -14,7 +14,7 @@ import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/projects';
 import type { PlanSheet } from '@/domain/projects/types';
 import { nameSchema } from '@/domain/schemas';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 import { encodeSheetImage } from './encodeSheetImage';
 

@@ -8,7 +8,7 @@ import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { CertificationStatus } from '@/domain/certifications/certificationStatus';
-import { useToday } from '@/hooks/data/useToday';
+import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
 import { listCertificationRows, needsRenewal, type CertificationRow } from './reportRows';

@@ -7,7 +7,7 @@ import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { ToolEvent } from '@/domain/tools/types';
 import { formatReason } from '@/lib/formatMessages';
 

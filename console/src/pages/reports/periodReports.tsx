@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import { useRecordView } from '@/hooks/data/useRecords';
 import type { HistoryCollection } from '@/services/backend/fetchHistory';
 

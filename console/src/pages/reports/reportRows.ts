@@ -4,12 +4,12 @@ import {
   type CertificationStatus,
 } from '@/domain/certifications/certificationStatus';
 import type { Certification } from '@/domain/certifications/types';
-import { getRootPlace } from '@/domain/company/placeTree';
 import type { Count } from '@/domain/counts/types';
 import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
 import { addQuantities, subtractQuantities } from '@/domain/materials/quantity';
 import type { StockMove } from '@/domain/materials/types';
 import { listToolsToRecover } from '@/domain/people/recovery';
+import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, Timestamp } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';

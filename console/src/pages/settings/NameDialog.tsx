@@ -4,7 +4,7 @@ import { TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { nameSchema } from '@/domain/schemas';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = z.object({ name: nameSchema });
 

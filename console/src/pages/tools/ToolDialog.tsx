@@ -14,7 +14,7 @@ import { toolDetailsSchema } from '@/domain/tools/toolDetails';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/data/useValidatedForm';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const OPTIONAL_FIELDS = ['category', 'serialNumber', 'barcode'] as const;
 const BLANK_TOOL = { name: '', category: '', serialNumber: '', barcode: '' };

@@ -7,7 +7,7 @@ import { colors } from '@/components/theme/tokens';
 import { ToolStatusPill } from '@/console/src/components/StatusPill';
 import type { Column } from '@/console/src/tables/columns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/company/placeTree';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 

@@ -1,4 +1,4 @@
-import { listPlaceIdsWithin } from '@/domain/company/placeTree';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { Tool } from '@/domain/tools/types';
 

@@ -4,17 +4,17 @@ import * as logger from 'firebase-functions/logger';
 import type { Notification, QueuedEmail } from '@/domain/notifications/types';
 import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
-import { getRecordPath } from '@/domain/records/paths';
+import { getRecordPath } from '@/domain/registry/paths';
 import { DAY_MS } from '@/domain/time';
-import { readOpenInvite } from '@/functions/auth/getInvite';
-import { consumeRateLimit } from '@/functions/auth/rateLimits';
-import { sendSms } from '@/functions/auth/sms';
 import { readRecord } from '@/functions/commit/readRecord';
+import { readOpenInvite } from '@/functions/invites/getInvite';
+import { consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 
 import { composeInvite, composeNotificationEmail } from './composeMessages';
 import { deliverOnce } from './deliverOnce';
 import { UndeliverableError, type EmailMessage } from './EmailSender';
+import { sendSms } from './sms';
 
 const MAX_PARALLEL_SEND_COUNT = 5;
 const COMPANY_EMAIL_LIMIT = { name: 'emails', maxCount: 10_000, windowMs: DAY_MS };

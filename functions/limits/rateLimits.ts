@@ -2,9 +2,8 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { computeHmac } from '@/functions/computeHmac';
 import type { ServerContext } from '@/functions/serverContext';
-
-import { computeHmac } from './computeHmac';
 
 export interface WindowLimit {
   maxCount: number;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { getPlaceLabel } from '@/domain/company/placeTree';
 import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
 import {
   applyToolLines,
@@ -15,13 +14,14 @@ import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { FIELD_ROLES } from '@/domain/people/roles';
 import { createPendingPhotos, photoIdsSchema } from '@/domain/photos/photos';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import { createReasonSchema } from '@/domain/reasons';
+import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema, noteSchema } from '@/domain/schemas';
+import { getSeenAtPlaceChanges, recordToolEvent } from '@/domain/tools/toolRecords';
 
 import { getDamageReportError, getFoundReportError, getMissingReportError } from './reportChecks';
-import { getSeenAtPlaceChanges, recordToolEvent } from './toolRecords';
 
 export const DAMAGE_REASON_CODES = [
   'does_not_start',

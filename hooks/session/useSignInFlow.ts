@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { CodeResponse, SignInRequest } from '@/domain/auth/signIn';
 import { toFailure } from '@/domain/operations/errors';
 import type { Locale } from '@/domain/people/types';
+import { useCountdown } from '@/hooks/interface/useCountdown';
 import { formatFailure } from '@/lib/formatMessages';
 
-import { useCountdown } from './useCountdown';
 import { useTokenSignIn, type TokenSignInOptions } from './useTokenSignIn';
 
 const RESEND_DELAY_SECONDS = 30;

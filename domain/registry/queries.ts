@@ -1,5 +1,6 @@
+import type { CollectionName } from '@/domain/records/types';
+
 import { isHistoryCollection } from './retention';
-import type { CollectionName } from './types';
 import { getReadScope, type OwnerFilter, type Viewer } from './visibility';
 
 export interface QueryFilter {

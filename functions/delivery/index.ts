@@ -8,7 +8,7 @@ import { sendQueuedEmails } from './sendQueuedEmails';
 
 const TIMEOUT_SECONDS = 540;
 
-export function createEmailFunctions(context: ServerContext) {
+export function createDeliveryFunctions(context: ServerContext) {
   return {
     sendQueuedEmails: onDocumentCreated(
       {

@@ -1,4 +1,4 @@
-import type { BaseRecord, CollectionName, RecordReader, RecordTypes } from './types';
+import type { BaseRecord, CollectionName, RecordReader, RecordTypes } from '@/domain/records/types';
 
 type NameGetter<C extends CollectionName> = (
   record: RecordTypes[C],

@@ -1,31 +1,40 @@
 import type { z } from 'zod';
 
+import { bleOperations } from '@/domain/ble/operations';
 import { certificationOperations } from '@/domain/certifications/operations';
 import { companyOperations } from '@/domain/company/operations';
+import type { Company } from '@/domain/company/types';
+import { conditionOperations } from '@/domain/condition/operations';
 import { countOperations } from '@/domain/counts/operations';
 import { custodyOperations } from '@/domain/custody/operations';
 import { detectionOperations } from '@/domain/detections/operations';
 import { importOperations } from '@/domain/imports/operations';
+import { kitOperations } from '@/domain/kits/operations';
 import { materialOperations } from '@/domain/materials/operations';
 import { messageOperations } from '@/domain/messages/operations';
+import { nfcOperations } from '@/domain/nfc/operations';
 import { notificationOperations } from '@/domain/notifications/operations';
+import { getAccessError, type OperationDefinition } from '@/domain/operations/defineOperation';
 import { peopleOperations } from '@/domain/people/operations';
+import type { User } from '@/domain/people/types';
 import { photoOperations } from '@/domain/photos/operations';
 import { projectOperations } from '@/domain/projects/operations';
 import { requestOperations } from '@/domain/requests/operations';
 import { toolOperations } from '@/domain/tools/operations';
 
-import type { OperationDefinition } from './defineOperation';
-
 export const OPERATIONS = {
+  ...bleOperations,
   ...certificationOperations,
   ...companyOperations,
+  ...conditionOperations,
   ...countOperations,
   ...custodyOperations,
   ...detectionOperations,
   ...importOperations,
+  ...kitOperations,
   ...materialOperations,
   ...messageOperations,
+  ...nfcOperations,
   ...notificationOperations,
   ...peopleOperations,
   ...photoOperations,
@@ -41,6 +50,11 @@ const definitionsByName = new Map<string, OperationDefinition>(Object.entries(OP
 
 export function getOperationDefinition(op: string): OperationDefinition | undefined {
   return definitionsByName.get(op);
+}
+
+/** Returns whether the role of `user` may submit `op` in `company`. Checks of a record are in its area. */
+export function canSubmitOperation(user: User, company: Company, op: OperationName): boolean {
+  return getAccessError(OPERATIONS[op], user, company) === null;
 }
 
 export function isAnonymousOperation({ op }: { op: string }): boolean {

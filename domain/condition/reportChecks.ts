@@ -1,10 +1,9 @@
 import { canMoveTool, getResponsibleUserId, getUnusableToolError } from '@/domain/custody/custodyChecks';
 import type { ErrorCode } from '@/domain/operations/errors';
-import { FIELD_ROLES, hasRole } from '@/domain/people/roles';
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
-
-import type { Tool } from './types';
+import { FIELD_ROLES, hasRole } from '@/domain/roles';
+import type { Tool } from '@/domain/tools/types';
 
 // Each function returns why `user` cannot make the report, or null. Screens and handlers share them.
 

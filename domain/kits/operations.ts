@@ -8,12 +8,11 @@ import type { OperationContext } from '@/domain/operations/context';
 import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
-import { CATALOG_ROLES } from '@/domain/people/roles';
 import type { RecordReader } from '@/domain/records/types';
+import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema, nameSchema } from '@/domain/schemas';
-
-import { assertLabelCodeUnused } from './toolCodes';
-import { requireUnretiredTool } from './toolRecords';
+import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
+import { requireUnretiredTool } from '@/domain/tools/toolRecords';
 
 /** A whole kit fits in one transfer. */
 export const MAX_KIT_TOOL_COUNT = MAX_TRANSFER_LINE_COUNT;
@@ -51,7 +50,7 @@ function addKitTools(
   return { rejectedLines };
 }
 
-export const createKit = defineOperation({
+const createKit = defineOperation({
   schema: kitDetailsSchema.extend({ qrCode: labelCodeSchema, toolIds: toolIdsSchema }),
   roles: CATALOG_ROLES,
   listReads: ({ toolIds }) => toRecordKeys('tools', toolIds),
@@ -62,7 +61,7 @@ export const createKit = defineOperation({
 });
 
 /** Takes differences instead of the whole tool list, so that concurrent edits of one kit both survive. */
-export const updateKit = defineOperation({
+const updateKit = defineOperation({
   schema: kitDetailsSchema
     .partial()
     .extend({ kitId: idSchema, addedToolIds: toolIdsSchema, removedToolIds: toolIdsSchema }),
@@ -81,7 +80,7 @@ export const updateKit = defineOperation({
 });
 
 /** Deletes a kit. Its tools stay where they are. */
-export const deleteKit = defineOperation({
+const deleteKit = defineOperation({
   schema: z.object({ kitId: idSchema }),
   roles: CATALOG_ROLES,
   listReads: ({ kitId }) => toRecordKeys('kits', [kitId]),
@@ -91,3 +90,5 @@ export const deleteKit = defineOperation({
     for (const tool of kitTools) context.updateRecord('tools', tool.id, { kitId: null });
   },
 });
+
+export const kitOperations = { createKit, updateKit, deleteKit };

@@ -2,10 +2,10 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { OperationError } from '@/domain/operations/errors';
 import { DAY_MS } from '@/domain/time';
+import { consumeRateLimit, type RateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 
 import type { SmsMessage } from './CodeSender';
-import { consumeRateLimit, type RateLimit } from './rateLimits';
 
 /** Separate budgets, so that a leaked company code cannot use up the codes of the company's members. */
 export const DAILY_SMS_LIMITS_PER_COMPANY = { signIn: 300, join: 100, invite: 200 };

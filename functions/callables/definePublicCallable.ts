@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
-import { defineCallable } from '@/functions/callables';
+import { getClientKey } from '@/functions/limits/clientKey';
 import type { ServerContext } from '@/functions/serverContext';
 
-import { getClientKey } from './clientKey';
+import { defineCallable } from './defineCallable';
 
 /** Defines a callable that needs no token. Its handler gets the key under which it limits the client. */
 export function definePublicCallable<Schema extends z.ZodType>(

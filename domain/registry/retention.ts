@@ -1,8 +1,7 @@
 import { omit } from 'es-toolkit';
 
+import type { BaseRecord, CollectionName, RecordTypes, Timestamp } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';
-
-import type { BaseRecord, CollectionName, RecordTypes, Timestamp } from './types';
 
 export const HISTORY_RETENTION_MS = 30 * DAY_MS;
 const SEEN_EVENT_RETENTION_MS = 90 * DAY_MS;

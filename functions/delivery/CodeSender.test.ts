@@ -1,8 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { UndeliverableError } from '@/functions/email/EmailSender';
-
 import { createHttpCodeSender } from './CodeSender';
+import { UndeliverableError } from './EmailSender';
 
 const MESSAGE = { to: '+12025550143', text: '123456 is your code' };
 

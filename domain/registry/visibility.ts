@@ -1,7 +1,5 @@
-import { hasRole, type RoleHolder } from '@/domain/people/roles';
-import { ROLES, type Role } from '@/domain/people/types';
-
-import type { BaseRecord, CollectionName } from './types';
+import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { hasRole, ROLES, type Role, type RoleHolder } from '@/domain/roles';
 
 /** Selects a user's own records. `field` must be immutable: a listener never reports a record that leaves it. */
 export interface OwnerFilter {

@@ -1,14 +1,7 @@
-import type { CollectionName } from './types';
+import type { CollectionName } from '@/domain/records/types';
 
 /** Collections at the database root, whose IDs are unique across companies. */
 const ROOT_COLLECTIONS: readonly CollectionName[] = ['companies', 'joinCodes', 'signInAddresses'];
-
-/** Printable ASCII without `/`, except the names that Firestore reserves: `.`, `..` and `__*__`. */
-const STORABLE_ID_PATTERN = /^(?!__.*__$|\.\.?$)[ -.0-~]{1,500}$/;
-
-export function isStorableId(id: string): boolean {
-  return STORABLE_ID_PATTERN.test(id);
-}
 
 export function isRootCollection(collection: CollectionName): boolean {
   return ROOT_COLLECTIONS.includes(collection);

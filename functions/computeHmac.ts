@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import type { ServerContext } from '@/functions/serverContext';
+import type { ServerContext } from './serverContext';
 
 /** Codes, addresses and client IPs are stored only in this form. */
 export function computeHmac({ services }: ServerContext, text: string): string {

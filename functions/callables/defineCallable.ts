@@ -3,9 +3,9 @@ import type { z } from 'zod';
 
 import { OperationError } from '@/domain/operations/errors';
 import { RequestError, type RequestErrorDetails, type Session } from '@/domain/operations/protocol';
+import { getClientKey } from '@/functions/limits/clientKey';
 
-import { parseCaller, type Caller } from './auth/access';
-import { getClientKey } from './auth/clientKey';
+import { parseCaller, type Caller } from './access';
 
 function toHttpsError({ code, message }: RequestError): HttpsError {
   return new HttpsError(code, message, { requestErrorCode: code } satisfies RequestErrorDetails);

@@ -12,9 +12,8 @@ import { getUsableStatus } from '@/domain/custody/lineTransitions';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import type { ErrorCode } from '@/domain/operations/errors';
 import { idSchema, noteSchema } from '@/domain/schemas';
-
-import { recordToolEvent } from './toolRecords';
-import type { Tool } from './types';
+import { recordToolEvent } from '@/domain/tools/toolRecords';
+import type { Tool } from '@/domain/tools/types';
 
 export const lifecycleNoteSchema = z.object({ note: noteSchema });
 

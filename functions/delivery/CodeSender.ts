@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/domain/time';
-import { UndeliverableError } from '@/functions/email/EmailSender';
+
+import { UndeliverableError } from './EmailSender';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const PERMANENT_REFUSAL_STATUSES = [400, 422];

@@ -1,0 +1,27 @@
+import type { ParsedOperation } from '@/domain/operations/applyOperation';
+import { createFailure } from '@/domain/operations/errors';
+import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
+import type { Operation } from '@/domain/operations/types';
+
+import { getOperationDefinition } from './operations';
+
+/** Validates `operation` once, so that it can be applied any number of times. */
+export function parseOperation(operation: Operation): ParsedOperation {
+  const definition = getOperationDefinition(operation.op);
+  if (!definition) return { operation, reads: [], error: createFailure('unknown_operation') };
+  if (JSON.stringify(operation.payload ?? null).length > MAX_PAYLOAD_LENGTH) {
+    return { operation, reads: [], error: createFailure('payload_too_large') };
+  }
+  const parsed = definition.schema.safeParse(operation.payload);
+  if (!parsed.success) {
+    const field = parsed.error.issues[0]?.path.join('.').slice(0, 100) ?? '';
+    return { operation, reads: [], error: createFailure('invalid_payload', { field }) };
+  }
+  return {
+    operation,
+    reads: definition.listReads(parsed.data),
+    error: null,
+    definition,
+    payload: parsed.data,
+  };
+}

@@ -1,0 +1,8 @@
+import { canSubmitOperation, type OperationName } from '@/domain/registry/operations';
+
+import { useCompany, useCurrentUser } from './useRecords';
+
+/** Returns whether the signed-in user may submit `op` in their company. */
+export function useCanSubmit(op: OperationName): boolean {
+  return canSubmitOperation(useCurrentUser(), useCompany(), op);
+}
