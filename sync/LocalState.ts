@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import type { OperationResult } from '@/domain/operations/types';
+import { TaskMutex } from '@/domain/TaskMutex';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { Outbox } from './outbox/Outbox';
@@ -11,7 +12,6 @@ import type { ChangeBatch, SyncDependencies } from './ports';
 import type { Replica } from './replica/Replica';
 import { ReplicaStorage } from './replica/ReplicaStorage';
 import { RetryTimer } from './RetryTimer';
-import { SerialQueue } from './SerialQueue';
 import { OptimisticView } from './view/OptimisticView';
 
 const STORAGE_BACKOFF = { baseDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
@@ -29,7 +29,7 @@ export class LocalState {
   /** A closed state starts no write, because another client may have opened the same storage. */
   isClosed = false;
   private readonly replicaStorage: ReplicaStorage;
-  private readonly storageQueue = new SerialQueue();
+  private readonly storageMutex = new TaskMutex();
   private readonly saveRetryTimer: RetryTimer;
   private isSaveScheduled = false;
   private cancelPhotoCleanup: () => void = noop;
@@ -100,7 +100,7 @@ export class LocalState {
     this.setReplica(null);
     this.reportChange();
     await Promise.all([
-      this.storageQueue.runTask(() => this.replicaStorage.deleteReplica()),
+      this.storageMutex.runTask(() => this.replicaStorage.deleteReplica()),
       this.photoFiles.deleteOrphans(),
     ]);
   }
@@ -110,7 +110,7 @@ export class LocalState {
     this.reportChange();
     if (this.isSaveScheduled || this.isClosed) return;
     this.isSaveScheduled = true;
-    void this.storageQueue
+    void this.storageMutex
       .runTask(() => this.saveState())
       .catch(() => this.handleSaveFailure())
       .then(this.reportChange);
@@ -128,7 +128,7 @@ export class LocalState {
     this.isClosed = true;
     this.saveRetryTimer.cancelRetry();
     this.cancelPhotoCleanup();
-    await Promise.all([this.storageQueue.waitUntilIdle(), this.photoFiles.waitUntilIdle()]);
+    await Promise.all([this.storageMutex.waitUntilIdle(), this.photoFiles.waitUntilIdle()]);
   }
 
   private setReplica(replica: Replica | null): void {
@@ -151,7 +151,7 @@ export class LocalState {
   }
 
   private evictStoredReplica(): Promise<void> {
-    return this.storageQueue.runTask(() => {
+    return this.storageMutex.runTask(() => {
       this.handleSaveFailure();
       return this.replicaStorage.deleteReplica();
     });

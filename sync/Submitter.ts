@@ -4,6 +4,7 @@ import { OperationError } from '@/domain/operations/errors';
 import { SCHEMA_VERSION, type Operation, type OperationOutcome } from '@/domain/operations/types';
 import type { PhotoReference } from '@/domain/photos/photos';
 import type { CollectionName, RecordTypes } from '@/domain/records/types';
+import { TaskMutex } from '@/domain/TaskMutex';
 
 import type { LocalState } from './LocalState';
 import { createOutboxItem } from './outbox/createOutboxItem';
@@ -11,7 +12,6 @@ import { listSupersededDetections } from './outbox/listSupersededDetections';
 import { listRefusedPhotos, toOperation, type OutboxItem } from './outbox/outboxItem';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import type { SyncDependencies } from './ports';
-import { SerialQueue } from './SerialQueue';
 import type { OperationPreview, OptimisticView } from './view/OptimisticView';
 
 /** The number of unsent anonymous items at which superseded ones are first deleted. */
@@ -32,7 +32,7 @@ function assertAccepted({ outcome, unexpectedError }: OperationPreview): void {
 
 /** Applies the user's actions to the outbox, one at a time. Methods throw `OperationError` on a refusal. */
 export class Submitter {
-  private readonly queue = new SerialQueue();
+  private readonly mutex = new TaskMutex();
   private compactionItemCount = MIN_COMPACTION_ITEM_COUNT;
   private isStopped = false;
 
@@ -104,13 +104,13 @@ export class Submitter {
   /** Refuses further actions, and resolves once the earlier ones have ended. */
   stopActions(): Promise<void> {
     this.isStopped = true;
-    return this.queue.waitUntilIdle();
+    return this.mutex.waitUntilIdle();
   }
 
   private runAction<Value>(action: () => Promise<Value>): Promise<Value> {
     return this.isStopped
       ? Promise.reject(new OperationError('permission_denied'))
-      : this.queue.runTask(action);
+      : this.mutex.runTask(action);
   }
 
   private createOperation(op: string, payload: unknown): Operation {

@@ -3,6 +3,7 @@ import { RequestError, type SequenceState } from '@/domain/operations/protocol';
 import { isStorableId } from '@/domain/records/recordIds';
 import type { RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
 import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/registry/retention';
+import { TaskMutex } from '@/domain/TaskMutex';
 
 import { normalizeJson } from './normalizeJson';
 import { listQueuedEmailWrites } from './queueDeliveries';
@@ -69,7 +70,7 @@ function stampWrite(
 
 /** The only writer of company data: an optimistic transaction guarded by the company's sequence document. */
 export class Committer {
-  private readonly queueTailsByCompanyId = new Map<string, Promise<unknown>>();
+  private readonly mutexesByCompanyId = new Map<string, TaskMutex>();
 
   constructor(private readonly options: CommitterOptions) {}
 
@@ -79,13 +80,13 @@ export class Committer {
 
   /** Commits of one company run in arrival order, so small ones cannot starve a large one in this instance. */
   commitPlan<Value>(companyId: string, planCommit: PlanCommit<Value>): Promise<Value> {
-    const previousTail = this.queueTailsByCompanyId.get(companyId) ?? Promise.resolve();
-    const commit = previousTail.then(() => this.commitWithRetry(companyId, planCommit));
-    const tail = Promise.allSettled([commit]).then(() => {
-      if (this.queueTailsByCompanyId.get(companyId) === tail) this.queueTailsByCompanyId.delete(companyId);
-    });
-    this.queueTailsByCompanyId.set(companyId, tail);
-    return commit;
+    const mutex = this.mutexesByCompanyId.get(companyId) ?? new TaskMutex();
+    this.mutexesByCompanyId.set(companyId, mutex);
+    return mutex
+      .runTask(() => this.commitWithRetry(companyId, planCommit))
+      .finally(() => {
+        if (!mutex.isLocked) this.mutexesByCompanyId.delete(companyId);
+      });
   }
 
   /** Commits the writes of a pure function that runs for no user, such as a scheduled job. */

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import type { Session } from '@/domain/operations/protocol';
+import { TaskMutex } from '@/domain/TaskMutex';
 import { openSyncClient, type DataServices } from '@/services/DataServices';
-import { SerialQueue } from '@/sync/SerialQueue';
 import type { SyncClient } from '@/sync/SyncClient';
 
 /** Orders opening and closing, so that two clients never write the same storage. */
-const lifecycleQueue = new SerialQueue();
+const lifecycleMutex = new TaskMutex();
 
 /** Keeps a sync client open for `session`. Returns null while its stored data loads. */
 export function useSessionClient(services: DataServices, session: Session): SyncClient | null {
@@ -14,7 +14,7 @@ export function useSessionClient(services: DataServices, session: Session): Sync
 
   useEffect(() => {
     let closeClient: (() => Promise<void>) | undefined;
-    lifecycleQueue
+    lifecycleMutex
       .runTask(async () => {
         const client = await openSyncClient(services, session);
         const unsubscribe = services.connectivity.subscribeToLink((isConnected) =>
@@ -27,7 +27,7 @@ export function useSessionClient(services: DataServices, session: Session): Sync
         setState({ client });
       })
       .catch((error: unknown) => setState({ error }));
-    return () => void lifecycleQueue.runTask(async () => closeClient?.());
+    return () => void lifecycleMutex.runTask(async () => closeClient?.());
   }, [services, session]);
 
   if (state.error) throw state.error;

@@ -2,10 +2,10 @@ import { isEqual, noop } from 'es-toolkit';
 import type { AppStateStatic } from 'react-native';
 
 import type { Advertisement } from '@/domain/ble';
+import { TaskMutex } from '@/domain/TaskMutex';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { Emitter } from '@/sync/Emitter';
 import type { Clock, Unsubscribe } from '@/sync/ports';
-import { SerialQueue } from '@/sync/SerialQueue';
 
 import type { BleBlocker, BleRadio, BleScanner, BleStatus } from './BleScanner';
 
@@ -24,7 +24,7 @@ const RETRY_CONFIRMATION_MS = SECOND_MS;
 export class SharedBleScanner implements BleScanner {
   private readonly statusEmitter = new Emitter();
   private readonly advertisementEmitter = new Emitter<Advertisement>();
-  private readonly availabilityQueue = new SerialQueue();
+  private readonly availabilityMutex = new TaskMutex();
   private status: BleStatus = { availability: 'unknown', scanState: 'stopped' };
   private listenerCount = 0;
   private isRadioScanning = false;
@@ -72,7 +72,7 @@ export class SharedBleScanner implements BleScanner {
   };
 
   private refreshAvailability(): Promise<void> {
-    return this.availabilityQueue.runTask(async () => {
+    return this.availabilityMutex.runTask(async () => {
       let availability = await this.radio.readAvailability();
       if (availability === 'undetermined' && this.isScanRequested()) {
         await this.radio.requestAccess(availability);

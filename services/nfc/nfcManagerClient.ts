@@ -12,8 +12,8 @@ import NfcManager, {
 
 import type { NfcErrorCode } from '@/domain/nfc/types';
 import { OperationError } from '@/domain/operations/errors';
+import { TaskMutex } from '@/domain/TaskMutex';
 import { MINUTE_MS } from '@/domain/time';
-import { SerialQueue } from '@/sync/SerialQueue';
 
 import type { NfcAvailability, NfcSessionOptions, NfcTag, NfcTagClient, NfcTagStatus } from './NfcTagClient';
 
@@ -116,14 +116,14 @@ async function getAvailability(): Promise<NfcAvailability> {
 
 export function createNfcManagerClient(): NfcTagClient {
   // The library takes one request at a time, and Android needs a second to clean up after each.
-  const sessionQueue = new SerialQueue();
+  const sessionMutex = new TaskMutex();
   return {
     getAvailability,
     openSettings: async () =>
       void (await (Platform.OS === 'android' ? NfcManager.goToNfcSetting() : openSettings())),
     getMessageLength: (url) => encodeUrl(url).length,
     runSession: (options, handleTag) =>
-      sessionQueue.runTask(async () => {
+      sessionMutex.runTask(async () => {
         try {
           const availability = await getAvailability();
           if (availability !== 'ready') throw new OperationError(`nfc_${availability}`);

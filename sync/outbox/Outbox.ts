@@ -4,8 +4,8 @@ import { OperationError } from '@/domain/operations/errors';
 import type { Session } from '@/domain/operations/protocol';
 import type { OperationResult } from '@/domain/operations/types';
 import { isAnonymousOperation } from '@/domain/registry/operations';
+import { TaskMutex } from '@/domain/TaskMutex';
 import type { KeyValueStore } from '@/sync/ports';
-import { SerialQueue } from '@/sync/SerialQueue';
 
 import { isUnreadable, isUnsynced, listFailures, type OutboxItem } from './outboxItem';
 import { parseOutboxItem } from './parseOutboxItem';
@@ -32,7 +32,7 @@ export class Outbox {
   private readonly itemsByClientId = new Map<string, OutboxItem>();
   private readonly unsavedClientIds = new Set<string>();
   private cachedItems: readonly OutboxItem[] | null = null;
-  private readonly writeQueue = new SerialQueue();
+  private readonly writeMutex = new TaskMutex();
   private readonly keyPrefix: string;
 
   constructor(
@@ -72,7 +72,7 @@ export class Outbox {
     onAppended: () => void,
     replacedItem?: OutboxItem,
   ): Promise<void> {
-    return this.writeQueue.runTask(async () => {
+    return this.writeMutex.runTask(async () => {
       const item = { ...fields, outboxIndex: this.nextIndex++ };
       try {
         await this.writeItems([item]);
@@ -106,7 +106,7 @@ export class Outbox {
   }
 
   saveChanges(): Promise<void> {
-    return this.writeQueue.runTask(async () => {
+    return this.writeMutex.runTask(async () => {
       const items = Array.from(this.unsavedClientIds).flatMap((clientId) => this.getItem(clientId) ?? []);
       if (items.length === 0) return;
       await this.writeItems(items);
@@ -118,7 +118,7 @@ export class Outbox {
 
   /** Deletes the stored items and then removes them, calling `onDeleted` in the same tick. */
   deleteItems(items: readonly OutboxItem[], onDeleted?: () => void): Promise<void> {
-    return this.writeQueue.runTask(async () => {
+    return this.writeMutex.runTask(async () => {
       // A retry may have replaced an item under the same key since the caller selected it.
       const currentItems = items.filter((item) => this.itemsByClientId.has(item.clientId));
       if (currentItems.length === 0) return;

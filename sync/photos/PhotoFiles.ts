@@ -8,9 +8,9 @@ import {
   type PhotoSource,
 } from '@/domain/photos/photos';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { TaskMutex } from '@/domain/TaskMutex';
 import type { Outbox } from '@/sync/outbox/Outbox';
 import type { FileInfo, SyncDependencies } from '@/sync/ports';
-import { SerialQueue } from '@/sync/SerialQueue';
 
 export const MAX_PHOTO_CACHE_BYTES = 100 * 1024 * 1024;
 /** An eviction lists every file, so it runs only after this many bytes were added. */
@@ -40,7 +40,7 @@ export class PhotoFiles {
   private readonly useIndexesByFileName = new Map<string, number>();
   private useCount = 0;
   private addedBytes = 0;
-  private readonly cacheQueue = new SerialQueue();
+  private readonly cacheMutex = new TaskMutex();
   private readonly fileNamePrefix: string;
 
   constructor(
@@ -102,7 +102,7 @@ export class PhotoFiles {
   }
 
   waitUntilIdle(): Promise<void> {
-    return this.cacheQueue.waitUntilIdle();
+    return this.cacheMutex.waitUntilIdle();
   }
 
   private readonly getFileName = ({ photoId }: { photoId: string }): string => this.fileNamePrefix + photoId;
@@ -124,7 +124,7 @@ export class PhotoFiles {
       this.dependencies.mediaStore
         .download(url)
         .then((bytes) =>
-          this.cacheQueue.runTask(async () => {
+          this.cacheMutex.runTask(async () => {
             if (owner.view && !owner.isClosed) await this.writePhoto({ photoId, bytes });
           }),
         )
@@ -138,7 +138,7 @@ export class PhotoFiles {
     retainedCollections: readonly PhotoCollection[],
     selectFiles: (files: FileInfo[]) => FileInfo[],
   ): Promise<void> {
-    return this.cacheQueue.runTask(async () => {
+    return this.cacheMutex.runTask(async () => {
       const files = (await this.dependencies.fileStore.listFiles()).filter(({ fileName }) =>
         fileName.startsWith(this.fileNamePrefix),
       );
