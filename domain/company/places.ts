@@ -62,7 +62,6 @@ function assertDepth(depth: number): void {
   if (depth > MAX_PLACE_DEPTH) throw new OperationError('place_too_deep', { maximum: MAX_PLACE_DEPTH });
 }
 
-/** Creates a place. A refusal precedes the write. */
 export function addPlace(transaction: RecordTransaction, input: PlaceFields, index?: number): Place {
   const fields = validatePlace(transaction, input, null);
   assertDepth(listPlaceChain(transaction, fields.parentPlaceId).length + 1);

@@ -40,8 +40,13 @@ export class ToolNotifier {
         firstTool: tool,
         toolIds: new Set(),
       };
+      if (group.toolIds.has(tool.id)) continue;
       group.toolIds.add(tool.id);
       this.groups.set(groupKey, group);
+      this.transaction.addRollbackAction(() => {
+        group.toolIds.delete(tool.id);
+        if (group.toolIds.size === 0) this.groups.delete(groupKey);
+      });
     }
   }
 

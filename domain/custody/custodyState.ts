@@ -71,6 +71,7 @@ export function applyToolLines(
 ): OperationOutcome {
   const notifier = new ToolNotifier(context);
   const outcome = applyLines(
+    context,
     lines,
     (line) => line.toolId,
     (line, index) => {

@@ -51,7 +51,7 @@ function decideArrivedLines(
   lines: readonly TransferLine[],
 ): OperationOutcome {
   const notifier = new ToolNotifier(context);
-  const outcome = applyLines(toolIds, String, (toolId) => {
+  const outcome = applyLines(context, toolIds, String, (toolId) => {
     const tool = context.requireRecord('tools', toolId);
     const line = lines.find((candidate) => candidate.toolId === toolId);
     if (!line) throw new OperationError('handover_failed', { toolName: tool.name });
@@ -77,7 +77,7 @@ function deferDecision(
     .filter((decision) => decision.transferId === transferId)
     .flatMap((decision) => decision.toolIds);
   const deferredToolIds: string[] = [];
-  const outcome = applyLines(toolIds, String, (toolId) => {
+  const outcome = applyLines(context, toolIds, String, (toolId) => {
     const tool = context.requireRecord('tools', toolId);
     assertToolCheck(tool, decidedToolIds.includes(toolId) ? 'handover_already_answered' : null);
     deferredToolIds.push(toolId);

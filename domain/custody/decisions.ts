@@ -41,6 +41,7 @@ interface LineDecision {
 function decideLines(context: OperationContext, lineIds: string[], decision: LineDecision): OperationOutcome {
   const notifier = new ToolNotifier(context);
   const outcome = applyLines(
+    context,
     lineIds,
     (lineId) => lineId,
     (lineId) => {

@@ -134,13 +134,13 @@ describe.each(['sender', 'receiver'])('when the %s syncs first', (firstPhone) =>
 describe('a deferred decision', () => {
   test('keeps even a foreman from passing the tools on, until they receive them another way', () => {
     syncDecision('foreman-2', confirmOffline('foreman-2').claim, tools);
-    const passOn = () =>
+    const forwardTool = () =>
       company.tryOperation('foreman-2', 'transferTools', createTransferPayload(company, 'crew', [tools[0]]));
-    expect(passOn().error.code).toBe('handover_waiting');
+    expect(forwardTool().error.code).toBe('handover_waiting');
 
     const [line] = sendTools(company, 'warehouse', 'foreman-2', [tools[0]]);
     company.runOperation('foreman-2', 'acceptTransferLines', { lineIds: [line.id] });
-    expect(passOn().error).toBeNull();
+    expect(forwardTool().error).toBeNull();
   });
 
   test.each([1, 3])('ends with a notification when %i of its 3 lines fail', (failedCount) => {

@@ -95,10 +95,8 @@ export const transferTools = defineOperation({
 
     const isReturn = destination.toType === 'warehouse';
     const receiverUserId = getReceiverUserId(context, destination);
-    const isAcceptedAtOnce = isReturn ? hasRole(user, 'warehouse') : (receiverUserId ?? user.id) === user.id;
-    const inboxUserIds = isAcceptedAtOnce
-      ? []
-      : listInboxUserIds(context, { ...destination, receiverUserId });
+    const isAutoAccepted = isReturn ? hasRole(user, 'warehouse') : (receiverUserId ?? user.id) === user.id;
+    const inboxUserIds = isAutoAccepted ? [] : listInboxUserIds(context, { ...destination, receiverUserId });
     const params = { destinationName: getDestinationName(context, destination) };
     const transfer = context.createRecord('transfers', {
       ...destination,
@@ -120,7 +118,7 @@ export const transferTools = defineOperation({
         isReturn ? 'return' : 'transfer',
         getDestinationEventFields(destination),
       );
-      if (isAcceptedAtOnce) {
+      if (isAutoAccepted) {
         closeLine(context, line, 'accepted');
         changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
       } else {

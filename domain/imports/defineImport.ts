@@ -18,6 +18,7 @@ export function defineImport<LineSchema extends z.ZodType>(options: {
     listReads: ({ lines }) => lines.flatMap(options.listLineReads),
     applyPayload: (context, { lines }) =>
       applyLines(
+        context,
         lines,
         (_line, index) => String(index),
         (line, index) => options.applyLine(context, line, index),

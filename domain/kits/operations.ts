@@ -37,6 +37,7 @@ function addKitTools(
 ): Pick<OperationOutcome, 'rejectedLines'> {
   let toolCount = initialToolCount;
   const { rejectedLines } = applyLines(
+    context,
     toolIds,
     (toolId) => toolId,
     (toolId) => {

@@ -82,6 +82,7 @@ export const countStock = defineOperation({
   applyPayload(context, { lines }) {
     const results: { bin: Bin; countedQty: Quantity; expectedQty: Quantity }[] = [];
     const outcome = applyLines(
+      context,
       lines,
       (line) => line.binId,
       (line) => {

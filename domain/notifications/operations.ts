@@ -14,7 +14,7 @@ const markNotificationsRead = defineOperation({
   isSilent: true,
   listReads: ({ notificationIds }) => toRecordKeys('notifications', notificationIds),
   applyPayload(context, { notificationIds }) {
-    return applyLines(notificationIds, String, (id) => {
+    return applyLines(context, notificationIds, String, (id) => {
       const notification = context.requireRecord('notifications', id);
       if (notification.userId !== context.user.id) throw new OperationError('permission_denied');
       if (!notification.read) context.updateRecord('notifications', id, { read: true });

@@ -27,20 +27,20 @@ export interface OperationEffect {
   unexpectedError?: unknown;
 }
 
-export function createRejection(error: Failure): OperationEffect {
+export function createRejectedEffect(error: Failure): OperationEffect {
   return { outcome: { status: 'rejected', error, rejectedLines: [] }, writes: [] };
 }
 
 /** Computes the effect of one operation without modifying `reader`. Never throws. */
 export function applyOperation(parsed: ParsedOperation, environment: OperationEnvironment): OperationEffect {
-  if (parsed.error) return createRejection(parsed.error);
+  if (parsed.error) return createRejectedEffect(parsed.error);
   const { definition, operation, payload } = parsed;
   const { reader, companyId, userId, now, clockOffsetMs = 0 } = environment;
   const user = reader.getRecord('users', userId);
   const company = reader.getRecord('companies', companyId);
-  if (!user || !company) return createRejection(createFailure('permission_denied'));
+  if (!user || !company) return createRejectedEffect(createFailure('permission_denied'));
   const accessError = getAccessError(definition, user, company);
-  if (accessError) return createRejection(createFailure(accessError));
+  if (accessError) return createRejectedEffect(createFailure(accessError));
   const context = new OperationContext({
     reader,
     companyId,
@@ -62,7 +62,7 @@ export function applyOperation(parsed: ParsedOperation, environment: OperationEn
     };
     return { outcome, writes: outcome.status === 'rejected' ? [] : context.listWrites() };
   } catch (error) {
-    const rejection = createRejection(toFailure(error));
+    const rejection = createRejectedEffect(toFailure(error));
     return error instanceof OperationError ? rejection : { ...rejection, unexpectedError: error };
   }
 }

@@ -3,6 +3,7 @@ import type { User } from '@/domain/people/types';
 import { appendIdIndex, getIdPrefix } from '@/domain/records/recordIds';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import type {
+  BaseRecord,
   CollectionName,
   RecordFields,
   RecordReader,
@@ -26,6 +27,7 @@ export class RecordTransaction extends RecordOverlay {
   readonly now: Timestamp;
   private readonly idSeed: string;
   private readonly idSequences = new Map<CollectionName, { prefix: string; nextIndex: number }>();
+  private readonly rollbackActions: (() => void)[] = [];
 
   constructor({ reader, companyId, idSeed, now }: TransactionOptions) {
     super(reader);
@@ -36,6 +38,27 @@ export class RecordTransaction extends RecordOverlay {
 
   get company(): Company {
     return this.requireRecord('companies', this.companyId);
+  }
+
+  /** Runs `applyChanges`. If it throws, its writes are discarded and the error propagates. */
+  runWithSavepoint(applyChanges: () => void): void {
+    const actionCount = this.rollbackActions.length;
+    try {
+      applyChanges();
+    } catch (error) {
+      for (const rollBack of this.rollbackActions.splice(actionCount).reverse()) rollBack();
+      throw error;
+    }
+  }
+
+  /** Registers how to undo a change of state that lives outside the transaction. */
+  addRollbackAction(rollBack: () => void): void {
+    this.rollbackActions.push(rollBack);
+  }
+
+  override writeRecord(collection: CollectionName, record: BaseRecord): void {
+    this.addRollbackAction(this.createWriteRollback(collection, record.id));
+    super.writeRecord(collection, record);
   }
 
   requireRecord<C extends CollectionName>(collection: C, id: string): RecordTypes[C] {

@@ -5,7 +5,7 @@ import type { User } from '@/domain/people/types';
 import type { CollectionName, RecordKey } from '@/domain/records/types';
 import { hasRole, type Role } from '@/domain/roles';
 
-import type { OperationContext } from './context';
+import type { OperationContext, RecordTransaction } from './context';
 import { OperationError, type ErrorCode } from './errors';
 import type { OperationOutcome, RejectedLine } from './types';
 
@@ -52,10 +52,11 @@ export function toRecordKeys(
 }
 
 /**
- * Applies each line independently. `applyLine` must throw its `OperationError` before its first write.
+ * Applies each line independently: an `OperationError` from `applyLine` discards the writes of that line.
  * The operation is rejected only when every line is.
  */
 export function applyLines<Line>(
+  transaction: RecordTransaction,
   lines: readonly Line[],
   getLineId: (line: Line, index: number) => string,
   applyLine: (line: Line, index: number) => void,
@@ -63,7 +64,7 @@ export function applyLines<Line>(
   const rejectedLines: RejectedLine[] = [];
   lines.forEach((line, index) => {
     try {
-      applyLine(line, index);
+      transaction.runWithSavepoint(() => applyLine(line, index));
     } catch (error) {
       if (!(error instanceof OperationError)) throw error;
       rejectedLines.push({ id: getLineId(line, index), error: error.failure });

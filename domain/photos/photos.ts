@@ -11,7 +11,7 @@ import type { PendingPhoto } from './types';
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
 /** The HTTP status of a permanent refusal by the media function. Its body is a `Failure`. */
-export const MEDIA_REFUSAL_STATUS = 422;
+export const MEDIA_FAILURE_STATUS = 422;
 /** Marks every response of the media function, which tells it from a captive portal's. */
 export const MEDIA_RESPONSE_HEADER = 'X-Toolmuster-Media';
 /** Stored URLs name no host, so a stored value can never direct the user's token to another server. */

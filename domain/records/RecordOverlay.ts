@@ -28,6 +28,17 @@ export class RecordOverlay implements RecordReader {
     this.writtenRecords.writeRecord(collection, record);
   }
 
+  /** Returns a function that undoes every later write of the record. */
+  protected createWriteRollback(collection: CollectionName, id: string): () => void {
+    const key = formatRecordKey(collection, id);
+    const write = this.writesByKey.get(key);
+    return () => {
+      if (write) this.writesByKey.set(key, write);
+      else this.writesByKey.delete(key);
+      this.writtenRecords.writeRecord(collection, write?.record ?? { id, isDeleted: true });
+    };
+  }
+
   listWrites(): RecordWrite[] {
     return Array.from(this.writesByKey.values());
   }

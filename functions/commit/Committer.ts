@@ -7,7 +7,7 @@ import { TaskMutex } from '@/domain/TaskMutex';
 
 import { normalizeJson } from './normalizeJson';
 import { listQueuedEmailWrites } from './queueDeliveries';
-import { DatabaseRefusalError, type DatabaseWrite, type RecordDatabase } from './RecordDatabase';
+import { PermanentDatabaseError, type DatabaseWrite, type RecordDatabase } from './RecordDatabase';
 import { RecordLoader } from './RecordLoader';
 
 const MAX_ATTEMPT_COUNT = 12;
@@ -55,7 +55,9 @@ function stampWrite(
   loader: RecordLoader,
 ): DatabaseWrite {
   if (!isStorableId(record.id))
-    throw new DatabaseRefusalError(new RangeError(`A record ID in ${collection} is not a valid document ID`));
+    throw new PermanentDatabaseError(
+      new RangeError(`A record ID in ${collection} is not a valid document ID`),
+    );
   const isCreate = !loader.hasDocument(collection, record.id);
   const retention = isHistoryCollection(collection) && {
     replicaExpiresAt: getReplicaExpiresAt(collection, record),

@@ -22,7 +22,7 @@ export interface DatabaseCommit {
 }
 
 /** The database refused a read or a commit, and would refuse it again. Any other error is retryable. */
-export class DatabaseRefusalError extends Error {
+export class PermanentDatabaseError extends Error {
   constructor(cause: unknown) {
     super('The database refused the request permanently', { cause });
   }

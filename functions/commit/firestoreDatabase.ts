@@ -14,7 +14,7 @@ import {
   listLookupFields,
   listLookupValues,
 } from './lookupKeys';
-import { DatabaseRefusalError, type DatabaseCommit, type RecordDatabase } from './RecordDatabase';
+import { PermanentDatabaseError, type DatabaseCommit, type RecordDatabase } from './RecordDatabase';
 
 const MAX_DISJUNCTION_COUNT = 30;
 
@@ -25,7 +25,7 @@ function hasStatus(error: unknown, ...statuses: GrpcStatus[]): boolean {
 /** A read fails with `FAILED_PRECONDITION` when its index is not deployed. */
 function rethrowReadError(error: unknown): never {
   const isPermanent = hasStatus(error, GrpcStatus.INVALID_ARGUMENT, GrpcStatus.FAILED_PRECONDITION);
-  throw isPermanent ? new DatabaseRefusalError(error) : error;
+  throw isPermanent ? new PermanentDatabaseError(error) : error;
 }
 
 async function readRecordsAt(readDocuments: DocumentReader, paths: string[]) {
@@ -126,7 +126,7 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
         batch = buildBatch(firestore, companyId, commit);
       } catch (error) {
         // The SDK validates paths and values as they are added to the batch.
-        throw new DatabaseRefusalError(error);
+        throw new PermanentDatabaseError(error);
       }
       try {
         await batch.commit();
@@ -136,7 +136,7 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
           hasStatus(error, GrpcStatus.INVALID_ARGUMENT) ||
           (hasStatus(error, GrpcStatus.ALREADY_EXISTS) &&
             (await hasIdCollision(readDocuments, companyId, commit)));
-        if (isPermanent) throw new DatabaseRefusalError(error);
+        if (isPermanent) throw new PermanentDatabaseError(error);
         if (hasStatus(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED))
           return false;
         throw error;

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@/domain/time';
 import { UndeliverableError } from './EmailSender';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-const PERMANENT_REFUSAL_STATUSES = [400, 422];
+const PERMANENT_ERROR_STATUSES = [400, 422];
 
 export interface SmsMessage {
   /** In E.164 form. */
@@ -34,7 +34,7 @@ export function createHttpCodeSender(getSettings: () => { url: string; token: st
       await response.body?.cancel();
       if (response.ok) return;
       const message = `The SMS gateway answered with status ${response.status}`;
-      throw PERMANENT_REFUSAL_STATUSES.includes(response.status)
+      throw PERMANENT_ERROR_STATUSES.includes(response.status)
         ? new UndeliverableError(message)
         : new Error(message);
     },

@@ -12,7 +12,7 @@ const TIMEOUTS = {
 };
 
 /** A 5xx reply to the recipient or the content. One to the login or the sender concerns all mail and can be fixed. */
-const permanentRefusalSchema = z.object({
+const permanentErrorSchema = z.object({
   command: z.enum(['RCPT TO', 'DATA']),
   responseCode: z.number().min(500),
 });
@@ -55,7 +55,7 @@ export function createSmtpEmailSender(getSettings: () => SmtpSettings): EmailSen
           headers: { 'Auto-Submitted': 'auto-generated' },
         });
       } catch (error) {
-        const refusal = permanentRefusalSchema.safeParse(error).data;
+        const refusal = permanentErrorSchema.safeParse(error).data;
         throw refusal
           ? new UndeliverableError(`SMTP ${refusal.command} failed with ${refusal.responseCode}`)
           : error;

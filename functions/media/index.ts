@@ -2,7 +2,7 @@ import { onRequest, type Request } from 'firebase-functions/https';
 
 import { OperationError } from '@/domain/operations/errors';
 import { RequestError } from '@/domain/operations/protocol';
-import { MEDIA_REFUSAL_STATUS, MEDIA_RESPONSE_HEADER, parsePhotoPath } from '@/domain/photos/photos';
+import { MEDIA_FAILURE_STATUS, MEDIA_RESPONSE_HEADER, parsePhotoPath } from '@/domain/photos/photos';
 import { parseCaller, requireActiveUser } from '@/functions/callables/access';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
@@ -48,7 +48,7 @@ export function createMediaFunctions(context: ServerContext) {
           response.sendStatus(405);
         }
       } catch (error) {
-        if (error instanceof OperationError) response.status(MEDIA_REFUSAL_STATUS).json(error.failure);
+        if (error instanceof OperationError) response.status(MEDIA_FAILURE_STATUS).json(error.failure);
         else if (error instanceof RequestError)
           response.sendStatus(error.code === 'unauthenticated' ? 401 : 403);
         else throw error;

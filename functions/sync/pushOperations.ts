@@ -12,12 +12,12 @@ import { parseOperation } from '@/domain/registry/parseOperation';
 import { assertSameSession, requireActiveUser, type Caller } from '@/functions/callables/access';
 import type { Committer } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
-import { DatabaseRefusalError } from '@/functions/commit/RecordDatabase';
+import { PermanentDatabaseError } from '@/functions/commit/RecordDatabase';
 
 import { applyBatch, type BatchOutput } from './applyBatch';
 
 /** The SDK takes seconds to report a refused query. This allows four refusals per request, within its timeout. */
-const REFUSAL_DIVISOR = 5;
+const BATCH_REDUCTION_DIVISOR = 5;
 
 /** Returns the leading operations that this server understands and that may share a commit. */
 function selectCommittablePrefix(operations: Operation[]): Operation[] {
@@ -67,10 +67,10 @@ async function commitBatch(
       return applyBatch(reader, caller, batch, sequence, clockOffsetMs);
     });
   } catch (error) {
-    if (!(error instanceof DatabaseRefusalError) || batch.every((parsed) => parsed.error)) throw error;
+    if (!(error instanceof PermanentDatabaseError) || batch.every((parsed) => parsed.error)) throw error;
     const reducedBatch =
       batch.length > 1
-        ? batch.slice(0, Math.ceil(batch.length / REFUSAL_DIVISOR))
+        ? batch.slice(0, Math.ceil(batch.length / BATCH_REDUCTION_DIVISOR))
         : batch.map(({ operation }) => rejectOperation(operation, error));
     return commitBatch(committer, caller, reducedBatch, clockOffsetMs);
   }

@@ -2,7 +2,7 @@ import { OperationError, type Failure } from '@/domain/operations/errors';
 import {
   formatPhotoPath,
   MAX_PHOTO_BYTES,
-  MEDIA_REFUSAL_STATUS,
+  MEDIA_FAILURE_STATUS,
   MEDIA_RESPONSE_HEADER,
   MEDIA_URL_PREFIX,
   parsePhotoPath,
@@ -33,7 +33,7 @@ export function createHttpMediaStore({ auth, functionsUrl }: FirebaseClients): M
       // A captive portal can answer with any status and content type.
       if (!response.headers.has(MEDIA_RESPONSE_HEADER))
         throw new Error(`The response with status ${response.status} has no ${MEDIA_RESPONSE_HEADER} header`);
-      if (response.status === MEDIA_REFUSAL_STATUS)
+      if (response.status === MEDIA_FAILURE_STATUS)
         throw new OperationError(((await response.json()) as Failure).code);
       if (!response.ok) throw new Error(`Expected status 200, received ${response.status}`);
       return new Uint8Array(await response.arrayBuffer());

@@ -14,7 +14,7 @@ export const MAX_CATCH_UP_COMMIT_COUNT = 2000;
 const MAX_CATCH_UP_MS = 7 * DAY_MS;
 
 /** A listener delivers its whole backlog as one snapshot, whereas a paged load resumes and needs less memory. */
-function isFarBehind({ cursor, position }: Replica, head: SequenceState): boolean {
+function exceedsCatchUpLimits({ cursor, position }: Replica, head: SequenceState): boolean {
   return (
     head.sequenceNumber - cursor > MAX_CATCH_UP_COMMIT_COUNT &&
     head.committedAt - position.sequence.committedAt > MAX_CATCH_UP_MS
@@ -113,7 +113,7 @@ export class Puller {
       this.needsReload ||
       !replica ||
       !this.isCompatible(replica, head, head.user) ||
-      isFarBehind(replica, head)
+      exceedsCatchUpLimits(replica, head)
     )
       this.load = new ReplicaLoad(this.dependencies, head);
     this.needsReload = false;

@@ -20,9 +20,9 @@ import { pushOperation } from '@/tests/support/serverOperations';
 import { createSignInServer, createTestEmail } from '@/tests/support/signInServer';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
 
-/** Starts an SMTP server that answers a recipient with the status in `refusalsByAddress`, if there is one. */
+/** Starts an SMTP server that answers a recipient with the status in `errorsByAddress`, if there is one. */
 async function startSmtpServer() {
-  const mailbox = { emails: [], refusalsByAddress: new Map(), isDown: false };
+  const mailbox = { emails: [], errorsByAddress: new Map(), isDown: false };
   const createRefusal = (responseCode) =>
     responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null;
   const server = new SMTPServer({
@@ -30,7 +30,7 @@ async function startSmtpServer() {
     disableReverseLookup: true,
     onConnect: (_session, callback) => callback(createRefusal(mailbox.isDown && 421)),
     onRcptTo: ({ address }, _session, callback) =>
-      callback(createRefusal(mailbox.refusalsByAddress.get(address))),
+      callback(createRefusal(mailbox.errorsByAddress.get(address))),
     async onData(stream, { envelope }, callback) {
       const email = await PostalMime.parse(await buffer(stream));
       mailbox.emails.push({ ...email, recipients: envelope.rcptTo.map(({ address }) => address) });
@@ -124,12 +124,12 @@ test('an SMTP outage fails no operation, and the hourly job sends the mail after
 
 test('a deferred address holds up no other, and parallel retries repeat nothing', async () => {
   const { mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
-  mailbox.refusalsByAddress.set('warehouse@example.com', 450);
+  mailbox.errorsByAddress.set('warehouse@example.com', 450);
   const runTrigger = await returnTool();
   await expect(runTrigger()).rejects.toThrow('1 of 2 deliveries failed');
   expect(listRecipients()).toEqual(['warehouse-2@example.com']);
 
-  mailbox.refusalsByAddress.clear();
+  mailbox.errorsByAddress.clear();
   await Promise.allSettled([runTrigger(), runTrigger(), runTrigger()]);
   await runTrigger();
 
@@ -138,7 +138,7 @@ test('a deferred address holds up no other, and parallel retries repeat nothing'
 
 test('an address that is refused for good is not retried', async () => {
   const { mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
-  mailbox.refusalsByAddress.set('warehouse@example.com', 550);
+  mailbox.errorsByAddress.set('warehouse@example.com', 550);
   const runTrigger = await returnTool();
   await runTrigger();
   expect(listRecipients()).toEqual(['warehouse-2@example.com']);

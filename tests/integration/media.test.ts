@@ -30,7 +30,7 @@ function seedPendingPhotos() {
   });
 }
 
-function expectRefusal(request, code) {
+function expectFailure(request, code) {
   return expect(request).rejects.toMatchObject({ failure: { code } });
 }
 
@@ -60,9 +60,9 @@ describe('upload', () => {
       [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'photo_type_unsupported'],
       [Buffer.alloc(0), 'photo_type_unsupported'],
     ]) {
-      await expectRefusal(mediaStore.upload(bytes, TOOL_PHOTO_PATH), code);
+      await expectFailure(mediaStore.upload(bytes, TOOL_PHOTO_PATH), code);
     }
-    await expectRefusal(mediaStore.download(TOOL_PHOTO_PATH), 'not_found');
+    await expectFailure(mediaStore.download(TOOL_PHOTO_PATH), 'not_found');
   });
 
   test('the server checks the size itself', async () => {
@@ -81,9 +81,9 @@ describe('upload', () => {
   test('requires a pending photo of the same user', async () => {
     const company = await seedPendingPhotos();
     const [crew, manager] = await Promise.all(['crew', 'manager'].map((id) => connectUser(company, id)));
-    await expectRefusal(manager.mediaStore.upload(createImage(100), TOOL_PHOTO_PATH), 'permission_denied');
-    await expectRefusal(crew.mediaStore.upload(createImage(100), 'tools/tool/other'), 'permission_denied');
-    await expectRefusal(crew.mediaStore.upload(createImage(100), 'tools/other/photo'), 'not_found');
+    await expectFailure(manager.mediaStore.upload(createImage(100), TOOL_PHOTO_PATH), 'permission_denied');
+    await expectFailure(crew.mediaStore.upload(createImage(100), 'tools/tool/other'), 'permission_denied');
+    await expectFailure(crew.mediaStore.upload(createImage(100), 'tools/other/photo'), 'not_found');
   });
 
   test('a shorter second upload leaves no part of the first', async () => {
@@ -100,7 +100,7 @@ describe('upload', () => {
     const payload = { collection: 'tools', recordId: 'tool', photoId: 'photo', url };
     expect(await pushOperation(company, 'crew', 'attachPhoto', payload)).toMatchObject({ status: 'applied' });
     await mediaStore.upload(createImage(200), TOOL_PHOTO_PATH);
-    await expectRefusal(mediaStore.remove(url), 'permission_denied');
+    await expectFailure(mediaStore.remove(url), 'permission_denied');
     expect(await mediaStore.download(url)).toHaveLength(100);
   });
 });
@@ -115,7 +115,7 @@ describe('download', () => {
       const { mediaStore } = await connectUser(company, userId);
       if (userId === 'crew') await mediaStore.upload(createImage(100), path);
       if (readerIds.includes(userId)) expect(await mediaStore.download(path)).toHaveLength(100);
-      else await expectRefusal(mediaStore.download(path), 'not_found');
+      else await expectFailure(mediaStore.download(path), 'not_found');
     }
   });
 
@@ -123,7 +123,7 @@ describe('download', () => {
     const [company, otherCompany] = await Promise.all([seedPendingPhotos(), seedPendingPhotos()]);
     const { mediaStore } = await connectUser(company, 'crew');
     const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
-    await expectRefusal((await connectUser(otherCompany, 'manager')).mediaStore.download(url), 'not_found');
+    await expectFailure((await connectUser(otherCompany, 'manager')).mediaStore.download(url), 'not_found');
     await expectRetryableError((await connectUser(company)).mediaStore.download(url), 401);
     await commitChanges(company, (transaction) =>
       transaction.updateRecord('users', 'crew', { status: 'disabled' }),
@@ -138,7 +138,7 @@ describe('download', () => {
     await commitChanges(company, (transaction) =>
       transaction.updateRecord('tools', 'tool', { pendingPhotos: [] }),
     );
-    await expectRefusal(mediaStore.download(url), 'not_found');
+    await expectFailure(mediaStore.download(url), 'not_found');
   });
 });
 
@@ -146,7 +146,7 @@ test('only its uploader removes a photo', async () => {
   const company = await seedPendingPhotos();
   const [crew, manager] = await Promise.all(['crew', 'manager'].map((id) => connectUser(company, id)));
   const url = await crew.mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
-  await expectRefusal(manager.mediaStore.remove(url), 'permission_denied');
+  await expectFailure(manager.mediaStore.remove(url), 'permission_denied');
   await crew.mediaStore.remove(url);
-  await expectRefusal(crew.mediaStore.download(url), 'not_found');
+  await expectFailure(crew.mediaStore.download(url), 'not_found');
 });

@@ -153,7 +153,7 @@ describe('a wrong phone clock', () => {
 });
 
 describe('a refused request stores nothing', () => {
-  async function expectRefusal(company, request, code, messagePart = '') {
+  async function expectFailure(company, request, code, messagePart = '') {
     await expect(request).rejects.toMatchObject({ code, message: expect.stringContaining(messagePart) });
     expect((await getTestServer().database.readSequence(company.companyId)).state.sequenceNumber).toBe(1);
   }
@@ -167,7 +167,7 @@ describe('a refused request stores nothing', () => {
       [company, undefined, 'unauthenticated'],
     ]) {
       const { pushBatch } = await connectUser(tokenCompany, tokenUserId);
-      await expectRefusal(company, pushBatch([createTake(1)], session), code);
+      await expectFailure(company, pushBatch([createTake(1)], session), code);
     }
   });
 
@@ -175,7 +175,7 @@ describe('a refused request stores nothing', () => {
     'when its user has %j',
     async (changes) => {
       const company = await seedTestCompany((builder) => builder.updateRecord('users', 'crew', changes));
-      await expectRefusal(
+      await expectFailure(
         company,
         pushOperation(company, 'crew', 'updateProfile', { locale: 'es' }),
         'permission-denied',
@@ -187,16 +187,16 @@ describe('a refused request stores nothing', () => {
     const { company, createTake } = await seedStock();
     const { pushBatch } = await connectUser(company, 'crew');
     const manyOperations = range(MAX_BATCH_SIZE + 1).map(() => createTake(0.001));
-    await expectRefusal(company, pushBatch(manyOperations), 'invalid-argument', `${MAX_BATCH_SIZE}`);
+    await expectFailure(company, pushBatch(manyOperations), 'invalid-argument', `${MAX_BATCH_SIZE}`);
     const longOperations = range(6).map(() => createOperation('takeStock', 'x'.repeat(MAX_BATCH_LENGTH / 5)));
-    await expectRefusal(company, pushBatch(longOperations), 'invalid-argument', `${MAX_BATCH_LENGTH}`);
+    await expectFailure(company, pushBatch(longOperations), 'invalid-argument', `${MAX_BATCH_LENGTH}`);
   });
 
   test('when it starts with a newer schemaVersion, and can be sent again', async () => {
     const { company, createTake, readBalance } = await seedStock();
     const { pushBatch } = await connectUser(company, 'crew');
     const newer = createTake(2, { schemaVersion: SCHEMA_VERSION + 1 });
-    await expectRefusal(company, pushBatch([newer]), 'unavailable');
+    await expectFailure(company, pushBatch([newer]), 'unavailable');
     expect(await pushBatch([createTake(1), newer, createTake(4)])).toHaveLength(1);
     expect(await pushBatch([{ ...newer, schemaVersion: SCHEMA_VERSION }])).toMatchObject([
       { status: 'applied' },

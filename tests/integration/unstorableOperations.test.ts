@@ -47,14 +47,14 @@ function createIdWriter(id) {
 
 function createLineRejecter(lineCount, params) {
   return (context) =>
-    applyLines(range(lineCount + 1), String, (index) => {
+    applyLines(context, range(lineCount + 1), String, (index) => {
       if (index > 0) throw new OperationError('code_taken', params);
       context.createRecord('kits', {});
     });
 }
 
 describe('an operation that cannot be stored rejects only itself', () => {
-  async function expectIsolatedRejection(handler, errorCode, options) {
+  async function expectIsolatedFailure(handler, errorCode, options) {
     const company = await seedTestCompany();
     const handlers = [createKitWriter(), createKitWriter(), handler, createKitWriter()];
     expect((await pushHandlers(company, handlers, options)).errorCodes).toEqual([
@@ -78,7 +78,7 @@ describe('an operation that cannot be stored rejects only itself', () => {
     ['an over-long ID', createIdWriter('i'.repeat(1501))],
     ['a create over an existing record', createIdWriter('jobsite')],
     ['a handler that throws', () => JSON.parse('{')],
-  ])('%s', (_name, handler) => expectIsolatedRejection(handler, 'internal_error'));
+  ])('%s', (_name, handler) => expectIsolatedFailure(handler, 'internal_error'));
 
   test.each([
     ['an oversized record', createKitWriter({ name: 'é'.repeat(MAX_RECORD_BYTES / 2) })],
@@ -87,10 +87,10 @@ describe('an operation that cannot be stored rejects only itself', () => {
       (context) => range(20_000).forEach(() => context.createRecord('kits', {})),
     ],
     ['more rejected lines than a result holds', createLineRejecter(10_000, {})],
-  ])('%s', (_name, handler) => expectIsolatedRejection(handler, 'payload_too_large'));
+  ])('%s', (_name, handler) => expectIsolatedFailure(handler, 'payload_too_large'));
 
   test('a definition that throws while listing its reads', () =>
-    expectIsolatedRejection(createKitWriter(), 'internal_error', {
+    expectIsolatedFailure(createKitWriter(), 'internal_error', {
       listReads: (index) => (index === 2 ? JSON.parse('{') : []),
     }));
 
@@ -118,12 +118,12 @@ describe('an operation that cannot be stored rejects only itself', () => {
         calls.some(([, document]) => document.codes) ? Promise.reject(error) : commitBatch();
       return batch;
     };
-    return expectIsolatedRejection(createKitWriter({ codes: [] }), 'internal_error', { server });
+    return expectIsolatedFailure(createKitWriter({ codes: [] }), 'internal_error', { server });
   });
 
   test.each(['__id__', '..', 'a/b', '../../company-b/kits/kit', '\ud83d', 'i'.repeat(1501)])(
     'a read of an impossible ID (%#) finds nothing',
-    (id) => expectIsolatedRejection((context) => void context.requireRecord('kits', id), 'not_found'),
+    (id) => expectIsolatedFailure((context) => void context.requireRecord('kits', id), 'not_found'),
   );
 });
 

@@ -80,7 +80,7 @@ export class Simulation {
     this.clock.onIdle = () => this.#checkViews();
   }
 
-  /** Resolves to `{ violations, trace, appliedOperationNames, rejectionCodes }`. A run ends at its first violation. */
+  /** Resolves to `{ violations, trace, appliedOperationNames, failureCodes }`. A run ends at its first violation. */
   async runSteps() {
     try {
       this.#checkCommit(this.server.database.commits[0]);
@@ -95,7 +95,7 @@ export class Simulation {
       violations: this.violations,
       trace: this.trace,
       appliedOperationNames: this.#listAppliedOperationNames(),
-      rejectionCodes: this.server.records
+      failureCodes: this.server.records
         .listRecords('operationResults')
         .flatMap(({ error }) => error?.code ?? []),
     };

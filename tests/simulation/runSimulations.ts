@@ -29,7 +29,7 @@ runScript(async () => {
   const runCount = parseCount('runs', values.runs);
   const areas = await loadAreas();
   const appliedCounts = Object.fromEntries(Object.keys(OPERATIONS).map((name) => [name, 0]));
-  const rejectionCounts = {};
+  const failureCounts = {};
   const startTime = performance.now();
   console.log(`Running seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
   for (let seed = firstSeed; seed < firstSeed + runCount; seed += 1) {
@@ -40,11 +40,11 @@ runScript(async () => {
       return 1;
     }
     for (const name of run.appliedOperationNames) appliedCounts[name] += 1;
-    for (const code of run.rejectionCodes) rejectionCounts[code] = (rejectionCounts[code] ?? 0) + 1;
+    for (const code of run.failureCodes) failureCounts[code] = (failureCounts[code] ?? 0) + 1;
     if (seed % PROGRESS_INTERVAL === 0) console.log(`Passed up to seed ${seed}`);
   }
   console.log(`Applied operations: ${formatCounts(appliedCounts)}`);
-  console.log(`Rejected by the server: ${formatCounts(rejectionCounts)}`);
+  console.log(`Rejected by the server: ${formatCounts(failureCounts)}`);
   console.log(`${runCount} runs passed, ${Math.round((performance.now() - startTime) / runCount)} ms each`);
   return 0;
 });
