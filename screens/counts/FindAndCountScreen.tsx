@@ -92,7 +92,7 @@ function DraftCountsSection() {
 
 export function FindAndCountScreen() {
   const { t } = useTranslation();
-  const { counts, hasOlderCounts, isLoadingOlder, hasLoadFailed, loadOlderCounts } = usePastCounts();
+  const { counts, hasOlderPage, isFetching, hasFailed, fetchOlderPage } = usePastCounts();
   return (
     <Screen title={t('counts.hubTitle')} isScrollable={false}>
       <CardList
@@ -111,13 +111,13 @@ export function FindAndCountScreen() {
         }
         ListFooterComponent={
           <Column style={styles.footer}>
-            {hasLoadFailed && <Notice tone="warning" message={t('counts.olderNeedsConnection')} />}
-            {hasOlderCounts && (
+            {hasFailed && <Notice tone="warning" message={t('counts.olderNeedsConnection')} />}
+            {hasOlderPage && (
               <Button
                 variant="text"
                 label={t('counts.loadOlder')}
-                isLoading={isLoadingOlder}
-                onPress={loadOlderCounts}
+                isLoading={isFetching}
+                onPress={fetchOlderPage}
               />
             )}
           </Column>

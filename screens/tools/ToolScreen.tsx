@@ -32,22 +32,22 @@ import { useCanEditCatalog } from './useCanEditCatalog';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
   const { t } = useTranslation();
-  const { events, hasOlderEvents, isFetching, isError, fetchOlderEvents } = history;
+  const { events, hasOlderPage, isFetching, hasFailed, fetchOlderPage } = history;
   return (
     <Column>
       {events.length === 0 && (
         <AppText variant="caption">
-          {t(hasOlderEvents ? 'toolCard.noRecentHistory' : 'toolCard.noHistory')}
+          {t(hasOlderPage ? 'toolCard.noRecentHistory' : 'toolCard.noHistory')}
         </AppText>
       )}
-      {isError && !isFetching && <Notice tone="warning" message={t('toolCard.historyOffline')} />}
-      {hasOlderEvents && (
+      {hasFailed && <Notice tone="warning" message={t('toolCard.historyOffline')} />}
+      {hasOlderPage && (
         <Button
           variant="secondary"
           isCompact
           label={t('toolCard.olderHistory')}
           isLoading={isFetching}
-          onPress={fetchOlderEvents}
+          onPress={fetchOlderPage}
         />
       )}
     </Column>

@@ -12,6 +12,7 @@ import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import type { RecordTypes, Timestamp } from '@/domain/records/types';
 import { listVisibilityFilters, type QueryDescription } from '@/domain/registry/queries';
+import { toRecord } from '@/domain/registry/retention';
 
 import { buildQuery } from './buildQuery';
 
@@ -44,8 +45,7 @@ export function describeHistoryQuery(
   return { collection, filters, sortOrder: { field: 'at', direction: 'desc' } };
 }
 
-/** Reads one page of history from the server, newest first. It includes records that left the replica. */
-export async function fetchHistory<C extends HistoryCollection>(
+async function fetchRecordsAndTombstones<C extends HistoryCollection>(
   firestore: Firestore,
   user: User,
   { collection, parentId, olderThan, pageSize }: HistoryQuery<C>,
@@ -59,5 +59,25 @@ export async function fetchHistory<C extends HistoryCollection>(
   const snapshot = await getDocsFromServer(pageQuery).catch(() => {
     throw new OperationError('server_unreachable');
   });
-  return snapshot.docs.map((document) => document.data() as RecordTypes[C]);
+  return snapshot.docs.map((document) => toRecord(document.data()) as RecordTypes[C]);
+}
+
+/**
+ * Reads one page of history from the server, newest first. It includes records that left the replica, and no
+ * tombstones. Only the last page has fewer than `pageSize` records.
+ */
+export async function fetchHistory<C extends HistoryCollection>(
+  firestore: Firestore,
+  user: User,
+  historyQuery: HistoryQuery<C>,
+): Promise<RecordTypes[C][]> {
+  const { pageSize } = historyQuery;
+  const records: RecordTypes[C][] = [];
+  let { olderThan } = historyQuery;
+  do {
+    const page = await fetchRecordsAndTombstones(firestore, user, { ...historyQuery, olderThan });
+    records.push(...page.filter((record) => !record.isDeleted));
+    olderThan = page[pageSize - 1] ?? null;
+  } while (olderThan && records.length < pageSize);
+  return records.slice(0, pageSize);
 }

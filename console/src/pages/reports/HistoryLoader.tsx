@@ -1,6 +1,5 @@
 import { Button } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/console/src/components/LoadingState';
@@ -8,10 +7,10 @@ import { Notice } from '@/console/src/components/Notice';
 import { useServices } from '@/console/src/hooks/useServices';
 import type { RecordTypes } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';
-import { useCurrentUser } from '@/hooks/data/useRecords';
+import { useHistoryPager } from '@/hooks/data/useHistoryPager';
 import type { HistoryCollection } from '@/services/backend/fetchHistory';
 
-const PAGE_SIZE = 1000;
+const REPORT_HISTORY_PAGE_SIZE = 1000;
 
 interface HistoryLoaderProps<C extends HistoryCollection> {
   collection: C;
@@ -30,36 +29,32 @@ export function HistoryLoader<C extends HistoryCollection>({
 }: HistoryLoaderProps<C>) {
   const { t } = useTranslation();
   const { backend } = useServices();
-  const user = useCurrentUser();
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['report', user.id, collection, parentId, dayCount],
-    gcTime: 0,
-    refetchOnWindowFocus: false,
-    async queryFn({ signal }) {
-      const startTime = Date.now() - dayCount * DAY_MS;
-      const records: RecordTypes[C][] = [];
-      for (let isComplete = false; !isComplete; signal.throwIfAborted()) {
-        const olderThan = records.at(-1) ?? null;
-        const page = await backend.fetchHistory(user, {
-          collection,
-          parentId: parentId ?? null,
-          olderThan,
-          pageSize: PAGE_SIZE,
-        });
-        const recentRecords = page.filter((record) => record.at >= startTime);
-        records.push(...recentRecords);
-        isComplete = recentRecords.length < PAGE_SIZE;
-      }
-      return records;
-    },
+  const { records, hasOlderPage, hasFailed, fetchOlderPage } = useHistoryPager(backend, {
+    collection,
+    parentId: parentId ?? null,
+    pageSize: REPORT_HISTORY_PAGE_SIZE,
   });
-  if (data) return children(data);
-  if (!isError) return <LoadingState />;
+  const [openedAt] = useState(Date.now);
+  const startTime = openedAt - dayCount * DAY_MS;
+  const oldestRecord = records.at(-1);
+  const isComplete = !hasOlderPage || (oldestRecord !== undefined && oldestRecord.at < startTime);
+  const periodRecords = useMemo(
+    () => (isComplete ? records.filter((record) => record.at >= startTime) : null),
+    [isComplete, records, startTime],
+  );
+
+  // Runs again for each other query and after each page.
+  useEffect(() => {
+    if (!isComplete) fetchOlderPage();
+  }, [collection, fetchOlderPage, isComplete, oldestRecord, parentId, startTime]);
+
+  if (periodRecords) return children(periodRecords);
+  if (!hasFailed) return <LoadingState />;
   return (
     <Notice
       tone="danger"
       text={t('console.reports.offline')}
-      action={<Button onClick={() => refetch()}>{t('common.tryAgain')}</Button>}
+      action={<Button onClick={fetchOlderPage}>{t('common.tryAgain')}</Button>}
     />
   );
 }
