@@ -1,10 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadingState } from '@/components/feedback/LoadingState';
+import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { CardList } from '@/components/layout/CardList';
 import type { Tool } from '@/domain/tools/types';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
@@ -24,7 +22,6 @@ interface ToolSearchListProps {
 
 /** The virtualised results of a tool search. A new query or filter starts at the top. */
 export function ToolSearchList({ query, isIncluded, renderTool, header, emptyState }: ToolSearchListProps) {
-  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Tool>>(null);
   // The query is not deferred: FlashList mutates its layout while rendering, so a render must not be abandoned.
   const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded);
@@ -40,11 +37,7 @@ export function ToolSearchList({ query, isIncluded, renderTool, header, emptySta
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        emptyState ?? (
-          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-        )
-      }
+      ListEmptyComponent={emptyState ?? <NoMatchesState />}
     />
   );
 }

@@ -14,6 +14,10 @@ export interface ChoiceOption<Id extends string = string> {
   icon?: Icon;
 }
 
+export function getOptionSearchText({ label, detail = '' }: ChoiceOption): string {
+  return `${label} ${detail}`;
+}
+
 interface ChoiceProps {
   option: ChoiceOption;
   isSelected: boolean;

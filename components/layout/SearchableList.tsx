@@ -1,9 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
+import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { SearchField } from '@/components/forms/SearchField';
 import { spacing } from '@/components/theme/tokens';
 import { createTextFilter } from '@/domain/text';
@@ -13,8 +11,10 @@ import { CardList } from './CardList';
 interface SearchableListProps<Row> {
   rows: readonly Row[];
   placeholder?: string;
+  /** False directly below a sheet's title, which has its own spacing. */
+  hasTopPadding?: boolean;
   /** Must have a constant identity: a new one rebuilds the search keys. */
-  getSearchText(row: Row): string;
+  getSearchText(row: NoInfer<Row>): string;
   renderRow(row: Row): ReactElement;
 }
 
@@ -22,29 +22,28 @@ interface SearchableListProps<Row> {
 export function SearchableList<Row extends { id: string }>({
   rows,
   placeholder,
+  hasTopPadding = true,
   getSearchText,
   renderRow,
 }: SearchableListProps<Row>) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const filterRows = useMemo(() => createTextFilter(rows, getSearchText), [rows, getSearchText]);
   const matchingRows = useMemo(() => filterRows(query), [filterRows, query]);
   return (
     <>
-      <View style={styles.search}>
+      <View style={[styles.search, hasTopPadding && styles.topPadding]}>
         <SearchField value={query} placeholder={placeholder} onChange={setQuery} />
       </View>
       <CardList
         data={matchingRows}
         renderItem={({ item }) => renderRow(item)}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-        }
+        ListEmptyComponent={<NoMatchesState />}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+  search: { paddingHorizontal: spacing.gutter },
+  topPadding: { paddingTop: spacing.gutter },
 });

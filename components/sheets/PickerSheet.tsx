@@ -1,47 +1,16 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Choice, type ChoiceOption } from '@/components/forms/Choice';
-import { SearchField } from '@/components/forms/SearchField';
-import { CardList } from '@/components/layout/CardList';
+import { Choice, getOptionSearchText, type ChoiceOption } from '@/components/forms/Choice';
+import { SearchableList } from '@/components/layout/SearchableList';
 import { spacing } from '@/components/theme/tokens';
-import { createTextFilter } from '@/domain/text';
 
 import { Sheet } from './Sheet';
 
 /** Longer lists get the full height and a search field. */
 const MAX_SHORT_LIST_LENGTH = 6;
-
-interface OptionListProps {
-  options: readonly ChoiceOption[];
-  renderOption(option: ChoiceOption): React.JSX.Element;
-}
-
-function SearchableOptions({ options, renderOption }: OptionListProps) {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const filterOptions = useMemo(
-    () => createTextFilter(options, ({ label, detail = '' }) => `${label} ${detail}`),
-    [options],
-  );
-  return (
-    <>
-      <View style={styles.search}>
-        <SearchField value={query} onChange={setQuery} />
-      </View>
-      <CardList
-        data={filterOptions(query)}
-        renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-        }
-      />
-    </>
-  );
-}
 
 interface PickerSheetProps {
   title: string;
@@ -75,7 +44,12 @@ export function PickerSheet({ title, options, selectedId, onSelect, onClose }: P
   return (
     <Sheet title={title} isFullHeight={isLongList} onClose={onClose}>
       {isLongList ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
+        <SearchableList
+          rows={options}
+          hasTopPadding={false}
+          getSearchText={getOptionSearchText}
+          renderRow={renderOption}
+        />
       ) : (
         <View style={styles.shortList}>{options.map(renderOption)}</View>
       )}
@@ -87,6 +61,5 @@ export function PickerSheet({ title, options, selectedId, onSelect, onClose }: P
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter },
   shortList: { gap: spacing.sm },
 });

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Choice, type ChoiceOption } from '@/components/forms/Choice';
+import { Choice, getOptionSearchText, type ChoiceOption } from '@/components/forms/Choice';
 import { SearchableList } from '@/components/layout/SearchableList';
 import { spacing } from '@/components/theme/tokens';
 import { DESTINATION_TYPES, type Destination } from '@/domain/custody/types';
 
-import { useDestinationOptions, type DestinationOption } from './useDestinationOptions';
+import { useDestinationOptions } from './useDestinationOptions';
 
 interface ChipRowProps<Option> {
   label: string;
@@ -57,10 +57,6 @@ export function RecentDestinations({ onSelect }: { onSelect(destination: Destina
   );
 }
 
-function getSearchText({ label, detail }: DestinationOption): string {
-  return `${label} ${detail}`;
-}
-
 /** Every destination, with a search and a filter by type. It fills a full-height sheet. */
 export function DestinationPicker({
   selectedId,
@@ -93,7 +89,7 @@ export function DestinationPicker({
       />
       <SearchableList
         rows={rows}
-        getSearchText={getSearchText}
+        getSearchText={getOptionSearchText}
         renderRow={(row) => (
           <Choice option={row} isSelected={row.id === selectedId} onPress={() => onSelect(row.destination)} />
         )}
