@@ -27,7 +27,7 @@ export interface HomeSection {
 
 /** What one area of the app contributes to the navigator, to Home and to the More tab. */
 export interface AreaModule<Routes> {
-  screens: { [Name in keyof Routes & RouteName]?: ComponentType<ScreenProps<Name>> };
+  screens: { [Name in keyof Routes & RouteName]: ComponentType<ScreenProps<Name>> };
   menuItems?: MenuItem[];
   homeSections?: HomeSection[];
   /** Components without output that stay mounted while a user is signed in. */

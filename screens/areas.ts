@@ -6,14 +6,13 @@ import { materialArea } from './materials';
 import { messageArea } from './messages';
 import { projectArea } from './projects';
 import { requestArea } from './requests';
-import type { StackRoutes } from './routes';
 import { settingsArea } from './settings';
 import { tagArea } from './tags';
 import { toolArea } from './tools';
 import { transferArea } from './transfers';
 
 /** Menu items of one group appear in this order. */
-export const AREAS: AreaModule<StackRoutes>[] = [
+export const AREAS: AreaModule<object>[] = [
   transferArea,
   toolArea,
   tagArea,

@@ -3,24 +3,44 @@ import type { CollectionName } from '@/domain/records/types';
 
 import type { RouteTarget } from './routes';
 
-const TARGET_GETTERS = new Map<CollectionName, (id: string) => RouteTarget>([
-  ['tools', (toolId) => ['Tool', { toolId }]],
-  ['kits', (kitId) => ['Kit', { kitId }]],
-  ['transfers', (transferId) => ['TransferDetail', { transferId }]],
-  ['counts', (countId) => ['CountDetail', { countId }]],
-  ['bins', (binId) => ['Bin', { binId }]],
-  ['items', (itemId) => ['Item', { itemId }]],
-  ['reorders', () => ['Reorders']],
-  ['tasks', (taskId) => ['Task', { taskId }]],
-  ['equipmentRequests', (requestId) => ['Request', { requestId }]],
-  ['certifications', (certificationId) => ['Certification', { certificationId }]],
-  ['conversations', (conversationId) => ['Conversation', { conversationId }]],
-  ['users', (userId) => ['Person', { userId }]],
-]);
+/** Null for a collection whose records have no screen of their own. */
+const TARGET_GETTERS: Record<CollectionName, ((id: string) => RouteTarget) | null> = {
+  tools: (toolId) => ['Tool', { toolId }],
+  kits: (kitId) => ['Kit', { kitId }],
+  transfers: (transferId) => ['TransferDetail', { transferId }],
+  counts: (countId) => ['CountDetail', { countId }],
+  bins: (binId) => ['Bin', { binId }],
+  items: (itemId) => ['Item', { itemId }],
+  reorders: () => ['Reorders'],
+  tasks: (taskId) => ['Task', { taskId }],
+  equipmentRequests: (requestId) => ['Request', { requestId }],
+  certifications: (certificationId) => ['Certification', { certificationId }],
+  conversations: (conversationId) => ['Conversation', { conversationId }],
+  users: (userId) => ['Person', { userId }],
+  comments: null,
+  companies: null,
+  companySecrets: null,
+  deferredDecisions: null,
+  invites: null,
+  joinCodes: null,
+  messages: null,
+  notifications: null,
+  operationResults: null,
+  places: null,
+  planSheets: null,
+  projects: null,
+  queuedEmails: null,
+  seenEvents: null,
+  signInAddresses: null,
+  stockMoves: null,
+  toolEvents: null,
+  transferLines: null,
+  userContacts: null,
+};
 
 /** Returns the screen that shows a record, or null when the app has none for its collection. */
 export function getRecordTarget(collection: CollectionName, id: string): RouteTarget | null {
-  return TARGET_GETTERS.get(collection)?.(id) ?? null;
+  return TARGET_GETTERS[collection]?.(id) ?? null;
 }
 
 /** Returns the screen that a notification opens. An ask for a tool opens its transfer, ready to confirm. */

@@ -17,7 +17,7 @@ import { PLACE_ICONS, TOOL_STATUS_ICONS, type Icon } from '@/components/theme/ic
 import type { Tone } from '@/components/theme/tokens';
 import type { NotificationKind } from '@/domain/notifications/types';
 
-const STYLES: Partial<Record<NotificationKind, [Icon, Tone]>> = {
+const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   transfer_received: [TOOL_STATUS_ICONS.in_transit, 'info'],
   transfer_accepted: [CircleCheck, 'success'],
   transfer_rejected: [CircleX, 'danger'],
@@ -56,6 +56,6 @@ const STYLES: Partial<Record<NotificationKind, [Icon, Tone]>> = {
 
 /** A kind that a newer release wrote gets the bell. */
 export function getNotificationStyle(kind: NotificationKind): { icon: Icon; tone: Tone } {
-  const [icon, tone] = STYLES[kind] ?? [Bell, 'brand'];
+  const [icon, tone] = NOTIFICATION_STYLES[kind] ?? [Bell, 'brand'];
   return { icon, tone };
 }
