@@ -2,6 +2,7 @@ import { attempt } from 'es-toolkit';
 
 import type { KeyValueStore } from '@/sync/ports';
 
+import { migrateInterfaceState } from './migrateInterfaceState';
 import { createInterfaceStore, type InterfaceState, type InterfaceStore } from './store';
 
 const KEY_PREFIX = 'interface/1/';
@@ -20,7 +21,7 @@ async function loadState(keyValueStore: KeyValueStore): Promise<Partial<Interfac
 
 /** Restores the store from `keyValueStore`, and afterwards writes each slice when it changes. */
 export async function openInterfaceStore(keyValueStore: KeyValueStore): Promise<InterfaceStore> {
-  const store = createInterfaceStore(await loadState(keyValueStore));
+  const store = createInterfaceStore(migrateInterfaceState(await loadState(keyValueStore)));
   let savedState: Record<string, unknown> = store.getState();
   store.subscribe(() => {
     const changedSlices = Object.entries(store.getState()).filter(

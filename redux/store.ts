@@ -4,10 +4,9 @@ import { omit } from 'es-toolkit';
 import type { Session } from '@/domain/operations/protocol';
 
 import { countDraftSlice } from './slices/countDraftSlice';
+import { formDraftsSlice } from './slices/formDraftsSlice';
 import { lastChoicesSlice } from './slices/lastChoicesSlice';
-import { pendingCaptureSlice } from './slices/pendingCaptureSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
-import { reportDraftSlice } from './slices/reportDraftSlice';
 import { endSession, sessionSlice, startSession } from './slices/sessionSlice';
 import { stockCountDraftSlice } from './slices/stockCountDraftSlice';
 import { transferDraftSlice } from './slices/transferDraftSlice';
@@ -17,8 +16,7 @@ const reduceSlices = combineSlices(
   preferencesSlice,
   lastChoicesSlice,
   transferDraftSlice,
-  reportDraftSlice,
-  pendingCaptureSlice,
+  formDraftsSlice,
   countDraftSlice,
   stockCountDraftSlice,
   // The drafts of signed-out users, by `getUserKey`. Only `reduceState` changes it.
@@ -33,7 +31,7 @@ function getUserKey({ companyId, userId }: Session): string {
 
 /** Sets the current user's drafts aside and restores those of `nextSession`, so none is lost or shared. */
 function switchUser(state: Partial<InterfaceState>, nextSession: Session | null): Partial<InterfaceState> {
-  const { session, preferences, signedOutDrafts, ...drafts } = omit(state, ['pendingCapture']);
+  const { session, preferences, signedOutDrafts, ...drafts } = state;
   const draftsByUserKey = { ...signedOutDrafts, ...(session && { [getUserKey(session)]: drafts }) };
   const nextUserKey = nextSession ? getUserKey(nextSession) : '';
   return {

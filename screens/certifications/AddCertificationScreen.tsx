@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/cards/Card';
 import { SwitchRow } from '@/components/cards/MenuRow';
 import { Button } from '@/components/forms/Button';
-import { useCaptureRecovery } from '@/components/forms/captureRecovery';
 import { FormDateField } from '@/components/forms/FormDateField';
+import { useFormRecovery } from '@/components/forms/formRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { FormSelectField } from '@/components/forms/SelectField';
 import { FormTextField } from '@/components/forms/TextField';
@@ -41,7 +41,7 @@ export function AddCertificationScreen({ navigation }: ScreenProps<'AddCertifica
     setValue('photoId', nextPhotos[0]?.photoId ?? '', changeOptions);
   }
 
-  const trackCapture = useCaptureRecovery(changePhotos, form);
+  const { trackCapture } = useFormRecovery(changePhotos, form);
 
   const submitCard = handleSubmit(async (details) => {
     if (!(await submitCertification(details, { photos, successText: t('certifications.submitted') }))) return;

@@ -1,6 +1,6 @@
 import IdCard from 'lucide-react-native/icons/id-card';
 
-import { PendingCaptureOpener } from '@/components/forms/captureRecovery';
+import { FormDraftLifecycle } from '@/components/forms/formRecovery';
 import { FIELD_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
@@ -19,5 +19,5 @@ export const homeArea: AreaModule<{ Badge: undefined }> = {
     { order: 50, Component: MyToolsSection, roles: FIELD_ROLES },
     { order: 45, Component: StatusCountsSection, roles: ['manager', 'warehouse'] },
   ],
-  backgroundComponents: [PendingCaptureOpener],
+  backgroundComponents: [FormDraftLifecycle],
 };

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { useCaptureRecovery } from '@/components/forms/captureRecovery';
+import { useFormRecovery } from '@/components/forms/formRecovery';
 import { IconButton } from '@/components/forms/IconButton';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -24,7 +24,7 @@ export function MessageComposer({ toUserId }: { toUserId: string }) {
   const hasDraft = body.trim() !== '' || photos.length > 0;
   const isTooLong = !noteSchema.safeParse(body).success;
   const { discardSheet } = useDiscardGuard(hasDraft);
-  const trackCapture = useCaptureRecovery(setPhotos, {
+  const { trackCapture } = useFormRecovery(setPhotos, {
     getValues: () => body,
     setValues: (text: string) => setBody(text),
   });

@@ -1,4 +1,4 @@
-import { isEqual, pick, pickBy } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/forms/TextField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { pickEditedFields } from '@/domain/editedFields';
 import { taskDetailsSchema, type TaskDetails } from '@/domain/projects/tasks';
 import { TASK_PRIORITIES } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
@@ -46,14 +47,10 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
   const [createTask, isCreating] = useOperation('createTask');
   const [updateTask, isUpdating] = useOperation('updateTask');
 
-  function getChanges(details: TaskDetails): Partial<TaskDetails> {
-    return pickBy(details, (value, key) => !isEqual(value, initialDetails[key]));
-  }
-
   async function saveTask(details: TaskDetails): Promise<void> {
     const options = { successText: t('tasks.saved') };
     const submission = await ('taskId' in params
-      ? updateTask({ ...params, ...getChanges(details) }, options)
+      ? updateTask({ ...params, ...pickEditedFields(details, initialDetails) }, options)
       : createTask({ ...params, ...details }, options));
     if (!submission) return;
     allowLeaving();
@@ -61,7 +58,7 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
   }
 
   const submitForm = handleSubmit(async (details) => {
-    const changes = getChanges(details);
+    const changes = pickEditedFields(details, initialDetails);
     if (warning && (changes.assigneeId || changes.requiredCertTypes)) setUnconfirmedDetails(details);
     else await saveTask(details);
   });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PhotoStrip } from '@/components/cards/PhotoStrip';
-import { useCaptureRecovery } from '@/components/forms/captureRecovery';
+import { useFormRecovery } from '@/components/forms/formRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { Section } from '@/components/layout/Section';
 import { listPhotoSources } from '@/domain/photos/photos';
@@ -19,7 +19,7 @@ export function TaskPhotos({ task }: { task: Task }) {
   const [addTaskPhotos] = useOperation('addTaskPhotos');
   const addPhotos = (photos: PickedPhoto[]) =>
     addTaskPhotos({ taskId: task.id, photoIds: photos.map((photo) => photo.photoId) }, { photos });
-  const trackCapture = useCaptureRecovery(addPhotos);
+  const { trackCapture } = useFormRecovery(addPhotos);
   const photoCount = listPhotoSources(task).length;
   const canAddPhoto = canChangeTask(user, task) && !isDemo && photoCount < MAX_TASK_PHOTO_COUNT;
   if (photoCount === 0 && !canAddPhoto) return null;

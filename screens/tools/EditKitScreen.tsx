@@ -18,6 +18,7 @@ import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { radii, spacing } from '@/components/theme/tokens';
+import { pickEditedFields } from '@/domain/editedFields';
 import { kitDetailsSchema } from '@/domain/kits/operations';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import { useOperation } from '@/hooks/data/useOperation';
@@ -56,10 +57,7 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
   const submitForm = handleSubmit(async ({ name }) => {
     const options = { successText: t('kits.saved') };
     const submission = await (kitId
-      ? updateKit(
-          { kitId, name: name === initialKit.name ? undefined : name, addedToolIds, removedToolIds },
-          options,
-        )
+      ? updateKit({ kitId, ...pickEditedFields({ name }, initialKit), addedToolIds, removedToolIds }, options)
       : createKit({ name, qrCode: initialKit.qrCode, toolIds }, options));
     const savedKit = submission?.listWrittenRecords('kits')[0];
     if (!savedKit) return;

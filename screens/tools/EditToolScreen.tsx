@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { pickBy, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
-import { useCaptureRecovery } from '@/components/forms/captureRecovery';
+import { useFormRecovery } from '@/components/forms/formRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
+import { pickEditedFields } from '@/domain/editedFields';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { matchCategory } from '@/domain/tools/suggestions';
 import type { Tool } from '@/domain/tools/types';
@@ -32,13 +33,13 @@ function EditToolForm({ tool }: { tool: Tool }) {
   const [updateTool, isSubmitting] = useOperation('updateTool');
   const isChanged = form.formState.isDirty || photos !== null;
   const { discardSheet, allowLeaving } = useDiscardGuard(isChanged);
-  const trackCapture = useCaptureRecovery(setPhotos, {
-    getValues: () => pickBy(form.getValues(), (value, field) => value !== (initialTool[field] ?? '')),
+  const { trackCapture } = useFormRecovery(setPhotos, {
+    getValues: () => pickEditedFields(form.getValues(), form.formState.defaultValues ?? {}),
     setValues: form.setValues,
   });
 
   const submitForm = form.handleSubmit(async (values) => {
-    const changes = pickBy(values, (value, field) => value !== initialTool[field]);
+    const changes = pickEditedFields(values, initialTool);
     if (changes.category)
       changes.category = matchCategory(without(categories, initialTool.category), changes.category);
     const payload = {

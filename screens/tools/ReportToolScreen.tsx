@@ -20,12 +20,12 @@ import { useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { DemoNotice } from './form/DemoNotice';
-import { useReportDraft } from './report/useReportDraft';
+import { useReportForm } from './form/useReportForm';
 
 function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> & { tool: Tool }) {
   const { t } = useTranslation();
   const { status } = route.params;
-  const { form, photos, changePhotos, isRestoring } = useReportDraft(route.params);
+  const { form, photos, changePhotos, isRestoring } = useReportForm(status);
   const { control, formState } = form;
   const reason = useController({ control, name: 'reasonCode' });
   const note = useWatch({ control, name: 'note' });

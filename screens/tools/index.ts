@@ -10,7 +10,6 @@ import { EmptyCatalogSection } from './EmptyCatalog';
 import { KitScreen } from './KitScreen';
 import { LinkLabelScreen } from './LinkLabelScreen';
 import { RegisterToolScreen } from './RegisterToolScreen';
-import { ReportDraftLifecycle } from './report/ReportDraftLifecycle';
 import { ReportToolScreen } from './ReportToolScreen';
 import type { ToolRoutes } from './routes';
 import { ToolGroupsScreen } from './ToolGroupsScreen';
@@ -45,5 +44,4 @@ export const toolArea: AreaModule<ToolRoutes> = {
     },
   ],
   homeSections: [{ order: 15, Component: EmptyCatalogSection, roles: CATALOG_ROLES }],
-  backgroundComponents: [ReportDraftLifecycle],
 };

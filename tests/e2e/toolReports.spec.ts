@@ -53,13 +53,15 @@ test('a damage photo taken offline survives restarts and reaches the warehouse w
   await expect
     .poll(() =>
       page.evaluate(() =>
-        globalThis.toolmusterDev.services.keyValueStore.getValues(['interface/1/reportDraft']),
+        globalThis.toolmusterDev.services.keyValueStore.getValues(['interface/1/formDrafts']),
       ),
     )
     .toEqual([expect.stringContaining('Cracked chuck')]);
 
   await page.reload();
   await expect(findButton(page, 'Remove photo 1')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Broken part' })).toBeChecked();
+  await expect(page.getByLabel('Note')).toHaveValue('Cracked chuck');
   await findButton(page, 'Send report').click();
   await expect(findToolCard(page, tool.assetNo)).toContainText('Damaged');
   await expect

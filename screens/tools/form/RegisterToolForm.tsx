@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
-import { useCaptureRecovery } from '@/components/forms/captureRecovery';
+import { useFormRecovery } from '@/components/forms/formRecovery';
 import { PhotoField } from '@/components/forms/PhotoField';
 import { SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
@@ -46,7 +46,7 @@ export function RegisterToolForm({
   const placeOptions = usePlaceOptions();
   const [registerTool, isSubmitting] = useOperation('registerTool');
   const { discardSheet } = useDiscardGuard(form.formState.isDirty || photos.length > 0);
-  const trackCapture = useCaptureRecovery(setPhotos, form);
+  const { trackCapture } = useFormRecovery(setPhotos, form);
 
   const submitForm = form.handleSubmit(async (values) => {
     const submission = await registerTool(

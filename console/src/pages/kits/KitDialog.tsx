@@ -8,6 +8,7 @@ import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
 import { createRandomCode } from '@/console/src/randomCodes';
+import { pickEditedFields } from '@/domain/editedFields';
 import { kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
 import { idSchema } from '@/domain/schemas';
 import type { Kit } from '@/domain/tools/types';
@@ -37,7 +38,7 @@ export function KitDialog({ kit, onClose }: DialogProps & { kit?: Kit }) {
           ? updateKit(
               {
                 kitId: kit.id,
-                name,
+                ...pickEditedFields({ name }, kit),
                 addedToolIds: difference(toolIds, initialIds),
                 removedToolIds: difference(initialIds, toolIds),
               },

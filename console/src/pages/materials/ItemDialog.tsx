@@ -1,10 +1,10 @@
 import { mapValues, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { pickEditedValues } from '@/console/src/forms/changedValues';
 import { TextField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { pickEditedFields } from '@/domain/editedFields';
 import { itemDetailsSchema } from '@/domain/materials/catalog';
 import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Item } from '@/domain/materials/types';
@@ -30,7 +30,7 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
       onClose={onClose}
       onSave={(details, options) =>
         item
-          ? updateItem({ itemId: item.id, ...pickEditedValues(details, item) }, options)
+          ? updateItem({ itemId: item.id, ...pickEditedFields(details, item) }, options)
           : createItem(details, options)
       }
     >

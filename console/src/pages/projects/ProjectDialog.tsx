@@ -4,6 +4,7 @@ import { SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
+import { pickEditedFields } from '@/domain/editedFields';
 import { projectDetailsSchema } from '@/domain/projects/projects';
 import type { Project } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
@@ -34,7 +35,10 @@ export function ProjectDialog({ project, onClose }: DialogProps & { project?: Pr
         : chosenId;
     if (!jobsitePlaceId) return null;
     return project
-      ? updateProject({ projectId: project.id, name, jobsitePlaceId }, options)
+      ? updateProject(
+          { projectId: project.id, ...pickEditedFields({ name, jobsitePlaceId }, project) },
+          options,
+        )
       : createProject({ name, jobsitePlaceId }, options);
   }
 

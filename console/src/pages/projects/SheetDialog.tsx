@@ -8,6 +8,7 @@ import { TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useServices } from '@/console/src/hooks/useServices';
+import { pickEditedFields } from '@/domain/editedFields';
 import { toFailure } from '@/domain/operations/errors';
 import { PHOTO_CONTENT_TYPES } from '@/domain/photos/photos';
 import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/projects';
@@ -37,15 +38,16 @@ export function SheetDialog({
   const { field, fieldState } = useController({ control: form.control, name: 'file' });
 
   async function saveSheet({ title, file }: z.output<typeof editSchema>, options: SaveOptions) {
-    if (!file) return sheet && updatePlanSheet({ sheetId: sheet.id, title }, options);
+    const edit = sheet && { sheetId: sheet.id, ...pickEditedFields({ title }, sheet) };
+    if (!file) return edit && updatePlanSheet(edit, options);
     const encoded = await encodeSheetImage(file).catch((error: unknown) =>
       options.onFailure(toFailure(error)),
     );
     if (!encoded) return null;
     const image = { photoId: createUuid(), width: encoded.width, height: encoded.height };
     const uploadOptions = { ...options, photos: [{ photoId: image.photoId, bytes: encoded.bytes }] };
-    return sheet
-      ? updatePlanSheet({ sheetId: sheet.id, title, image }, uploadOptions)
+    return edit
+      ? updatePlanSheet({ ...edit, image }, uploadOptions)
       : createPlanSheet({ projectId, title, image }, uploadOptions);
   }
 

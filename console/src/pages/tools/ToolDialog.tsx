@@ -2,12 +2,12 @@ import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { pickEditedValues } from '@/console/src/forms/changedValues';
 import { SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { createRandomCode } from '@/console/src/randomCodes';
+import { pickEditedFields } from '@/domain/editedFields';
 import { idSchema } from '@/domain/schemas';
 import { suggestAssetNo } from '@/domain/tools/suggestions';
 import { toolDetailsSchema } from '@/domain/tools/toolDetails';
@@ -41,7 +41,7 @@ export function ToolDialog({ tool, onClose }: DialogProps & { tool?: Tool }) {
       onClose={onClose}
       onSave={({ placeId, ...details }, options) =>
         tool
-          ? updateTool({ toolId: tool.id, changes: pickEditedValues(details, tool) }, options)
+          ? updateTool({ toolId: tool.id, changes: pickEditedFields(details, tool) }, options)
           : registerTool({ ...details, placeId, qrCode: createRandomCode() }, options)
       }
     >

@@ -6,9 +6,9 @@ test('a form that was waiting for the camera when the app ended comes back with 
   openPhone,
 }) => {
   const page = await openPhone({ company: await seedTestCompany(), userId: 'warehouse' });
-  const readStoredCapture = () =>
+  const readStoredDrafts = () =>
     page.evaluate(() =>
-      globalThis.toolmusterDev.services.keyValueStore.getValues(['interface/1/pendingCapture']),
+      globalThis.toolmusterDev.services.keyValueStore.getValues(['interface/1/formDrafts']),
     );
 
   for (const [routeName, params] of [
@@ -24,7 +24,7 @@ test('a form that was waiting for the camera when the app ended comes back with 
     const chooserPromise = page.waitForEvent('filechooser');
     await findButton(page, 'Take photo').click();
     await chooserPromise;
-    await expect.poll(readStoredCapture).toEqual([expect.stringContaining(text)]);
+    await expect.poll(readStoredDrafts).toEqual([expect.stringContaining(text)]);
 
     await page.reload();
     await expect(field).toHaveValue(text);
