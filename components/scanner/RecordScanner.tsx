@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/sheets/Sheet';
-import { resolveCode, type CodeMatch, type Scan } from '@/domain/codes';
+import { CodeIndex, resolveCode, type CodeMatch, type Scan } from '@/domain/codes';
 import { trimCode } from '@/domain/codes/normalizeCode';
 import { getHandoverError } from '@/domain/custody/decideHandover';
 import { listHandoverToolIds, parseHandoverCode, type Handover } from '@/domain/custody/handoverCode';
@@ -13,7 +13,6 @@ import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
 import { playFeedback } from '@/services/feedback/playFeedback';
-import { getCodeIndex } from '@/sync/view/codeIndexCache';
 
 import { MatchChooserSheet } from './MatchChooserSheet';
 import { SampleLabelButton } from './SampleLabelButton';
@@ -54,7 +53,7 @@ export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScan
       pushToast({ tone: 'danger', text: t(`errors.${errorCode}`) });
       return 'refused';
     }
-    const toolIds = listHandoverToolIds(getCodeIndex(view), labelCodes);
+    const toolIds = listHandoverToolIds(view.getIndex(CodeIndex), labelCodes);
     navigation.navigate('Handover', { claim, toolIds, unknownToolCount: labelCodes.length - toolIds.length });
     return 'added';
   }
@@ -66,7 +65,7 @@ export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScan
       playFeedback(openHandover(handover));
       return true;
     }
-    const matches = resolveCode(getCodeIndex(view), scan);
+    const matches = resolveCode(view.getIndex(CodeIndex), scan);
     if (!matches[0]) playFeedback('refused');
     else if (matches.length === 1) handleMatch(matches[0], isTyped);
     else {

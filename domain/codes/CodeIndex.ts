@@ -1,5 +1,9 @@
+import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import type { CollectionName, RecordKey } from '@/domain/records/types';
+
 import { listGtins } from './gtin';
-import { labelCodeSchema, parseLabelUrl, type LabelType } from './labelCodes';
+import { LABEL_COLLECTIONS, LABEL_TYPES, labelCodeSchema, parseLabelUrl, type LabelType } from './labelCodes';
 import { normalizeCode } from './normalizeCode';
 
 export interface CodeMatch {
@@ -22,6 +26,10 @@ type KeyKind = 'label' | 'alias' | 'linkedLabel' | 'assetNo' | 'paddedAssetNo' |
 
 /** Nearly every key has one match, which is stored without a map to save memory. */
 type MatchTable = Map<string, CodeMatch | Map<string, CodeMatch>>;
+
+const labelTypesByCollection = new Map<CollectionName, LabelType>(
+  LABEL_TYPES.map((type) => [LABEL_COLLECTIONS[type], type]),
+);
 
 export function stripLeadingZeros(code: string): string {
   return code[0] === '0' ? code.replace(/^0+(?=.)/, '') : code;
@@ -60,7 +68,7 @@ function visitIndexKeys(record: CodedRecord, visitKey: (kind: KeyKind, key: stri
 }
 
 /** Maps normalised codes to records. Updating one record costs the same at any company size. */
-export class CodeIndex {
+export class CodeIndex extends RecordIndex {
   private readonly tables: Record<KeyKind, MatchTable> = {
     label: new Map(),
     alias: new Map(),
@@ -71,9 +79,30 @@ export class CodeIndex {
     barcode: new Map(),
   };
 
-  /** Adding a record a second time changes nothing. */
-  addRecord(type: LabelType, record: CodedRecord): void {
-    const match = { type, id: record.id };
+  constructor(source: RecordSource) {
+    super(source, Object.values(LABEL_COLLECTIONS));
+  }
+
+  applyChange(change: RecordChange): boolean {
+    if (!labelTypesByCollection.has(change.collection)) return false;
+    if (change.previous) this.removeRecord(change.previous);
+    this.indexRecord(change);
+    return true;
+  }
+
+  findMatches(kind: KeyKind, key: string): CodeMatch[] {
+    this.completeBuild();
+    const entry = this.tables[kind].get(key);
+    if (entry instanceof Map) return Array.from(entry.values());
+    return entry ? [entry] : [];
+  }
+
+  /** Indexing a record a second time changes nothing. */
+  protected override indexRecord({ collection, id }: RecordKey): void {
+    const type = labelTypesByCollection.get(collection);
+    const record = this.source.getRecord(collection, id);
+    if (!type || !record) return;
+    const match = { type, id };
     visitIndexKeys(record, (kind, key) => {
       const table = this.tables[kind];
       const entry = table.get(key);
@@ -83,17 +112,11 @@ export class CodeIndex {
     });
   }
 
-  removeRecord(record: CodedRecord): void {
+  private removeRecord(record: CodedRecord): void {
     visitIndexKeys(record, (kind, key) => {
       const entry = this.tables[kind].get(key);
       if (entry instanceof Map) entry.delete(record.id);
       else if (entry?.id === record.id) this.tables[kind].delete(key);
     });
-  }
-
-  findMatches(kind: KeyKind, key: string): CodeMatch[] {
-    const entry = this.tables[kind].get(key);
-    if (entry instanceof Map) return Array.from(entry.values());
-    return entry ? [entry] : [];
   }
 }

@@ -1,5 +1,7 @@
 import { attempt, uniqBy } from 'es-toolkit';
 
+import { RecordStore } from '@/domain/records/RecordStore';
+
 import {
   CodeIndex,
   getAliasKey,
@@ -8,10 +10,10 @@ import {
   type CodedRecord,
   type CodeMatch,
 } from './CodeIndex';
-import { correctTypedLabelCode, parseLabelUrl } from './labelCodes';
+import { correctTypedLabelCode, LABEL_COLLECTIONS, parseLabelUrl } from './labelCodes';
 import { normalizeCode } from './normalizeCode';
 
-export type { CodeIndex, CodeMatch };
+export { CodeIndex, type CodeMatch };
 
 /** Above the 7,089 characters that the largest QR code holds. */
 const MAX_SCAN_LENGTH = 8000;
@@ -24,14 +26,15 @@ export interface Scan {
   format: string | null;
 }
 
+/** Returns the complete index of `records` that are in no view. */
 export function buildCodeIndex(
   records: Record<'tools' | 'bins' | 'kits' | 'users', readonly CodedRecord[]>,
 ): CodeIndex {
-  const codeIndex = new CodeIndex();
-  for (const tool of records.tools) codeIndex.addRecord('tool', tool);
-  for (const bin of records.bins) codeIndex.addRecord('bin', bin);
-  for (const kit of records.kits) codeIndex.addRecord('kit', kit);
-  for (const user of records.users) codeIndex.addRecord('user', user);
+  const store = new RecordStore();
+  for (const collection of Object.values(LABEL_COLLECTIONS))
+    store.loadRecords(collection, records[collection]);
+  const codeIndex = new CodeIndex(store);
+  codeIndex.completeBuild();
   return codeIndex;
 }
 

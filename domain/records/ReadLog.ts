@@ -1,37 +1,35 @@
-import type { CollectionName, QueryField, RecordReader } from './types';
+import type { RecordReader } from './types';
 
-/** Records the reads of a handler. A handler is pure, so its effect holds for as long as those reads do. */
-export class ReadLog {
-  private readonly checks: ((reader: RecordReader) => boolean)[] = [];
+function hasSameElements(left: readonly unknown[], right: readonly unknown[]): boolean {
+  const leftElements = new Set(left);
+  return leftElements.size === right.length && right.every((element) => leftElements.has(element));
+}
 
-  wrapReader(source: RecordReader): RecordReader {
+/** Records the reads of a pure function, such as a handler. Its result holds for as long as those reads do. */
+export class ReadLog<Reader extends RecordReader = RecordReader> {
+  private readonly checks: ((reader: Reader) => boolean)[] = [];
+
+  /** Returns the value that `readValue` reads from `source`, and logs it. */
+  logRead<Value>(
+    source: Reader,
+    readValue: (reader: Reader) => Value,
+    isSameValue: (left: Value, right: Value) => boolean = Object.is,
+  ): Value {
+    const value = readValue(source);
+    this.checks.push((reader) => isSameValue(readValue(reader), value));
+    return value;
+  }
+
+  wrapReader(source: Reader): RecordReader {
     return {
-      getRecord: (collection, id) => this.logRecord(collection, id, source.getRecord(collection, id)),
+      getRecord: (collection, id) => this.logRead(source, (reader) => reader.getRecord(collection, id)),
       queryRecords: (collection, field, value) =>
-        this.logQuery(collection, field, value, source.queryRecords(collection, field, value)),
+        this.logRead(source, (reader) => reader.queryRecords(collection, field, value), hasSameElements),
     };
   }
 
-  /** Returns whether `reader` answers every logged read with the same objects. */
-  matchesReader(reader: RecordReader): boolean {
+  /** Returns whether every logged read gets the same objects from `reader`. */
+  matchesReader(reader: Reader): boolean {
     return this.checks.every((checkRead) => checkRead(reader));
-  }
-
-  private logRecord<Value>(collection: CollectionName, id: string | null | undefined, record: Value): Value {
-    this.checks.push((reader) => reader.getRecord(collection, id) === record);
-    return record;
-  }
-
-  private logQuery<C extends CollectionName, Value>(
-    collection: C,
-    field: QueryField<C>,
-    value: string,
-    records: readonly Value[],
-  ): readonly Value[] {
-    this.checks.push((reader) => {
-      const currentRecords = new Set<unknown>(reader.queryRecords(collection, field, value));
-      return currentRecords.size === records.length && records.every((record) => currentRecords.has(record));
-    });
-    return records;
   }
 }

@@ -27,12 +27,23 @@ export class RecordStore implements RecordSource {
     return this.getTable(collection).countRecords(field, value);
   }
 
+  /** Returns a number that increases with every write to `collection`. */
+  getRevision(collection: CollectionName): number {
+    return this.getTable(collection).revision;
+  }
+
+  /** Stores `records`, of which none is a tombstone. */
+  loadRecords(collection: CollectionName, records: readonly BaseRecord[]): void {
+    const table = this.getTable(collection);
+    records.forEach((record) => table.setRecord(record.id, record));
+  }
+
   /** Stores `record`. A tombstone removes the record that has its ID. */
   writeRecord(collection: CollectionName, record: BaseRecord): void {
     this.getTable(collection).setRecord(record.id, record.isDeleted ? undefined : record);
   }
 
-  protected getTable(collection: CollectionName): RecordTable {
+  private getTable(collection: CollectionName): RecordTable {
     let table = this.tables.get(collection);
     if (!table) this.tables.set(collection, (table = new RecordTable()));
     return table;

@@ -45,6 +45,7 @@ function removeFromIndex(index: FieldIndex, value: unknown, id: string): void {
 
 /** One collection in memory. A field's index is built by its first query and then maintained per write. */
 export class RecordTable {
+  revision = 0;
   private readonly allRecords = new RecordSet();
   private readonly indexesByField = new Map<string, FieldIndex>();
 
@@ -68,6 +69,7 @@ export class RecordTable {
   setRecord(id: string, record: BaseRecord | undefined): void {
     if (this.indexesByField.size > 0) this.updateIndexes(id, record);
     this.allRecords.setRecord(id, record);
+    this.revision += 1;
   }
 
   private updateIndexes(id: string, record: BaseRecord | undefined): void {

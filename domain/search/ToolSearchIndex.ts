@@ -2,7 +2,9 @@ import { isEqual, memoize, sortBy } from 'es-toolkit';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { listPlaceChain, listPlaceIdsWithin } from '@/domain/places/placeTree';
+import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import type { RecordKey } from '@/domain/records/types';
 import { foldText, splitSearchTerms, toNaturalKey } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';
 
@@ -36,17 +38,23 @@ function listTermTiers(query: string): string[][] {
   return isEqual(strictTerms, terms) ? [terms] : [strictTerms, terms];
 }
 
+function isLocationTextChanged({ collection, previous, current }: RecordChange): boolean {
+  if (collection === 'users') return previous?.displayName !== current?.displayName;
+  return (
+    collection === 'places' &&
+    (previous?.name !== current?.name || previous?.parentPlaceId !== current?.parentPlaceId)
+  );
+}
+
 /**
  * Finds tools by name, asset number, serial number, category, holder, place and pending destination, ignoring
  * case, accents and word order. Changes only mark tools as stale; the next search indexes those again.
  */
-export class ToolSearchIndex {
+export class ToolSearchIndex extends RecordIndex {
   private readonly textIndex = new SortedTextIndex<ToolEntry>();
   private readonly entriesByToolId = new Map<string, ToolEntry>();
   private readonly entriesByAssetNo = new Map<string, ToolEntry[]>();
   private readonly staleToolIds = new Set<string>();
-  /** The tools that the first build has not reached. */
-  private readonly unindexedTools: Tool[];
   // Names repeat, and folding an accented one is a JNI call on Android.
   private readonly foldName = memoize(foldText);
   private readonly getNameKey = memoize(toNaturalKey);
@@ -59,36 +67,20 @@ export class ToolSearchIndex {
     ),
   );
 
-  constructor(private readonly source: RecordSource) {
-    this.unindexedTools = source.listRecords('tools').slice();
+  constructor(source: RecordSource) {
+    super(source, ['tools']);
   }
 
-  get isBuilt(): boolean {
-    return this.unindexedTools.length === 0;
-  }
-
-  /** Advances the first build by `toolCount` tools, so that a screen can yield between slices. */
-  buildSlice(toolCount: number): void {
-    for (const tool of this.unindexedTools.splice(-toolCount)) this.indexTool(tool.id);
-  }
-
-  invalidateTool(toolId: string): void {
-    this.staleToolIds.add(toolId);
-  }
-
-  /** Call it when the name of a user, or the name or parent of a place, has changed. */
-  invalidateLocation(userOrPlaceId: string): void {
-    const locationIds = listPlaceIdsWithin(this.source, userOrPlaceId);
-    const staleIds = new Set(locationIds.filter((id) => this.getLocationText.cache.delete(id)));
-    if (staleIds.size === 0) return;
-    this.entriesByToolId.forEach(({ tool }) => {
-      if (this.listLocationIds(tool).some((id) => staleIds.has(id))) this.invalidateTool(tool.id);
-    });
+  applyChange(change: RecordChange): boolean {
+    if (change.collection === 'tools') this.staleToolIds.add(change.id);
+    else if (isLocationTextChanged(change)) this.invalidateLocation(change.id);
+    else return false;
+    return true;
   }
 
   /** Results start with the tool whose asset number is the query, then each tier goes by name, retired tools last. */
   searchTools({ query, limit, isIncluded = () => true }: ToolSearch): Tool[] {
-    this.buildSlice(Infinity);
+    this.completeBuild();
     this.staleToolIds.forEach((toolId) => this.indexTool(toolId));
     this.staleToolIds.clear();
 
@@ -104,6 +96,19 @@ export class ToolSearchIndex {
         .forEach((entry) => matches.add(entry));
     }
     return Array.from(matches, (entry) => entry.tool);
+  }
+
+  protected override indexRecord({ id }: RecordKey): void {
+    this.indexTool(id);
+  }
+
+  private invalidateLocation(userOrPlaceId: string): void {
+    const locationIds = listPlaceIdsWithin(this.source, userOrPlaceId);
+    const staleIds = new Set(locationIds.filter((id) => this.getLocationText.cache.delete(id)));
+    if (staleIds.size === 0) return;
+    this.entriesByToolId.forEach(({ tool }) => {
+      if (this.listLocationIds(tool).some((id) => staleIds.has(id))) this.staleToolIds.add(tool.id);
+    });
   }
 
   private listLocationIds(tool: Tool): string[] {

@@ -1,5 +1,5 @@
-import { isEqual } from 'es-toolkit';
-import { createContext, useCallback, useSyncExternalStore } from 'react';
+import { identity, isEqualWith } from 'es-toolkit';
+import { createContext, useMemo, useSyncExternalStore } from 'react';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 
 import type { Company } from '@/domain/company/types';
@@ -9,6 +9,9 @@ import { useRequiredContext } from '@/hooks/interface/useRequiredContext';
 import type { RecordView } from '@/sync/view/OptimisticView';
 
 import { useSyncClient } from './useSyncClient';
+
+/** Bounds the comparison of a selector's results. A value that both share by identity does not count. */
+const MAX_COMPARED_VALUE_COUNT = 1000;
 
 export const RecordViewContext = createContext<RecordView | null>(null);
 
@@ -41,20 +44,30 @@ export function useRecordList<C extends CollectionName>(collection: C): readonly
   return useStableRead((view) => view.listRecords(collection));
 }
 
+/** Compares in depth, but treats values as different once `MAX_COMPARED_VALUE_COUNT` is exceeded. */
+function isEqualWithinLimit(left: unknown, right: unknown): boolean {
+  let comparedCount = 0;
+  return isEqualWith(left, right, (leftValue, rightValue) => {
+    if (leftValue === rightValue) return true;
+    comparedCount += 1;
+    return comparedCount > MAX_COMPARED_VALUE_COUNT ? false : undefined;
+  });
+}
+
 /**
- * Derives a value from the view. `selectValue` runs after every change of the view and whenever its identity
- * changes; the component renders again only when the result differs in depth.
+ * Derives a value from the view. The pure `selectValue` runs again when something that it read changes, and when
+ * its own identity changes, so a costly one needs `useCallback`. An equal result keeps its identity and causes no
+ * render, unless it is too large to compare.
  */
 export function useRecordSelector<Value>(selectValue: (view: RecordView) => Value): Value {
   const view = useRecordView();
-  const getRevision = useCallback(() => view.revision, [view]);
-  const selectFromView = useCallback(() => selectValue(view), [selectValue, view]);
-  return useSyncExternalStoreWithSelector(
+  const getValue = useMemo(() => view.trackSelector(selectValue), [selectValue, view]);
+  return useSyncExternalStoreWithSelector<Value, Value>(
     view.subscribeToChanges,
-    getRevision,
+    getValue,
     null,
-    selectFromView,
-    isEqual,
+    identity,
+    isEqualWithinLimit,
   );
 }
 

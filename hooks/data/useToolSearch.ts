@@ -1,28 +1,13 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import type { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
+import { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
 import type { Tool } from '@/domain/tools/types';
-import { getToolSearchIndex } from '@/sync/view/toolSearchCache';
 
-import { useRecordSelector, useRecordView } from './useRecords';
+import { useIndexBuild } from './useIndexBuild';
+import { useRecordSelector } from './useRecords';
 
 const PAGE_SIZE = 50;
 const BUILD_SLICE_TOOL_COUNT = 2000;
-
-/** Returns the view's index, or null while its first build runs in slices between which the screen responds. */
-function useBuiltIndex(): ToolSearchIndex | null {
-  const searchIndex = getToolSearchIndex(useRecordView());
-  const [builtIndex, setBuiltIndex] = useState(searchIndex.isBuilt ? searchIndex : null);
-  useEffect(() => {
-    let timer = setTimeout(function buildNextSlice() {
-      searchIndex.buildSlice(BUILD_SLICE_TOOL_COUNT);
-      if (searchIndex.isBuilt) setBuiltIndex(searchIndex);
-      else timer = setTimeout(buildNextSlice);
-    });
-    return () => clearTimeout(timer);
-  }, [searchIndex]);
-  return builtIndex === searchIndex ? searchIndex : null;
-}
 
 export interface ToolSearchResult {
   tools: Tool[];
@@ -33,19 +18,23 @@ export interface ToolSearchResult {
 
 /** Searches the company's tools, one page at a time. `isIncluded` must keep its identity between renders. */
 export function useToolSearch(query: string, isIncluded?: (tool: Tool) => boolean): ToolSearchResult {
-  const searchIndex = useBuiltIndex();
+  const isIndexing = !useIndexBuild(ToolSearchIndex, BUILD_SLICE_TOOL_COUNT);
   const [page, setPage] = useState({ query, isIncluded, limit: PAGE_SIZE });
   const limit = page.query === query && page.isIncluded === isIncluded ? page.limit : PAGE_SIZE;
   const { tools, hasNextPage } = useRecordSelector(
-    useCallback(() => {
-      const matches = searchIndex?.searchTools({ query, isIncluded, limit: limit + 1 }) ?? [];
-      return { tools: matches.slice(0, limit), hasNextPage: matches.length > limit };
-    }, [searchIndex, query, isIncluded, limit]),
+    useCallback(
+      (view) => {
+        const search = { query, isIncluded, limit: limit + 1 };
+        const matches = isIndexing ? [] : view.getIndex(ToolSearchIndex).searchTools(search);
+        return { tools: matches.slice(0, limit), hasNextPage: matches.length > limit };
+      },
+      [isIndexing, query, isIncluded, limit],
+    ),
   );
 
   function loadNextPage(): void {
     if (hasNextPage) setPage({ query, isIncluded, limit: limit * 2 });
   }
 
-  return { tools, isIndexing: !searchIndex, hasNextPage, loadNextPage };
+  return { tools, isIndexing, hasNextPage, loadNextPage };
 }

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
 import type { ChoiceOption } from '@/components/forms/Choice';
-import { sortItems } from '@/domain/materials/sortItems';
+import { SortedItemIndex } from '@/domain/materials/SortedItemIndex';
 import type { Item } from '@/domain/materials/types';
-import { useRecordList } from '@/hooks/data/useRecords';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 export function useSortedItems(): readonly Item[] {
-  return sortItems(useRecordList('items'));
+  return useRecordSelector((view) => view.getIndex(SortedItemIndex).listItems());
 }
 
 export function useItemOptions(): ChoiceOption[] {

@@ -1,18 +1,16 @@
 import { useEffect } from 'react';
 
-import { useRecordView } from '@/hooks/data/useRecords';
+import { CodeIndex } from '@/domain/codes';
+import { useIndexBuild } from '@/hooks/data/useIndexBuild';
 import { loadSoundPlayers } from '@/services/feedback/playFeedback';
-import { advanceCodeIndexBuild } from '@/sync/view/codeIndexCache';
+
+const CODE_SLICE_RECORD_COUNT = 1000;
 
 /** Builds the code index between frames and then loads the sounds, so that the first scan waits for neither. */
 export function ScannerPreloader() {
-  const view = useRecordView();
+  const isIndexBuilt = useIndexBuild(CodeIndex, CODE_SLICE_RECORD_COUNT);
   useEffect(() => {
-    let timer = setTimeout(function runStep() {
-      if (advanceCodeIndexBuild(view)) timer = setTimeout(runStep);
-      else loadSoundPlayers();
-    });
-    return () => clearTimeout(timer);
-  }, [view]);
+    if (isIndexBuilt) loadSoundPlayers();
+  }, [isIndexBuilt]);
   return null;
 }

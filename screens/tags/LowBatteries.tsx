@@ -11,10 +11,10 @@ import { Notice } from '@/components/feedback/Notice';
 import { CardList } from '@/components/layout/CardList';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
+import { listLowBatteryTools } from '@/domain/ble/LowBatteryIndex';
 import { hasLowTagBattery } from '@/domain/ble/toolTags';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
-import { listLowBatteryTools } from '@/sync/view/lowBatteryCache';
 
 export function formatBatteryLevel(t: TFunction, millivolts: number | null): string {
   return millivolts ? t('tags.batteryLevel', { volts: (Math.floor(millivolts / 100) / 10).toFixed(1) }) : '';

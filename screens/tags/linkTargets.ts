@@ -1,16 +1,15 @@
-import { resolveCode, type CodeMatch } from '@/domain/codes';
+import { CodeIndex, resolveCode, type CodeMatch } from '@/domain/codes';
 import { parseRecordLink } from '@/domain/links/appLinks';
 import { COLLECTION_NAMES } from '@/domain/registry/visibility';
 import { getRecordTarget } from '@/screens/recordRoutes';
 import type { RouteTarget } from '@/screens/routes';
-import { getCodeIndex } from '@/sync/view/codeIndexCache';
 import type { RecordView } from '@/sync/view/OptimisticView';
 
 const COLLECTIONS_BY_LABEL_TYPE = { tool: 'tools', bin: 'bins', kit: 'kits' } as const;
 
 /** Returns the record whose label or NFC tag holds `url`. */
 export function findLinkMatch(view: RecordView, url: string): CodeMatch | undefined {
-  return resolveCode(getCodeIndex(view), { text: url, format: 'qr' })[0];
+  return resolveCode(view.getIndex(CodeIndex), { text: url, format: 'qr' })[0];
 }
 
 /** Returns the screen that `url` opens, from local data alone. A badge and an unknown code have none. */

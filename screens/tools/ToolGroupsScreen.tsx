@@ -1,12 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
 import { Screen } from '@/components/layout/Screen';
 import { SearchableList } from '@/components/layout/SearchableList';
-import { memoizeSelector } from '@/domain/records/memoizeSelector';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -23,9 +22,7 @@ export function ToolGroupsScreen({ navigation, route }: ScreenProps<'ToolGroups'
   const { groupBy } = route.params;
   const { icon, listGroups } = TOOL_GROUPINGS[groupBy];
   const canCreateKit = useCanEditCatalog() && groupBy === 'kits';
-  const groups = useRecordSelector(
-    useMemo(() => memoizeSelector((view) => listGroups(view, t)), [listGroups, t]),
-  );
+  const groups = useRecordSelector(useCallback((view) => listGroups(view, t), [listGroups, t]));
   return (
     <Screen
       title={t(`tools.groups.${groupBy}.title`)}

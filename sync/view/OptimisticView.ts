@@ -4,16 +4,10 @@ import { applyOperation, type OperationEffect } from '@/domain/operations/applyO
 import type { SequenceState, Session } from '@/domain/operations/protocol';
 import type { Operation } from '@/domain/operations/types';
 import { ReadLog } from '@/domain/records/ReadLog';
+import type { IndexedSource, RecordChange } from '@/domain/records/RecordIndex';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
-import { RecordStore, type RecordSource } from '@/domain/records/RecordStore';
 import { formatRecordKey } from '@/domain/records/types';
-import type {
-  BaseRecord,
-  CollectionName,
-  RecordKey,
-  RecordReader,
-  RecordWrite,
-} from '@/domain/records/types';
+import type { CollectionName, RecordKey, RecordReader, RecordWrite } from '@/domain/records/types';
 import { isSilentOperation } from '@/domain/registry/operations';
 import { parseOperation } from '@/domain/registry/parseOperation';
 import { canReadRecord } from '@/domain/registry/visibility';
@@ -22,20 +16,19 @@ import { needsReplay, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { Unsubscribe } from '@/sync/ports';
 import type { Replica } from '@/sync/replica/Replica';
 
-export interface RecordChange {
-  collection: CollectionName;
-  previous: BaseRecord | undefined;
-  current: BaseRecord | undefined;
-}
+import { TrackedSource } from './TrackedSource';
 
-/** What screens read. A rebuilt replica gets a new view, so derived data can be cached per view object. */
-export interface RecordView extends RecordSource {
-  /** Increases with every change of the view. */
+/** What screens read. A rebuilt replica gets a new view, with new indexes. */
+export interface RecordView extends IndexedSource {
+  /** Increases with every change of a record, an unsynced mark or `sequence`. */
   readonly revision: number;
   /** The last commit of the server that the view contains. */
   readonly sequence: SequenceState;
+  /** Calls `listener` once per revision. `changes` is empty if no record changed. */
   subscribeToChanges(listener: (changes: readonly RecordChange[]) => void): Unsubscribe;
   hasUnsyncedChanges(collection: CollectionName, id: string): boolean;
+  /** Returns a getter of the pure `selectValue`'s result, which runs it again only if something it read changed. */
+  trackSelector<Value>(selectValue: (view: RecordView) => Value): () => Value;
 }
 
 export interface OperationPreview extends OperationEffect {
@@ -43,12 +36,15 @@ export interface OperationPreview extends OperationEffect {
 }
 
 /** The replica with the outbox replayed on top of it. */
-export class OptimisticView extends RecordStore implements RecordView {
+export class OptimisticView extends TrackedSource implements RecordView {
   revision = 0;
   private readonly emitter = new Emitter<readonly RecordChange[]>();
   readonly subscribeToChanges = this.emitter.addListener;
   /** The records whose value comes from the outbox. */
-  private overriddenKeys = new Map<string, RecordKey & { isUnsynced: boolean }>();
+  private overriddenKeys = new Map<string, RecordKey>();
+  /** Those of `overriddenKeys` that an operation other than a silent one wrote. */
+  private unsyncedKeys = new Set<string>();
+  private publishedCursor: number;
   /** The effects of the replayed items. A rebase runs a handler again only if its reads changed. */
   private previewsByClientId = new Map<string, OperationPreview>();
 
@@ -57,18 +53,19 @@ export class OptimisticView extends RecordStore implements RecordView {
     private readonly replica: Replica,
   ) {
     super();
-    for (const { collection, records } of replica.pages) {
-      const table = this.getTable(collection);
-      records.forEach((record) => table.setRecord(record.id, record));
-    }
+    for (const { collection, records } of replica.pages) this.store.loadRecords(collection, records);
+    this.publishedCursor = replica.cursor;
   }
 
   get sequence(): SequenceState {
+    this.activeReads?.logStateRead(() => this.replica.cursor);
     return this.replica.position.sequence;
   }
 
   hasUnsyncedChanges(collection: CollectionName, id: string): boolean {
-    return this.overriddenKeys.get(formatRecordKey(collection, id))?.isUnsynced ?? false;
+    const key = formatRecordKey(collection, id);
+    this.activeReads?.logStateRead(() => this.unsyncedKeys.has(key));
+    return this.unsyncedKeys.has(key);
   }
 
   /** Computes what `operation` would change, without changing the view. */
@@ -81,15 +78,18 @@ export class OptimisticView extends RecordStore implements RecordView {
 
   /** Applies a new last item of the outbox. `preview` may predate changes from the server. */
   applyEffect(operation: Operation, preview: OperationPreview): void {
-    this.publishWrites(this.replayOperation(operation, preview, this));
+    const unsyncedCount = this.unsyncedKeys.size;
+    const writes = this.replayOperation(operation, preview, this.store);
+    this.publishWrites(writes, this.unsyncedKeys.size !== unsyncedCount);
   }
 
   /** Applies `confirmedWrites`, which the replica already holds, and replays `items` on top, as one change. */
   rebaseItems(confirmedWrites: readonly RecordWrite[], items: readonly OutboxItem[]): void {
-    const { overriddenKeys, previewsByClientId, replica } = this;
+    const { overriddenKeys, unsyncedKeys, previewsByClientId, replica } = this;
     this.overriddenKeys = new Map();
+    this.unsyncedKeys = new Set();
     this.previewsByClientId = new Map();
-    const overlay = new RecordOverlay(this);
+    const overlay = new RecordOverlay(this.store);
     overriddenKeys.forEach(({ collection, id }) =>
       overlay.writeRecord(collection, replica.getRecord(collection, id) ?? { id, isDeleted: true }),
     );
@@ -99,7 +99,10 @@ export class OptimisticView extends RecordStore implements RecordView {
       const writes = this.replayOperation(item, previewsByClientId.get(item.clientId), overlay);
       for (const { collection, record } of writes) overlay.writeRecord(collection, record);
     }
-    this.publishWrites(overlay.listWrites());
+    const hasMarkChanges =
+      unsyncedKeys.size !== this.unsyncedKeys.size ||
+      Array.from(unsyncedKeys).some((key) => !this.unsyncedKeys.has(key));
+    this.publishWrites(overlay.listWrites(), hasMarkChanges);
   }
 
   /** Returns the writes of `operation` that this user may read, which excludes other people's notifications. */
@@ -118,26 +121,26 @@ export class OptimisticView extends RecordStore implements RecordView {
     );
     const isSilent = isSilentOperation(operation);
     for (const { collection, record } of writes) {
-      const isUnsynced = !isSilent || this.hasUnsyncedChanges(collection, record.id);
-      this.overriddenKeys.set(formatRecordKey(collection, record.id), {
-        collection,
-        id: record.id,
-        isUnsynced,
-      });
+      const key = formatRecordKey(collection, record.id);
+      this.overriddenKeys.set(key, { collection, id: record.id });
+      if (!isSilent) this.unsyncedKeys.add(key);
     }
     return writes;
   }
 
-  private publishWrites(writes: readonly RecordWrite[]): void {
+  private publishWrites(writes: readonly RecordWrite[], hasMarkChanges: boolean): void {
     const changes: RecordChange[] = [];
     for (const { collection, record } of writes) {
-      const previous = this.getRecord(collection, record.id);
+      const previous = this.store.getRecord(collection, record.id);
       const current = record.isDeleted ? undefined : record;
       // A replay recreates equal records. Keeping the old object spares their components a render.
       if (previous === current || isEqual(previous, current)) continue;
-      this.writeRecord(collection, record);
-      changes.push({ collection, previous, current });
+      this.store.writeRecord(collection, record);
+      changes.push({ collection, id: record.id, previous, current } as RecordChange);
     }
+    if (changes.length === 0 && !hasMarkChanges && this.publishedCursor === this.replica.cursor) return;
+    this.updateIndexes(changes);
+    this.publishedCursor = this.replica.cursor;
     this.revision += 1;
     this.emitter.emitEvent(changes);
   }

@@ -27,8 +27,7 @@ function listPossibleValues(checker, expression) {
 export function listHandlerQueries() {
   const paths = findSourceFiles(['domain', 'functions'], /queryRecords\(/).filter(
     // These files implement the method, or call it on a company in memory.
-    (path) =>
-      !/^(domain\/records\/(Record|ReadLog|memoizeSelector)|functions\/(commit|demo\/sample)\/)/.test(path),
+    (path) => !/^(domain\/records\/(Record|ReadLog)|functions\/(commit|demo\/sample)\/)/.test(path),
   );
   const { options } = ts.getParsedCommandLineOfConfigFile('tsconfig.json', { types: [] }, ts.sys);
   const program = ts.createProgram(paths, options);

@@ -15,3 +15,8 @@ export function createCompanyView(company, userId) {
   }
   return new OptimisticView({ companyId: company.companyId, userId }, replica);
 }
+
+/** Shows `changes` of one record, or a new record, in `view`. */
+export function updateViewRecord(view, collection, id, changes) {
+  view.rebaseItems([{ collection, record: { ...view.getRecord(collection, id), id, ...changes } }], []);
+}

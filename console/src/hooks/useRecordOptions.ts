@@ -7,8 +7,7 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import type { BaseRecord } from '@/domain/records/types';
 import { canHoldTools } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
-
-import { useViewValue } from './useViewValue';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 export interface Option {
   value: string;
@@ -39,11 +38,11 @@ const OPTION_SELECTORS = {
 };
 
 export function useRecordOptions(kind: keyof typeof OPTION_SELECTORS): Option[] {
-  return useViewValue(OPTION_SELECTORS[kind]);
+  return useRecordSelector(OPTION_SELECTORS[kind]);
 }
 
 export function usePlaceOptions(type?: PlaceType): Option[] {
-  return useViewValue(
+  return useRecordSelector(
     useCallback(
       (view) =>
         toOptions(type ? view.queryRecords('places', 'type', type) : view.listRecords('places'), (place) =>

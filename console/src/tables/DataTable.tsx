@@ -1,12 +1,13 @@
 import { Button, CloseButton, Divider, Flex, Group, Paper, Text, TextInput } from '@mantine/core';
 import { Download, Search, SearchX } from 'lucide-react';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 import { EmptyState, type EmptyStateProps } from '@/console/src/components/EmptyState';
 import { downloadFile } from '@/console/src/export/downloadFile';
 import { formatTableCsv } from '@/console/src/export/formatCsv';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
 import type { RowBehavior } from './DataRow';
@@ -49,10 +50,13 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const deferredQuery = useDeferredValue(query);
   const visibleColumns = useMemo(() => columns.filter((column) => !column.isHidden), [columns]);
-  const sortedRows = useMemo(() => {
-    const sortColumn = visibleColumns[sortOrder.columnIndex];
-    return sortColumn ? sortRows(rows, sortColumn, sortOrder.isDescending) : rows;
-  }, [rows, visibleColumns, sortOrder]);
+  // A column can look up names in the view, so a changed name can change the order of unchanged rows.
+  const sortedRows = useRecordSelector(
+    useCallback(() => {
+      const sortColumn = visibleColumns[sortOrder.columnIndex];
+      return sortColumn ? sortRows(rows, sortColumn, sortOrder.isDescending) : rows;
+    }, [rows, visibleColumns, sortOrder]),
+  );
   const matchingRows = useRowSearch(sortedRows, columns, deferredQuery);
   const noMatchesState = {
     icon: SearchX,

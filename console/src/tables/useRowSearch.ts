@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { foldText, splitSearchTerms } from '@/domain/text';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
 
@@ -10,7 +10,7 @@ import type { Column } from './columns';
 const NAME_COLLECTIONS = ['users', 'places', 'kits', 'items', 'projects'] as const;
 
 function createSearchKeyCache<Row extends object>(source: RecordSource, columns: readonly Column<Row>[]) {
-  // These reads make `useViewValue` replace the cache when a name changes.
+  // These reads make `useRecordSelector` replace the cache when a name changes.
   for (const collection of NAME_COLLECTIONS) source.listRecords(collection);
   const searchKeysByRow = new WeakMap<Row, string>();
   return (row: Row): string => {
@@ -31,7 +31,9 @@ export function useRowSearch<Row extends object>(
   columns: readonly Column<Row>[],
   query: string,
 ): readonly Row[] {
-  const getSearchKey = useViewValue(useCallback((view) => createSearchKeyCache(view, columns), [columns]));
+  const getSearchKey = useRecordSelector(
+    useCallback((view) => createSearchKeyCache(view, columns), [columns]),
+  );
   return useMemo(() => {
     const terms = splitSearchTerms(query);
     return terms.length === 0

@@ -1,13 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { resolveCode } from '@/domain/codes';
+import { CodeIndex, resolveCode } from '@/domain/codes';
 import { formatLabelUrl } from '@/domain/codes/labelCodes';
 import { listSampleLabels } from '@/domain/demo/sampleLabels';
 import { listReplicaCollections } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
 import { estimateWriteBytes, MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
-import { getCodeIndex } from '@/sync/view/codeIndexCache';
 import { createCompanyView } from '@/tests/support/companyView';
 
 import { buildSampleCompany } from '.';
@@ -32,7 +31,7 @@ test('there is a sample label of each type, and each opens its record', () => {
   expect(new Set(labels.map(({ type }) => type))).toEqual(new Set(['tool', 'bin', 'kit', 'user']));
   for (const { type, id, code } of labels) {
     const scan = { text: formatLabelUrl('tools.example.com', type, code), format: 'qr' };
-    expect(resolveCode(getCodeIndex(view), scan)).toMatchObject([{ type, id }]);
+    expect(resolveCode(view.getIndex(CodeIndex), scan)).toMatchObject([{ type, id }]);
   }
 });
 

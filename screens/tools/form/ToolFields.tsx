@@ -9,11 +9,11 @@ import { ChoiceGroup } from '@/components/forms/Choice';
 import { FormTextField } from '@/components/forms/TextField';
 import { Column } from '@/components/layout/Stack';
 import { colors, radii, sizes } from '@/components/theme/tokens';
+import { CodeIndex } from '@/domain/codes';
 import { createTextFilter } from '@/domain/text';
 import { classifyScannedCode, findModelTool } from '@/domain/tools/toolCodes';
 import type { ToolDetails } from '@/domain/tools/toolDetails';
 import { useRecordView } from '@/hooks/data/useRecords';
-import { getCodeIndex } from '@/sync/view/codeIndexCache';
 
 import { ManufacturerCodeSheet } from './ManufacturerCodeSheet';
 import type { useToolForm } from './useToolForm';
@@ -41,7 +41,7 @@ export function ToolFields({
   /** A barcode that the company already knows also fills in the model's name and category. */
   function setBarcode(text: string): void {
     const { code } = classifyScannedCode(text);
-    const modelTool = findModelTool(view, getCodeIndex(view), code);
+    const modelTool = findModelTool(view, view.getIndex(CodeIndex), code);
     setField('barcode', code);
     for (const field of ['name', 'category'] as const) {
       if (modelTool && !form.getValues(field)) setField(field, modelTool[field]);

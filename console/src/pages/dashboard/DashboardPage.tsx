@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { LinkCard } from '@/console/src/components/LinkCard';
 import { Page } from '@/console/src/components/Page';
 import { useIsManager } from '@/console/src/hooks/useIsManager';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { listItemStock } from '@/console/src/pages/materials/itemStock';
 import { PeopleNotices } from '@/console/src/pages/people/PeopleNotices';
 import { REPORT_ICONS } from '@/console/src/pages/reports/reportNames';
@@ -15,6 +14,7 @@ import {
   needsRenewal,
 } from '@/console/src/pages/reports/reportRows';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 
 import { Checklist } from './Checklist';
@@ -30,7 +30,7 @@ export default function DashboardPage() {
   const { t } = useTranslation();
   const isManager = useIsManager();
   const today = useToday();
-  const counts = useViewValue(
+  const counts = useRecordSelector(
     useCallback(
       (view) => ({
         tools: view.listRecords('tools').length,

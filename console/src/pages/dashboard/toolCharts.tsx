@@ -7,7 +7,6 @@ import { Link, useNavigate } from 'react-router';
 
 import { colors, tones } from '@/components/theme/tokens';
 import { Panel } from '@/console/src/components/Page';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { listToolsAt, UNPLACED_GROUPS } from '@/console/src/pages/tools/toolsByPlace';
 import { countToolsByStatus } from '@/domain/tools/homeSummary';
 import type { ToolStatus } from '@/domain/tools/types';
@@ -81,7 +80,7 @@ export function StatusChart() {
 
 export function PlaceChart() {
   const { t } = useTranslation();
-  const bars = useViewValue(
+  const bars = useRecordSelector(
     useCallback(
       (view) => {
         const groups = [

@@ -5,13 +5,13 @@ import { AddButton, PrintLabelsButton } from '@/console/src/components/actionBut
 import { ConfirmDialog } from '@/console/src/components/Dialog';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { Kit, Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { KitDialog } from './KitDialog';
 
@@ -55,7 +55,7 @@ export function KitsPage() {
     >
       <DataTable
         label={t('console.sections.kits')}
-        rows={useViewValue(listKitRows)}
+        rows={useRecordSelector(listKitRows)}
         columns={useColumns(createColumns)}
         emptyState={{
           icon: SECTION_ICONS.kits,

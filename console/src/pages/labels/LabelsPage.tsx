@@ -9,10 +9,10 @@ import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { useServices } from '@/console/src/hooks/useServices';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { listLabelContents, type LabelContent } from '@/console/src/labels/labelContents';
 import { sortRows } from '@/console/src/tables/sortRows';
 import { LABEL_PATH_SEGMENTS, type LabelType } from '@/domain/codes/labelCodes';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { PrintPanel } from './PrintPanel';
 
@@ -30,7 +30,7 @@ export function LabelsPage() {
   const [placeId, setPlaceId] = useSearchParam('place');
   const places = usePlaceOptions();
   const type = LABEL_TYPES.find((candidate) => candidate === typeParam) ?? 'tool';
-  const labels = useViewValue(
+  const labels = useRecordSelector(
     useCallback(
       (view) => {
         const selection = selectedIds && new Set(selectedIds);

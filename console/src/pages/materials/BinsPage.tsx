@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AddButton, PrintLabelsButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { Bin, Item } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { BinDialog } from './BinDialog';
 
@@ -41,7 +41,7 @@ export function BinsPage() {
     >
       <DataTable
         label={t('console.sections.bins')}
-        rows={useViewValue(listBinRows)}
+        rows={useRecordSelector(listBinRows)}
         columns={useColumns(createColumns)}
         emptyState={{
           icon: SECTION_ICONS.bins,

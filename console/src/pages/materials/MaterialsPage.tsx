@@ -7,12 +7,12 @@ import { Page } from '@/console/src/components/Page';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { Item } from '@/domain/materials/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { BinDialog } from './BinDialog';
 import { ItemDialog } from './ItemDialog';
@@ -37,7 +37,7 @@ export function MaterialsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
   const [status] = useSearchParam('status');
-  const items = useViewValue(
+  const items = useRecordSelector(
     useCallback((view) => listItemStock(view).filter((item) => !status || item.isLow), [status]),
   );
   const editItem = (item?: Item) => openDialog((props) => <ItemDialog item={item} {...props} />);

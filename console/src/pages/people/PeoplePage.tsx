@@ -6,11 +6,11 @@ import { Page } from '@/console/src/components/Page';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { formatAddress } from '@/domain/people/addresses';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { listPeople, PERSON_STATE_TONES, type Person, type PersonState } from './people';
 import { PeopleNotices } from './PeopleNotices';
@@ -45,7 +45,7 @@ export function PeoplePage() {
   const [dialog, openDialog] = useDialog();
   const [state] = useSearchParam('state');
   const listActions = usePersonActions(openDialog);
-  const people = useViewValue(
+  const people = useRecordSelector(
     useCallback((view) => listPeople(view).filter((person) => !state || person.state === state), [state]),
   );
   return (

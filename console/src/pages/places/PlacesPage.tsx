@@ -6,7 +6,6 @@ import { AddButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useIsManager } from '@/console/src/hooks/useIsManager';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { listToolsAt } from '@/console/src/pages/tools/toolsByPlace';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
@@ -14,6 +13,7 @@ import { getUserName, useColumns, type ColumnFactory } from '@/console/src/table
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Place } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { PlaceDialog } from './PlaceDialog';
 
@@ -49,7 +49,7 @@ export function PlacesPage() {
     >
       <DataTable
         label={t('console.sections.places')}
-        rows={useViewValue(listPlaceRows)}
+        rows={useRecordSelector(listPlaceRows)}
         columns={useColumns(createColumns)}
         onOpenRow={isManager ? editPlace : undefined}
         listRowActions={(place) => [

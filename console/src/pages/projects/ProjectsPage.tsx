@@ -5,7 +5,6 @@ import { useNavigate } from 'react-router';
 import { AddButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
@@ -13,6 +12,7 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import { countOpenTasks } from '@/domain/projects/taskRules';
 import type { PlanSheet, Project } from '@/domain/projects/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { ProjectDialog } from './ProjectDialog';
 
@@ -57,7 +57,7 @@ export function ProjectsPage() {
     >
       <DataTable
         label={t('console.sections.projects')}
-        rows={useViewValue(listProjectRows)}
+        rows={useRecordSelector(listProjectRows)}
         columns={useColumns(createColumns)}
         emptyState={{
           icon: SECTION_ICONS.projects,

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Tone } from '@/components/theme/tokens';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { CertificationStatus } from '@/domain/certifications/certificationStatus';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
@@ -47,7 +47,7 @@ export function CertificationsReport() {
   const { t } = useTranslation();
   const today = useToday();
   const [status] = useSearchParam('status');
-  const rows = useViewValue(
+  const rows = useRecordSelector(
     useCallback(
       (view) => listCertificationRows(view, today).filter((row) => !status || needsRenewal(row)),
       [status, today],

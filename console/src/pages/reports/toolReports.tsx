@@ -1,9 +1,9 @@
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { defineToolColumns } from '@/console/src/pages/tools/toolColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import type { Tool } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import {
   getLastHolderId,
@@ -26,7 +26,11 @@ const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
 
 export function HoldersReport() {
   return (
-    <ReportTable name="holders" rows={useViewValue(listIssuedTools)} createColumns={createHolderColumns} />
+    <ReportTable
+      name="holders"
+      rows={useRecordSelector(listIssuedTools)}
+      createColumns={createHolderColumns}
+    />
   );
 }
 
@@ -42,7 +46,11 @@ const createProblemColumns: ColumnFactory<Tool> = (t, view) => {
 
 export function ProblemsReport() {
   return (
-    <ReportTable name="problems" rows={useViewValue(listProblemTools)} createColumns={createProblemColumns} />
+    <ReportTable
+      name="problems"
+      rows={useRecordSelector(listProblemTools)}
+      createColumns={createProblemColumns}
+    />
   );
 }
 
@@ -63,7 +71,7 @@ export function TransfersReport() {
   return (
     <ReportTable
       name="transfers"
-      rows={useViewValue(listOverdueTools)}
+      rows={useRecordSelector(listOverdueTools)}
       createColumns={createTransferColumns}
     />
   );
@@ -85,7 +93,7 @@ export function RecoveryReport() {
   return (
     <ReportTable
       name="recovery"
-      rows={useViewValue(listRecoveryRows)}
+      rows={useRecordSelector(listRecoveryRows)}
       createColumns={createRecoveryColumns}
     />
   );

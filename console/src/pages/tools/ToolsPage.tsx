@@ -8,12 +8,12 @@ import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
-import { useViewValue } from '@/console/src/hooks/useViewValue';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns } from '@/console/src/tables/useColumns';
 import { TOOL_STATUSES, type Tool } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { createToolColumns } from './toolColumns';
 import { ToolDialog } from './ToolDialog';
@@ -27,7 +27,7 @@ export function ToolsPage() {
   const [place] = useSearchParam('place');
   const placeOptions = usePlaceOptions();
   const columns = useColumns(createToolColumns);
-  const tools = useViewValue(
+  const tools = useRecordSelector(
     useCallback(
       (view) =>
         (place ? listToolsAt(view, place) : view.listRecords('tools')).filter(

@@ -4,16 +4,18 @@ import { resolveCode } from '@/domain/codes';
 import { createCompanyView } from '@/tests/support/companyView';
 import { createLargeCompany } from '@/tests/support/largeCompany';
 
-import { advanceCodeIndexBuild, getCodeIndex } from './codeIndexCache';
+import { CodeIndex } from './CodeIndex';
 
 test('an edit during the build is indexed, whether or not the build has reached its tool', () => {
   const company = createLargeCompany({ seed: 1, toolCount: 2500 });
   const view = createCompanyView(company, 'warehouse');
+  const codeIndex = view.getIndex(CodeIndex);
   const tools = view.listRecords('tools');
   const editedTools = [tools[0], tools.at(-1)];
-  const resolveIds = (text) => resolveCode(getCodeIndex(view), { text, format: null }).map(({ id }) => id);
+  const resolveIds = (text) => resolveCode(codeIndex, { text, format: null }).map(({ id }) => id);
 
-  expect(advanceCodeIndexBuild(view)).toBe(true);
+  codeIndex.buildSlice(1000);
+  expect(codeIndex.isBuilt).toBe(false);
   for (const { id, assetNo } of editedTools) {
     const payload = { toolId: id, changes: { assetNo: `NEW-${assetNo}` } };
     const operation = { clientId: id, op: 'updateTool', payload, schemaVersion: 1, occurredAt: company.now };
@@ -24,5 +26,5 @@ test('an edit during the build is indexed, whether or not the build has reached 
     expect([assetNo, `NEW-${assetNo}`, qrCode].map(resolveIds)).toEqual([[], [id], [id]]);
   }
   expect(resolveIds(company.getRecord('users', 'crew').badgeCode)).toEqual(['crew']);
-  expect(advanceCodeIndexBuild(view)).toBe(false);
+  expect(codeIndex.isBuilt).toBe(true);
 });
