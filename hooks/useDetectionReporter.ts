@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { isLocationCaptured, type Detection } from '@/domain/detections/operations';
 import type { AppServices } from '@/services/AppServices';
 import { systemClock } from '@/services/DataServices';
-import { DetectionReporter } from '@/sync/detections/DetectionReporter';
+import { DetectionReporter } from '@/services/detections/DetectionReporter';
 import type { SyncClient } from '@/sync/SyncClient';
 
 import { useSyncClient } from './data/useSyncClient';

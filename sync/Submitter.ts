@@ -8,7 +8,7 @@ import { TaskMutex } from '@/domain/TaskMutex';
 
 import type { LocalState } from './LocalState';
 import { createOutboxItem } from './outbox/createOutboxItem';
-import { listSupersededDetections } from './outbox/listSupersededDetections';
+import { listSupersededItems } from './outbox/listSupersededItems';
 import { listRefusedPhotos, toOperation, type OutboxItem } from './outbox/outboxItem';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import type { SyncDependencies } from './ports';
@@ -158,12 +158,12 @@ export class Submitter {
     );
   }
 
-  /** Bounds the detections of a phone that is offline for weeks. The threshold doubles to amortise the scan. */
+  /** Bounds the outbox of a phone that is offline for weeks. The threshold doubles to amortise the scan. */
   private async compactOutbox(): Promise<void> {
     const { outbox } = this.state;
     const items = outbox.subsets.unansweredAnonymous;
     if (items.size >= this.compactionItemCount) {
-      await outbox.deleteItems(listSupersededDetections(items.values()), () => this.state.rebaseView());
+      await outbox.deleteItems(listSupersededItems(items.values()), () => this.state.rebaseView());
       this.compactionItemCount = Math.max(MIN_COMPACTION_ITEM_COUNT, 2 * items.size);
     }
   }

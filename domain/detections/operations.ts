@@ -35,6 +35,12 @@ const recordDetections = defineOperation({
   roles: ROLES,
   isAllowedInDemo: true,
   isAnonymous: true,
+  // A tool keeps only its latest sighting and battery level.
+  listCompactionKeys: ({ detections }) =>
+    detections.flatMap(({ toolId, batteryMillivolts, isBatteryUpdate }) => [
+      ...(isBatteryUpdate ? [] : [`seen/${toolId}`]),
+      ...(batteryMillivolts ? [`battery/${toolId}`] : []),
+    ]),
   listReads: ({ detections }) =>
     toRecordKeys(
       'tools',

@@ -22,6 +22,11 @@ export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
   /** Bookkeeping that the app submits by itself. It is never shown as an unsynced or failed change. */
   isSilent?: boolean;
   /**
+   * For an anonymous operation, names each value that `payload` overwrites. The outbox may drop an unsent payload
+   * once later payloads of the operation have all of its keys.
+   */
+  listCompactionKeys?(payload: z.output<Schema>): string[];
+  /**
    * Lists the records that `payload` names, which the server fetches in its first bulk read. Each level of
    * further reads by the handler costs one more bulk read for the whole batch.
    */
