@@ -5,12 +5,17 @@ import type { CalendarDate } from '@/domain/records/types';
 import { canWorkOnTasks } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 
-import { dropSupersededCards, getCertificationStatus } from './certificationStatus';
+import {
+  dropSupersededCards,
+  getCertificationStatus,
+  needsRenewal,
+  type RenewalStatus,
+} from './certificationStatus';
 import type { Certification } from './types';
 
 export interface CertificationAlert {
   card: Certification;
-  status: 'expired' | 'due_soon';
+  status: RenewalStatus;
 }
 
 /** A person with their current cards. `id` is the user's. */
@@ -25,7 +30,7 @@ export interface CardHolder {
 function listAlerts(cards: readonly Certification[], today: CalendarDate): CertificationAlert[] {
   const alerts = cards.flatMap((card) => {
     const status = getCertificationStatus(card, today);
-    return status === 'expired' || status === 'due_soon' ? [{ card, status }] : [];
+    return needsRenewal(status) ? [{ card, status }] : [];
   });
   return sortBy(alerts, [({ card }) => card.expiresOn]);
 }

@@ -5,7 +5,8 @@ import type { Certification } from './types';
 
 export const DUE_SOON_DAY_COUNT = 30;
 
-export type ExpiryStatus = 'valid' | 'due_soon' | 'expired';
+export type RenewalStatus = 'due_soon' | 'expired';
+export type ExpiryStatus = 'valid' | RenewalStatus;
 export type CertificationStatus = ExpiryStatus | 'pending' | 'rejected';
 
 /** Why a person does not meet the requirement for one type of card. */
@@ -23,6 +24,10 @@ export function getExpiryStatus(expiresOn: CalendarDate | null, today: CalendarD
 
 export function getCertificationStatus(card: Certification, today: CalendarDate): CertificationStatus {
   return card.state === 'verified' ? getExpiryStatus(card.expiresOn, today) : card.state;
+}
+
+export function needsRenewal(status: CertificationStatus): status is RenewalStatus {
+  return status === 'expired' || status === 'due_soon';
 }
 
 /** Only a verified, unexpired card is valid. */

@@ -1,8 +1,8 @@
 import { partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { findToolByBleTag } from '@/domain/ble/toolTags';
-import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { listToolsAtPlace } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 
 // Together these keep a count under the size limits of one payload and one record.
@@ -34,9 +34,7 @@ export function listExpectedTools(reader: RecordReader, placeId: string): Tool[]
   const place = reader.getRecord('places', placeId);
   const driverId = place?.type === 'van' ? place.responsibleUserId : null;
   const tools = [
-    ...listPlaceIdsWithin(reader, placeId).flatMap((id) =>
-      reader.queryRecords('tools', 'expectedPlaceId', id),
-    ),
+    ...listToolsAtPlace(reader, placeId),
     ...(driverId ? reader.queryRecords('tools', 'holderUserId', driverId) : []),
   ];
   return uniqBy(tools, (tool) => tool.id).filter((tool) => !UNCOUNTED_STATUSES.includes(tool.status));

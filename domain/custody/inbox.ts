@@ -18,7 +18,7 @@ export interface WaitingHandover {
   toolIds: string[];
 }
 
-function listPendingLines(reader: RecordReader): readonly TransferLine[] {
+export function listPendingLines(reader: RecordReader): readonly TransferLine[] {
   return reader.queryRecords('transferLines', 'state', 'pending');
 }
 

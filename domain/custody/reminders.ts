@@ -1,16 +1,28 @@
 import type { RecordTransaction } from '@/domain/operations/context';
-import type { Timestamp } from '@/domain/records/types';
+import type { RecordReader, Timestamp } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';
+import type { Tool } from '@/domain/tools/types';
 
 import { getDestinationName, listInboxUserIds } from './destinations';
+import { listPendingLines } from './inbox';
 import { getTransferTarget } from './lineTransitions';
 import { ToolNotifier } from './ToolNotifier';
 import type { TransferLine } from './types';
 
-const REMINDER_DELAY_MS = DAY_MS;
+const OVERDUE_LINE_AGE_MS = DAY_MS;
+
+function isLineOverdue(line: TransferLine, now: Timestamp): boolean {
+  return line.state === 'pending' && now - line.createdAt >= OVERDUE_LINE_AGE_MS;
+}
 
 export function isReminderDue(line: TransferLine, now: Timestamp): boolean {
-  return line.state === 'pending' && line.remindedAt === null && now - line.createdAt >= REMINDER_DELAY_MS;
+  return isLineOverdue(line, now) && line.remindedAt === null;
+}
+
+export function listOverdueTools(reader: RecordReader, now: Timestamp): Tool[] {
+  return listPendingLines(reader)
+    .filter((line) => isLineOverdue(line, now))
+    .flatMap((line) => reader.getRecord('tools', line.toolId) ?? []);
 }
 
 /** Reminds the receiver and the sender of those of `lineIds` that are due, once per transfer. */

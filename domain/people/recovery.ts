@@ -1,8 +1,8 @@
 import { cancelLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import type { OperationContext } from '@/domain/operations/context';
-import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { listToolsAtPlace } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
 
 import type { User } from './types';
@@ -28,8 +28,7 @@ export function listToolsToRecover(reader: RecordReader, { id, status, departure
   if (status !== 'disabled') return [];
   const toolsAtPlaces = departure?.placeIds
     .filter((placeId) => reader.getRecord('places', placeId)?.responsibleUserId === null)
-    .flatMap((placeId) => listPlaceIdsWithin(reader, placeId))
-    .flatMap((placeId) => reader.queryRecords('tools', 'expectedPlaceId', placeId))
+    .flatMap((placeId) => listToolsAtPlace(reader, placeId))
     .filter((tool) => (tool.lastSeenPlaceAt ?? 0) <= departure.at);
   return [...reader.queryRecords('tools', 'holderUserId', id), ...(toolsAtPlaces ?? [])].filter(
     (tool) => tool.status !== 'retired' && tool.status !== 'missing',

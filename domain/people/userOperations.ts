@@ -10,6 +10,17 @@ import { claimAddresses, getContact, releaseAddresses } from './contacts';
 import { defineUserOperation, userPayloadSchema } from './defineUserOperation';
 import { issueInvite } from './invites';
 import { endCustodyDuties, listToolsToRecover } from './recovery';
+import type { User } from './types';
+
+/** Nobody makes themselves an administrator. */
+export function canGrantAdmin(actor: User, user: User): boolean {
+  return user.id !== actor.id || user.isAdmin;
+}
+
+/** The submitting manager cannot be the target, so the company always keeps one. */
+export function canDisableUser(actor: User, userId: string): boolean {
+  return userId !== actor.id;
+}
 
 export const renameUser = defineUserOperation({
   schema: userPayloadSchema.extend({ displayName: nameSchema }),
@@ -23,8 +34,7 @@ export const changeRole = defineUserOperation({
   schema: userPayloadSchema.extend({ role: z.enum(ROLES), isAdmin: z.boolean() }),
   statuses: ['active'],
   applyToUser(context, user, { role, isAdmin }) {
-    if (user.id === context.user.id && isAdmin && !user.isAdmin)
-      throw new OperationError('permission_denied');
+    if (isAdmin && !canGrantAdmin(context.user, user)) throw new OperationError('permission_denied');
     const changedUser = context.updateRecord('users', user.id, { role, isAdmin });
     // A manager who has never signed in does not count: their invite can expire with nobody left to renew it.
     const hasManager = listUserIdsWithRole(context, 'manager').some(
@@ -56,12 +66,11 @@ export const changeAddresses = defineUserOperation({
   },
 });
 
-/** The submitting manager cannot be the target, so the company always keeps one. */
 export const disableUser = defineUserOperation({
   schema: userPayloadSchema,
   statuses: ['active'],
   applyToUser(context, { id, displayName, sessionVersion }) {
-    if (id === context.user.id) throw new OperationError('cannot_disable_self');
+    if (!canDisableUser(context.user, id)) throw new OperationError('cannot_disable_self');
     // The new session version keeps old tokens invalid if the user is enabled again.
     context.updateRecord('users', id, { status: 'disabled', sessionVersion: sessionVersion + 1 });
     const contact = getContact(context, id);

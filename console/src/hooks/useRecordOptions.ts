@@ -6,6 +6,7 @@ import type { PlaceType } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { BaseRecord } from '@/domain/records/types';
 import { canHoldTools } from '@/domain/roles';
+import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -31,10 +32,7 @@ const OPTION_SELECTORS = {
   items: (view: RecordSource) => toOptions(view.listRecords('items'), (item) => `${item.name} · ${item.sku}`),
   tools: (view: RecordSource) => toOptions(view.listRecords('tools'), getToolLabel),
   unretiredTools: (view: RecordSource) =>
-    toOptions(
-      view.listRecords('tools').filter((tool) => tool.status !== 'retired'),
-      getToolLabel,
-    ),
+    toOptions(view.listRecords('tools').filter(isUnretired), getToolLabel),
 };
 
 export function useRecordOptions(kind: keyof typeof OPTION_SELECTORS): Option[] {

@@ -1,6 +1,7 @@
 import { formatLabelUrl, type LabelType } from '@/domain/codes/labelCodes';
 import { getPlaceLabel, listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { isUnretired } from '@/domain/tools/toolRecords';
 
 /** 200 sheets of Avery 5160. */
 export const MAX_LABEL_COUNT = 6000;
@@ -24,7 +25,7 @@ const LABEL_SOURCES: Record<LabelType, (source: RecordSource, isInPlace: PlaceFi
   tool: (source, isInPlace) =>
     source
       .listRecords('tools')
-      .filter((tool) => tool.status !== 'retired' && isInPlace(tool.expectedPlaceId))
+      .filter((tool) => isUnretired(tool) && isInPlace(tool.expectedPlaceId))
       .map(({ id, name, qrCode, assetNo }) => ({ id, name, code: qrCode, identifier: assetNo })),
   bin: (source, isInPlace) =>
     source

@@ -8,8 +8,8 @@ import { useStoredLocale, useStoredSession } from '@/console/src/hooks/useStored
 import { consoleI18n } from '@/console/src/locales/i18n';
 import { Shell } from '@/console/src/shell/Shell';
 import type { Session } from '@/domain/operations/protocol';
-import { CATALOG_ROLES, hasRole } from '@/domain/roles';
-import { RecordViewContext, useCurrentUser } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { RecordViewContext } from '@/hooks/data/useRecords';
 import { SyncClientContext, useSyncClient } from '@/hooks/data/useSyncClient';
 import { useSessionClient } from '@/hooks/session/useSessionClient';
 
@@ -19,8 +19,9 @@ import { SignInPage } from './SignInPage';
 import { useSignOut } from './useSignOut';
 import { requestLockRelease, useLockReleaseOnRequest, useWriterLock } from './writerLock';
 
+/** The console is for the people who maintain the catalogue. */
 function RoleGate() {
-  return hasRole(useCurrentUser(), ...CATALOG_ROLES) ? <Shell /> : <AccessPage isFieldRole />;
+  return useCanSubmit('registerTool') ? <Shell /> : <AccessPage isFieldRole />;
 }
 
 function ViewGate() {

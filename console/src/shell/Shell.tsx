@@ -7,10 +7,9 @@ import { Navigate, NavLink, Outlet, useLocation } from 'react-router';
 import { colors, sizes } from '@/components/theme/tokens';
 import { LoadingState } from '@/console/src/components/LoadingState';
 import { LOGO_URL } from '@/console/src/theme/logoUrl';
-import { hasRole } from '@/domain/roles';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 
-import { MANAGER_SECTION_NAMES, SECTION_ICONS, SECTION_NAMES } from './sections';
+import { canOpenSection, SECTION_ICONS, SECTION_NAMES } from './sections';
 import { SignOutButton } from './SignOutButton';
 import { SyncButton } from './SyncButton';
 
@@ -22,7 +21,6 @@ export function Shell() {
   const user = useCurrentUser();
   const [, currentSection = ''] = useLocation().pathname.split('/');
   const [isMenuOpen, menu] = useDisclosure();
-  const canOpenSection = (name: string) => hasRole(user, 'manager') || !MANAGER_SECTION_NAMES.includes(name);
 
   return (
     <AppShell
@@ -58,7 +56,7 @@ export function Shell() {
       </AppShell.Header>
       <AppShell.Navbar className="on-brand" bg={colors.brand} p="xs" style={{ overflowY: 'auto' }}>
         <AppShell.Section grow>
-          {SECTION_NAMES.filter(canOpenSection).map((name) => (
+          {SECTION_NAMES.filter((name) => canOpenSection(user, company, name)).map((name) => (
             <NavLink key={name} to={`/${name}`} className="nav-link" onClick={menu.close}>
               {createElement(SECTION_ICONS[name], { size: 20 })}
               {t(`console.sections.${name}`)}
@@ -69,7 +67,7 @@ export function Shell() {
       </AppShell.Navbar>
       <AppShell.Main>
         <Suspense key={currentSection} fallback={<LoadingState />}>
-          {canOpenSection(currentSection) ? <Outlet /> : <Navigate to="/dashboard" replace />}
+          {canOpenSection(user, company, currentSection) ? <Outlet /> : <Navigate to="/dashboard" replace />}
         </Suspense>
       </AppShell.Main>
     </AppShell>

@@ -13,7 +13,7 @@ import { toFailure } from '@/domain/operations/errors';
 import { useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure, formatOperationName } from '@/lib/formatMessages';
-import { listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
+import { isRetryable, listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { SyncStatus } from '@/sync/SyncClient';
 
 function describeStatus(t: TFunction, status: SyncStatus): ComponentProps<typeof StatusPill> {
@@ -30,7 +30,6 @@ function FailedItem({ item }: { item: OutboxItem }) {
   const pushToast = useToaster();
   const subject = [formatOperationName(t, item.op), ...item.subjectNames].join(' · ');
   const causes = uniq(listFailures(item).map((failure) => formatFailure(t, failure)));
-  const isRetryable = item.result?.status === 'rejected' || item.photos.some((photo) => photo.error);
   const retryItem = () =>
     client
       .retryItem(item.clientId)
@@ -41,7 +40,7 @@ function FailedItem({ item }: { item: OutboxItem }) {
       text={[subject, ...causes].join('\n')}
       action={
         <Group gap="xs">
-          {isRetryable && (
+          {isRetryable(item) && (
             <Button variant="default" onClick={retryItem}>
               {t('common.tryAgain')}
             </Button>

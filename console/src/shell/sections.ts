@@ -5,13 +5,17 @@ import {
   Drill,
   FileText,
   FileUp,
-  Map,
+  MapIcon,
   MapPin,
   Package,
   QrCode,
   Settings,
   Users,
 } from 'lucide-react';
+
+import type { Company } from '@/domain/company/types';
+import type { User } from '@/domain/people/types';
+import { canSubmitOperation, type OperationName } from '@/domain/registry/operations';
 
 /** The navigation, in order. A section's name is its path and the key of its title. */
 export const SECTION_ICONS = {
@@ -21,7 +25,7 @@ export const SECTION_ICONS = {
   materials: Package,
   bins: Boxes,
   places: MapPin,
-  projects: Map,
+  projects: MapIcon,
   people: Users,
   import: FileUp,
   labels: QrCode,
@@ -32,4 +36,14 @@ export const SECTION_ICONS = {
 export type SectionName = keyof typeof SECTION_ICONS;
 
 export const SECTION_NAMES = Object.keys(SECTION_ICONS) as SectionName[];
-export const MANAGER_SECTION_NAMES: readonly string[] = ['projects', 'people'] satisfies SectionName[];
+
+/** The sections that open only for a user who may submit their main operation. */
+const SECTION_OPERATIONS = new Map<string, OperationName>([
+  ['projects', 'createProject'],
+  ['people', 'invitePerson'],
+] satisfies [SectionName, OperationName][]);
+
+export function canOpenSection(user: User, company: Company, sectionName: string): boolean {
+  const op = SECTION_OPERATIONS.get(sectionName);
+  return !op || canSubmitOperation(user, company, op);
+}

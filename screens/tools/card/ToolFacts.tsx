@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/cards/Card';
 import { DetailRow } from '@/components/cards/DetailRow';
 import { Section } from '@/components/layout/Section';
 import { PLACE_ICONS, TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { getCustodian } from '@/domain/custody/custodians';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
 import type { ToolScope } from '@/domain/tools/toolScope';
@@ -26,13 +27,8 @@ export function ToolWhereabouts({ tool }: { tool: Tool }) {
   const destinationName = useRecordSelector((view) => getToolLocationName(view, tool));
   const rootPlace = useRecordSelector((view) => getRootPlace(view, tool.expectedPlaceId));
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, tool.expectedPlaceId));
-  const people = [
-    ['holder', tool.holderUserId],
-    ['lastHolder', tool.status === 'missing' ? tool.lastHolderUserId : null],
-    ['responsible', rootPlace?.responsibleUserId],
-  ] as const;
-  const [relation, personId] = people.find(([, userId]) => userId) ?? people[0];
-  const person = useRecord('users', personId);
+  const custodian = useRecordSelector((view) => getCustodian(view, tool));
+  const person = useRecord('users', custodian?.userId);
 
   function openToolList(scope: ToolScope): void {
     navigation.dispatch(StackActions.push('ToolList', scope));
@@ -50,7 +46,7 @@ export function ToolWhereabouts({ tool }: { tool: Tool }) {
       )}
       <DetailRow
         icon={UserRound}
-        label={t(`toolCard.${relation}`)}
+        label={t(`toolCard.${custodian?.relation ?? 'holder'}`)}
         value={person?.displayName ?? t('toolCard.nobody')}
         onPress={person && (() => openToolList({ holderUserId: person.id }))}
       />

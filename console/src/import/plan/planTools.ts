@@ -12,6 +12,7 @@ import { canAssignHolder } from '@/domain/imports/importedCustody';
 import { MAX_TOOL_LINE_COUNT, type ToolImportLine } from '@/domain/imports/importTools';
 import { assertLabelCodeUnused, findCodeOwnerName, toAliasCode } from '@/domain/tools/toolCodes';
 import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
+import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
 import { describeChanges, pickChangedFields } from './changedFields';
@@ -106,7 +107,7 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
 
   function planUpdate(row: ToolRow, tool: Tool): RowDecision {
     const identifier = tool.assetNo;
-    if (tool.status === 'retired')
+    if (!isUnretired(tool))
       return { action: 'unchanged', identifier, detail: t('toolStatuses.retired'), notes: [] };
     const notes: ImportIssue[] = [];
     const changes = pickChangedFields(row, tool, DETAIL_FIELDS);

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/console/src/components/LinkCard';
 import { Page } from '@/console/src/components/Page';
-import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 import { listItemStock } from '@/console/src/pages/materials/itemStock';
 import { PeopleNotices } from '@/console/src/pages/people/PeopleNotices';
 import { REPORT_ICONS } from '@/console/src/pages/reports/reportNames';
-import {
-  listCertificationRows,
-  listOverdueTools,
-  needsRenewal,
-} from '@/console/src/pages/reports/reportRows';
+import { listCertificationRows } from '@/console/src/pages/reports/reportRows';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { needsRenewal } from '@/domain/certifications/certificationStatus';
+import { listOverdueTools } from '@/domain/custody/reminders';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordSelector } from '@/hooks/data/useRecords';
-import { useToday } from '@/hooks/interface/useToday';
+import { useCurrentMinute, useToday } from '@/hooks/interface/useToday';
 
 import { Checklist } from './Checklist';
 import { PlaceChart, StatusChart } from './toolCharts';
@@ -28,24 +27,27 @@ const ALERTS = [
 
 export default function DashboardPage() {
   const { t } = useTranslation();
-  const isManager = useIsManager();
+  const canInvite = useCanSubmit('invitePerson');
+  const canApprove = useCanSubmit('approveUser');
+  const canReadCertifications = useCanReadAll('certifications');
+  const now = useCurrentMinute();
   const today = useToday();
   const counts = useRecordSelector(
     useCallback(
       (view) => ({
         tools: view.listRecords('tools').length,
-        overdue: listOverdueTools(view).length,
+        overdue: listOverdueTools(view, now).length,
         lowStock: listItemStock(view).filter((item) => item.isLow).length,
-        expiring: listCertificationRows(view, today).filter(needsRenewal).length,
+        expiring: listCertificationRows(view, today).filter((row) => needsRenewal(row.status)).length,
       }),
-      [today],
+      [now, today],
     ),
   );
-  const alerts = ALERTS.filter(({ name }) => isManager || name !== 'expiring');
+  const alerts = ALERTS.filter(({ name }) => canReadCertifications || name !== 'expiring');
   return (
     <Page title={t('console.sections.dashboard')}>
-      {isManager && <Checklist />}
-      {isManager && <PeopleNotices />}
+      {canInvite && <Checklist />}
+      {canApprove && <PeopleNotices />}
       <SimpleGrid cols={{ base: 1, md: alerts.length }}>
         {alerts.map(({ name, path, icon }) => (
           <LinkCard

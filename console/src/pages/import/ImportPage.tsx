@@ -7,18 +7,17 @@ import { colors } from '@/components/theme/tokens';
 import { EmptyState } from '@/console/src/components/EmptyState';
 import { Page } from '@/console/src/components/Page';
 import { downloadFile } from '@/console/src/export/downloadFile';
-import { useIsManager } from '@/console/src/hooks/useIsManager';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '@/console/src/import/read/limits';
 import { FILE_EXTENSIONS } from '@/console/src/import/read/readTable';
 import { formatTemplate } from '@/console/src/import/templates';
 
 import { FileImport } from './FileImport';
-import { IMPORT_TARGETS, listImportTypes } from './recordTypes';
+import { IMPORT_TARGETS, useImportTypes } from './recordTypes';
 
 export default function ImportPage() {
   const { t } = useTranslation();
-  const recordTypes = listImportTypes(useIsManager());
+  const recordTypes = useImportTypes();
   const [typeParam, setType] = useSearchParam('type');
   const [file, setFile] = useState<File | null>(null);
   const [isDragging, setIsDragging] = useState(false);

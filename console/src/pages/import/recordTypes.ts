@@ -1,7 +1,10 @@
+import { compact } from 'es-toolkit';
+
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
 import type { SectionName } from '@/console/src/shell/sections';
 import type { LabelType } from '@/domain/codes/labelCodes';
 import type { CollectionName } from '@/domain/records/types';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 
 /** Where imported records are listed, and the kind of label that they need next. */
 export const IMPORT_TARGETS = {
@@ -13,6 +16,11 @@ export const IMPORT_TARGETS = {
   { section: SectionName; labelType: LabelType; labelCollection: CollectionName }
 >;
 
-export function listImportTypes(isManager: boolean): ImportRecordType[] {
-  return isManager ? ['tools', 'items', 'users'] : ['tools', 'items'];
+/** Returns the record types that the signed-in user may import. */
+export function useImportTypes(): ImportRecordType[] {
+  return compact<ImportRecordType | false>([
+    useCanSubmit('importTools') && 'tools',
+    useCanSubmit('importItems') && 'items',
+    useCanSubmit('invitePerson') && 'users',
+  ]);
 }

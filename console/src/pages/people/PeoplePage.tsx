@@ -11,6 +11,7 @@ import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { formatAddress } from '@/domain/people/addresses';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useCurrentMinute } from '@/hooks/interface/useToday';
 
 import { listPeople, PERSON_STATE_TONES, type Person, type PersonState } from './people';
 import { PeopleNotices } from './PeopleNotices';
@@ -45,8 +46,12 @@ export function PeoplePage() {
   const [dialog, openDialog] = useDialog();
   const [state] = useSearchParam('state');
   const listActions = usePersonActions(openDialog);
+  const now = useCurrentMinute();
   const people = useRecordSelector(
-    useCallback((view) => listPeople(view).filter((person) => !state || person.state === state), [state]),
+    useCallback(
+      (view) => listPeople(view, now).filter((person) => !state || person.state === state),
+      [now, state],
+    ),
   );
   return (
     <Page

@@ -4,6 +4,7 @@ import { getContact } from '@/domain/people/contacts';
 import { getInviteState, type InviteState } from '@/domain/people/invites';
 import type { User } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import type { Timestamp } from '@/domain/records/types';
 
 export type PersonState = InviteState | Exclude<User['status'], 'active'>;
 export type Person = User & Addresses & { state: PersonState };
@@ -17,14 +18,14 @@ export const PERSON_STATE_TONES: Record<PersonState, Tone> = {
   disabled: 'neutral',
 };
 
-export function listPeople(source: RecordSource): Person[] {
+export function listPeople(source: RecordSource, now: Timestamp): Person[] {
   return source.listRecords('users').map((user) => {
     const { email, phone } = getContact(source, user.id);
     return {
       ...user,
       email,
       phone,
-      state: user.status === 'active' ? getInviteState(source, user.id, Date.now()) : user.status,
+      state: user.status === 'active' ? getInviteState(source, user.id, now) : user.status,
     };
   });
 }

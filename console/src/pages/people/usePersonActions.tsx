@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/console/src/components/Dialog';
 import type { OpenDialog } from '@/console/src/hooks/useDialog';
 import type { RowAction } from '@/console/src/tables/RowMenu';
 import { formatAddress, listAddresses } from '@/domain/people/addresses';
+import { canDisableUser } from '@/domain/people/userOperations';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
@@ -84,7 +85,7 @@ export function usePersonActions(openDialog: OpenDialog) {
             resendInvite({ userId }, { successText: t('console.people.inviteSent', { address }) }),
         },
       state === 'joined' && createConfirmedAction('revoke', Smartphone),
-      userId !== currentUser.id && createConfirmedAction('disable', UserX),
+      canDisableUser(currentUser, userId) && createConfirmedAction('disable', UserX),
     ];
   };
 }

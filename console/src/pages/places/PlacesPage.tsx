@@ -5,7 +5,6 @@ import { useNavigate } from 'react-router';
 import { AddButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
-import { useIsManager } from '@/console/src/hooks/useIsManager';
 import { listToolsAt } from '@/console/src/pages/tools/toolsByPlace';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
@@ -13,6 +12,7 @@ import { getUserName, useColumns, type ColumnFactory } from '@/console/src/table
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Place } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { PlaceDialog } from './PlaceDialog';
@@ -39,21 +39,22 @@ const createColumns: ColumnFactory<PlaceRow> = (t, view) => [
 export function PlacesPage() {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const isManager = useIsManager();
+  const canCreate = useCanSubmit('createPlace');
+  const canUpdate = useCanSubmit('updatePlace');
   const [dialog, openDialog] = useDialog();
   const editPlace = (place?: Place) => openDialog((props) => <PlaceDialog place={place} {...props} />);
   return (
     <Page
       title={t('console.sections.places')}
-      actions={isManager && <AddButton label={t('console.places.add')} onClick={() => editPlace()} />}
+      actions={canCreate && <AddButton label={t('console.places.add')} onClick={() => editPlace()} />}
     >
       <DataTable
         label={t('console.sections.places')}
         rows={useRecordSelector(listPlaceRows)}
         columns={useColumns(createColumns)}
-        onOpenRow={isManager ? editPlace : undefined}
+        onOpenRow={canUpdate ? editPlace : undefined}
         listRowActions={(place) => [
-          isManager && { label: t('common.edit'), icon: Pencil, onSelect: () => editPlace(place) },
+          canUpdate && { label: t('common.edit'), icon: Pencil, onSelect: () => editPlace(place) },
           {
             label: t('console.places.seeTools'),
             icon: SECTION_ICONS.tools,

@@ -6,12 +6,12 @@ import { StatusPill } from '@/console/src/components/StatusPill';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import type { CertificationStatus } from '@/domain/certifications/certificationStatus';
+import { needsRenewal, type CertificationStatus } from '@/domain/certifications/certificationStatus';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
-import { listCertificationRows, needsRenewal, type CertificationRow } from './reportRows';
+import { listCertificationRows, type CertificationRow } from './reportRows';
 import { ReportTable } from './ReportTable';
 
 const STATUS_TONES: Record<CertificationStatus, Tone> = {
@@ -49,7 +49,7 @@ export function CertificationsReport() {
   const [status] = useSearchParam('status');
   const rows = useRecordSelector(
     useCallback(
-      (view) => listCertificationRows(view, today).filter((row) => !status || needsRenewal(row)),
+      (view) => listCertificationRows(view, today).filter((row) => !status || needsRenewal(row.status)),
       [status, today],
     ),
   );

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Navigate, useParams } from 'react-router';
 
 import { Page } from '@/console/src/components/Page';
-import { useIsManager } from '@/console/src/hooks/useIsManager';
 
 import { CertificationsReport } from './CertificationsReport';
 import { CountsReport, UsageReport } from './periodReports';
-import { listReportNames, type ReportName } from './reportNames';
+import { useReportNames, type ReportName } from './reportNames';
 import { ToolHistoryReport } from './ToolHistoryReport';
 import { HoldersReport, ProblemsReport, RecoveryReport, TransfersReport } from './toolReports';
 
@@ -25,7 +24,7 @@ const REPORTS: Record<ReportName, ComponentType> = {
 export function ReportPage() {
   const { t } = useTranslation();
   const { reportName } = useParams();
-  const name = listReportNames(useIsManager()).find((candidate) => candidate === reportName);
+  const name = useReportNames().find((candidate) => candidate === reportName);
   if (!name) return <Navigate to="/reports" replace />;
   return (
     <Page

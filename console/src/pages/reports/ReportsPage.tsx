@@ -8,11 +8,11 @@ import { Notice } from '@/console/src/components/Notice';
 import { Page, Panel } from '@/console/src/components/Page';
 import { createCompanyArchive } from '@/console/src/export/companyArchive';
 import { downloadFile } from '@/console/src/export/downloadFile';
-import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 import { useServices } from '@/console/src/hooks/useServices';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 
-import { listReportNames, REPORT_ICONS } from './reportNames';
+import { REPORT_ICONS, useReportNames } from './reportNames';
 
 function ArchivePanel() {
   const { t } = useTranslation();
@@ -44,11 +44,13 @@ function ArchivePanel() {
 
 export function ReportsPage() {
   const { t } = useTranslation();
-  const isManager = useIsManager();
+  const reportNames = useReportNames();
+  // An archive without the contacts would be incomplete.
+  const canExportArchive = useCanReadAll('userContacts');
   return (
     <Page title={t('console.sections.reports')}>
       <SimpleGrid cols={{ base: 1, md: 2 }}>
-        {listReportNames(isManager).map((name) => (
+        {reportNames.map((name) => (
           <LinkCard key={name} path={`/reports/${name}`} icon={REPORT_ICONS[name]}>
             <Text fw={700}>{t(`console.reports.${name}.title`)}</Text>
             <Text size="sm" c="dimmed">
@@ -57,7 +59,7 @@ export function ReportsPage() {
           </LinkCard>
         ))}
       </SimpleGrid>
-      {isManager && <ArchivePanel />}
+      {canExportArchive && <ArchivePanel />}
     </Page>
   );
 }

@@ -9,6 +9,8 @@ import {
   UserRound,
 } from 'lucide-react';
 
+import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
+
 export const REPORT_ICONS = {
   holders: UserRound,
   problems: TriangleAlert,
@@ -22,7 +24,10 @@ export const REPORT_ICONS = {
 
 export type ReportName = keyof typeof REPORT_ICONS;
 
-/** Warehouse staff cannot read other people's certifications. */
-export function listReportNames(isManager: boolean): ReportName[] {
-  return (Object.keys(REPORT_ICONS) as ReportName[]).filter((name) => isManager || name !== 'certifications');
+/** Returns the reports whose records the signed-in user may read. */
+export function useReportNames(): ReportName[] {
+  const canReadCertifications = useCanReadAll('certifications');
+  return (Object.keys(REPORT_ICONS) as ReportName[]).filter(
+    (name) => canReadCertifications || name !== 'certifications',
+  );
 }

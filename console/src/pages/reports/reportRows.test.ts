@@ -1,49 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { DAY_MS } from '@/domain/time';
+import { needsRenewal } from '@/domain/certifications/certificationStatus';
 import { addBin, addCertification, createTakePayload } from '@/tests/support/fieldRecords';
-import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
+import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
-import {
-  getLastHolderId,
-  listCertificationRows,
-  listIssuedTools,
-  listOverdueTools,
-  listProblemTools,
-  needsRenewal,
-  summarizeCount,
-  sumProjectUsage,
-} from './reportRows';
-
-test('issued tools are those with a person, in a van or on a jobsite', () => {
-  const company = createTestCompany();
-  addTool(company, { expectedPlaceId: 'tool-crib' });
-  addTool(company, { expectedPlaceId: 'jobsite', status: 'missing' });
-  const issuedTools = [
-    addTool(company, { holderUserId: 'crew' }),
-    addTool(company, { expectedPlaceId: 'spare-van' }),
-  ];
-  expect(listIssuedTools(company)).toEqual(issuedTools);
-});
-
-test('a missing tool and a returned damaged one both name their last holder', () => {
-  const company = createTestCompany();
-  addTool(company);
-  addTool(company, { status: 'missing', lastHolderUserId: 'crew-2' });
-  const [line] = sendTools(company, 'crew', 'main-warehouse', [
-    addTool(company, { holderUserId: 'crew', status: 'damaged', isDamaged: true }),
-  ]);
-  company.runOperation('warehouse', 'acceptTransferLines', { lineIds: [line.id] });
-  expect(listProblemTools(company).map((tool) => getLastHolderId(company, tool))).toEqual(['crew-2', 'crew']);
-});
-
-test('a transfer is overdue after one day', () => {
-  const company = createTestCompany();
-  const [{ createdAt }] = sendTools(company, 'warehouse', 'crew', [addTool(company)]);
-  expect([DAY_MS, DAY_MS + 1].map((ageMs) => listOverdueTools(company, createdAt + ageMs).length)).toEqual([
-    0, 1,
-  ]);
-});
+import { listCertificationRows, summarizeCount, sumProjectUsage } from './reportRows';
 
 test('usage adds up takes exactly and ignores other moves', () => {
   const company = createTestCompany();
@@ -82,7 +43,7 @@ test('a renewed card, or the card of someone who has left, needs no renewal', ()
     addCertification(company, userId, { expiresOn: '2027-01-01' });
   addCertification(company, 'crew', { expiresOn: '2029-01-01' });
   company.updateRecord('users', 'crew-2', { status: 'disabled' });
-  expect(listCertificationRows(company, '2027-01-15').filter(needsRenewal)).toMatchObject([
-    { userId: 'foreman' },
-  ]);
+  expect(
+    listCertificationRows(company, '2027-01-15').filter((row) => needsRenewal(row.status)),
+  ).toMatchObject([{ userId: 'foreman' }]);
 });

@@ -5,49 +5,12 @@ import {
 } from '@/domain/certifications/certificationStatus';
 import type { Certification } from '@/domain/certifications/types';
 import type { Count } from '@/domain/counts/types';
-import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
 import { addQuantities, subtractQuantities } from '@/domain/materials/quantity';
 import type { StockMove } from '@/domain/materials/types';
 import { listToolsToRecover } from '@/domain/people/recovery';
-import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import type { CalendarDate, Timestamp } from '@/domain/records/types';
-import { DAY_MS } from '@/domain/time';
+import type { CalendarDate } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
-
-/** Lists the tools that a person holds or that are in a van or on a jobsite. */
-export function listIssuedTools(source: RecordSource): Tool[] {
-  return source.listRecords('tools').filter((tool) => {
-    if (tool.status === 'missing' || tool.status === 'retired') return false;
-    return (
-      !!tool.holderUserId || (getRootPlace(source, tool.expectedPlaceId)?.type ?? 'warehouse') !== 'warehouse'
-    );
-  });
-}
-
-export function listProblemTools(source: RecordSource): Tool[] {
-  return source
-    .listRecords('tools')
-    .filter((tool) => tool.status === 'missing' || (tool.isDamaged && tool.status !== 'retired'));
-}
-
-/** For a damaged tool that is back in the warehouse, this is whoever had it before its latest recent transfer. */
-export function getLastHolderId(source: RecordSource, tool: Tool): string | null {
-  const currentId = tool.status === 'missing' ? tool.lastHolderUserId : null;
-  const [latestLine] = source
-    .queryRecords('transferLines', 'toolId', tool.id)
-    .filter((line) => line.state === 'accepted')
-    .sort((left, right) => right.createdAt - left.createdAt);
-  const earlierId = latestLine?.toType === 'person' ? latestLine.toId : latestLine?.previousHolderUserId;
-  return currentId ?? getResponsibleUserId(source, tool) ?? earlierId ?? null;
-}
-
-export function listOverdueTools(source: RecordSource, now: Timestamp = Date.now()): Tool[] {
-  return source
-    .queryRecords('transferLines', 'state', 'pending')
-    .filter((line) => now - line.createdAt > DAY_MS)
-    .flatMap((line) => source.getRecord('tools', line.toolId) ?? []);
-}
 
 export type RecoveryRow = Tool & { personName: string };
 
@@ -67,10 +30,6 @@ export function listCertificationRows(source: RecordSource, today: CalendarDate)
     .queryRecords('users', 'status', 'active')
     .flatMap((user) => listCurrentCertifications(source, user.id))
     .map((card) => ({ ...card, status: getCertificationStatus(card, today) }));
-}
-
-export function needsRenewal({ status }: CertificationRow): boolean {
-  return status === 'expired' || status === 'due_soon';
 }
 
 export type UsageRow = Pick<StockMove, 'id' | 'projectId' | 'itemId' | 'qty'>;

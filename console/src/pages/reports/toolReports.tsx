@@ -1,18 +1,17 @@
+import { useCallback } from 'react';
+
 import { defineToolColumns } from '@/console/src/pages/tools/toolColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { getLastHolderId, listIssuedTools } from '@/domain/custody/custodians';
 import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
 import { getToolLocationName } from '@/domain/custody/destinations';
+import { listOverdueTools } from '@/domain/custody/reminders';
+import { listMissingOrDamagedTools } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useCurrentMinute } from '@/hooks/interface/useToday';
 
-import {
-  getLastHolderId,
-  listIssuedTools,
-  listOverdueTools,
-  listProblemTools,
-  listRecoveryRows,
-  type RecoveryRow,
-} from './reportRows';
+import { listRecoveryRows, type RecoveryRow } from './reportRows';
 import { ReportTable } from './ReportTable';
 
 const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
@@ -48,7 +47,7 @@ export function ProblemsReport() {
   return (
     <ReportTable
       name="problems"
-      rows={useRecordSelector(listProblemTools)}
+      rows={useRecordSelector(listMissingOrDamagedTools)}
       createColumns={createProblemColumns}
     />
   );
@@ -68,10 +67,11 @@ const createTransferColumns: ColumnFactory<Tool> = (t, view) => {
 };
 
 export function TransfersReport() {
+  const now = useCurrentMinute();
   return (
     <ReportTable
       name="transfers"
-      rows={useRecordSelector(listOverdueTools)}
+      rows={useRecordSelector(useCallback((view) => listOverdueTools(view, now), [now]))}
       createColumns={createTransferColumns}
     />
   );

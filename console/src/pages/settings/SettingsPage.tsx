@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LanguageControl } from '@/console/src/components/LanguageControl';
 import { Page, Panel } from '@/console/src/components/Page';
-import { useIsManager } from '@/console/src/hooks/useIsManager';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
 
 import { CertificationTypesPanel } from './CertificationTypesPanel';
@@ -12,7 +12,8 @@ import { JoinCodePanel } from './JoinCodePanel';
 
 export function SettingsPage() {
   const { t } = useTranslation();
-  const isManager = useIsManager();
+  const canUpdateCompany = useCanSubmit('updateCompany');
+  const canReplaceJoinCode = useCanSubmit('replaceJoinCode');
   const [updateProfile] = useOperation('updateProfile');
   return (
     <Page title={t('console.sections.settings')}>
@@ -22,13 +23,9 @@ export function SettingsPage() {
           description={t('console.settings.languageHint')}
           actions={<LanguageControl onChange={(locale) => updateProfile({ locale })} />}
         />
-        {isManager && (
-          <>
-            <CompanyPanel />
-            <JoinCodePanel />
-            <CertificationTypesPanel />
-          </>
-        )}
+        {canUpdateCompany && <CompanyPanel />}
+        {canReplaceJoinCode && <JoinCodePanel />}
+        {canUpdateCompany && <CertificationTypesPanel />}
       </Stack>
     </Page>
   );

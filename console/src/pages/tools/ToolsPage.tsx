@@ -12,6 +12,7 @@ import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns } from '@/console/src/tables/useColumns';
+import { isUnretired } from '@/domain/tools/toolRecords';
 import { TOOL_STATUSES, type Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -77,15 +78,15 @@ export function ToolsPage() {
           </>
         }
         emptyState={status || place ? undefined : emptyState}
-        onOpenRow={(tool) => (tool.status === 'retired' ? openHistory(tool) : editTool(tool))}
+        onOpenRow={(tool) => (isUnretired(tool) ? editTool(tool) : openHistory(tool))}
         listRowActions={(tool) => [
-          tool.status !== 'retired' && {
+          isUnretired(tool) && {
             label: t('common.edit'),
             icon: Pencil,
             onSelect: () => editTool(tool),
           },
           { label: t('console.reports.history.title'), icon: History, onSelect: () => openHistory(tool) },
-          tool.status !== 'retired' && {
+          isUnretired(tool) && {
             label: t('console.labels.printOne'),
             icon: QrCode,
             onSelect: () => navigate('/labels?type=tool', { state: [tool.id] }),

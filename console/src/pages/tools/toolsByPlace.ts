@@ -1,5 +1,6 @@
-import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { isUnretired } from '@/domain/tools/toolRecords';
+import { listToolsAtPlace } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
 
 /** The tools without an expected place: those that a person holds, and the rest. */
@@ -11,8 +12,6 @@ export function listToolsAt(source: RecordSource, placeIdOrGroup: string): Tool[
     ? source
         .listRecords('tools')
         .filter((tool) => !tool.expectedPlaceId && !!tool.holderUserId === (placeIdOrGroup === 'held'))
-    : listPlaceIdsWithin(source, placeIdOrGroup).flatMap((placeId) =>
-        source.queryRecords('tools', 'expectedPlaceId', placeId),
-      );
-  return tools.filter((tool) => tool.status !== 'retired');
+    : listToolsAtPlace(source, placeIdOrGroup);
+  return tools.filter(isUnretired);
 }

@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+
+import { DAY_MS } from '@/domain/time';
+import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
+
+import { listOverdueTools } from './reminders';
+
+test('a transfer is overdue after one day', () => {
+  const company = createTestCompany();
+  const [{ createdAt }] = sendTools(company, 'warehouse', 'crew', [addTool(company)]);
+  expect([DAY_MS - 1, DAY_MS].map((ageMs) => listOverdueTools(company, createdAt + ageMs).length)).toEqual([
+    0, 1,
+  ]);
+});
