@@ -30,7 +30,7 @@ function assertAccepted({ outcome, unexpectedError }: OperationPreview): void {
   if (outcome.error) throw new OperationError(outcome.error.code, outcome.error.params);
 }
 
-/** Applies the user's actions to the outbox, one at a time. Methods throw `OperationError` on a refusal. */
+/** Applies the user's actions to the outbox, one at a time. A rejected action throws `OperationError`. */
 export class Submitter {
   private readonly mutex = new TaskMutex();
   private compactionItemCount = MIN_COMPACTION_ITEM_COUNT;

@@ -36,15 +36,15 @@ export type SignInRequest =
   | ({ type: 'create' } & z.output<typeof companyFormSchema>);
 
 const localeSchema = z.enum(LOCALES);
-const PROOF_FIELDS = { code: signInCodeSchema, locale: localeSchema };
+const VERIFICATION_FIELDS = { code: signInCodeSchema, locale: localeSchema };
 
 export const requestCodeSchema = addressFormSchema.extend({
   locale: localeSchema,
   joinCode: joinCodeSchema.nullish(),
 });
-export const verifyCodeSchema = addressFormSchema.extend(PROOF_FIELDS);
-export const joinCompanySchema = joinFormSchema.extend(PROOF_FIELDS);
-export const createCompanySchema = companyFormSchema.extend(PROOF_FIELDS);
+export const verifyCodeSchema = addressFormSchema.extend(VERIFICATION_FIELDS);
+export const joinCompanySchema = joinFormSchema.extend(VERIFICATION_FIELDS);
+export const createCompanySchema = companyFormSchema.extend(VERIFICATION_FIELDS);
 export const startDemoSchema = z.object({ role: z.enum(ROLES) });
 
 export interface CodeResponse {

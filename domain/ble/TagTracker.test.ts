@@ -102,10 +102,10 @@ describe.each(SEEDS)('under noise with seed %i', (seed) => {
   test('the trend follows the user and rests when they stand still', async () => {
     const { radio, sampleSignals } = startListening(seed, [{ distanceMeters: 16 }]);
     const sampleTrends = async (durationMs) => (await sampleSignals(durationMs)).flat().map(getSignalTrend);
-    const restingTrends = await sampleTrends(60_000);
-    expect(restingTrends.filter((trend) => trend !== 'steady').length / restingTrends.length).toBeLessThan(
-      0.05,
-    );
+    const stationaryTrends = await sampleTrends(60_000);
+    expect(
+      stationaryTrends.filter((trend) => trend !== 'steady').length / stationaryTrends.length,
+    ).toBeLessThan(0.05);
     radio.setDistance(TAG_A, 2);
     expect(new Set(await sampleTrends(20_000))).toEqual(new Set(['closer', 'steady']));
     radio.setDistance(TAG_A, 16);

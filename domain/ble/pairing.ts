@@ -5,11 +5,11 @@ import { isSignalSilent, type TagSignal } from './tagSignal';
 
 /** The levels, in dBm, of a tag within arm's reach and of one that touches the phone. */
 const CLOSE_RSSI = -62;
-const TOUCHING_RSSI = -48;
+const CONTACT_RSSI = -48;
 /** Noise and antenna orientation can put either of two tags ahead by this much. */
 const AMBIGUITY_MARGIN_DB = 10;
-const TOUCHING_LISTEN_TIME_MS = 5 * SECOND_MS;
-/** Longer than the interval of the slowest supported tag, which could be closer than the best so far. */
+const CONTACT_LISTEN_TIME_MS = 5 * SECOND_MS;
+/** Longer than the interval of the slowest supported tag, which could be closer than the strongest so far. */
 const FULL_LISTEN_TIME_MS = 11 * SECOND_MS;
 
 /**
@@ -21,9 +21,9 @@ export function listPairingCandidates(
   listeningSince: Timestamp,
   now: Timestamp,
 ): TagSignal[] {
-  const audibleSignals = signals.filter((signal) => !isSignalSilent(signal, now));
-  const bestRssi = audibleSignals.reduce((best, signal) => Math.max(best, signal.rssi), -Infinity);
-  const listenTimeMs = bestRssi >= TOUCHING_RSSI ? TOUCHING_LISTEN_TIME_MS : FULL_LISTEN_TIME_MS;
-  if (bestRssi < CLOSE_RSSI || now - listeningSince < listenTimeMs) return [];
-  return audibleSignals.filter((signal) => signal.rssi > bestRssi - AMBIGUITY_MARGIN_DB);
+  const activeSignals = signals.filter((signal) => !isSignalSilent(signal, now));
+  const maxRssi = activeSignals.reduce((maximum, signal) => Math.max(maximum, signal.rssi), -Infinity);
+  const listenTimeMs = maxRssi >= CONTACT_RSSI ? CONTACT_LISTEN_TIME_MS : FULL_LISTEN_TIME_MS;
+  if (maxRssi < CLOSE_RSSI || now - listeningSince < listenTimeMs) return [];
+  return activeSignals.filter((signal) => signal.rssi > maxRssi - AMBIGUITY_MARGIN_DB);
 }

@@ -13,8 +13,8 @@ const MAX_SAMPLE_INTERVAL_MS = 1.5 * SECOND_MS;
 const TREND_THRESHOLD_DB = 3.5;
 /** A tag overtakes its neighbor in a list only when it is stronger by this much. */
 const REORDER_THRESHOLD_DB = 8;
-const MIN_SILENCE_MS = 5 * SECOND_MS;
-const MAX_SILENCE_MS = 22 * SECOND_MS;
+const MIN_SIGNAL_TIMEOUT_MS = 5 * SECOND_MS;
+const MAX_SIGNAL_TIMEOUT_MS = 22 * SECOND_MS;
 const SLOWEST_PULSE_INTERVAL_MS = 1800;
 const FASTEST_PULSE_INTERVAL_MS = 200;
 
@@ -82,8 +82,9 @@ export function getSignalTrend({ rssi, baselineRssi }: TagSignal): SignalTrend {
 
 /** Returns whether the tag has missed about three of its own advertising intervals. */
 export function isSignalSilent({ heardAt, firstHeardAt, sampleCount }: TagSignal, now: Timestamp): boolean {
-  const meanIntervalMs = sampleCount > 1 ? (heardAt - firstHeardAt) / (sampleCount - 1) : MIN_SILENCE_MS;
-  return now - heardAt > clamp(3 * meanIntervalMs, MIN_SILENCE_MS, MAX_SILENCE_MS);
+  const meanIntervalMs =
+    sampleCount > 1 ? (heardAt - firstHeardAt) / (sampleCount - 1) : MIN_SIGNAL_TIMEOUT_MS;
+  return now - heardAt > clamp(3 * meanIntervalMs, MIN_SIGNAL_TIMEOUT_MS, MAX_SIGNAL_TIMEOUT_MS);
 }
 
 /** Returns the pause between two beeps. Equal steps of `strength` multiply the rate, as the ear expects. */
@@ -103,9 +104,9 @@ export function rankSignals(
     let index = ranking.length;
     // Looks past neighbors within the threshold, so that a chain of small gaps cannot hide a large one.
     for (let candidateIndex = index - 1; candidateIndex >= 0; candidateIndex -= 1) {
-      const leadDb = signal.baselineRssi - (ranking[candidateIndex]?.baselineRssi ?? 0);
-      if (leadDb > thresholdDb) index = candidateIndex;
-      else if (leadDb <= -thresholdDb) break;
+      const marginDb = signal.baselineRssi - (ranking[candidateIndex]?.baselineRssi ?? 0);
+      if (marginDb > thresholdDb) index = candidateIndex;
+      else if (marginDb <= -thresholdDb) break;
     }
     ranking.splice(index, 0, signal);
     unrankedSignals.delete(signal.bleTagId);

@@ -1,6 +1,9 @@
-const NOISE = String.raw`[\s\x00-\x1f\x7f-\x9f\u200b-\u200f]`;
+const INVISIBLE_CHARACTER = String.raw`[\s\x00-\x1f\x7f-\x9f\u200b-\u200f]`;
 /** The lookbehind keeps the search linear in a long run of white space. */
-const SURROUNDING_NOISE = new RegExp(`^${NOISE}+|(?<!${NOISE})${NOISE}+$`, 'g');
+const INVISIBLE_PADDING = new RegExp(
+  `^${INVISIBLE_CHARACTER}+|(?<!${INVISIBLE_CHARACTER})${INVISIBLE_CHARACTER}+$`,
+  'g',
+);
 /** An ISO/IEC 15424 symbology identifier, such as `]Q1`. */
 const SYMBOLOGY_PREFIX = /^\][A-Za-z][0-9A-Za-z]/;
 
@@ -14,7 +17,7 @@ export function trimCode(text: string): string {
   const isClean =
     text[0] !== ']' && isVisibleAscii(text.charCodeAt(0)) && isVisibleAscii(text.charCodeAt(text.length - 1));
   if (isClean) return text;
-  return text.replace(SURROUNDING_NOISE, '').replace(SYMBOLOGY_PREFIX, '').replace(SURROUNDING_NOISE, '');
+  return text.replace(INVISIBLE_PADDING, '').replace(SYMBOLOGY_PREFIX, '').replace(INVISIBLE_PADDING, '');
 }
 
 /** Returns the form in which codes are compared: trimmed and in upper case. */

@@ -10,7 +10,7 @@ import { toToolLine } from './custodyState';
 /** `crew` holds every held tool, is responsible for `crew-van` and sends every transfer unless one says otherwise. */
 const USER_IDS = ['crew', 'crew-2', 'foreman', 'warehouse', 'manager'];
 const FIELD = ['crew', 'crew-2', 'foreman', 'warehouse'];
-const MOVERS = ['crew', 'foreman', 'warehouse'];
+const SENDERS = ['crew', 'foreman', 'warehouse'];
 const SUPERVISORS = ['foreman', 'warehouse'];
 const WAREHOUSE = ['warehouse'];
 
@@ -23,7 +23,7 @@ const STATES = {
   available: { fields: {} },
   held: { fields: heldBy('crew') },
   inVan: { fields: locatedAt('crew-van', 'in_use') },
-  movedAtOnce: { fields: heldBy('crew'), toId: 'spare-van' },
+  autoAccepted: { fields: heldBy('crew'), toId: 'spare-van' },
   toPerson: { fields: heldBy('crew'), toId: 'crew-2' },
   toVan: { fields: {}, fromUserId: 'warehouse-2', toId: 'crew-van' },
   returning: { fields: heldBy('crew'), toId: 'main-warehouse' },
@@ -33,14 +33,14 @@ const STATES = {
   retired: { fields: { status: 'retired' } },
 };
 const HELD_STATES = ['held', 'toPerson', 'returning', 'returningDamaged', 'damaged'];
-const UNHELD_STATES = ['available', 'movedAtOnce', 'toVan'];
+const UNHELD_STATES = ['available', 'autoAccepted', 'toVan'];
 
 const transferTo =
   (toType, toId) =>
   ({ line, userId }) => ['transferTools', { toType, toId: toId ?? userId, lines: [line] }];
 const listTransferRules = (changes) => [
-  [['available', 'movedAtOnce'], SUPERVISORS, changes],
-  [['held', 'inVan'], MOVERS, changes],
+  [['available', 'autoAccepted'], SUPERVISORS, changes],
+  [['held', 'inVan'], SENDERS, changes],
 ];
 
 /** Per action: its operation, then rules of states, users and the changes of custody. All else is refused. */
@@ -48,49 +48,53 @@ const TABLE = {
   'transfer to a person': [transferTo('person', 'foreman-2'), ...listTransferRules(IN_TRANSIT)],
   'transfer to a jobsite with a responsible foreman': [
     transferTo('jobsite', 'jobsite'),
-    [['available', 'movedAtOnce', 'held', 'inVan'], ['foreman'], locatedAt('jobsite', 'in_use')],
+    [['available', 'autoAccepted', 'held', 'inVan'], ['foreman'], locatedAt('jobsite', 'in_use')],
     ...listTransferRules(IN_TRANSIT),
   ],
   'transfer to a van with nobody responsible': [
     transferTo('van', 'spare-van'),
     [['available'], SUPERVISORS, locatedAt('spare-van', 'in_use')],
-    [['held', 'inVan'], MOVERS, locatedAt('spare-van', 'in_use')],
+    [['held', 'inVan'], SENDERS, locatedAt('spare-van', 'in_use')],
   ],
   'transfer to oneself': [
     transferTo('person', null),
-    ...SUPERVISORS.map((userId) => [['available', 'movedAtOnce', 'held', 'inVan'], [userId], heldBy(userId)]),
+    ...SUPERVISORS.map((userId) => [
+      ['available', 'autoAccepted', 'held', 'inVan'],
+      [userId],
+      heldBy(userId),
+    ]),
   ],
   return: [
     transferTo('warehouse', 'main-warehouse'),
     [['held', 'inVan', 'damaged'], ['crew', 'foreman'], IN_TRANSIT],
-    [['movedAtOnce'], ['foreman'], IN_TRANSIT],
-    [['held', 'inVan', 'movedAtOnce'], WAREHOUSE, locatedAt('main-warehouse', 'available')],
+    [['autoAccepted'], ['foreman'], IN_TRANSIT],
+    [['held', 'inVan', 'autoAccepted'], WAREHOUSE, locatedAt('main-warehouse', 'available')],
     [['damaged'], WAREHOUSE, locatedAt('main-warehouse', 'damaged')],
   ],
   accept: [
     ({ lineIds }) => ['acceptTransferLines', { lineIds }],
     [['toPerson'], ['crew-2'], heldBy('crew-2')],
-    [['toVan'], MOVERS, locatedAt('crew-van', 'in_use')],
+    [['toVan'], SENDERS, locatedAt('crew-van', 'in_use')],
     [['returning'], WAREHOUSE, locatedAt('main-warehouse', 'available')],
     [['returningDamaged'], WAREHOUSE, locatedAt('main-warehouse', 'damaged')],
   ],
   reject: [
     ({ lineIds }) => ['rejectTransferLines', { lineIds, reasonCode: 'not_received' }],
     [['toPerson'], ['crew-2'], { status: 'in_use' }],
-    [['toVan'], MOVERS, { status: 'available' }],
+    [['toVan'], SENDERS, { status: 'available' }],
     [['returning'], WAREHOUSE, { status: 'in_use' }],
     [['returningDamaged'], WAREHOUSE, { status: 'damaged' }],
   ],
   cancel: [
     ({ lineIds }) => ['cancelTransferLines', { lineIds }],
-    [['toPerson', 'returning'], MOVERS, { status: 'in_use' }],
+    [['toPerson', 'returning'], SENDERS, { status: 'in_use' }],
     [['toVan'], SUPERVISORS, { status: 'available' }],
-    [['returningDamaged'], MOVERS, { status: 'damaged' }],
+    [['returningDamaged'], SENDERS, { status: 'damaged' }],
   ],
-  undo: [({ lineIds }) => ['undoTransferLines', { lineIds }], [['movedAtOnce'], ['crew'], heldBy('crew')]],
+  undo: [({ lineIds }) => ['undoTransferLines', { lineIds }], [['autoAccepted'], ['crew'], heldBy('crew')]],
   request: [
     ({ line }) => ['requestTool', { toolId: line.toolId }],
-    [['available', 'movedAtOnce'], ['crew', 'crew-2'], {}],
+    [['available', 'autoAccepted'], ['crew', 'crew-2'], {}],
     [['held', 'inVan'], ['crew-2'], {}],
   ],
   checkIn: [
@@ -104,7 +108,7 @@ const TABLE = {
   ],
   'report missing': [
     ({ line }) => ['reportMissing', { lines: [line], photoIds: ['photo'] }],
-    [[...HELD_STATES, 'inVan'], MOVERS, { status: 'missing', holderUserId: null }],
+    [[...HELD_STATES, 'inVan'], SENDERS, { status: 'missing', holderUserId: null }],
     [UNHELD_STATES, FIELD, { status: 'missing' }],
   ],
   'report found': [
@@ -119,7 +123,7 @@ const TABLE = {
   retire: [
     ({ line }) => ['retireTool', line],
     [
-      ['available', 'held', 'inVan', 'movedAtOnce', 'damaged', 'missing'],
+      ['available', 'held', 'inVan', 'autoAccepted', 'damaged', 'missing'],
       WAREHOUSE,
       locatedAt(null, 'retired'),
     ],

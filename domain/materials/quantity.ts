@@ -46,13 +46,13 @@ export const quantitySchema = z
 export const positiveQuantitySchema = quantitySchema.positive();
 
 /** `messageKey` selects a string under `validation`; the other fields are its parameters. */
-export type QuantityProblem =
+export type QuantityValidationIssue =
   | { messageKey: 'quantityNotNumeric' | 'quantityNegative' | 'quantityTooPrecise' | 'quantityTooLarge' }
   | { messageKey: 'quantityRequired' }
   | { messageKey: 'quantityAmbiguous'; integer: number; decimal: number };
 
 /** Parses a quantity as people write it, with a decimal point or comma. Zero is valid. */
-export function parseQuantity(input: string): Quantity | QuantityProblem {
+export function parseQuantity(input: string): Quantity | QuantityValidationIssue {
   const text = input.trim();
   if (text === '') return { messageKey: 'quantityRequired' };
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return { messageKey: 'quantityNotNumeric' };

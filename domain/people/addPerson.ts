@@ -8,7 +8,7 @@ import { ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
 
 import { contactSchema, listAddresses } from './addresses';
-import { assertAddressesFree, claimAddresses } from './contacts';
+import { assertAddressesUnused, claimAddresses } from './contacts';
 import { assertInviteQuota, issueInvite } from './invites';
 import { LOCALES, type User, type UserContact } from './types';
 
@@ -37,7 +37,7 @@ export function createUser(
   index?: number,
 ): User {
   const isBadgeTaken = transaction.queryRecords('users', 'badgeCode', fields.badgeCode).length > 0;
-  assertAddressesFree(transaction, contactFields, null);
+  assertAddressesUnused(transaction, contactFields, null);
   if (isBadgeTaken) throw new OperationError('invalid_payload', { field: 'badgeCode' });
   const user = transaction.createRecord(
     'users',

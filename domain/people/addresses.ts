@@ -47,7 +47,7 @@ function createAddressSchema(normalize: (text: string) => string | null, message
 }
 
 /** Absent, null and blank all parse to null. */
-function makeOptional(schema: z.ZodType<string, string>) {
+function createOptionalSchema(schema: z.ZodType<string, string>) {
   return addressTextSchema
     .nullish()
     .transform((text) => text || null)
@@ -65,7 +65,10 @@ export const addressSchema = createAddressSchema(
   'address',
 );
 
-export const contactSchema = z.object({ email: makeOptional(emailSchema), phone: makeOptional(phoneSchema) });
+export const contactSchema = z.object({
+  email: createOptionalSchema(emailSchema),
+  phone: createOptionalSchema(phoneSchema),
+});
 
 export function isEmailAddress(address: string): boolean {
   return address.includes('@');

@@ -33,7 +33,7 @@ function isAddressTaken(transaction: RecordTransaction, address: string, userId:
 }
 
 /** Throws when one of `addresses` belongs to an enabled user, in any company, other than `userId`. */
-export function assertAddressesFree(
+export function assertAddressesUnused(
   transaction: RecordTransaction,
   addresses: Addresses,
   userId: string | null,
@@ -46,7 +46,7 @@ export function assertAddressesFree(
 
 /** Makes the addresses of `contact` sign in as its user. */
 export function claimAddresses(transaction: RecordTransaction, contact: UserContact): void {
-  assertAddressesFree(transaction, contact, contact.id);
+  assertAddressesUnused(transaction, contact, contact.id);
   for (const address of listAddresses(contact)) {
     transaction.setRecord('signInAddresses', {
       id: getAddressId(address),

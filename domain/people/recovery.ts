@@ -8,7 +8,7 @@ import type { Tool } from '@/domain/tools/types';
 import type { User } from './types';
 
 /** Cancels the lines that wait for the user, ends their responsibility for places and returns those places' IDs. */
-export function endCustodyDuties(context: OperationContext, userId: string): string[] {
+export function releaseResponsibilities(context: OperationContext, userId: string): string[] {
   const places = context.queryRecords('places', 'responsibleUserId', userId);
   const notifier = new ToolNotifier(context);
   for (const line of context.queryRecords('transferLines', 'state', 'pending')) {

@@ -9,7 +9,7 @@ import { contactSchema, listAddresses } from './addresses';
 import { claimAddresses, getContact, releaseAddresses } from './contacts';
 import { defineUserOperation, userPayloadSchema } from './defineUserOperation';
 import { issueInvite } from './invites';
-import { endCustodyDuties, listToolsToRecover } from './recovery';
+import { releaseResponsibilities, listToolsToRecover } from './recovery';
 import type { User } from './types';
 
 /** Nobody makes themselves an administrator. */
@@ -43,7 +43,7 @@ export const changeRole = defineUserOperation({
     if (!hasManager) throw new OperationError('last_manager');
     if (canHoldTools(changedUser) || !canHoldTools(user)) return;
     const count = context.queryRecords('tools', 'holderUserId', user.id).length;
-    endCustodyDuties(context, user.id);
+    releaseResponsibilities(context, user.id);
     if (count > 0) throw new OperationError('user_holds_tools', { name: user.displayName, count });
   },
 });
@@ -76,7 +76,7 @@ export const disableUser = defineUserOperation({
     const contact = getContact(context, id);
     releaseAddresses(context, contact);
     if (contact.inviteId) context.updateRecord('userContacts', id, { inviteId: null });
-    const departure = { at: context.now, placeIds: endCustodyDuties(context, id) };
+    const departure = { at: context.now, placeIds: releaseResponsibilities(context, id) };
     const count = listToolsToRecover(context, context.updateRecord('users', id, { departure })).length;
     if (count === 0) return;
     notifyUsers(context, listUserIdsWithRole(context, 'warehouse'), {

@@ -39,12 +39,12 @@ async function startApp(platform, phone = new BlePlxDouble(platform), disk = new
       advertisements.push(advertisement),
     );
     await waitForEvents();
-    function canHearTag() {
+    function receivesAdvertisement() {
       advertisements.length = 0;
       phone.transmitPayload('device', createUidPayload(TAG_ID));
       return advertisements.length === 1;
     }
-    return { canHearTag, stopListening };
+    return { receivesAdvertisement, stopListening };
   }
 
   await waitForEvents();
@@ -80,7 +80,11 @@ describe.each([IOS, ANDROID_11, ANDROID_14])('on $OS $Version', (platform) => {
     first.stopListening();
     const second = await startListening();
     await clock.advanceBy(MINUTE_MS);
-    expect([first.canHearTag(), second.canHearTag(), second.canHearTag()]).toEqual([false, true, true]);
+    expect([
+      first.receivesAdvertisement(),
+      second.receivesAdvertisement(),
+      second.receivesAdvertisement(),
+    ]).toEqual([false, true, true]);
     second.stopListening();
     await clock.advanceBy(10 * MINUTE_MS);
     expect(phone.startTimes).toHaveLength(1);
@@ -89,11 +93,11 @@ describe.each([IOS, ANDROID_11, ANDROID_14])('on $OS $Version', (platform) => {
 
   test('still hears each advertisement once after half an hour', async () => {
     const { phone, clock, scanner, startListening } = await startApp(platform);
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     const handleStatusChange = vi.fn();
     scanner.subscribeToStatus(handleStatusChange);
     await clock.advanceBy(30 * MINUTE_MS);
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
     expect(phone.startTimes).toHaveLength(8);
     expect(handleStatusChange).not.toHaveBeenCalled();
   });
@@ -104,18 +108,18 @@ describe.each([IOS, ANDROID_11, ANDROID_14])('on $OS $Version', (platform) => {
     ['Unsupported', 'unsupported'],
   ])('stops in state %s and resumes when the adapter is on', async (state, availability) => {
     const { phone, scanner, waitForEvents, startListening } = await startApp(platform);
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     phone.setAdapterState(state);
     await waitForEvents();
     expect(scanner.getStatus()).toEqual({ availability, scanState: 'stopped' });
     phone.setAdapterState('PoweredOn');
     await waitForEvents();
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
   });
 
   test('scans in the foreground only, and never starts six times in 30 seconds', async () => {
     const { phone, clock, scanner, waitForEvents, startListening } = await startApp(platform);
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     for (let switchCount = 0; switchCount < 10; switchCount += 1) {
       phone.appState.setState('background');
       expect(phone.scan).toBeNull();
@@ -125,17 +129,17 @@ describe.each([IOS, ANDROID_11, ANDROID_14])('on $OS $Version', (platform) => {
     expect(phone.startTimes).toHaveLength(5);
     expect(scanner.getStatus().scanState).toBe('stopped');
     await clock.advanceBy(31_000);
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
   });
 
   test('reports a failed scan and recovers by itself', async () => {
     const { phone, clock, scanner, startListening } = await startApp(platform);
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     phone.failScan(600);
     expect(scanner.getStatus().scanState).toBe('failed');
     await clock.advanceBy(10_000);
     expect(scanner.getStatus()).toEqual(SCANNING);
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
   });
 
   test('a sweep batches tags by their Eddystone identity and reports a break in listening', async () => {
@@ -166,11 +170,11 @@ describe.each([ANDROID_11, ANDROID_14])('on Android API level $Version', (platfo
   test('approximate location is a denial, after which the user can be asked again', async () => {
     const { phone, scanner, startListening } = await startApp(platform);
     phone.answerPrompt = (permission) => (permission === 'ACCESS_FINE_LOCATION' ? 'denied' : 'granted');
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     expect(scanner.getStatus().availability).toBe('denied');
     phone.answerPrompt = () => 'granted';
     await scanner.requestAccess();
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
     expect(phone.openedSettings).toEqual([]);
   });
 
@@ -184,13 +188,13 @@ describe.each([ANDROID_11, ANDROID_14])('on Android API level $Version', (platfo
   test('each switch that is off leads to its own settings page', async () => {
     const { phone, scanner, waitForEvents, startListening } = await startApp(platform);
     phone.isLocationOn = false;
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     expect(scanner.getStatus().availability).toBe('location_off');
     await scanner.requestAccess();
     phone.isLocationOn = true;
     phone.appState.emitFocus();
     await waitForEvents();
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
     phone.setAdapterState('PoweredOff');
     await scanner.requestAccess();
     expect(phone.openedSettings).toEqual(['LOCATION_SOURCE_SETTINGS', 'BLUETOOTH_SETTINGS']);
@@ -199,10 +203,10 @@ describe.each([ANDROID_11, ANDROID_14])('on Android API level $Version', (platfo
   test('asks for permission when Bluetooth is turned on during the first scan', async () => {
     const { phone, waitForEvents, startListening } = await startApp(platform);
     phone.setAdapterState('PoweredOff');
-    const { canHearTag } = await startListening();
+    const { receivesAdvertisement } = await startListening();
     phone.setAdapterState('PoweredOn');
     await waitForEvents();
-    expect(canHearTag()).toBe(true);
+    expect(receivesAdvertisement()).toBe(true);
   });
 
   test.each([

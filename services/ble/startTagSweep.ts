@@ -48,7 +48,7 @@ export function startTagSweep(
     onUpdate(update);
   }
 
-  function followScanState(): void {
+  function handleScanStateChange(): void {
     if (scanner.getStatus().scanState !== 'scanning') return emitUpdate(true);
     if (listeningSince !== null) return;
     listeningSince = clock.getTime();
@@ -56,12 +56,12 @@ export function startTagSweep(
   }
 
   const subscriptions = [
-    scanner.subscribeToStatus(followScanState),
+    scanner.subscribeToStatus(handleScanStateChange),
     scanner.subscribeToAdvertisements((advertisement) =>
       tracker.addAdvertisement(advertisement, clock.getTime()),
     ),
   ];
-  followScanState();
+  handleScanStateChange();
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     emitUpdate(true);

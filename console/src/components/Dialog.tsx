@@ -31,7 +31,7 @@ interface ConfirmDialogProps extends DialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  /** A falsy result means a refusal, which keeps the dialog open. */
+  /** A falsy result means a failure, which keeps the dialog open. */
   onConfirm(): Promise<unknown>;
 }
 

@@ -7,7 +7,7 @@ import type { PushToast } from '@/hooks/interface/useToaster';
 import { TONE_ICONS } from './toneIcons';
 
 const SUCCESS_DURATION_MS = 4000;
-const PROBLEM_DURATION_MS = 12_000;
+const ALERT_DURATION_MS = 12_000;
 
 export const pushToast: PushToast = ({ tone, text }) => {
   const Icon = TONE_ICONS[tone];
@@ -16,7 +16,7 @@ export const pushToast: PushToast = ({ tone, text }) => {
     color: tones[tone].text,
     icon: <Icon size={18} />,
     withBorder: true,
-    autoClose: tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS,
+    autoClose: tone === 'success' ? SUCCESS_DURATION_MS : ALERT_DURATION_MS,
     closeButtonProps: { 'aria-label': consoleI18n.t('common.close') },
   });
 };

@@ -137,12 +137,12 @@ describe('doubtful input names its row and cause', () => {
     const parts = unzipSync(await writeExcelFile(TABLE).toBuffer());
     const replaceSheet = (content) =>
       zipSync({ ...parts, 'xl/worksheets/sheet1.xml': content }, { level: 1 });
-    const distantCell =
+    const outOfRangeCell =
       '<worksheet><sheetData><row r="9"><c r="XFD9"><v>1</v></c></row></sheetData></worksheet>';
     for (const [bytes, fileName, code] of [
       [new Uint8Array(20 * 2 ** 20 + 1), 'a.csv', 'fileTooLarge'],
       [replaceSheet(new Uint8Array(100 * 2 ** 20)), 'a.xlsx', 'unpackedTooLarge'],
-      [replaceSheet(strToU8(distantCell)), 'a.xlsx', 'distantCell'],
+      [replaceSheet(strToU8(outOfRangeCell)), 'a.xlsx', 'outOfRangeCell'],
       [strToU8(`Name\n${'Drill\n'.repeat(50_001)}`), 'a.csv', 'tooManyRows'],
       [strToU8(CLEAN_TEXT), 'a.xlsx', 'unreadableFile'],
       [strToU8(CLEAN_TEXT), 'a.xls', 'unsupportedFile'],

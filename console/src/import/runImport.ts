@@ -10,11 +10,11 @@ import type { PlannedOperation } from './plan/importPlan';
 import type { ImportPlan } from './plan/planImport';
 
 /** Enough to keep the server busy, and few enough that stopping takes effect soon. */
-const MAX_UNANSWERED_LINE_COUNT = 1000;
+const MAX_PENDING_LINE_COUNT = 1000;
 /** Up to this size, receiving the new records through listeners is cheaper than loading the replica again. */
 const MIN_BULK_LINE_COUNT = 500;
 
-type Refusal = Pick<OperationOutcome, 'error' | 'rejectedLines'>;
+type OperationFailures = Pick<OperationOutcome, 'error' | 'rejectedLines'>;
 
 interface RunOptions {
   /** Stops submitting. What is already in the outbox is still sent. */
@@ -50,16 +50,16 @@ function waitForOutbox(
   });
 }
 
-/** Waits for the server's answer to an item and returns the part that it refused. */
-async function waitForAnswer(
+/** Waits for the result of the item with `clientId`. Returns its failures, or null without any. */
+async function waitForFailures(
   client: SyncClient,
   clientId: string,
   signal: AbortSignal,
-): Promise<Refusal | null> {
+): Promise<OperationFailures | null> {
   const findItem = (items: readonly OutboxItem[]) => items.find((item) => item.clientId === clientId);
   const item = findItem(await waitForOutbox(client, signal, (items) => findItem(items)?.result !== null));
   if (!item || listFailures(item).length === 0) return null;
-  // The import reports the refusal by row, so it need not stay in the sync list.
+  // The import reports the failures by row, so they need not stay in the sync list.
   await client.dismissItem(clientId);
   return item.result;
 }
@@ -72,16 +72,16 @@ async function runOperations(
 ) {
   const countLines = (operation: PlannedOperation) => operation.rowNumbersByLine.length;
   const totalLineCount = sumBy(operations, countLines);
-  const unansweredOperations = new Map<string, PlannedOperation>();
-  const answeredIds = new Set<string>();
+  const pendingOperations = new Map<string, PlannedOperation>();
+  const acknowledgedIds = new Set<string>();
   const failures: { rowNumbers: number[]; failure: Failure }[] = [];
   let submittedLineCount = 0;
   let finishedLineCount = 0;
 
-  function finishOperation(operation: PlannedOperation, refusal: Refusal | null): void {
-    const failuresByLine = new Map(refusal?.rejectedLines.map(({ id, error }) => [Number(id), error]));
+  function finishOperation(operation: PlannedOperation, outcome: OperationFailures | null): void {
+    const failuresByLine = new Map(outcome?.rejectedLines.map(({ id, error }) => [Number(id), error]));
     operation.rowNumbersByLine.forEach((rowNumbers, index) => {
-      const failure = failuresByLine.get(index) ?? refusal?.error;
+      const failure = failuresByLine.get(index) ?? outcome?.error;
       if (failure) failures.push({ rowNumbers, failure });
     });
     finishedLineCount += countLines(operation);
@@ -89,21 +89,21 @@ async function runOperations(
   }
 
   async function waitForCapacity(maxLineCount: number): Promise<void> {
-    for (const [clientId, operation] of unansweredOperations) {
+    for (const [clientId, operation] of pendingOperations) {
       if (submittedLineCount - finishedLineCount <= maxLineCount) return;
-      finishOperation(operation, await waitForAnswer(client, clientId, signal));
-      unansweredOperations.delete(clientId);
-      answeredIds.add(clientId);
+      finishOperation(operation, await waitForFailures(client, clientId, signal));
+      pendingOperations.delete(clientId);
+      acknowledgedIds.add(clientId);
     }
   }
 
   async function submitOperations(): Promise<void> {
     for (const operation of operations) {
-      await waitForCapacity(MAX_UNANSWERED_LINE_COUNT - countLines(operation));
+      await waitForCapacity(MAX_PENDING_LINE_COUNT - countLines(operation));
       signal.throwIfAborted();
       submittedLineCount += countLines(operation);
       await client.submitOperation(operation.op, operation.payload).then(
-        ({ clientId }) => unansweredOperations.set(clientId, operation),
+        ({ clientId }) => pendingOperations.set(clientId, operation),
         (error: unknown) => finishOperation(operation, { error: toFailure(error), rejectedLines: [] }),
       );
     }
@@ -111,7 +111,11 @@ async function runOperations(
   }
 
   await (totalLineCount > MIN_BULK_LINE_COUNT ? client.runBulkChange(submitOperations) : submitOperations());
-  await waitForOutbox(client, signal, (items) => !items.some(({ clientId }) => answeredIds.has(clientId)));
+  await waitForOutbox(
+    client,
+    signal,
+    (items) => !items.some(({ clientId }) => acknowledgedIds.has(clientId)),
+  );
   return failures;
 }
 
@@ -129,10 +133,10 @@ export async function runImport(
 
   let plan = planWithCurrentView();
   if (plan.setupOperations.length > 0) {
-    const [refusal] = await runOperations(client, plan.setupOperations, { ...options, onProgress() {} });
+    const [firstLine] = await runOperations(client, plan.setupOperations, { ...options, onProgress() {} });
     plan = planWithCurrentView();
     if (plan.setupOperations.length > 0)
-      throw new OperationError(refusal?.failure.code ?? 'not_found', refusal?.failure.params);
+      throw new OperationError(firstLine?.failure.code ?? 'not_found', firstLine?.failure.params);
   }
   const failures = await runOperations(client, plan.operations, options);
   const entries = failures.flatMap(({ rowNumbers, failure }) =>

@@ -19,14 +19,14 @@ export type ColumnMapping = Partial<Record<ImportField, number[]>>;
 /** Homebox's and Shelf's wrappers around a column name, and a remark in brackets. */
 const COLUMN_DECORATIONS = /^hb\.(?:field\.)?|^cf:|, ?type:.*|\(.*\)|\[.*\]/g;
 const NUMBER_WORDS = /#|\bn\.?[°º]|\b(?:no|nr|nro|num|numero)\b/g;
-const FILLER = /\b(?:de|del|la|of)\b|[^a-z0-9]/g;
+const STOP_WORDS_AND_SEPARATORS = /\b(?:de|del|la|of)\b|[^a-z0-9]/g;
 
 function normalizeColumnName(name: string): string {
   return foldText(name)
     .replace(COLUMN_DECORATIONS, '')
     .replaceAll('_', ' ')
     .replace(NUMBER_WORDS, 'number')
-    .replace(FILLER, '')
+    .replace(STOP_WORDS_AND_SEPARATORS, '')
     .replace(/number$/, 'no');
 }
 

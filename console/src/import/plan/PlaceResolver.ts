@@ -15,7 +15,7 @@ const MAX_NEW_PLACE_COUNT = 1000;
 const VAN_NAME = /\b(?:van|truck|trailer|pickup|vehicle|camion(?:eta)?|troca|remolque)(?![a-z])/;
 const JOBSITE_NAME = /\b(?:job|jobsite|site|project|obra|proyecto|sitio)(?![a-z])/;
 
-export function guessPlaceType(name: string): RootPlaceType {
+export function inferPlaceType(name: string): RootPlaceType {
   if (VAN_NAME.test(foldText(name))) return 'van';
   return JOBSITE_NAME.test(foldText(name)) ? 'jobsite' : 'warehouse';
 }

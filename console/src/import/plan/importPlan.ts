@@ -22,7 +22,7 @@ export interface PlanOptions {
   /** The user's types for new places, by the name of the root. */
   placeTypes?: ReadonlyMap<string, RootPlaceType>;
   /** Whether a row without an asset number is a new tool although an unmatched tool elsewhere has its name. */
-  addsNamesakes?: boolean;
+  ignoresNameMatches?: boolean;
   sendsInvites?: boolean;
 }
 
@@ -41,7 +41,7 @@ export interface PlannedRow {
   name: string;
   /** The holder, place or role. */
   detail: string;
-  /** The cause of a refusal, or what the import assumed. */
+  /** Why the row is refused, or what the import assumed. */
   message: string;
 }
 
@@ -57,8 +57,8 @@ export interface RecordPlan {
   /** Complete only once the plan has no new places or kits, whose IDs they name. */
   operations: PlannedOperation[];
   newKitNames?: string[];
-  /** The number of rows that `addsNamesakes` decides. */
-  namesakeCount?: number;
+  /** The number of rows that `ignoresNameMatches` decides. */
+  nameMatchCount?: number;
 }
 
 export interface PlannedLine<Line> {
@@ -72,7 +72,7 @@ export function createRefusedRow(rowNumber: number, message: string, name = ''):
   return { id: String(rowNumber), rowNumber, action: 'refuse', identifier: '', name, detail: '', message };
 }
 
-/** Returns the preview of the row that `decideRow` plans, or of the refusal that it throws. */
+/** Returns the preview of the row that `decideRow` plans, or of the error that it throws. */
 export function previewRow(
   t: TFunction,
   rowNumber: number,

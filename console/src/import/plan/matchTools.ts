@@ -10,7 +10,7 @@ import { groupByKey } from './groupByKey';
 import type { ListHolders } from './holders';
 import type { PlanContext } from './importPlan';
 
-const DISTINCTIVE_SERIAL = /^(?=.*\d).{6,}$/;
+const UNIQUE_SERIAL_PATTERN = /^(?=.*\d).{6,}$/;
 
 export interface ToolMatch {
   row: ToolRow;
@@ -22,7 +22,9 @@ export interface ToolMatch {
 /** A short serial number, or a word such as "unknown", identifies a tool only together with its name. */
 function getSerialKey({ serialNumber, name }: ToolRow | Tool): string | null {
   if (!serialNumber) return null;
-  return normalizeCode(serialNumber) + (DISTINCTIVE_SERIAL.test(serialNumber) ? '' : `\n${toNameKey(name)}`);
+  return (
+    normalizeCode(serialNumber) + (UNIQUE_SERIAL_PATTERN.test(serialNumber) ? '' : `\n${toNameKey(name)}`)
+  );
 }
 
 /** Equal rows get different keys, by their order among each other. */
@@ -44,10 +46,10 @@ function addRowKeys(rows: readonly ToolRow[]): ToolMatch[] {
  * evidence left: its key, a label, its serial number, its name and location, and last its name only.
  */
 export function matchTools(
-  { source, places, addsNamesakes }: PlanContext,
+  { source, places, ignoresNameMatches }: PlanContext,
   rows: readonly ToolRow[],
   listHolders: ListHolders,
-): { matches: ToolMatch[]; namesakeCount: number } {
+): { matches: ToolMatch[]; nameMatchCount: number } {
   const matches = addRowKeys(rows);
   const matchedIds = new Set<string>();
   const listOpenMatches = () => matches.filter(({ rowKey, tool }) => rowKey && !tool);
@@ -102,10 +104,10 @@ export function matchTools(
     (row) => listHolders(row)[0]?.id ?? places.listMatchingPlaces(row.placeName ?? '')[0]?.id,
     (tool) => tool.holderUserId ?? tool.expectedPlaceId,
   );
-  const namesakes = matchByName(
+  const nameMatches = matchByName(
     () => '',
     () => '',
   );
-  if (addsNamesakes) for (const match of namesakes) delete match.tool;
-  return { matches, namesakeCount: namesakes.length };
+  if (ignoresNameMatches) for (const match of nameMatches) delete match.tool;
+  return { matches, nameMatchCount: nameMatches.length };
 }

@@ -131,13 +131,13 @@ G,Vacuum,Annex,,`,
     );
   });
 
-  test('the user decides whether a namesake in another place is a new tool', async () => {
+  test('the user decides whether a tool of the same name in another place is a new tool', async () => {
     const company = createTestCompany();
     await importText(company, 'tools', 'Name,Place\nDrill,Van 1');
     expect(listActions(await importText(company, 'tools', 'Name,Place\nDrill,Van 2'))).toEqual(['unchanged']);
     for (const action of ['create', 'unchanged'])
       expect(
-        await importText(company, 'tools', 'Name,Place\nDrill,Van 2', { addsNamesakes: true }),
+        await importText(company, 'tools', 'Name,Place\nDrill,Van 2', { ignoresNameMatches: true }),
       ).toMatchObject([{ action }]);
   });
 

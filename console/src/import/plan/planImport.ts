@@ -16,7 +16,7 @@ import {
   type PlanOptions,
   type RecordPlan,
 } from './importPlan';
-import { guessPlaceType, PlaceResolver } from './PlaceResolver';
+import { inferPlaceType, PlaceResolver } from './PlaceResolver';
 import { planItems } from './planItems';
 import { planTools } from './planTools';
 import { planUsers } from './planUsers';
@@ -51,7 +51,7 @@ export function planImport<Type extends ImportRecordType>(
     const [name = ''] = path;
     return {
       name,
-      line: { path, rootType: options.placeTypes?.get(name) ?? guessPlaceType(name) },
+      line: { path, rootType: options.placeTypes?.get(name) ?? inferPlaceType(name) },
       rowNumbers: [],
     };
   });

@@ -39,7 +39,7 @@ function listRowCodes({ assetNo, isAssetNoGenerated, aliasCodes }: ToolRow): str
 export function planTools(context: PlanContext, rows: readonly ToolRow[]): RecordPlan {
   const { t, source, places } = context;
   const listHolders = createHolderLookup(source);
-  const { matches, namesakeCount } = matchTools(context, rows, listHolders);
+  const { matches, nameMatchCount } = matchTools(context, rows, listHolders);
   const kits = new KitResolver(source);
   const fileCodes = groupByKey(rows.flatMap(listRowCodes), (code) => code);
   const generateAssetNo = createNumberGenerator(
@@ -134,6 +134,6 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
     ),
     operations: packLines('importTools', lines, MAX_TOOL_LINE_COUNT),
     newKitNames: kits.newKitNames,
-    namesakeCount,
+    nameMatchCount,
   };
 }

@@ -38,20 +38,20 @@ export function planUsers(
   }
   const matchedUsers = new Set(rows.flatMap(listAddressOwners));
 
-  /** A namesake is the same person only when one of the two has no address. */
+  /** A user with the row's name is the same person only when one of the two has no address. */
   function findUser(row: UserRow): User | undefined {
     const [owner, otherOwner] = listAddressOwners(row);
     if (otherOwner) throw new ImportError('addressesOfTwoPeople');
     if (owner) return owner;
-    const namesake = usersByName
+    const nameMatch = usersByName
       .get(toNameKey(row.displayName))
       ?.find(
         (user) =>
           !matchedUsers.has(user) &&
           [row, getContact(source, user.id)].some((entry) => listAddresses(entry).length === 0),
       );
-    if (namesake) matchedUsers.add(namesake);
-    return namesake;
+    if (nameMatch) matchedUsers.add(nameMatch);
+    return nameMatch;
   }
 
   function reserveInvite({ email }: UserRow): boolean {

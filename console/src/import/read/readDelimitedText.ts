@@ -14,11 +14,11 @@ export const TEXT_ENCODINGS = ['utf8', 'win1252', 'macintosh', 'cp850'] as const
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
 
 /** What Spanish accents, or other scripts, turn into when one legacy encoding is read as another. */
-const GARBLED_TEXT =
+const MISDECODED_TEXT =
   /[A-Za-z][‡‚¡¢£¤–—][a-z]|[a-z]’(?!(?:[stdm]|ll|re|ve)\b)[a-z]|[À-ÿ]{4}|[\u0100-\u1fff\u3000-\uffff]/;
 
-function assertTextLegible(rows: string[][], encoding: string): void {
-  const pattern = encoding.startsWith('UTF') ? /\ufffd/ : GARBLED_TEXT;
+function assertEncodingMatches(rows: string[][], encoding: string): void {
+  const pattern = encoding.startsWith('UTF') ? /\ufffd/ : MISDECODED_TEXT;
   rows.forEach((cells, index) => {
     const value = cells.find((cell) => pattern.test(cell));
     if (value) throw new ImportError('garbledText', { value: value.slice(0, MAX_QUOTED_LENGTH) }, index + 1);
@@ -41,6 +41,6 @@ export function readDelimitedText(
   // An unbalanced quote swallows the rows after it, so no part of the file is trustworthy.
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) throw new ImportError('unbalancedQuote', {}, (quoteError.row ?? 0) + 1);
-  if (!chosenEncoding) assertTextLegible(data, encoding);
+  if (!chosenEncoding) assertEncodingMatches(data, encoding);
   return { name: '', rows: data, paddedDigitCount: 0 };
 }

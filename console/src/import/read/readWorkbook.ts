@@ -7,7 +7,7 @@ import type { Cell, Sheet } from './cells';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits';
 
 /** A filled cell after column IZ (`MAX_COLUMN_COUNT`) or from row 100,000 (`MAX_LINE_COUNT`). */
-const DISTANT_CELL = /<(?:\w+:)?c [^>]*?\br="((?:[A-Z]{3}|[J-Z][A-Z])\d+|[A-Z]+\d{6,})"[^>/]*>/;
+const OUT_OF_RANGE_CELL = /<(?:\w+:)?c [^>]*?\br="((?:[A-Z]{3}|[J-Z][A-Z])\d+|[A-Z]+\d{6,})"[^>/]*>/;
 const ZERO_PADDED_FORMAT = /formatCode="0(?:\\?-?0)+"/g;
 
 /** Unpacks the workbook's XML. Each entry's size is checked before it is inflated. */
@@ -28,9 +28,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const xmlParts = unpackXmlParts(bytes);
     // The reader allocates the whole rectangle up to the last filled cell, however small the file is.
-    const [address] = xmlParts.flatMap((xml) => DISTANT_CELL.exec(xml)?.[1] ?? []);
+    const [address] = xmlParts.flatMap((xml) => OUT_OF_RANGE_CELL.exec(xml)?.[1] ?? []);
     if (address)
-      throw new ImportError('distantCell', { address, rows: MAX_ROW_COUNT, columns: MAX_COLUMN_COUNT });
+      throw new ImportError('outOfRangeCell', { address, rows: MAX_ROW_COUNT, columns: MAX_COLUMN_COUNT });
     const paddedFormats = xmlParts.flatMap((xml) => xml.match(ZERO_PADDED_FORMAT) ?? []);
     const paddedDigitCount = Math.max(0, ...paddedFormats.map((format) => format.replace(/\D/g, '').length));
     const sheets = await readXlsxFile(bytes);

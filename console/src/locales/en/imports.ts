@@ -41,9 +41,10 @@ export default {
     newPlaces_one: '{{count}} new place',
     newPlaces_other: '{{count}} new places',
     newPlacesHint: 'Check the type of each. Tools in a van or on a jobsite count as in use.',
-    addNamesakes_one: 'Add {{count, number}} row as a new tool, although a tool elsewhere has its name',
-    addNamesakes_other: 'Add {{count, number}} rows as new tools, although tools elsewhere have their names',
-    addNamesakesHint: 'Without an asset number they are taken to be the tools that you already have.',
+    ignoreNameMatches_one: 'Add {{count, number}} row as a new tool, although a tool elsewhere has its name',
+    ignoreNameMatches_other:
+      'Add {{count, number}} rows as new tools, although tools elsewhere have their names',
+    ignoreNameMatchesHint: 'Without an asset number they are taken to be the tools that you already have.',
     sendInvites: 'Send invites now',
     sendInvitesHint: 'Otherwise you send each one later, under People.',
     row: 'Row',
@@ -82,7 +83,7 @@ export default {
     unpackedTooLarge:
       'This workbook unpacks to more than {{maximum}} MB. Save the sheet that you need as CSV.',
     tooManyRows: 'This file has more than {{maximum, number}} rows. Split it into smaller files.',
-    distantCell:
+    outOfRangeCell:
       'Cell {{address}} is past the limit of {{rows, number}} rows and {{columns}} columns. Clear it, or split the file.',
     noRows: 'This file has no rows to import. It needs column names with at least one row below them.',
     noNameColumn: 'No column with names was found. Choose it below.',

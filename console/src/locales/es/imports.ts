@@ -45,11 +45,11 @@ export default {
     newPlaces_other: '{{count}} lugares nuevos',
     newPlacesHint:
       'Revisa el tipo de cada uno. Lo que está en una camioneta o en una obra cuenta como en uso.',
-    addNamesakes_one:
+    ignoreNameMatches_one:
       'Agregar {{count, number}} fila como herramienta nueva, aunque haya una con ese nombre en otro lugar',
-    addNamesakes_other:
+    ignoreNameMatches_other:
       'Agregar {{count, number}} filas como herramientas nuevas, aunque haya otras con esos nombres en otro lugar',
-    addNamesakesHint: 'Sin número de activo, se toman como las herramientas que ya tienes.',
+    ignoreNameMatchesHint: 'Sin número de activo, se toman como las herramientas que ya tienes.',
     sendInvites: 'Enviar las invitaciones ahora',
     sendInvitesHint: 'Si no, envías cada una después, en Personal.',
     row: 'Fila',
@@ -90,7 +90,7 @@ export default {
     unpackedTooLarge:
       'Este libro ocupa más de {{maximum}} MB al descomprimirse. Guarda como CSV la hoja que necesitas.',
     tooManyRows: 'Este archivo tiene más de {{maximum, number}} filas. Divídelo en archivos más chicos.',
-    distantCell:
+    outOfRangeCell:
       'La celda {{address}} pasa el límite de {{rows, number}} filas y {{columns}} columnas. Bórrala o divide el archivo.',
     noRows:
       'Este archivo no tiene filas que importar. Necesita nombres de columna y al menos una fila debajo.',

@@ -120,7 +120,7 @@ export function FileImport({ file, recordType, onClose }: FileImportProps) {
         />
       )}
       {plan && <PlanChoices recordType={recordType} plan={plan} choices={choices} onChange={setChoices} />}
-      {plan && <PlanTable recordType={recordType} rows={plan.rows} tense="planned" />}
+      {plan && <PlanTable recordType={recordType} rows={plan.rows} phase="planned" />}
     </Page>
   );
 }

@@ -56,7 +56,7 @@ export function ImportSummary({ result, earlierRecords, recordType, onClose }: I
         tone={refuse > 0 ? 'warning' : 'success'}
         text={refuse > 0 ? `${savedText} ${t('console.import.refused', { count: refuse })}` : savedText}
       />
-      <PlanTable recordType={recordType} rows={rows} tense="done" />
+      <PlanTable recordType={recordType} rows={rows} phase="done" />
     </Page>
   );
 }

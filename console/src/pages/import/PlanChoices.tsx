@@ -47,13 +47,13 @@ export function PlanChoices({ recordType, plan, choices, onChange }: PlanChoices
           </SimpleGrid>
         </Panel>
       )}
-      {!!plan.namesakeCount && (
+      {!!plan.nameMatchCount && (
         <Paper withBorder p="md">
           <Checkbox
-            label={t('console.import.addNamesakes', { count: plan.namesakeCount })}
-            description={t('console.import.addNamesakesHint')}
-            checked={choices.addsNamesakes ?? false}
-            onChange={(event) => onChange({ ...choices, addsNamesakes: event.currentTarget.checked })}
+            label={t('console.import.ignoreNameMatches', { count: plan.nameMatchCount })}
+            description={t('console.import.ignoreNameMatchesHint')}
+            checked={choices.ignoresNameMatches ?? false}
+            onChange={(event) => onChange({ ...choices, ignoresNameMatches: event.currentTarget.checked })}
           />
         </Paper>
       )}

@@ -25,10 +25,10 @@ function matchesFilter({ action, message }: PlannedRow, filter: Filter): boolean
 interface PlanTableProps {
   recordType: ImportRecordType;
   rows: readonly PlannedRow[];
-  tense: 'planned' | 'done';
+  phase: 'planned' | 'done';
 }
 
-export function PlanTable({ recordType, rows, tense }: PlanTableProps) {
+export function PlanTable({ recordType, rows, phase }: PlanTableProps) {
   const { t } = useTranslation();
   const [chosenFilter, setChosenFilter] = useState<Filter>('all');
   const groups = useMemo(
@@ -44,9 +44,9 @@ export function PlanTable({ recordType, rows, tense }: PlanTableProps) {
       { header: translate('console.import.row'), getValue: (row) => row.rowNumber, width: 70 },
       {
         header: translate('console.import.result'),
-        getValue: ({ action }) => translate(`console.import.${tense}.${action}`),
+        getValue: ({ action }) => translate(`console.import.${phase}.${action}`),
         renderCell: ({ action }) => (
-          <StatusPill tone={ACTION_TONES[action]} label={translate(`console.import.${tense}.${action}`)} />
+          <StatusPill tone={ACTION_TONES[action]} label={translate(`console.import.${phase}.${action}`)} />
         ),
         width: 135,
       },
@@ -64,7 +64,7 @@ export function PlanTable({ recordType, rows, tense }: PlanTableProps) {
       },
       { header: translate('common.note'), getValue: (row) => row.message, width: 300, isWrapped: true },
     ],
-    [recordType, tense],
+    [recordType, phase],
   );
   return (
     <>

@@ -28,7 +28,7 @@ export function PrintPanel({
   const layout = LABEL_LAYOUTS[layoutName];
   const positionCount = countLabelsPerPage(layout);
   const firstPositionIndex = chosenIndex < positionCount ? chosenIndex : 0;
-  const isTooMany = labels.length > MAX_LABEL_COUNT;
+  const exceedsLabelLimit = labels.length > MAX_LABEL_COUNT;
   const download = useMutation({
     async mutationFn() {
       const { downloadLabelPdf } = await import('@/console/src/labels/downloadLabelPdf');
@@ -56,7 +56,7 @@ export function PrintPanel({
               </Stack>
             </Radio.Group>
             {labels.length === 0 && <Notice tone="info" text={t('console.labels.none')} />}
-            {isTooMany && (
+            {exceedsLabelLimit && (
               <Notice tone="warning" text={t('console.labels.tooMany', { maximum: MAX_LABEL_COUNT })} />
             )}
             {download.isError && <Notice tone="danger" text={t('console.labels.failed')} />}
@@ -64,7 +64,7 @@ export function PrintPanel({
               size="md"
               mt="xs"
               leftSection={<Download size={18} />}
-              disabled={labels.length === 0 || isTooMany}
+              disabled={labels.length === 0 || exceedsLabelLimit}
               loading={download.isPending}
               onClick={() => download.mutate()}
             >

@@ -8,11 +8,11 @@ import { CertificationsReport } from './CertificationsReport';
 import { CountsReport, UsageReport } from './periodReports';
 import { useReportNames, type ReportName } from './reportNames';
 import { ToolHistoryReport } from './ToolHistoryReport';
-import { HoldersReport, ProblemsReport, RecoveryReport, TransfersReport } from './toolReports';
+import { HoldersReport, MissingOrDamagedReport, RecoveryReport, TransfersReport } from './toolReports';
 
 const REPORTS: Record<ReportName, ComponentType> = {
   holders: HoldersReport,
-  problems: ProblemsReport,
+  problems: MissingOrDamagedReport,
   transfers: TransfersReport,
   recovery: RecoveryReport,
   history: ToolHistoryReport,

@@ -33,7 +33,7 @@ export function HoldersReport() {
   );
 }
 
-const createProblemColumns: ColumnFactory<Tool> = (t, view) => {
+const createMissingOrDamagedColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
   const lastHolder = {
     header: t('console.reports.lastHolder'),
@@ -43,12 +43,12 @@ const createProblemColumns: ColumnFactory<Tool> = (t, view) => {
   return [assetNo, name, status, lastHolder, place, since, serialNumber];
 };
 
-export function ProblemsReport() {
+export function MissingOrDamagedReport() {
   return (
     <ReportTable
       name="problems"
       rows={useRecordSelector(listMissingOrDamagedTools)}
-      createColumns={createProblemColumns}
+      createColumns={createMissingOrDamagedColumns}
     />
   );
 }
