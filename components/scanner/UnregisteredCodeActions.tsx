@@ -7,15 +7,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
-import { hasRole } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useToaster } from '@/hooks/interface/useToaster';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 
-/** What the user's role can do with a code that matches nothing. `onClose` runs before another screen opens. */
+/** What the user can do with a code that matches nothing. `onClose` runs before another screen opens. */
 export function UnregisteredCodeActions({ scannedCode, onClose }: { scannedCode: string; onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
+  const canLink = useCanSubmit('linkToolLabel');
+  const canRegister = useCanEditCatalog('registerTool');
   const pushToast = useToaster();
 
   async function copyCode(): Promise<void> {
@@ -31,7 +32,7 @@ export function UnregisteredCodeActions({ scannedCode, onClose }: { scannedCode:
   return (
     <Grid>
       <Button variant="secondary" icon={Copy} label={t('scan.copyCode')} onPress={copyCode} />
-      {hasRole(user, 'foreman', 'warehouse') && (
+      {canLink && (
         <Button
           variant="secondary"
           icon={Link}
@@ -39,7 +40,7 @@ export function UnregisteredCodeActions({ scannedCode, onClose }: { scannedCode:
           onPress={() => openScreen('LinkLabel')}
         />
       )}
-      {hasRole(user, 'warehouse') && (
+      {canRegister && (
         <Button icon={Plus} label={t('scan.registerTool')} onPress={() => openScreen('RegisterTool')} />
       )}
     </Grid>

@@ -6,7 +6,7 @@ import { Button } from '@/components/forms/Button';
 import { ChoiceGroup } from '@/components/forms/Choice';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormTextField } from '@/components/forms/TextField';
-import { useCompany } from '@/hooks/data/useRecords';
+import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatReason } from '@/lib/formatMessages';
 
@@ -29,14 +29,14 @@ export function ReasonSheet<Reason>({
   ...sheetProps
 }: ReasonSheetProps<Reason>) {
   const { t } = useTranslation();
-  const { isDemo } = useCompany();
+  const acceptsUserContent = useAcceptsUserContent();
   const { control, handleSubmit } = useValidatedForm(schema, { reasonCode: '', note: '' });
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'reasonCode' });
   const options = reasonCodes
-    .filter((id) => !isDemo || id !== 'other')
+    .filter((id) => acceptsUserContent || id !== 'other')
     .map((id) => ({ id, label: formatReason(t, id, null) }));
   return (
     <Sheet {...sheetProps}>
@@ -49,7 +49,7 @@ export function ReasonSheet<Reason>({
           onChange={onChange}
         />
       </FieldFrame>
-      {!isDemo && (
+      {acceptsUserContent && (
         <FormTextField
           control={control}
           name="note"

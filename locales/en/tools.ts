@@ -122,7 +122,6 @@ export default {
     rejectedHint:
       'Someone else may have used {{assetNo}} or this label first. Try again with the next free number.',
     saved: 'Changes saved',
-    demoNotice: 'You can try this form, but the demo does not save it.',
   },
   toolLabels: {
     title: 'QR label',

@@ -125,7 +125,6 @@ export default {
     rejectedHint:
       'Puede que alguien haya usado antes {{assetNo}} o esta etiqueta. Intenta con el siguiente número libre.',
     saved: 'Cambios guardados',
-    demoNotice: 'Puedes probar este formulario, pero la demo no lo guarda.',
   },
   toolLabels: {
     title: 'Etiqueta QR',

@@ -8,8 +8,8 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
-import { hasRole } from '@/domain/roles';
-import { useCompany, useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { formatReason } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -20,14 +20,15 @@ import { useCardReview } from './useCardReview';
 export function CertificationScreen({ navigation, route }: ScreenProps<'Certification'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { isDemo } = useCompany();
+  const canVerify = useCanSubmit('verifyCertification');
+  const canAddCard = useCanSubmit('submitCertification');
   const card = useRecord('certifications', route.params.certificationId);
   const reviewer = useRecord('users', card?.reviewedByUserId);
   const { photoSheet, enlargePhoto } = useCardPhotoSheet();
   const { renderReviewButtons, reasonSheet } = useCardReview();
   if (!card) return <MissingRecordScreen title={t('certifications.card')} />;
-  const canReview = card.state === 'pending' && hasRole(user, 'manager');
-  const resubmitButton = card.state === 'rejected' && card.userId === user.id && !isDemo && (
+  const canReview = card.state === 'pending' && canVerify;
+  const resubmitButton = card.state === 'rejected' && card.userId === user.id && canAddCard && (
     <Button
       icon={Plus}
       label={t('certifications.addCard')}

@@ -9,8 +9,8 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { listCurrentCertifications } from '@/domain/certifications/certificationStatus';
 import { sortByText } from '@/domain/text';
-import { useCompany, useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
-import { useToaster } from '@/hooks/interface/useToaster';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CertificationListCard } from './CertificationListCard';
@@ -18,8 +18,7 @@ import { CertificationListCard } from './CertificationListCard';
 export function CertificationsScreen({ navigation, route }: ScreenProps<'Certifications'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const pushToast = useToaster();
-  const { isDemo } = useCompany();
+  const canAddCard = useCanSubmit('submitCertification');
   const holder = useRecord('users', route.params?.userId) ?? user;
   const cards = useRecordSelector((view) =>
     sortByText(listCurrentCertifications(view, holder.id), (card) => card.type),
@@ -27,25 +26,23 @@ export function CertificationsScreen({ navigation, route }: ScreenProps<'Certifi
   const isOwnList = holder.id === user.id;
   const hasCards = cards.some((card) => card.state !== 'rejected');
 
-  function openCardForm(): void {
-    if (isDemo) pushToast({ tone: 'info', text: t('errors.demo_restricted') });
-    else navigation.navigate('AddCertification');
-  }
-
   return (
     <Screen
       title={isOwnList ? t('certifications.mine') : holder.displayName}
       isScrollable={false}
       footer={
-        isOwnList && (
+        isOwnList &&
+        (canAddCard || hasCards) && (
           <>
-            <Button
-              variant={hasCards ? 'secondary' : 'primary'}
-              icon={Plus}
-              label={t('certifications.addCard')}
-              isCompact={hasCards}
-              onPress={openCardForm}
-            />
+            {canAddCard && (
+              <Button
+                variant={hasCards ? 'secondary' : 'primary'}
+                icon={Plus}
+                label={t('certifications.addCard')}
+                isCompact={hasCards}
+                onPress={() => navigation.navigate('AddCertification')}
+              />
+            )}
             {hasCards && (
               <Button
                 icon={Sun}

@@ -2,7 +2,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 
-import { VISIBILITY } from '@/domain/registry/visibility';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { AddCertificationScreen } from './AddCertificationScreen';
@@ -31,19 +30,19 @@ export const certificationArea: AreaModule<CertificationRoutes> = {
       icon: Users,
       labelKey: 'certifications.crew',
       target: ['CrewCertifications'],
-      roles: VISIBILITY.certifications.roles,
+      readableCollection: 'certifications',
     },
     {
       group: 'people',
       icon: BadgeCheck,
       labelKey: 'certifications.verify',
       target: ['VerifyCertifications'],
-      roles: ['manager'],
+      op: 'verifyCertification',
     },
   ],
   homeSections: [
     { order: 46, Component: CertificationAlertsSection, roles: ['foreman'] },
-    { order: 46, Component: PendingCardsSection, roles: ['manager'] },
+    { order: 46, Component: PendingCardsSection, op: 'verifyCertification' },
   ],
   backgroundComponents: [OwnCardPrefetcher],
 };

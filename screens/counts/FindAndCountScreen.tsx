@@ -21,8 +21,7 @@ import { Column } from '@/components/layout/Stack';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { spacing } from '@/components/theme/tokens';
 import type { CountMethod } from '@/domain/counts/types';
-import { FIELD_ROLES, hasRole } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useAppSelector } from '@/hooks/useInterfaceStore';
 import { useBleStatus } from '@/hooks/useTagSweep';
 import { BluetoothNotice } from '@/screens/tags/BluetoothNotice';
@@ -40,7 +39,7 @@ function JobRows() {
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const placeOptions = usePlaceOptions();
-  const canCount = hasRole(useCurrentUser(), ...FIELD_ROLES);
+  const canCount = useCanSubmit('submitCount');
   const hasBluetooth = !useBleStatus().blocker;
   const hasNfc = useNfcAvailability().data !== 'unsupported';
   const [openSheet, setOpenSheet] = useState<CountMethod | 'nfc' | null>(null);

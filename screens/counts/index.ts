@@ -1,6 +1,5 @@
 import Radar from 'lucide-react-native/icons/radar';
 
-import { FIELD_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { CheckVanSection } from './CheckVanSection';
@@ -12,5 +11,5 @@ import type { CountRoutes } from './routes';
 export const countArea: AreaModule<CountRoutes> = {
   screens: { FindAndCount: FindAndCountScreen, Count: CountScreen, CountDetail: CountDetailScreen },
   menuItems: [{ group: 'tools', icon: Radar, labelKey: 'counts.hubTitle', target: ['FindAndCount'] }],
-  homeSections: [{ order: 22, Component: CheckVanSection, roles: FIELD_ROLES }],
+  homeSections: [{ order: 22, Component: CheckVanSection, op: 'submitCount' }],
 };

@@ -3,11 +3,10 @@ import { sortBy } from 'es-toolkit';
 import { SyncBanner } from '@/components/feedback/SyncBanner';
 import { ScrollContent } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
-import { hasRole } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
 import { AREAS } from '@/screens/areas';
 
 import { HomeHeader } from './HomeHeader';
+import { useDisplayFilter } from './useDisplayFilter';
 
 const SECTIONS = sortBy(
   AREAS.flatMap((area) => area.homeSections ?? []),
@@ -15,14 +14,14 @@ const SECTIONS = sortBy(
 );
 
 export function HomeScreen() {
-  const user = useCurrentUser();
+  const isDisplayed = useDisplayFilter();
   return (
     <Column gap="none" isFlexible>
       <HomeHeader />
       <ScrollContent>
         <SyncBanner isRounded />
         {SECTIONS.map(
-          ({ Component, roles }, index) => (!roles || hasRole(user, ...roles)) && <Component key={index} />,
+          ({ Component, ...conditions }, index) => isDisplayed(conditions) && <Component key={index} />,
         )}
       </ScrollContent>
     </Column>

@@ -9,8 +9,6 @@ import { Grid } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, spacing, tones } from '@/components/theme/tokens';
-import { canHoldTools } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
 
 const APPEARANCES = {
   dark: {
@@ -59,8 +57,6 @@ function JobCard({ appearance, icon: CardIcon, title, subtitle, onPress }: JobCa
 export function JobCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
-  if (!canHoldTools(user)) return null;
   return (
     <Grid>
       <JobCard

@@ -4,19 +4,17 @@ import { RowGroup } from '@/components/cards/Card';
 import { MenuRow } from '@/components/cards/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { hasRole } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
 import { MENU_GROUPS } from '@/screens/AreaModule';
 import { AREAS } from '@/screens/areas';
 import { useOpenRoute } from '@/screens/useOpenRoute';
 
+import { useDisplayFilter } from './useDisplayFilter';
+
 export function MenuScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const user = useCurrentUser();
-  const items = AREAS.flatMap((area) => area.menuItems ?? []).filter(
-    ({ roles }) => !roles || hasRole(user, ...roles),
-  );
+  const isDisplayed = useDisplayFilter();
+  const items = AREAS.flatMap((area) => area.menuItems ?? []).filter(isDisplayed);
   const groups = MENU_GROUPS.filter((group) => items.some((item) => item.group === group));
   return (
     <Screen title={t('menu.title')} isTab>

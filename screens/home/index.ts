@@ -15,7 +15,7 @@ export const homeArea: AreaModule<{ Badge: undefined }> = {
     { group: 'people', icon: IdCard, labelKey: 'home.myBadge', target: ['Badge'], roles: FIELD_ROLES },
   ],
   homeSections: [
-    { order: 20, Component: JobCards },
+    { order: 20, Component: JobCards, op: 'transferTools' },
     { order: 50, Component: MyToolsSection, roles: FIELD_ROLES },
     { order: 45, Component: StatusCountsSection, roles: ['manager', 'warehouse'] },
   ],

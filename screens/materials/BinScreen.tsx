@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import Boxes from 'lucide-react-native/icons/boxes';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -22,10 +23,10 @@ import { getItemTotal, needsCount } from '@/domain/materials/stockLevels';
 import { toStockSource } from '@/domain/materials/stockMoves';
 import type { Bin, Item } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
-import { FIELD_ROLES, hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useProjectChoice } from '@/screens/projects/useProjectChoice';
 import type { ScreenProps } from '@/screens/routes';
@@ -46,11 +47,21 @@ function createTakeSchema(hasProjects: boolean) {
 function WarehouseActions({ bin: { id: binId, itemId } }: { bin: Bin }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const actions = [
-    { label: t('materials.receive'), onPress: () => navigate('ReceiveStock', { itemId, binId }) },
-    { label: t('materials.move'), onPress: () => navigate('MoveStock', { binId }) },
-    { label: t('stockCount.countBin'), onPress: () => navigate('CountStock', { binId }) },
-  ];
+  const actions = compact([
+    useCanSubmit('receiveStock') && {
+      label: t('materials.receive'),
+      onPress: () => navigate('ReceiveStock', { itemId, binId }),
+    },
+    useCanSubmit('moveStock') && {
+      label: t('materials.move'),
+      onPress: () => navigate('MoveStock', { binId }),
+    },
+    useCanSubmit('countStock') && {
+      label: t('stockCount.countBin'),
+      onPress: () => navigate('CountStock', { binId }),
+    },
+  ]);
+  if (actions.length === 0) return null;
   return (
     <Grid minColumnWidth={90}>
       {actions.map((action) => (
@@ -63,7 +74,6 @@ function WarehouseActions({ bin: { id: binId, itemId } }: { bin: Bin }) {
 function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, bin.placeId));
   const total = useRecordSelector((view) => getItemTotal(view, item.id));
   const isInDoubt = useRecordSelector((view) => needsCount(view, bin));
@@ -79,7 +89,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   const { discardSheet } = useDiscardGuard(!!formState.dirtyFields.qty);
   const [takeStock, isSubmitting] = useOperation('takeStock');
   const showFailure = useStockFailure(setError);
-  const canTake = hasRole(user, ...FIELD_ROLES);
+  const canTake = useCanSubmit('takeStock');
 
   const submitTake = handleSubmit(async ({ qty, projectId }) => {
     const successText = t('materials.taken', { amount: formatAmount(qty, item) });
@@ -130,7 +140,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
           onPress={() => navigation.navigate('Item', { itemId: item.id })}
         />
       </RowGroup>
-      {hasRole(user, 'warehouse') && <WarehouseActions bin={bin} />}
+      <WarehouseActions bin={bin} />
       <RecentMoves binId={bin.id} item={item} />
       {discardSheet}
     </Screen>

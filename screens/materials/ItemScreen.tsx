@@ -15,8 +15,8 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { sumQuantities } from '@/domain/materials/quantity';
 import { listItemBins } from '@/domain/materials/stockLevels';
-import { hasRole } from '@/domain/roles';
-import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BalanceCard } from './BalanceCard';
@@ -25,7 +25,7 @@ import { formatAmount } from './formatAmount';
 export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
   const { t } = useTranslation();
   const { itemId } = route.params;
-  const user = useCurrentUser();
+  const canReceive = useCanSubmit('receiveStock');
   const item = useRecord('items', itemId);
   const bins = useRecordSelector((view) => listItemBins(view, itemId));
   if (!item) return <MissingRecordScreen title={t('materials.item')} />;
@@ -35,7 +35,7 @@ export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
       title={item.name}
       isScrollable={false}
       footer={
-        hasRole(user, 'warehouse') && (
+        canReceive && (
           <Button
             icon={PackagePlus}
             label={t('materials.receiveTitle')}

@@ -9,7 +9,6 @@ import { Button } from '@/components/forms/Button';
 import { FormQuantityField } from '@/components/forms/QuantityField';
 import { FormSelectField, SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { Screen } from '@/components/layout/Screen';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { findMainBin, listItemBins } from '@/domain/materials/stockLevels';
@@ -40,7 +39,6 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
   const { t } = useTranslation();
   const view = useRecordView();
   const itemOptions = useItemOptions();
-  const placeOptions = usePlaceOptions();
   const initialBin = useRecord('bins', params?.binId);
   const { control, handleSubmit, reset, setValue, setError, formState } = useValidatedForm(moveFormSchema, {
     ...EMPTY_VALUES,
@@ -51,7 +49,11 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
   const item = useRecord('items', itemId);
   const bins = useRecordSelector((currentView) => listItemBins(currentView, itemId));
   const fromBin = bins.find((bin) => bin.id === fromBinId);
-  const { destination, destinationHint, renewBinCode } = useStockDestination(item, toPlaceId, scannedToBinId);
+  const { canAddBin, destination, destinationHint, placeOptions, renewBinCode } = useStockDestination(
+    item,
+    toPlaceId,
+    scannedToBinId,
+  );
   const { discardSheet, allowLeaving } = useDiscardGuard(!!formState.dirtyFields.qty);
   const [moveStock, isSubmitting] = useOperation('moveStock');
   const showFailure = useStockFailure(setError);
@@ -59,6 +61,7 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
   function selectSource(sourceItemId: string, binId = ''): void {
     setValue('itemId', sourceItemId, { shouldValidate: formState.isSubmitted });
     setValue('fromBinId', binId, { shouldValidate: formState.isSubmitted });
+    if (!canAddBin) setValue('toPlaceId', '');
   }
 
   function getRefusal(bin: Bin): string | null {

@@ -12,7 +12,6 @@ import { Button } from '@/components/forms/Button';
 import { FormQuantityField } from '@/components/forms/QuantityField';
 import { FormSelectField, SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
-import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { Screen } from '@/components/layout/Screen';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { findOpenReorder, findMainBin, getOutstandingQty } from '@/domain/materials/stockLevels';
@@ -47,7 +46,6 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
   const { t } = useTranslation();
   const view = useRecordView();
   const itemOptions = useItemOptions();
-  const placeOptions = usePlaceOptions();
   const form = useValidatedForm(receiveFormSchema, getInitialValues(view, params));
   const { control, handleSubmit, reset, setValue, formState } = form;
   const [itemId, placeId] = useWatch({ control, name: ['itemId', 'placeId'] });
@@ -55,7 +53,11 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
   const [isScanning, setIsScanning] = useState(!params);
   const [isPartOfOrder, setIsPartOfOrder] = useState(true);
   const item = useRecord('items', itemId);
-  const { destination, destinationHint, renewBinCode } = useStockDestination(item, placeId, scannedBinId);
+  const { canAddBin, destination, destinationHint, placeOptions, renewBinCode } = useStockDestination(
+    item,
+    placeId,
+    scannedBinId,
+  );
   const reorder = useRecordSelector((currentView) => findOpenReorder(currentView, itemId));
   const order = reorder?.state === 'ordered' ? reorder : undefined;
   const { discardSheet, allowLeaving } = useDiscardGuard(!!formState.dirtyFields.qty);
@@ -63,7 +65,7 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
 
   function selectItem(id: string): void {
     setValue('itemId', id, { shouldValidate: true });
-    if (!placeId)
+    if (!placeId || !canAddBin)
       setValue('placeId', findMainBin(view, id)?.placeId ?? '', { shouldValidate: formState.isSubmitted });
     setIsScanning(false);
   }

@@ -15,9 +15,9 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { toReorderReference } from '@/domain/materials/reorders';
 import type { Quantity, Reorder } from '@/domain/materials/types';
-import { hasRole } from '@/domain/roles';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecords';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -30,7 +30,7 @@ const OPEN_STATES: OpenReorderState[] = ['draft', 'ordered'];
 
 export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const { t } = useTranslation();
-  const canEdit = hasRole(useCurrentUser(), 'warehouse');
+  const canEdit = useCanSubmit('markReorderOrdered');
   const shownState = route.params?.reorderState ?? 'draft';
   const reordersByState = { draft: useReorders('draft'), ordered: useReorders('ordered') };
   const [sheet, setSheet] = useState<{ kind: 'edit' | 'discard'; reorder: Reorder } | null>(null);

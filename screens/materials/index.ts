@@ -16,8 +16,6 @@ import { ReorderSections } from './ReorderSections';
 import { ReordersScreen } from './ReordersScreen';
 import type { MaterialRoutes } from './routes';
 
-const WAREHOUSE_ITEM = { group: 'materials', roles: ['warehouse'] } as const;
-
 export const materialArea: AreaModule<MaterialRoutes> = {
   screens: {
     Bin: BinScreen,
@@ -30,9 +28,27 @@ export const materialArea: AreaModule<MaterialRoutes> = {
   },
   menuItems: [
     { group: 'materials', icon: Boxes, labelKey: 'materials.title', target: ['Items'] },
-    { ...WAREHOUSE_ITEM, icon: PackagePlus, labelKey: 'materials.receiveTitle', target: ['ReceiveStock'] },
-    { ...WAREHOUSE_ITEM, icon: ArrowRightLeft, labelKey: 'materials.moveTitle', target: ['MoveStock'] },
-    { ...WAREHOUSE_ITEM, icon: ListChecks, labelKey: 'stockCount.title', target: ['CountStock'] },
+    {
+      group: 'materials',
+      icon: PackagePlus,
+      labelKey: 'materials.receiveTitle',
+      target: ['ReceiveStock'],
+      op: 'receiveStock',
+    },
+    {
+      group: 'materials',
+      icon: ArrowRightLeft,
+      labelKey: 'materials.moveTitle',
+      target: ['MoveStock'],
+      op: 'moveStock',
+    },
+    {
+      group: 'materials',
+      icon: ListChecks,
+      labelKey: 'stockCount.title',
+      target: ['CountStock'],
+      op: 'countStock',
+    },
     {
       group: 'materials',
       icon: ShoppingCart,

@@ -5,7 +5,8 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { getOtherParticipantId } from '@/domain/messages/conversations';
 import type { User } from '@/domain/people/types';
-import { useCompany, useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { getRouteConversationId } from './conversationRoute';
@@ -15,8 +16,8 @@ import { useMarkConversationRead } from './useMarkConversationRead';
 
 function ConversationFooter({ otherUser }: { otherUser: User }) {
   const { t } = useTranslation();
-  const { isDemo } = useCompany();
-  if (isDemo) return <Notice tone="neutral" message={t('messages.demoNotice')} />;
+  const canSendMessage = useCanSubmit('sendMessage');
+  if (!canSendMessage) return <Notice tone="neutral" message={t('messages.demoNotice')} />;
   if (otherUser.status !== 'active')
     return <Notice tone="neutral" message={t('errors.recipient_unavailable')} />;
   return <MessageComposer toUserId={otherUser.id} />;

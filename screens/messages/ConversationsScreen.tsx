@@ -18,13 +18,8 @@ import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { countUnreadMessages, getOtherParticipantId } from '@/domain/messages/conversations';
 import type { Conversation } from '@/domain/messages/types';
 import { sortByText } from '@/domain/text';
-import {
-  useCompany,
-  useCurrentUser,
-  useRecord,
-  useRecordList,
-  useRecordQuery,
-} from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useCurrentUser, useRecord, useRecordList, useRecordQuery } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -57,7 +52,7 @@ function ConversationCard({ conversation, onPress }: { conversation: Conversatio
 export function ConversationsScreen({ navigation }: ScreenProps<'Conversations'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { isDemo } = useCompany();
+  const canSendMessage = useCanSubmit('sendMessage');
   const conversations = orderBy(useRecordList('conversations'), ['lastMessageAt'], ['desc']);
   const colleagues = useRecordQuery('users', 'status', 'active').filter(({ id }) => id !== user.id);
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
@@ -66,14 +61,14 @@ export function ConversationsScreen({ navigation }: ScreenProps<'Conversations'>
       title={t('messages.title')}
       isScrollable={false}
       footer={
-        isDemo ? (
-          <Notice tone="neutral" message={t('messages.demoNotice')} />
-        ) : (
+        canSendMessage ? (
           <Button
             icon={SquarePen}
             label={t('messages.newMessage')}
             onPress={() => setIsChoosingRecipient(true)}
           />
+        ) : (
+          <Notice tone="neutral" message={t('messages.demoNotice')} />
         )
       }
     >

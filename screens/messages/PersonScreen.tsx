@@ -15,6 +15,7 @@ import { Column } from '@/components/layout/Stack';
 import { listToolsToRecover } from '@/domain/people/recovery';
 import type { User } from '@/domain/people/types';
 import { sortByText } from '@/domain/text';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -43,6 +44,7 @@ function PersonTools({ person }: { person: User }) {
 export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const canSendMessage = useCanSubmit('sendMessage');
   const person = useRecord('users', route.params.userId);
   if (!person || person.status === 'pending') {
     return (
@@ -55,7 +57,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
       </Screen>
     );
   }
-  const canMessage = person.status === 'active' && person.id !== user.id;
+  const canMessage = canSendMessage && person.status === 'active' && person.id !== user.id;
   return (
     <Screen
       title={person.displayName}

@@ -12,8 +12,8 @@ import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { colors } from '@/components/theme/tokens';
 import { sortTasks } from '@/domain/projects/taskRules';
 import type { Task } from '@/domain/projects/types';
-import { hasRole } from '@/domain/roles';
-import { useCompany, useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { PlanCanvas } from './PlanCanvas';
@@ -23,8 +23,7 @@ import { TASK_APPEARANCES } from './taskAppearance';
 export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>) {
   const { t } = useTranslation();
   const { sheetId, taskId: selectedTaskId } = route.params;
-  const { isDemo } = useCompany();
-  const canAddTask = hasRole(useCurrentUser(), 'foreman') && !isDemo;
+  const canAddTask = useCanSubmit('createTask');
   const sheet = useRecord('planSheets', sheetId);
   const project = useRecord('projects', sheet?.projectId);
   const selectedTask = useRecord('tasks', selectedTaskId);

@@ -12,9 +12,9 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { commentSchema } from '@/domain/projects/tasks';
 import type { Comment } from '@/domain/projects/types';
-import { canWorkOnTasks } from '@/domain/roles';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany, useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
+import { useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatDateTime } from '@/lib/formatTime';
 
@@ -63,11 +63,9 @@ function CommentForm({ taskId }: { taskId: string }) {
 
 export function TaskComments({ taskId }: { taskId: string }) {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  const { isDemo } = useCompany();
   const comments = useRecordQuery('comments', 'taskId', taskId);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
-  const canComment = canWorkOnTasks(user) && !isDemo;
+  const canComment = useCanSubmit('addComment');
   return (
     <Section title={t('tasks.comments')} count={comments.length}>
       {comments.length > shownCount && (

@@ -16,8 +16,9 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { pickEditedFields } from '@/domain/editedFields';
 import { taskDetailsSchema, type TaskDetails } from '@/domain/projects/tasks';
 import { TASK_PRIORITIES } from '@/domain/projects/types';
+import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany, useRecord } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
@@ -28,7 +29,7 @@ import { useCertificationWarning } from './useAssignees';
 export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'TaskForm'>) {
   const { t } = useTranslation();
   const today = useToday();
-  const { isDemo } = useCompany();
+  const acceptsUserContent = useAcceptsUserContent();
   const task = useRecord('tasks', 'taskId' in params ? params.taskId : null);
   const sheet = useRecord('planSheets', 'sheetId' in params ? params.sheetId : task?.sheetId);
   const [initialDetails] = useState<TaskDetails>(
@@ -69,7 +70,7 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
       subtitle={sheet?.title}
       footer={<Button label={t('common.save')} isLoading={isCreating || isUpdating} onPress={submitForm} />}
     >
-      <FormTextField control={control} name="title" label={t('tasks.title')} readOnly={isDemo} />
+      <FormTextField control={control} name="title" label={t('tasks.title')} readOnly={!acceptsUserContent} />
       <FormDateField control={control} name="dueDate" label={t('tasks.dueDate')} />
       <FieldFrame label={t('tasks.priority')}>
         <ChoiceGroup

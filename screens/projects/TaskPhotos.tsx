@@ -8,20 +8,21 @@ import { listPhotoSources } from '@/domain/photos/photos';
 import { canChangeTask } from '@/domain/projects/taskRules';
 import { MAX_TASK_PHOTO_COUNT } from '@/domain/projects/tasks';
 import type { Task } from '@/domain/projects/types';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+import { useCurrentUser } from '@/hooks/data/useRecords';
 import type { PickedPhoto } from '@/services/media/pickPhoto';
 
 export function TaskPhotos({ task }: { task: Task }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { isDemo } = useCompany();
+  const canSubmitPhotos = useCanSubmit('addTaskPhotos');
   const [addTaskPhotos] = useOperation('addTaskPhotos');
   const addPhotos = (photos: PickedPhoto[]) =>
     addTaskPhotos({ taskId: task.id, photoIds: photos.map((photo) => photo.photoId) }, { photos });
   const { trackCapture } = useFormRecovery(addPhotos);
   const photoCount = listPhotoSources(task).length;
-  const canAddPhoto = canChangeTask(user, task) && !isDemo && photoCount < MAX_TASK_PHOTO_COUNT;
+  const canAddPhoto = canSubmitPhotos && canChangeTask(user, task) && photoCount < MAX_TASK_PHOTO_COUNT;
   if (photoCount === 0 && !canAddPhoto) return null;
   return (
     <Section title={t('photos.photos')} count={photoCount}>

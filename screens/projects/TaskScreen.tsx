@@ -15,7 +15,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { canStartTask } from '@/domain/projects/taskRules';
-import { hasRole } from '@/domain/roles';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { formatReason } from '@/lib/formatMessages';
 import { formatCalendarDate } from '@/lib/formatTime';
@@ -32,13 +32,14 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
   const { t } = useTranslation();
   const { taskId } = route.params;
   const user = useCurrentUser();
+  const canEdit = useCanSubmit('updateTask');
   const task = useRecord('tasks', taskId);
   const sheet = useRecord('planSheets', task?.sheetId);
   const project = useRecord('projects', sheet?.projectId);
   const assignee = useRecord('users', task?.assigneeId);
   const warning = useCertificationWarning(task?.assigneeId ?? null, task?.requiredCertTypes ?? []);
   if (!task) return <MissingRecordScreen title={t('tasks.task')} />;
-  const openForm = hasRole(user, 'foreman') ? () => navigation.navigate('TaskForm', { taskId }) : undefined;
+  const openForm = canEdit ? () => navigation.navigate('TaskForm', { taskId }) : undefined;
   return (
     <Screen
       title={t('tasks.task')}

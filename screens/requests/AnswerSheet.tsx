@@ -8,8 +8,8 @@ import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { requestAnswerSchema } from '@/domain/requests/operations';
 import { ANSWER_STATES } from '@/domain/requests/types';
+import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 interface AnswerSheetProps {
@@ -21,7 +21,7 @@ interface AnswerSheetProps {
 
 export function AnswerSheet({ requestId, isOpen, onClose }: AnswerSheetProps) {
   const { t } = useTranslation();
-  const { isDemo } = useCompany();
+  const acceptsUserContent = useAcceptsUserContent();
   const { control, handleSubmit } = useValidatedForm(requestAnswerSchema, { state: 'approved', answer: '' });
   const {
     field: { value: state, onChange: setState },
@@ -29,7 +29,7 @@ export function AnswerSheet({ requestId, isOpen, onClose }: AnswerSheetProps) {
   const [answerRequest, isSubmitting] = useOperation('answerRequest');
   if (!isOpen) return null;
   // The other decisions need free text, which the demo refuses.
-  const offeredStates = ANSWER_STATES.filter((id) => !isDemo || id === 'approved');
+  const offeredStates = ANSWER_STATES.filter((id) => acceptsUserContent || id === 'approved');
   const submitAnswer = handleSubmit(async (answer) => {
     if (await answerRequest({ requestId, ...answer })) onClose();
   });
@@ -42,7 +42,7 @@ export function AnswerSheet({ requestId, isOpen, onClose }: AnswerSheetProps) {
         value={state}
         onChange={setState}
       />
-      {!isDemo && (
+      {acceptsUserContent && (
         <FormTextField
           control={control}
           name="answer"

@@ -19,8 +19,9 @@ import { Column, Grid } from '@/components/layout/Stack';
 import { calendarDateSchema, toCalendarDate } from '@/domain/calendarDate';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { createRequestSchema, MAX_REQUEST_LINE_COUNT } from '@/domain/requests/operations';
+import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany, useRecordView } from '@/hooks/data/useRecords';
+import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useProjectChoice } from '@/screens/projects/useProjectChoice';
 import type { ScreenProps } from '@/screens/routes';
@@ -37,7 +38,7 @@ const requestFormSchema = createRequestSchema(positiveQuantityTextSchema).extend
 export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
   const { t } = useTranslation();
   const view = useRecordView();
-  const { isDemo } = useCompany();
+  const acceptsUserContent = useAcceptsUserContent();
   const { projectOptions, defaultProjectId = '', rememberProject } = useProjectChoice();
   const { control, handleSubmit, formState } = useValidatedForm(requestFormSchema, {
     projectId: defaultProjectId,
@@ -127,7 +128,7 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
           )}
         </Column>
       </FieldFrame>
-      {!isDemo && (
+      {acceptsUserContent && (
         <FormTextField control={control} name="note" label={t('common.note')} isOptional multiline />
       )}
       {openPicker === 'item' && (

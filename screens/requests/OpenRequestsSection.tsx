@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
 import { PreviewSection } from '@/components/layout/PreviewSection';
-import { hasRole } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 
 import { RequestListCard } from './RequestListCard';
 import { useRequests } from './useRequests';
@@ -13,7 +12,7 @@ import { useRequests } from './useRequests';
 export function OpenRequestsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
+  const canRequest = useCanSubmit('submitRequest');
   const openRequests = useRequests().filter((request) => request.closedAt === null);
   return (
     <PreviewSection
@@ -23,7 +22,7 @@ export function OpenRequestsSection() {
       renderRow={(request) => <RequestListCard request={request} />}
       onSeeAll={() => navigation.navigate('Requests')}
     >
-      {hasRole(user, 'foreman') && (
+      {canRequest && (
         <Button
           variant="secondary"
           icon={Plus}

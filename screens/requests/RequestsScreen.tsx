@@ -6,8 +6,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { hasRole } from '@/domain/roles';
-import { useCurrentUser } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import type { ScreenProps } from '@/screens/routes';
 
 import { RequestListCard } from './RequestListCard';
@@ -15,14 +14,14 @@ import { useRequests } from './useRequests';
 
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const canRequest = useCanSubmit('submitRequest');
   const requests = useRequests();
   return (
     <Screen
       title={t('requests.title')}
       isScrollable={false}
       footer={
-        hasRole(user, 'foreman') && (
+        canRequest && (
           <Button
             icon={Plus}
             label={t('requests.newRequest')}

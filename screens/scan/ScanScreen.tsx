@@ -13,7 +13,7 @@ import { spacing } from '@/components/theme/tokens';
 import type { CodeMatch } from '@/domain/codes';
 import { getDestinationError } from '@/domain/custody/custodyChecks';
 import { createFailure } from '@/domain/operations/errors';
-import { canHoldTools } from '@/domain/roles';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';
@@ -25,6 +25,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const insets = useSafeAreaInsets();
   const view = useRecordView();
   const user = useCurrentUser();
+  const canTransfer = useCanSubmit('transferTools');
   const openLink = useOpenLink();
   const [badgeUserId, setBadgeUserId] = useState<string | null>(null);
   const badgeUser = useRecord('users', badgeUserId);
@@ -57,7 +58,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
           {badgeError ? (
             <Notice tone="neutral" message={formatFailure(t, createFailure(badgeError))} />
           ) : (
-            canHoldTools(user) && (
+            canTransfer && (
               <Button
                 label={t('scan.startTransfer')}
                 onPress={() => navigation.replace('Transfer', { toUserId: badgeUser.id })}

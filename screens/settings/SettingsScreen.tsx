@@ -10,6 +10,7 @@ import { MenuRow, SwitchRow } from '@/components/cards/MenuRow';
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const company = useCompany();
+  const canUpdateProfile = useCanSubmit('updateProfile');
   const [updateProfile] = useOperation('updateProfile');
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -39,7 +41,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Section>
       <Section title={t('menu.groups.account')}>
         <RowGroup>
-          {!company.isDemo && (
+          {canUpdateProfile && (
             <SwitchRow
               icon={Mail}
               label={t('settings.emailNotifications')}

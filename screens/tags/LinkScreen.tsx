@@ -11,8 +11,8 @@ import { AppText } from '@/components/layout/AppText';
 import { Screen } from '@/components/layout/Screen';
 import { UnregisteredCodeActions } from '@/components/scanner/UnregisteredCodeActions';
 import { parseRecordLink } from '@/domain/links/appLinks';
-import { canHoldTools } from '@/domain/roles';
-import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { findLinkMatch, getLinkTarget } from './linkTargets';
@@ -20,7 +20,7 @@ import { findLinkMatch, getLinkTarget } from './linkTargets';
 export function LinkScreen({ navigation, route }: ScreenProps<'Link'>) {
   const { t } = useTranslation();
   const { url } = route.params;
-  const user = useCurrentUser();
+  const canTransfer = useCanSubmit('transferTools');
   const target = useRecordSelector((view) => getLinkTarget(view, url));
   const match = useRecordSelector((view) => findLinkMatch(view, url));
   const badgeUser = useRecord('users', match?.type === 'user' ? match.id : null);
@@ -39,7 +39,7 @@ export function LinkScreen({ navigation, route }: ScreenProps<'Link'>) {
     return (
       <Screen
         title={title}
-        footer={canHoldTools(user) && <Button label={t('scan.startTransfer')} onPress={startTransfer} />}
+        footer={canTransfer && <Button label={t('scan.startTransfer')} onPress={startTransfer} />}
       >
         <EmptyState icon={IdCard} title={badgeUser.displayName} message={t('scan.badgeOutsideTransfer')} />
       </Screen>

@@ -13,10 +13,9 @@ import { Button } from '@/components/forms/Button';
 import { Section } from '@/components/layout/Section';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatTagInstance } from '@/domain/ble/toolTags';
-import { hasRole } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 import { useBleStatus } from '@/hooks/useTagSweep';
 
 import { BluetoothNotice } from './BluetoothNotice';
@@ -94,12 +93,11 @@ function TagManagementRows({ tool }: { tool: Tool }) {
 export function ToolTagSection({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useCurrentUser();
-  const { isDemo } = useCompany();
+  const canPairTag = useCanSubmit('pairBleTag');
   const { blocker } = useBleStatus();
   const hasTag = !!(tool.bleTagId ?? tool.nfcUid);
   // A retired tool's tags can still be removed, to go on other tools.
-  const canManageTags = hasRole(user, 'warehouse') && !isDemo && (hasTag || tool.status !== 'retired');
+  const canManageTags = canPairTag && (hasTag || tool.status !== 'retired');
   if (!tool.bleTagId && !canManageTags) return null;
   return (
     <Section title={t('tags.title')}>

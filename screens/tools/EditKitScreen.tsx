@@ -27,7 +27,6 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 import { createLabelCode } from '@/services/labelCodes';
 
-import { DemoNotice } from './form/DemoNotice';
 import { useKitTools } from './form/useKitTools';
 
 export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
@@ -107,7 +106,6 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
         )}
         ListHeaderComponent={
           <Column gap="md">
-            <DemoNotice />
             <FormTextField control={control} name="name" label={t('kits.name')} />
             <RecordScanner
               hint={t('kits.scanHint')}

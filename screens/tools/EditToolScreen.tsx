@@ -18,7 +18,6 @@ import { useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 import type { PickedPhoto } from '@/services/media/pickPhoto';
 
-import { DemoNotice } from './form/DemoNotice';
 import { ToolFields } from './form/ToolFields';
 import { useToolForm } from './form/useToolForm';
 
@@ -59,7 +58,6 @@ function EditToolForm({ tool }: { tool: Tool }) {
       subtitle={tool.assetNo}
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <DemoNotice />
       <ToolFields form={form} categories={categories} />
       <PhotoField
         label={t('photos.photo')}

@@ -9,14 +9,13 @@ import { Button } from '@/components/forms/Button';
 import { hasRole } from '@/domain/roles';
 import { countToolsByStatus } from '@/domain/tools/homeSummary';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
-
-import { useCanEditCatalog } from './useCanEditCatalog';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 
 /** Tells each role how a company without tools gets its first ones. */
 export function EmptyCatalog() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useCanEditCatalog();
+  const canEdit = useCanEditCatalog('registerTool');
   const readerHintKey = hasRole(useCurrentUser(), 'manager')
     ? 'tools.noToolsManagerHint'
     : 'tools.noToolsHint';

@@ -17,10 +17,10 @@ import { listKitLocationNames } from '@/domain/kits/operations';
 import { sortByText } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord, useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import type { ScreenProps } from '@/screens/routes';
 
 import { LabelButton } from './sheets/LabelButton';
-import { useCanEditCatalog } from './useCanEditCatalog';
 
 /** Says at a glance whether the kit is usable and in one place. */
 function KitCondition({ kitId, tools }: { kitId: string; tools: readonly Tool[] }) {
@@ -38,7 +38,7 @@ export function KitScreen({ navigation, route }: ScreenProps<'Kit'>) {
   const { t } = useTranslation();
   const { kitId } = route.params;
   const user = useCurrentUser();
-  const canEdit = useCanEditCatalog();
+  const canEdit = useCanEditCatalog('updateKit');
   const kit = useRecord('kits', kitId);
   const kitTools = useRecordQuery('tools', 'kitId', kitId);
   const tools = useMemo(() => sortByText(kitTools, (tool) => `${tool.name} ${tool.assetNo}`), [kitTools]);

@@ -19,7 +19,6 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
-import { DemoNotice } from './form/DemoNotice';
 import { useReportForm } from './form/useReportForm';
 
 function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> & { tool: Tool }) {
@@ -54,7 +53,6 @@ function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> &
         />
       }
     >
-      <DemoNotice />
       <ToolListCard tool={tool} onPress={undefined} />
       {tool.status === 'in_transit' && <Notice tone="warning" message={t('toolReport.cancelsTransfer')} />}
       {status === 'damaged' && (

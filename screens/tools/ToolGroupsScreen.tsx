@@ -7,11 +7,11 @@ import { Button } from '@/components/forms/Button';
 import { Screen } from '@/components/layout/Screen';
 import { SearchableList } from '@/components/layout/SearchableList';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import type { ScreenProps } from '@/screens/routes';
 
 import { ToolGroupCard } from './list/ToolGroupCard';
 import { TOOL_GROUPINGS, type ToolGroup } from './list/toolGroups';
-import { useCanEditCatalog } from './useCanEditCatalog';
 
 function getSearchText({ name, detail }: ToolGroup): string {
   return `${name} ${detail}`;
@@ -21,7 +21,7 @@ export function ToolGroupsScreen({ navigation, route }: ScreenProps<'ToolGroups'
   const { t } = useTranslation();
   const { groupBy } = route.params;
   const { icon, listGroups } = TOOL_GROUPINGS[groupBy];
-  const canCreateKit = useCanEditCatalog() && groupBy === 'kits';
+  const canCreateKit = useCanEditCatalog('createKit') && groupBy === 'kits';
   const groups = useRecordSelector(useCallback((view) => listGroups(view, t), [listGroups, t]));
   return (
     <Screen

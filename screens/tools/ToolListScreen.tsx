@@ -8,6 +8,7 @@ import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -44,6 +45,7 @@ function RelatedGroups({ groups, toolsTitle }: { groups: ToolGroup[]; toolsTitle
 export function ToolListScreen({ navigation, route: { params } }: ScreenProps<'ToolList'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const canSendMessage = useCanSubmit('sendMessage');
   const holder = useRecord('users', params.holderUserId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, params.placeId ?? null));
   const relatedGroups = useRecordSelector((view) => listRelatedGroups(view, t, params));
@@ -56,6 +58,7 @@ export function ToolListScreen({ navigation, route: { params } }: ScreenProps<'T
         t(params.status ? `toolStatuses.${params.status}` : 'tools.title')
       }
       headerActions={
+        canSendMessage &&
         holder?.status === 'active' &&
         holder.id !== user.id && (
           <IconButton

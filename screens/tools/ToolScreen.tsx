@@ -13,7 +13,9 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { getFoundReportError } from '@/domain/condition/reportChecks';
 import type { Tool } from '@/domain/tools/types';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import type { ScreenProps } from '@/screens/routes';
 import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
@@ -28,7 +30,6 @@ import { ToolNotices } from './card/ToolNotices';
 import { ToolSummary } from './card/ToolSummary';
 import { useToolHistory } from './card/useToolHistory';
 import { LabelButton } from './sheets/LabelButton';
-import { useCanEditCatalog } from './useCanEditCatalog';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
   const { t } = useTranslation();
@@ -58,13 +59,14 @@ function ToolCard({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const canEdit = useCanEditCatalog();
+  const canEdit = useCanEditCatalog('updateTool');
+  const canReinstate = useCanSubmit('reinstateTool');
   const history = useToolHistory(tool.id);
   const custodyActions = useCustodyActions(tool);
   const isRetired = tool.status === 'retired';
 
   function renderMainAction() {
-    if (isRetired) return canEdit && <RecoveryButton op="reinstateTool" tool={tool} />;
+    if (isRetired) return canReinstate && <RecoveryButton op="reinstateTool" tool={tool} />;
     if (!getFoundReportError(user, tool)) return <RecoveryButton op="reportFound" tool={tool} />;
     return custodyActions.length > 0 && <ToolCustodyActions tool={tool} />;
   }

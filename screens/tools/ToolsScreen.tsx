@@ -9,12 +9,12 @@ import { Grid } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors, radii, spacing } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 
 import { EmptyCatalog } from './EmptyCatalog';
 import { TOOL_GROUPINGS } from './list/toolGroups';
 import { ToolSearchScreen } from './list/ToolSearchScreen';
 import type { ToolRoutes } from './routes';
-import { useCanEditCatalog } from './useCanEditCatalog';
 
 function GroupingTile({ groupBy }: ToolRoutes['ToolGroups']) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ function GroupingTile({ groupBy }: ToolRoutes['ToolGroups']) {
 export function ToolsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useCanEditCatalog();
+  const canEdit = useCanEditCatalog('registerTool');
   return (
     <ToolSearchScreen
       title={t('tools.title')}

@@ -1,7 +1,7 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 
-import { CATALOG_ROLES } from '@/domain/roles';
+import { APP_CATALOG_ROLES } from '@/hooks/useCanEditCatalog';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { EditKitScreen } from './EditKitScreen';
@@ -34,7 +34,8 @@ export const toolArea: AreaModule<ToolRoutes> = {
       icon: CirclePlus,
       labelKey: 'operations.registerTool',
       target: ['RegisterTool'],
-      roles: ['warehouse'],
+      op: 'registerTool',
+      roles: APP_CATALOG_ROLES,
     },
     {
       group: 'tools',
@@ -43,5 +44,5 @@ export const toolArea: AreaModule<ToolRoutes> = {
       target: ['ToolGroups', { groupBy: 'kits' }],
     },
   ],
-  homeSections: [{ order: 15, Component: EmptyCatalogSection, roles: CATALOG_ROLES }],
+  homeSections: [{ order: 15, Component: EmptyCatalogSection, op: 'registerTool' }],
 };

@@ -12,7 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Grid } from '@/components/layout/Stack';
 import type { RecordReader } from '@/domain/records/types';
-import { canHoldTools } from '@/domain/roles';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 
 import { CustodyButton } from './CustodyButton';
@@ -28,6 +28,7 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const canAccept = useCanSubmit('acceptTransferLines');
   const { acceptLines, startRejection, startCancellation, actionSheets } = useLineActions();
   const rows = useRecordSelector(useCallback((view: RecordReader) => listInboxRows(view, user), [user]));
   const inboxLines = rows.flatMap((row) => (row.type === 'line' ? row.line : []));
@@ -44,9 +45,9 @@ export function InboxScreen() {
           <EmptyState
             icon={Inbox}
             title={t('inbox.emptyTitle')}
-            message={t(canHoldTools(user) ? 'inbox.emptyHint' : 'inbox.managerHint')}
+            message={t(canAccept ? 'inbox.emptyHint' : 'inbox.managerHint')}
           >
-            {canHoldTools(user) && <Button variant="secondary" isCompact {...scanCodeProps} />}
+            {canAccept && <Button variant="secondary" isCompact {...scanCodeProps} />}
           </EmptyState>
         );
       case 'heading':

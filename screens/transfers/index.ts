@@ -1,4 +1,3 @@
-import { FIELD_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 import { ScannerPreloader } from '@/screens/scan/ScannerPreloader';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
@@ -29,13 +28,15 @@ export const transferArea: AreaModule<TransferRoutes> = {
       icon: CUSTODY_ACTION_ICONS.transfer,
       labelKey: 'operations.transferTools',
       target: ['Transfer'],
-      roles: FIELD_ROLES,
+      op: 'transferTools',
     },
     {
       group: 'tools',
       icon: CUSTODY_ACTION_ICONS.return,
       labelKey: 'transfers.returnTitle',
       target: ['Transfer', { isReturn: true }],
+      op: 'transferTools',
+      // The warehouse checks tools in instead.
       roles: ['crew', 'foreman'],
     },
     {
@@ -43,12 +44,12 @@ export const transferArea: AreaModule<TransferRoutes> = {
       icon: CUSTODY_ACTION_ICONS.checkIn,
       labelKey: 'transfers.checkInTitle',
       target: ['CheckIn'],
-      roles: ['warehouse'],
+      op: 'checkInTools',
     },
   ],
   homeSections: [
-    { order: 10, Component: PendingAcceptancesSection, roles: FIELD_ROLES },
-    { order: 22, Component: PendingReturnsSection, roles: ['warehouse'] },
+    { order: 10, Component: PendingAcceptancesSection, op: 'acceptTransferLines' },
+    { order: 22, Component: PendingReturnsSection, op: 'checkInTools' },
   ],
   backgroundComponents: [ScannerPreloader],
 };

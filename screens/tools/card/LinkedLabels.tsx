@@ -7,15 +7,13 @@ import { ListCard } from '@/components/cards/ListCard';
 import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { hasRole } from '@/domain/roles';
-import { LABEL_ROLES } from '@/domain/tools/toolLabels';
 import type { Tool } from '@/domain/tools/types';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser } from '@/hooks/data/useRecords';
 
 export function LinkedLabels({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
-  const canUnlink = hasRole(useCurrentUser(), ...LABEL_ROLES);
+  const canUnlink = useCanSubmit('unlinkToolLabel');
   const [unlinkLabel] = useOperation('unlinkToolLabel');
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
   if (tool.aliasCodes.length === 0) return null;

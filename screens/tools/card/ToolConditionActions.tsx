@@ -8,17 +8,18 @@ import { Grid } from '@/components/layout/Stack';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import { getRepairError, getRetireError } from '@/domain/condition/lifecycle';
 import { getDamageReportError, getMissingReportError } from '@/domain/condition/reportChecks';
+import { acceptsUserContent } from '@/domain/operations/defineOperation';
+import { canSubmitOperation } from '@/domain/registry/operations';
 import type { Tool } from '@/domain/tools/types';
-import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCompany, useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { LifecycleNoteSheet } from '@/screens/tools/sheets/LifecycleSheets';
-import { useCanEditCatalog } from '@/screens/tools/useCanEditCatalog';
 
-/** The reports, the repair and the retirement that this user's role and the tool's status allow. */
+/** The reports, the repair and the retirement that the user can submit for `tool`. */
 export function ToolConditionActions({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const canEdit = useCanEditCatalog();
+  const company = useCompany();
   const canReportMissing = useRecordSelector((view) => !getMissingReportError(view, user, tool));
   const [sheetOp, setSheetOp] = useState<'markRepaired' | 'retireTool' | null>(null);
   const actions = (
@@ -26,7 +27,7 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
       {
         op: 'markRepaired',
         icon: Wrench,
-        isAllowed: canEdit && !getRepairError(tool),
+        isAllowed: !getRepairError(tool),
         onPress: () => setSheetOp('markRepaired'),
       },
       {
@@ -38,17 +39,18 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
       {
         op: 'reportMissing',
         icon: TOOL_STATUS_ICONS.missing,
-        isAllowed: canReportMissing,
+        // This report needs a photo. Only a report from a count has none.
+        isAllowed: canReportMissing && acceptsUserContent(company),
         onPress: () => navigation.navigate('ReportTool', { toolId: tool.id, status: 'missing' }),
       },
       {
         op: 'retireTool',
         icon: TOOL_STATUS_ICONS.retired,
-        isAllowed: canEdit && !getRetireError(tool),
+        isAllowed: !getRetireError(tool),
         onPress: () => setSheetOp('retireTool'),
       },
     ] as const
-  ).filter((action) => action.isAllowed);
+  ).filter((action) => action.isAllowed && canSubmitOperation(user, company, action.op));
   if (actions.length === 0) return null;
   return (
     <>

@@ -18,7 +18,6 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { createLabelCode } from '@/services/labelCodes';
 import type { PickedPhoto } from '@/services/media/pickPhoto';
 
-import { DemoNotice } from './DemoNotice';
 import { ToolFields } from './ToolFields';
 import { useStoragePlace } from './useStoragePlace';
 import { useToolForm } from './useToolForm';
@@ -69,7 +68,6 @@ export function RegisterToolForm({
       title={t('operations.registerTool')}
       footer={<Button label={t('toolForm.register')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <DemoNotice />
       {scanned && (
         <Notice
           tone="brand"
