@@ -25,14 +25,14 @@ export function KeyboardScannerInput({ onCode }: { onCode(text: string): void })
   const [buffer] = useState(() => new KeyboardScanBuffer());
 
   useEffect(() => {
-    function takeUnusedFocus(): void {
+    function focusIfIdle(): void {
       // Without the option, which phones ignore, a browser scrolls the list back to the scanner.
       const input: { focus(options: { preventScroll: boolean }): void } | null = inputRef.current;
       if (!hasFocusedTextInput()) input?.focus({ preventScroll: true });
     }
-    takeUnusedFocus();
+    focusIfIdle();
     // No event reports that another field has lost the focus.
-    const focusTimer = setInterval(takeUnusedFocus, FOCUS_CHECK_INTERVAL_MS);
+    const focusTimer = setInterval(focusIfIdle, FOCUS_CHECK_INTERVAL_MS);
     return () => {
       clearInterval(focusTimer);
       clearTimeout(idleTimerRef.current);

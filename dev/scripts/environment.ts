@@ -15,7 +15,7 @@ export const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** A problem that the developer can fix. It is printed as one line, without a stack trace. */
+/** An error that the developer can fix. It is printed as one line, without a stack trace. */
 export class SetupError extends Error {}
 
 export function getBasePort(defaultPort: number): number {

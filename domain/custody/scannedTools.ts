@@ -5,7 +5,7 @@ import type { Tool } from '@/domain/tools/types';
 
 import { MAX_TRANSFER_LINE_COUNT } from './custodyState';
 
-export interface ToolRefusal {
+export interface SkippedTool {
   tool: Tool;
   errorCode: ErrorCode;
 }
@@ -22,15 +22,15 @@ export function partitionScannedTools(
   tools: readonly Tool[],
   listedToolIds: readonly string[],
   getToolError: (tool: Tool) => ErrorCode | null,
-): { addedTools: Tool[]; refusals: ToolRefusal[] } {
+): { addedTools: Tool[]; skippedTools: SkippedTool[] } {
   const addedTools: Tool[] = [];
-  const refusals: ToolRefusal[] = [];
+  const skippedTools: SkippedTool[] = [];
   for (const tool of tools) {
     if (listedToolIds.includes(tool.id)) continue;
     const isFull = listedToolIds.length + addedTools.length >= MAX_TRANSFER_LINE_COUNT;
     const errorCode = getToolError(tool) ?? (isFull ? 'transfer_full' : null);
-    if (errorCode) refusals.push({ tool, errorCode });
+    if (errorCode) skippedTools.push({ tool, errorCode });
     else addedTools.push(tool);
   }
-  return { addedTools, refusals };
+  return { addedTools, skippedTools };
 }

@@ -154,14 +154,14 @@ test('a scanned kit adds its tools up to the limit and gives a reason for each o
   ].map((fields) => addTool(company, { kitId: 'kit', ...fields }));
   sendTools(company, 'warehouse', 'crew', [inTransit]);
 
-  const { addedTools, refusals } = partitionScannedTools(
+  const { addedTools, skippedTools } = partitionScannedTools(
     listMatchedTools(company, { type: 'kit', id: 'kit' }),
     [listed.id, ...times(198, String)],
     (tool) => getTransferError(company, getUser('foreman'), tool, { toType: 'person', toId: 'crew' }),
   );
 
   expect(addedTools).toEqual([last]);
-  expect(refusals.map(({ tool, errorCode }) => [tool.id, errorCode])).toEqual([
+  expect(skippedTools.map(({ tool, errorCode }) => [tool.id, errorCode])).toEqual([
     [missing.id, 'tool_missing'],
     [damaged.id, 'tool_damaged'],
     [inTransit.id, 'already_in_transit'],

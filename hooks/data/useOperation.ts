@@ -23,7 +23,7 @@ interface SubmitOptions {
 
 /**
  * Returns a function that submits `op` and resolves once the change is stored on this device. It resolves to
- * null after a refusal, which it shows, and for a repeat of the payload that it has just submitted.
+ * null after a failure, which it shows, and for a repeat of the payload that it has just submitted.
  */
 export function useOperation<Name extends OperationName>(op: Name) {
   const { t } = useTranslation();

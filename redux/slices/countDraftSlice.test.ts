@@ -10,7 +10,7 @@ import {
 
 const VAN = { placeId: 'van', method: 'ble' };
 const sightings = { toolIds: ['drill'], unknownTagIds: [] };
-const FIRST_VISIT = [
+const FIRST_SESSION_ACTIONS = [
   openCountDraft({ ...VAN, now: 0 }),
   updateCountDraft({ ...VAN, now: 10_000, listeningSince: 0, sightings }),
 ];
@@ -21,7 +21,7 @@ function reduceActions(...actions) {
 
 test('reopening a count keeps its sightings and its age, and marks the sweep as interrupted', () => {
   const state = reduceActions(
-    ...FIRST_VISIT,
+    ...FIRST_SESSION_ACTIONS,
     openCountDraft({ placeId: 'crib', method: 'scan', now: 11_000 }),
     openCountDraft({ ...VAN, now: 12_000 }),
   );
@@ -35,7 +35,7 @@ test('reopening a count keeps its sightings and its age, and marks the sweep as 
 
 test('a slow answer to the permission prompt is no interruption', () => {
   const state = reduceActions(
-    FIRST_VISIT[0],
+    FIRST_SESSION_ACTIONS[0],
     updateCountDraft({ ...VAN, now: 21_000, listeningSince: 20_000 }),
   );
   expect(state.van.sweep).toMatchObject({ durationMs: 1000, wasInterrupted: false });
@@ -43,7 +43,7 @@ test('a slow answer to the permission prompt is no interruption', () => {
 
 test('a restarted sweep counts only the listening after it', () => {
   const state = reduceActions(
-    ...FIRST_VISIT,
+    ...FIRST_SESSION_ACTIONS,
     openCountDraft({ ...VAN, now: 50_000 }),
     restartSweep({ ...VAN, now: 60_000 }),
     updateCountDraft({ ...VAN, now: 65_000, listeningSince: 50_000 }),
@@ -52,5 +52,7 @@ test('a restarted sweep counts only the listening after it', () => {
 });
 
 test('the last update of a sweep does not bring back a submitted count', () => {
-  expect(reduceActions(...FIRST_VISIT, discardCountDraft('van'), FIRST_VISIT[1])).toEqual({});
+  expect(reduceActions(...FIRST_SESSION_ACTIONS, discardCountDraft('van'), FIRST_SESSION_ACTIONS[1])).toEqual(
+    {},
+  );
 });

@@ -21,7 +21,7 @@ export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentReq
   const { companyName } = request.response;
   const seconds = flow.resendDelaySeconds;
   // The server texts no number that it does not know, and does not say which it knows.
-  const isSendCertain = request.type === 'join' || isEmailAddress(request.address);
+  const isCodeAlwaysSent = request.type === 'join' || isEmailAddress(request.address);
 
   function resendCode(): void {
     reset();
@@ -33,7 +33,7 @@ export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentReq
       <AuthHeading title={t('auth.codeTitle')} />
       {!!companyName && <Notice tone="brand" message={t('auth.joiningCompany', { companyName })} />}
       <AppText>
-        {t(isSendCertain ? 'auth.codeSent' : 'auth.codeSentIfKnown', {
+        {t(isCodeAlwaysSent ? 'auth.codeSent' : 'auth.codeSentIfKnown', {
           address: formatAddress(request.address),
         })}
       </AppText>

@@ -52,12 +52,16 @@ export function InviteForm({ flow, inviteKey, onBack }: InviteFormProps) {
   }
   if (!error) return <LoadingState />;
   const failure = toFailure(error);
-  const isFinal = failure.code === 'invite_used' || failure.code === 'invite_expired';
+  const isPermanentFailure = failure.code === 'invite_used' || failure.code === 'invite_expired';
   return (
     <>
       <Notice tone="warning" message={formatFailure(t, failure)} />
-      {!isFinal && <Button label={t('common.tryAgain')} onPress={refetch} />}
-      <Button variant={isFinal ? 'primary' : 'secondary'} label={t('auth.title')} onPress={onBack} />
+      {!isPermanentFailure && <Button label={t('common.tryAgain')} onPress={refetch} />}
+      <Button
+        variant={isPermanentFailure ? 'primary' : 'secondary'}
+        label={t('auth.title')}
+        onPress={onBack}
+      />
     </>
   );
 }

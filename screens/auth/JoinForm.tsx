@@ -17,7 +17,7 @@ export function JoinForm({ flow, onBack }: { flow: SignInFlow; onBack(): void })
     address: '',
   });
   const sendCode = handleSubmit((values) => flow.requestCode({ type: 'join', ...values }));
-  const isJoinCodeWrong = flow.errorCode === 'join_code_wrong';
+  const isJoinCodeInvalid = flow.errorCode === 'join_code_wrong';
   return (
     <>
       <AuthHeading title={t('auth.joinTitle')} onBack={onBack} />
@@ -26,7 +26,7 @@ export function JoinForm({ flow, onBack }: { flow: SignInFlow; onBack(): void })
         name="joinCode"
         label={t('auth.joinCodeLabel')}
         hint={t('auth.joinCodeHint')}
-        error={isJoinCodeWrong ? flow.errorText : undefined}
+        error={isJoinCodeInvalid ? flow.errorText : undefined}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -45,7 +45,7 @@ export function JoinForm({ flow, onBack }: { flow: SignInFlow; onBack(): void })
       <AddressField
         control={control}
         name="address"
-        error={isJoinCodeWrong ? undefined : flow.errorText}
+        error={isJoinCodeInvalid ? undefined : flow.errorText}
         onSubmit={sendCode}
       />
       <Button label={t('auth.sendCode')} isLoading={flow.isSending} onPress={sendCode} />

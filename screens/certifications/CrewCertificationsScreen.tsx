@@ -16,11 +16,11 @@ function getSearchText({ user }: CardHolder): string {
 export function CrewCertificationsScreen() {
   const { t } = useTranslation();
   const holders = useCardHolders();
-  const holdersByUrgency = useMemo(() => union(listAlertedHolders(holders), holders), [holders]);
+  const sortedHolders = useMemo(() => union(listAlertedHolders(holders), holders), [holders]);
   return (
     <Screen title={t('certifications.crew')} isScrollable={false}>
       <SearchableList
-        rows={holdersByUrgency}
+        rows={sortedHolders}
         getSearchText={getSearchText}
         renderRow={(holder) => <CardHolderCard holder={holder} />}
       />

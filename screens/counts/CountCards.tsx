@@ -63,7 +63,7 @@ export function PastCountCard({ count }: { count: ToolCount }) {
   const place = useRecord('places', count.placeId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, count.placeId));
   const counter = useRecord('users', count.userId);
-  const isOnPhone = useRecord('counts', count.id) !== undefined;
+  const isInReplica = useRecord('counts', count.id) !== undefined;
   const { foundToolIds, missingToolIds, unexpectedToolIds, unknownTagIds } = count.results;
   const groupSizes = {
     found: foundToolIds.length,
@@ -88,7 +88,7 @@ export function PastCountCard({ count }: { count: ToolCount }) {
         </>
       }
       onPress={() =>
-        navigation.navigate('CountDetail', { countId: count.id, olderCount: isOnPhone ? undefined : count })
+        navigation.navigate('CountDetail', { countId: count.id, olderCount: isInReplica ? undefined : count })
       }
     />
   );

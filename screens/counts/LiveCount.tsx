@@ -25,9 +25,9 @@ import { useCountSweep, useCountTally } from '@/hooks/useCountSweep';
 import { useBleStatus } from '@/hooks/useTagSweep';
 import type { CountDraft } from '@/redux/slices/countDraftSlice';
 import { BluetoothNotice } from '@/screens/tags/BluetoothNotice';
-import { HeardMissingNotices } from '@/screens/tags/HeardMissingNotice';
+import { NearbyMissingNotices } from '@/screens/tags/NearbyMissingNotice';
 import { NfcReadSheet } from '@/screens/tags/NfcReadSheet';
-import { useSweepReporter } from '@/screens/tags/useHeardTags';
+import { useSweepReporter } from '@/screens/tags/useDetectedTags';
 import { useNfcAvailability } from '@/screens/tags/useNfcSession';
 
 import { CountProgress } from './CountProgress';
@@ -129,7 +129,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
           detail={formatNextStep(t, tally, usesBluetooth && scanState !== 'failed' ? draft.sweep : null)}
         />
       )}
-      <HeardMissingNotices nearbyTools={tally.unexpectedTools} placeId={place.id} />
+      <NearbyMissingNotices nearbyTools={tally.unexpectedTools} placeId={place.id} />
     </>
   );
   return (

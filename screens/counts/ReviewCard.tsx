@@ -47,11 +47,11 @@ export function ReviewCard({ count, group, tool, action, isSelected, onToggle, o
       };
     }
     if (group === 'unexpected') return { tone: 'warning' };
-    const couldBeHeard = count.method === 'ble' && tool.bleTagId !== null;
-    const label = t(couldBeHeard ? 'counts.review.notHeard' : 'counts.review.notScanned');
+    const isDetectable = count.method === 'ble' && tool.bleTagId !== null;
+    const label = t(isDetectable ? 'counts.review.notHeard' : 'counts.review.notScanned');
     return {
       tone: 'danger',
-      pills: <StatusPill tone="neutral" icon={couldBeHeard ? Bluetooth : ScanLine} label={label} />,
+      pills: <StatusPill tone="neutral" icon={isDetectable ? Bluetooth : ScanLine} label={label} />,
     };
   }
 

@@ -39,17 +39,17 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
   const { blocker, scanState } = useBleStatus();
   const [submitCount, isSubmittingCount] = useOperation('submitCount');
   const [applyCountPage, isSubmittingPage] = useOperation('applyCountPage');
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const method = blocker && draft.sweep.durationMs === 0 ? 'scan' : draft.method;
   const hasSweepFailed = method === 'ble' && scanState === 'failed';
   const sweepWarning =
     method === 'ble' ? getSweepWarning(draft.sweep, tally.missingTools, scanState === 'scanning') : null;
   const unscannedCount = tally.missingTools.filter((tool) => method === 'scan' || !tool.bleTagId).length;
-  const needsQuestion = hasSweepFailed || sweepWarning !== null || unscannedCount > 0;
+  const needsConfirmation = hasSweepFailed || sweepWarning !== null || unscannedCount > 0;
 
   async function submitDraft(): Promise<void> {
-    setIsAsking(false);
+    setIsConfirming(false);
     const lists = toCountLists(tally);
     const submission = await submitCount({ placeId, method, sweepWarning, ...lists });
     const countId = submission?.listWrittenRecords('counts')[0]?.id;
@@ -60,8 +60,8 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
     dispatch(discardCountDraft(placeId));
   }
 
-  function keepCounting(): void {
-    setIsAsking(false);
+  function resumeCount(): void {
+    setIsConfirming(false);
     if (sweepWarning === 'interrupted') dispatch(restartSweep({ placeId, now: Date.now() }));
   }
 
@@ -71,9 +71,9 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
         icon={ClipboardCheck}
         label={t('counts.submit')}
         isLoading={isSubmittingCount || isSubmittingPage}
-        onPress={needsQuestion ? () => setIsAsking(true) : submitDraft}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : submitDraft}
       />
-      {isAsking && hasSweepFailed && (
+      {isConfirming && hasSweepFailed && (
         <ConfirmSheet
           icon={BluetoothOff}
           tone="danger"
@@ -82,14 +82,14 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
           cancelLabel={t('counts.keepTrying')}
           confirmLabel={t('counts.finishByScanning')}
           onConfirm={() => dispatch(updateCountDraft({ placeId, now: Date.now(), method: 'scan' }))}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
-      {isAsking && !hasSweepFailed && (
+      {isConfirming && !hasSweepFailed && (
         <Sheet
           icon={ClipboardCheck}
           title={t('counts.submitQuestion', { count: tally.missingTools.length })}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsConfirming(false)}
         >
           {sweepWarning && (
             <Notice
@@ -104,7 +104,7 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
           )}
           <Grid>
             <Button variant="secondary" label={t('counts.submitAnyway')} onPress={submitDraft} />
-            <Button label={t('counts.keepCounting')} onPress={keepCounting} />
+            <Button label={t('counts.keepCounting')} onPress={resumeCount} />
           </Grid>
         </Sheet>
       )}

@@ -33,9 +33,10 @@ export function useReviewActions(count: ToolCount) {
   const [reportFound] = useOperation('reportFound');
   const [checkInTools] = useOperation('checkInTools');
   const [transferTools] = useOperation('transferTools');
-  const [question, setQuestion] = useState<{ action: 'report_missing' | 'move_here'; tools: Tool[] } | null>(
-    null,
-  );
+  const [pendingAction, setPendingAction] = useState<{
+    action: 'report_missing' | 'move_here';
+    tools: Tool[];
+  } | null>(null);
   const { placeId } = count;
 
   function submitLines(action: ReviewAction, lines: ToolLine[]) {
@@ -63,26 +64,26 @@ export function useReviewActions(count: ToolCount) {
 
   function requestAction(action: ReviewAction, tools: Tool[]): void {
     const takesFromHolder = action === 'move_here' && listOtherHolderNames(view, user, tools).length > 0;
-    if (action === 'report_missing' || takesFromHolder) setQuestion({ action, tools });
+    if (action === 'report_missing' || takesFromHolder) setPendingAction({ action, tools });
     else void applyAction(action, tools);
   }
 
-  const messageParams = question && {
-    count: question.tools.length,
-    toolName: question.tools[0]?.name,
-    names: listOtherHolderNames(view, user, question.tools).join(', '),
+  const messageParams = pendingAction && {
+    count: pendingAction.tools.length,
+    toolName: pendingAction.tools[0]?.name,
+    names: listOtherHolderNames(view, user, pendingAction.tools).join(', '),
     placeName: getPlaceLabel(view, placeId),
   };
-  const confirmationSheet = question && messageParams && (
+  const confirmationSheet = pendingAction && messageParams && (
     <ConfirmSheet
-      icon={REVIEW_ACTION_ICONS[question.action]}
+      icon={REVIEW_ACTION_ICONS[pendingAction.action]}
       tone="warning"
-      title={t(`counts.review.${question.action}.question`, messageParams)}
-      message={t(`counts.review.${question.action}.consequence`, messageParams)}
-      confirmLabel={t(`counts.review.${question.action}.label`)}
-      isDestructive={question.action === 'report_missing'}
-      onConfirm={() => applyAction(question.action, question.tools)}
-      onClose={() => setQuestion(null)}
+      title={t(`counts.review.${pendingAction.action}.question`, messageParams)}
+      message={t(`counts.review.${pendingAction.action}.consequence`, messageParams)}
+      confirmLabel={t(`counts.review.${pendingAction.action}.label`)}
+      isDestructive={pendingAction.action === 'report_missing'}
+      onConfirm={() => applyAction(pendingAction.action, pendingAction.tools)}
+      onClose={() => setPendingAction(null)}
     />
   );
   return { requestAction, confirmationSheet };

@@ -12,21 +12,21 @@ interface BinScannerProps {
   hint: string;
   isPaused?: boolean;
   /** Returns the message that explains why `bin` cannot be used, or null. */
-  getRefusal?(bin: Bin): string | null;
+  getErrorText?(bin: Bin): string | null;
   onBin(bin: Bin): void;
 }
 
 /** A camera panel that accepts only bin labels. */
-export function BinScanner({ getRefusal, onBin, ...scannerProps }: BinScannerProps) {
+export function BinScanner({ getErrorText, onBin, ...scannerProps }: BinScannerProps) {
   const { t } = useTranslation();
   const view = useRecordView();
   const [message, setMessage] = useState<ScanMessage | null>(null);
 
   function handleMatch({ type, id }: CodeMatch): ScanOutcome {
     const bin = type === 'bin' ? view.getRecord('bins', id) : undefined;
-    const refusal = bin && getRefusal?.(bin);
-    if (!bin || refusal) {
-      setMessage({ outcome: 'refused', text: refusal ?? t('materials.notABin') });
+    const errorText = bin && getErrorText?.(bin);
+    if (!bin || errorText) {
+      setMessage({ outcome: 'refused', text: errorText ?? t('materials.notABin') });
       return 'refused';
     }
     setMessage(null);

@@ -76,7 +76,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   const navigation = useNavigation();
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, bin.placeId));
   const total = useRecordSelector((view) => getItemTotal(view, item.id));
-  const isInDoubt = useRecordSelector((view) => needsCount(view, bin));
+  const isCountNeeded = useRecordSelector((view) => needsCount(view, bin));
   const { projectOptions, defaultProjectId, rememberProject } = useProjectChoice();
   const hasProjects = projectOptions.length > 0;
   const { control, handleSubmit, reset, setError, formState } = useValidatedForm(
@@ -118,7 +118,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
       <BalanceCard icon={PackageOpen} label={t('materials.balance')} item={item} balance={bin.balance}>
         <UnsyncedMark collection="bins" id={bin.id} />
       </BalanceCard>
-      {isInDoubt && (
+      {isCountNeeded && (
         <Notice tone="warning" title={t('materials.needsCount')} message={t('materials.needsCountHint')} />
       )}
       {canTake && (

@@ -74,7 +74,7 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
         <BinScanner
           hint={t('materials.scanBinHint')}
           isPaused={!!openBin}
-          getRefusal={() => (isFull ? t('stockCount.full', { maximum: MAX_COUNTED_BIN_COUNT }) : null)}
+          getErrorText={() => (isFull ? t('stockCount.full', { maximum: MAX_COUNTED_BIN_COUNT }) : null)}
           onBin={(bin) => setOpenBinId(bin.id)}
         />
       </View>

@@ -64,7 +64,7 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
     if (!canAddBin) setValue('toPlaceId', '');
   }
 
-  function getRefusal(bin: Bin): string | null {
+  function getErrorText(bin: Bin): string | null {
     if (!fromBin) return null;
     if (bin.id === fromBin.id) return t('errors.same_bin');
     return bin.itemId === itemId ? null : t('errors.bin_holds_other_item');
@@ -115,7 +115,7 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
       ) : (
         <BinScanner
           hint={t(fromBin ? 'materials.scanDestinationHint' : 'materials.scanSourceHint')}
-          getRefusal={getRefusal}
+          getErrorText={getErrorText}
           onBin={selectBin}
         />
       )}

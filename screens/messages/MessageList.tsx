@@ -17,7 +17,7 @@ import { useServices } from '@/hooks/useServices';
 import { MessageBubble } from './MessageBubble';
 
 const MESSAGE_PAGE_SIZE = 50;
-const FOLLOW_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
+const AUTOSCROLL_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
 
 /** The replica's messages, newest last, below the older pages that the user has loaded. */
 export function MessageList({ conversationId, otherName }: { conversationId: string; otherName: string }) {
@@ -73,7 +73,7 @@ export function MessageList({ conversationId, otherName }: { conversationId: str
       ref={listRef}
       data={messages}
       renderItem={({ item }) => <MessageBubble message={item} />}
-      maintainVisibleContentPosition={FOLLOW_NEWEST}
+      maintainVisibleContentPosition={AUTOSCROLL_OPTIONS}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={olderButton || null}
     />

@@ -21,9 +21,9 @@ import type { ScreenProps } from '@/screens/routes';
 
 function PersonTools({ person }: { person: User }) {
   const { t } = useTranslation();
-  const hasLeft = person.status === 'disabled';
+  const isDisabled = person.status === 'disabled';
   const tools = useRecordSelector((view) =>
-    hasLeft ? listToolsToRecover(view, person) : view.queryRecords('tools', 'holderUserId', person.id),
+    isDisabled ? listToolsToRecover(view, person) : view.queryRecords('tools', 'holderUserId', person.id),
   );
   return (
     <CardList
@@ -31,8 +31,11 @@ function PersonTools({ person }: { person: User }) {
       renderItem={({ item }) => <ToolListCard tool={item} />}
       ListHeaderComponent={
         <Column>
-          {hasLeft && <Notice tone="warning" icon={Lock} title={t('person.disabled')} />}
-          <Section title={t(hasLeft ? 'person.toolsToRecover' : 'person.heldTools')} count={tools.length} />
+          {isDisabled && <Notice tone="warning" icon={Lock} title={t('person.disabled')} />}
+          <Section
+            title={t(isDisabled ? 'person.toolsToRecover' : 'person.heldTools')}
+            count={tools.length}
+          />
         </Column>
       }
       ListEmptyComponent={<EmptyState icon={Drill} title={t('person.noTools')} />}

@@ -25,7 +25,7 @@ export function OutboxItemCard({ item, ...failureHandlers }: FailureDetailsProps
   const names = subjectNames.join(', ');
   const hiddenCount = subjectCount - subjectNames.length;
   const subject = hiddenCount > 0 ? t('sync.moreSubjects', { names, total: hiddenCount }) : names;
-  const refusal = lastError?.code === 'permission_denied' && (
+  const permissionNotice = lastError?.code === 'permission_denied' && (
     <Notice tone="warning" message={formatFailure(t, lastError)} />
   );
   return (
@@ -39,7 +39,7 @@ export function OutboxItemCard({ item, ...failureHandlers }: FailureDetailsProps
         item.photos.length > 0 && <StatusPill tone="warning" icon={CloudUpload} label={t('photos.pending')} />
       }
       onPress={target ? () => openRoute(target) : undefined}
-      footer={hasFailed ? <FailureDetails item={item} {...failureHandlers} /> : refusal}
+      footer={hasFailed ? <FailureDetails item={item} {...failureHandlers} /> : permissionNotice}
     />
   );
 }

@@ -17,10 +17,10 @@ import type { SweepUpdate } from '@/services/ble/startTagSweep';
 
 import { BluetoothNotice } from './BluetoothNotice';
 import { RadioPrompt } from './BrandPanel';
-import { HeardMissingNotices } from './HeardMissingNotice';
+import { NearbyMissingNotices } from './NearbyMissingNotice';
 import { SignalBars } from './SignalBars';
 import { UnknownTagCard } from './UnknownTagCard';
-import { useHeardTags } from './useHeardTags';
+import { useDetectedTags } from './useDetectedTags';
 
 interface NearbyRow {
   /** The tag's identity. */
@@ -69,7 +69,7 @@ const NearbyList = memo(function NearbyList({ rows }: { rows: NearbyRow[] }) {
         ListHeaderComponent={
           <Column>
             <BluetoothNotice />
-            <HeardMissingNotices nearbyTools={rows.flatMap((row) => row.tool ?? [])} />
+            <NearbyMissingNotices nearbyTools={rows.flatMap((row) => row.tool ?? [])} />
             {rows.length > 0 && <AppText variant="caption">{t('find.nearbyHint')}</AppText>}
           </Column>
         }
@@ -84,7 +84,7 @@ const NearbyList = memo(function NearbyList({ rows }: { rows: NearbyRow[] }) {
 });
 
 export function FindNearbyScreen() {
-  const update = useHeardTags();
+  const update = useDetectedTags();
   const rows = useRecordSelector((view) =>
     (update?.signals ?? []).map(({ bleTagId }) => ({ id: bleTagId, tool: findToolByBleTag(view, bleTagId) })),
   );

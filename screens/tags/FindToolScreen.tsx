@@ -32,14 +32,14 @@ import { ToolWhereabouts } from '@/screens/tools/card/ToolFacts';
 
 import { BluetoothNotice } from './BluetoothNotice';
 import { BrandPanel } from './BrandPanel';
-import { HeardMissingNotices } from './HeardMissingNotice';
 import { LowBatteryNotice } from './LowBatteries';
+import { NearbyMissingNotices } from './NearbyMissingNotice';
 import { SignalGauge } from './SignalGauge';
-import { useHeardTags } from './useHeardTags';
+import { useDetectedTags } from './useDetectedTags';
 import { useSignalPulses } from './useSignalPulses';
 
 /** A tag at its default interval needs this long to be heard at all. */
-const MIN_REPORTED_SILENCE_SECONDS = 5;
+const MIN_REPORTED_SIGNAL_GAP_SECONDS = 5;
 
 const TREND_APPEARANCES = {
   closer: { TrendIcon: TrendingUp, fill: tones.success.fill, text: tones.success.text },
@@ -66,31 +66,31 @@ function ToolFinder({ tool, hasSound }: { tool: Tool; hasSound: boolean }) {
   const { blocker, scanState } = useBleStatus();
   const [heardAt, setHeardAt] = useState<Timestamp | null>(null);
   const isToolSignal = (candidate: TagSignal) => candidate.bleTagId === tool.bleTagId;
-  const update = useHeardTags(({ freshSignals }) =>
+  const update = useDetectedTags(({ freshSignals }) =>
     setHeardAt(freshSignals.find(isToolSignal)?.heardAt ?? heardAt),
   );
   const signal = update?.signals.find(
     (candidate) => isToolSignal(candidate) && !isSignalSilent(candidate, update.now),
   );
   const strength = signal ? getSignalStrength(signal.rssi) : null;
-  const silentSeconds = update
+  const secondsSinceSignal = update
     ? Math.floor((update.now - (heardAt ?? update.listeningSince)) / SECOND_MS)
     : 0;
-  const silenceText =
-    silentSeconds >= MIN_REPORTED_SILENCE_SECONDS
-      ? t('find.notHeard', { count: silentSeconds })
+  const noSignalText =
+    secondsSinceSignal >= MIN_REPORTED_SIGNAL_GAP_SECONDS
+      ? t('find.notHeard', { count: secondsSinceSignal })
       : t('find.listening');
   useSignalPulses(strength, hasSound);
   return (
     <>
       <BluetoothNotice />
-      <HeardMissingNotices nearbyTools={heardAt === null ? [] : [tool]} />
+      <NearbyMissingNotices nearbyTools={heardAt === null ? [] : [tool]} />
       {!blocker && scanState !== 'failed' && (
         <BrandPanel>
           <SignalGauge strength={strength} />
           <Column gap="sm" style={styles.summary}>
             <AppText variant={signal ? 'headline' : 'title'} color={colors.onBrand} isCentered>
-              {signal ? t(`find.levels.${getSignalLevel(signal.rssi)}`) : silenceText}
+              {signal ? t(`find.levels.${getSignalLevel(signal.rssi)}`) : noSignalText}
             </AppText>
             {signal ? (
               <TrendCapsule signal={signal} />

@@ -20,7 +20,7 @@ import { RadioPrompt } from './BrandPanel';
 import { formatBatteryLevel } from './LowBatteries';
 import { SignalBars } from './SignalBars';
 import { UnknownTagCard } from './UnknownTagCard';
-import { useHeardTags } from './useHeardTags';
+import { useDetectedTags } from './useDetectedTags';
 
 function TagOwnerNotice({ owner, tool }: { owner: Tool; tool: Tool }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function PairTagScreen({ navigation, route }: ScreenProps<'PairTag'>) {
   const tool = useRecord('tools', toolId);
   const { blocker } = useBleStatus();
   const [pairBleTag, isPairing] = useOperation('pairBleTag');
-  const update = useHeardTags();
+  const update = useDetectedTags();
   const signals = update ? listPairingCandidates(update.signals, update.listeningSince, update.now) : [];
   // An order by ID keeps a button from moving under the user's finger.
   const candidates = useRecordSelector((view) =>
@@ -53,13 +53,15 @@ export function PairTagScreen({ navigation, route }: ScreenProps<'PairTag'>) {
   }
 
   const isAmbiguous = candidates.length > 1;
-  const onlyFreeTag = isAmbiguous ? undefined : candidates.find((candidate) => !candidate.owner)?.signal;
+  const singleUnpairedTag = isAmbiguous
+    ? undefined
+    : candidates.find((candidate) => !candidate.owner)?.signal;
   const pairButton = (
     <Button
       label={t('pairing.pairThisTag')}
-      isDisabled={!onlyFreeTag}
+      isDisabled={!singleUnpairedTag}
       isLoading={isPairing}
-      onPress={() => onlyFreeTag && pairTag(onlyFreeTag)}
+      onPress={() => singleUnpairedTag && pairTag(singleUnpairedTag)}
     />
   );
   return (
@@ -79,8 +81,8 @@ export function PairTagScreen({ navigation, route }: ScreenProps<'PairTag'>) {
         !blocker && (
           <RadioPrompt
             icon={BluetoothSearching}
-            title={t(onlyFreeTag ? 'pairing.found' : 'pairing.holdTag')}
-            message={t(onlyFreeTag ? 'pairing.foundHint' : 'pairing.holdTagHint')}
+            title={t(singleUnpairedTag ? 'pairing.found' : 'pairing.holdTag')}
+            message={t(singleUnpairedTag ? 'pairing.foundHint' : 'pairing.holdTagHint')}
           />
         )
       )}

@@ -12,7 +12,7 @@ const BAR_HEIGHT_STEP = 6;
 export function SignalBars({ rssi }: { rssi: number | null }) {
   const { t } = useTranslation();
   const level = rssi === null ? null : getSignalLevel(rssi);
-  const litBarCount = level ? SIGNAL_LEVELS.indexOf(level) + 1 : 0;
+  const activeBarCount = level ? SIGNAL_LEVELS.indexOf(level) + 1 : 0;
   return (
     <Column gap="xs" style={styles.indicator}>
       <View aria-hidden style={styles.bars}>
@@ -22,7 +22,7 @@ export function SignalBars({ rssi }: { rssi: number | null }) {
             style={[
               styles.bar,
               { height: (index + 1) * BAR_HEIGHT_STEP },
-              index < litBarCount && styles.litBar,
+              index < activeBarCount && styles.litBar,
             ]}
           />
         ))}

@@ -31,7 +31,7 @@ const SEGMENTS = range(SEGMENT_COUNT).map((index) => {
 export function SignalGauge({ strength }: { strength: number | null }) {
   const { t } = useTranslation();
   const percent = Math.round((strength ?? 0) * 100);
-  const litSegmentCount = strength === null ? 0 : Math.max(1, Math.round(strength * SEGMENT_COUNT));
+  const activeSegmentCount = strength === null ? 0 : Math.max(1, Math.round(strength * SEGMENT_COUNT));
   return (
     <View
       accessible
@@ -47,7 +47,7 @@ export function SignalGauge({ strength }: { strength: number | null }) {
           <Line
             key={index}
             {...segment}
-            stroke={index < litSegmentCount ? colors.accent : colors.onBrandBorder}
+            stroke={index < activeSegmentCount ? colors.accent : colors.onBrandBorder}
             strokeWidth={SEGMENT_WIDTH}
             strokeLinecap="round"
           />

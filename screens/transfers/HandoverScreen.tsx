@@ -33,7 +33,7 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   const { t } = useTranslation();
   const { claim, toolIds, unknownToolCount } = route.params;
   const transferId = useMemo(() => getClaimedTransferId(claim), [claim]);
-  const hasArrived = useRecordSelector(
+  const isTransferSynced = useRecordSelector(
     (view) =>
       !!view.getRecord('transfers', transferId) ||
       view.countRecords('transferLines', 'transferId', transferId) > 0,
@@ -70,7 +70,7 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
 
   return (
     <>
-      {hasArrived ? (
+      {isTransferSynced ? (
         <TransferDetail transferId={transferId} />
       ) : (
         <Screen

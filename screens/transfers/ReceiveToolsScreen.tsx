@@ -21,7 +21,7 @@ import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CustodyButton } from './CustodyButton';
-import { KitRefusalNotice } from './KitRefusalNotice';
+import { SkippedToolsNotice } from './SkippedToolsNotice';
 import { useLineActions } from './useLineActions';
 import { useToolScanning } from './useToolScanning';
 
@@ -97,7 +97,7 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
         ListHeaderComponent={
           <Column>
             <ProgressMeter label={progressText} fraction={checkedRows.length / Math.max(1, rows.length)} />
-            <KitRefusalNotice {...noticeProps} />
+            <SkippedToolsNotice {...noticeProps} />
           </Column>
         }
         renderItem={({ item: { id, tool } }) => (

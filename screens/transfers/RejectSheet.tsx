@@ -8,7 +8,7 @@ import type { Submission } from '@/sync/Submitter';
 
 interface RejectSheetProps {
   toolIds: readonly string[];
-  /** Resolves to null after a refusal, which keeps the sheet open with its text. */
+  /** Resolves to null after a failure, which keeps the sheet open with its text. */
   onReject(reason: RejectReason, options: { successText: string }): Promise<Submission | null>;
   onClose(): void;
 }

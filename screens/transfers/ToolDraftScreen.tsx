@@ -35,7 +35,7 @@ import {
 import { NfcReadButton } from '@/screens/tags/NfcReadSheet';
 import { useTagTaps } from '@/screens/tags/useLinks';
 
-import { KitRefusalNotice } from './KitRefusalNotice';
+import { SkippedToolsNotice } from './SkippedToolsNotice';
 import { useToolScanning, type ToolScanningOptions } from './useToolScanning';
 
 interface ToolDraftScreenProps extends Pick<ToolScanningOptions, 'getToolError' | 'onBadge'> {
@@ -126,7 +126,9 @@ export function ToolDraftScreen({
       {destinationBar}
       <CardList
         data={[...readyRows, ...blockedRows].reverse()}
-        ListHeaderComponent={noticeProps.refusals.length > 0 ? <KitRefusalNotice {...noticeProps} /> : null}
+        ListHeaderComponent={
+          noticeProps.skippedTools.length > 0 ? <SkippedToolsNotice {...noticeProps} /> : null
+        }
         renderItem={({ item: { tool, errorCode } }) => (
           <ToolListCard
             tool={tool}

@@ -59,8 +59,8 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     const [line] = await sendTools(tools, confirmedDestination, draft.toolIds.length);
     if (!line) return;
     dispatch(updateDraft({ draftName: 'transfer', ...EMPTY_DRAFT }));
-    const needsCode = line.state === 'pending' && client.getStatus().isOffline;
-    if (needsCode) navigation.replace('HandoverCode', { transferId: line.transferId });
+    const needsHandoverCode = line.state === 'pending' && client.getStatus().isOffline;
+    if (needsHandoverCode) navigation.replace('HandoverCode', { transferId: line.transferId });
     else navigation.goBack();
   }
 

@@ -31,7 +31,7 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
   const prefilledToolIdsRef = useRef<string[]>([]);
   const { toolIds, toUserId, isReturn } = route.params ?? {};
   const hasParams = !!(toolIds ?? toUserId ?? isReturn);
-  const needsQuestion = hasParams && draftToolIds.some((toolId) => !toolIds?.includes(toolId));
+  const needsConfirmation = hasParams && draftToolIds.some((toolId) => !toolIds?.includes(toolId));
 
   function clearParams(): void {
     navigation.replaceParams({});
@@ -58,10 +58,10 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
   }, [discardUneditedDraft, navigation]);
 
   useEffect(() => {
-    if (hasParams && !needsQuestion) applyParams('replace');
-  }, [applyParams, hasParams, needsQuestion]);
+    if (hasParams && !needsConfirmation) applyParams('replace');
+  }, [applyParams, hasParams, needsConfirmation]);
 
-  if (!needsQuestion) return null;
+  if (!needsConfirmation) return null;
   return (
     <Sheet
       title={t('transfers.draft.unfinishedTitle')}

@@ -32,7 +32,7 @@ export function useToolMoves() {
     };
   }
 
-  /** Resolves to the created lines, which are none after a refusal. */
+  /** Resolves to the created lines, which are none after a failure. */
   async function sendTools(
     tools: Tool[],
     destination: Destination,

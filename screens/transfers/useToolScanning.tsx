@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { ScanMessage, ScanOutcome } from '@/components/scanner/RecordScanner';
 import type { CodeMatch } from '@/domain/codes';
-import { listMatchedTools, partitionScannedTools, type ToolRefusal } from '@/domain/custody/scannedTools';
+import { listMatchedTools, partitionScannedTools, type SkippedTool } from '@/domain/custody/scannedTools';
 import { createFailure, type ErrorCode } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
@@ -38,11 +38,11 @@ export function useToolScanning({
   const view = useRecordView();
   const { height: windowHeight } = useWindowDimensions();
   const [message, setMessage] = useState<ScanMessage | null>(null);
-  const [kitRefusals, setKitRefusals] = useState<ToolRefusal[]>([]);
+  const [skippedKitTools, setSkippedKitTools] = useState<SkippedTool[]>([]);
   const [missingToolId, setMissingToolId] = useState<string | null>(null);
   const missingTool = useRecord('tools', missingToolId);
 
-  function describeRefusal({ tool, errorCode }: ToolRefusal): ScanMessage {
+  function describeSkippedTool({ tool, errorCode }: SkippedTool): ScanMessage {
     const reportFoundAction = {
       label: t('operations.reportFound'),
       onPress: () => setMissingToolId(tool.id),
@@ -61,25 +61,25 @@ export function useToolScanning({
     }
     const tools = listMatchedTools(view, match);
     if (tools.length === 0) return { outcome: 'refused', text: t('transfers.batch.emptyKit') };
-    const { addedTools, refusals } = partitionScannedTools(tools, toolIds, getToolError);
-    if (match.type === 'tool' && refusals[0]) return describeRefusal(refusals[0]);
-    if (addedTools.length + refusals.length === 0)
+    const { addedTools, skippedTools } = partitionScannedTools(tools, toolIds, getToolError);
+    if (match.type === 'tool' && skippedTools[0]) return describeSkippedTool(skippedTools[0]);
+    if (addedTools.length + skippedTools.length === 0)
       return { outcome: 'duplicate', text: t(`${stringPrefix}.duplicate`) };
 
     const addedIds = addedTools.map((tool) => tool.id);
     onAdd(addedIds);
-    setKitRefusals((previous) => [
-      ...refusals,
+    setSkippedKitTools((previous) => [
+      ...skippedTools,
       ...previous.filter(({ tool }) => !tools.some(({ id }) => id === tool.id)),
     ]);
     const texts = [
       addedIds.length > 0 &&
         t(`${stringPrefix}.added`, { count: addedIds.length, name: addedTools[0]?.name }),
-      refusals.length > 0 && t('transfers.batch.refused', { count: refusals.length }),
+      skippedTools.length > 0 && t('transfers.batch.refused', { count: skippedTools.length }),
     ];
     return {
       // A partly refused kit sounds refused, so that the user looks at the screen.
-      outcome: refusals.length > 0 ? 'refused' : 'added',
+      outcome: skippedTools.length > 0 ? 'refused' : 'added',
       text: texts.filter(Boolean).join(' · '),
       action:
         addedIds.length > 0 ? { label: t('common.undo'), onPress: () => onRemove(addedIds) } : undefined,
@@ -104,6 +104,6 @@ export function useToolScanning({
     foundSheet: missingTool && (
       <ReportFoundSheet tool={missingTool} onClose={() => closeFoundSheet(missingTool.id)} />
     ),
-    noticeProps: { refusals: kitRefusals, onDismiss: () => setKitRefusals([]) },
+    noticeProps: { skippedTools: skippedKitTools, onDismiss: () => setSkippedKitTools([]) },
   };
 }

@@ -55,9 +55,11 @@ test('every console page is in Spanish and has no serious accessibility violatio
   async function auditPage(name) {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(findText(page, appStrings.common.loading)).toHaveCount(0);
-    const foreignWords = new Set(listWords(await readPageText(page)).filter((word) => !vocabulary.has(word)));
+    const untranslatedWords = new Set(
+      listWords(await readPageText(page)).filter((word) => !vocabulary.has(word)),
+    );
     findings.push(
-      ...[...foreignWords, ...(await listAxeViolations(page))].map((finding) => `${name}: ${finding}`),
+      ...[...untranslatedWords, ...(await listAxeViolations(page))].map((finding) => `${name}: ${finding}`),
     );
   }
 

@@ -127,7 +127,7 @@ test('a count warns after a call, asks after a long pause, and refuses a failed 
       addTool(builder, { expectedPlaceId: 'crew-van', bleTagId: createTagId(number) });
   });
   const page = await openPhone({ company, userId: 'crew' });
-  async function leaveApp(durationMs) {
+  async function suspendApp(durationMs) {
     await setAppVisible(page, false);
     await advanceWallClock(page, durationMs);
     await setAppVisible(page, true);
@@ -136,13 +136,13 @@ test('a count warns after a call, asks after a long pause, and refuses a failed 
   await page.getByRole('button', { name: 'Check my van' }).click();
   await expectTally(page, { found: 1, missing: 1, unexpected: 0 });
 
-  await leaveApp(MINUTE_MS);
+  await suspendApp(MINUTE_MS);
   await findButton(page, 'Submit count').click();
   await expect(findText(page, 'The sweep was interrupted')).toBeVisible();
   await findButton(page, 'Keep counting').click();
 
   await callRadio(page, 'setBeacons', []);
-  await leaveApp(HOUR_MS / 2);
+  await suspendApp(HOUR_MS / 2);
   await expect(findText(page, 'You have an unfinished count here')).toBeVisible();
   await findButton(page, 'Start over').click();
   await expectTally(page, { found: 0, missing: 2, unexpected: 0 });

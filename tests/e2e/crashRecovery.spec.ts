@@ -2,7 +2,7 @@ import { seedTestCompany } from '@/tests/support/emulator';
 
 import { expect, findButton, findText, openRoute, test } from './support/fixtures';
 
-test('the error screen restarts the app with its unsynced changes', async ({ openPhone, pageProblems }) => {
+test('the error screen restarts the app with its unsynced changes', async ({ openPhone, pageErrors }) => {
   const page = await openPhone({ company: await seedTestCompany(), userId: 'crew' });
   await page.context().setOffline(true);
   await openRoute(page, 'Settings');
@@ -15,5 +15,5 @@ test('the error screen restarts the app with its unsynced changes', async ({ ope
 
   await expect(findText(page, 'No tools assigned to you')).toBeVisible();
   await expect(findText(page, 'Offline · 1 unsynced change')).toBeVisible();
-  expect(pageProblems.splice(0)).toEqual([expect.stringContaining('TypeError')]);
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('TypeError')]);
 });

@@ -40,7 +40,7 @@ function createVocabulary(company) {
   );
 }
 
-async function listScreenProblems(page, vocabulary) {
+async function listScreenViolations(page, vocabulary) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   const axeViolations = await listAxeViolations(page);
   const unknownWords = uniq(listWords(await listScreenTexts(page))).filter((word) => !vocabulary.has(word));
@@ -65,11 +65,11 @@ test('acceptance 11: after switching to Spanish, every screen is in Spanish and 
     viewport: { width: 360, height: 640 },
     reducedMotion: 'reduce',
   });
-  const problems = [];
+  const violations = [];
 
   async function auditScreen(screenName) {
-    problems.push(
-      ...(await listScreenProblems(page, vocabulary)).map((problem) => `${screenName}: ${problem}`),
+    violations.push(
+      ...(await listScreenViolations(page, vocabulary)).map((violation) => `${screenName}: ${violation}`),
     );
   }
 
@@ -84,7 +84,7 @@ test('acceptance 11: after switching to Spanish, every screen is in Spanish and 
   ).toEqual([]);
 
   await openRoute(page, 'Settings');
-  expect(await listScreenProblems(page, vocabulary)).toContain('Untranslated: settings');
+  expect(await listScreenViolations(page, vocabulary)).toContain('Untranslated: settings');
   await page.getByRole('radio', { name: 'Español' }).click();
 
   for (const [userId, visits] of Object.entries(visitsByUserId)) {
@@ -101,5 +101,5 @@ test('acceptance 11: after switching to Spanish, every screen is in Spanish and 
   await expect(findText(page, es.auth.title)).toBeVisible();
   await auditScreen('SignIn');
 
-  expect(problems).toEqual([]);
+  expect(violations).toEqual([]);
 });

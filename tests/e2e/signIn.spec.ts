@@ -21,12 +21,12 @@ test('signs in with the code from the email, after a locked one and a resend', a
   await findButton(page, 'Send code').click();
   await expect(findText(page, /^Send a new code in \d+ s$/)).toBeVisible();
   await expect(findButton(page, 'Send a new code')).toBeHidden();
-  const wrongCode = getWrongCode(extractCode(await waitForEmail(email)));
+  const invalidCode = getWrongCode(extractCode(await waitForEmail(email)));
   for (const remainder of ['4 tries', '3 tries', '2 tries', '1 try']) {
-    await enterCode(page, wrongCode);
+    await enterCode(page, invalidCode);
     await expect(findText(page, `That code is not right. ${remainder} left.`)).toBeVisible();
   }
-  await enterCode(page, wrongCode);
+  await enterCode(page, invalidCode);
   await expect(findText(page, 'Too many wrong tries. Ask for a new code.')).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 30_000);
   await findButton(page, 'Send a new code').click();

@@ -42,12 +42,12 @@ test('acceptance 06: a written and locked NFC tag opens its Tool card with the a
     url: getLabelUrl('tool', company.getRecord('tools', 'saw')),
     isLocked: true,
   });
-  const freshPage = await page.context().newPage();
+  const coldStartPage = await page.context().newPage();
   await page.close();
-  await freshPage.goto(APP_URL + new URL(url).pathname);
-  await expect(findToolSummary(freshPage)).toContainText('Band saw');
-  await findButton(freshPage, 'Back').click();
-  await expect(freshPage.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await coldStartPage.goto(APP_URL + new URL(url).pathname);
+  await expect(findToolSummary(coldStartPage)).toContainText('Band saw');
+  await findButton(coldStartPage, 'Back').click();
+  await expect(coldStartPage.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
 test('Write tag explains each failure, and the written tag opens its card offline', async ({ openPhone }) => {

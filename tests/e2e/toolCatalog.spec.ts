@@ -7,7 +7,7 @@ import { addTool, getLabelUrl } from '@/tests/support/testCompany';
 import { showImage, showLabel } from './support/camera';
 import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
 
-const SPARE_LABEL = formatLabelUrl(DEV_LINK_HOST, 'tool', 'SPARE77777');
+const UNREGISTERED_LABEL_URL = formatLabelUrl(DEV_LINK_HOST, 'tool', 'SPARE77777');
 
 function findField(page, name) {
   return page.getByRole('textbox', { name, exact: true });
@@ -50,7 +50,7 @@ test('an offline registration that loses its asset number is rejected, and its r
   const page = await openPhone({ company, userId: 'warehouse' });
   await page.evaluate(() => globalThis.toolmusterDev.signalSwitch.setValue(false));
 
-  await showLabel(page, SPARE_LABEL);
+  await showLabel(page, UNREGISTERED_LABEL_URL);
   await page.getByRole('tab', { name: 'Scan' }).click();
   await findButton(page, 'Register tool').click();
   await findField(page, 'Name').fill('Bender');
@@ -80,7 +80,7 @@ test('the warehouse edits a tool, links a spare label and builds a kit by scanni
   });
   const page = await openPhone({ company, userId: 'warehouse' });
 
-  await openRoute(page, 'LinkLabel', { scannedCode: SPARE_LABEL });
+  await openRoute(page, 'LinkLabel', { scannedCode: UNREGISTERED_LABEL_URL });
   await findToolCard(page, drill.assetNo).click();
   await findButton(page, 'Link label').click();
   await findButton(page, 'Edit').click();
@@ -93,14 +93,14 @@ test('the warehouse edits a tool, links a spare label and builds a kit by scanni
   await expect(page.getByTestId('tool-summary')).toHaveText('Core drillTL-1 · DrillsAvailable');
   const secondLink = await pushOperation(company, 'foreman', 'linkToolLabel', {
     toolId: saw.id,
-    scannedCode: SPARE_LABEL,
+    scannedCode: UNREGISTERED_LABEL_URL,
   });
   expect(secondLink.error).toEqual({ code: 'code_taken', params: { name: 'Core drill' } });
 
   await openRoute(page, 'ToolGroups', { groupBy: 'kits' });
   await findButton(page, 'New kit').click();
   await findField(page, 'Kit name').fill('Rough-in kit');
-  await showLabel(page, SPARE_LABEL);
+  await showLabel(page, UNREGISTERED_LABEL_URL);
   await expect(findToolCard(page, drill.assetNo)).toBeVisible();
   await showLabel(page, getLabelUrl('tool', saw));
   await expect(findToolCard(page, saw.assetNo)).toBeVisible();

@@ -23,7 +23,7 @@ export function useToolForm({ name, assetNo, category, serialNumber, barcode }: 
     barcode: barcode ?? '',
   });
 
-  /** Shows a refusal beside the field that it names, or else as a toast. */
+  /** Shows a failure beside the field that it names, or else as a toast. */
   function showFailure(failure: Failure): void {
     const field = IDENTIFIER_FIELDS.find((candidate) => candidate === failure.params.field);
     const message = formatFailure(t, failure);

@@ -5,7 +5,7 @@ import { getTranslator } from '@/locales/translator';
 import { createTestSignIn, TEST_PORTS } from '@/tests/support/emulator';
 
 import { installCanvasCamera } from './camera';
-import { collectPageProblems } from './pageProblems';
+import { collectPageErrors } from './pageErrors';
 
 export { expect };
 
@@ -52,19 +52,19 @@ export function findButton(scope, name) {
 
 export const test = baseTest.extend({
   /** Any entry that is left at the end fails the test. A test removes those that it causes on purpose. */
-  pageProblems: async ({}, provideFixture) => {
-    const problems = [];
-    await provideFixture(problems);
-    expect(problems).toEqual([]);
+  pageErrors: async ({}, provideFixture) => {
+    const errors = [];
+    await provideFixture(errors);
+    expect(errors).toEqual([]);
   },
 
   /** Returns a function that opens a page in a new browser context. */
-  openPage: async ({ browser, pageProblems }, provideFixture) => {
+  openPage: async ({ browser, pageErrors }, provideFixture) => {
     const contexts = [];
     await provideFixture(async (contextOptions) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
-      collectPageProblems(context, pageProblems);
+      collectPageErrors(context, pageErrors);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -21,7 +21,7 @@ export function useSweepReporter(): (update: SweepUpdate) => void {
 }
 
 /** Returns the tags that are heard while the screen is in front, or null while there is no scan. */
-export function useHeardTags(onUpdate?: (update: SweepUpdate) => void): SweepUpdate | null {
+export function useDetectedTags(onUpdate?: (update: SweepUpdate) => void): SweepUpdate | null {
   const reportUpdate = useSweepReporter();
   return useRankedSweep(useIsFocused(), (update) => {
     reportUpdate(update);

@@ -14,7 +14,7 @@ import { playFeedback } from '@/services/feedback/playFeedback';
 /** More notices would push the screen's list out of view. Each report makes room for the next. */
 const MAX_NOTICE_COUNT = 2;
 
-function HeardMissingNotice({ tool, placeId }: { tool: Tool; placeId?: string }) {
+function NearbyMissingNotice({ tool, placeId }: { tool: Tool; placeId?: string }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [isReporting, setIsReporting] = useState(false);
@@ -42,7 +42,7 @@ function HeardMissingNotice({ tool, placeId }: { tool: Tool; placeId?: string })
 }
 
 /** Announces those of the `nearbyTools` that are reported missing. `placeId` is where they were probably found. */
-export function HeardMissingNotices({
+export function NearbyMissingNotices({
   nearbyTools,
   placeId,
 }: {
@@ -53,5 +53,5 @@ export function HeardMissingNotices({
     .filter((tool) => tool.status === 'missing')
     .sort((left, right) => (left.id < right.id ? -1 : 1))
     .slice(0, MAX_NOTICE_COUNT)
-    .map((tool) => <HeardMissingNotice key={tool.id} tool={tool} placeId={placeId} />);
+    .map((tool) => <NearbyMissingNotice key={tool.id} tool={tool} placeId={placeId} />);
 }

@@ -5,17 +5,23 @@ import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import { tones } from '@/components/theme/tokens';
-import type { ToolRefusal } from '@/domain/custody/scannedTools';
+import type { SkippedTool } from '@/domain/custody/scannedTools';
 import { createFailure } from '@/domain/operations/errors';
 import { formatFailure } from '@/lib/formatMessages';
 
 /** Names the tools of scanned kits that were left out, each with its reason, until the user dismisses it. */
-export function KitRefusalNotice({ refusals, onDismiss }: { refusals: ToolRefusal[]; onDismiss(): void }) {
+export function SkippedToolsNotice({
+  skippedTools,
+  onDismiss,
+}: {
+  skippedTools: SkippedTool[];
+  onDismiss(): void;
+}) {
   const { t } = useTranslation();
-  if (refusals.length === 0) return null;
+  if (skippedTools.length === 0) return null;
   return (
-    <Notice tone="warning" title={t('transfers.batch.refused', { count: refusals.length })}>
-      {refusals.map(({ tool, errorCode }) => (
+    <Notice tone="warning" title={t('transfers.batch.refused', { count: skippedTools.length })}>
+      {skippedTools.map(({ tool, errorCode }) => (
         <Column key={tool.id} gap="none">
           <AppText variant="captionStrong">{`${tool.name} · ${tool.assetNo}`}</AppText>
           <AppText variant="caption" color={tones.warning.text}>
