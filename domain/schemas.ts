@@ -6,6 +6,13 @@ export const MAX_NOTE_LENGTH = 2000;
 /** A record ID. The pattern excludes everything that Firestore treats specially in a path segment. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 
+// Collections share these instances, because each schema costs time at start-up.
+export const nullableIdSchema = idSchema.nullable();
+export const textSchema = z.string();
+export const nullableTextSchema = textSchema.nullable();
+export const timestampSchema = z.number();
+export const nullableTimestampSchema = timestampSchema.nullable();
+
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 /** Optional text: absent, null and blank all parse to null. */

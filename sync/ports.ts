@@ -8,8 +8,8 @@ import type {
 } from '@/domain/operations/protocol';
 import type { OperationResult } from '@/domain/operations/types';
 import type { RecordWrite } from '@/domain/records/types';
+import type { Viewer } from '@/domain/records/visibility';
 import type { ReplicaPageRequest, ReplicaPageResponse } from '@/domain/registry/replicaPages';
-import type { Viewer } from '@/domain/registry/visibility';
 
 export type Unsubscribe = () => void;
 

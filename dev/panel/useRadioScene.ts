@@ -7,7 +7,7 @@ import { clients, simulatedRadio } from '@/dev/services/devServices';
 import type { SimulatedBeacon } from '@/dev/services/SimulatedRadio';
 import { listExpectedTools } from '@/domain/counts/tally';
 import { RecordStore } from '@/domain/records/RecordStore';
-import type { BaseRecord } from '@/domain/records/types';
+import { toRecord } from '@/domain/registry/documents';
 import { getCollectionPath } from '@/domain/registry/paths';
 import type { Tool } from '@/domain/tools/types';
 import { useAppSelector } from '@/hooks/useInterfaceStore';
@@ -24,7 +24,7 @@ async function loadRecords(companyId: string): Promise<RecordStore> {
     const snapshot = await getDocsFromServer(
       collection(clients.firestore, getCollectionPath(companyId, name)),
     );
-    snapshot.forEach((document) => records.writeRecord(name, document.data() as BaseRecord));
+    snapshot.forEach((document) => records.writeRecord(name, toRecord(name, document.data())));
   }
   return records;
 }

@@ -1,6 +1,5 @@
-import type { StockCountResults } from '@/domain/materials/types';
 import type { NfcErrorCode } from '@/domain/nfc/types';
-import type { BaseRecord, Timestamp } from '@/domain/records/types';
+import type { RecordTypes } from '@/domain/records/types';
 
 export const COUNT_METHODS = ['scan', 'ble'] as const;
 export type CountMethod = (typeof COUNT_METHODS)[number];
@@ -9,24 +8,9 @@ export type CountMethod = (typeof COUNT_METHODS)[number];
 export const SWEEP_WARNINGS = ['too_short', 'interrupted'] as const;
 export type SweepWarning = (typeof SWEEP_WARNINGS)[number];
 
-export interface ToolCountResults {
-  kind: 'tools';
-  foundToolIds: string[];
-  missingToolIds: string[];
-  unexpectedToolIds: string[];
-  unknownTagIds: string[];
-  /** The warning that the user overrode to submit the count. */
-  sweepWarning: SweepWarning | null;
-}
+export type ToolCountResults = Extract<Count['results'], { kind: 'tools' }>;
 
-export interface Count extends BaseRecord {
-  placeId: string;
-  method: CountMethod;
-  results: ToolCountResults | StockCountResults;
-  userId: string;
-  occurredAt: Timestamp;
-  at: Timestamp;
-}
+export type Count = RecordTypes['counts'];
 
 export interface ToolCount extends Count {
   results: ToolCountResults;

@@ -1,19 +1,10 @@
-import type { BaseRecord, Timestamp } from '@/domain/records/types';
-import type { ToolStatus } from '@/domain/tools/types';
+import type { RecordTypes } from '@/domain/records/types';
 
 export const DESTINATION_TYPES = ['person', 'van', 'jobsite', 'warehouse'] as const;
 
-/** `toId` is a user, a place of type `toType`, or an area inside such a place. */
-export interface Destination {
-  toType: (typeof DESTINATION_TYPES)[number];
-  toId: string;
-}
+export type Destination = Pick<Transfer, 'toType' | 'toId'>;
 
-export interface Transfer extends BaseRecord, Destination {
-  fromUserId: string;
-  createdAt: Timestamp;
-  clientId: string;
-}
+export type Transfer = RecordTypes['transfers'];
 
 export const REJECT_REASON_CODES = [
   'not_received',
@@ -24,48 +15,16 @@ export const REJECT_REASON_CODES = [
 ] as const;
 export type RejectReasonCode = (typeof REJECT_REASON_CODES)[number];
 
-export interface RejectReason {
-  reasonCode: RejectReasonCode;
-  note: string | null;
-}
+export type RejectReason = NonNullable<DeferredDecision['rejectReason']>;
 
-/** Repeats its transfer's fields, because a pending line stays in the replica longer than the transfer. */
-export interface TransferLine extends BaseRecord, Omit<Transfer, keyof BaseRecord> {
-  transferId: string;
-  toolId: string;
-  /** Null for a return, which any warehouse user decides, and for a place with nobody responsible. */
-  receiverUserId: string | null;
-  state: 'pending' | 'accepted' | 'rejected' | 'cancelled';
-  reasonCode: RejectReasonCode | null;
-  reason: string | null;
-  decidedAt: Timestamp | null;
-  decidedByUserId: string | null;
-  remindedAt: Timestamp | null;
-  previousStatus: ToolStatus;
-  previousHolderUserId: string | null;
-  previousExpectedPlaceId: string | null;
-}
+export type TransferLine = RecordTypes['transferLines'];
 
 /** The fields of a line that determine whose inbox it is in. */
 export type LineAddress = Pick<TransferLine, 'toType' | 'receiverUserId'>;
 
 /** What a handover code says about a transfer. Nothing in it is trusted. */
-export type TransferClaim = Pick<Transfer, 'fromUserId' | 'clientId' | 'toType' | 'toId'>;
-
-/** A receiver's decision that reached the server before the transfer that it answers. */
-export interface DeferredDecision extends BaseRecord {
-  userId: string;
-  transferId: string;
-  claim: TransferClaim;
-  toolIds: string[];
-  /** Null accepts the tools. */
-  rejectReason: RejectReason | null;
-  /** Only a tombstone is `ended`. */
-  state: 'waiting' | 'ended';
-  clientId: string;
-  occurredAt: Timestamp;
-  createdAt: Timestamp;
-}
+export type TransferClaim = DeferredDecision['claim'];
+export type DeferredDecision = RecordTypes['deferredDecisions'];
 
 export type CustodyErrorCode =
   | 'changed_by_someone_else'

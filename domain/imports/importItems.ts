@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { binDetailsSchema, createItemFields, insertBin, itemDetailsSchema } from '@/domain/materials/catalog';
+import { bins } from '@/domain/materials/collections';
 import { draftReorderIfLow } from '@/domain/materials/reorders';
 import type { Item } from '@/domain/materials/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { getRecordName } from '@/domain/registry/recordNames';
 import { idSchema } from '@/domain/schemas';
 
 import { defineImport } from './defineImport';
@@ -48,8 +48,7 @@ export const importItems = defineImport({
   ],
   applyLine(context, line, lineIndex) {
     const [codeOwner] = line.bins.flatMap(({ qrCode }) => context.queryRecords('bins', 'qrCode', qrCode));
-    if (codeOwner)
-      throw new OperationError('code_taken', { name: getRecordName(context, 'bins', codeOwner) ?? '' });
+    if (codeOwner) throw new OperationError('code_taken', { name: bins.getName?.(codeOwner, context) ?? '' });
     for (const { placeId } of line.bins) context.requireRecord('places', placeId);
     const { id: itemId } =
       'itemId' in line

@@ -1,3 +1,6 @@
+import { isString } from 'es-toolkit';
+import { z } from 'zod';
+
 import type { AuthErrorCode } from '@/domain/auth/types';
 import type { CertificationErrorCode } from '@/domain/certifications/types';
 import type { CompanyErrorCode } from '@/domain/company/types';
@@ -41,18 +44,17 @@ export type ErrorCode =
   | ToolErrorCode;
 
 /** Values that are interpolated into a translated message. */
-export type MessageParams = Record<string, string | number>;
+export const messageParamsSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export type MessageParams = z.output<typeof messageParamsSchema>;
 
-export interface Failure {
-  code: ErrorCode;
-  params: MessageParams;
-}
+export const failureSchema = z.object({ code: z.custom<ErrorCode>(isString), params: messageParamsSchema });
+export type Failure = z.output<typeof failureSchema>;
 
 export function createFailure(code: ErrorCode, params: MessageParams = {}): Failure {
   return { code, params };
 }
 
-/** A refusal that the user can read. Thrown by a handler, it rejects the operation and discards its writes. */
+/** An error that the user can read. Thrown by a handler, it rejects the operation and discards its writes. */
 export class OperationError extends Error {
   readonly failure: Failure;
 

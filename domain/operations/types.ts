@@ -1,6 +1,4 @@
-import type { BaseRecord, Timestamp } from '@/domain/records/types';
-
-import type { Failure } from './errors';
+import type { RecordTypes, Timestamp } from '@/domain/records/types';
 
 /** The version of the payload schemas. A server refuses a newer one as retryable. */
 export const SCHEMA_VERSION = 1;
@@ -15,27 +13,13 @@ export interface Operation {
   minOccurredAt?: Timestamp;
 }
 
-/** One line of an operation that failed while its other lines applied. */
-export interface RejectedLine {
-  /** The ID of the record that the line names. */
-  id: string;
-  error: Failure;
-}
-
-export interface OperationOutcome {
-  status: 'applied' | 'rejected' | 'deferred';
-  error: Failure | null;
-  rejectedLines: RejectedLine[];
-}
+export type StoredOperationResult = RecordTypes['operationResults'];
+export type OperationOutcome = Pick<StoredOperationResult, 'status' | 'error' | 'rejectedLines'>;
+export type RejectedLine = OperationOutcome['rejectedLines'][number];
 
 export interface OperationResult extends OperationOutcome {
   clientId: string;
   sequenceNumber: number;
-}
-
-export interface StoredOperationResult extends OperationOutcome, BaseRecord {
-  clientId: string;
-  userId: string;
 }
 
 export function getResultId(userId: string, clientId: string): string {

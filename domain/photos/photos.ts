@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { OperationContext } from '@/domain/operations/context';
 import { acceptsUserContent } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import type { RecordTypes } from '@/domain/records/types';
+import type { CollectionName, RecordTypes } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 
-import type { PendingPhoto } from './types';
+import type { PendingPhoto } from './photoFields';
 
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
@@ -19,15 +19,19 @@ export const MEDIA_URL_PREFIX = 'media:/';
 export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'] as const;
 export type PhotoContentType = (typeof PHOTO_CONTENT_TYPES)[number];
 
-export const PHOTO_COLLECTIONS = [
-  'tools',
-  'toolEvents',
-  'tasks',
-  'planSheets',
-  'certifications',
-  'messages',
-] as const;
-export type PhotoCollection = (typeof PHOTO_COLLECTIONS)[number];
+export type PhotoCollection = {
+  [C in CollectionName]: 'pendingPhotos' extends keyof RecordTypes[C] ? C : never;
+}[CollectionName];
+
+export const PHOTO_COLLECTIONS = Object.keys({
+  tools: true,
+  toolEvents: true,
+  tasks: true,
+  planSheets: true,
+  certifications: true,
+  messages: true,
+} satisfies Record<PhotoCollection, true>) as PhotoCollection[];
+
 export type PhotoRecord = RecordTypes[PhotoCollection];
 
 /** Identifies a photo by the record that it belongs to, whose visibility it shares. */

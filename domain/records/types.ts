@@ -1,17 +1,6 @@
-import type { Certification } from '@/domain/certifications/types';
-import type { Company, CompanySecret, JoinCode } from '@/domain/company/types';
-import type { Count } from '@/domain/counts/types';
-import type { DeferredDecision, Transfer, TransferLine } from '@/domain/custody/types';
-import type { SeenEvent } from '@/domain/detections/types';
-import type { Bin, Item, Reorder, StockMove } from '@/domain/materials/types';
-import type { Conversation, Message } from '@/domain/messages/types';
-import type { Notification, QueuedEmail } from '@/domain/notifications/types';
-import type { StoredOperationResult } from '@/domain/operations/types';
-import type { Invite, SignInAddress, User, UserContact } from '@/domain/people/types';
-import type { Place } from '@/domain/places/types';
-import type { Comment, PlanSheet, Project, Task } from '@/domain/projects/types';
-import type { EquipmentRequest } from '@/domain/requests/types';
-import type { Kit, Tool, ToolEvent } from '@/domain/tools/types';
+import type { z } from 'zod';
+
+import type * as definitions from '@/domain/registry/collectionDefinitions';
 
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
@@ -28,51 +17,29 @@ export interface BaseRecord {
   isDeleted?: true;
 }
 
-export interface RecordTypes {
-  companies: Company;
-  companySecrets: CompanySecret;
-  joinCodes: JoinCode;
-  places: Place;
-  users: User;
-  userContacts: UserContact;
-  signInAddresses: SignInAddress;
-  invites: Invite;
-  tools: Tool;
-  kits: Kit;
-  toolEvents: ToolEvent;
-  seenEvents: SeenEvent;
-  transfers: Transfer;
-  transferLines: TransferLine;
-  deferredDecisions: DeferredDecision;
-  counts: Count;
-  items: Item;
-  bins: Bin;
-  stockMoves: StockMove;
-  reorders: Reorder;
-  projects: Project;
-  planSheets: PlanSheet;
-  tasks: Task;
-  comments: Comment;
-  equipmentRequests: EquipmentRequest;
-  certifications: Certification;
-  conversations: Conversation;
-  messages: Message;
-  notifications: Notification;
-  queuedEmails: QueuedEmail;
-  operationResults: StoredOperationResult;
-}
+type CollectionDefinitions = typeof definitions;
 
-export type CollectionName = keyof RecordTypes;
+export type CollectionName = keyof CollectionDefinitions;
+
+/** The collections whose records a notification or a link can open. */
+export type LinkCollectionName = {
+  [C in CollectionName]: true extends CollectionDefinitions[C]['isLinkTarget'] ? C : never;
+}[CollectionName];
+
+export type RecordTypes = {
+  [C in CollectionName]: BaseRecord & z.output<CollectionDefinitions[C]['schema']>;
+};
 
 export type RecordFields<C extends CollectionName> = Omit<RecordTypes[C], keyof BaseRecord>;
 
-/** A query on this string array matches any element. The server answers it from key documents. */
-type ArrayQueryField = 'aliasCodes';
+export type LookupField<C extends CollectionName> = NonNullable<
+  CollectionDefinitions[C]['lookupFields']
+>[number];
 
-/** The fields of a collection that can be queried: those that hold one string, and `ArrayQueryField`. */
+/** The fields that can be queried: those that hold one string, and lookup fields, where any element matches. */
 export type QueryField<C extends CollectionName> = string &
   {
-    [F in keyof RecordTypes[C]]-?: RecordTypes[C][F] extends string | null ? F : F & ArrayQueryField;
+    [F in keyof RecordTypes[C]]-?: RecordTypes[C][F] extends string | null ? F : F & LookupField<C>;
   }[keyof RecordTypes[C]];
 
 export interface RecordKey {

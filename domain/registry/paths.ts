@@ -1,10 +1,9 @@
 import type { CollectionName } from '@/domain/records/types';
 
-/** Collections at the database root, whose IDs are unique across companies. */
-const ROOT_COLLECTIONS: readonly CollectionName[] = ['companies', 'joinCodes', 'signInAddresses'];
+import { COLLECTIONS } from './collections';
 
 export function isRootCollection(collection: CollectionName): boolean {
-  return ROOT_COLLECTIONS.includes(collection);
+  return COLLECTIONS[collection].isRoot ?? false;
 }
 
 export function getCollectionPath(companyId: string, collection: CollectionName): string {

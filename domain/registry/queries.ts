@@ -1,7 +1,9 @@
 import type { CollectionName } from '@/domain/records/types';
+import type { OwnerFilter, Viewer } from '@/domain/records/visibility';
 
+import { REPLICA_EXPIRY_FIELD } from './documents';
 import { isHistoryCollection } from './retention';
-import { getReadScope, type OwnerFilter, type Viewer } from './visibility';
+import { getReadScope } from './visibility';
 
 export interface QueryFilter {
   field: string;
@@ -35,6 +37,6 @@ export function describePageQuery(viewer: Viewer, collection: CollectionName): Q
   return {
     collection,
     filters: listVisibilityFilters(viewer, collection),
-    sortOrder: isHistoryCollection(collection) ? { field: 'replicaExpiresAt', direction: 'asc' } : null,
+    sortOrder: isHistoryCollection(collection) ? { field: REPLICA_EXPIRY_FIELD, direction: 'asc' } : null,
   };
 }

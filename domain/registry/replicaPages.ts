@@ -4,7 +4,7 @@ import { sessionSchema } from '@/domain/operations/protocol';
 import { isStorableId } from '@/domain/records/recordIds';
 import type { CollectionName } from '@/domain/records/types';
 
-import { COLLECTION_NAMES } from './visibility';
+import { COLLECTION_NAMES } from './collections';
 
 /** Records in one `getReplicaPage` response. A slow link asks for fewer, down to the minimum. */
 export const MAX_PAGE_RECORD_COUNT = 5000;

@@ -2,7 +2,6 @@ import { RecordTransaction } from '@/domain/operations/context';
 import { RequestError, type SequenceState } from '@/domain/operations/protocol';
 import { isStorableId } from '@/domain/records/recordIds';
 import type { RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
-import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/registry/retention';
 import { TaskMutex } from '@/domain/TaskMutex';
 
 import { normalizeJson } from './normalizeJson';
@@ -59,12 +58,9 @@ function stampWrite(
       new RangeError(`A record ID in ${collection} is not a valid document ID`),
     );
   const isCreate = !loader.hasDocument(collection, record.id);
-  const retention = isHistoryCollection(collection) && {
-    replicaExpiresAt: getReplicaExpiresAt(collection, record),
-  };
   return {
     collection,
-    record: normalizeJson({ ...record, ...retention, sequenceNumber }),
+    record: normalizeJson({ ...record, sequenceNumber }),
     isCreate,
     previousRecord: isCreate ? undefined : loader.getRecord(collection, record.id),
   };

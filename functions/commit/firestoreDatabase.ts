@@ -1,10 +1,10 @@
 import { chunk } from 'es-toolkit';
-import { GrpcStatus, Timestamp, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { SequenceState } from '@/domain/operations/protocol';
-import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import type { BaseRecord, CollectionName, RecordKey } from '@/domain/records/types';
+import { toDocument, toRecord } from '@/domain/registry/documents';
 import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/registry/paths';
-import { getDeletionTime, toRecord, TTL_FIELD } from '@/domain/registry/retention';
 
 import { createDocumentReader, type DocumentReader } from './documentReader';
 import {
@@ -28,10 +28,12 @@ function rethrowReadError(error: unknown): never {
   throw isPermanent ? new PermanentDatabaseError(error) : error;
 }
 
-async function readRecordsAt(readDocuments: DocumentReader, paths: string[]) {
-  return (await readDocuments(paths).catch(rethrowReadError)).map((snapshot) => {
-    const document = snapshot.data();
-    return document && toRecord(document);
+async function readRecordsAt(readDocuments: DocumentReader, companyId: string, keys: RecordKey[]) {
+  const paths = keys.map(({ collection, id }) => getRecordPath(companyId, collection, id));
+  const snapshots = await readDocuments(paths).catch(rethrowReadError);
+  return keys.map(({ collection }, index): BaseRecord | undefined => {
+    const document = snapshots[index]?.data();
+    return document && toRecord(collection, document);
   });
 }
 
@@ -43,12 +45,12 @@ async function queryLookupField(
   values: string[],
 ): Promise<BaseRecord[]> {
   const keys = await readDocuments(values.map((value) => getLookupKeyPath(companyId, value)));
-  const recordPaths = keys
+  const recordKeys = keys
     .flatMap((key) => listKeyRecordIds(key.data() ?? {}, collection, field))
-    .map((id) => getRecordPath(companyId, collection, id));
+    .map((id) => ({ collection, id }));
   const valueSet = new Set(values);
   // A record can change between the two reads.
-  return (await readRecordsAt(readDocuments, recordPaths)).filter((record): record is BaseRecord =>
+  return (await readRecordsAt(readDocuments, companyId, recordKeys)).filter((record): record is BaseRecord =>
     listLookupValues(record, field).some((value) => valueSet.has(value)),
   );
 }
@@ -68,9 +70,7 @@ function buildBatch(
   }
   for (const { collection, record, isCreate } of writes) {
     const reference = firestore.doc(getRecordPath(companyId, collection, record.id));
-    const deletionTime = getDeletionTime(collection, record);
-    const document =
-      deletionTime === null ? record : { ...record, [TTL_FIELD]: Timestamp.fromMillis(deletionTime) };
+    const document = toDocument(collection, record);
     // A root document gets no tombstone: its absence lets `create` decide a race between two companies.
     if (record.isDeleted && isRootCollection(collection)) batch.delete(reference, { exists: !isCreate });
     else if (isCreate) batch.create(reference, document);
@@ -102,11 +102,7 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
         : null;
     },
 
-    readRecords: (companyId, keys) =>
-      readRecordsAt(
-        readDocuments,
-        keys.map(({ collection, id }) => getRecordPath(companyId, collection, id)),
-      ),
+    readRecords: (companyId, keys) => readRecordsAt(readDocuments, companyId, keys),
 
     async queryRecords(companyId, collection, field, values) {
       if (listLookupFields(collection).includes(field))
@@ -117,7 +113,9 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
           reference.where(field, 'in', valueChunk).get(),
         ),
       ).catch(rethrowReadError);
-      return snapshots.flatMap((snapshot) => snapshot.docs.map((document) => toRecord(document.data())));
+      return snapshots.flatMap((snapshot) =>
+        snapshot.docs.map((document) => toRecord(collection, document.data())),
+      );
     },
 
     async commitWrites(companyId, commit) {

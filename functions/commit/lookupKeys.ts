@@ -3,31 +3,23 @@ import { createHash } from 'node:crypto';
 import { difference } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { BaseRecord, CollectionName, QueryField } from '@/domain/records/types';
+import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { COLLECTIONS } from '@/domain/registry/collections';
 
 import type { DatabaseWrite } from './RecordDatabase';
 
 /**
- * Fields with few records per value, which batches and imports look up by many values at once. Each value has
- * one key document for all of these fields, so a batched read replaces one query per field and 30 values.
+ * Each value has one key document for all lookup fields, so a batched read replaces one query per field and 30
+ * values. It has one entry, named `<collection>:<field>:<record ID>`, for each use of the value.
  */
-const LOOKUP_FIELDS: { [C in CollectionName]?: QueryField<C>[] } = {
-  tools: ['assetNoKey', 'qrCode', 'aliasCodes'],
-  kits: ['qrCode'],
-  users: ['badgeCode'],
-  items: ['skuKey'],
-  bins: ['qrCode', 'itemId'],
-};
-
-/** A key document has one entry, named `<collection>:<field>:<record ID>`, for each use of its value. */
 type LookupKeyChange = Record<string, true | FieldValue>;
 
 function getEntryPrefix(collection: CollectionName, field: string): string {
   return `${collection}:${field}:`;
 }
 
-export function listLookupFields(collection: CollectionName): string[] {
-  return LOOKUP_FIELDS[collection] ?? [];
+export function listLookupFields(collection: CollectionName): readonly string[] {
+  return COLLECTIONS[collection].lookupFields ?? [];
 }
 
 /** The value is hashed, because a scanned code must never be a path segment. */

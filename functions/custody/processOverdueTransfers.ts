@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { expireDeferredDecisions } from '@/domain/custody/deferredDecisions';
 import { groupLinesByTransfer } from '@/domain/custody/inbox';
 import { isReminderDue, sendLineReminders } from '@/domain/custody/reminders';
-import type { TransferLine } from '@/domain/custody/types';
+import { toRecord } from '@/domain/registry/documents';
 import { getCollectionPath } from '@/domain/registry/paths';
 import type { ServerContext } from '@/functions/serverContext';
 
@@ -31,7 +31,7 @@ export async function processOverdueTransfers(
       .get(),
   ]);
   const dueLines = lineSnapshot.docs
-    .map((document) => document.data() as TransferLine)
+    .map((document) => toRecord('transferLines', document.data()))
     .filter((line) => isReminderDue(line, services.getTime()));
 
   for (const transfers of chunk(groupLinesByTransfer(dueLines), TRANSFERS_PER_COMMIT)) {

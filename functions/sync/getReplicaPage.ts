@@ -3,6 +3,7 @@ import { FieldPath, type Firestore, type Query, type QueryDocumentSnapshot } fro
 
 import { RequestError } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
+import { toRecord } from '@/domain/registry/documents';
 import { getCollectionPath } from '@/domain/registry/paths';
 import { describePageQuery } from '@/domain/registry/queries';
 import {
@@ -11,7 +12,7 @@ import {
   type ReplicaPageRequest,
   type ReplicaPageResponse,
 } from '@/domain/registry/replicaPages';
-import { getReplicaExpiresAt, toRecord } from '@/domain/registry/retention';
+import { getReplicaExpiresAt } from '@/domain/registry/retention';
 import { getReadScope } from '@/domain/registry/visibility';
 import { assertSameSession, requireActiveUser, type Caller } from '@/functions/callables/access';
 import { readRecord } from '@/functions/commit/readRecord';
@@ -53,7 +54,7 @@ async function readPage(query: Query, token: PageToken, budget: ResponseBudget) 
     documentCount += 1;
     // The remainder is drained, because the SDK does not cancel the request of an abandoned stream.
     if ((isTruncated ||= budget.remainingBytes <= 0)) continue;
-    const record = toRecord((document as unknown as QueryDocumentSnapshot).data());
+    const record = toRecord(collection, (document as unknown as QueryDocumentSnapshot).data());
     startAfter = { id: record.id, replicaExpiresAt: getReplicaExpiresAt(collection, record) };
     if (record.isDeleted) continue;
     const json = JSON.stringify(record);

@@ -1,6 +1,6 @@
 import { CodeIndex, resolveCode, type CodeMatch } from '@/domain/codes';
 import { parseRecordLink } from '@/domain/links/appLinks';
-import { COLLECTION_NAMES } from '@/domain/registry/visibility';
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { getRecordTarget } from '@/screens/recordRoutes';
 import type { RouteTarget } from '@/screens/routes';
 import type { RecordView } from '@/sync/view/OptimisticView';

@@ -1,6 +1,6 @@
 import type { SequenceState } from '@/domain/operations/protocol';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
-import type { Viewer } from '@/domain/registry/visibility';
+import type { Viewer } from '@/domain/records/visibility';
 
 /** About 35 KB of tools: small enough that one change rewrites little, large enough for a short manifest. */
 const MAX_PAGE_RECORD_COUNT = 40;

@@ -1,6 +1,6 @@
 import { groupBy, isEqual, sortBy, uniqWith } from 'es-toolkit';
 
-import { TTL_FIELD } from '@/domain/registry/retention';
+import { TTL_FIELD } from '@/domain/registry/documents';
 
 /** Returns the indexes that serve a `QueryDescription`, each as its list of fields. */
 export function listRequiredIndexes({ filters, sortOrder }) {

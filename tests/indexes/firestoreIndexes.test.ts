@@ -1,9 +1,10 @@
 import { format, resolveConfig } from 'prettier';
 import { expect, test } from 'vitest';
 
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
+import { TTL_COLLECTIONS } from '@/domain/registry/documents';
 import { describeChangesQuery, describePageQuery, listVisibilityFilters } from '@/domain/registry/queries';
-import { TTL_COLLECTIONS } from '@/domain/registry/retention';
-import { COLLECTION_NAMES, listReplicaCollections } from '@/domain/registry/visibility';
+import { listReplicaCollections } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
 import { listLookupFields } from '@/functions/commit/lookupKeys';
 import { describeHistoryQuery, HISTORY_PARENT_FIELDS } from '@/services/backend/fetchHistory';

@@ -1,15 +1,11 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
+import { HISTORY_RETENTION_MS } from '@/domain/records/defineCollection';
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { isRootCollection } from '@/domain/registry/paths';
 import { MIN_PAGE_RECORD_COUNT } from '@/domain/registry/replicaPages';
-import { HISTORY_RETENTION_MS } from '@/domain/registry/retention';
-import {
-  canReadRecord,
-  COLLECTION_NAMES,
-  getReadScope,
-  listReplicaCollections,
-} from '@/domain/registry/visibility';
+import { canReadRecord, getReadScope, listReplicaCollections } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
 import { DAY_MS } from '@/domain/time';
 import { MAX_RECORD_BYTES } from '@/functions/sync/applyBatch';

@@ -1,8 +1,8 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { listPhotoSources } from '@/domain/photos/photos';
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { getCollectionPath } from '@/domain/registry/paths';
-import { COLLECTION_NAMES } from '@/domain/registry/visibility';
 import { version as currentVersion } from '@/package.json';
 import { openInterfaceStore } from '@/redux/persistence';
 import { listFailures } from '@/sync/outbox/outboxItem';

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { OPERATIONS } from '@/domain/registry/operations';
-import { COLLECTION_NAMES } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
 import { createTestCompany } from '@/tests/support/testCompany';
 

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { mapValues } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { isRootCollection } from '@/domain/registry/paths';
-import { COLLECTION_NAMES } from '@/domain/registry/visibility';
 import { getTestServer } from '@/tests/support/emulator';
 import { MemoryDisk } from '@/tests/support/memoryDisk';
 

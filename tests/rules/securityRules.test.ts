@@ -6,8 +6,9 @@ import { setLogLevel } from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { LOOPBACK_HOST } from '@/dev/config';
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { getCollectionPath, getSequencePath } from '@/domain/registry/paths';
-import { COLLECTION_NAMES, getReadScope } from '@/domain/registry/visibility';
+import { getReadScope } from '@/domain/registry/visibility';
 import { TEST_PORTS } from '@/tests/support/emulator';
 
 import { CALLERS, COLLECTION_ROWS, MEMBER_IDS, SERVER_COLLECTION_PATHS } from './accessRows';

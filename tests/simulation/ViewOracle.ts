@@ -3,9 +3,10 @@ import { isEqual } from 'es-toolkit';
 import { applyOperation } from '@/domain/operations/applyOperation';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import { RecordStore } from '@/domain/records/RecordStore';
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { parseOperation } from '@/domain/registry/parseOperation';
 import { getReplicaExpiresAt } from '@/domain/registry/retention';
-import { canReadRecord, COLLECTION_NAMES } from '@/domain/registry/visibility';
+import { canReadRecord } from '@/domain/registry/visibility';
 
 const VIEW_COLLECTIONS = COLLECTION_NAMES.filter((collection) => collection !== 'operationResults');
 

@@ -1,6 +1,6 @@
 import { RecordStore } from '@/domain/records/RecordStore';
+import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { isRootCollection } from '@/domain/registry/paths';
-import { COLLECTION_NAMES } from '@/domain/registry/visibility';
 import { Emitter } from '@/sync/Emitter';
 
 /** Returns a frozen deep copy. Like Firestore, it refuses `undefined`. */

@@ -11,8 +11,8 @@ import {
 import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { toRecord } from '@/domain/registry/documents';
 import { listVisibilityFilters } from '@/domain/registry/queries';
-import { toRecord } from '@/domain/registry/retention';
 import { buildQuery } from '@/services/backend/buildQuery';
 
 const PAGE_SIZE = 2000;
@@ -34,7 +34,7 @@ export async function fetchCollection(
     const { docs } = await getDocsFromServer(pageQuery).catch(() => {
       throw new OperationError('server_unreachable');
     });
-    records.push(...docs.map((document) => toRecord(document.data())));
+    records.push(...docs.map((document) => toRecord(collection, document.data())));
     if (docs.length < PAGE_SIZE) return records.filter((record) => !record.isDeleted);
   }
 }

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { SINGLE_PHOTO_FIELDS } from '@/domain/photos/photoFields';
+import { defineCollection } from '@/domain/records/defineCollection';
+import { PARTICIPANTS } from '@/domain/records/visibility';
+import { idSchema, nullableTextSchema, nullableTimestampSchema, timestampSchema } from '@/domain/schemas';
+
+/** One participant's side of a conversation. */
+const participantStateSchema = z.object({
+  receivedCount: z.number(),
+  readCount: z.number(),
+  /** When a message last caused a notification, and so an email, for this participant. */
+  notifiedAt: nullableTimestampSchema,
+});
+
+/** Its ID derives from `participantIds`, so two people who both start it offline get the same one. */
+export const conversations = defineCollection({
+  schema: z.object({
+    participantIds: z.array(idSchema),
+    statesByUserId: z.record(idSchema, participantStateSchema),
+    lastMessageAt: timestampSchema,
+    lastSenderId: idSchema,
+    /** The start of the last message, or null when it is only a photo. */
+    lastMessagePreview: nullableTextSchema,
+  }),
+  visibility: PARTICIPANTS,
+  isLinkTarget: true,
+});
+
+export const messages = defineCollection({
+  schema: z.object({
+    conversationId: idSchema,
+    participantIds: z.array(idSchema),
+    senderId: idSchema,
+    body: nullableTextSchema,
+    /** Strictly increasing within a conversation. */
+    at: timestampSchema,
+    ...SINGLE_PHOTO_FIELDS,
+  }),
+  visibility: PARTICIPANTS,
+  getClosedAt: (message) => message.at,
+  getName: (message) => message.body ?? undefined,
+});
