@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -26,6 +29,24 @@ const ALLOWED_IMPORTS = {
     'components/theme',
   ],
   scripts: ['domain', 'locales', 'lib/settings', 'components/theme', 'config'],
+};
+
+/**
+ * An area imports values only from the areas before it, and the files beside the areas from none. An area that is
+ * not listed stands at the `*`. `entryFiles` assemble the areas.
+ */
+const AREA_ORDERS = {
+  domain: {
+    areas: `records operations notifications
+      codes photos places tools search ble nfc detections custody condition kits counts people company auth
+      materials certifications projects requests messages imports demo *
+      registry`,
+    entryFiles: [],
+  },
+  functions: {
+    areas: 'commit limits callables invites delivery auth media migrations demo sync *',
+    entryFiles: ['index', 'createFunctions', 'productionServices', 'serverContext'],
+  },
 };
 
 const UI_AND_FIREBASE_PACKAGES = {
@@ -57,6 +78,38 @@ function restrictImports(directory, packagePatterns = [], files = `${directory}/
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns, paths: BARREL_IMPORTS }] },
   };
+}
+
+function restrictAreaImports([directory, { areas, entryFiles }]) {
+  const order = areas.split(/\s+/);
+  const getRank = (area) => order.indexOf(order.includes(area) ? area : '*');
+  const areaNames = readdirSync(path.join(__dirname, directory), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+
+  function forbidValueImports(files, prefix, names) {
+    const pattern = {
+      regex: `^${prefix}/(${[...names, ...entryFiles].join('|')})(/|$)`,
+      allowTypeImports: true,
+      message: 'Only types may come from this area: see AREA_ORDERS in eslint.config.js.',
+    };
+    return {
+      files: [files],
+      ignores: [...TEST_FILES, ...entryFiles.map((name) => `${directory}/${name}.ts`)],
+      rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [pattern] }] },
+    };
+  }
+
+  return [
+    forbidValueImports(`${directory}/*.ts`, `(\\.|@/${directory})`, areaNames),
+    ...areaNames.map((area) =>
+      forbidValueImports(
+        `${directory}/${area}/**/*.ts`,
+        `@/${directory}`,
+        areaNames.filter((name) => name !== area && getRank(name) >= getRank(area)),
+      ),
+    ),
+  ];
 }
 
 const MISSING_IN_HERMES = [
@@ -111,6 +164,7 @@ module.exports = defineConfig([
   restrictImports('console', [NATIVE_PACKAGES]),
   restrictImports('hooks', [NATIVE_PACKAGES], 'hooks/{data,interface,session}/**/*.{ts,tsx}'),
   restrictImports('app', [], 'index.ts'),
+  ...Object.entries(AREA_ORDERS).flatMap(restrictAreaImports),
   {
     ignores: ['console/**', 'functions/**', 'tests/**', 'scripts/**', ...TEST_FILES],
     rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },

@@ -3,6 +3,7 @@ import { createCustodyFunctions } from './custody';
 import { createDeliveryFunctions } from './delivery';
 import { createDemoFunctions } from './demo';
 import { createMediaFunctions } from './media';
+import { createMigrationFunctions } from './migrations';
 import { createServerContext, type ServerServices } from './serverContext';
 import { createSyncFunctions } from './sync';
 
@@ -15,6 +16,7 @@ export function createFunctions(services: ServerServices) {
     ...createDeliveryFunctions(context),
     ...createDemoFunctions(context),
     ...createMediaFunctions(context),
+    ...createMigrationFunctions(context),
     ...createSyncFunctions(context),
   };
 }

@@ -15,7 +15,7 @@ import {
   runCommand,
   runScript,
 } from './environment';
-import { seedDevCompany } from './seed';
+import { migrateDevData, seedDevCompany } from './seed';
 
 function printUrls(ports: Ports): void {
   console.log(`
@@ -41,6 +41,7 @@ runScript(async () => {
   return runWithBackend(
     { basePort, host, dataDirectory: path.join(ROOT_DIRECTORY, '.dev-data/emulators') },
     async () => {
+      await migrateDevData(basePort);
       await seedDevCompany(basePort);
       printUrls(ports);
       const metroArguments = [

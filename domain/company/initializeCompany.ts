@@ -4,7 +4,6 @@ import type { User } from '@/domain/people/types';
 
 import { setJoinCode } from './joinCodes';
 import { addPlace } from './places';
-import { COMPANY_FORMAT_VERSION } from './types';
 
 const DEFAULT_CERTIFICATION_TYPES = ['OSHA 10', 'OSHA 30'];
 
@@ -12,12 +11,13 @@ interface NewCompany {
   name: string;
   warehouseName: string;
   joinCode: string;
+  formatVersion: number;
 }
 
 /** Creates the transaction's company with one warehouse, and returns `owner` as its administrator. */
 export function initializeCompany(
   transaction: RecordTransaction,
-  { name, warehouseName, joinCode }: NewCompany,
+  { name, warehouseName, joinCode, formatVersion }: NewCompany,
   owner: Applicant,
 ): User {
   transaction.setRecord('companies', {
@@ -26,7 +26,7 @@ export function initializeCompany(
     locationCaptureEnabled: false,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
-    formatVersion: COMPANY_FORMAT_VERSION,
+    formatVersion,
     createdAt: transaction.now,
   });
   setJoinCode(transaction, joinCode);

@@ -1,8 +1,5 @@
 import type { RecordTypes } from '@/domain/records/types';
 
-/** The version of the document shapes under a company. */
-export const COMPANY_FORMAT_VERSION = 1;
-
 export type Company = RecordTypes['companies'];
 export type CompanySecret = RecordTypes['companySecrets'];
 export type JoinCode = RecordTypes['joinCodes'];

@@ -13,7 +13,13 @@ export const MIN_PAGE_RECORD_COUNT = 100;
 const pageTokenSchema = z.object({
   collection: z.enum(COLLECTION_NAMES),
   /** The sort key of the last record received; null for the first page. */
-  startAfter: z.object({ id: z.string().refine(isStorableId), replicaExpiresAt: z.number() }).nullable(),
+  startAfter: z
+    .object({
+      id: z.string().refine(isStorableId),
+      /** Null when the pages are in the order of IDs alone. */
+      replicaExpiresAt: z.number().nullable(),
+    })
+    .nullable(),
 });
 
 export type PageToken = z.infer<typeof pageTokenSchema>;

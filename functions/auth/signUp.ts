@@ -8,6 +8,7 @@ import { initializeCompany } from '@/domain/company/initializeCompany';
 import { JOIN_CODE_LENGTH } from '@/domain/company/joinCodes';
 import { OperationError } from '@/domain/operations/errors';
 import { addJoinRequest, withdrawAddress } from '@/domain/people/joinRequests';
+import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
 import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 import { getTranslator } from '@/locales/translator';
@@ -66,7 +67,7 @@ export async function createCompany(
     joinCode: createRandomCode(JOIN_CODE_LENGTH),
   };
   const user = await context.committer.commitTransaction(randomUUID(), (transaction) =>
-    initializeCompany(transaction, company, owner),
+    initializeCompany(transaction, { ...company, formatVersion: COMPANY_FORMAT_VERSION }, owner),
   );
   return createSignInResponse(context, user);
 }

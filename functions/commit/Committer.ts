@@ -1,12 +1,17 @@
 import { RecordTransaction } from '@/domain/operations/context';
 import { RequestError, type SequenceState } from '@/domain/operations/protocol';
 import { isStorableId } from '@/domain/records/recordIds';
-import type { RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
+import type { RecordReader, Timestamp } from '@/domain/records/types';
 import { TaskMutex } from '@/domain/TaskMutex';
 
 import { normalizeJson } from './normalizeJson';
 import { listQueuedEmailWrites } from './queueDeliveries';
-import { PermanentDatabaseError, type DatabaseWrite, type RecordDatabase } from './RecordDatabase';
+import {
+  PermanentDatabaseError,
+  type DatabaseWrite,
+  type PlannedWrite,
+  type RecordDatabase,
+} from './RecordDatabase';
 import { RecordLoader } from './RecordLoader';
 
 const MAX_ATTEMPT_COUNT = 12;
@@ -22,7 +27,7 @@ export interface CommitterOptions {
 
 export interface CommitPlan<Value> {
   /** Without writes nothing is committed, and the sequence number does not advance. */
-  writes: RecordWrite[];
+  writes: PlannedWrite[];
   value: Value;
   /** Makes every client discard its replica and load it again. */
   startsNewGeneration?: boolean;
@@ -49,7 +54,7 @@ async function evaluatePlan<Value>(
 }
 
 function stampWrite(
-  { collection, record }: RecordWrite,
+  { collection, record, isRebuild }: PlannedWrite,
   sequenceNumber: number,
   loader: RecordLoader,
 ): DatabaseWrite {
@@ -58,12 +63,28 @@ function stampWrite(
       new RangeError(`A record ID in ${collection} is not a valid document ID`),
     );
   const isCreate = !loader.hasDocument(collection, record.id);
+  const previousRecord = isCreate ? undefined : loader.getRecord(collection, record.id);
   return {
     collection,
-    record: normalizeJson({ ...record, sequenceNumber }),
+    record: isRebuild && record === previousRecord ? record : normalizeJson({ ...record, sequenceNumber }),
     isCreate,
-    previousRecord: isCreate ? undefined : loader.getRecord(collection, record.id),
+    isRebuild,
+    previousRecord,
   };
+}
+
+/** Returns the transaction of a commit that runs for no user. */
+export function createServerTransaction(
+  reader: RecordReader,
+  companyId: string,
+  { sequenceNumber, committedAt }: SequenceState,
+): RecordTransaction {
+  return new RecordTransaction({
+    reader,
+    companyId,
+    idSeed: `${companyId}#${sequenceNumber}`,
+    now: committedAt,
+  });
 }
 
 /** The only writer of company data: an optimistic transaction guarded by the company's sequence document. */
@@ -92,13 +113,8 @@ export class Committer {
     companyId: string,
     applyChanges: (transaction: RecordTransaction) => Value,
   ): Promise<Value> {
-    return this.commitPlan(companyId, (reader, { sequenceNumber, committedAt }) => {
-      const transaction = new RecordTransaction({
-        reader,
-        companyId,
-        idSeed: `${companyId}#${sequenceNumber}`,
-        now: committedAt,
-      });
+    return this.commitPlan(companyId, (reader, sequence) => {
+      const transaction = createServerTransaction(reader, companyId, sequence);
       const value = applyChanges(transaction);
       return { value, writes: transaction.listWrites() };
     });

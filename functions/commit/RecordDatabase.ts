@@ -7,7 +7,12 @@ export interface SequenceSnapshot {
   version: unknown;
 }
 
-export interface DatabaseWrite extends RecordWrite {
+export interface PlannedWrite extends RecordWrite {
+  /** Writes all of the record's key documents and stamps. If it is unchanged, no client receives it. */
+  isRebuild?: boolean;
+}
+
+export interface DatabaseWrite extends PlannedWrite {
   /** A create fails the commit if the document exists. */
   isCreate: boolean;
   /** The record that the write replaces, unless that is a tombstone. */
@@ -40,6 +45,13 @@ export interface RecordDatabase {
     field: string,
     values: string[],
   ): Promise<BaseRecord[]>;
+  /** Lists up to `maxCount` document IDs that follow `startAfterId`, in ascending order. */
+  listRecordIds(
+    companyId: string,
+    collection: CollectionName,
+    startAfterId: string | null,
+    maxCount: number,
+  ): Promise<string[]>;
   /** Applies `commit` atomically. Returns false, having written nothing, when a precondition fails. */
   commitWrites(companyId: string, commit: DatabaseCommit): Promise<boolean>;
 }

@@ -1,6 +1,6 @@
-import { sumBy, xor } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
-import { listLookupFields, listLookupValues } from './lookupKeys';
+import { diffLookupValues, listLookupFields } from './lookupKeys';
 import type { DatabaseWrite } from './RecordDatabase';
 
 /** The size of one commit on the wire. It is gRPC's default message limit, which the emulator enforces. */
@@ -27,10 +27,9 @@ export function estimateValueBytes(value: unknown): number {
 
 /** Returns an upper estimate of the bytes that `write` adds to a commit, its key documents included. */
 export function estimateWriteBytes(write: Omit<DatabaseWrite, 'isCreate'>): number {
-  const { collection, record, previousRecord } = write;
-  const keyCount = sumBy(
-    listLookupFields(collection),
-    (field) => xor(listLookupValues(record, field), listLookupValues(previousRecord, field)).length,
-  );
-  return estimateValueBytes(record) + DOCUMENT_OVERHEAD_BYTES + keyCount * LOOKUP_KEY_BYTES;
+  const keyCount = sumBy(listLookupFields(write.collection), (field) => {
+    const { addedValues, removedValues } = diffLookupValues(write, field);
+    return addedValues.length + removedValues.length;
+  });
+  return estimateValueBytes(write.record) + DOCUMENT_OVERHEAD_BYTES + keyCount * LOOKUP_KEY_BYTES;
 }

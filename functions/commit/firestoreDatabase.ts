@@ -1,9 +1,18 @@
 import { chunk } from 'es-toolkit';
-import { GrpcStatus, type Firestore, type Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  GrpcStatus,
+  type CollectionReference,
+  type Firestore,
+  type Timestamp,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 
 import type { SequenceState } from '@/domain/operations/protocol';
 import type { BaseRecord, CollectionName, RecordKey } from '@/domain/records/types';
+import { isArrayField } from '@/domain/registry/collections';
 import { toDocument, toRecord } from '@/domain/registry/documents';
+import { getLookupVersion } from '@/domain/registry/formatVersions';
 import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/registry/paths';
 
 import { createDocumentReader, type DocumentReader } from './documentReader';
@@ -14,6 +23,7 @@ import {
   listLookupFields,
   listLookupValues,
 } from './lookupKeys';
+import { hasFormatVersion } from './readRecord';
 import { PermanentDatabaseError, type DatabaseCommit, type RecordDatabase } from './RecordDatabase';
 
 const MAX_DISJUNCTION_COUNT = 30;
@@ -55,6 +65,21 @@ async function queryLookupField(
   );
 }
 
+async function queryIndexedField(
+  reference: CollectionReference,
+  collection: CollectionName,
+  field: string,
+  values: string[],
+): Promise<BaseRecord[]> {
+  const operator = isArrayField(collection, field) ? 'array-contains-any' : 'in';
+  const snapshots = await Promise.all(
+    chunk(values, MAX_DISJUNCTION_COUNT).map((valueChunk) =>
+      reference.where(field, operator, valueChunk).get(),
+    ),
+  ).catch(rethrowReadError);
+  return snapshots.flatMap(({ docs }) => docs.map((document) => toRecord(collection, document.data())));
+}
+
 function buildBatch(
   firestore: Firestore,
   companyId: string,
@@ -94,7 +119,7 @@ async function hasIdCollision(readDocuments: DocumentReader, companyId: string, 
 
 export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
   const readDocuments = createDocumentReader(firestore);
-  return {
+  const database: RecordDatabase = {
     async readSequence(companyId) {
       const snapshot = await firestore.doc(getSequencePath(companyId)).get();
       return snapshot.exists
@@ -105,17 +130,26 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
     readRecords: (companyId, keys) => readRecordsAt(readDocuments, companyId, keys),
 
     async queryRecords(companyId, collection, field, values) {
-      if (listLookupFields(collection).includes(field))
-        return queryLookupField(readDocuments, companyId, collection, field, values);
       const reference = firestore.collection(getCollectionPath(companyId, collection));
-      const snapshots = await Promise.all(
-        chunk(values, MAX_DISJUNCTION_COUNT).map((valueChunk) =>
-          reference.where(field, 'in', valueChunk).get(),
-        ),
-      ).catch(rethrowReadError);
-      return snapshots.flatMap((snapshot) =>
-        snapshot.docs.map((document) => toRecord(collection, document.data())),
-      );
+      if (!listLookupFields(collection).includes(field))
+        return queryIndexedField(reference, collection, field, values);
+      // Both reads share one request.
+      const [records, areKeysComplete] = await Promise.all([
+        queryLookupField(readDocuments, companyId, collection, field, values),
+        hasFormatVersion(database, companyId, getLookupVersion(collection, field)),
+      ]);
+      return areKeysComplete ? records : queryIndexedField(reference, collection, field, values);
+    },
+
+    async listRecordIds(companyId, collection, startAfterId, maxCount) {
+      const query = firestore
+        .collection(getCollectionPath(companyId, collection))
+        .orderBy(FieldPath.documentId());
+      const { docs } = await (startAfterId ? query.startAfter(startAfterId) : query)
+        .select()
+        .limit(maxCount)
+        .get();
+      return docs.map((document) => document.id);
     },
 
     async commitWrites(companyId, commit) {
@@ -141,4 +175,5 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
       }
     },
   };
+  return database;
 }

@@ -40,6 +40,19 @@ export function listKeyRecordIds(keyDocument: object, collection: CollectionName
   );
 }
 
+/** Lists the values of `field` whose key documents gain and lose an entry by `write`. */
+export function diffLookupValues(
+  { record, previousRecord, isRebuild }: Omit<DatabaseWrite, 'isCreate'>,
+  field: string,
+) {
+  const previousValues = listLookupValues(previousRecord, field);
+  const values = listLookupValues(record, field);
+  return {
+    addedValues: isRebuild ? values : difference(values, previousValues),
+    removedValues: difference(previousValues, values),
+  };
+}
+
 /** Returns, by path, what to merge into each key document that `writes` change. */
 export function collectLookupKeyChanges(
   companyId: string,
@@ -52,13 +65,12 @@ export function collectLookupKeyChanges(
       changes.set(path, Object.assign(changes.get(path) ?? {}, { [entryName]: entry }));
     }
   }
-  for (const { collection, record, previousRecord } of writes) {
-    for (const field of listLookupFields(collection)) {
-      const entryName = getEntryPrefix(collection, field) + record.id;
-      const previousValues = listLookupValues(previousRecord, field);
-      const values = listLookupValues(record, field);
-      changeEntries(difference(values, previousValues), entryName, true);
-      changeEntries(difference(previousValues, values), entryName, FieldValue.delete());
+  for (const write of writes) {
+    for (const field of listLookupFields(write.collection)) {
+      const entryName = getEntryPrefix(write.collection, field) + write.record.id;
+      const { addedValues, removedValues } = diffLookupValues(write, field);
+      changeEntries(addedValues, entryName, true);
+      changeEntries(removedValues, entryName, FieldValue.delete());
     }
   }
   return changes;

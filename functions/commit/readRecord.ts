@@ -12,3 +12,14 @@ export async function readRecord<C extends CollectionName>(
   const [record] = await database.readRecords(companyId, [{ collection, id }]);
   return record?.isDeleted ? undefined : (record as RecordTypes[C] | undefined);
 }
+
+/** Returns whether the company has been migrated to `formatVersion`. Null stands for any version. */
+export async function hasFormatVersion(
+  database: RecordDatabase,
+  companyId: string,
+  formatVersion: number | null,
+): Promise<boolean> {
+  if (formatVersion === null) return true;
+  const company = await readRecord(database, companyId, 'companies', companyId);
+  return !company || company.formatVersion >= formatVersion;
+}

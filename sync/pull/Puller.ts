@@ -92,7 +92,7 @@ export class Puller {
 
   private needsHead(): boolean {
     const { replica } = this.state;
-    if (this.needsAccessCheck || !replica) return true;
+    if (this.needsAccessCheck || !replica || replica.outdatedCollections.length > 0) return true;
     return this.dependencies.clock.getTime() - replica.position.syncedAt > MAX_CATCH_UP_MS;
   }
 
@@ -115,7 +115,9 @@ export class Puller {
       !this.isCompatible(replica, head, head.user) ||
       exceedsCatchUpLimits(replica, head)
     )
-      this.load = new ReplicaLoad(this.dependencies, head);
+      this.load = ReplicaLoad.createFullLoad(this.dependencies, head);
+    else if (replica.outdatedCollections.length > 0)
+      this.load = ReplicaLoad.createUpgradeLoad(this.dependencies, replica);
     this.needsReload = false;
     this.state.reportChange();
   }

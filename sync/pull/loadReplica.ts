@@ -2,7 +2,8 @@ import { chunk } from 'es-toolkit';
 
 import { MAX_RESULT_LOOKUP_COUNT, RequestError, type ReplicaHead } from '@/domain/operations/protocol';
 import type { OperationResult } from '@/domain/operations/types';
-import type { BaseRecord } from '@/domain/records/types';
+import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { getReplicaFingerprint } from '@/domain/registry/replicaFingerprint';
 import {
   MAX_PAGE_RECORD_COUNT,
   MIN_PAGE_RECORD_COUNT,
@@ -12,7 +13,7 @@ import {
 import { listReplicaCollections } from '@/domain/registry/visibility';
 import { MINUTE_MS } from '@/domain/time';
 import type { SyncDependencies } from '@/sync/ports';
-import { Replica } from '@/sync/replica/Replica';
+import { Replica, type ReplicaPosition } from '@/sync/replica/Replica';
 import { applyRequestTimeout } from '@/sync/timeout';
 
 export function fetchReplicaHead(
@@ -38,7 +39,7 @@ export async function fetchResults(
 }
 
 /**
- * A first load, which resumes at the same page after a failure. Pages can be newer than the replica's cursor,
+ * A load in pages, which resumes at the same page after a failure. Pages can be newer than the replica's cursor,
  * so the replica is consistent only after the first change batch from that cursor.
  */
 export class ReplicaLoad {
@@ -47,17 +48,33 @@ export class ReplicaLoad {
   private pageTokens: PageToken[];
   private maxRecordCount = MAX_PAGE_RECORD_COUNT;
 
-  constructor(
+  private constructor(
     private readonly dependencies: SyncDependencies,
-    { user, sequenceNumber, replicaGeneration, committedAt }: Extract<ReplicaHead, { access: 'active' }>,
+    { viewer, sequence }: Pick<ReplicaPosition, 'viewer' | 'sequence'>,
+    collections: CollectionName[],
   ) {
+    this.replica = new Replica({ viewer, sequence, fingerprint: getReplicaFingerprint(viewer), syncedAt: 0 });
+    this.pageTokens = collections.map((collection) => ({ collection, startAfter: null }));
+  }
+
+  static createFullLoad(
+    dependencies: SyncDependencies,
+    { user, sequenceNumber, replicaGeneration, committedAt }: Extract<ReplicaHead, { access: 'active' }>,
+  ): ReplicaLoad {
     const viewer = { id: user.id, role: user.role, isAdmin: user.isAdmin };
-    this.replica = new Replica({
-      viewer,
-      sequence: { sequenceNumber, replicaGeneration, committedAt },
-      syncedAt: 0,
-    });
-    this.pageTokens = listReplicaCollections(viewer).map((collection) => ({ collection, startAfter: null }));
+    const sequence = { sequenceNumber, replicaGeneration, committedAt };
+    return new ReplicaLoad(dependencies, { viewer, sequence }, listReplicaCollections(viewer));
+  }
+
+  /** Loads the outdated collections of `replica`, and takes the others from it. */
+  static createUpgradeLoad(dependencies: SyncDependencies, replica: Replica): ReplicaLoad {
+    const { outdatedCollections } = replica;
+    const load = new ReplicaLoad(dependencies, replica.position, outdatedCollections);
+    for (const { collection, records } of replica.pages) {
+      if (!outdatedCollections.includes(collection))
+        load.replica.addPage({ collection, records: records.slice() });
+    }
+    return load;
   }
 
   get isComplete(): boolean {

@@ -1,6 +1,7 @@
 import type { SequenceState } from '@/domain/operations/protocol';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
 import type { Viewer } from '@/domain/records/visibility';
+import { listOutdatedCollections, type ReplicaFingerprint } from '@/domain/registry/replicaFingerprint';
 
 /** About 35 KB of tools: small enough that one change rewrites little, large enough for a short manifest. */
 const MAX_PAGE_RECORD_COUNT = 40;
@@ -15,6 +16,7 @@ export interface ReplicaPosition {
   sequence: SequenceState;
   /** Whose visibility the replica was loaded with. */
   viewer: Viewer;
+  fingerprint: ReplicaFingerprint;
   /** The phone's time when the server last confirmed the replica. */
   syncedAt: number;
 }
@@ -36,6 +38,10 @@ export class Replica {
 
   get cursor(): number {
     return this.position.sequence.sequenceNumber;
+  }
+
+  get outdatedCollections(): CollectionName[] {
+    return listOutdatedCollections(this.position.viewer, this.position.fingerprint);
   }
 
   getRecord(collection: CollectionName, id: string): BaseRecord | undefined {

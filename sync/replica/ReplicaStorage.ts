@@ -1,22 +1,19 @@
 import { chunk } from 'es-toolkit';
 
 import type { Session } from '@/domain/operations/protocol';
+import type { CollectionName } from '@/domain/records/types';
+import { fillFieldDefaults } from '@/domain/registry/documents';
 import { getReplicaExpiresAt, isHistoryCollection } from '@/domain/registry/retention';
+import { listReplicaCollections } from '@/domain/registry/visibility';
 import type { KeyValueStore } from '@/sync/ports';
 
+import { parseManifest, REPLICA_FORMAT_VERSION, type Manifest } from './manifest';
 import { Replica, type ReplicaPage, type ReplicaPosition } from './Replica';
 
-export const REPLICA_FORMAT_VERSION = 1;
 /** Characters. At three UTF-8 bytes each, a stored page stays below 500 KB. */
 const MAX_PAGE_LENGTH = 160_000;
 /** Bounds the memory of a save, and the time for which its serialisation blocks the interface. */
 const MAX_PAGES_PER_WRITE = 20;
-
-interface Manifest extends ReplicaPosition {
-  formatVersion: number;
-  pageNumbers: number[];
-  nextPageNumber: number;
-}
 
 /** Returns no value for an empty page, and several for a page of large records. */
 function serializePage({ collection, records }: ReplicaPage): string[] {
@@ -28,15 +25,22 @@ function serializePage({ collection, records }: ReplicaPage): string[] {
   );
 }
 
-/** Adds a stored page to `replica`, without the history that has expired by the server's clock. */
-function addStoredPage(replica: Replica, json: string): ReplicaPage {
+/** Lists the records of a stored page, without the history that has expired by the server's clock. */
+function listCurrentRecords(
+  { position }: Replica,
+  { collection, records }: ReplicaPage,
+): ReplicaPage['records'] {
+  fillFieldDefaults(collection, records);
+  if (!isHistoryCollection(collection)) return records;
+  return records.filter((record) => getReplicaExpiresAt(collection, record) > position.sequence.committedAt);
+}
+
+/** Adds a stored page to `replica`. Another release may have stored one that is not in `collections`. */
+function addStoredPage(replica: Replica, json: string, collections: CollectionName[]): ReplicaPage {
   const page = JSON.parse(json) as ReplicaPage;
-  const { collection, records } = page;
-  if (isHistoryCollection(collection)) {
-    const { committedAt } = replica.position.sequence;
-    page.records = records.filter((record) => getReplicaExpiresAt(collection, record) > committedAt);
-    if (page.records.length < records.length) replica.changedPages.add(page);
-  }
+  const storedCount = page.records.length;
+  page.records = collections.includes(page.collection) ? listCurrentRecords(replica, page) : [];
+  if (page.records.length < storedCount) replica.changedPages.add(page);
   return replica.addPage(page);
 }
 
@@ -65,7 +69,7 @@ export class ReplicaStorage {
     this.pageKeyPrefix = `${keyPrefix}page/`;
   }
 
-  /** Returns null when no intact replica of this format version can be read. The server then rebuilds it. */
+  /** Returns null when no intact replica of a known format version can be read. The server then rebuilds it. */
   async loadReplica(): Promise<Replica | null> {
     this.unlistedKeys = new Set(await this.store.listKeys(this.pageKeyPrefix));
     // Nothing is deleted here: after a transient read error, the next start can still work offline.
@@ -113,17 +117,13 @@ export class ReplicaStorage {
 
   private async readReplica(): Promise<Replica> {
     const [manifestJson] = await this.store.getValues([this.manifestKey]);
-    const { formatVersion, pageNumbers, nextPageNumber, ...position } = JSON.parse(
-      manifestJson ?? '',
-    ) as Manifest;
-    if (formatVersion !== REPLICA_FORMAT_VERSION) {
-      throw new Error(`Expected replica formatVersion ${REPLICA_FORMAT_VERSION}, found ${formatVersion}`);
-    }
+    const { pageNumbers, nextPageNumber, ...position } = parseManifest(manifestJson ?? '');
+    const collections = listReplicaCollections(position.viewer);
     const keys = pageNumbers.map(this.getPageKey);
     const values = await this.store.getValues(keys);
     const replica = new Replica(position);
     pageNumbers.forEach((pageNumber, index) =>
-      this.pageNumbersByPage.set(addStoredPage(replica, values[index] ?? ''), [pageNumber]),
+      this.pageNumbersByPage.set(addStoredPage(replica, values[index] ?? '', collections), [pageNumber]),
     );
     if (!replica.getRecord('users', position.viewer.id)) throw new Error('The replica lacks its own user');
     this.storedCursor = replica.cursor;

@@ -1,8 +1,9 @@
 import { format, resolveConfig } from 'prettier';
 import { expect, test } from 'vitest';
 
-import { COLLECTION_NAMES } from '@/domain/registry/collections';
+import { COLLECTION_NAMES, isArrayField } from '@/domain/registry/collections';
 import { TTL_COLLECTIONS } from '@/domain/registry/documents';
+import { getLookupVersion } from '@/domain/registry/formatVersions';
 import { describeChangesQuery, describePageQuery, listVisibilityFilters } from '@/domain/registry/queries';
 import { listReplicaCollections } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
@@ -34,7 +35,10 @@ const TTL_COLLECTIONS_BY_FILE = {
 };
 
 function describeEqualityQuery(collection, ...fields) {
-  const filters = fields.map((field) => ({ field, operator: '==' }));
+  const filters = fields.map((field) => ({
+    field,
+    operator: isArrayField(collection, field) ? 'array-contains' : '==',
+  }));
   return { collection, filters, sortOrder: null };
 }
 
@@ -53,12 +57,17 @@ const QUERIES_BY_FILE = {
     filters: listVisibilityFilters(viewer, collection),
   })),
   'functions/commit/firestoreDatabase.ts': listHandlerQueries()
-    .filter(({ collection, field }) => !listLookupFields(collection).includes(field))
+    // A lookup field is queried until its migration has written the key documents.
+    .filter(
+      ({ collection, field }) =>
+        !listLookupFields(collection).includes(field) || getLookupVersion(collection, field),
+    )
     .map(({ collection, field }) => describeEqualityQuery(collection, field)),
   'functions/custody/processOverdueTransfers.ts': [
     describeEqualityQuery('transferLines', 'state', 'remindedAt'),
     describeEqualityQuery('deferredDecisions', 'state'),
   ],
+  'functions/migrations/index.ts': [describeEqualityQuery('companies', 'formatVersion')],
   'functions/sync/getReplicaPage.ts': describeForEveryViewer(describePageQuery),
   // It only converts the descriptions of its callers.
   'services/backend/buildQuery.ts': [],

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
+import { getTestServer, seedTestCompany } from '@/tests/support/emulator';
 import { commitChanges } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
@@ -19,7 +19,10 @@ function findToolIds(company, field, values) {
 }
 
 async function countToolKeyEntries(company) {
-  const entryNames = (await listStoredRecords(company, 'lookupKeys')).flatMap(Object.keys);
+  const { docs } = await getTestServer()
+    .services.firestore.collection(`companies/${company.companyId}/lookupKeys`)
+    .get();
+  const entryNames = docs.flatMap((document) => Object.keys(document.data()));
   return entryNames.filter((name) => name.startsWith('tools:')).length;
 }
 

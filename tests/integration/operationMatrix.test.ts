@@ -5,6 +5,7 @@ import { parseOperation } from '@/domain/registry/parseOperation';
 import { ROLES } from '@/domain/roles';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
 import { storeCompany } from '@/functions/demo/storeCompany';
+import { getNonOwnerErrorCode, getOtherCompanyErrorCode } from '@/tests/permissions/expectedErrors';
 import { createIsolatedServer } from '@/tests/support/serverCommits';
 import { createOperation, pushOperation } from '@/tests/support/serverOperations';
 import { createTestCompany } from '@/tests/support/testCompany';
@@ -35,13 +36,25 @@ test.each(Object.entries(ROWS))('%s commits for its owner only', async (op, row)
   async function pushPayload(targetCompany, userId) {
     server.commits.length = 0;
     const result = await pushOperation(targetCompany, userId, op, payload, server);
-    return { ...result, collections: listChangedCollections(server.commits[0]?.writes ?? []) };
+    return {
+      ...result,
+      errorCode: result.error?.code ?? null,
+      collections: listChangedCollections(server.commits[0]?.writes ?? []),
+    };
   }
 
   for (const role of ROLES.filter((candidate) => !row.nonOwnerRoles.includes(candidate)))
-    expect(await pushPayload(company, `${role}-2`)).toMatchObject({ status: 'rejected', collections: [] });
+    expect(await pushPayload(company, `${role}-2`)).toMatchObject({
+      status: 'rejected',
+      errorCode: getNonOwnerErrorCode(row, role),
+      collections: [],
+    });
 
-  if (!row.namesNoRecord) expect(await pushPayload(otherCompany, ownerId)).toMatchObject({ collections: [] });
+  if (!row.namesNoRecord)
+    expect(await pushPayload(otherCompany, ownerId)).toMatchObject({
+      errorCode: getOtherCompanyErrorCode(row),
+      collections: [],
+    });
 
   const { writes } = applyOperation(parseOperation(createOperation(op, payload)), {
     reader: company,

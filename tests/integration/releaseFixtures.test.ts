@@ -1,14 +1,18 @@
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { mapValues } from 'es-toolkit';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { listPhotoSources } from '@/domain/photos/photos';
 import { COLLECTION_NAMES } from '@/domain/registry/collections';
+import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
 import { getCollectionPath } from '@/domain/registry/paths';
+import { migrateCompany } from '@/functions/migrations/migrateCompany';
 import { version as currentVersion } from '@/package.json';
 import { openInterfaceStore } from '@/redux/persistence';
 import { listFailures } from '@/sync/outbox/outboxItem';
 import { listFixtureVersions, readFixture, replaceCompanyDocuments } from '@/tests/releases/releaseFixture';
 import { connectUser } from '@/tests/support/connectedClients';
-import { listStoredRecords } from '@/tests/support/emulator';
+import { listDerivedDataViolations } from '@/tests/support/derivedData';
+import { getTestServer, listStoredRecords } from '@/tests/support/emulator';
 import { openEmulatorClient, waitForState } from '@/tests/support/emulatorPhone';
 
 /** These mean that an item, a payload, a record or a file could not be interpreted. */
@@ -35,7 +39,7 @@ test('the fixture of this release has a document of every collection', async () 
 });
 
 describe.each(listFixtureVersions())('the stored data of release %s', (version) => {
-  test('opens whole, and its outbox reaches the server', async () => {
+  test('opens whole without signal, migrates, and its outbox reaches the server', async () => {
     const { documents, disk } = readFixture(version);
     const stores = disk.openStores();
     const storedPages = listStoredValues(disk, 'replica/').filter((value) => value.records);
@@ -52,10 +56,14 @@ describe.each(listFixtureVersions())('the stored data of release %s', (version) 
     await replaceCompanyDocuments(session.companyId, documents);
     onTestFinished(() => replaceCompanyDocuments(session.companyId, []));
     const { clients, mediaStore } = await connectUser(session, session.userId);
-    const getReplicaPage = vi.fn();
+    let isConnected = false;
     const client = await openEmulatorClient(clients, session, {
       ...stores,
-      getOverrides: () => ({ getReplicaPage }),
+      getOverrides: (transport) =>
+        mapValues(transport, (sendRequest) => (...parameters) => {
+          if (!isConnected) throw new Error('No connection');
+          return sendRequest(...parameters);
+        }),
     });
     onTestFinished(() => client.closeClient());
     const view = client.getView();
@@ -69,17 +77,27 @@ describe.each(listFixtureVersions())('the stored data of release %s', (version) 
         expect(view.getRecord(collection, record.id)?.sequenceNumber).toBe(record.sequenceNumber);
     }
 
+    isConnected = true;
+    client.restartSync();
+    await migrateCompany(getTestServer(), session.companyId);
+    await waitForState(
+      client,
+      () =>
+        client.getView().getRecord('companies', session.companyId).formatVersion === COMPANY_FORMAT_VERSION,
+    );
     await waitForState(client, () => client.listOutboxItems().length === client.getStatus().failedCount);
     const failures = client.listOutboxItems().flatMap(listFailures);
     expect(failures.filter(({ code }) => FORMAT_ERROR_CODES.includes(code))).toEqual([]);
-    expect(getReplicaPage).not.toHaveBeenCalled();
+    expect(await listDerivedDataViolations(getTestServer(), session.companyId)).toEqual([]);
+    expect(client.getView().replica.outdatedCollections).toEqual([]);
     const { clientId } = storedItems.find((item) => item.op === 'takeStock');
     expect(
       (await listStoredRecords(session, 'stockMoves')).filter((move) => move.clientId === clientId),
     ).toMatchObject([{ qty: 3 }]);
     // The saw's photo was on the server, and the drill's was queued.
     for (const toolId of ['saw', 'drill']) {
-      const { url } = view
+      const { url } = client
+        .getView()
         .queryRecords('toolEvents', 'toolId', toolId)
         .flatMap(listPhotoSources)
         .find(({ photoId }) => photoId === `${toolId}-photo`);

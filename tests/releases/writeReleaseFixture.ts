@@ -4,6 +4,7 @@ import { PNG } from 'pngjs';
 import { runScript } from '@/dev/scripts/environment';
 import { applyOperation } from '@/domain/operations/applyOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
 import { OPERATIONS } from '@/domain/registry/operations';
 import { parseOperation } from '@/domain/registry/parseOperation';
 import { getRecordPath } from '@/domain/registry/paths';
@@ -27,6 +28,7 @@ import { createRecordingServer } from '@/tests/support/serverCommits';
 import { createOperation, pushOperation } from '@/tests/support/serverOperations';
 import { addTool, createTestCompany, createTransferPayload } from '@/tests/support/testCompany';
 
+import { writePayloadFixture } from './payloadFixture';
 import { listCompanyDocuments, replaceCompanyDocuments, writeFixture } from './releaseFixture';
 
 const SESSION = { companyId: `release-${version.replaceAll('.', '-')}`, userId: 'warehouse' };
@@ -72,6 +74,11 @@ function buildCompany(areas) {
   const company = createTestCompany({ companyId: SESSION.companyId, now: Date.now() - 60_000 });
   company.updateRecord('users', SESSION.userId, { isAdmin: true });
   for (const area of areas) area.seedCompany?.(company, random);
+  company.addRecord('migrationCursors', {
+    id: SESSION.companyId,
+    targetVersion: COMPANY_FORMAT_VERSION,
+    lastRecordId: null,
+  });
   fillEmptyCollections(company, areas);
   for (const id of ['drill', 'saw', 'ladder', 'meter']) addTool(company, { id, assetNo: id });
   const claim = {
@@ -158,6 +165,7 @@ runScript(async () => {
     .filter(({ collection }) => collection === 'queuedEmails')
     .map(({ collection, record }) => [getRecordPath(SESSION.companyId, collection, record.id), record]);
   const documents = [...emailDocuments, ...(await listCompanyDocuments(SESSION.companyId))];
+  await writePayloadFixture(version);
   console.log(`Wrote ${writeFixture(version, { documents, disk })}`);
   await replaceCompanyDocuments(SESSION.companyId, []);
 });

@@ -36,6 +36,7 @@ export const COLLECTION_ROWS = {
   companies: MEMBERS,
   companySecrets: MANAGERS,
   joinCodes: SERVER,
+  migrationCursors: SERVER,
   places: MEMBERS,
   users: MEMBERS,
   userContacts: MANAGERS,

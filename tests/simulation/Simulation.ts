@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 
 import { RequestError } from '@/domain/operations/protocol';
 import { SCHEMA_VERSION } from '@/domain/operations/types';
@@ -6,10 +6,12 @@ import { isAnonymousOperation } from '@/domain/registry/operations';
 import { MINUTE_MS } from '@/domain/time';
 import { MemoryServer } from '@/tests/support/memoryServer';
 import { createRandom } from '@/tests/support/random';
+import { findSchemaViolation } from '@/tests/support/recordSchemas';
 import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
 import * as faults from './faultActions';
 import { listFinalViolations } from './finalInvariants';
+import { runMigrations, startMigration } from './migration';
 import { SimulatedPhone } from './SimulatedPhone';
 import { resolveFailure, submitOperation, switchUser } from './userActions';
 
@@ -34,6 +36,7 @@ const WEIGHTED_ACTIONS = [
   [1.5, faults.changeAccess],
   [0.2, faults.startNewGeneration],
   [1, faults.runServerJob],
+  [3, startMigration],
 ];
 
 function pickAction(random) {
@@ -48,7 +51,7 @@ function pickAreas(areas, random) {
 }
 
 function createCompany(areas, random) {
-  const company = createTestCompany({ locationCaptureEnabled: random.getBoolean() });
+  const company = createTestCompany({ locationCaptureEnabled: random.getBoolean(), formatVersion: 1 });
   for (const holderUserId of ['crew', 'crew-2', 'foreman', null, null]) addTool(company, { holderUserId });
   for (const area of areas) area.seedCompany?.(company, random);
   return company;
@@ -177,6 +180,7 @@ export class Simulation {
     this.recordEvent(null, 'all faults end');
     for (const phone of phones) phone.disableFaults();
     await Promise.all(phones.map((phone) => phone.appProcess.isAlive || phone.startApp()));
+    this.#startAction(() => runMigrations(this));
     // Delayed requests arrive during this time.
     await clock.advanceBy(2 * MINUTE_MS);
     await this.#settlePhones();
@@ -210,6 +214,10 @@ export class Simulation {
     for (const { id } of results) {
       if (this.#resultIds.has(id)) this.violations.push(`Operation ${id} was applied twice`);
       this.#resultIds.add(id);
+    }
+    for (const { collection, record } of writes) {
+      const violation = findSchemaViolation(collection, omit(record, ['migrationCount']));
+      if (violation) this.violations.push(violation);
     }
     try {
       for (const area of this.areas)

@@ -2,6 +2,8 @@ import { photoOperations } from '@/domain/photos/operations';
 import { listPhotoUrls, PHOTO_COLLECTIONS } from '@/domain/photos/photos';
 import { isSilentOperation } from '@/domain/registry/operations';
 
+import { checkMigration } from './migration';
+
 function listStoredItems({ disk }) {
   return disk.listKeys('outbox/').map((key) => JSON.parse(disk.values.get(key)));
 }
@@ -69,7 +71,7 @@ function* checkStoredPages({ phones }) {
 
 /** Lists the violated invariants of a simulation whose phones have all synced. */
 export function listFinalViolations(simulation) {
-  return [checkSenders, checkConfirmedChanges, checkPhotos, checkStoredPages].flatMap((checkInvariant) => [
-    ...checkInvariant(simulation),
-  ]);
+  return [checkSenders, checkConfirmedChanges, checkPhotos, checkStoredPages, checkMigration].flatMap(
+    (checkInvariant) => [...checkInvariant(simulation)],
+  );
 }

@@ -47,6 +47,14 @@ export class MemoryDatabase {
     );
   }
 
+  async listRecordIds(_companyId, collection, startAfterId, maxCount) {
+    await this.waitForAccess();
+    return Array.from(this.#documents[collection].keys())
+      .filter((id) => id > (startAfterId ?? ''))
+      .sort()
+      .slice(0, maxCount);
+  }
+
   async commitWrites(_companyId, { previousSequence, nextSequence, writes }) {
     await this.waitForAccess();
     const isConflict =
@@ -54,7 +62,12 @@ export class MemoryDatabase {
       writes.some(
         ({ collection, record, isCreate }) => isCreate && this.#documents[collection].has(record.id),
       );
-    if (!isConflict) this.storeCommit(nextSequence, writes);
+    // There are no key documents or stamps here, so a rebuild of an unchanged record has nothing to store.
+    if (!isConflict)
+      this.storeCommit(
+        nextSequence,
+        writes.filter((write) => write.record !== write.previousRecord),
+      );
     return !isConflict;
   }
 

@@ -10,6 +10,7 @@ function createLinePayload(company, toId, lineChanges) {
 export const transferTools = {
   ownerRoles: FIELD_ROLES,
   nonOwnerRoles: SUPERVISOR_ROLES,
+  nonOwnerErrorCode: 'not_holder',
   isAllowedInDemo: true,
   createPayload: (company, ownerId) =>
     createTransferPayload(company, 'jobsite', [addTool(company, { holderUserId: ownerId })]),
@@ -18,6 +19,7 @@ export const transferTools = {
 export const acceptTransferLines = {
   ownerRoles: FIELD_ROLES,
   nonOwnerRoles: [],
+  nonOwnerErrorCode: 'not_receiver',
   isAllowedInDemo: true,
   createPayload: (company, ownerId) =>
     createLinePayload(company, 'crew', { toId: ownerId, receiverUserId: ownerId }),
@@ -33,11 +35,13 @@ export const rejectTransferLines = {
 
 export const cancelTransferLines = {
   ...transferTools,
+  nonOwnerErrorCode: 'permission_denied',
   createPayload: (company, ownerId) => createLinePayload(company, 'jobsite', { fromUserId: ownerId }),
 };
 
 export const undoTransferLines = {
   ...acceptTransferLines,
+  nonOwnerErrorCode: 'permission_denied',
   createPayload: (company, ownerId) => createLinePayload(company, 'spare-van', { fromUserId: ownerId }),
 };
 

@@ -14,6 +14,7 @@ export const sendMessage = {
 export const markConversationRead = {
   ownerRoles: ALL_ROLES,
   nonOwnerRoles: [],
+  nonOwnerErrorCode: 'not_found',
   isAllowedInDemo: true,
   createPayload(company, ownerId) {
     const sender = addColleague(company);

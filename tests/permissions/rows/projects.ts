@@ -9,6 +9,7 @@ function createAssigneeRow(payloadFields = {}, status = 'open') {
   return {
     ownerRoles: TASK_ROLES,
     nonOwnerRoles: ['foreman'],
+    nonOwnerErrorCode: 'not_assignee',
     isAllowedInDemo: true,
     createPayload: (company, ownerId) => ({
       taskId: company.updateRecord('tasks', addTask(company).id, { assigneeId: ownerId, status }).id,

@@ -102,6 +102,7 @@ export const reportDamaged = {
 export const reportMissing = {
   ownerRoles: FIELD_ROLES,
   nonOwnerRoles: SUPERVISOR_ROLES,
+  nonOwnerErrorCode: 'not_holder',
   createPayload: (company, ownerId) => ({
     lines: addToolLines(company, { holderUserId: ownerId }),
     photoIds: ['photo'],
@@ -121,6 +122,7 @@ export const reportFound = {
 export const recordDetections = {
   ownerRoles: ALL_ROLES,
   nonOwnerRoles: ALL_ROLES,
+  otherCompanyErrorCode: null,
   isAllowedInDemo: true,
   createPayload: (company, ownerId) => ({
     detections: [{ toolId: addTool(company, { holderUserId: ownerId }).id }],

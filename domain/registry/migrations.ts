@@ -1,0 +1,4 @@
+import type { MigrationTable } from '@/domain/records/defineMigration';
+
+/** A released migration keeps its number for good. */
+export const MIGRATIONS: MigrationTable = {};
