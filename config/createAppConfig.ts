@@ -102,7 +102,7 @@ export function createAppConfig(environment: Environment): ExpoConfig {
     name: 'Toolmuster',
     slug: 'toolmuster',
     scheme: 'toolmuster',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     icon: './assets/images/icon.png',

@@ -1,10 +1,12 @@
 import type { NotificationContent } from '@/domain/notifications/types';
-import type { CollectionName } from '@/domain/records/types';
+import type { CollectionName, LinkCollectionName } from '@/domain/records/types';
 
 import type { RouteTarget } from './routes';
 
-/** Null for a collection whose records have no screen of their own. */
-const TARGET_GETTERS: Record<CollectionName, ((id: string) => RouteTarget) | null> = {
+type TargetGetter = (id: string) => RouteTarget;
+
+const TARGET_GETTERS: Record<LinkCollectionName, TargetGetter> &
+  Partial<Record<CollectionName, TargetGetter>> = {
   tools: (toolId) => ['Tool', { toolId }],
   kits: (kitId) => ['Kit', { kitId }],
   transfers: (transferId) => ['TransferDetail', { transferId }],
@@ -17,25 +19,6 @@ const TARGET_GETTERS: Record<CollectionName, ((id: string) => RouteTarget) | nul
   certifications: (certificationId) => ['Certification', { certificationId }],
   conversations: (conversationId) => ['Conversation', { conversationId }],
   users: (userId) => ['Person', { userId }],
-  comments: null,
-  companies: null,
-  companySecrets: null,
-  deferredDecisions: null,
-  invites: null,
-  joinCodes: null,
-  messages: null,
-  notifications: null,
-  operationResults: null,
-  places: null,
-  planSheets: null,
-  projects: null,
-  queuedEmails: null,
-  seenEvents: null,
-  signInAddresses: null,
-  stockMoves: null,
-  toolEvents: null,
-  transferLines: null,
-  userContacts: null,
 };
 
 /** Returns the screen that shows a record, or null when the app has none for its collection. */

@@ -182,7 +182,7 @@ export class LocalState {
 
   private deleteFinishedItems(cursor: number): Promise<void> {
     return this.outbox.deleteItems(
-      Array.from(this.outbox.subsets.answered.values()).filter(
+      Array.from(this.outbox.subsets.acknowledged.values()).filter(
         (item) => !needsReplay(item, cursor) && item.photos.length === 0 && listFailures(item).length === 0,
       ),
     );

@@ -13,13 +13,13 @@ import { applyRequestTimeout } from './timeout';
 /** A request that fails after this long has timed out, possibly because it is too large for the link. */
 const SLOW_FAILURE_MS = MINUTE_MS;
 
-/** Selects the oldest unanswered items. Anonymous ones depend on no order and wait for a batch of their own. */
+/** Selects the oldest unacknowledged items. Anonymous ones depend on no order and wait for a batch of their own. */
 function selectBatch({ subsets }: Outbox, maxSize: number): OutboxItem[] {
   const batch: OutboxItem[] = [];
   let batchLength = 0;
-  for (const item of (subsets.unanswered.size > 0
-    ? subsets.unanswered
-    : subsets.unansweredAnonymous
+  for (const item of (subsets.unacknowledged.size > 0
+    ? subsets.unacknowledged
+    : subsets.unacknowledgedAnonymous
   ).values()) {
     batchLength += JSON.stringify(item.payload).length;
     if (batch.length === maxSize || batchLength > MAX_BATCH_LENGTH) break;
@@ -30,7 +30,7 @@ function selectBatch({ subsets }: Outbox, maxSize: number): OutboxItem[] {
 
 interface PushObserver {
   onSuccess(): void;
-  onAccessRefused(): void;
+  onAccessDenied(): void;
 }
 
 /** Sends the outbox in order, one batch at a time, and retries without limit. */
@@ -120,6 +120,6 @@ export class Pusher {
       this.state.outbox.updateItem(firstItem.clientId, { attempts: firstItem.attempts + 1, lastError });
     this.retryTimer.scheduleRetry(() => this.requestPush());
     this.state.reportChange();
-    if (code === 'permission-denied' || code === 'unauthenticated') this.observer.onAccessRefused();
+    if (code === 'permission-denied' || code === 'unauthenticated') this.observer.onAccessDenied();
   }
 }

@@ -9,7 +9,7 @@ import { TaskMutex } from '@/domain/TaskMutex';
 import type { LocalState } from './LocalState';
 import { createOutboxItem } from './outbox/createOutboxItem';
 import { listSupersededItems } from './outbox/listSupersededItems';
-import { listRefusedPhotos, toOperation, type OutboxItem } from './outbox/outboxItem';
+import { listRejectedPhotos, toOperation, type OutboxItem } from './outbox/outboxItem';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import type { SyncDependencies } from './ports';
 import type { OperationPreview, OptimisticView } from './view/OptimisticView';
@@ -88,7 +88,7 @@ export class Submitter {
       const { outbox, photoFiles } = this.state;
       const item = outbox.getItem(clientId);
       if (!item?.result) return;
-      for (const { collection, recordId, photoId } of listRefusedPhotos(item))
+      for (const { collection, recordId, photoId } of listRejectedPhotos(item))
         await this.storePhotoOperation('discardPhoto', { collection, recordId, photoId });
       if (item.result.status === 'rejected') {
         await outbox.deleteItems([item]);
@@ -161,7 +161,7 @@ export class Submitter {
   /** Bounds the outbox of a phone that is offline for weeks. The threshold doubles to amortise the scan. */
   private async compactOutbox(): Promise<void> {
     const { outbox } = this.state;
-    const items = outbox.subsets.unansweredAnonymous;
+    const items = outbox.subsets.unacknowledgedAnonymous;
     if (items.size >= this.compactionItemCount) {
       await outbox.deleteItems(listSupersededItems(items.values()), () => this.state.rebaseView());
       this.compactionItemCount = Math.max(MIN_COMPACTION_ITEM_COUNT, 2 * items.size);

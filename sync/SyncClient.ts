@@ -53,7 +53,7 @@ export class SyncClient {
       onSuccess: () => {
         if (this.puller.hasFailed) this.puller.restartPull({ resetsConnection: true });
       },
-      onAccessRefused: () => this.puller.restartPull({ checksAccess: true }),
+      onAccessDenied: () => this.puller.restartPull({ checksAccess: true }),
     });
     this.photoUploader = new PhotoUploader(dependencies, this.state, (reference, url) =>
       this.submitter.submitAttachment(reference, url),

@@ -11,8 +11,8 @@ import {
 import { OperationError } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import type { RecordTypes, Timestamp } from '@/domain/records/types';
+import { toRecord } from '@/domain/registry/documents';
 import { listVisibilityFilters, type QueryDescription } from '@/domain/registry/queries';
-import { toRecord } from '@/domain/registry/retention';
 
 import { buildQuery } from './buildQuery';
 
@@ -59,7 +59,7 @@ async function fetchRecordsAndTombstones<C extends HistoryCollection>(
   const snapshot = await getDocsFromServer(pageQuery).catch(() => {
     throw new OperationError('server_unreachable');
   });
-  return snapshot.docs.map((document) => toRecord(document.data()) as RecordTypes[C]);
+  return snapshot.docs.map((document) => toRecord(collection, document.data()));
 }
 
 /**

@@ -11,9 +11,9 @@ import { isUnreadable, isUnsynced, listFailures, type OutboxItem } from './outbo
 import { parseOutboxItem } from './parseOutboxItem';
 
 const SUBSET_PREDICATES = {
-  unanswered: (item) => !item.result && !isAnonymousOperation(item),
-  unansweredAnonymous: (item) => !item.result && isAnonymousOperation(item),
-  answered: (item) => item.result !== null,
+  unacknowledged: (item) => !item.result && !isAnonymousOperation(item),
+  unacknowledgedAnonymous: (item) => !item.result && isAnonymousOperation(item),
+  acknowledged: (item) => item.result !== null,
   unsynced: isUnsynced,
   failed: (item) => listFailures(item).length > 0,
   withPhotos: (item) => item.photos.length > 0,
@@ -25,7 +25,7 @@ const SUBSET_NAMES = Object.keys(SUBSET_PREDICATES) as (keyof typeof SUBSET_PRED
 export class Outbox {
   /** The items that match each predicate, by `clientId`, so that no submission scans the whole outbox. */
   readonly subsets = mapValues(SUBSET_PREDICATES, () => new Map<string, OutboxItem>());
-  /** The highest `occurredAt` since the last moment without unanswered items, otherwise zero. */
+  /** The highest `occurredAt` since the last moment without unacknowledged items, otherwise zero. */
   latestOccurredAt = 0;
   private nextIndex = 1;
   /** Insertion order equals `outboxIndex` order. */
@@ -156,7 +156,7 @@ export class Outbox {
       else this.subsets[name].delete(clientId);
     }
     this.latestOccurredAt =
-      this.subsets.unanswered.size > 0 ? Math.max(this.latestOccurredAt, item?.occurredAt ?? 0) : 0;
+      this.subsets.unacknowledged.size > 0 ? Math.max(this.latestOccurredAt, item?.occurredAt ?? 0) : 0;
     if (item) {
       this.itemsByClientId.set(clientId, item);
     } else {

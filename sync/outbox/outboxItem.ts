@@ -63,7 +63,7 @@ export function listFailures(item: OutboxItem): Failure[] {
 }
 
 /** Lists the photos of a failed `item` that the server still lists as pending. */
-export function listRefusedPhotos(item: OutboxItem): PhotoReference[] {
+export function listRejectedPhotos(item: OutboxItem): PhotoReference[] {
   if (isAccepted(item)) return item.photos.filter((photo) => photo.error);
   return item.op === 'attachPhoto' ? [item.payload as PhotoReference] : [];
 }

@@ -86,8 +86,8 @@ export class Puller {
     if (runId === this.runId && this.load) await this.completeLoad(runId, this.load);
     if (runId !== this.runId || this.isSuspended) return;
     const replica = this.load?.replica ?? this.state.replica;
-    if (replica) this.followChanges(runId, replica);
-    else this.followUserStatus(runId);
+    if (replica) this.listenToChanges(runId, replica);
+    else this.listenToUserStatus(runId);
   }
 
   private needsHead(): boolean {
@@ -151,7 +151,7 @@ export class Puller {
     if (runId === this.runId && results.length > 0) this.state.applyResults(results);
   }
 
-  private followChanges(runId: number, replica: Replica): void {
+  private listenToChanges(runId: number, replica: Replica): void {
     let documentCount = 0;
     this.unsubscribe = this.dependencies.transport.subscribeToChanges(
       replica.position.viewer,
@@ -191,7 +191,7 @@ export class Puller {
     return true;
   }
 
-  private followUserStatus(runId: number): void {
+  private listenToUserStatus(runId: number): void {
     if (this.access === 'revoked') return;
     this.unsubscribe = this.dependencies.transport.subscribeToUserStatus(
       (status) => {
