@@ -92,6 +92,8 @@ export class ReplicaStorage {
       await this.writeManifest(position, await this.writePages(snapshots));
     } catch (error) {
       for (const { page } of snapshots) changedPages.add(page);
+      // Pages without any manifest would only take up the last free space.
+      if (!isStored) await this.deleteReplica();
       throw error;
     }
     this.storedReplica = replica;
