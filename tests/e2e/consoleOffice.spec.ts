@@ -8,6 +8,7 @@ import { PNG } from 'pngjs';
 import { DAY_MS } from '@/domain/time';
 import { listStoredRecords, readStoredRecord, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
 import { addBin, addCertification } from '@/tests/support/fieldRecords';
+import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
 import {
@@ -164,6 +165,20 @@ test('each dashboard figure opens its list, and exports reach past the replica',
   await openSection(page, 'Reports');
   const files = unzipSync(await readFile(await downloadWith(page, 'Download ZIP')));
   expect(JSON.parse(strFromU8(files['json/transfers.json']))).toHaveLength(2);
+});
+
+test('a table sorts and searches by a name that someone else changes', async ({ openPage }) => {
+  const company = await seedTestCompany((builder) => {
+    for (const holderUserId of ['crew', 'crew-2']) addTool(builder, { holderUserId });
+  });
+  const page = await openConsole(openPage, { company, userId: 'warehouse', path: '/#/reports/holders' });
+  await expect(page.getByRole('row')).toHaveText([/./, /Alex Crew/, /Blake Crew/]);
+  await page.getByLabel('Search', { exact: true }).fill('blake');
+  await expect(page.getByRole('row')).toHaveText([/./, /Blake Crew/]);
+
+  await pushOperation(company, 'manager', 'renameUser', { userId: 'crew', displayName: 'Zoe Blake' });
+
+  await expect(page.getByRole('row')).toHaveText([/./, /Blake Crew/, /Zoe Blake/]);
 });
 
 test('warehouse staff import offline and correct the columns, in one tab at a time', async ({ openPage }) => {

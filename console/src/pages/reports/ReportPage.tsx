@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Navigate, useParams } from 'react-router';
 
 import { Page } from '@/console/src/components/Page';
+import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 
 import { CertificationsReport } from './CertificationsReport';
 import { CountsReport, UsageReport } from './periodReports';
-import { useReportNames, type ReportName } from './reportNames';
+import { listReportNames, type ReportName } from './reportNames';
 import { ToolHistoryReport } from './ToolHistoryReport';
 import { HoldersReport, MissingOrDamagedReport, RecoveryReport, TransfersReport } from './toolReports';
 
@@ -24,7 +25,8 @@ const REPORTS: Record<ReportName, ComponentType> = {
 export function ReportPage() {
   const { t } = useTranslation();
   const { reportName } = useParams();
-  const name = useReportNames().find((candidate) => candidate === reportName);
+  const reportNames = listReportNames(useCanReadAll('certifications'));
+  const name = reportNames.find((candidate) => candidate === reportName);
   if (!name) return <Navigate to="/reports" replace />;
   return (
     <Page

@@ -12,7 +12,7 @@ import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 import { useServices } from '@/console/src/hooks/useServices';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 
-import { REPORT_ICONS, useReportNames } from './reportNames';
+import { listReportNames, REPORT_ICONS } from './reportNames';
 
 function ArchivePanel() {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ function ArchivePanel() {
 
 export function ReportsPage() {
   const { t } = useTranslation();
-  const reportNames = useReportNames();
+  const reportNames = listReportNames(useCanReadAll('certifications'));
   // An archive without the contacts would be incomplete.
   const canExportArchive = useCanReadAll('userContacts');
   return (

@@ -9,8 +9,6 @@ import {
   UserRound,
 } from 'lucide-react';
 
-import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
-
 export const REPORT_ICONS = {
   holders: UserRound,
   problems: TriangleAlert,
@@ -24,9 +22,7 @@ export const REPORT_ICONS = {
 
 export type ReportName = keyof typeof REPORT_ICONS;
 
-/** Returns the reports whose records the signed-in user may read. */
-export function useReportNames(): ReportName[] {
-  const canReadCertifications = useCanReadAll('certifications');
+export function listReportNames(canReadCertifications: boolean): ReportName[] {
   return (Object.keys(REPORT_ICONS) as ReportName[]).filter(
     (name) => canReadCertifications || name !== 'certifications',
   );
