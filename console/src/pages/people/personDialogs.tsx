@@ -11,8 +11,10 @@ import { createRandomCode } from '@/console/src/randomCodes';
 import { personSchema } from '@/domain/people/addPerson';
 import { formatAddress, listAddresses } from '@/domain/people/addresses';
 import { LOCALES } from '@/domain/people/types';
+import { canGrantAdmin } from '@/domain/people/userOperations';
 import { ROLES, type Role } from '@/domain/roles';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 import type { Person } from './people';
@@ -126,6 +128,7 @@ export function ProfileDialog({ person, onClose }: PersonDialogProps) {
 /** Changes the role of an active person, or approves a pending one with a role. */
 export function RoleDialog({ person, onClose }: PersonDialogProps) {
   const { t } = useTranslation();
+  const currentUser = useCurrentUser();
   const [approveUser] = useOperation('approveUser');
   const [changeRole] = useOperation('changeRole');
   const form = useValidatedForm(roleSchema, pick(person, ['role', 'isAdmin']));
@@ -142,7 +145,7 @@ export function RoleDialog({ person, onClose }: PersonDialogProps) {
       }
     >
       <RoleField control={form.control} name="role" />
-      {!isPending && (
+      {!isPending && canGrantAdmin(currentUser, person) && (
         <CheckboxField
           control={form.control}
           name="isAdmin"
