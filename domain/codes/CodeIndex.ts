@@ -83,10 +83,11 @@ export class CodeIndex extends RecordIndex {
     super(source, Object.values(LABEL_COLLECTIONS));
   }
 
-  applyChange(change: RecordChange): boolean {
-    if (!labelTypesByCollection.has(change.collection)) return false;
-    if (change.previous) this.removeRecord(change.previous);
-    this.indexRecord(change);
+  applyChange({ collection, previous, current }: RecordChange): boolean {
+    const type = labelTypesByCollection.get(collection);
+    if (!type) return false;
+    if (previous) this.removeRecord(previous);
+    if (current) this.addRecord(type, current);
     return true;
   }
 
@@ -97,12 +98,15 @@ export class CodeIndex extends RecordIndex {
     return entry ? [entry] : [];
   }
 
-  /** Indexing a record a second time changes nothing. */
   protected override indexRecord({ collection, id }: RecordKey): void {
     const type = labelTypesByCollection.get(collection);
     const record = this.source.getRecord(collection, id);
-    if (!type || !record) return;
-    const match = { type, id };
+    if (type && record) this.addRecord(type, record);
+  }
+
+  /** Adding a record a second time changes nothing. */
+  private addRecord(type: LabelType, record: CodedRecord): void {
+    const match = { type, id: record.id };
     visitIndexKeys(record, (kind, key) => {
       const table = this.tables[kind];
       const entry = table.get(key);

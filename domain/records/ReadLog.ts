@@ -9,22 +9,25 @@ function hasSameElements(left: readonly unknown[], right: readonly unknown[]): b
 export class ReadLog<Reader extends RecordReader = RecordReader> {
   private readonly checks: ((reader: Reader) => boolean)[] = [];
 
-  /** Returns the value that `readValue` reads from `source`, and logs it. */
-  logRead<Value>(
-    source: Reader,
-    readValue: (reader: Reader) => Value,
-    isSameValue: (left: Value, right: Value) => boolean = Object.is,
-  ): Value {
+  /** Logs what `readValue` reads from `source`, which must keep its identity until it changes. */
+  logRead(source: Reader, readValue: (reader: Reader) => unknown): void {
     const value = readValue(source);
-    this.checks.push((reader) => isSameValue(readValue(reader), value));
-    return value;
+    this.checks.push((reader) => readValue(reader) === value);
   }
 
   wrapReader(source: Reader): RecordReader {
     return {
-      getRecord: (collection, id) => this.logRead(source, (reader) => reader.getRecord(collection, id)),
-      queryRecords: (collection, field, value) =>
-        this.logRead(source, (reader) => reader.queryRecords(collection, field, value), hasSameElements),
+      getRecord: (collection, id) => {
+        const record = source.getRecord(collection, id);
+        // Each queued operation keeps its log, and `logRead` would retain a second closure per read.
+        this.checks.push((reader) => reader.getRecord(collection, id) === record);
+        return record;
+      },
+      queryRecords: (collection, field, value) => {
+        const records = source.queryRecords(collection, field, value);
+        this.checks.push((reader) => hasSameElements(reader.queryRecords(collection, field, value), records));
+        return records;
+      },
     };
   }
 

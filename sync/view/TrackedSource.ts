@@ -40,8 +40,7 @@ export class TrackedSource implements IndexedSource {
   }
 
   getIndex<Index extends RecordIndex>(indexClass: IndexClass<Index>): Index {
-    const entry = this.indexEntries.get(indexClass) ?? { index: new indexClass(this.store), revision: 0 };
-    this.indexEntries.set(indexClass, entry);
+    const entry = this.indexEntries.get(indexClass) ?? this.createIndexEntry(indexClass);
     this.activeReads?.logStateRead(() => entry.revision);
     return entry.index as Index;
   }
@@ -59,6 +58,12 @@ export class TrackedSource implements IndexedSource {
     this.indexEntries.forEach((entry) => {
       for (const change of changes) if (entry.index.applyChange(change)) entry.revision += 1;
     });
+  }
+
+  private createIndexEntry(indexClass: IndexClass) {
+    const entry = { index: new indexClass(this.store), revision: 0 };
+    this.indexEntries.set(indexClass, entry);
+    return entry;
   }
 
   private runSelector<Value>(selectValue: (source: this) => Value) {
