@@ -15,7 +15,7 @@ import {
 import { assertIdentifiersUnused } from './toolDetails';
 import { requireUnretiredTool } from './toolRecords';
 
-export const LABEL_ROLES: readonly Role[] = ['foreman', 'warehouse'];
+const LABEL_ROLES: readonly Role[] = ['foreman', 'warehouse'];
 
 const labelOperationDefaults = {
   schema: z.object({ toolId: idSchema, scannedCode: scannedCodeSchema }),

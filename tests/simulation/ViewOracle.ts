@@ -15,6 +15,7 @@ export class ViewOracle {
   #confirmedRecords = new RecordStore();
   #cursor = 0;
   #checkedRevision = -1;
+  #checkedItems = null;
   /** For each record of the view, the last expected record that it was found equal to. */
   #equalRecords = new WeakMap();
 
@@ -33,7 +34,9 @@ export class ViewOracle {
   /** Returns a message for the first record that neither the server nor the outbox explains, otherwise null. */
   findViolation() {
     const { view } = this;
-    if (view.revision === this.#checkedRevision) return null;
+    const items = this.client.listOutboxItems();
+    if (view.revision === this.#checkedRevision && items === this.#checkedItems) return null;
+    this.#checkedItems = items;
     this.#checkedRevision = view.revision;
     this.#applyCommits();
     const overlay = this.#replayOutbox();
