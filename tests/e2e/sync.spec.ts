@@ -1,9 +1,9 @@
+import { startBackendProxy } from '@/tests/support/backendProxy';
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
-import { startBackendProxy } from './support/backendProxy';
 import { expect, findButton, findText, openRoute, test as baseTest } from './support/fixtures';
 
 const OFFLINE_BANNER = 'Offline · 1 unsynced change';
