@@ -19,6 +19,7 @@ export const conversations = defineCollection({
     participantIds: z.array(idSchema),
     statesByUserId: z.record(idSchema, participantStateSchema),
     lastMessageAt: timestampSchema,
+    lastMessageOccurredAt: nullableTimestampSchema.default(null),
     lastSenderId: idSchema,
     /** The start of the last message, or null when it is only a photo. */
     lastMessagePreview: nullableTextSchema,
@@ -33,7 +34,9 @@ export const messages = defineCollection({
     participantIds: z.array(idSchema),
     senderId: idSchema,
     body: nullableTextSchema,
-    /** Strictly increasing within a conversation. */
+    /** When it was written. Null in messages of release 1.0.0. */
+    occurredAt: nullableTimestampSchema.default(null),
+    /** When it arrived. Strictly increasing within a conversation, so a late message is never above a read one. */
     at: timestampSchema,
     ...SINGLE_PHOTO_FIELDS,
   }),

@@ -35,6 +35,25 @@ test('two people who write offline end up in one conversation, each in their own
   ]);
 });
 
+test('a message written offline keeps the time of writing', async () => {
+  const server = new MemoryServer(createTestCompany());
+  const phone = await openMemoryPhone(server, 'crew');
+  phone.link.setMode('offline');
+  await server.clock.advanceBy(1000);
+  const occurredAt = server.clock.now;
+  await phone.client.submitOperation('sendMessage', { toUserId: 'foreman', body: 'On my way' });
+  await server.clock.advanceBy(HOUR_MS);
+  phone.link.setMode('online');
+  await phone.waitUntilSynced();
+
+  const [message] = server.records.listRecords('messages');
+  expect(message.occurredAt).toBeCloseTo(occurredAt, -3);
+  expect(message.at).toBeGreaterThanOrEqual(occurredAt + HOUR_MS);
+  expect(server.records.getRecord('conversations', conversationId).lastMessageOccurredAt).toBe(
+    message.occurredAt,
+  );
+});
+
 test('a message that arrives after the reader looked stays unread', () => {
   const company = createTestCompany();
   for (const body of ['1', '2']) company.runOperation('crew', 'sendMessage', { toUserId: 'foreman', body });

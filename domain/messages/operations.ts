@@ -43,6 +43,7 @@ const sendMessage = defineOperation({
       body,
       photoUrl: null,
       pendingPhotos: createPendingPhotos(context, [photoId]),
+      occurredAt: context.occurredAt,
       at,
     });
 
@@ -60,6 +61,7 @@ const sendMessage = defineOperation({
         },
       },
       lastMessageAt: at,
+      lastMessageOccurredAt: context.occurredAt,
       lastSenderId: senderId,
       lastMessagePreview: body && createPreview(body),
     });

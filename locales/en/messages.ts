@@ -6,6 +6,8 @@ export default {
     newMessage: 'New message',
     unreadCount_one: '{{count}} new',
     unreadCount_other: '{{count}} new',
+    newBelow_one: '{{count}} new message',
+    newBelow_other: '{{count}} new messages',
     ownPreview: 'You: {{text}}',
     photoNotSent: 'The photo could not be sent.',
     ownTime: 'You · {{time}}',

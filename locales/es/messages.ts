@@ -8,6 +8,8 @@ export default {
     newMessage: 'Nuevo mensaje',
     unreadCount_one: '{{count}} nuevo',
     unreadCount_other: '{{count}} nuevos',
+    newBelow_one: '{{count}} mensaje nuevo',
+    newBelow_other: '{{count}} mensajes nuevos',
     ownPreview: 'Tú: {{text}}',
     photoNotSent: 'No se pudo enviar la foto.',
     ownTime: 'Tú · {{time}}',

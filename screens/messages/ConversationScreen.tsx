@@ -12,7 +12,6 @@ import type { ScreenProps } from '@/screens/routes';
 import { getRouteConversationId } from './conversationRoute';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
-import { useMarkConversationRead } from './useMarkConversationRead';
 
 function ConversationFooter({ otherUser }: { otherUser: User }) {
   const { t } = useTranslation();
@@ -32,7 +31,6 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
     'users',
     'userId' in params ? params.userId : conversation && getOtherParticipantId(conversation, user.id),
   );
-  useMarkConversationRead(conversationId);
   if (!otherUser) return <MissingRecordScreen title={t('messages.title')} />;
   return (
     // A link can change the parameters of this screen. The key keeps a draft from going to another person.

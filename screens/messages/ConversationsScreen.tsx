@@ -41,7 +41,9 @@ function ConversationCard({ conversation, onPress }: { conversation: Conversatio
             <StatusPill tone="info" icon={MessageSquare} label={t('messages.unreadCount', { count })} />
           )}
           <UnsyncedMark collection="conversations" id={conversation.id} />
-          <AppText variant="caption">{formatDateTime(t, conversation.lastMessageAt)}</AppText>
+          <AppText variant="caption">
+            {formatDateTime(t, conversation.lastMessageOccurredAt ?? conversation.lastMessageAt)}
+          </AppText>
         </>
       }
       onPress={onPress}

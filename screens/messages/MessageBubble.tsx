@@ -17,7 +17,7 @@ const PHOTO_SIZE = 200;
 export function MessageBubble({ message }: { message: Message }) {
   const { t } = useTranslation();
   const isOwn = useCurrentUser().id === message.senderId;
-  const time = formatDateTime(t, message.at);
+  const time = formatDateTime(t, message.occurredAt ?? message.at);
   return (
     <Card testID="message" isSelected={isOwn} style={[styles.bubble, isOwn ? styles.own : styles.received]}>
       <PhotoStrip record={message} size={PHOTO_SIZE} />

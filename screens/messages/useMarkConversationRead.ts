@@ -7,10 +7,10 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import { useIsForeground } from '@/hooks/useIsForeground';
 
-/** Marks the conversation's messages and notifications as read while its screen is visible. */
-export function useMarkConversationRead(conversationId: string): void {
+/** Marks the conversation's messages and notifications as read while the end of its list is visible. */
+export function useMarkConversationRead(conversationId: string, isAtEnd: boolean): void {
   const isFocused = useIsFocused();
-  const isVisible = useIsForeground() && isFocused;
+  const isVisible = useIsForeground() && isFocused && isAtEnd;
   const { receivedCount, readCount } = getParticipantState(
     useRecord('conversations', conversationId),
     useCurrentUser().id,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { getConversationId } from '@/domain/messages/conversations';
+import { countUnreadMessages, getConversationId } from '@/domain/messages/conversations';
 import { DAY_MS } from '@/domain/time';
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
@@ -55,7 +55,9 @@ test('a message with a photo is sent offline and read by the other person', asyn
   await expect(findButton(reader, 'Notifications')).toBeVisible();
 });
 
-test('a long conversation opens at its end and loads older messages on request', async ({ openPhone }) => {
+test('a long conversation opens at its end, loads older messages and keeps an unseen one unread', async ({
+  openPhone,
+}) => {
   const company = await seedTestCompany((builder) => {
     builder.now -= 40 * DAY_MS;
     builder.runOperation('foreman', 'sendMessage', { toUserId: 'crew', body: 'From last month' });
@@ -79,6 +81,17 @@ test('a long conversation opens at its end and loads older messages on request',
   await findButton(page, 'Show older messages').click();
   await scrollUpTo(findText(page, 'From last month'));
   await expect(findButton(page, 'Show older messages')).toBeHidden();
+
+  const getUnreadCount = async () =>
+    countUnreadMessages((await listStoredRecords(company, 'conversations'))[0], 'crew');
+  await pushOperation(company, 'foreman', 'sendMessage', { toUserId: 'crew', body: 'Are you there?' });
+  await expect(findButton(page, '1 new message')).toBeVisible();
+  expect(await getUnreadCount()).toBe(1);
+  await findButton(page, '1 new message').click();
+  await expect(findText(page, 'Are you there?')).toBeInViewport();
+  await expect.poll(getUnreadCount).toBe(0);
+
+  await scrollUpTo(findText(page, 'From last month'));
   await sendMessage(page, 'Found it');
 });
 
