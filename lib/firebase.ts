@@ -1,13 +1,14 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
-import { getFunctions, type Functions } from 'firebase/functions';
+
+/** The default region of Cloud Functions. */
+export const FUNCTIONS_REGION = 'us-central1';
 
 export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
-  functions: Functions;
-  /** The URL under which each HTTP function is served by its name. */
+  /** The URL under which each function is served by its name. */
   functionsUrl: string;
 }
 
@@ -17,11 +18,9 @@ export function createFirebaseClients(
   appName?: string,
 ): FirebaseClients {
   const app = initializeApp(options, appName);
-  const functions = getFunctions(app);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions,
-    functionsUrl: `https://${functions.region}-${options.projectId}.cloudfunctions.net`,
+    functionsUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
   };
 }

@@ -64,9 +64,9 @@ export interface ChangeObserver {
 
 /** The server as one signed-in user sees it. A refusal by the server is a `RequestError`. */
 export interface SyncTransport {
-  pushOperations(request: PushRequest): Promise<PushResponse>;
-  getReplicaHead(request: ReplicaHeadRequest): Promise<ReplicaHead>;
-  getReplicaPage(request: ReplicaPageRequest): Promise<ReplicaPageResponse>;
+  pushOperations(request: PushRequest, signal?: AbortSignal): Promise<PushResponse>;
+  getReplicaHead(request: ReplicaHeadRequest, signal?: AbortSignal): Promise<ReplicaHead>;
+  getReplicaPage(request: ReplicaPageRequest, signal?: AbortSignal): Promise<ReplicaPageResponse>;
   subscribeToChanges(viewer: Viewer, cursor: number, observer: ChangeObserver): Unsubscribe;
   /** Reports the status in the user's own document, which is readable without active access. */
   subscribeToUserStatus(

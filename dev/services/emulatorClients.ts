@@ -1,9 +1,8 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { DEV_PROJECT_ID, type Ports } from '@/dev/config';
-import { createFirebaseClients, type FirebaseClients } from '@/lib/firebase';
+import { createFirebaseClients, FUNCTIONS_REGION, type FirebaseClients } from '@/lib/firebase';
 
 export function createEmulatorClients(
   host: string,
@@ -18,9 +17,8 @@ export function createEmulatorClients(
   );
   connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
-  connectFunctionsEmulator(clients.functions, host, ports.functions);
   return {
     ...clients,
-    functionsUrl: `http://${host}:${ports.functions}/${DEV_PROJECT_ID}/${clients.functions.region}`,
+    functionsUrl: `http://${host}:${ports.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`,
   };
 }

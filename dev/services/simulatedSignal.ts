@@ -27,9 +27,9 @@ export function addSignalSwitch(
         const transport = backend.createSyncTransport(session);
         return {
           ...transport,
-          pushOperations: (request) => requireSignal(() => transport.pushOperations(request)),
-          getReplicaHead: (request) => requireSignal(() => transport.getReplicaHead(request)),
-          getReplicaPage: (request) => requireSignal(() => transport.getReplicaPage(request)),
+          pushOperations: (request, signal) => requireSignal(() => transport.pushOperations(request, signal)),
+          getReplicaHead: (request, signal) => requireSignal(() => transport.getReplicaHead(request, signal)),
+          getReplicaPage: (request, signal) => requireSignal(() => transport.getReplicaPage(request, signal)),
           resetConnection: () => requireSignal(() => transport.resetConnection()),
         };
       },

@@ -5,6 +5,7 @@ import type { User } from '@/domain/people/types';
 import type { RecordTypes } from '@/domain/records/types';
 import type { FirebaseClients } from '@/lib/firebase';
 import type { SyncTransport, Unsubscribe } from '@/sync/ports';
+import { REQUEST_TIMEOUT_MS } from '@/sync/timeout';
 
 import { callFunction } from './callFunction';
 import { fetchHistory, type HistoryCollection, type HistoryQuery } from './fetchHistory';
@@ -21,9 +22,9 @@ export interface Backend {
 }
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
-  const { auth, firestore, functions } = clients;
+  const { auth, firestore } = clients;
   return {
-    callFunction: (name, data) => callFunction(functions, name, data),
+    callFunction: (name, data) => callFunction(clients, name, data, AbortSignal.timeout(REQUEST_TIMEOUT_MS)),
     signInWithToken: async (token) => void (await signInWithCustomToken(auth, token)),
     signOut: () => signOut(auth),
     subscribeToAuthUser: (onUserId) => onAuthStateChanged(auth, (user) => onUserId(user?.uid ?? null)),

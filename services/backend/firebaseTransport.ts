@@ -10,13 +10,14 @@ import { callFunction } from './callFunction';
 import { subscribeToChanges } from './subscribeToChanges';
 
 export function createFirebaseTransport(
-  { firestore, functions }: FirebaseClients,
+  clients: FirebaseClients,
   { companyId, userId }: Session,
 ): SyncTransport {
+  const { firestore } = clients;
   return {
-    pushOperations: (request) => callFunction(functions, 'pushOperations', request),
-    getReplicaHead: (request) => callFunction(functions, 'getReplicaHead', request),
-    getReplicaPage: (request) => callFunction(functions, 'getReplicaPage', request),
+    pushOperations: (request, signal) => callFunction(clients, 'pushOperations', request, signal),
+    getReplicaHead: (request, signal) => callFunction(clients, 'getReplicaHead', request, signal),
+    getReplicaPage: (request, signal) => callFunction(clients, 'getReplicaPage', request, signal),
     subscribeToChanges: (viewer, cursor, observer) =>
       subscribeToChanges(firestore, companyId, viewer, cursor, observer),
     subscribeToUserStatus: (onStatus, onError) =>
