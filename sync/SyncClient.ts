@@ -15,6 +15,7 @@ import { Puller } from './pull/Puller';
 import { Pusher } from './Pusher';
 import { Submitter, type Submission } from './Submitter';
 import type { RecordView } from './view/OptimisticView';
+import { waitForConfirmation, type Confirmation } from './waitForConfirmation';
 
 export interface SyncStatus {
   /** `active` until the server says otherwise, so that the app works without a connection. */
@@ -44,7 +45,7 @@ export class SyncClient {
   private isConnected = true;
   private status: SyncStatus;
 
-  private constructor(dependencies: SyncDependencies) {
+  private constructor(private readonly dependencies: SyncDependencies) {
     this.session = dependencies.session;
     this.state = new LocalState(dependencies, () => this.handleStateChange());
     this.submitter = new Submitter(dependencies, this.state);
@@ -81,6 +82,17 @@ export class SyncClient {
     photos: readonly LocalPhoto[] = [],
   ): Promise<Submission> {
     return this.submitter.submitOperation(op, payload, photos);
+  }
+
+  /** Waits briefly for the server's result of `submission`. Never rejects. */
+  waitForConfirmation(submission: Submission): Promise<Confirmation> {
+    const source = {
+      clock: this.dependencies.clock,
+      getItem: (clientId: string) => this.state.outbox.getItem(clientId),
+      isOffline: () => this.status.isOffline,
+      subscribeToState: this.subscribeToState,
+    };
+    return waitForConfirmation(source, submission);
   }
 
   /**

@@ -9,13 +9,15 @@ import { formatFailure } from '@/lib/formatMessages';
 import type { LocalPhoto } from '@/sync/photos/PhotoFiles';
 import type { Submission } from '@/sync/Submitter';
 
+import { useResultToaster, type ResultMessage } from './useResultToaster';
 import { useSyncClient } from './useSyncClient';
 
 /** Covers a double tap and the screen transition that follows a submission. */
 const REPEAT_WINDOW_MS = 1000;
 
-interface SubmitOptions {
+interface SubmitOptions extends Pick<ResultMessage, 'localText'> {
   photos?: readonly LocalPhoto[];
+  /** Shown only once the server has applied the change; see `useResultToaster`. */
   successText?: string;
   /** Replaces the error toast, for example to show the failure beside a field. */
   onFailure?(failure: Failure): void;
@@ -29,13 +31,14 @@ export function useOperation<Name extends OperationName>(op: Name) {
   const { t } = useTranslation();
   const client = useSyncClient();
   const pushToast = useToaster();
+  const pushResultToast = useResultToaster();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const lastSubmissionRef = useRef<{ payload: unknown; blockedUntil: number } | null>(null);
 
   const submitOperation = useCallback(
     async (
       payload: OperationPayload<Name>,
-      { photos, successText, onFailure }: SubmitOptions = {},
+      { photos, successText, localText, onFailure }: SubmitOptions = {},
     ): Promise<Submission | null> => {
       const lastSubmission = lastSubmissionRef.current;
       if (
@@ -49,7 +52,7 @@ export function useOperation<Name extends OperationName>(op: Name) {
       try {
         const submission = await client.submitOperation(op, payload, photos);
         lastSubmissionRef.current = { payload, blockedUntil: performance.now() + REPEAT_WINDOW_MS };
-        if (successText) pushToast({ tone: 'success', text: successText });
+        if (successText) pushResultToast(submission, { tone: 'success', text: successText, localText });
         return submission;
       } catch (error) {
         lastSubmissionRef.current = null;
@@ -61,7 +64,7 @@ export function useOperation<Name extends OperationName>(op: Name) {
         setIsSubmitting(false);
       }
     },
-    [client, op, pushToast, t],
+    [client, op, pushResultToast, pushToast, t],
   );
 
   return [submitOperation, isSubmitting] as const;

@@ -9,6 +9,7 @@ export default {
     failedCount_one: '{{count}} change did not go through',
     failedCount_other: '{{count}} changes did not go through',
     unsyncedMark: 'Not synced',
+    savedOnDevice: 'Saved on this device, not sent yet',
     upToDate: 'Everything is synced',
     lastSynced: 'Last synced: {{time}}',
     nothingWaiting: 'No changes are waiting',

@@ -11,6 +11,7 @@ export default {
     failedCount_one: '{{count}} cambio no se aplicó',
     failedCount_other: '{{count}} cambios no se aplicaron',
     unsyncedMark: 'Sin sincronizar',
+    savedOnDevice: 'Guardado en este dispositivo, aún sin enviar',
     upToDate: 'Todo está sincronizado',
     lastSynced: 'Última sincronización: {{time}}',
     nothingWaiting: 'No hay cambios pendientes',
