@@ -53,13 +53,14 @@ test('damage survives a loss, a find and retirement, until the repair', () => {
 
   const found = runAction(company, 'crew-2', 'reportFound', missing.tool);
   expect(found.tool).toMatchObject({
-    status: 'available',
+    status: 'damaged',
     expectedPlaceId: 'jobsite',
     lastSeenPlaceId: 'jobsite',
     isDamaged: true,
   });
   expect(found.listRecipientIds('tool_found')).toEqual([
     'crew',
+    'foreman',
     'manager',
     'manager-2',
     'warehouse',
@@ -72,6 +73,16 @@ test('damage survives a loss, a find and retirement, until the repair', () => {
   expect(runAction(company, 'warehouse', 'markRepaired', reinstated.tool).tool).toMatchObject({
     status: 'available',
     isDamaged: false,
+  });
+});
+
+test.each([
+  [{ expectedPlaceId: 'crew-van' }, 'crew'],
+  [{ expectedPlaceId: 'crew-van', holderUserId: 'crew-2' }, 'crew-2'],
+])('a tool with %j goes missing with the last holder %s', (fields, lastHolderUserId) => {
+  const company = createTestCompany();
+  expect(runAction(company, 'foreman', 'reportMissing', addTool(company, fields)).tool).toMatchObject({
+    lastHolderUserId,
   });
 });
 
@@ -108,10 +119,13 @@ describe('after a transfer that the phone has not seen', () => {
     return runAction(company, 'warehouse', op, staleTool);
   }
 
-  test('a damage report is kept and leaves custody alone', () => {
+  test('a damage report applies, with its photos', () => {
     const { tool, events } = runStaleAction('reportDamaged');
-    expect(tool).toMatchObject({ status: 'in_transit', isDamaged: true });
-    expect(events).toMatchObject([{ type: 'damaged', pendingPhotos: [{ photoId: 'photo' }] }]);
+    expect(tool).toMatchObject({ status: 'damaged', isDamaged: true });
+    expect(events).toMatchObject([
+      { type: 'damaged', pendingPhotos: [{ photoId: 'photo' }] },
+      { type: 'cancel' },
+    ]);
   });
 
   test.each(['reportMissing', 'retireTool', 'markRepaired'])('%s loses the conflict', (op) => {

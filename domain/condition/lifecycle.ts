@@ -1,17 +1,18 @@
 import { z } from 'zod';
 
-import { getResponsibleUserId, getUnusableToolError } from '@/domain/custody/custodyChecks';
+import { getUnusableToolError } from '@/domain/custody/custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
   changeCustody,
+  createConflictError,
   listToolLineReads,
   toolLineSchema,
 } from '@/domain/custody/custodyState';
-import { getUsableStatus } from '@/domain/custody/lineTransitions';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import type { ErrorCode } from '@/domain/operations/errors';
 import { idSchema, noteSchema } from '@/domain/schemas';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
@@ -31,12 +32,23 @@ export const markRepaired = defineOperation({
   roles: ['warehouse'],
   listReads: (line) => listToolLineReads([line]),
   applyPayload: (context, { note, ...line }) =>
-    applyToolLines(context, [line], (tool) => {
+    applyToolLines(context, [line], (tool, notifier) => {
+      // A repair must not clear a further report that its author has not seen.
+      if (tool.custodyOperationId !== line.custodyOperationId) throw createConflictError(context, tool);
       assertToolCheck(tool, getRepairError(tool));
       recordToolEvent(context, tool.id, 'repaired', { note });
+      const changes = { isDamaged: false, damageReporterIds: [] };
       // A pending line stays open, and its decision sets the status.
-      if (tool.status === 'in_transit') context.updateRecord('tools', tool.id, { isDamaged: false });
-      else changeCustody(context, tool.id, { isDamaged: false, status: getUsableStatus(tool.holderUserId) });
+      if (tool.status === 'in_transit') context.updateRecord('tools', tool.id, changes);
+      else changeCustody(context, tool.id, changes);
+      notifier.addTool(
+        [...tool.damageReporterIds, getResponsibleUserId(context, tool)],
+        'tool_repaired',
+        tool,
+        {
+          params: { note: note ?? '' },
+        },
+      );
     }),
 });
 
@@ -70,7 +82,7 @@ export const reinstateTool = defineOperation({
     return applyToolLines(context, [line], (tool) => {
       assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
       recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
-      changeCustody(context, tool.id, { status: tool.isDamaged ? 'damaged' : 'available', expectedPlaceId });
+      changeCustody(context, tool.id, { expectedPlaceId });
     });
   },
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getResponsibleUserId } from '@/domain/custody/custodyChecks';
+import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
@@ -9,6 +9,7 @@ import {
   toolLineSchema,
   toolLinesSchema,
 } from '@/domain/custody/custodyState';
+import { markDamaged, notifyOfDamage } from '@/domain/custody/damage';
 import { cancelPendingLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
@@ -19,6 +20,7 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import { createReasonSchema } from '@/domain/reasons';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema, noteSchema } from '@/domain/schemas';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { getSeenAtPlaceChanges, recordToolEvent } from '@/domain/tools/toolRecords';
 
 import { getDamageReportError, getFoundReportError, getMissingReportError } from './reportChecks';
@@ -41,6 +43,9 @@ export const reportFormSchema = z.discriminatedUnion('status', [
 ]);
 export type ReportForm = z.input<typeof reportFormSchema>;
 
+const MAX_PRE_DAMAGE_OPERATION_COUNT = 20;
+
+/** Damage is a safety matter, so a report never loses a conflict: it applies wherever the tool now is. */
 export const reportDamaged = defineOperation({
   schema: damageSchema.safeExtend(toolLineSchema.shape),
   roles: FIELD_ROLES,
@@ -48,22 +53,28 @@ export const reportDamaged = defineOperation({
   applyPayload(context, { toolId, custodyOperationId, reasonCode, note, photoIds }) {
     const tool = context.requireRecord('tools', toolId);
     const notifier = new ToolNotifier(context);
-    const recipientIds = [...listUserIdsWithRole(context, 'warehouse'), getResponsibleUserId(context, tool)];
     // This event is created first: its ID is part of the photos' path and must not depend on a conflict.
-    recordToolEvent(context, toolId, 'damaged', {
+    const report = recordToolEvent(context, toolId, 'damaged', {
       reasonCode,
       note,
       pendingPhotos: createPendingPhotos(context, photoIds),
     });
-    if (tool.custodyOperationId === custodyOperationId) {
-      assertToolCheck(tool, getDamageReportError(context.user, tool));
+    const isCurrent = isCustodyCurrent(tool, custodyOperationId);
+    if (isCurrent) assertToolCheck(tool, getDamageReportError(context.user, tool));
+    const pendingLine = context.getRecord('transferLines', tool.pendingLineId);
+    // A return that the reporter has not seen stays open, because it takes the tool where it must go.
+    if (isCurrent || (pendingLine && pendingLine.toType !== 'warehouse')) {
       cancelPendingLine(context, tool, notifier);
-      changeCustody(context, toolId, { status: 'damaged', isDamaged: true });
-    } else {
-      // Damage is a safety matter, so a report that loses a conflict is kept and only leaves custody alone.
-      context.updateRecord('tools', toolId, { isDamaged: true });
+      changeCustody(context, toolId, {
+        // The reporter's later operations name `clientId`. They must lose if that phone has missed a change.
+        custodyOperationId: isCurrent ? context.clientId : tool.custodyOperationId,
+        preDamageOperationIds: [...tool.preDamageOperationIds, tool.custodyOperationId].slice(
+          -MAX_PRE_DAMAGE_OPERATION_COUNT,
+        ),
+      });
     }
-    notifier.addTool(recipientIds, 'tool_damaged', tool, { params: { reasonCode, note: note ?? '' } });
+    markDamaged(context, toolId, [context.user.id]);
+    notifyOfDamage(context, report, notifier);
     notifier.sendNotifications();
   },
 });
@@ -106,7 +117,7 @@ export const reportMissing = defineOperation({
       changeCustody(context, tool.id, {
         status: 'missing',
         holderUserId: null,
-        lastHolderUserId: tool.holderUserId,
+        lastHolderUserId: responsibleUserId,
       });
       notifier.addTool([...warehouseUserIds, responsibleUserId], 'tool_missing', tool, {
         params: { note: note ?? '' },
@@ -126,15 +137,14 @@ export const reportFound = defineOperation({
     const placeName = getPlaceLabel(context, context.requireRecord('places', placeId).id);
     return applyToolLines(context, lines, (tool, notifier) => {
       assertToolCheck(tool, getFoundReportError(context.user, tool));
-      changeCustody(context, tool.id, {
+      const foundTool = changeCustody(context, tool.id, {
         status: 'available',
         expectedPlaceId: placeId,
         ...getSeenAtPlaceChanges(tool, placeId, context.occurredAt),
       });
       recordToolEvent(context, tool.id, 'found', { placeId });
-      notifier.addTool([...recipientIds, tool.lastHolderUserId], 'tool_found', tool, {
-        params: { placeName },
-      });
+      const userIds = [...recipientIds, tool.lastHolderUserId, getResponsibleUserId(context, foundTool)];
+      notifier.addTool(userIds, 'tool_found', tool, { params: { placeName } });
     });
   },
 });

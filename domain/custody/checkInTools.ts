@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 
-import { getDestinationError, getResponsibleUserId, getUnusableToolError } from './custodyChecks';
+import { getDestinationError, getUnusableToolError } from './custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
@@ -15,9 +16,13 @@ import {
 } from './custodyState';
 import { getDestinationName } from './destinations';
 import { cancelPendingLine, closeLine, getArrivalChanges, getTransferTarget } from './lineTransitions';
+import { createPendingLine, createTransfer } from './transferRecords';
 import type { Destination } from './types';
 
-/** Moves tools straight into a warehouse or one of its areas, whoever has them. */
+/**
+ * Moves tools straight into a warehouse or one of its areas, whoever has them. Each tool that moves gets an accepted
+ * line, which `undoTransferLines` reverses.
+ */
 export const checkInTools = defineOperation({
   schema: z.object({ placeId: idSchema, lines: toolLinesSchema }),
   roles: ['warehouse'],
@@ -29,7 +34,7 @@ export const checkInTools = defineOperation({
     if (destinationError) throw new OperationError(destinationError);
     const params = { destinationName: getDestinationName(context, destination) };
 
-    return applyToolLines(context, lines, (tool, notifier) => {
+    return applyToolLines(context, lines, (tool, notifier, index) => {
       assertToolCheck(tool, getUnusableToolError(tool));
       const responsibleUserId = getResponsibleUserId(context, tool);
       const pendingLine = context.getRecord('transferLines', tool.pendingLineId);
@@ -44,6 +49,10 @@ export const checkInTools = defineOperation({
       }
       if (responsibleUserId !== returnLine?.fromUserId)
         notifier.addTool([responsibleUserId], 'tool_moved', tool, { params });
+      if (tool.holderUserId || tool.expectedPlaceId !== placeId) {
+        const line = createPendingLine(context, createTransfer(context, destination), tool, index);
+        closeLine(context, line, 'accepted');
+      }
       changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
       recordToolEvent(context, tool.id, 'check_in', { placeId });
     });

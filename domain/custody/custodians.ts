@@ -1,11 +1,12 @@
-import { maxBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 
-import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
+import { isIssued } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
-import { getResponsibleUserId, getUnusableToolError } from './custodyChecks';
+import { getUnusableToolError } from './custodyChecks';
 
 export interface Custodian {
   relation: 'holder' | 'lastHolder' | 'responsible';
@@ -21,23 +22,17 @@ export function getCustodian(reader: RecordReader, tool: Tool): Custodian | null
   return userId ? { relation: 'responsible', userId } : null;
 }
 
-/** Returns the custodian of `tool` or, without one, the holder that its latest accepted line in `source` names. */
+/** Returns the custodian of `tool` or, without one, the latest holder that its accepted lines in `source` name. */
 export function getLastHolderId(source: RecordSource, tool: Tool): string | null {
   const custodian = getCustodian(source, tool);
   if (custodian) return custodian.userId;
-  const latestLine = maxBy(
-    source.queryRecords('transferLines', 'toolId', tool.id).filter((line) => line.state === 'accepted'),
-    (line) => line.createdAt,
-  );
-  return (latestLine?.toType === 'person' ? latestLine.toId : latestLine?.previousHolderUserId) ?? null;
+  const holderIds = orderBy(source.queryRecords('transferLines', 'toolId', tool.id), ['createdAt'], ['desc'])
+    .filter((line) => line.state === 'accepted')
+    .map((line) => (line.toType === 'person' ? line.toId : line.previousHolderUserId));
+  return holderIds.find(Boolean) ?? null;
 }
 
 /** Lists the tools that a person holds or that are in a van or on a jobsite. */
 export function listIssuedTools(source: RecordSource): Tool[] {
-  return source.listRecords('tools').filter((tool) => {
-    if (getUnusableToolError(tool)) return false;
-    return (
-      !!tool.holderUserId || (getRootPlace(source, tool.expectedPlaceId)?.type ?? 'warehouse') !== 'warehouse'
-    );
-  });
+  return source.listRecords('tools').filter((tool) => !getUnusableToolError(tool) && isIssued(source, tool));
 }

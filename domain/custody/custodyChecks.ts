@@ -3,15 +3,20 @@ import type { User } from '@/domain/people/types';
 import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import { canHoldTools, hasRole } from '@/domain/roles';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
 
 import type { DeferredDecision, Destination, LineAddress, TransferLine } from './types';
 
+export { getResponsibleUserId };
+
 // A function named `get…Error` returns why the action is refused, or null. Screens and handlers share them.
 
-/** Returns the tool's holder or, without one, the person responsible for the van or jobsite that has it. */
-export function getResponsibleUserId(reader: RecordReader, tool: Tool): string | null {
-  return tool.holderUserId ?? getRootPlace(reader, tool.expectedPlaceId)?.responsibleUserId ?? null;
+/** Returns whether nothing but damage reports has changed `tool` since the operation `custodyOperationId`. */
+export function isCustodyCurrent(tool: Tool, custodyOperationId: string): boolean {
+  return (
+    tool.custodyOperationId === custodyOperationId || tool.preDamageOperationIds.includes(custodyOperationId)
+  );
 }
 
 export function canMoveTool(reader: RecordReader, user: User, tool: Tool): boolean {
@@ -53,7 +58,10 @@ export function findBlockingDecision(
   user: User,
   tool: Tool,
 ): DeferredDecision | undefined {
-  const ownChangeAt = tool.custodyChangedByUserId === user.id ? tool.custodyChangedAt : 0;
+  // Reporting damage is not taking the tool.
+  const takenByUserId =
+    tool.preDamageOperationIds.length > 0 ? getResponsibleUserId(reader, tool) : tool.custodyChangedByUserId;
+  const ownChangeAt = takenByUserId === user.id ? tool.custodyChangedAt : 0;
   return listWaitingDecisions(reader, { userId: user.id }).find(
     (decision) => decision.occurredAt >= ownChangeAt && decision.toolIds.includes(tool.id),
   );
@@ -76,6 +84,7 @@ export function getTransferError(
   if (!canMoveTool(reader, user, tool)) return 'not_holder';
   if (!destination) return null;
   if (tool.isDamaged && destination.toType !== 'warehouse') return 'tool_damaged';
+  // A holder can leave a tool at its expected place.
   return (tool.holderUserId ?? tool.expectedPlaceId) === destination.toId ? 'already_there' : null;
 }
 
@@ -108,6 +117,6 @@ export function canUndoLine(user: User, line: TransferLine, tool: Tool): boolean
     canHoldTools(user) &&
     line.fromUserId === user.id &&
     line.state === 'accepted' &&
-    tool.custodyOperationId === line.clientId
+    isCustodyCurrent(tool, line.clientId)
   );
 }

@@ -7,8 +7,10 @@ import type { OperationOutcome } from '@/domain/operations/types';
 import type { RecordFields, RecordKey, RecordReader } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 import { getCustodyStamp } from '@/domain/tools/toolRecords';
+import { deriveToolStatus } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
+import { isCustodyCurrent } from './custodyChecks';
 import { getToolLocationName } from './destinations';
 import { ToolNotifier } from './ToolNotifier';
 
@@ -35,17 +37,19 @@ export function listToolLineReads(lines: readonly ToolLine[]): RecordKey[] {
   return lines.map((line) => ({ collection: 'tools', id: line.toolId }));
 }
 
-/** Every change of a tool's status, holder or expected place goes through this function. */
+/** Every change of a tool's custody goes through this function. `changes.status` is a request to `deriveToolStatus`. */
 export function changeCustody(
   context: OperationContext,
   toolId: string,
   changes: Partial<RecordFields<'tools'>>,
 ): Tool {
-  return context.updateRecord('tools', toolId, {
-    pendingLineId: null,
-    ...changes,
-    ...getCustodyStamp(context),
-  });
+  const fields = { pendingLineId: null, ...getCustodyStamp(context), ...changes };
+  const status = deriveToolStatus(
+    context,
+    { ...context.requireRecord('tools', toolId), ...fields },
+    changes.status,
+  );
+  return context.updateRecord('tools', toolId, { ...fields, status });
 }
 
 /** Returns the error for an operation that lost a conflict: who changed `tool`, when, and its state now. */
@@ -76,7 +80,7 @@ export function applyToolLines(
     (line) => line.toolId,
     (line, index) => {
       const tool = context.requireRecord('tools', line.toolId);
-      if (tool.custodyOperationId !== line.custodyOperationId) throw createConflictError(context, tool);
+      if (!isCustodyCurrent(tool, line.custodyOperationId)) throw createConflictError(context, tool);
       applyToTool(tool, notifier, index);
     },
   );

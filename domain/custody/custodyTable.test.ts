@@ -22,6 +22,7 @@ const IN_TRANSIT = { status: 'in_transit' };
 const STATES = {
   available: { fields: {} },
   held: { fields: heldBy('crew') },
+  heldOnJob: { fields: { ...heldBy('crew'), expectedPlaceId: 'jobsite' } },
   inVan: { fields: locatedAt('crew-van', 'in_use') },
   autoAccepted: { fields: heldBy('crew'), toId: 'spare-van' },
   toPerson: { fields: heldBy('crew'), toId: 'crew-2' },
@@ -32,7 +33,7 @@ const STATES = {
   missing: { fields: { status: 'missing' } },
   retired: { fields: { status: 'retired' } },
 };
-const HELD_STATES = ['held', 'toPerson', 'returning', 'returningDamaged', 'damaged'];
+const HELD_STATES = ['held', 'heldOnJob', 'toPerson', 'returning', 'returningDamaged', 'damaged'];
 const UNHELD_STATES = ['available', 'autoAccepted', 'toVan'];
 
 const transferTo =
@@ -40,7 +41,7 @@ const transferTo =
   ({ line, userId }) => ['transferTools', { toType, toId: toId ?? userId, lines: [line] }];
 const listTransferRules = (changes) => [
   [['available', 'autoAccepted'], SUPERVISORS, changes],
-  [['held', 'inVan'], SENDERS, changes],
+  [['held', 'heldOnJob', 'inVan'], SENDERS, changes],
 ];
 
 /** Per action: its operation, then rules of states, users and the changes of custody. All else is refused. */
@@ -48,27 +49,31 @@ const TABLE = {
   'transfer to a person': [transferTo('person', 'foreman-2'), ...listTransferRules(IN_TRANSIT)],
   'transfer to a jobsite with a responsible foreman': [
     transferTo('jobsite', 'jobsite'),
-    [['available', 'autoAccepted', 'held', 'inVan'], ['foreman'], locatedAt('jobsite', 'in_use')],
+    [
+      ['available', 'autoAccepted', 'held', 'heldOnJob', 'inVan'],
+      ['foreman'],
+      locatedAt('jobsite', 'in_use'),
+    ],
     ...listTransferRules(IN_TRANSIT),
   ],
   'transfer to a van with nobody responsible': [
     transferTo('van', 'spare-van'),
     [['available'], SUPERVISORS, locatedAt('spare-van', 'in_use')],
-    [['held', 'inVan'], SENDERS, locatedAt('spare-van', 'in_use')],
+    [['held', 'heldOnJob', 'inVan'], SENDERS, locatedAt('spare-van', 'in_use')],
   ],
   'transfer to oneself': [
     transferTo('person', null),
     ...SUPERVISORS.map((userId) => [
-      ['available', 'autoAccepted', 'held', 'inVan'],
+      ['available', 'autoAccepted', 'held', 'heldOnJob', 'inVan'],
       [userId],
       heldBy(userId),
     ]),
   ],
   return: [
     transferTo('warehouse', 'main-warehouse'),
-    [['held', 'inVan', 'damaged'], ['crew', 'foreman'], IN_TRANSIT],
+    [['held', 'heldOnJob', 'inVan', 'damaged'], ['crew', 'foreman'], IN_TRANSIT],
     [['autoAccepted'], ['foreman'], IN_TRANSIT],
-    [['held', 'inVan', 'autoAccepted'], WAREHOUSE, locatedAt('main-warehouse', 'available')],
+    [['held', 'heldOnJob', 'inVan', 'autoAccepted'], WAREHOUSE, locatedAt('main-warehouse', 'available')],
     [['damaged'], WAREHOUSE, locatedAt('main-warehouse', 'damaged')],
   ],
   accept: [
@@ -95,7 +100,7 @@ const TABLE = {
   request: [
     ({ line }) => ['requestTool', { toolId: line.toolId }],
     [['available', 'autoAccepted'], ['crew', 'crew-2'], {}],
-    [['held', 'inVan'], ['crew-2'], {}],
+    [['held', 'heldOnJob', 'inVan'], ['crew-2'], {}],
   ],
   checkIn: [
     ({ line }) => ['checkInTools', { placeId: 'tool-crib', lines: [line] }],
@@ -109,7 +114,8 @@ const TABLE = {
   'report missing': [
     ({ line }) => ['reportMissing', { lines: [line], photoIds: ['photo'] }],
     [[...HELD_STATES, 'inVan'], SENDERS, { status: 'missing', holderUserId: null }],
-    [UNHELD_STATES, FIELD, { status: 'missing' }],
+    [['toVan'], SUPERVISORS, { status: 'missing' }],
+    [['available', 'autoAccepted'], FIELD, { status: 'missing' }],
   ],
   'report found': [
     ({ line }) => ['reportFound', { lines: [line], placeId: 'jobsite' }],
@@ -123,7 +129,7 @@ const TABLE = {
   retire: [
     ({ line }) => ['retireTool', line],
     [
-      ['available', 'held', 'inVan', 'autoAccepted', 'damaged', 'missing'],
+      ['available', 'held', 'heldOnJob', 'inVan', 'autoAccepted', 'damaged', 'missing'],
       WAREHOUSE,
       locatedAt(null, 'retired'),
     ],

@@ -32,6 +32,16 @@ export function isClaimConfirmed(user: User, claim: TransferClaim, line: Transfe
   return line.toId === claim.toId && isReceiver(user, line);
 }
 
+export function isLineAnswered(
+  transaction: RecordTransaction,
+  { userId, claim, toolIds }: DeferredDecision,
+  line: TransferLine,
+): boolean {
+  return (
+    toolIds.includes(line.toolId) && isClaimConfirmed(transaction.requireRecord('users', userId), claim, line)
+  );
+}
+
 /** Accepts `line`, or rejects it when `rejectReason` is set. */
 export function applyDecision(
   context: OperationContext,
@@ -107,8 +117,7 @@ export function resolveDeferredDecisions(
     const author = context.requireRecord('users', decision.userId);
     const lines = lineIds
       .map((lineId) => context.requireRecord('transferLines', lineId))
-      .filter((line) => line.state === 'pending' && decision.toolIds.includes(line.toolId))
-      .filter((line) => isClaimConfirmed(author, decision.claim, line));
+      .filter((line) => line.state === 'pending' && isLineAnswered(context, decision, line));
     applyAsAuthor(context, decision, author, lines);
     const unappliedToolIds = decision.toolIds.filter((id) => !lines.some((line) => line.toolId === id));
     endDecision(context, decision, unappliedToolIds, 'handover_failed');

@@ -1,10 +1,10 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { compact, orderBy, uniqBy } from 'es-toolkit';
 
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
 import type { User } from '@/domain/people/types';
 import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
-import { canHoldTools } from '@/domain/roles';
+import { canHoldTools, hasRole } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 import type { Tool } from '@/domain/tools/types';
 
@@ -35,10 +35,11 @@ export function listInboxUserIds(reader: RecordReader, address: LineAddress): (s
   return address.toType === 'warehouse' ? listUserIdsWithRole(reader, 'warehouse') : [address.receiverUserId];
 }
 
-/** Lists the still valid destinations of the transfers of `user`, most recent first. */
+/** Lists the still valid destinations of the transfers of `user`, most recent first. Check-ins do not count. */
 export function listRecentDestinations(reader: RecordReader, user: User): Destination[] {
   const transfers = orderBy(reader.queryRecords('transfers', 'fromUserId', user.id), ['createdAt'], ['desc']);
   return uniqBy(transfers, (transfer) => transfer.toId)
+    .filter(({ toType }) => toType !== 'warehouse' || !hasRole(user, 'warehouse'))
     .map(({ toType, toId }) => ({ toType, toId }))
     .filter((destination) => !getDestinationError(reader, user, destination));
 }
@@ -51,11 +52,10 @@ export function getDefaultWarehouse(reader: RecordReader, user: User): Destinati
   return warehouse ? { toType: 'warehouse', toId: warehouse.id } : null;
 }
 
-/** Returns the name of the tool's pending destination, else of its holder, else of its expected place. */
+/** Returns the name of the tool's pending destination, else of its holder and its expected place. */
 export function getToolLocationName(reader: RecordReader, tool: Tool): string {
   const pendingLine = reader.getRecord('transferLines', tool.pendingLineId);
   if (pendingLine) return getDestinationName(reader, pendingLine);
-  return (
-    reader.getRecord('users', tool.holderUserId)?.displayName ?? getPlaceLabel(reader, tool.expectedPlaceId)
-  );
+  const holderName = reader.getRecord('users', tool.holderUserId)?.displayName;
+  return compact([holderName, getPlaceLabel(reader, tool.expectedPlaceId)]).join(', ');
 }

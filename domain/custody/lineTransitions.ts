@@ -1,9 +1,11 @@
 import type { OperationContext } from '@/domain/operations/context';
-import type { RecordKey, Timestamp } from '@/domain/records/types';
+import type { RecordKey, RecordReader, Timestamp } from '@/domain/records/types';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { getSeenAtPlaceChanges, recordToolEvent } from '@/domain/tools/toolRecords';
-import type { Tool, ToolStatus } from '@/domain/tools/types';
+import type { Tool } from '@/domain/tools/types';
 
 import { changeCustody } from './custodyState';
+import { markDamaged, notifyOfDamage } from './damage';
 import type { ToolNotifier } from './ToolNotifier';
 import type { Destination, RejectReason, TransferLine } from './types';
 
@@ -15,25 +17,14 @@ export function getDestinationEventFields({ toType, toId }: Destination) {
   return toType === 'person' ? { toUserId: toId } : { placeId: toId };
 }
 
-/** Returns the status of an undamaged tool that is neither in transit, missing nor retired. */
-export function getUsableStatus(holderUserId: string | null): ToolStatus {
-  return holderUserId ? 'in_use' : 'available';
-}
-
 /** Returns the custody of `tool` once it is at `destination`. */
 export function getArrivalChanges(
   tool: Tool,
   { toType, toId }: Destination,
   arrivedAt: Timestamp,
 ): Partial<Tool> {
-  if (toType === 'person') return { status: 'in_use', holderUserId: toId, expectedPlaceId: null };
-  const warehouseStatus = tool.isDamaged ? 'damaged' : 'available';
-  return {
-    status: toType === 'warehouse' ? warehouseStatus : 'in_use',
-    holderUserId: null,
-    expectedPlaceId: toId,
-    ...getSeenAtPlaceChanges(tool, toId, arrivedAt),
-  };
+  if (toType === 'person') return { holderUserId: toId, expectedPlaceId: null };
+  return { holderUserId: null, expectedPlaceId: toId, ...getSeenAtPlaceChanges(tool, toId, arrivedAt) };
 }
 
 export function closeLine(
@@ -51,14 +42,13 @@ export function closeLine(
   });
 }
 
-function listPartyUserIds(line: TransferLine): (string | null)[] {
-  return [line.fromUserId, line.receiverUserId, line.previousHolderUserId];
+function listPartyUserIds(reader: RecordReader, line: TransferLine, restoredTool: Tool): (string | null)[] {
+  return [line.fromUserId, line.receiverUserId, getResponsibleUserId(reader, restoredTool)];
 }
 
-function restorePreviousCustody(context: OperationContext, line: TransferLine, tool: Tool): void {
-  const wasRepairedInTransit = line.previousStatus === 'damaged' && !tool.isDamaged;
-  changeCustody(context, tool.id, {
-    status: wasRepairedInTransit ? getUsableStatus(line.previousHolderUserId) : line.previousStatus,
+function restorePreviousCustody(context: OperationContext, line: TransferLine): Tool {
+  return changeCustody(context, line.toolId, {
+    status: line.previousStatus,
     holderUserId: line.previousHolderUserId,
     expectedPlaceId: line.previousExpectedPlaceId,
   });
@@ -86,16 +76,19 @@ export function rejectLine(
   reason: RejectReason,
 ): void {
   closeLine(context, line, 'rejected', reason);
-  restorePreviousCustody(context, line, tool);
+  const restoredTool = restorePreviousCustody(context, line);
   recordToolEvent(context, tool.id, 'reject', {
     ...getDestinationEventFields(line),
     reasonCode: reason.reasonCode,
     note: reason.note,
   });
-  notifier.addTool(listPartyUserIds(line), 'transfer_rejected', tool, {
+  notifier.addTool(listPartyUserIds(context, line, restoredTool), 'transfer_rejected', tool, {
     target: getTransferTarget(line),
     params: { reasonCode: reason.reasonCode, note: reason.note ?? '' },
   });
+  if (reason.reasonCode !== 'arrived_damaged') return;
+  markDamaged(context, tool.id, [context.user.id]);
+  notifyOfDamage(context, recordToolEvent(context, tool.id, 'damaged', reason), notifier);
 }
 
 export function cancelLine(
@@ -105,9 +98,11 @@ export function cancelLine(
   notifier: ToolNotifier,
 ): void {
   closeLine(context, line, 'cancelled');
-  restorePreviousCustody(context, line, tool);
+  const restoredTool = restorePreviousCustody(context, line);
   recordToolEvent(context, tool.id, 'cancel', getDestinationEventFields(line));
-  notifier.addTool(listPartyUserIds(line), 'transfer_cancelled', tool, { target: getTransferTarget(line) });
+  notifier.addTool(listPartyUserIds(context, line, restoredTool), 'transfer_cancelled', tool, {
+    target: getTransferTarget(line),
+  });
 }
 
 /** Cancels a line that was accepted at once, and withdraws the sighting that its acceptance recorded. */

@@ -6,8 +6,9 @@ import { deriveRecordId } from '@/domain/records/recordIds';
 import { canHoldTools } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { HOUR_MS } from '@/domain/time';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 
-import { getResponsibleUserId, getToolRequestError } from './custodyChecks';
+import { getToolRequestError } from './custodyChecks';
 import { assertToolCheck } from './custodyState';
 
 /** One person's requests for one tool notify each recipient at most once in this interval. */

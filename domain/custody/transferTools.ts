@@ -5,15 +5,10 @@ import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError, type MessageParams } from '@/domain/operations/errors';
 import { FIELD_ROLES, hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
-import type { Tool } from '@/domain/tools/types';
 
-import {
-  getDestinationError,
-  getResponsibleUserId,
-  getTransferError,
-  listWaitingDecisions,
-} from './custodyChecks';
+import { getDestinationError, getTransferError, listWaitingDecisions } from './custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
@@ -21,7 +16,7 @@ import {
   listToolLineReads,
   toolLinesSchema,
 } from './custodyState';
-import { resolveDeferredDecisions } from './deferredDecisions';
+import { isLineAnswered, resolveDeferredDecisions } from './deferredDecisions';
 import { getDestinationName, getReceiverUserId, listInboxUserIds } from './destinations';
 import {
   closeLine,
@@ -30,36 +25,8 @@ import {
   getTransferTarget,
 } from './lineTransitions';
 import { ToolNotifier } from './ToolNotifier';
-import { DESTINATION_TYPES, type Transfer, type TransferLine } from './types';
-
-function createPendingLine(
-  context: OperationContext,
-  transfer: Transfer,
-  receiverUserId: string | null,
-  tool: Tool,
-  index: number,
-): TransferLine {
-  const { id: transferId, ...transferFields } = transfer;
-  return context.createRecord(
-    'transferLines',
-    {
-      ...transferFields,
-      transferId,
-      toolId: tool.id,
-      receiverUserId,
-      state: 'pending',
-      reasonCode: null,
-      reason: null,
-      decidedAt: null,
-      decidedByUserId: null,
-      remindedAt: null,
-      previousStatus: tool.status,
-      previousHolderUserId: tool.holderUserId,
-      previousExpectedPlaceId: tool.expectedPlaceId,
-    },
-    index,
-  );
-}
+import { createPendingLine, createTransfer } from './transferRecords';
+import { DESTINATION_TYPES } from './types';
 
 /** Notifies the receivers of the lines that no deferred decision has already answered. */
 function notifyReceivers(
@@ -98,19 +65,19 @@ export const transferTools = defineOperation({
     const isAutoAccepted = isReturn ? hasRole(user, 'warehouse') : (receiverUserId ?? user.id) === user.id;
     const inboxUserIds = isAutoAccepted ? [] : listInboxUserIds(context, { ...destination, receiverUserId });
     const params = { destinationName: getDestinationName(context, destination) };
-    const transfer = context.createRecord('transfers', {
-      ...destination,
-      fromUserId: user.id,
-      createdAt: context.now,
-      clientId: context.clientId,
-    });
+    const transfer = createTransfer(context, destination);
     const waitingDecisions = listWaitingDecisions(context, { transferId: transfer.id });
 
     const lineIds: string[] = [];
     const outcome = applyToolLines(context, lines, (tool, notifier, index) => {
-      assertToolCheck(tool, getTransferError(context, user, tool, destination));
+      const line = createPendingLine(context, transfer, tool, index);
+      // The tool changed hands by code, so a damage report that overtook this operation applies where it now is.
+      const precedesDamage =
+        lines[index]?.custodyOperationId !== tool.custodyOperationId &&
+        waitingDecisions.some((decision) => isLineAnswered(context, decision, line));
+      const sentTool = precedesDamage ? { ...tool, isDamaged: false } : tool;
+      assertToolCheck(tool, getTransferError(context, user, sentTool, destination));
       const responsibleUserId = getResponsibleUserId(context, tool);
-      const line = createPendingLine(context, transfer, receiverUserId, tool, index);
       lineIds.push(line.id);
       recordToolEvent(
         context,
@@ -122,7 +89,7 @@ export const transferTools = defineOperation({
         closeLine(context, line, 'accepted');
         changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
       } else {
-        changeCustody(context, tool.id, { status: 'in_transit', pendingLineId: line.id });
+        changeCustody(context, tool.id, { pendingLineId: line.id });
       }
       if (!inboxUserIds.includes(responsibleUserId))
         notifier.addTool([responsibleUserId], 'tool_moved', tool, {

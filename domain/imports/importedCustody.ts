@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
-import { getRootPlace } from '@/domain/places/placeTree';
 import { canHoldTools } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { getCustodyStamp } from '@/domain/tools/toolRecords';
+import { deriveToolStatus } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 /** The `custodyOperationId` of a tool that an import created without a holder, until its custody first changes. */
@@ -34,13 +35,17 @@ export function getImportedCustody(
   if (holderUserId && !canHoldTools(context.getRecord('users', holderUserId)))
     throw new OperationError('receiver_unavailable');
   const isHeld = !!holderUserId && condition !== 'missing' && condition !== 'retired';
-  const isInWarehouse = !placeId || getRootPlace(context, placeId)?.type === 'warehouse';
+  const custody = {
+    isDamaged: condition === 'damaged',
+    pendingLineId: null,
+    holderUserId: isHeld ? holderUserId : null,
+    expectedPlaceId: isHeld || condition === 'retired' ? null : (placeId ?? null),
+  };
+  const responsibleUserId = holderUserId ?? getResponsibleUserId(context, custody);
   return {
     ...getCustodyStamp(context),
-    status: condition ?? (isHeld || !isInWarehouse ? 'in_use' : 'available'),
-    isDamaged: condition === 'damaged',
-    holderUserId: isHeld ? holderUserId : null,
-    lastHolderUserId: condition === 'missing' ? (holderUserId ?? null) : null,
-    expectedPlaceId: isHeld || condition === 'retired' ? null : (placeId ?? null),
+    ...custody,
+    status: deriveToolStatus(context, custody, condition),
+    lastHolderUserId: condition === 'missing' ? responsibleUserId : null,
   } satisfies Partial<Tool>;
 }

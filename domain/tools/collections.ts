@@ -35,14 +35,18 @@ export const tools = defineCollection({
     status: z.enum(TOOL_STATUSES),
     /** Stays set through every status until the warehouse marks the tool repaired. */
     isDamaged: z.boolean(),
+    /** Who reported the damage. They are told of the repair. */
+    damageReporterIds: z.array(idSchema).default([]),
     holderUserId: nullableIdSchema,
-    /** Who held the tool when it was reported missing. */
+    /** Who was responsible for the tool when it was reported missing. */
     lastHolderUserId: nullableIdSchema,
     expectedPlaceId: nullableIdSchema,
     /** Set exactly while `status` is `in_transit`. */
     pendingLineId: nullableIdSchema,
     /** The `clientId` of the last operation that changed custody. A custody operation names the value it saw. */
     custodyOperationId: idSchema,
+    /** Earlier values of `custodyOperationId` that only damage reports have replaced since. */
+    preDamageOperationIds: z.array(idSchema).default([]),
     custodyChangedByUserId: idSchema,
     custodyChangedAt: timestampSchema,
     lastSeenLat: z.number().nullable(),

@@ -32,6 +32,8 @@ export function createToolFields(
     pendingPhotos: [],
     status: 'available',
     isDamaged: false,
+    damageReporterIds: [],
+    preDamageOperationIds: [],
     holderUserId: null,
     lastHolderUserId: null,
     expectedPlaceId: null,
@@ -49,6 +51,7 @@ export function createToolFields(
 export function getCustodyStamp(context: OperationContext) {
   return {
     custodyOperationId: context.clientId,
+    preDamageOperationIds: [],
     custodyChangedByUserId: context.user.id,
     custodyChangedAt: context.occurredAt,
   };

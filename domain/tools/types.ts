@@ -3,6 +3,7 @@ import type { RecordTypes } from '@/domain/records/types';
 export const TOOL_STATUSES = ['available', 'in_use', 'in_transit', 'damaged', 'missing', 'retired'] as const;
 export type ToolStatus = (typeof TOOL_STATUSES)[number];
 export type Tool = RecordTypes['tools'];
+export type ToolLocation = Pick<Tool, 'holderUserId' | 'expectedPlaceId'>;
 export type Kit = RecordTypes['kits'];
 
 export const TOOL_EVENT_TYPES = [
@@ -33,4 +34,5 @@ export type ToolErrorCode =
   | 'too_many_labels'
   | 'kit_full';
 
-export type ToolNotificationKind = 'tool_damaged' | 'tool_missing' | 'tool_found' | 'tool_retired';
+export type ToolNotificationKind =
+  'tool_damaged' | 'tool_missing' | 'tool_found' | 'tool_repaired' | 'tool_retired';

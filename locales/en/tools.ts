@@ -17,7 +17,7 @@ export default {
     emptyList: 'No tools here right now',
     emptyListHint: 'Search the Tools tab to see who has the one you need.',
     related: 'See also',
-    heldTools: 'Holding now',
+    heldTools: 'Responsible for',
     expectedTools: 'Expected here',
     formerMember: 'No longer with the company',
     groups: {
@@ -182,6 +182,8 @@ export default {
     deleteMessage: 'Its label stops working. Its tools stay where they are.',
     transfer: 'Transfer kit',
     complete: 'Complete and together',
+    inTransit_one: '{{count}} tool is waiting to be accepted',
+    inTransit_other: '{{count}} tools are waiting to be accepted',
     split: 'This kit is split up',
     unusable_one: '{{count}} tool is damaged or missing',
     unusable_other: '{{count}} tools are damaged or missing',
@@ -220,7 +222,9 @@ export default {
     unsafe: 'Unsafe to use',
   },
   notificationKinds: {
-    tool_damaged: '{{actorName}} reported {{toolName}} damaged',
+    tool_damaged_one: '{{actorName}} reported {{toolName}} damaged',
+    tool_damaged_other: '{{actorName}} reported {{count}} tools damaged',
+    tool_repaired: '{{actorName}} marked {{toolName}} as repaired',
     tool_missing_one: '{{actorName}} reported {{toolName}} missing',
     tool_missing_other: '{{actorName}} reported {{count}} tools missing',
     tool_found_one: '{{actorName}} found {{toolName}} at {{placeName}}',

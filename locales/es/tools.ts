@@ -20,7 +20,7 @@ export default {
     emptyList: 'No hay herramientas por ahora',
     emptyListHint: 'Busca en la pestaña Equipo para ver quién tiene la que necesitas.',
     related: 'Ver también',
-    heldTools: 'Tiene ahora',
+    heldTools: 'A su cargo',
     expectedTools: 'Deben estar aquí',
     formerMember: 'Ya no está en la empresa',
     groups: {
@@ -186,6 +186,8 @@ export default {
     deleteMessage: 'Su etiqueta deja de funcionar. Las herramientas se quedan donde están.',
     transfer: 'Transferir kit',
     complete: 'Completo y en un solo lugar',
+    inTransit_one: 'Falta que acepten {{count}} herramienta',
+    inTransit_other: 'Falta que acepten {{count}} herramientas',
     split: 'Este kit está repartido',
     unusable_one: '{{count}} herramienta está dañada o perdida',
     unusable_other: '{{count}} herramientas están dañadas o perdidas',
@@ -224,7 +226,9 @@ export default {
     unsafe: 'Es peligroso usarla',
   },
   notificationKinds: {
-    tool_damaged: '{{actorName}} reportó un daño en {{toolName}}',
+    tool_damaged_one: '{{actorName}} reportó un daño en {{toolName}}',
+    tool_damaged_other: '{{actorName}} reportó daños en {{count}} herramientas',
+    tool_repaired: '{{actorName}} registró la reparación de {{toolName}}',
     tool_missing_one: '{{actorName}} reportó la pérdida de {{toolName}}',
     tool_missing_other: '{{actorName}} reportó {{count}} herramientas perdidas',
     tool_found_one: '{{actorName}} encontró {{toolName}} en {{placeName}}',

@@ -32,6 +32,7 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   tool_damaged: [TOOL_STATUS_ICONS.damaged, 'warning'],
   tool_missing: [TOOL_STATUS_ICONS.missing, 'danger'],
   tool_found: [CircleCheck, 'success'],
+  tool_repaired: [CircleCheck, 'success'],
   tool_retired: [TOOL_STATUS_ICONS.retired, 'neutral'],
   count_missing_tools: [TOOL_STATUS_ICONS.missing, 'warning'],
   request_submitted: [Hand, 'info'],

@@ -27,9 +27,12 @@ function KitCondition({ kitId, tools }: { kitId: string; tools: readonly Tool[] 
   const { t } = useTranslation();
   const locationNames = useRecordSelector((view) => listKitLocationNames(view, kitId));
   const unusableCount = tools.filter((tool) => tool.isDamaged || tool.status === 'missing').length;
+  const inTransitCount = tools.filter((tool) => tool.status === 'in_transit').length;
   const message = locationNames.join(' · ');
   if (unusableCount > 0)
     return <Notice tone="warning" title={t('kits.unusable', { count: unusableCount })} message={message} />;
+  if (inTransitCount > 0)
+    return <Notice tone="info" title={t('kits.inTransit', { count: inTransitCount })} message={message} />;
   if (locationNames.length > 1) return <Notice tone="warning" title={t('kits.split')} message={message} />;
   return <Notice tone="success" title={t('kits.complete')} message={message} />;
 }

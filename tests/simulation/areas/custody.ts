@@ -39,7 +39,7 @@ export const payloadGenerators = {
   acceptTransferLines: ({ view, user, random }) => pickLineIds(listInboxLines(view, user), random),
   rejectTransferLines: ({ view, user, random }) => ({
     ...pickLineIds(listInboxLines(view, user), random),
-    reasonCode: 'not_received',
+    reasonCode: random.pickOne(['not_received', 'arrived_damaged']),
   }),
   cancelTransferLines: ({ view, random }) =>
     pickLineIds(view.queryRecords('transferLines', 'state', 'pending'), random),
@@ -58,7 +58,9 @@ export const payloadGenerators = {
         group.lines.map((line) => line.toolId),
         3,
       ),
-      rejectReason: random.getBoolean(0.7) ? null : { reasonCode: 'wrong_tool' },
+      rejectReason: random.getBoolean(0.7)
+        ? null
+        : { reasonCode: random.pickOne(['wrong_tool', 'arrived_damaged']) },
     };
   },
   checkInTools: ({ view, random }) => ({

@@ -105,6 +105,8 @@ export function listViolations(server) {
       violations.push(`Tool ${tool.id} is in the deleted kit ${tool.kitId}`);
     if (tool.status === 'damaged' && !tool.isDamaged)
       violations.push(`Tool ${tool.id} has status damaged without isDamaged`);
+    if (tool.isDamaged && ['available', 'in_use'].includes(tool.status))
+      violations.push(`Tool ${tool.id} is damaged and has status ${tool.status}`);
     if (['missing', 'retired'].includes(tool.status) && tool.holderUserId)
       violations.push(`Tool ${tool.id} has status ${tool.status} and holder ${tool.holderUserId}`);
   }

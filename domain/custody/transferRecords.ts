@@ -1,0 +1,44 @@
+import type { OperationContext } from '@/domain/operations/context';
+import type { Tool } from '@/domain/tools/types';
+
+import { getReceiverUserId } from './destinations';
+import type { Destination, Transfer, TransferLine } from './types';
+
+/** Writes the operation's one transfer. A repeated call writes the same record. */
+export function createTransfer(context: OperationContext, destination: Destination): Transfer {
+  const { user, now, clientId } = context;
+  return context.createRecord(
+    'transfers',
+    { ...destination, fromUserId: user.id, createdAt: now, clientId },
+    0,
+  );
+}
+
+/** The line keeps the present custody of `tool`, which a rejection, a cancellation or an undo restores. */
+export function createPendingLine(
+  context: OperationContext,
+  transfer: Transfer,
+  tool: Tool,
+  index: number,
+): TransferLine {
+  const { id: transferId, ...transferFields } = transfer;
+  return context.createRecord(
+    'transferLines',
+    {
+      ...transferFields,
+      transferId,
+      toolId: tool.id,
+      receiverUserId: getReceiverUserId(context, transfer),
+      state: 'pending',
+      reasonCode: null,
+      reason: null,
+      decidedAt: null,
+      decidedByUserId: null,
+      remindedAt: null,
+      previousStatus: tool.status,
+      previousHolderUserId: tool.holderUserId,
+      previousExpectedPlaceId: tool.expectedPlaceId,
+    },
+    index,
+  );
+}
