@@ -7,6 +7,9 @@ import { createFirestoreDatabase } from './commit/firestoreDatabase';
 import type { RecordDatabase } from './commit/RecordDatabase';
 import type { CodeSender } from './delivery/CodeSender';
 import type { EmailSender } from './delivery/EmailSender';
+import { MemberLimiter } from './limits/MemberLimiter';
+import { consumeRateLimit } from './limits/rateLimits';
+import { createPayloadPrefixStore, type PayloadPrefixStore } from './sync/payloadParts';
 
 export interface ServerSettings {
   /** The host of label, invite and record links. */
@@ -36,14 +39,26 @@ export interface ServerContext {
   services: ServerServices;
   database: RecordDatabase;
   committer: Committer;
+  memberLimiter: MemberLimiter;
+  payloadPrefixStore: PayloadPrefixStore;
 }
 
 export function createServerContext(services: ServerServices): ServerContext {
   const database = createFirestoreDatabase(services.firestore);
-  const committer = new Committer({
+  const getTime = () => services.getTime();
+  const context: ServerContext = {
+    services,
     database,
-    getTime: () => services.getTime(),
-    waitWithJitter: (maxDelayMs) => delay(Math.random() * maxDelayMs),
-  });
-  return { services, database, committer };
+    committer: new Committer({
+      database,
+      getTime,
+      waitWithJitter: (maxDelayMs) => delay(Math.random() * maxDelayMs),
+    }),
+    memberLimiter: new MemberLimiter({
+      getTime,
+      consumeLimit: (limit, key, useCount) => consumeRateLimit(context, limit, key, useCount),
+    }),
+    payloadPrefixStore: createPayloadPrefixStore(services.firestore, getTime),
+  };
+  return context;
 }

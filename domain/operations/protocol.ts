@@ -4,7 +4,7 @@ import type { User } from '@/domain/people/types';
 import type { Timestamp } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 
-import type { OperationResult } from './types';
+import type { Operation, OperationResult } from './types';
 
 export const MAX_BATCH_SIZE = 100;
 /** Characters of JSON in one operation's payload. */
@@ -45,29 +45,49 @@ export class RequestError extends Error {
   }
 }
 
-export const pushRequestSchema = sessionSchema.extend({
-  sentAt: z.number(),
-  operations: z
-    .array(
-      // Only `clientId` can fail the request. Any other malformed field rejects its own operation.
-      z.object({
-        clientId: idSchema,
-        op: z.string().catch(''),
-        payload: z.unknown().default(null),
-        schemaVersion: z.number().catch(0),
-        occurredAt: z.number().catch(Number.MAX_SAFE_INTEGER),
-        minOccurredAt: z.number().optional().catch(undefined),
-      }),
-    )
-    .min(1)
-    .max(MAX_BATCH_SIZE),
+// Only `clientId` can fail the request. Any other malformed field rejects its own operation.
+const sentOperationSchema = z.object({
+  clientId: idSchema,
+  op: z.string().catch(''),
+  payload: z.unknown().default(null),
+  schemaVersion: z.number().catch(0),
+  occurredAt: z.number().catch(Number.MAX_SAFE_INTEGER),
+  minOccurredAt: z.number().optional().catch(undefined),
 });
 
+const partialOperationSchema = sentOperationSchema.extend({
+  payload: z.string().min(1).max(MAX_PAYLOAD_LENGTH),
+  payloadOffset: z.int().min(0),
+  payloadLength: z.int().min(1).max(MAX_PAYLOAD_LENGTH),
+});
+
+/** An operation whose `payload` is a slice of its JSON, which has `payloadLength` characters in all. */
+export type PartialOperation = z.infer<typeof partialOperationSchema>;
+
+export const pushRequestSchema = sessionSchema
+  .extend({
+    sentAt: z.number(),
+    operations: z.array(sentOperationSchema).max(MAX_BATCH_SIZE),
+    partialOperation: partialOperationSchema.optional(),
+  })
+  .refine(
+    ({ operations, partialOperation }) =>
+      partialOperation ? operations.length === 0 : operations.length > 0,
+    'Expected either operations or partialOperation',
+  );
+
 export type PushRequest = z.infer<typeof pushRequestSchema>;
+export type PushContent = Pick<PushRequest, 'operations' | 'partialOperation'>;
+
+export function listSentOperations({ operations, partialOperation }: PushContent): Operation[] {
+  return partialOperation ? [partialOperation] : operations;
+}
 
 export interface PushResponse {
   /** Results for a prefix of the request's operations. The client sends the remainder again. */
   results: OperationResult[];
+  /** While a partial operation is incomplete, the `payloadOffset` of its next part. */
+  receivedLength?: number;
 }
 
 export const replicaHeadRequestSchema = sessionSchema.extend({

@@ -1,4 +1,8 @@
-import { pushRequestSchema, replicaHeadRequestSchema } from '@/domain/operations/protocol';
+import {
+  listSentOperations,
+  pushRequestSchema,
+  replicaHeadRequestSchema,
+} from '@/domain/operations/protocol';
 import { replicaPageRequestSchema } from '@/domain/registry/replicaPages';
 import { defineMemberCallable } from '@/functions/callables/defineCallable';
 import { limitDemoPush } from '@/functions/demo/limitDemoPush';
@@ -6,13 +10,13 @@ import type { ServerContext } from '@/functions/serverContext';
 
 import { getReplicaHead } from './getReplicaHead';
 import { getReplicaPage } from './getReplicaPage';
-import { pushOperations } from './pushOperations';
+import { receivePush } from './receivePush';
 
 export function createSyncFunctions(context: ServerContext) {
   return {
     pushOperations: defineMemberCallable(pushRequestSchema, async (caller, request, clientKey) => {
-      await limitDemoPush(context, caller, request.operations, clientKey);
-      return pushOperations(context.committer, caller, request);
+      await limitDemoPush(context, caller, listSentOperations(request), clientKey);
+      return receivePush(context, caller, request);
     }),
     getReplicaHead: defineMemberCallable(replicaHeadRequestSchema, (caller, request) =>
       getReplicaHead(context.database, caller, request),

@@ -9,7 +9,7 @@ import { getResultId, SCHEMA_VERSION, type Operation } from '@/domain/operations
 import type { RecordReader } from '@/domain/records/types';
 import { isAnonymousOperation } from '@/domain/registry/operations';
 import { parseOperation } from '@/domain/registry/parseOperation';
-import { assertSameSession, requireActiveUser, type Caller } from '@/functions/callables/access';
+import { requireActiveUser, type Caller } from '@/functions/callables/access';
 import type { Committer } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
 import { PermanentDatabaseError } from '@/functions/commit/RecordDatabase';
@@ -84,7 +84,6 @@ export async function pushOperations(
 ): Promise<PushResponse> {
   // Measured on arrival, so that time in the commit queue does not count as clock error.
   const clockOffsetMs = committer.getTime() - request.sentAt;
-  assertSameSession(caller, request);
   const batchLength = sumBy(request.operations, ({ payload }) => JSON.stringify(payload ?? null).length);
   if (batchLength > MAX_BATCH_LENGTH) {
     throw new RequestError(

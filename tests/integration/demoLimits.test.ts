@@ -12,7 +12,7 @@ test("a demo visitor's pushes are limited by size and hour, and nobody else's ar
     getOutcome(limitDemoPush(context, { companyId }, operations, clientKey));
 
   expect(await tryPush(DEMO_COMPANY_ID, 'visitor')).toBe('ok');
-  expect(await tryPush(DEMO_COMPANY_ID, 'visitor')).toBe('unavailable');
+  expect(await tryPush(DEMO_COMPANY_ID, 'visitor')).toBe('rate_limited');
   expect(await tryPush(DEMO_COMPANY_ID, 'other-visitor')).toBe('ok');
   expect(await tryPush('company-a', 'visitor')).toBe('ok');
   clock.now += HOUR_MS;

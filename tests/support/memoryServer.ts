@@ -9,10 +9,11 @@ import { canReadRecord, getReadScope, listReplicaCollections } from '@/domain/re
 import { assertSameSession, requireActiveUser } from '@/functions/callables/access';
 import { Committer } from '@/functions/commit/Committer';
 import { getReplicaHead } from '@/functions/sync/getReplicaHead';
-import { pushOperations } from '@/functions/sync/pushOperations';
+import { receivePush } from '@/functions/sync/receivePush';
 
 import { MemoryClock } from './memoryClock';
 import { MemoryDatabase } from './memoryDatabase';
+import { createMemoryLimiter, createMemoryPrefixStore } from './memoryPushStores';
 import { createRandom } from './random';
 
 function parseRequest(schema, request) {
@@ -28,6 +29,7 @@ function parseRequest(schema, request) {
 export class MemoryServer {
   database = new MemoryDatabase();
   records = this.database.records;
+  payloadPrefixStore = createMemoryPrefixStore();
   mediaFilesByUrl = new Map();
   pageRecordCount = 2500;
 
@@ -36,6 +38,7 @@ export class MemoryServer {
     this.companyId = company.companyId;
     this.random = random;
     this.clock = new MemoryClock(company.now);
+    this.memberLimiter = createMemoryLimiter(this.clock);
     this.committers = Array.from(
       { length: instanceCount },
       () =>
@@ -72,11 +75,8 @@ export class MemoryServer {
   }
 
   pushOperations(caller, request) {
-    return pushOperations(
-      this.random.pickOne(this.committers),
-      caller,
-      parseRequest(pushRequestSchema, request),
-    );
+    const context = { ...this, committer: this.random.pickOne(this.committers) };
+    return receivePush(context, caller, parseRequest(pushRequestSchema, request));
   }
 
   getReplicaHead(caller, request) {
