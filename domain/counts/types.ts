@@ -20,5 +20,5 @@ export function isToolCount(count: Count): count is ToolCount {
   return count.results.kind === 'tools';
 }
 
-export type CountErrorCode = 'tag_taken' | NfcErrorCode;
+export type CountErrorCode = 'count_outdated' | 'tag_taken' | NfcErrorCode;
 export type CountNotificationKind = 'count_missing_tools';

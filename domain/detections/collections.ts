@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineCollection } from '@/domain/records/defineCollection';
 import { SERVER } from '@/domain/records/visibility';
-import { idSchema, timestampSchema } from '@/domain/schemas';
+import { idSchema, nullableIdSchema, timestampSchema } from '@/domain/schemas';
 import { DAY_MS } from '@/domain/time';
 
 const SEEN_EVENT_RETENTION_MS = 90 * DAY_MS;
@@ -19,4 +19,11 @@ export const seenEvents = defineCollection({
   }),
   visibility: SERVER,
   getDeletionTime: (event) => event.at + SEEN_EVENT_RETENTION_MS,
+});
+
+/** The position of an unfinished removal of coordinates. Its ID is the company's. */
+export const coordinatePurges = defineCollection({
+  schema: z.object({ passIndex: z.number(), lastRecordId: nullableIdSchema }),
+  visibility: SERVER,
+  isRoot: true,
 });

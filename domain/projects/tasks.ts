@@ -12,6 +12,7 @@ import { createReasonSchema } from '@/domain/reasons';
 import { canWorkOnTasks, TASK_ROLES } from '@/domain/roles';
 import { idSchema, MAX_NOTE_LENGTH, nameSchema } from '@/domain/schemas';
 
+import { MAX_TASK_COMMENT_COUNT, setTaskClosedAt } from './taskRetention';
 import { canChangeTask, canStartTask } from './taskRules';
 import {
   BLOCK_REASON_CODES,
@@ -101,6 +102,7 @@ export const createTask = defineOperation({
       status: 'open',
       blockReasonCode: null,
       blockReason: null,
+      closedAt: null,
       photoUrls: [],
       pendingPhotos: [],
       createdByUserId: context.user.id,
@@ -156,6 +158,7 @@ export const completeTask = defineOperation({
     const task = requirePermittedTask(context, taskId);
     if (task.status === 'done') return;
     changeStatus(context, task, 'done');
+    setTaskClosedAt(context, taskId, context.now);
     notifyOfTask(context, task, 'task_completed');
   },
 });
@@ -167,7 +170,9 @@ export const reopenTask = defineOperation({
   applyPayload(context, { taskId }) {
     const { status, sheetId } = requirePermittedTask(context, taskId);
     context.requireRecord('planSheets', sheetId);
-    if (status === 'done') context.updateRecord('tasks', taskId, { status: 'open' });
+    if (status !== 'done') return;
+    context.updateRecord('tasks', taskId, { status: 'open' });
+    setTaskClosedAt(context, taskId, null);
   },
 });
 
@@ -192,8 +197,17 @@ export const addComment = defineOperation({
   schema: commentSchema.extend(taskIdSchema.shape),
   applyPayload(context, { taskId, body }) {
     const task = context.requireRecord('tasks', taskId);
+    if (context.queryRecords('comments', 'taskId', taskId).length >= MAX_TASK_COMMENT_COUNT)
+      throw new OperationError('too_many_comments', { maximum: MAX_TASK_COMMENT_COUNT });
     const { user, occurredAt, now } = context;
-    context.createRecord('comments', { taskId, body, userId: user.id, occurredAt, at: now });
+    context.createRecord('comments', {
+      taskId,
+      body,
+      userId: user.id,
+      occurredAt,
+      at: now,
+      closedAt: task.closedAt,
+    });
     notifyOfTask(context, task, 'task_commented', { note: body });
   },
 });

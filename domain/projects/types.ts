@@ -25,5 +25,6 @@ export type ProjectErrorCode =
   | 'assignee_unavailable'
   | 'not_assignee'
   | 'task_done'
+  | 'too_many_comments'
   | 'too_many_task_photos';
 export type ProjectNotificationKind = 'task_assigned' | 'task_blocked' | 'task_completed' | 'task_commented';

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { Role } from '@/domain/roles';
 import { DAY_MS } from '@/domain/time';
 
 import type { RecordReader, Timestamp } from './types';
@@ -27,6 +28,8 @@ export interface CollectionDefinition<
   lookupFields?: readonly LookupName[];
   /** Returns when the record became history, or null while it is current. A change requires a migration. */
   getClosedAt?(record: z.output<Schema>): Timestamp | null;
+  /** The roles whose replicas also keep the closed records. */
+  retainingRoles?: readonly Role[];
   /** Returns when the server deletes the record. That leaves no tombstone, so replicas must expire it first. */
   getDeletionTime?(record: z.output<Schema>): Timestamp;
   /** Returns the text by which a user recognises the record. */

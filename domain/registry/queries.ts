@@ -2,7 +2,7 @@ import type { CollectionName } from '@/domain/records/types';
 import type { OwnerFilter, Viewer } from '@/domain/records/visibility';
 
 import { REPLICA_EXPIRY_FIELD } from './documents';
-import { isHistoryCollection } from './retention';
+import { isExpiringCollection } from './retention';
 import { getReadScope } from './visibility';
 
 export interface QueryFilter {
@@ -37,6 +37,8 @@ export function describePageQuery(viewer: Viewer, collection: CollectionName): Q
   return {
     collection,
     filters: listVisibilityFilters(viewer, collection),
-    sortOrder: isHistoryCollection(collection) ? { field: REPLICA_EXPIRY_FIELD, direction: 'asc' } : null,
+    sortOrder: isExpiringCollection(viewer, collection)
+      ? { field: REPLICA_EXPIRY_FIELD, direction: 'asc' }
+      : null,
   };
 }

@@ -3,7 +3,7 @@ import type { CollectionName } from '@/domain/records/types';
 import type { RoleHolder } from '@/domain/roles';
 
 import { getRetentionVersion } from './formatVersions';
-import { isHistoryCollection } from './retention';
+import { isExpiringCollection } from './retention';
 import { getReadScope, listReplicaCollections } from './visibility';
 
 /** For each collection of a replica, the visibility and retention that selected its records. */
@@ -11,7 +11,7 @@ export type ReplicaFingerprint = Partial<Record<CollectionName, string>>;
 
 function getCollectionFingerprint(viewer: RoleHolder, collection: CollectionName): string {
   const scope = getReadScope(viewer, collection);
-  const retention = isHistoryCollection(collection)
+  const retention = isExpiringCollection(viewer, collection)
     ? [HISTORY_RETENTION_MS, getRetentionVersion(collection)]
     : [];
   return [scope === 'all' ? scope : scope?.field, ...retention].join();

@@ -136,6 +136,9 @@ export default {
       },
     },
   },
+  errors: {
+    count_outdated: 'This tool was seen or moved after that count. Count again if it is still missing.',
+  },
   operations: { submitCount: 'Tool count', applyCountPage: 'Tool count, continued' },
   notificationKinds: {
     count_missing_tools_one: '{{actorName}} counted {{placeName}} and did not find {{toolName}}',

@@ -56,6 +56,11 @@ export default {
     addPhoto: 'Add a photo',
     comments: 'Comments',
     noComments: 'No comments yet.',
+    loadOlder: 'Load older finished tasks',
+    finishedTasks: 'Finished tasks',
+    olderNeedsConnection:
+      'Tasks finished over 30 days ago need a connection. Try again when you have signal.',
+    commentsNeedConnection: 'Some comments of this finished task may need a connection.',
     earlierComments: 'Show earlier comments',
     addComment: 'Add a comment',
     postComment: 'Post comment',
@@ -73,6 +78,7 @@ export default {
     assignee_unavailable: 'Tasks can be assigned only to active crew and foremen.',
     not_assignee: 'This task is someone else’s. Only its assignee or a foreman can change it.',
     task_done: 'This task was already completed.',
+    too_many_comments: 'A task holds up to {{maximum}} comments. Continue in a new task.',
     too_many_task_photos: 'A task holds up to {{maximum}} photos.',
   },
   operations: {

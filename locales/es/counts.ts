@@ -143,6 +143,9 @@ export default {
       },
     },
   },
+  errors: {
+    count_outdated: 'Esta herramienta se vio o se movió después de ese conteo. Cuenta de nuevo si aún falta.',
+  },
   operations: {
     submitCount: 'Conteo de herramientas',
     applyCountPage: 'Conteo de herramientas, continuación',

@@ -58,6 +58,11 @@ export default {
     addPhoto: 'Agregar una foto',
     comments: 'Comentarios',
     noComments: 'Aún no hay comentarios.',
+    loadOlder: 'Ver tareas terminadas más antiguas',
+    finishedTasks: 'Tareas terminadas',
+    olderNeedsConnection:
+      'Las tareas terminadas hace más de 30 días necesitan conexión. Intenta de nuevo cuando tengas señal.',
+    commentsNeedConnection: 'Algunos comentarios de esta tarea terminada pueden necesitar conexión.',
     earlierComments: 'Ver comentarios anteriores',
     addComment: 'Agregar un comentario',
     postComment: 'Publicar comentario',
@@ -75,6 +80,7 @@ export default {
     assignee_unavailable: 'Solo se asignan tareas a la cuadrilla y a los capataces activos.',
     not_assignee: 'Esta tarea es de otra persona. Solo la persona asignada o un capataz puede cambiarla.',
     task_done: 'Esta tarea ya se terminó.',
+    too_many_comments: 'Una tarea admite hasta {{maximum}} comentarios. Sigue en una tarea nueva.',
     too_many_task_photos: 'Una tarea admite hasta {{maximum}} fotos.',
   },
   operations: {

@@ -6,8 +6,15 @@ import type { Operation } from '@/domain/operations/types';
 import { ReadLog } from '@/domain/records/ReadLog';
 import type { IndexedSource, RecordChange } from '@/domain/records/RecordIndex';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
+import { RecordStore } from '@/domain/records/RecordStore';
 import { formatRecordKey } from '@/domain/records/types';
-import type { CollectionName, RecordKey, RecordReader, RecordWrite } from '@/domain/records/types';
+import type {
+  BaseRecord,
+  CollectionName,
+  RecordKey,
+  RecordReader,
+  RecordWrite,
+} from '@/domain/records/types';
 import { isSilentOperation } from '@/domain/registry/operations';
 import { parseOperation } from '@/domain/registry/parseOperation';
 import { canReadRecord } from '@/domain/registry/visibility';
@@ -29,6 +36,8 @@ export interface RecordView extends IndexedSource {
   hasUnsyncedChanges(collection: CollectionName, id: string): boolean;
   /** Returns a getter of the pure `selectValue`'s result, which runs it again only if something it read changed. */
   trackSelector<Value>(selectValue: (view: RecordView) => Value): () => Value;
+  /** Adds expired `records` that were read from the server, so that operations apply to them. They are not stored. */
+  restoreRecords(collection: CollectionName, records: readonly BaseRecord[]): void;
 }
 
 export interface OperationPreview extends OperationEffect {
@@ -47,6 +56,7 @@ export class OptimisticView extends TrackedSource implements RecordView {
   private publishedCursor: number;
   /** The effects of the replayed items. A rebase runs a handler again only if its reads changed. */
   private previewsByClientId = new Map<string, OperationPreview>();
+  private readonly restoredRecords = new RecordStore();
 
   constructor(
     private readonly session: Session,
@@ -66,6 +76,16 @@ export class OptimisticView extends TrackedSource implements RecordView {
     const key = formatRecordKey(collection, id);
     this.activeReads?.logStateRead(() => this.unsyncedKeys.has(key));
     return this.unsyncedKeys.has(key);
+  }
+
+  restoreRecords(collection: CollectionName, records: readonly BaseRecord[]): void {
+    // A record of the view is at least as current, and a later change of the others arrives like any change.
+    const absentRecords = records.filter(({ id }) => !this.getRecord(collection, id));
+    this.restoredRecords.loadRecords(collection, absentRecords);
+    this.publishWrites(
+      absentRecords.map((record) => ({ collection, record })),
+      false,
+    );
   }
 
   /** Computes what `operation` would change, without changing the view. */
@@ -91,7 +111,11 @@ export class OptimisticView extends TrackedSource implements RecordView {
     this.previewsByClientId = new Map();
     const overlay = new RecordOverlay(this.store);
     overriddenKeys.forEach(({ collection, id }) =>
-      overlay.writeRecord(collection, replica.getRecord(collection, id) ?? { id, isDeleted: true }),
+      overlay.writeRecord(
+        collection,
+        replica.getRecord(collection, id) ??
+          this.restoredRecords.getRecord(collection, id) ?? { id, isDeleted: true },
+      ),
     );
     for (const { collection, record } of confirmedWrites) overlay.writeRecord(collection, record);
     for (const item of items) {

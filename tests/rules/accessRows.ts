@@ -46,6 +46,7 @@ export const COLLECTION_ROWS = {
   kits: MEMBERS,
   toolEvents: MEMBERS,
   seenEvents: SERVER,
+  coordinatePurges: SERVER,
   transfers: MEMBERS,
   transferLines: MEMBERS,
   deferredDecisions: OWNER,
