@@ -13,13 +13,18 @@ export const nullableTextSchema = textSchema.nullable();
 export const timestampSchema = z.number();
 export const nullableTimestampSchema = timestampSchema.nullable();
 
-export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+/** White space, controls, Unicode's default ignorable code points and the blank Braille cell. */
+const INVISIBLE_TEXT =
+  /^[\u034f\u17b4\u17b5\u180b-\u180f\ufe00-\ufe0f\s\x00-\x1f\x7f-\x9f\xad\u061c\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0\ufff0-\ufffb\u{1bca0}-\u{1bca3}\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}]*$/u;
+
+/** Trimmed text that a person types. Without a visible character it parses to the empty string. */
+export const typedTextSchema = textSchema.overwrite((text) => (INVISIBLE_TEXT.test(text) ? '' : text.trim()));
+
+export const nameSchema = typedTextSchema.min(1).max(MAX_NAME_LENGTH);
 
 /** Optional text: absent, null and blank all parse to null. */
 export function createOptionalTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
+  return typedTextSchema
     .max(maxLength)
     .nullish()
     .transform((text) => text || null);

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { binDetailsSchema, createItemFields, insertBin, itemDetailsSchema } from '@/domain/materials/catalog';
-import { bins } from '@/domain/materials/collections';
 import { draftReorderIfLow } from '@/domain/materials/reorders';
 import type { Item } from '@/domain/materials/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
+import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 
 import { defineImport } from './defineImport';
 
@@ -47,8 +47,6 @@ export const importItems = defineImport({
     ),
   ],
   applyLine(context, line, lineIndex) {
-    const [codeOwner] = line.bins.flatMap(({ qrCode }) => context.queryRecords('bins', 'qrCode', qrCode));
-    if (codeOwner) throw new OperationError('code_taken', { name: bins.getName?.(codeOwner, context) ?? '' });
     for (const { placeId } of line.bins) context.requireRecord('places', placeId);
     const { id: itemId } =
       'itemId' in line
@@ -58,6 +56,7 @@ export const importItems = defineImport({
     line.bins.forEach((bin, binIndex) => {
       if (stockedPlaceIds.has(bin.placeId)) return;
       stockedPlaceIds.add(bin.placeId);
+      assertLabelCodeUnused(context, bin.qrCode);
       insertBin(context, { ...bin, itemId }, lineIndex * MAX_BINS_PER_LINE + binIndex);
     });
     draftReorderIfLow(context, itemId, { notifies: false });

@@ -1,7 +1,6 @@
 import { difference, isUndefined, omitBy, union } from 'es-toolkit';
 import { z } from 'zod';
 
-import { extractAssetNo } from '@/domain/codes';
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
@@ -9,8 +8,14 @@ import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
-import { listLabelledTools, MAX_ALIAS_COUNT, scannedCodeSchema, toAliasCode } from '@/domain/tools/toolCodes';
-import { toolDetailsSchema } from '@/domain/tools/toolDetails';
+import {
+  assertAliasUnused,
+  assertLabelCodeUnused,
+  MAX_ALIAS_COUNT,
+  scannedCodeSchema,
+  toAliasCode,
+} from '@/domain/tools/toolCodes';
+import { assertIdentifiersUnused, toolDetailsSchema } from '@/domain/tools/toolDetails';
 import { createToolFields, recordToolEvent, requireUnretiredTool } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
@@ -49,10 +54,6 @@ export function getImportedToolId(rowKey: string): string {
   return `row-${rowKey}`;
 }
 
-function assertNoToolHasLabel(labelOwners: readonly Tool[]): void {
-  if (labelOwners[0]) throw new OperationError('code_taken', { name: labelOwners[0].name });
-}
-
 /** Returns the old labels and the kit that a tool has after the line. An import removes neither. */
 function mergeLinks(
   context: OperationContext,
@@ -61,14 +62,7 @@ function mergeLinks(
 ) {
   const aliasCodes = union(current.aliasCodes, line.aliasCodes.map(toAliasCode));
   const kitId = line.kitId ? context.requireRecord('kits', line.kitId).id : current.kitId;
-  assertNoToolHasLabel(
-    difference(aliasCodes, current.aliasCodes)
-      .flatMap((code) => [
-        ...listLabelledTools(context, code),
-        ...context.queryRecords('tools', 'assetNoKey', extractAssetNo(code)),
-      ])
-      .filter((tool) => tool.id !== current.id),
-  );
+  for (const code of difference(aliasCodes, current.aliasCodes)) assertAliasUnused(context, code, current.id);
   if (aliasCodes.length > MAX_ALIAS_COUNT)
     throw new OperationError('too_many_old_labels', { maximum: MAX_ALIAS_COUNT });
   if (
@@ -84,15 +78,10 @@ function createTool(context: OperationContext, line: z.output<typeof newToolSche
   const { details, custody, qrCode, rowKey } = line;
   const id = rowKey ? getImportedToolId(rowKey) : context.createId('tools', index);
   const [assetNoOwner] = context.queryRecords('tools', 'assetNoKey', normalizeCode(details.assetNo));
-  const labelOwners = [
-    ...context.queryRecords('tools', 'qrCode', qrCode),
-    ...context.queryRecords('tools', 'aliasCodes', toAliasCode(details.assetNo)),
-  ];
   const isRepeat = rowKey ? !!context.getRecord('tools', id) : assetNoOwner?.name === details.name;
   if (isRepeat) return;
-  if (assetNoOwner)
-    throw new OperationError('asset_number_taken', { assetNo: details.assetNo, toolName: assetNoOwner.name });
-  assertNoToolHasLabel(labelOwners);
+  assertIdentifiersUnused(context, details, null);
+  assertLabelCodeUnused(context, qrCode);
   const fields = createToolFields({
     ...details,
     ...mergeLinks(context, line, { id, aliasCodes: [], kitId: null }),
@@ -110,6 +99,7 @@ function createTool(context: OperationContext, line: z.output<typeof newToolSche
 
 function updateTool(context: OperationContext, line: z.output<typeof toolUpdateSchema>): void {
   const tool = requireUnretiredTool(context, line.toolId);
+  assertIdentifiersUnused(context, line.changes, tool.id);
   const toUserId = canAssignHolder(tool) && line.custody.holderUserId;
   context.updateRecord('tools', tool.id, {
     ...omitBy(line.changes, isUndefined),

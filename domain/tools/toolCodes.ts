@@ -74,6 +74,12 @@ function findLabelOwnerName(
   ][0];
 }
 
+/** Lists the asset numbers that a scan of the normalised `code` can open. */
+export function listAssetNoKeys(code: string): string[] {
+  const assetNo = extractAssetNo(code);
+  return [assetNo, stripLeadingZeros(assetNo)];
+}
+
 /** Returns the name of the record, other than the tool `ownToolId`, that scanning `text` already opens. */
 export function findCodeOwnerName(
   reader: RecordReader,
@@ -81,10 +87,8 @@ export function findCodeOwnerName(
   ownToolId: string | null,
 ): string | undefined {
   const code = toAliasCode(text);
-  const assetNo = extractAssetNo(code);
   const identifiedTools = [
-    ...reader.queryRecords('tools', 'assetNoKey', assetNo),
-    ...reader.queryRecords('tools', 'assetNoKey', stripLeadingZeros(assetNo)),
+    ...listAssetNoKeys(code).flatMap((key) => reader.queryRecords('tools', 'assetNoKey', key)),
     ...reader.queryRecords('tools', 'serialNumber', code),
     ...reader.queryRecords('tools', 'barcode', code),
   ];

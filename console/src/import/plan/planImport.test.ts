@@ -161,20 +161,30 @@ G,Vacuum,Annex,,`,
     expect(rows[1].message).toContain('also names something else');
   });
 
-  test('the server refuses a code that began to open another tool after the preview', () => {
+  test("an old label that is another row's serial or padded asset number is left out, and its row imported", async () => {
     const company = createTestCompany();
-    addTool(company, { assetNo: 'A', aliasCodes: ['OLD'] });
-    const lines = [
-      ['B', ['a']],
-      ['old', []],
-    ].map(([assetNo, aliasCodes]) => ({
-      details: { name: 'Saw', assetNo },
-      aliasCodes,
-      custody: {},
-      qrCode: company.createLabelCode(),
-    }));
-    const { rejectedLines } = company.tryOperation('manager', 'importTools', { lines });
-    expect(rejectedLines.map((line) => line.error.code)).toEqual(['code_taken', 'code_taken']);
+    await importText(company, 'tools', 'Tag,Name,Serial,QR code\n12,Drill,SN-1,\nB,Saw,,SN-1\nC,Level,,0012');
+    expect(company.listRecords('tools').map((tool) => tool.aliasCodes)).toEqual([[], [], []]);
+  });
+
+  test.each([
+    { aliasCodes: ['a'] },
+    { aliasCodes: ['SN-9'] },
+    { aliasCodes: ['BADGE77777'] },
+    { qrCode: 'BADGE77777' },
+    { details: { name: 'Saw', assetNo: 'old' } },
+    { details: { name: 'Saw', assetNo: 'B', serialNumber: 'old' } },
+    { details: undefined, toolId: 'level', changes: { serialNumber: 'old' } },
+  ])('the server refuses a code that began to open another record after the preview: %j', (fields) => {
+    const company = createTestCompany();
+    company.updateRecord('users', 'crew', { badgeCode: 'BADGE77777' });
+    addTool(company, { assetNo: 'A', aliasCodes: ['OLD'], serialNumber: 'SN-9' });
+    addTool(company, { id: 'level' });
+    const line = { details: { name: 'Saw', assetNo: 'B' }, custody: {}, qrCode: company.createLabelCode() };
+    const { rejectedLines } = company.tryOperation('manager', 'importTools', {
+      lines: [{ ...line, ...fields }],
+    });
+    expect(rejectedLines.map(({ error }) => error.code)).toEqual(['code_taken']);
   });
 
   test('an area name that two places have is refused', async () => {

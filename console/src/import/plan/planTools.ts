@@ -1,4 +1,4 @@
-import { pick, uniq } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 
 import type { ImportIssue } from '@/console/src/import/importIssues';
 import { cleanText } from '@/console/src/import/read/cells';
@@ -10,7 +10,12 @@ import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { canAssignHolder } from '@/domain/imports/importedCustody';
 import { MAX_TOOL_LINE_COUNT, type ToolImportLine } from '@/domain/imports/importTools';
-import { assertLabelCodeUnused, findCodeOwnerName, toAliasCode } from '@/domain/tools/toolCodes';
+import {
+  assertLabelCodeUnused,
+  findCodeOwnerName,
+  listAssetNoKeys,
+  toAliasCode,
+} from '@/domain/tools/toolCodes';
 import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
@@ -32,8 +37,9 @@ import { matchTools } from './matchTools';
 const DETAIL_FIELDS = ['name', 'category', 'serialNumber', 'barcode'] as const;
 
 /** Lists the codes by which a scan would open the row's tool. */
-function listRowCodes({ assetNo, isAssetNoGenerated, aliasCodes }: ToolRow): string[] {
-  return uniq([...(isAssetNoGenerated ? [] : [normalizeCode(assetNo)]), ...aliasCodes.map(toAliasCode)]);
+function listRowCodes(row: ToolRow): string[] {
+  const otherCodes = compact([row.qrCode, row.serialNumber, row.barcode, ...row.aliasCodes]);
+  return [...(row.isAssetNoGenerated ? [] : [normalizeCode(row.assetNo)]), ...otherCodes.map(toAliasCode)];
 }
 
 export function planTools(context: PlanContext, rows: readonly ToolRow[]): RecordPlan {
@@ -41,7 +47,10 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
   const listHolders = createHolderLookup(source);
   const { matches, nameMatchCount } = matchTools(context, rows, listHolders);
   const kits = new KitResolver(source);
-  const fileCodes = groupByKey(rows.flatMap(listRowCodes), (code) => code);
+  const fileCodes = groupByKey(
+    rows.flatMap((row) => listRowCodes(row).map((code) => ({ code, rowNumber: row.rowNumber }))),
+    ({ code }) => code,
+  );
   const generateAssetNo = createNumberGenerator(
     'TL',
     (assetNo) => fileCodes.has(assetNo) || findCodeOwnerName(source, assetNo, null) !== undefined,
@@ -53,8 +62,10 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
     return row.aliasCodes.filter((value) => {
       const code = toAliasCode(value);
       if (code === tool?.qrCode || tool?.aliasCodes.some((alias) => cleanText(alias) === code)) return false;
-      const isShared =
-        fileCodes.get(code)?.length !== 1 || findCodeOwnerName(source, code, tool?.id ?? null) !== undefined;
+      const isInOtherRow = [code, ...listAssetNoKeys(code)].some((key) =>
+        fileCodes.get(key)?.some(({ rowNumber }) => rowNumber !== row.rowNumber),
+      );
+      const isShared = isInOtherRow || findCodeOwnerName(source, code, tool?.id ?? null) !== undefined;
       if (isShared) notes.push({ code: 'sharedLabel', params: { value } });
       return !isShared;
     });
