@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { NotificationContent } from '@/domain/notifications/types';
 import type { Failure, MessageParams } from '@/domain/operations/errors';
 
+import { formatEditConflict } from './formatFields';
 import { formatDateTime } from './formatTime';
 
 /** Translates a key that comes from stored data, which a newer release may have written. */
@@ -11,9 +12,11 @@ function translateStoredKey(t: TFunction, key: string, params: MessageParams, de
   return t(key, { defaultValue, count, replace: params });
 }
 
-/** Returns the message for `failure`. A lost conflict gets a second line with the cause, who and when. */
+/** Returns the message for `failure`. A lost conflict gets further lines with the cause, who and when. */
 export function formatFailure(t: TFunction, { code, params }: Failure): string {
   const message = translateStoredKey(t, `errors.${code}`, params, t('errors.internal_error'));
+  if (code === 'changed_by_someone_else' && params.field)
+    return `${message}\n${formatEditConflict(t, params)}`;
   if (code !== 'changed_by_someone_else' || !params.status) return message;
   const cause =
     params.status === 'in_transit'

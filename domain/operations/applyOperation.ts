@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { getIdSeed } from '@/domain/records/recordIds';
 import type { RecordKey, RecordReader, RecordWrite, Timestamp } from '@/domain/records/types';
 
@@ -31,6 +33,23 @@ export function createRejectedEffect(error: Failure): OperationEffect {
   return { outcome: { status: 'rejected', error, rejectedLines: [] }, writes: [] };
 }
 
+/** Adds the edit conflicts to `outcome`. They reject the operation if it changes nothing else in `reader`. */
+function addEditConflicts(
+  outcome: OperationOutcome,
+  context: OperationContext,
+  reader: RecordReader,
+): OperationOutcome {
+  const [conflict] = context.editConflicts;
+  if (!conflict) return outcome;
+  const rejectedLines = [...context.editConflicts, ...outcome.rejectedLines];
+  const hasChanges = context
+    .listWrites()
+    .some(({ collection, record }) => !isEqual(record, reader.getRecord(collection, record.id)));
+  return hasChanges
+    ? { ...outcome, rejectedLines }
+    : { status: 'rejected', error: conflict.error, rejectedLines };
+}
+
 /** Computes the effect of one operation without modifying `reader`. Never throws. */
 export function applyOperation(parsed: ParsedOperation, environment: OperationEnvironment): OperationEffect {
   if (parsed.error) return createRejectedEffect(parsed.error);
@@ -54,12 +73,11 @@ export function applyOperation(parsed: ParsedOperation, environment: OperationEn
     ),
   });
   try {
-    const outcome: OperationOutcome = {
-      status: 'applied',
-      error: null,
-      rejectedLines: [],
-      ...definition.applyPayload(context, payload),
-    };
+    const outcome = addEditConflicts(
+      { status: 'applied', error: null, rejectedLines: [], ...definition.applyPayload(context, payload) },
+      context,
+      reader,
+    );
     return { outcome, writes: outcome.status === 'rejected' ? [] : context.listWrites() };
   } catch (error) {
     const rejection = createRejectedEffect(toFailure(error));

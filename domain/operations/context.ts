@@ -1,3 +1,5 @@
+import { isEqual, omitBy } from 'es-toolkit';
+
 import type { Company } from '@/domain/company/types';
 import type { User } from '@/domain/people/types';
 import { appendIdIndex, getIdPrefix } from '@/domain/records/recordIds';
@@ -12,12 +14,24 @@ import type {
 } from '@/domain/records/types';
 
 import { OperationError } from './errors';
+import type { RejectedLine } from './types';
 
 interface TransactionOptions {
   reader: RecordReader;
   companyId: string;
   idSeed: string;
   now: Timestamp;
+}
+
+/** Drops the stamp of each field that changes without a new one, so that no conflict names the wrong person. */
+function dropOutdatedStamps(record: BaseRecord, previous: BaseRecord = record): BaseRecord {
+  const editStamps = omitBy(
+    record.editStamps ?? {},
+    (stamp, field) =>
+      stamp === previous.editStamps?.[field] &&
+      !isEqual(Reflect.get(record, field), Reflect.get(previous, field)),
+  );
+  return { ...record, editStamps };
 }
 
 /** Reads and buffered writes of one operation or one server job. */
@@ -58,7 +72,10 @@ export class RecordTransaction extends RecordOverlay {
 
   override writeRecord(collection: CollectionName, record: BaseRecord): void {
     this.addRollbackAction(this.createWriteRollback(collection, record.id));
-    super.writeRecord(collection, record);
+    super.writeRecord(
+      collection,
+      record.editStamps ? dropOutdatedStamps(record, this.getRecord(collection, record.id)) : record,
+    );
   }
 
   requireRecord<C extends CollectionName>(collection: C, id: string): RecordTypes[C] {
@@ -122,6 +139,8 @@ export class OperationContext extends RecordTransaction {
   readonly clientId: string;
   /** When the user acted, corrected by the offset of the phone's clock. Never after `now`. */
   readonly occurredAt: Timestamp;
+  /** The fields that `applyEdit` left unchanged because someone else had changed them. */
+  readonly editConflicts: RejectedLine[] = [];
 
   constructor(options: TransactionOptions & { user: User; clientId: string; occurredAt: Timestamp }) {
     super(options);

@@ -15,6 +15,8 @@ export interface BaseRecord {
   sequenceNumber?: number;
   /** Marks a tombstone. Readers never return one. */
   isDeleted?: true;
+  /** For each field whose value comes from an edit, who made that edit and when. Absent until the first edit. */
+  editStamps?: Partial<Record<string, { userId: string; at: Timestamp }>>;
 }
 
 type CollectionDefinitions = typeof definitions;

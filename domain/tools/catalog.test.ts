@@ -83,6 +83,10 @@ describe('updateTool', () => {
     company.runOperation('warehouse-2', 'updateTool', { toolId: tool.id, changes: { serialNumber: '' } });
     expect(company.getRecord('tools', tool.id)).toEqual({
       ...tool,
+      editStamps: {
+        assetNo: { userId: 'warehouse', at: company.now - 2 },
+        serialNumber: { userId: 'warehouse-2', at: company.now - 1 },
+      },
       assetNo: 'x-9',
       assetNoKey: 'X-9',
       serialNumber: null,

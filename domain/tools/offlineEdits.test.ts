@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { createEdit } from '@/domain/editedFields';
 import { formatFailure } from '@/lib/formatMessages';
 import { getTranslator } from '@/locales/translator';
 import { listFailures } from '@/sync/outbox/outboxItem';
@@ -51,4 +52,20 @@ test('two edits of different fields both survive', async () => {
     messages: [],
   };
   expect(results).toMatchObject([expectedResult, expectedResult]);
+});
+
+test('of two edits of one field the later loses that field alone, and is told who won', async () => {
+  const company = createTestCompany();
+  const tool = addTool(company);
+  const results = await submitOffline(company, 'updateTool', [
+    { toolId: tool.id, changes: createEdit({ name: 'Core drill', category: '' }, tool) },
+    { toolId: tool.id, changes: createEdit({ name: 'Big drill', category: 'Drills' }, tool) },
+  ]);
+  const tools = [{ name: 'Core drill', category: 'Drills' }];
+  const expectedMessage =
+    /^Changed by someone else\nName: changed to “Core drill”\nBy Wes Warehouse · .+\nYour “Big drill” was not saved\.$/;
+  expect(results).toMatchObject([
+    { tools, messages: [] },
+    { tools, messages: [expect.stringMatching(expectedMessage)] },
+  ]);
 });

@@ -1,7 +1,8 @@
-import { isUndefined, omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { createPendingPhotos, MAX_PHOTO_COUNT } from '@/domain/photos/photos';
@@ -21,21 +22,20 @@ function getPhotoChanges(context: OperationContext, tool: Tool, photoId: string 
   };
 }
 
-/** Writes only the fields in `changes`, so that concurrent edits of different fields both survive. */
 export const updateTool = defineOperation({
   schema: z.object({
     toolId: idSchema,
-    changes: toolDetailsSchema.partial(),
+    changes: toolDetailsSchema.partial().extend(EDIT_FIELDS),
     /** Absent keeps the photo, and null removes it. */
     photoId: idSchema.nullish(),
   }),
   roles: CATALOG_ROLES,
   listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
-  applyPayload(context, { toolId, changes, photoId }) {
+  applyPayload(context, { toolId, changes: edit, photoId }) {
     const tool = requireUnretiredTool(context, toolId);
+    const changes = applyEdit(context, 'tools', toolId, edit);
     assertIdentifiersUnused(context, changes, toolId);
     context.updateRecord('tools', toolId, {
-      ...omitBy(changes, isUndefined),
       assetNoKey: normalizeCode(changes.assetNo ?? tool.assetNo),
       ...(photoId !== undefined && getPhotoChanges(context, tool, photoId)),
     });

@@ -5,6 +5,7 @@ import certifications from './certifications';
 import common from './common';
 import company from './company';
 import counts from './counts';
+import edits from './edits';
 import home from './home';
 import imports from './imports';
 import materials from './materials';
@@ -25,6 +26,7 @@ export const en = mergeAreas(
   common,
   company,
   counts,
+  edits,
   home,
   imports,
   materials,

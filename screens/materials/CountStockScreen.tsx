@@ -14,7 +14,6 @@ import type { Bin, Quantity } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { removeCountedBins, setCountedBin, type CountedBin } from '@/redux/slices/stockCountDraftSlice';
 import type { ScreenProps } from '@/screens/routes';
@@ -40,7 +39,6 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
   const openBin = useRecord('bins', openBinId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, openBin?.placeId ?? null));
   const [countStock, isSubmitting] = useOperation('countStock');
-  const runOnce = useDoubleTapGuard();
   const isFull = countedBins.length >= MAX_COUNTED_BIN_COUNT;
 
   function saveQuantity(bin: Bin, countedQty: Quantity): void {
@@ -66,7 +64,7 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
           label={t('stockCount.submit')}
           isDisabled={countedBins.length === 0}
           isLoading={isSubmitting}
-          onPress={() => runOnce(submitCount)}
+          onPress={submitCount}
         />
       }
     >

@@ -18,7 +18,6 @@ import type { Quantity, Reorder } from '@/domain/materials/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord } from '@/hooks/data/useRecords';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { ScreenProps } from '@/screens/routes';
 
 import { QuantitySheet } from './QuantitySheet';
@@ -38,7 +37,6 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const [setReorderQty] = useOperation('setReorderQty');
   const [markOrdered] = useOperation('markReorderOrdered');
   const [discardReorder] = useOperation('discardReorder');
-  const runOnce = useDoubleTapGuard();
   const closeSheet = () => setSheet(null);
 
   async function saveQuantity(reorder: Reorder, qty: Quantity): Promise<void> {
@@ -69,7 +67,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
             label={t(isDraft ? 'reorders.markOrdered' : 'materials.receive')}
             onPress={() =>
               isDraft
-                ? runOnce(() => markOrdered(order, { successText: t('reorders.markedOrdered') }))
+                ? markOrdered(order, { successText: t('reorders.markedOrdered') })
                 : navigation.navigate('ReceiveStock', { itemId })
             }
           />

@@ -24,7 +24,8 @@ export interface FailureDetailsProps {
 export function FailureDetails({ item, onRetry, onDismiss }: FailureDetailsProps) {
   const { t } = useTranslation();
   const messages = listFailures(item).map((failure) => {
-    const [title = '', detail = failure.params.toolName] = formatFailure(t, failure).split('\n');
+    const [title = '', ...detailLines] = formatFailure(t, failure).split('\n');
+    const detail = detailLines.join('\n') || failure.params.toolName;
     return { title: isUnreadable(item) ? t('sync.unreadable') : title, detail };
   });
   return (

@@ -14,6 +14,7 @@ import { listPhotoSources } from '@/domain/photos/photos';
 import { matchCategory } from '@/domain/tools/suggestions';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecord } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 import type { PickedPhoto } from '@/services/media/pickPhoto';
@@ -24,23 +25,26 @@ import { useToolForm } from './form/useToolForm';
 function EditToolForm({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Changes are measured against what the form first showed, so that a colleague's edit meanwhile survives.
-  const [initialTool] = useState(tool);
-  const { form, categories, showFailure } = useToolForm(initialTool);
+  const prepareEdit = useRecordEdit('tools', tool);
+  const { form, categories, showFailure } = useToolForm(tool);
   // Null while the stored photo is untouched.
   const [photos, setPhotos] = useState<PickedPhoto[] | null>(null);
   const [updateTool, isSubmitting] = useOperation('updateTool');
   const isChanged = form.formState.isDirty || photos !== null;
   const { discardSheet, allowLeaving } = useDiscardGuard(isChanged);
   const { trackCapture } = useFormRecovery(setPhotos, {
-    getValues: () => pickEditedFields(form.getValues(), form.formState.defaultValues ?? {}),
+    getValues: () => pickEditedFields(form.getValues(), form.formState.defaultValues),
     setValues: form.setValues,
   });
 
   const submitForm = form.handleSubmit(async (values) => {
-    const changes = pickEditedFields(values, initialTool);
-    if (changes.category)
-      changes.category = matchCategory(without(categories, initialTool.category), changes.category);
+    const initialCategory = form.formState.defaultValues?.category ?? '';
+    const category =
+      values.category === initialCategory
+        ? initialCategory
+        : matchCategory(without(categories, initialCategory), values.category);
+    const changes = prepareEdit({ ...values, category }, showFailure);
+    if (!changes) return;
     const payload = {
       toolId: tool.id,
       changes,

@@ -4,7 +4,7 @@ import { COLLECTIONS } from '@/domain/registry/collections';
 
 /** Returns a message unless `record` has exactly the fields of its collection's schema, otherwise null. */
 export function findSchemaViolation(collection, record) {
-  const fields = omit(record, ['id', 'sequenceNumber', 'isDeleted']);
+  const fields = omit(record, ['id', 'sequenceNumber', 'isDeleted', 'editStamps']);
   const { data, error } = COLLECTIONS[collection].schema.safeParse(fields);
   if (isEqual(data, fields)) return null;
   return `${collection}/${record.id}: ${error?.message ?? `expected ${JSON.stringify(data)}`}, found ${JSON.stringify(fields)}`;

@@ -9,7 +9,7 @@ import { listReplicaCollections } from '@/domain/registry/visibility';
 
 import { formatCsv } from './formatCsv';
 
-const SYNC_FIELDS = ['sequenceNumber', 'replicaExpiresAt'];
+const SYNC_FIELDS = ['sequenceNumber', 'replicaExpiresAt', 'editStamps'];
 const TIMESTAMP_FIELD = /^at$|At$/;
 
 function toCellValue(field: string, value: unknown = null): CellValue {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/domain/operations/errors';
 import { listCategories } from '@/domain/tools/suggestions';
-import { IDENTIFIER_FIELDS, toolDetailsSchema, type ToolDetails } from '@/domain/tools/toolDetails';
+import { toolDetailsSchema, type ToolDetails } from '@/domain/tools/toolDetails';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
@@ -25,7 +25,7 @@ export function useToolForm({ name, assetNo, category, serialNumber, barcode }: 
 
   /** Shows a failure beside the field that it names, or else as a toast. */
   function showFailure(failure: Failure): void {
-    const field = IDENTIFIER_FIELDS.find((candidate) => candidate === failure.params.field);
+    const field = toolDetailsSchema.keyof().options.find((candidate) => candidate === failure.params.field);
     const message = formatFailure(t, failure);
     if (field) form.setError(field, { message }, { shouldFocus: true });
     else pushToast({ tone: 'danger', text: message });

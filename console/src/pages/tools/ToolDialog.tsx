@@ -7,12 +7,12 @@ import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { createRandomCode } from '@/console/src/randomCodes';
-import { pickEditedFields } from '@/domain/editedFields';
 import { idSchema } from '@/domain/schemas';
 import { suggestAssetNo } from '@/domain/tools/suggestions';
 import { toolDetailsSchema } from '@/domain/tools/toolDetails';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
@@ -26,6 +26,7 @@ export function ToolDialog({ tool, onClose }: DialogProps & { tool?: Tool }) {
   const [warehouse] = usePlaceOptions('warehouse');
   const [registerTool] = useOperation('registerTool');
   const [updateTool] = useOperation('updateTool');
+  const prepareEdit = useRecordEdit('tools', tool);
   const view = useRecordView();
   const [assetNo] = useState(() => tool?.assetNo ?? suggestAssetNo(view.listRecords('tools')));
   const form = useValidatedForm(formSchema, {
@@ -39,11 +40,11 @@ export function ToolDialog({ tool, onClose }: DialogProps & { tool?: Tool }) {
       title={t(tool ? 'console.tools.edit' : 'console.tools.add')}
       form={form}
       onClose={onClose}
-      onSave={({ placeId, ...details }, options) =>
-        tool
-          ? updateTool({ toolId: tool.id, changes: pickEditedFields(details, tool) }, options)
-          : registerTool({ ...details, placeId, qrCode: createRandomCode() }, options)
-      }
+      onSave={async ({ placeId, ...details }, options) => {
+        if (!tool) return registerTool({ ...details, placeId, qrCode: createRandomCode() }, options);
+        const changes = prepareEdit(details, options.onFailure);
+        return changes && updateTool({ toolId: tool.id, changes }, options);
+      }}
     >
       <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
       <TextField control={control} name="assetNo" label={t('console.fields.assetNo')} />
