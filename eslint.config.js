@@ -62,6 +62,13 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map((name) => ({
   allowTypeImports: true,
   message: 'Import the single module: Metro bundles the whole barrel.',
 }));
+const UNGUARDED_PRESSABLES = ['react-native', 'react-native-gesture-handler', 'react-native-paper'].map(
+  (name) => ({
+    name,
+    importNames: ['Button', 'Pressable', 'TouchableHighlight', 'TouchableOpacity', 'TouchableRipple'],
+    message: 'Use Touchable, which makes a double tap one action.',
+  }),
+);
 
 function restrictImports(directory, packagePatterns = [], files = `${directory}/**/*.{ts,tsx}`) {
   const allowedPrefixes = [directory, ...ALLOWED_IMPORTS[directory]];
@@ -76,7 +83,9 @@ function restrictImports(directory, packagePatterns = [], files = `${directory}/
   return {
     files: [files],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns, paths: BARREL_IMPORTS }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns, paths: [...BARREL_IMPORTS, ...UNGUARDED_PRESSABLES] }],
+    },
   };
 }
 

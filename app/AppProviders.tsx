@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider as ReduxProvider } from 'react-redux';
 
+import { DoubleTapOverlay } from '@/components/layout/doubleTapGuard';
 import { paperTheme } from '@/components/theme/paperTheme';
 import { HEADING_FONT_FAMILY } from '@/components/theme/tokens';
 import { useLocale } from '@/hooks/useLocale';
@@ -43,6 +44,7 @@ export function AppProviders({ services, storePromise, children }: PropsWithChil
           </QueryClientProvider>
         </ReduxProvider>
       </ServicesContext>
+      <DoubleTapOverlay />
     </GestureHandlerRootView>
   );
 }

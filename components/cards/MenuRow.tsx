@@ -1,8 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { AppText } from '@/components/layout/AppText';
+import { acceptPress } from '@/components/layout/doubleTapGuard';
 import { Column, Row } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
@@ -40,12 +42,35 @@ export function MenuRow({ onPress, ...contentProps }: RowContentProps & { onPres
   );
 }
 
+interface SwitchProps {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** A switch reports a change without its touch, which the double-tap guard needs. */
+function GuardedSwitch({ label, value, onChange }: SwitchProps & { label: string }) {
+  const touchRef = useRef<GestureResponderEvent | null>(null);
+
+  function recordTouch(event: GestureResponderEvent): boolean {
+    event.persist();
+    touchRef.current = event;
+    return false;
+  }
+
+  function handleChange(nextValue: boolean): void {
+    if (!touchRef.current || acceptPress(touchRef.current)) onChange(nextValue);
+    touchRef.current = null;
+  }
+
+  return (
+    <View onStartShouldSetResponderCapture={recordTouch}>
+      <Switch aria-label={label} value={value} onValueChange={handleChange} color={colors.teal} />
+    </View>
+  );
+}
+
 /** The whole row toggles the switch, which is the only element that a screen reader focuses. */
-export function SwitchRow({
-  value,
-  onChange,
-  ...contentProps
-}: RowContentProps & { value: boolean; onChange(value: boolean): void }) {
+export function SwitchRow({ value, onChange, ...contentProps }: RowContentProps & SwitchProps) {
   return (
     <Row gap="none" style={styles.switchRow}>
       <Touchable
@@ -58,7 +83,7 @@ export function SwitchRow({
       >
         <RowContent {...contentProps} />
       </Touchable>
-      <Switch aria-label={contentProps.label} value={value} onValueChange={onChange} color={colors.teal} />
+      <GuardedSwitch label={contentProps.label} value={value} onChange={onChange} />
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CountBadge } from '@/components/feedback/CountBadge';
-import { Touchable } from '@/components/layout/Touchable';
+import { Touchable, type TouchableProps } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, tones } from '@/components/theme/tokens';
 
@@ -14,7 +14,7 @@ const VARIANTS = {
   accent: { fill: colors.accent, border: colors.accent, text: colors.navy },
 };
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   icon: Icon;
   label: string;
   variant?: keyof typeof VARIANTS;
@@ -29,6 +29,7 @@ export function IconButton({
   variant = 'neutral',
   badgeCount = 0,
   isDisabled,
+  isRepeatable,
   onPress,
 }: IconButtonProps) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function IconButton({
     <Touchable
       aria-label={badgeCount > 0 ? t('common.labelWithCount', { label, total: badgeCount }) : label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => void onPress()}
       style={[styles.button, { backgroundColor: fill, borderColor: border }]}
     >

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { AppText } from '@/components/layout/AppText';
+import { recordInputPress } from '@/components/layout/doubleTapGuard';
 import { Column, Row } from '@/components/layout/Stack';
 import { colors, radii, spacing } from '@/components/theme/tokens';
 import { addQuantities, parseQuantity } from '@/domain/materials/quantity';
@@ -40,7 +41,12 @@ export function FormQuantityField<Values extends FieldValues, Output>({
   return (
     <FieldFrame {...fieldProps} error={fieldState.error?.message}>
       <Row gap="sm" style={styles.controls}>
-        <IconButton icon={Minus} label={t('materials.decrease')} onPress={() => stepQuantity(-1)} />
+        <IconButton
+          icon={Minus}
+          label={t('materials.decrease')}
+          isRepeatable
+          onPress={() => stepQuantity(-1)}
+        />
         <Column isFlexible style={styles.inputFrame}>
           <TextInput
             ref={ref}
@@ -52,6 +58,7 @@ export function FormQuantityField<Values extends FieldValues, Output>({
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
+            onPress={recordInputPress}
             error={fieldState.invalid}
             outlineStyle={styles.outline}
             style={styles.input}
@@ -61,7 +68,12 @@ export function FormQuantityField<Values extends FieldValues, Output>({
             {unit}
           </AppText>
         </Column>
-        <IconButton icon={Plus} label={t('materials.increase')} onPress={() => stepQuantity(1)} />
+        <IconButton
+          icon={Plus}
+          label={t('materials.increase')}
+          isRepeatable
+          onPress={() => stepQuantity(1)}
+        />
       </Row>
     </FieldFrame>
   );

@@ -2,6 +2,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
+import { recordInputPress } from '@/components/layout/doubleTapGuard';
 import { radii, spacing } from '@/components/theme/tokens';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -17,6 +18,7 @@ export function TextField({ label, isOptional, hint, error, ...inputProps }: Tex
         error={!!error}
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline && styles.multiline}
+        onPress={recordInputPress}
         {...inputProps}
       />
     </FieldFrame>

@@ -6,7 +6,6 @@ import {
   BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,6 +16,7 @@ import { IconTile } from '@/components/cards/IconTile';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { Column, Row } from '@/components/layout/Stack';
+import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, spacing, type Tone } from '@/components/theme/tokens';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -106,7 +106,7 @@ export function Sheet({
         style={styles.overlay}
       >
         <View style={styles.fill}>
-          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+          <Touchable role="none" aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
           <BottomSheet
             accessible={false}
             accessibilityRole={null}

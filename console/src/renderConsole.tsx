@@ -12,6 +12,7 @@ import { queryClient } from '@/lib/queryClient';
 import type { ConsoleServices } from './browserServices';
 import { pushToast } from './components/pushToast';
 import { ServicesContext } from './hooks/useServices';
+import { ignoreDoubleClicks } from './ignoreDoubleClicks';
 import { consoleI18n } from './locales/i18n';
 import { ROUTES } from './shell/routes';
 import { mantineTheme, resolveCssVariables } from './theme/mantineTheme';
@@ -23,6 +24,7 @@ import '@mantine/notifications/styles.layer.css';
 import './theme/console.css';
 
 export function renderConsole(container: HTMLElement, services: ConsoleServices): void {
+  ignoreDoubleClicks();
   createRoot(container).render(
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>

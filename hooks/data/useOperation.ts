@@ -12,7 +12,7 @@ import type { Submission } from '@/sync/Submitter';
 import { useResultToaster, type ResultMessage } from './useResultToaster';
 import { useSyncClient } from './useSyncClient';
 
-/** Covers a double tap and the screen transition that follows a submission. */
+/** Covers the screen transition after a submission, and repeats from a keyboard or screen reader. */
 const REPEAT_WINDOW_MS = 1000;
 
 interface SubmitOptions extends Pick<ResultMessage, 'localText'> {

@@ -8,12 +8,10 @@ import { ReasonSheet } from '@/components/sheets/ReasonSheet';
 import { cardRejectReasonSchema } from '@/domain/certifications/operations';
 import { CARD_REJECT_REASON_CODES, type Certification } from '@/domain/certifications/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 /** Returns a renderer of a pending card's Reject and Approve buttons, and the sheet that asks for the reason. */
 export function useCardReview() {
   const { t } = useTranslation();
-  const runOnce = useDoubleTapGuard();
   const [rejectedCard, setRejectedCard] = useState<Certification | null>(null);
   const [verifyCard] = useOperation('verifyCertification');
   const [rejectCard] = useOperation('rejectCertification');
@@ -26,7 +24,7 @@ export function useCardReview() {
         <Button
           label={t('certifications.approve')}
           isDisabled={!card.photoUrl}
-          onPress={() => runOnce(() => verifyCard({ certificationId: card.id }, { successText }))}
+          onPress={() => verifyCard({ certificationId: card.id }, { successText })}
         />
       </Grid>
     );

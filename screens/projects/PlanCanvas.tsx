@@ -99,12 +99,14 @@ export function PlanCanvas({
           variant="onCamera"
           icon={ZoomOut}
           label={t('plans.zoomOut')}
+          isRepeatable
           onPress={() => zoomAtCenter(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
           variant="onCamera"
           icon={ZoomIn}
           label={t('plans.zoomIn')}
+          isRepeatable
           onPress={() => zoomAtCenter(BUTTON_ZOOM_FACTOR)}
         />
       </Row>

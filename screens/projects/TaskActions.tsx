@@ -12,7 +12,7 @@ import { useCurrentUser } from '@/hooks/data/useRecords';
 
 import { TASK_APPEARANCES } from './taskAppearance';
 
-/** The buttons keep their positions in every status, so a double tap on Start cannot land on Complete. */
+/** The buttons keep their positions in every status. */
 export function TaskActions({ task }: { task: Task }) {
   const { t } = useTranslation();
   const { id: taskId, status } = task;

@@ -7,6 +7,7 @@ import { TextInput } from 'react-native-paper';
 
 import { ChoiceGroup } from '@/components/forms/Choice';
 import { FormTextField } from '@/components/forms/TextField';
+import { acceptPress } from '@/components/layout/doubleTapGuard';
 import { Column } from '@/components/layout/Stack';
 import { colors, radii, sizes } from '@/components/theme/tokens';
 import { CodeIndex } from '@/domain/codes';
@@ -95,7 +96,8 @@ export function ToolFields({
               accessibilityLabel={t(`toolForm.scan.${field}`)}
               forceTextInputFocus={false}
               style={styles.scanButton}
-              onPress={() => {
+              onPress={(event) => {
+                if (!acceptPress(event)) return;
                 Keyboard.dismiss();
                 setScannedField(field);
               }}
