@@ -13,6 +13,7 @@ import { ToolsScreen } from '@/screens/tools/ToolsScreen';
 import { InboxScreen } from '@/screens/transfers/InboxScreen';
 
 import { navigationRef } from './navigationRef';
+import { ScreenGate } from './ScreenGate';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -42,7 +43,10 @@ export function AppNavigator() {
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       {/* Sheets render at this host, where they can read the view and navigate. */}
       <SheetHost>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={(layoutProps) => <ScreenGate {...layoutProps} />}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {SCREENS.map(([name, Component]) => (
             <Stack.Screen key={name} name={name} component={Component} />

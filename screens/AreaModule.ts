@@ -2,23 +2,11 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { Icon } from '@/components/theme/icons';
-import type { CollectionName } from '@/domain/records/types';
-import type { OperationName } from '@/domain/registry/operations';
-import type { Role } from '@/domain/roles';
+import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
 import type { RouteName, RouteTarget, ScreenProps } from './routes';
 
 export const MENU_GROUPS = ['tools', 'materials', 'work', 'people', 'account'] as const;
-
-/** A menu item or Home section is shown when each condition that it gives holds. */
-export interface DisplayConditions {
-  /** The operation that it stands for, which the user must be able to submit. */
-  op?: OperationName;
-  /** A collection whose every record the user must be able to read. */
-  readableCollection?: CollectionName;
-  /** Chooses whose screen it suits. It is not for permissions, which the domain decides. */
-  roles?: readonly Role[];
-}
 
 export interface MenuItem extends DisplayConditions {
   group: (typeof MENU_GROUPS)[number];

@@ -18,17 +18,16 @@ interface BannerRowProps {
   icon: Icon;
   text: string;
   detail?: string;
-  isRounded?: boolean;
 }
 
-function BannerRow({ tone, icon: BannerIcon, text, detail, isRounded }: BannerRowProps) {
+function BannerRow({ tone, icon: BannerIcon, text, detail }: BannerRowProps) {
   const navigation = useNavigation();
   const color = tones[tone].text;
   return (
     <Touchable
       aria-live="polite"
       onPress={() => navigation.navigate('SyncQueue')}
-      style={[styles.banner, toneStyles[tone], isRounded && styles.rounded]}
+      style={[styles.banner, toneStyles[tone]]}
     >
       <BannerIcon size={20} color={color} />
       <Column gap="none" isFlexible style={styles.texts}>
@@ -47,7 +46,7 @@ function BannerRow({ tone, icon: BannerIcon, text, detail, isRounded }: BannerRo
 }
 
 /** Shows on every screen that the phone is offline or full, and any refused change until the user dismisses it. */
-export function SyncBanner({ isRounded }: { isRounded?: boolean }) {
+export function SyncBanner() {
   const { t } = useTranslation();
   const { isOffline, unsyncedCount, failedCount, latestFailure, isStorageFull } = useSyncStatus();
   // The Sync screen shows all of this in full.
@@ -62,17 +61,11 @@ export function SyncBanner({ isRounded }: { isRounded?: boolean }) {
           icon={TONE_ICONS.danger}
           text={t('sync.failedCount', { count: failedCount })}
           detail={formatFailure(t, latestFailure).split('\n')[0]}
-          isRounded={isRounded}
         />
       )}
-      {isOffline && <BannerRow tone="warning" icon={CloudOff} text={offlineText} isRounded={isRounded} />}
+      {isOffline && <BannerRow tone="warning" icon={CloudOff} text={offlineText} />}
       {isStorageFull && (
-        <BannerRow
-          tone="warning"
-          icon={TONE_ICONS.warning}
-          text={t('sync.storageFullTitle')}
-          isRounded={isRounded}
-        />
+        <BannerRow tone="warning" icon={TONE_ICONS.warning} text={t('sync.storageFullTitle')} />
       )}
     </>
   );
@@ -84,8 +77,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.cardGap,
     paddingHorizontal: spacing.gutter,
+    borderRadius: radii.card,
   },
-  rounded: { borderRadius: radii.card },
   texts: { paddingVertical: spacing.xs },
   text: { fontSize: 14 },
 });

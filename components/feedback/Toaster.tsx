@@ -1,79 +1,41 @@
-import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, useCallback, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { Button } from '@/components/forms/Button';
-import { AppText } from '@/components/layout/AppText';
-import { Row } from '@/components/layout/Stack';
-import { TONE_ICONS } from '@/components/theme/icons';
-import { radii, sizes, spacing, tones } from '@/components/theme/tokens';
-import { toneStyles } from '@/components/theme/toneStyles';
 import { ToasterContext, type ToastMessage } from '@/hooks/interface/useToaster';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-function ToastCapsule({ message, onDismiss }: { message: ToastMessage; onDismiss(): void }) {
-  const { tone, text, action } = message;
-  const insets = useSafeAreaInsets();
-  const ToneIcon = TONE_ICONS[tone];
+export const CurrentToastContext = createContext<(ToastMessage & { onDismiss(): void }) | null>(null);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(
-      onDismiss,
-      message.action || message.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [message, onDismiss]);
-
-  function handleAction(): void {
-    onDismiss();
-    action?.onPress();
-  }
-
-  return (
-    <Animated.View
-      entering={FadeInUp.duration(150)}
-      role="status"
-      style={[styles.capsule, toneStyles[tone], { top: insets.top + 6 }]}
-    >
-      <Row isFlexible style={styles.message}>
-        <ToneIcon size={22} color={tones[tone].text} />
-        <AppText color={tones[tone].text} numberOfLines={tone === 'success' ? 3 : 0} style={styles.text}>
-          {text}
-        </AppText>
-      </Row>
-      {action && <Button variant="text" isCompact label={action.label} onPress={handleAction} />}
-    </Animated.View>
-  );
+/** Returns the toast on show, followed by at most one that waits. */
+function enqueueToast([current]: ToastMessage[], message: ToastMessage): ToastMessage[] {
+  return message.isLowPriority && current && !current.isLowPriority ? [current, message] : [message];
 }
 
-/** Shows the latest toast above `children`. Taps pass through it, so it never delays the next action. */
+/** Holds the current toast, which the top screen or sheet shows with `Toast`. */
 export function Toaster({ children }: PropsWithChildren) {
-  const [message, setMessage] = useState<ToastMessage | null>(null);
-  const dismissToast = useCallback(() => setMessage(null), []);
+  const [[message], setQueue] = useState<ToastMessage[]>([]);
+  const pushToast = useCallback((next: ToastMessage) => setQueue((queue) => enqueueToast(queue, next)), []);
+  const toast = useMemo(
+    () =>
+      message
+        ? { ...message, onDismiss: () => setQueue((queue) => queue.filter((other) => other !== message)) }
+        : null,
+    [message],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const durationMs = toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(toast.onDismiss, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
-    <ToasterContext value={setMessage}>
-      {children}
-      <View style={styles.layer}>
-        {message && <ToastCapsule message={message} onDismiss={dismissToast} />}
-      </View>
+    <ToasterContext value={pushToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </ToasterContext>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  capsule: {
-    marginHorizontal: spacing.sm,
-    minHeight: sizes.touchTarget + spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.pill,
-    pointerEvents: 'box-none',
-  },
-  message: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm, pointerEvents: 'none' },
-  text: { flex: 1, fontWeight: '700' },
-});

@@ -6,6 +6,8 @@ import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, sizes, spacing, tones } from '@/components/theme/tokens';
 
+import { useDeferredPress } from './photoLoading';
+
 const VARIANTS = {
   primary: { fill: colors.brand, border: colors.brand, text: colors.onBrand },
   accent: { fill: colors.accent, border: colors.accent, text: colors.navy },
@@ -40,15 +42,17 @@ export function Button({
   onPress,
 }: ButtonProps) {
   const { fill, border, text } = VARIANTS[variant];
+  const { isDeferred, handlePress } = useDeferredPress(onPress);
+  const isBusy = isLoading || isDeferred;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      onPress={() => void onPress()}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={handlePress}
       style={[styles.button, !isCompact && styles.large, { backgroundColor: fill, borderColor: border }]}
     >
-      {isLoading ? (
+      {isBusy ? (
         <ActivityIndicator aria-hidden size={20} color={text} />
       ) : (
         ButtonIcon && <ButtonIcon size={20} strokeWidth={2.4} color={text} style={styles.icon} />

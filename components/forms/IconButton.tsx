@@ -6,6 +6,8 @@ import { Touchable, type TouchableProps } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, tones } from '@/components/theme/tokens';
 
+import { useDeferredPress } from './photoLoading';
+
 const VARIANTS = {
   neutral: tones.neutral,
   plain: { fill: colors.transparent, border: colors.transparent, text: colors.secondaryText },
@@ -34,12 +36,13 @@ export function IconButton({
 }: IconButtonProps) {
   const { t } = useTranslation();
   const { fill, border, text } = VARIANTS[variant];
+  const { isDeferred, handlePress } = useDeferredPress(onPress);
   return (
     <Touchable
       aria-label={badgeCount > 0 ? t('common.labelWithCount', { label, total: badgeCount }) : label}
-      disabled={isDisabled}
+      disabled={isDisabled || isDeferred}
       isRepeatable={isRepeatable}
-      onPress={() => void onPress()}
+      onPress={handlePress}
       style={[styles.button, { backgroundColor: fill, borderColor: border }]}
     >
       <ButtonIcon size={22} color={text} />

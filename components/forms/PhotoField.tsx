@@ -16,6 +16,7 @@ import { pickPhoto, type PickedPhoto } from '@/services/media/pickPhoto';
 import { Button } from './Button';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { useReportPhotoLoad } from './photoLoading';
 
 const PICKERS = [
   { source: 'camera', icon: Camera, labelKey: 'photos.take' },
@@ -66,18 +67,21 @@ export function PhotoField({
   const { t } = useTranslation();
   const [pickerError, setPickerError] = useState<string>();
   const [activeSource, setActiveSource] = useState<PickerSource | null>(null);
+  const reportPhotoLoad = useReportPhotoLoad();
   // The user can remove a photo while the new one is being encoded.
   const appendPhoto = useLatestCallback((photo: PickedPhoto) => onChange([...photos, photo]));
 
   async function addPhoto(source: PickerSource): Promise<void> {
     setActiveSource(source);
     onPickerToggle?.(true);
+    reportPhotoLoad('loading');
     const result = await pickPhoto(source).catch(() => 'failed' as const);
     const messages = { denied: t('photos.cameraDenied'), failed: t('photos.failed'), cancelled: undefined };
     onPickerToggle?.(false);
     setActiveSource(null);
     setPickerError(typeof result === 'string' ? messages[result] : undefined);
     if (typeof result !== 'string') appendPhoto(result);
+    reportPhotoLoad(typeof result === 'string' ? 'failed' : 'loaded');
   }
 
   return (

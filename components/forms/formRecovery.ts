@@ -9,6 +9,8 @@ import { deleteFormDraft, reopenFormDrafts, saveFormDraft } from '@/redux/slices
 import { deleteDraftPhotos, readDraftPhotos, writeDraftPhoto } from '@/services/media/draftPhotos';
 import { recoverPhotos, type PickedPhoto } from '@/services/media/pickPhoto';
 
+import { useReportPhotoLoad } from './photoLoading';
+
 /** A React Hook Form instance satisfies this. The values must be plain JSON. */
 interface RecoverableForm<Values> {
   getValues(): NoInfer<Values>;
@@ -34,8 +36,8 @@ export function useFormRecovery<Values>(
     );
     return { draft: ownDraft, isNewestDraft: ownDraft === formDrafts.at(-1) };
   });
-  const [isRestoring, setIsRestoring] = useState(draft !== undefined);
   const photoIdsRef = useRef(draft?.photoIds ?? []);
+  const reportPhotoLoad = useReportPhotoLoad();
   const handlePhotos = useLatestCallback(onPhotos);
   const restoreValues = useLatestCallback((values: Values) => form?.setValues(values, { shouldDirty: true }));
 
@@ -43,6 +45,7 @@ export function useFormRecovery<Values>(
     if (!draft) return;
     store.dispatch(deleteFormDraft(draft.routeName));
     restoreValues(draft.values as Values);
+    reportPhotoLoad('loading');
     // Only the form that was on top can have opened the picker.
     const photoPromises = [
       readDraftPhotos(fileStore, draft.photoIds),
@@ -52,9 +55,9 @@ export function useFormRecovery<Values>(
     void Promise.all(photoPromises.map((promise) => promise.catch(() => []))).then((photoLists) => {
       const photos = photoLists.flat();
       if (photos.length > 0 || draft.photoIds.length > 0) handlePhotos(photos);
-      setIsRestoring(false);
+      reportPhotoLoad('loaded');
     });
-  }, [draft, fileStore, handlePhotos, isNewestDraft, restoreValues, store]);
+  }, [draft, fileStore, handlePhotos, isNewestDraft, reportPhotoLoad, restoreValues, store]);
 
   /** Without `photos`, the draft keeps those that it has. */
   const saveDraft = useLatestCallback((photos?: readonly PickedPhoto[]) => {
@@ -73,7 +76,7 @@ export function useFormRecovery<Values>(
     else store.dispatch(deleteFormDraft(routeName));
   }
 
-  return { isRestoring, saveDraft, trackCapture };
+  return { saveDraft, trackCapture };
 }
 
 /**

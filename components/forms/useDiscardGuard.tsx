@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 
+import { useIsPhotoLoading } from './photoLoading';
+
 /**
  * Asks before a screen with unsaved input is left. Render `discardSheet`, and call `allowLeaving` before
  * navigating away after a save.
@@ -11,10 +13,11 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 export function useDiscardGuard(hasUnsavedInput: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPhotoLoading = useIsPhotoLoading();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
+  usePreventRemove(hasUnsavedInput || isPhotoLoading, ({ data }) => {
     if (isLeavingAllowedRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });

@@ -13,6 +13,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconTile } from '@/components/cards/IconTile';
+import { StatusArea } from '@/components/feedback/StatusArea';
+import { Toast } from '@/components/feedback/Toast';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { Column, Row } from '@/components/layout/Stack';
@@ -25,6 +27,8 @@ import { SheetPortal } from './SheetHost';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 160 };
+/** The space that the tallest sheet leaves above itself. */
+const TOAST_CLEARANCE = 62;
 
 export interface SheetProps {
   title: string;
@@ -106,13 +110,20 @@ export function Sheet({
         style={styles.overlay}
       >
         <View style={styles.fill}>
-          <Touchable role="none" aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+          <Touchable
+            role="none"
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.fill}
+          />
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={ANIMATION_CONFIG}
-            topInset={insets.top + spacing.xl}
+            topInset={insets.top + TOAST_CLEARANCE}
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             enableContentPanningGesture={false}
@@ -137,6 +148,9 @@ export function Sheet({
               </BottomSheetScrollView>
             )}
           </BottomSheet>
+          <StatusArea floatingTop={insets.top}>
+            <Toast />
+          </StatusArea>
         </View>
       </KeyboardAvoidingView>
     </SheetPortal>

@@ -19,6 +19,9 @@ const SheetStackContext = createContext<{
   setSheetIds: Dispatch<SetStateAction<string[]>>;
 }>({ sheetIds: [], setSheetIds: noop });
 
+/** Whether a sheet covers the screens or the sheet that reads it. */
+export const IsCoveredContext = createContext(false);
+
 /** `aria-modal` does not hide what a sheet covers: Android ignores it, and iOS applies it only to siblings. */
 function CoverableView({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>) {
   return (
@@ -28,7 +31,7 @@ function CoverableView({ isCovered, children }: PropsWithChildren<{ isCovered: b
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       style={styles.fill}
     >
-      {children}
+      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
     </View>
   );
 }

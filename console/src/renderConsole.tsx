@@ -34,7 +34,7 @@ export function renderConsole(container: HTMLElement, services: ConsoleServices)
             cssVariablesResolver={resolveCssVariables}
             forceColorScheme="light"
           >
-            <Notifications position="bottom-center" />
+            <Notifications position="top-center" className="toasts" />
             <ToasterContext value={pushToast}>
               {/* Routes are in the URL's fragment, so the host needs no rewrite rule. */}
               <RouterProvider router={createHashRouter(ROUTES)} />

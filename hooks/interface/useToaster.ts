@@ -6,6 +6,8 @@ export interface ToastMessage {
   tone: 'success' | 'warning' | 'danger' | 'info';
   text: string;
   action?: { label: string; onPress(): void };
+  /** Waits for the result of the user's own action, which may offer Undo, instead of replacing it. */
+  isLowPriority?: boolean;
 }
 
 export type PushToast = (message: ToastMessage) => void;

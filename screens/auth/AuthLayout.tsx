@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { StatusArea } from '@/components/feedback/StatusArea';
+import { Toast } from '@/components/feedback/Toast';
 import { AppText } from '@/components/layout/AppText';
 import { Logo } from '@/components/layout/Logo';
 import { Column } from '@/components/layout/Stack';
@@ -28,6 +30,9 @@ export function AuthLayout({ children }: PropsWithChildren) {
           {children}
         </Column>
       </ScrollView>
+      <StatusArea floatingTop={insets.top}>
+        <Toast />
+      </StatusArea>
     </KeyboardAvoidingView>
   );
 }

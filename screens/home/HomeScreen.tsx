@@ -1,12 +1,12 @@
 import { sortBy } from 'es-toolkit';
 
-import { SyncBanner } from '@/components/feedback/SyncBanner';
-import { ScrollContent } from '@/components/layout/Screen';
+import { ScreenStatus, ScrollContent } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
+import { spacing } from '@/components/theme/tokens';
+import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { AREAS } from '@/screens/areas';
 
 import { HomeHeader } from './HomeHeader';
-import { useDisplayFilter } from './useDisplayFilter';
 
 const SECTIONS = sortBy(
   AREAS.flatMap((area) => area.homeSections ?? []),
@@ -19,11 +19,11 @@ export function HomeScreen() {
     <Column gap="none" isFlexible>
       <HomeHeader />
       <ScrollContent>
-        <SyncBanner isRounded />
         {SECTIONS.map(
           ({ Component, ...conditions }, index) => isDisplayed(conditions) && <Component key={index} />,
         )}
       </ScrollContent>
+      <ScreenStatus bottomInset={spacing.sm} />
     </Column>
   );
 }

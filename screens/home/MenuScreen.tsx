@@ -4,11 +4,10 @@ import { RowGroup } from '@/components/cards/Card';
 import { MenuRow } from '@/components/cards/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { MENU_GROUPS } from '@/screens/AreaModule';
 import { AREAS } from '@/screens/areas';
 import { useOpenRoute } from '@/screens/useOpenRoute';
-
-import { useDisplayFilter } from './useDisplayFilter';
 
 export function MenuScreen() {
   const { t } = useTranslation();

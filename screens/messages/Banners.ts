@@ -25,7 +25,12 @@ export function Banners(): null {
   const openNotification = useOpenNotification();
 
   function showBanner(text: string, onPress: () => void): void {
-    pushToast({ tone: 'info', text, action: { label: t('notifications.open'), onPress } });
+    pushToast({
+      tone: 'info',
+      text,
+      action: { label: t('notifications.open'), onPress },
+      isLowPriority: true,
+    });
   }
 
   const handleNotification = useEffectEvent((notification: Notification) => {

@@ -7,6 +7,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useFormRecovery } from '@/components/forms/formRecovery';
 import { IconButton } from '@/components/forms/IconButton';
 import { PhotoField } from '@/components/forms/PhotoField';
+import { useIsPhotoLoading } from '@/components/forms/photoLoading';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { AppText } from '@/components/layout/AppText';
 import { Row } from '@/components/layout/Stack';
@@ -21,7 +22,8 @@ export function MessageComposer({ toUserId }: { toUserId: string }) {
   const [body, setBody] = useState('');
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
-  const hasDraft = body.trim() !== '' || photos.length > 0;
+  const isPhotoLoading = useIsPhotoLoading();
+  const hasDraft = body.trim() !== '' || photos.length > 0 || isPhotoLoading;
   const isTooLong = !noteSchema.safeParse(body).success;
   const { discardSheet } = useDiscardGuard(hasDraft);
   const { trackCapture } = useFormRecovery(setPhotos, {

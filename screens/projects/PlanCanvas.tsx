@@ -116,5 +116,5 @@ export function PlanCanvas({
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
-  controls: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  controls: { position: 'absolute', right: spacing.md, top: spacing.md },
 });

@@ -42,8 +42,9 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
   }
 
   function measureFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A browser reports a size of zero while another screen covers this one.
-    if (layout.height > 0) setFrame({ width: layout.width, height: layout.height });
+    // A toast or banner clips the frame and must not move the pins. A browser reports zero for a covered screen.
+    const minHeight = layout.width === frame?.width ? frame.height : 0;
+    if (layout.height > minHeight) setFrame({ width: layout.width, height: layout.height });
   }
 
   return (

@@ -40,7 +40,12 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   }
 
   return (
-    <Screen title={t('scan.title')} isScrollable={false} headerActions={<NfcReadButton onLink={openLink} />}>
+    <Screen
+      title={t('scan.title')}
+      isScrollable={false}
+      hasFloatingStatus
+      headerActions={<NfcReadButton onLink={openLink} />}
+    >
       <RecordScanner
         hint={t('scan.hint')}
         isPaused={!!badgeUser}

@@ -24,7 +24,7 @@ import { useReportForm } from './form/useReportForm';
 function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> & { tool: Tool }) {
   const { t } = useTranslation();
   const { status } = route.params;
-  const { form, photos, changePhotos, isRestoring } = useReportForm(status);
+  const { form, photos, changePhotos } = useReportForm(status);
   const { control, formState } = form;
   const reason = useController({ control, name: 'reasonCode' });
   const note = useWatch({ control, name: 'note' });
@@ -45,13 +45,7 @@ function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> &
   return (
     <Screen
       title={t(status === 'damaged' ? 'operations.reportDamaged' : 'operations.reportMissing')}
-      footer={
-        <Button
-          label={t('toolReport.send')}
-          isLoading={isRestoring || formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      footer={<Button label={t('toolReport.send')} isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
       <ToolListCard tool={tool} onPress={undefined} />
       {tool.status === 'in_transit' && <Notice tone="warning" message={t('toolReport.cancelsTransfer')} />}

@@ -11,6 +11,8 @@ const ALERT_DURATION_MS = 12_000;
 
 export const pushToast: PushToast = ({ tone, text }) => {
   const Icon = TONE_ICONS[tone];
+  // The header has room for one.
+  notifications.clean();
   notifications.show({
     message: text,
     color: tones[tone].text,

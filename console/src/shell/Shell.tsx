@@ -2,14 +2,16 @@ import { AppShell, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { createElement, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Navigate, NavLink, Outlet, useLocation } from 'react-router';
+import { NavLink, Outlet, useLocation } from 'react-router';
 
 import { colors, sizes } from '@/components/theme/tokens';
 import { LoadingState } from '@/console/src/components/LoadingState';
 import { LOGO_URL } from '@/console/src/theme/logoUrl';
+import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 
-import { canOpenSection, SECTION_ICONS, SECTION_NAMES } from './sections';
+import { PageGate } from './PageGate';
+import { getSectionConditions, SECTION_ICONS, SECTION_NAMES } from './sections';
 import { SignOutButton } from './SignOutButton';
 import { SyncButton } from './SyncButton';
 
@@ -19,6 +21,7 @@ export function Shell() {
   const { t } = useTranslation();
   const company = useCompany();
   const user = useCurrentUser();
+  const isDisplayed = useDisplayFilter();
   const [, currentSection = ''] = useLocation().pathname.split('/');
   const [isMenuOpen, menu] = useDisclosure();
 
@@ -56,7 +59,7 @@ export function Shell() {
       </AppShell.Header>
       <AppShell.Navbar className="on-brand" bg={colors.brand} p="xs" style={{ overflowY: 'auto' }}>
         <AppShell.Section grow>
-          {SECTION_NAMES.filter((name) => canOpenSection(user, company, name)).map((name) => (
+          {SECTION_NAMES.filter((name) => isDisplayed(getSectionConditions(name))).map((name) => (
             <NavLink key={name} to={`/${name}`} className="nav-link" onClick={menu.close}>
               {createElement(SECTION_ICONS[name], { size: 20 })}
               {t(`console.sections.${name}`)}
@@ -67,7 +70,9 @@ export function Shell() {
       </AppShell.Navbar>
       <AppShell.Main>
         <Suspense key={currentSection} fallback={<LoadingState />}>
-          {canOpenSection(user, company, currentSection) ? <Outlet /> : <Navigate to="/dashboard" replace />}
+          <PageGate conditions={getSectionConditions(currentSection)}>
+            <Outlet />
+          </PageGate>
         </Suspense>
       </AppShell.Main>
     </AppShell>

@@ -13,9 +13,7 @@ import {
   Users,
 } from 'lucide-react';
 
-import type { Company } from '@/domain/company/types';
-import type { User } from '@/domain/people/types';
-import { canSubmitOperation, type OperationName } from '@/domain/registry/operations';
+import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
 /** The navigation, in order. A section's name is its path and the key of its title. */
 export const SECTION_ICONS = {
@@ -38,12 +36,11 @@ export type SectionName = keyof typeof SECTION_ICONS;
 export const SECTION_NAMES = Object.keys(SECTION_ICONS) as SectionName[];
 
 /** The sections that open only for a user who may submit their main operation. */
-const SECTION_OPERATIONS = new Map<string, OperationName>([
-  ['projects', 'createProject'],
-  ['people', 'invitePerson'],
-] satisfies [SectionName, OperationName][]);
+const SECTION_CONDITIONS = new Map<string, DisplayConditions>([
+  ['projects', { op: 'createProject' }],
+  ['people', { op: 'invitePerson' }],
+] satisfies [SectionName, DisplayConditions][]);
 
-export function canOpenSection(user: User, company: Company, sectionName: string): boolean {
-  const op = SECTION_OPERATIONS.get(sectionName);
-  return !op || canSubmitOperation(user, company, op);
+export function getSectionConditions(sectionName: string): DisplayConditions {
+  return SECTION_CONDITIONS.get(sectionName) ?? {};
 }

@@ -31,6 +31,33 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* A toast takes the part of the header that has no controls. */
+.toasts[data-position='top-center'] {
+  top: 6px;
+  width: max-content;
+  min-width: 320px;
+  max-width: min(640px, 100vw - 440px);
+}
+
+.toasts .mantine-Notification-root {
+  min-height: 48px;
+  padding-block: 3px;
+}
+
+/* A narrow header is full, so pages and the menu end above the toast instead. */
+@media (width < 48em) {
+  .toasts[data-position='top-center'] {
+    top: auto;
+    bottom: 6px;
+    max-width: calc(100vw - 24px);
+  }
+
+  .mantine-AppShell-main,
+  .mantine-AppShell-navbar {
+    border-bottom: 56px solid transparent;
+  }
+}
+
 .on-brand :focus-visible {
   outline-color: var(--color-accent);
 }

@@ -6,7 +6,7 @@ import {
   type MantineColorsTuple,
 } from '@mantine/core';
 
-import { colors, radii, tones } from '@/components/theme/tokens';
+import { colors, radii, sizes, spacing, tones } from '@/components/theme/tokens';
 
 /** Mantine fills with shade 6 and hovers with shade 7. */
 function createShades(color: string): MantineColorsTuple {
@@ -40,7 +40,7 @@ export const mantineTheme = createTheme({
   },
   components: {
     Paper: { defaultProps: { radius: 'lg' } },
-    Modal: { defaultProps: { radius: 'lg', padding: 'lg' } },
+    Modal: { defaultProps: { radius: 'lg', padding: 'lg', yOffset: sizes.header + spacing.sm } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
   },
 });

@@ -16,12 +16,12 @@ export function useReportForm(status: ReportForm['status']) {
     form.setValue('photoIds', photoIds, { shouldValidate: photoIds.length > 0 });
   }
 
-  const { isRestoring, saveDraft } = useFormRecovery(changePhotos, form);
+  const { saveDraft } = useFormRecovery(changePhotos, form);
   useEffect(() => {
     // `photos` is undefined until it first changes, so a draft keeps its photos while they are being read.
     saveDraft(photos);
     return form.subscribe({ formState: { values: true }, callback: () => saveDraft() });
   }, [form, photos, saveDraft]);
 
-  return { form, photos: photos ?? [], changePhotos, isRestoring };
+  return { form, photos: photos ?? [], changePhotos };
 }

@@ -11,17 +11,21 @@ import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '@/console/src/import/read/limits';
 import { FILE_EXTENSIONS } from '@/console/src/import/read/readTable';
 import { formatTemplate } from '@/console/src/import/templates';
+import { PageGate } from '@/console/src/shell/PageGate';
+import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 
 import { FileImport } from './FileImport';
-import { IMPORT_TARGETS, useImportTypes } from './recordTypes';
+import { IMPORT_TARGETS, IMPORT_TYPES } from './recordTypes';
 
 export default function ImportPage() {
   const { t } = useTranslation();
-  const recordTypes = useImportTypes();
+  const isDisplayed = useDisplayFilter();
+  const recordTypes = IMPORT_TYPES.filter((type) => isDisplayed(IMPORT_TARGETS[type]));
   const [typeParam, setType] = useSearchParam('type');
   const [file, setFile] = useState<File | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const recordType = recordTypes.find((candidate) => candidate === typeParam) ?? 'tools';
+  const recordType = IMPORT_TYPES.find((candidate) => candidate === typeParam) ?? 'tools';
+  if (!recordTypes.includes(recordType)) return <PageGate conditions={IMPORT_TARGETS[recordType]} />;
   if (file)
     return <FileImport key={recordType} file={file} recordType={recordType} onClose={() => setFile(null)} />;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Navigate, useParams } from 'react-router';
 
 import { Page } from '@/console/src/components/Page';
-import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
+import { PageGate } from '@/console/src/shell/PageGate';
 
 import { CertificationsReport } from './CertificationsReport';
 import { CountsReport, UsageReport } from './periodReports';
@@ -25,16 +25,17 @@ const REPORTS: Record<ReportName, ComponentType> = {
 export function ReportPage() {
   const { t } = useTranslation();
   const { reportName } = useParams();
-  const reportNames = listReportNames(useCanReadAll('certifications'));
-  const name = reportNames.find((candidate) => candidate === reportName);
+  const name = listReportNames(true).find((candidate) => candidate === reportName);
   if (!name) return <Navigate to="/reports" replace />;
   return (
-    <Page
-      title={t(`console.reports.${name}.title`)}
-      description={t(`console.reports.${name}.description`)}
-      parentSection="reports"
-    >
-      {createElement(REPORTS[name])}
-    </Page>
+    <PageGate conditions={name === 'certifications' ? { readableCollection: name } : {}}>
+      <Page
+        title={t(`console.reports.${name}.title`)}
+        description={t(`console.reports.${name}.description`)}
+        parentSection="reports"
+      >
+        {createElement(REPORTS[name])}
+      </Page>
+    </PageGate>
   );
 }
