@@ -31,7 +31,7 @@ describe('a small company', () => {
   test.each([
     ['', ['TL-04170', '000091', '91', 'TL-0417', 'OLD-1']],
     ['INALAMBRICO  taládro', ['TL-0417']],
-    ['pena jose', ['TL-0417']],
+    ['pena jose', ['91', 'TL-0417']],
     ['conduit', ['TL-04170']],
     ['crib main', ['TL-04170']],
     ['1/2”', ['TL-04170']],
@@ -82,6 +82,7 @@ function changeCompany(company, random) {
     () => company.updateRecord('places', place.id, { name }),
     () =>
       company.updateRecord('places', 'tool-crib', { parentPlaceId: random.pickOne(['crew-van', 'jobsite']) }),
+    () => company.updateRecord('places', 'crew-van', { responsibleUserId: user.id }),
     () => addTool(company, { name, assetNo: random.createLabelCode(), expectedPlaceId: 'tool-crib' }),
     () =>
       company.tryOperation(

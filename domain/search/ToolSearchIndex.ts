@@ -6,6 +6,7 @@ import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordKey } from '@/domain/records/types';
 import { foldText, splitSearchTerms, toNaturalKey } from '@/domain/text';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
 
 import { SortedTextIndex, type TextEntry } from './SortedTextIndex';
@@ -42,13 +43,15 @@ function isLocationTextChanged({ collection, previous, current }: RecordChange):
   if (collection === 'users') return previous?.displayName !== current?.displayName;
   return (
     collection === 'places' &&
-    (previous?.name !== current?.name || previous?.parentPlaceId !== current?.parentPlaceId)
+    (previous?.name !== current?.name ||
+      previous?.parentPlaceId !== current?.parentPlaceId ||
+      previous?.responsibleUserId !== current?.responsibleUserId)
   );
 }
 
 /**
- * Finds tools by name, asset number, serial number, category, holder, place and pending destination, ignoring
- * case, accents and word order. Changes only mark tools as stale; the next search indexes those again.
+ * Finds tools by name, asset number, serial number, category, responsible person, place and pending destination,
+ * ignoring case, accents and word order. Changes only mark tools as stale; the next search indexes those again.
  */
 export class ToolSearchIndex extends RecordIndex {
   private readonly textIndex = new SortedTextIndex<ToolEntry>();
@@ -113,7 +116,9 @@ export class ToolSearchIndex extends RecordIndex {
 
   private listLocationIds(tool: Tool): string[] {
     const destinationId = this.source.getRecord('transferLines', tool.pendingLineId)?.toId ?? null;
-    return [tool.holderUserId, tool.expectedPlaceId, destinationId].filter((id) => id !== null);
+    return [getResponsibleUserId(this.source, tool), tool.expectedPlaceId, destinationId].filter(
+      (id) => id !== null,
+    );
   }
 
   private indexTool(toolId: string): void {

@@ -1,14 +1,9 @@
 import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 
-import type { Tool, ToolLocation } from './types';
+import type { ToolLocation } from './types';
 
 /** Returns the tool's holder or, without one, the person responsible for the van or jobsite that has it. */
 export function getResponsibleUserId(reader: RecordReader, tool: ToolLocation): string | null {
   return tool.holderUserId ?? getRootPlace(reader, tool.expectedPlaceId)?.responsibleUserId ?? null;
-}
-
-/** Returns the person in whose list of tools `tool` is. A missing tool is in nobody's. */
-export function getAssignedUserId(reader: RecordReader, tool: Tool): string | null {
-  return tool.status === 'missing' ? null : getResponsibleUserId(reader, tool);
 }

@@ -8,7 +8,7 @@ import { countToolsByStatus } from './homeSummary';
 import { isUnretired } from './toolRecords';
 import { TOOL_STATUSES, type Tool, type ToolStatus } from './types';
 
-/** The tools of one holder, those expected at a place or inside it, or with neither field all tools. */
+/** The tools that one person is responsible for, those expected at a place or inside it, or with neither field all tools. */
 export interface ToolScope {
   holderUserId?: string;
   placeId?: string;
@@ -19,6 +19,38 @@ export function listToolsAtPlace(reader: RecordReader, placeId: string): Tool[] 
   return listPlaceIdsWithin(reader, placeId).flatMap((id) =>
     reader.queryRecords('tools', 'expectedPlaceId', id),
   );
+}
+
+/** Returns whether the person responsible for the place of `tool` has it. Nobody has a missing tool. */
+function isKeptAtPlace(tool: Tool): boolean {
+  return !tool.holderUserId && tool.status !== 'missing';
+}
+
+/** Lists the tools that a person holds, and those in their vans and on their jobsites that nobody holds. */
+export function listUserTools(reader: RecordReader, userId: string): Tool[] {
+  const toolsAtPlaces = reader
+    .queryRecords('places', 'responsibleUserId', userId)
+    .flatMap((place) => listToolsAtPlace(reader, place.id));
+  return [...reader.queryRecords('tools', 'holderUserId', userId), ...toolsAtPlaces.filter(isKeptAtPlace)];
+}
+
+/** Lists the place of a scope, or the vans and jobsites of its person, with their areas. */
+export function listScopePlaceIds(reader: RecordReader, { holderUserId, placeId }: ToolScope): string[] {
+  if (!holderUserId) return placeId ? listPlaceIdsWithin(reader, placeId) : [];
+  return reader
+    .queryRecords('places', 'responsibleUserId', holderUserId)
+    .flatMap((place) => listPlaceIdsWithin(reader, place.id));
+}
+
+/** `placeIds` is the result of `listScopePlaceIds`, so that filtering a whole catalog reads no place. */
+export function isToolInScope(
+  tool: Tool,
+  { holderUserId, placeId }: ToolScope,
+  placeIds: readonly string[],
+): boolean {
+  const isAtPlace = placeIds.includes(tool.expectedPlaceId ?? '');
+  if (!holderUserId) return !placeId || isAtPlace;
+  return tool.holderUserId === holderUserId || (isAtPlace && isKeptAtPlace(tool));
 }
 
 export function listMissingOrDamagedTools(source: RecordSource): Tool[] {
@@ -38,7 +70,7 @@ export function countScopeToolsByStatus(
   { holderUserId, placeId }: ToolScope,
 ): { status: ToolStatus; toolCount: number }[] {
   const tools = holderUserId
-    ? source.queryRecords('tools', 'holderUserId', holderUserId)
+    ? listUserTools(source, holderUserId)
     : placeId && listToolsAtPlace(source, placeId);
   if (!tools) return countToolsByStatus(source);
   const toolCounts = countBy(tools, (tool) => tool.status);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Drill from 'lucide-react-native/icons/drill';
 import IdCard from 'lucide-react-native/icons/id-card';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/cards/Card';
@@ -10,13 +10,14 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
 import { Section } from '@/components/layout/Section';
 import { listRecentlyMovedTools } from '@/domain/tools/homeSummary';
-import { useCurrentUser, useRecordQuery } from '@/hooks/data/useRecords';
+import { listUserTools } from '@/domain/tools/toolScope';
+import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 
 export function MyToolsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const tools = useRecordQuery('tools', 'holderUserId', user.id);
+  const tools = useRecordSelector(useCallback((view) => listUserTools(view, user.id), [user.id]));
   const shownTools = useMemo(() => listRecentlyMovedTools(tools), [tools]);
   const seeAllAction = {
     label: t('common.seeAll'),

@@ -15,6 +15,7 @@ import { Column } from '@/components/layout/Stack';
 import { listToolsToRecover } from '@/domain/people/recovery';
 import type { User } from '@/domain/people/types';
 import { sortByText } from '@/domain/text';
+import { listUserTools } from '@/domain/tools/toolScope';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
@@ -23,7 +24,7 @@ function PersonTools({ person }: { person: User }) {
   const { t } = useTranslation();
   const isDisabled = person.status === 'disabled';
   const tools = useRecordSelector((view) =>
-    isDisabled ? listToolsToRecover(view, person) : view.queryRecords('tools', 'holderUserId', person.id),
+    isDisabled ? listToolsToRecover(view, person) : listUserTools(view, person.id),
   );
   return (
     <CardList

@@ -58,7 +58,7 @@ afterEach(() => vi.restoreAllMocks());
 
 test.each([
   ['notifications', 'notification', { readAt: 1 }, []],
-  ['places', 'jobsite', { responsibleUserId: 'crew-2' }, []],
+  ['places', 'jobsite', { responsibleUserId: 'crew-2' }, ['search']],
   ['places', 'jobsite', { name: 'Renamed' }, ['search']],
   ['users', 'crew', { displayName: 'Renamed' }, ['codes', 'search']],
   ['items', 'wire', { name: 'Wire' }, ['absentRecord', 'items']],

@@ -12,8 +12,7 @@ import type { HeaderProps } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { colors, spacing } from '@/components/theme/tokens';
-import { listPlaceIdsWithin } from '@/domain/places/placeTree';
-import { countScopeToolsByStatus } from '@/domain/tools/toolScope';
+import { countScopeToolsByStatus, isToolInScope, listScopePlaceIds } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import type { ToolRoutes } from '@/screens/tools/routes';
@@ -41,16 +40,14 @@ export function ToolSearchScreen({
   const [query, setQuery] = useState('');
   const [selectedStatus, setSelectedStatus] = useState<ToolStatus | null>(null);
   const status = fixedStatus ?? selectedStatus;
-  const placeIds = useRecordSelector((view) => placeId && listPlaceIdsWithin(view, placeId));
+  const placeIds = useRecordSelector((view) => listScopePlaceIds(view, { holderUserId, placeId }));
   const statusCounts = useRecordSelector(
     useCallback((view) => countScopeToolsByStatus(view, { holderUserId, placeId }), [holderUserId, placeId]),
   );
   const isIncluded = useCallback(
     (tool: Tool) =>
-      (!status || tool.status === status) &&
-      (!holderUserId || tool.holderUserId === holderUserId) &&
-      (!placeIds || placeIds.includes(tool.expectedPlaceId ?? '')),
-    [status, holderUserId, placeIds],
+      (!status || tool.status === status) && isToolInScope(tool, { holderUserId, placeId }, placeIds),
+    [status, holderUserId, placeId, placeIds],
   );
   const toolCount = sumBy(statusCounts, (entry) =>
     !status || entry.status === status ? entry.toolCount : 0,

@@ -10,7 +10,7 @@ import type { Place } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { canHoldTools } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
-import { countToolsAtPlace, type ToolScope } from '@/domain/tools/toolScope';
+import { countToolsAtPlace, listUserTools, type ToolScope } from '@/domain/tools/toolScope';
 import type { RouteTarget } from '@/screens/routes';
 
 /** A person, place or kit as a row that opens its tools. */
@@ -27,7 +27,7 @@ export interface ToolGroup {
 /** The count is not a field of the group, so that a transfer renders only the cards whose count changed. */
 export function countGroupTools(source: RecordSource, { id, type }: ToolGroup): number {
   if (type === 'place') return countToolsAtPlace(source, id);
-  return source.countRecords('tools', type === 'kit' ? 'kitId' : 'holderUserId', id);
+  return type === 'kit' ? source.countRecords('tools', 'kitId', id) : listUserTools(source, id).length;
 }
 
 function toPersonGroup(source: RecordSource, t: TFunction, user: User): ToolGroup {
