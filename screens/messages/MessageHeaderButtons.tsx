@@ -6,14 +6,15 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/forms/IconButton';
 import { countUnreadMessages } from '@/domain/messages/conversations';
-import { useCurrentUser, useRecordList } from '@/hooks/data/useRecords';
+import { listUnreadNotificationIds } from '@/domain/registry/unreadNotifications';
+import { useCurrentUser, useRecordList, useRecordSelector } from '@/hooks/data/useRecords';
 
 export function MessageHeaderButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const conversations = useRecordList('conversations');
-  const notifications = useRecordList('notifications');
+  const unreadIds = useRecordSelector(listUnreadNotificationIds);
   return (
     <>
       <IconButton
@@ -27,7 +28,7 @@ export function MessageHeaderButtons() {
         variant="onBrand"
         icon={Bell}
         label={t('notifications.title')}
-        badgeCount={notifications.filter((notification) => !notification.read).length}
+        badgeCount={unreadIds.length}
         onPress={() => navigation.navigate('Notifications')}
       />
     </>

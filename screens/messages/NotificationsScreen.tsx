@@ -13,8 +13,9 @@ import { Screen } from '@/components/layout/Screen';
 import { MAX_MARK_READ_COUNT } from '@/domain/notifications/operations';
 import { sortNotifications } from '@/domain/notifications/sortNotifications';
 import type { Notification } from '@/domain/notifications/types';
+import { listUnreadNotificationIds } from '@/domain/registry/unreadNotifications';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecordList } from '@/hooks/data/useRecords';
+import { useRecordList, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatNotification } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
 
@@ -26,7 +27,7 @@ export function NotificationsScreen() {
   const openNotification = useOpenNotification();
   const [markRead] = useOperation('markNotificationsRead');
   const notifications = sortNotifications(useRecordList('notifications'));
-  const unreadIds = notifications.filter(({ read }) => !read).map(({ id }) => id);
+  const unreadIds = useRecordSelector(listUnreadNotificationIds);
 
   function markAllRead(): void {
     for (const notificationIds of chunk(unreadIds, MAX_MARK_READ_COUNT)) void markRead({ notificationIds });
@@ -34,15 +35,16 @@ export function NotificationsScreen() {
 
   function renderNotification(notification: Notification) {
     const { title, detail } = formatNotification(t, notification);
+    const isUnread = unreadIds.includes(notification.id);
     return (
       <ListCard
         {...getNotificationStyle(notification.kind)}
-        isSelected={!notification.read}
+        isSelected={isUnread}
         title={title}
         subtitle={detail}
         pills={
           <>
-            {!notification.read && <StatusPill tone="info" icon={Bell} label={t('notifications.unread')} />}
+            {isUnread && <StatusPill tone="info" icon={Bell} label={t('notifications.unread')} />}
             <AppText variant="caption">{formatDateTime(t, notification.at)}</AppText>
           </>
         }
