@@ -6,7 +6,6 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserIcon from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/cards/Card';
@@ -23,6 +22,7 @@ import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRu
 import type { RequestLine } from '@/domain/requests/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatCalendarDate } from '@/lib/formatTime';
 import { formatAmount } from '@/screens/materials/formatAmount';
 import type { ScreenProps } from '@/screens/routes';
@@ -52,7 +52,9 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   const project = useRecord('projects', request?.projectId);
   const requester = useRecord('users', request?.requesterId);
   const answerer = useRecord('users', request?.answeredByUserId);
-  const [openSheet, setOpenSheet] = useState<'answer' | 'fulfill' | null>(null);
+  const [openSheet, setOpenSheet] = useSheetSubject<'answer' | 'fulfill'>(
+    (sheet) => !!request && (sheet === 'answer' ? canAnswerRequest : canFulfillRequest)(user, request),
+  );
   const [fulfillRequest] = useOperation('fulfillRequest');
   if (!request) return <MissingRecordScreen title={t('requests.request')} />;
   const closeSheet = () => setOpenSheet(null);

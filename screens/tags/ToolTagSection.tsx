@@ -4,7 +4,6 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Radar from 'lucide-react-native/icons/radar';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/cards/Card';
@@ -16,6 +15,7 @@ import { formatTagInstance } from '@/domain/ble/toolTags';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useBleStatus } from '@/hooks/useTagSweep';
 
 import { BluetoothNotice } from './BluetoothNotice';
@@ -26,8 +26,9 @@ function TagManagementRows({ tool }: { tool: Tool }) {
   const navigation = useNavigation();
   const [removeBleTag] = useOperation('removeBleTag');
   const [unbindNfcTag] = useOperation('unbindNfcTag');
-  const [removalKind, setRemovalKind] = useState<'ble' | 'nfc' | null>(null);
   const { id: toolId, bleTagId, nfcUid } = tool;
+  const [removedTagId, setRemovedTagId] = useSheetSubject<string>((id) => id === bleTagId || id === nfcUid);
+  const removalKind = removedTagId === bleTagId ? 'ble' : 'nfc';
   const isRetired = tool.status === 'retired';
   const bleDetails = bleTagId
     ? [formatTagInstance(bleTagId), formatBatteryLevel(t, tool.bleBatteryMillivolts)]
@@ -63,7 +64,7 @@ function TagManagementRows({ tool }: { tool: Tool }) {
             icon={BluetoothOff}
             tone="neutral"
             label={t('tags.removal.ble.action')}
-            onPress={() => setRemovalKind('ble')}
+            onPress={() => setRemovedTagId(bleTagId)}
           />
         )}
         {!!nfcUid && (
@@ -71,18 +72,18 @@ function TagManagementRows({ tool }: { tool: Tool }) {
             icon={Unlink}
             tone="neutral"
             label={t('tags.removal.nfc.action')}
-            onPress={() => setRemovalKind('nfc')}
+            onPress={() => setRemovedTagId(nfcUid)}
           />
         )}
       </RowGroup>
-      {removalKind && (
+      {removedTagId !== null && (
         <ConfirmSheet
           title={t(`tags.removal.${removalKind}.action`)}
           message={t(`tags.removal.${removalKind}.message`, { toolName: tool.name })}
           confirmLabel={t('common.remove')}
           isDestructive
           onConfirm={removeTag}
-          onClose={() => setRemovalKind(null)}
+          onClose={() => setRemovedTagId(null)}
         />
       )}
     </>

@@ -1,6 +1,5 @@
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/cards/ListCard';
@@ -10,12 +9,13 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 
 export function LinkedLabels({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const canUnlink = useCanSubmit('unlinkToolLabel');
   const [unlinkLabel] = useOperation('unlinkToolLabel');
-  const [selectedCode, setSelectedCode] = useState<string | null>(null);
+  const [selectedCode, setSelectedCode] = useSheetSubject<string>((code) => tool.aliasCodes.includes(code));
   if (tool.aliasCodes.length === 0) return null;
   return (
     <Section title={t('toolLabels.linked')}>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
@@ -12,6 +11,7 @@ import { acceptsUserContent } from '@/domain/operations/defineOperation';
 import { canSubmitOperation } from '@/domain/registry/operations';
 import type { Tool } from '@/domain/tools/types';
 import { useCompany, useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { LifecycleNoteSheet } from '@/screens/tools/sheets/LifecycleSheets';
 
 /** The reports, the repair and the retirement that the user can submit for `tool`. */
@@ -21,14 +21,18 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
   const user = useCurrentUser();
   const company = useCompany();
   const canReportMissing = useRecordSelector((view) => !getMissingReportError(view, user, tool));
-  const [sheetOp, setSheetOp] = useState<'markRepaired' | 'retireTool' | null>(null);
+  const { custodyOperationId } = tool;
+  const [sheet, setSheet] = useSheetSubject<{
+    op: 'markRepaired' | 'retireTool';
+    custodyOperationId: string;
+  }>((subject) => subject.custodyOperationId === custodyOperationId);
   const actions = (
     [
       {
         op: 'markRepaired',
         icon: Wrench,
         isAllowed: !getRepairError(tool),
-        onPress: () => setSheetOp('markRepaired'),
+        onPress: () => setSheet({ op: 'markRepaired', custodyOperationId }),
       },
       {
         op: 'reportDamaged',
@@ -47,7 +51,7 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
         op: 'retireTool',
         icon: TOOL_STATUS_ICONS.retired,
         isAllowed: !getRetireError(tool),
-        onPress: () => setSheetOp('retireTool'),
+        onPress: () => setSheet({ op: 'retireTool', custodyOperationId }),
       },
     ] as const
   ).filter((action) => action.isAllowed && canSubmitOperation(user, company, action.op));
@@ -65,7 +69,7 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
           />
         ))}
       </Grid>
-      {sheetOp && <LifecycleNoteSheet op={sheetOp} tool={tool} onClose={() => setSheetOp(null)} />}
+      {sheet && <LifecycleNoteSheet op={sheet.op} tool={tool} onClose={() => setSheet(null)} />}
     </>
   );
 }
