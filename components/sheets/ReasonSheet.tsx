@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { ChoiceGroup } from '@/components/forms/Choice';
 import { FieldFrame } from '@/components/forms/FieldFrame';
@@ -16,6 +17,8 @@ interface ReasonSheetProps<Reason> extends SheetProps {
   /** The operation's own schema of `reasonCode` and `note`. */
   schema: z.ZodType<Reason, { reasonCode: string; note?: string | null }>;
   reasonCodes: readonly string[];
+  /** By reason code: a side effect of choosing it. */
+  reasonWarnings?: Record<string, string>;
   confirmLabel: string;
   onConfirm(reason: Reason): unknown;
 }
@@ -24,6 +27,7 @@ interface ReasonSheetProps<Reason> extends SheetProps {
 export function ReasonSheet<Reason>({
   schema,
   reasonCodes,
+  reasonWarnings,
   confirmLabel,
   onConfirm,
   ...sheetProps
@@ -38,6 +42,7 @@ export function ReasonSheet<Reason>({
   const options = reasonCodes
     .filter((id) => acceptsUserContent || id !== 'other')
     .map((id) => ({ id, label: formatReason(t, id, null) }));
+  const warning = reasonWarnings?.[value];
   return (
     <Sheet {...sheetProps}>
       <FieldFrame label={t('common.reason')} error={fieldState.error && t('validation.reason')}>
@@ -49,6 +54,7 @@ export function ReasonSheet<Reason>({
           onChange={onChange}
         />
       </FieldFrame>
+      {!!warning && <Notice tone="warning" message={warning} />}
       {acceptsUserContent && (
         <FormTextField
           control={control}

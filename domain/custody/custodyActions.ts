@@ -2,6 +2,7 @@ import type { User } from '@/domain/people/types';
 import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole } from '@/domain/roles';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
 
 import {
@@ -34,6 +35,18 @@ export function findActionableLine(reader: RecordReader, user: User, tool: Tool)
     reader.getRecord('transferLines', tool.pendingLineId) ??
     reader.queryRecords('transferLines', 'toolId', tool.id).find((line) => canUndoLine(user, line, tool))
   );
+}
+
+/** Returns whom a check-in by `userId` takes `tool` from, and the line that it cancels. A return has neither. */
+export function getCheckInEffects(
+  reader: RecordReader,
+  userId: string,
+  tool: Tool,
+): { holder?: User; cancelledLine?: TransferLine } {
+  const pendingLine = reader.getRecord('transferLines', tool.pendingLineId);
+  if (pendingLine?.toType === 'warehouse') return {};
+  const holder = reader.getRecord('users', getResponsibleUserId(reader, tool));
+  return { holder: holder?.id === userId ? undefined : holder, cancelledLine: pendingLine };
 }
 
 /** Lists what `user` is offered on the card of `tool`. The last action is the main one. */

@@ -37,9 +37,12 @@ export const requestTool = defineOperation({
     const holder = context.getRecord('users', getResponsibleUserId(context, tool));
     const recipientIds =
       holder && canHoldTools(holder) ? [holder.id] : listUserIdsWithRole(context, 'foreman', 'warehouse');
+    assertToolCheck(tool, recipientIds.length === 0 ? 'nobody_to_ask' : null);
+    const unnotifiedIds = recipientIds.filter((userId) => !wasRecentlyNotified(userId));
+    assertToolCheck(tool, unnotifiedIds.length === 0 ? 'already_requested' : null);
     notifyUsers(
       context,
-      recipientIds.filter((userId) => !wasRecentlyNotified(userId)),
+      unnotifiedIds,
       {
         kind: 'tool_requested',
         targetType: 'tools',

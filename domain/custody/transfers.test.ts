@@ -192,7 +192,8 @@ describe('asking for a tool', () => {
 
   test('notifies at most once an hour', () => {
     const tool = addTool(company, { holderUserId: 'crew' });
-    expect([requestTool(tool).length, requestTool(tool).length]).toEqual([1, 0]);
+    expect(requestTool(tool)).toHaveLength(1);
+    expect(() => requestTool(tool)).toThrow('already_requested');
     company.now += HOUR_MS;
     expect(requestTool(tool)).toHaveLength(1);
   });

@@ -39,6 +39,8 @@ export type CustodyErrorCode =
   | 'self_transfer_denied'
   | 'invalid_destination'
   | 'already_holder'
+  | 'already_requested'
+  | 'nobody_to_ask'
   | 'transfer_full'
   | 'not_in_inbox'
   | 'handover_waiting'

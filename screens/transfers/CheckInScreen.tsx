@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import { getUnusableToolError } from '@/domain/custody/custodyChecks';
 import { getDefaultWarehouse } from '@/domain/custody/destinations';
-import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { useLastChoice } from '@/hooks/useLastChoice';
@@ -21,15 +20,13 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const { checkInTools, isSubmitting } = useToolMoves();
   const draftToolCount = useAppSelector((state) => state.transferDraft.checkIn.toolIds.length);
+  const { checkInTools, isSubmitting } = useToolMoves({ listedCount: draftToolCount, onStored: closeDraft });
   const [lastPlaceId, setLastPlaceId] = useLastChoice('checkInPlace', 'places');
   const placeId = useRecordSelector((view) => lastPlaceId ?? getDefaultWarehouse(view, user)?.toId);
   const [isChoosing, setIsChoosing] = useState(false);
 
-  async function confirmCheckIn(tools: Tool[]): Promise<void> {
-    if (!placeId) return setIsChoosing(true);
-    if (!(await checkInTools(tools, placeId, draftToolCount))) return;
+  function closeDraft(): void {
     dispatch(updateDraft({ draftName: 'checkIn', ...EMPTY_DRAFT }));
     navigation.goBack();
   }
@@ -54,7 +51,7 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
           label={t('transfers.draft.confirmCheckIn')}
           isDisabled={tools.length === 0}
           isLoading={isSubmitting}
-          onPress={() => confirmCheckIn(tools)}
+          onPress={() => (placeId ? checkInTools(tools, placeId) : setIsChoosing(true))}
         />
       )}
     >

@@ -1,13 +1,14 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { QrLabel } from '@/components/cards/QrLabel';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
-import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Grid } from '@/components/layout/Stack';
 import { spacing } from '@/components/theme/tokens';
@@ -30,7 +31,19 @@ export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverC
   const [group] = groupLinesByTransfer(useRecordQuery('transferLines', 'transferId', transferId));
   const [advanceCount, setAdvanceCount] = useState(0);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  if (!group) return <MissingRecordScreen title={t('handover.title')} />;
+  if (!group) {
+    return (
+      <Screen title={t('handover.title')}>
+        <EmptyState icon={CircleX} tone="danger" title={t('handover.failedTitle')}>
+          <Button
+            variant="secondary"
+            label={t('handover.seeCause')}
+            onPress={() => navigation.replace('SyncQueue')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
 
   const pendingLines = group.lines.filter((line) => line.state === 'pending');
   const codes = formatHandoverCodes(view, pendingLines);
@@ -78,6 +91,7 @@ export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverC
           />
         </EmptyState>
       )}
+      {!!pendingLines[0]?.sequenceNumber && <Notice tone="success" message={t('handover.confirmed')} />}
     </Screen>
   );
 }

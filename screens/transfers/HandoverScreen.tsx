@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
@@ -11,6 +11,7 @@ import { getClaimedTransferId } from '@/domain/custody/handoverCode';
 import type { DeferredDecision } from '@/domain/custody/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CustodyButton } from './CustodyButton';
@@ -40,7 +41,11 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   );
   const decisions = useRecordSelector((view) => listWaitingDecisions(view, { transferId }));
   const [decideHandover] = useOperation('decideHandover');
-  const [toolIdsToReject, setToolIdsToReject] = useState<string[] | null>(null);
+  const [toolIdsToReject, setToolIdsToReject] = useSheetSubject<string[]>((ids, view) =>
+    view
+      .queryRecords('transferLines', 'transferId', transferId)
+      .every((line) => line.state === 'pending' || !ids.includes(line.toolId)),
+  );
   const lines = toolIds.map((toolId) => summarizeLine(toolId, decisions));
   const undecidedToolIds = lines.filter((line) => line.state === 'pending').map((line) => line.toolId);
 

@@ -29,6 +29,7 @@ export function RejectSheet({ toolIds, onReject, onClose }: RejectSheetProps) {
       confirmLabel={t('transfers.confirmReject', { count })}
       schema={rejectReasonSchema}
       reasonCodes={REJECT_REASON_CODES}
+      reasonWarnings={{ arrived_damaged: t('transfers.damageWarning', { count }) }}
       onConfirm={confirmRejection}
       onClose={onClose}
     />

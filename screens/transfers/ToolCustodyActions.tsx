@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { findActionableLine, listCustodyActions, type CustodyAction } from '@/domain/custody/custodyActions';
-import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 
 import { CustodyButton } from './CustodyButton';
 import { useLineActions } from './useLineActions';
-import { useToolMoves } from './useToolMoves';
-import { WarehousePickerSheet } from './WarehousePickerSheet';
-
-type WarehouseAction = Extract<CustodyAction, 'return' | 'checkIn'>;
+import { useWarehouseActions } from './useWarehouseActions';
 
 /** Lists what `ToolCustodyActions` offers. With none it renders nothing, so the screen needs no footer. */
 export function useCustodyActions(tool: Tool): CustodyAction[] {
@@ -27,34 +22,17 @@ export function useCustodyActions(tool: Tool): CustodyAction[] {
 export function ToolCustodyActions({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const view = useRecordView();
   const user = useCurrentUser();
   const actions = useCustodyActions(tool);
   const line = useRecordSelector((reader) => findActionableLine(reader, user, tool));
   const { acceptLines, startRejection, startCancellation, undoLines, actionSheets } = useLineActions();
-  const { sendTools, checkInTools } = useToolMoves();
+  const { startReturn, startCheckIn, warehouseSheet } = useWarehouseActions(tool);
   const [requestTool] = useOperation('requestTool');
-  const [warehouseAction, setWarehouseAction] = useState<WarehouseAction | null>(null);
-
-  function moveToWarehouse(action: WarehouseAction, toId: string): void {
-    void (action === 'checkIn'
-      ? checkInTools([tool], toId)
-      : sendTools([tool], { toType: 'warehouse', toId }));
-  }
-
-  /** Asks where only if there is a choice. The warehouse shelves a return, so areas count for check-in alone. */
-  function startWarehouseAction(action: WarehouseAction): void {
-    const placeIds = view
-      .queryRecords('places', 'type', 'warehouse')
-      .flatMap(({ id }) => (action === 'checkIn' ? listPlaceIdsWithin(view, id) : id));
-    if (placeIds[0] && placeIds.length === 1) moveToWarehouse(action, placeIds[0]);
-    else setWarehouseAction(action);
-  }
 
   const handlers: Record<CustodyAction, () => unknown> = {
     transfer: () => navigation.navigate('Transfer', { toolIds: [tool.id] }),
-    return: () => startWarehouseAction('return'),
-    checkIn: () => startWarehouseAction('checkIn'),
+    return: startReturn,
+    checkIn: startCheckIn,
     request: () => requestTool({ toolId: tool.id }, { successText: t('transfers.results.requested') }),
     accept: () => line && acceptLines([line]),
     reject: () => line && startRejection([line]),
@@ -75,18 +53,14 @@ export function ToolCustodyActions({ tool }: { tool: Tool }) {
           <CustodyButton
             key={action}
             action={action}
+            label={action === 'undo' && line?.toType === 'warehouse' ? t('transfers.undoCheckIn') : undefined}
             variant={getVariant(action)}
             onPress={handlers[action]}
           />
         ))}
       </Grid>
       {actionSheets}
-      {warehouseAction && (
-        <WarehousePickerSheet
-          onSelect={(placeId) => moveToWarehouse(warehouseAction, placeId)}
-          onClose={() => setWarehouseAction(null)}
-        />
-      )}
+      {warehouseSheet}
     </>
   );
 }

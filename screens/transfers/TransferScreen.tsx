@@ -11,7 +11,6 @@ import type { Destination } from '@/domain/custody/types';
 import { createFailure } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
-import { useSyncClient } from '@/hooks/data/useSyncClient';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { formatFailure } from '@/lib/formatMessages';
 import { EMPTY_DRAFT, updateDraft } from '@/redux/slices/transferDraftSlice';
@@ -20,18 +19,22 @@ import type { ScreenProps } from '@/screens/routes';
 import { DestinationBar } from './DestinationBar';
 import { DestinationPicker, RecentDestinations } from './DestinationPicker';
 import { ToolDraftScreen } from './ToolDraftScreen';
+import { useDraftDestination } from './useDraftDestination';
 import { useDraftParams } from './useDraftParams';
 import { useToolMoves } from './useToolMoves';
 
 export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const client = useSyncClient();
   const view = useRecordView();
   const user = useCurrentUser();
   const draft = useAppSelector((state) => state.transferDraft.transfer);
   const unfinishedDraftSheet = useDraftParams({ navigation, route });
-  const { sendTools, isSubmitting } = useToolMoves();
+  const { requestDestination, readdressSheet } = useDraftDestination();
+  const { sendTools, isSubmitting } = useToolMoves({
+    listedCount: draft.toolIds.length,
+    onStored: closeDraft,
+  });
   const [isChoosing, setIsChoosing] = useState(false);
   // A stored destination can become invalid, for example when the office disables the receiver.
   const destination = useRecordSelector((reader) =>
@@ -41,27 +44,24 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
 
   function selectDestination(selectedDestination: Destination): void {
     setIsChoosing(false);
-    dispatch(updateDraft({ draftName: 'transfer', destination: selectedDestination }));
+    requestDestination(selectedDestination);
   }
 
   function handleBadge(toId: string): ScanMessage {
     const receiver: Destination = { toType: 'person', toId };
     const errorCode = getDestinationError(view, user, receiver);
     if (errorCode) return { outcome: 'refused', text: formatFailure(t, createFailure(errorCode)) };
-    selectDestination(receiver);
+    if (!requestDestination(receiver))
+      return { outcome: 'duplicate', text: t('transfers.draft.unfinishedTitle') };
     return {
       outcome: toId === destination?.toId ? 'duplicate' : 'added',
       text: t('transfers.toName', { name: getDestinationName(view, receiver) }),
     };
   }
 
-  async function confirmTransfer(tools: Tool[], confirmedDestination: Destination): Promise<void> {
-    const [line] = await sendTools(tools, confirmedDestination, draft.toolIds.length);
-    if (!line) return;
+  function closeDraft(): void {
     dispatch(updateDraft({ draftName: 'transfer', ...EMPTY_DRAFT }));
-    const needsHandoverCode = line.state === 'pending' && client.getStatus().isOffline;
-    if (needsHandoverCode) navigation.replace('HandoverCode', { transferId: line.transferId });
-    else navigation.goBack();
+    navigation.goBack();
   }
 
   function renderFooter(tools: Tool[]) {
@@ -80,7 +80,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
         label={t(isReturn ? 'transfers.draft.confirmReturn' : 'transfers.draft.confirmTransfer')}
         isDisabled={tools.length === 0}
         isLoading={isSubmitting}
-        onPress={() => confirmTransfer(tools, destination)}
+        onPress={() => sendTools(tools, destination)}
       />
     );
   }
@@ -89,7 +89,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     <ToolDraftScreen
       draftName="transfer"
       title={t(isReturn ? 'transfers.returnTitle' : 'transfers.title')}
-      isPaused={isChoosing || unfinishedDraftSheet !== null}
+      isPaused={isChoosing || unfinishedDraftSheet !== null || readdressSheet !== null}
       destinationBar={
         <DestinationBar destination={destination} onPress={() => setIsChoosing(true)}>
           {!destination && <RecentDestinations onSelect={selectDestination} />}
@@ -99,7 +99,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
       onBadge={handleBadge}
       renderFooter={renderFooter}
     >
-      {unfinishedDraftSheet}
+      {unfinishedDraftSheet ?? readdressSheet}
       {isChoosing && (
         <Sheet
           title={t('transfers.draft.chooseDestination')}

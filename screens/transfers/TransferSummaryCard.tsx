@@ -13,8 +13,7 @@ import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 
 import { DestinationSymbol } from './DestinationBar';
-
-const MAX_NAMED_TOOL_COUNT = 3;
+import { formatToolNames } from './formatToolNames';
 
 /** One transfer in a list, named after the other party. With buttons as children, it also names its tools. */
 export function TransferSummaryCard({ group, children }: PropsWithChildren<{ group: TransferGroup }>) {
@@ -22,12 +21,12 @@ export function TransferSummaryCard({ group, children }: PropsWithChildren<{ gro
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { senderName, destinationName, toolNames, hasDamagedTool } = useRecordSelector((view) => {
-    const tools = group.lines.flatMap((line) => view.getRecord('tools', line.toolId) ?? []);
+    const toolIds = group.lines.map((line) => line.toolId);
     return {
       senderName: view.getRecord('users', group.fromUserId)?.displayName ?? '',
       destinationName: getDestinationName(view, group),
-      toolNames: tools.slice(0, MAX_NAMED_TOOL_COUNT).map((tool) => tool.name),
-      hasDamagedTool: tools.some((tool) => tool.isDamaged),
+      toolNames: formatToolNames(t, view, toolIds),
+      hasDamagedTool: toolIds.some((id) => view.getRecord('tools', id)?.isDamaged),
     };
   });
   const isSent = group.fromUserId === user.id;
@@ -37,8 +36,6 @@ export function TransferSummaryCard({ group, children }: PropsWithChildren<{ gro
     !isSent && group.toId !== user.id && destinationText,
     formatDateTime(t, group.createdAt),
   ];
-  const names = toolNames.join(', ');
-  const unnamedCount = group.lines.length - toolNames.length;
   return (
     <ListCard
       leading={
@@ -59,9 +56,7 @@ export function TransferSummaryCard({ group, children }: PropsWithChildren<{ gro
       footer={
         !!children && (
           <>
-            <AppText numberOfLines={3}>
-              {unnamedCount > 0 ? t('transfers.moreTools', { names, total: unnamedCount }) : names}
-            </AppText>
+            <AppText numberOfLines={3}>{toolNames}</AppText>
             <Grid>{children}</Grid>
           </>
         )

@@ -1,12 +1,13 @@
 import { chunk } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
 import type { TransferLine } from '@/domain/custody/types';
+import type { RecordReader } from '@/domain/records/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useToaster } from '@/hooks/interface/useToaster';
+import { useResultToaster } from '@/hooks/data/useResultToaster';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
 import { RejectSheet } from './RejectSheet';
@@ -15,26 +16,32 @@ function toPayload(lines: readonly TransferLine[]) {
   return { lineIds: lines.map((line) => line.id) };
 }
 
+function areLinesPending(lines: readonly TransferLine[], reader: RecordReader): boolean {
+  return lines.every(({ id }) => reader.getRecord('transferLines', id)?.state === 'pending');
+}
+
 /** The decisions on transfer lines, with their questions and confirmations. Render `actionSheets`. */
 export function useLineActions() {
   const { t } = useTranslation();
-  const pushToast = useToaster();
+  const pushResultToast = useResultToaster();
   const [submitAccept] = useOperation('acceptTransferLines');
   const [submitReject] = useOperation('rejectTransferLines');
   const [submitCancel] = useOperation('cancelTransferLines');
   const [submitUndo] = useOperation('undoTransferLines');
-  const [linesToReject, setLinesToReject] = useState<readonly TransferLine[] | null>(null);
-  const [linesToCancel, setLinesToCancel] = useState<readonly TransferLine[] | null>(null);
+  const [linesToReject, setLinesToReject] = useSheetSubject(areLinesPending);
+  const [linesToCancel, setLinesToCancel] = useSheetSubject(areLinesPending);
 
   /** Resolves to whether the decision was stored. An inbox can hold more lines than one operation takes. */
   async function acceptLines(lines: readonly TransferLine[]): Promise<boolean> {
     let count = 0;
+    let submission = null;
     for (const lineChunk of chunk(lines, MAX_TRANSFER_LINE_COUNT)) {
-      const submission = await submitAccept(toPayload(lineChunk));
+      submission = await submitAccept(toPayload(lineChunk));
       if (!submission) return false;
       count += lineChunk.length - submission.outcome.rejectedLines.length;
     }
-    pushToast({ tone: 'success', text: t('transfers.results.accepted', { count }) });
+    if (submission)
+      pushResultToast(submission, { tone: 'success', text: t('transfers.results.accepted', { count }) });
     return true;
   }
 

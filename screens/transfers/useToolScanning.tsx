@@ -8,6 +8,7 @@ import { listMatchedTools, partitionScannedTools, type SkippedTool } from '@/dom
 import { createFailure, type ErrorCode } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatFailure } from '@/lib/formatMessages';
 import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';
 
@@ -39,7 +40,9 @@ export function useToolScanning({
   const { height: windowHeight } = useWindowDimensions();
   const [message, setMessage] = useState<ScanMessage | null>(null);
   const [skippedKitTools, setSkippedKitTools] = useState<SkippedTool[]>([]);
-  const [missingToolId, setMissingToolId] = useState<string | null>(null);
+  const [missingToolId, setMissingToolId] = useSheetSubject<string>(
+    (id, reader) => reader.getRecord('tools', id)?.status === 'missing',
+  );
   const missingTool = useRecord('tools', missingToolId);
 
   function describeSkippedTool({ tool, errorCode }: SkippedTool): ScanMessage {

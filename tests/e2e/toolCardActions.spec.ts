@@ -60,7 +60,7 @@ test('the Tool card decides, cancels, undoes and checks in; a return from More c
   await findButton(page, 'Back').click();
 
   await openMenuItem(page, 'Return tools');
-  await findButton(dialog, 'Start over').click();
+  await findButton(dialog, 'Leave them out').click();
   await expect(findToolCard(page, 'TL-2')).toBeHidden();
   await scanWithHandheld(page, 'TL-5');
   await findButton(page, 'Confirm return').click();

@@ -118,7 +118,7 @@ test('a draft takes kits, found and picked tools, survives a restart, and its tr
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await openRoute(page, 'Transfer', { toUserId: 'crew' });
-  await findButton(page, 'Add to it').click();
+  await findButton(page, 'Yes, include them').click();
   await findButton(page, 'To: Alex Crew').click();
   await page.getByRole('radio', { name: 'Van', exact: true }).click();
   await page.getByRole('radio', { name: /Van 2/ }).click();
