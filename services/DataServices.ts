@@ -1,5 +1,6 @@
 import type { Session } from '@/domain/operations/protocol';
-import type { Clock, FileStore, KeyValueStore, MediaStore } from '@/sync/ports';
+import type { MediaStore } from '@/sync/photos/mediaPorts';
+import type { Clock, FileStore, KeyValueStore } from '@/sync/ports';
 import { SyncClient } from '@/sync/SyncClient';
 
 import type { Backend } from './backend/Backend';

@@ -2,12 +2,14 @@ import { isEqual } from 'es-toolkit';
 
 import type { Failure } from '@/domain/operations/errors';
 import type { AccessState, Session } from '@/domain/operations/protocol';
+import type { PhotoVariant } from '@/domain/photos/mediaProtocol';
 import type { PhotoSource } from '@/domain/photos/photos';
 import type { OperationName, OperationPayload } from '@/domain/registry/operations';
 
 import { Emitter } from './Emitter';
 import { LocalState } from './LocalState';
 import { listFailures, type OutboxItem } from './outbox/outboxItem';
+import { PhotoDownloader, type PhotoRequest } from './photos/PhotoDownloader';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import { PhotoUploader } from './photos/PhotoUploader';
 import type { SyncDependencies } from './ports';
@@ -26,6 +28,8 @@ export interface SyncStatus {
   failedCount: number;
   /** Why the most recently failed item was refused. */
   latestFailure: Failure | null;
+  /** Why photo uploads keep failing, otherwise null. They are still being retried. */
+  uploadFailure: Failure | null;
   /** Records received by a first load in progress, otherwise null. */
   loadedRecordCount: number | null;
   syncedAt: number | null;
@@ -42,6 +46,7 @@ export class SyncClient {
   private readonly pusher: Pusher;
   private readonly puller: Puller;
   private readonly photoUploader: PhotoUploader;
+  private readonly photoDownloader: PhotoDownloader;
   private isConnected = true;
   private status: SyncStatus;
 
@@ -59,6 +64,7 @@ export class SyncClient {
     this.photoUploader = new PhotoUploader(dependencies, this.state, (reference, url) =>
       this.submitter.submitAttachment(reference, url),
     );
+    this.photoDownloader = new PhotoDownloader(dependencies, this.state);
     this.status = this.computeStatus();
   }
 
@@ -113,8 +119,12 @@ export class SyncClient {
     return this.submitter.dismissItem(clientId);
   }
 
-  getPhotoUri(source: PhotoSource): Promise<string | null> {
-    return this.state.photoFiles.getPhotoUri(source);
+  getPhotoUri(source: PhotoSource, request?: PhotoRequest): Promise<string | null> {
+    return this.photoDownloader.getPhotoUri(source, request);
+  }
+
+  isPhotoStalled(source: PhotoSource, variant: PhotoVariant): boolean {
+    return this.photoDownloader.isPhotoStalled(source, variant);
   }
 
   /** Retries everything at once. Call it when the app returns to the foreground or the user asks. */
@@ -137,6 +147,7 @@ export class SyncClient {
     this.puller.stopPull();
     this.pusher.stopPush();
     this.photoUploader.stopUpload();
+    this.photoDownloader.stopDownloads();
     await this.submitter.stopActions();
     await this.state.closeState();
     if (clearsReplica) await this.state.clearReplica();
@@ -145,6 +156,7 @@ export class SyncClient {
   private restartSending(): void {
     this.pusher.restartPush();
     this.photoUploader.restartUpload();
+    this.photoDownloader.restartDownloads();
   }
 
   private computeStatus(): SyncStatus {
@@ -159,6 +171,7 @@ export class SyncClient {
       unsyncedCount: outbox.subsets.unsynced.size,
       failedCount: outbox.subsets.failed.size,
       latestFailure: Array.from(outbox.subsets.failed.values()).slice(-1).flatMap(listFailures)[0] ?? null,
+      uploadFailure: this.photoUploader.failure,
       loadedRecordCount: this.puller.load?.recordCount ?? null,
       syncedAt: replica?.position.syncedAt ?? null,
     };

@@ -11,6 +11,8 @@ import type { RecordWrite } from '@/domain/records/types';
 import type { Viewer } from '@/domain/records/visibility';
 import type { ReplicaPageRequest, ReplicaPageResponse } from '@/domain/registry/replicaPages';
 
+import type { MediaStore } from './photos/mediaPorts';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStore {
@@ -37,14 +39,6 @@ export interface FileStore {
   getFileUri(fileName: string): Promise<string | null>;
   deleteFile(fileName: string): Promise<void>;
   listFiles(): Promise<FileInfo[]>;
-}
-
-/** Throws `OperationError` for a permanent refusal. Any other error is retryable. */
-export interface MediaStore {
-  /** Returns a URL that ends with `path`. */
-  upload(file: Uint8Array, path: string): Promise<string>;
-  download(url: string): Promise<Uint8Array>;
-  remove(url: string): Promise<void>;
 }
 
 /** Every change after the previous batch, up to and including commit `sequence`. */

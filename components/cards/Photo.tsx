@@ -7,11 +7,14 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '@/components/layout/AppText';
 import { colors, radii, spacing, tones } from '@/components/theme/tokens';
+import type { PhotoVariant } from '@/domain/photos/mediaProtocol';
 import type { PhotoSource } from '@/domain/photos/photos';
-import { usePhotoUri } from '@/hooks/data/usePhotoUri';
+import { usePhotoWithPreview } from '@/hooks/data/usePhotoUri';
 
 interface PhotoProps {
   source: PhotoSource;
+  /** Lists and strips show thumbnails. An original shows its thumbnail until it has loaded. */
+  variant?: PhotoVariant;
   label: string;
   contentFit?: ImageContentFit;
   /** Must give the photo a size. */
@@ -19,23 +22,24 @@ interface PhotoProps {
 }
 
 /** A record's photo, with its loading, offline and pending states. */
-export function Photo({ source, label, contentFit = 'cover', style }: PhotoProps) {
+export function Photo({ source, variant = 'thumbnail', label, contentFit = 'cover', style }: PhotoProps) {
   const { t } = useTranslation();
-  const { data: uri, isError, isPending } = usePhotoUri(source);
-  const PlaceholderIcon = isError ? ImageOff : CloudUpload;
+  const { uri, status } = usePhotoWithPreview(source, variant);
+  const PlaceholderIcon = source.url ? ImageOff : CloudUpload;
   return (
     <View style={[styles.frame, style]}>
       {!!uri && (
         <Image
           source={{ uri }}
+          recyclingKey={source.photoId}
           accessibilityLabel={label}
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isPending && <ActivityIndicator aria-label={t('common.loading')} />}
-      {!uri && !isPending && <PlaceholderIcon size={24} color={colors.placeholder} />}
-      {(!source.url || isError) && (
+      {status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} />}
+      {!uri && status !== 'loading' && <PlaceholderIcon size={24} color={colors.placeholder} />}
+      {(!source.url || status === 'offline') && (
         <AppText variant="captionStrong" color={tones.warning.text} isCentered style={styles.caption}>
           {t(source.url ? 'photos.unavailable' : 'photos.pending')}
         </AppText>

@@ -2,7 +2,7 @@ import type { PhotoSource } from '@/domain/photos/photos';
 import { usePhotoUri } from '@/hooks/data/usePhotoUri';
 
 function PhotoDownload({ source }: { source: PhotoSource }) {
-  usePhotoUri(source);
+  usePhotoUri(source, 'original', { isPrefetch: true });
   return null;
 }
 

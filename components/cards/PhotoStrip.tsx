@@ -29,7 +29,13 @@ export function PhotoStrip({ record, size = 104 }: { record: PhotoRecord; size?:
       ))}
       {openSource && (
         <Sheet title={t('photos.photo')} isFullHeight onClose={() => setOpenPhotoId(null)}>
-          <Photo source={openSource} label={t('photos.photo')} contentFit="contain" style={styles.enlarged} />
+          <Photo
+            source={openSource}
+            variant="original"
+            label={t('photos.photo')}
+            contentFit="contain"
+            style={styles.enlarged}
+          />
         </Sheet>
       )}
     </Row>

@@ -1,5 +1,6 @@
 import { OperationError } from '@/domain/operations/errors';
-import type { FileStore, MediaStore } from '@/sync/ports';
+import type { MediaStore } from '@/sync/photos/mediaPorts';
+import type { FileStore } from '@/sync/ports';
 
 function getFileName(pathOrUrl: string): string {
   return ['media', ...pathOrUrl.split('/').slice(-3)].join('.');

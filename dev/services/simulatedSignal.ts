@@ -35,8 +35,8 @@ export function addSignalSwitch(
       },
     },
     mediaStore: {
-      upload: (file, path) => requireSignal(() => mediaStore.upload(file, path)),
-      download: (url) => requireSignal(() => mediaStore.download(url)),
+      upload: (file, path, options) => requireSignal(() => mediaStore.upload(file, path, options)),
+      download: (url, options) => requireSignal(() => mediaStore.download(url, options)),
       remove: (url) => requireSignal(() => mediaStore.remove(url)),
     },
     connectivity: {

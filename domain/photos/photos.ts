@@ -10,27 +10,28 @@ import type { PendingPhoto } from './photoFields';
 
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
-/** The HTTP status of a permanent refusal by the media function. Its body is a `Failure`. */
-export const MEDIA_FAILURE_STATUS = 422;
-/** Marks every response of the media function, which tells it from a captive portal's. */
-export const MEDIA_RESPONSE_HEADER = 'X-Toolmuster-Media';
 /** Stored URLs name no host, so a stored value can never direct the user's token to another server. */
 export const MEDIA_URL_PREFIX = 'media:/';
-export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'] as const;
-export type PhotoContentType = (typeof PHOTO_CONTENT_TYPES)[number];
 
 export type PhotoCollection = {
   [C in CollectionName]: 'pendingPhotos' extends keyof RecordTypes[C] ? C : never;
 }[CollectionName];
 
-export const PHOTO_COLLECTIONS = Object.keys({
-  tools: true,
+const HAS_PHOTO_LIST: { [C in PhotoCollection]: 'photoUrls' extends keyof RecordTypes[C] ? true : false } = {
+  tools: false,
   toolEvents: true,
   tasks: true,
-  planSheets: true,
-  certifications: true,
-  messages: true,
-} satisfies Record<PhotoCollection, true>) as PhotoCollection[];
+  planSheets: false,
+  certifications: false,
+  messages: false,
+};
+
+export const PHOTO_COLLECTIONS = Object.keys(HAS_PHOTO_LIST) as PhotoCollection[];
+
+/** Returns whether a record of `collection` holds several photos. In the others, a photo replaces the previous one. */
+export function hasPhotoList(collection: PhotoCollection): boolean {
+  return HAS_PHOTO_LIST[collection];
+}
 
 export type PhotoRecord = RecordTypes[PhotoCollection];
 

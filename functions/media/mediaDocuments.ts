@@ -3,23 +3,34 @@ import { createHash } from 'node:crypto';
 import { difference, range } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
-import type { PhotoContentType, PhotoReference } from '@/domain/photos/photos';
+import type { PhotoContentType } from '@/domain/photos/imageFormats';
+import { computeFileDigest, type FileDigest, type MediaRange } from '@/domain/photos/mediaProtocol';
+import type { PhotoReference } from '@/domain/photos/photos';
 
 /** Below Firestore's limit of 1 MiB per document. */
-const PART_BYTES = 1_000_000;
+export const DOCUMENT_PART_BYTES = 1_000_000;
 
 export interface MediaFile {
-  bytes: Buffer;
+  bytes: Uint8Array;
   contentType: PhotoContentType;
   userId: string;
+}
+
+/** A range of a file, with the digest of the whole. */
+export interface MediaContent {
+  bytes: Buffer;
+  contentType: PhotoContentType;
+  digest: FileDigest;
 }
 
 /** `bytes` is the first part of the file. Further parts have content-derived IDs, so uploads never mix. */
 interface MediaDocument extends MediaFile {
   partIds: string[];
+  /** A file of release 1.0.0 gets it at its first download. */
+  digest?: FileDigest;
 }
 
-function getMediaReference(
+export function getMediaReference(
   firestore: Firestore,
   companyId: string,
   { collection, recordId, photoId }: PhotoReference,
@@ -31,10 +42,14 @@ function getPartReference(mediaReference: DocumentReference, partId: string): Do
   return mediaReference.collection('mediaParts').doc(partId);
 }
 
-async function writeFurtherParts(mediaReference: DocumentReference, fileBytes: Buffer): Promise<string[]> {
+export function getThumbnailReference(mediaReference: DocumentReference): DocumentReference {
+  return getPartReference(mediaReference, 'thumbnail');
+}
+
+async function writeFurtherParts(mediaReference: DocumentReference, file: MediaFile): Promise<string[]> {
   return Promise.all(
-    range(PART_BYTES, fileBytes.length, PART_BYTES).map(async (offset) => {
-      const bytes = fileBytes.subarray(offset, offset + PART_BYTES);
+    range(DOCUMENT_PART_BYTES, file.bytes.length, DOCUMENT_PART_BYTES).map(async (offset) => {
+      const bytes = file.bytes.subarray(offset, offset + DOCUMENT_PART_BYTES);
       const partId = createHash('sha256').update(bytes).digest('hex');
       await getPartReference(mediaReference, partId).set({ bytes });
       return partId;
@@ -42,35 +57,58 @@ async function writeFurtherParts(mediaReference: DocumentReference, fileBytes: B
   );
 }
 
-/** Replaces the stored file, which becomes readable only once it is complete. A null `file` deletes it. */
-export async function writeMediaFile(
-  firestore: Firestore,
-  companyId: string,
-  reference: PhotoReference,
-  file: MediaFile | null,
-): Promise<void> {
-  const mediaReference = getMediaReference(firestore, companyId, reference);
-  const previous = (await mediaReference.get()).data() as MediaDocument | undefined;
-  const partIds = file ? await writeFurtherParts(mediaReference, file.bytes) : [];
-  if (file) await mediaReference.set({ ...file, bytes: file.bytes.subarray(0, PART_BYTES), partIds });
-  else await mediaReference.delete();
-  const obsoletePartIds = difference(previous?.partIds ?? [], partIds);
-  await Promise.all(obsoletePartIds.map((partId) => getPartReference(mediaReference, partId).delete()));
+export async function readMediaDocument(
+  mediaReference: DocumentReference,
+): Promise<MediaDocument | undefined> {
+  return (await mediaReference.get()).data() as MediaDocument | undefined;
 }
 
-export async function readMediaFile(
-  firestore: Firestore,
-  companyId: string,
-  reference: PhotoReference,
-): Promise<MediaFile | null> {
-  const mediaReference = getMediaReference(firestore, companyId, reference);
-  const document = (await mediaReference.get()).data() as MediaDocument | undefined;
-  if (!document) return null;
-  const { partIds, ...file } = document;
-  const furtherParts = await Promise.all(
-    partIds.map(
-      async (partId) => (await getPartReference(mediaReference, partId).get()).get('bytes') as Buffer,
-    ),
+/** Replaces the stored file, which becomes readable only once it is complete. A null `file` deletes it. */
+export async function writeMediaFile(
+  mediaReference: DocumentReference,
+  file: MediaFile | null,
+): Promise<void> {
+  const previous = await readMediaDocument(mediaReference);
+  const partIds = file ? await writeFurtherParts(mediaReference, file) : [];
+  if (file) {
+    const bytes = file.bytes.subarray(0, DOCUMENT_PART_BYTES);
+    await mediaReference.set({ ...file, bytes, partIds, digest: computeFileDigest(file.bytes) });
+  } else await mediaReference.delete();
+  if (!previous) return;
+  const obsoleteReferences = [
+    getThumbnailReference(mediaReference),
+    ...difference(previous.partIds, partIds).map((partId) => getPartReference(mediaReference, partId)),
+  ];
+  await Promise.all(obsoleteReferences.map((reference) => reference.delete()));
+}
+
+/** Reads only the parts that hold the requested bytes. */
+export async function readMediaBytes(
+  mediaReference: DocumentReference,
+  document: MediaDocument,
+  { offset, maxBytes } = { offset: 0, maxBytes: Infinity },
+): Promise<Buffer> {
+  const parts = await Promise.all(
+    [null, ...document.partIds]
+      .slice(Math.floor(offset / DOCUMENT_PART_BYTES), Math.ceil((offset + maxBytes) / DOCUMENT_PART_BYTES))
+      .map(async (partId) =>
+        partId
+          ? ((await getPartReference(mediaReference, partId).get()).get('bytes') as Buffer)
+          : document.bytes,
+      ),
   );
-  return { ...file, bytes: Buffer.concat([file.bytes, ...furtherParts]) };
+  const startIndex = offset % DOCUMENT_PART_BYTES;
+  return Buffer.concat(parts).subarray(startIndex, startIndex + maxBytes);
+}
+
+export async function readOriginal(
+  mediaReference: DocumentReference,
+  mediaRange: MediaRange,
+): Promise<MediaContent | null> {
+  const document = await readMediaDocument(mediaReference);
+  if (!document) return null;
+  const digest = document.digest ?? computeFileDigest(await readMediaBytes(mediaReference, document));
+  if (!document.digest) await mediaReference.update({ digest });
+  const bytes = await readMediaBytes(mediaReference, document, mediaRange);
+  return { bytes, contentType: document.contentType, digest };
 }

@@ -1,17 +1,45 @@
 import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
+import type { PhotoVariant } from '@/domain/photos/mediaProtocol';
 import type { PhotoSource } from '@/domain/photos/photos';
+import { MINUTE_MS } from '@/domain/time';
 
 import { useSyncClient } from './useSyncClient';
 
-const RETRY_INTERVAL_MS = 10_000;
+/** The client retries network failures itself. This is for a refusal, such as that of a full storage. */
+const REFUSAL_RETRY_INTERVAL_MS = MINUTE_MS;
 
-/** Resolves `source` to a local URI. A downloaded photo stays on the device and then opens offline. */
-export function usePhotoUri(source: PhotoSource) {
+/** `missing` is another phone's pending photo, or one that the server or the storage refuses. */
+type PhotoStatus = 'ready' | 'loading' | 'offline' | 'missing';
+
+/**
+ * Resolves `source` to a local URI. The download runs while a component needs it, and its file then stays on the
+ * device and opens offline.
+ */
+export function usePhotoUri(
+  source: PhotoSource,
+  variant: PhotoVariant,
+  { isPrefetch = false } = {},
+): { uri: string | null; status: PhotoStatus } {
   const client = useSyncClient();
-  return useQuery({
-    queryKey: ['photoUri', client.session.userId, source.photoId, source.url],
-    queryFn: () => client.getPhotoUri(source),
-    refetchInterval: (query) => query.state.status === 'error' && RETRY_INTERVAL_MS,
+  const { data: uri, isPending } = useQuery({
+    queryKey: ['photoUri', client.session.userId, source.photoId, source.url, variant, isPrefetch],
+    queryFn: ({ signal }) => client.getPhotoUri(source, { variant, isPrefetch, signal }),
+    retry: false,
+    refetchInterval: (query) => query.state.status === 'error' && REFUSAL_RETRY_INTERVAL_MS,
   });
+  const isStalled = useSyncExternalStore(client.subscribeToState, () =>
+    client.isPhotoStalled(source, variant),
+  );
+  if (uri) return { uri, status: 'ready' };
+  if (isStalled) return { uri: null, status: 'offline' };
+  return { uri: null, status: isPending ? 'loading' : 'missing' };
+}
+
+/** Like `usePhotoUri`, but `uri` is the thumbnail's until `variant` is ready. */
+export function usePhotoWithPreview(source: PhotoSource, variant: PhotoVariant) {
+  const thumbnail = usePhotoUri(source, 'thumbnail');
+  const { uri, status } = usePhotoUri(source, variant);
+  return { uri: uri ?? thumbnail.uri, status };
 }

@@ -48,7 +48,13 @@ export function CertificationFace({
       </Column>
       {source && (
         <Touchable aria-label={photoLabel} onPress={() => onPressPhoto(card)}>
-          <Photo source={source} label={photoLabel} contentFit="contain" style={styles.photo} />
+          <Photo
+            source={source}
+            variant="original"
+            label={photoLabel}
+            contentFit="contain"
+            style={styles.photo}
+          />
         </Touchable>
       )}
       {children}

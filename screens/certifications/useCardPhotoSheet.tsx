@@ -16,6 +16,7 @@ export function useCardPhotoSheet() {
     <Sheet title={card.type} isFullHeight onClose={() => setCard(null)}>
       <Photo
         source={source}
+        variant="original"
         label={t('certifications.photoOf', { type: card.type })}
         contentFit="contain"
         style={styles.photo}

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Notice } from '@/components/feedback/Notice';
 import { colors, spacing } from '@/components/theme/tokens';
 import type { PhotoSource } from '@/domain/photos/photos';
-import { usePhotoUri } from '@/hooks/data/usePhotoUri';
+import { usePhotoWithPreview } from '@/hooks/data/usePhotoUri';
 
 import { toFramePoint, type PlanLayout, type Viewport } from './planGeometry';
 
@@ -21,7 +21,7 @@ interface PlanImageProps {
 /** The drawing under the pins, or a blank sheet with the reason why the drawing is missing. */
 export function PlanImage({ source, label, layout, viewport }: PlanImageProps) {
   const { t } = useTranslation();
-  const { data: uri, isPending } = usePhotoUri(source);
+  const { uri, status } = usePhotoWithPreview(source, 'original');
   const transformStyle = useAnimatedStyle(() => {
     const center = toFramePoint(layout, viewport.get(), { x: 0.5, y: 0.5 });
     return {
@@ -44,9 +44,9 @@ export function PlanImage({ source, label, layout, viewport }: PlanImageProps) {
             style={StyleSheet.absoluteFill}
           />
         )}
-        {isPending && <ActivityIndicator aria-label={t('common.loading')} />}
+        {status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} />}
       </Animated.View>
-      {!uri && !isPending && (
+      {(status === 'offline' || status === 'missing') && (
         <Notice tone="warning" message={t(source.url ? 'plans.imageOffline' : 'plans.imagePending')} />
       )}
     </View>

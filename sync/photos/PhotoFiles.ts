@@ -1,6 +1,8 @@
 import { noop, orderBy } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
+import { isTruncatedImage } from '@/domain/photos/imageFormats';
+import type { PhotoVariant } from '@/domain/photos/mediaProtocol';
 import {
   listPhotoSources,
   PHOTO_COLLECTIONS,
@@ -13,6 +15,8 @@ import type { Outbox } from '@/sync/outbox/Outbox';
 import type { FileInfo, SyncDependencies } from '@/sync/ports';
 
 export const MAX_PHOTO_CACHE_BYTES = 100 * 1024 * 1024;
+/** Bounds the time of a listing, which thousands of thumbnails would otherwise lengthen. */
+export const MAX_CACHED_FILE_COUNT = 1500;
 /** An eviction lists every file, so it runs only after this many bytes were added. */
 export const EVICTION_INTERVAL_BYTES = 5 * 1024 * 1024;
 /** Photos of these records must open offline. They are never evicted and do not count as cache. */
@@ -31,9 +35,13 @@ interface PhotoOwner {
   readonly isClosed: boolean;
 }
 
-/** One user's photo files: those that wait for upload, and a bounded cache of those that the server has. */
+/**
+ * One user's photo files: those that wait for upload, and a bounded cache of those that the server has. The name of
+ * a thumbnail or of a downloaded part is that of its original, followed by a dot and a suffix.
+ */
 export class PhotoFiles {
-  private readonly downloadsByPhotoId = new Map<string, Promise<void>>();
+  /** Files that this process wrote, or has read and found complete. */
+  private readonly completeFileNames = new Set<string>();
   /** Files of the submission in progress, which no outbox item lists yet. */
   private stagedFileNames: string[] = [];
   /** The order of use since the app started. Other files are ordered by their modification time. */
@@ -52,9 +60,9 @@ export class PhotoFiles {
 
   /** Writes `photos` and then runs `storeItem`, which must list them in the outbox. Calls must not overlap. */
   async stagePhotos(photos: readonly LocalPhoto[], storeItem: () => Promise<void>): Promise<void> {
-    this.stagedFileNames = photos.map(this.getFileName);
+    this.stagedFileNames = photos.map((photo) => this.getFileName(photo));
     try {
-      for (const photo of photos) await this.writePhoto(photo);
+      for (const photo of photos) await this.writeFile(this.getFileName(photo), photo.bytes);
       await storeItem();
       this.stagedFileNames = [];
     } catch (error) {
@@ -64,26 +72,48 @@ export class PhotoFiles {
     }
   }
 
-  readPhoto(photo: { photoId: string }): Promise<Uint8Array | null> {
-    return this.dependencies.fileStore.readFile(this.getFileName(photo));
+  getFileName({ photoId }: { photoId: string }, variant: PhotoVariant = 'original'): string {
+    return this.fileNamePrefix + (variant === 'original' ? photoId : `${photoId}.${variant}`);
   }
 
-  /** Returns a local URI, downloading the photo once. Returns null for another phone's pending photo. */
-  async getPhotoUri(source: PhotoSource): Promise<string | null> {
-    const { fileStore } = this.dependencies;
-    const fileName = this.getFileName(source);
+  readFile(fileName: string): Promise<Uint8Array | null> {
+    return this.dependencies.fileStore.readFile(fileName);
+  }
+
+  /** Returns the URI of the stored file, or null. An original stands in for its absent thumbnail. */
+  async findPhotoUri(source: PhotoSource, variant: PhotoVariant): Promise<string | null> {
+    const fileName = this.getFileName(source, variant);
+    const uri = await this.dependencies.fileStore.getFileUri(fileName);
+    if (!uri) return variant === 'original' ? null : this.findPhotoUri(source, 'original');
+    if (variant === 'original' && source.url && !(await this.isFileComplete(fileName))) return null;
     this.useIndexesByFileName.set(fileName, ++this.useCount);
-    const localUri = await fileStore.getFileUri(fileName);
-    if (localUri || !source.url) return localUri;
-    await this.downloadPhoto(source.photoId, source.url);
-    return fileStore.getFileUri(fileName);
+    return uri;
+  }
+
+  /** Stores downloaded bytes, unless the user's access has ended meanwhile. */
+  cacheFile(fileName: string, bytes: Uint8Array): Promise<void> {
+    return this.cacheMutex.runTask(async () => {
+      if (this.owner.view && !this.owner.isClosed) await this.writeFile(fileName, bytes);
+    });
   }
 
   deletePhotos(photos: readonly { photoId: string }[]): Promise<void> {
-    return this.deleteFiles(photos.map(this.getFileName));
+    return this.deleteFiles(photos.map((photo) => this.getFileName(photo)));
   }
 
-  /** Deletes the least recently used photos until the cache holds at most `maxBytes`. */
+  /** Never deletes a file that waits for upload, because no other copy of it exists. */
+  async deleteFiles(fileNames: string[]): Promise<void> {
+    if (fileNames.length === 0) return;
+    const queuedFileNames = this.getQueuedFileNames();
+    for (const fileName of fileNames) {
+      if (queuedFileNames.has(fileName)) continue;
+      await this.dependencies.fileStore.deleteFile(fileName);
+      this.useIndexesByFileName.delete(fileName);
+      this.completeFileNames.delete(fileName);
+    }
+  }
+
+  /** Deletes the least recently used files until the cache holds at most `maxBytes`. */
   evictPhotos(maxBytes = MAX_PHOTO_CACHE_BYTES): Promise<void> {
     this.addedBytes = 0;
     return this.sweepFiles(PINNED_COLLECTIONS, (files) => {
@@ -92,51 +122,48 @@ export class PhotoFiles {
         files,
         [({ fileName }) => this.useIndexesByFileName.get(fileName) ?? 0, 'modifiedAt'],
         ['desc', 'desc'],
-      ).filter(({ byteCount }) => (retainedBytes += byteCount) > maxBytes);
+      ).filter(
+        ({ byteCount }, index) => (retainedBytes += byteCount) > maxBytes || index >= MAX_CACHED_FILE_COUNT,
+      );
     });
   }
 
   /** Deletes the photos that neither the view nor the outbox names. Without a view, that is the whole cache. */
   deleteOrphans(): Promise<void> {
-    return this.sweepFiles(PHOTO_COLLECTIONS, (files) => files);
+    return this.sweepFiles(PHOTO_COLLECTIONS, (files, retainedFileNames) =>
+      files.filter(({ fileName }) => {
+        const [photoId = ''] = fileName.slice(this.fileNamePrefix.length).split('.');
+        return !retainedFileNames.has(this.getFileName({ photoId }));
+      }),
+    );
   }
 
   waitUntilIdle(): Promise<void> {
     return this.cacheMutex.waitUntilIdle();
   }
 
-  private readonly getFileName = ({ photoId }: { photoId: string }): string => this.fileNamePrefix + photoId;
+  /** Release 1.0.0 could store a download that was cut. Such a file counts as absent, so a download replaces it. */
+  private async isFileComplete(fileName: string): Promise<boolean> {
+    if (this.completeFileNames.has(fileName)) return true;
+    const bytes = await this.readFile(fileName);
+    if (bytes && !isTruncatedImage(bytes)) this.completeFileNames.add(fileName);
+    return this.completeFileNames.has(fileName);
+  }
 
-  private async writePhoto(photo: LocalPhoto): Promise<void> {
-    const fileName = this.getFileName(photo);
-    await this.dependencies.fileStore.writeFile(fileName, photo.bytes).catch(() => {
+  private async writeFile(fileName: string, bytes: Uint8Array): Promise<void> {
+    await this.dependencies.fileStore.writeFile(fileName, bytes).catch(() => {
       throw new OperationError('storage_failed');
     });
+    this.completeFileNames.add(fileName);
     this.useIndexesByFileName.set(fileName, ++this.useCount);
-    this.addedBytes += photo.bytes.length;
+    this.addedBytes += bytes.length;
     if (this.addedBytes >= EVICTION_INTERVAL_BYTES) this.evictPhotos().catch(noop);
   }
 
-  private downloadPhoto(photoId: string, url: string): Promise<void> {
-    const { owner } = this;
-    const download =
-      this.downloadsByPhotoId.get(photoId) ??
-      this.dependencies.mediaStore
-        .download(url)
-        .then((bytes) =>
-          this.cacheMutex.runTask(async () => {
-            if (owner.view && !owner.isClosed) await this.writePhoto({ photoId, bytes });
-          }),
-        )
-        .finally(() => this.downloadsByPhotoId.delete(photoId));
-    this.downloadsByPhotoId.set(photoId, download);
-    return download;
-  }
-
-  /** Deletes a selection of this user's files that no record of `retainedCollections` shows. */
+  /** Deletes a selection of this user's files, except the originals that a record of `retainedCollections` shows. */
   private sweepFiles(
     retainedCollections: readonly PhotoCollection[],
-    selectFiles: (files: FileInfo[]) => FileInfo[],
+    selectFiles: (files: FileInfo[], retainedFileNames: ReadonlySet<string>) => FileInfo[],
   ): Promise<void> {
     return this.cacheMutex.runTask(async () => {
       const files = (await this.dependencies.fileStore.listFiles()).filter(({ fileName }) =>
@@ -149,21 +176,12 @@ export class PhotoFiles {
           retainedFileNames.add(this.getFileName(source));
       }
       const candidates = files.filter(({ fileName }) => !retainedFileNames.has(fileName));
-      await this.deleteFiles(selectFiles(candidates).map(({ fileName }) => fileName));
+      await this.deleteFiles(selectFiles(candidates, retainedFileNames).map(({ fileName }) => fileName));
     });
-  }
-
-  /** Never deletes a file that waits for upload, because no other copy of it exists. */
-  private async deleteFiles(fileNames: string[]): Promise<void> {
-    if (fileNames.length === 0) return;
-    const queuedFileNames = this.getQueuedFileNames();
-    for (const fileName of fileNames) {
-      if (!queuedFileNames.has(fileName)) await this.dependencies.fileStore.deleteFile(fileName);
-    }
   }
 
   private getQueuedFileNames(): Set<string> {
     const photos = Array.from(this.owner.outbox.subsets.withPhotos.values()).flatMap((item) => item.photos);
-    return new Set([...this.stagedFileNames, ...photos.map(this.getFileName)]);
+    return new Set([...this.stagedFileNames, ...photos.map((photo) => this.getFileName(photo))]);
   }
 }

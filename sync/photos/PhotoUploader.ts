@@ -1,24 +1,22 @@
-import { OperationError, type Failure } from '@/domain/operations/errors';
-import { formatPhotoPath, type PhotoReference } from '@/domain/photos/photos';
-import { MINUTE_MS } from '@/domain/time';
+import { createFailure, type Failure } from '@/domain/operations/errors';
+import { formatPhotoPath, hasPhotoList, type PhotoReference } from '@/domain/photos/photos';
 import type { LocalState } from '@/sync/LocalState';
 import { isAccepted, type OutboxPhoto } from '@/sync/outbox/outboxItem';
 import type { SyncDependencies } from '@/sync/ports';
-import { RetryTimer } from '@/sync/RetryTimer';
-import { applyRequestTimeout } from '@/sync/timeout';
 
-const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+import type { MediaOptions } from './mediaPorts';
+import { isPermanentRefusal, MediaQueue } from './MediaQueue';
 
 interface Upload {
   clientId: string;
   photo: OutboxPhoto;
+  isSizeReported: boolean;
 }
 
-/** Uploads photos one at a time, each once the server has its record. Operations never wait for it. */
+/** Uploads photos one part at a time, each once the server has its record. Operations never wait for it. */
 export class PhotoUploader {
-  private activeUpload: Upload | null = null;
   private isStopped = false;
-  private readonly retryTimer: RetryTimer;
+  private readonly queue: MediaQueue;
 
   constructor(
     private readonly dependencies: SyncDependencies,
@@ -26,63 +24,68 @@ export class PhotoUploader {
     /** Stores an `attachPhoto` operation in the outbox. */
     private readonly submitAttachment: (reference: PhotoReference, url: string) => Promise<void>,
   ) {
-    this.retryTimer = new RetryTimer(dependencies);
+    this.queue = new MediaQueue(dependencies, 1, state.reportChange);
+  }
+
+  /** Why uploads keep failing, otherwise null. They are still being retried. */
+  get failure(): Failure | null {
+    return this.queue.failure;
   }
 
   requestUpload(): void {
-    if (this.isStopped || this.activeUpload || this.retryTimer.isWaiting || !this.state.view) return;
+    if (this.isStopped || !this.state.view) return;
+    const blockedRecordPaths = new Set<string>();
     for (const item of this.state.outbox.subsets.withPhotos.values()) {
-      // Uploads keep the order of the outbox, so that a record's latest photo is attached last.
       if (!item.result) return;
-      const photo = isAccepted(item) && item.photos.find(({ error }) => !error);
-      if (photo) return void this.runUpload({ clientId: item.clientId, photo });
+      for (const photo of isAccepted(item) ? item.photos : []) {
+        const recordPath = `${photo.collection}/${photo.recordId}`;
+        if (photo.error || blockedRecordPaths.has(recordPath)) continue;
+        // The photos of a record that holds only one keep their order, so that the latest is attached last.
+        if (!hasPhotoList(photo.collection)) blockedRecordPaths.add(recordPath);
+        this.enqueueUpload({ clientId: item.clientId, photo, isSizeReported: false });
+      }
     }
   }
 
-  /** Uploads at once, without waiting for an upload in flight. That is safe because uploads are idempotent. */
   restartUpload(): void {
-    this.activeUpload = null;
-    this.retryTimer.resetBackoff();
     this.requestUpload();
+    this.queue.retryNow();
   }
 
   stopUpload(): void {
     this.isStopped = true;
-    this.activeUpload = null;
-    this.retryTimer.cancelRetry();
+    this.queue.stopJobs();
   }
 
-  private async runUpload(upload: Upload): Promise<void> {
+  private enqueueUpload(upload: Upload): void {
+    const key = `${upload.clientId}/${upload.photo.photoId}`;
+    if (this.queue.hasJob(key)) return;
+    this.queue.addJob(key, {
+      estimatedBytes: 0,
+      getPriority: () => (this.state.view && this.isAwaited(upload) ? 0 : null),
+      runAttempt: (options) => this.runUpload(upload, options),
+    });
+  }
+
+  private async runUpload(upload: Upload, options: Required<MediaOptions>): Promise<void> {
     const { collection, recordId, photoId } = upload.photo;
-    this.activeUpload = upload;
-    try {
-      const outcome = await this.sendPhoto(upload.photo);
-      // The first of several attempts to finish counts, so that restarts cannot starve a slow link.
-      if (!this.isAwaited(upload)) return;
-      if (typeof outcome === 'string')
-        await this.submitAttachment({ collection, recordId, photoId }, outcome);
-      if (this.isAwaited(upload)) this.finishUpload(upload, typeof outcome === 'string' ? null : outcome);
-    } catch {
-      if (this.activeUpload !== upload) return;
-      this.activeUpload = null;
-      this.retryTimer.scheduleRetry(() => this.requestUpload());
-    }
+    const outcome = await this.sendPhoto(upload, options);
+    if (typeof outcome === 'string' && this.isAwaited(upload))
+      await this.submitAttachment({ collection, recordId, photoId }, outcome);
+    if (this.isAwaited(upload)) this.finishUpload(upload, typeof outcome === 'string' ? null : outcome);
   }
 
   /** Returns the URL of the uploaded file, or a permanent refusal. Throws after a retryable failure. */
-  private async sendPhoto(photo: OutboxPhoto): Promise<string | Failure> {
-    const { clock, mediaStore } = this.dependencies;
+  private async sendPhoto(upload: Upload, options: Required<MediaOptions>): Promise<string | Failure> {
+    const { photoFiles } = this.state;
+    const bytes = await photoFiles.readFile(photoFiles.getFileName(upload.photo));
+    if (!bytes) return createFailure('photo_file_missing');
+    if (!upload.isSizeReported) options.onProgress(bytes.length);
+    upload.isSizeReported = true;
     try {
-      const bytes = await this.state.photoFiles.readPhoto(photo);
-      if (!bytes) throw new OperationError('photo_file_missing');
-      return await applyRequestTimeout(
-        clock,
-        mediaStore.upload(bytes, formatPhotoPath(photo)),
-        UPLOAD_TIMEOUT_MS,
-      );
+      return await this.dependencies.mediaStore.upload(bytes, formatPhotoPath(upload.photo), options);
     } catch (error) {
-      if (error instanceof OperationError && error.failure.code !== 'server_unreachable')
-        return error.failure;
+      if (isPermanentRefusal(error)) return error.failure;
       throw error;
     }
   }
@@ -104,7 +107,6 @@ export class PhotoUploader {
     this.state.outbox.updateItem(upload.clientId, {
       photos: error ? [...otherPhotos, { ...upload.photo, error }] : otherPhotos,
     });
-    this.restartUpload();
     this.state.scheduleSave();
   }
 }

@@ -32,6 +32,7 @@ const TTL_COLLECTIONS_BY_FILE = {
   'functions/auth/signInCodes.ts': 'signInCodes',
   'functions/delivery/deliverOnce.ts': 'emailDeliveries',
   'functions/limits/rateLimits.ts': 'rateLimits',
+  'functions/media/partialUploads.ts': 'mediaUploads',
   'functions/sync/payloadParts.ts': 'payloadPrefixes',
 };
 

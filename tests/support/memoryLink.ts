@@ -6,6 +6,7 @@ import { RequestError } from '@/domain/operations/protocol';
 import { listReplicaCollections } from '@/domain/registry/visibility';
 import { SECOND_MS } from '@/domain/time';
 import { Emitter } from '@/sync/Emitter';
+import { createResumableMediaStore } from '@/sync/photos/resumableMediaStore';
 
 import { MemoryBandwidth } from './memoryBandwidth';
 import { createUnsettledPromise } from './memoryClock';
@@ -125,11 +126,18 @@ export class MemoryLink {
           }),
         resetConnection: async () => {},
       },
-      mediaStore: {
-        upload: (bytes, path) => sendRequest('uploadMedia', { bytes, path }),
-        download: (url) => sendRequest('downloadMedia', url),
-        remove: (url) => sendRequest('removeMedia', url),
-      },
+      mediaStore: createResumableMediaStore(
+        {
+          uploadPart: (path, part, signal) => sendRequest('uploadMedia', { path, ...part }, signal),
+          downloadPart: (url, range, signal) => sendRequest('downloadMedia', { url, ...range }, signal),
+          removeFile: (url, signal) => sendRequest('removeMedia', url, signal),
+        },
+        {
+          getTime: this.server.clock.getTime,
+          startTimer: (callback, delayMs) =>
+            this.server.clock.startTimer(() => appProcess.isAlive && callback(), delayMs),
+        },
+      ),
     };
   }
 

@@ -3,7 +3,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { OperationError } from '@/domain/operations/errors';
 import { pushRequestSchema, replicaHeadRequestSchema, RequestError } from '@/domain/operations/protocol';
 import { getResultId, toOperationResult } from '@/domain/operations/types';
-import { listPhotoUrls, MAX_PHOTO_BYTES, MEDIA_URL_PREFIX, parsePhotoPath } from '@/domain/photos/photos';
+import { listPhotoUrls, MEDIA_URL_PREFIX, parsePhotoPath } from '@/domain/photos/photos';
 import { getReplicaExpiresAt } from '@/domain/registry/retention';
 import { canReadRecord, getReadScope, listReplicaCollections } from '@/domain/registry/visibility';
 import { assertSameSession, requireActiveUser } from '@/functions/callables/access';
@@ -13,6 +13,7 @@ import { receivePush } from '@/functions/sync/receivePush';
 
 import { MemoryClock } from './memoryClock';
 import { MemoryDatabase } from './memoryDatabase';
+import { MemoryMedia } from './memoryMedia';
 import { createMemoryLimiter, createMemoryPrefixStore } from './memoryPushStores';
 import { createRandom } from './random';
 
@@ -30,7 +31,8 @@ export class MemoryServer {
   database = new MemoryDatabase();
   records = this.database.records;
   payloadPrefixStore = createMemoryPrefixStore();
-  mediaFilesByUrl = new Map();
+  media = new MemoryMedia();
+  mediaFilesByUrl = this.media.filesByUrl;
   pageRecordCount = 2500;
 
   /** `company` is a `CompanyBuilder`. Its records become the first commit. */
@@ -121,21 +123,19 @@ export class MemoryServer {
     return { sequence: this.database.sequence, writes, results };
   }
 
-  uploadMedia(caller, { bytes, path }) {
+  async uploadMedia(caller, { path, ...part }) {
     const record = this.#requirePhotoRecord(caller, path);
     const url = MEDIA_URL_PREFIX + path;
-    if (bytes.length > MAX_PHOTO_BYTES) throw new OperationError('photo_too_large');
-    if (listPhotoUrls(record).includes(url)) return url;
+    if (listPhotoUrls(record).includes(url)) return part.byteCount;
     if (!record.pendingPhotos.some((photo) => path.endsWith(photo.photoId) && photo.userId === caller.userId))
       throw new OperationError('permission_denied');
-    this.mediaFilesByUrl.set(url, bytes);
-    return url;
+    await this.memberLimiter.chargeUsage(caller, 'photoBytes', part.bytes.length);
+    return this.media.storePart(url, part);
   }
 
-  downloadMedia(caller, url) {
+  downloadMedia(caller, { url, ...range }) {
     this.#requirePhotoRecord(caller, url);
-    if (!this.mediaFilesByUrl.has(url)) throw new OperationError('not_found');
-    return this.mediaFilesByUrl.get(url);
+    return this.media.readPart(url, range);
   }
 
   removeMedia(caller, url) {

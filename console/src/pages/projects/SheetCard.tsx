@@ -1,4 +1,5 @@
 import { Box, Center, Group, Image, Paper, Text } from '@mantine/core';
+import { ImageOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
@@ -12,9 +13,10 @@ import { useRecordSelector } from '@/hooks/data/useRecords';
 
 function SheetImage({ source, title }: { source: PhotoSource; title: string }) {
   const { t } = useTranslation();
-  const { data: uri, isError } = usePhotoUri(source);
+  const { uri, status } = usePhotoUri(source, 'thumbnail');
   if (uri) return <Image src={uri} alt={title} h="100%" fit="contain" loading="lazy" />;
-  return <Text c="dimmed">{t(isError ? 'photos.unavailable' : 'common.loading')}</Text>;
+  if (status === 'missing') return <ImageOff color={colors.placeholder} />;
+  return <Text c="dimmed">{t(status === 'offline' ? 'photos.unavailable' : 'common.loading')}</Text>;
 }
 
 export function SheetCard({ sheet, actions }: { sheet: PlanSheet; actions: RowAction[] }) {

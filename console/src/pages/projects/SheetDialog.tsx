@@ -10,7 +10,7 @@ import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useServices } from '@/console/src/hooks/useServices';
 import { pickEditedFields } from '@/domain/editedFields';
 import { toFailure } from '@/domain/operations/errors';
-import { PHOTO_CONTENT_TYPES } from '@/domain/photos/photos';
+import { PHOTO_CONTENT_TYPES } from '@/domain/photos/imageFormats';
 import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/projects';
 import type { PlanSheet } from '@/domain/projects/types';
 import { nameSchema } from '@/domain/schemas';
