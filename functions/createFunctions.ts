@@ -2,6 +2,7 @@ import { createAuthFunctions } from './auth';
 import { createCustodyFunctions } from './custody';
 import { createDeliveryFunctions } from './delivery';
 import { createDemoFunctions } from './demo';
+import { createDetectionFunctions } from './detections';
 import { createMediaFunctions } from './media';
 import { createMigrationFunctions } from './migrations';
 import { createServerContext, type ServerServices } from './serverContext';
@@ -15,6 +16,7 @@ export function createFunctions(services: ServerServices) {
     ...createCustodyFunctions(context),
     ...createDeliveryFunctions(context),
     ...createDemoFunctions(context),
+    ...createDetectionFunctions(context),
     ...createMediaFunctions(context),
     ...createMigrationFunctions(context),
     ...createSyncFunctions(context),

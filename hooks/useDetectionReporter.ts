@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-import { isLocationCaptured, type Detection } from '@/domain/detections/operations';
+import { isLocationCaptured } from '@/domain/detections/coordinates';
+import type { Detection } from '@/domain/detections/operations';
 import type { AppServices } from '@/services/AppServices';
 import { systemClock } from '@/services/DataServices';
 import { DetectionReporter } from '@/services/detections/DetectionReporter';

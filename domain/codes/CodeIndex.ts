@@ -29,7 +29,7 @@ type MatchTable = Map<string, CodeMatch | Map<string, CodeMatch>>;
 
 const labelTypesByCollection = new Map<CollectionName, LabelType>(
   LABEL_TYPES.map((type) => [LABEL_COLLECTIONS[type], type]),
-);
+).set('retiredLabels', 'tool');
 
 export function stripLeadingZeros(code: string): string {
   return code[0] === '0' ? code.replace(/^0+(?=.)/, '') : code;
@@ -80,14 +80,17 @@ export class CodeIndex extends RecordIndex {
   };
 
   constructor(source: RecordSource) {
-    super(source, Object.values(LABEL_COLLECTIONS));
+    super(source, Array.from(labelTypesByCollection.keys()));
   }
 
-  applyChange({ collection, previous, current }: RecordChange): boolean {
+  applyChange({ collection, id, previous, current }: RecordChange): boolean {
     const type = labelTypesByCollection.get(collection);
     if (!type) return false;
     if (previous) this.removeRecord(previous);
     if (current) this.addRecord(type, current);
+    // A retired tool and its label share their keys, which stay while either exists.
+    else if (type === 'tool')
+      this.indexRecord({ collection: collection === 'tools' ? 'retiredLabels' : 'tools', id });
     return true;
   }
 

@@ -2,12 +2,20 @@ import { z } from 'zod';
 
 import { defineCollection } from '@/domain/records/defineCollection';
 import { MANAGERS, MEMBERS, SERVER } from '@/domain/records/visibility';
-import { idSchema, nullableTextSchema, textSchema, timestampSchema } from '@/domain/schemas';
+import {
+  idSchema,
+  nullableTextSchema,
+  nullableTimestampSchema,
+  textSchema,
+  timestampSchema,
+} from '@/domain/schemas';
 
 export const companies = defineCollection({
   schema: z.object({
     name: textSchema,
     locationCaptureEnabled: z.boolean(),
+    /** When location capture was last turned off. */
+    coordinatesRevokedAt: nullableTimestampSchema.default(null),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

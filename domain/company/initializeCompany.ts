@@ -24,6 +24,7 @@ export function initializeCompany(
     id: transaction.companyId,
     name,
     locationCaptureEnabled: false,
+    coordinatesRevokedAt: null,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
     formatVersion,

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { revokeCoordinates } from '@/domain/detections/coordinates';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
@@ -26,6 +27,7 @@ const updateCompany = defineOperation({
       locationCaptureEnabled: payload.locationCaptureEnabled ?? company.locationCaptureEnabled,
       certificationTypes: uniqBy(payload.certificationTypes ?? company.certificationTypes, foldText),
     });
+    if (company.locationCaptureEnabled && !context.company.locationCaptureEnabled) revokeCoordinates(context);
   },
 });
 

@@ -13,6 +13,7 @@ import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperati
 import type { ErrorCode } from '@/domain/operations/errors';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
+import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
@@ -70,6 +71,7 @@ export const retireTool = defineOperation({
         expectedPlaceId: null,
         kitId: null,
       });
+      updateRetiredLabel(context, tool.id);
     }),
 });
 
@@ -83,6 +85,7 @@ export const reinstateTool = defineOperation({
       assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
       recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
       changeCustody(context, tool.id, { expectedPlaceId });
+      updateRetiredLabel(context, tool.id);
     });
   },
 });

@@ -20,6 +20,7 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import { createReasonSchema } from '@/domain/reasons';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema, noteSchema } from '@/domain/schemas';
+import { getCountEvidenceError } from '@/domain/tools/countEvidence';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { getSeenAtPlaceChanges, recordToolEvent } from '@/domain/tools/toolRecords';
 
@@ -102,10 +103,9 @@ export const reportMissing = defineOperation({
     const warehouseUserIds = listUserIdsWithRole(context, 'warehouse');
     const count = countId ? context.requireRecord('counts', countId) : null;
     if (count && count.userId !== context.user.id) throw new OperationError('permission_denied');
-    const countedMissingIds = new Set(count?.results.kind === 'tools' ? count.results.missingToolIds : []);
     return applyToolLines(context, lines, (tool, notifier) => {
       assertToolCheck(tool, getMissingReportError(context, context.user, tool));
-      assertToolCheck(tool, count && !countedMissingIds.has(tool.id) ? 'tool_not_missing' : null);
+      assertToolCheck(tool, count && getCountEvidenceError(count, tool));
       const responsibleUserId = getResponsibleUserId(context, tool);
       recordToolEvent(context, tool.id, 'missing', {
         note,

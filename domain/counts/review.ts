@@ -1,10 +1,11 @@
 import { getFoundReportError, getMissingReportError } from '@/domain/condition/reportChecks';
-import { getResponsibleUserId, getTransferError, getUnusableToolError } from '@/domain/custody/custodyChecks';
+import { getTransferError, getUnusableToolError } from '@/domain/custody/custodyChecks';
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import type { Destination } from '@/domain/custody/types';
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole } from '@/domain/roles';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
 
 import { listTools, type Tally } from './tally';

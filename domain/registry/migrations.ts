@@ -1,7 +1,15 @@
 import { markStoredDamage } from '@/domain/condition/migrations';
+import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
+import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
 import type { MigrationTable } from '@/domain/records/defineMigration';
+import { expireRetiredTools } from '@/domain/tools/retiredLabels';
 
 /** A released migration keeps its number for good. */
 export const MIGRATIONS: MigrationTable = {
   2: markStoredDamage,
+  3: expireRetiredTools,
+  4: closeCompletedTasks,
+  5: stampComments,
+  6: purgeToolCoordinates,
+  7: purgeEventCoordinates,
 };

@@ -5,6 +5,7 @@ import { OperationError } from '@/domain/operations/errors';
 import type { Role } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
+import { updateRetiredLabel } from './retiredLabels';
 import {
   assertAliasUnused,
   classifyScannedCode,
@@ -52,5 +53,6 @@ export const unlinkToolLabel = defineOperation({
     const { aliasCodes } = context.requireRecord('tools', toolId);
     const code = toAliasCode(scannedCode);
     context.updateRecord('tools', toolId, { aliasCodes: aliasCodes.filter((alias) => alias !== code) });
+    updateRetiredLabel(context, toolId);
   },
 });

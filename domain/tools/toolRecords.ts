@@ -38,6 +38,7 @@ export function createToolFields(
     lastHolderUserId: null,
     expectedPlaceId: null,
     pendingLineId: null,
+    retiredAt: null,
     lastSeenLat: null,
     lastSeenLng: null,
     lastSeenAt: null,

@@ -14,7 +14,7 @@ import type { PlannedWrite } from '@/functions/commit/RecordDatabase';
 import type { ServerContext } from '@/functions/serverContext';
 
 /** As small as a push, so that a step holds up the company's other commits no longer than a push does. */
-const RECORDS_PER_STEP = 100;
+export const RECORDS_PER_STEP = 100;
 
 interface MigrationPosition {
   formatVersion: number;

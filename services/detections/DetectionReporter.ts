@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 
-import { MAX_DETECTION_COUNT, type Coordinates, type Detection } from '@/domain/detections/operations';
+import type { Coordinates } from '@/domain/detections/coordinates';
+import { MAX_DETECTION_COUNT, type Detection } from '@/domain/detections/operations';
 import type { Timestamp } from '@/domain/records/types';
 import type { OperationPayload } from '@/domain/registry/operations';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';

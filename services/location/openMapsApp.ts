@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 
-import type { Coordinates } from '@/domain/detections/operations';
+import type { Coordinates } from '@/domain/detections/coordinates';
 
 /** Shows a pin in the phone's own maps app. Rejects when the phone has none. */
 export async function openMapsApp({ lat, lng }: Coordinates): Promise<void> {

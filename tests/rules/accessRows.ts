@@ -43,6 +43,7 @@ export const COLLECTION_ROWS = {
   signInAddresses: SERVER,
   invites: MANAGERS,
   tools: MEMBERS,
+  retiredLabels: SERVER,
   kits: MEMBERS,
   toolEvents: MEMBERS,
   seenEvents: SERVER,

@@ -1,10 +1,11 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
 
 import type { CellValue } from '@/console/src/tables/columns';
+import { omitRevokedCoordinates } from '@/domain/detections/coordinates';
 import type { User } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
-import { isHistoryCollection } from '@/domain/registry/retention';
+import { isExpiringCollection } from '@/domain/registry/retention';
 import { listReplicaCollections } from '@/domain/registry/visibility';
 
 import { formatCsv } from './formatCsv';
@@ -27,6 +28,17 @@ function formatRecordsCsv(records: readonly BaseRecord[]): string {
   ]);
 }
 
+function listExportedRecords(
+  source: RecordSource,
+  user: User,
+  collection: CollectionName,
+): readonly BaseRecord[] {
+  const company = source.getRecord('companies', user.companyId);
+  return company && collection === 'tools'
+    ? source.listRecords('tools').map((tool) => omitRevokedCoordinates(company, tool))
+    : source.listRecords(collection);
+}
+
 /** Returns a ZIP file with each collection that `user` may read, as CSV and as JSON. */
 export async function createCompanyArchive(
   source: RecordSource,
@@ -35,9 +47,9 @@ export async function createCompanyArchive(
 ): Promise<Uint8Array> {
   const files: Zippable = {};
   for (const collection of listReplicaCollections(user)) {
-    const records = isHistoryCollection(collection)
+    const records = isExpiringCollection(user, collection)
       ? await fetchCollection(user, collection)
-      : source.listRecords(collection);
+      : listExportedRecords(source, user, collection);
     files[`csv/${collection}.csv`] = strToU8(formatRecordsCsv(records));
     files[`json/${collection}.json`] = strToU8(JSON.stringify(records));
   }

@@ -4,10 +4,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components/cards/DetailRow';
-import type { Coordinates } from '@/domain/detections/operations';
+import { omitRevokedCoordinates, type Coordinates } from '@/domain/detections/coordinates';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useCompany, useRecordSelector } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatDateTime } from '@/lib/formatTime';
 import { openMapsApp } from '@/services/location/openMapsApp';
@@ -16,7 +16,12 @@ import { openMapsApp } from '@/services/location/openMapsApp';
 export function LastSeenRows({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const pushToast = useToaster();
-  const { lastSeenLat: lat, lastSeenLng: lng, lastSeenAt, lastSeenPlaceAt } = tool;
+  const {
+    lastSeenLat: lat,
+    lastSeenLng: lng,
+    lastSeenAt,
+    lastSeenPlaceAt,
+  } = omitRevokedCoordinates(useCompany(), tool);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, tool.lastSeenPlaceId));
   const placeText =
     placeLabel && lastSeenPlaceAt ? `${placeLabel} · ${formatDateTime(t, lastSeenPlaceAt)}` : null;
