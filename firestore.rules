@@ -28,6 +28,11 @@ service cloud.firestore {
         return resource.data.userId == request.auth.uid;
       }
 
+      // An address that the office attaches starts a new identity; see domain/records/identities.ts.
+      function getIdentityId() {
+        return getUser().get('identityId', null) == null ? request.auth.uid : getUser().identityId;
+      }
+
       allow get: if isActiveMember();
 
       match /sync/sequence {
@@ -49,11 +54,14 @@ service cloud.firestore {
         allow read: if collection in ['companySecrets', 'userContacts', 'invites']
           && isActiveMember() && isManager();
 
-        allow read: if collection in ['notifications', 'deferredDecisions', 'operationResults']
+        allow read: if collection in ['deferredDecisions', 'operationResults']
           && isActiveMember() && isOwner();
 
+        allow read: if collection == 'notifications'
+          && isActiveMember() && resource.data.userId == getIdentityId();
+
         allow read: if collection in ['conversations', 'messages']
-          && isActiveMember() && request.auth.uid in resource.data.participantIds;
+          && isActiveMember() && getIdentityId() in resource.data.participantIds;
 
         allow read: if collection == 'certifications'
           && isActiveMember() && (getUser().role == 'foreman' || isManager() || isOwner());

@@ -16,6 +16,7 @@ const participantStateSchema = z.object({
 /** Its ID derives from `participantIds`, so two people who both start it offline get the same one. */
 export const conversations = defineCollection({
   schema: z.object({
+    /** Identity IDs. */
     participantIds: z.array(idSchema),
     statesByUserId: z.record(idSchema, participantStateSchema),
     lastMessageAt: timestampSchema,

@@ -1,15 +1,16 @@
+import { getIdentityUserId } from '@/domain/records/identities';
 import { deriveRecordId } from '@/domain/records/recordIds';
 
 import type { Conversation, ParticipantState } from './types';
 
 const INITIAL_STATE: ParticipantState = { receivedCount: 0, readCount: 0, notifiedAt: null };
 
-export function getConversationId(userId: string, otherUserId: string): string {
-  return deriveRecordId([userId, otherUserId].sort().join('+'), 'conversations');
+export function getConversationId(identityId: string, otherIdentityId: string): string {
+  return deriveRecordId([identityId, otherIdentityId].sort().join('+'), 'conversations');
 }
 
-export function getOtherParticipantId(conversation: Conversation, userId: string): string | undefined {
-  return conversation.participantIds.find((participantId) => participantId !== userId);
+export function getOtherUserId(conversation: Conversation, userId: string): string | undefined {
+  return conversation.participantIds.map(getIdentityUserId).find((id) => id !== userId);
 }
 
 export function getParticipantState(

@@ -4,6 +4,7 @@ import { notifyUsers } from '@/domain/notifications/notifyUsers';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { createPendingPhotos } from '@/domain/photos/photos';
+import { getIdentityId } from '@/domain/records/identities';
 import { ROLES } from '@/domain/roles';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { HOUR_MS } from '@/domain/time';
@@ -28,12 +29,14 @@ const sendMessage = defineOperation({
   listReads: ({ toUserId }) => [{ collection: 'users', id: toUserId }],
   applyPayload(context, { toUserId, body, photoId }) {
     const senderId = context.user.id;
-    const conversationId = getConversationId(senderId, toUserId);
-    const conversation = context.getRecord('conversations', conversationId);
-    if (toUserId === senderId || context.requireRecord('users', toUserId).status !== 'active')
+    const recipient = context.requireRecord('users', toUserId);
+    if (toUserId === senderId || recipient.status !== 'active')
       throw new OperationError('recipient_unavailable');
 
-    const participantIds = [senderId, toUserId].sort();
+    const identityIds = [getIdentityId(context.user), getIdentityId(recipient)] as const;
+    const conversationId = getConversationId(...identityIds);
+    const conversation = context.getRecord('conversations', conversationId);
+    const participantIds = [...identityIds].sort();
     // All operations of one commit share `now`.
     const at = Math.max(context.now, (conversation?.lastMessageAt ?? 0) + 1);
     context.createRecord('messages', {
@@ -87,7 +90,7 @@ const markConversationRead = defineOperation({
     const userId = context.user.id;
     const conversation = context.getRecord('conversations', payload.conversationId);
     // A third person gets the same answer whether or not the conversation exists.
-    if (!conversation?.participantIds.includes(userId))
+    if (!conversation?.participantIds.includes(getIdentityId(context.user)))
       throw new OperationError('not_found', { collection: 'conversations' });
     const state = getParticipantState(conversation, userId);
     const readCount = Math.min(payload.readCount, state.receivedCount);

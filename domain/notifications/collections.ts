@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { messageParamsSchema } from '@/domain/operations/errors';
 import { defineCollection } from '@/domain/records/defineCollection';
 import type { CollectionName } from '@/domain/records/types';
-import { OWNER, SERVER } from '@/domain/records/visibility';
+import { RECIPIENT, SERVER } from '@/domain/records/visibility';
 import { idSchema, timestampSchema } from '@/domain/schemas';
 import { DAY_MS } from '@/domain/time';
 
@@ -14,6 +14,7 @@ const QUEUED_EMAIL_RETENTION_MS = 7 * DAY_MS;
 
 export const notifications = defineCollection({
   schema: z.object({
+    /** The recipient's identity ID. */
     userId: idSchema,
     kind: z.custom<NotificationKind>(isString),
     /** The collection of the record that the notification opens. */
@@ -26,7 +27,7 @@ export const notifications = defineCollection({
     occurredAt: timestampSchema,
     at: timestampSchema,
   }),
-  visibility: OWNER,
+  visibility: RECIPIENT,
   getClosedAt: (notification) => notification.at,
 });
 

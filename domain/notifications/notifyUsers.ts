@@ -1,18 +1,19 @@
 import { OperationContext, type RecordTransaction } from '@/domain/operations/context';
+import { getIdentityId } from '@/domain/records/identities';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole, type Role } from '@/domain/roles';
 
 import type { NotificationContent } from './types';
 
-/** Lists the active users who have the permissions of any of `roles`. */
+/** Lists the active users with the permissions of any of `roles`. Without one, the managers answer for the role. */
 export function listUserIdsWithRole(reader: RecordReader, ...roles: Role[]): string[] {
   // An administrator of any role counts as a manager, so only that case reads every active user.
   const candidates = roles.includes('manager')
     ? reader.queryRecords('users', 'status', 'active')
     : roles.flatMap((role) => reader.queryRecords('users', 'role', role));
-  return candidates
-    .filter((user) => user.status === 'active' && hasRole(user, ...roles))
-    .map((user) => user.id);
+  const users = candidates.filter((user) => user.status === 'active' && hasRole(user, ...roles));
+  if (users.length === 0 && !roles.includes('manager')) return listUserIdsWithRole(reader, 'manager');
+  return users.map((user) => user.id);
 }
 
 interface NotifyOptions {
@@ -36,9 +37,17 @@ export function notifyUsers(
   const occurredAt = transaction instanceof OperationContext ? transaction.occurredAt : transaction.now;
   for (const userId of new Set(userIds)) {
     if (userId === actor?.id && !includesActor) continue;
-    if (!userId || transaction.getRecord('users', userId)?.status !== 'active') continue;
-    const fields = { ...content, params, userId, read: false, occurredAt, at: transaction.now };
-    if (getRecordId) transaction.setRecord('notifications', { ...fields, id: getRecordId(userId) });
+    const user = transaction.getRecord('users', userId);
+    if (user?.status !== 'active') continue;
+    const fields = {
+      ...content,
+      params,
+      userId: getIdentityId(user),
+      read: false,
+      occurredAt,
+      at: transaction.now,
+    };
+    if (getRecordId) transaction.setRecord('notifications', { ...fields, id: getRecordId(user.id) });
     else transaction.createRecord('notifications', fields);
   }
 }

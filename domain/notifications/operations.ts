@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { getIdentityId } from '@/domain/records/identities';
 import { ROLES } from '@/domain/roles';
 import { createIdListSchema } from '@/domain/schemas';
 
@@ -16,7 +17,7 @@ const markNotificationsRead = defineOperation({
   applyPayload(context, { notificationIds }) {
     return applyLines(context, notificationIds, String, (id) => {
       const notification = context.requireRecord('notifications', id);
-      if (notification.userId !== context.user.id) throw new OperationError('permission_denied');
+      if (notification.userId !== getIdentityId(context.user)) throw new OperationError('permission_denied');
       if (!notification.read) context.updateRecord('notifications', id, { read: true });
     });
   },

@@ -18,6 +18,7 @@ export const USER_DEFAULTS = {
   status: 'active',
   emailNotificationsEnabled: true,
   sessionVersion: 1,
+  identityId: null,
   departure: null,
 } satisfies Partial<User>;
 

@@ -28,6 +28,8 @@ export const users = defineCollection({
     emailNotificationsEnabled: z.boolean(),
     /** A token is valid only while its claim of the same name equals this value. */
     sessionVersion: z.number(),
+    /** Null until the office attaches an address; see `getIdentityId`. */
+    identityId: nullableIdSchema.default(null),
     /** Set while the user is disabled: when, and the places for which they were responsible. */
     departure: z.object({ at: timestampSchema, placeIds: z.array(idSchema) }).nullable(),
   }),

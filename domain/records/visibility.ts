@@ -1,9 +1,13 @@
 import { ROLES, type Role, type RoleHolder } from '@/domain/roles';
 
+import type { IdentityHolder } from './identities';
+
 /** Selects a user's own records. `field` must be immutable: a listener never reports a record that leaves it. */
 export interface OwnerFilter {
   field: 'userId' | 'participantIds';
   operator: '==' | 'array-contains';
+  /** Whose ID `field` holds. */
+  ownerType: 'user' | 'identity';
 }
 
 /** Who reads a collection. Drives listeners, replica pages, media downloads and the rules tests. */
@@ -14,15 +18,25 @@ export interface Visibility {
   ownerFilter?: OwnerFilter;
 }
 
-export interface Viewer extends RoleHolder {
-  id: string;
+export type Viewer = RoleHolder & IdentityHolder;
+
+/** Returns only the fields of a user that decide what they read. */
+export function toViewer({ id, identityId, role, isAdmin }: Viewer): Viewer {
+  return { id, identityId, role, isAdmin };
 }
 
 export const MEMBERS: Visibility = { roles: ROLES };
 export const MANAGERS: Visibility = { roles: ['manager'] };
-export const OWNER: Visibility = { roles: [], ownerFilter: { field: 'userId', operator: '==' } };
+export const OWNER: Visibility = {
+  roles: [],
+  ownerFilter: { field: 'userId', operator: '==', ownerType: 'user' },
+};
+export const RECIPIENT: Visibility = {
+  roles: [],
+  ownerFilter: { field: 'userId', operator: '==', ownerType: 'identity' },
+};
 export const PARTICIPANTS: Visibility = {
   roles: [],
-  ownerFilter: { field: 'participantIds', operator: 'array-contains' },
+  ownerFilter: { field: 'participantIds', operator: 'array-contains', ownerType: 'identity' },
 };
 export const SERVER: Visibility = { roles: [] };

@@ -3,7 +3,7 @@ import type { OwnerFilter, Viewer } from '@/domain/records/visibility';
 
 import { REPLICA_EXPIRY_FIELD } from './documents';
 import { isExpiringCollection } from './retention';
-import { getReadScope } from './visibility';
+import { getOwnerId, getReadScope } from './visibility';
 
 export interface QueryFilter {
   field: string;
@@ -22,7 +22,8 @@ export interface QueryDescription {
 /** Returns the filters without which the security rules refuse `viewer` a query on `collection`. */
 export function listVisibilityFilters(viewer: Viewer, collection: CollectionName): QueryFilter[] {
   const scope = getReadScope(viewer, collection);
-  return scope && scope !== 'all' ? [{ ...scope, value: viewer.id }] : [];
+  if (scope === null || scope === 'all') return [];
+  return [{ field: scope.field, operator: scope.operator, value: getOwnerId(viewer, scope) }];
 }
 
 export function describeChangesQuery(viewer: Viewer, collection: CollectionName): QueryDescription {

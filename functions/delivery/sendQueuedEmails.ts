@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Notification, QueuedEmail } from '@/domain/notifications/types';
 import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
+import { getIdentityId, getIdentityUserId } from '@/domain/records/identities';
 import { getRecordPath } from '@/domain/registry/paths';
 import { DAY_MS } from '@/domain/time';
 import { readRecord } from '@/functions/commit/readRecord';
@@ -30,9 +31,10 @@ interface Delivery {
 async function loadNotificationEmail(
   { database, services }: ServerContext,
   companyId: string,
-  userId: string,
+  identityId: string,
   notifications: Notification[],
 ): Promise<EmailMessage | null> {
+  const userId = getIdentityUserId(identityId);
   const [user, contact] = await Promise.all([
     readRecord(database, companyId, 'users', userId),
     readRecord(database, companyId, 'userContacts', userId),
@@ -40,6 +42,7 @@ async function loadNotificationEmail(
   // Someone who never accepted their invite gets no other mail.
   if (
     user?.status !== 'active' ||
+    getIdentityId(user) !== identityId ||
     !user.emailNotificationsEnabled ||
     !contact?.email ||
     contact.joinedAt === null
@@ -76,10 +79,12 @@ async function listDeliveries(
   const records = keys.length > 0 ? await context.database.readRecords(companyId, keys) : [];
   const notifications = records.filter((record) => record && !record.isDeleted) as Notification[];
   return [
-    ...Object.entries(groupBy(notifications, ({ userId }) => userId)).map(([userId, userNotifications]) => ({
-      key: userId,
-      loadMessage: () => loadNotificationEmail(context, companyId, userId, userNotifications),
-    })),
+    ...Object.entries(groupBy(notifications, ({ userId }) => userId)).map(
+      ([identityId, userNotifications]) => ({
+        key: identityId,
+        loadMessage: () => loadNotificationEmail(context, companyId, identityId, userNotifications),
+      }),
+    ),
     ...entry.inviteIds.map((inviteId) => ({
       key: inviteId,
       loadMessage: () => loadInvite(context, companyId, inviteId),

@@ -9,6 +9,7 @@ export default {
     newBelow_one: '{{count}} new message',
     newBelow_other: '{{count}} new messages',
     ownPreview: 'You: {{text}}',
+    identityChanged: 'The office changed how {{name}} signs in, so only you can still read these messages.',
     photoNotSent: 'The photo could not be sent.',
     ownTime: 'You · {{time}}',
     emptyThread: 'No recent messages',

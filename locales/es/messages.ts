@@ -11,6 +11,8 @@ export default {
     newBelow_one: '{{count}} mensaje nuevo',
     newBelow_other: '{{count}} mensajes nuevos',
     ownPreview: 'Tú: {{text}}',
+    identityChanged:
+      'La oficina cambió cómo inicia sesión {{name}}, así que solo tú puedes leer estos mensajes.',
     photoNotSent: 'No se pudo enviar la foto.',
     ownTime: 'Tú · {{time}}',
     emptyThread: 'No hay mensajes recientes',

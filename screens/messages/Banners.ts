@@ -46,7 +46,7 @@ export function Banners(): null {
       const route = navigationContainer?.getCurrentRoute();
       const isOpen =
         route?.name === 'Conversation' &&
-        getRouteConversationId(route.params as MessageRoutes['Conversation'], user.id) === conversation.id;
+        getRouteConversationId(view, route.params as MessageRoutes['Conversation'], user) === conversation.id;
       if (isOpen) return;
       const senderName = view.getRecord('users', conversation.lastSenderId)?.displayName;
       // Pushed, so that a draft in another open conversation stays where it is.

@@ -15,7 +15,7 @@ import { AppText } from '@/components/layout/AppText';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
-import { countUnreadMessages, getOtherParticipantId } from '@/domain/messages/conversations';
+import { countUnreadMessages, getOtherUserId } from '@/domain/messages/conversations';
 import type { Conversation } from '@/domain/messages/types';
 import { sortByText } from '@/domain/text';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
@@ -26,7 +26,7 @@ import type { ScreenProps } from '@/screens/routes';
 function ConversationCard({ conversation, onPress }: { conversation: Conversation; onPress(): void }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const name = useRecord('users', getOtherParticipantId(conversation, user.id))?.displayName ?? '';
+  const name = useRecord('users', getOtherUserId(conversation, user.id))?.displayName ?? '';
   const count = countUnreadMessages(conversation, user.id);
   const text = conversation.lastMessagePreview ?? t('photos.photo');
   return (

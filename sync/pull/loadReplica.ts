@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import { MAX_RESULT_LOOKUP_COUNT, RequestError, type ReplicaHead } from '@/domain/operations/protocol';
 import type { OperationResult } from '@/domain/operations/types';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import { toViewer } from '@/domain/records/visibility';
 import { getReplicaFingerprint } from '@/domain/registry/replicaFingerprint';
 import {
   MAX_PAGE_RECORD_COUNT,
@@ -61,7 +62,7 @@ export class ReplicaLoad {
     dependencies: SyncDependencies,
     { user, sequenceNumber, replicaGeneration, committedAt }: Extract<ReplicaHead, { access: 'active' }>,
   ): ReplicaLoad {
-    const viewer = { id: user.id, role: user.role, isAdmin: user.isAdmin };
+    const viewer = toViewer(user);
     const sequence = { sequenceNumber, replicaGeneration, committedAt };
     return new ReplicaLoad(dependencies, { viewer, sequence }, listReplicaCollections(viewer));
   }

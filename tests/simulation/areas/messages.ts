@@ -1,4 +1,5 @@
 import { getParticipantState } from '@/domain/messages/conversations';
+import { getIdentityUserId } from '@/domain/records/identities';
 
 export const payloadGenerators = {
   sendMessage: ({ view, random, createPhotoId }) => ({
@@ -18,7 +19,7 @@ export const payloadGenerators = {
 
 export function listViolations(server) {
   return server.listRecords('conversations').flatMap((conversation) =>
-    conversation.participantIds.flatMap((userId) => {
+    conversation.participantIds.map(getIdentityUserId).flatMap((userId) => {
       const { receivedCount, readCount } = getParticipantState(conversation, userId);
       const expectedCount = server
         .queryRecords('messages', 'conversationId', conversation.id)
