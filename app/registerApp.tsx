@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from '@/lib/i18n';
 import { openInterfaceStore } from '@/redux/persistence';
 import type { AppServices } from '@/services/AppServices';
+import { sendOutbox } from '@/services/background/sendOutbox';
 
 import { AppProviders } from './AppProviders';
 import { CrashBoundary } from './CrashBoundary';
@@ -26,6 +27,11 @@ export function registerApp(services: AppServices, { Frame = Fragment, reportCra
     storePromise = openInterfaceStore(services.keyValueStore);
   }
 
+  async function runBackgroundTask(signal: AbortSignal): Promise<void> {
+    const store = await storePromise;
+    await sendOutbox(services, () => store.getState().session, signal);
+  }
+
   function AppContent() {
     return (
       <AppProviders services={services} storePromise={storePromise}>
@@ -36,6 +42,7 @@ export function registerApp(services: AppServices, { Frame = Fragment, reportCra
     );
   }
 
+  services.backgroundScheduler.scheduleTask(runBackgroundTask).catch(reportCrash);
   registerRootComponent(function AppRoot() {
     useEffect(() => void services.linkDispatcher.dispatchInitialLink(), []);
     return (

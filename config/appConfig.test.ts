@@ -118,7 +118,7 @@ describe('the generated native configuration', () => {
     });
   });
 
-  test('iOS explains each permission in both languages, and has no background mode', () => {
+  test('iOS explains each permission in both languages, and uses no Bluetooth or location in the background', () => {
     // A build phase of expo-dev-launcher strips its own key from release builds.
     const promptKeys = Object.keys(omit(ios.infoPlist, ['NSLocalNetworkUsageDescription'])).filter((key) =>
       key.endsWith('UsageDescription'),
@@ -133,7 +133,8 @@ describe('the generated native configuration', () => {
     ]);
     expect(ios.infoPlist).toMatchObject(config.locales.en.ios);
     expect(Object.keys(config.locales.es.ios).sort()).toEqual(promptKeys.sort());
-    expect(ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
+    // Expo applies the plugin of expo-task-manager, which adds `fetch`, even when it is not listed.
+    expect(ios.infoPlist.UIBackgroundModes).toEqual(['fetch', 'processing']);
   });
 
   test('updates follow the native fingerprint and never delay the launch', () => {

@@ -41,6 +41,7 @@ function listLibraryPlugins(): Plugins {
   const prompts = PERMISSION_PROMPTS.en;
   const cameraPermission = prompts.NSCameraUsageDescription;
   return [
+    'expo-background-task',
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',

@@ -1,3 +1,4 @@
+import type { BackgroundScheduler } from './background/BackgroundScheduler';
 import type { BleScanner } from './ble/BleScanner';
 import type { DataServices } from './DataServices';
 import type { LinkDispatcher } from './links/LinkDispatcher';
@@ -7,6 +8,7 @@ import type { PushGateway } from './push/PushGateway';
 
 /** What an entry point hands to the app. */
 export interface AppServices extends DataServices {
+  backgroundScheduler: BackgroundScheduler;
   bleScanner: BleScanner;
   nfcTagClient: NfcTagClient;
   linkDispatcher: LinkDispatcher;

@@ -8,6 +8,7 @@ import { requireSetting } from '@/lib/settings';
 
 import type { AppServices } from './AppServices';
 import { createFirebaseBackend } from './backend/Backend';
+import { expoBackgroundScheduler } from './background/expoBackgroundScheduler';
 import { createBlePlxRadio } from './ble/blePlxRadio';
 import { SharedBleScanner } from './ble/SharedBleScanner';
 import { createNetInfoConnectivity } from './connectivity/netInfoConnectivity';
@@ -35,6 +36,7 @@ export function createProductionServices(): AppServices {
     mediaStore: createHttpMediaStore(clients),
     connectivity: createNetInfoConnectivity(),
     createUuid: randomUUID,
+    backgroundScheduler: expoBackgroundScheduler,
     bleScanner: new SharedBleScanner(createBlePlxRadio(asyncStorageStore), systemClock, AppState),
     nfcTagClient: createNfcManagerClient(),
     linkDispatcher: new LinkDispatcher(expoLinkSource),

@@ -14,7 +14,7 @@ import type { LocalPhoto } from './photos/PhotoFiles';
 import { PhotoUploader } from './photos/PhotoUploader';
 import type { SyncDependencies } from './ports';
 import { Puller } from './pull/Puller';
-import { Pusher } from './Pusher';
+import { Pusher } from './push/Pusher';
 import { Submitter, type Submission } from './Submitter';
 import type { RecordView } from './view/OptimisticView';
 import { waitForConfirmation, type Confirmation } from './waitForConfirmation';
@@ -23,6 +23,10 @@ export interface SyncStatus {
   /** `active` until the server says otherwise, so that the app works without a connection. */
   access: AccessState;
   isOffline: boolean;
+  /** Changes have waited several seconds for the server's answer, so the link is weak or passes no data. */
+  isSlow: boolean;
+  /** When the limit ends that makes changes wait on this device, otherwise null. */
+  limitEndsAt: number | null;
   isStorageFull: boolean;
   unsyncedCount: number;
   failedCount: number;
@@ -161,12 +165,12 @@ export class SyncClient {
 
   private computeStatus(): SyncStatus {
     const { outbox, replica, isStorageFull } = this.state;
+    const hasUnsyncedItems = outbox.subsets.unsynced.size > 0;
     return {
       access: this.puller.access,
-      isOffline:
-        !this.isConnected ||
-        this.puller.hasFailed ||
-        (this.pusher.hasFailed && outbox.subsets.unsynced.size > 0),
+      isOffline: !this.isConnected || this.puller.hasFailed || (this.pusher.hasFailed && hasUnsyncedItems),
+      isSlow: this.pusher.isSlow && hasUnsyncedItems,
+      limitEndsAt: hasUnsyncedItems ? this.pusher.limitEndsAt : null,
       isStorageFull,
       unsyncedCount: outbox.subsets.unsynced.size,
       failedCount: outbox.subsets.failed.size,

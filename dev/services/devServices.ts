@@ -11,6 +11,7 @@ import { LinkDispatcher } from '@/services/links/LinkDispatcher';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 
 import { createEmulatorClients } from './emulatorClients';
+import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';
 import { fakeLocationProvider } from './fakeLocationProvider';
 import { createFakePushGateway } from './fakePushGateway';
 import { createBrowserPlatform, createPhonePlatform } from './platformServices';
@@ -35,6 +36,7 @@ export const devServices = {
   ),
   linkHost: DEV_LINK_HOST,
   createUuid: randomUUID,
+  backgroundScheduler: new FakeBackgroundScheduler(),
   bleScanner: new SharedBleScanner(simulatedRadio, systemClock, AppState),
   nfcTagClient: simulatedNfcClient,
   // The page's own URL stands in for the link that starts the app, and simulated taps for later links.
