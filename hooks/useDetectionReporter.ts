@@ -39,7 +39,11 @@ function getReporter(
   return reporter;
 }
 
+export function useSharedReporter(): DetectionReporter {
+  return getReporter(useSyncClient(), useServices());
+}
+
 /** Returns a stable function to call for every scan or tag hit of a tool. It applies the location rules. */
 export function useDetectionReporter(): (detection: Detection) => void {
-  return getReporter(useSyncClient(), useServices()).reportDetection;
+  return useSharedReporter().reportDetection;
 }

@@ -26,6 +26,8 @@ export const counts = defineCollection({
     placeId: idSchema,
     method: z.enum(COUNT_METHODS),
     results: z.discriminatedUnion('kind', [toolCountResultsSchema, stockCountResultsSchema]),
+    /** The expected tools that were not found and are with their holder. They are in no list of `results`. */
+    heldToolIds: z.array(idSchema).default([]),
     userId: idSchema,
     occurredAt: timestampSchema,
     at: timestampSchema,

@@ -4,10 +4,9 @@ import { describe, expect, test } from 'vitest';
 import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
 import { openMemoryPhone } from '@/tests/support/memoryPhone';
 import { MemoryServer } from '@/tests/support/memoryServer';
-import { createCountPayload, createTagId } from '@/tests/support/tags';
+import { createCountPayload, createTagId, submitCountWithPages } from '@/tests/support/tags';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
 
-import { listCountPages } from './operations';
 import { getReviewActions, listOtherHolderNames } from './review';
 import { EMPTY_SWEEP, extendSweep, getSweepWarning } from './sweep';
 import {
@@ -146,7 +145,10 @@ describe('submitCount', () => {
   });
 
   test('tells the warehouse and the responsible person once, and only of missing tools', () => {
-    const company = createCompanyWithTools({ first: {}, second: {} });
+    const company = createCompanyWithTools({
+      first: { expectedPlaceId: 'crew-van' },
+      second: { holderUserId: 'crew' },
+    });
     expect(
       submitCount(company, 'foreman', 'crew-van', { foundToolIds: ['first'] }).listRecords('notifications'),
     ).toEqual([]);
@@ -171,6 +173,80 @@ describe('submitCount', () => {
     expect(company.getRecord('tools', 'tool').lastSeenPlaceId).toBe('jobsite');
   });
 
+  test('lists a tool that has a holder and a place as with that person, not as missing', () => {
+    const company = createCompanyWithTools({
+      borrowed: { holderUserId: 'crew', expectedPlaceId: 'jobsite' },
+    });
+    for (const placeId of ['jobsite', 'crew-van']) {
+      const tally = tallyCount(company, placeId, NO_SIGHTINGS);
+      expect(tally).toMatchObject({ missingTools: [], heldTools: [{ id: 'borrowed' }] });
+      const written = submitCount(company, 'foreman', placeId, toCountLists(tally));
+      expect(written.listRecords('counts')).toMatchObject([
+        { heldToolIds: ['borrowed'], results: { missingToolIds: [] } },
+      ]);
+      expect(written.listRecords('notifications')).toEqual([]);
+    }
+  });
+
+  test('does not list as missing a tool that had left before the count', () => {
+    const company = createCompanyWithTools({ moved: { expectedPlaceId: 'jobsite' } });
+    const [count] = submitCount(company, 'crew', 'crew-van', { missingToolIds: ['moved'] }).listRecords(
+      'counts',
+    );
+    expect(count.results.missingToolIds).toEqual([]);
+  });
+
+  test('tells nobody of a missing tool that a newer count has found', () => {
+    const company = createCompanyWithTools({ tool: {} });
+    const occurredAt = company.now++;
+    submitCount(company, 'crew', 'main-warehouse', { foundToolIds: ['tool'] });
+    const latePayload = createCountPayload('main-warehouse', { missingToolIds: ['tool'] });
+    const { written } = company.tryOperation('foreman', 'submitCount', latePayload, { occurredAt });
+    expect(written.listRecords('counts')).toHaveLength(1);
+    expect(written.listRecords('notifications')).toEqual([]);
+  });
+
+  test('stores no ID that names no tool', () => {
+    const company = createCompanyWithTools({ tool: {} });
+    const listUnknownIds = (prefix) => range(1000).map((index) => `${prefix}-${index}`);
+    const [count] = submitCount(company, 'crew', 'main-warehouse', {
+      foundToolIds: [...listUnknownIds('found'), 'tool'],
+      missingToolIds: listUnknownIds('missing'),
+      unexpectedToolIds: listUnknownIds('unexpected'),
+    }).listRecords('counts');
+    expect(count.results).toMatchObject({
+      foundToolIds: ['tool'],
+      missingToolIds: [],
+      unexpectedToolIds: [],
+    });
+    const page = { countId: count.id, pageIndex: 0, detections: [{ toolId: 'found-1' }] };
+    const written = company.runOperation('crew', 'applyCountPage', page);
+    expect([...written.listRecords('tools'), ...written.listRecords('seenEvents')]).toEqual([]);
+  });
+
+  test('writes each tool once with its detection, in a commit that names no user', async () => {
+    const company = createTestCompany({ locationCaptureEnabled: true });
+    for (const id of ['heard', 'typed']) addTool(company, { id, bleTagId: createTagId(id.charCodeAt(0)) });
+    const server = new MemoryServer(company);
+    const phone = await openMemoryPhone(server, 'crew');
+    await submitCountWithPages(
+      phone.client,
+      createCountPayload('main-warehouse', { foundToolIds: ['heard', 'typed'] }),
+      [{ toolId: 'heard', batteryMillivolts: 2900, coordinates: { lat: 40, lng: -105 } }],
+    );
+    await phone.waitUntilSynced();
+    expect(
+      server.database.commits.slice(1).map(({ writes }) => writes.map((write) => write.collection).sort()),
+    ).toEqual([
+      ['counts', 'operationResults'],
+      ['seenEvents', 'tools', 'tools'],
+    ]);
+    expect(server.records.listRecords('tools')).toMatchObject([
+      { lastSeenPlaceId: 'main-warehouse', lastSeenLat: 40, bleBatteryMillivolts: 2900 },
+      { lastSeenPlaceId: 'main-warehouse', lastSeenLat: null, lastSeenAt: null },
+    ]);
+  });
+
   test('refuses a tool that is both found and missing', () => {
     const payload = createCountPayload('jobsite', { foundToolIds: ['tool'], missingToolIds: ['tool'] });
     expect(createCompanyWithTools({ tool: {} }).tryOperation('crew', 'submitCount', payload).error.code).toBe(
@@ -189,10 +265,7 @@ describe('submitCount', () => {
     expect(JSON.stringify(payload).length).toBeLessThan(MAX_PAYLOAD_LENGTH);
     const server = new MemoryServer(company);
     const phone = await openMemoryPhone(server, 'warehouse');
-    const [count] = (await phone.client.submitOperation('submitCount', payload)).listWrittenRecords('counts');
-    for (const pageIndex of range(1, listCountPages(payload).length)) {
-      await phone.client.submitOperation('applyCountPage', { countId: count.id, pageIndex });
-    }
+    await submitCountWithPages(phone.client, payload);
     await phone.waitUntilSynced();
     expect(phone.client.getStatus()).toMatchObject({ unsyncedCount: 0, failedCount: 0 });
     expect(server.records.queryRecords('tools', 'lastSeenPlaceId', 'main-warehouse')).toHaveLength(8000);
@@ -250,6 +323,15 @@ describe('the review', () => {
     });
     sendTools(company, 'crew-2', 'spare-van', [company.getRecord('tools', 'held')]);
     expect(getActions('foreman')).toEqual({ lost: 'report_found' });
+  });
+
+  test('cannot report missing a tool that a newer count found, or move one that it found elsewhere', () => {
+    const { company, count, getActions } = createReview('foreman', 'jobsite');
+    submitCount(company, 'crew', 'jobsite', { foundToolIds: ['absent'], unexpectedToolIds: ['lost'] });
+    submitCount(company, 'crew', 'crew-van', { unexpectedToolIds: ['held'] });
+    expect(getActions('foreman')).toEqual({ lost: 'report_found' });
+    const payload = { lines: company.listToolLines(['absent']), photoIds: [], countId: count.id };
+    expect(company.tryOperation('foreman', 'reportMissing', payload).error.code).toBe('count_outdated');
   });
 
   test('names each other person who would lose a tool', () => {

@@ -5,6 +5,7 @@ import type { Destination } from '@/domain/custody/types';
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole } from '@/domain/roles';
+import { hasChangedSinceCount, wasSeenSinceCount } from '@/domain/tools/countEvidence';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
 
@@ -18,16 +19,17 @@ export function isCheckIn(user: User, destination: Destination): boolean {
   return destination.toType === 'warehouse' && hasRole(user, 'warehouse');
 }
 
-/** Once a tool's custody has changed, the count no longer says where it is. */
-export function hasChangedSinceCount(count: ToolCount, tool: Tool): boolean {
-  return tool.custodyChangedAt > count.occurredAt;
+/** An unexpected tool that a later sighting confirms at the same place can still be moved there. */
+export function wasSeenElsewhereSinceCount(count: ToolCount, tool: Tool): boolean {
+  return wasSeenSinceCount(count, tool) && tool.lastSeenPlaceId !== count.placeId;
 }
 
 /** Returns the lists of a submitted count, with each tool in its current state. */
-export function getCountTally(reader: RecordReader, { results }: ToolCount): Tally {
+export function getCountTally(reader: RecordReader, { results, heldToolIds }: ToolCount): Tally {
   return {
     foundTools: listTools(reader, results.foundToolIds),
     missingTools: listTools(reader, results.missingToolIds),
+    heldTools: listTools(reader, heldToolIds),
     unexpectedTools: listTools(reader, results.unexpectedToolIds),
     unknownTagIds: results.unknownTagIds,
   };
@@ -65,12 +67,14 @@ export function getReviewActions(
   // Only its creator's report can use the count in place of a photo.
   if (count.userId === user.id) {
     addActions(count.results.missingToolIds, (tool) =>
-      getMissingReportError(reader, user, tool) ? null : 'report_missing',
+      getMissingReportError(reader, user, tool) || wasSeenSinceCount(count, tool) ? null : 'report_missing',
     );
   }
   if (destination) {
     addActions(count.results.unexpectedToolIds, (tool) =>
-      getUnexpectedToolAction(reader, user, tool, destination),
+      wasSeenElsewhereSinceCount(count, tool)
+        ? null
+        : getUnexpectedToolAction(reader, user, tool, destination),
     );
   }
   return actionsByToolId;

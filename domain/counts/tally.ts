@@ -1,7 +1,9 @@
 import { partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { findToolByBleTag } from '@/domain/ble/toolTags';
+import { listPlaceIdsWithin } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
+import { hasHolderAndPlace } from '@/domain/tools/countEvidence';
 import { listToolsAtPlace } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 
@@ -21,6 +23,8 @@ export interface Sightings {
 export interface Tally {
   foundTools: Tool[];
   missingTools: Tool[];
+  /** Expected and not found, but with their holder. */
+  heldTools: Tool[];
   unexpectedTools: Tool[];
   unknownTagIds: string[];
 }
@@ -29,15 +33,31 @@ export function listTools(reader: RecordReader, toolIds: readonly string[]): Too
   return toolIds.flatMap((toolId) => reader.getRecord('tools', toolId) ?? []);
 }
 
-/** Lists the tools that a count of `placeId` expects. A van's count includes its responsible person's. */
-export function listExpectedTools(reader: RecordReader, placeId: string): Tool[] {
+export function listToolIds(tools: readonly Tool[]): string[] {
+  return tools.map((tool) => tool.id);
+}
+
+function getDriverId(reader: RecordReader, placeId: string): string | null {
   const place = reader.getRecord('places', placeId);
-  const driverId = place?.type === 'van' ? place.responsibleUserId : null;
+  return place?.type === 'van' ? place.responsibleUserId : null;
+}
+
+/** Returns whether a count of `placeId` expects a tool. A van's count includes its responsible person's. */
+export function createExpectationCheck(reader: RecordReader, placeId: string): (tool: Tool) => boolean {
+  const placeIds = new Set<string | null>(listPlaceIdsWithin(reader, placeId));
+  const driverId = getDriverId(reader, placeId);
+  return ({ status, expectedPlaceId, holderUserId }) =>
+    !UNCOUNTED_STATUSES.includes(status) &&
+    (placeIds.has(expectedPlaceId) || (!!driverId && holderUserId === driverId));
+}
+
+export function listExpectedTools(reader: RecordReader, placeId: string): Tool[] {
+  const driverId = getDriverId(reader, placeId);
   const tools = [
     ...listToolsAtPlace(reader, placeId),
     ...(driverId ? reader.queryRecords('tools', 'holderUserId', driverId) : []),
   ];
-  return uniqBy(tools, (tool) => tool.id).filter((tool) => !UNCOUNTED_STATUSES.includes(tool.status));
+  return uniqBy(tools, (tool) => tool.id).filter(createExpectationCheck(reader, placeId));
 }
 
 /** Compares `sightings` with what `placeId` expects. Missing tools are in name order; the rest, newest first. */
@@ -53,12 +73,15 @@ export function tallyCount(reader: RecordReader, placeId: string, sightings: Sig
     listTools(reader, Array.from(sightedToolIds).reverse()),
     (tool) => expectedToolIds.has(tool.id),
   );
+  const unfoundTools = expectedTools.filter((tool) => !sightedToolIds.has(tool.id));
+  const [heldTools, missingTools] = partition(
+    sortBy(unfoundTools, ['name', 'assetNoKey']),
+    hasHolderAndPlace,
+  );
   return {
     foundTools,
-    missingTools: sortBy(
-      expectedTools.filter((tool) => !sightedToolIds.has(tool.id)),
-      ['name', 'assetNoKey'],
-    ),
+    missingTools,
+    heldTools,
     unexpectedTools: unexpectedTools.slice(0, MAX_UNEXPECTED_TOOL_COUNT),
     unknownTagIds: sightings.unknownTagIds.filter((tagId) => !findToolByBleTag(reader, tagId)),
   };
@@ -84,12 +107,11 @@ export function getNewSightings(
 }
 
 /** Returns the lists of the `submitCount` payload. */
-export function toCountLists({ foundTools, missingTools, unexpectedTools, unknownTagIds }: Tally) {
-  const listIds = (tools: Tool[]) => tools.map((tool) => tool.id);
+export function toCountLists({ foundTools, missingTools, heldTools, unexpectedTools, unknownTagIds }: Tally) {
   return {
-    foundToolIds: listIds(foundTools),
-    missingToolIds: listIds(missingTools),
-    unexpectedToolIds: listIds(unexpectedTools),
+    foundToolIds: listToolIds(foundTools),
+    missingToolIds: listToolIds([...missingTools, ...heldTools]),
+    unexpectedToolIds: listToolIds(unexpectedTools),
     unknownTagIds,
   };
 }

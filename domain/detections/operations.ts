@@ -6,11 +6,11 @@ import type { Timestamp } from '@/domain/records/types';
 import { ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
-import { coordinatesSchema, mayKeepCoordinates, type Coordinates } from './coordinates';
+import { coordinatesSchema, mayKeepCoordinates } from './coordinates';
 
 export const MAX_DETECTION_COUNT = 200;
 
-export const detectionSchema = z.object({
+const detectionSchema = z.object({
   toolId: idSchema,
   batteryMillivolts: z.int().min(1).max(0xffff).nullish(),
 });
@@ -21,20 +21,18 @@ const detectionLineSchema = detectionSchema.extend({
   isBatteryUpdate: z.boolean().nullish(),
 });
 
-/** Tools that were scanned or heard at one time and position. */
-export interface DetectionBatch {
-  detections: z.infer<typeof detectionLineSchema>[];
-  coordinates: Coordinates | null;
-}
+export const locatedDetectionSchema = detectionLineSchema.extend({
+  coordinates: coordinatesSchema.nullish(),
+});
+export type LocatedDetection = z.infer<typeof locatedDetectionSchema>;
 
 /** Idempotent. Only an anonymous operation may call it, so that no commit links coordinates to a user. */
 export function applyDetections(
   context: OperationContext,
-  { detections, coordinates }: DetectionBatch,
+  detections: LocatedDetection[],
   occurredAt: Timestamp,
 ): void {
-  const { lat = null, lng = null } = (mayKeepCoordinates(context.company, occurredAt) && coordinates) || {};
-  detections.forEach(({ toolId, batteryMillivolts, isBatteryUpdate }, index) => {
+  detections.forEach(({ toolId, batteryMillivolts, isBatteryUpdate, coordinates }, index) => {
     const id = context.createId('seenEvents', index);
     const isRepeated = context.getRecord('seenEvents', id) !== undefined;
     const tool = context.getRecord('tools', toolId);
@@ -45,13 +43,14 @@ export function applyDetections(
       context.updateRecord('tools', toolId, { bleBatteryMillivolts: batteryMillivolts });
     }
     if (isBatteryUpdate) return;
+    const { lat = null, lng = null } = (mayKeepCoordinates(context.company, occurredAt) && coordinates) || {};
     context.setRecord('seenEvents', { id, toolId, type: 'seen', lat, lng, occurredAt, at: context.now });
     if (isLatest)
       context.updateRecord('tools', toolId, { lastSeenAt: occurredAt, lastSeenLat: lat, lastSeenLng: lng });
   });
 }
 
-/** Never conflicts. */
+/** Records tools that were scanned or heard at one time and position. Never conflicts. */
 const recordDetections = defineOperation({
   schema: z.object({
     detections: z.array(detectionLineSchema).min(1).max(MAX_DETECTION_COUNT),
@@ -71,7 +70,12 @@ const recordDetections = defineOperation({
       'tools',
       detections.map((detection) => detection.toolId),
     ),
-  applyPayload: (context, payload) => applyDetections(context, payload, context.occurredAt),
+  applyPayload: (context, { detections, coordinates }) =>
+    applyDetections(
+      context,
+      detections.map((detection) => ({ ...detection, coordinates })),
+      context.occurredAt,
+    ),
 });
 
 export const detectionOperations = { recordDetections };

@@ -94,6 +94,7 @@ export const countStock = defineOperation({
     );
     for (const [placeId, placeResults] of Object.entries(groupBy(results, ({ bin }) => bin.placeId))) {
       context.createRecord('counts', {
+        heldToolIds: [],
         placeId,
         method: 'scan',
         results: {

@@ -45,7 +45,14 @@ export default {
         size_one: '{{count}} missing',
         size_other: '{{count}} missing',
         empty: 'Nothing is missing',
-        emptyHint: 'Every expected tool was heard or scanned.',
+        emptyHint: 'Every expected tool is accounted for.',
+      },
+      held: {
+        label: 'With someone',
+        size_one: '{{count}} with someone',
+        size_other: '{{count}} with someone',
+        empty: 'None are away with someone',
+        emptyHint: 'Tools of this place that a person holds show here until they are found.',
       },
       unexpected: {
         label: 'Unexpected',
@@ -106,6 +113,7 @@ export default {
       notHeard: 'Not heard',
       notScanned: 'Not scanned',
       changed: 'Updated since',
+      seenSince: 'Seen later: {{placeName}}',
       uncertain: 'Look for these tools before reporting them missing.',
       report_missing: {
         label: 'Report missing',

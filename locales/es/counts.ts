@@ -52,7 +52,15 @@ export default {
         size_one: 'Falta {{count}}',
         size_other: 'Faltan {{count}}',
         empty: 'No falta nada',
-        emptyHint: 'Se detectaron o escanearon todas las herramientas esperadas.',
+        emptyHint: 'Se sabe dónde están todas las herramientas esperadas.',
+      },
+      held: {
+        label: 'Con alguien',
+        size_one: '{{count}} con alguien',
+        size_other: '{{count}} con alguien',
+        empty: 'Ninguna está fuera con alguien',
+        emptyHint:
+          'Aquí salen las herramientas de este lugar que tiene una persona, hasta que se encuentran.',
       },
       unexpected: {
         label: 'De más',
@@ -113,6 +121,7 @@ export default {
       notHeard: 'Sin señal',
       notScanned: 'Sin escanear',
       changed: 'Ya se actualizó',
+      seenSince: 'Vista después: {{placeName}}',
       uncertain: 'Busca estas herramientas antes de reportarlas perdidas.',
       report_missing: {
         label: 'Reportar pérdida',

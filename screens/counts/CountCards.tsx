@@ -68,6 +68,7 @@ export function PastCountCard({ count }: { count: ToolCount }) {
   const groupSizes = {
     found: foundToolIds.length,
     missing: missingToolIds.length,
+    held: count.heldToolIds.length,
     unexpected: unexpectedToolIds.length + unknownTagIds.length,
   };
   return (

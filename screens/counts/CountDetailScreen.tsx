@@ -49,7 +49,7 @@ function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
   const { sweepWarning } = count.results;
 
   function renderTool(tool: Tool) {
-    if (group === 'found') return <ToolListCard tool={tool} />;
+    if (group === 'found' || group === 'held') return <ToolListCard tool={tool} />;
     return (
       <ReviewCard
         count={count}

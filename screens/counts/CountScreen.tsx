@@ -13,27 +13,19 @@ import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
 
 import { LiveCount } from './LiveCount';
+import type { CountRoutes } from './routes';
 import { useCountDraft } from './useCountDraft';
 
-export function CountScreen({ route }: ScreenProps<'Count'>) {
+function PlaceCount({ placeId, method }: CountRoutes['Count']) {
   const { t } = useTranslation();
-  const { placeId, method } = route.params;
   const place = useRecord('places', placeId);
   const isTooLarge = useRecordSelector(
     useCallback((view) => listExpectedTools(view, placeId).length > MAX_EXPECTED_TOOL_COUNT, [placeId]),
   );
-  const { draft, phase, resumeCount, restartCount } = useCountDraft(placeId, method);
+  const { draft, isStale, isActive, resumeCount, restartCount } = useCountDraft(placeId, method);
   if (!place) return <MissingRecordScreen title={t('counts.title')} />;
-  if (draft && phase !== 'stale' && !isTooLarge) {
-    return (
-      <LiveCount
-        key={placeId}
-        place={place}
-        draft={draft}
-        isActive={phase === 'active'}
-        onRestart={restartCount}
-      />
-    );
+  if (draft && !isStale && !isTooLarge) {
+    return <LiveCount place={place} draft={draft} isActive={isActive} onRestart={restartCount} />;
   }
   return (
     <Screen title={t('counts.title')} subtitle={place.name}>
@@ -58,4 +50,8 @@ export function CountScreen({ route }: ScreenProps<'Count'>) {
       )}
     </Screen>
   );
+}
+
+export function CountScreen({ route }: ScreenProps<'Count'>) {
+  return <PlaceCount key={route.params.placeId} {...route.params} />;
 }

@@ -68,7 +68,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
   useCountSweep(place.id, isActive && draft.method === 'ble', useSweepReporter());
 
   function renderPill(tool: Tool) {
-    if (group === 'unexpected') return undefined;
+    if (group === 'unexpected' || group === 'held') return undefined;
     if (group === 'found') return <StatusPill tone="success" label={t('counts.foundPill')} />;
     return usesBluetooth && tool.bleTagId ? (
       <StatusPill tone="neutral" icon={BluetoothSearching} label={t('counts.notHeardYet')} />

@@ -1,4 +1,5 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Eye from 'lucide-react-native/icons/eye';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -11,9 +12,12 @@ import { ToolListCard, ToolStatusPill } from '@/components/cards/ToolListCard';
 import { Button } from '@/components/forms/Button';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors } from '@/components/theme/tokens';
-import { hasChangedSinceCount, type ReviewAction } from '@/domain/counts/review';
+import { wasSeenElsewhereSinceCount, type ReviewAction } from '@/domain/counts/review';
 import type { ToolCount } from '@/domain/counts/types';
+import { getPlaceLabel } from '@/domain/places/placeTree';
+import { hasChangedSinceCount, wasSeenSinceCount } from '@/domain/tools/countEvidence';
 import type { Tool } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { REVIEW_ACTION_ICONS } from './useReviewActions';
 
@@ -31,6 +35,7 @@ interface ReviewCardProps {
 /** One difference of a submitted count, with what the user can do about it. */
 export function ReviewCard({ count, group, tool, action, isSelected, onToggle, onAction }: ReviewCardProps) {
   const { t } = useTranslation();
+  const placeName = useRecordSelector((view) => getPlaceLabel(view, tool.lastSeenPlaceId));
   const toolLabel = `${tool.name}, ${tool.assetNo}`;
   const CheckboxIcon = isSelected ? SquareCheck : Square;
 
@@ -46,6 +51,10 @@ export function ReviewCard({ count, group, tool, action, isSelected, onToggle, o
         ),
       };
     }
+    if (group === 'missing' ? wasSeenSinceCount(count, tool) : wasSeenElsewhereSinceCount(count, tool))
+      return {
+        pills: <StatusPill tone="success" icon={Eye} label={t('counts.review.seenSince', { placeName })} />,
+      };
     if (group === 'unexpected') return { tone: 'warning' };
     const isDetectable = count.method === 'ble' && tool.bleTagId !== null;
     const label = t(isDetectable ? 'counts.review.notHeard' : 'counts.review.notScanned');

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { range } from 'es-toolkit';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -12,10 +11,8 @@ import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Sheet } from '@/components/sheets/Sheet';
-import { listCountPages } from '@/domain/counts/operations';
 import { getSweepWarning } from '@/domain/counts/sweep';
 import { toCountLists, type Tally } from '@/domain/counts/tally';
-import { useOperation } from '@/hooks/data/useOperation';
 import { useAppDispatch } from '@/hooks/useInterfaceStore';
 import { useBleStatus } from '@/hooks/useTagSweep';
 import {
@@ -24,6 +21,8 @@ import {
   updateCountDraft,
   type CountDraft,
 } from '@/redux/slices/countDraftSlice';
+
+import { useCountSubmission } from './useCountSubmission';
 
 interface SubmitCountButtonProps {
   placeId: string;
@@ -37,8 +36,7 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { blocker, scanState } = useBleStatus();
-  const [submitCount, isSubmittingCount] = useOperation('submitCount');
-  const [applyCountPage, isSubmittingPage] = useOperation('applyCountPage');
+  const [submitCount, isSubmitting] = useCountSubmission();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const method = blocker && draft.sweep.durationMs === 0 ? 'scan' : draft.method;
@@ -50,12 +48,8 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
 
   async function submitDraft(): Promise<void> {
     setIsConfirming(false);
-    const lists = toCountLists(tally);
-    const submission = await submitCount({ placeId, method, sweepWarning, ...lists });
-    const countId = submission?.listWrittenRecords('counts')[0]?.id;
+    const countId = await submitCount({ placeId, method, sweepWarning, ...toCountLists(tally) });
     if (!countId) return;
-    for (const pageIndex of range(1, listCountPages(lists).length))
-      await applyCountPage({ countId, pageIndex });
     if (navigation.isFocused()) navigation.dispatch(StackActions.replace('CountDetail', { countId }));
     dispatch(discardCountDraft(placeId));
   }
@@ -70,7 +64,7 @@ export function SubmitCountButton({ placeId, draft, tally }: SubmitCountButtonPr
       <Button
         icon={ClipboardCheck}
         label={t('counts.submit')}
-        isLoading={isSubmittingCount || isSubmittingPage}
+        isLoading={isSubmitting}
         onPress={needsConfirmation ? () => setIsConfirming(true) : submitDraft}
       />
       {isConfirming && hasSweepFailed && (

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UserIcon from 'lucide-react-native/icons/user';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,7 @@ export const TALLY_GROUPS = {
   found: { icon: CircleCheck, tone: 'success' },
   missing: { icon: SearchX, tone: 'danger' },
   unexpected: { icon: CircleQuestionMark, tone: 'warning' },
+  held: { icon: UserIcon, tone: 'info' },
 } as const;
 export type TallyGroup = keyof typeof TALLY_GROUPS;
 export const TALLY_GROUP_NAMES = Object.keys(TALLY_GROUPS) as TallyGroup[];
@@ -46,7 +48,11 @@ function GroupTab({ group, rowCount, isSelected, onPress }: GroupTabProps) {
       aria-selected={isSelected}
       aria-label={`${label}: ${rowCount}`}
       onPress={onPress}
-      style={[styles.tab, isSelected && [styles.selectedTab, { borderColor: color, backgroundColor: fill }]]}
+      style={[
+        styles.tab,
+        group === 'held' && styles.wideTab,
+        isSelected && [styles.selectedTab, { borderColor: color, backgroundColor: fill }],
+      ]}
     >
       <Row gap="xs">
         <GroupIcon size={18} strokeWidth={2.4} color={color} />
@@ -85,8 +91,10 @@ export function TallyList({ tally, group, header, toolbar, renderTool, onGroupCh
       ListHeaderComponent={
         <Column>
           {header}
-          <Row gap="sm" role="tablist">
-            {TALLY_GROUP_NAMES.map((name) => (
+          <Row gap="sm" role="tablist" isWrapping>
+            {TALLY_GROUP_NAMES.filter(
+              (name) => name !== 'held' || group === 'held' || tally.heldTools.length > 0,
+            ).map((name) => (
               <GroupTab
                 key={name}
                 group={name}
@@ -123,5 +131,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wideTab: { minWidth: '100%', flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   selectedTab: { borderWidth: 2, paddingVertical: spacing.sm - 1 },
 });

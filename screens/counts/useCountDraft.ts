@@ -12,15 +12,19 @@ import {
   updateCountDraft,
 } from '@/redux/slices/countDraftSlice';
 
-/** After a longer pause the tools that were found may have left, so the user must choose to continue. */
+/** A shorter pause with the count still open, such as a phone call, needs no question. */
 const MAX_IDLE_TIME_MS = 15 * MINUTE_MS;
 
-/** Opens the stored count of `placeId`, or a new one. It takes sightings only while `phase` is `active`. */
+/**
+ * Opens the stored count of `placeId`, or a new one. It takes sightings only while `isActive`. The tools that an
+ * `isStale` draft found may have left since, so the user must choose to continue it.
+ */
 export function useCountDraft(placeId: string, method: CountMethod) {
   const store = useAppStore();
   const isForeground = useIsForeground();
   const draft = useAppSelector((state) => state.countDraft[placeId]);
-  const [phase, setPhase] = useState<'hidden' | 'stale' | 'active'>('hidden');
+  const [isStale, setIsStale] = useState(!!draft && hasSightings(draft));
+  const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
     store.dispatch(openCountDraft({ placeId, method, now: Date.now() }));
@@ -34,22 +38,23 @@ export function useCountDraft(placeId: string, method: CountMethod) {
     useCallback(() => {
       const storedDraft = store.getState().countDraft[placeId];
       if (!isForeground || !storedDraft) return;
-      const isStale = hasSightings(storedDraft) && Date.now() - storedDraft.updatedAt > MAX_IDLE_TIME_MS;
-      setPhase(isStale ? 'stale' : 'active');
-      return () => setPhase('hidden');
+      if (hasSightings(storedDraft) && Date.now() - storedDraft.updatedAt > MAX_IDLE_TIME_MS)
+        setIsStale(true);
+      setIsVisible(true);
+      return () => setIsVisible(false);
     }, [isForeground, placeId, store]),
   );
 
   function resumeCount(): void {
     store.dispatch(updateCountDraft({ placeId, now: Date.now() }));
-    setPhase('active');
+    setIsStale(false);
   }
 
   function restartCount(): void {
     store.dispatch(discardCountDraft(placeId));
     store.dispatch(openCountDraft({ placeId, method, now: Date.now() }));
-    setPhase('active');
+    setIsStale(false);
   }
 
-  return { draft, phase, resumeCount, restartCount };
+  return { draft, isStale, isActive: isVisible && !isStale, resumeCount, restartCount };
 }

@@ -2,7 +2,6 @@ import { chunk } from 'es-toolkit';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
@@ -14,6 +13,7 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 
@@ -33,10 +33,14 @@ export function useReviewActions(count: ToolCount) {
   const [reportFound] = useOperation('reportFound');
   const [checkInTools] = useOperation('checkInTools');
   const [transferTools] = useOperation('transferTools');
-  const [pendingAction, setPendingAction] = useState<{
+  const [pendingAction, setPendingAction] = useSheetSubject<{
     action: 'report_missing' | 'move_here';
     tools: Tool[];
-  } | null>(null);
+  }>(({ tools }, currentView) =>
+    tools.every(
+      (tool) => currentView.getRecord('tools', tool.id)?.custodyOperationId === tool.custodyOperationId,
+    ),
+  );
   const { placeId } = count;
 
   function submitLines(action: ReviewAction, lines: ToolLine[]) {

@@ -30,12 +30,12 @@ function createReporter(overrides = {}) {
     submitDetections: vi.fn(async (payload) => payloads.push(payload)),
     ...overrides,
   };
-  const { reportDetection } = new DetectionReporter(dependencies);
+  const reporter = new DetectionReporter(dependencies);
   async function detectTools(detections, elapsedMs = BATCH_DELAY_MS) {
-    detections.forEach(reportDetection);
+    detections.forEach(reporter.reportDetection);
     await vi.advanceTimersByTimeAsync(elapsedMs);
   }
-  return { detectTools, payloads, dependencies, backgroundEmitter };
+  return { reporter, detectTools, payloads, dependencies, backgroundEmitter };
 }
 
 beforeEach(() => void vi.useFakeTimers());
@@ -132,4 +132,18 @@ test('reports a tool again after a failed submission', async () => {
   await detectTools([{ toolId: 'a' }]);
   await detectTools([{ toolId: 'a' }]);
   expect(payloads).toMatchObject([{ detections: [{ toolId: 'a', isBatteryUpdate: false }] }]);
+});
+
+test('a count takes one held detection of each of its tools, and the others are submitted afterwards', async () => {
+  const { reporter, detectTools, payloads } = createReporter();
+  const releaseBatches = reporter.holdBatches();
+  await detectTools([{ toolId: 'counted' }, { toolId: 'other' }]);
+  await detectTools([{ toolId: 'counted', batteryMillivolts: 2900 }], 1);
+  expect(Array.from(reporter.takeHeldDetections(new Set(['counted'])).values())).toEqual([
+    { toolId: 'counted', batteryMillivolts: 2900, isBatteryUpdate: false, coordinates: COORDINATES },
+  ]);
+  expect(payloads).toEqual([]);
+  releaseBatches();
+  await detectTools([{ toolId: 'counted' }]);
+  expect(payloads).toMatchObject([{ detections: [{ toolId: 'other' }], coordinates: COORDINATES }]);
 });

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import type { Coordinates } from '@/domain/detections/coordinates';
-import { MAX_DETECTION_COUNT, type Detection } from '@/domain/detections/operations';
+import { MAX_DETECTION_COUNT, type Detection, type LocatedDetection } from '@/domain/detections/operations';
 import type { Timestamp } from '@/domain/records/types';
 import type { OperationPayload } from '@/domain/registry/operations';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -41,6 +41,7 @@ export class DetectionReporter {
   private reportsByToolId = new Map<string, ToolReport>();
   private loadPromise: Promise<void> | null;
   private batch: Batch | null = null;
+  private hold: { batches: Batch[]; releasePromise: Promise<void> } | null = null;
 
   constructor(private readonly dependencies: DetectionDependencies) {
     // Without the stored reports, a tool is at worst reported once more.
@@ -55,6 +56,35 @@ export class DetectionReporter {
     if (this.loadPromise) void this.loadPromise.then(() => this.reportDetection(detection));
     else this.addDetection(detection);
   };
+
+  /** Holds back new batches until the returned function is called, so that a count can take their detections. */
+  holdBatches(): Unsubscribe {
+    let releaseBatches: () => void;
+    const hold = { batches: [], releasePromise: new Promise<void>((resolve) => (releaseBatches = resolve)) };
+    this.hold = hold;
+    this.batch = null;
+    return () => {
+      if (this.hold === hold) this.hold = null;
+      releaseBatches();
+    };
+  }
+
+  /** Removes the held detections of `toolIds`, and returns each tool's latest sighting and battery level as one. */
+  takeHeldDetections(toolIds: ReadonlySet<string>): Map<string, LocatedDetection> {
+    const takenDetections = new Map<string, LocatedDetection>();
+    for (const { detectionsByToolId, coordinates } of this.hold?.batches ?? []) {
+      for (const [toolId, detection] of detectionsByToolId) {
+        if (!toolIds.has(toolId)) continue;
+        detectionsByToolId.delete(toolId);
+        const previous = takenDetections.get(toolId);
+        takenDetections.set(toolId, {
+          ...(detection.isBatteryUpdate && previous ? previous : { ...detection, coordinates }),
+          batteryMillivolts: detection.batteryMillivolts ?? previous?.batteryMillivolts,
+        });
+      }
+    }
+    return takenDetections;
+  }
 
   private async loadReports(): Promise<void> {
     const [json] = await this.dependencies.keyValueStore.getValues([STORAGE_KEY]);
@@ -89,6 +119,8 @@ export class DetectionReporter {
     function waitForEvent(subscribe: (callback: () => void) => Unsubscribe): Promise<void> {
       return new Promise((resolve) => batch.subscriptions.push(subscribe(resolve)));
     }
+    const { hold } = this;
+    hold?.batches.push(batch);
     // A suspended app could resume elsewhere, so the batch closes as soon as the app leaves the foreground.
     void Promise.race([
       Promise.all([
@@ -97,21 +129,27 @@ export class DetectionReporter {
       ]),
       waitForEvent((callback) => clock.startTimer(callback, MAX_BATCH_DELAY_MS)),
       waitForEvent(subscribeToBackground),
-    ]).then(() => this.submitBatch(batch));
+    ]).then(async () => {
+      if (this.batch === batch) this.batch = null;
+      for (const unsubscribe of batch.subscriptions.splice(0)) unsubscribe();
+      await hold?.releasePromise;
+      await this.submitBatch(batch);
+    });
     return batch;
   }
 
   private async locateBatch(batch: Batch): Promise<void> {
     if (!this.dependencies.isCaptureEnabled()) return;
-    batch.coordinates = await this.dependencies.getCoordinates().catch(() => null);
+    const coordinates = await this.dependencies.getCoordinates().catch(() => null);
+    const isOpen = batch.subscriptions.length > 0;
+    if (isOpen) batch.coordinates = coordinates;
   }
 
   private async submitBatch(batch: Batch): Promise<void> {
-    if (this.batch === batch) this.batch = null;
-    for (const unsubscribe of batch.subscriptions) unsubscribe();
     const detections = Array.from(batch.detectionsByToolId.values());
     try {
-      await this.dependencies.submitDetections({ detections, coordinates: batch.coordinates });
+      if (detections.length > 0)
+        await this.dependencies.submitDetections({ detections, coordinates: batch.coordinates });
     } catch {
       // The next detection of each tool tries again.
       for (const { toolId } of detections) this.reportsByToolId.delete(toolId);

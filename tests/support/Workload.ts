@@ -1,7 +1,7 @@
 import { chunk, groupBy, range } from 'es-toolkit';
 
 import { toCalendarDate } from '@/domain/calendarDate';
-import { listCountPages } from '@/domain/counts/operations';
+import { listCountPages } from '@/domain/counts/countPages';
 import { listExpectedTools } from '@/domain/counts/tally';
 import { MAX_DETECTION_COUNT } from '@/domain/detections/operations';
 import { MAX_MARK_READ_COUNT } from '@/domain/notifications/operations';

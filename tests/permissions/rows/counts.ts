@@ -1,5 +1,3 @@
-import { times } from 'es-toolkit/compat';
-
 import { FIELD_ROLES } from '@/tests/permissions/roleSets';
 import { createCountPayload, createTagId } from '@/tests/support/tags';
 import { addTool } from '@/tests/support/testCompany';
@@ -43,17 +41,10 @@ export const applyCountPage = {
   nonOwnerRoles: [],
   isAllowedInDemo: true,
   createPayload(company, ownerId) {
-    const foundToolIds = [...times(500, (index) => `tool-${index}`), addTool(company).id];
-    const { placeId, method, ...lists } = createCountPayload('main-warehouse', { foundToolIds });
-    const count = company.addRecord('counts', {
-      id: company.createUuid(),
-      placeId,
-      method,
-      results: { kind: 'tools', ...lists },
-      userId: ownerId,
-      occurredAt: company.now,
-      at: company.now,
-    });
-    return { countId: count.id, pageIndex: 1 };
+    const { id: toolId } = addTool(company);
+    const payload = createCountPayload('main-warehouse', { foundToolIds: [toolId], defersFirstPage: true });
+    const [{ id: countId }] = company.runOperation('crew', 'submitCount', payload).listRecords('counts');
+    company.updateRecord('counts', countId, { userId: ownerId });
+    return { countId, pageIndex: 0, detections: [{ toolId, coordinates: { lat: 40, lng: -105 } }] };
   },
 };
