@@ -7,6 +7,8 @@ export type NfcErrorCode =
   | 'nfc_tag_lost'
   | 'nfc_tag_unreadable'
   | 'nfc_tag_locked'
+  | 'nfc_tag_in_use'
+  | 'nfc_tag_link_unknown'
   | 'nfc_tag_too_small'
   | 'nfc_tag_formatted'
   | 'nfc_tag_different'

@@ -127,6 +127,11 @@ export default {
     confirmLock: '¿Bloquearlo para siempre?',
     confirmLockMessage: 'Un tag bloqueado siempre abre {{toolName}}. Nunca se podrá regrabar ni desbloquear.',
     writeAndLock: 'Grabar y bloquear',
+    reuse: 'Reusar este tag',
+    confirmReuse: '¿Reusar este tag?',
+    reuseMessage: 'Dejará de abrir {{toolName}} ({{assetNo}}).',
+    reuseUnknownMessage: 'Se borrará el enlace que tiene.',
+    reuseResult: 'Ahora abrirá {{toolName}}.',
     checkLock: 'Revisar el bloqueo',
     replacesTag: 'Esta herramienta ya tiene tag NFC. Tira el viejo después de grabar el nuevo.',
     uid: 'ID del tag',
@@ -149,6 +154,9 @@ export default {
     nfc_tag_lost: 'El tag se retiró antes de tiempo. Intenta de nuevo sin moverlo.',
     nfc_tag_unreadable: 'No se pudo leer este tag. Intenta de nuevo o usa un NTAG213, 215 o 216.',
     nfc_tag_locked: 'Este tag está bloqueado y no se puede regrabar. Usa uno en blanco.',
+    nfc_tag_in_use: 'Este tag ya abre {{toolName}} ({{assetNo}}). No se grabó nada.',
+    nfc_tag_link_unknown:
+      'Este tag ya abre algo que no está en este teléfono. No se grabó nada. Sincroniza primero o usa uno en blanco.',
     nfc_tag_too_small: 'El enlace no cabe en este tag. Usa un NTAG213 o más grande.',
     nfc_tag_formatted:
       'Este tag nuevo ya quedó preparado. Retíralo del teléfono e intenta de nuevo para grabarlo.',

@@ -16,6 +16,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatLabelUrl, parseLabelUrl } from '@/domain/codes/labelCodes';
+import { createEdit } from '@/domain/editedFields';
 import type { Tool } from '@/domain/tools/types';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { useSyncClient } from '@/hooks/data/useSyncClient';
@@ -26,6 +27,7 @@ import { writeToolLink, type TagWriteResult } from '@/services/nfc/writeToolLink
 
 import { RadioPrompt } from './BrandPanel';
 import { NfcNotice } from './NfcNotice';
+import { ReuseTagButton } from './ReuseTagButton';
 import { useLinkHandler } from './useLinks';
 import { useNfcAvailability, useNfcSession } from './useNfcSession';
 
@@ -55,13 +57,21 @@ function TagWriter({ tool, onDone }: { tool: Tool; onDone(): void }) {
     ({ url }) => parseLabelUrl(url) !== null,
   );
 
-  async function writeTag(): Promise<void> {
+  async function writeTag(replacedCode?: string): Promise<void> {
     const url = formatLabelUrl(linkHost, 'tool', tool.qrCode);
     const request = { reader: view, toolId: tool.id, url, messageLength: nfcTagClient.getMessageLength(url) };
     await runSession(async (tag) => {
-      const writeResult = await writeToolLink(tag, { ...request, shouldLock, expectedUid: result?.uid });
+      const writeResult = await writeToolLink(tag, {
+        ...request,
+        shouldLock,
+        replacedCode,
+        expectedUid: result?.uid,
+      });
       if (tool.nfcUid !== tag.uid)
-        await client.submitOperation('bindNfcTag', { toolId: tool.id, nfcUid: tag.uid });
+        await client.submitOperation('bindNfcTag', {
+          toolId: tool.id,
+          ...createEdit({ nfcUid: tag.uid }, tool),
+        });
       playFeedback('added');
       setResult(writeResult);
     });
@@ -73,13 +83,13 @@ function TagWriter({ tool, onDone }: { tool: Tool; onDone(): void }) {
         <Button
           icon={Nfc}
           label={t(failure ? 'common.tryAgain' : 'tags.writeTag')}
-          onPress={shouldLock ? () => setIsConfirmingLock(true) : writeTag}
+          onPress={() => (shouldLock ? setIsConfirmingLock(true) : writeTag())}
         />
       )}
       {step === 'waiting' && (
         <Button variant="secondary" label={t('common.cancel')} onPress={cancelSession} />
       )}
-      {step === 'unconfirmed' && <Button icon={Lock} label={t('nfc.checkLock')} onPress={writeTag} />}
+      {step === 'unconfirmed' && <Button icon={Lock} label={t('nfc.checkLock')} onPress={() => writeTag()} />}
       {result && !isWaiting && (
         <Button
           variant={step === 'unconfirmed' ? 'secondary' : 'primary'}
@@ -96,6 +106,9 @@ function TagWriter({ tool, onDone }: { tool: Tool; onDone(): void }) {
       footer={isSupported && footer}
     >
       <NfcNotice failure={failure} />
+      {failure && (
+        <ReuseTagButton failure={failure} tool={tool} shouldLock={shouldLock} onConfirm={writeTag} />
+      )}
       {isSupported && (
         <RadioPrompt
           icon={STEP_ICONS[step]}
@@ -129,7 +142,7 @@ function TagWriter({ tool, onDone }: { tool: Tool; onDone(): void }) {
           title={t('nfc.confirmLock')}
           message={t('nfc.confirmLockMessage', { toolName: tool.name })}
           confirmLabel={t('nfc.writeAndLock')}
-          onConfirm={writeTag}
+          onConfirm={() => writeTag()}
           onClose={() => setIsConfirmingLock(false)}
         />
       )}

@@ -38,7 +38,7 @@ export interface NfcTagClient {
   runSession<Value>(options: NfcSessionOptions, handleTag: (tag: NfcTag) => Promise<Value>): Promise<Value>;
 }
 
-/** Returns the URL on `tag`. iOS can omit the message at discovery, and rejects the read of a blank tag. */
+/** Returns the URL on `tag`. iOS can omit the message at discovery. A failed read rejects: the tag may not be blank. */
 export async function readTagUrl(tag: NfcTag): Promise<string | null> {
-  return tag.discoveredUrl ?? tag.readUrl().catch(() => null);
+  return tag.discoveredUrl ?? tag.readUrl();
 }

@@ -57,7 +57,7 @@ afterEach(() => vi.useRealTimers());
 describe.each(['ios', 'android'])('on %s', (platformName) => {
   test('writes one https record, leaves the tag unlocked, and reads it in the next session', async () => {
     const { runSession, writeTag } = await createClient(platformName);
-    const tag = createTag({ bytes: otherBytes });
+    const tag = createTag({ bytes: encodeNdefUrl('https://example.com/warranty') });
     expect(await writeTag(tag, { shouldLock: false })).toEqual({ uid: UID, lockState: 'unlocked' });
     expect(decodeTagUrls(tag.bytes)).toEqual([url]);
     expect(tag).toMatchObject({ bytes: encodeNdefUrl(url), isLocked: false });
@@ -69,6 +69,10 @@ describe.each(['ios', 'android'])('on %s', (platformName) => {
     ['tag_taken', { id: BOUND_UID, bytes: otherBytes }],
     ['nfc_tag_locked', { isLocked: true, bytes: otherBytes }],
     ['nfc_tag_locked', { isLocked: true }],
+    ['nfc_tag_in_use', { bytes: otherBytes }],
+    ['nfc_tag_in_use', { bytes: otherBytes, fault: 'no_message' }],
+    ['nfc_tag_link_unknown', { bytes: encodeNdefUrl(getLabelUrl('tool', { qrCode: 'ZZZZZZZZZZ' })) }],
+    ['nfc_tag_lost', { fault: 'lost_on_read' }],
     ['nfc_tag_too_small', { capacity: encodeNdefUrl(url).length - 1 }],
     ['nfc_tag_lost', { fault: 'lost_on_write' }],
     ['nfc_tag_unreadable', { fault: 'not_ndef' }],
@@ -86,6 +90,18 @@ describe.each(['ios', 'android'])('on %s', (platformName) => {
     const tag = createTag({ fault });
     expect(await (await createClient(platformName)).writeTag(tag)).toBe(code);
     expect(tag.isLocked).toBe(false);
+  });
+
+  test('replaces the link that the user has agreed to replace, and its own on an earlier host', async () => {
+    const { writeTag } = await createClient(platformName);
+    const tags = [
+      createTag({ bytes: otherBytes }),
+      createTag({ bytes: encodeNdefUrl(`https://old.example.com/t/${tool.qrCode}`) }),
+    ];
+    expect(await writeTag(tags[0], { replacedCode: 'ZZZZZZZZZZ' })).toBe('nfc_tag_in_use');
+    await writeTag(tags[0], { replacedCode: otherTool.qrCode });
+    await writeTag(tags[1]);
+    expect(tags.flatMap((tag) => decodeTagUrls(tag.bytes))).toEqual([url, url]);
   });
 
   test('confirms a lock at once on iOS, and on a new tap on Android', async () => {

@@ -64,6 +64,16 @@ async function readNdefStatus(): Promise<NfcTagStatus> {
   return { access: ACCESS_BY_STATUS[status], capacity };
 }
 
+async function readUrl(): Promise<string | null> {
+  try {
+    return decodeUrl(await NfcManager.ndefHandler.getNdefMessage());
+  } catch (error) {
+    // iOS rejects the read of a blank tag.
+    if (error instanceof NfcError.ZeroLengthMessage) return null;
+    throw error;
+  }
+}
+
 async function lockTag(): Promise<boolean> {
   // The type says void, but Android resolves false when the lock fails.
   const result: unknown = await NfcManager.ndefHandler.makeReadOnly();
@@ -83,7 +93,7 @@ async function connectToTag(prompt: string): Promise<NfcTag> {
     discoveredUrl: decodeUrl(tagEvent),
     readStatus: async () =>
       technology === NfcTech.NdefFormatable ? { access: 'unformatted', capacity: 0 } : readNdefStatus(),
-    readUrl: async () => decodeUrl(await NfcManager.ndefHandler.getNdefMessage()),
+    readUrl,
     writeUrl: (url) => NfcManager.ndefHandler.writeNdefMessage(encodeUrl(url)),
     formatTag: () =>
       NfcManager.ndefFormatableHandlerAndroid.formatNdef(

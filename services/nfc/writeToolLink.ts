@@ -1,6 +1,8 @@
 import { assertTagAssignable } from '@/domain/ble/operations';
+import { parseLabelUrl } from '@/domain/codes/labelCodes';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
+import { listLabelledTools } from '@/domain/tools/toolCodes';
 
 import { readTagUrl, type NfcTag } from './NfcTagClient';
 
@@ -14,11 +16,26 @@ export interface TagWriteRequest {
   shouldLock: boolean;
   /** Refuses every other tag, for a second tap that checks a lock. */
   expectedUid?: string;
+  /** The label code of the link that the user has agreed to replace. */
+  replacedCode?: string;
 }
 
 export interface TagWriteResult {
   uid: string;
   lockState: 'unlocked' | 'locked' | 'unconfirmed';
+}
+
+/** Refuses a tag with another record's link. Its binding may not have reached this phone, so the UID proves nothing. */
+function assertLinkReplaceable(
+  storedUrl: string | null,
+  { reader, toolId, replacedCode }: TagWriteRequest,
+): void {
+  const code = parseLabelUrl(storedUrl ?? '')?.code;
+  if (!code || code === replacedCode) return;
+  const [owner] = listLabelledTools(reader, code);
+  if (!owner) throw new OperationError('nfc_tag_link_unknown', { code });
+  if (owner.id !== toolId)
+    throw new OperationError('nfc_tag_in_use', { code, toolName: owner.name, assetNo: owner.assetNo });
 }
 
 /** Writes a tool's link to `tag` and reads it back. Every refusal precedes the first write. */
@@ -39,8 +56,10 @@ export async function writeToolLink(tag: NfcTag, request: TagWriteRequest): Prom
     throw new OperationError('nfc_tag_formatted');
   }
   if (capacity < messageLength) throw new OperationError('nfc_tag_too_small');
+  const storedUrl = await readTagUrl(tag);
+  assertLinkReplaceable(storedUrl, request);
 
-  if (tag.discoveredUrl !== url) await tag.writeUrl(url);
+  if (storedUrl !== url) await tag.writeUrl(url);
   if ((await tag.readUrl()) !== url) throw new OperationError('nfc_write_unverified');
   if (!shouldLock) return { uid, lockState: 'unlocked' };
   // The link is on the tag whether or not the lock succeeds, so the tool must still get the UID.
