@@ -47,6 +47,8 @@ export default {
     title: 'Count stock',
     empty: 'No bins counted yet',
     emptyHint: 'Scan each bin and enter what is in it.',
+    movedSince:
+      'Stock has moved since you counted this bin, and that is taken into account. Change the number only to what is in the bin now.',
     countBin: 'Count',
     counted: 'Counted quantity',
     matches: 'Matches',

@@ -49,6 +49,8 @@ export default {
     title: 'Contar material',
     empty: 'Aún no has contado cajas',
     emptyHint: 'Escanea cada caja y anota lo que tiene.',
+    movedSince:
+      'Se movió material desde que contaste esta caja, y ya se toma en cuenta. Si cambias el número, anota lo que hay ahora.',
     countBin: 'Contar',
     counted: 'Cantidad contada',
     matches: 'Coincide',

@@ -19,7 +19,10 @@ export const stockCountDraftSlice = createSlice({
   initialState: { countedBins: [] as CountedBin[] },
   reducers: {
     setCountedBin(state, { payload }: PayloadAction<CountedBin>) {
-      state.countedBins = [payload, ...state.countedBins.filter(({ id }) => id !== payload.id)];
+      const earlierEntry = state.countedBins.find(({ id }) => id === payload.id);
+      // An unchanged quantity keeps its time. With a new one, the count would put back what was taken since.
+      const entry = earlierEntry?.countedQty === payload.countedQty ? earlierEntry : payload;
+      state.countedBins = [entry, ...state.countedBins.filter(({ id }) => id !== payload.id)];
     },
     removeCountedBins(state, { payload: binIds }: PayloadAction<string[]>) {
       state.countedBins = state.countedBins.filter(({ id }) => !binIds.includes(id));

@@ -39,6 +39,7 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
   const openBin = useRecord('bins', openBinId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, openBin?.placeId ?? null));
   const [countStock, isSubmitting] = useOperation('countStock');
+  const openEntry = countedBins.find(({ id }) => id === openBinId);
   const isFull = countedBins.length >= MAX_COUNTED_BIN_COUNT;
 
   function saveQuantity(bin: Bin, countedQty: Quantity): void {
@@ -90,7 +91,10 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
           subtitle={placeLabel}
           label={t('stockCount.counted')}
           schema={quantityTextSchema}
-          initialQty={countedBins.find(({ id }) => id === openBin.id)?.countedQty}
+          notice={
+            openEntry && openEntry.seenBalance !== openBin.balance ? t('stockCount.movedSince') : undefined
+          }
+          initialQty={openEntry?.countedQty}
           onSave={(countedQty) => saveQuantity(openBin, countedQty)}
           onClose={() => setOpenBinId(undefined)}
         />

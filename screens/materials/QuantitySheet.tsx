@@ -2,6 +2,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { FormQuantityField } from '@/components/forms/QuantityField';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -12,6 +13,7 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 interface QuantitySheetProps {
   itemId: string;
   subtitle?: string;
+  notice?: string;
   label: string;
   schema: z.ZodType<Quantity, string>;
   initialQty: Quantity | undefined;
@@ -22,6 +24,7 @@ interface QuantitySheetProps {
 /** Asks for one quantity of an item. */
 export function QuantitySheet({
   itemId,
+  notice,
   label,
   schema,
   initialQty,
@@ -35,6 +38,7 @@ export function QuantitySheet({
   });
   return (
     <Sheet {...sheetProps} icon={PackageOpen} title={item?.name ?? label}>
+      {!!notice && <Notice tone="info" message={notice} />}
       <FormQuantityField control={control} name="qty" label={label} unit={item?.unit} />
       <Button label={t('common.save')} onPress={handleSubmit(({ qty }) => onSave(qty))} />
     </Sheet>
