@@ -30,7 +30,11 @@ describe.each([
     const tool = addTool(company, { [field]: oldTag });
     company.runOperation('warehouse', assignOp, { toolId: tool.id, [field]: newTag });
     company.runOperation('warehouse-2', removeOp, { toolId: tool.id, [field]: oldTag });
-    expect(company.getRecord('tools', tool.id)).toEqual({ ...tool, [field]: newTag });
+    expect(company.getRecord('tools', tool.id)).toEqual({
+      ...tool,
+      editStamps: { [field]: expect.any(Object) },
+      [field]: newTag,
+    });
   });
 
   test('a retired tool and a hardware address are refused', () => {

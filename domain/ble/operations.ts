@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit, applyWholeEdit } from '@/domain/operations/applyEdit';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
@@ -24,14 +26,15 @@ export function assertTagAssignable(
 
 const toolTagSchema = z.object({ toolId: idSchema, bleTagId: bleTagIdSchema });
 
-/** Gives a tool its Bluetooth tag, in place of any earlier one. */
+/** Gives a tool its Bluetooth tag, in place of the one that the user saw. */
 const pairBleTag = defineOperation({
-  schema: toolTagSchema.extend({ batteryMillivolts: z.int().min(1).max(0xffff).nullish() }),
+  schema: toolTagSchema.extend({ ...EDIT_FIELDS, batteryMillivolts: z.int().min(1).max(0xffff).nullish() }),
   roles: ['warehouse'],
   listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
-  applyPayload(context, { toolId, bleTagId, batteryMillivolts }) {
+  applyPayload(context, { toolId, bleTagId, batteryMillivolts, seenValues }) {
     assertTagAssignable(context, toolId, 'bleTagId', bleTagId);
-    context.updateRecord('tools', toolId, { bleTagId, bleBatteryMillivolts: batteryMillivolts ?? null });
+    applyWholeEdit(context, 'tools', toolId, { bleTagId, seenValues });
+    context.updateRecord('tools', toolId, { bleBatteryMillivolts: batteryMillivolts ?? null });
   },
 });
 
@@ -42,7 +45,8 @@ const removeBleTag = defineOperation({
   listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
   applyPayload(context, { toolId, bleTagId }) {
     if (context.requireRecord('tools', toolId).bleTagId !== bleTagId) return;
-    context.updateRecord('tools', toolId, { bleTagId: null, bleBatteryMillivolts: null });
+    applyEdit(context, 'tools', toolId, { bleTagId: null });
+    context.updateRecord('tools', toolId, { bleBatteryMillivolts: null });
   },
 });
 

@@ -2,6 +2,8 @@ import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { revokeCoordinates } from '@/domain/detections/coordinates';
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
@@ -14,20 +16,25 @@ const MAX_CERTIFICATION_TYPE_COUNT = 100;
 /** Changes the company's settings. An absent field keeps its value. */
 const updateCompany = defineOperation({
   schema: z.strictObject({
+    ...EDIT_FIELDS,
     name: nameSchema.nullish(),
     locationCaptureEnabled: z.boolean().nullish(),
-    certificationTypes: z.array(nameSchema).max(MAX_CERTIFICATION_TYPE_COUNT).nullish(),
+    certificationTypes: z
+      .array(nameSchema)
+      .max(MAX_CERTIFICATION_TYPE_COUNT)
+      .overwrite((types) => uniqBy(types, foldText))
+      .nullish(),
   }),
   roles: ['manager'],
   listReads: () => [],
-  applyPayload(context, payload) {
-    const { company } = context;
-    context.updateRecord('companies', company.id, {
-      name: payload.name ?? company.name,
-      locationCaptureEnabled: payload.locationCaptureEnabled ?? company.locationCaptureEnabled,
-      certificationTypes: uniqBy(payload.certificationTypes ?? company.certificationTypes, foldText),
+  applyPayload(context, edit) {
+    const changes = applyEdit(context, 'companies', context.companyId, {
+      seenValues: edit.seenValues,
+      name: edit.name ?? undefined,
+      locationCaptureEnabled: edit.locationCaptureEnabled ?? undefined,
+      certificationTypes: edit.certificationTypes ?? undefined,
     });
-    if (company.locationCaptureEnabled && !context.company.locationCaptureEnabled) revokeCoordinates(context);
+    if (changes.locationCaptureEnabled === false) revokeCoordinates(context);
   },
 });
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { getReceiverUserId } from '@/domain/custody/destinations';
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import type { RecordTransaction } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -68,17 +70,21 @@ export function addPlace(transaction: RecordTransaction, input: PlaceFields, ind
   return transaction.createRecord('places', { ...fields, companyId: transaction.companyId }, index);
 }
 
-/** Throws unless `place` and its areas, together `placeIds`, can be inside `parentPlaceId`. */
+/** Returns the number of levels that `place` and its areas, together `placeIds`, take up. */
+function countLevels(transaction: RecordTransaction, place: Place, placeIds: string[]): number {
+  const getDepth = (placeId: string | null) => listPlaceChain(transaction, placeId).length;
+  return Math.max(...placeIds.map(getDepth)) - getDepth(place.parentPlaceId);
+}
+
+/** Throws unless the places `placeIds`, which take up `levelCount` levels, can be inside `parentPlaceId`. */
 function assertMovable(
   transaction: RecordTransaction,
-  place: Place,
   placeIds: string[],
-  parentPlaceId: string | null,
+  levelCount: number,
+  parentPlaceId: string,
 ): void {
-  if (!parentPlaceId || parentPlaceId === place.parentPlaceId) return;
   if (placeIds.includes(parentPlaceId)) throw new OperationError('place_cycle');
-  const getDepth = (placeId: string | null) => listPlaceChain(transaction, placeId).length;
-  assertDepth(Math.max(...placeIds.map(getDepth)) - getDepth(place.parentPlaceId) + getDepth(parentPlaceId));
+  assertDepth(listPlaceChain(transaction, parentPlaceId).length + levelCount);
 }
 
 export const createPlace = defineOperation({
@@ -91,19 +97,21 @@ export const createPlace = defineOperation({
 });
 
 export const updatePlace = defineOperation({
-  schema: placeSchema.safeExtend({ placeId: idSchema }),
+  schema: placeSchema.safeExtend({ ...EDIT_FIELDS, placeId: idSchema }),
   roles: ['manager'],
   listReads: listPlaceReads,
-  applyPayload(context, { placeId, ...input }) {
+  applyPayload(context, { placeId, ...edit }) {
     const pendingLines = context.queryRecords('transferLines', 'state', 'pending');
-    const fields = validatePlace(context, input, placeId);
     const place = context.requireRecord('places', placeId);
     const placeIds = listPlaceIdsWithin(context, placeId);
     const incomingLines = pendingLines.filter(
       (line) => line.toType !== 'person' && placeIds.includes(line.toId),
     );
     const previousRootType = getRootPlace(context, placeId)?.type;
-    assertMovable(context, place, placeIds, fields.parentPlaceId);
+    const levelCount = countLevels(context, place, placeIds);
+    const changes = applyEdit(context, 'places', placeId, edit);
+    const fields = validatePlace(context, { ...place, ...changes }, placeId);
+    if (fields.parentPlaceId) assertMovable(context, placeIds, levelCount, fields.parentPlaceId);
     context.updateRecord('places', placeId, fields);
 
     // The type of the root decides a tool's status and who answers a transfer, so only an unused place changes it.

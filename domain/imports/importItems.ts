@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { EDIT_FIELDS } from '@/domain/editedFields';
 import { binDetailsSchema, createItemFields, insertBin, itemDetailsSchema } from '@/domain/materials/catalog';
 import { draftReorderIfLow } from '@/domain/materials/reorders';
 import type { Item } from '@/domain/materials/types';
+import { applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -17,7 +19,11 @@ export const MAX_BINS_PER_LINE = 1000;
 
 const binsSchema = z.array(binDetailsSchema.omit({ itemId: true })).max(MAX_BINS_PER_LINE);
 const lineSchema = z.union([
-  z.object({ itemId: idSchema, changes: itemDetailsSchema.omit({ sku: true }).partial(), bins: binsSchema }),
+  z.object({
+    itemId: idSchema,
+    changes: itemDetailsSchema.omit({ sku: true }).partial().extend(EDIT_FIELDS),
+    bins: binsSchema,
+  }),
   z.object({ details: itemDetailsSchema, bins: binsSchema }),
 ]);
 
@@ -48,10 +54,8 @@ export const importItems = defineImport({
   ],
   applyLine(context, line, lineIndex) {
     for (const { placeId } of line.bins) context.requireRecord('places', placeId);
-    const { id: itemId } =
-      'itemId' in line
-        ? context.updateRecord('items', line.itemId, line.changes)
-        : createItemOnce(context, line.details, lineIndex);
+    if ('itemId' in line) applyWholeEdit(context, 'items', line.itemId, line.changes);
+    const itemId = 'itemId' in line ? line.itemId : createItemOnce(context, line.details, lineIndex).id;
     const stockedPlaceIds = new Set(context.queryRecords('bins', 'itemId', itemId).map((bin) => bin.placeId));
     line.bins.forEach((bin, binIndex) => {
       if (stockedPlaceIds.has(bin.placeId)) return;

@@ -1,9 +1,11 @@
-import { difference, isUndefined, omitBy, union } from 'es-toolkit';
+import { difference, union } from 'es-toolkit';
 import { z } from 'zod';
 
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { EDIT_FIELDS } from '@/domain/editedFields';
 import { MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
+import { applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -44,7 +46,8 @@ const newToolSchema = linksSchema.extend({
 
 const toolUpdateSchema = linksSchema.extend({
   toolId: idSchema,
-  changes: toolDetailsSchema.omit({ assetNo: true }).partial(),
+  /** Its `seenValues` also name the kit that `kitId` replaces. */
+  changes: toolDetailsSchema.omit({ assetNo: true }).partial().extend(EDIT_FIELDS),
   custody: importedCustodySchema.pick({ holderUserId: true }),
 });
 
@@ -101,9 +104,10 @@ function updateTool(context: OperationContext, line: z.output<typeof toolUpdateS
   const tool = requireUnretiredTool(context, line.toolId);
   assertIdentifiersUnused(context, line.changes, tool.id);
   const toUserId = canAssignHolder(tool) && line.custody.holderUserId;
+  const { aliasCodes } = mergeLinks(context, line, tool);
+  applyWholeEdit(context, 'tools', tool.id, { ...line.changes, kitId: line.kitId }, { toolName: tool.name });
   context.updateRecord('tools', tool.id, {
-    ...omitBy(line.changes, isUndefined),
-    ...mergeLinks(context, line, tool),
+    aliasCodes,
     ...(toUserId && getImportedCustody(context, line.custody)),
   });
   if (toUserId) recordToolEvent(context, tool.id, 'transfer', { toUserId });

@@ -4,13 +4,15 @@ import { z } from 'zod';
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
 import { getToolLocationName } from '@/domain/custody/destinations';
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit, applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import type { RecordReader } from '@/domain/records/types';
 import { CATALOG_ROLES } from '@/domain/roles';
-import { idSchema, nameSchema } from '@/domain/schemas';
+import { idSchema, nameSchema, nullableIdSchema } from '@/domain/schemas';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 import { requireUnretiredTool } from '@/domain/tools/toolRecords';
 
@@ -20,6 +22,14 @@ export const MAX_KIT_TOOL_COUNT = MAX_TRANSFER_LINE_COUNT;
 export const kitDetailsSchema = z.object({ name: nameSchema });
 
 const toolIdsSchema = z.array(idSchema).max(MAX_KIT_TOOL_COUNT).default([]);
+
+/** For each added tool, the kit in which the user saw it. */
+const seenKitIdsSchema = z.record(idSchema, nullableIdSchema).default({});
+type SeenKitIds = z.output<typeof seenKitIdsSchema>;
+
+export function getSeenKitIds(reader: RecordReader, toolIds: readonly string[]): SeenKitIds {
+  return Object.fromEntries(toolIds.map((id) => [id, reader.getRecord('tools', id)?.kitId ?? null]));
+}
 
 /** Lists the distinct people and places that have tools of the kit. */
 export function listKitLocationNames(reader: RecordReader, kitId: string): string[] {
@@ -33,6 +43,7 @@ function addKitTools(
   context: OperationContext,
   kitId: string,
   toolIds: readonly string[],
+  seenKitIds: SeenKitIds,
   initialToolCount: number,
 ): Pick<OperationOutcome, 'rejectedLines'> {
   let toolCount = initialToolCount;
@@ -41,10 +52,12 @@ function addKitTools(
     toolIds,
     (toolId) => toolId,
     (toolId) => {
-      if (requireUnretiredTool(context, toolId).kitId === kitId) return;
+      const tool = requireUnretiredTool(context, toolId);
+      if (tool.kitId === kitId) return;
       if (toolCount >= MAX_KIT_TOOL_COUNT)
         throw new OperationError('kit_full', { maximum: MAX_KIT_TOOL_COUNT });
-      context.updateRecord('tools', toolId, { kitId });
+      const seenValues = tool.kitId && toolId in seenKitIds ? { kitId: seenKitIds[toolId] } : {};
+      applyWholeEdit(context, 'tools', toolId, { kitId, seenValues }, { toolName: tool.name });
       toolCount += 1;
     },
   );
@@ -52,12 +65,16 @@ function addKitTools(
 }
 
 const createKit = defineOperation({
-  schema: kitDetailsSchema.extend({ qrCode: labelCodeSchema, toolIds: toolIdsSchema }),
+  schema: kitDetailsSchema.extend({
+    qrCode: labelCodeSchema,
+    toolIds: toolIdsSchema,
+    seenKitIds: seenKitIdsSchema,
+  }),
   roles: CATALOG_ROLES,
   listReads: ({ toolIds }) => toRecordKeys('tools', toolIds),
-  applyPayload(context, { toolIds, ...fields }) {
+  applyPayload(context, { toolIds, seenKitIds, ...fields }) {
     assertLabelCodeUnused(context, fields.qrCode);
-    return addKitTools(context, context.createRecord('kits', fields).id, toolIds, 0);
+    return addKitTools(context, context.createRecord('kits', fields).id, toolIds, seenKitIds, 0);
   },
 });
 
@@ -65,18 +82,24 @@ const createKit = defineOperation({
 const updateKit = defineOperation({
   schema: kitDetailsSchema
     .partial()
-    .extend({ kitId: idSchema, addedToolIds: toolIdsSchema, removedToolIds: toolIdsSchema }),
+    .extend({
+      ...EDIT_FIELDS,
+      kitId: idSchema,
+      addedToolIds: toolIdsSchema,
+      removedToolIds: toolIdsSchema,
+      seenKitIds: seenKitIdsSchema,
+    }),
   roles: CATALOG_ROLES,
   listReads: ({ kitId, addedToolIds }) => [
     ...toRecordKeys('kits', [kitId]),
     ...toRecordKeys('tools', addedToolIds),
   ],
-  applyPayload(context, { kitId, name, addedToolIds, removedToolIds }) {
+  applyPayload(context, { kitId, addedToolIds, removedToolIds, seenKitIds, ...edit }) {
     const kitTools = context.queryRecords('tools', 'kitId', kitId);
-    context.updateRecord('kits', kitId, name ? { name } : {});
+    applyEdit(context, 'kits', kitId, edit);
     const removedTools = kitTools.filter((tool) => removedToolIds.includes(tool.id));
     for (const tool of removedTools) context.updateRecord('tools', tool.id, { kitId: null });
-    return addKitTools(context, kitId, addedToolIds, kitTools.length - removedTools.length);
+    return addKitTools(context, kitId, addedToolIds, seenKitIds, kitTools.length - removedTools.length);
   },
 });
 

@@ -2,12 +2,14 @@ import { z } from 'zod';
 
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields } from '@/domain/records/types';
 import { CATALOG_ROLES } from '@/domain/roles';
-import { idSchema, nameSchema } from '@/domain/schemas';
+import { idSchema, nameSchema, typedTextSchema } from '@/domain/schemas';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 
 import { quantitySchema } from './quantity';
@@ -20,9 +22,9 @@ export const MAX_UNIT_LENGTH = 20;
 
 /** The fields that a person types, shared by the forms, the import and the server. */
 export const itemDetailsSchema = z.object({
-  sku: z.string().trim().min(1).max(MAX_SKU_LENGTH),
+  sku: typedTextSchema.min(1).max(MAX_SKU_LENGTH),
   name: nameSchema,
-  unit: z.string().trim().min(1).max(MAX_UNIT_LENGTH),
+  unit: typedTextSchema.min(1).max(MAX_UNIT_LENGTH),
   minQty: quantitySchema,
   reorderQty: quantitySchema,
 });
@@ -77,15 +79,17 @@ export const createItem = defineOperation({
   },
 });
 
-/** Changes only the fields that the payload has, so concurrent edits of different fields both survive. */
 export const updateItem = defineOperation({
-  schema: itemDetailsSchema.partial().extend({ itemId: idSchema }),
+  schema: itemDetailsSchema.partial().extend({ ...EDIT_FIELDS, itemId: idSchema }),
   roles: CATALOG_ROLES,
   listReads: ({ itemId }) => toRecordKeys('items', [itemId]),
-  applyPayload(context, { itemId, ...changes }) {
-    if (changes.sku) assertSkuAvailable(context, changes.sku, itemId);
+  applyPayload(context, { itemId, ...edit }) {
     const item = context.requireRecord('items', itemId);
-    const { minQty } = context.updateRecord('items', itemId, createItemFields({ ...item, ...changes }));
+    const { sku, minQty = item.minQty } = applyEdit(context, 'items', itemId, edit);
+    if (sku) {
+      assertSkuAvailable(context, sku, itemId);
+      context.updateRecord('items', itemId, { skuKey: normalizeCode(sku) });
+    }
     if (minQty > item.minQty) draftReorderIfLow(context, itemId);
   },
 });
@@ -105,11 +109,11 @@ export const createBin = defineOperation({
 
 /** Relocates a bin with its contents. Its balance changes only through moves and counts. */
 export const updateBin = defineOperation({
-  schema: z.object({ binId: idSchema, placeId: idSchema }),
+  schema: z.object({ ...EDIT_FIELDS, binId: idSchema, placeId: idSchema }),
   roles: CATALOG_ROLES,
   listReads: ({ binId, placeId }) => [...toRecordKeys('bins', [binId]), ...toRecordKeys('places', [placeId])],
-  applyPayload(context, { binId, placeId }) {
-    context.requireRecord('places', placeId);
-    context.updateRecord('bins', binId, { placeId });
+  applyPayload(context, { binId, ...edit }) {
+    context.requireRecord('places', edit.placeId);
+    applyEdit(context, 'bins', binId, edit);
   },
 });

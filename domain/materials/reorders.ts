@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+import { EDIT_FIELDS } from '@/domain/editedFields';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
 
+import { formatAmount } from './formatAmount';
 import { addQuantities, positiveQuantitySchema, subtractQuantities } from './quantity';
 import { findOpenReorder, getItemTotal, isLowStock } from './stockLevels';
 import type { Quantity, Reorder } from './types';
@@ -91,9 +94,11 @@ const reorderOperationDefaults = {
 
 export const setReorderQty = defineOperation({
   ...reorderOperationDefaults,
-  schema: reorderQtySchema,
-  applyPayload(context, { qty, ...reference }) {
-    context.updateRecord('reorders', requireOpenReorder(resolveReorder(context, reference)).id, { qty });
+  schema: reorderQtySchema.extend(EDIT_FIELDS),
+  applyPayload(context, { qty, seenValues, ...reference }) {
+    const { id, editStamps } = requireOpenReorder(resolveReorder(context, reference));
+    // The server can draft another quantity than an offline phone did, and that is nobody's edit.
+    applyEdit(context, 'reorders', id, { qty, seenValues: editStamps?.qty && seenValues });
   },
 });
 
@@ -101,6 +106,9 @@ export const setReorderQty = defineOperation({
 export const markReorderOrdered = defineOperation({
   ...reorderOperationDefaults,
   schema: reorderQtySchema,
+  summarizePayload: ({ qty, itemId }, reader) => ({
+    amount: formatAmount(qty, reader.getRecord('items', itemId)),
+  }),
   applyPayload(context, { qty, ...reference }) {
     let reorder = resolveReorder(context, reference);
     // The supplier has the order, so it is recorded even if the server never found the item low.

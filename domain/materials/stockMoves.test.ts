@@ -122,6 +122,10 @@ describe('the catalogue', () => {
   test('keeps the fields that an update omits', () => {
     const item = addItem(company);
     company.runOperation('manager', 'updateItem', { itemId: item.id, name: 'Tape' });
-    expect(company.getRecord('items', item.id)).toEqual({ ...item, name: 'Tape' });
+    expect(company.getRecord('items', item.id)).toEqual({
+      ...item,
+      editStamps: { name: expect.any(Object) },
+      name: 'Tape',
+    });
   });
 });

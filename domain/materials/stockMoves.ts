@@ -3,14 +3,15 @@ import { z } from 'zod';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { NotificationContent } from '@/domain/notifications/types';
 import type { OperationContext } from '@/domain/operations/context';
-import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { defineOperation, toRecordKeys, type PayloadSummary } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getPlaceLabel } from '@/domain/places/placeTree';
-import type { RecordKey } from '@/domain/records/types';
+import type { RecordKey, RecordReader } from '@/domain/records/types';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { addBin, binDetailsSchema } from './catalog';
+import { formatAmount } from './formatAmount';
 import { positiveQuantitySchema } from './quantity';
 import { creditDelivery, draftReorderIfLow, resolveReorder } from './reorders';
 import { recordMove } from './stockLedger';
@@ -109,6 +110,19 @@ function listDestinationReads(to: StockDestination): RecordKey[] {
   return 'binId' in to ? toRecordKeys('bins', [to.binId]) : toRecordKeys('places', [to.placeId]);
 }
 
+function summarizeMovement(
+  reader: RecordReader,
+  itemId: string | undefined,
+  qty: Quantity,
+  to?: StockDestination,
+): PayloadSummary {
+  const placeId = to && ('binId' in to ? reader.getRecord('bins', to.binId) : to)?.placeId;
+  return {
+    amount: formatAmount(qty, reader.getRecord('items', itemId)),
+    receiverName: placeId && getPlaceLabel(reader, placeId),
+  };
+}
+
 export const takeStock = defineOperation({
   schema: sourceSchema.extend({ qty: positiveQuantitySchema, projectId: idSchema.nullish() }),
   roles: FIELD_ROLES,
@@ -117,6 +131,8 @@ export const takeStock = defineOperation({
     ...toRecordKeys('bins', [binId]),
     ...toRecordKeys('projects', [projectId]),
   ],
+  summarizePayload: ({ binId, qty }, reader) =>
+    summarizeMovement(reader, reader.getRecord('bins', binId)?.itemId, qty),
   applyPayload(context, { qty, projectId, ...source }) {
     const { itemId } = context.requireRecord('bins', source.binId);
     if (projectId) context.requireRecord('projects', projectId);
@@ -138,6 +154,7 @@ export const receiveStock = defineOperation({
     ...toRecordKeys('reorders', [reorderId]),
     ...listDestinationReads(to),
   ],
+  summarizePayload: ({ itemId, qty, to }, reader) => summarizeMovement(reader, itemId, qty, to),
   applyPayload(context, { itemId, qty, to, reorderId }) {
     const destination = resolveDestination(context, itemId, to);
     // The goods arrived, so they are received even if someone else has closed the reorder.
@@ -152,6 +169,8 @@ export const moveStock = defineOperation({
   roles: ['warehouse'],
   isAllowedInDemo: true,
   listReads: ({ from, to }) => [...toRecordKeys('bins', [from.binId]), ...listDestinationReads(to)],
+  summarizePayload: ({ from, qty, to }, reader) =>
+    summarizeMovement(reader, reader.getRecord('bins', from.binId)?.itemId, qty, to),
   applyPayload(context, { from, to, qty }) {
     const { itemId } = context.requireRecord('bins', from.binId);
     const destination = resolveDestination(context, itemId, to);

@@ -2,12 +2,20 @@ import type { z } from 'zod';
 
 import type { Company } from '@/domain/company/types';
 import type { User } from '@/domain/people/types';
-import type { CollectionName, RecordKey } from '@/domain/records/types';
+import type { CollectionName, RecordKey, RecordReader } from '@/domain/records/types';
 import { hasRole, type Role } from '@/domain/roles';
 
 import type { OperationContext, RecordTransaction } from './context';
 import { OperationError, type ErrorCode } from './errors';
 import type { OperationOutcome, RejectedLine } from './types';
+
+/** What a row of the Sync screen says beside the operation's name, its records and its edited fields. */
+export interface PayloadSummary {
+  /** The person or place that something goes to. */
+  receiverName?: string;
+  /** A quantity with its unit. */
+  amount?: string;
+}
 
 export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
   schema: Schema;
@@ -31,6 +39,8 @@ export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
    * further reads by the handler costs one more bulk read for the whole batch.
    */
   listReads(payload: z.output<Schema>): RecordKey[];
+  /** `reader` can lack the records that `payload` names. */
+  summarizePayload?(payload: z.output<Schema>, reader: RecordReader): PayloadSummary;
   /** Must be pure and deterministic: the phone and the server both run it, each possibly several times. */
   applyPayload(context: OperationContext, payload: z.output<Schema>): Partial<OperationOutcome> | void;
 }

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
+import { EDIT_FIELDS } from '@/domain/editedFields';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { registerPhotoEdit } from '@/domain/photos/photoEdits';
 import { createPendingPhotos, listPhotoSources, type PhotoSource } from '@/domain/photos/photos';
 import { idSchema, nameSchema } from '@/domain/schemas';
 
@@ -43,15 +46,15 @@ export const createProject = defineOperation({
 });
 
 export const updateProject = defineOperation({
-  schema: projectDetailsSchema.partial().extend({ projectId: idSchema }),
+  schema: projectDetailsSchema.partial().extend({ ...EDIT_FIELDS, projectId: idSchema }),
   roles: ['manager'],
   listReads: ({ projectId, jobsitePlaceId }) => [
     ...toRecordKeys('projects', [projectId]),
     ...toRecordKeys('places', [jobsitePlaceId]),
   ],
-  applyPayload(context, { projectId, ...changes }) {
+  applyPayload(context, { projectId, ...edit }) {
+    const changes = applyEdit(context, 'projects', projectId, edit);
     if (changes.jobsitePlaceId) assertJobsite(context, changes.jobsitePlaceId);
-    context.updateRecord('projects', projectId, changes);
   },
 });
 
@@ -72,11 +75,20 @@ export const createPlanSheet = defineOperation({
 
 /** Renames a sheet or replaces its image. Pins keep their relative positions. */
 export const updatePlanSheet = defineOperation({
-  schema: z.object({ sheetId: idSchema, title: nameSchema.optional(), image: sheetImageSchema.nullish() }),
+  schema: z.object({
+    ...EDIT_FIELDS,
+    sheetId: idSchema,
+    title: nameSchema.optional(),
+    image: sheetImageSchema.nullish(),
+    seenPhotoId: idSchema.nullish(),
+  }),
   roles: ['manager'],
   listReads: ({ sheetId }) => toRecordKeys('planSheets', [sheetId]),
-  applyPayload(context, { sheetId, image, ...changes }) {
-    context.updateRecord('planSheets', sheetId, { ...changes, ...(image && getImageFields(context, image)) });
+  applyPayload(context, { sheetId, image, seenPhotoId, ...edit }) {
+    applyEdit(context, 'planSheets', sheetId, edit);
+    if (!image) return;
+    registerPhotoEdit(context, 'planSheets', sheetId, seenPhotoId);
+    context.updateRecord('planSheets', sheetId, getImageFields(context, image));
   },
 });
 

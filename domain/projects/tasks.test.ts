@@ -51,12 +51,40 @@ test('a late Start or Block does not undo a completion, and Reopen does', () => 
   );
 });
 
+test('the assigning foreman hears of blocks and comments, and an assignee of reopening and reassignment', () => {
+  const taskId = addTask(company).id;
+  const listNotified = (userId, op, payload = {}) =>
+    company
+      .runOperation(userId, op, { taskId, ...payload })
+      .listRecords('notifications')
+      .map((notification) => `${notification.userId} ${notification.kind}`);
+
+  company.runOperation('foreman-2', 'updateTask', { taskId, assigneeId: 'crew' });
+  company.runOperation('crew', 'startTask', { taskId });
+  expect(listNotified('crew', 'blockTask', { reasonCode: 'no_access' })).toEqual([
+    'foreman task_blocked',
+    'foreman-2 task_blocked',
+  ]);
+  expect(listNotified('crew', 'addComment', { body: 'Key?' })).toEqual([
+    'foreman task_commented',
+    'foreman-2 task_commented',
+  ]);
+  company.runOperation('crew', 'completeTask', { taskId });
+  expect(listNotified('foreman', 'reopenTask')).toEqual(['crew task_reopened', 'foreman-2 task_reopened']);
+  expect(listNotified('foreman', 'updateTask', { assigneeId: 'crew-2' })).toEqual([
+    'crew-2 task_assigned',
+    'crew task_reassigned',
+  ]);
+  expect(listNotified('foreman', 'updateTask', { assigneeId: null })).toEqual(['crew-2 task_unassigned']);
+});
+
 test('an edit keeps the fields that it omits, and notifies only a new assignee', () => {
   const task = addTask(company, { requiredCertTypes: ['OSHA 10'] });
   company.runOperation('foreman', 'updateTask', { taskId: task.id, assigneeId: 'crew' });
   company.runOperation('foreman-2', 'updateTask', { taskId: task.id, title: 'Mount panel LP-2' });
   expect(company.getRecord('tasks', task.id)).toEqual({
     ...task,
+    editStamps: expect.any(Object),
     assigneeId: 'crew',
     title: 'Mount panel LP-2',
   });

@@ -3,14 +3,16 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '@/domain/calendarDate';
 import { assertCertificationType } from '@/domain/certifications/operations';
+import { EDIT_FIELDS } from '@/domain/editedFields';
 import { notifyUsers } from '@/domain/notifications/notifyUsers';
+import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError, type MessageParams } from '@/domain/operations/errors';
 import { createPendingPhotos, listPhotoSources, photoIdsSchema } from '@/domain/photos/photos';
 import { createReasonSchema } from '@/domain/reasons';
 import { canWorkOnTasks, TASK_ROLES } from '@/domain/roles';
-import { idSchema, MAX_NOTE_LENGTH, nameSchema } from '@/domain/schemas';
+import { idSchema, MAX_NOTE_LENGTH, nameSchema, typedTextSchema } from '@/domain/schemas';
 
 import { MAX_TASK_COMMENT_COUNT, setTaskClosedAt } from './taskRetention';
 import { canChangeTask, canStartTask } from './taskRules';
@@ -39,7 +41,7 @@ export const taskDetailsSchema = z.object({
 export type TaskDetails = z.output<typeof taskDetailsSchema>;
 
 export const blockReasonSchema = createReasonSchema(BLOCK_REASON_CODES);
-export const commentSchema = z.object({ body: z.string().trim().min(1).max(MAX_NOTE_LENGTH) });
+export const commentSchema = z.object({ body: typedTextSchema.min(1).max(MAX_NOTE_LENGTH) });
 
 const fractionSchema = z.number().min(0).max(1);
 const taskIdSchema = z.object({ taskId: idSchema });
@@ -49,14 +51,15 @@ const taskOperationDefaults = {
   listReads: ({ taskId }: { taskId: string }) => toRecordKeys('tasks', [taskId]),
 };
 
-/** Notifies the assignee and, of anything but the assignment, the foreman who created the task. */
+/** Notifies `userIds`: by default the assignee, and the foremen who created and who assigned the task. */
 function notifyOfTask(
   context: OperationContext,
   task: Task,
   kind: ProjectNotificationKind,
   params: MessageParams = {},
+  userIds = [task.assigneeId, task.createdByUserId, task.editStamps?.assigneeId?.userId],
 ): void {
-  notifyUsers(context, [task.assigneeId, kind === 'task_assigned' ? null : task.createdByUserId], {
+  notifyUsers(context, userIds, {
     kind,
     targetType: 'tasks',
     targetId: task.id,
@@ -64,16 +67,17 @@ function notifyOfTask(
   });
 }
 
-/** Checks the values that differ from `previous`, and notifies a new assignee. */
+/** Checks the values that differ from `previous`, and notifies the old and the new assignee. */
 function applyAssignment(context: OperationContext, task: Task, previous?: Task): void {
   for (const type of task.requiredCertTypes) {
     if (!previous?.requiredCertTypes.includes(type)) assertCertificationType(context, type);
   }
-  if (!task.assigneeId || task.assigneeId === previous?.assigneeId) return;
-  if (!canWorkOnTasks(context.requireRecord('users', task.assigneeId))) {
-    throw new OperationError('assignee_unavailable');
-  }
-  notifyOfTask(context, task, 'task_assigned');
+  if (task.assigneeId === previous?.assigneeId) return;
+  if (!task.assigneeId) return notifyOfTask(context, task, 'task_unassigned', {}, [previous?.assigneeId]);
+  const assignee = context.requireRecord('users', task.assigneeId);
+  if (!canWorkOnTasks(assignee)) throw new OperationError('assignee_unavailable');
+  notifyOfTask(context, task, 'task_assigned', {}, [assignee.id]);
+  notifyOfTask(context, task, 'task_reassigned', { name: assignee.displayName }, [previous?.assigneeId]);
 }
 
 function requirePermittedTask(context: OperationContext, taskId: string, isPermitted = canChangeTask): Task {
@@ -111,19 +115,19 @@ export const createTask = defineOperation({
   },
 });
 
-/** Changes only the fields that the payload has, so concurrent edits of different fields both survive. */
 export const updateTask = defineOperation({
-  schema: taskDetailsSchema.partial().extend(taskIdSchema.shape),
+  schema: taskDetailsSchema.partial().extend({ ...EDIT_FIELDS, ...taskIdSchema.shape }),
   roles: ['foreman'],
   isAllowedInDemo: true,
   listReads: ({ taskId, assigneeId }) => [
     ...toRecordKeys('tasks', [taskId]),
     ...toRecordKeys('users', [assigneeId]),
   ],
-  applyPayload(context, { taskId, ...changes }) {
-    assertFreeTextAllowed(context, changes.title ?? null);
+  applyPayload(context, { taskId, ...edit }) {
     const previous = context.requireRecord('tasks', taskId);
-    applyAssignment(context, context.updateRecord('tasks', taskId, changes), previous);
+    const changes = applyEdit(context, 'tasks', taskId, edit);
+    assertFreeTextAllowed(context, changes.title ?? null);
+    applyAssignment(context, context.requireRecord('tasks', taskId), previous);
   },
 });
 
@@ -134,7 +138,8 @@ export const startTask = defineOperation({
   isAllowedInDemo: true,
   applyPayload(context, { taskId }) {
     const task = requirePermittedTask(context, taskId, canStartTask);
-    changeStatus(context, task, 'in_progress', { assigneeId: task.assigneeId ?? context.user.id });
+    changeStatus(context, task, 'in_progress');
+    applyEdit(context, 'tasks', taskId, { assigneeId: task.assigneeId ?? context.user.id });
   },
 });
 
@@ -171,7 +176,7 @@ export const reopenTask = defineOperation({
     const { status, sheetId } = requirePermittedTask(context, taskId);
     context.requireRecord('planSheets', sheetId);
     if (status !== 'done') return;
-    context.updateRecord('tasks', taskId, { status: 'open' });
+    notifyOfTask(context, context.updateRecord('tasks', taskId, { status: 'open' }), 'task_reopened');
     setTaskClosedAt(context, taskId, null);
   },
 });

@@ -27,4 +27,11 @@ export type ProjectErrorCode =
   | 'task_done'
   | 'too_many_comments'
   | 'too_many_task_photos';
-export type ProjectNotificationKind = 'task_assigned' | 'task_blocked' | 'task_completed' | 'task_commented';
+export type ProjectNotificationKind =
+  | 'task_assigned'
+  | 'task_reassigned'
+  | 'task_unassigned'
+  | 'task_reopened'
+  | 'task_blocked'
+  | 'task_completed'
+  | 'task_commented';

@@ -32,8 +32,10 @@ export interface CollectionDefinition<
   retainingRoles?: readonly Role[];
   /** Returns when the server deletes the record. That leaves no tombstone, so replicas must expire it first. */
   getDeletionTime?(record: z.output<Schema>): Timestamp;
-  /** Returns the text by which a user recognises the record. */
+  /** Returns the record's name, which other records can share. */
   getName?(record: z.output<Schema>, reader: RecordReader): string | undefined;
+  /** Returns the number that tells the record apart from others of its name, such as an asset number. */
+  getNumber?(record: z.output<Schema>): string;
 }
 
 export function defineCollection<

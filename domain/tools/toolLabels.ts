@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { applyEdit } from '@/domain/operations/applyEdit';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import type { Role } from '@/domain/roles';
@@ -35,7 +36,7 @@ export const linkToolLabel = defineOperation({
     if (kind === 'barcode') {
       if (tool.barcode) throw new OperationError('tool_has_barcode', { toolName: tool.name });
       assertIdentifiersUnused(context, { barcode: code }, toolId);
-      context.updateRecord('tools', toolId, { barcode: code });
+      applyEdit(context, 'tools', toolId, { barcode: code });
       return;
     }
     assertAliasUnused(context, code, toolId);

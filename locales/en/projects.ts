@@ -98,6 +98,9 @@ export default {
   },
   notificationKinds: {
     task_assigned: '{{actorName}} assigned you “{{taskTitle}}”',
+    task_reassigned: '{{actorName}} reassigned “{{taskTitle}}” to {{name}}',
+    task_unassigned: '{{actorName}} took you off “{{taskTitle}}”',
+    task_reopened: '{{actorName}} reopened “{{taskTitle}}”',
     task_blocked: '{{actorName}} blocked “{{taskTitle}}”',
     task_completed: '{{actorName}} completed “{{taskTitle}}”',
     task_commented: '{{actorName}} commented on “{{taskTitle}}”',

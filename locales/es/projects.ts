@@ -100,6 +100,9 @@ export default {
   },
   notificationKinds: {
     task_assigned: '{{actorName}} te asignó “{{taskTitle}}”',
+    task_reassigned: '{{actorName}} le pasó “{{taskTitle}}” a {{name}}',
+    task_unassigned: '{{actorName}} te quitó de “{{taskTitle}}”',
+    task_reopened: '{{actorName}} reabrió “{{taskTitle}}”',
     task_blocked: '{{actorName}} bloqueó “{{taskTitle}}”',
     task_completed: '{{actorName}} terminó “{{taskTitle}}”',
     task_commented: '{{actorName}} comentó en “{{taskTitle}}”',

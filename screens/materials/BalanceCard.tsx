@@ -5,9 +5,9 @@ import { IconTile } from '@/components/cards/IconTile';
 import { AppText } from '@/components/layout/AppText';
 import { Column, Row } from '@/components/layout/Stack';
 import type { Icon } from '@/components/theme/icons';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import type { Item, Quantity } from '@/domain/materials/types';
 
-import { formatAmount } from './formatAmount';
 import { StockPills } from './StockPills';
 
 /** The header can cut a longer name, whose end is often what distinguishes two items. */

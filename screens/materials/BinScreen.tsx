@@ -18,6 +18,7 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Grid } from '@/components/layout/Stack';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { getItemTotal, needsCount } from '@/domain/materials/stockLevels';
 import { toStockSource } from '@/domain/materials/stockMoves';
@@ -32,7 +33,6 @@ import { useProjectChoice } from '@/screens/projects/useProjectChoice';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BalanceCard } from './BalanceCard';
-import { formatAmount } from './formatAmount';
 import { RecentMoves } from './RecentMoves';
 import { useStockFailure } from './useStockFailure';
 

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { IconButton } from '@/components/forms/IconButton';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { subtractQuantities } from '@/domain/materials/quantity';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useAppDispatch } from '@/hooks/useInterfaceStore';
 import { removeCountedBins, type CountedBin } from '@/redux/slices/stockCountDraftSlice';
-
-import { formatAmount } from './formatAmount';
 
 export function CountedBinCard({ countedBin, onPress }: { countedBin: CountedBin; onPress(): void }) {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { sumQuantities } from '@/domain/materials/quantity';
 import { listItemBins } from '@/domain/materials/stockLevels';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
@@ -20,7 +21,6 @@ import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BalanceCard } from './BalanceCard';
-import { formatAmount } from './formatAmount';
 
 export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
   const { t } = useTranslation();

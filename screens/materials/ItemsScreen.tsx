@@ -8,11 +8,11 @@ import { StatusPill } from '@/components/cards/StatusPill';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { SearchableList } from '@/components/layout/SearchableList';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { getItemTotal } from '@/domain/materials/stockLevels';
 import type { Item } from '@/domain/materials/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
-import { formatAmount } from './formatAmount';
 import { StockPills } from './StockPills';
 import { useSortedItems } from './useItems';
 

@@ -10,6 +10,7 @@ import { FormQuantityField } from '@/components/forms/QuantityField';
 import { FormSelectField, SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { findMainBin, listItemBins } from '@/domain/materials/stockLevels';
 import { toStockSource } from '@/domain/materials/stockMoves';
@@ -21,7 +22,6 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BinScanner } from './BinScanner';
-import { formatAmount } from './formatAmount';
 import { useItemOptions } from './useItems';
 import { useStockDestination } from './useStockDestination';
 import { useStockFailure } from './useStockFailure';

@@ -13,6 +13,7 @@ import { FormQuantityField } from '@/components/forms/QuantityField';
 import { FormSelectField, SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { findOpenReorder, findMainBin, getOutstandingQty } from '@/domain/materials/stockLevels';
 import type { Bin } from '@/domain/materials/types';
@@ -24,7 +25,6 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BinScanner } from './BinScanner';
-import { formatAmount } from './formatAmount';
 import type { MaterialRoutes } from './routes';
 import { useItemOptions } from './useItems';
 import { useStockDestination } from './useStockDestination';

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { Section } from '@/components/layout/Section';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { listBinMoves } from '@/domain/materials/stockLevels';
 import type { Item, StockMove } from '@/domain/materials/types';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
-
-import { formatAmount } from './formatAmount';
 
 const SHOWN_MOVE_COUNT = 5;
 

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, type ListCardProps } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { getItemTotal, getOutstandingQty } from '@/domain/materials/stockLevels';
 import type { Reorder } from '@/domain/materials/types';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
-
-import { formatAmount } from './formatAmount';
 
 const DRAFT_APPEARANCE = { icon: ShoppingCart, tone: 'warning', labelKey: 'reorders.toOrder' } as const;
 const ORDERED_APPEARANCE = { icon: Truck, tone: 'info', labelKey: 'reorders.expected' } as const;

@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -17,7 +16,9 @@ import { toReorderReference } from '@/domain/materials/reorders';
 import type { Quantity, Reorder } from '@/domain/materials/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecord } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import type { ScreenProps } from '@/screens/routes';
 
 import { QuantitySheet } from './QuantitySheet';
@@ -27,21 +28,40 @@ import { useReorders } from './useReorders';
 
 const OPEN_STATES: OpenReorderState[] = ['draft', 'ordered'];
 
+function ReorderQuantitySheet({ reorder, onClose }: { reorder: Reorder; onClose(): void }) {
+  const { t } = useTranslation();
+  const [setReorderQty] = useOperation('setReorderQty');
+  const prepareEdit = useRecordEdit('reorders', reorder);
+
+  async function saveQuantity(qty: Quantity): Promise<void> {
+    const edit = prepareEdit({ qty });
+    if (edit && (await setReorderQty({ ...toReorderReference(reorder), ...edit }))) onClose();
+  }
+
+  return (
+    <QuantitySheet
+      itemId={reorder.itemId}
+      label={t('materials.quantity')}
+      schema={positiveQuantityTextSchema}
+      initialQty={reorder.qty}
+      onSave={saveQuantity}
+      onClose={onClose}
+    />
+  );
+}
+
 export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const { t } = useTranslation();
   const canEdit = useCanSubmit('markReorderOrdered');
   const shownState = route.params?.reorderState ?? 'draft';
   const reordersByState = { draft: useReorders('draft'), ordered: useReorders('ordered') };
-  const [sheet, setSheet] = useState<{ kind: 'edit' | 'discard'; reorder: Reorder } | null>(null);
+  const [sheet, setSheet] = useSheetSubject<{ kind: 'edit' | 'discard'; reorder: Reorder }>(
+    ({ reorder }, view) => view.getRecord('reorders', reorder.id)?.state === reorder.state,
+  );
   const sheetItem = useRecord('items', sheet?.reorder.itemId);
-  const [setReorderQty] = useOperation('setReorderQty');
   const [markOrdered] = useOperation('markReorderOrdered');
   const [discardReorder] = useOperation('discardReorder');
   const closeSheet = () => setSheet(null);
-
-  async function saveQuantity(reorder: Reorder, qty: Quantity): Promise<void> {
-    if (await setReorderQty({ ...toReorderReference(reorder), qty })) closeSheet();
-  }
 
   function renderActions(reorder: Reorder) {
     const { itemId, qty } = reorder;
@@ -101,16 +121,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
           />
         }
       />
-      {sheet?.kind === 'edit' && (
-        <QuantitySheet
-          itemId={sheet.reorder.itemId}
-          label={t('materials.quantity')}
-          schema={positiveQuantityTextSchema}
-          initialQty={sheet.reorder.qty}
-          onSave={(qty) => saveQuantity(sheet.reorder, qty)}
-          onClose={closeSheet}
-        />
-      )}
+      {sheet?.kind === 'edit' && <ReorderQuantitySheet reorder={sheet.reorder} onClose={closeSheet} />}
       {sheet?.kind === 'discard' && (
         <ConfirmSheet
           title={t('reorders.discardTitle')}

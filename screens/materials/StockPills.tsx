@@ -3,11 +3,10 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/cards/StatusPill';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { findOpenReorder, getItemTotal, getOutstandingQty, isLowStock } from '@/domain/materials/stockLevels';
 import type { Item } from '@/domain/materials/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
-
-import { formatAmount } from './formatAmount';
 
 /** Says whether `item` is below its minimum, and how much of it is on order. */
 export function StockPills({ item }: { item: Item }) {

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { toBinReference, type StockDestination } from '@/domain/materials/stockMoves';
 import type { Item } from '@/domain/materials/types';
 import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useRecordQuery } from '@/hooks/data/useRecords';
 import { createLabelCode } from '@/services/labelCodes';
-
-import { formatAmount } from './formatAmount';
 
 /** Resolves `placeId` to a bin of `item` there, preferring the scanned one, or else to a new bin. */
 export function useStockDestination(item: Item | undefined, placeId: string, scannedBinId?: string) {

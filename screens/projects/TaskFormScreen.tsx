@@ -18,6 +18,7 @@ import { taskDetailsSchema, type TaskDetails } from '@/domain/projects/tasks';
 import { TASK_PRIORITIES } from '@/domain/projects/types';
 import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
@@ -45,13 +46,16 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
   const warning = useCertificationWarning(assigneeId, requiredTypes);
   const [unconfirmedDetails, setUnconfirmedDetails] = useState<TaskDetails | null>(null);
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const prepareEdit = useRecordEdit('tasks', task);
   const [createTask, isCreating] = useOperation('createTask');
   const [updateTask, isUpdating] = useOperation('updateTask');
 
   async function saveTask(details: TaskDetails): Promise<void> {
+    const edit = prepareEdit(details);
+    if (!edit) return;
     const options = { successText: t('tasks.saved') };
     const submission = await ('taskId' in params
-      ? updateTask({ ...params, ...pickEditedFields(details, initialDetails) }, options)
+      ? updateTask({ ...params, ...edit }, options)
       : createTask({ ...params, ...details }, options));
     if (!submission) return;
     allowLeaving();

@@ -18,13 +18,13 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column, Row } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRules';
 import type { RequestLine } from '@/domain/requests/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatCalendarDate } from '@/lib/formatTime';
-import { formatAmount } from '@/screens/materials/formatAmount';
 import type { ScreenProps } from '@/screens/routes';
 import { CUSTODY_ACTION_ICONS } from '@/screens/transfers/custodyIcons';
 

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { listPairingCandidates } from '@/domain/ble/pairing';
 import type { TagSignal } from '@/domain/ble/tagSignal';
 import { findToolByBleTag, formatTagInstance } from '@/domain/ble/toolTags';
+import { createEdit } from '@/domain/editedFields';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -48,8 +49,8 @@ export function PairTagScreen({ navigation, route }: ScreenProps<'PairTag'>) {
   if (!tool) return <MissingRecordScreen title={t('tags.pair')} />;
 
   async function pairTag({ bleTagId, batteryMillivolts }: TagSignal): Promise<void> {
-    if (await pairBleTag({ toolId, bleTagId, batteryMillivolts }, { successText: t('pairing.paired') }))
-      navigation.goBack();
+    const payload = { toolId, batteryMillivolts, ...createEdit({ bleTagId }, { bleTagId: tool?.bleTagId }) };
+    if (await pairBleTag(payload, { successText: t('pairing.paired') })) navigation.goBack();
   }
 
   const isAmbiguous = candidates.length > 1;

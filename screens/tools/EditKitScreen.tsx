@@ -18,10 +18,10 @@ import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { radii, spacing } from '@/components/theme/tokens';
-import { pickEditedFields } from '@/domain/editedFields';
-import { kitDetailsSchema } from '@/domain/kits/operations';
+import { getSeenKitIds, kitDetailsSchema } from '@/domain/kits/operations';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { ScreenProps } from '@/screens/routes';
@@ -44,6 +44,7 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
     toolIds.flatMap((toolId) => records.getRecord('tools', toolId) ?? []),
   );
   const { control, handleSubmit, formState } = useValidatedForm(kitDetailsSchema, { name: initialKit.name });
+  const prepareEdit = useRecordEdit('kits', initialKit);
   const [createKit] = useOperation('createKit');
   const [updateKit] = useOperation('updateKit');
   const [deleteKit] = useOperation('deleteKit');
@@ -54,10 +55,13 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
   );
 
   const submitForm = handleSubmit(async ({ name }) => {
+    const edit = prepareEdit({ name });
+    if (!edit) return;
+    const seenKitIds = getSeenKitIds(view, addedToolIds);
     const options = { successText: t('kits.saved') };
     const submission = await (kitId
-      ? updateKit({ kitId, ...pickEditedFields({ name }, initialKit), addedToolIds, removedToolIds }, options)
-      : createKit({ name, qrCode: initialKit.qrCode, toolIds }, options));
+      ? updateKit({ kitId, ...edit, addedToolIds, removedToolIds, seenKitIds }, options)
+      : createKit({ name, qrCode: initialKit.qrCode, toolIds, seenKitIds }, options));
     const savedKit = submission?.listWrittenRecords('kits')[0];
     if (!savedKit) return;
     allowLeaving();

@@ -27,6 +27,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
   const navigation = useNavigation();
   const prepareEdit = useRecordEdit('tools', tool);
   const { form, categories, showFailure } = useToolForm(tool);
+  const [storedPhoto] = listPhotoSources(tool);
   // Null while the stored photo is untouched.
   const [photos, setPhotos] = useState<PickedPhoto[] | null>(null);
   const [updateTool, isSubmitting] = useOperation('updateTool');
@@ -49,6 +50,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
       toolId: tool.id,
       changes,
       photoId: photos ? (photos[0]?.photoId ?? null) : undefined,
+      seenPhotoId: storedPhoto?.photoId ?? null,
     };
     const options = { photos: photos ?? [], successText: t('toolForm.saved'), onFailure: showFailure };
     if (isChanged && !(await updateTool(payload, options))) return;
@@ -66,7 +68,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
       <PhotoField
         label={t('photos.photo')}
         isOptional
-        storedPhoto={photos ? undefined : listPhotoSources(tool)[0]}
+        storedPhoto={photos ? undefined : storedPhoto}
         photos={photos ?? []}
         maxCount={1}
         onChange={setPhotos}

@@ -2,8 +2,9 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Operation } from '@/domain/operations/types';
 import { PHOTO_COLLECTIONS, type PhotoRecord } from '@/domain/photos/photos';
-import type { RecordReader, RecordWrite } from '@/domain/records/types';
-import { getRecordName } from '@/domain/registry/recordNames';
+import type { RecordKey, RecordReader, RecordWrite } from '@/domain/records/types';
+import { COLLECTIONS } from '@/domain/registry/collections';
+import { getRecordTitle } from '@/domain/registry/recordNames';
 
 import { OUTBOX_FORMAT_VERSION, type OutboxItem, type OutboxPhoto } from './outboxItem';
 
@@ -23,13 +24,21 @@ function locatePhoto(writes: readonly RecordWrite[], photoId: string): OutboxPho
   throw new Error(`No written record lists photoId ${photoId} as pending`);
 }
 
-/** Lists the named records among `writes`. Two tools of one model count twice; an item and its bins count once. */
+/** Lists the named records among `writes`. Those with one title, such as an item and its bins, count once. */
 function listSubjects(writes: readonly RecordWrite[], reader: RecordReader) {
   const subjects = writes.flatMap(({ collection, record }) => {
-    const name = getRecordName(reader, collection, record);
+    const name = getRecordTitle(reader, collection, record);
     return name ? [{ name, key: { collection, id: record.id } }] : [];
   });
-  return uniqBy(subjects, ({ name, key }) => (key.collection === 'tools' ? key.id : name));
+  return uniqBy(subjects, ({ name }) => name);
+}
+
+/** Finds the unnamed record that groups the subjects and has a screen, such as a transfer or a conversation. */
+function findGroupKey(writes: readonly RecordWrite[]): RecordKey | undefined {
+  const write = writes.find(
+    ({ collection }) => COLLECTIONS[collection].isLinkTarget && !COLLECTIONS[collection].getName,
+  );
+  return write && { collection: write.collection, id: write.record.id };
 }
 
 export function createOutboxItem(
@@ -39,6 +48,8 @@ export function createOutboxItem(
   reader: RecordReader,
 ): Omit<OutboxItem, 'outboxIndex'> {
   const subjects = listSubjects(writes, reader);
+  const firstKey = subjects[0]?.key;
+  const isSingleTarget = subjects.length === 1 && firstKey && COLLECTIONS[firstKey.collection].isLinkTarget;
   return {
     ...operation,
     formatVersion: OUTBOX_FORMAT_VERSION,
@@ -49,6 +60,6 @@ export function createOutboxItem(
     photos: photoIds.map((photoId) => locatePhoto(writes, photoId)),
     subjectNames: subjects.slice(0, MAX_SUBJECT_NAME_COUNT).map((subject) => subject.name),
     subjectCount: subjects.length,
-    subjectKey: (subjects.length === 1 && subjects[0]?.key) || null,
+    subjectKey: isSingleTarget ? firstKey : (findGroupKey(writes) ?? firstKey ?? null),
   };
 }

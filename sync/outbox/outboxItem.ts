@@ -21,10 +21,10 @@ export interface OutboxItem extends Operation {
   result: OperationResult | null;
   /** Photos that are not yet uploaded. */
   photos: OutboxPhoto[];
-  /** Names of the first records that the operation changed, for display. */
+  /** Titles of the first records that the operation changed, for display. */
   subjectNames: string[];
   subjectCount: number;
-  /** The record that the item opens, if it has exactly one subject. */
+  /** The record that the item opens. */
   subjectKey: RecordKey | null;
 }
 

@@ -2,6 +2,7 @@ import { photoOperations } from '@/domain/photos/operations';
 import { listPhotoUrls, PHOTO_COLLECTIONS } from '@/domain/photos/photos';
 import { isSilentOperation } from '@/domain/registry/operations';
 
+import { checkEdits } from './edits';
 import { checkMigration } from './migration';
 
 function listStoredItems({ disk }) {
@@ -71,7 +72,12 @@ function* checkStoredPages({ phones }) {
 
 /** Lists the violated invariants of a simulation whose phones have all synced. */
 export function listFinalViolations(simulation) {
-  return [checkSenders, checkConfirmedChanges, checkPhotos, checkStoredPages, checkMigration].flatMap(
-    (checkInvariant) => [...checkInvariant(simulation)],
-  );
+  return [
+    checkSenders,
+    checkConfirmedChanges,
+    checkEdits,
+    checkPhotos,
+    checkStoredPages,
+    checkMigration,
+  ].flatMap((checkInvariant) => [...checkInvariant(simulation)]);
 }

@@ -7,6 +7,7 @@ import { colors } from '@/components/theme/tokens';
 import { EmptyState, type EmptyStateProps } from '@/console/src/components/EmptyState';
 import { downloadFile } from '@/console/src/export/downloadFile';
 import { formatTableCsv } from '@/console/src/export/formatCsv';
+import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
@@ -45,7 +46,11 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     ...rowBehavior
   } = props;
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [linkedQuery] = useSearchParam('search');
+  // What the user types replaces the query of a link, until another link is followed.
+  const [typedQuery, setTypedQuery] = useState<{ text: string; linkedQuery: string | null }>();
+  const query = typedQuery?.linkedQuery === linkedQuery ? typedQuery.text : (linkedQuery ?? '');
+  const setQuery = (text: string) => setTypedQuery({ text, linkedQuery });
   const [sortOrder, setSortOrder] = useState(initialSortOrder ?? FIRST_COLUMN_ASCENDING);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const deferredQuery = useDeferredValue(query);

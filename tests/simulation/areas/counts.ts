@@ -1,4 +1,5 @@
 import { tallyCount, toCountLists } from '@/domain/counts/tally';
+import { createEditGenerator } from '@/tests/simulation/edits';
 import { createTagId } from '@/tests/support/tags';
 
 // Few tags for many tools, so that phones compete for them.
@@ -13,16 +14,14 @@ function pickTaggedTool(view, random, field) {
 }
 
 export const payloadGenerators = {
-  pairBleTag: ({ view, random }) => ({
-    toolId: random.pickOne(view.listRecords('tools')).id,
-    bleTagId: random.pickOne(BLE_TAG_IDS),
-    batteryMillivolts: random.getInteger(2200, 3100),
+  pairBleTag: (phone) => ({
+    ...createEditGenerator('tools', 'toolId', ({ random }) => ({ bleTagId: random.pickOne(BLE_TAG_IDS) }))(
+      phone,
+    ),
+    batteryMillivolts: phone.random.getInteger(2200, 3100),
   }),
   removeBleTag: ({ view, random }) => pickTaggedTool(view, random, 'bleTagId'),
-  bindNfcTag: ({ view, random }) => ({
-    toolId: random.pickOne(view.listRecords('tools')).id,
-    nfcUid: random.pickOne(NFC_UIDS),
-  }),
+  bindNfcTag: createEditGenerator('tools', 'toolId', ({ random }) => ({ nfcUid: random.pickOne(NFC_UIDS) })),
   unbindNfcTag: ({ view, random }) => pickTaggedTool(view, random, 'nfcUid'),
   submitCount({ view, random }) {
     const placeId = random.pickOne(view.listRecords('places')).id;

@@ -1,6 +1,8 @@
+import { createEdit } from '@/domain/editedFields';
 import { toReorderReference } from '@/domain/materials/reorders';
 import { findOpenReorder } from '@/domain/materials/stockLevels';
 import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
+import { createEditGenerator } from '@/tests/simulation/edits';
 import { addBin } from '@/tests/support/fieldRecords';
 
 function pickQuantity(random) {
@@ -42,17 +44,14 @@ export const payloadGenerators = {
     minQty: pickQuantity(random),
     reorderQty: pickQuantity(random),
   }),
-  updateItem: withRecord('items', (item, { random }) => ({
-    itemId: item.id,
-    minQty: random.getInteger(0, 15),
-  })),
+  updateItem: createEditGenerator('items', 'itemId', ({ random }) => ({ minQty: random.getInteger(0, 15) })),
   createBin: withRecord('items', (item, phone) => ({
     itemId: item.id,
     placeId: pickPlaceId(phone),
     qrCode: phone.random.createLabelCode(),
     balance: pickQuantity(phone.random),
   })),
-  updateBin: withRecord('bins', (bin, phone) => ({ binId: bin.id, placeId: pickPlaceId(phone) })),
+  updateBin: createEditGenerator('bins', 'binId', (phone) => ({ placeId: pickPlaceId(phone) })),
   takeStock: withRecord('bins', (bin, { random }) => ({
     ...toStockSource(bin),
     qty: Math.min(bin.balance, pickQuantity(random)),
@@ -79,7 +78,7 @@ export const payloadGenerators = {
   }),
   setReorderQty: withRecord('reorders', (reorder, { random }) => ({
     ...toReorderReference(reorder),
-    qty: pickQuantity(random),
+    ...createEdit({ qty: pickQuantity(random) }, reorder),
   })),
   markReorderOrdered: withRecord('reorders', (reorder) => ({
     ...toReorderReference(reorder),

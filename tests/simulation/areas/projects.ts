@@ -1,5 +1,6 @@
 import { canChangeTask, canStartTask } from '@/domain/projects/taskRules';
 import { TASK_PRIORITIES } from '@/domain/projects/types';
+import { createEditGenerator } from '@/tests/simulation/edits';
 import { addPlanSheet, addTask } from '@/tests/support/fieldRecords';
 
 function pickId({ view, random }, collection) {
@@ -21,19 +22,17 @@ export function seedCompany(company) {
 
 export const payloadGenerators = {
   createProject: ({ random }) => ({ name: `Project ${random.getInteger(1, 99)}`, jobsitePlaceId: 'jobsite' }),
-  updateProject: (phone) => ({
-    projectId: pickId(phone, 'projects'),
+  updateProject: createEditGenerator('projects', 'projectId', (phone) => ({
     name: `Project ${phone.random.getInteger(1, 99)}`,
-  }),
+  })),
   createPlanSheet: (phone) => ({
     projectId: pickId(phone, 'projects'),
     title: 'Level 2',
     image: { photoId: phone.createPhotoId(), width: 800, height: 600 },
   }),
-  updatePlanSheet: (phone) => ({
-    sheetId: pickId(phone, 'planSheets'),
+  updatePlanSheet: createEditGenerator('planSheets', 'sheetId', (phone) => ({
     title: `Level ${phone.random.getInteger(1, 9)}`,
-  }),
+  })),
   deletePlanSheet: (phone) => ({ sheetId: pickId(phone, 'planSheets') }),
   createTask: (phone) => ({
     sheetId: pickId(phone, 'planSheets'),
@@ -45,7 +44,7 @@ export const payloadGenerators = {
     assigneeId: pickAssigneeId(phone),
     requiredCertTypes: [],
   }),
-  updateTask: (phone) => ({ ...pickTask(phone), assigneeId: pickAssigneeId(phone) }),
+  updateTask: createEditGenerator('tasks', 'taskId', (phone) => ({ assigneeId: pickAssigneeId(phone) })),
   startTask: (phone) => pickTask(phone, canStartTask),
   blockTask: (phone) => ({ ...pickTask(phone), reasonCode: 'no_access' }),
   completeTask: (phone) => pickTask(phone),

@@ -1,5 +1,7 @@
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { toToolLine } from '@/domain/custody/custodyState';
+import { createEdit } from '@/domain/editedFields';
+import { getSeenKitIds } from '@/domain/kits/operations';
 import { addTool } from '@/tests/support/testCompany';
 
 /** Few distinct values, so that offline phones often claim the same asset number or label. */
@@ -39,7 +41,13 @@ export const payloadGenerators = {
   }),
   updateTool: createToolGenerator((tool, { random }) => ({
     toolId: tool.id,
-    changes: random.pickOne([{ name: `Drill ${random.getInteger(1, 99)}` }, { assetNo: pickCode(random) }]),
+    changes: createEdit(
+      {
+        name: `Drill ${random.getInteger(1, 99)}`,
+        ...(random.getBoolean() && { assetNo: pickCode(random) }),
+      },
+      tool,
+    ),
   })),
   linkToolLabel: createToolGenerator((tool, { random }) => ({
     toolId: tool.id,
@@ -82,9 +90,15 @@ export const payloadGenerators = {
   }),
   updateKit(phone) {
     const kit = phone.random.pickOne(phone.view.listRecords('kits'));
-    return kit
-      ? { kitId: kit.id, addedToolIds: pickToolIds(phone), removedToolIds: pickToolIds(phone) }
-      : null;
+    if (!kit) return null;
+    const addedToolIds = pickToolIds(phone);
+    return {
+      kitId: kit.id,
+      ...createEdit({ name: `Kit ${phone.random.getInteger(1, 9)}` }, kit),
+      addedToolIds,
+      removedToolIds: pickToolIds(phone),
+      seenKitIds: getSeenKitIds(phone.view, addedToolIds),
+    };
   },
   deleteKit({ view, random }) {
     const kit = random.pickOne(view.listRecords('kits'));

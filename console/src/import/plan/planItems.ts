@@ -4,6 +4,7 @@ import { getItemKey, type ItemRow } from '@/console/src/import/rows/itemRows';
 import { toNameKey } from '@/console/src/import/rows/placePaths';
 import { createRandomCode } from '@/console/src/randomCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { createEdit } from '@/domain/editedFields';
 import { MAX_BINS_PER_LINE, MAX_ITEM_LINE_COUNT, type ItemImportLine } from '@/domain/imports/importItems';
 import { sumQuantities } from '@/domain/materials/quantity';
 import type { Item } from '@/domain/materials/types';
@@ -56,7 +57,7 @@ export function planItems({ t, source, places }: PlanContext, rows: readonly Ite
     };
     if (existingItem) {
       const changes = pickChangedFields(row, existingItem, DETAIL_FIELDS);
-      const line = { itemId: existingItem.id, changes, bins: [] };
+      const line = { itemId: existingItem.id, changes: createEdit(changes, existingItem), bins: [] };
       return {
         ...draft,
         line,

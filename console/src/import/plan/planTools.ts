@@ -132,7 +132,17 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
     const isChanged = Object.keys(changes).length + aliasCodes.length > 0 || !!holder || !!newKitName;
     if (isChanged) {
       const kitId = newKitName && kits.addTool(newKitName);
-      const line = { toolId: tool.id, changes, aliasCodes, kitId, custody: { holderUserId: holder?.id } };
+      const edit = {
+        ...changes,
+        seenValues: pick(tool, [...DETAIL_FIELDS.filter((field) => field in changes), 'kitId']),
+      };
+      const line = {
+        toolId: tool.id,
+        changes: edit,
+        aliasCodes,
+        kitId,
+        custody: { holderUserId: holder?.id },
+      };
       lines.push({ line, rowNumbers: [row.rowNumber] });
     }
     const detail = holder?.displayName ?? getToolLocationName(source, tool);

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MultiSelectField, TextField } from '@/console/src/forms/fields';
-import { FormDialog } from '@/console/src/forms/FormDialog';
+import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
 import { createRandomCode } from '@/console/src/randomCodes';
-import { pickEditedFields } from '@/domain/editedFields';
-import { kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
+import { getSeenKitIds, kitDetailsSchema, MAX_KIT_TOOL_COUNT } from '@/domain/kits/operations';
 import { idSchema } from '@/domain/schemas';
 import type { Kit } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
@@ -27,25 +27,24 @@ export function KitDialog({ kit, onClose }: DialogProps & { kit?: Kit }) {
   const [initialIds] = useState(() =>
     view.queryRecords('tools', 'kitId', kit?.id ?? '').map((tool) => tool.id),
   );
+  const prepareEdit = useRecordEdit('kits', kit);
   const form = useValidatedForm(formSchema, { name: kit?.name ?? '', toolIds: initialIds });
+
+  async function saveKit({ name, toolIds }: z.output<typeof formSchema>, options: SaveOptions) {
+    const addedToolIds = difference(toolIds, initialIds);
+    const removedToolIds = difference(initialIds, toolIds);
+    const seenKitIds = getSeenKitIds(view, addedToolIds);
+    if (!kit) return createKit({ name, toolIds, seenKitIds, qrCode: createRandomCode() }, options);
+    const edit = prepareEdit({ name }, options.onFailure);
+    return edit && updateKit({ kitId: kit.id, ...edit, addedToolIds, removedToolIds, seenKitIds }, options);
+  }
+
   return (
     <FormDialog
       title={t(kit ? 'console.kits.edit' : 'console.kits.add')}
       form={form}
       onClose={onClose}
-      onSave={({ name, toolIds }, options) =>
-        kit
-          ? updateKit(
-              {
-                kitId: kit.id,
-                ...pickEditedFields({ name }, kit),
-                addedToolIds: difference(toolIds, initialIds),
-                removedToolIds: difference(initialIds, toolIds),
-              },
-              options,
-            )
-          : createKit({ name, toolIds, qrCode: createRandomCode() }, options)
-      }
+      onSave={saveKit}
     >
       <TextField control={form.control} name="name" label={t('console.fields.name')} autoFocus />
       <MultiSelectField

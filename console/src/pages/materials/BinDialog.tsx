@@ -9,6 +9,7 @@ import { binDetailsSchema } from '@/domain/materials/catalog';
 import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Bin } from '@/domain/materials/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = binDetailsSchema.omit({ qrCode: true }).extend({ balance: quantityTextSchema });
@@ -19,6 +20,7 @@ export function BinDialog({ bin, itemId, onClose }: DialogProps & { bin?: Bin; i
   const places = usePlaceOptions();
   const [createBin] = useOperation('createBin');
   const [updateBin] = useOperation('updateBin');
+  const prepareEdit = useRecordEdit('bins', bin);
   const form = useValidatedForm(formSchema, {
     itemId: bin?.itemId ?? itemId ?? '',
     placeId: bin?.placeId ?? '',
@@ -30,11 +32,11 @@ export function BinDialog({ bin, itemId, onClose }: DialogProps & { bin?: Bin; i
       title={t(bin ? 'console.bins.edit' : 'console.bins.add')}
       form={form}
       onClose={onClose}
-      onSave={(details, options) =>
-        bin
-          ? updateBin({ binId: bin.id, placeId: details.placeId }, options)
-          : createBin({ ...details, qrCode: createRandomCode() }, options)
-      }
+      onSave={async (details, options) => {
+        if (!bin) return createBin({ ...details, qrCode: createRandomCode() }, options);
+        const edit = prepareEdit({ placeId: details.placeId }, options.onFailure);
+        return edit && updateBin({ binId: bin.id, ...edit }, options);
+      }}
     >
       {!bin && <SelectField control={control} name="itemId" label={t('materials.item')} data={items} />}
       <SelectField

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
-import { pickEditedFields } from '@/domain/editedFields';
 import { itemDetailsSchema } from '@/domain/materials/catalog';
 import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Item } from '@/domain/materials/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = itemDetailsSchema.extend({ minQty: quantityTextSchema, reorderQty: quantityTextSchema });
@@ -18,6 +18,7 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
   const [createItem] = useOperation('createItem');
   const [updateItem] = useOperation('updateItem');
   const blankItem = { name: '', sku: '', unit: t('console.materials.defaultUnit'), minQty: 0, reorderQty: 0 };
+  const prepareEdit = useRecordEdit('items', item);
   const form = useValidatedForm(
     formSchema,
     mapValues(pick(item ?? blankItem, formSchema.keyof().options), String),
@@ -28,11 +29,11 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
       title={t(item ? 'console.materials.edit' : 'console.materials.add')}
       form={form}
       onClose={onClose}
-      onSave={(details, options) =>
-        item
-          ? updateItem({ itemId: item.id, ...pickEditedFields(details, item) }, options)
-          : createItem(details, options)
-      }
+      onSave={async (details, options) => {
+        if (!item) return createItem(details, options);
+        const edit = prepareEdit(details, options.onFailure);
+        return edit && updateItem({ itemId: item.id, ...edit }, options);
+      }}
     >
       <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
       <TextField control={control} name="sku" label={t('console.fields.sku')} />

@@ -8,6 +8,7 @@ import { usePlaceOptions, useRecordOptions } from '@/console/src/hooks/useRecord
 import { canHaveResponsibleUser, placeSchema } from '@/domain/company/places';
 import { PLACE_TYPES, type Place } from '@/domain/places/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place }) {
@@ -16,6 +17,7 @@ export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place })
   const holders = useRecordOptions('holders');
   const [createPlace] = useOperation('createPlace');
   const [updatePlace] = useOperation('updatePlace');
+  const prepareEdit = useRecordEdit('places', place);
   const form = useValidatedForm(
     placeSchema,
     place ?? { name: '', type: 'van', parentPlaceId: null, responsibleUserId: null },
@@ -27,9 +29,11 @@ export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place })
       title={t(place ? 'console.places.edit' : 'console.places.add')}
       form={form}
       onClose={onClose}
-      onSave={(fields, options) =>
-        place ? updatePlace({ ...fields, placeId: place.id }, options) : createPlace(fields, options)
-      }
+      onSave={async (fields, options) => {
+        if (!place) return createPlace(fields, options);
+        const edit = prepareEdit(fields, options.onFailure);
+        return edit && updatePlace({ placeId: place.id, ...edit }, options);
+      }}
     >
       <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
       <SelectField

@@ -4,10 +4,10 @@ import { SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
-import { pickEditedFields } from '@/domain/editedFields';
 import { projectDetailsSchema } from '@/domain/projects/projects';
 import type { Project } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const NEW_JOBSITE_ID = 'new';
@@ -21,6 +21,7 @@ export function ProjectDialog({ project, onClose }: DialogProps & { project?: Pr
   const [createPlace] = useOperation('createPlace');
   const [createProject] = useOperation('createProject');
   const [updateProject] = useOperation('updateProject');
+  const prepareEdit = useRecordEdit('projects', project);
   const form = useValidatedForm(
     projectDetailsSchema,
     project ?? { name: '', jobsitePlaceId: NEW_JOBSITE_ID },
@@ -34,12 +35,11 @@ export function ProjectDialog({ project, onClose }: DialogProps & { project?: Pr
           )?.listWrittenRecords('places')[0]?.id
         : chosenId;
     if (!jobsitePlaceId) return null;
-    return project
-      ? updateProject(
-          { projectId: project.id, ...pickEditedFields({ name, jobsitePlaceId }, project) },
-          options,
-        )
-      : createProject({ name, jobsitePlaceId }, options);
+    // Saving again after a conflict must not create the jobsite twice.
+    form.setValue('jobsitePlaceId', jobsitePlaceId);
+    if (!project) return createProject({ name, jobsitePlaceId }, options);
+    const edit = prepareEdit({ name, jobsitePlaceId }, options.onFailure);
+    return edit && updateProject({ projectId: project.id, ...edit }, options);
   }
 
   return (

@@ -8,13 +8,14 @@ import { TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useServices } from '@/console/src/hooks/useServices';
-import { pickEditedFields } from '@/domain/editedFields';
 import { toFailure } from '@/domain/operations/errors';
 import { PHOTO_CONTENT_TYPES } from '@/domain/photos/imageFormats';
+import { getCurrentPhotoId } from '@/domain/photos/photoEdits';
 import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/projects';
 import type { PlanSheet } from '@/domain/projects/types';
 import { nameSchema } from '@/domain/schemas';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 import { encodeSheetImage } from './encodeSheetImage';
@@ -34,11 +35,14 @@ export function SheetDialog({
   const { createUuid } = useServices();
   const [createPlanSheet] = useOperation('createPlanSheet');
   const [updatePlanSheet] = useOperation('updatePlanSheet');
+  const prepareEdit = useRecordEdit('planSheets', sheet);
   const form = useValidatedForm(sheet ? editSchema : createSchema, { title: sheet?.title ?? '', file: null });
   const { field, fieldState } = useController({ control: form.control, name: 'file' });
 
   async function saveSheet({ title, file }: z.output<typeof editSchema>, options: SaveOptions) {
-    const edit = sheet && { sheetId: sheet.id, ...pickEditedFields({ title }, sheet) };
+    const titleEdit = prepareEdit({ title }, options.onFailure);
+    if (!titleEdit) return null;
+    const edit = sheet && { sheetId: sheet.id, ...titleEdit, seenPhotoId: getCurrentPhotoId(sheet) };
     if (!file) return edit && updatePlanSheet(edit, options);
     const encoded = await encodeSheetImage(file).catch((error: unknown) =>
       options.onFailure(toFailure(error)),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/console/src/components/Dialog';
 import { Panel } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
+import { createEdit } from '@/domain/editedFields';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany } from '@/hooks/data/useRecords';
 
@@ -12,7 +13,9 @@ import { NameDialog } from './NameDialog';
 
 export function CertificationTypesPanel() {
   const { t } = useTranslation();
-  const { certificationTypes: types } = useCompany();
+  const company = useCompany();
+  const types = company.certificationTypes;
+  const createTypesEdit = (certificationTypes: string[]) => createEdit({ certificationTypes }, company);
   const [updateCompany] = useOperation('updateCompany');
   const [dialog, openDialog] = useDialog();
   const addType = () =>
@@ -20,7 +23,7 @@ export function CertificationTypesPanel() {
       <NameDialog
         title={t('console.settings.addType')}
         label={t('console.fields.name')}
-        onSave={({ name }, options) => updateCompany({ certificationTypes: [...types, name] }, options)}
+        onSave={({ name }, options) => updateCompany(createTypesEdit([...types, name]), options)}
         {...props}
       />
     ));
@@ -30,7 +33,7 @@ export function CertificationTypesPanel() {
         title={t('console.settings.removeType', { name })}
         message={t('console.settings.removeTypeHint')}
         confirmLabel={t('common.remove')}
-        onConfirm={() => updateCompany({ certificationTypes: without(types, name) })}
+        onConfirm={() => updateCompany(createTypesEdit(without(types, name)))}
         {...props}
       />
     ));
