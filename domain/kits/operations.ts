@@ -80,15 +80,13 @@ const createKit = defineOperation({
 
 /** Takes differences instead of the whole tool list, so that concurrent edits of one kit both survive. */
 const updateKit = defineOperation({
-  schema: kitDetailsSchema
-    .partial()
-    .extend({
-      ...EDIT_FIELDS,
-      kitId: idSchema,
-      addedToolIds: toolIdsSchema,
-      removedToolIds: toolIdsSchema,
-      seenKitIds: seenKitIdsSchema,
-    }),
+  schema: kitDetailsSchema.partial().extend({
+    ...EDIT_FIELDS,
+    kitId: idSchema,
+    addedToolIds: toolIdsSchema,
+    removedToolIds: toolIdsSchema,
+    seenKitIds: seenKitIdsSchema,
+  }),
   roles: CATALOG_ROLES,
   listReads: ({ kitId, addedToolIds }) => [
     ...toRecordKeys('kits', [kitId]),
