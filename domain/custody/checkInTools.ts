@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 import { idSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
@@ -28,6 +29,7 @@ export const checkInTools = defineOperation({
   roles: ['warehouse'],
   isAllowedInDemo: true,
   listReads: ({ placeId, lines }) => [...toRecordKeys('places', [placeId]), ...listToolLineReads(lines)],
+  summarizePayload: ({ placeId }, reader) => ({ receiverName: getPlaceLabel(reader, placeId) }),
   applyPayload(context, { placeId, lines }) {
     const destination: Destination = { toType: 'warehouse', toId: placeId };
     const destinationError = getDestinationError(context, context.user, destination);

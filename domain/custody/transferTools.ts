@@ -55,6 +55,7 @@ export const transferTools = defineOperation({
     { collection: toType === 'person' ? 'users' : 'places', id: toId },
     ...listToolLineReads(lines),
   ],
+  summarizePayload: (destination, reader) => ({ receiverName: getDestinationName(reader, destination) }),
   applyPayload(context, { lines, ...destination }) {
     const { user } = context;
     const destinationError = getDestinationError(context, user, destination);

@@ -24,11 +24,17 @@ async function summarizeSubmission(op, payload, storedFields = {}) {
 test.each([
   ['this release', {}, 'transfers'],
   ['release 1.0.0', { subjectNames: ['Drill', 'Drill'], subjectKey: null }, 'tools'],
-])('a transfer stored by %s has asset numbers and a link', async (_release, storedFields, linkCollection) => {
-  const summary = await summarizeSubmission('transferTools', transferPayload, storedFields);
-  expect(summary).toMatchObject({ subjectTitles: ['Drill (TL-1)', 'Drill (TL-2)'] });
-  expect(summary.linkKeys[0].collection).toBe(linkCollection);
-});
+])(
+  'a transfer stored by %s has asset numbers, a receiver and a link',
+  async (_release, storedFields, linkCollection) => {
+    const summary = await summarizeSubmission('transferTools', transferPayload, storedFields);
+    expect(summary).toMatchObject({
+      subjectTitles: ['Drill (TL-1)', 'Drill (TL-2)'],
+      receiverName: 'Alex Crew',
+    });
+    expect(summary.linkKeys[0].collection).toBe(linkCollection);
+  },
+);
 
 test('a take has its quantity and opens its bin', async () => {
   const summary = await summarizeSubmission('takeStock', createTakePayload(bin, 3));
