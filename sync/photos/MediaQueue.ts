@@ -5,6 +5,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { SyncDependencies } from '@/sync/ports';
 import { RetryTimer } from '@/sync/RetryTimer';
 
+import { AdaptiveTimeout } from './AdaptiveTimeout';
 import type { MediaOptions } from './mediaPorts';
 
 /** A job goes before earlier ones when they have this many times its bytes left. */
@@ -53,7 +54,9 @@ export class MediaQueue {
   private readonly entriesByKey = new Map<string, QueueEntry>();
   private readonly controllersByEntry = new Map<QueueEntry, AbortController>();
   private readonly retryTimer: RetryTimer;
+  private readonly partTimeout: AdaptiveTimeout;
   private parallelCount = 1;
+  private failureCount = 0;
   private isStopped = false;
 
   constructor(
@@ -62,6 +65,7 @@ export class MediaQueue {
     private readonly onFailureChange: () => void,
   ) {
     this.retryTimer = new RetryTimer(dependencies);
+    this.partTimeout = new AdaptiveTimeout(dependencies);
   }
 
   hasJob(key: string): boolean {
@@ -118,7 +122,19 @@ export class MediaQueue {
     const controller = new AbortController();
     const startTime = clock.getTime();
     const isSlow = () => clock.getTime() - startTime > FAST_JOB_MS;
+    const failAttempt = (error?: unknown) => {
+      if (!controller.signal.aborted) this.recordFailure(entry, error);
+      controller.abort();
+    };
+    const handleTimeout = () => {
+      // The timeout has already spaced the attempts.
+      this.retryTimer.resetBackoff();
+      failAttempt();
+    };
+    let stopTimer = this.partTimeout.startTimer(handleTimeout);
     const onProgress = (remainingBytes: number) => {
+      stopTimer();
+      stopTimer = this.partTimeout.startTimer(handleTimeout);
       if (remainingBytes < (entry.remainingBytes ?? 0)) this.clearFailures();
       entry.remainingBytes = remainingBytes;
       if (isSlow()) this.parallelCount = 1;
@@ -131,8 +147,9 @@ export class MediaQueue {
       this.parallelCount = isSlow() ? 1 : Math.min(this.parallelCount + 1, this.maxParallelCount);
       this.clearFailures();
     } catch (error) {
-      if (!controller.signal.aborted) this.recordFailure(entry, error);
+      failAttempt(error);
     }
+    stopTimer();
     this.controllersByEntry.delete(entry);
     this.startAttempts();
   }
@@ -143,8 +160,9 @@ export class MediaQueue {
     failedEntry.hasFailed = true;
     if (entries.every(({ hasFailed }) => hasFailed)) for (const entry of entries) entry.hasFailed = false;
     this.parallelCount = 1;
-    if (!this.retryTimer.isWaiting) this.retryTimer.scheduleRetry(() => this.startAttempts());
-    if (this.retryTimer.failureCount < MIN_REPORTED_FAILURE_COUNT) return;
+    if (this.retryTimer.isWaiting) return;
+    this.retryTimer.scheduleRetry(() => this.startAttempts());
+    if (++this.failureCount < MIN_REPORTED_FAILURE_COUNT) return;
     this.failure = error instanceof OperationError ? error.failure : createFailure('server_unreachable');
     this.onFailureChange();
   }
@@ -152,6 +170,7 @@ export class MediaQueue {
   private clearFailures(): void {
     for (const entry of this.entriesByKey.values()) entry.hasFailed = false;
     this.retryTimer.resetBackoff();
+    this.failureCount = 0;
     if (!this.failure) return;
     this.failure = null;
     this.onFailureChange();

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { MEMORY_THUMBNAIL_BYTES } from '@/tests/support/memoryMedia';
-import { createCacheScenario, WEAKEST_PHOTO_LINK } from '@/tests/support/photoScenario';
+import { createCacheScenario, PHOTO_LINK_OUTAGES, WEAKEST_PHOTO_LINK } from '@/tests/support/photoScenario';
 import { getBin, listReceivedRequests, restartOffline, takeStock } from '@/tests/support/syncScenario';
 
 import { MAX_PARALLEL_DOWNLOAD_COUNT } from './PhotoDownloader';
@@ -19,9 +19,9 @@ function listDownloads(phone) {
   return listReceivedRequests(phone, 'downloadMedia');
 }
 
-test.each(['cut', 'stalled', 'offline'])('a card arrives whole on the weakest link: %s', async (downMode) => {
+test.each(PHOTO_LINK_OUTAGES)('a card arrives whole on the weakest link: %j', async (outage) => {
   const { phone, bytes, card, openPhoto } = await createCacheScenario({ byteCount: 200_000 });
-  phone.link.throttleLink({ ...WEAKEST_PHOTO_LINK, downMode });
+  phone.link.throttleLink({ ...WEAKEST_PHOTO_LINK, ...outage });
   expect(Buffer.compare(getStoredFile(phone, await openPhoto(card)).bytes, bytes)).toBe(0);
   expect(phone.disk.files.size).toBe(1);
 });

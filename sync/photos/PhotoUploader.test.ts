@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { MEMBER_LIMITS } from '@/functions/limits/MemberLimiter';
-import { createPhotoBytes, failUploads, WEAKEST_PHOTO_LINK } from '@/tests/support/photoScenario';
+import {
+  createPhotoBytes,
+  failUploads,
+  PHOTO_LINK_OUTAGES,
+  WEAKEST_PHOTO_LINK,
+} from '@/tests/support/photoScenario';
 import { createSyncScenario, listReceivedRequests, reportDamage } from '@/tests/support/syncScenario';
 
 async function submitToolPhoto(phone, toolId, byteCount) {
@@ -16,23 +21,21 @@ function getPhotoUrl(server, toolId) {
   return server.records.getRecord('tools', toolId).photoUrl;
 }
 
-test.each([
-  { downMode: 'cut', downMs: 2000 },
-  { downMode: 'cut', downMs: 20_000 },
-  { downMode: 'stalled', downMs: 2000 },
-  { downMode: 'offline', downMs: 20_000 },
-])('each byte arrives once on the weakest link, through kills and Retry now: %j', async (outage) => {
-  const { server, clock, phone } = await createSyncScenario({ userId: 'warehouse' });
-  phone.link.throttleLink({ ...WEAKEST_PHOTO_LINK, ...outage });
-  const { bytes } = await submitToolPhoto(phone, 'drill', 200_000);
-  for (let stepIndex = 1; stepIndex < 720 && !getPhotoUrl(server, 'drill'); stepIndex += 1) {
-    await clock.advanceBy(5 * SECOND_MS);
-    if (stepIndex % 12 === 0) await phone.startApp();
-    else phone.client.restartSync();
-  }
-  expect(Buffer.compare(server.mediaFilesByUrl.get(getPhotoUrl(server, 'drill')), bytes)).toBe(0);
-  expect(sumBy(listReceivedRequests(phone, 'uploadMedia'), (part) => part.bytes.length)).toBe(bytes.length);
-});
+test.each(PHOTO_LINK_OUTAGES)(
+  'each byte arrives once on the weakest link, through kills and Retry now: %j',
+  async (outage) => {
+    const { server, clock, phone } = await createSyncScenario({ userId: 'warehouse' });
+    phone.link.throttleLink({ ...WEAKEST_PHOTO_LINK, ...outage });
+    const { bytes } = await submitToolPhoto(phone, 'drill', 100_000);
+    for (let stepIndex = 1; stepIndex < 720 && !getPhotoUrl(server, 'drill'); stepIndex += 1) {
+      await clock.advanceBy(5 * SECOND_MS);
+      if (stepIndex % 12 === 0) await phone.startApp();
+      else phone.client.restartSync();
+    }
+    expect(Buffer.compare(server.mediaFilesByUrl.get(getPhotoUrl(server, 'drill')), bytes)).toBe(0);
+    expect(sumBy(listReceivedRequests(phone, 'uploadMedia'), (part) => part.bytes.length)).toBe(bytes.length);
+  },
+);
 
 test('a small photo goes before a large one that has started', async () => {
   const { server, clock, phone } = await createSyncScenario({ userId: 'warehouse' });

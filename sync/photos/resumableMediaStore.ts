@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import { assembleFile, computeFileDigest, MIN_MEDIA_PART_BYTES } from '@/domain/photos/mediaProtocol';
@@ -6,34 +6,18 @@ import { MAX_PHOTO_BYTES, MEDIA_URL_PREFIX } from '@/domain/photos/photos';
 import { SECOND_MS } from '@/domain/time';
 import { AdaptiveSize } from '@/sync/AdaptiveSize';
 import type { Clock } from '@/sync/ports';
-import { REQUEST_TIMEOUT_MS, sendAbortableRequest } from '@/sync/timeout';
+import { sendAbortableRequest } from '@/sync/timeout';
 
 import type { MediaStore, MediaTransport } from './mediaPorts';
 
-const PART_SIZE_BOUNDS = { minSize: MIN_MEDIA_PART_BYTES, initialSize: 16 * 1024, maxSize: 256 * 1024 };
+const PART_SIZE_BOUNDS = { minSize: MIN_MEDIA_PART_BYTES, initialSize: 8 * 1024, maxSize: 256 * 1024 };
 /** A slower part shrinks the next one, because another photo can go first only between parts. */
 const SLOW_PART_MS = 3 * SECOND_MS;
-/** A request may take this many times as long as the previous one, so a silently cut socket costs seconds. */
-const TIMEOUT_FACTOR = 2;
-const MIN_MEDIA_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Moves files in parts whose size follows the link. After a failure, the next call resumes. */
 export function createResumableMediaStore(transport: MediaTransport, clock: Clock): MediaStore {
   const uploadPartSize = new AdaptiveSize(PART_SIZE_BOUNDS);
   const downloadPartSize = new AdaptiveSize(PART_SIZE_BOUNDS);
-  let timeoutMs = MIN_MEDIA_TIMEOUT_MS;
-
-  function sendRequest<Value>(request: (signal: AbortSignal) => Promise<Value>, signal?: AbortSignal) {
-    const startTime = clock.getTime();
-    return sendAbortableRequest(clock, request, { signal, timeoutMs }).finally(() => {
-      if (signal?.aborted) return;
-      timeoutMs = clamp(
-        TIMEOUT_FACTOR * (clock.getTime() - startTime),
-        MIN_MEDIA_TIMEOUT_MS,
-        REQUEST_TIMEOUT_MS,
-      );
-    });
-  }
 
   /** Adapts `partSize` to the outcome of `request`, which resolves to the `bytes` that it moved. */
   async function movePart<Part extends { bytes: Uint8Array }>(
@@ -41,16 +25,20 @@ export function createResumableMediaStore(transport: MediaTransport, clock: Cloc
     request: (maxBytes: number, signal: AbortSignal) => Promise<Part>,
     signal?: AbortSignal,
   ): Promise<Part> {
+    // An abort between parts says nothing about the link. One during a part is the caller's timeout.
+    if (signal?.aborted) throw new Error('The signal was aborted before the request');
     const maxBytes = partSize.value;
     const startTime = clock.getTime();
     try {
-      const part = await sendRequest((requestSignal) => request(maxBytes, requestSignal), signal);
+      const part = await sendAbortableRequest(clock, (requestSignal) => request(maxBytes, requestSignal), {
+        signal,
+      });
       const durationMs = clock.getTime() - startTime;
       if (durationMs > SLOW_PART_MS) partSize.recordFailure(maxBytes);
       else partSize.recordSuccess(part.bytes.length, durationMs);
       return part;
     } catch (error) {
-      if (!signal?.aborted) partSize.recordFailure(maxBytes);
+      partSize.recordFailure(maxBytes);
       throw error;
     }
   }
@@ -67,7 +55,10 @@ export function createResumableMediaStore(transport: MediaTransport, clock: Cloc
           storedBytes: await transport.uploadPart(path, { ...digest, offset, bytes }, requestSignal),
         };
       }
-      offset = (await sendRequest((requestSignal) => uploadPart(0, requestSignal), signal)).storedBytes;
+      const probe = await sendAbortableRequest(clock, (requestSignal) => uploadPart(0, requestSignal), {
+        signal,
+      });
+      offset = probe.storedBytes;
       while (offset < file.length) {
         onProgress?.(file.length - offset);
         const { storedBytes } = await movePart(uploadPartSize, uploadPart, signal);
@@ -104,6 +95,6 @@ export function createResumableMediaStore(transport: MediaTransport, clock: Cloc
       }
     },
 
-    remove: (url) => sendRequest((signal) => transport.removeFile(url, signal)),
+    remove: (url) => sendAbortableRequest(clock, (signal) => transport.removeFile(url, signal)),
   };
 }

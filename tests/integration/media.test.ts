@@ -1,33 +1,22 @@
 import { describe, expect, test } from 'vitest';
 
 import { OperationError } from '@/domain/operations/errors';
+import { PHOTO_VARIANTS } from '@/domain/photos/mediaProtocol';
 import { MAX_PHOTO_BYTES } from '@/domain/photos/photos';
+import { getSampleImage } from '@/functions/demo/sample/sampleValues';
 import { connectUser } from '@/tests/support/connectedClients';
-import { seedTestCompany } from '@/tests/support/emulator';
+import { seedPendingPhotos, TOOL_PHOTO_PATH } from '@/tests/support/pendingPhotos';
+import { createPhotoBytes } from '@/tests/support/photoScenario';
 import { commitChanges } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
-import { addTool } from '@/tests/support/testCompany';
 
 const JPEG_SIGNATURE = 'ffd8ffe0';
 const PNG_SIGNATURE = '89504e470d0a1a0a';
-const TOOL_PHOTO_PATH = 'tools/tool/photo';
 
 function createImage(byteCount, signature = JPEG_SIGNATURE) {
-  // The pattern's length does not divide the part size, so parts in the wrong order change the content.
-  const bytes = Buffer.alloc(byteCount, 'thirteen-long');
+  const bytes = Buffer.from(createPhotoBytes(byteCount));
   bytes.write(signature, 'hex');
   return bytes;
-}
-
-/** Stores a tool, a certification and a message, each with the photo `photo` pending from `crew`. */
-function seedPendingPhotos() {
-  const photoFields = { photoUrl: null, pendingPhotos: [{ photoId: 'photo', userId: 'crew' }] };
-  return seedTestCompany((company) => {
-    addTool(company, { id: 'tool', ...photoFields });
-    company.addRecord('certifications', { id: 'card', userId: 'crew', ...photoFields });
-    const participantIds = ['crew', 'warehouse'];
-    company.addRecord('messages', { id: 'message', participantIds, at: company.now, ...photoFields });
-  });
 }
 
 function expectFailure(request, code) {
@@ -109,13 +98,16 @@ describe('download', () => {
   test.each([
     ['certifications/card/photo', ['crew', 'foreman', 'manager']],
     ['messages/message/photo', ['crew', 'warehouse']],
-  ])('%s is limited to %j', async (path, readerIds) => {
+  ])('%s and its thumbnail are limited to %j', async (path, readerIds) => {
     const company = await seedPendingPhotos();
     for (const userId of ['crew', 'crew-2', 'foreman', 'warehouse', 'manager']) {
       const { mediaStore } = await connectUser(company, userId);
-      if (userId === 'crew') await mediaStore.upload(createImage(100), path);
-      if (readerIds.includes(userId)) expect(await mediaStore.download(path)).toHaveLength(100);
-      else await expectFailure(mediaStore.download(path), 'not_found');
+      if (userId === 'crew') await mediaStore.upload(getSampleImage('EX-104418', userId).bytes, path);
+      for (const variant of PHOTO_VARIANTS) {
+        const download = mediaStore.download(path, { variant });
+        if (readerIds.includes(userId)) expect((await download).length).toBeGreaterThan(1000);
+        else await expectFailure(download, 'not_found');
+      }
     }
   });
 

@@ -7,7 +7,10 @@ import { createSyncScenario } from './syncScenario';
 import { addTool } from './testCompany';
 
 /** The weakest link on which photos must get through. */
-export const WEAKEST_PHOTO_LINK = { bitsPerSecond: 30_000, upMs: 8000, downMs: 2000 };
+export const WEAKEST_PHOTO_LINK = { bitsPerSecond: 30_000, upMs: 8000 };
+export const PHOTO_LINK_OUTAGES = ['cut', 'stalled', 'offline'].flatMap((downMode) =>
+  [2000, 20_000].map((downMs) => ({ downMode, downMs })),
+);
 
 /** Returns bytes that start and end as a JPEG does. Parts in the wrong order change the pattern between. */
 export function createPhotoBytes(byteCount) {

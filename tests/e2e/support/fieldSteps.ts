@@ -1,3 +1,5 @@
+import { MEDIA_RESPONSE_HEADER } from '@/domain/photos/mediaProtocol';
+
 import { findButton } from './fixtures';
 
 export async function openMenuItem(page, name) {
@@ -19,10 +21,15 @@ export function findTestId(page, testId) {
   return page.getByTestId(testId).filter({ visible: true });
 }
 
-/** Resolves once the page has downloaded a photo of `collection`. Call it before signing in. */
+/** Resolves once the page has downloaded the last part of a photo of `collection`. Call it before signing in. */
 export function waitForPhotoDownload(page, collection) {
   return page.waitForEvent('requestfinished', {
-    predicate: (request) => request.method() === 'GET' && request.url().includes(`/${collection}/`),
+    async predicate(request) {
+      const { pathname, searchParams } = new URL(request.url());
+      if (request.method() !== 'GET' || !pathname.includes(`/${collection}/`)) return false;
+      const { byteCount } = JSON.parse(await (await request.response()).headerValue(MEDIA_RESPONSE_HEADER));
+      return Number(searchParams.get('offset')) + Number(searchParams.get('maxBytes')) >= byteCount;
+    },
     timeout: 120_000,
   });
 }
