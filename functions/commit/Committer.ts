@@ -1,9 +1,12 @@
+import { attempt, isEqual } from 'es-toolkit';
+
 import { RecordTransaction } from '@/domain/operations/context';
 import { RequestError, type SequenceState } from '@/domain/operations/protocol';
 import { isStorableId } from '@/domain/records/recordIds';
 import type { RecordReader, Timestamp } from '@/domain/records/types';
 import { TaskMutex } from '@/domain/TaskMutex';
 
+import { LoaderCache } from './LoaderCache';
 import { normalizeJson } from './normalizeJson';
 import { listQueuedEmailWrites } from './queueDeliveries';
 import {
@@ -53,16 +56,13 @@ async function evaluatePlan<Value>(
   }
 }
 
-function stampWrite(
-  { collection, record, isRebuild }: PlannedWrite,
-  sequenceNumber: number,
-  loader: RecordLoader,
-): DatabaseWrite {
+function stampWrite(write: PlannedWrite, sequenceNumber: number, loader: RecordLoader): DatabaseWrite {
+  const { collection, record, isRebuild } = write;
   if (!isStorableId(record.id))
     throw new PermanentDatabaseError(
       new RangeError(`A record ID in ${collection} is not a valid document ID`),
     );
-  const isCreate = !loader.hasDocument(collection, record.id);
+  const isCreate = write.isCreate || !loader.hasDocument(collection, record.id);
   const previousRecord = isCreate ? undefined : loader.getRecord(collection, record.id);
   return {
     collection,
@@ -90,6 +90,7 @@ export function createServerTransaction(
 /** The only writer of company data: an optimistic transaction guarded by the company's sequence document. */
 export class Committer {
   private readonly mutexesByCompanyId = new Map<string, TaskMutex>();
+  private readonly loaderCache = new LoaderCache();
 
   constructor(private readonly options: CommitterOptions) {}
 
@@ -120,25 +121,54 @@ export class Committer {
     });
   }
 
+  private createNextSequence(previous: SequenceState | undefined): SequenceState {
+    return {
+      sequenceNumber: (previous?.sequenceNumber ?? 0) + 1,
+      replicaGeneration: previous?.replicaGeneration ?? 0,
+      committedAt: Math.max(this.getTime(), (previous?.committedAt ?? 0) + 1),
+    };
+  }
+
+  /**
+   * The sequence is known before any record is read: if it is unchanged at the commit, all reads were consistent.
+   * A cached sequence is known already, so the read that confirms it shares a request with the plan's first reads.
+   */
+  private async startAttempt(companyId: string, planCommit: PlanCommit<unknown>) {
+    const cached = this.loaderCache.takeEntry(companyId, this.getTime());
+    const expectedSequence = this.createNextSequence(cached?.sequence);
+    if (cached) attempt(() => planCommit(cached.loader, expectedSequence));
+    const [previousSequence] = await Promise.all([
+      this.options.database.readSequence(companyId),
+      cached?.loader.loadMissingReads(),
+    ]);
+    if (cached && isEqual(cached.sequence, previousSequence?.state))
+      return { ...cached, previousSequence, nextSequence: expectedSequence };
+    return {
+      loader: new RecordLoader(this.options.database, companyId),
+      createdAt: this.getTime(),
+      previousSequence,
+      nextSequence: this.createNextSequence(previousSequence?.state),
+    };
+  }
+
   private async commitWithRetry<Value>(companyId: string, planCommit: PlanCommit<Value>): Promise<Value> {
-    const { database, getTime, waitWithJitter } = this.options;
+    const { database, waitWithJitter } = this.options;
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
-      // The sequence document is read first: if it is unchanged at the commit, all later reads were consistent.
-      const previousSequence = await database.readSequence(companyId);
-      const nextSequence: SequenceState = {
-        sequenceNumber: (previousSequence?.state.sequenceNumber ?? 0) + 1,
-        replicaGeneration: previousSequence?.state.replicaGeneration ?? 0,
-        committedAt: Math.max(getTime(), (previousSequence?.state.committedAt ?? 0) + 1),
-      };
-      const loader = new RecordLoader(database, companyId);
+      const { previousSequence, nextSequence, loader, createdAt } = await this.startAttempt(
+        companyId,
+        planCommit,
+      );
       const plan = await evaluatePlan(loader, planCommit, nextSequence);
       if (plan.writes.length === 0) return plan.value;
       if (plan.startsNewGeneration) nextSequence.replicaGeneration += 1;
       const writes = [...plan.writes, ...listQueuedEmailWrites(plan.writes, nextSequence)].map((write) =>
         stampWrite(write, nextSequence.sequenceNumber, loader),
       );
-      if (await database.commitWrites(companyId, { previousSequence, nextSequence, writes }))
+      if (await database.commitWrites(companyId, { previousSequence, nextSequence, writes })) {
+        loader.applyCommit(writes);
+        this.loaderCache.storeEntry(companyId, { loader, sequence: nextSequence, createdAt });
         return plan.value;
+      }
       await waitWithJitter(Math.min(BASE_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_RETRY_DELAY_MS));
     }
     throw new RequestError('unavailable', `Commit conflicted in ${MAX_ATTEMPT_COUNT} consecutive attempts`);

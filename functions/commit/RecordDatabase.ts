@@ -10,10 +10,11 @@ export interface SequenceSnapshot {
 export interface PlannedWrite extends RecordWrite {
   /** Writes all of the record's key documents and stamps. If it is unchanged, no client receives it. */
   isRebuild?: boolean;
+  /** A create fails the commit if the document exists. Any write of a record that was not read is one. */
+  isCreate?: boolean;
 }
 
 export interface DatabaseWrite extends PlannedWrite {
-  /** A create fails the commit if the document exists. */
   isCreate: boolean;
   /** The record that the write replaces, unless that is a tombstone. */
   previousRecord?: BaseRecord;
@@ -32,6 +33,9 @@ export class PermanentDatabaseError extends Error {
     super('The database refused the request permanently', { cause });
   }
 }
+
+/** A commit creates a document that existed before it was planned. */
+export class IdCollisionError extends PermanentDatabaseError {}
 
 /** The storage under the commit function: Firestore in production, memory in the simulation. */
 export interface RecordDatabase {

@@ -2,14 +2,29 @@ import { isStorableId } from '@/domain/records/recordIds';
 import { RecordStore } from '@/domain/records/RecordStore';
 import { formatRecordKey } from '@/domain/records/types';
 import type { BaseRecord, CollectionName, QueryField, RecordKey, RecordReader } from '@/domain/records/types';
+import { TTL_COLLECTIONS } from '@/domain/registry/documents';
+import { isRootCollection } from '@/domain/registry/paths';
 
-import type { RecordDatabase } from './RecordDatabase';
+import { estimateValueBytes } from './commitSize';
+import type { DatabaseWrite, RecordDatabase } from './RecordDatabase';
+
+/** The memory of a loaded key or query value, apart from its records. */
+const LOADED_ENTRY_BYTES = 200;
 
 interface FieldQueries {
   collection: CollectionName;
   field: string;
   loadedValues: Set<string>;
   missingValues: Set<string>;
+}
+
+/** Other companies' commits, TTL policies and the demo's purge change documents without this company's sequence. */
+function isGuardedBySequence(collection: CollectionName): boolean {
+  return (
+    !isRootCollection(collection) &&
+    !TTL_COLLECTIONS.includes(collection) &&
+    collection !== 'operationResults'
+  );
 }
 
 /**
@@ -22,7 +37,10 @@ export class RecordLoader implements RecordReader {
   private readonly existenceByKey = new Map<string, boolean>();
   private readonly missingKeys = new Map<string, RecordKey>();
   private readonly queriesByField = new Map<string, FieldQueries>();
+  private readonly unguardedKeys: RecordKey[] = [];
   hasMissingReads = false;
+  /** An estimate of the memory of everything that was ever loaded or written. */
+  byteCount = 0;
 
   constructor(
     private readonly database: RecordDatabase,
@@ -66,6 +84,26 @@ export class RecordLoader implements RecordReader {
     this.hasMissingReads = false;
   }
 
+  /** Prepares for the next commit: applies `writes`, and forgets what can change without a commit. */
+  applyCommit(writes: readonly DatabaseWrite[]): void {
+    for (const { collection, id } of this.unguardedKeys.splice(0)) {
+      this.existenceByKey.delete(formatRecordKey(collection, id));
+      this.records.writeRecord(collection, { id, isDeleted: true });
+    }
+    const queriedCollections = new Set<CollectionName>();
+    for (const [fieldKey, { collection }] of this.queriesByField) {
+      if (isGuardedBySequence(collection)) queriedCollections.add(collection);
+      else this.queriesByField.delete(fieldKey);
+    }
+    for (const { collection, record } of writes) {
+      if (
+        queriedCollections.has(collection) ||
+        this.existenceByKey.has(formatRecordKey(collection, record.id))
+      )
+        this.cacheRecord(collection, record.id, record);
+    }
+  }
+
   private async loadKeys(): Promise<void> {
     const keys = Array.from(this.missingKeys.values());
     if (keys.length === 0) return;
@@ -84,11 +122,14 @@ export class RecordLoader implements RecordReader {
     );
     for (const record of records) this.cacheRecord(collection, record.id, record);
     for (const value of missingValues) loadedValues.add(value);
+    this.byteCount += missingValues.size * LOADED_ENTRY_BYTES;
     missingValues.clear();
   }
 
   private cacheRecord(collection: CollectionName, id: string, record: BaseRecord | undefined): void {
     this.existenceByKey.set(formatRecordKey(collection, id), record !== undefined);
+    this.byteCount += LOADED_ENTRY_BYTES + estimateValueBytes(record);
+    if (!isGuardedBySequence(collection)) this.unguardedKeys.push({ collection, id });
     if (record) this.records.writeRecord(collection, record);
   }
 }

@@ -24,7 +24,12 @@ import {
   listLookupValues,
 } from './lookupKeys';
 import { hasFormatVersion } from './readRecord';
-import { PermanentDatabaseError, type DatabaseCommit, type RecordDatabase } from './RecordDatabase';
+import {
+  IdCollisionError,
+  PermanentDatabaseError,
+  type DatabaseCommit,
+  type RecordDatabase,
+} from './RecordDatabase';
 
 const MAX_DISJUNCTION_COUNT = 30;
 
@@ -121,8 +126,8 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
   const readDocuments = createDocumentReader(firestore);
   const database: RecordDatabase = {
     async readSequence(companyId) {
-      const snapshot = await firestore.doc(getSequencePath(companyId)).get();
-      return snapshot.exists
+      const [snapshot] = await readDocuments([getSequencePath(companyId)]);
+      return snapshot?.exists
         ? { state: snapshot.data() as SequenceState, version: snapshot.updateTime }
         : null;
     },
@@ -164,11 +169,12 @@ export function createFirestoreDatabase(firestore: Firestore): RecordDatabase {
         await batch.commit();
         return true;
       } catch (error) {
-        const isPermanent =
-          hasStatus(error, GrpcStatus.INVALID_ARGUMENT) ||
-          (hasStatus(error, GrpcStatus.ALREADY_EXISTS) &&
-            (await hasIdCollision(readDocuments, companyId, commit)));
-        if (isPermanent) throw new PermanentDatabaseError(error);
+        if (hasStatus(error, GrpcStatus.INVALID_ARGUMENT)) throw new PermanentDatabaseError(error);
+        if (
+          hasStatus(error, GrpcStatus.ALREADY_EXISTS) &&
+          (await hasIdCollision(readDocuments, companyId, commit))
+        )
+          throw new IdCollisionError(error);
         if (hasStatus(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.ABORTED))
           return false;
         throw error;

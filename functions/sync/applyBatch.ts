@@ -24,6 +24,16 @@ export const MAX_RECORD_BYTES = 480_000;
 const MAX_BATCH_BYTES = MAX_COMMIT_BYTES * 0.97;
 const SHORTENED_PARAM_LENGTH = 40;
 
+export interface PushBatch {
+  operations: ParsedOperation[];
+  clockOffsetMs: number;
+  /**
+   * Otherwise a new first operation saves the reads of the others' results, because an outbox is applied in order.
+   * If one of them has a result all the same, the database refuses the commit that creates it again.
+   */
+  readsEveryResult: boolean;
+}
+
 export interface BatchOutput {
   results: OperationResult[];
   unexpectedErrors: unknown[];
@@ -50,15 +60,13 @@ function measureOperation(
   writes: RecordWrite[],
   result: StoredOperationResult,
 ): number {
-  return sumBy(
-    [...writes, { collection: 'operationResults' as const, record: result }],
-    ({ collection, record }) => {
-      // Only a record that was read has a sequence number, so this causes no further read.
-      const previousRecord = record.sequenceNumber ? reader.getRecord(collection, record.id) : undefined;
-      const byteCount = estimateWriteBytes({ collection, record, previousRecord });
-      return byteCount > MAX_RECORD_BYTES ? Infinity : byteCount;
-    },
-  );
+  const byteCounts = writes.map(({ collection, record }) => {
+    // Only a record that was read has a sequence number, so this causes no further read.
+    const previousRecord = record.sequenceNumber ? reader.getRecord(collection, record.id) : undefined;
+    return estimateWriteBytes({ collection, record, previousRecord });
+  });
+  byteCounts.push(estimateWriteBytes({ collection: 'operationResults', record: result }));
+  return sumBy(byteCounts, (byteCount) => (byteCount > MAX_RECORD_BYTES ? Infinity : byteCount));
 }
 
 function shortenFailure({ code, params }: Failure): Failure {
@@ -97,13 +105,12 @@ function evaluateOperation(
   return evaluateOperation(rejection, environment, sequenceNumber);
 }
 
-/** Plans the commit of the longest prefix of `batch` that fits in one commit. The prefix is never empty. */
+/** Plans the commit of the longest prefix of `operations` that fits in one commit. The prefix is never empty. */
 export function applyBatch(
   reader: RecordReader,
   { companyId, userId }: Session,
-  batch: ParsedOperation[],
+  { operations, clockOffsetMs, readsEveryResult }: PushBatch,
   sequence: SequenceState,
-  clockOffsetMs: number,
 ): CommitPlan<BatchOutput> {
   const { sequenceNumber, committedAt: now } = sequence;
   const memo = getAttemptMemo(sequence);
@@ -111,11 +118,13 @@ export function applyBatch(
   const output: BatchOutput = { results: [], unexpectedErrors: [] };
   let batchBytes = 0;
 
-  for (const parsed of batch) {
-    const storedResult = overlay.getRecord(
-      'operationResults',
-      getResultId(userId, parsed.operation.clientId),
-    );
+  function getStoredResult({ operation }: ParsedOperation) {
+    return overlay.getRecord('operationResults', getResultId(userId, operation.clientId));
+  }
+
+  const mayHaveResults = readsEveryResult || operations.slice(0, 1).some(getStoredResult);
+  for (const parsed of operations) {
+    const storedResult = mayHaveResults && getStoredResult(parsed);
     if (storedResult) {
       output.results.push(toOperationResult(storedResult));
       // A stored result adds nothing to the commit. Counting it limits the size of the response.
@@ -136,5 +145,8 @@ export function applyBatch(
     if (!isAnonymousOperation(parsed.operation)) overlay.writeRecord('operationResults', result);
     output.results.push(toOperationResult(result));
   }
-  return { writes: overlay.listWrites(), value: output };
+  const writes = overlay
+    .listWrites()
+    .map((write) => ({ ...write, isCreate: write.collection === 'operationResults' }));
+  return { writes, value: output };
 }

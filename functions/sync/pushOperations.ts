@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import type { ParsedOperation } from '@/domain/operations/applyOperation';
@@ -12,9 +12,9 @@ import { parseOperation } from '@/domain/registry/parseOperation';
 import { requireActiveUser, type Caller } from '@/functions/callables/access';
 import type { Committer } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
-import { PermanentDatabaseError } from '@/functions/commit/RecordDatabase';
+import { IdCollisionError, PermanentDatabaseError } from '@/functions/commit/RecordDatabase';
 
-import { applyBatch, type BatchOutput } from './applyBatch';
+import { applyBatch, type BatchOutput, type PushBatch } from './applyBatch';
 
 /** The SDK takes seconds to report a refused query. This allows four refusals per request, within its timeout. */
 const BATCH_REDUCTION_DIVISOR = 5;
@@ -45,34 +45,43 @@ function prepareOperation(operation: Operation): ParsedOperation {
 }
 
 /** Touches every record that the batch is known to read, so that one bulk read loads them all. */
-function prefetchReads(reader: RecordReader, caller: Caller, batch: ParsedOperation[]): void {
+function prefetchReads(
+  reader: RecordReader,
+  caller: Caller,
+  { operations, readsEveryResult }: PushBatch,
+): void {
   reader.getRecord('companies', caller.companyId);
-  for (const { operation, reads } of batch) {
+  for (const { operation } of readsEveryResult ? operations : operations.slice(0, 1))
     reader.getRecord('operationResults', getResultId(caller.userId, operation.clientId));
-    for (const { collection, id } of reads) reader.getRecord(collection, id);
-  }
+  for (const { collection, id } of operations.flatMap(({ reads }) => reads)) reader.getRecord(collection, id);
 }
 
-/** Commits a prefix of `batch`. A refusal by the database shortens the prefix, until its cause stands alone. */
-async function commitBatch(
-  committer: Committer,
-  caller: Caller,
-  batch: ParsedOperation[],
-  clockOffsetMs: number,
-): Promise<BatchOutput> {
+/** Returns what to try after the database refused `batch`: a shorter prefix, until the cause stands alone. */
+function reduceBatch(batch: PushBatch, error: PermanentDatabaseError): PushBatch {
+  const { operations } = batch;
+  if (error instanceof IdCollisionError && !batch.readsEveryResult)
+    return { ...batch, readsEveryResult: true };
+  if (operations.every((parsed) => parsed.error)) throw error;
+  return {
+    ...batch,
+    operations:
+      operations.length > 1
+        ? operations.slice(0, Math.ceil(operations.length / BATCH_REDUCTION_DIVISOR))
+        : operations.map(({ operation }) => rejectOperation(operation, error)),
+  };
+}
+
+/** Commits a prefix of `batch`. */
+async function commitBatch(committer: Committer, caller: Caller, batch: PushBatch): Promise<BatchOutput> {
   try {
     return await committer.commitPlan(caller.companyId, (reader, sequence) => {
       prefetchReads(reader, caller, batch);
       requireActiveUser(caller, reader.getRecord('users', caller.userId));
-      return applyBatch(reader, caller, batch, sequence, clockOffsetMs);
+      return applyBatch(reader, caller, batch, sequence);
     });
   } catch (error) {
-    if (!(error instanceof PermanentDatabaseError) || batch.every((parsed) => parsed.error)) throw error;
-    const reducedBatch =
-      batch.length > 1
-        ? batch.slice(0, Math.ceil(batch.length / BATCH_REDUCTION_DIVISOR))
-        : batch.map(({ operation }) => rejectOperation(operation, error));
-    return commitBatch(committer, caller, reducedBatch, clockOffsetMs);
+    if (!(error instanceof PermanentDatabaseError)) throw error;
+    return commitBatch(committer, caller, reduceBatch(batch, error));
   }
 }
 
@@ -91,8 +100,12 @@ export async function pushOperations(
       `Payloads must total <= ${MAX_BATCH_LENGTH} characters, received ${batchLength}`,
     );
   }
-  const batch = selectCommittablePrefix(request.operations).map(prepareOperation);
-  const { results, unexpectedErrors } = await commitBatch(committer, caller, batch, clockOffsetMs);
+  const operations = selectCommittablePrefix(request.operations);
+  const { results, unexpectedErrors } = await commitBatch(committer, caller, {
+    operations: operations.map(prepareOperation),
+    clockOffsetMs,
+    readsEveryResult: uniqBy(operations, ({ clientId }) => clientId).length < operations.length,
+  });
   for (const error of unexpectedErrors) logger.error('An operation handler threw', error);
   return { results };
 }

@@ -73,10 +73,12 @@ export const COLLECTION_ROWS = {
 export const SERVER_COLLECTION_PATHS = [
   'signInCodes',
   'rateLimits',
+  'payloadPrefixes',
   'emailDeliveries',
   'unknownCollection',
   'companies/company-a/media',
   'companies/company-a/media/tools.tool.photo/mediaParts',
+  'companies/company-a/media/tools.tool.photo/mediaUploads',
   'companies/company-a/lookupKeys',
   'companies/company-a/unknownCollection',
   'companies/company-a/tools/colleague/unknownCollection',

@@ -1,6 +1,7 @@
 import { RecordStore } from '@/domain/records/RecordStore';
 import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { isRootCollection } from '@/domain/registry/paths';
+import { IdCollisionError } from '@/functions/commit/RecordDatabase';
 import { Emitter } from '@/sync/Emitter';
 
 /** Returns a frozen deep copy. Like Firestore, it refuses `undefined`. */
@@ -57,11 +58,13 @@ export class MemoryDatabase {
 
   async commitWrites(_companyId, { previousSequence, nextSequence, writes }) {
     await this.waitForAccess();
-    const isConflict =
-      (previousSequence?.version ?? 0) !== this.commits.length ||
-      writes.some(
-        ({ collection, record, isCreate }) => isCreate && this.#documents[collection].has(record.id),
-      );
+    const isOutdated = (previousSequence?.version ?? 0) !== this.commits.length;
+    const collisions = writes.filter(
+      ({ collection, record, isCreate }) => isCreate && this.#documents[collection].has(record.id),
+    );
+    if (!isOutdated && collisions.some(({ collection }) => !isRootCollection(collection)))
+      throw new IdCollisionError(collisions);
+    const isConflict = isOutdated || collisions.length > 0;
     // There are no key documents or stamps here, so a rebuild of an unchanged record has nothing to store.
     if (!isConflict)
       this.storeCommit(
