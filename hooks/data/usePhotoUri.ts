@@ -23,7 +23,7 @@ export function usePhotoUri(
   { isPrefetch = false } = {},
 ): { uri: string | null; status: PhotoStatus } {
   const client = useSyncClient();
-  const { data: uri, isPending } = useQuery({
+  const { data: uri, isFetching } = useQuery({
     queryKey: ['photoUri', client.session.userId, source.photoId, source.url, variant, isPrefetch],
     queryFn: ({ signal }) => client.getPhotoUri(source, { variant, isPrefetch, signal }),
     retry: false,
@@ -34,7 +34,7 @@ export function usePhotoUri(
   );
   if (uri) return { uri, status: 'ready' };
   if (isStalled) return { uri: null, status: 'offline' };
-  return { uri: null, status: isPending ? 'loading' : 'missing' };
+  return { uri: null, status: isFetching ? 'loading' : 'missing' };
 }
 
 /** Like `usePhotoUri`, but `uri` is the thumbnail's until `variant` is ready. */

@@ -11,16 +11,23 @@ export class AdaptiveTimeout {
 
   constructor(private readonly dependencies: Pick<SyncDependencies, 'clock' | 'getRandomFraction'>) {}
 
-  /** Returns the function to call when the part has arrived, failed or timed out. */
-  startTimer(onTimeout: () => void): () => void {
+  /** Returns the function that ends the timer. The duration of an aborted part says nothing about the link. */
+  startTimer(onTimeout: () => void): (isAborted?: boolean) => void {
     const { clock, getRandomFraction } = this.dependencies;
     const startTime = clock.getTime();
-    // The jitter keeps attempts from falling into step with periodic outages.
-    const cancelTimer = clock.startTimer(onTimeout, this.timeoutMs * (1 + getRandomFraction() / 2));
-    return () => {
-      cancelTimer();
+    const recordDuration = () => {
       const doubledMs = Math.max(2 * (clock.getTime() - startTime), MIN_PART_TIMEOUT_MS);
       this.timeoutMs = doubledMs > MAX_PART_TIMEOUT_MS ? MIN_PART_TIMEOUT_MS : doubledMs;
+    };
+    // The jitter keeps attempts from falling into step with periodic outages.
+    const delayMs = this.timeoutMs * (1 + getRandomFraction() / 2);
+    const cancelTimer = clock.startTimer(() => {
+      recordDuration();
+      onTimeout();
+    }, delayMs);
+    return (isAborted) => {
+      cancelTimer();
+      if (!isAborted) recordDuration();
     };
   }
 }

@@ -57,6 +57,8 @@ export class MediaQueue {
   private readonly partTimeout: AdaptiveTimeout;
   private parallelCount = 1;
   private failureCount = 0;
+  /** True from a timeout until the next response or `retryNow`. */
+  private isLinkSilent = false;
   private isStopped = false;
 
   constructor(
@@ -77,8 +79,10 @@ export class MediaQueue {
     this.startAttempts();
   }
 
-  /** Skips the backoff. An attempt in flight continues. */
+  /** Skips the backoff. An attempt in flight continues, unless it was sent into a silent link. */
   retryNow(): void {
+    if (this.isLinkSilent) this.abortAttempts();
+    this.isLinkSilent = false;
     this.retryTimer.resetBackoff();
     this.startAttempts();
   }
@@ -86,7 +90,7 @@ export class MediaQueue {
   stopJobs(): void {
     this.isStopped = true;
     this.retryTimer.cancelRetry();
-    for (const controller of this.controllersByEntry.values()) controller.abort();
+    this.abortAttempts();
   }
 
   /** Removes the jobs that have no priority any more, and starts as many of the others as the link allows. */
@@ -101,6 +105,10 @@ export class MediaQueue {
       if (!entry) return;
       void this.runAttempt(entry);
     }
+  }
+
+  private abortAttempts(): void {
+    for (const controller of this.controllersByEntry.values()) controller.abort();
   }
 
   private listIdleEntries(activeEntry?: QueueEntry): QueueEntry[] {
@@ -129,12 +137,14 @@ export class MediaQueue {
     const handleTimeout = () => {
       // The timeout has already spaced the attempts.
       this.retryTimer.resetBackoff();
+      this.isLinkSilent = true;
       failAttempt();
     };
     let stopTimer = this.partTimeout.startTimer(handleTimeout);
     const onProgress = (remainingBytes: number) => {
       stopTimer();
       stopTimer = this.partTimeout.startTimer(handleTimeout);
+      this.isLinkSilent = false;
       if (remainingBytes < (entry.remainingBytes ?? 0)) this.clearFailures();
       entry.remainingBytes = remainingBytes;
       if (isSlow()) this.parallelCount = 1;
@@ -149,7 +159,7 @@ export class MediaQueue {
     } catch (error) {
       failAttempt(error);
     }
-    stopTimer();
+    stopTimer(controller.signal.aborted);
     this.controllersByEntry.delete(entry);
     this.startAttempts();
   }
@@ -171,6 +181,7 @@ export class MediaQueue {
     for (const entry of this.entriesByKey.values()) entry.hasFailed = false;
     this.retryTimer.resetBackoff();
     this.failureCount = 0;
+    this.isLinkSilent = false;
     if (!this.failure) return;
     this.failure = null;
     this.onFailureChange();

@@ -37,6 +37,16 @@ test.each(PHOTO_LINK_OUTAGES)(
   },
 );
 
+test('Retry now replaces a request that was sent into a silent link', async () => {
+  const { server, clock, phone } = await createSyncScenario({ userId: 'warehouse' });
+  phone.link.pickFault = (name) => (name === 'uploadMedia' ? 'dropRequest' : undefined);
+  await submitToolPhoto(phone, 'drill', 20_000);
+  await clock.advanceBy(10 * SECOND_MS);
+  phone.link.pickFault = () => undefined;
+  phone.client.restartSync();
+  expect(await clock.advanceUntil(() => getPhotoUrl(server, 'drill'), SECOND_MS)).toBe(true);
+});
+
 test('a small photo goes before a large one that has started', async () => {
   const { server, clock, phone } = await createSyncScenario({ userId: 'warehouse' });
   phone.link.throttleLink({ bitsPerSecond: 24_000 });

@@ -176,13 +176,18 @@ describe('the photo cache', () => {
     ]);
   });
 
-  test('deletes the cards that a new role may not read', async () => {
-    const { server, clock, card, sheet, openPhoto, isCached } = await createCacheScenario();
-    await openPhoto(card);
-    await openPhoto(sheet);
+  test('deletes the cards that a new role may not read, with their thumbnails', async () => {
+    const { server, clock, phone, card, sheet, openPhoto } = await createCacheScenario();
+    for (const variant of ['thumbnail', 'original']) {
+      await openPhoto(card, { variant });
+      await openPhoto(sheet, { variant });
+    }
     await server.updateRecord('users', 'foreman', { role: 'crew' });
     await clock.advanceBy(MINUTE_MS);
-    expect([card, sheet].map(isCached)).toEqual([false, true]);
+    expect([...phone.disk.files.keys()]).toEqual([
+      'company-a.foreman.sheet-photo.thumbnail',
+      'company-a.foreman.sheet-photo',
+    ]);
   });
 
   test('stores no download that ends after the sign-out', async () => {
