@@ -51,7 +51,7 @@ service cloud.firestore {
           'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
         ] && isActiveMember();
 
-        allow read: if collection in ['companySecrets', 'userContacts', 'invites']
+        allow read: if collection in ['companySecrets', 'userContacts', 'invites', 'addressChanges']
           && isActiveMember() && isManager();
 
         allow read: if collection in ['deferredDecisions', 'operationResults']

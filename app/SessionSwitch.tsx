@@ -1,9 +1,10 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
+import { useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
 import { Toaster } from '@/components/feedback/Toaster';
 import { SheetHost } from '@/components/sheets/SheetHost';
+import { parseInviteUrl, type InviteKey } from '@/domain/auth/inviteLinks';
 import type { Session } from '@/domain/operations/protocol';
 import { RecordViewContext } from '@/hooks/data/useRecords';
 import { SyncClientContext, useSyncClient } from '@/hooks/data/useSyncClient';
@@ -12,7 +13,9 @@ import { useAppSelector } from '@/hooks/useInterfaceStore';
 import { useServices } from '@/hooks/useServices';
 import { useSignOut } from '@/hooks/useSignOut';
 import { AccessScreen } from '@/screens/auth/AccessScreen';
+import { InviteSheet } from '@/screens/auth/InviteSheet';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { useLinkHandler } from '@/screens/tags/useLinks';
 
 import { AppNavigator } from './AppNavigator';
 
@@ -52,13 +55,14 @@ function SessionContent() {
   );
 }
 
-function SessionRoot({ session }: { session: Session }) {
+function SessionRoot({ session, children }: PropsWithChildren<{ session: Session }>) {
   const client = useSessionClient(useServices(), session);
   if (!client) return null;
   return (
     <SyncClientContext value={client}>
       <VisibleContent>
         <SessionContent />
+        {children}
       </VisibleContent>
     </SyncClientContext>
   );
@@ -67,10 +71,22 @@ function SessionRoot({ session }: { session: Session }) {
 /** Chooses between sign-in and the signed-in app from the local profile alone, so it needs no connection. */
 export function SessionSwitch() {
   const session = useAppSelector((state) => state.session);
-  if (session) return <SessionRoot session={session} />;
+  const [inviteKey, setInviteKey] = useState<InviteKey | null>(null);
+  const closeInvite = () => setInviteKey(null);
+  useLinkHandler(true, ({ url }) => {
+    const linkInviteKey = parseInviteUrl(url);
+    if (linkInviteKey) setInviteKey(linkInviteKey);
+    return linkInviteKey !== null;
+  });
+  if (session)
+    return (
+      <SessionRoot session={session}>
+        {inviteKey && <InviteSheet inviteKey={inviteKey} onClose={closeInvite} />}
+      </SessionRoot>
+    );
   return (
     <VisibleContent>
-      <SignInScreen />
+      <SignInScreen inviteKey={inviteKey} onCloseInvite={closeInvite} />
     </VisibleContent>
   );
 }

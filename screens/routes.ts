@@ -16,6 +16,7 @@ export type TabRoutes = { Home: undefined; Tools: undefined; Inbox: undefined; M
 type ShellRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Badge: undefined;
+  OwnAddress: undefined;
   SampleLabels: undefined;
   Settings: undefined;
   SyncQueue: undefined;

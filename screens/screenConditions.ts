@@ -39,6 +39,7 @@ const SCREEN_CONDITIONS: {
   MoveStock: { op: 'moveStock' },
   NewRequest: { op: 'submitRequest' },
   Notifications: ANY_ROLE,
+  OwnAddress: { op: 'updateProfile' },
   PairTag: { op: 'pairBleTag' },
   Person: ANY_ROLE,
   PlanSheet: ANY_ROLE,

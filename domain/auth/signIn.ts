@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import { joinCodeSchema } from '@/domain/company/joinCodes';
-import type { Session } from '@/domain/operations/protocol';
+import { sessionSchema, type Session } from '@/domain/operations/protocol';
 import { addressSchema, emailSchema } from '@/domain/people/addresses';
 import { LOCALES } from '@/domain/people/types';
 import { ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
+
+import { inviteKeySchema, type InviteKey } from './inviteLinks';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -30,8 +32,9 @@ export const companyFormSchema = z.object({
 export const codeFormSchema = z.object({ code: signInCodeSchema });
 
 /** What a person asks for. It takes effect when they enter the code that was sent to `address`. */
-export type SignInRequest =
-  | ({ type: 'signIn' } & z.output<typeof addressFormSchema>)
+export type VerifiedRequest =
+  | ({ type: 'ownAddress' } & z.output<typeof addressFormSchema>)
+  | ({ type: 'signIn'; inviteKey?: InviteKey } & z.output<typeof addressFormSchema>)
   | ({ type: 'join' } & z.output<typeof joinFormSchema>)
   | ({ type: 'create' } & z.output<typeof companyFormSchema>);
 
@@ -42,14 +45,21 @@ export const requestCodeSchema = addressFormSchema.extend({
   locale: localeSchema,
   joinCode: joinCodeSchema.nullish(),
 });
-export const verifyCodeSchema = addressFormSchema.extend(VERIFICATION_FIELDS);
+export const verifyCodeSchema = addressFormSchema.extend({
+  code: signInCodeSchema,
+  inviteKey: inviteKeySchema.nullish(),
+});
 export const joinCompanySchema = joinFormSchema.extend(VERIFICATION_FIELDS);
 export const createCompanySchema = companyFormSchema.extend(VERIFICATION_FIELDS);
+export const ownAddressSchema = sessionSchema.extend(addressFormSchema.shape);
+export const confirmOwnAddressSchema = ownAddressSchema.extend(codeFormSchema.shape);
 export const startDemoSchema = z.object({ role: z.enum(ROLES) });
 
 export interface CodeResponse {
   /** The company of the request's `joinCode`, if it had one. */
   companyName: string | null;
+  /** Above zero when the address's limit held the code back. The one that it received last is still valid. */
+  sendDelayMinutes: number;
 }
 
 export interface SignInResponse {

@@ -33,7 +33,12 @@ export const notifications = defineCollection({
 
 /** The emails and SMS that one commit causes. */
 export const queuedEmails = defineCollection({
-  schema: z.object({ notificationIds: z.array(idSchema), inviteIds: z.array(idSchema), at: timestampSchema }),
+  schema: z.object({
+    notificationIds: z.array(idSchema),
+    inviteIds: z.array(idSchema),
+    addressChangeIds: z.array(idSchema).default([]),
+    at: timestampSchema,
+  }),
   visibility: SERVER,
   getDeletionTime: (email) => email.at + QUEUED_EMAIL_RETENTION_MS,
 });

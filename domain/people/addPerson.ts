@@ -8,18 +8,18 @@ import { ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
 
 import { contactSchema, listAddresses } from './addresses';
-import { assertAddressesUnused, claimAddresses } from './contacts';
-import { assertInviteQuota, issueInvite } from './invites';
+import { claimAddresses, createEmptyContact } from './contacts';
+import { issueInvite } from './invites';
+import { ENABLED_USER_FIELDS } from './recovery';
 import { LOCALES, type User, type UserContact } from './types';
 
 export const USER_DEFAULTS = {
+  ...ENABLED_USER_FIELDS,
   isAdmin: false,
   locale: 'en',
-  status: 'active',
   emailNotificationsEnabled: true,
   sessionVersion: 1,
   identityId: null,
-  departure: null,
 } satisfies Partial<User>;
 
 export const personSchema = contactSchema.extend({
@@ -30,7 +30,7 @@ export const personSchema = contactSchema.extend({
   sendsInvite: z.boolean().default(true),
 });
 
-/** Creates a user with their contact record and sign-in addresses. A refusal precedes the first write. */
+/** Creates a user with their contact record and sign-in addresses. */
 export function createUser(
   transaction: RecordTransaction,
   fields: Pick<User, 'displayName' | 'role' | 'badgeCode'> & Partial<RecordFields<'users'>>,
@@ -38,33 +38,27 @@ export function createUser(
   index?: number,
 ): User {
   const isBadgeTaken = transaction.queryRecords('users', 'badgeCode', fields.badgeCode).length > 0;
-  assertAddressesUnused(transaction, contactFields, null);
   if (isBadgeTaken) throw new OperationError('invalid_payload', { field: 'badgeCode' });
   const user = transaction.createRecord(
     'users',
     { ...USER_DEFAULTS, companyId: transaction.companyId, ...fields },
     index,
   );
-  const contact = { ...contactFields, id: user.id, inviteId: null };
+  const contact = { ...createEmptyContact(user.id), ...contactFields };
+  claimAddresses(transaction, contact);
   // The ID is new, so the write needs no read.
   transaction.writeRecord('userContacts', contact);
-  claimAddresses(transaction, contact);
   return user;
 }
 
-/**
- * Creates an active person, who can hold tools before signing in, and invites them if they have an address.
- * A refusal precedes the first write, so it can be one line of a larger operation.
- */
+/** Creates an active person, who can hold tools before signing in, and invites them if they have an address. */
 export function addPerson(
   context: OperationContext,
   { displayName, role, locale, badgeCode, email, phone, sendsInvite }: z.output<typeof personSchema>,
   index?: number,
 ): User {
   const contactFields = { email, phone, joinedAt: null };
-  const isInvited = sendsInvite && listAddresses(contactFields).length > 0;
-  if (isInvited) assertInviteQuota(context, contactFields);
   const user = createUser(context, { displayName, role, locale, badgeCode }, contactFields, index);
-  if (isInvited) issueInvite(context, user.id);
+  if (sendsInvite && listAddresses(contactFields).length > 0) issueInvite(context, user.id);
   return user;
 }

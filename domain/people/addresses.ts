@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 
@@ -77,6 +78,15 @@ export function isEmailAddress(address: string): boolean {
 /** Lists the addresses that are set, the email address first. */
 export function listAddresses({ email, phone }: Addresses): string[] {
   return [email, phone].filter((address) => address !== null);
+}
+
+export function listNewAddresses(addresses: Addresses, previousAddresses: Addresses): string[] {
+  return difference(listAddresses(addresses), listAddresses(previousAddresses));
+}
+
+/** Returns the one field of a contact that holds an address of the kind of `address`, set to `value`. */
+export function toAddressFields(address: string, value: string | null = address): Partial<Addresses> {
+  return isEmailAddress(address) ? { email: value } : { phone: value };
 }
 
 /** Returns a normalised address as people read it, such as "(202) 555-0143". */

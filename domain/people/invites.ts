@@ -5,7 +5,7 @@ import { DAY_MS } from '@/domain/time';
 
 import { isEmailAddress, listAddresses, type Addresses } from './addresses';
 import { getContact } from './contacts';
-import type { Invite, Locale, User, UserContact } from './types';
+import type { Invite, UserContact } from './types';
 
 export const INVITE_LIFETIME_DAYS = 7;
 
@@ -26,11 +26,20 @@ export function isInviteOpen(
   return !!invite && invite.id === contact?.inviteId && invite.acceptedAt === null && invite.expiresAt > now;
 }
 
+export function findOpenInvite(
+  reader: RecordReader,
+  contact: UserContact,
+  now: Timestamp,
+): Invite | undefined {
+  const invite = reader.getRecord('invites', contact.inviteId);
+  return isInviteOpen(invite, contact, now) ? invite : undefined;
+}
+
 export function getInviteState(reader: RecordReader, userId: string, now: Timestamp): InviteState {
   const contact = getContact(reader, userId);
   if (contact.joinedAt !== null) return 'joined';
   if (contact.inviteId === null) return 'not_invited';
-  return isInviteOpen(reader.getRecord('invites', contact.inviteId), contact, now) ? 'invited' : 'expired';
+  return findOpenInvite(reader, contact, now) ? 'invited' : 'expired';
 }
 
 /** Returns whether today's limits allow an invite to `addresses`. Without an address no invite is sent. */
@@ -48,7 +57,7 @@ export function hasInviteQuota(transaction: RecordTransaction, addresses: Addres
   );
 }
 
-export function assertInviteQuota(transaction: RecordTransaction, addresses: Addresses): void {
+function assertInviteQuota(transaction: RecordTransaction, addresses: Addresses): void {
   if (!hasInviteQuota(transaction, addresses))
     throw new OperationError('invite_limit_reached', DAILY_INVITE_LIMITS);
 }
@@ -69,16 +78,4 @@ export function issueInvite(context: OperationContext, userId: string): void {
     acceptedAt: null,
   });
   context.updateRecord('userContacts', userId, { inviteId: invite.id });
-}
-
-/** Records an invited user's first sign-in, whose `locale` replaces the one that the office chose. */
-export function acceptInvite(transaction: RecordTransaction, userId: string, locale: Locale): User {
-  const contact = getContact(transaction, userId);
-  const user = transaction.requireRecord('users', userId);
-  if (contact.joinedAt !== null) return user;
-  const invite = transaction.getRecord('invites', contact.inviteId);
-  if (!isInviteOpen(invite, contact, transaction.now)) throw new OperationError('invite_expired');
-  transaction.updateRecord('invites', invite.id, { acceptedAt: transaction.now });
-  transaction.updateRecord('userContacts', userId, { joinedAt: transaction.now });
-  return transaction.updateRecord('users', userId, { locale });
 }

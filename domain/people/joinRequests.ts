@@ -4,8 +4,9 @@ import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields } from '@/domain/records/types';
 
 import { createUser } from './addPerson';
-import { getAddressId, isEmailAddress } from './addresses';
-import { getContact, releaseAddresses } from './contacts';
+import { toAddressFields } from './addresses';
+import { findAddressContact, listConfirmedAddresses, releaseAddresses } from './contacts';
+import { findOpenInvite } from './invites';
 import type { User } from './types';
 
 /** Bounds the notifications and emails that a leaked company code can cause. */
@@ -21,13 +22,10 @@ export function createApplicantUser(
   { address, displayName, locale, badgeCode }: Applicant,
   fields: Pick<User, 'role'> & Partial<RecordFields<'users'>>,
 ): User {
-  const addresses = isEmailAddress(address)
-    ? { email: address, phone: null }
-    : { email: null, phone: address };
   return createUser(
     transaction,
     { displayName, locale, badgeCode, ...fields },
-    { ...addresses, joinedAt: transaction.now },
+    { email: null, phone: null, ...toAddressFields(address), joinedAt: transaction.now },
   );
 }
 
@@ -39,7 +37,10 @@ export function addJoinRequest(transaction: RecordTransaction, joinCode: string,
   if (transaction.company.isDemo || secret?.joinCode !== joinCode)
     throw new OperationError('join_code_wrong');
   if (pendingCount >= MAX_PENDING_USER_COUNT) throw new OperationError('too_many_join_requests');
+  const matchedUserId = findAddressContact(transaction, applicant.address)?.id ?? null;
+  withdrawAddress(transaction, applicant.address);
   const user = createApplicantUser(transaction, applicant, { role: 'crew', status: 'pending' });
+  transaction.updateRecord('userContacts', user.id, { matchedUserId });
   notifyUsers(transaction, managerIds, {
     kind: 'join_requested',
     targetType: 'users',
@@ -49,31 +50,39 @@ export function addJoinRequest(transaction: RecordTransaction, joinCode: string,
   return user;
 }
 
-/** Removes a pending user. Their tombstone is disabled, which is what their phone then shows. */
-export function deleteJoinRequest(transaction: RecordTransaction, userId: string): void {
+/**
+ * Removes a pending user. Their phone reads the tombstone: as disabled or, when the request is approved as
+ * `matchedUser`, as signed out, on which it asks for that user's session.
+ */
+export function deleteJoinRequest(transaction: RecordTransaction, userId: string, matchedUser?: User): void {
   const contact = transaction.getRecord('userContacts', userId);
-  transaction.updateRecord('users', userId, { status: 'disabled' });
+  const { sessionVersion } = transaction.requireRecord('users', userId);
+  transaction.updateRecord('users', userId, {
+    status: matchedUser ? 'active' : 'disabled',
+    sessionVersion: sessionVersion + 1,
+  });
   transaction.deleteRecord('users', userId);
   if (!contact) return;
   releaseAddresses(transaction, contact);
-  transaction.updateRecord('userContacts', userId, { email: null, phone: null });
+  transaction.updateRecord('userContacts', userId, {
+    email: null,
+    phone: null,
+    matchedUserId: matchedUser?.id ?? null,
+    matchedSessionVersion: matchedUser?.sessionVersion ?? null,
+  });
   transaction.deleteRecord('userContacts', userId);
 }
 
-/**
- * Frees `address` for another company, if all that binds it here is an unanswered join request or an invite
- * that was never accepted. So a mistaken or unwanted invite cannot hold an address.
- */
+/** Frees a verified `address` if all that binds it here is a join request, or an entry that its holder never confirmed. */
 export function withdrawAddress(transaction: RecordTransaction, address: string): void {
-  const entry = transaction.getRecord('signInAddresses', getAddressId(address));
-  if (entry?.companyId !== transaction.companyId) return;
-  const contact = getContact(transaction, entry.userId);
-  if (transaction.requireRecord('users', entry.userId).status === 'pending')
-    return deleteJoinRequest(transaction, entry.userId);
-  if (contact.joinedAt !== null) throw new OperationError('already_member');
-  transaction.deleteRecord('signInAddresses', entry.id);
+  const contact = findAddressContact(transaction, address);
+  if (!contact) return;
+  if (transaction.requireRecord('users', contact.id).status === 'pending')
+    return deleteJoinRequest(transaction, contact.id);
+  if (listConfirmedAddresses(contact).includes(address)) throw new OperationError('already_member');
+  releaseAddresses(transaction, contact, [address]);
   transaction.updateRecord('userContacts', contact.id, {
-    [isEmailAddress(address) ? 'email' : 'phone']: null,
-    inviteId: null,
+    ...toAddressFields(address, null),
+    ...(findOpenInvite(transaction, contact, transaction.now)?.address === address && { inviteId: null }),
   });
 }

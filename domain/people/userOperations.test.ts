@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { addTask } from '@/tests/support/fieldRecords';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
 
-import { listToolsToRecover } from './recovery';
+import { isPossiblyWithUser, listToolsToRecover } from './recovery';
 
 function listRecoveryIds(company) {
   return listToolsToRecover(company, company.getRecord('users', 'crew'))
@@ -20,6 +21,7 @@ test('disabling cancels waiting lines, ends responsibility and lists the tools t
   const sentTool = addTool(company, { holderUserId: 'crew' });
   const vanTool = addTool(company, { expectedPlaceId: 'crew-van', status: 'in_use' });
   const incomingTool = addTool(company, { holderUserId: 'foreman' });
+  addTool(company, { expectedPlaceId: 'crew-van', holderUserId: 'crew-2' });
   const lines = [
     ...sendTools(company, 'foreman', 'crew', [incomingTool]),
     ...sendTools(company, 'warehouse', 'crew-van', [addTool(company)]),
@@ -39,19 +41,63 @@ test('disabling cancels waiting lines, ends responsibility and lists the tools t
   });
   expect(company.getRecord('places', 'crew-van').responsibleUserId).toBeNull();
   expect(company.getRecord('users', 'crew')).toMatchObject({ displayName: 'Alex Crew', status: 'disabled' });
-  expect(listRecoveryIds(company)).toEqual([heldTool.id, sentTool.id, vanTool.id].sort());
+  const incomingToolIds = lines.slice(0, 2).map((line) => line.toolId);
+  expect(listRecoveryIds(company)).toEqual([heldTool.id, sentTool.id, vanTool.id, ...incomingToolIds].sort());
+  expect(
+    company
+      .listRecords('tools')
+      .filter((tool) => isPossiblyWithUser(tool, company.getRecord('users', 'crew')))
+      .map((tool) => tool.id)
+      .sort(),
+  ).toEqual([...incomingToolIds].sort());
   expect(written.queryRecords('notifications', 'kind', 'tools_to_recover')).toMatchObject([
-    { userId: 'warehouse', params: { count: 3 } },
+    { userId: 'warehouse', params: { count: 5 } },
     { userId: 'warehouse-2' },
   ]);
 
   company.runOperation('warehouse', 'checkInTools', {
     placeId: 'tool-crib',
-    lines: company.listToolLines([heldTool.id]),
+    lines: company.listToolLines([heldTool.id, ...incomingToolIds]),
   });
   sendTools(company, 'warehouse', 'crew-van', [addTool(company)]);
   expect(listRecoveryIds(company)).toEqual([sentTool.id, vanTool.id].sort());
 });
+
+test("without a warehouse user, the managers get the warehouse's notices", () => {
+  const company = createTestCompany();
+  const [line] = company.listToolLines([addTool(company, { holderUserId: 'crew' }).id]);
+  const listRecipientIds = (kind) =>
+    company.queryRecords('notifications', 'kind', kind).map(({ userId }) => userId);
+  for (const userId of ['warehouse', 'warehouse-2'])
+    company.runOperation('manager', 'disableUser', { userId });
+  company.runOperation('crew', 'reportDamaged', { ...line, reasonCode: 'unsafe', photoIds: ['photo'] });
+  company.runOperation('manager', 'disableUser', { userId: 'crew' });
+
+  expect(listRecipientIds('tool_damaged')).toEqual(['manager', 'manager-2']);
+  expect(listRecipientIds('tools_to_recover')).toEqual(['manager', 'manager-2']);
+});
+
+test.each([
+  ['disableUser', {}],
+  ['changeRole', { role: 'warehouse', isAdmin: false }],
+] as const)(
+  '%s tells the foreman of open tasks, or the other foremen once that one has left',
+  (op, fields) => {
+    const company = createTestCompany();
+    const listNotices = (userId) =>
+      company
+        .runOperation('manager', op, { userId, ...fields })
+        .queryRecords('notifications', 'kind', 'tasks_to_reassign');
+    for (const assigneeId of ['crew', 'crew', 'crew-2']) addTask(company, { assigneeId });
+    company.updateRecord('tasks', addTask(company, { assigneeId: 'crew' }).id, { status: 'done' });
+
+    expect(listNotices('crew')).toMatchObject([
+      { userId: 'foreman', targetId: 'crew', params: { count: 2 } },
+    ]);
+    expect(listNotices('foreman')).toEqual([]);
+    expect(listNotices('crew-2')).toMatchObject([{ userId: 'foreman-2' }]);
+  },
+);
 
 test('disabling frees an address, and enabling cannot take it back from its new owner', () => {
   const company = createTestCompany();
@@ -71,7 +117,7 @@ test('disabling frees an address, and enabling cannot take it back from its new 
   ).toEqual(['crew', 'crew-2']);
   expect(company.getRecord('users', 'crew')).toMatchObject({
     status: 'active',
-    sessionVersion: 2,
+    sessionVersion: 3,
     departure: null,
   });
 });
@@ -94,7 +140,7 @@ test('the company keeps a manager who has signed in', () => {
 
 test('nobody makes themselves an administrator, and an administrator can take any role', () => {
   const company = createTestCompany();
-  expect(changeRole(company, 'manager', 'manager', 'warehouse', true)).toBe('permission_denied');
+  expect(changeRole(company, 'manager', 'manager', 'warehouse', true)).toBe('admin_required');
   expect(changeRole(company, 'manager-2', 'manager', 'manager', true)).toBeUndefined();
   expect(changeRole(company, 'manager', 'manager', 'warehouse', true)).toBeUndefined();
   expect(changeRole(company, 'manager', 'manager-2', 'crew')).toBeUndefined();

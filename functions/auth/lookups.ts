@@ -2,7 +2,7 @@ import { getJoinCodeId } from '@/domain/company/joinCodes';
 import type { Company } from '@/domain/company/types';
 import { OperationError } from '@/domain/operations/errors';
 import { getAddressId } from '@/domain/people/addresses';
-import type { SignInAddress } from '@/domain/people/types';
+import type { SignInAddress, User } from '@/domain/people/types';
 import { readRecord } from '@/functions/commit/readRecord';
 import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
@@ -12,6 +12,12 @@ export function findSignInAddress(
   address: string,
 ): Promise<SignInAddress | undefined> {
   return readRecord(database, '', 'signInAddresses', getAddressId(address));
+}
+
+/** Makes the same reads for an unknown address, so that the response time does not tell it from a member's. */
+export async function findAddressUser(context: ServerContext, address: string): Promise<User | undefined> {
+  const { companyId = 'none', userId = 'none' } = (await findSignInAddress(context, address)) ?? {};
+  return readRecord(context.database, companyId, 'users', userId);
 }
 
 /** Returns the company of `joinCode`. Only a wrong code counts against the client's limit. */

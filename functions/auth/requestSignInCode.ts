@@ -1,58 +1,91 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
-import { CODE_LIFETIME_MINUTES, type CodeResponse, type requestCodeSchema } from '@/domain/auth/signIn';
+import type { CodeResponse, requestCodeSchema } from '@/domain/auth/signIn';
 import { OperationError } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
-import type { SmsMessage } from '@/functions/delivery/CodeSender';
-import { assertSmsSupported, sendSms } from '@/functions/delivery/sms';
+import type { Locale } from '@/domain/people/types';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { UndeliverableError } from '@/functions/delivery/EmailSender';
+import { assertSmsSupported, sendSms, type SmsBudget } from '@/functions/delivery/sms';
 import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 import { getTranslator } from '@/locales/translator';
 
-import { findSignInAddress, requireJoinCodeCompany } from './lookups';
+import { findAddressUser, requireJoinCodeCompany } from './lookups';
 import { issueSignInCode } from './signInCodes';
 
-/** Longer than a usual gateway request, so that the response time does not tell whether one was made. */
-const MIN_SMS_RESPONSE_MS = 1200;
+/** Longer than a usual gateway request. */
+const CONCEALED_RESPONSE_MS = 3 * SECOND_MS;
 
-/** Texts only a member or someone with a company code. Any other number costs nothing and gets the same answer. */
-async function sendCodeSms(
-  context: ServerContext,
-  message: SmsMessage,
-  joinCompanyId: string | undefined,
-): Promise<void> {
-  if (joinCompanyId) return sendSms(context, { companyId: joinCompanyId, purpose: 'join' }, message);
-  const minimumDelay = delay(MIN_SMS_RESPONSE_MS);
-  const entry = await findSignInAddress(context, message.to);
-  if (entry) await sendSms(context, { companyId: entry.companyId, purpose: 'signIn' }, message);
-  await minimumDelay;
+interface CodeRequest {
+  address: string;
+  locale: Locale;
+  /** Pays for an SMS. Without one, no SMS is sent. */
+  smsBudget: SmsBudget | undefined;
+  /** Makes the answer and its time independent of whether the code was sent. */
+  concealsDelivery?: boolean;
 }
 
-/** Sends a one-time code. The answer is the same whether or not `address` has an account. */
+/** Sends a one-time code. Resolves to the minutes until the address's limit allows that, which is zero if it did. */
+export async function sendCode(
+  context: ServerContext,
+  { address, locale, smsBudget, concealsDelivery }: CodeRequest,
+  clientKey: string,
+): Promise<number> {
+  if (!isEmailAddress(address)) assertSmsSupported(context, address);
+  const refundClientUse = await consumeRateLimit(context, CLIENT_LIMITS.codeSends, clientKey);
+  const { code, lifetimeMs, sendDelayMs, refundSend } = await issueSignInCode(context, address, clientKey);
+
+  function deliverCode(): Promise<void> {
+    const t = getTranslator(locale);
+    const params = { code, minutes: Math.floor(lifetimeMs / MINUTE_MS) };
+    if (isEmailAddress(address))
+      return context.services.emailSender.sendEmail({
+        to: address,
+        subject: t('auth.codeEmail.subject', params),
+        text: t('auth.codeEmail.body', params),
+      });
+    return smsBudget
+      ? sendSms(context, smsBudget, { to: address, text: t('auth.codeSms', params) })
+      : refundSend();
+  }
+
+  async function handleDeliveryError(error: unknown): Promise<never> {
+    logger.error('A sign-in code was not sent', error);
+    await Promise.all([refundSend(), error instanceof UndeliverableError || refundClientUse()]);
+    throw error instanceof OperationError ? error : new OperationError('code_not_sent');
+  }
+
+  const delivery = sendDelayMs > 0 ? Promise.resolve() : deliverCode().catch(handleDeliveryError);
+  if (concealsDelivery) {
+    delivery.catch(noop);
+    await delay(CONCEALED_RESPONSE_MS);
+    return 0;
+  }
+  await delivery;
+  return Math.ceil(sendDelayMs / MINUTE_MS);
+}
+
+/** Texts only a member or someone with a company code. The answer does not tell whether `address` has an account. */
 export async function requestSignInCode(
   context: ServerContext,
   { address, locale, joinCode }: z.output<typeof requestCodeSchema>,
   clientKey: string,
 ): Promise<CodeResponse> {
-  if (!isEmailAddress(address)) assertSmsSupported(context, address);
   const company = joinCode ? await requireJoinCodeCompany(context, joinCode, clientKey) : null;
-  await consumeRateLimit(context, CLIENT_LIMITS.codeSends, clientKey);
-  const params = { code: await issueSignInCode(context, address), minutes: CODE_LIFETIME_MINUTES };
-  const t = getTranslator(locale);
-  try {
-    await (isEmailAddress(address)
-      ? context.services.emailSender.sendEmail({
-          to: address,
-          subject: t('auth.codeEmail.subject', params),
-          text: t('auth.codeEmail.body', params),
-        })
-      : sendCodeSms(context, { to: address, text: t('auth.codeSms', params) }, company?.id));
-  } catch (error) {
-    if (error instanceof OperationError) throw error;
-    logger.error('A sign-in code was not sent', error);
-    throw new OperationError('code_not_sent');
-  }
-  return { companyName: company?.name ?? null };
+  const user = await findAddressUser(context, address);
+  const request: CodeRequest = {
+    address,
+    locale: user?.locale ?? locale,
+    smsBudget: company
+      ? { companyId: company.id, purpose: 'join' }
+      : user && { companyId: user.companyId, purpose: 'signIn' },
+    concealsDelivery: !company && !isEmailAddress(address),
+  };
+  return {
+    companyName: company?.name ?? null,
+    sendDelayMinutes: await sendCode(context, request, clientKey),
+  };
 }

@@ -1,4 +1,4 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
@@ -9,57 +9,113 @@ import { computeHmac } from '@/functions/computeHmac';
 import { createRateLimitError, type WindowLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 
+const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const SEND_LIMITS: WindowLimit[] = [
   { maxCount: 15, windowMs: DAY_MS },
   { maxCount: 6, windowMs: HOUR_MS },
 ];
-const FAILURE_LIMITS: WindowLimit[] = [
-  { maxCount: 30, windowMs: DAY_MS },
+const ADDRESS_FAILURE_LIMITS: WindowLimit[] = [{ maxCount: 30, windowMs: DAY_MS }];
+/** Below the address's limit, so that one stranger's guesses cannot lock out its holder. */
+const CLIENT_FAILURE_LIMITS: WindowLimit[] = [
+  { maxCount: 15, windowMs: DAY_MS },
   { maxCount: 10, windowMs: HOUR_MS },
 ];
 
-interface SignInCodeDocument {
-  /** Null once the code is used. */
-  codeHash: string | null;
+interface CodeState {
+  /** The code is an HMAC of this value. Null once it is used. */
+  nonce: string | null;
   codeExpiresAt: number;
-  attemptCount: number;
-  /** Times of recent sends and wrong guesses. They survive a resend, so the limits hold per address. */
+  requestedAt: number;
   sentTimes: number[];
-  failureTimes: number[];
-  deleteAt: Timestamp;
+  /** Wrong guesses by the hash of their client key: the number since the last request, and the times of all. */
+  attemptCounts: Record<string, number>;
+  failures: { clientHash: string; at: number }[];
 }
 
-function getCodeReference(context: ServerContext, address: string) {
-  return context.services.firestore.collection('signInCodes').doc(computeHmac(context, address));
+const INITIAL_CODE_STATE: CodeState = {
+  nonce: null,
+  codeExpiresAt: 0,
+  requestedAt: 0,
+  sentTimes: [],
+  attemptCounts: {},
+  failures: [],
+};
+
+export interface IssuedCode {
+  code: string;
+  lifetimeMs: number;
+  /** Above zero when the address's limit forbids sending `code`, which it has then received before. */
+  sendDelayMs: number;
+  refundSend(): Promise<void>;
 }
 
-/** Returns the entries of `times` within the last day, and throws if they fill the window of any of `limits`. */
-function checkLimits(times: number[] = [], limits: WindowLimit[], now: number): number[] {
-  for (const { maxCount, windowMs } of limits) {
-    const windowTimes = times.filter((time) => time > now - windowMs);
-    if (windowTimes.length >= maxCount) throw createRateLimitError(Math.min(...windowTimes) + windowMs - now);
-  }
-  return times.filter((time) => time > now - DAY_MS);
-}
-
-/** Replaces the one-time code of `address` and returns the new code. Only its HMAC is stored. */
-export async function issueSignInCode(context: ServerContext, address: string): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const reference = getCodeReference(context, address);
-  await context.services.firestore.runTransaction(async (transaction) => {
-    const previous = (await transaction.get(reference)).data() as SignInCodeDocument | undefined;
+/** Runs `updateState` in a transaction and stores its changes to the state, unless it throws. */
+function updateCodeState<Value>(
+  context: ServerContext,
+  address: string,
+  updateState: (state: CodeState, now: number) => Value,
+): Promise<Value> {
+  const { firestore } = context.services;
+  const reference = firestore.collection('signInCodes').doc(computeHmac(context, address));
+  return firestore.runTransaction(async (transaction) => {
+    const state: CodeState = { ...INITIAL_CODE_STATE, ...(await transaction.get(reference)).data() };
     const now = context.services.getTime();
-    const document: SignInCodeDocument = {
-      codeHash: computeHmac(context, `${address}\n${code}`),
-      codeExpiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
-      attemptCount: 0,
-      sentTimes: [...checkLimits(previous?.sentTimes, SEND_LIMITS, now), now],
-      failureTimes: checkLimits(previous?.failureTimes, FAILURE_LIMITS, now),
-      deleteAt: Timestamp.fromMillis(now + DAY_MS),
-    };
-    transaction.set(reference, document);
+    state.sentTimes = state.sentTimes.filter((time) => time > now - DAY_MS);
+    state.failures = state.failures.filter(({ at }) => at > now - DAY_MS);
+    const value = updateState(state, now);
+    transaction.set(reference, { ...state, deleteAt: Timestamp.fromMillis(now + DAY_MS) });
+    return value;
   });
-  return code;
+}
+
+/** Returns how long `times` fill the window of any of `limits`. */
+function getLimitDelayMs(times: number[], limits: WindowLimit[], now: number): number {
+  return Math.max(0, ...limits.map(({ maxCount, windowMs }) => (times.at(-maxCount) ?? 0) + windowMs - now));
+}
+
+function assertGuessAllowed({ failures }: CodeState, clientHash: string, now: number): void {
+  const clientFailures = failures.filter((failure) => failure.clientHash === clientHash);
+  const delayMs = Math.max(
+    getLimitDelayMs(
+      failures.map(({ at }) => at),
+      ADDRESS_FAILURE_LIMITS,
+      now,
+    ),
+    getLimitDelayMs(
+      clientFailures.map(({ at }) => at),
+      CLIENT_FAILURE_LIMITS,
+      now,
+    ),
+  );
+  if (delayMs > 0) throw createRateLimitError(delayMs);
+}
+
+function deriveCode(context: ServerContext, nonce: string): string {
+  return String(BigInt(`0x${computeHmac(context, `code\n${nonce}`)}`)).slice(-SIGN_IN_CODE_LENGTH);
+}
+
+/**
+ * Returns the code of `address` and counts one send. A code that is still valid is issued again, and it stays valid
+ * until the next send is allowed. So a stranger's requests never leave the address's holder without a usable code.
+ */
+export function issueSignInCode(
+  context: ServerContext,
+  address: string,
+  clientKey: string,
+): Promise<IssuedCode> {
+  return updateCodeState(context, address, (state, now) => {
+    assertGuessAllowed(state, computeHmac(context, clientKey), now);
+    const validNonce = state.codeExpiresAt > now ? state.nonce : null;
+    const sendDelayMs = getLimitDelayMs(state.sentTimes, SEND_LIMITS, now);
+    if (sendDelayMs === 0) state.sentTimes.push(now);
+    else if (!validNonce) throw createRateLimitError(sendDelayMs);
+    const lifetimeMs = Math.max(CODE_LIFETIME_MS, getLimitDelayMs(state.sentTimes, SEND_LIMITS, now));
+    const nonce = validNonce ?? randomUUID();
+    Object.assign(state, { nonce, codeExpiresAt: now + lifetimeMs, requestedAt: now, attemptCounts: {} });
+    const refundSend = () =>
+      updateCodeState(context, address, ({ sentTimes }) => void sentTimes.splice(sentTimes.indexOf(now), 1));
+    return { code: deriveCode(context, nonce), lifetimeMs, sendDelayMs, refundSend };
+  });
 }
 
 /** Uses up the code of `address`, or counts a failed attempt and throws. */
@@ -67,30 +123,28 @@ export async function consumeSignInCode(
   context: ServerContext,
   address: string,
   code: string,
+  clientKey: string,
 ): Promise<void> {
-  const reference = getCodeReference(context, address);
+  const clientHash = computeHmac(context, clientKey);
   // A wrong guess is returned instead of thrown, because throwing would roll back its attempt count.
-  const wrongGuessError = await context.services.firestore.runTransaction(async (transaction) => {
-    const document = (await transaction.get(reference)).data() as SignInCodeDocument | undefined;
-    const now = context.services.getTime();
-    if (!document?.codeHash || document.codeExpiresAt <= now) throw new OperationError('code_expired');
-    if (document.attemptCount >= MAX_CODE_ATTEMPT_COUNT) throw new OperationError('code_locked');
-    const failureTimes = checkLimits(document.failureTimes, FAILURE_LIMITS, now);
+  const wrongGuessError = await updateCodeState(context, address, (state, now) => {
+    const attemptCount = (state.attemptCounts[clientHash] ?? 0) + 1;
+    if (!state.nonce) throw new OperationError('code_expired');
+    if (attemptCount > MAX_CODE_ATTEMPT_COUNT) throw new OperationError('code_locked');
+    assertGuessAllowed(state, clientHash, now);
     if (
-      timingSafeEqual(
-        Buffer.from(document.codeHash),
-        Buffer.from(computeHmac(context, `${address}\n${code}`)),
-      )
+      state.codeExpiresAt > now &&
+      timingSafeEqual(Buffer.from(code), Buffer.from(deriveCode(context, state.nonce)))
     ) {
-      transaction.update(reference, { codeHash: null });
+      state.nonce = null;
       return null;
     }
-    const attemptCount = document.attemptCount + 1;
-    transaction.update(reference, { attemptCount, failureTimes: [...failureTimes, now] });
-    const remainingCount = MAX_CODE_ATTEMPT_COUNT - attemptCount;
-    return remainingCount > 0
-      ? new OperationError('code_wrong', { count: remainingCount })
-      : new OperationError('code_locked');
+    state.attemptCounts = { ...state.attemptCounts, [clientHash]: attemptCount };
+    state.failures.push({ clientHash, at: now });
+    // Not by `codeExpiresAt`, which depends on the sends, and so tells whether a number is a member's.
+    if (state.requestedAt + CODE_LIFETIME_MS <= now) return new OperationError('code_expired');
+    const count = MAX_CODE_ATTEMPT_COUNT - attemptCount;
+    return count > 0 ? new OperationError('code_wrong', { count }) : new OperationError('code_locked');
   });
   if (wrongGuessError) throw wrongGuessError;
 }

@@ -7,26 +7,18 @@ import { encodeLabelCode, LABEL_CODE_LENGTH } from '@/domain/codes/labelCodes';
 import { initializeCompany } from '@/domain/company/initializeCompany';
 import { JOIN_CODE_LENGTH } from '@/domain/company/joinCodes';
 import { OperationError } from '@/domain/operations/errors';
-import { addJoinRequest, withdrawAddress } from '@/domain/people/joinRequests';
+import { joinByCompanyCode } from '@/domain/people/signIns';
 import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
 import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 import { getTranslator } from '@/locales/translator';
 
-import { findSignInAddress, requireJoinCodeCompany } from './lookups';
-import { createSignInResponse, signInMember } from './signIn';
+import { requireJoinCodeCompany } from './lookups';
+import { createSignInResponse, withdrawFromOtherCompany } from './signIn';
 import { consumeSignInCode } from './signInCodes';
 
 function createRandomCode(length: number): string {
   return encodeLabelCode(randomBytes(length));
-}
-
-function withdrawFromCompany(
-  { committer }: ServerContext,
-  companyId: string,
-  address: string,
-): Promise<void> {
-  return committer.commitTransaction(companyId, (transaction) => withdrawAddress(transaction, address));
 }
 
 /** Signs in as a new pending user of the company of `joinCode`, or as the user that `address` already has there. */
@@ -36,14 +28,11 @@ export async function joinCompany(
   clientKey: string,
 ): Promise<SignInResponse> {
   const company = await requireJoinCodeCompany(context, joinCode, clientKey);
-  await consumeSignInCode(context, person.address, code);
-  const entry = await findSignInAddress(context, person.address);
-  if (entry?.companyId === company.id)
-    return signInMember(context, company.id, person.address, person.locale);
-  if (entry) await withdrawFromCompany(context, entry.companyId, person.address);
+  await consumeSignInCode(context, person.address, code, clientKey);
+  await withdrawFromOtherCompany(context, person.address, company.id);
   const applicant = { ...person, badgeCode: createRandomCode(LABEL_CODE_LENGTH) };
   const user = await context.committer.commitTransaction(company.id, (transaction) =>
-    addJoinRequest(transaction, joinCode, applicant),
+    joinByCompanyCode(transaction, joinCode, applicant),
   );
   return createSignInResponse(context, user);
 }
@@ -53,20 +42,20 @@ export async function createCompany(
   { companyName, code, ...person }: z.output<typeof createCompanySchema>,
   clientKey: string,
 ): Promise<SignInResponse> {
-  await consumeSignInCode(context, person.address, code);
+  await consumeSignInCode(context, person.address, code, clientKey);
   const { companyCreatorEmails } = context.services.getSettings();
   if (!companyCreatorEmails.some((email) => email === '*' || email === person.address))
     throw new OperationError('company_creation_denied');
   await consumeRateLimit(context, CLIENT_LIMITS.companyCreations, clientKey);
-  const entry = await findSignInAddress(context, person.address);
-  if (entry) await withdrawFromCompany(context, entry.companyId, person.address);
+  const companyId = randomUUID();
+  await withdrawFromOtherCompany(context, person.address, companyId);
   const owner = { ...person, badgeCode: createRandomCode(LABEL_CODE_LENGTH) };
   const company = {
     name: companyName,
     warehouseName: getTranslator(person.locale)('company.firstWarehouseName'),
     joinCode: createRandomCode(JOIN_CODE_LENGTH),
   };
-  const user = await context.committer.commitTransaction(randomUUID(), (transaction) =>
+  const user = await context.committer.commitTransaction(companyId, (transaction) =>
     initializeCompany(transaction, { ...company, formatVersion: COMPANY_FORMAT_VERSION }, owner),
   );
   return createSignInResponse(context, user);

@@ -8,7 +8,7 @@ function listCreatedIds(writes: readonly RecordWrite[], collection: CollectionNa
     .map((write) => write.record.id);
 }
 
-/** Returns at most one queue entry per commit, naming the notifications and invites that `writes` create. */
+/** Returns at most one queue entry per commit, naming the records to send that `writes` create. */
 export function listQueuedEmailWrites(
   writes: readonly RecordWrite[],
   sequence: SequenceState,
@@ -17,9 +17,10 @@ export function listQueuedEmailWrites(
     id: String(sequence.sequenceNumber),
     notificationIds: listCreatedIds(writes, 'notifications'),
     inviteIds: listCreatedIds(writes, 'invites'),
+    addressChangeIds: listCreatedIds(writes, 'addressChanges'),
     at: sequence.committedAt,
   };
-  return record.notificationIds.length + record.inviteIds.length > 0
+  return record.notificationIds.length + record.inviteIds.length + record.addressChangeIds.length > 0
     ? [{ collection: 'queuedEmails', record }]
     : [];
 }

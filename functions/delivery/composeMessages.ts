@@ -1,9 +1,9 @@
 import { formatInviteUrl } from '@/domain/auth/inviteLinks';
 import type { Company } from '@/domain/company/types';
 import type { Notification } from '@/domain/notifications/types';
-import { isEmailAddress } from '@/domain/people/addresses';
+import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
 import { INVITE_LIFETIME_DAYS } from '@/domain/people/invites';
-import type { Invite, Locale } from '@/domain/people/types';
+import type { AddressChange, Invite, Locale } from '@/domain/people/types';
 import { formatNotification } from '@/lib/formatMessages';
 import { getTranslator } from '@/locales/translator';
 
@@ -41,7 +41,8 @@ export function composeInvite(
     company,
     locale,
     inviterName,
-  }: { invite: Invite; company: Company; locale: Locale; inviterName: string },
+    requiresLink,
+  }: { invite: Invite; company: Company; locale: Locale; inviterName: string; requiresLink: boolean },
 ): EmailMessage {
   const t = getTranslator(locale);
   const params = {
@@ -49,10 +50,28 @@ export function composeInvite(
     inviterName: toInertText(inviterName),
     url: formatInviteUrl(linkHost, { companyId: company.id, inviteId: invite.id }),
     days: INVITE_LIFETIME_DAYS,
+    alternative: requiresLink ? '' : `${t('auth.inviteEmail.alternative')} `,
   };
   return {
     to: invite.address,
     subject: t('auth.inviteEmail.subject', params),
     text: t(isEmailAddress(invite.address) ? 'auth.inviteEmail.body' : 'auth.inviteSms', params),
   };
+}
+
+/** Returns the announcement of `change` to one earlier address. The same text serves as an SMS. */
+export function composeAddressChange(
+  to: string,
+  { change, locale, actorName }: { change: AddressChange; locale: Locale; actorName: string },
+): EmailMessage {
+  const t = getTranslator(locale);
+  const text = t(
+    change.changedByUserId === change.userId ? 'auth.addressEmail.byUser' : 'auth.addressEmail.byOffice',
+    {
+      actorName: toInertText(actorName),
+      addresses:
+        toInertText(change.addresses.map(formatAddress).join(', ')) || t('auth.addressEmail.noAddress'),
+    },
+  );
+  return { to, subject: t('auth.addressEmail.subject'), text };
 }

@@ -8,7 +8,13 @@ import type { ServerContext } from '@/functions/serverContext';
 import type { SmsMessage } from './CodeSender';
 
 /** Separate budgets, so that a leaked company code cannot use up the codes of the company's members. */
-export const DAILY_SMS_LIMITS_PER_COMPANY = { signIn: 300, join: 100, invite: 200 };
+export const DAILY_SMS_LIMITS_PER_COMPANY = {
+  signIn: 300,
+  join: 100,
+  invite: 200,
+  ownAddress: 50,
+  announcement: 100,
+};
 
 export interface SmsBudget {
   companyId: string;

@@ -6,7 +6,12 @@ export default {
     sendCode: 'Send code',
     codeTitle: 'Enter your code',
     codeSent: 'We sent a 6-digit code to {{address}}.',
-    codeSentIfKnown: 'If your office has {{address}} on file, a 6-digit code is on its way.',
+    codeSentIfKnown:
+      'If your office has {{address}} on file, you should get a 6-digit code. If no new text arrives, enter the last code you got, or try again later.',
+    codeSentBefore_one:
+      'Enter the last code that we sent to {{address}}. It still works. We can send another in {{count}} minute.',
+    codeSentBefore_other:
+      'Enter the last code that we sent to {{address}}. It still works. We can send another in {{count}} minutes.',
     codeLabel: 'Code',
     signIn: 'Sign in',
     resendCode: 'Send a new code',
@@ -21,6 +26,10 @@ export default {
     askToJoin: 'Ask to join',
     inviteTitle: 'Join {{companyName}}',
     inviteMessage: 'You are invited as {{role}}. To confirm that it is you, we send a code to {{address}}.',
+    invite: 'Invite',
+    inviteSignsOut: 'To accept this invite, sign out of the account that is open on this phone.',
+    inviteLeavesDemo: 'To accept this invite, leave the demo.',
+    inviteUsed: 'This invite has already been accepted.',
     acceptInvite: 'Accept invite',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
@@ -49,7 +58,16 @@ export default {
     codeSms: '{{code}} is your Toolmuster code. It expires in {{minutes}} minutes.',
     inviteEmail: {
       subject: 'Join {{companyName}} on Toolmuster',
-      body: '{{inviterName}} invited you to {{companyName}} on Toolmuster, the app that keeps track of your tools.\n\nOpen this link on your phone:\n{{url}}\n\nOr open the app and sign in with this email address. The invite works once and expires in {{days}} days.',
+      body: '{{inviterName}} invited you to {{companyName}} on Toolmuster, the app that keeps track of your tools.\n\nOpen this link on your phone:\n{{url}}\n\n{{alternative}}The invite works once and expires in {{days}} days.',
+      alternative: 'Or open the app and sign in with this email address.',
+    },
+    addressEmail: {
+      subject: 'Your Toolmuster sign-in changed',
+      byOffice:
+        '{{actorName}} changed your Toolmuster sign-in to: {{addresses}}. If you did not expect this, tell another manager.',
+      byUser:
+        'Your Toolmuster account now signs in with: {{addresses}}. If that was not you, tell a manager.',
+      noAddress: 'no email or phone',
     },
     inviteSms: 'Join {{companyName}} on Toolmuster: {{url}}',
   },
@@ -85,7 +103,8 @@ export default {
     sms_unavailable: 'Codes by text message are not set up. Use your email address.',
     sms_country_unsupported: 'We cannot text numbers in that country. Use your email address.',
     sms_limit_reached: 'No more codes can be texted today. Use your email address, or try again tomorrow.',
-    invite_expired: 'This invite has expired or was replaced. Ask your office for a new one.',
+    invite_expired:
+      'This invite has expired or was replaced. Ask your office for a new one, or join with the company code.',
     invite_used: 'This invite has been used. Sign in with your email or phone.',
     join_code_wrong: 'No company has this code. Check it with your office.',
     too_many_join_requests:

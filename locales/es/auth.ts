@@ -8,7 +8,12 @@ export default {
     sendCode: 'Enviar código',
     codeTitle: 'Escribe tu código',
     codeSent: 'Enviamos un código de 6 dígitos a {{address}}.',
-    codeSentIfKnown: 'Si tu oficina te registró con {{address}}, te llegará un código de 6 dígitos.',
+    codeSentIfKnown:
+      'Si tu oficina te registró con {{address}}, debería llegarte un código de 6 dígitos. Si no llega otro texto, escribe el último código que recibiste o intenta más tarde.',
+    codeSentBefore_one:
+      'Escribe el último código que enviamos a {{address}}. Todavía sirve. Podremos enviar otro en {{count}} minuto.',
+    codeSentBefore_other:
+      'Escribe el último código que enviamos a {{address}}. Todavía sirve. Podremos enviar otro en {{count}} minutos.',
     codeLabel: 'Código',
     signIn: 'Entrar',
     resendCode: 'Enviar otro código',
@@ -24,6 +29,10 @@ export default {
     inviteTitle: 'Únete a {{companyName}}',
     inviteMessage:
       'Te invitaron con el rol de {{role}}. Para confirmar que eres tú, enviaremos un código a {{address}}.',
+    invite: 'Invitación',
+    inviteSignsOut: 'Para aceptar esta invitación, cierra la sesión que está abierta en este teléfono.',
+    inviteLeavesDemo: 'Para aceptar esta invitación, sal de la demo.',
+    inviteUsed: 'Esta invitación ya se aceptó.',
     acceptInvite: 'Aceptar invitación',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
@@ -55,7 +64,16 @@ export default {
     codeSms: '{{code}} es tu código de Toolmuster. Vence en {{minutes}} minutos.',
     inviteEmail: {
       subject: 'Únete a {{companyName}} en Toolmuster',
-      body: '{{inviterName}} te invitó a {{companyName}} en Toolmuster, la app que lleva el control de tus herramientas.\n\nAbre este enlace en tu teléfono:\n{{url}}\n\nO abre la app y entra con este correo. La invitación sirve una sola vez y vence en {{days}} días.',
+      body: '{{inviterName}} te invitó a {{companyName}} en Toolmuster, la app que lleva el control de tus herramientas.\n\nAbre este enlace en tu teléfono:\n{{url}}\n\n{{alternative}}La invitación sirve una sola vez y vence en {{days}} días.',
+      alternative: 'O abre la app y entra con este correo.',
+    },
+    addressEmail: {
+      subject: 'Cambió tu acceso a Toolmuster',
+      byOffice:
+        '{{actorName}} cambió tu acceso a Toolmuster a: {{addresses}}. Si no lo esperabas, avisa a otro gerente.',
+      byUser:
+        'A tu cuenta de Toolmuster ahora se entra con: {{addresses}}. Si no fuiste tú, avisa a un gerente.',
+      noAddress: 'sin correo ni teléfono',
     },
     inviteSms: 'Entra a {{companyName}} en Toolmuster: {{url}}',
   },
@@ -93,7 +111,8 @@ export default {
     sms_unavailable: 'Los códigos por mensaje de texto no están activados. Usa tu correo.',
     sms_country_unsupported: 'No podemos enviar textos a números de ese país. Usa tu correo.',
     sms_limit_reached: 'Hoy ya no se pueden enviar más códigos por texto. Usa tu correo o intenta mañana.',
-    invite_expired: 'Esta invitación venció o fue reemplazada. Pide otra a tu oficina.',
+    invite_expired:
+      'Esta invitación venció o fue reemplazada. Pide otra a tu oficina o únete con el código de empresa.',
     invite_used: 'Esta invitación ya se usó. Entra con tu correo o teléfono.',
     join_code_wrong: 'Ninguna empresa tiene este código. Confírmalo con tu oficina.',
     too_many_join_requests:

@@ -5,6 +5,15 @@ export default {
     title: 'Ajustes',
     emailNotifications: 'Avisos por correo',
   },
+  ownAddress: {
+    title: 'Tu correo y teléfono',
+    current: 'Entras con',
+    change: 'Cambiar o agregar',
+    hint: 'Te enviaremos un código para confirmarlo. Un correo nuevo reemplaza tu correo, y un número nuevo reemplaza tu número.',
+    label: 'Nuevo correo o teléfono',
+    confirm: 'Confirmar cambio',
+    changed: 'Ahora entras con {{address}}',
+  },
   person: {
     title: 'Persona',
     pending: 'Espera aprobación',
@@ -13,6 +22,8 @@ export default {
     disabled: 'Ya no tiene acceso',
     heldTools: 'Herramientas',
     toolsToRecover: 'Herramientas por recuperar',
+    possiblyWith: 'Quizá la tenga {{name}}',
+    tasksToReassign: 'Tareas por reasignar',
     noTools: 'No tiene herramientas',
     sendMessage: 'Enviar un mensaje',
   },
@@ -23,6 +34,9 @@ export default {
   errors: {
     address_taken: '{{address}} ya es de otra persona, aquí o en otra empresa.',
     address_required: 'Esta persona necesita un correo o un teléfono.',
+    own_address: 'Cambia tu propio correo o teléfono en Ajustes, donde lo confirmas con un código.',
+    admin_required:
+      'Solo un administrador puede cambiar quién es administrador, o el correo o teléfono de un administrador.',
     already_joined: 'Esta persona ya entró y no necesita invitación.',
     invite_limit_reached:
       'El límite diario es de {{total}} invitaciones, {{sms}} de ellas por mensaje de texto, y {{perAddress}} a un mismo correo o teléfono. Intenta de nuevo mañana.',
@@ -39,6 +53,11 @@ export default {
     join_approved: '{{actorName}} aprobó tu solicitud para unirte a {{companyName}}',
     tools_to_recover_one: '{{name}} dejó la empresa. Hay {{count}} herramienta por recuperar',
     tools_to_recover_other: '{{name}} dejó la empresa. Hay {{count}} herramientas por recuperar',
+    tasks_to_reassign_one: '{{name}} ya no puede hacer {{count}} tarea abierta. Asígnala a otra persona',
+    tasks_to_reassign_other: '{{name}} ya no puede hacer {{count}} tareas abiertas. Asígnalas a otra persona',
+    address_attached: '{{actorName}} registró {{address}} para entrar como {{name}}',
+    own_address_attached:
+      '{{actorName}} registró {{address}} para que entres. Por privacidad, tus mensajes anteriores ya no se abren',
   },
   operations: {
     updateProfile: 'Cambiar ajustes',

@@ -21,7 +21,7 @@ export default {
     submit: 'Enviar solicitud',
     submitted: 'Solicitud enviada',
     states: {
-      submitted: 'Enviada',
+      submitted: 'Solicitada',
       approved: 'Aprobada',
       partly: 'Aprobada en parte',
       declined: 'Rechazada',

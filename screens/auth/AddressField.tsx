@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormFieldProps } from '@/components/forms/TextField';
 
 export function AddressField<Values extends FieldValues, Output>({
+  label,
   onSubmit,
   ...fieldProps
-}: FormFieldProps<Values, Output> & { error?: string; onSubmit(): unknown }) {
+}: FormFieldProps<Values, Output> & { label?: string; error?: string; onSubmit(): unknown }) {
   const { t } = useTranslation();
   return (
     <FormTextField
       {...fieldProps}
-      label={t('auth.addressLabel')}
+      label={label ?? t('auth.addressLabel')}
       inputMode="email"
       autoComplete="username"
       autoCapitalize="none"

@@ -5,13 +5,13 @@ import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { addressFormSchema } from '@/domain/auth/signIn';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
-import type { SignInFlow } from '@/hooks/session/useSignInFlow';
+import type { CodeFlow } from '@/hooks/session/useCodeFlow';
 
 import { AddressField } from './AddressField';
 import { AuthHeading } from './AuthHeading';
 import { DemoRoleSheet } from './DemoRoleSheet';
 
-export function AddressForm({ flow, onJoin }: { flow: SignInFlow; onJoin(): void }) {
+export function AddressForm({ flow, onJoin }: { flow: CodeFlow; onJoin(): void }) {
   const { t } = useTranslation();
   const [isChoosingDemoRole, setIsChoosingDemoRole] = useState(false);
   const { control, handleSubmit } = useValidatedForm(addressFormSchema, { address: '' });

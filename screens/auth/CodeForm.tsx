@@ -8,20 +8,24 @@ import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import { colors, sizes } from '@/components/theme/tokens';
 import { codeFormSchema } from '@/domain/auth/signIn';
-import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
-import type { SentRequest, SignInFlow } from '@/hooks/session/useSignInFlow';
+import { describeSentCode, type CodeFlow, type SentRequest } from '@/hooks/session/useCodeFlow';
 
 import { AuthHeading } from './AuthHeading';
 
-export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentRequest }) {
+const SUBMIT_LABEL_KEYS = {
+  signIn: 'auth.signIn',
+  create: 'auth.signIn',
+  join: 'auth.askToJoin',
+  ownAddress: 'ownAddress.confirm',
+} as const;
+
+export function CodeForm({ flow, request }: { flow: CodeFlow; request: SentRequest }) {
   const { t } = useTranslation();
   const { control, handleSubmit, reset } = useValidatedForm(codeFormSchema, { code: '' });
   const verifyCode = handleSubmit(({ code }) => flow.verifyCode(code));
   const { companyName } = request.response;
   const seconds = flow.resendDelaySeconds;
-  // The server texts no number that it does not know, and does not say which it knows.
-  const isCodeAlwaysSent = request.type === 'join' || isEmailAddress(request.address);
 
   function resendCode(): void {
     reset();
@@ -32,11 +36,7 @@ export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentReq
     <>
       <AuthHeading title={t('auth.codeTitle')} />
       {!!companyName && <Notice tone="brand" message={t('auth.joiningCompany', { companyName })} />}
-      <AppText>
-        {t(isCodeAlwaysSent ? 'auth.codeSent' : 'auth.codeSentIfKnown', {
-          address: formatAddress(request.address),
-        })}
-      </AppText>
+      <AppText>{describeSentCode(t, request)}</AppText>
       <FormTextField
         control={control}
         name="code"
@@ -47,11 +47,7 @@ export function CodeForm({ flow, request }: { flow: SignInFlow; request: SentReq
         autoFocus
         onSubmitEditing={() => void verifyCode()}
       />
-      <Button
-        label={t(request.type === 'join' ? 'auth.askToJoin' : 'auth.signIn')}
-        isLoading={flow.isVerifying}
-        onPress={verifyCode}
-      />
+      <Button label={t(SUBMIT_LABEL_KEYS[request.type])} isLoading={flow.isVerifying} onPress={verifyCode} />
       <Column gap="none">
         {seconds > 0 ? (
           <Column style={styles.countdown}>

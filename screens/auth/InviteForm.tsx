@@ -1,37 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
-import type { InviteKey, InviteSummary } from '@/domain/auth/inviteLinks';
-import { toFailure } from '@/domain/operations/errors';
+import type { InviteKey } from '@/domain/auth/inviteLinks';
 import { formatAddress } from '@/domain/people/addresses';
-import type { SignInFlow } from '@/hooks/session/useSignInFlow';
-import { useServices } from '@/hooks/useServices';
+import type { CodeFlow } from '@/hooks/session/useCodeFlow';
 import { formatFailure } from '@/lib/formatMessages';
 
 import { AuthHeading } from './AuthHeading';
+import { useInvite } from './useInvite';
 
 interface InviteFormProps {
-  flow: SignInFlow;
+  flow: CodeFlow;
   inviteKey: InviteKey;
   onBack(): void;
 }
 
 export function InviteForm({ flow, inviteKey, onBack }: InviteFormProps) {
   const { t } = useTranslation();
-  const { backend } = useServices();
-  const {
-    data: invite,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['invite', inviteKey],
-    queryFn: () => backend.callFunction<InviteSummary>('getInvite', inviteKey),
-    retry: false,
-  });
+  const { invite, failure, isRetryable, refetch } = useInvite(inviteKey);
 
   if (invite) {
     const { companyName, role, address } = invite;
@@ -45,23 +34,17 @@ export function InviteForm({ flow, inviteKey, onBack }: InviteFormProps) {
         <Button
           label={t('auth.acceptInvite')}
           isLoading={flow.isSending}
-          onPress={() => flow.requestCode({ type: 'signIn', address })}
+          onPress={() => flow.requestCode({ type: 'signIn', address, inviteKey })}
         />
       </>
     );
   }
-  if (!error) return <LoadingState />;
-  const failure = toFailure(error);
-  const isPermanentFailure = failure.code === 'invite_used' || failure.code === 'invite_expired';
+  if (!failure) return <LoadingState />;
   return (
     <>
       <Notice tone="warning" message={formatFailure(t, failure)} />
-      {!isPermanentFailure && <Button label={t('common.tryAgain')} onPress={refetch} />}
-      <Button
-        variant={isPermanentFailure ? 'primary' : 'secondary'}
-        label={t('auth.title')}
-        onPress={onBack}
-      />
+      {isRetryable && <Button label={t('common.tryAgain')} onPress={refetch} />}
+      <Button variant={isRetryable ? 'secondary' : 'primary'} label={t('auth.title')} onPress={onBack} />
     </>
   );
 }

@@ -4,12 +4,12 @@ import { Button } from '@/components/forms/Button';
 import { FormTextField } from '@/components/forms/TextField';
 import { joinFormSchema } from '@/domain/auth/signIn';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
-import type { SignInFlow } from '@/hooks/session/useSignInFlow';
+import type { CodeFlow } from '@/hooks/session/useCodeFlow';
 
 import { AddressField } from './AddressField';
 import { AuthHeading } from './AuthHeading';
 
-export function JoinForm({ flow, onBack }: { flow: SignInFlow; onBack(): void }) {
+export function JoinForm({ flow, onBack }: { flow: CodeFlow; onBack(): void }) {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useValidatedForm(joinFormSchema, {
     joinCode: '',

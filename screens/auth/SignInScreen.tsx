@@ -1,10 +1,9 @@
-import { clearInitialURL, useLinkingURL } from 'expo-linking';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LanguageChoice } from '@/components/forms/LanguageChoice';
 import { Column } from '@/components/layout/Stack';
-import { parseInviteUrl } from '@/domain/auth/inviteLinks';
+import type { InviteKey } from '@/domain/auth/inviteLinks';
 import { useSignInFlow } from '@/hooks/session/useSignInFlow';
 import { useSignInOptions } from '@/hooks/useSignIn';
 
@@ -14,27 +13,30 @@ import { CodeForm } from './CodeForm';
 import { InviteForm } from './InviteForm';
 import { JoinForm } from './JoinForm';
 
-export function SignInScreen() {
-  const flow = useSignInFlow(useSignInOptions());
-  const inviteKey = parseInviteUrl(useLinkingURL() ?? '');
-  const inviteId = inviteKey?.inviteId;
-  const [dismissedInviteId, setDismissedInviteId] = useState<string>();
-  const [isJoining, setIsJoining] = useState(false);
+interface SignInScreenProps {
+  inviteKey: InviteKey | null;
+  onCloseInvite(): void;
+}
 
-  // Otherwise the invite would open again after the next sign-out.
-  useEffect(() => {
-    if (inviteId) clearInitialURL();
-  }, [inviteId]);
+export function SignInScreen({ inviteKey, onCloseInvite }: SignInScreenProps) {
+  const options = useSignInOptions();
+  const flow = useSignInFlow({
+    ...options,
+    onSignedIn(session) {
+      onCloseInvite();
+      options.onSignedIn(session);
+    },
+  });
+  const [isJoining, setIsJoining] = useState(false);
 
   function openForm(form: 'address' | 'join'): void {
     flow.cancelRequest();
-    setDismissedInviteId(inviteId);
+    onCloseInvite();
     setIsJoining(form === 'join');
   }
 
   function renderRequestForm() {
-    if (inviteKey && inviteId !== dismissedInviteId)
-      return <InviteForm flow={flow} inviteKey={inviteKey} onBack={() => openForm('address')} />;
+    if (inviteKey) return <InviteForm flow={flow} inviteKey={inviteKey} onBack={() => openForm('address')} />;
     if (isJoining) return <JoinForm flow={flow} onBack={() => openForm('address')} />;
     return <AddressForm flow={flow} onJoin={() => openForm('join')} />;
   }

@@ -1,9 +1,11 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Drill from 'lucide-react-native/icons/drill';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 
+import { StatusPill } from '@/components/cards/StatusPill';
 import { ToolListCard } from '@/components/cards/ToolListCard';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
@@ -12,13 +14,28 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
-import { listToolsToRecover } from '@/domain/people/recovery';
+import { isPossiblyWithUser, listOpenTasks, listToolsToRecover } from '@/domain/people/recovery';
 import type { User } from '@/domain/people/types';
+import { canWorkOnTasks } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 import { listUserTools } from '@/domain/tools/toolScope';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { TaskListCard } from '@/screens/projects/TaskListCard';
 import type { ScreenProps } from '@/screens/routes';
+
+function TasksToReassign({ person }: { person: User }) {
+  const { t } = useTranslation();
+  const tasks = useRecordSelector((view) => listOpenTasks(view, person.id));
+  if (tasks.length === 0) return null;
+  return (
+    <Section title={t('person.tasksToReassign')} count={tasks.length}>
+      {tasks.map((task) => (
+        <TaskListCard key={task.id} task={task} detail="project" />
+      ))}
+    </Section>
+  );
+}
 
 function PersonTools({ person }: { person: User }) {
   const { t } = useTranslation();
@@ -26,13 +43,23 @@ function PersonTools({ person }: { person: User }) {
   const tools = useRecordSelector((view) =>
     isDisabled ? listToolsToRecover(view, person) : listUserTools(view, person.id),
   );
+  const uncertaintyPill = (
+    <StatusPill
+      tone="warning"
+      icon={CircleQuestionMark}
+      label={t('person.possiblyWith', { name: person.displayName })}
+    />
+  );
   return (
     <CardList
       data={sortByText(tools, (tool) => tool.name)}
-      renderItem={({ item }) => <ToolListCard tool={item} />}
+      renderItem={({ item }) => (
+        <ToolListCard tool={item} pills={isPossiblyWithUser(item, person) ? uncertaintyPill : undefined} />
+      )}
       ListHeaderComponent={
         <Column>
           {isDisabled && <Notice tone="warning" icon={Lock} title={t('person.disabled')} />}
+          {!canWorkOnTasks(person) && <TasksToReassign person={person} />}
           <Section
             title={t(isDisabled ? 'person.toolsToRecover' : 'person.heldTools')}
             count={tools.length}

@@ -7,6 +7,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Hand from 'lucide-react-native/icons/hand';
 import IdCard from 'lucide-react-native/icons/id-card';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -56,6 +57,9 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   join_requested: [UserPlus, 'info'],
   join_approved: [UserCheck, 'success'],
   tools_to_recover: [UserX, 'warning'],
+  tasks_to_reassign: [ClipboardList, 'warning'],
+  address_attached: [KeyRound, 'warning'],
+  own_address_attached: [KeyRound, 'info'],
 };
 
 /** A kind that a newer release wrote gets the bell. */

@@ -1,3 +1,4 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
@@ -34,7 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         subtitle={`${t(`roles.${user.role}`)} · ${company.name}`}
       />
       <Section title={t('languages.label')}>
-        <LanguageChoice />
+        <LanguageChoice onChange={(locale) => canUpdateProfile && void updateProfile({ locale })} />
       </Section>
       <Section title={t('sync.title')}>
         <SyncSummaryCard onPress={() => navigation.navigate('SyncQueue')} />
@@ -47,6 +48,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               label={t('settings.emailNotifications')}
               value={user.emailNotificationsEnabled}
               onChange={(emailNotificationsEnabled) => void updateProfile({ emailNotificationsEnabled })}
+            />
+          )}
+          {canUpdateProfile && (
+            <MenuRow
+              icon={KeyRound}
+              label={t('ownAddress.title')}
+              onPress={() => navigation.navigate('OwnAddress')}
             />
           )}
           <MenuRow

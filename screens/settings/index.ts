@@ -4,16 +4,23 @@ import type { AreaModule } from '@/screens/AreaModule';
 import { SyncQueueScreen } from '@/screens/sync/SyncQueueScreen';
 
 import { DemoSection } from './DemoSection';
+import { OwnAddressScreen } from './OwnAddressScreen';
 import { ProfileLocaleSync } from './ProfileLocaleSync';
 import { SampleLabelsScreen } from './SampleLabelsScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsArea: AreaModule<{
   Settings: undefined;
+  OwnAddress: undefined;
   SyncQueue: undefined;
   SampleLabels: undefined;
 }> = {
-  screens: { Settings: SettingsScreen, SyncQueue: SyncQueueScreen, SampleLabels: SampleLabelsScreen },
+  screens: {
+    Settings: SettingsScreen,
+    OwnAddress: OwnAddressScreen,
+    SyncQueue: SyncQueueScreen,
+    SampleLabels: SampleLabelsScreen,
+  },
   menuItems: [{ group: 'account', icon: Settings, labelKey: 'settings.title', target: ['Settings'] }],
   homeSections: [{ order: 0, Component: DemoSection }],
   backgroundComponents: [ProfileLocaleSync],

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScanOutcome } from '@/components/scanner/RecordScanner';
+import { parseInviteUrl } from '@/domain/auth/inviteLinks';
 import type { CodeMatch } from '@/domain/codes';
 import { parseLabelUrl } from '@/domain/codes/labelCodes';
 import { useRecordView } from '@/hooks/data/useRecords';
@@ -62,6 +63,7 @@ export function useTagTaps(isActive: boolean, onMatch: (match: CodeMatch) => Sca
 
 /** It mounts with the navigator, so a link that arrives earlier waits through sign-in and the first load. */
 export function LinkOpener() {
-  useLinkHandler(true, useOpenLink());
+  const openLink = useOpenLink();
+  useLinkHandler(true, (link) => !parseInviteUrl(link.url) && openLink(link));
   return null;
 }

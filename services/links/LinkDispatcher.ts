@@ -1,3 +1,4 @@
+import { parseInviteUrl } from '@/domain/auth/inviteLinks';
 import { isAppLink } from '@/domain/links/appLinks';
 import type { Unsubscribe } from '@/sync/ports';
 
@@ -52,7 +53,7 @@ export class LinkDispatcher {
   }
 
   private dispatchLink(link: IncomingLink): void {
-    if (!isAppLink(link.url)) return;
+    if (!isAppLink(link.url) && !parseInviteUrl(link.url)) return;
     this.pendingUrl = this.handlers.some((handleLink) => handleLink(link)) ? null : link.url;
   }
 }

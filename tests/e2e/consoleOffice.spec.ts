@@ -72,6 +72,32 @@ test('the office manages people, and recovers tools from someone who has left', 
   expect((await waitForEmail(email)).text).toContain('/invite/');
 });
 
+test('the console names side effects, and reports success only once the server has the change', async ({
+  openPage,
+}) => {
+  const email = createTestEmail();
+  await seedTestCompany((builder) => builder.addEmailAddress('crew', email));
+  const company = await seedTestCompany((builder) => builder.addEmailAddress('crew', createTestEmail()));
+  const page = await openConsole(openPage, { company, userId: 'manager', path: '/#/people' });
+
+  await findButton(page, 'Invite a person').click();
+  await submitDialog(page, { Name: 'Pat Lee', Email: email }, 'Send invite');
+  await expect(findText(page, /already belongs to someone else/)).toBeVisible();
+  expect(await findText(page, /on its way/).count()).toBe(0);
+
+  await chooseRowAction(page, 'Alex Crew', 'Change role');
+  await chooseOption(page, 'Role', 'Manager');
+  await expect(page.getByRole('dialog')).toContainText('Nobody will be responsible for Van 1.');
+  await submitDialog(page);
+
+  await page.context().setOffline(true);
+  await chooseRowAction(page, 'Alex Crew', 'Disable');
+  await submitDialog(page, {}, 'Disable');
+  await expect(
+    findText(page, 'Alex Crew may still have access · Saved on this device, not sent yet'),
+  ).toBeVisible();
+});
+
 test('the office creates and edits records and settings', async ({ openPage }) => {
   const company = await seedTestCompany((builder) => builder.addJoinCode());
   const page = await openConsole(openPage, { company, userId: 'manager' });

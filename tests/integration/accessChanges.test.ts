@@ -14,10 +14,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { formatPhotoPath } from '@/domain/photos/photos';
 import { createFirebaseBackend } from '@/services/backend/Backend';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
-import { readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
+import { readStoredRecord, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
 import { createTestClients } from '@/tests/support/firebaseClients';
 import { createOperation, pushOperation } from '@/tests/support/serverOperations';
-import { getOutcome } from '@/tests/support/signInServer';
+import { createTestEmail, getOutcome } from '@/tests/support/signInServer';
 
 // The SDK logs each refused write as an error.
 setLogLevel('silent');
@@ -138,6 +138,50 @@ test('only its two people read a conversation and its photos', async () => {
       expect(JSON.stringify(await session.readPage(name)).includes('Private')).toBe(isParticipant);
     expect(await getOutcome(session.mediaStore.download(url))).toBe(isParticipant ? 'ok' : 'not_found');
   }
+});
+
+test('a sign-in that the office attached reads no earlier message, and the other participant keeps them', async () => {
+  const email = createTestEmail();
+  const company = await seedTestCompany((builder) => {
+    builder.addEmailAddress('foreman', email);
+    builder.runOperation('crew', 'sendMessage', { toUserId: 'foreman', body: 'Private', photoId: 'photo' });
+  });
+  const [{ id, conversationId }] = company.listRecords('messages');
+  const sender = await openSession(company, 'crew');
+  const url = await sender.mediaStore.upload(
+    JPEG_BYTES,
+    formatPhotoPath({ collection: 'messages', recordId: id, photoId: 'photo' }),
+  );
+  const earlierSession = await openSession(company, 'foreman');
+  await pushOperation(company, 'manager', 'changeAddresses', { userId: 'foreman', email: createTestEmail() });
+  await sender.pushOperation('sendMessage', { toUserId: 'foreman', body: 'Later' });
+  const session = await openSession(company, 'foreman');
+  const { identityId } = await readStoredRecord(company, 'users', 'foreman');
+  const listOwnedDocuments = (reader, ownerId) =>
+    Promise.all([
+      reader.listDocuments('messages', where('participantIds', 'array-contains', ownerId)),
+      reader.listDocuments('conversations', where('participantIds', 'array-contains', ownerId)),
+      reader.listDocuments('notifications', where('userId', '==', ownerId)),
+    ]);
+
+  expect(await listOwnedDocuments(earlierSession, 'foreman')).toEqual(DENIED);
+  expect(await listOwnedDocuments(session, 'foreman')).toEqual(DENIED);
+  expect(await listOwnedDocuments(session, identityId)).toEqual(ALLOWED);
+  expect(await listOwnedDocuments(sender, 'crew')).toEqual(ALLOWED);
+  const paths = [
+    `messages/${id}`,
+    `conversations/${conversationId}`,
+    `notifications/${company.listRecords('notifications')[0].id}`,
+  ];
+  expect(await Promise.all(paths.map(session.readDocument))).toEqual(DENIED);
+  for (const name of ['messages', 'conversations', 'notifications']) {
+    const json = JSON.stringify(await session.readPage(name));
+    expect(json).toContain(identityId);
+    expect(json).not.toContain(conversationId);
+  }
+  expect(await getOutcome(session.mediaStore.download(url))).toBe('not_found');
+  expect(await getOutcome(sender.mediaStore.download(url))).toBe('ok');
+  expect((await waitForEmail(email)).text).toContain('Max Manager changed your Toolmuster sign-in');
 });
 
 test('a demo token reads and writes nothing of a real company that has a user with the same ID', async () => {

@@ -222,3 +222,24 @@ test('no email or SMS leaves the demo company, even if its users had addresses',
   );
   expect([...mailbox.emails, ...smsMessages]).toEqual([]);
 });
+
+test('an attached address gets no earlier email, and the old addresses and the other managers are told', async () => {
+  const phone = '+12025550143';
+  const { mailbox, smsMessages, commitOperation, listRecipients } = await seedIsolatedCompany((company) =>
+    company.addContact('crew', { email: 'crew@example.com', phone }),
+  );
+  const sendMessageEmail = await commitOperation('foreman', 'sendMessage', {
+    toUserId: 'crew',
+    body: 'Private',
+  });
+  const sendAnnouncements = await commitOperation('manager', 'changeAddresses', {
+    userId: 'crew',
+    email: 'new@example.com',
+  });
+  await sendMessageEmail();
+  expect(mailbox.emails).toEqual([]);
+  await sendAnnouncements();
+
+  expect(listRecipients()).toEqual(['crew@example.com', 'manager-2@example.com', 'new@example.com']);
+  expect(smsMessages).toMatchObject([{ to: phone, text: expect.stringContaining('Max Manager changed') }]);
+});

@@ -42,6 +42,7 @@ export const COLLECTION_ROWS = {
   userContacts: MANAGERS,
   signInAddresses: SERVER,
   invites: MANAGERS,
+  addressChanges: MANAGERS,
   tools: MEMBERS,
   retiredLabels: SERVER,
   kits: MEMBERS,

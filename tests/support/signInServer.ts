@@ -61,9 +61,10 @@ export function createSignInServer(settingOverrides = {}) {
       await server.requestCode(address, fields);
       return extractCode(messages.findLast(({ to }) => to === address));
     },
-    verifyCode: (address, code, locale = 'en') => verifySignInCode(context, { address, code, locale }),
-    signIn: async (address, locale = 'en') =>
-      server.verifyCode(address, await server.receiveCode(address), locale),
+    verifyCode: (address, code, fields = {}, clientKey = 'client') =>
+      verifySignInCode(context, { address, code, ...fields }, clientKey),
+    signIn: async (address, fields = {}) =>
+      server.verifyCode(address, await server.receiveCode(address), fields),
   };
   return server;
 }

@@ -1,6 +1,7 @@
 import { DEV_LINK_HOST } from '@/dev/config';
 import { formatLabelUrl } from '@/domain/codes/labelCodes';
 import { getPlaceDestination } from '@/domain/custody/destinations';
+import { RecordTransaction } from '@/domain/operations/context';
 import { createToolFields } from '@/domain/tools/toolRecords';
 import { CompanyBuilder } from '@/functions/demo/CompanyBuilder';
 
@@ -34,6 +35,20 @@ export function createTestCompany({
   company.addPlace({ id: 'jobsite', type: 'jobsite', name: 'Clinic', responsibleUserId: 'foreman' });
   company.addRecord('projects', { id: 'project', name: 'Clinic fit-out', jobsitePlaceId: 'jobsite' });
   return company;
+}
+
+/** Applies `applyChanges` as the server does outside an operation, and returns its value. */
+export function runServerTransaction(company, applyChanges) {
+  const { companyId, now } = company;
+  const transaction = new RecordTransaction({
+    reader: company,
+    companyId,
+    now,
+    idSeed: company.createUuid(),
+  });
+  const value = applyChanges(transaction);
+  for (const { collection, record } of transaction.listWrites()) company.writeRecord(collection, record);
+  return value;
 }
 
 /** Adds a tool: available in the main warehouse, or in use when `fields` names a holder. */

@@ -36,11 +36,19 @@ interface ConfirmDialogProps extends DialogProps {
 }
 
 /** Asks before an action that is hard to undo. */
-export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onClose }: ConfirmDialogProps) {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  children,
+}: PropsWithChildren<ConfirmDialogProps>) {
   const { t } = useTranslation();
   return (
     <Dialog title={title} onClose={onClose}>
       <Text>{message}</Text>
+      {children}
       <Group justify="flex-end" gap="xs">
         <Button variant="default" onClick={onClose} data-autofocus>
           {t('common.cancel')}

@@ -11,6 +11,7 @@ import type { Session } from '@/domain/operations/protocol';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { RecordViewContext } from '@/hooks/data/useRecords';
 import { SyncClientContext, useSyncClient } from '@/hooks/data/useSyncClient';
+import { useProfileLocale } from '@/hooks/session/useProfileLocale';
 import { useSessionClient } from '@/hooks/session/useSessionClient';
 
 import { AccessPage } from './AccessPage';
@@ -21,6 +22,8 @@ import { requestLockRelease, useLockReleaseOnRequest, useWriterLock } from './wr
 
 /** The console is for the people who maintain the catalogue. */
 function RoleGate() {
+  const [, setLocale] = useStoredLocale();
+  useProfileLocale(setLocale);
   return useCanSubmit('registerTool') ? <Shell /> : <AccessPage isFieldRole />;
 }
 

@@ -11,7 +11,7 @@ import { createCompanyView } from '@/tests/support/companyView';
 
 import { buildSampleCompany } from '.';
 
-const COLLECTIONS_WITHOUT_SCREEN = ['userContacts', 'invites', 'deferredDecisions'];
+const COLLECTIONS_WITHOUT_SCREEN = ['userContacts', 'invites', 'addressChanges', 'deferredDecisions'];
 
 const demo = buildSampleCompany('demo', Date.UTC(2027, 0, 15, 9), true);
 

@@ -1,7 +1,7 @@
 import { LOOPBACK_HOST } from '@/dev/config';
-import { createTestSignIn, TEST_PORTS } from '@/tests/support/emulator';
+import { TEST_PORTS } from '@/tests/support/emulator';
 
-import { expect } from './fixtures';
+import { createLocalizedSignIn, expect } from './fixtures';
 
 export const CONSOLE_URL = `http://${LOOPBACK_HOST}:${TEST_PORTS.console}`;
 
@@ -25,7 +25,7 @@ export async function openConsole(
       await globalThis.toolmusterDev.signInWithToken(token);
       localStorage.setItem('toolmuster.session', JSON.stringify(session));
     },
-    await createTestSignIn(company.companyId, userId),
+    await createLocalizedSignIn(company, userId, locale),
   );
   await page.reload();
   await expect(page.getByRole('banner')).toBeVisible({ timeout: 90_000 });

@@ -2,7 +2,8 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '@/dev/config';
 import { getTranslator } from '@/locales/translator';
-import { createTestSignIn, TEST_PORTS } from '@/tests/support/emulator';
+import { createTestSignIn, readStoredRecord, TEST_PORTS } from '@/tests/support/emulator';
+import { pushOperation } from '@/tests/support/serverOperations';
 
 import { installCanvasCamera } from './camera';
 import { collectPageErrors } from './pageErrors';
@@ -17,12 +18,19 @@ function hideDevPanelHandle() {
   document.adoptedStyleSheets.push(sheet);
 }
 
+/** Also makes `locale` the user's language, which a signed-in device follows. */
+export async function createLocalizedSignIn(company, userId, locale) {
+  if ((await readStoredRecord(company, 'users', userId)).locale !== locale)
+    await pushOperation(company, userId, 'updateProfile', { locale });
+  return createTestSignIn(company.companyId, userId);
+}
+
 /** Signs in with a token of the test backend and waits for Home. */
 export async function signInAs(page, company, userId, locale = 'en') {
   await page.waitForFunction(() => globalThis.toolmusterDev);
   await page.evaluate(
     (signIn) => globalThis.toolmusterDev.startTestSession(signIn),
-    await createTestSignIn(company.companyId, userId),
+    await createLocalizedSignIn(company, userId, locale),
   );
   await expect(page.getByRole('tab', { name: getTranslator(locale)('tabs.Home') })).toBeVisible({
     timeout: 90_000,

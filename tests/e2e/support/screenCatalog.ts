@@ -43,6 +43,7 @@ export function listScreenVisits(company) {
       ['Conversations'],
       ['Conversation', { userId: 'foreman' }],
       ['Settings'],
+      ['OwnAddress'],
       ['SyncQueue'],
       ['SampleLabels'],
     ],

@@ -300,6 +300,17 @@ describe('people', () => {
     ]);
   });
 
+  test('a file attaches no address to someone who has signed in', async () => {
+    const company = createTestCompany();
+    company.addEmailAddress('crew', 'alex@example.com');
+    const rows = await importText(
+      company,
+      'users',
+      'Name,Email,Phone\nAlex Crew,alex@example.com,202-555-0143',
+    );
+    expect(rows).toMatchObject([{ action: 'unchanged', message: expect.stringContaining('has signed in') }]);
+  });
+
   test('an old file does not bring back someone who has left', async () => {
     const company = createTestCompany();
     const text = 'Name,Email\nPat Lee,pat@example.com';

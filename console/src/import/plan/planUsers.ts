@@ -2,6 +2,7 @@ import { ImportError, type ImportIssue } from '@/console/src/import/importIssues
 import { toNameKey } from '@/console/src/import/rows/placePaths';
 import type { UserRow } from '@/console/src/import/rows/userRows';
 import { createRandomCode } from '@/console/src/randomCodes';
+import { createEdit } from '@/domain/editedFields';
 import { formatAddress, listAddresses } from '@/domain/people/addresses';
 import { getContact } from '@/domain/people/contacts';
 import { DAILY_INVITE_LIMITS } from '@/domain/people/invites';
@@ -78,14 +79,27 @@ export function planUsers(
     const previousCount = operations.length;
     const rowNumbersByLine = [[row.rowNumber]];
     const contact = getContact(source, userId);
-    const addresses = { email: contact.email ?? row.email, phone: contact.phone ?? row.phone };
+    // A new address would sign out someone who has signed in before, and hide their messages.
+    const fileAddresses = contact.joinedAt === null ? row : contact;
+    const addresses = {
+      email: contact.email ?? fileAddresses.email,
+      phone: contact.phone ?? fileAddresses.phone,
+    };
     const notes: ImportIssue[] = [];
     const { displayName } = pickChangedFields(row, user, ['displayName']);
     if (displayName)
-      operations.push({ op: 'renameUser', payload: { userId, displayName }, rowNumbersByLine });
+      operations.push({
+        op: 'renameUser',
+        payload: { userId, ...createEdit({ displayName }, user) },
+        rowNumbersByLine,
+      });
     if (listAddresses(addresses).length > listAddresses(contact).length) {
-      operations.push({ op: 'changeAddresses', payload: { userId, ...addresses }, rowNumbersByLine });
-      if (contact.joinedAt === null) notes.push({ code: 'addressAdded' });
+      operations.push({
+        op: 'changeAddresses',
+        payload: { userId, ...createEdit(addresses, contact) },
+        rowNumbersByLine,
+      });
+      notes.push({ code: 'addressAdded' });
     }
     const ignoredChanges = pickChangedFields(row, { ...addresses, role: user.role }, [
       'email',

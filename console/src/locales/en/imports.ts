@@ -136,6 +136,7 @@ export default {
     inviteLimit: 'Past today’s limit of invites. Send this one tomorrow, under People.',
     inactivePerson: 'This person is disabled or waits for approval. See People.',
     addressAdded: 'The new address gets an invite.',
-    accessKept: 'An import does not change a role or replace an address. Do that under People.',
+    accessKept:
+      'An import does not change a role, replace an address, or add one for someone who has signed in. Do that under People.',
   },
 };

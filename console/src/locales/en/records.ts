@@ -105,7 +105,26 @@ export default {
     adminHint: 'Has a manager’s permissions in addition to those of the role.',
     approve: 'Approve',
     approveTitle: 'Approve {{name}}',
+    approveAs: 'Approve as',
+    approveAsHint:
+      'If they worked here before or were imported, choose their record to keep their tools, cards and history.',
+    newPerson: 'A new person',
     enable: 'Enable again',
+    addressHistory: 'Earlier changes',
+    accessNotEnded: '{{name}} may still have access',
+    effects: {
+      newAddress:
+        'This signs {{name}} out everywhere, and their earlier messages will no longer open for them. Their old email and phone and the other managers are told. If they can still sign in, they can change it in Settings and keep their messages.',
+      existingRecord:
+        'The earlier messages of {{name}} will not open for this sign-in, and any other device is signed out. Their old email and phone and the other managers are told.',
+      heldTools_one: 'The tool that they hold is listed for recovery.',
+      heldTools_other: 'The {{count}} tools that they hold are listed for recovery.',
+      incomingTools_one: 'The transfer of {{count}} tool to them is canceled.',
+      incomingTools_other: 'Transfers of {{count}} tools to them are canceled.',
+      places: 'Nobody will be responsible for {{names}}.',
+      openTasks_one: '{{count}} open task will need someone else.',
+      openTasks_other: '{{count}} open tasks will need someone else.',
+    },
     decline: {
       action: 'Decline',
       title: 'Decline {{name}}?',
@@ -115,13 +134,12 @@ export default {
       action: 'Sign out a lost phone',
       title: 'Sign {{name}} out everywhere?',
       message:
-        'Every phone and browser of theirs loses access at once. They can sign in again with a new code.',
+        'Every phone and browser of theirs loses access as soon as this change is sent. They can sign in again with a new code.',
     },
     disable: {
       action: 'Disable',
       title: 'Disable {{name}}?',
-      message:
-        'Their access ends at once, transfers that wait for them are canceled, and their tools are listed for recovery. History keeps their name.',
+      message: 'Their access ends as soon as this change is sent. History keeps their name.',
     },
     states: {
       pending: 'Waiting for approval',

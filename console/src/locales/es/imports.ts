@@ -148,6 +148,7 @@ export default {
     inviteLimit: 'Pasa el límite de invitaciones de hoy. Envíala mañana, en Personal.',
     inactivePerson: 'Esta persona está desactivada o espera aprobación. Revisa Personal.',
     addressAdded: 'El nuevo contacto recibe una invitación.',
-    accessKept: 'Una importación no cambia un rol ni reemplaza un contacto. Hazlo en Personal.',
+    accessKept:
+      'Una importación no cambia un rol, no reemplaza un contacto ni agrega uno a quien ya entró. Hazlo en Personal.',
   },
 } satisfies typeof en;

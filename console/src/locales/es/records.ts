@@ -109,7 +109,26 @@ export default {
     adminHint: 'Tiene los permisos de un gerente además de los de su rol.',
     approve: 'Aprobar',
     approveTitle: 'Aprobar a {{name}}',
+    approveAs: 'Aprobar como',
+    approveAsHint:
+      'Si ya trabajó aquí o se importó, elige su registro para conservar sus herramientas, tarjetas e historial.',
+    newPerson: 'Una persona nueva',
     enable: 'Volver a activar',
+    addressHistory: 'Cambios anteriores',
+    accessNotEnded: 'Puede que {{name}} aún tenga acceso',
+    effects: {
+      newAddress:
+        'Esto cierra todas las sesiones de {{name}}, que ya no podrá abrir sus mensajes anteriores. Se avisa a su correo y celular anteriores y a los demás gerentes. Si aún puede entrar, puede cambiarlo en Ajustes y conservar sus mensajes.',
+      existingRecord:
+        'Los mensajes anteriores de {{name}} no se abrirán con este acceso, y se cierran sus otras sesiones. Se avisa a su correo y celular anteriores y a los demás gerentes.',
+      heldTools_one: 'La herramienta que tiene pasa a la lista por recuperar.',
+      heldTools_other: 'Las {{count}} herramientas que tiene pasan a la lista por recuperar.',
+      incomingTools_one: 'Se cancela la transferencia de {{count}} herramienta que le espera.',
+      incomingTools_other: 'Se cancelan las transferencias de {{count}} herramientas que le esperan.',
+      places: 'Nadie quedará a cargo de {{names}}.',
+      openTasks_one: '{{count}} tarea abierta necesitará a otra persona.',
+      openTasks_other: '{{count}} tareas abiertas necesitarán a otra persona.',
+    },
     decline: {
       action: 'Rechazar',
       title: '¿Rechazar a {{name}}?',
@@ -119,18 +138,17 @@ export default {
       action: 'Desconectar un teléfono perdido',
       title: '¿Cerrar todas las sesiones de {{name}}?',
       message:
-        'Todos sus teléfonos y navegadores pierden el acceso de inmediato. Puede volver a entrar con un código nuevo.',
+        'Todos sus teléfonos y navegadores pierden el acceso en cuanto se envíe este cambio. Puede volver a entrar con un código nuevo.',
     },
     disable: {
       action: 'Desactivar',
       title: '¿Desactivar a {{name}}?',
-      message:
-        'Su acceso termina de inmediato, se cancelan las transferencias que le esperan y sus herramientas pasan a la lista por recuperar. El historial conserva su nombre.',
+      message: 'Su acceso termina en cuanto se envíe este cambio. El historial conserva su nombre.',
     },
     states: {
       pending: 'Espera aprobación',
       joined: 'Con acceso',
-      invited: 'Invitación enviada',
+      invited: 'Con invitación',
       expired: 'Invitación vencida',
       not_invited: 'Sin invitación',
       disabled: 'Sin acceso',

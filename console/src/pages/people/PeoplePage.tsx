@@ -13,9 +13,9 @@ import { formatAddress } from '@/domain/people/addresses';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useCurrentMinute } from '@/hooks/interface/useToday';
 
+import { InviteDialog } from './InviteDialog';
 import { listPeople, PERSON_STATE_TONES, type Person, type PersonState } from './people';
 import { PeopleNotices } from './PeopleNotices';
-import { InviteDialog } from './personDialogs';
 import { usePersonActions } from './usePersonActions';
 
 const PERSON_STATES = Object.keys(PERSON_STATE_TONES) as PersonState[];

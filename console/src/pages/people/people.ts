@@ -1,4 +1,5 @@
 import type { Tone } from '@/components/theme/tokens';
+import type { DialogProps } from '@/console/src/hooks/useDialog';
 import type { Addresses } from '@/domain/people/addresses';
 import { getContact } from '@/domain/people/contacts';
 import { getInviteState, type InviteState } from '@/domain/people/invites';
@@ -8,6 +9,7 @@ import type { Timestamp } from '@/domain/records/types';
 
 export type PersonState = InviteState | Exclude<User['status'], 'active'>;
 export type Person = User & Addresses & { state: PersonState };
+export type PersonDialogProps = DialogProps & { person: Person };
 
 export const PERSON_STATE_TONES: Record<PersonState, Tone> = {
   pending: 'warning',

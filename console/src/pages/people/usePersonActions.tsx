@@ -10,8 +10,11 @@ import { canDisableUser } from '@/domain/people/userOperations';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
+import { ApproveDialog } from './ApproveDialog';
 import type { Person } from './people';
-import { ProfileDialog, RoleDialog } from './personDialogs';
+import { ProfileDialog } from './ProfileDialog';
+import { RoleDialog } from './RoleDialog';
+import { SideEffectsNotice } from './SideEffectsNotice';
 
 /** Returns a function that lists the office's operations on a person in their current state. */
 export function usePersonActions(openDialog: OpenDialog) {
@@ -42,22 +45,29 @@ export function usePersonActions(openDialog: OpenDialog) {
       icon: RowAction['icon'],
     ): RowAction {
       const label = t(`console.people.${kind}.action`);
+      const localText = state === 'joined' ? t('console.people.accessNotEnded', { name }) : undefined;
       const onSelect = () =>
         openDialog((props) => (
           <ConfirmDialog
             title={t(`console.people.${kind}.title`, { name })}
             message={t(`console.people.${kind}.message`)}
             confirmLabel={label}
-            onConfirm={() => confirmedOperations[kind]({ userId }, savedOptions)}
+            onConfirm={() => confirmedOperations[kind]({ userId }, { ...savedOptions, localText })}
             {...props}
-          />
+          >
+            {kind === 'disable' && <SideEffectsNotice user={person} changes={{ status: 'disabled' }} />}
+          </ConfirmDialog>
         ));
       return { label, icon, isDestructive: true, onSelect };
     }
 
     if (state === 'pending')
       return [
-        { label: t('console.people.approve'), icon: Check, onSelect: editRole },
+        {
+          label: t('console.people.approve'),
+          icon: Check,
+          onSelect: () => openDialog((props) => <ApproveDialog person={person} {...props} />),
+        },
         createConfirmedAction('decline', X),
       ];
     if (state === 'disabled')

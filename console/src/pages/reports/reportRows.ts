@@ -7,19 +7,21 @@ import type { Certification } from '@/domain/certifications/types';
 import type { Count } from '@/domain/counts/types';
 import { addQuantities, subtractQuantities } from '@/domain/materials/quantity';
 import type { StockMove } from '@/domain/materials/types';
-import { listToolsToRecover } from '@/domain/people/recovery';
+import { isPossiblyWithUser, listToolsToRecover } from '@/domain/people/recovery';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 
-export type RecoveryRow = Tool & { personName: string };
+export type RecoveryRow = Tool & { personName: string; isUncertain: boolean };
 
 export function listRecoveryRows(source: RecordSource): RecoveryRow[] {
-  return source
-    .queryRecords('users', 'status', 'disabled')
-    .flatMap((user) =>
-      listToolsToRecover(source, user).map((tool) => ({ ...tool, personName: user.displayName })),
-    );
+  return source.queryRecords('users', 'status', 'disabled').flatMap((user) =>
+    listToolsToRecover(source, user).map((tool) => ({
+      ...tool,
+      personName: user.displayName,
+      isUncertain: isPossiblyWithUser(tool, user),
+    })),
+  );
 }
 
 export type CertificationRow = Certification & { status: CertificationStatus };

@@ -80,7 +80,12 @@ export function TransfersReport() {
 const createRecoveryColumns: ColumnFactory<RecoveryRow> = (t, view) => {
   const { assetNo, name, status, place, serialNumber } = defineToolColumns(t, view);
   return [
-    { header: t('console.reports.person'), getValue: (row) => row.personName },
+    {
+      header: t('console.reports.person'),
+      getValue: ({ personName, isUncertain }) =>
+        isUncertain ? t('person.possiblyWith', { name: personName }) : personName,
+      width: 240,
+    },
     assetNo,
     name,
     status,

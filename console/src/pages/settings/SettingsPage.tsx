@@ -9,6 +9,7 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { CertificationTypesPanel } from './CertificationTypesPanel';
 import { CompanyPanel } from './CompanyPanel';
 import { JoinCodePanel } from './JoinCodePanel';
+import { OwnAddressPanel } from './OwnAddressPanel';
 
 export function SettingsPage() {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function SettingsPage() {
           description={t('console.settings.languageHint')}
           actions={<LanguageControl onChange={(locale) => updateProfile({ locale })} />}
         />
+        <OwnAddressPanel />
         {canUpdateCompany && <CompanyPanel />}
         {canReplaceJoinCode && <JoinCodePanel />}
         {canUpdateCompany && <CertificationTypesPanel />}

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import type { AccessState } from '@/domain/operations/protocol';
+import { useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
+
+import { useTokenSignIn, type TokenSignInOptions } from './useTokenSignIn';
+
+/**
+ * Returns the user's access. Approving a join request as an existing person revokes its session, so a revoked one
+ * first asks for that person's, and counts as `active` until the server refuses.
+ */
+export function useAccessState(options: TokenSignInOptions): AccessState {
+  const { session } = useSyncClient();
+  const { access } = useSyncStatus();
+  const { mutate, isError } = useTokenSignIn(options);
+  useEffect(() => {
+    if (access === 'revoked') mutate({ functionName: 'resumeApprovedSession', data: session });
+  }, [access, mutate, session]);
+  return access === 'revoked' && !isError ? 'active' : access;
+}
