@@ -53,3 +53,8 @@ export function formatNotification(
 export function formatOperationName(t: TFunction, op: string): string {
   return translateStoredKey(t, `operations.${op}`, {}, t('sync.unknownChange'));
 }
+
+export function formatDependentOperations(t: TFunction, operations: readonly { op: string }[]): string {
+  const names = new Set(operations.map(({ op }) => formatOperationName(t, op)));
+  return t('sync.dependentChanges', { count: operations.length, names: Array.from(names).join(', ') });
+}

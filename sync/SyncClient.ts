@@ -8,6 +8,7 @@ import type { OperationName, OperationPayload } from '@/domain/registry/operatio
 
 import { Emitter } from './Emitter';
 import { LocalState } from './LocalState';
+import type { FailureGroup } from './outbox/failureGroups';
 import { listFailures, type OutboxItem } from './outbox/outboxItem';
 import { PhotoDownloader, type PhotoRequest } from './photos/PhotoDownloader';
 import type { LocalPhoto } from './photos/PhotoFiles';
@@ -84,6 +85,7 @@ export class SyncClient {
   readonly getView = (): RecordView | null => this.state.view;
   readonly getStatus = (): SyncStatus => this.status;
   readonly listOutboxItems = (): readonly OutboxItem[] => this.state.outbox.listItems();
+  readonly listFailureGroups = (): readonly FailureGroup[] => this.state.outbox.listFailureGroups();
 
   /** Resolves once the operation is stored and in the view. Throws `OperationError` when it is refused. */
   submitOperation<Name extends OperationName>(
@@ -165,6 +167,7 @@ export class SyncClient {
 
   private computeStatus(): SyncStatus {
     const { outbox, replica, isStorageFull } = this.state;
+    const failureGroups = outbox.listFailureGroups();
     const hasUnsyncedItems = outbox.subsets.unsynced.size > 0;
     return {
       access: this.puller.access,
@@ -173,8 +176,8 @@ export class SyncClient {
       limitEndsAt: hasUnsyncedItems ? this.pusher.limitEndsAt : null,
       isStorageFull,
       unsyncedCount: outbox.subsets.unsynced.size,
-      failedCount: outbox.subsets.failed.size,
-      latestFailure: Array.from(outbox.subsets.failed.values()).slice(-1).flatMap(listFailures)[0] ?? null,
+      failedCount: failureGroups.length,
+      latestFailure: failureGroups.slice(-1).flatMap(({ item }) => listFailures(item))[0] ?? null,
       uploadFailure: this.photoUploader.failure,
       loadedRecordCount: this.puller.load?.recordCount ?? null,
       syncedAt: replica?.position.syncedAt ?? null,

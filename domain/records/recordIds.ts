@@ -16,9 +16,13 @@ export function getIdSeed(userId: string, clientId: string): string {
   return `${userId}/${clientId}`;
 }
 
+export function removeIdIndex(id: string): string {
+  return id.slice(0, -INDEX_DIGIT_COUNT);
+}
+
 /** Returns a UUID without its last digits, so that all records of one collection cost a single hash. */
 export function getIdPrefix(idSeed: string, collection: string): string {
-  return createNameBasedUuid(`${idSeed}/${collection}`, ID_NAMESPACE).slice(0, -INDEX_DIGIT_COUNT);
+  return removeIdIndex(createNameBasedUuid(`${idSeed}/${collection}`, ID_NAMESPACE));
 }
 
 export function appendIdIndex(idPrefix: string, index: number): string {

@@ -1,6 +1,7 @@
 import { createContext, useSyncExternalStore } from 'react';
 
 import { useRequiredContext } from '@/hooks/interface/useRequiredContext';
+import type { FailureGroup } from '@/sync/outbox/failureGroups';
 import type { OutboxItem } from '@/sync/outbox/outboxItem';
 import type { SyncClient, SyncStatus } from '@/sync/SyncClient';
 
@@ -18,4 +19,9 @@ export function useSyncStatus(): SyncStatus {
 export function useOutboxItems(): readonly OutboxItem[] {
   const client = useSyncClient();
   return useSyncExternalStore(client.subscribeToState, client.listOutboxItems);
+}
+
+export function useFailureGroups(): readonly FailureGroup[] {
+  const client = useSyncClient();
+  return useSyncExternalStore(client.subscribeToState, client.listFailureGroups);
 }

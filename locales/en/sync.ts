@@ -21,6 +21,8 @@ export default {
     updateRequired:
       'This version of the app is out of date. Close it and open it again with signal to update it.',
     unreadable: 'This saved change cannot be read. Check your latest work and redo what is missing.',
+    dependentChanges_one: 'What depended on it in a later change had no effect either: {{names}}.',
+    dependentChanges_other: 'What depended on it in {{count}} later changes had no effect either: {{names}}.',
     partlyApplied: 'The rest of this change went through.',
     retrying: 'Trying to sync…',
     dismissPhotosTitle: 'Delete the photos too?',

@@ -23,6 +23,9 @@ export default {
     updateRequired:
       'Esta versión de la app está desactualizada. Ciérrala y ábrela de nuevo con señal para actualizarla.',
     unreadable: 'No se puede leer este cambio guardado. Revisa lo último que hiciste y repite lo que falte.',
+    dependentChanges_one: 'Tampoco tuvo efecto lo que dependía de esto en un cambio posterior: {{names}}.',
+    dependentChanges_other:
+      'Tampoco tuvo efecto lo que dependía de esto en {{count}} cambios posteriores: {{names}}.',
     partlyApplied: 'El resto de este cambio sí se aplicó.',
     retrying: 'Intentando sincronizar…',
     dismissPhotosTitle: '¿Borrar también las fotos?',

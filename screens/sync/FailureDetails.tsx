@@ -5,7 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { Grid } from '@/components/layout/Stack';
-import { formatFailure } from '@/lib/formatMessages';
+import { formatDependentOperations, formatFailure } from '@/lib/formatMessages';
 import {
   isAccepted,
   isRetryable,
@@ -16,12 +16,13 @@ import {
 
 export interface FailureDetailsProps {
   item: OutboxItem;
+  dependentItems: readonly OutboxItem[];
   onRetry(item: OutboxItem): void;
   onDismiss(item: OutboxItem): void;
 }
 
 /** Explains what the server refused. Lines that failed for the same reason share one notice. */
-export function FailureDetails({ item, onRetry, onDismiss }: FailureDetailsProps) {
+export function FailureDetails({ item, dependentItems, onRetry, onDismiss }: FailureDetailsProps) {
   const { t } = useTranslation();
   const messages = listFailures(item).map((failure) => {
     const [title = '', ...detailLines] = formatFailure(t, failure).split('\n');
@@ -39,6 +40,9 @@ export function FailureDetails({ item, onRetry, onDismiss }: FailureDetailsProps
         />
       ))}
       {isAccepted(item) && <AppText variant="caption">{t('sync.partlyApplied')}</AppText>}
+      {dependentItems.length > 0 && (
+        <AppText variant="caption">{formatDependentOperations(t, dependentItems)}</AppText>
+      )}
       <Grid>
         <Button variant="secondary" isCompact label={t('sync.dismiss')} onPress={() => onDismiss(item)} />
         {isRetryable(item) && <Button isCompact label={t('sync.retryNow')} onPress={() => onRetry(item)} />}

@@ -11,7 +11,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { toFailure } from '@/domain/operations/errors';
 import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
 import { useCompany } from '@/hooks/data/useRecords';
-import { useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
+import { useFailureGroups, useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 import { isUnsynced, listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
@@ -52,8 +52,9 @@ export function SyncQueueScreen() {
   const pushToast = useToaster();
   const status = useSyncStatus();
   const items = useOutboxItems();
+  const failureGroups = useFailureGroups();
   const [itemToConfirm, setItemToConfirm] = useState<OutboxItem | null>(null);
-  const failedItems = items.filter((item) => listFailures(item).length > 0);
+  const failedItems = failureGroups.map(({ item }) => item);
   const pendingItems = items.filter((item) => isUnsynced(item) && listFailures(item).length === 0);
 
   function reportError(error: unknown): void {
@@ -70,8 +71,16 @@ export function SyncQueueScreen() {
 
   function renderRow({ item: row }: { item: QueueRow }) {
     if (!row.item) return <Section title={row.id} count={row.itemCount} />;
-    const handleDismiss = row.item.photos.length > 0 ? setItemToConfirm : dismissItem;
-    return <OutboxItemCard item={row.item} onRetry={retryItem} onDismiss={handleDismiss} />;
+    const dependentItems = failureGroups.find(({ item }) => item === row.item)?.dependentItems ?? [];
+    const hasPhotos = [row.item, ...dependentItems].some(({ photos }) => photos.length > 0);
+    return (
+      <OutboxItemCard
+        item={row.item}
+        dependentItems={dependentItems}
+        onRetry={retryItem}
+        onDismiss={hasPhotos ? setItemToConfirm : dismissItem}
+      />
+    );
   }
 
   return (

@@ -7,6 +7,7 @@ import { isAnonymousOperation } from '@/domain/registry/operations';
 import { TaskMutex } from '@/domain/TaskMutex';
 import type { KeyValueStore } from '@/sync/ports';
 
+import { groupFailedItems, type FailureGroup } from './failureGroups';
 import { isUnreadable, isUnsynced, listFailures, type OutboxItem } from './outboxItem';
 import { parseOutboxItem } from './parseOutboxItem';
 
@@ -32,12 +33,13 @@ export class Outbox {
   private readonly itemsByClientId = new Map<string, OutboxItem>();
   private readonly unsavedClientIds = new Set<string>();
   private cachedItems: readonly OutboxItem[] | null = null;
+  private cachedFailureGroups: readonly FailureGroup[] | null = null;
   private readonly writeMutex = new TaskMutex();
   private readonly keyPrefix: string;
 
   constructor(
     private readonly store: KeyValueStore,
-    session: Session,
+    private readonly session: Session,
   ) {
     this.keyPrefix = `outbox/${session.companyId}/${session.userId}/`;
   }
@@ -61,6 +63,18 @@ export class Outbox {
   /** The array keeps its identity until an item changes. */
   listItems(): readonly OutboxItem[] {
     return (this.cachedItems ??= Array.from(this.itemsByClientId.values()));
+  }
+
+  /** The array keeps its identity until a failed item changes. */
+  listFailureGroups(): readonly FailureGroup[] {
+    return (this.cachedFailureGroups ??= groupFailedItems(
+      this.session.userId,
+      Array.from(this.subsets.failed.values()),
+    ));
+  }
+
+  listDependentItems(clientId: string): readonly OutboxItem[] {
+    return this.listFailureGroups().find(({ item }) => item.clientId === clientId)?.dependentItems ?? [];
   }
 
   /**
@@ -151,6 +165,8 @@ export class Outbox {
 
   private setItem(clientId: string, item: OutboxItem | undefined): void {
     this.cachedItems = null;
+    if (this.subsets.failed.has(clientId) || (item && SUBSET_PREDICATES.failed(item)))
+      this.cachedFailureGroups = null;
     for (const name of SUBSET_NAMES) {
       if (item && SUBSET_PREDICATES[name](item)) this.subsets[name].set(clientId, item);
       else this.subsets[name].delete(clientId);

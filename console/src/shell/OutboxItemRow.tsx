@@ -9,13 +9,19 @@ import { useOutboxItemSummary } from '@/hooks/data/useOutboxItemSummary';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useSyncClient } from '@/hooks/data/useSyncClient';
 import { useToaster } from '@/hooks/interface/useToaster';
-import { formatFailure } from '@/lib/formatMessages';
+import { formatDependentOperations, formatFailure } from '@/lib/formatMessages';
 import { isAccepted, isRetryable, listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 
 import { getRecordPagePath } from './recordPagePaths';
 
+interface OutboxItemRowProps {
+  item: OutboxItem;
+  dependentItems?: readonly OutboxItem[];
+  onOpen(): void;
+}
+
 /** A change that waits to sync or that the server refused. */
-export function OutboxItemRow({ item, onOpen }: { item: OutboxItem; onOpen(): void }) {
+export function OutboxItemRow({ item, dependentItems = [], onOpen }: OutboxItemRowProps) {
   const { t } = useTranslation();
   const client = useSyncClient();
   const pushToast = useToaster();
@@ -27,6 +33,7 @@ export function OutboxItemRow({ item, onOpen }: { item: OutboxItem; onOpen(): vo
     [compact([title, time]).join(' · '), ...detailLines].join('\n'),
     ...causes,
     hasFailed && isAccepted(item) && t('sync.partlyApplied'),
+    dependentItems.length > 0 && formatDependentOperations(t, dependentItems),
   ]);
   const retryItem = () =>
     client
