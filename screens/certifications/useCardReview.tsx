@@ -1,5 +1,4 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
@@ -8,11 +7,14 @@ import { ReasonSheet } from '@/components/sheets/ReasonSheet';
 import { cardRejectReasonSchema } from '@/domain/certifications/operations';
 import { CARD_REJECT_REASON_CODES, type Certification } from '@/domain/certifications/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 
 /** Returns a renderer of a pending card's Reject and Approve buttons, and the sheet that asks for the reason. */
 export function useCardReview() {
   const { t } = useTranslation();
-  const [rejectedCard, setRejectedCard] = useState<Certification | null>(null);
+  const [rejectedCard, setRejectedCard] = useSheetSubject<Certification>(
+    ({ id }, view) => view.getRecord('certifications', id)?.state === 'pending',
+  );
   const [verifyCard] = useOperation('verifyCertification');
   const [rejectCard] = useOperation('rejectCertification');
 

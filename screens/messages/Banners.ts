@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { countUnreadMessages } from '@/domain/messages/conversations';
 import type { Conversation } from '@/domain/messages/types';
 import type { Notification } from '@/domain/notifications/types';
+import { isNotificationUnread } from '@/domain/registry/unreadNotifications';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { useServices } from '@/hooks/useServices';
@@ -35,7 +36,7 @@ export function Banners(): null {
 
   const handleNotification = useEffectEvent((notification: Notification) => {
     // Not every message makes a notification, so messages get their banners from the conversation.
-    if (notification.read || notification.kind === 'message_received') return;
+    if (!isNotificationUnread(view, notification) || notification.kind === 'message_received') return;
     if (navigationContainer?.getCurrentRoute()?.name === 'Notifications') return;
     showBanner(formatNotification(t, notification).title, () => openNotification(notification));
   });

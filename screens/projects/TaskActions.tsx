@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
@@ -9,6 +8,7 @@ import { blockReasonSchema } from '@/domain/projects/tasks';
 import { BLOCK_REASON_CODES, type Task } from '@/domain/projects/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 
 import { TASK_APPEARANCES } from './taskAppearance';
 
@@ -17,7 +17,8 @@ export function TaskActions({ task }: { task: Task }) {
   const { t } = useTranslation();
   const { id: taskId, status } = task;
   const isChangeable = canChangeTask(useCurrentUser(), task) && status !== 'done';
-  const [isBlocking, setIsBlocking] = useState(false);
+  const canBlock = isChangeable && status !== 'blocked';
+  const [isBlocking, setIsBlocking] = useSheetSubject<true>(() => canBlock);
   const [startTask] = useOperation('startTask');
   const [blockTask] = useOperation('blockTask');
   const [completeTask] = useOperation('completeTask');
@@ -39,7 +40,7 @@ export function TaskActions({ task }: { task: Task }) {
         <Button
           variant="secondary"
           label={t('tasks.block')}
-          isDisabled={!isChangeable || status === 'blocked'}
+          isDisabled={!canBlock}
           onPress={() => setIsBlocking(true)}
         />
         <Button
@@ -57,8 +58,8 @@ export function TaskActions({ task }: { task: Task }) {
           schema={blockReasonSchema}
           reasonCodes={BLOCK_REASON_CODES}
           confirmLabel={t('tasks.blockConfirm')}
-          onConfirm={async (reason) => (await blockTask({ taskId, ...reason })) && setIsBlocking(false)}
-          onClose={() => setIsBlocking(false)}
+          onConfirm={async (reason) => (await blockTask({ taskId, ...reason })) && setIsBlocking(null)}
+          onClose={() => setIsBlocking(null)}
         />
       )}
     </>
