@@ -8,8 +8,6 @@ import type { Tool } from '@/domain/tools/types';
 
 import type { DeferredDecision, Destination, LineAddress, TransferLine } from './types';
 
-export { getResponsibleUserId };
-
 // A function named `get…Error` returns why the action is refused, or null. Screens and handlers share them.
 
 /** Returns whether nothing but damage reports has changed `tool` since the operation `custodyOperationId`. */

@@ -136,7 +136,7 @@ export default {
     page: 'Code {{number}} of {{total}}',
     nextCode: 'Next code',
     answeredTitle: 'Nothing left to hand over',
-    answeredHint: 'Every tool in this transfer has been answered.',
+    answeredHint: 'Every tool in this transfer has been answered or canceled.',
     waitingFor: "Waiting for {{name}}'s phone",
     waitingHint: 'Your answer is saved. You cannot pass these tools on until both phones have synced.',
     unknownSender: 'someone new',

@@ -140,7 +140,7 @@ export default {
     page: 'Código {{number}} de {{total}}',
     nextCode: 'Siguiente código',
     answeredTitle: 'No queda nada por entregar',
-    answeredHint: 'Todas las herramientas de esta transferencia ya tienen respuesta.',
+    answeredHint: 'Todas las herramientas de esta transferencia ya tienen respuesta o se cancelaron.',
     waitingFor: 'Esperando el teléfono de {{name}}',
     waitingHint:
       'Tu respuesta está guardada. No puedes pasar estas herramientas hasta que ambos teléfonos se sincronicen.',

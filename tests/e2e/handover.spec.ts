@@ -105,3 +105,28 @@ test('a misdirected, replayed or forged code changes nothing', async ({ openPhon
   await expect.poll(() => listStoredRecords(company, 'deferredDecisions')).toHaveLength(1);
   await expectStoredCustody(company, ['in_transit main-warehouse', 'available main-warehouse']);
 });
+
+test('a return over a link that passes no data opens its code, which the warehouse accepts', async ({
+  openPhone,
+}) => {
+  const company = await seedTestCompany((builder) => addTool(builder, { holderUserId: 'crew' }));
+  const [crew, warehouse] = await Promise.all(
+    ['crew', 'warehouse'].map((userId) => openPhone({ company, userId })),
+  );
+  let restoreLink;
+  const linkRecovery = new Promise((resolve) => (restoreLink = resolve));
+  await crew.route('**/pushOperations', (route) => linkRecovery.then(() => route.continue()));
+
+  await findToolCard(crew, 'TL-1').click();
+  await findButton(crew, 'Return').click();
+  await expect(
+    findText(crew, '1 tool for Main warehouse · Saved on this device, not sent yet'),
+  ).toBeVisible();
+  await warehouse.getByRole('tab', { name: 'Scan' }).click();
+  await showImage(warehouse, await crew.getByRole('img', { name: /QR code/ }).screenshot());
+  await findButton(warehouse, 'Accept all').click();
+  await expect.poll(() => listStoredRecords(company, 'deferredDecisions')).toHaveLength(1);
+
+  restoreLink();
+  await expectStoredCustody(company, ['available main-warehouse']);
+});

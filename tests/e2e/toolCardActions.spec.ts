@@ -1,6 +1,7 @@
 import { times } from 'es-toolkit/compat';
 
 import { seedTestCompany } from '@/tests/support/emulator';
+import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
 import { expectStoredCustody } from './support/custody';
@@ -70,4 +71,32 @@ test('the Tool card decides, cancels, undoes and checks in; a return from More c
   await pressCardAction(4, 'Check in');
   await dialog.getByRole('radio', { name: /Tool crib/ }).click();
   await expectStoredCustody(company, ['in_use foreman', ...restoredCustody, 'available tool-crib']);
+});
+
+test('a check-in asks and can be undone, and a question does not outlive its subject', async ({
+  openPhone,
+}) => {
+  const company = await seedTestCompany((builder) => {
+    addTool(builder, { id: 'held', holderUserId: 'crew' });
+    sendTools(builder, 'warehouse', 'crew', [addTool(builder, { id: 'sent' })]);
+  });
+  const page = await openPhone({ company, userId: 'warehouse' });
+  const dialog = page.getByRole('dialog');
+
+  await openRoute(page, 'Tool', { toolId: 'held' });
+  await findButton(page, 'Check in').click();
+  await expect(dialog).toContainText('This takes it from Alex Crew');
+  await findButton(dialog, 'Check in').click();
+  await dialog.getByRole('radio', { name: /Tool crib/ }).click();
+  await expectStoredCustody(company, ['available tool-crib', 'in_transit main-warehouse']);
+  await findButton(page, 'Undo check-in').click();
+
+  await openRoute(page, 'Tool', { toolId: 'sent' });
+  await findButton(page, 'Cancel transfer').click();
+  await expect(dialog).toBeVisible();
+  await pushOperation(company, 'crew', 'acceptTransferLines', {
+    lineIds: [company.getRecord('tools', 'sent').pendingLineId],
+  });
+  await expect(dialog).toBeHidden();
+  await expectStoredCustody(company, ['in_use crew', 'in_use crew']);
 });

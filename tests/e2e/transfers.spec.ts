@@ -175,3 +175,21 @@ test('crew return, cancel and ask; the warehouse checks off, checks in and hands
   await findButton(crew, 'Accept all').click();
   await expectStoredCustody(company, ['in_use crew', 'available tool-crib']);
 });
+
+test('a tool left in a draft does not go to the next receiver without a question', async ({ openPhone }) => {
+  const company = await seedTestCompany((builder) => times(2, () => addTool(builder)));
+  const page = await openPhone({ company, userId: 'foreman' });
+  async function startTransfer(assetNo, toUserId) {
+    await page.getByRole('button', { name: /Hand tools over/ }).click();
+    await scanWithHandheld(page, assetNo);
+    await scanWithHandheld(page, getLabelUrl('user', company.getRecord('users', toUserId)));
+  }
+
+  await startTransfer('TL-1', 'crew');
+  await findButton(page, 'Back').click();
+  await startTransfer('TL-2', 'crew-2');
+  await expect(page.getByRole('dialog')).toContainText(/to Alex Crew.*Drill 1\..*to Blake Crew/);
+  await findButton(page, 'Leave it out').click();
+  await findButton(page, 'Confirm transfer').click();
+  await expectStoredCustody(company, ['available main-warehouse', 'in_transit main-warehouse']);
+});
