@@ -10,6 +10,7 @@ import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
+import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import {
   assertAliasUnused,
   assertLabelCodeUnused,
@@ -94,6 +95,7 @@ function createTool(context: OperationContext, line: z.output<typeof newToolSche
     qrCode,
   });
   context.writeRecord('tools', { ...fields, id });
+  if (fields.status === 'retired') updateRetiredLabel(context, id);
   recordToolEvent(context, id, 'register', {
     placeId: custody.placeId ?? null,
     toUserId: custody.holderUserId ?? null,

@@ -23,12 +23,13 @@ export function countOpenTasks(reader: RecordReader, sheetId: string): number {
 
 function compareUrgency(left: Task, right: Task): number {
   if ((left.status === 'done') !== (right.status === 'done')) return left.status === 'done' ? 1 : -1;
+  if (left.closedAt !== right.closedAt) return (right.closedAt ?? 0) - (left.closedAt ?? 0);
   if (left.dueDate !== right.dueDate) return left.dueDate < right.dueDate ? -1 : 1;
   const priorityOrder = TASK_PRIORITIES.indexOf(right.priority) - TASK_PRIORITIES.indexOf(left.priority);
   return priorityOrder || (left.id < right.id ? -1 : 1);
 }
 
-/** Returns a copy of `tasks` by due date, then by descending priority, with completed tasks last. */
+/** Returns a copy of `tasks` by due date, then by descending priority, with completed tasks last, latest first. */
 export function sortTasks(tasks: readonly Task[]): Task[] {
   return [...tasks].sort(compareUrgency);
 }

@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 
 import type { RecordTypes } from '@/domain/records/types';
 import type { Backend } from '@/services/backend/Backend';
-import type { HistoryCollection, HistoryQuery } from '@/services/backend/fetchHistory';
+import { toHistoryCursor, type HistoryCollection, type HistoryQuery } from '@/services/backend/fetchHistory';
 
 import { useCurrentUser } from './useRecords';
 
@@ -28,9 +28,12 @@ export function useHistoryPager<C extends HistoryCollection>(
       const skippedRecords = pageParam
         ? []
         : replicaRecords.filter((record) => record.sequenceNumber !== undefined);
-      const olderThan = pageParam ?? sortBy(skippedRecords, ['at', 'id'])[0] ?? null;
+      const olderThan = pageParam ?? sortBy(skippedRecords.map(toHistoryCursor), ['at', 'id'])[0] ?? null;
       const page = await backend.fetchHistory(user, { ...query, olderThan });
-      return { records: [...skippedRecords, ...page], nextCursor: page[query.pageSize - 1] };
+      return {
+        records: [...skippedRecords, ...page],
+        nextCursor: page.map(toHistoryCursor)[query.pageSize - 1],
+      };
     },
     initialPageParam: null as HistoryQuery<C>['olderThan'],
     getNextPageParam: (page) => page.nextCursor,

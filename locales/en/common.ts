@@ -29,6 +29,8 @@ export default {
     restrictedTitle: 'Not available for your role',
     restrictedHint: 'Your role is {{role}}. Ask the office if you need this.',
     goHome: 'Go to Home',
+    needsConnectionTitle: 'The details need a connection',
+    needsConnectionHint: 'This phone keeps the last 30 days. Try again when you have signal.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered has not been saved.',
     discard: 'Discard',

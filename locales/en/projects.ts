@@ -60,7 +60,6 @@ export default {
     finishedTasks: 'Finished tasks',
     olderNeedsConnection:
       'Tasks finished over 30 days ago need a connection. Try again when you have signal.',
-    commentsNeedConnection: 'Some comments of this finished task may need a connection.',
     earlierComments: 'Show earlier comments',
     addComment: 'Add a comment',
     postComment: 'Post comment',

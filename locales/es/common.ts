@@ -31,6 +31,8 @@ export default {
     restrictedTitle: 'No disponible para tu rol',
     restrictedHint: 'Tu rol es {{role}}. Si lo necesitas, avisa a la oficina.',
     goHome: 'Ir a Inicio',
+    needsConnectionTitle: 'Los detalles necesitan conexión',
+    needsConnectionHint: 'Este teléfono guarda los últimos 30 días. Intenta de nuevo cuando tengas señal.',
     discardTitle: '¿Descartar los cambios?',
     discardMessage: 'Lo que escribiste no se ha guardado.',
     discard: 'Descartar',

@@ -62,7 +62,6 @@ export default {
     finishedTasks: 'Tareas terminadas',
     olderNeedsConnection:
       'Las tareas terminadas hace más de 30 días necesitan conexión. Intenta de nuevo cuando tengas señal.',
-    commentsNeedConnection: 'Algunos comentarios de esta tarea terminada pueden necesitar conexión.',
     earlierComments: 'Ver comentarios anteriores',
     addComment: 'Agregar un comentario',
     postComment: 'Publicar comentario',

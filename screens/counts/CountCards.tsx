@@ -63,7 +63,6 @@ export function PastCountCard({ count }: { count: ToolCount }) {
   const place = useRecord('places', count.placeId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, count.placeId));
   const counter = useRecord('users', count.userId);
-  const isInReplica = useRecord('counts', count.id) !== undefined;
   const { foundToolIds, missingToolIds, unexpectedToolIds, unknownTagIds } = count.results;
   const groupSizes = {
     found: foundToolIds.length,
@@ -88,9 +87,7 @@ export function PastCountCard({ count }: { count: ToolCount }) {
           <UnsyncedMark collection="counts" id={count.id} />
         </>
       }
-      onPress={() =>
-        navigation.navigate('CountDetail', { countId: count.id, olderCount: isInReplica ? undefined : count })
-      }
+      onPress={() => navigation.navigate('CountDetail', { countId: count.id })}
     />
   );
 }

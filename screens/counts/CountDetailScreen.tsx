@@ -16,6 +16,7 @@ import { isToolCount, type ToolCount } from '@/domain/counts/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useRestoredRecord } from '@/hooks/useRestoredRecord';
 import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -130,7 +131,8 @@ function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
 
 export function CountDetailScreen({ navigation, route }: ScreenProps<'CountDetail'>) {
   const { t } = useTranslation();
-  const count = useRecord('counts', route.params.countId) ?? route.params.olderCount;
-  if (!count || !isToolCount(count)) return <MissingRecordScreen title={t('counts.resultTitle')} />;
+  const [count, restoration] = useRestoredRecord('counts', route.params.countId);
+  if (!count || !isToolCount(count))
+    return <MissingRecordScreen title={t('counts.resultTitle')} restoration={restoration} />;
   return <CountReview key={count.id} count={count} onDone={() => navigation.goBack()} />;
 }

@@ -6,20 +6,17 @@ import Radar from 'lucide-react-native/icons/radar';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { RowGroup } from '@/components/cards/Card';
 import { MenuRow } from '@/components/cards/MenuRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Notice } from '@/components/feedback/Notice';
-import { Button } from '@/components/forms/Button';
+import { OlderPageFooter } from '@/components/feedback/OlderPageFooter';
 import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
-import { spacing } from '@/components/theme/tokens';
 import type { CountMethod } from '@/domain/counts/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useAppSelector } from '@/hooks/useInterfaceStore';
@@ -91,7 +88,7 @@ function DraftCountsSection() {
 
 export function FindAndCountScreen() {
   const { t } = useTranslation();
-  const { counts, hasOlderPage, isFetching, hasFailed, fetchOlderPage } = usePastCounts();
+  const { counts, ...pager } = usePastCounts();
   return (
     <Screen title={t('counts.hubTitle')} isScrollable={false}>
       <CardList
@@ -109,21 +106,13 @@ export function FindAndCountScreen() {
           <EmptyState icon={ClipboardList} title={t('counts.noCounts')} message={t('counts.noCountsHint')} />
         }
         ListFooterComponent={
-          <Column style={styles.footer}>
-            {hasFailed && <Notice tone="warning" message={t('counts.olderNeedsConnection')} />}
-            {hasOlderPage && (
-              <Button
-                variant="text"
-                label={t('counts.loadOlder')}
-                isLoading={isFetching}
-                onPress={fetchOlderPage}
-              />
-            )}
-          </Column>
+          <OlderPageFooter
+            pager={pager}
+            label={t('counts.loadOlder')}
+            failureMessage={t('counts.olderNeedsConnection')}
+          />
         }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.cardGap } });

@@ -23,7 +23,12 @@ export function useCountScans(placeId: string, isActive: boolean) {
 
   function addMatch(match: CodeMatch): ScanMessage {
     const tool = match.type === 'tool' ? view.getRecord('tools', match.id) : undefined;
-    if (!tool) return { outcome: 'refused', text: t('counts.scans.notATool') };
+    // Only a retired tool's label matches without its record.
+    if (!tool)
+      return {
+        outcome: 'refused',
+        text: t(match.type === 'tool' ? 'errors.tool_retired' : 'counts.scans.notATool'),
+      };
     if (store.getState().countDraft[placeId]?.sightings.toolIds.includes(tool.id)) {
       return { outcome: 'duplicate', text: t('counts.scans.duplicate', { toolName: tool.name }) };
     }

@@ -13,6 +13,7 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
+import { useResultToaster } from '@/hooks/data/useResultToaster';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
@@ -29,6 +30,7 @@ export function useReviewActions(count: ToolCount) {
   const view = useRecordView();
   const user = useCurrentUser();
   const pushToast = useToaster();
+  const pushResultToast = useResultToaster();
   const [reportMissing] = useOperation('reportMissing');
   const [reportFound] = useOperation('reportFound');
   const [checkInTools] = useOperation('checkInTools');
@@ -57,13 +59,18 @@ export function useReviewActions(count: ToolCount) {
 
   async function applyAction(action: ReviewAction, tools: Tool[]): Promise<void> {
     const rejectedLines = [];
+    let submission;
     for (const lines of chunk(tools.map(toToolLine), MAX_TRANSFER_LINE_COUNT)) {
-      const submission = await submitLines(action, lines);
+      submission = await submitLines(action, lines);
       if (!submission) return;
       rejectedLines.push(...submission.outcome.rejectedLines);
     }
     if (rejectedLines[0]) pushToast({ tone: 'danger', text: formatFailure(t, rejectedLines[0].error) });
-    else pushToast({ tone: 'success', text: t(`counts.review.${action}.done`, { count: tools.length }) });
+    else if (submission)
+      pushResultToast(submission, {
+        tone: 'success',
+        text: t(`counts.review.${action}.done`, { count: tools.length }),
+      });
   }
 
   function requestAction(action: ReviewAction, tools: Tool[]): void {

@@ -64,14 +64,12 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
               {t(canAddTask ? 'plans.addHint' : 'plans.noTasksHint')}
             </AppText>
           )}
-          {tasks.length > 0 && (
-            <Button
-              variant="secondary"
-              icon={List}
-              label={t('plans.showList', { total: tasks.length })}
-              onPress={() => navigation.navigate('Tasks', { sheetId })}
-            />
-          )}
+          <Button
+            variant="secondary"
+            icon={List}
+            label={tasks.length > 0 ? t('plans.showList', { total: tasks.length }) : t('tasks.finishedTasks')}
+            onPress={() => navigation.navigate('Tasks', { sheetId })}
+          />
         </>
       }
     >

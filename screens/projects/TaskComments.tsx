@@ -31,7 +31,7 @@ function CommentCard({ comment }: { comment: Comment }) {
           {` · ${formatDateTime(t, comment.occurredAt)}`}
         </AppText>
         <AppText selectable>{comment.body}</AppText>
-        <UnsyncedMark collection="comments" id={comment.id} />
+        {comment.sequenceNumber === undefined && <UnsyncedMark collection="comments" id={comment.id} />}
       </Column>
     </Card>
   );

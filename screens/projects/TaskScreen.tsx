@@ -9,14 +9,17 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/cards/Card';
 import { DetailRow } from '@/components/cards/DetailRow';
 import { Notice } from '@/components/feedback/Notice';
+import { RestorationState } from '@/components/feedback/RestorationState';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
+import { MAX_TASK_COMMENT_COUNT } from '@/domain/projects/taskRetention';
 import { canStartTask } from '@/domain/projects/taskRules';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useRestoredRecord } from '@/hooks/useRestoredRecord';
 import { formatReason } from '@/lib/formatMessages';
 import { formatCalendarDate } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
@@ -33,12 +36,15 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
   const { taskId } = route.params;
   const user = useCurrentUser();
   const canEdit = useCanSubmit('updateTask');
-  const task = useRecord('tasks', taskId);
+  const [task, restoration] = useRestoredRecord('tasks', taskId, {
+    collection: 'comments',
+    pageSize: MAX_TASK_COMMENT_COUNT,
+  });
   const sheet = useRecord('planSheets', task?.sheetId);
   const project = useRecord('projects', sheet?.projectId);
   const assignee = useRecord('users', task?.assigneeId);
   const warning = useCertificationWarning(task?.assigneeId ?? null, task?.requiredCertTypes ?? []);
-  if (!task) return <MissingRecordScreen title={t('tasks.task')} />;
+  if (!task) return <MissingRecordScreen title={t('tasks.task')} restoration={restoration} />;
   const openForm = canEdit ? () => navigation.navigate('TaskForm', { taskId }) : undefined;
   return (
     <Screen
@@ -90,6 +96,7 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
         )}
       </RowGroup>
       <TaskPhotos task={task} />
+      <RestorationState {...restoration} />
       <TaskComments key={taskId} taskId={taskId} />
     </Screen>
   );

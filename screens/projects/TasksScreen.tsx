@@ -1,8 +1,10 @@
+import { unionBy } from 'es-toolkit';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { OlderPageFooter } from '@/components/feedback/OlderPageFooter';
 import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -11,6 +13,7 @@ import { useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecor
 import type { ScreenProps } from '@/screens/routes';
 
 import { TaskListCard } from './TaskListCard';
+import { useOlderTasks } from './useOlderTasks';
 
 export function TasksScreen({ navigation, route }: ScreenProps<'Tasks'>) {
   const { t } = useTranslation();
@@ -18,12 +21,25 @@ export function TasksScreen({ navigation, route }: ScreenProps<'Tasks'>) {
   const user = useCurrentUser();
   const sheet = useRecord('planSheets', sheetId);
   const tasks = useRecordQuery('tasks', sheetId ? 'sheetId' : 'assigneeId', sheetId ?? user.id);
-  const sortedTasks = useMemo(() => sortTasks(tasks), [tasks]);
+  const { records: completedTasks, ...pager } = useOlderTasks(sheetId ?? '');
+  const sortedTasks = useMemo(
+    () => sortTasks(unionBy(tasks, completedTasks, (task) => task.id)),
+    [completedTasks, tasks],
+  );
   return (
     <Screen title={t(sheetId ? 'tasks.tasks' : 'tasks.myTasks')} subtitle={sheet?.title} isScrollable={false}>
       <CardList
         data={sortedTasks}
         renderItem={({ item }) => <TaskListCard task={item} detail={sheetId ? 'assignee' : 'project'} />}
+        ListFooterComponent={
+          sheetId ? (
+            <OlderPageFooter
+              pager={pager}
+              label={t('tasks.loadOlder')}
+              failureMessage={t('tasks.olderNeedsConnection')}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           sheetId ? (
             <EmptyState icon={MapPin} title={t('plans.noTasks')} message={t('plans.noTasksHint')} />

@@ -16,6 +16,7 @@ import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
+import { useRestoredRecord } from '@/hooks/useRestoredRecord';
 import type { ScreenProps } from '@/screens/routes';
 import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
@@ -29,6 +30,7 @@ import { ToolIdentifiers, ToolWhereabouts } from './card/ToolFacts';
 import { ToolNotices } from './card/ToolNotices';
 import { ToolSummary } from './card/ToolSummary';
 import { useToolHistory } from './card/useToolHistory';
+import { RetiredLabelScreen } from './RetiredLabelScreen';
 import { LabelButton } from './sheets/LabelButton';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
@@ -119,6 +121,9 @@ function ToolCard({ tool }: { tool: Tool }) {
 
 export function ToolScreen({ route }: ScreenProps<'Tool'>) {
   const { t } = useTranslation();
-  const tool = useRecord('tools', route.params.toolId);
-  return tool ? <ToolCard key={tool.id} tool={tool} /> : <MissingRecordScreen title={t('toolCard.title')} />;
+  const [tool, restoration] = useRestoredRecord('tools', route.params.toolId);
+  const retiredLabel = useRecord('retiredLabels', route.params.toolId);
+  if (tool) return <ToolCard key={tool.id} tool={tool} />;
+  if (retiredLabel) return <RetiredLabelScreen label={retiredLabel} restoration={restoration} />;
+  return <MissingRecordScreen title={t('toolCard.title')} restoration={restoration} />;
 }

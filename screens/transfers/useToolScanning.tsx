@@ -63,7 +63,12 @@ export function useToolScanning({
       return { outcome: 'refused', text: t(`transfers.batch.wrongLabel.${match.type}`) };
     }
     const tools = listMatchedTools(view, match);
-    if (tools.length === 0) return { outcome: 'refused', text: t('transfers.batch.emptyKit') };
+    // Only a retired tool's label matches without its record.
+    if (tools.length === 0)
+      return {
+        outcome: 'refused',
+        text: t(match.type === 'tool' ? 'errors.tool_retired' : 'transfers.batch.emptyKit'),
+      };
     const { addedTools, skippedTools } = partitionScannedTools(tools, toolIds, getToolError);
     if (match.type === 'tool' && skippedTools[0]) return describeSkippedTool(skippedTools[0]);
     if (addedTools.length + skippedTools.length === 0)

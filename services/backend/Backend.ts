@@ -2,13 +2,14 @@ import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/aut
 
 import type { Session } from '@/domain/operations/protocol';
 import type { User } from '@/domain/people/types';
-import type { RecordTypes } from '@/domain/records/types';
+import type { CollectionName, RecordTypes } from '@/domain/records/types';
 import type { FirebaseClients } from '@/lib/firebase';
 import type { SyncTransport, Unsubscribe } from '@/sync/ports';
 import { REQUEST_TIMEOUT_MS } from '@/sync/timeout';
 
 import { callFunction } from './callFunction';
 import { fetchHistory, type HistoryCollection, type HistoryQuery } from './fetchHistory';
+import { fetchRecord } from './fetchRecord';
 import { createFirebaseTransport } from './firebaseTransport';
 
 export interface Backend {
@@ -19,6 +20,11 @@ export interface Backend {
   subscribeToAuthUser(onUserId: (userId: string | null) => void): Unsubscribe;
   createSyncTransport(session: Session): SyncTransport;
   fetchHistory<C extends HistoryCollection>(user: User, query: HistoryQuery<C>): Promise<RecordTypes[C][]>;
+  fetchRecord<C extends CollectionName>(
+    companyId: string,
+    collection: C,
+    id: string,
+  ): Promise<RecordTypes[C] | null>;
 }
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
@@ -30,5 +36,6 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
     subscribeToAuthUser: (onUserId) => onAuthStateChanged(auth, (user) => onUserId(user?.uid ?? null)),
     createSyncTransport: (session) => createFirebaseTransport(clients, session),
     fetchHistory: (user, query) => fetchHistory(firestore, user, query),
+    fetchRecord: (companyId, collection, id) => fetchRecord(firestore, companyId, collection, id),
   };
 }

@@ -16,12 +16,14 @@ import { listVisibilityFilters, type QueryDescription } from '@/domain/registry/
 
 import { buildQuery } from './buildQuery';
 
-/** For each collection that can be paged by `at`, the field that names the record it belongs to. */
+/** For each collection that can be paged by time, the field that names the record it belongs to. */
 export const HISTORY_PARENT_FIELDS = {
   toolEvents: 'toolId',
   counts: 'placeId',
   stockMoves: 'itemId',
   messages: 'conversationId',
+  tasks: 'sheetId',
+  comments: 'taskId',
 } as const;
 
 export type HistoryCollection = keyof typeof HISTORY_PARENT_FIELDS;
@@ -31,8 +33,13 @@ export interface HistoryQuery<C extends HistoryCollection> {
   /** The value of the collection's parent field, or null for the whole collection. */
   parentId: string | null;
   /** The last record of the previous page. */
-  olderThan: { at: Timestamp; id: string } | null;
+  olderThan: { at: Timestamp | null; id: string } | null;
   pageSize: number;
+}
+
+/** Tasks are paged by when they were completed. The others have no time, and so come last. */
+export function toHistoryCursor(record: RecordTypes[HistoryCollection]) {
+  return { at: 'at' in record ? record.at : record.closedAt, id: record.id };
 }
 
 export function describeHistoryQuery(
@@ -42,7 +49,11 @@ export function describeHistoryQuery(
 ): QueryDescription {
   const filters = listVisibilityFilters(user, collection);
   if (parentId) filters.push({ field: HISTORY_PARENT_FIELDS[collection], operator: '==', value: parentId });
-  return { collection, filters, sortOrder: { field: 'at', direction: 'desc' } };
+  return {
+    collection,
+    filters,
+    sortOrder: { field: collection === 'tasks' ? 'closedAt' : 'at', direction: 'desc' },
+  };
 }
 
 async function fetchRecordsAndTombstones<C extends HistoryCollection>(
@@ -77,7 +88,7 @@ export async function fetchHistory<C extends HistoryCollection>(
   do {
     const page = await fetchRecordsAndTombstones(firestore, user, { ...historyQuery, olderThan });
     records.push(...page.filter((record) => !record.isDeleted));
-    olderThan = page[pageSize - 1] ?? null;
+    olderThan = page.map(toHistoryCursor)[pageSize - 1] ?? null;
   } while (olderThan && records.length < pageSize);
   return records.slice(0, pageSize);
 }

@@ -104,6 +104,7 @@ test('Check my van mixes radio, camera, typing and NFC, and survives a restart o
 
   await page.reload();
   await page.getByRole('button', { name: /Check my van.*Not submitted yet/ }).click();
+  await findButton(page, 'Continue that count').click();
   await page.evaluate(() => globalThis.toolmusterDev.signalSwitch.setValue(false));
   await expectTally(page, { found: 5, missing: 1, unexpected: 0 });
   await findButton(page, 'Submit count').click();
@@ -119,7 +120,7 @@ test('Check my van mixes radio, camera, typing and NFC, and survives a restart o
     .toMatchObject([{ type: 'missing', countId: expect.any(String) }]);
 });
 
-test('a count warns after a call, asks after a long pause, and refuses a failed sweep', async ({
+test('a count warns after a call, asks after leaving or a long pause, and refuses a failed sweep', async ({
   openPhone,
 }) => {
   const company = await seedTestCompany((builder) => {
@@ -142,6 +143,12 @@ test('a count warns after a call, asks after a long pause, and refuses a failed 
   await findButton(page, 'Keep counting').click();
 
   await callRadio(page, 'setBeacons', []);
+  await findButton(page, 'Back').click();
+  await page.getByRole('button', { name: 'Check my van' }).click();
+  await expect(findText(page, 'You have an unfinished count here')).toBeVisible();
+  await suspendApp(MINUTE_MS);
+  await findButton(page, 'Continue that count').click();
+  await expectTally(page, { found: 1, missing: 1, unexpected: 0 });
   await suspendApp(HOUR_MS / 2);
   await expect(findText(page, 'You have an unfinished count here')).toBeVisible();
   await findButton(page, 'Start over').click();

@@ -46,7 +46,7 @@ export function ToolEventRow({ event, isLast }: { event: ToolEvent; isLast: bool
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actor = useRecord('users', event.userId);
-  const count = useRecord('counts', event.countId);
+  const { countId } = event;
   const title = useRecordSelector((view) => formatToolEvent(t, view, event));
   const reason = formatReason(t, event.reasonCode, event.note);
   return (
@@ -64,12 +64,12 @@ export function ToolEventRow({ event, isLast }: { event: ToolEvent; isLast: bool
         </View>
         {!!reason && <AppText>{reason}</AppText>}
         <PhotoStrip record={event} />
-        {count && (
+        {countId !== null && (
           <Button
             variant="secondary"
             isCompact
             label={t('toolCard.openCount')}
-            onPress={() => navigation.navigate('CountDetail', { countId: count.id })}
+            onPress={() => navigation.navigate('CountDetail', { countId })}
           />
         )}
         <UnsyncedMark collection="toolEvents" id={event.id} />

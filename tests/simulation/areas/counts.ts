@@ -1,16 +1,25 @@
+import { listCountPagePayloads } from '@/domain/counts/countPages';
 import { tallyCount, toCountLists } from '@/domain/counts/tally';
+import { isToolCount } from '@/domain/counts/types';
+import { mayKeepCoordinates } from '@/domain/detections/coordinates';
 import { createEditGenerator } from '@/tests/simulation/edits';
 import { createTagId } from '@/tests/support/tags';
 
 // Few tags for many tools, so that phones compete for them.
 const BLE_TAG_IDS = [1, 2, 3, 4].map(createTagId);
 const NFC_UIDS = ['04000000000001', '04000000000002', '04000000000003'];
-/** IDs of no tool, which push a count's real tools onto its second page. */
-const FIRST_PAGE_IDS = Array.from({ length: 500 }, (_value, index) => `t${index}`);
 
 function pickTaggedTool(view, random, field) {
   const tool = random.pickOne(view.listRecords('tools').filter((candidate) => candidate[field]));
   return tool ? { toolId: tool.id, [field]: tool[field] } : null;
+}
+
+/** A company without location capture has just turned it off. */
+export function seedCompany(company) {
+  const [{ locationCaptureEnabled: wasEnabled }] = company.listRecords('companies');
+  if (wasEnabled) return;
+  for (const locationCaptureEnabled of [true, false])
+    company.runOperation('manager', 'updateCompany', { locationCaptureEnabled });
 }
 
 export const payloadGenerators = {
@@ -31,20 +40,18 @@ export const payloadGenerators = {
         unknownTagIds: random.pickSome(BLE_TAG_IDS, 2),
       }),
     );
-    if (random.getBoolean(0.3)) lists.foundToolIds.unshift(...FIRST_PAGE_IDS);
-    return { placeId, method: 'ble', ...lists };
+    if (random.getBoolean(0.3)) lists.foundToolIds.unshift('no-such-tool');
+    return { placeId, method: 'ble', defersFirstPage: random.getBoolean(), ...lists };
   },
   applyCountPage({ view, user, random }) {
-    const count = random.pickOne(
-      view
-        .queryRecords('counts', 'userId', user.id)
-        .filter(({ results }) => results.foundToolIds?.length >= FIRST_PAGE_IDS.length),
-    );
-    return count ? { countId: count.id, pageIndex: 1 } : null;
+    const count = random.pickOne(view.queryRecords('counts', 'userId', user.id).filter(isToolCount));
+    const coordinates = { lat: random.getInteger(-90, 90), lng: 0 };
+    const detections = new Map(view.listRecords('tools').map(({ id }) => [id, { toolId: id, coordinates }]));
+    return count ? listCountPagePayloads(count, detections)[0] : null;
   },
 };
 
-export function listViolations(server) {
+function listTagViolations(server) {
   const tagKeys = [
     ...BLE_TAG_IDS.map((value) => ['bleTagId', value]),
     ...NFC_UIDS.map((value) => ['nfcUid', value]),
@@ -53,4 +60,28 @@ export function listViolations(server) {
     const toolCount = server.queryRecords('tools', field, value).length;
     return toolCount > 1 ? [`Expected at most 1 tool with ${field} ${value}, found ${toolCount}`] : [];
   });
+}
+
+/** A count names only tools that exist, and a revoked position is stored only while its removal is under way. */
+export function listViolations(server) {
+  const [company] = server.listRecords('companies');
+  const countedIds = server
+    .listRecords('counts')
+    .filter(isToolCount)
+    .flatMap(({ results }) => results.foundToolIds);
+  const positionTimes = [
+    ...server.listRecords('tools').flatMap((tool) => (tool.lastSeenLat === null ? [] : tool.lastSeenAt)),
+    ...server.listRecords('seenEvents').flatMap((event) => (event.lat === null ? [] : event.occurredAt)),
+  ];
+  return [
+    ...listTagViolations(server),
+    ...countedIds
+      .filter((id) => !server.getRecord('tools', id))
+      .map((id) => `A count names the unknown tool ${id}`),
+    ...positionTimes
+      .filter(
+        (time) => !mayKeepCoordinates(company, time) && !server.getRecord('coordinatePurges', company.id),
+      )
+      .map((time) => `The coordinates of time ${time} are revoked, and no purge is pending`),
+  ];
 }

@@ -53,9 +53,12 @@ export const payloadGenerators = {
   addComment: (phone) => ({ taskId: pickId(phone, 'tasks'), body: 'Ready for inspection' }),
 };
 
-/** A task has a block reason exactly while it is blocked, and an unfinished task has a sheet. */
+/** A task closes with its comments, has a block reason exactly while blocked, and has a sheet until it is done. */
 export function listViolations(server) {
-  return server.listRecords('tasks').flatMap(({ id, status, blockReasonCode, sheetId }) => {
+  return server.listRecords('tasks').flatMap(({ id, status, blockReasonCode, sheetId, closedAt }) => {
+    const closedTimes = server.queryRecords('comments', 'taskId', id).map((comment) => comment.closedAt);
+    if ((status === 'done') !== (closedAt !== null) || closedTimes.some((time) => time !== closedAt))
+      return [`Task ${id}: status ${status} with closedAt ${closedAt}, and ${closedTimes} on its comments`];
     if ((status === 'blocked') !== (blockReasonCode !== null)) {
       return [`Task ${id}: status ${status} with blockReasonCode ${blockReasonCode}`];
     }

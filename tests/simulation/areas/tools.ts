@@ -28,7 +28,7 @@ function createToolGenerator(createPayload, isIncluded) {
 export function seedCompany(company) {
   const kit = company.addRecord('kits', { id: 'kit', name: 'Kit', qrCode: company.createLabelCode() });
   addTool(company, { kitId: kit.id, status: 'damaged', isDamaged: true });
-  addTool(company, { status: 'retired' });
+  company.runOperation('warehouse', 'retireTool', toToolLine(addTool(company)));
 }
 
 export const payloadGenerators = {
@@ -115,6 +115,15 @@ export function listViolations(server) {
         violations.push(`Code ${code} names tools ${toolIdsByCode.get(code)} and ${tool.id}`);
       toolIdsByCode.set(code, tool.id);
     }
+    const label = server.getRecord('retiredLabels', tool.id);
+    const isRetired = tool.status === 'retired';
+    if (
+      isRetired !== (tool.retiredAt !== null) ||
+      label?.aliasCodes.join() !== (isRetired ? tool.aliasCodes.join() : undefined)
+    )
+      violations.push(
+        `Tool ${tool.id} has status ${tool.status}, retiredAt ${tool.retiredAt} and label ${JSON.stringify(label)}`,
+      );
     if (tool.kitId && !server.getRecord('kits', tool.kitId))
       violations.push(`Tool ${tool.id} is in the deleted kit ${tool.kitId}`);
     if (tool.status === 'damaged' && !tool.isDamaged)

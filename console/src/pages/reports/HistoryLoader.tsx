@@ -8,7 +8,7 @@ import { useServices } from '@/console/src/hooks/useServices';
 import type { RecordTypes } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';
 import { useHistoryPager } from '@/hooks/data/useHistoryPager';
-import type { HistoryCollection } from '@/services/backend/fetchHistory';
+import { toHistoryCursor, type HistoryCollection } from '@/services/backend/fetchHistory';
 
 const REPORT_HISTORY_PAGE_SIZE = 1000;
 
@@ -18,6 +18,10 @@ interface HistoryLoaderProps<C extends HistoryCollection> {
   /** How far back to read. */
   dayCount?: number;
   children(records: RecordTypes[C][]): ReactNode;
+}
+
+function isBefore(record: RecordTypes[HistoryCollection], time: number): boolean {
+  return (toHistoryCursor(record).at ?? 0) < time;
 }
 
 /** Reads history from the server, which also has what is too old for this browser's replica. */
@@ -37,9 +41,9 @@ export function HistoryLoader<C extends HistoryCollection>({
   const [openedAt] = useState(Date.now);
   const startTime = openedAt - dayCount * DAY_MS;
   const oldestRecord = records.at(-1);
-  const isComplete = !hasOlderPage || (oldestRecord !== undefined && oldestRecord.at < startTime);
+  const isComplete = !hasOlderPage || (oldestRecord !== undefined && isBefore(oldestRecord, startTime));
   const periodRecords = useMemo(
-    () => (isComplete ? records.filter((record) => record.at >= startTime) : null),
+    () => (isComplete ? records.filter((record) => !isBefore(record, startTime)) : null),
     [isComplete, records, startTime],
   );
 

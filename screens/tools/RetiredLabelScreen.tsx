@@ -1,0 +1,35 @@
+import Drill from 'lucide-react-native/icons/drill';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/cards/ListCard';
+import { ToolStatusPill } from '@/components/cards/ToolListCard';
+import { Notice } from '@/components/feedback/Notice';
+import { RestorationState } from '@/components/feedback/RestorationState';
+import { Screen } from '@/components/layout/Screen';
+import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import type { RecordTypes } from '@/domain/records/types';
+import type { Restoration } from '@/hooks/useRestoredRecord';
+
+/** Replaces the Tool card of a retired tool until its details arrive from the server. */
+export function RetiredLabelScreen({
+  label,
+  restoration,
+}: {
+  label: RecordTypes['retiredLabels'];
+  restoration: Restoration;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={label.assetNo} subtitle={t('toolCard.title')}>
+      <ListCard
+        icon={Drill}
+        tone="neutral"
+        title={label.name}
+        subtitle={label.assetNo}
+        pills={<ToolStatusPill status="retired" />}
+      />
+      <Notice tone="neutral" icon={TOOL_STATUS_ICONS.retired} message={t('toolCard.retiredMessage')} />
+      <RestorationState {...restoration} />
+    </Screen>
+  );
+}
