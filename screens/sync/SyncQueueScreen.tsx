@@ -14,6 +14,7 @@ import { useCompany } from '@/hooks/data/useRecords';
 import { useFailureGroups, useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
+import { formatUploadFailure } from '@/lib/formatUploadFailure';
 import { isUnsynced, listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 
 import { OutboxItemCard } from './OutboxItemCard';
@@ -32,11 +33,14 @@ function createSectionRows(title: string, items: OutboxItem[]): QueueRow[] {
 
 function QueueHeader() {
   const { t } = useTranslation();
-  const { isStorageFull, failedCount } = useSyncStatus();
+  const status = useSyncStatus();
+  const { isStorageFull, failedCount } = status;
+  const uploadNotice = formatUploadFailure(t, status);
   const isUpdateRequired = useCompany().formatVersion > COMPANY_FORMAT_VERSION;
   return (
     <Column>
       <SyncSummaryCard />
+      {uploadNotice && <Notice tone="warning" {...uploadNotice} />}
       {isStorageFull && (
         <Notice tone="warning" title={t('sync.storageFullTitle')} message={t('sync.storageFull')} />
       )}
