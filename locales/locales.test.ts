@@ -53,7 +53,7 @@ test.each([true, false])(
 );
 
 test('Spanish numbers use US separators', () => {
-  expect(createI18n().getFixedT('es')('sync.loadedCount', { count: 50_000 })).toBe(
-    '50,000 registros cargados',
+  expect(createI18n().getFixedT('es')('sync.loadedCount', { loadedCount: 1500, totalCount: 50_000 })).toBe(
+    '1,500 de 50,000 registros',
   );
 });

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import type { OperationResult } from '@/domain/operations/types';
+import type { RecordWrite } from '@/domain/records/types';
 import { TaskMutex } from '@/domain/TaskMutex';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
@@ -9,6 +10,7 @@ import { Outbox } from './outbox/Outbox';
 import { listFailures, needsReplay } from './outbox/outboxItem';
 import { PhotoFiles } from './photos/PhotoFiles';
 import type { ChangeBatch, SyncDependencies } from './ports';
+import { DownloadStorage } from './pull/DownloadStorage';
 import type { Replica } from './replica/Replica';
 import { ReplicaStorage } from './replica/ReplicaStorage';
 import { RetryTimer } from './RetryTimer';
@@ -17,15 +19,20 @@ import { OptimisticView } from './view/OptimisticView';
 const STORAGE_BACKOFF = { baseDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 /** Keeps the search for orphaned photos out of the start of the app. */
 const PHOTO_CLEANUP_DELAY_MS = 5 * SECOND_MS;
+/** Beyond this, building a new view costs less than passing each change to the old one and its indexes. */
+const MAX_REBASE_WRITE_COUNT = 5000;
 
 /** Keeps the outbox, the replica, the view and the photo files consistent, in memory and in storage. */
 export class LocalState {
   readonly outbox: Outbox;
   readonly photoFiles: PhotoFiles;
+  readonly downloadStorage: DownloadStorage;
   replica: Replica | null = null;
   view: OptimisticView | null = null;
   /** True while storage refuses the replica. The stored one is then older than the one in memory, or absent. */
   isStorageFull = false;
+  /** True until the stored replica's deferred pages are in the view. */
+  isReadingHistory = true;
   /** A closed state starts no write, because another client may have opened the same storage. */
   isClosed = false;
   private readonly replicaStorage: ReplicaStorage;
@@ -41,27 +48,36 @@ export class LocalState {
     this.outbox = new Outbox(dependencies.keyValueStore, dependencies.session);
     this.photoFiles = new PhotoFiles(dependencies, this);
     this.replicaStorage = new ReplicaStorage(dependencies.keyValueStore, dependencies.session);
+    this.downloadStorage = new DownloadStorage(
+      dependencies.keyValueStore,
+      dependencies.session,
+      this.storageMutex,
+    );
     this.saveRetryTimer = new RetryTimer(dependencies, STORAGE_BACKOFF);
   }
 
+  /** Resolves once the view has what scanning and custody need. History follows. */
   async loadState(): Promise<void> {
     // The reads are sequential, because AsyncStorage merges concurrent ones and fails them together.
     await this.outbox.loadItems();
     this.setReplica(await this.replicaStorage.loadReplica());
+    const historyRead = this.storageMutex.runTask(() => this.readHistory());
     // The save deletes the pages and the finished items that a killed process left behind.
     this.scheduleSave();
+    // An unsent change may name a closed record, and must not appear undone while that is absent.
+    if (this.view?.hasUnappliedItems) await historyRead;
   }
 
   /** Applies `batch` to `replica`, which becomes the current replica if it is a newly loaded one. */
   applyChangeBatch(replica: Replica, batch: ChangeBatch): void {
     this.outbox.recordResults(batch.results);
-    for (const { collection, record } of batch.writes) replica.writeRecord(collection, record);
-    replica.position = {
-      ...replica.position,
-      sequence: batch.sequence,
-      syncedAt: this.dependencies.clock.getTime(),
-    };
-    if (replica === this.replica) this.view?.rebaseItems(batch.writes, this.outbox.listItems());
+    replica.updatePosition({ sequence: batch.sequence, syncedAt: this.dependencies.clock.getTime() });
+    this.applyWrites(replica, batch.writes);
+  }
+
+  applyWrites(replica: Replica, writes: RecordWrite[]): void {
+    for (const { collection, record } of writes) replica.writeRecord(collection, record);
+    if (replica === this.replica && writes.length <= MAX_REBASE_WRITE_COUNT) this.rebaseView(writes);
     else this.setReplica(replica);
     this.scheduleSave();
   }
@@ -74,16 +90,20 @@ export class LocalState {
     if (newResults.length > 0) this.scheduleSave();
   }
 
-  rebaseView(): void {
-    this.view?.rebaseItems([], this.outbox.listItems());
+  rebaseView(confirmedWrites: readonly RecordWrite[] = []): void {
+    this.view?.rebaseItems(confirmedWrites, this.outbox.listItems());
   }
 
   /**
    * Runs `writeOutbox`, which throws `OperationError` when storage refuses. Before each retry it deletes more of
-   * what the server can send again: first the cached photos, then the stored replica.
+   * what the server can send again: the cached photos, a download in progress, then the stored replica.
    */
   async writeWithPriority(writeOutbox: () => Promise<void>): Promise<void> {
-    for (const freeSpace of [() => this.photoFiles.evictPhotos(0), () => this.evictStoredReplica()]) {
+    for (const freeSpace of [
+      () => this.photoFiles.evictPhotos(0),
+      () => this.downloadStorage.deleteProgress(),
+      () => this.evictStoredReplica(),
+    ]) {
       try {
         return await writeOutbox();
       } catch (error) {
@@ -101,6 +121,7 @@ export class LocalState {
     this.reportChange();
     await Promise.all([
       this.storageMutex.runTask(() => this.replicaStorage.deleteReplica()),
+      this.downloadStorage.deleteProgress(),
       this.photoFiles.deleteOrphans(),
     ]);
   }
@@ -131,6 +152,11 @@ export class LocalState {
     await Promise.all([this.storageMutex.waitUntilIdle(), this.photoFiles.waitUntilIdle()]);
   }
 
+  private async readHistory(): Promise<void> {
+    await this.replicaStorage.loadDeferredPages((writes) => this.rebaseView(writes));
+    this.isReadingHistory = false;
+  }
+
   private setReplica(replica: Replica | null): void {
     const { session, clock } = this.dependencies;
     this.replica = replica;
@@ -147,7 +173,8 @@ export class LocalState {
   private async cleanUpPhotos(): Promise<void> {
     // A newer release may be able to read an unreadable item, whose photos look like orphans until then.
     if (this.outbox.subsets.unreadable.size > 0) return;
-    await Promise.all([this.photoFiles.deleteOrphans(), this.photoFiles.evictPhotos()]);
+    const hasAllRecords = !this.isReadingHistory && this.replica?.position.backfill.pageTokens.length === 0;
+    await Promise.all([hasAllRecords && this.photoFiles.deleteOrphans(), this.photoFiles.evictPhotos()]);
   }
 
   private evictStoredReplica(): Promise<void> {
@@ -173,7 +200,7 @@ export class LocalState {
         .saveReplica(replica, () => outbox.saveChanges())
         .catch(() => this.handleSaveFailure());
     // Without a stored replica, deleting finished items comes first, because it frees space for the results.
-    await this.deleteFinishedItems(replicaStorage.storedCursor ?? replica?.cursor ?? 0);
+    await this.deleteFinishedItems(Math.min(replicaStorage.storedCursor ?? Infinity, replica?.cursor ?? 0));
     await outbox.saveChanges();
     if (this.saveRetryTimer.isWaiting) return;
     this.isStorageFull = false;

@@ -14,6 +14,7 @@ import { PhotoDownloader, type PhotoRequest } from './photos/PhotoDownloader';
 import type { LocalPhoto } from './photos/PhotoFiles';
 import { PhotoUploader } from './photos/PhotoUploader';
 import type { SyncDependencies } from './ports';
+import type { LoadProgress } from './pull/loadProgress';
 import { Puller } from './pull/Puller';
 import { Pusher } from './push/Pusher';
 import { Submitter, type Submission } from './Submitter';
@@ -35,8 +36,8 @@ export interface SyncStatus {
   latestFailure: Failure | null;
   /** Why photo uploads keep failing, otherwise null. They are still being retried. */
   uploadFailure: Failure | null;
-  /** Records received by a first load in progress, otherwise null. */
-  loadedRecordCount: number | null;
+  /** Null unless records are arriving in pages. */
+  loadProgress: LoadProgress | null;
   syncedAt: number | null;
 }
 
@@ -61,9 +62,7 @@ export class SyncClient {
     this.submitter = new Submitter(dependencies, this.state);
     this.puller = new Puller(dependencies, this.state, () => this.restartSending());
     this.pusher = new Pusher(dependencies, this.state, {
-      onSuccess: () => {
-        if (this.puller.hasFailed) this.puller.restartPull({ resetsConnection: true });
-      },
+      onSuccess: () => this.puller.handlePushSuccess(),
       onAccessDenied: () => this.puller.restartPull({ checksAccess: true }),
     });
     this.photoUploader = new PhotoUploader(dependencies, this.state, (reference, url) =>
@@ -77,7 +76,7 @@ export class SyncClient {
   static async openClient(dependencies: SyncDependencies): Promise<SyncClient> {
     const client = new SyncClient(dependencies);
     await client.state.loadState();
-    client.puller.restartPull();
+    void client.puller.startPull();
     return client;
   }
 
@@ -105,15 +104,6 @@ export class SyncClient {
       subscribeToState: this.subscribeToState,
     };
     return waitForConfirmation(source, submission);
-  }
-
-  /**
-   * Runs `submitChanges` without listening, then loads the replica again. For thousands of new records, pages cost
-   * far less than listeners.
-   */
-  runBulkChange(submitChanges: () => Promise<void>): Promise<void> {
-    this.puller.suspendPull();
-    return submitChanges().finally(() => this.puller.resumeWithReload());
   }
 
   retryItem(clientId: string): Promise<void> {
@@ -179,7 +169,7 @@ export class SyncClient {
       failedCount: failureGroups.length,
       latestFailure: failureGroups.slice(-1).flatMap(({ item }) => listFailures(item))[0] ?? null,
       uploadFailure: this.photoUploader.failure,
-      loadedRecordCount: this.puller.load?.recordCount ?? null,
+      loadProgress: this.puller.progress,
       syncedAt: replica?.position.syncedAt ?? null,
     };
   }

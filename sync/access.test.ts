@@ -59,9 +59,9 @@ describe('a role change', () => {
     server.pageRecordCount = 2;
     const phone = new MemoryPhone(server, 'crew-2');
     await phone.startApp();
-    await clock.advanceUntil(() => phone.status.loadedRecordCount === 0);
+    await clock.advanceUntil(() => phone.status.loadProgress?.loadedCount === 0);
     await server.updateRecord('users', 'crew-2', { role: 'foreman' });
-    await clock.advanceUntil(() => phone.status.loadedRecordCount > 0);
+    await clock.advanceUntil(() => phone.status.loadProgress?.loadedCount > 0);
     await server.updateRecord('users', 'crew-2', { role: 'crew' });
 
     await phone.waitUntilSynced();

@@ -52,10 +52,10 @@ describe('a lost conflict', () => {
     expect(phone.status.failedCount).toBe(0);
   });
 
-  test('leaves the view with the response, before the listener reports the winner', async () => {
+  test('leaves the view with the response, before the winner arrives', async () => {
     const { clock, phone } = await createConflictScenario();
     await transferTools(phone, 'crew');
-    phone.link.getLatencyMs = (name) => (name === 'listener' ? MINUTE_MS : 10);
+    phone.link.getLatencyMs = (name) => (name === 'pushOperations' ? 10 : MINUTE_MS);
     phone.link.setMode('online');
     await clock.advanceUntil(() => phone.status.failedCount === 1);
     expect(listPendingReceivers(phone.view)).toEqual({});

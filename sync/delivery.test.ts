@@ -23,7 +23,7 @@ import {
   takeStock,
 } from '@/tests/support/syncScenario';
 
-import { MAX_CATCH_UP_COMMIT_COUNT } from './pull/Puller';
+import { MAX_CATCH_UP_COMMIT_COUNT } from './pull/syncPoint';
 import { MIN_COMPACTION_ITEM_COUNT } from './Submitter';
 
 function listBatchSizes(phone) {
@@ -181,7 +181,7 @@ describe('an unusable connection', () => {
     await restartOffline(phone);
     expect(getBin(phone.view).balance).toBe(9);
     await reconnectPhone(phone);
-    expect(listReceivedRequests(phone, 'getReplicaPage')).toHaveLength(2);
+    expect(listReceivedRequests(phone, 'getReplicaHead')).toHaveLength(2);
     expect(phone.view.getRecord('tools', 'saw').name).toBe(`Saw ${MAX_CATCH_UP_COMMIT_COUNT}`);
     expect(getBin(phone.view).balance).toBe(9);
   });

@@ -259,7 +259,7 @@ describe('unreadable data', () => {
 });
 
 describe('the stored replica', () => {
-  test('keeps every value below 500 KB and rewrites one page for one change', async () => {
+  test('keeps every value below 500 KB and writes only the changed record', async () => {
     const { server, phone } = await createSyncScenario({
       arrangeCompany: (company) => range(100).forEach(() => addTool(company, { name: '€'.repeat(20_000) })),
     });
@@ -270,8 +270,10 @@ describe('the stored replica', () => {
 
     await server.updateRecord('tools', 'drill', { name: 'Rotary hammer' });
     await reconnectPhone(phone);
-    expect(listPageKeys(phone)).toHaveLength(previousKeys.length);
-    expect(listPageKeys(phone).filter((key) => !previousKeys.includes(key))).toHaveLength(1);
+    const newKeys = listPageKeys(phone).filter((key) => !previousKeys.includes(key));
+    expect(newKeys.map((key) => JSON.parse(phone.disk.values.get(key)).records)).toMatchObject([
+      [{ id: 'drill' }],
+    ]);
   });
 
   test("drops history after 30 days of the server's clock, not of the phone's", async () => {
@@ -298,10 +300,12 @@ describe('the stored replica', () => {
     const phone = new MemoryPhone(server, 'crew');
     await phone.startApp();
     const recordCounts = [];
-    await clock.advanceUntil(() => phone.status.loadedRecordCount === 0);
-    phone.client.subscribeToState(() => recordCounts.push(phone.status.loadedRecordCount ?? Infinity));
+    await clock.advanceUntil(() => phone.status.loadProgress?.loadedCount === 0);
+    phone.client.subscribeToState(
+      () => phone.view || recordCounts.push(phone.status.loadProgress.loadedCount),
+    );
 
-    await clock.advanceUntil(() => phone.status.loadedRecordCount > 40);
+    await clock.advanceUntil(() => phone.status.loadProgress?.loadedCount > 40);
     phone.link.setMode('offline');
     await server.updateRecord('users', 'foreman', { displayName: 'Fran Ford' });
     await clock.advanceBy(MINUTE_MS);

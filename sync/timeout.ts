@@ -38,18 +38,3 @@ export function sendAbortableRequest<Value>(
     void sendRequest(controller.signal).then(resolve, reject).finally(releaseResources);
   });
 }
-
-/** Rejects when `request` has not settled in time. The request itself may still succeed afterwards. */
-export function applyRequestTimeout<Value>(
-  clock: Clock,
-  request: Promise<Value>,
-  timeoutMs = REQUEST_TIMEOUT_MS,
-): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const cancelTimer = clock.startTimer(
-      () => reject(new Error(`Request exceeded ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    void request.then(resolve, reject).finally(cancelTimer);
-  });
-}

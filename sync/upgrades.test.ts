@@ -46,12 +46,13 @@ async function listLoadedCollections(phone) {
   expect(getBin(phone.server.records).balance).toBe(expectedBalance);
   expect(phone.view.getRecord('tools', 'saw').name).toBe(`Saw ${expectedBalance}`);
   return listReceivedRequests(phone, 'getReplicaPage').flatMap(({ pageTokens }) =>
-    pageTokens.map((token) => token.collection),
+    pageTokens.filter((token) => token.range === 'all').map((token) => token.collection),
   );
 }
 
 test('a stored record gets the default of a new field without signal', async () => {
   const { phone } = await createSyncScenario({ arrangeCompany: addKit });
+  phone.disk.values.forEach((value, key, values) => values.set(key, value.replace(',"color":"red"', '')));
   expect(Array.from(phone.disk.values.values()).join()).not.toContain('color');
   await restartOffline(phone);
   expect(phone.view.getRecord('kits', 'kit')).toMatchObject({ name: 'Rough-in kit', color: 'red' });

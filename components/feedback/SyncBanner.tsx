@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,10 +46,11 @@ function BannerRow({ tone, icon: BannerIcon, text, detail }: BannerRowProps) {
   );
 }
 
-/** Shows on every screen that the phone is offline or full, and any refused change until the user dismisses it. */
+/** Shows on every screen that the phone is offline, catching up or full, and any refused change until the user dismisses it. */
 export function SyncBanner() {
   const { t } = useTranslation();
-  const { isOffline, unsyncedCount, failedCount, latestFailure, isStorageFull } = useSyncStatus();
+  const { isOffline, unsyncedCount, failedCount, latestFailure, isStorageFull, loadProgress } =
+    useSyncStatus();
   // The Sync screen shows all of this in full.
   if (useRoute().name === 'SyncQueue') return null;
   const offlineText =
@@ -64,6 +66,13 @@ export function SyncBanner() {
         />
       )}
       {isOffline && <BannerRow tone="warning" icon={CloudOff} text={offlineText} />}
+      {!isOffline && loadProgress?.phase === 'download' && (
+        <BannerRow
+          tone="info"
+          icon={CloudDownload}
+          text={t(`sync.progress.${loadProgress.phase}`, { percent: loadProgress.percent })}
+        />
+      )}
       {isStorageFull && (
         <BannerRow tone="warning" icon={TONE_ICONS.warning} text={t('sync.storageFullTitle')} />
       )}

@@ -43,5 +43,6 @@ export const messages = defineCollection({
   }),
   visibility: PARTICIPANTS,
   getClosedAt: (message) => message.at,
+  deferredRecords: 'closed',
   getName: (message) => message.body ?? undefined,
 });

@@ -32,6 +32,11 @@ export interface CollectionDefinition<
   retainingRoles?: readonly Role[];
   /** Returns when the server deletes the record. That leaves no tombstone, so replicas must expire it first. */
   getDeletionTime?(record: z.output<Schema>): Timestamp;
+  /**
+   * The records that load behind the screens, from the server and from storage, because scanning, custody and Home
+   * work without them. With `all`, a catch-up also leaves the collection's changes for last.
+   */
+  deferredRecords?: 'closed' | 'all';
   /** Returns the record's name, which other records can share. */
   getName?(record: z.output<Schema>, reader: RecordReader): string | undefined;
   /** Returns the number that tells the record apart from others of its name, such as an asset number. */

@@ -39,7 +39,7 @@ export function describePageQuery(viewer: Viewer, collection: CollectionName): Q
     collection,
     filters: listVisibilityFilters(viewer, collection),
     sortOrder: isExpiringCollection(viewer, collection)
-      ? { field: REPLICA_EXPIRY_FIELD, direction: 'asc' }
+      ? { field: REPLICA_EXPIRY_FIELD, direction: 'desc' }
       : null,
   };
 }

@@ -1,3 +1,5 @@
+import compression from 'compression';
+import { noop } from 'es-toolkit';
 import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
 
@@ -6,6 +8,9 @@ import { RequestError, type RequestErrorDetails, type Session } from '@/domain/o
 import { getClientKey } from '@/functions/limits/clientKey';
 
 import { parseCaller, type Caller } from './access';
+
+/** The platform compresses no response. Phones and browsers inflate these encodings in native code. */
+const enableCompression = compression();
 
 function toHttpsError({ code, message }: RequestError): HttpsError {
   return new HttpsError(code, message, { requestErrorCode: code } satisfies RequestErrorDetails);
@@ -17,6 +22,8 @@ export function defineCallable<Schema extends z.ZodType>(
   handleRequest: (data: z.output<Schema>, request: CallableRequest) => Promise<unknown>,
 ) {
   return onCall(async (request) => {
+    const { rawRequest } = request;
+    if (rawRequest.res) enableCompression(rawRequest, rawRequest.res, noop);
     const parsed = schema.safeParse(request.data);
     if (!parsed.success) {
       const [issue] = parsed.error.issues;

@@ -9,7 +9,7 @@ import { limitDemoPush } from '@/functions/demo/limitDemoPush';
 import type { ServerContext } from '@/functions/serverContext';
 
 import { getReplicaHead } from './getReplicaHead';
-import { getReplicaPage } from './getReplicaPage';
+import { createPageSource, getReplicaPage } from './getReplicaPage';
 import { receivePush } from './receivePush';
 
 export function createSyncFunctions(context: ServerContext) {
@@ -22,7 +22,7 @@ export function createSyncFunctions(context: ServerContext) {
       getReplicaHead(context.database, caller, request),
     ),
     getReplicaPage: defineMemberCallable(replicaPageRequestSchema, (caller, request) =>
-      getReplicaPage(context, caller, request),
+      getReplicaPage(createPageSource(context), caller, request),
     ),
   };
 }

@@ -35,8 +35,8 @@ export default {
     unknownChange: 'Change',
     conflictDetail: '{{toolName}}: {{cause}}. By {{userName}} · {{time}}',
     firstLoad: 'Getting your company’s tools',
-    loadedCount_one: '{{count, number}} record loaded',
-    loadedCount_other: '{{count, number}} records loaded',
+    loadedCount: '{{loadedCount, number}} of {{totalCount, number}} records',
+    progress: { download: 'Catching up · {{percent}}%', backfill: 'Loading history · {{percent}}%' },
     firstLoadOffline: 'The first start needs a connection. It continues by itself when you have signal.',
   },
 };

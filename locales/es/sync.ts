@@ -38,8 +38,8 @@ export default {
     unknownChange: 'Cambio',
     conflictDetail: '{{toolName}}: {{cause}}. Por {{userName}} · {{time}}',
     firstLoad: 'Descargando las herramientas de tu empresa',
-    loadedCount_one: '{{count, number}} registro cargado',
-    loadedCount_other: '{{count, number}} registros cargados',
+    loadedCount: '{{loadedCount, number}} de {{totalCount, number}} registros',
+    progress: { download: 'Actualizando · {{percent}}%', backfill: 'Cargando el historial · {{percent}}%' },
     firstLoadOffline: 'El primer inicio necesita conexión. Continuará solo cuando tengas señal.',
   },
 } satisfies typeof en;

@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadingState } from '@/components/feedback/LoadingState';
+import { ProgressMeter } from '@/components/feedback/ProgressMeter';
 import { Button } from '@/components/forms/Button';
+import { AppText } from '@/components/layout/AppText';
+import { Column } from '@/components/layout/Stack';
+import { colors } from '@/components/theme/tokens';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -15,7 +19,7 @@ import { SignOutSheet } from './SignOutSheet';
 
 function AccessMessage() {
   const { t } = useTranslation();
-  const { access, isOffline, loadedRecordCount } = useSyncStatus();
+  const { access, isOffline } = useSyncStatus();
   if (access !== 'active') {
     return (
       <EmptyState
@@ -34,11 +38,20 @@ function AccessMessage() {
         message={t('sync.firstLoadOffline')}
       />
     );
+  return <LoadingState title={t('sync.firstLoad')} />;
+}
+
+function FirstLoadProgress() {
+  const { t } = useTranslation();
+  const { loadProgress } = useSyncStatus();
+  if (!loadProgress?.totalCount) return null;
   return (
-    <LoadingState
-      title={t('sync.firstLoad')}
-      detail={t('sync.loadedCount', { count: loadedRecordCount ?? 0 })}
-    />
+    <Column gap="sm">
+      <ProgressMeter label={t('sync.firstLoad')} fraction={loadProgress.percent / 100} />
+      <AppText color={colors.secondaryText} isCentered>
+        {t('sync.loadedCount', { ...loadProgress })}
+      </AppText>
+    </Column>
   );
 }
 
@@ -51,6 +64,7 @@ export function AccessScreen() {
   return (
     <AuthLayout>
       <AccessMessage />
+      <FirstLoadProgress />
       {access === 'revoked' ? (
         <Button label={t('auth.signInAgain')} onPress={signOut} />
       ) : (

@@ -1,4 +1,5 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { canRetrySync, RetrySyncButton } from './RetrySyncButton';
 export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
   const { t } = useTranslation();
   const status = useSyncStatus();
-  const { unsyncedCount, failedCount, isOffline, syncedAt } = status;
+  const { unsyncedCount, failedCount, isOffline, syncedAt, loadProgress } = status;
 
   function getSummary(): ListCardProps {
     if (unsyncedCount > 0)
@@ -25,6 +26,12 @@ export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
         icon: TONE_ICONS.danger,
         tone: 'danger',
         title: t('sync.failedCount', { count: failedCount }),
+      };
+    if (loadProgress)
+      return {
+        icon: CloudDownload,
+        tone: 'info',
+        title: t(`sync.progress.${loadProgress.phase}`, { percent: loadProgress.percent }),
       };
     if (isOffline) return { icon: CloudCheck, tone: 'neutral', title: t('sync.nothingWaiting') };
     return { icon: CloudCheck, tone: 'success', title: t('sync.upToDate') };

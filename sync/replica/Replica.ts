@@ -1,10 +1,10 @@
 import type { SequenceState } from '@/domain/operations/protocol';
 import type { BaseRecord, CollectionName } from '@/domain/records/types';
 import type { Viewer } from '@/domain/records/visibility';
-import { listOutdatedCollections, type ReplicaFingerprint } from '@/domain/registry/replicaFingerprint';
+import { getReplicaFingerprint } from '@/domain/registry/replicaFingerprint';
+import { canReadRecord } from '@/domain/registry/visibility';
 
-/** About 35 KB of tools: small enough that one change rewrites little, large enough for a short manifest. */
-const MAX_PAGE_RECORD_COUNT = 40;
+import { addOutdatedCollections, type PageCursor } from './pageCursor';
 
 export interface ReplicaPage {
   collection: CollectionName;
@@ -12,27 +12,25 @@ export interface ReplicaPage {
 }
 
 export interface ReplicaPosition {
-  /** The replica holds exactly the state after this commit. */
+  /** The replica holds exactly the state after this commit, apart from `backfill`. */
   sequence: SequenceState;
   /** Whose visibility the replica was loaded with. */
   viewer: Viewer;
-  fingerprint: ReplicaFingerprint;
+  /** The records that are still to be loaded behind the screens. */
+  backfill: PageCursor;
   /** The phone's time when the server last confirmed the replica. */
   syncedAt: number;
 }
 
-interface CollectionPages {
-  pagesByRecordId: Map<string, ReplicaPage>;
-  /** Receives new records until it is full. */
-  openPage: ReplicaPage | null;
+interface ReplicaTable {
+  recordsById: Map<string, BaseRecord>;
+  /** The records that were written or deleted since the last save. `PageTable` empties the set. */
+  unsavedIds: Set<string>;
 }
 
-/** The server-confirmed records, grouped into the pages in which they are stored. */
+/** The server-confirmed records. */
 export class Replica {
-  readonly pages: ReplicaPage[] = [];
-  /** The pages that differ from their stored copy. `ReplicaStorage` empties the set. */
-  readonly changedPages = new Set<ReplicaPage>();
-  private readonly collections = new Map<CollectionName, CollectionPages>();
+  readonly tables = new Map<CollectionName, ReplicaTable>();
 
   constructor(public position: ReplicaPosition) {}
 
@@ -40,52 +38,62 @@ export class Replica {
     return this.position.sequence.sequenceNumber;
   }
 
-  get outdatedCollections(): CollectionName[] {
-    return listOutdatedCollections(this.position.viewer, this.position.fingerprint);
+  getRecord(collection: CollectionName, id: string): BaseRecord | undefined {
+    return this.tables.get(collection)?.recordsById.get(id);
   }
 
-  getRecord(collection: CollectionName, id: string): BaseRecord | undefined {
-    return this.getCollection(collection)
-      .pagesByRecordId.get(id)
-      ?.records.find((record) => record.id === id);
+  /** Lists each collection as one page. */
+  listCollections(): ReplicaPage[] {
+    return Array.from(this.tables, ([collection, { recordsById }]) => ({
+      collection,
+      records: Array.from(recordsById.values()),
+    }));
   }
 
   /** Stores `record`. A tombstone removes the record that has its ID. */
   writeRecord(collection: CollectionName, record: BaseRecord): void {
-    const { pagesByRecordId } = this.getCollection(collection);
-    const currentPage = pagesByRecordId.get(record.id);
-    if (!currentPage && record.isDeleted) return;
-    const page = currentPage ?? this.getOpenPage(collection);
-    const index = currentPage ? page.records.findIndex(({ id }) => id === record.id) : page.records.length;
-    this.changedPages.add(page);
-    if (record.isDeleted) {
-      page.records.splice(index, 1);
-      pagesByRecordId.delete(record.id);
-    } else {
-      page.records[index] = record;
-      pagesByRecordId.set(record.id, page);
+    const { recordsById, unsavedIds } = this.getTable(collection);
+    if (record.isDeleted) recordsById.delete(record.id);
+    else recordsById.set(record.id, record);
+    unsavedIds.add(record.id);
+  }
+
+  /** Adds records that storage already holds. */
+  addSavedRecords({ collection, records }: ReplicaPage): void {
+    const { recordsById } = this.getTable(collection);
+    records.forEach((record) => recordsById.set(record.id, record));
+  }
+
+  markUnsaved({ collection, records }: ReplicaPage): void {
+    const { unsavedIds } = this.getTable(collection);
+    records.forEach((record) => unsavedIds.add(record.id));
+  }
+
+  /** `position` is replaced and never modified, so that a save in progress keeps its own. */
+  updatePosition(changes: Partial<ReplicaPosition>): void {
+    this.position = { ...this.position, ...changes };
+  }
+
+  /** Returns a replica of the records that `viewer` may read, whose backfill has those that were hidden. */
+  copyForViewer(viewer: Viewer): Replica {
+    const { position } = this;
+    const backfill = addOutdatedCollections(
+      position.backfill,
+      viewer,
+      getReplicaFingerprint(position.viewer),
+    );
+    const replica = new Replica({ ...position, viewer, backfill });
+    for (const { collection, records } of this.listCollections()) {
+      for (const record of records) {
+        if (canReadRecord(viewer, collection, record)) replica.writeRecord(collection, record);
+      }
     }
+    return replica;
   }
 
-  addPage(page: ReplicaPage): ReplicaPage {
-    const collectionPages = this.getCollection(page.collection);
-    const { pagesByRecordId } = collectionPages;
-    page.records.forEach((record) => pagesByRecordId.set(record.id, page));
-    if (page.records.length < MAX_PAGE_RECORD_COUNT) collectionPages.openPage = page;
-    this.pages.push(page);
-    return page;
-  }
-
-  private getOpenPage(collection: CollectionName): ReplicaPage {
-    const { openPage } = this.getCollection(collection);
-    if (openPage && openPage.records.length < MAX_PAGE_RECORD_COUNT) return openPage;
-    return this.addPage({ collection, records: [] });
-  }
-
-  private getCollection(collection: CollectionName): CollectionPages {
-    let collectionPages = this.collections.get(collection);
-    if (!collectionPages)
-      this.collections.set(collection, (collectionPages = { pagesByRecordId: new Map(), openPage: null }));
-    return collectionPages;
+  private getTable(collection: CollectionName): ReplicaTable {
+    let table = this.tables.get(collection);
+    if (!table) this.tables.set(collection, (table = { recordsById: new Map(), unsavedIds: new Set() }));
+    return table;
   }
 }

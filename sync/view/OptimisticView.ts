@@ -63,13 +63,21 @@ export class OptimisticView extends TrackedSource implements RecordView {
     private readonly replica: Replica,
   ) {
     super();
-    for (const { collection, records } of replica.pages) this.store.loadRecords(collection, records);
+    for (const { collection, records } of replica.listCollections())
+      this.store.loadRecords(collection, records);
     this.publishedCursor = replica.cursor;
   }
 
   get sequence(): SequenceState {
     this.activeReads?.logStateRead(() => this.replica.cursor);
     return this.replica.position.sequence;
+  }
+
+  /** Whether the replay of any item had less than its full effect. */
+  get hasUnappliedItems(): boolean {
+    return Array.from(this.previewsByClientId.values()).some(
+      ({ outcome }) => outcome.status !== 'applied' || outcome.rejectedLines.length > 0,
+    );
   }
 
   hasUnsyncedChanges(collection: CollectionName, id: string): boolean {

@@ -1,6 +1,8 @@
-import { startBackendProxy } from '@/tests/support/backendProxy';
+import { PERIODIC_CUTS, startBackendProxy } from '@/tests/support/backendProxy';
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
+import { addLargeCatalog } from '@/tests/support/largeCompany';
+import { renameTools } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
@@ -64,7 +66,7 @@ test('acceptance 04: a take in airplane mode shows 7 and reaches another phone a
   await openRoute(page, 'Settings');
   await findButton(page, 'Retry now').click();
   await findText(page, '1 unsynced change').click();
-  await expect(findText(page, / · Wire nuts$/)).toBeVisible();
+  await expect(findText(page, /^Wire nuts\s+3 ea$/)).toBeVisible();
   await expect(findText(page, /^Last synced: /)).toBeVisible();
 
   await page.context().setOffline(false);
@@ -105,6 +107,23 @@ test('acceptance 04: a reload with the back end unreachable reaches Home and kee
 
   backendProxy.setMode('open');
   await expectSyncedOnce(phones);
+});
+
+test('a listening phone catches up on 2,000 changed tools over a slow link that keeps being cut', async ({
+  openPhone,
+  backendProxy,
+}) => {
+  test.slow();
+  const company = await seedTestCompany((builder) => addLargeCatalog(builder, { seed: 1, toolCount: 2000 }));
+  const tools = company.listRecords('tools');
+  const page = await openPhone({ company, userId: 'crew', url: backendProxy.appUrl });
+  await openRoute(page, 'Tool', { toolId: tools.at(-1).id });
+  await expect(findText(page, tools.at(-1).name)).toBeVisible();
+
+  backendProxy.setLink({ bitsPerSecond: 100_000, ...PERIODIC_CUTS });
+  await renameTools(company, tools, ' (audited)');
+  await expect(findButton(page, /^Catching up · \d+%$/)).toBeVisible({ timeout: 60_000 });
+  await expect(findText(page, `${tools.at(-1).name} (audited)`)).toBeVisible({ timeout: 120_000 });
 });
 
 test('a lost conflict shows its cause, who and when, until it is dismissed', async ({ openPhone }) => {

@@ -70,7 +70,7 @@ const QUERIES_BY_FILE = {
     describeEqualityQuery('deferredDecisions', 'state'),
   ],
   'functions/migrations/index.ts': [describeEqualityQuery('companies', 'formatVersion')],
-  'functions/sync/getReplicaPage.ts': describeForEveryViewer(describePageQuery),
+  'functions/sync/documentScanner.ts': describeForEveryViewer(describePageQuery),
   // It only converts the descriptions of its callers.
   'services/backend/buildQuery.ts': [],
   'services/backend/fetchHistory.ts': VIEWERS.flatMap((viewer) =>

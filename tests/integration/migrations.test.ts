@@ -4,13 +4,12 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
 import { getCollectionPath } from '@/domain/registry/paths';
-import { MIN_PAGE_RECORD_COUNT } from '@/domain/registry/replicaPages';
 import { DAY_MS } from '@/domain/time';
 import { readRecord } from '@/functions/commit/readRecord';
 import { storeCompany } from '@/functions/demo/storeCompany';
 import { createMigrationFunctions } from '@/functions/migrations';
 import { migrateCompany } from '@/functions/migrations/migrateCompany';
-import { getReplicaPage } from '@/functions/sync/getReplicaPage';
+import { createPageSource, getReplicaPage } from '@/functions/sync/getReplicaPage';
 import { listDerivedDataViolations } from '@/tests/support/derivedData';
 import { createIsolatedServer } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
@@ -29,7 +28,8 @@ vi.mock('@/domain/registry/migrations', () => ({
   },
 }));
 
-const CURRENT_NOTIFICATION_COUNT = MIN_PAGE_RECORD_COUNT + 20;
+const PAGE_RECORD_COUNT = 100;
+const CURRENT_NOTIFICATION_COUNT = PAGE_RECORD_COUNT + 20;
 
 /** Stores a company without the key documents and stamps that the migrations above write. */
 async function seedOutdatedCompany() {
@@ -59,13 +59,17 @@ async function countLoadedNotifications(server, companyId, afterPage = async () 
   const session = { companyId, userId: 'crew' };
   const ids = [];
   for (
-    let pageTokens = [{ collection: 'notifications', startAfter: null }];
+    let pageTokens = [{ collection: 'notifications', range: 'all' }];
     pageTokens.length > 0;
     await afterPage()
   ) {
-    const request = { ...session, pageTokens, maxRecordCount: MIN_PAGE_RECORD_COUNT };
-    const response = await getReplicaPage(server, { ...session, sessionVersion: 1 }, request);
-    ids.push(...JSON.parse(response.pages[0].recordsJson).map((record) => record.id));
+    const request = { ...session, pageTokens, maxRecordCount: PAGE_RECORD_COUNT };
+    const response = await getReplicaPage(
+      createPageSource(server),
+      { ...session, sessionVersion: 1 },
+      request,
+    );
+    ids.push(...response.pages.flatMap((page) => JSON.parse(page.recordsJson)).map((record) => record.id));
     pageTokens = response.nextPageTokens;
   }
   expect(new Set(ids).size).toBe(ids.length);

@@ -11,6 +11,7 @@ export class SimulatedPhone extends MemoryPhone {
   action = null;
   isSigningOut = false;
   #oracle = null;
+  #pastTokens = new Set();
 
   constructor(simulation, name, ownerId) {
     super(simulation.server, ownerId);
@@ -28,6 +29,7 @@ export class SimulatedPhone extends MemoryPhone {
     const maxLatencyMs = random.pickOne([50, 500, 5000]);
     const maxAccessMs = random.pickOne([0, 0, 20, 300]);
     link.getLatencyMs = () => random.getInteger(1, maxLatencyMs);
+    link.bandwidth.bitsPerSecond = random.pickOne([Infinity, Infinity, 1_000_000, 100_000]);
     link.pickFault = (name) => {
       if (!random.getBoolean(faultProbability)) return undefined;
       const fault = random.pickOne(REQUEST_FAULTS);
@@ -46,6 +48,7 @@ export class SimulatedPhone extends MemoryPhone {
   disableFaults() {
     Object.assign(this.disk, { freeBytes: Infinity, killAtStep: Infinity, waitForAccess: async () => {} });
     this.link.pickFault = () => undefined;
+    this.link.bandwidth.bitsPerSecond = Infinity;
     this.link.setMode('online');
   }
 
@@ -65,7 +68,8 @@ export class SimulatedPhone extends MemoryPhone {
 
   findViewViolation() {
     if (!this.isRunning || !this.view) return null;
-    if (this.#oracle?.view !== this.view) this.#oracle = new ViewOracle(this.server, this.client);
+    if (this.#oracle?.view !== this.view)
+      this.#oracle = new ViewOracle(this.server, this.client, this.#pastTokens);
     return this.#oracle.findViolation();
   }
 

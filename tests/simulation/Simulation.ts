@@ -251,12 +251,12 @@ export class Simulation {
   }
 }
 
-export function formatFailedRun(seed, { trace, violations }) {
+export function formatFailedRun(seed, { trace, violations, isWeakLink }) {
   return [
     ...trace,
     '',
     `Seed ${seed} failed:`,
     ...violations,
-    `Repeat it with: npm run test:simulation -- --seed ${seed} --runs 1`,
+    `Repeat it with: npm run test:simulation -- --seed ${seed} --runs 1${isWeakLink ? ' --weak-link' : ''}`,
   ].join('\n');
 }

@@ -3,23 +3,35 @@ import { isEqual } from 'es-toolkit';
 import { applyOperation } from '@/domain/operations/applyOperation';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import { RecordStore } from '@/domain/records/RecordStore';
-import { COLLECTION_NAMES } from '@/domain/registry/collections';
+import { COLLECTION_NAMES, COLLECTIONS } from '@/domain/registry/collections';
 import { parseOperation } from '@/domain/registry/parseOperation';
-import { getReplicaExpiresAt } from '@/domain/registry/retention';
+import { isDeferredToken, listLoadTokens } from '@/domain/registry/replicaPages';
+import { hasExpired } from '@/domain/registry/retention';
 import { canReadRecord } from '@/domain/registry/visibility';
 
 const VIEW_COLLECTIONS = COLLECTION_NAMES.filter((collection) => collection !== 'operationResults');
+const DEFERRED_TOKENS = listLoadTokens(VIEW_COLLECTIONS).filter(isDeferredToken);
+
+function isInTokenRange({ collection, range }, { record, ...write }) {
+  if (collection !== write.collection) return false;
+  if (typeof range !== 'string') return record.sequenceNumber > range.after;
+  const isOpen = COLLECTIONS[collection].getClosedAt?.(record) === null;
+  return range === 'all' || isOpen === (range === 'open');
+}
 
 /** Computes what one view must show from the server's commit log and the outbox, without the code in `sync/`. */
 export class ViewOracle {
   #confirmedRecords = new RecordStore();
+  /** The last write of each confirmed record, tombstones included. */
+  #confirmedWrites = new Map();
   #cursor = 0;
-  #checkedRevision = -1;
-  #checkedItems = null;
+  #checkedInputs = [];
   /** For each record of the view, the last expected record that it was found equal to. */
   #equalRecords = new WeakMap();
 
-  constructor(server, client) {
+  /** `pastTokens` collects the tokens of the phone's backfills, across restarts. */
+  constructor(server, client, pastTokens) {
+    this.pastTokens = pastTokens;
     this.server = server;
     this.client = client;
     this.view = client.getView();
@@ -35,11 +47,13 @@ export class ViewOracle {
   findViolation() {
     const { view } = this;
     const items = this.client.listOutboxItems();
-    if (view.revision === this.#checkedRevision && items === this.#checkedItems) return null;
-    this.#checkedItems = items;
-    this.#checkedRevision = view.revision;
+    const inputs = [view.revision, items, view.replica.position.backfill, this.client.state.isReadingHistory];
+    if (inputs.every((input, index) => input === this.#checkedInputs[index])) return null;
+    this.#checkedInputs = inputs;
     this.#applyCommits();
-    const overlay = this.#replayOutbox();
+    const overlay = new RecordOverlay(this.#confirmedRecords);
+    this.#allowIncompleteHistory(overlay);
+    this.#replayOutbox(overlay);
     const expectedCounts = {};
     for (const { collection, record } of overlay.listWrites()) {
       const addedCount =
@@ -70,29 +84,48 @@ export class ViewOracle {
 
   #applyCommits() {
     const { server, view } = this;
-    const isFirstCheck = this.#cursor === 0;
     for (const commit of server.database.commits.slice(this.#cursor, view.sequence.sequenceNumber)) {
       for (const write of commit.writes) {
-        if (this.#isVisible(write)) this.#confirmedRecords.writeRecord(write.collection, write.record);
+        if (!this.#isVisible(write)) continue;
+        this.#confirmedRecords.writeRecord(write.collection, write.record);
+        this.#confirmedWrites.set(`${write.collection}/${write.record.id}`, write);
       }
     }
     this.#cursor = view.sequence.sequenceNumber;
-    if (!isFirstCheck) return;
-    // A new view may omit history that has expired.
-    for (const collection of VIEW_COLLECTIONS) {
-      for (const record of this.#confirmedRecords.listRecords(collection)) {
-        if (
-          getReplicaExpiresAt(collection, record) <= server.clock.now &&
-          !view.replica.getRecord(collection, record.id)
-        )
-          this.#confirmedRecords.writeRecord(collection, { id: record.id, isDeleted: true });
-      }
+  }
+
+  /** A backfill skips a record that has changed since the cursor, which then stays behind until that change arrives. */
+  #isStillToLoad(write) {
+    const { pageTokens } = this.view.replica.position.backfill;
+    const isInRange = (token) => isInTokenRange(token, write);
+    if (pageTokens.some(isInRange) || (this.client.state.isReadingHistory && DEFERRED_TOKENS.some(isInRange)))
+      return true;
+    const latestRecord = this.server.records.getRecord(write.collection, write.record.id);
+    return (
+      latestRecord !== write.record && !write.record.isDeleted && Array.from(this.pastTokens).some(isInRange)
+    );
+  }
+
+  /**
+   * The replica may lack a record that has expired or is still to load. Only in a collection that is deferred as a
+   * whole may it hold an earlier version instead.
+   */
+  #allowIncompleteHistory(overlay) {
+    const { replica } = this.view;
+    replica.position.backfill.pageTokens.forEach((token) => this.pastTokens.add(token));
+    for (const write of this.#confirmedWrites.values()) {
+      const { collection, record } = write;
+      const heldRecord = replica.getRecord(collection, record.id);
+      if (heldRecord ? heldRecord.sequenceNumber >= record.sequenceNumber : record.isDeleted) continue;
+      const isAllowed = heldRecord
+        ? COLLECTIONS[collection].deferredRecords === 'all' && this.#isStillToLoad(write)
+        : hasExpired(this.viewer, collection, record, this.server.clock.now) || this.#isStillToLoad(write);
+      if (isAllowed) overlay.writeRecord(collection, heldRecord ?? { id: record.id, isDeleted: true });
     }
   }
 
-  #replayOutbox() {
+  #replayOutbox(overlay) {
     const { session } = this.client;
-    const overlay = new RecordOverlay(this.#confirmedRecords);
     for (const item of this.client.listOutboxItems()) {
       // The server stores no result for an anonymous operation.
       const result = this.server.getResult(session.userId, item.clientId) ?? item.result;

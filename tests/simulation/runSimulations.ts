@@ -5,6 +5,7 @@ import { OPERATIONS } from '@/domain/registry/operations';
 
 import { loadAreas } from './loadAreas';
 import { formatFailedRun, Simulation } from './Simulation';
+import { WeakLinkSimulation } from './WeakLinkSimulation';
 
 const PROGRESS_INTERVAL = 500;
 
@@ -23,7 +24,11 @@ function formatCounts(countsByName) {
 
 runScript(async () => {
   const { values } = parseArgs({
-    options: { seed: { type: 'string', default: '1' }, runs: { type: 'string', default: '100' } },
+    options: {
+      seed: { type: 'string', default: '1' },
+      runs: { type: 'string', default: '100' },
+      'weak-link': { type: 'boolean' },
+    },
   });
   const firstSeed = parseCount('seed', values.seed);
   const runCount = parseCount('runs', values.runs);
@@ -33,18 +38,21 @@ runScript(async () => {
   const startTime = performance.now();
   console.log(`Running seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
   for (let seed = firstSeed; seed < firstSeed + runCount; seed += 1) {
-    const run = await new Simulation(areas, seed).runSteps();
+    const simulation = values['weak-link'] ? new WeakLinkSimulation(seed) : new Simulation(areas, seed);
+    const run = await simulation.runSteps();
     if (run.violations.length > 0) {
       // The script exits at once, which would cut off output that is still buffered for a pipe.
       await new Promise((resolve) => process.stdout.write(`${formatFailedRun(seed, run)}\n`, resolve));
       return 1;
     }
-    for (const name of run.appliedOperationNames) appliedCounts[name] += 1;
-    for (const code of run.failureCodes) failureCounts[code] = (failureCounts[code] ?? 0) + 1;
+    for (const name of run.appliedOperationNames ?? []) appliedCounts[name] += 1;
+    for (const code of run.failureCodes ?? []) failureCounts[code] = (failureCounts[code] ?? 0) + 1;
     if (seed % PROGRESS_INTERVAL === 0) console.log(`Passed up to seed ${seed}`);
   }
-  console.log(`Applied operations: ${formatCounts(appliedCounts)}`);
-  console.log(`Rejected by the server: ${formatCounts(failureCounts)}`);
+  if (!values['weak-link']) {
+    console.log(`Applied operations: ${formatCounts(appliedCounts)}`);
+    console.log(`Rejected by the server: ${formatCounts(failureCounts)}`);
+  }
   console.log(`${runCount} runs passed, ${Math.round((performance.now() - startTime) / runCount)} ms each`);
   return 0;
 });

@@ -4,7 +4,7 @@ import { onTestFinished } from 'vitest';
 import { createFirebaseTransport } from '@/services/backend/firebaseTransport';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 
-import { openEmulatorClient, waitForState } from './emulatorPhone';
+import { openEmulatorClient, waitUntilLoaded } from './emulatorPhone';
 import { createTestClients } from './firebaseClients';
 
 /** Signs `userId` in with the client SDK, for the duration of the current test. */
@@ -29,6 +29,6 @@ export async function openTestPhone(company, userId, options) {
   const { clients, session } = await connectUser(company, userId);
   const client = await openEmulatorClient(clients, session, options);
   onTestFinished(() => client.closeClient());
-  await waitForState(client, client.getView);
+  await waitUntilLoaded(client);
   return { clients, client };
 }

@@ -5,6 +5,7 @@ import { systemClock } from '@/services/DataServices';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 import { SyncClient } from '@/sync/SyncClient';
 
+import { createUnsettledPromise } from './memoryClock';
 import { MemoryDisk } from './memoryDisk';
 
 /** Opens the app's data layer on the Firebase transport. `getOverrides(transport)` replaces some of its methods. */
@@ -34,6 +35,11 @@ export function waitForState(client, isReached) {
   });
 }
 
+/** Resolves once `client` has a view with all of its history. */
+export function waitUntilLoaded(client) {
+  return waitForState(client, () => client.getView() && !client.getStatus().loadProgress);
+}
+
 export function waitUntilPushed(client) {
   return waitForState(client, () => client.getStatus().unsyncedCount === 0);
 }
@@ -45,7 +51,7 @@ export function waitUntilPushed(client) {
 export async function openDisconnectedClient(clients, session) {
   const stores = new MemoryDisk().openStores();
   const loadingClient = await openEmulatorClient(clients, session, stores);
-  await waitForState(loadingClient, loadingClient.getView);
+  await waitUntilLoaded(loadingClient);
   await loadingClient.closeClient();
   let isConnected = false;
   const client = await openEmulatorClient(clients, session, {
@@ -53,7 +59,7 @@ export async function openDisconnectedClient(clients, session) {
     getOverrides: (transport) => ({
       pushOperations: (request) =>
         isConnected ? transport.pushOperations(request) : Promise.reject(new Error('No connection')),
-      subscribeToChanges: () => () => {},
+      getReplicaPage: createUnsettledPromise,
     }),
   });
   function restoreConnection() {

@@ -37,6 +37,7 @@ export class MemoryPhone {
       this.isRunning &&
       this.view?.sequence.sequenceNumber === this.server.database.sequence.sequenceNumber &&
       this.status.unsyncedCount === 0 &&
+      this.status.loadProgress === null &&
       this.client.listOutboxItems().every((item) => item.result)
     );
   }

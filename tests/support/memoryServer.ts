@@ -1,20 +1,22 @@
-import { partition, sortBy } from 'es-toolkit';
+import { countBy, partition } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import { pushRequestSchema, replicaHeadRequestSchema, RequestError } from '@/domain/operations/protocol';
 import { getResultId, toOperationResult } from '@/domain/operations/types';
 import { listPhotoUrls, MEDIA_URL_PREFIX, parsePhotoPath } from '@/domain/photos/photos';
-import { getReplicaExpiresAt } from '@/domain/registry/retention';
+import { MIN_BACKLOG_DOCUMENT_COUNT, replicaPageRequestSchema } from '@/domain/registry/replicaPages';
 import { canReadRecord, getReadScope, listReplicaCollections } from '@/domain/registry/visibility';
-import { assertSameSession, requireActiveUser } from '@/functions/callables/access';
+import { requireActiveUser } from '@/functions/callables/access';
 import { Committer } from '@/functions/commit/Committer';
 import { getReplicaHead } from '@/functions/sync/getReplicaHead';
+import { getReplicaPage } from '@/functions/sync/getReplicaPage';
 import { receivePush } from '@/functions/sync/receivePush';
 
 import { MemoryClock } from './memoryClock';
 import { MemoryDatabase } from './memoryDatabase';
 import { MemoryMedia } from './memoryMedia';
 import { createMemoryLimiter, createMemoryPrefixStore } from './memoryPushStores';
+import { createMemoryScanner } from './memoryScanner';
 import { createRandom } from './random';
 
 function parseRequest(schema, request) {
@@ -24,7 +26,7 @@ function parseRequest(schema, request) {
 }
 
 /**
- * The back end of one company. Pushes, commits and replica heads run the production code. Replica pages,
+ * The back end of one company. Pushes, commits, replica heads and pages run the production code. Queries,
  * listeners and media depend on Firestore and are modelled from the visibility table.
  */
 export class MemoryServer {
@@ -33,7 +35,7 @@ export class MemoryServer {
   payloadPrefixStore = createMemoryPrefixStore();
   media = new MemoryMedia();
   mediaFilesByUrl = this.media.filesByUrl;
-  pageRecordCount = 2500;
+  pageRecordCount = Infinity;
 
   /** `company` is a `CompanyBuilder`. Its records become the first commit. */
   constructor(company, { random = createRandom(1), instanceCount = 1 } = {}) {
@@ -86,24 +88,16 @@ export class MemoryServer {
   }
 
   getReplicaPage(caller, request) {
-    assertSameSession(caller, request);
-    const user = this.#requireUser(caller);
-    const nextPageTokens = [];
-    const pages = request.pageTokens.map(({ collection, startAfter }) => {
-      const matches = this.records
-        .listRecords(collection)
-        .filter(
-          (record) =>
-            record.id > (startAfter?.id ?? '') &&
-            canReadRecord(user, collection, record) &&
-            getReplicaExpiresAt(collection, record) > this.clock.now,
-        );
-      const records = sortBy(matches, ['id']).slice(0, this.pageRecordCount);
-      if (records.length < matches.length)
-        nextPageTokens.push({ collection, startAfter: { id: records.at(-1).id } });
-      return { collection, recordsJson: JSON.stringify(records) };
-    });
-    return { pages, nextPageTokens };
+    const { database, clock } = this;
+    const { maxRecordCount, ...fields } = parseRequest(replicaPageRequestSchema, request);
+    return getReplicaPage(
+      { database, scanner: createMemoryScanner(database), getTime: clock.getTime },
+      caller,
+      {
+        ...fields,
+        maxRecordCount: Math.min(maxRecordCount, this.pageRecordCount),
+      },
+    );
   }
 
   /** Returns what listeners with the queries of `viewer` receive. Throws where the security rules refuse them. */
@@ -119,6 +113,12 @@ export class MemoryServer {
         .filter(({ collection, record }) => canReadRecord(viewer, collection, record)),
       ({ collection }) => collection === 'operationResults',
     );
+    if (
+      Object.values(countBy(writes, (write) => write.collection)).some(
+        (count) => count >= MIN_BACKLOG_DOCUMENT_COUNT,
+      )
+    )
+      throw new RangeError('A listener reached its limit of documents');
     const results = resultWrites.map(({ record }) => toOperationResult(record));
     return { sequence: this.database.sequence, writes, results };
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { delay } from 'es-toolkit';
+import { chunk, delay } from 'es-toolkit';
 import { Firestore } from 'firebase-admin/firestore';
 
 import { Committer } from '@/functions/commit/Committer';
@@ -46,4 +46,14 @@ export async function pushThroughServer(
 /** Commits `applyChanges(transaction)`, as a server job does. */
 export function commitChanges({ companyId }, applyChanges) {
   return getTestServer().committer.commitTransaction(companyId, applyChanges);
+}
+
+/** Appends `suffix` to the name of each of `tools`, in commits of an import's size. */
+export async function renameTools(company, tools, suffix) {
+  for (const toolChunk of chunk(tools, 500)) {
+    await commitChanges(company, (transaction) => {
+      for (const tool of toolChunk.flatMap(({ id }) => transaction.getRecord('tools', id) ?? []))
+        transaction.updateRecord('tools', tool.id, { name: tool.name + suffix });
+    });
+  }
 }

@@ -11,8 +11,6 @@ import type { ImportPlan } from './plan/planImport';
 
 /** Enough to keep the server busy, and few enough that stopping takes effect soon. */
 const MAX_PENDING_LINE_COUNT = 1000;
-/** Up to this size, receiving the new records through listeners is cheaper than loading the replica again. */
-const MIN_BULK_LINE_COUNT = 500;
 
 type OperationFailures = Pick<OperationOutcome, 'error' | 'rejectedLines'>;
 
@@ -97,20 +95,16 @@ async function runOperations(
     }
   }
 
-  async function submitOperations(): Promise<void> {
-    for (const operation of operations) {
-      await waitForCapacity(MAX_PENDING_LINE_COUNT - countLines(operation));
-      signal.throwIfAborted();
-      submittedLineCount += countLines(operation);
-      await client.submitOperation(operation.op, operation.payload).then(
-        ({ clientId }) => pendingOperations.set(clientId, operation),
-        (error: unknown) => finishOperation(operation, { error: toFailure(error), rejectedLines: [] }),
-      );
-    }
-    await waitForCapacity(0);
+  for (const operation of operations) {
+    await waitForCapacity(MAX_PENDING_LINE_COUNT - countLines(operation));
+    signal.throwIfAborted();
+    submittedLineCount += countLines(operation);
+    await client.submitOperation(operation.op, operation.payload).then(
+      ({ clientId }) => pendingOperations.set(clientId, operation),
+      (error: unknown) => finishOperation(operation, { error: toFailure(error), rejectedLines: [] }),
+    );
   }
-
-  await (totalLineCount > MIN_BULK_LINE_COUNT ? client.runBulkChange(submitOperations) : submitOperations());
+  await waitForCapacity(0);
   await waitForOutbox(
     client,
     signal,

@@ -1,6 +1,7 @@
-import { Button, Loader } from '@mantine/core';
+import { Button, Loader, Progress, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
+import { colors } from '@/components/theme/tokens';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import { BrandLayout } from './BrandLayout';
@@ -9,16 +10,26 @@ import { useSignOut } from './useSignOut';
 /** Says why the console is closed to the user, or shows the progress of the first load. */
 export function AccessPage({ isFieldRole = false }: { isFieldRole?: boolean }) {
   const { t } = useTranslation();
-  const { access, isOffline, loadedRecordCount } = useSyncStatus();
+  const { access, isOffline, loadProgress } = useSyncStatus();
   const signOut = useSignOut();
   const loadState = isOffline ? 'offline' : 'loading';
   const state = isFieldRole ? 'fieldRole' : access === 'active' ? loadState : access;
   return (
-    <BrandLayout
-      title={t(`console.access.${state}.title`)}
-      message={t(`console.access.${state}.message`, { recordCount: loadedRecordCount ?? 0 })}
-    >
-      {state === 'loading' && <Loader mx="auto" />}
+    <BrandLayout title={t(`console.access.${state}.title`)} message={t(`console.access.${state}.message`)}>
+      {!isFieldRole && loadProgress?.totalCount ? (
+        <Stack gap="xs">
+          <Progress
+            aria-label={t('console.access.loading.title')}
+            value={loadProgress.percent}
+            size="lg"
+            color={colors.accent}
+            transitionDuration={200}
+          />
+          <Text ta="center">{t('sync.loadedCount', { ...loadProgress })}</Text>
+        </Stack>
+      ) : (
+        state === 'loading' && <Loader mx="auto" />
+      )}
       <Button variant="default" size="md" onClick={signOut}>
         {t('auth.signOut')}
       </Button>

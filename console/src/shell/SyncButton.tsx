@@ -20,6 +20,12 @@ function describeStatus(t: TFunction, status: SyncStatus): ComponentProps<typeof
     return { tone: 'danger', label: t('console.sync.failed', { count: status.failedCount }) };
   if (status.isOffline) return { tone: 'warning', icon: CloudOff, label: t('console.sync.offline') };
   if (status.unsyncedCount > 0) return { tone: 'info', icon: RefreshCw, label: t('console.sync.syncing') };
+  if (status.loadProgress)
+    return {
+      tone: 'info',
+      icon: RefreshCw,
+      label: t(`sync.progress.${status.loadProgress.phase}`, { percent: status.loadProgress.percent }),
+    };
   return { tone: 'success', label: t('console.sync.synced') };
 }
 

@@ -33,7 +33,10 @@ export default {
   },
   access: {
     createCompany: 'Create a company',
-    loading: { title: 'Loading your company', message: 'Records loaded: {{recordCount, number}}' },
+    loading: {
+      title: 'Loading your company',
+      message: 'If you close this page, loading continues where it stopped.',
+    },
     offline: {
       title: 'No connection',
       message: 'Loading continues by itself when this computer is back online.',

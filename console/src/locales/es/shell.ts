@@ -35,7 +35,10 @@ export default {
   },
   access: {
     createCompany: 'Crear empresa',
-    loading: { title: 'Cargando tu empresa', message: 'Registros cargados: {{recordCount, number}}' },
+    loading: {
+      title: 'Cargando tu empresa',
+      message: 'Si cierras esta página, la carga sigue donde se quedó.',
+    },
     offline: {
       title: 'Sin conexión',
       message: 'La carga sigue sola cuando esta computadora vuelva a conectarse.',
