@@ -6,6 +6,7 @@ import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/d
 import type { Timestamp } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 
+import { formatAmount } from './formatAmount';
 import { addQuantities, quantitySchema, subtractQuantities, sumQuantities } from './quantity';
 import { draftReorderIfLow } from './reorders';
 import { listMovesAfter, recordMove } from './stockLedger';
@@ -79,6 +80,10 @@ export const countStock = defineOperation({
       'bins',
       lines.map((line) => line.binId),
     ),
+  summarizePayload({ lines: [line, ...otherLines] }, reader) {
+    const item = reader.getRecord('items', reader.getRecord('bins', line?.binId)?.itemId);
+    return line && otherLines.length === 0 ? { amount: formatAmount(line.countedQty, item) } : {};
+  },
   applyPayload(context, { lines }) {
     const results: { bin: Bin; countedQty: Quantity; expectedQty: Quantity }[] = [];
     const outcome = applyLines(

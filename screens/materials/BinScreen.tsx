@@ -94,7 +94,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   const submitTake = handleSubmit(async ({ qty, projectId }) => {
     const successText = t('materials.taken', { amount: formatAmount(qty, item) });
     const payload = { ...toStockSource(bin), qty, projectId };
-    if (!(await takeStock(payload, { successText, onFailure: showFailure }))) return;
+    if (!(await takeStock(payload, { successText, localText: successText, onFailure: showFailure }))) return;
     if (projectId) rememberProject(projectId);
     reset({ qty: '', projectId });
     Keyboard.dismiss();

@@ -49,7 +49,8 @@ export function CountStockScreen({ navigation, route }: ScreenProps<'CountStock'
 
   async function submitCount(): Promise<void> {
     const successText = t('stockCount.submitted', { count: countedBins.length });
-    if (!(await countStock({ lines: countedBins.map(toCountLine) }, { successText }))) return;
+    if (!(await countStock({ lines: countedBins.map(toCountLine) }, { successText, localText: successText })))
+      return;
     dispatch(removeCountedBins(countedBins.map(({ id }) => id)));
     navigation.goBack();
   }

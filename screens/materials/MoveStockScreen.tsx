@@ -85,7 +85,7 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
     if (!fromBin) return;
     const payload = { qty, from: toStockSource(fromBin), to: destination };
     const successText = t('materials.moved', { amount: formatAmount(qty, item) });
-    if (!(await moveStock(payload, { successText, onFailure: showFailure }))) return;
+    if (!(await moveStock(payload, { successText, localText: successText, onFailure: showFailure }))) return;
     reset(EMPTY_VALUES);
     renewBinCode();
     if (!params) return;

@@ -81,7 +81,7 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
     const reorderId = isPartOfOrder ? order?.id : null;
     const payload = { itemId, qty, reorderId, to: destination };
     const successText = t('materials.received', { amount: formatAmount(qty, item) });
-    if (!(await receiveStock(payload, { successText }))) return;
+    if (!(await receiveStock(payload, { successText, localText: successText }))) return;
     reset(EMPTY_VALUES);
     renewBinCode();
     if (params) {

@@ -1,3 +1,5 @@
+import { createEdit } from '@/domain/editedFields';
+
 /** Few distinct numbers, so that imports from different devices often repeat each other's rows. */
 function createLines(random, createLine) {
   return { lines: random.pickSome([1, 2, 3, 4, 5, 6], 3).map(createLine) };
@@ -15,7 +17,7 @@ export const payloadGenerators = {
       if (tool)
         return {
           toolId: tool.id,
-          changes: { category: `Group ${random.getInteger(1, 9)}` },
+          changes: createEdit({ category: `Group ${random.getInteger(1, 9)}` }, tool),
           custody: holder,
         };
       return {
