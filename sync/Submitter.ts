@@ -8,6 +8,7 @@ import { TaskMutex } from '@/domain/TaskMutex';
 
 import type { LocalState } from './LocalState';
 import { createOutboxItem } from './outbox/createOutboxItem';
+import { RetryIdMapper } from './outbox/failureGroups';
 import { listSupersededItems } from './outbox/listSupersededItems';
 import { listRejectedPhotos, toOperation, type OutboxItem } from './outbox/outboxItem';
 import type { LocalPhoto } from './photos/PhotoFiles';
@@ -64,15 +65,17 @@ export class Submitter {
     return this.runAction(() => this.storePhotoOperation('attachPhoto', { ...reference, url }));
   }
 
-  /** Submits a rejected item again under a new `clientId`, or an accepted item's refused photos. */
+  /** Submits a rejected item and its dependent items again, or an accepted item's refused photos. */
   retryItem(clientId: string): Promise<void> {
     return this.runAction(async () => {
       const item = this.state.outbox.getItem(clientId);
       if (item?.result?.status === 'rejected') {
-        const operation = { ...toOperation(item), clientId: this.dependencies.createUuid() };
-        const preview = this.requireView().previewOperation(operation);
-        assertAccepted(preview);
-        await this.storeOperation(operation, preview, [], item);
+        const dependentItems = this.state.outbox.listDependentItems(clientId);
+        const idMapper = new RetryIdMapper(this.dependencies.session.userId);
+        await this.resubmitItem(item, idMapper);
+        // One that is refused again stays in the outbox, as a failure of its own.
+        for (const dependentItem of dependentItems.filter(({ result }) => result?.status === 'rejected'))
+          await this.resubmitItem(dependentItem, idMapper).catch(noop);
       } else if (item) {
         this.state.outbox.updateItem(clientId, {
           photos: item.photos.map((photo) => ({ ...photo, error: null })),
@@ -82,22 +85,12 @@ export class Submitter {
     });
   }
 
-  /** Removes the failures of an item. The part of it that the server accepted is unaffected. */
+  /** Removes the failures of an item and its dependent items. What the server accepted is unaffected. */
   dismissItem(clientId: string): Promise<void> {
     return this.runAction(async () => {
-      const { outbox, photoFiles } = this.state;
-      const item = outbox.getItem(clientId);
-      if (!item?.result) return;
-      for (const { collection, recordId, photoId } of listRejectedPhotos(item))
-        await this.storePhotoOperation('discardPhoto', { collection, recordId, photoId });
-      if (item.result.status === 'rejected') {
-        await outbox.deleteItems([item]);
-      } else {
-        const photos = item.photos.filter((photo) => !photo.error);
-        outbox.updateItem(clientId, { result: { ...item.result, rejectedLines: [] }, photos });
-      }
-      this.state.scheduleSave();
-      await photoFiles.deletePhotos(item.photos);
+      for (const item of this.state.outbox.listDependentItems(clientId))
+        await this.removeFailures(item.clientId);
+      await this.removeFailures(clientId);
     });
   }
 
@@ -111,6 +104,31 @@ export class Submitter {
     return this.isStopped
       ? Promise.reject(new OperationError('permission_denied'))
       : this.mutex.runTask(action);
+  }
+
+  private async resubmitItem(item: OutboxItem, idMapper: RetryIdMapper): Promise<void> {
+    const clientId = this.dependencies.createUuid();
+    const operation = { ...toOperation(item), clientId, payload: idMapper.mapPayload(item.payload) };
+    const preview = this.requireView().previewOperation(operation);
+    assertAccepted(preview);
+    await this.storeOperation(operation, preview, [], item);
+    idMapper.addRetry(item.clientId, clientId);
+  }
+
+  private async removeFailures(clientId: string): Promise<void> {
+    const { outbox, photoFiles } = this.state;
+    const item = outbox.getItem(clientId);
+    if (!item?.result) return;
+    for (const { collection, recordId, photoId } of listRejectedPhotos(item))
+      await this.storePhotoOperation('discardPhoto', { collection, recordId, photoId });
+    if (item.result.status === 'rejected') {
+      await outbox.deleteItems([item]);
+    } else {
+      const photos = item.photos.filter((photo) => !photo.error);
+      outbox.updateItem(clientId, { result: { ...item.result, rejectedLines: [] }, photos });
+    }
+    this.state.scheduleSave();
+    await photoFiles.deletePhotos(item.photos);
   }
 
   private createOperation(op: string, payload: unknown): Operation {

@@ -3,7 +3,6 @@ import { minBy } from 'es-toolkit';
 import { OperationError } from '@/domain/operations/errors';
 import { OPERATIONS } from '@/domain/registry/operations';
 import { hasRole } from '@/domain/roles';
-import { listFailures } from '@/sync/outbox/outboxItem';
 
 /** A user tries this many random operations until the phone accepts one. */
 const MAX_ATTEMPT_COUNT = 8;
@@ -76,26 +75,30 @@ export async function submitOperation(simulation, phone) {
 export async function resolveFailure(simulation, phone) {
   const { random } = simulation;
   const { client } = phone;
-  const item =
-    phone.isUsable &&
-    random.pickOne(client.listOutboxItems().filter((candidate) => listFailures(candidate).length > 0));
-  if (!item) return;
-  const { clientId, op } = item;
-  const wasClosed = simulation.closedClientIds.has(clientId);
-  simulation.closedClientIds.add(clientId);
+  const group = phone.isUsable && random.pickOne(client.listFailureGroups());
+  if (!group) return;
+  const { clientId } = group.item;
+  const items = [group.item, ...group.dependentItems];
+  const openItems = items.filter((item) => !simulation.closedClientIds.has(item.clientId));
+  for (const item of items) simulation.closedClientIds.add(item.clientId);
   if (random.getBoolean()) {
-    const photos =
-      op === 'attachPhoto' ? [item.payload] : item.photos.filter((photo) => photo.error || item.result.error);
+    const photos = items.flatMap((item) =>
+      item.op === 'attachPhoto'
+        ? [item.payload]
+        : item.photos.filter((photo) => photo.error || item.result.error),
+    );
     for (const { photoId } of photos) simulation.dismissedPhotoIds.add(photoId);
     await runAction(simulation, phone, `dismissal of ${clientId}`, () => client.dismissItem(clientId));
     return;
   }
-  const isConfirmed = await runAction(simulation, phone, `retry of ${clientId}`, async ({ userId }) => {
-    await client.retryItem(clientId);
+  const { userId } = phone.caller;
+  await runAction(simulation, phone, `retry of ${clientId}`, () => client.retryItem(clientId));
+  for (const item of openItems) {
     const newItem = client.listOutboxItems().find(({ storageId }) => storageId === item.storageId);
-    if (newItem) simulation.confirmedChanges.push({ phone, userId, clientId: newItem.clientId, op });
-  });
-  if (!isConfirmed && !wasClosed) simulation.closedClientIds.delete(clientId);
+    if (newItem?.clientId === item.clientId) simulation.closedClientIds.delete(item.clientId);
+    else if (newItem)
+      simulation.confirmedChanges.push({ phone, userId, clientId: newItem.clientId, op: item.op });
+  }
 }
 
 /** Signs out, and signs in as the phone's owner or as anyone else. */
