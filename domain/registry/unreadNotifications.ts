@@ -1,5 +1,5 @@
 import type { Notification, NotificationKind } from '@/domain/notifications/types';
-import { listToolsToRecover } from '@/domain/people/recovery';
+import { listOpenTasks, listToolsToRecover } from '@/domain/people/recovery';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
 
@@ -27,6 +27,7 @@ const OPEN_REQUEST_PREDICATES: Partial<Record<NotificationKind, OpenRequestPredi
     const user = reader.getRecord('users', targetId);
     return !!user && listToolsToRecover(reader, user).length > 0;
   },
+  tasks_to_reassign: (reader, { targetId }) => listOpenTasks(reader, targetId).length > 0,
   certification_submitted: (reader, { targetId }) =>
     reader.getRecord('certifications', targetId)?.state === 'pending',
   request_submitted: (reader, { targetId }) =>
