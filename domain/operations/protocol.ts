@@ -6,7 +6,7 @@ import { idSchema } from '@/domain/schemas';
 
 import type { Operation, OperationResult } from './types';
 
-export const MAX_BATCH_SIZE = 100;
+export const MAX_BATCH_SIZE = 500;
 /** Characters of JSON in one operation's payload. */
 export const MAX_PAYLOAD_LENGTH = 400_000;
 /** Characters of JSON in all payloads of one push. */

@@ -17,7 +17,7 @@ import { IdCollisionError, PermanentDatabaseError } from '@/functions/commit/Rec
 import { applyBatch, type BatchOutput, type PushBatch } from './applyBatch';
 
 /** The SDK takes seconds to report a refused query. This allows four refusals per request, within its timeout. */
-const BATCH_REDUCTION_DIVISOR = 5;
+const BATCH_REDUCTION_DIVISOR = 8;
 
 /** Returns the leading operations that this server understands and that may share a commit. */
 function selectCommittablePrefix(operations: Operation[]): Operation[] {

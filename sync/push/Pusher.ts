@@ -10,7 +10,7 @@ import { RetryTimer } from '@/sync/RetryTimer';
 import { PushAttempt } from './PushAttempt';
 import { selectPushContent, type PayloadProgress } from './selectPushContent';
 
-/** In characters of JSON. The initial size holds a full batch of ordinary operations. */
+/** In characters of JSON. The initial size holds about 150 ordinary operations. */
 const PUSH_SIZE_BOUNDS = { minSize: 2000, initialSize: 50_000, maxSize: MAX_BATCH_LENGTH };
 
 interface PushObserver {
