@@ -12,6 +12,7 @@ import { TONE_ICONS, type Icon } from '@/components/theme/icons';
 import { radii, spacing, tones, type Tone } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { describeSyncDelay } from '@/lib/describeSyncDelay';
 import { formatFailure } from '@/lib/formatMessages';
 
 interface BannerRowProps {
@@ -49,12 +50,12 @@ function BannerRow({ tone, icon: BannerIcon, text, detail }: BannerRowProps) {
 /** Shows on every screen that the phone is offline, catching up or full, and any refused change until the user dismisses it. */
 export function SyncBanner() {
   const { t } = useTranslation();
-  const { isOffline, unsyncedCount, failedCount, latestFailure, isStorageFull, loadProgress } =
-    useSyncStatus();
+  const status = useSyncStatus();
+  const { unsyncedCount, failedCount, latestFailure, isStorageFull, loadProgress } = status;
   // The Sync screen shows all of this in full.
   if (useRoute().name === 'SyncQueue') return null;
-  const offlineText =
-    unsyncedCount > 0 ? t('sync.offlineWithChanges', { count: unsyncedCount }) : t('sync.offline');
+  const delay = describeSyncDelay(t, status);
+  const countSuffix = unsyncedCount > 0 ? ` · ${t('sync.unsyncedCount', { count: unsyncedCount })}` : '';
   return (
     <>
       {latestFailure && (
@@ -65,8 +66,10 @@ export function SyncBanner() {
           detail={formatFailure(t, latestFailure).split('\n')[0]}
         />
       )}
-      {isOffline && <BannerRow tone="warning" icon={CloudOff} text={offlineText} />}
-      {!isOffline && loadProgress?.phase === 'download' && (
+      {delay && (
+        <BannerRow tone="warning" icon={CloudOff} text={delay.label + countSuffix} detail={delay.detail} />
+      )}
+      {!delay && loadProgress?.phase === 'download' && (
         <BannerRow
           tone="info"
           icon={CloudDownload}

@@ -2,8 +2,9 @@ export default {
   sync: {
     title: 'Sync',
     offline: 'Offline',
-    offlineWithChanges_one: 'Offline · {{count}} unsynced change',
-    offlineWithChanges_other: 'Offline · {{count}} unsynced changes',
+    slow: 'Slow or no connection',
+    limitReached: 'Sending limit reached',
+    limitEnds: 'Nothing is lost. Resumes: {{time}}',
     unsyncedCount_one: '{{count}} unsynced change',
     unsyncedCount_other: '{{count}} unsynced changes',
     failedCount_one: '{{count}} change did not go through',
@@ -14,7 +15,7 @@ export default {
     lastSynced: 'Last synced: {{time}}',
     nothingWaiting: 'No changes are waiting',
     explanation:
-      'You can keep working without signal. Changes are saved on this phone and sync by themselves while the app is open and has signal.',
+      'You can keep working without signal. Changes are saved on this phone and sync by themselves while the app is open and has signal. With the app closed, it can take hours.',
     storageFullTitle: 'This phone is out of space',
     storageFull:
       'Your changes are safe. Free some space, or the app may need signal the next time it starts.',

@@ -4,8 +4,9 @@ export default {
   sync: {
     title: 'Sincronización',
     offline: 'Sin conexión',
-    offlineWithChanges_one: 'Sin conexión · {{count}} cambio sin sincronizar',
-    offlineWithChanges_other: 'Sin conexión · {{count}} cambios sin sincronizar',
+    slow: 'Conexión lenta o caída',
+    limitReached: 'Límite de envío alcanzado',
+    limitEnds: 'Nada se pierde. Sigue: {{time}}',
     unsyncedCount_one: '{{count}} cambio sin sincronizar',
     unsyncedCount_other: '{{count}} cambios sin sincronizar',
     failedCount_one: '{{count}} cambio no se aplicó',
@@ -16,7 +17,7 @@ export default {
     lastSynced: 'Última sincronización: {{time}}',
     nothingWaiting: 'No hay cambios pendientes',
     explanation:
-      'Puedes seguir trabajando sin señal. Los cambios se guardan en este teléfono y se sincronizan solos cuando la app está abierta y hay señal.',
+      'Puedes seguir trabajando sin señal. Los cambios se guardan en este teléfono y se sincronizan solos cuando la app está abierta y hay señal. Con la app cerrada puede tardar horas.',
     storageFullTitle: 'Este teléfono no tiene espacio',
     storageFull:
       'Tus cambios están a salvo. Libera espacio o la app podría necesitar señal la próxima vez que la abras.',

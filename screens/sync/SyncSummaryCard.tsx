@@ -8,6 +8,7 @@ import { ListCard, type ListCardProps } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { TONE_ICONS } from '@/components/theme/icons';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { describeSyncDelay } from '@/lib/describeSyncDelay';
 import { formatDateTime } from '@/lib/formatTime';
 
 import { canRetrySync, RetrySyncButton } from './RetrySyncButton';
@@ -17,6 +18,8 @@ export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
   const { t } = useTranslation();
   const status = useSyncStatus();
   const { unsyncedCount, failedCount, isOffline, syncedAt, loadProgress } = status;
+  const delay = describeSyncDelay(t, status);
+  const syncedText = syncedAt ? t('sync.lastSynced', { time: formatDateTime(t, syncedAt) }) : undefined;
 
   function getSummary(): ListCardProps {
     if (unsyncedCount > 0)
@@ -40,8 +43,8 @@ export function SyncSummaryCard({ onPress }: { onPress?(): void }) {
   return (
     <ListCard
       {...getSummary()}
-      subtitle={syncedAt ? t('sync.lastSynced', { time: formatDateTime(t, syncedAt) }) : undefined}
-      pills={isOffline && <StatusPill tone="warning" icon={CloudOff} label={t('sync.offline')} />}
+      subtitle={delay?.detail ?? syncedText}
+      pills={delay && <StatusPill tone="warning" icon={CloudOff} label={delay.label} />}
       onPress={onPress}
       footer={onPress && canRetrySync(status) && <RetrySyncButton isCompact />}
     />

@@ -86,6 +86,18 @@ test('acceptance 04: a take with cut sockets syncs by itself once they reopen', 
   await expectSyncedOnce(phones);
 });
 
+test('a link that passes no data is reported within seconds', async ({ openPhone }) => {
+  const phones = await openBinOnTwoPhones(openPhone);
+  const { page } = phones;
+  await page.route('**/pushOperations', () => {}, { times: 1 });
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('3');
+  await findButton(page, 'Take').click();
+  await expect(findButton(page, 'Slow or no connection · 1 unsynced change')).toBeVisible({
+    timeout: 10_000,
+  });
+  await expectSyncedOnce(phones);
+});
+
 test('acceptance 04: a reload with the back end unreachable reaches Home and keeps the take', async ({
   openPhone,
   backendProxy,

@@ -10,6 +10,7 @@ import { Notice } from '@/console/src/components/Notice';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog, type DialogProps } from '@/console/src/hooks/useDialog';
 import { useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
+import { describeSyncDelay } from '@/lib/describeSyncDelay';
 import { isUnsynced, listFailures } from '@/sync/outbox/outboxItem';
 import type { SyncStatus } from '@/sync/SyncClient';
 
@@ -18,7 +19,8 @@ import { OutboxItemRow } from './OutboxItemRow';
 function describeStatus(t: TFunction, status: SyncStatus): ComponentProps<typeof StatusPill> {
   if (status.failedCount > 0)
     return { tone: 'danger', label: t('console.sync.failed', { count: status.failedCount }) };
-  if (status.isOffline) return { tone: 'warning', icon: CloudOff, label: t('console.sync.offline') };
+  const delay = describeSyncDelay(t, status);
+  if (delay) return { tone: 'warning', icon: CloudOff, label: delay.label };
   if (status.unsyncedCount > 0) return { tone: 'info', icon: RefreshCw, label: t('console.sync.syncing') };
   if (status.loadProgress)
     return {
@@ -32,7 +34,9 @@ function describeStatus(t: TFunction, status: SyncStatus): ComponentProps<typeof
 function SyncDialog({ onClose }: DialogProps) {
   const { t } = useTranslation();
   const client = useSyncClient();
-  const { unsyncedCount, isOffline } = useSyncStatus();
+  const status = useSyncStatus();
+  const { unsyncedCount } = status;
+  const delay = describeSyncDelay(t, status);
   const [failedItems, otherItems] = partition(useOutboxItems(), (item) => listFailures(item).length > 0);
   return (
     <Dialog title={t('sync.title')} size="lg" onClose={onClose}>
@@ -41,10 +45,10 @@ function SyncDialog({ onClose }: DialogProps) {
           ? t('sync.unsyncedCount', { count: unsyncedCount })
           : t('console.sync.nothingWaiting')}
       </Text>
-      {isOffline && (
+      {delay && (
         <Notice
           tone="warning"
-          text={t('console.sync.offlineHint')}
+          text={`${delay.label}. ${delay.detail ?? t('console.sync.offlineHint')}`}
           action={<Button onClick={() => client.restartSync()}>{t('sync.retryNow')}</Button>}
         />
       )}

@@ -57,11 +57,10 @@ export default {
   sync: {
     synced: 'Saved',
     syncing: 'Saving…',
-    offline: 'Offline',
     failed_one: '{{count}} not saved',
     failed_other: '{{count}} not saved',
     nothingWaiting: 'No changes are waiting to be sent.',
-    offlineHint: 'You are offline. Changes stay in this browser and are sent when the connection returns.',
+    offlineHint: 'Changes stay in this browser and are sent when the connection returns.',
     signOutUnsynced_one:
       '{{count}} change has not synced. It stays in this browser and is sent the next time you sign in here.',
     signOutUnsynced_other:

@@ -62,11 +62,10 @@ export default {
   sync: {
     synced: 'Guardado',
     syncing: 'Guardando…',
-    offline: 'Sin conexión',
     failed_one: '{{count}} sin guardar',
     failed_other: '{{count}} sin guardar',
     nothingWaiting: 'No hay cambios por enviar.',
-    offlineHint: 'No hay conexión. Los cambios se quedan en este navegador y se envían cuando regrese.',
+    offlineHint: 'Los cambios se quedan en este navegador y se envían cuando regrese.',
     signOutUnsynced_one:
       '{{count}} cambio no se ha sincronizado. Se queda en este navegador y se envía cuando vuelvas a entrar aquí.',
     signOutUnsynced_other:

@@ -7,12 +7,14 @@ import { Notice } from '@/console/src/components/Notice';
 import { Page, Panel } from '@/console/src/components/Page';
 import { useLeaveBlocker } from '@/console/src/hooks/useLeaveBlocker';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { describeSyncDelay } from '@/lib/describeSyncDelay';
 
 import type { ImportRun } from './useImportRun';
 
 export function ImportProgress({ fileName, run }: { fileName: string; run: ImportRun }) {
   const { t } = useTranslation();
-  const { isOffline } = useSyncStatus();
+  const status = useSyncStatus();
+  const delay = describeSyncDelay(t, status);
   const blocker = useLeaveBlocker(true);
   const percent = Math.floor(run.storedFraction * 100);
   return (
@@ -33,7 +35,8 @@ export function ImportProgress({ fileName, run }: { fileName: string; run: Impor
           color={colors.accent}
           transitionDuration={200}
         />
-        {isOffline && <Notice tone="warning" text={t('console.import.offline')} />}
+        {status.isOffline && <Notice tone="warning" text={t('console.import.offline')} />}
+        {delay?.detail && <Notice tone="warning" text={`${delay.label}. ${delay.detail}`} />}
       </Panel>
       {blocker.state === 'blocked' && (
         <ConfirmDialog
