@@ -47,7 +47,7 @@ service cloud.firestore {
       match /{collection}/{recordId} {
         allow read: if collection in [
           'places', 'users', 'tools', 'kits', 'toolEvents', 'transfers', 'transferLines', 'counts',
-          'items', 'bins', 'stockMoves', 'reorders',
+          'retiredLabels', 'items', 'bins', 'stockMoves', 'reorders',
           'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
         ] && isActiveMember();
 

@@ -44,7 +44,7 @@ export const COLLECTION_ROWS = {
   invites: MANAGERS,
   addressChanges: MANAGERS,
   tools: MEMBERS,
-  retiredLabels: SERVER,
+  retiredLabels: MEMBERS,
   kits: MEMBERS,
   toolEvents: MEMBERS,
   seenEvents: SERVER,

@@ -1,5 +1,7 @@
 import { JOIN_CODE_LENGTH } from '@/domain/company/joinCodes';
+import { createEdit } from '@/domain/editedFields';
 import { getAddressId, listAddresses } from '@/domain/people/addresses';
+import { getContact, listConfirmedAddresses } from '@/domain/people/contacts';
 import { LOCALES } from '@/domain/people/types';
 import { getRootPlace } from '@/domain/places/placeTree';
 import { PLACE_TYPES } from '@/domain/places/types';
@@ -7,17 +9,25 @@ import { hasRole, ROLES } from '@/domain/roles';
 
 /** Adds colleagues without a phone. They are the targets here, so that every simulated phone keeps its access. */
 export function seedCompany(company) {
-  ['active', 'active', 'pending', 'pending', 'pending', 'disabled'].forEach((status, index) => {
-    const { id } = company.addUser({
-      id: `colleague-${index}`,
-      displayName: `Colleague ${index}`,
-      role: 'crew',
-      status,
-    });
-    company.addEmailAddress(id, `${id}@example.com`);
-    if (status === 'disabled')
-      company.writeRecord('signInAddresses', { id: getAddressId(`${id}@example.com`), isDeleted: true });
-    if (status === 'active') company.updateRecord('userContacts', id, { joinedAt: null });
+  ['active', 'active', 'active', 'active', 'pending', 'pending', 'pending', 'disabled'].forEach(
+    (status, index) => {
+      const { id } = company.addUser({
+        id: `colleague-${index}`,
+        displayName: `Colleague ${index}`,
+        role: 'crew',
+        status,
+      });
+      company.addEmailAddress(id, `${id}@example.com`);
+      if (status === 'disabled')
+        company.writeRecord('signInAddresses', { id: getAddressId(`${id}@example.com`), isDeleted: true });
+      if (index >= 2) return;
+      company.updateRecord('userContacts', id, { joinedAt: null });
+      company.updateRecord('signInAddresses', getAddressId(`${id}@example.com`), { isConfirmed: false });
+    },
+  );
+  company.runOperation('manager', 'changeAddresses', {
+    userId: 'colleague-2',
+    email: 'colleague-12@example.com',
   });
 }
 
@@ -29,14 +39,18 @@ function pickAddresses(random) {
   };
 }
 
-function createUserGenerator(status, createFields = (_random) => ({})) {
+function pickColleague(view, random, status) {
+  return random.pickOne(
+    view
+      .queryRecords('users', 'status', status)
+      .filter(({ displayName }) => displayName.startsWith('Colleague')),
+  );
+}
+
+function createUserGenerator(status, createFields = (_random, _user, _view) => ({})) {
   return ({ view, random }) => {
-    const user = random.pickOne(
-      view
-        .queryRecords('users', 'status', status)
-        .filter(({ displayName }) => displayName.startsWith('Colleague')),
-    );
-    return user ? { userId: user.id, ...createFields(random) } : null;
+    const user = pickColleague(view, random, status);
+    return user ? { userId: user.id, ...createFields(random, user, view) } : null;
   };
 }
 
@@ -61,28 +75,41 @@ export const payloadGenerators = {
     badgeCode: random.createLabelCode(),
   }),
   resendInvite: createUserGenerator('active'),
-  approveUser: createUserGenerator('pending', (random) => ({ role: random.pickOne(ROLES) })),
-  declineUser: createUserGenerator('pending'),
-  renameUser: createUserGenerator('active', (random) => ({
-    displayName: `Colleague ${random.getInteger(0, 99)}`,
-  })),
-  changeRole: createUserGenerator('active', (random) => ({
+  approveUser: createUserGenerator('pending', (random, _user, view) => ({
     role: random.pickOne(ROLES),
-    isAdmin: random.getBoolean(),
+    existingUserId: random.getBoolean()
+      ? pickColleague(view, random, random.pickOne(['active', 'disabled']))?.id
+      : null,
   })),
-  changeAddresses: createUserGenerator('active', pickAddresses),
+  declineUser: createUserGenerator('pending'),
+  renameUser: createUserGenerator('active', (random, user) =>
+    createEdit({ displayName: `Colleague ${random.getInteger(0, 99)}` }, user),
+  ),
+  changeRole: createUserGenerator('active', (random, user) =>
+    createEdit({ role: random.pickOne(ROLES), isAdmin: random.getBoolean(0.2) }, user),
+  ),
+  changeAddresses: createUserGenerator('active', (random, user, view) =>
+    createEdit(pickAddresses(random), getContact(view, user.id)),
+  ),
   disableUser: createUserGenerator('active'),
   enableUser: createUserGenerator('disabled'),
   revokeSessions: createUserGenerator('active'),
-  updateCompany: ({ random }) => ({ name: `Test Electric ${random.getInteger(0, 99)}` }),
+  updateCompany: ({ view, random }) =>
+    createEdit(
+      { name: `Test Electric ${random.getInteger(0, 99)}`, locationCaptureEnabled: random.getBoolean() },
+      view.listRecords('companies')[0],
+    ),
   replaceJoinCode: ({ random }) => ({ joinCode: random.createLabelCode().slice(0, JOIN_CODE_LENGTH) }),
   createPlace: ({ view, random }) => ({
     ...pickPlaceFields(view, random),
     type: random.pickOne(PLACE_TYPES),
   }),
   updatePlace({ view, random }) {
-    const { id, type } = random.pickOne(view.listRecords('places'));
-    return { ...pickPlaceFields(view, random), placeId: id, type };
+    const place = random.pickOne(view.listRecords('places'));
+    return {
+      placeId: place.id,
+      ...createEdit({ ...pickPlaceFields(view, random), type: place.type }, place),
+    };
   },
 };
 
@@ -93,7 +120,10 @@ export function listViolations(server) {
   for (const contact of server.listRecords('userContacts')) {
     const isEnabled = server.getRecord('users', contact.id).status !== 'disabled';
     for (const address of listAddresses(contact)) {
-      if ((server.getRecord('signInAddresses', getAddressId(address))?.userId === contact.id) !== isEnabled)
+      const entry = server.getRecord('signInAddresses', getAddressId(address));
+      if (isEnabled && entry?.isConfirmed !== listConfirmedAddresses(contact).includes(address))
+        violations.push(`Address ${address}: isConfirmed differs from contact ${contact.id}`);
+      if ((entry?.userId === contact.id) !== isEnabled)
         violations.push(`Address ${address}: expected its claim by user ${contact.id} to be ${isEnabled}`);
     }
   }
