@@ -11,15 +11,18 @@ import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import { colors } from '@/components/theme/tokens';
+import type { AccessState } from '@/domain/operations/protocol';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { useAccessState } from '@/hooks/session/useAccessState';
+import { useSignInOptions } from '@/hooks/useSignIn';
 import { useSignOut } from '@/hooks/useSignOut';
 
 import { AuthLayout } from './AuthLayout';
 import { SignOutSheet } from './SignOutSheet';
 
-function AccessMessage() {
+function AccessMessage({ access }: { access: AccessState }) {
   const { t } = useTranslation();
-  const { access, isOffline } = useSyncStatus();
+  const { isOffline } = useSyncStatus();
   if (access !== 'active') {
     return (
       <EmptyState
@@ -58,12 +61,12 @@ function FirstLoadProgress() {
 /** Shown to a signed-in user without a replica: during the first load, before approval, or after access ended. */
 export function AccessScreen() {
   const { t } = useTranslation();
-  const { access } = useSyncStatus();
+  const access = useAccessState(useSignInOptions());
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <AuthLayout>
-      <AccessMessage />
+      <AccessMessage access={access} />
       <FirstLoadProgress />
       {access === 'revoked' ? (
         <Button label={t('auth.signInAgain')} onPress={signOut} />

@@ -2,7 +2,10 @@ import { Button, Loader, Progress, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
+import { useServices } from '@/console/src/hooks/useServices';
+import { useStoredSession } from '@/console/src/hooks/useStoredState';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
+import { useAccessState } from '@/hooks/session/useAccessState';
 
 import { BrandLayout } from './BrandLayout';
 import { useSignOut } from './useSignOut';
@@ -10,7 +13,9 @@ import { useSignOut } from './useSignOut';
 /** Says why the console is closed to the user, or shows the progress of the first load. */
 export function AccessPage({ isFieldRole = false }: { isFieldRole?: boolean }) {
   const { t } = useTranslation();
-  const { access, isOffline, loadProgress } = useSyncStatus();
+  const { isOffline, loadProgress } = useSyncStatus();
+  const [, setSession] = useStoredSession();
+  const access = useAccessState({ backend: useServices().backend, onSignedIn: setSession });
   const signOut = useSignOut();
   const loadState = isOffline ? 'offline' : 'loading';
   const state = isFieldRole ? 'fieldRole' : access === 'active' ? loadState : access;
