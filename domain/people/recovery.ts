@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
 import { cancelLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
@@ -72,7 +73,7 @@ export function notifyOfOpenTasks(context: OperationContext, user: User): void {
 export function isPossiblyWithUser(tool: Tool, { departure, cancelledCustodyIds }: User): boolean {
   return (
     !!departure &&
-    cancelledCustodyIds[tool.id] === tool.custodyOperationId &&
+    isCustodyCurrent(tool, cancelledCustodyIds[tool.id] ?? '') &&
     (tool.lastSeenPlaceAt ?? 0) <= departure.at
   );
 }

@@ -9,6 +9,7 @@ import { DAY_MS } from '@/domain/time';
 import { listStoredRecords, readStoredRecord, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
 import { addBin, addCertification } from '@/tests/support/fieldRecords';
 import { pushOperation } from '@/tests/support/serverOperations';
+import { createTestEmail } from '@/tests/support/signInServer';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
 import {
@@ -31,7 +32,7 @@ async function expectStored(company, collection, fields) {
 }
 
 test('the office manages people, and recovers tools from someone who has left', async ({ openPage }) => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createTestEmail();
   const company = await seedTestCompany((builder) => {
     addTool(builder, { holderUserId: 'crew' });
     builder.addEmailAddress('foreman', `${randomUUID()}@example.com`);
