@@ -54,6 +54,6 @@ export function PlanImage({ source, label, layout, viewport }: PlanImageProps) {
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, padding: spacing.md, pointerEvents: 'none' },
+  layer: { flex: 1, justifyContent: 'flex-end', padding: spacing.md, pointerEvents: 'none' },
   sheet: { position: 'absolute', left: 0, top: 0, justifyContent: 'center', backgroundColor: colors.card },
 });

@@ -42,9 +42,9 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
   }
 
   function measureFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A toast or banner clips the frame and must not move the pins. A browser reports zero for a covered screen.
-    const minHeight = layout.width === frame?.width ? frame.height : 0;
-    if (layout.height > minHeight) setFrame({ width: layout.width, height: layout.height });
+    // A toast or banner changes the height and must not move the pins. A browser reports zero for a covered screen.
+    if (layout.height > 0 && layout.width !== frame?.width)
+      setFrame({ width: layout.width, height: layout.height });
   }
 
   return (
