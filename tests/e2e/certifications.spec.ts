@@ -3,6 +3,7 @@ import { formatCalendarDate } from '@/lib/formatTime';
 import { getTranslator } from '@/locales/translator';
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 
+import { choosePhoto } from './support/choosePhoto';
 import { chooseOption, findTestId, openMenuItem, waitForPhotoDownload } from './support/fieldSteps';
 import { expect, findButton, findText, signInAs, test } from './support/fixtures';
 
@@ -23,11 +24,7 @@ test('acceptance 07: a submitted card is pending, then verified and due soon', a
   await expect(findText(crewPage, 'No certifications yet — add your first card')).toBeVisible();
 
   await findButton(crewPage, 'Add card').click();
-  const [chooser] = await Promise.all([
-    crewPage.waitForEvent('filechooser'),
-    findButton(crewPage, 'From library').click(),
-  ]);
-  await chooser.setFiles('assets/images/icon.png');
+  await choosePhoto(crewPage);
   await expect(findButton(crewPage, 'Remove photo 1')).toBeVisible();
   await chooseOption(crewPage, 'Type', 'OSHA 10');
   await crewPage.getByLabel('Expiration date').fill(expiresOn);

@@ -6,6 +6,7 @@ import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
 
+import { choosePhoto } from './support/choosePhoto';
 import { expect, findButton, findText, findToolCard, openRoute, signInAs, test } from './support/fixtures';
 
 const PHOTO_PATH = path.join(__dirname, '../../assets/images/icon.png');
@@ -33,11 +34,7 @@ test('a message with a photo is sent offline and read by the other person', asyn
   await findButton(sender, 'New message').click();
   await sender.getByRole('radio', { name: 'Fran Foreman' }).click();
   await findButton(sender, 'Add a photo').click();
-  const [fileChooser] = await Promise.all([
-    sender.waitForEvent('filechooser'),
-    findButton(sender, 'From library').click(),
-  ]);
-  await fileChooser.setFiles(PHOTO_PATH);
+  await choosePhoto(sender, PHOTO_PATH);
   await expect(findButton(sender, 'Remove photo 1')).toBeVisible();
   await sendMessage(sender, 'Is this the right panel?');
   await expect(findText(sender, 'Not synced')).toBeVisible();

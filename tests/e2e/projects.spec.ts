@@ -2,6 +2,7 @@ import { getSampleImage } from '@/functions/demo/sample/sampleValues';
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
 import { addCertification, addPlanSheet, addTask } from '@/tests/support/fieldRecords';
 
+import { choosePhoto } from './support/choosePhoto';
 import {
   chooseOption,
   findTestId,
@@ -144,11 +145,7 @@ test('my task and its sheet work offline', async ({ openPhone }) => {
   await findButton(page, 'Start').click();
   await findTextbox(page, 'Add a comment').fill('Panel is up');
   await findButton(page, 'Post comment').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    findButton(page, 'From library').click(),
-  ]);
-  await chooser.setFiles('assets/images/icon.png');
+  await choosePhoto(page);
   await expect(findText(page, 'Photo pending')).toBeVisible();
   await findButton(page, 'Complete').click();
 
