@@ -181,7 +181,10 @@ describe('an unusable connection', () => {
     await restartOffline(phone);
     expect(getBin(phone.view).balance).toBe(9);
     await reconnectPhone(phone);
-    expect(listReceivedRequests(phone, 'getReplicaHead')).toHaveLength(2);
+    const pageTokens = listReceivedRequests(phone, 'getReplicaPage').flatMap((request) => request.pageTokens);
+    expect(
+      pageTokens.filter(({ collection, range }) => collection === 'bins' && range === 'all'),
+    ).toHaveLength(2);
     expect(phone.view.getRecord('tools', 'saw').name).toBe(`Saw ${MAX_CATCH_UP_COMMIT_COUNT}`);
     expect(getBin(phone.view).balance).toBe(9);
   });

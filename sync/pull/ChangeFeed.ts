@@ -6,6 +6,7 @@ import type { ChangeBatch, SyncDependencies, Unsubscribe } from '@/sync/ports';
 import type { SyncPoint } from './syncPoint';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
+const SILENCE_INTERVAL_MS = 30 * SECOND_MS;
 /** A link that has come back twice within this time is unstable. */
 const INSTABILITY_WINDOW_MS = 3 * MINUTE_MS;
 
@@ -13,6 +14,8 @@ interface ChangeFeedObserver {
   onChanges(batch: ChangeBatch): void;
   /** A subscription that worked has lost its connection. `onCatchUpDue` follows. */
   onDisconnected(): void;
+  /** No batch has come for a while. The company is quiet, or the listeners are stuck on a backlog or a dead socket. */
+  onSilence(): void;
   /** The feed has stopped, and the next changes must be fetched as pages. */
   onCatchUpDue(): void;
 }
@@ -57,16 +60,25 @@ export class ChangeFeed {
   }
 
   private startListening({ viewer, sequence }: SyncPoint): void {
-    const { transport } = this.dependencies;
+    const { transport, clock } = this.dependencies;
     let unsubscribe: Unsubscribe = noop;
+    let cancelSilenceTimer = noop;
     let isActive = true;
     let hasDelivered = false;
     this.stopFeed();
     this.cancelFeed = () => {
       isActive = false;
+      cancelSilenceTimer();
       unsubscribe();
     };
 
+    const restartSilenceTimer = () => {
+      cancelSilenceTimer();
+      cancelSilenceTimer = clock.startTimer(() => {
+        restartSilenceTimer();
+        this.observer.onSilence();
+      }, SILENCE_INTERVAL_MS);
+    };
     const handleEnd = (isDisconnected: boolean) => {
       if (!isActive) return;
       this.stopFeed();
@@ -77,10 +89,13 @@ export class ChangeFeed {
     };
     const subscribeToChanges = () => {
       if (!isActive) return;
+      restartSilenceTimer();
       unsubscribe = transport.subscribeToChanges(viewer, sequence.sequenceNumber, {
         onChanges: (batch) => {
+          if (!isActive) return;
           hasDelivered = true;
-          if (isActive) this.observer.onChanges(batch);
+          restartSilenceTimer();
+          this.observer.onChanges(batch);
         },
         onStale: () => handleEnd(true),
         onError: () => handleEnd(false),

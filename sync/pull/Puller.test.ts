@@ -134,6 +134,14 @@ describe('a catch-up', () => {
     expect(countSentRecords(responses, 'tools')).toBe(TOOL_COUNT + 2);
   });
 
+  test('takes over from listeners that deliver nothing and report no error', async () => {
+    const { server, clock, phone } = await createSyncScenario();
+    phone.link.getLatencyMs = (name) => (name === 'listener' ? DAY_MS : 10);
+    await server.updateRecord('tools', 'saw', { name: 'Renamed' });
+    await clock.advanceBy(31 * SECOND_MS);
+    expect(countRenamedTools(phone)).toBe(1);
+  });
+
   test('resumes after a kill', async () => {
     const { server, clock, phone, responses } = await createPagedScenario();
     await updateAllRecords(server, 'tools', { name: 'Renamed' });

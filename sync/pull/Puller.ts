@@ -26,6 +26,7 @@ export class Puller {
   hasFailed = false;
   private needsAccessCheck = false;
   private needsCatchUp = true;
+  private needsCursorCheck = false;
   /** True from a failure or a loss of access until the next response, which calls `onRecovery`. */
   private isInterrupted = false;
   private runState: 'new' | 'idle' | 'running' | 'stopped' = 'new';
@@ -46,6 +47,10 @@ export class Puller {
     this.feed = new ChangeFeed(dependencies, {
       onChanges: (batch) => this.handleBatch(batch),
       onDisconnected: () => this.handleDisconnection(),
+      onSilence: () => {
+        this.needsCursorCheck = true;
+        void this.runSteps();
+      },
       onCatchUpDue: () => this.restartPull(),
     });
   }
@@ -64,6 +69,7 @@ export class Puller {
   restartPull({ resetsConnection = false, checksAccess = false } = {}): void {
     this.needsAccessCheck ||= checksAccess || this.access !== 'active';
     this.needsCatchUp = true;
+    this.needsCursorCheck = false;
     this.feed.stopFeed();
     if (resetsConnection) {
       // Whoever resets the connection has restarted the sending too, which `onRecovery` would then repeat.
@@ -110,6 +116,7 @@ export class Puller {
     if (this.runState !== 'running') return null;
     if (this.needsAccessCheck || (this.needsCatchUp && !this.updater.syncPoint)) return this.checkAccess();
     if (this.needsCatchUp) return this.advanceDownload();
+    if (this.needsCursorCheck) return this.checkCursor();
     const replica = this.updater.findIncompleteReplica();
     if (!replica) return null;
     return this.updater.advanceBackfill(replica).then((isApplied) => (this.needsAccessCheck ||= !isApplied));
@@ -124,6 +131,16 @@ export class Puller {
     if (head.access !== 'active') return this.updater.clearData();
     const sequence = pick(head, ['sequenceNumber', 'replicaGeneration', 'committedAt']);
     this.updater.planDownload({ viewer: toViewer(head.user), sequence });
+  }
+
+  /** Replaces listeners that have fallen behind. Only a reset stops the data that is already on its way to them. */
+  private async checkCursor(): Promise<void> {
+    const head = await this.fetcher.fetchHead();
+    this.needsCursorCheck = false;
+    if (head.access === 'active' && head.sequenceNumber === this.updater.syncPoint?.sequence.sequenceNumber)
+      return;
+    this.restartPull();
+    this.dependencies.transport.resetConnection().catch(noop);
   }
 
   private async advanceDownload(): Promise<void> {
