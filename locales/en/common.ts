@@ -72,7 +72,7 @@ export default {
     remove: 'Remove photo {{number}}',
     pending: 'Photo pending',
     unavailable: 'Photo needs a connection',
-    notUploading: 'Photos are not uploading',
+    notUploading: 'Photos not uploading',
     retrying: 'They are saved here. Still trying.',
     dailyLimit: 'Daily limit reached. They upload later.',
     cameraDenied: 'Allow the camera in your phone’s settings, or choose a photo from the library.',

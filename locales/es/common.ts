@@ -74,7 +74,7 @@ export default {
     remove: 'Quitar foto {{number}}',
     pending: 'Foto pendiente',
     unavailable: 'La foto necesita conexión',
-    notUploading: 'Las fotos no se están subiendo',
+    notUploading: 'Las fotos no suben',
     retrying: 'Están guardadas aquí. Reintentando.',
     dailyLimit: 'Límite diario. Se subirán más tarde.',
     cameraDenied: 'Permite la cámara en los ajustes del teléfono o elige una foto de la galería.',

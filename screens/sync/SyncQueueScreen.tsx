@@ -14,7 +14,6 @@ import { useCompany } from '@/hooks/data/useRecords';
 import { useFailureGroups, useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
-import { formatUploadFailure } from '@/lib/formatUploadFailure';
 import { isUnsynced, listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 
 import { OutboxItemCard } from './OutboxItemCard';
@@ -33,14 +32,11 @@ function createSectionRows(title: string, items: OutboxItem[]): QueueRow[] {
 
 function QueueHeader() {
   const { t } = useTranslation();
-  const status = useSyncStatus();
-  const { isStorageFull, failedCount } = status;
-  const uploadNotice = formatUploadFailure(t, status);
+  const { isStorageFull, failedCount } = useSyncStatus();
   const isUpdateRequired = useCompany().formatVersion > COMPANY_FORMAT_VERSION;
   return (
     <Column>
       <SyncSummaryCard />
-      {uploadNotice && <Notice tone="warning" {...uploadNotice} />}
       {isStorageFull && (
         <Notice tone="warning" title={t('sync.storageFullTitle')} message={t('sync.storageFull')} />
       )}
