@@ -97,7 +97,7 @@ describe.each(listFixtureVersions())('the stored data of release %s', (version) 
       () =>
         client.getView().getRecord('companies', session.companyId).formatVersion === COMPANY_FORMAT_VERSION,
     );
-    await waitForState(client, () => client.listOutboxItems().length === client.getStatus().failedCount);
+    await waitForState(client, () => client.listOutboxItems().every((item) => listFailures(item).length > 0));
     const failures = client.listOutboxItems().flatMap(listFailures);
     expect(failures.filter(({ code }) => FORMAT_ERROR_CODES.includes(code))).toEqual([]);
     expect(await listDerivedDataViolations(getTestServer(), session.companyId)).toEqual([]);

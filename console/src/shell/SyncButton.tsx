@@ -1,5 +1,4 @@
 import { Button, Text, UnstyledButton } from '@mantine/core';
-import { partition } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { CloudOff, RefreshCw } from 'lucide-react';
 import type { ComponentProps } from 'react';
@@ -9,7 +8,7 @@ import { Dialog } from '@/console/src/components/Dialog';
 import { Notice } from '@/console/src/components/Notice';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog, type DialogProps } from '@/console/src/hooks/useDialog';
-import { useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
+import { useFailureGroups, useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
 import { describeSyncDelay } from '@/lib/describeSyncDelay';
 import { isUnsynced, listFailures } from '@/sync/outbox/outboxItem';
 import type { SyncStatus } from '@/sync/SyncClient';
@@ -37,7 +36,8 @@ function SyncDialog({ onClose }: DialogProps) {
   const status = useSyncStatus();
   const { unsyncedCount } = status;
   const delay = describeSyncDelay(t, status);
-  const [failedItems, otherItems] = partition(useOutboxItems(), (item) => listFailures(item).length > 0);
+  const failureGroups = useFailureGroups();
+  const pendingItems = useOutboxItems().filter((item) => isUnsynced(item) && listFailures(item).length === 0);
   return (
     <Dialog title={t('sync.title')} size="lg" onClose={onClose}>
       <Text>
@@ -52,7 +52,10 @@ function SyncDialog({ onClose }: DialogProps) {
           action={<Button onClick={() => client.restartSync()}>{t('sync.retryNow')}</Button>}
         />
       )}
-      {[...failedItems, ...otherItems.filter(isUnsynced)].map((item) => (
+      {failureGroups.map((group) => (
+        <OutboxItemRow key={group.item.clientId} {...group} onOpen={onClose} />
+      ))}
+      {pendingItems.map((item) => (
         <OutboxItemRow key={item.clientId} item={item} onOpen={onClose} />
       ))}
     </Dialog>
