@@ -3,10 +3,11 @@ import type { z } from 'zod';
 import type { InviteKey } from '@/domain/auth/inviteLinks';
 import type { SignInResponse, verifyCodeSchema } from '@/domain/auth/signIn';
 import { OperationError } from '@/domain/operations/errors';
+import type { Session } from '@/domain/operations/protocol';
 import { withdrawAddress } from '@/domain/people/joinRequests';
 import { signInUser } from '@/domain/people/signIns';
 import type { User, UserContact } from '@/domain/people/types';
-import { getTokenClaims, type Caller } from '@/functions/callables/access';
+import { assertSameSession, getTokenClaims, type Caller } from '@/functions/callables/access';
 import { readRecord } from '@/functions/commit/readRecord';
 import { readOpenInvite } from '@/functions/invites/getInvite';
 import type { ServerContext } from '@/functions/serverContext';
@@ -63,8 +64,11 @@ export async function verifySignInCode(
 /** Exchanges the token of a join request for one of the existing user as whom the office approved it. */
 export async function resumeApprovedSession(
   context: ServerContext,
-  { companyId, userId }: Caller,
+  caller: Caller,
+  session: Session,
 ): Promise<SignInResponse> {
+  assertSameSession(caller, session);
+  const { companyId, userId } = caller;
   const { database } = context;
   const [tombstone] = await database.readRecords(companyId, [{ collection: 'userContacts', id: userId }]);
   const { matchedUserId, matchedSessionVersion } = (tombstone ?? {}) as Partial<UserContact>;

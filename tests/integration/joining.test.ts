@@ -101,7 +101,8 @@ test('after a lapsed invite, a company code leads to a request whose approval op
   const { userId: existingUserId } = await readInviteKey(company);
   server.clock.now += 8 * DAY_MS;
   const { session } = await askToJoin(server, company, email);
-  const resumeSession = () => resumeApprovedSession(server.context, { ...session, sessionVersion: 1 });
+  const resumeSession = () =>
+    resumeApprovedSession(server.context, { ...session, sessionVersion: 1 }, session);
 
   expect(await readStoredRecord(company, 'users', session.userId)).toMatchObject({ status: 'pending' });
   expect(await getOutcome(resumeSession())).toBe('unknown_account');
