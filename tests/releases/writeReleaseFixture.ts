@@ -16,6 +16,7 @@ import { rememberChoice } from '@/redux/slices/lastChoicesSlice';
 import { setLocale } from '@/redux/slices/preferencesSlice';
 import { startSession } from '@/redux/slices/sessionSlice';
 import { addDraftTools } from '@/redux/slices/transferDraftSlice';
+import { listFailures } from '@/sync/outbox/outboxItem';
 import { loadAreas } from '@/tests/simulation/loadAreas';
 import { getTestServer } from '@/tests/support/emulator';
 import { openEmulatorClient, waitForState, waitUntilPushed } from '@/tests/support/emulatorPhone';
@@ -135,7 +136,7 @@ runScript(async () => {
     await waitForState(client, client.getView);
     await runActions(client);
     await waitUntilPushed(client);
-    await waitForState(client, () => client.listOutboxItems().length === client.getStatus().failedCount);
+    await waitForState(client, () => client.listOutboxItems().every((item) => listFailures(item).length > 0));
     await client.closeClient();
   }
 
