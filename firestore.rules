@@ -47,9 +47,12 @@ service cloud.firestore {
       match /{collection}/{recordId} {
         allow read: if collection in [
           'places', 'users', 'tools', 'kits', 'toolEvents', 'transfers', 'transferLines', 'counts',
-          'retiredLabels', 'items', 'bins', 'stockMoves', 'reorders',
+          'retiredLabels', 'categories', 'items', 'bins', 'stockMoves', 'reorders',
           'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
         ] && isActiveMember();
+
+        allow read: if collection in ['toolPurchases']
+          && isActiveMember() && (getUser().role == 'warehouse' || isManager());
 
         allow read: if collection in ['companySecrets', 'userContacts', 'invites', 'addressChanges']
           && isActiveMember() && isManager();

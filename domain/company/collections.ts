@@ -10,12 +10,16 @@ import {
   timestampSchema,
 } from '@/domain/schemas';
 
+import { DEFAULT_CURRENCY } from './types';
+
 export const companies = defineCollection({
   schema: z.object({
     name: textSchema,
     locationCaptureEnabled: z.boolean(),
     /** When location capture was last turned off. */
     coordinatesRevokedAt: nullableTimestampSchema.default(null),
+    /** The ISO 4217 code of every amount of money. */
+    currency: textSchema.default(DEFAULT_CURRENCY),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

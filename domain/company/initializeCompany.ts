@@ -4,6 +4,7 @@ import type { User } from '@/domain/people/types';
 
 import { setJoinCode } from './joinCodes';
 import { addPlace } from './places';
+import { DEFAULT_CURRENCY } from './types';
 
 const DEFAULT_CERTIFICATION_TYPES = ['OSHA 10', 'OSHA 30'];
 
@@ -25,6 +26,7 @@ export function initializeCompany(
     name,
     locationCaptureEnabled: false,
     coordinatesRevokedAt: null,
+    currency: DEFAULT_CURRENCY,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
     formatVersion,

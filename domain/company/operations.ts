@@ -18,6 +18,10 @@ const updateCompany = defineOperation({
   schema: z.strictObject({
     ...EDIT_FIELDS,
     name: nameSchema.nullish(),
+    currency: z
+      .string()
+      .regex(/^[A-Z]{3}$/)
+      .optional(),
     locationCaptureEnabled: z.boolean().nullish(),
     certificationTypes: z
       .array(nameSchema)
@@ -31,6 +35,7 @@ const updateCompany = defineOperation({
     const changes = applyEdit(context, 'companies', context.companyId, {
       seenValues: edit.seenValues,
       name: edit.name ?? undefined,
+      currency: edit.currency,
       locationCaptureEnabled: edit.locationCaptureEnabled ?? undefined,
       certificationTypes: edit.certificationTypes ?? undefined,
     });

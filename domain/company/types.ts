@@ -12,3 +12,5 @@ export type CompanyErrorCode =
   | 'place_in_use'
   | 'last_warehouse'
   | 'responsible_user_unavailable';
+
+export const DEFAULT_CURRENCY = 'USD';

@@ -1,7 +1,13 @@
 import { registerDerivedEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 
-import { listPhotoSources, type PhotoRecord, type PhotoReference } from './photos';
+import {
+  createPendingPhotos,
+  listPhotoSources,
+  MAX_PHOTO_COUNT,
+  type PhotoRecord,
+  type PhotoReference,
+} from './photos';
 
 /** Returns the ID of the one photo of `record`, which stays the same when its upload ends. */
 export function getCurrentPhotoId(record: PhotoRecord): string | null {
@@ -22,4 +28,21 @@ export function registerPhotoEdit(
     seenValue: storedValue && seenPhotoId,
     storedValue,
   });
+}
+
+/** Replaces the one photo of a record, or removes it if `photoId` is null. */
+export function replacePhoto(
+  context: OperationContext,
+  collection: 'tools' | 'toolPurchases',
+  id: string,
+  photoId: string | null,
+  seenPhotoId?: string | null,
+): void {
+  registerPhotoEdit(context, collection, id, seenPhotoId);
+  // One user's photos upload in order. Another user's could arrive last and replace the newer photo.
+  const ownPhotos = context
+    .requireRecord(collection, id)
+    .pendingPhotos.filter((photo) => photo.userId === context.user.id);
+  const pendingPhotos = [...ownPhotos, ...createPendingPhotos(context, [photoId])].slice(-MAX_PHOTO_COUNT);
+  context.updateRecord(collection, id, photoId ? { pendingPhotos } : { photoUrl: null, pendingPhotos: [] });
 }

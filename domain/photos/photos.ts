@@ -19,6 +19,7 @@ export type PhotoCollection = {
 
 const HAS_PHOTO_LIST: { [C in PhotoCollection]: 'photoUrls' extends keyof RecordTypes[C] ? true : false } = {
   tools: false,
+  toolPurchases: false,
   toolEvents: true,
   tasks: true,
   planSheets: false,

@@ -1,4 +1,4 @@
-import { ROLES, type Role, type RoleHolder } from '@/domain/roles';
+import { CATALOG_ROLES, ROLES, type Role, type RoleHolder } from '@/domain/roles';
 
 import type { IdentityHolder } from './identities';
 
@@ -26,6 +26,8 @@ export function toViewer({ id, identityId, role, isAdmin }: Viewer): Viewer {
 }
 
 export const MEMBERS: Visibility = { roles: ROLES };
+/** For records with money, which no operation of crew or a foreman may read. */
+export const OFFICE: Visibility = { roles: CATALOG_ROLES };
 export const MANAGERS: Visibility = { roles: ['manager'] };
 export const OWNER: Visibility = {
   roles: [],

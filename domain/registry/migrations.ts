@@ -2,6 +2,7 @@ import { markStoredDamage } from '@/domain/condition/migrations';
 import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
 import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
 import type { MigrationTable } from '@/domain/records/defineMigration';
+import { createToolCategories } from '@/domain/tools/categories';
 import { expireRetiredTools } from '@/domain/tools/retiredLabels';
 
 /** A released migration keeps its number for good. */
@@ -12,4 +13,5 @@ export const MIGRATIONS: MigrationTable = {
   5: stampComments,
   6: purgeToolCoordinates,
   7: purgeEventCoordinates,
+  8: createToolCategories,
 };

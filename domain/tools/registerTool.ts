@@ -4,8 +4,10 @@ import { createPendingPhotos } from '@/domain/photos/photos';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
+import { ensureCategory } from './categories';
 import { assertAliasUnused, assertLabelCodeUnused, scannedCodeSchema } from './toolCodes';
 import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
+import { purchaseEditSchema, writeToolPurchase } from './toolPurchases';
 import { createToolFields, getCustodyStamp, recordToolEvent } from './toolRecords';
 
 export const registerTool = defineOperation({
@@ -15,10 +17,11 @@ export const registerTool = defineOperation({
     aliasCode: scannedCodeSchema.nullish(),
     placeId: idSchema.nullish(),
     photoId: idSchema.nullish(),
+    purchase: purchaseEditSchema.optional(),
   }),
   roles: CATALOG_ROLES,
   listReads: ({ placeId }) => toRecordKeys('places', [placeId]),
-  applyPayload(context, { placeId, photoId, aliasCode, ...details }) {
+  applyPayload(context, { placeId, photoId, aliasCode, purchase, ...details }) {
     assertIdentifiersUnused(context, details, null);
     assertLabelCodeUnused(context, details.qrCode);
     if (aliasCode) assertAliasUnused(context, aliasCode, null);
@@ -34,6 +37,8 @@ export const registerTool = defineOperation({
         pendingPhotos: createPendingPhotos(context, [photoId]),
       }),
     );
+    ensureCategory(context, tool.category);
+    if (purchase) writeToolPurchase(context, tool.id, purchase);
     recordToolEvent(context, tool.id, 'register', { placeId: expectedPlaceId });
   },
 });

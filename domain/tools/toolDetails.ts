@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
-import { createOptionalTextSchema, MAX_NAME_LENGTH, nameSchema } from '@/domain/schemas';
+import { createOptionalTextSchema, MAX_NAME_LENGTH, nameSchema, noteSchema } from '@/domain/schemas';
 
 import { listLabelledTools, toAliasCode } from './toolCodes';
 
@@ -22,11 +22,14 @@ export const toolDetailsSchema = z.object({
     .max(MAX_IDENTIFIER_LENGTH)
     .refine((assetNo) => normalizeCode(assetNo) !== '', { params: { messageKey: 'required' } }),
   category: createOptionalTextSchema(MAX_NAME_LENGTH).transform((category) => category ?? ''),
+  make: createOptionalTextSchema(MAX_NAME_LENGTH),
+  model: createOptionalTextSchema(MAX_NAME_LENGTH),
   serialNumber: createOptionalTextSchema(MAX_IDENTIFIER_LENGTH),
   barcode: createOptionalTextSchema(MAX_IDENTIFIER_LENGTH),
+  notes: noteSchema,
 });
 
-export type ToolDetails = z.output<typeof toolDetailsSchema>;
+export type ToolDetails = Omit<z.output<typeof toolDetailsSchema>, 'notes'>;
 
 /** Refuses another tool's asset number, and any identifier that another tool's label would shadow in a scan. */
 export function assertIdentifiersUnused(

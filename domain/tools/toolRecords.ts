@@ -22,6 +22,9 @@ export function createToolFields(
   return {
     assetNoKey: normalizeCode(fields.assetNo),
     category: '',
+    make: null,
+    model: null,
+    notes: null,
     serialNumber: null,
     barcode: null,
     nfcUid: null,

@@ -4,6 +4,8 @@ export const TOOL_STATUSES = ['available', 'in_use', 'in_transit', 'damaged', 'm
 export type ToolStatus = (typeof TOOL_STATUSES)[number];
 export type Tool = RecordTypes['tools'];
 export type ToolLocation = Pick<Tool, 'holderUserId' | 'expectedPlaceId'>;
+export type ToolPurchase = RecordTypes['toolPurchases'];
+export type Category = RecordTypes['categories'];
 export type Kit = RecordTypes['kits'];
 
 export const TOOL_EVENT_TYPES = [
@@ -32,6 +34,7 @@ export type ToolErrorCode =
   | 'tool_not_retired'
   | 'tool_has_barcode'
   | 'too_many_labels'
+  | 'too_many_extra_fields'
   | 'kit_full';
 
 export type ToolNotificationKind =

@@ -193,6 +193,7 @@ export default {
   errors: {
     tool_has_barcode: 'This is a manufacturer barcode, and {{toolName}} already has a different one.',
     too_many_labels: 'A tool can have {{maximum}} extra labels at most. Remove one first.',
+    too_many_extra_fields: 'A tool can have {{maximum}} other columns at most.',
     kit_full: 'A kit holds {{maximum}} tools at most.',
     asset_number_taken: 'Asset number {{assetNo}} already belongs to {{toolName}}.',
     code_taken: 'That label already belongs to {{name}}.',

@@ -197,6 +197,7 @@ export default {
   errors: {
     tool_has_barcode: 'Es un código del fabricante, y {{toolName}} ya tiene otro.',
     too_many_labels: 'Una herramienta puede tener hasta {{maximum}} etiquetas extra. Quita una primero.',
+    too_many_extra_fields: 'Una herramienta puede tener {{maximum}} columnas adicionales como máximo.',
     kit_full: 'Un kit puede tener hasta {{maximum}} herramientas.',
     asset_number_taken: 'El número de activo {{assetNo}} ya es de {{toolName}}.',
     code_taken: 'Esa etiqueta ya es de {{name}}.',

@@ -23,6 +23,7 @@ const MANAGER_IDS = ['manager', 'administrator', 'promoted-to-manager'];
 export const MEMBER_IDS = ['crew', 'foreman', 'warehouse', 'demoted-to-crew', ...MANAGER_IDS];
 
 const MEMBERS = { readerIds: MEMBER_IDS };
+const OFFICE = { readerIds: ['warehouse', ...MANAGER_IDS] };
 const MANAGERS = { readerIds: MANAGER_IDS };
 const OWNER = { readerIds: [], ownerField: 'userId' };
 const PARTICIPANTS = { readerIds: [], ownerField: 'participantIds' };
@@ -45,6 +46,8 @@ export const COLLECTION_ROWS = {
   addressChanges: MANAGERS,
   tools: MEMBERS,
   retiredLabels: MEMBERS,
+  toolPurchases: OFFICE,
+  categories: MEMBERS,
   kits: MEMBERS,
   toolEvents: MEMBERS,
   seenEvents: SERVER,

@@ -27,7 +27,12 @@ function createToolGenerator(createPayload, isIncluded) {
 
 export function seedCompany(company) {
   const kit = company.addRecord('kits', { id: 'kit', name: 'Kit', qrCode: company.createLabelCode() });
-  addTool(company, { kitId: kit.id, status: 'damaged', isDamaged: true });
+  const tool = addTool(company, { kitId: kit.id, status: 'damaged', isDamaged: true });
+  company.runOperation('warehouse', 'updateTool', {
+    toolId: tool.id,
+    changes: { category: 'Group 1' },
+    purchase: { costCents: 12_900 },
+  });
   company.runOperation('warehouse', 'retireTool', toToolLine(addTool(company)));
 }
 
