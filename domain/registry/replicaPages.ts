@@ -73,6 +73,8 @@ export interface ReplicaPageResponse {
   sequence: SequenceState;
   /** True when no further commit happened while they were read. */
   isCurrent: boolean;
+  /** The part of the response time that says nothing about the link. */
+  readDurationMs: number;
   /** Empty beside a fragment. */
   pages: SerializedPage[];
   fragment: RecordFragment | null;

@@ -51,6 +51,7 @@ export async function getReplicaPage(
   request: ReplicaPageRequest,
 ): Promise<ReplicaPageResponse> {
   assertSameSession(caller, request);
+  const now = getTime();
   const readSequence = async () => (await database.readSequence(caller.companyId))?.state;
   const [sequence, storedUser] = await Promise.all([
     readSequence(),
@@ -58,7 +59,7 @@ export async function getReplicaPage(
   ]);
   const user = requireActiveUser(caller, storedUser);
   if (!sequence) throw new RequestError('permission-denied', 'The company has no sequence document');
-  const context = { database, user, now: getTime(), latestSequenceNumber: sequence.sequenceNumber };
+  const context = { database, user, now, latestSequenceNumber: sequence.sequenceNumber };
   const reads = await Promise.all(
     request.pageTokens.map(async (token) => {
       const read = await planPageRead(context, token);
@@ -85,6 +86,7 @@ export async function getReplicaPage(
     viewer: toViewer(user),
     sequence,
     isCurrent: (await readSequence())?.sequenceNumber === sequence.sequenceNumber,
+    readDurationMs: getTime() - now,
     pages: writer.listPages(),
     fragment: writer.fragment,
     documentCount,

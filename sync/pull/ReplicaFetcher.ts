@@ -106,7 +106,7 @@ export class ReplicaFetcher {
       const durationMs = this.lastDurationMs;
       // A response without further tokens may have been far smaller than requested.
       if (response.nextPageTokens.length > 0 && durationMs < SLOW_RESPONSE_MS)
-        recordCount.recordSuccess(request.maxRecordCount, durationMs);
+        recordCount.recordSuccess(request.maxRecordCount, durationMs - response.readDurationMs);
       return {
         ...response,
         pages: response.fragment ? this.addFragment(response.fragment) : response.pages,
