@@ -15,6 +15,8 @@ export const calendarDateSchema = z.iso
     params: { messageKey: 'dateOutOfRange' },
   });
 
+export const nullableCalendarDateSchema = calendarDateSchema.nullable();
+
 /** Returns the date of `time` in the device's time zone. */
 export function toCalendarDate(time: Date | Timestamp): CalendarDate {
   return lightFormat(time, 'yyyy-MM-dd');
@@ -23,6 +25,10 @@ export function toCalendarDate(time: Date | Timestamp): CalendarDate {
 /** Returns the days from `startDate` to `endDate`. Both parse as UTC, where every day has the same length. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Returns noon of `date` in the device's time zone, which no change of daylight saving time moves to another day. */

@@ -11,6 +11,7 @@ const VALUE_KEY_PREFIXES: Partial<Record<string, string>> = {
   type: 'placeTypes',
   isAdmin: 'edits.booleans',
   locationCaptureEnabled: 'edits.booleans',
+  smsNotificationsEnabled: 'edits.booleans',
 };
 
 export function formatFieldName(t: TFunction, field: string): string {

@@ -4,6 +4,7 @@ import type { NotificationContent } from '@/domain/notifications/types';
 import type { Failure, MessageParams } from '@/domain/operations/errors';
 
 import { formatEditConflict } from './formatFields';
+import { formatDueDate, formatJob } from './formatLoanTerms';
 import { formatDateTime } from './formatTime';
 
 /** Translates a key that comes from stored data, which a newer release may have written. */
@@ -40,13 +41,19 @@ export function formatReason(t: TFunction, reasonCode: string | null, note: stri
   return [preset, note].filter(Boolean).join(': ');
 }
 
+function formatNotificationDetail(t: TFunction, params: MessageParams): string {
+  if ('dueBackDate' in params) return formatDueDate(t, String(params.dueBackDate));
+  if ('jobsiteName' in params) return formatJob(t, String(params.jobsiteName));
+  return formatReason(t, String(params.reasonCode ?? ''), String(params.note ?? ''));
+}
+
 export function formatNotification(
   t: TFunction,
   { kind, params }: NotificationContent,
 ): { title: string; detail: string } {
   return {
     title: translateStoredKey(t, `notificationKinds.${kind}`, params, t('notifications.unknownKind')),
-    detail: formatReason(t, String(params.reasonCode ?? ''), String(params.note ?? '')),
+    detail: formatNotificationDetail(t, params),
   };
 }
 

@@ -11,7 +11,7 @@ import type { CalendarDate, Timestamp } from '@/domain/records/types';
 function formatWithPattern(
   t: TFunction,
   date: Date | Timestamp,
-  pattern: 'date' | 'dateWithYear' | 'time',
+  pattern: 'date' | 'dateWithYear' | 'weekdayDate' | 'time',
 ): string {
   return format(date, t(`time.patterns.${pattern}`), { locale: t('time.locale') === 'es' ? es : enUS });
 }
@@ -19,6 +19,11 @@ function formatWithPattern(
 /** Returns a text such as "Jan 7, 2027". The date is parsed as local time, so it never shifts by a day. */
 export function formatCalendarDate(t: TFunction, date: CalendarDate): string {
   return formatWithPattern(t, parseISO(date), 'dateWithYear');
+}
+
+/** Returns a text such as "Fri, Jan 8". */
+export function formatWeekdayDate(t: TFunction, date: CalendarDate): string {
+  return formatWithPattern(t, parseISO(date), 'weekdayDate');
 }
 
 /** Returns a text such as "Today, 3:05 PM" or "Jan 7, 3:05 PM". */

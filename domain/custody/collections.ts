@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { nullableCalendarDateSchema } from '@/domain/calendarDate';
 import { defineCollection } from '@/domain/records/defineCollection';
 import { MEMBERS, OWNER } from '@/domain/records/visibility';
 import {
@@ -42,6 +43,11 @@ export const transferLines = defineCollection({
     decidedAt: nullableTimestampSchema,
     decidedByUserId: nullableIdSchema,
     remindedAt: nullableTimestampSchema,
+    /** The job for which a person gets the tool. On acceptance it becomes the expected place. */
+    jobsitePlaceId: nullableIdSchema.default(null),
+    /** On acceptance it replaces the tool's due date. Null keeps that date. */
+    dueDate: nullableCalendarDateSchema.default(null),
+    previousDueDate: nullableCalendarDateSchema.default(null),
     previousStatus: z.enum(TOOL_STATUSES),
     previousHolderUserId: nullableIdSchema,
     previousExpectedPlaceId: nullableIdSchema,

@@ -7,7 +7,7 @@ import type { OperationOutcome } from '@/domain/operations/types';
 import type { RecordFields, RecordKey, RecordReader } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 import { getCustodyStamp } from '@/domain/tools/toolRecords';
-import { deriveToolStatus } from '@/domain/tools/toolStatus';
+import { deriveToolStatus, isIssued } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 import { isCustodyCurrent } from './custodyChecks';
@@ -44,12 +44,11 @@ export function changeCustody(
   changes: Partial<RecordFields<'tools'>>,
 ): Tool {
   const fields = { pendingLineId: null, ...getCustodyStamp(context), ...changes };
-  const status = deriveToolStatus(
-    context,
-    { ...context.requireRecord('tools', toolId), ...fields },
-    changes.status,
-  );
-  return context.updateRecord('tools', toolId, { ...fields, status });
+  const tool = { ...context.requireRecord('tools', toolId), ...fields };
+  const status = deriveToolStatus(context, tool, changes.status);
+  // A loan ends at a warehouse or with retirement. A missing tool can still be found on its job.
+  const dueDate = tool.dueDate && (status === 'missing' || isIssued(context, tool)) ? tool.dueDate : null;
+  return context.updateRecord('tools', toolId, { ...fields, status, dueDate });
 }
 
 /** Returns the error for an operation that lost a conflict: who changed `tool`, when, and its state now. */

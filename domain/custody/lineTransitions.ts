@@ -7,7 +7,7 @@ import type { Tool } from '@/domain/tools/types';
 import { changeCustody } from './custodyState';
 import { markDamaged, notifyOfDamage } from './damage';
 import type { ToolNotifier } from './ToolNotifier';
-import type { Destination, RejectReason, TransferLine } from './types';
+import type { Destination, LoanTerms, RejectReason, TransferLine } from './types';
 
 export function getTransferTarget(line: TransferLine): RecordKey {
   return { collection: 'transfers', id: line.transferId };
@@ -20,11 +20,14 @@ export function getDestinationEventFields({ toType, toId }: Destination) {
 /** Returns the custody of `tool` once it is at `destination`. */
 export function getArrivalChanges(
   tool: Tool,
-  { toType, toId }: Destination,
+  { toType, toId, jobsitePlaceId = null, dueDate }: Destination & Partial<LoanTerms>,
   arrivedAt: Timestamp,
 ): Partial<Tool> {
-  if (toType === 'person') return { holderUserId: toId, expectedPlaceId: null };
-  return { holderUserId: null, expectedPlaceId: toId, ...getSeenAtPlaceChanges(tool, toId, arrivedAt) };
+  const location =
+    toType === 'person'
+      ? { holderUserId: toId, expectedPlaceId: jobsitePlaceId }
+      : { holderUserId: null, expectedPlaceId: toId, ...getSeenAtPlaceChanges(tool, toId, arrivedAt) };
+  return { ...location, dueDate: dueDate ?? tool.dueDate };
 }
 
 export function closeLine(
@@ -113,6 +116,9 @@ export function undoLine(
   notifier: ToolNotifier,
 ): void {
   cancelLine(context, line, tool, notifier);
+  // A date that the line only carried along stays as it is, because it may have been extended since.
+  if (line.dueDate || !line.previousDueDate || line.toType === 'warehouse')
+    context.updateRecord('tools', tool.id, { dueDate: line.previousDueDate });
   if (tool.lastSeenPlaceId === line.toId && tool.lastSeenPlaceAt === tool.custodyChangedAt)
     context.updateRecord('tools', tool.id, { lastSeenPlaceId: null, lastSeenPlaceAt: null });
 }

@@ -6,6 +6,7 @@ import {
   rejectTransferLines,
   undoTransferLines,
 } from './decisions';
+import { changeDueDate, changeToolJob } from './loanEdits';
 import { requestTool } from './requestTool';
 import { transferTools } from './transferTools';
 
@@ -16,6 +17,8 @@ export const custodyOperations = {
   cancelTransferLines,
   undoTransferLines,
   checkInTools,
+  changeToolJob,
+  changeDueDate,
   decideHandover,
   requestTool,
 };

@@ -2,7 +2,8 @@ import type { OperationContext } from '@/domain/operations/context';
 import type { Tool } from '@/domain/tools/types';
 
 import { getReceiverUserId } from './destinations';
-import type { Destination, Transfer, TransferLine } from './types';
+import { NO_LOAN_TERMS } from './loanTerms';
+import type { Destination, LoanTerms, Transfer, TransferLine } from './types';
 
 /** Writes the operation's one transfer. A repeated call writes the same record. */
 export function createTransfer(context: OperationContext, destination: Destination): Transfer {
@@ -20,12 +21,14 @@ export function createPendingLine(
   transfer: Transfer,
   tool: Tool,
   index: number,
+  terms: LoanTerms = NO_LOAN_TERMS,
 ): TransferLine {
   const { id: transferId, ...transferFields } = transfer;
   return context.createRecord(
     'transferLines',
     {
       ...transferFields,
+      ...terms,
       transferId,
       toolId: tool.id,
       receiverUserId: getReceiverUserId(context, transfer),
@@ -35,6 +38,7 @@ export function createPendingLine(
       decidedAt: null,
       decidedByUserId: null,
       remindedAt: null,
+      previousDueDate: tool.dueDate,
       previousStatus: tool.status,
       previousHolderUserId: tool.holderUserId,
       previousExpectedPlaceId: tool.expectedPlaceId,

@@ -24,6 +24,7 @@ import {
   getDestinationEventFields,
   getTransferTarget,
 } from './lineTransitions';
+import { getApplicableTerms, getPermittedTerms, LOAN_TERM_FIELDS } from './loanTerms';
 import { ToolNotifier } from './ToolNotifier';
 import { createPendingLine, createTransfer } from './transferRecords';
 import { DESTINATION_TYPES } from './types';
@@ -48,7 +49,12 @@ function notifyReceivers(
 
 /** Transfers tools to a person, van or jobsite, or returns them to a warehouse. */
 export const transferTools = defineOperation({
-  schema: z.object({ toType: z.enum(DESTINATION_TYPES), toId: idSchema, lines: toolLinesSchema }),
+  schema: z.object({
+    toType: z.enum(DESTINATION_TYPES),
+    toId: idSchema,
+    ...LOAN_TERM_FIELDS,
+    lines: toolLinesSchema,
+  }),
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
   listReads: ({ toType, toId, lines }) => [
@@ -56,7 +62,7 @@ export const transferTools = defineOperation({
     ...listToolLineReads(lines),
   ],
   summarizePayload: (destination, reader) => ({ receiverName: getDestinationName(reader, destination) }),
-  applyPayload(context, { lines, ...destination }) {
+  applyPayload(context, { lines, jobsitePlaceId, dueDate, ...destination }) {
     const { user } = context;
     const destinationError = getDestinationError(context, user, destination);
     if (destinationError) throw new OperationError(destinationError);
@@ -67,11 +73,12 @@ export const transferTools = defineOperation({
     const inboxUserIds = isAutoAccepted ? [] : listInboxUserIds(context, { ...destination, receiverUserId });
     const params = { destinationName: getDestinationName(context, destination) };
     const transfer = createTransfer(context, destination);
+    const terms = getApplicableTerms(context, destination, { jobsitePlaceId, dueDate });
     const waitingDecisions = listWaitingDecisions(context, { transferId: transfer.id });
 
     const lineIds: string[] = [];
     const outcome = applyToolLines(context, lines, (tool, notifier, index) => {
-      const line = createPendingLine(context, transfer, tool, index);
+      const line = createPendingLine(context, transfer, tool, index, getPermittedTerms(user, tool, terms));
       // The tool changed hands by code, so a damage report that overtook this operation applies where it now is.
       const precedesDamage =
         lines[index]?.custodyOperationId !== tool.custodyOperationId &&
@@ -80,15 +87,14 @@ export const transferTools = defineOperation({
       assertToolCheck(tool, getTransferError(context, user, sentTool, destination));
       const responsibleUserId = getResponsibleUserId(context, tool);
       lineIds.push(line.id);
-      recordToolEvent(
-        context,
-        tool.id,
-        isReturn ? 'return' : 'transfer',
-        getDestinationEventFields(destination),
-      );
+      recordToolEvent(context, tool.id, isReturn ? 'return' : 'transfer', {
+        placeId: line.jobsitePlaceId,
+        dueDate: line.dueDate,
+        ...getDestinationEventFields(destination),
+      });
       if (isAutoAccepted) {
         closeLine(context, line, 'accepted');
-        changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
+        changeCustody(context, tool.id, getArrivalChanges(tool, line, context.occurredAt));
       } else {
         changeCustody(context, tool.id, { pendingLineId: line.id });
       }

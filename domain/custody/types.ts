@@ -19,6 +19,8 @@ export type RejectReason = NonNullable<DeferredDecision['rejectReason']>;
 
 export type TransferLine = RecordTypes['transferLines'];
 
+export type LoanTerms = Pick<TransferLine, 'jobsitePlaceId' | 'dueDate'>;
+
 /** The fields of a line that determine whose inbox it is in. */
 export type LineAddress = Pick<TransferLine, 'toType' | 'receiverUserId'>;
 
@@ -35,6 +37,8 @@ export type CustodyErrorCode =
   | 'tool_retired'
   | 'tool_missing'
   | 'tool_damaged'
+  | 'tool_not_held'
+  | 'tool_not_issued'
   | 'receiver_unavailable'
   | 'self_transfer_denied'
   | 'invalid_destination'
@@ -56,6 +60,8 @@ export type CustodyNotificationKind =
   | 'return_received'
   | 'transfer_reminder'
   | 'transfer_unanswered'
+  | 'job_changed'
+  | 'due_date_changed'
   | 'tool_moved'
   | 'tool_requested'
   | 'handover_failed'

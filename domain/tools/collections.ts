@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { nullableCalendarDateSchema } from '@/domain/calendarDate';
 import { PHOTO_LIST_FIELDS, SINGLE_PHOTO_FIELDS } from '@/domain/photos/photoFields';
 import { defineCollection } from '@/domain/records/defineCollection';
 import { MEMBERS, OFFICE } from '@/domain/records/visibility';
@@ -46,6 +47,8 @@ export const tools = defineCollection({
     /** Who was responsible for the tool when it was reported missing. */
     lastHolderUserId: nullableIdSchema,
     expectedPlaceId: nullableIdSchema,
+    /** When the tool is due back at a warehouse. Screens read it through `getDueDate`. */
+    dueDate: nullableCalendarDateSchema.default(null),
     /** Set exactly while `status` is `in_transit`. */
     pendingLineId: nullableIdSchema,
     /** The `clientId` of the last operation that changed custody. A custody operation names the value it saw. */
@@ -125,6 +128,8 @@ export const toolEvents = defineCollection({
     placeId: nullableIdSchema,
     reasonCode: nullableTextSchema,
     note: nullableTextSchema,
+    /** The due date that the event set. */
+    dueDate: nullableCalendarDateSchema.default(null),
     /** The count that stands in for the photo of a missing report. */
     countId: nullableIdSchema,
     occurredAt: timestampSchema,

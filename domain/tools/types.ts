@@ -16,6 +16,8 @@ export const TOOL_EVENT_TYPES = [
   'cancel',
   'return',
   'check_in',
+  'job_change',
+  'due_date_change',
   'damaged',
   'missing',
   'found',

@@ -8,6 +8,7 @@ import counts from './counts';
 import edits from './edits';
 import home from './home';
 import imports from './imports';
+import loans from './loans';
 import materials from './materials';
 import messages from './messages';
 import notifications from './notifications';
@@ -29,6 +30,7 @@ export const es = mergeAreas(
   edits,
   home,
   imports,
+  loans,
   materials,
   messages,
   notifications,

@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -25,6 +26,8 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   transfer_cancelled: [Ban, 'neutral'],
   transfer_reminder: [Clock, 'warning'],
   transfer_unanswered: [Clock, 'warning'],
+  job_changed: [PLACE_ICONS.jobsite, 'neutral'],
+  due_date_changed: [CalendarClock, 'info'],
   handover_failed: [CircleX, 'danger'],
   handover_expired: [Clock, 'danger'],
   return_received: [PLACE_ICONS.warehouse, 'info'],

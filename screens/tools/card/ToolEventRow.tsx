@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchCheck from 'lucide-react-native/icons/search-check';
@@ -32,6 +33,8 @@ const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }>
   cancel: { icon: Ban, tone: 'neutral' },
   return: { icon: Undo2, tone: 'info' },
   check_in: { icon: PLACE_ICONS.warehouse, tone: 'success' },
+  job_change: { icon: PLACE_ICONS.jobsite, tone: 'neutral' },
+  due_date_change: { icon: CalendarClock, tone: 'neutral' },
   damaged: { icon: TOOL_STATUS_ICONS.damaged, tone: 'danger' },
   missing: { icon: TOOL_STATUS_ICONS.missing, tone: 'danger' },
   found: { icon: SearchCheck, tone: 'success' },

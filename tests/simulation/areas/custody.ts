@@ -33,6 +33,8 @@ export const payloadGenerators = {
       : random.pickOne([...view.listRecords('users'), ...view.listRecords('places')]).id;
     return {
       ...(getPlaceDestination(view, toId) ?? { toType: 'person', toId }),
+      jobsitePlaceId: random.pickOne(['jobsite', null]),
+      dueDate: random.pickOne(['2020-01-03', '2040-01-06', null]),
       lines: random.pickSome(tools, 3).map(toToolLine),
     };
   },

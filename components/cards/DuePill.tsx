@@ -1,0 +1,22 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+
+import { getDueTone } from '@/components/theme/dueTones';
+import type { CalendarDate } from '@/domain/records/types';
+import { useToday } from '@/hooks/interface/useToday';
+import { formatDueStatus } from '@/lib/formatLoanTerms';
+
+import { StatusPill } from './StatusPill';
+
+export function DuePill({ dueDate }: { dueDate: CalendarDate }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <StatusPill
+      label={formatDueStatus(t, dueDate, today)}
+      tone={getDueTone(dueDate, today)}
+      icon={dueDate < today ? AlarmClock : CalendarClock}
+    />
+  );
+}
