@@ -111,7 +111,11 @@ describe('doubtful input names its row and cause', () => {
     ],
     ['items', 'Name,Unit,Qty\nCable, red,m,\nTape,ea,1', ['2 tooManyCells']],
     ['items', 'Name,Qty,Qty\nWire,1,2', ['null repeatedColumn']],
-    ['tools', 'Name,Asset no.\nDrill,a-1\n\nSaw,A-1 \n,A-2', ['4 duplicateRow', '5 missingName']],
+    [
+      'tools',
+      'Name,Asset no.,Place,Kit\nDrill,a-1\n\nSaw,A-1 \n,,Yard,Box',
+      ['4 duplicateRow', '5 missingName'],
+    ],
     ['tools', `Name,Barcode\nDrill,4.12345E+11\n${'x'.repeat(121)},`, ['2 roundedNumber', '3 tooLong']],
     ['tools', 'Name,Place\nDrill,Yard\n"Saw,Yard\nLevel,Yard', ['3 unbalancedQuote']],
     ['tools', 'Gadget,Kind\nDrill,Tool\nSaw,Tool', ['null noNameColumn']],

@@ -1,10 +1,14 @@
 import { consoleI18n } from '@/console/src/locales/i18n';
 import type { Locale } from '@/domain/people/types';
 
-import { listImportFields, MULTI_COLUMN_FIELDS, type ImportRecordType } from './columns/columnNames';
+import {
+  listImportFields,
+  MULTI_COLUMN_FIELDS,
+  type ImportField,
+  type ImportRecordType,
+} from './columns/columnNames';
 import { suggestMapping, type ColumnMapping } from './columns/mapColumns';
 import { formatImportIssue, ImportError, type ImportIssueCode } from './importIssues';
-import type { DecimalSeparator } from './read/numbers';
 import { readTable, type Table, type TableOptions } from './read/readTable';
 import { itemRowFormat, type ItemRow } from './rows/itemRows';
 import { readRows } from './rows/readRows';
@@ -24,19 +28,27 @@ const ROW_FORMATS: { [Type in ImportRecordType]: RowFormat<ImportRowTypes[Type]>
   users: userRowFormat,
 };
 
+/** A file needs one of these. A list of tools without names updates those that it identifies. */
+const IDENTIFYING_FIELDS: Record<ImportRecordType, ImportField[]> = {
+  tools: ['name', 'model', 'assetNo', 'serialNumber'],
+  items: ['name'],
+  users: ['name', 'firstName'],
+};
+
 /** The user's corrections. An absent one is worked out from the file. */
 export interface ParseOptions extends TableOptions, RowOptions {
   mapping?: ColumnMapping;
-  decimalSeparator?: DecimalSeparator;
   /** The language of the error messages. */
   locale?: Locale;
 }
 
 export interface ParsedFile<Type extends ImportRecordType> {
   rows: ImportRowTypes[Type][];
-  errors: { rowNumber: number | null; code: ImportIssueCode; message: string }[];
+  errors: { rowNumber: number | null; name: string; code: ImportIssueCode; message: string }[];
   /** Set when the only error refuses the whole file. */
   isRefused: boolean;
+  /** Set when the file is refused because it lists another kind of record. */
+  suggestedRecordType: ImportRecordType | null;
   /** Null when the file cannot be read as a table. */
   layout: (Omit<Table, 'rows'> & { mapping: ColumnMapping }) | null;
 }
@@ -46,7 +58,7 @@ function assertMappingUsable(
   columnNames: string[],
   recordType: ImportRecordType,
 ): void {
-  if (!mapping.name?.length && !(recordType === 'users' && mapping.firstName?.length))
+  if (!IDENTIFYING_FIELDS[recordType].some((field) => mapping[field]?.length))
     throw new ImportError('noNameColumn');
   for (const field of listImportFields(recordType)) {
     const repeatedIndex = MULTI_COLUMN_FIELDS.includes(field) ? undefined : mapping[field]?.[1];
@@ -65,6 +77,7 @@ export async function parseImportFile<Type extends ImportRecordType>(
   const t = consoleI18n.getFixedT(options.locale ?? 'en');
   const describeError = ({ rowNumber, issue }: ImportError) => ({
     rowNumber,
+    name: '',
     code: issue.code,
     message: formatImportIssue(t, issue),
   });
@@ -80,9 +93,9 @@ export async function parseImportFile<Type extends ImportRecordType>(
       ROW_FORMATS[recordType],
       options,
     );
-    return { rows, errors: errors.map(describeError), isRefused: false, layout };
+    return { rows, errors: errors.map(describeError), isRefused: false, suggestedRecordType: null, layout };
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
-    return { rows: [], errors: [describeError(error)], isRefused: true, layout };
+    return { rows: [], errors: [describeError(error)], isRefused: true, suggestedRecordType: null, layout };
   }
 }

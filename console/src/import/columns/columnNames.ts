@@ -11,11 +11,13 @@ const ITEM_NAMES =
  */
 export const COLUMN_NAMES = {
   tools: {
-    name: `tool name, asset name, equipment name, nombre de la herramienta, nombre del equipo, nombre del activo, tool, herramienta, name, ${ITEM_NAMES}, equipment, equipo, asset, description, tool description, asset description, item description, descripción, model, model name, asset model, modelo`,
+    name: `tool name, asset name, equipment name, nombre de la herramienta, nombre del equipo, nombre del activo, tool, herramienta, name, ${ITEM_NAMES}, equipment, equipo, asset, description, tool description, asset description, item description, descripción`,
     assetNo:
       'asset number, asset tag, asset tag id, asset id, asset code, tool number, tool id, tool code, tag number, equipment number, equipment id, inventory number, sid, sortly id, sequential id, número de activo, código de activo, id de activo, etiqueta de activo, número de herramienta, número de inventario, número de equipo, número económico, item number, sku, tag, code, código, clave, placa, id',
     category:
       'category, asset category, tool category, tool type, asset type, categoría, familia, type, tipo',
+    make: 'make, manufacturer, brand, marca',
+    model: 'model, model number, model name, asset model, modelo',
     serialNumber: 'serial number, serial, s/n, número de serie, serie, n/s',
     barcode: 'barcode, manufacturer barcode, barcode number, upc, ean, gtin, código de barras',
     placeName: PLACE_NAMES,
@@ -31,6 +33,11 @@ export const COLUMN_NAMES = {
       'old labels, old label, etiquetas anteriores, etiqueta anterior, qr code, qr, qr id, código qr, url, label url, barcode/qr1-data, barcode/qr2-data',
     qrCode: 'label code, código de etiqueta',
     quantity: 'quantity, qty, cantidad',
+    toolNotes: 'notes, notas',
+    costCents: 'cost, purchase cost, price, costo',
+    purchaseDate: 'purchase date, fecha de compra',
+    vendor: 'vendor, supplier, proveedor',
+    warrantyEndDate: 'warranty end, fin de garantía',
     isArchived: 'archived, archivado',
     entryType: 'entry type, tipo de entrada',
   },
@@ -68,5 +75,13 @@ export function listImportFields(recordType: ImportRecordType): ImportField[] {
 }
 
 /** A name or place is its first filled column. Areas and old labels use every column. */
-export const MULTI_COLUMN_FIELDS: readonly ImportField[] = ['name', 'placeName', 'areaName', 'aliasCodes'];
+export const MULTI_COLUMN_FIELDS: readonly ImportField[] = [
+  'name',
+  'placeName',
+  'areaName',
+  'aliasCodes',
+  'status',
+  'toolNotes',
+];
+export const DATE_FIELDS: readonly ImportField[] = ['purchaseDate', 'warrantyEndDate'];
 export const QUANTITY_FIELDS: readonly ImportField[] = ['quantity', 'minQty', 'reorderQty'];

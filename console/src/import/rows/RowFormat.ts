@@ -1,4 +1,6 @@
 import type { ImportIssue } from '@/console/src/import/importIssues';
+import type { DateOrder } from '@/domain/dateText';
+import type { DecimalSeparator } from '@/domain/numberText';
 
 import type { RowReader } from './RowReader';
 
@@ -9,9 +11,19 @@ export interface ImportRow {
   notes: ImportIssue[];
 }
 
+/** A filled cell that supplies no field. */
+export interface OtherColumn {
+  name: string;
+  value: string;
+}
+
 export interface RowOptions {
   /** The start of the text on old labels, for an export that lists only the ID that follows it. */
   aliasPrefix?: string;
+  decimalSeparator?: DecimalSeparator;
+  dateOrder?: DateOrder;
+  /** The columns that are not kept as other columns. */
+  ignoredColumnIndexes?: number[];
 }
 
 export interface RowFormat<Row extends ImportRow> {

@@ -1,35 +1,46 @@
 import type { z } from 'zod';
 
+import { unescapeCell } from '@/console/src/export/csvCells';
 import type { ImportField } from '@/console/src/import/columns/columnNames';
-import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
-import { ImportError, MAX_QUOTED_LENGTH, type ImportIssueCode } from '@/console/src/import/importIssues';
-import { getCellText, type Cell } from '@/console/src/import/read/cells';
-import { listNumberReadings, type DecimalSeparator } from '@/console/src/import/read/numbers';
+import {
+  ImportError,
+  MAX_QUOTED_LENGTH,
+  type ImportIssue,
+  type ImportIssueCode,
+} from '@/console/src/import/importIssues';
+import { cleanText, getCellText, SPREADSHEET_PRECISION, type Cell } from '@/console/src/import/read/cells';
+import { listDateReadings } from '@/domain/dateText';
 import { quantitySchema } from '@/domain/materials/quantity';
+import { listMoneyReadings } from '@/domain/money';
 import type { MessageParams } from '@/domain/operations/errors';
 import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
-import { MAX_NAME_LENGTH } from '@/domain/schemas';
+import type { CalendarDate } from '@/domain/records/types';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/schemas';
+import { DAY_MS } from '@/domain/time';
+import { MAX_COST_CENTS, MAX_EXTRA_FIELD_COUNT } from '@/domain/tools/toolPurchases';
 
 import { joinPlacePath, splitPlaceName, toPlaceKey } from './placePaths';
+import { findUnitKey, isSameUnit, listQuantityReadings, splitQuantity } from './quantityText';
+import type { OtherColumn } from './RowFormat';
+import type { TableContext } from './TableContext';
 
-const PLACEHOLDER = /^(?:n\/a|none|null|ninguno|ninguna|[-–—?]+)$/i;
+/** "$ -" is an empty amount in the accounting format. */
+const PLACEHOLDER = /^(?:n\/a|none|null|ninguno|ninguna|(?:\$ ?)?[-–—?]+)$/i;
 const FORMULA_ERROR = /^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 /** What Excel saves in place of a long barcode or phone number. */
 const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
-/** The digits that a spreadsheet keeps of a number. */
-const SPREADSHEET_PRECISION = 15;
-
-export interface TableContext {
-  columnNames: readonly string[];
-  mapping: ColumnMapping;
-  decimalSeparator: DecimalSeparator | undefined;
-  paddedDigitCount: number;
-  /** The first spelling of each place in the file. */
-  placeNamesByKey: Map<string, string>;
-}
+/** A date without its cell format: the days since `SERIAL_DATE_EPOCH`, here from 1982 to 2064. */
+const SERIAL_DATE = /^([3-5]\d{4})(?:[.,]\d+)?$/;
+const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
+const COUNT_UNIT_KEYS = ['ea', 'set', 'pr'];
 
 /** Reads the fields of one row. A method throws `ImportError` for a cell that it cannot read with certainty. */
 export class RowReader {
+  /** What the import assumed about the row. */
+  readonly notes: ImportIssue[] = [];
+  /** The columns whose value a field has taken. */
+  private readonly usedIndexes = new Set<number>();
+
   constructor(
     readonly rowNumber: number,
     private readonly cells: readonly Cell[],
@@ -41,11 +52,22 @@ export class RowReader {
     return this.readCell(this.findFilledColumn(field));
   }
 
-  /** Lists every line of every column of the field. */
+  /** Lists every line of the field's columns, except those that another field has taken. */
   readLines(field: ImportField): string[] {
-    return (this.table.mapping[field] ?? [])
-      .filter((index) => this.readCell(index))
-      .flatMap((index) => String(this.cells[index]).split('\n').map(getCellText).filter(Boolean));
+    return (this.table.mapping[field] ?? []).flatMap((index) => {
+      if (this.usedIndexes.has(index) || !this.isFilled(index)) return [];
+      this.usedIndexes.add(index);
+      return this.splitLines(index);
+    });
+  }
+
+  /** Lists the field's filled cells. It takes only its first column, so the others also stay other columns. */
+  readCells(field: ImportField): OtherColumn[] {
+    return (this.table.mapping[field] ?? []).flatMap((index, position) => {
+      if (!this.isFilled(index)) return [];
+      if (position === 0) this.usedIndexes.add(index);
+      return { name: this.table.columnLabels[index] ?? '', value: getCellText(this.cells[index]) };
+    });
   }
 
   /** Reads text in which every digit matters. */
@@ -61,21 +83,71 @@ export class RowReader {
     return text;
   }
 
-  readQuantity(field: ImportField): number | null {
+  /** Returns the first known unit that follows a number in `fields`. */
+  findUnit(fields: readonly ImportField[]): string | null {
+    const units = fields.map((field) => splitQuantity(this.readText(field)).unit);
+    return units.find((unit) => unit && findUnitKey(unit)) ?? null;
+  }
+
+  /** Reads a number or fraction, which `expectedUnit` may follow in any spelling. */
+  readQuantity(field: ImportField, expectedUnit: string | null): number | null {
     const index = this.findFilledColumn(field);
-    const cell = this.cells[index];
-    const text = this.readCell(index);
-    if (!text) return null;
-    const readings =
-      typeof cell === 'number'
-        ? // Drops the binary rounding error of a formula's result.
-          [Number(cell.toFixed(6))]
-        : listNumberReadings(text, this.table.decimalSeparator);
-    if (readings.length > 1) throw this.createError('ambiguousNumber', index);
-    if (readings.length === 0) throw this.createError('notNumber', index);
-    const { data } = quantitySchema.safeParse(readings[0]);
+    const { numberText, unit } = splitQuantity(this.readCell(index));
+    if (!numberText) return null;
+    const value = this.parseNumber(index, numberText);
+    const isOtherUnit = unit !== null && !isSameUnit(unit, expectedUnit ?? '');
+    if (value === undefined || (isOtherUnit && !findUnitKey(unit)))
+      throw this.createError('notNumber', index);
+    if (isOtherUnit) throw this.createError('mixedUnits', index, { unit: expectedUnit ?? '' });
+    const { data } = quantitySchema.safeParse(value);
     if (data === undefined) throw this.createError('invalidQuantity', index);
     return data;
+  }
+
+  /** Reads a number of whole things. Anything else, such as "100 ft", counts as one and stays an other column. */
+  readCount(field: ImportField): number {
+    const index = this.findFilledColumn(field);
+    if (index === -1) return 1;
+    const text = getCellText(this.cells[index]);
+    const { numberText, unit } = splitQuantity(text);
+    const isCountable = !unit || COUNT_UNIT_KEYS.includes(findUnitKey(unit) ?? '');
+    const count = (isCountable && this.parseNumber(index, numberText)) || 0;
+    if (count < 1 || !Number.isSafeInteger(count)) {
+      this.notes.push({ code: 'singleTool', params: { quantity: text.slice(0, MAX_QUOTED_LENGTH) } });
+      return 1;
+    }
+    this.usedIndexes.add(index);
+    return count;
+  }
+
+  readCents(field: ImportField): number | null {
+    return this.readOptionalValue(field, 'notMoney', 'ambiguousNumber', (text, isNumber) =>
+      listMoneyReadings(text, isNumber ? 'point' : this.table.decimalSeparator).filter(
+        (cents) => cents <= MAX_COST_CENTS,
+      ),
+    );
+  }
+
+  readDate(field: ImportField): CalendarDate | null {
+    return this.readOptionalValue(field, 'notDate', 'ambiguousDate', (text) => {
+      const dayCount = Number(SERIAL_DATE.exec(text)?.[1]);
+      const dateText = dayCount ? getCellText(new Date(SERIAL_DATE_EPOCH + dayCount * DAY_MS)) : text;
+      return listDateReadings(dateText, this.table.dateOrder);
+    });
+  }
+
+  /** Lists the filled cells that no field has taken, so it must be called after every field is read. */
+  readOtherColumns(): OtherColumn[] {
+    const otherColumns = this.table.columnLabels.flatMap((name, index) => {
+      if (this.usedIndexes.has(index) || this.table.ignoredIndexes.has(index) || !this.isFilled(index))
+        return [];
+      const value = this.splitLines(index).join('\n');
+      if (value.length > MAX_NOTE_LENGTH) this.addNote('valueShortened', index, { maximum: MAX_NOTE_LENGTH });
+      return { name, value: value.slice(0, MAX_NOTE_LENGTH).trim() };
+    });
+    if (otherColumns.length > MAX_EXTRA_FIELD_COUNT)
+      throw new ImportError('tooManyOtherColumns', { maximum: MAX_EXTRA_FIELD_COUNT });
+    return otherColumns;
   }
 
   /** Returns the place and its areas as one name, such as "Main warehouse › Cage". */
@@ -115,8 +187,46 @@ export class RowReader {
     );
   }
 
+  /** A cell without a reading, such as a warranty of "lifetime", does not refuse its row but stays an other column. */
+  private readOptionalValue<Value>(
+    field: ImportField,
+    unreadableCode: ImportIssueCode,
+    ambiguousCode: ImportIssueCode,
+    listValues: (text: string, isNumber: boolean) => Value[],
+  ): Value | null {
+    const index = this.findFilledColumn(field);
+    if (index === -1) return null;
+    const cell = this.cells[index];
+    const [value = null, otherValue] = listValues(getCellText(cell), typeof cell === 'number');
+    if (otherValue !== undefined) throw this.createError(ambiguousCode, index);
+    if (value === null) this.addNote(unreadableCode, index);
+    else this.usedIndexes.add(index);
+    return value;
+  }
+
+  private parseNumber(index: number, numberText: string): number | undefined {
+    const cell = this.cells[index];
+    // Drops the binary rounding error of a formula's result.
+    if (typeof cell === 'number') return Number(cell.toFixed(6));
+    const readings = listQuantityReadings(numberText, this.table.decimalSeparator);
+    if (readings.length > 1) throw this.createError('ambiguousNumber', index);
+    return readings[0];
+  }
+
+  private isFilled(index: number): boolean {
+    const text = this.cells[index] === '' ? '' : getCellText(this.cells[index]);
+    return text !== '' && !PLACEHOLDER.test(text);
+  }
+
   private findFilledColumn(field: ImportField): number {
-    return this.table.mapping[field]?.find((index) => String(this.cells[index] ?? '').trim()) ?? -1;
+    return this.table.mapping[field]?.find((index) => this.isFilled(index)) ?? -1;
+  }
+
+  private splitLines(index: number): string[] {
+    const cell = this.cells[index];
+    return typeof cell === 'string'
+      ? unescapeCell(cell).trim().split('\n').map(cleanText)
+      : [getCellText(cell)];
   }
 
   private readCell(index: number): string {
@@ -124,11 +234,20 @@ export class RowReader {
     if (this.cells[index] instanceof Date) throw this.createError('dateCell', index);
     const text = getCellText(this.cells[index]);
     if (FORMULA_ERROR.test(text)) throw this.createError('formulaError', index);
+    this.usedIndexes.add(index);
     return PLACEHOLDER.test(text) ? '' : text;
   }
 
-  private createError(code: ImportIssueCode, index: number, params: MessageParams = {}): ImportError {
+  private describeCell(index: number): MessageParams {
     const value = getCellText(this.cells[index]).slice(0, MAX_QUOTED_LENGTH);
-    return new ImportError(code, { ...params, value, column: this.table.columnNames[index] ?? '' });
+    return { value, column: this.table.columnLabels[index] ?? '' };
+  }
+
+  private addNote(code: ImportIssueCode, index: number, params: MessageParams = {}): void {
+    this.notes.push({ code, params: { ...params, ...this.describeCell(index) } });
+  }
+
+  private createError(code: ImportIssueCode, index: number, params: MessageParams = {}): ImportError {
+    return new ImportError(code, { ...params, ...this.describeCell(index) });
   }
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { QUANTITY_FIELDS } from '@/console/src/import/columns/columnNames';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { itemDetailsSchema } from '@/domain/materials/catalog';
 
 import { toNameKey } from './placePaths';
-import type { ImportRow, RowFormat } from './RowFormat';
+import type { ImportRow, OtherColumn, RowFormat } from './RowFormat';
 
 /** An item in one place. Null stands for an empty cell. */
 export interface ItemRow extends ImportRow {
@@ -15,6 +16,7 @@ export interface ItemRow extends ImportRow {
   reorderQty: number | null;
   quantity: number | null;
   placeName: string | null;
+  otherColumns: OtherColumn[];
 }
 
 const { shape } = itemDetailsSchema;
@@ -30,19 +32,23 @@ export function getItemKey({ sku, name }: ItemRow): string {
 }
 
 export const itemRowFormat: RowFormat<ItemRow> = {
-  readRow: (reader) => ({
-    rowNumber: reader.rowNumber,
-    ...reader.parseValues(textFieldsSchema, {
-      sku: reader.readIdentifier('sku') || null,
-      name: reader.readText('name'),
-      unit: reader.readText('unit') || null,
-    }),
-    minQty: reader.readQuantity('minQty'),
-    reorderQty: reader.readQuantity('reorderQty'),
-    quantity: reader.readQuantity('quantity'),
-    placeName: reader.readPlaceName(),
-    notes: [],
-  }),
+  readRow(reader) {
+    const unit = reader.readText('unit') || reader.findUnit(QUANTITY_FIELDS);
+    return {
+      rowNumber: reader.rowNumber,
+      ...reader.parseValues(textFieldsSchema, {
+        sku: reader.readIdentifier('sku') || null,
+        name: reader.readText('name'),
+        unit,
+      }),
+      minQty: reader.readQuantity('minQty', unit),
+      reorderQty: reader.readQuantity('reorderQty', unit),
+      quantity: reader.readQuantity('quantity', unit),
+      placeName: reader.readPlaceName(),
+      otherColumns: reader.readOtherColumns(),
+      notes: reader.notes,
+    };
+  },
   listUniqueValues: (row) => [
     { key: `${getItemKey(row)}\n${row.placeName ?? ''}`, value: row.sku ?? row.name },
   ],

@@ -1,12 +1,11 @@
-import { QUANTITY_FIELDS } from '@/console/src/import/columns/columnNames';
 import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
 import { catchImportError, ImportError } from '@/console/src/import/importIssues';
 import { countFilledCells, getCellText, type Cell } from '@/console/src/import/read/cells';
-import { inferDecimalSeparator, type DecimalSeparator } from '@/console/src/import/read/numbers';
 import type { Table } from '@/console/src/import/read/readTable';
 
 import type { ImportRow, RowFormat, RowOptions } from './RowFormat';
-import { RowReader, type TableContext } from './RowReader';
+import { RowReader } from './RowReader';
+import { createTableContext } from './TableContext';
 
 const TOTAL_LABEL = /^(?:(?:grand |gran |sub)?total(?:s|es| general)?|sum|suma):?$/i;
 
@@ -31,19 +30,11 @@ export function readRows<Row extends ImportRow>(
   table: Table,
   mapping: ColumnMapping,
   format: RowFormat<Row>,
-  options: RowOptions & { decimalSeparator?: DecimalSeparator },
+  options: RowOptions,
 ): { rows: Row[]; errors: ImportError[] } {
   const recordRows = table.rows.filter(({ cells }) => isRecordRow(cells, table, mapping));
   if (recordRows.length === 0) throw new ImportError('noRows');
-  const numberTexts = QUANTITY_FIELDS.flatMap((field) => mapping[field] ?? []).flatMap((index) =>
-    recordRows.flatMap(({ cells }) => (typeof cells[index] === 'string' ? getCellText(cells[index]) : [])),
-  );
-  const context: TableContext = {
-    ...table,
-    mapping,
-    decimalSeparator: options.decimalSeparator ?? inferDecimalSeparator(numberTexts),
-    placeNamesByKey: new Map(),
-  };
+  const context = createTableContext({ ...table, rows: recordRows }, mapping, options);
   const minCellCount = recordRows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
   const rowNumbersByKey = new Map<string, number>();
   const rows: Row[] = [];

@@ -102,6 +102,17 @@ export default {
     invalidPlace: 'A place can have up to {{depth}} levels, of up to {{maximum}} characters each.',
     notNumber: '{{column}}: “{{value}}” is not a number.',
     ambiguousNumber: '{{column}}: “{{value}}” can have decimals or thousands. Choose the number format.',
+    mixedUnits: '{{column}}: “{{value}}” is not in this row’s unit, “{{unit}}”.',
+    notMoney: '{{column}}: “{{value}}” is not an amount, so it is kept as text.',
+    notDate: '{{column}}: “{{value}}” is not a full date, so it is kept as text.',
+    ambiguousDate: '{{column}}: “{{value}}” can start with the month or the day. Choose the date format.',
+    valueShortened: '{{column}} is cut to its first {{maximum, number}} characters.',
+    tooManyOtherColumns:
+      'A row can keep up to {{maximum}} other columns. Switch some off under Change columns.',
+    otherRecordType:
+      'This file looks like a list of people. Import it as people, or choose its columns below.',
+    emailLeftOut: '“{{value}}” is not an email address, so it is left out.',
+    phoneLeftOut: '“{{value}}” is not a mobile number, so it is left out.',
     invalidQuantity:
       '{{column}}: “{{value}}” must be from 0 to under a billion, with at most three decimals.',
     roundedNumber:

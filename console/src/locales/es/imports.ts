@@ -112,6 +112,18 @@ export default {
     notNumber: '{{column}}: “{{value}}” no es un número.',
     ambiguousNumber:
       '{{column}}: “{{value}}” puede tener decimales o miles. Elige el formato de los números.',
+    mixedUnits: '{{column}}: “{{value}}” no está en la unidad de esta fila, “{{unit}}”.',
+    notMoney: '{{column}}: “{{value}}” no es un importe, así que se guarda como texto.',
+    notDate: '{{column}}: “{{value}}” no es una fecha completa, así que se guarda como texto.',
+    ambiguousDate:
+      '{{column}}: “{{value}}” puede empezar con el mes o con el día. Elige el formato de las fechas.',
+    valueShortened: '{{column}} se recorta a sus primeros {{maximum, number}} caracteres.',
+    tooManyOtherColumns:
+      'Una fila guarda hasta {{maximum}} columnas adicionales. Desactiva algunas en Cambiar columnas.',
+    otherRecordType:
+      'Este archivo parece una lista de personas. Impórtalo como personal, o elige sus columnas abajo.',
+    emailLeftOut: '“{{value}}” no es un correo, así que se omite.',
+    phoneLeftOut: '“{{value}}” no es un número de celular, así que se omite.',
     invalidQuantity:
       '{{column}}: “{{value}}” debe ir de 0 a menos de mil millones, con tres decimales como máximo.',
     roundedNumber:

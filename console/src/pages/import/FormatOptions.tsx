@@ -6,8 +6,8 @@ import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
 import type { ImportIssueCode } from '@/console/src/import/importIssues';
 import type { ParsedFile, ParseOptions } from '@/console/src/import/parseImportFile';
-import { DECIMAL_SEPARATORS } from '@/console/src/import/read/numbers';
 import { TEXT_ENCODINGS } from '@/console/src/import/read/readDelimitedText';
+import { DECIMAL_SEPARATORS } from '@/domain/numberText';
 
 const TYPING_DELAY_MS = 300;
 
