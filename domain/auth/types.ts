@@ -5,6 +5,7 @@ export type AuthErrorCode =
   | 'code_not_sent'
   | 'rate_limited'
   | 'unknown_account'
+  | 'address_unconfirmed'
   | 'sms_unavailable'
   | 'sms_country_unsupported'
   | 'sms_limit_reached'

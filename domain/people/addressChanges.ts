@@ -16,7 +16,7 @@ import {
 import type { User, UserContact } from './types';
 
 /** The commit announces the record. */
-export function recordAddressChange(
+function recordAddressChange(
   transaction: RecordTransaction,
   previousContact: UserContact,
   addresses: string[],
@@ -82,6 +82,7 @@ export function startNewIdentity(context: OperationContext, user: User, addresse
     sessionVersion,
     identityId: formatIdentityId(user.id, sessionVersion),
   });
+  context.updateRecord('userContacts', user.id, { isIdentityUnclaimed: true });
   const content = {
     targetType: 'users',
     targetId: user.id,

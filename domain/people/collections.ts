@@ -53,6 +53,8 @@ export const userContacts = defineCollection({
     inviteId: nullableIdSchema,
     /** After `joinedAt`, the addresses from which the user has never entered a code. */
     unconfirmedAddresses: z.array(textSchema).default([]),
+    /** Nobody has signed in since the office attached an address, so an unconfirmed one may. */
+    isIdentityUnclaimed: z.boolean().default(false),
     /** Of a join request: the person who had its address or, in its tombstone, as whom it was approved. */
     matchedUserId: nullableIdSchema.default(null),
     /** In such a tombstone: the `sessionVersion` of that person, to which the request's token gives access. */

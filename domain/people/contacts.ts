@@ -16,6 +16,7 @@ export function createEmptyContact(userId: string): UserContact {
     joinedAt: null,
     inviteId: null,
     unconfirmedAddresses: [],
+    isIdentityUnclaimed: false,
     matchedUserId: null,
     matchedSessionVersion: null,
   };
@@ -82,9 +83,10 @@ function writeAddressEntry(transaction: RecordTransaction, contact: UserContact,
 export function confirmAddress(transaction: RecordTransaction, contact: UserContact, address: string): void {
   if (findOtherCompanyEntry(transaction, address)) throw new OperationError('already_member');
   const confirmedAddresses = listConfirmedAddresses(contact);
-  if (confirmedAddresses.includes(address)) return;
+  if (confirmedAddresses.includes(address) && !contact.isIdentityUnclaimed) return;
   const confirmedContact = transaction.updateRecord('userContacts', contact.id, {
     joinedAt: contact.joinedAt ?? transaction.now,
+    isIdentityUnclaimed: false,
     unconfirmedAddresses: difference(listAddresses(contact), [...confirmedAddresses, address]),
   });
   writeAddressEntry(transaction, confirmedContact, address);

@@ -1,8 +1,7 @@
 import type { RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 
-import { recordAddressChange, setVerifiedAddress } from './addressChanges';
-import { listAddresses, toAddressFields } from './addresses';
+import { setVerifiedAddress } from './addressChanges';
 import { confirmAddress, findAddressContact, listConfirmedAddresses } from './contacts';
 import { findOpenInvite } from './invites';
 import { addJoinRequest, withdrawAddress, type Applicant } from './joinRequests';
@@ -16,16 +15,10 @@ export function signInUser(transaction: RecordTransaction, address: string): Use
     const invite = findOpenInvite(transaction, contact, transaction.now);
     if (!invite) throw new OperationError('invite_expired');
     transaction.updateRecord('invites', invite.id, { acceptedAt: transaction.now });
+  } else if (!contact.isIdentityUnclaimed && !listConfirmedAddresses(contact).includes(address)) {
+    // The office entered this address, and its holder must not read what the person has received since.
+    throw new OperationError('address_unconfirmed');
   }
-  const confirmedAddresses = listConfirmedAddresses(contact);
-  // The office entered this second address, so its first use is announced to the one that the person confirmed.
-  if (confirmedAddresses.length > 0 && !confirmedAddresses.includes(address))
-    recordAddressChange(
-      transaction,
-      { ...contact, ...toAddressFields(address, null) },
-      listAddresses(contact),
-      contact.id,
-    );
   confirmAddress(transaction, contact, address);
   return transaction.requireRecord('users', contact.id);
 }

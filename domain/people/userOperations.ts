@@ -11,7 +11,7 @@ import { completeAddressChange, startNewIdentity } from './addressChanges';
 import { contactSchema, listAddresses, listNewAddresses } from './addresses';
 import { assertCanChangeAddresses } from './administrators';
 import { completeRoleChange } from './completeRoleChange';
-import { claimAddresses, getContact, releaseAddresses } from './contacts';
+import { claimAddresses, getContact, listConfirmedAddresses, releaseAddresses } from './contacts';
 import { defineUserOperation, userPayloadSchema } from './defineUserOperation';
 import { issueInvite } from './invites';
 import {
@@ -54,7 +54,11 @@ export const changeAddresses = defineUserOperation({
     context.setRecord('userContacts', previousContact);
     if (Object.keys(applyEdit(context, 'userContacts', userId, edit)).length === 0) return;
     const contact = completeAddressChange(context, user, previousContact, context.user.id);
-    const newAddresses = listNewAddresses(contact, previousContact);
+    // Removing the last confirmed address hands the account to the holder of the other one.
+    const newAddresses =
+      listConfirmedAddresses(contact).length > 0
+        ? listNewAddresses(contact, previousContact)
+        : listAddresses(contact);
     if (contact.joinedAt !== null && newAddresses.length > 0) startNewIdentity(context, user, newAddresses);
     if (contact.joinedAt === null && user.status === 'active' && listAddresses(contact).length > 0)
       issueInvite(context, user.id);

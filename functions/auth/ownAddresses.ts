@@ -3,7 +3,8 @@ import type { z } from 'zod';
 import type { CodeResponse, confirmOwnAddressSchema, ownAddressSchema } from '@/domain/auth/signIn';
 import { OperationError } from '@/domain/operations/errors';
 import type { Session } from '@/domain/operations/protocol';
-import type { Addresses } from '@/domain/people/addresses';
+import { toAddressFields, type Addresses } from '@/domain/people/addresses';
+import { listConfirmedAddresses } from '@/domain/people/contacts';
 import { setOwnAddress } from '@/domain/people/signIns';
 import type { User } from '@/domain/people/types';
 import { assertSameSession, requireActiveUser, type Caller } from '@/functions/callables/access';
@@ -36,7 +37,10 @@ export async function getOwnAddresses(
 ): Promise<Addresses> {
   const user = await requireAccountUser(context, caller, session);
   const contact = await readRecord(context.database, user.companyId, 'userContacts', user.id);
-  return { email: contact?.email ?? null, phone: contact?.phone ?? null };
+  const confirmedFields = (contact ? listConfirmedAddresses(contact) : []).map((address) =>
+    toAddressFields(address),
+  );
+  return Object.assign({ email: null, phone: null }, ...confirmedFields);
 }
 
 export async function requestOwnAddressCode(

@@ -99,6 +99,8 @@ export default {
     code_not_sent: 'We could not send the code. Check the address and try again in a minute.',
     rate_limited_one: 'Too many attempts. Try again in {{count}} minute.',
     rate_limited_other: 'Too many attempts. Try again in {{count}} minutes.',
+    address_unconfirmed:
+      'Sign in with the email or phone that you used before, then add this one in Settings. If you no longer have it, ask your office to remove it.',
     unknown_account: 'No account uses this address. Ask your office for an invite or the company code.',
     sms_unavailable: 'Codes by text message are not set up. Use your email address.',
     sms_country_unsupported: 'We cannot text numbers in that country. Use your email address.',

@@ -106,6 +106,8 @@ export default {
       'No pudimos enviar el código. Revisa el correo o teléfono e intenta de nuevo en un minuto.',
     rate_limited_one: 'Demasiados intentos. Intenta de nuevo en {{count}} minuto.',
     rate_limited_other: 'Demasiados intentos. Intenta de nuevo en {{count}} minutos.',
+    address_unconfirmed:
+      'Inicia sesión con el correo o teléfono que usaste antes y agrega este en Ajustes. Si ya no lo tienes, pide a tu oficina que lo quite.',
     unknown_account:
       'Ninguna cuenta usa este correo o teléfono. Pide a tu oficina una invitación o el código de empresa.',
     sms_unavailable: 'Los códigos por mensaje de texto no están activados. Usa tu correo.',
