@@ -17,7 +17,7 @@ import {
 } from './RecordDatabase';
 import { RecordLoader } from './RecordLoader';
 
-const MAX_ATTEMPT_COUNT = 12;
+const MAX_ATTEMPT_COUNT = 20;
 const BASE_RETRY_DELAY_MS = 10;
 const MAX_RETRY_DELAY_MS = 500;
 

@@ -181,7 +181,7 @@ test('names and notes add no header, recipient, markup or link', async () => {
   expect(recipients).toEqual(['foreman@example.com']);
   expect(headers.map(({ key }) => key)).not.toContain('bcc');
   expect(html).toBeUndefined();
-  expect(subject).toContain('<b>$t(auth[.]title) {{actorName}}</b>');
+  expect(subject).toContain('<b>$t(auth.title) {{actorName}}</b>');
   expect(text.match(/\S+:\/\/\S+/g)).toEqual([`https://tools.example.com/r/transfers/${line.transferId}`]);
 });
 

@@ -55,8 +55,8 @@ export function readFixture(version) {
 export async function listCompanyDocuments(companyId) {
   const { firestore } = getTestServer().services;
   const queries = [
-    ...COLLECTION_NAMES.filter(isRootCollection).map((name) =>
-      firestore.collection(name).where(name === 'companies' ? 'id' : 'companyId', '==', companyId),
+    ...COLLECTION_NAMES.filter(isRootCollection).flatMap((name) =>
+      ['id', 'companyId'].map((field) => firestore.collection(name).where(field, '==', companyId)),
     ),
     ...(await firestore.doc(`companies/${companyId}`).listCollections()),
   ];
