@@ -1,5 +1,5 @@
 import { range, sortBy, sumBy } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { toToolLine } from '@/domain/custody/custodyState';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -8,6 +8,7 @@ import {
   createSyncScenario,
   getBin,
   reconnectPhone,
+  reportDamage,
   restartOffline,
   takeStock,
 } from '@/tests/support/syncScenario';
@@ -184,6 +185,33 @@ describe('a catch-up', () => {
     expect(phone.view.getRecord('tools', 'saw')).toBeUndefined();
     expect(phone.view.getRecord('transferLines', pendingLineId)).toBeUndefined();
   });
+});
+
+test('ten quick changes of signal leave the phone online and current', async () => {
+  const { server, clock, phone } = await createSyncScenario();
+  for (const stepIndex of range(20)) {
+    phone.link.setMode(stepIndex % 2 === 0 ? 'offline' : 'online');
+    await clock.advanceBy(3 * stepIndex);
+  }
+  await server.updateRecord('tools', 'saw', { name: 'Renamed' });
+  await clock.advanceBy(6 * SECOND_MS);
+  expect(phone.status.isOffline).toBe(false);
+  expect(countRenamedTools(phone)).toBe(1);
+});
+
+test('changes arrive without listeners while a photo uploads', async () => {
+  const { server, clock, phone } = await createSyncScenario();
+  phone.link.throttleLink({ bitsPerSecond: 100_000 });
+  await reportDamage(phone, new Uint8Array(300_000));
+  phone.client.restartSync();
+  const getChangeBatch = vi.spyOn(server, 'getChangeBatch');
+  await clock.advanceBy(3 * SECOND_MS);
+  await server.updateRecord('tools', 'saw', { name: 'Renamed' });
+  await clock.advanceBy(10 * SECOND_MS);
+  expect(countRenamedTools(phone)).toBe(1);
+  expect(getChangeBatch).not.toHaveBeenCalled();
+  await clock.advanceBy(MINUTE_MS);
+  expect(getChangeBatch).toHaveBeenCalled();
 });
 
 describe('a record that is larger than a response', () => {

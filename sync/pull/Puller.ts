@@ -149,10 +149,16 @@ export class Puller {
     this.needsAccessCheck ||= outcome === 'checkAccess';
     if (this.runState !== 'running' || this.needsAccessCheck || outcome === 'continue') return;
     this.needsCatchUp = false;
-    const isLinkNeeded =
-      this.state.outbox.subsets.unsynced.size > 0 && this.fetcher.lastDurationMs >= SLOW_LINK_RESPONSE_MS;
-    if (outcome === 'listen' && syncPoint && !isLinkNeeded) this.feed.followChanges(syncPoint);
+    if (outcome === 'listen' && syncPoint && !this.isLinkNeeded()) this.feed.followChanges(syncPoint);
     else this.feed.schedulePoll();
+  }
+
+  /** Returns whether the user's own changes need the bandwidth that starting the listeners would take. */
+  private isLinkNeeded(): boolean {
+    const items = Array.from(this.state.outbox.subsets.unsynced.values());
+    return items.some(
+      (item) => item.photos.length > 0 || this.fetcher.lastDurationMs >= SLOW_LINK_RESPONSE_MS,
+    );
   }
 
   private handleBatch(batch: ChangeBatch): void {
