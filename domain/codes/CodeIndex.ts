@@ -22,7 +22,15 @@ export interface CodedRecord {
   aliasCodes?: readonly string[];
 }
 
-type KeyKind = 'label' | 'alias' | 'linkedLabel' | 'assetNo' | 'paddedAssetNo' | 'serialNumber' | 'barcode';
+type KeyKind =
+  | 'label'
+  | 'alias'
+  | 'linkedLabel'
+  | 'assetNo'
+  | 'paddedAssetNo'
+  | 'serialNumber'
+  | 'compactNumber'
+  | 'barcode';
 
 /** Nearly every key has one match, which is stored without a map to save memory. */
 type MatchTable = Map<string, CodeMatch | Map<string, CodeMatch>>;
@@ -30,6 +38,18 @@ type MatchTable = Map<string, CodeMatch | Map<string, CodeMatch>>;
 const labelTypesByCollection = new Map<CollectionName, LabelType>(
   LABEL_TYPES.map((type) => [LABEL_COLLECTIONS[type], type]),
 ).set('retiredLabels', 'tool');
+
+const SEPARATORS = /[^A-Z\d\u00c0-\u1fff\u2c00-\uffff]+/g;
+const LEADING_ZEROS_OF_NUMBERS = /(?<!\d)0+(?=\d)/g;
+
+/**
+ * Lists a normalised asset or serial number without separators, with and without leading zeros. Both are needed,
+ * because "K407-0291" can be typed as "K4070291" or as "K407 291".
+ */
+export function listCompactKeys(code: string): string[] {
+  const unpaddedCode = code.includes('0') ? code.replace(LEADING_ZEROS_OF_NUMBERS, '') : code;
+  return (unpaddedCode === code ? [code] : [code, unpaddedCode]).map((key) => key.replace(SEPARATORS, ''));
+}
 
 export function stripLeadingZeros(code: string): string {
   return code[0] === '0' ? code.replace(/^0+(?=.)/, '') : code;
@@ -46,16 +66,23 @@ export function listBarcodeKeys(code: string, format: string | null): string[] {
   return gtins.length > 0 ? gtins : [code];
 }
 
-function visitIndexKeys(record: CodedRecord, visitKey: (kind: KeyKind, key: string) => void): void {
+type KeyVisitor = (kind: KeyKind, key: string) => void;
+
+function visitNumberKeys(kind: 'assetNo' | 'serialNumber', code: string, visitKey: KeyVisitor): void {
+  visitKey(kind, code);
+  for (const key of listCompactKeys(code)) if (key && key !== code) visitKey('compactNumber', key);
+}
+
+function visitIndexKeys(record: CodedRecord, visitKey: KeyVisitor): void {
   const labelCode = record.qrCode ?? record.badgeCode;
   if (labelCode) visitKey('label', normalizeCode(labelCode));
   if (record.assetNo) {
     const assetNo = normalizeCode(record.assetNo);
     const unpaddedAssetNo = stripLeadingZeros(assetNo);
-    visitKey('assetNo', assetNo);
+    visitNumberKeys('assetNo', assetNo, visitKey);
     if (unpaddedAssetNo !== assetNo) visitKey('paddedAssetNo', unpaddedAssetNo);
   }
-  if (record.serialNumber) visitKey('serialNumber', normalizeCode(record.serialNumber));
+  if (record.serialNumber) visitNumberKeys('serialNumber', normalizeCode(record.serialNumber), visitKey);
   if (record.barcode) {
     for (const key of listBarcodeKeys(normalizeCode(record.barcode), null)) visitKey('barcode', key);
   }
@@ -76,6 +103,7 @@ export class CodeIndex extends RecordIndex {
     assetNo: new Map(),
     paddedAssetNo: new Map(),
     serialNumber: new Map(),
+    compactNumber: new Map(),
     barcode: new Map(),
   };
 

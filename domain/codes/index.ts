@@ -6,11 +6,19 @@ import {
   CodeIndex,
   getAliasKey,
   listBarcodeKeys,
+  listCompactKeys,
   stripLeadingZeros,
   type CodedRecord,
   type CodeMatch,
 } from './CodeIndex';
-import { correctTypedLabelCode, LABEL_COLLECTIONS, parseLabelUrl } from './labelCodes';
+import { listGarbledLabels } from './keyboardLayouts';
+import {
+  correctTypedLabelCode,
+  LABEL_CODE_LENGTH,
+  LABEL_COLLECTIONS,
+  parseLabelUrl,
+  type LabelType,
+} from './labelCodes';
 import { normalizeCode } from './normalizeCode';
 
 export { CodeIndex, type CodeMatch };
@@ -28,11 +36,11 @@ export interface Scan {
 
 /** Returns the complete index of `records` that are in no view. */
 export function buildCodeIndex(
-  records: Record<'tools' | 'bins' | 'kits' | 'users', readonly CodedRecord[]>,
+  records: Partial<Record<(typeof LABEL_COLLECTIONS)[LabelType], readonly CodedRecord[]>>,
 ): CodeIndex {
   const store = new RecordStore();
   for (const collection of Object.values(LABEL_COLLECTIONS))
-    store.loadRecords(collection, records[collection]);
+    store.loadRecords(collection, records[collection] ?? []);
   const codeIndex = new CodeIndex(store);
   codeIndex.completeBuild();
   return codeIndex;
@@ -59,6 +67,22 @@ function findByUnpaddedAssetNo(codeIndex: CodeIndex, assetNo: string): CodeMatch
   return matches.length === 1 ? matches : [];
 }
 
+/** Finds the record that has `labelCode` on its own label or on a linked spare. */
+function findByLabelCode(codeIndex: CodeIndex, labelCode: string): CodeMatch[] {
+  const spareMatches =
+    labelCode.length === LABEL_CODE_LENGTH ? codeIndex.findMatches('alias', labelCode) : [];
+  return [...codeIndex.findMatches('label', labelCode), ...spareMatches];
+}
+
+function findByCompactNumber(codeIndex: CodeIndex, code: string): CodeMatch[] {
+  const matches = listCompactKeys(code).flatMap((key) =>
+    (['assetNo', 'serialNumber', 'compactNumber'] as const).flatMap((kind) =>
+      codeIndex.findMatches(kind, key),
+    ),
+  );
+  return matches.every((match) => match.id === matches[0]?.id) ? matches : [];
+}
+
 /** Returns the records that `scan` names. Several matches need the user's choice. Never throws. */
 export function resolveCode(codeIndex: CodeIndex, scan: Scan): CodeMatch[] {
   const code = scan.text.length > MAX_SCAN_LENGTH ? '' : normalizeCode(scan.text);
@@ -74,9 +98,13 @@ export function resolveCode(codeIndex: CodeIndex, scan: Scan): CodeMatch[] {
     // The inexact forms of our own labels come last, so that they never hide another tool's exact number.
     () => codeIndex.findMatches('linkedLabel', getAliasKey(code)),
     () => codeIndex.findMatches('alias', getAliasKey(code)),
-    () => (scan.format ? [] : codeIndex.findMatches('label', correctTypedLabelCode(code))),
   ];
-  for (const findMatches of lookups) {
+  const keyboardLookups = [
+    () => findByLabelCode(codeIndex, correctTypedLabelCode(code)),
+    () => listGarbledLabels(code).flatMap((label) => findByLabelCode(codeIndex, label.code)),
+    () => findByCompactNumber(codeIndex, code),
+  ];
+  for (const findMatches of scan.format ? lookups : [...lookups, ...keyboardLookups]) {
     const matches = findMatches();
     if (matches.length > 0) return uniqBy(matches, (match) => match.id);
   }
