@@ -15,7 +15,7 @@ export interface ChoiceOption<Id extends string = string> {
 }
 
 export function getOptionSearchText({ label, detail = '' }: ChoiceOption): string {
-  return `${label} ${detail}`;
+  return `${label}\n${detail}`;
 }
 
 interface ChoiceProps {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { SearchField } from '@/components/forms/SearchField';
 import { spacing } from '@/components/theme/tokens';
-import { createTextFilter } from '@/domain/text';
+import { createTextFilter } from '@/domain/search/textFilter';
 
 import { CardList } from './CardList';
 

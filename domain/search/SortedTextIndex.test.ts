@@ -8,17 +8,21 @@ const textArbitrary = fc.string({ unit: fc.constantFrom('a', 'b', 'c'), minLengt
 test('equals a sorted, filtered list after any additions and removals', () => {
   const stepArbitrary = fc.record({
     sortKey: textArbitrary,
-    text: textArbitrary,
+    nameText: textArbitrary,
+    codeText: fc.constant('|'),
+    categoryText: fc.constant('|'),
+    locationText: textArbitrary,
     terms: fc.array(textArbitrary, { maxLength: 2 }),
     limit: fc.nat(30),
   });
   fc.assert(
     fc.property(fc.array(stepArbitrary, { minLength: 60, maxLength: 120 }), (steps) => {
-      const textIndex = new SortedTextIndex(4);
+      const textIndex = new SortedTextIndex((entry, other) => entry.sortKey < other.sortKey, 4);
       const entriesByKey = new Map();
       for (const { terms, limit, ...entry } of steps) {
-        if (entriesByKey.delete(entry.sortKey)) {
-          textIndex.removeEntry(entry);
+        if (entriesByKey.has(entry.sortKey)) {
+          textIndex.removeEntry(entriesByKey.get(entry.sortKey));
+          entriesByKey.delete(entry.sortKey);
         } else {
           entriesByKey.set(entry.sortKey, entry);
           textIndex.addEntry(entry);
@@ -26,8 +30,11 @@ test('equals a sorted, filtered list after any additions and removals', () => {
         const expectedEntries = [...entriesByKey.keys()]
           .sort()
           .map((sortKey) => entriesByKey.get(sortKey))
-          .filter(({ text }) => terms.every((term) => text.includes(term)));
-        expect(textIndex.findEntries(terms, () => true, limit)).toEqual(expectedEntries.slice(0, limit));
+          .filter(({ nameText, locationText }) =>
+            terms.every((term) => `${nameText}|${locationText}`.includes(term)),
+          );
+        const pass = { conditions: terms.map((term) => [term]) };
+        expect(textIndex.findEntries(pass, () => true, limit)).toEqual(expectedEntries.slice(0, limit));
       }
     }),
     { seed: 1, numRuns: 50 },

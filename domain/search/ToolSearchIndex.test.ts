@@ -36,12 +36,13 @@ describe('a small company', () => {
     ['crib main', ['TL-04170']],
     ['1/2”', ['TL-04170']],
     ['ladder van', ['91']],
-    ['ladder 1', ['91', '000091', 'OLD-1']],
+    ['ladder 1', ['OLD-1', '91']],
     ['x91y', ['OLD-1']],
-    [' tl-0417 ', ['TL-0417', 'TL-04170']],
+    [' tl-0417 ', ['TL-0417']],
+    ['tl-041', ['TL-04170', 'TL-0417']],
     ['tl417', ['TL-0417']],
     ['91', ['91', '000091', 'OLD-1']],
-    ['000091', ['000091', '91']],
+    ['000091', ['000091', '91', 'OLD-1']],
     ['.*', []],
   ])('finds %j as %j', (query, expectedAssetNumbers) => {
     expect(listAssetNumbers({ query })).toEqual(expectedAssetNumbers);
@@ -53,6 +54,22 @@ describe('a small company', () => {
     ]);
     expect(listAssetNumbers({ query: '91', limit: 1 })).toEqual(['91']);
   });
+});
+
+test('a renamed category is found by its new name only', () => {
+  const company = createTestCompany();
+  const payload = {
+    name: 'Threader',
+    assetNo: 'A-1',
+    category: 'Plumbing',
+    qrCode: company.createLabelCode(),
+  };
+  const [category] = company.runOperation('warehouse', 'registerTool', payload).listRecords('categories');
+  const view = createCompanyView(company, 'manager');
+  const countMatches = (query) => view.getIndex(ToolSearchIndex).searchTools({ query, limit: 5 }).length;
+  expect(['plumbing', 'piping'].map(countMatches)).toEqual([1, 0]);
+  view.rebaseItems([{ collection: 'categories', record: { ...category, name: 'Piping' } }], []);
+  expect(['plumbing', 'piping'].map(countMatches)).toEqual([0, 1]);
 });
 
 const WORDS = [

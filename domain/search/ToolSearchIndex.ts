@@ -1,17 +1,19 @@
-import { isEqual, memoize, sortBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { listPlaceChain, listPlaceIdsWithin } from '@/domain/places/placeTree';
 import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordKey } from '@/domain/records/types';
-import { foldText, splitSearchTerms, toNaturalKey } from '@/domain/text';
+import { foldText, toNaturalKey } from '@/domain/text';
+import { getCategoryName } from '@/domain/tools/categories';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
 
+import { planSearch } from './planSearch';
+import { formatCodeSearchText } from './searchText';
 import { SortedTextIndex, type TextEntry } from './SortedTextIndex';
-
-const SEPARATORS_AND_PADDING = /[\s\-_./#]+|(?<!\d)0+(?=\d)/g;
+import type { SearchCorpus } from './types';
+import { Vocabulary } from './Vocabulary';
 
 export interface ToolSearch {
   query: string;
@@ -21,22 +23,16 @@ export interface ToolSearch {
 
 interface ToolEntry extends TextEntry {
   tool: Tool;
-  compactAssetNo: string;
+  isRetired: boolean;
+  nameKey: string;
+  numberKey: string;
 }
 
-/** Returns the form that "TL-0417", "tl 417" and "TL0417" share. */
-function toCompactAssetNo(foldedText: string): string {
-  return foldedText.replace(SEPARATORS_AND_PADDING, '');
-}
-
-/**
- * Lists the terms of each pass of a search. Nearly every serial number contains a 2, so for "van 2" the first
- * pass requires the 2 to be a whole word.
- */
-function listTermTiers(query: string): string[][] {
-  const terms = splitSearchTerms(query);
-  const strictTerms = terms.map((term) => term.replace(/^\d+$/, ' $& '));
-  return isEqual(strictTerms, terms) ? [terms] : [strictTerms, terms];
+function isEntryBefore(entry: ToolEntry, other: ToolEntry): boolean {
+  if (entry.isRetired !== other.isRetired) return other.isRetired;
+  if (entry.nameKey !== other.nameKey) return entry.nameKey < other.nameKey;
+  if (entry.numberKey !== other.numberKey) return entry.numberKey < other.numberKey;
+  return entry.tool.id < other.tool.id;
 }
 
 function isLocationTextChanged({ collection, previous, current }: RecordChange): boolean {
@@ -50,25 +46,31 @@ function isLocationTextChanged({ collection, previous, current }: RecordChange):
 }
 
 /**
- * Finds tools by name, asset number, serial number, category, responsible person, place and pending destination,
- * ignoring case, accents and word order. Changes only mark tools as stale; the next search indexes those again.
+ * Finds tools by name, make, model, asset number, serial number, barcode, category, responsible person, place and
+ * pending destination. Changes only mark tools as stale; the next search indexes those again.
  */
 export class ToolSearchIndex extends RecordIndex {
-  private readonly textIndex = new SortedTextIndex<ToolEntry>();
+  private readonly textIndex = new SortedTextIndex(isEntryBefore);
   private readonly entriesByToolId = new Map<string, ToolEntry>();
-  private readonly entriesByAssetNo = new Map<string, ToolEntry[]>();
   private readonly staleToolIds = new Set<string>();
+  private readonly vocabulary = new Vocabulary();
+  private readonly corpus: SearchCorpus = {
+    vocabulary: this.vocabulary,
+    hasMatch: (conditions) => this.textIndex.findEntries({ conditions }, () => true, 1).length > 0,
+  };
+  private hasStaleCategories = false;
+  private readonly internText = memoize((text: string) => text);
   // Names repeat, and folding an accented one is a JNI call on Android.
-  private readonly foldName = memoize(foldText);
-  private readonly getNameKey = memoize(toNaturalKey);
-  private readonly getLocationText = memoize((userOrPlaceId: string) =>
-    foldText(
-      this.source.getRecord('users', userOrPlaceId)?.displayName ??
-        listPlaceChain(this.source, userOrPlaceId)
-          .map((place) => place.name)
-          .join(' '),
-    ),
+  private readonly getNameKey = memoize((name: string) => toNaturalKey(foldText(name)));
+  private readonly getCategoryText = memoize((category: string) =>
+    this.indexField(category && getCategoryName(this.source, category)),
   );
+  private readonly getLocationText = memoize((userOrPlaceId: string) => {
+    const user = this.source.getRecord('users', userOrPlaceId);
+    return this.vocabulary.indexFields(
+      user ? [user.displayName] : listPlaceChain(this.source, userOrPlaceId).map((place) => place.name),
+    );
+  });
 
   constructor(source: RecordSource) {
     super(source, ['tools']);
@@ -76,26 +78,23 @@ export class ToolSearchIndex extends RecordIndex {
 
   applyChange(change: RecordChange): boolean {
     if (change.collection === 'tools') this.staleToolIds.add(change.id);
+    else if (change.collection === 'categories') this.hasStaleCategories = true;
     else if (isLocationTextChanged(change)) this.invalidateLocation(change.id);
     else return false;
     return true;
   }
 
-  /** Results start with the tool whose asset number is the query, then each tier goes by name, retired tools last. */
+  /** Better matches come first, and equal ones go by name, retired tools last. `isIncluded` only removes results. */
   searchTools({ query, limit, isIncluded = () => true }: ToolSearch): Tool[] {
     this.completeBuild();
+    if (this.hasStaleCategories) this.invalidateCategories();
     this.staleToolIds.forEach((toolId) => this.indexTool(toolId));
     this.staleToolIds.clear();
 
-    const assetNoKey = normalizeCode(query);
-    const assetNoEntries = sortBy(
-      (assetNoKey && this.entriesByAssetNo.get(toCompactAssetNo(foldText(query)))) || [],
-      [(entry) => entry.tool.assetNoKey !== assetNoKey, 'sortKey'],
-    ).filter((entry) => isIncluded(entry.tool));
-    const matches = new Set(assetNoEntries.slice(0, limit));
-    for (const terms of listTermTiers(query)) {
+    const matches = new Set<ToolEntry>();
+    for (const pass of planSearch(this.corpus, query)) {
       this.textIndex
-        .findEntries(terms, (entry) => isIncluded(entry.tool) && !matches.has(entry), limit - matches.size)
+        .findEntries(pass, (entry) => !matches.has(entry) && isIncluded(entry.tool), limit - matches.size)
         .forEach((entry) => matches.add(entry));
     }
     return Array.from(matches, (entry) => entry.tool);
@@ -105,60 +104,66 @@ export class ToolSearchIndex extends RecordIndex {
     this.indexTool(id);
   }
 
+  private invalidateCategories(): void {
+    this.hasStaleCategories = false;
+    this.getCategoryText.cache.clear();
+    this.entriesByToolId.forEach(({ tool, categoryText }) => {
+      if (categoryText !== this.getCategoryText(tool.category)) this.staleToolIds.add(tool.id);
+    });
+  }
+
   private invalidateLocation(userOrPlaceId: string): void {
     const locationIds = listPlaceIdsWithin(this.source, userOrPlaceId);
     const staleIds = new Set(locationIds.filter((id) => this.getLocationText.cache.delete(id)));
     if (staleIds.size === 0) return;
     this.entriesByToolId.forEach(({ tool }) => {
-      if (this.listLocationIds(tool).some((id) => staleIds.has(id))) this.staleToolIds.add(tool.id);
+      if (this.listLocationIds(tool).some((id) => id && staleIds.has(id))) this.staleToolIds.add(tool.id);
     });
   }
 
-  private listLocationIds(tool: Tool): string[] {
-    const destinationId = this.source.getRecord('transferLines', tool.pendingLineId)?.toId ?? null;
-    return [getResponsibleUserId(this.source, tool), tool.expectedPlaceId, destinationId].filter(
-      (id) => id !== null,
-    );
+  private listLocationIds(tool: Tool): (string | null | undefined)[] {
+    const { expectedPlaceId, pendingLineId } = tool;
+    const destinationId = pendingLineId && this.source.getRecord('transferLines', pendingLineId)?.toId;
+    return [getResponsibleUserId(this.source, tool), expectedPlaceId, destinationId];
   }
 
   private indexTool(toolId: string): void {
     const previousEntry = this.entriesByToolId.get(toolId);
-    if (previousEntry) this.removeEntry(previousEntry);
+    if (previousEntry) this.textIndex.removeEntry(previousEntry);
     const tool = this.source.getRecord('tools', toolId);
-    if (!tool) return;
+    if (!tool) {
+      this.entriesByToolId.delete(toolId);
+      return;
+    }
     const entry = this.createEntry(tool);
     this.textIndex.addEntry(entry);
     this.entriesByToolId.set(toolId, entry);
-    this.entriesByAssetNo.set(
-      entry.compactAssetNo,
-      this.entriesByAssetNo.get(entry.compactAssetNo)?.concat(entry) ?? [entry],
-    );
   }
 
-  private removeEntry(entry: ToolEntry): void {
-    this.textIndex.removeEntry(entry);
-    this.entriesByToolId.delete(entry.tool.id);
-    const otherEntries =
-      this.entriesByAssetNo.get(entry.compactAssetNo)?.filter((other) => other !== entry) ?? [];
-    this.entriesByAssetNo.set(entry.compactAssetNo, otherEntries);
+  private indexField(text: string | null): string {
+    return text ? this.vocabulary.indexField(text) : '';
   }
 
   private createEntry(tool: Tool): ToolEntry {
-    const name = this.foldName(tool.name);
     const assetNo = foldText(tool.assetNo);
-    const locationTexts = this.listLocationIds(tool).map((id) => this.getLocationText(id));
-    const ownTexts = [name, assetNo, foldText(tool.serialNumber ?? ''), this.foldName(tool.category)];
+    const numberKey = toNaturalKey(assetNo);
+    // An asset number without digits consists of words.
+    const assetNoText = numberKey === assetNo ? this.indexField(assetNo) : formatCodeSearchText(assetNo);
+    const serialText = tool.serialNumber ? formatCodeSearchText(foldText(tool.serialNumber)) : '';
+    const modelText =
+      this.indexField(tool.make) + this.indexField(tool.model) + this.indexField(tool.barcode);
+    let locationText = '';
+    for (const id of this.listLocationIds(tool)) if (id) locationText += this.getLocationText(id);
     return {
       tool,
-      compactAssetNo: toCompactAssetNo(assetNo),
-      // The empty ends put a space on both sides of every word.
-      text: [''].concat(ownTexts, locationTexts, '').join(' '),
-      sortKey: [
-        tool.status === 'retired' ? '1' : '0',
-        this.getNameKey(name),
-        toNaturalKey(assetNo),
-        tool.id,
-      ].join('\t'),
+      isRetired: tool.status === 'retired',
+      nameKey: this.getNameKey(tool.name),
+      numberKey,
+      nameText: this.internText(this.indexField(tool.name) + modelText),
+      // Unlike `+`, `join` returns a flat string, which does not retain its parts.
+      codeText: [assetNoText, serialText].join(''),
+      categoryText: this.getCategoryText(tool.category),
+      locationText: this.internText(locationText),
     };
   }
 }

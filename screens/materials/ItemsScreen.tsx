@@ -17,7 +17,7 @@ import { StockPills } from './StockPills';
 import { useSortedItems } from './useItems';
 
 function getSearchText({ name, sku }: Item): string {
-  return `${name} ${sku}`;
+  return `${name}\n${sku}`;
 }
 
 function MaterialListCard({ item }: { item: Item }) {

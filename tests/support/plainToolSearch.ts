@@ -1,20 +1,22 @@
 import { getDestinationName } from '@/domain/custody/destinations';
-import { getPlaceLabel } from '@/domain/places/placeTree';
-import { createTextFilter } from '@/domain/text';
+import { listPlaceChain } from '@/domain/places/placeTree';
+import { createTextFilter } from '@/domain/search/textFilter';
+import { getCategoryName } from '@/domain/tools/categories';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 
-/** The obvious search, as the oracle of tests and the baseline of the benchmark: normalise and filter every tool. */
+/** Returns the searched fields of `tool`, one on each line. */
+export function getToolText(source, tool) {
+  const pendingLine = source.getRecord('transferLines', tool.pendingLineId);
+  return [
+    ...[tool.name, tool.make, tool.model, tool.assetNo, tool.serialNumber, tool.barcode],
+    getCategoryName(source, tool.category),
+    source.getRecord('users', getResponsibleUserId(source, tool))?.displayName,
+    ...listPlaceChain(source, tool.expectedPlaceId).map((place) => place.name),
+    pendingLine && getDestinationName(source, pendingLine),
+  ].join('\n');
+}
+
+/** The search without an index, as the oracle of tests. */
 export function filterEveryTool(source, query) {
-  return createTextFilter(source.listRecords('tools'), (tool) => {
-    const pendingLine = source.getRecord('transferLines', tool.pendingLineId);
-    return [
-      tool.name,
-      tool.assetNo,
-      tool.serialNumber,
-      tool.category,
-      source.getRecord('users', getResponsibleUserId(source, tool))?.displayName,
-      getPlaceLabel(source, tool.expectedPlaceId),
-      pendingLine && getDestinationName(source, pendingLine),
-    ].join(' ');
-  })(query);
+  return createTextFilter(source.listRecords('tools'), (tool) => getToolText(source, tool))(query);
 }

@@ -1,17 +1,21 @@
 import { Select, type ComboboxItem, type OptionsFilter, type SelectProps } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
-import { createTextFilter } from '@/domain/text';
+import { createTextFilter } from '@/domain/search/textFilter';
 
 const MAX_SHOWN_OPTION_COUNT = 200;
 
-export const filterOptions: OptionsFilter = ({ options, search }) =>
-  createTextFilter(
-    options as ComboboxItem[],
-    (option) => option.label,
-  )(search).slice(0, MAX_SHOWN_OPTION_COUNT);
+/** Mantine filters on every render, so the options are indexed once for as long as they keep their identity. */
+const filtersByOptions = new WeakMap<object, (query: string) => readonly ComboboxItem[]>();
 
-/** A select whose options are found by typing, without regard to case or accents. */
+export const filterOptions: OptionsFilter = ({ options, search }) => {
+  const searchOptions =
+    filtersByOptions.get(options) ?? createTextFilter(options as ComboboxItem[], (option) => option.label);
+  filtersByOptions.set(options, searchOptions);
+  return searchOptions(search).slice(0, MAX_SHOWN_OPTION_COUNT);
+};
+
+/** A select whose options are found by typing. */
 export function SearchSelect(props: SelectProps) {
   const { t } = useTranslation();
   return (

@@ -16,6 +16,7 @@ import { sortRows } from './sortRows';
 import { useRowSearch } from './useRowSearch';
 import { VirtualTable, type SortOrder } from './VirtualTable';
 
+const NO_SORTED_COLUMN: SortOrder = { columnIndex: -1, isDescending: false };
 const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
 export const FIRST_COLUMN_DESCENDING: SortOrder = { columnIndex: 0, isDescending: true };
 
@@ -51,18 +52,22 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const [typedQuery, setTypedQuery] = useState<{ text: string; linkedQuery: string | null }>();
   const query = typedQuery?.linkedQuery === linkedQuery ? typedQuery.text : (linkedQuery ?? '');
   const setQuery = (text: string) => setTypedQuery({ text, linkedQuery });
-  const [sortOrder, setSortOrder] = useState(initialSortOrder ?? FIRST_COLUMN_ASCENDING);
+  const [chosenSortOrder, setSortOrder] = useState<SortOrder>();
+  const sortOrder = chosenSortOrder ?? initialSortOrder ?? FIRST_COLUMN_ASCENDING;
+  const { columnIndex, isDescending } = sortOrder;
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const deferredQuery = useDeferredValue(query);
   const visibleColumns = useMemo(() => columns.filter((column) => !column.isHidden), [columns]);
   // A column can look up names in the view, so a changed name can change the order of unchanged rows.
   const sortedRows = useRecordSelector(
     useCallback(() => {
-      const sortColumn = visibleColumns[sortOrder.columnIndex];
-      return sortColumn ? sortRows(rows, sortColumn, sortOrder.isDescending) : rows;
-    }, [rows, visibleColumns, sortOrder]),
+      const sortColumn = visibleColumns[columnIndex];
+      return sortColumn ? sortRows(rows, sortColumn, isDescending) : rows;
+    }, [rows, visibleColumns, columnIndex, isDescending]),
   );
-  const matchingRows = useRowSearch(sortedRows, columns, deferredQuery);
+  // The best matches come first, until the user sorts by a column.
+  const isRanked = !chosenSortOrder && deferredQuery.trim() !== '';
+  const matchingRows = useRowSearch(sortedRows, columns, deferredQuery, isRanked);
   const noMatchesState = {
     icon: SearchX,
     title: t('common.noMatches'),
@@ -109,7 +114,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
             rows={matchingRows}
             columns={visibleColumns}
             query={deferredQuery}
-            sortOrder={sortOrder}
+            sortOrder={isRanked ? NO_SORTED_COLUMN : sortOrder}
             onSort={setSortOrder}
             selection={renderSelectionActions && { selectedIds, onChange: setSelectedIds }}
             {...rowBehavior}

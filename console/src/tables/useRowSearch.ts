@@ -1,43 +1,55 @@
+import { intersection } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 
 import type { RecordSource } from '@/domain/records/RecordStore';
-import { foldText, splitSearchTerms } from '@/domain/text';
+import { createSearchDocument, searchDocuments, type SearchDocument } from '@/domain/search/textFilter';
+import { Vocabulary } from '@/domain/search/Vocabulary';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
 
 /** Cells look up names in these collections, so a change there can change the text of an unchanged row. */
-const NAME_COLLECTIONS = ['users', 'places', 'kits', 'items', 'projects'] as const;
+const NAME_COLLECTIONS = ['users', 'places', 'kits', 'items', 'projects', 'categories'] as const;
+/** The leading columns name a row, so a match in them ranks first. */
+const PRIMARY_COLUMN_COUNT = 2;
 
-function createSearchKeyCache<Row extends object>(source: RecordSource, columns: readonly Column<Row>[]) {
+function createRowSearch<Row extends object>(source: RecordSource, columns: readonly Column<Row>[]) {
   // These reads make `useRecordSelector` replace the cache when a name changes.
   for (const collection of NAME_COLLECTIONS) source.listRecords(collection);
-  const searchKeysByRow = new WeakMap<Row, string>();
-  return (row: Row): string => {
-    let searchKey = searchKeysByRow.get(row);
-    if (searchKey === undefined) {
+  const vocabulary = new Vocabulary();
+  const documentsByRow = new WeakMap<Row, SearchDocument<Row>>();
+
+  function getDocument(row: Row): SearchDocument<Row> {
+    let document = documentsByRow.get(row);
+    if (!document) {
       const texts = columns
         .map((column) => column.getValue(row))
         .filter((value) => typeof value === 'string');
-      searchKeysByRow.set(row, (searchKey = foldText(texts.join(' '))));
+      documentsByRow.set(
+        row,
+        (document = createSearchDocument(vocabulary, row, texts, PRIMARY_COLUMN_COUNT)),
+      );
     }
-    return searchKey;
-  };
+    return document;
+  }
+
+  return (rows: readonly Row[], query: string) => searchDocuments(vocabulary, rows.map(getDocument), query);
 }
 
-/** Returns the `rows` whose cells contain every term of `query`. Only new row objects have their cells read. */
+/**
+ * Returns the `rows` that match `query`: best first if `isRanked`, else in their order. Only new row objects have
+ * their cells read.
+ */
 export function useRowSearch<Row extends object>(
   rows: readonly Row[],
   columns: readonly Column<Row>[],
   query: string,
+  isRanked: boolean,
 ): readonly Row[] {
-  const getSearchKey = useRecordSelector(
-    useCallback((view) => createSearchKeyCache(view, columns), [columns]),
-  );
+  const searchRows = useRecordSelector(useCallback((view) => createRowSearch(view, columns), [columns]));
   return useMemo(() => {
-    const terms = splitSearchTerms(query);
-    return terms.length === 0
-      ? rows
-      : rows.filter((row) => terms.every((term) => getSearchKey(row).includes(term)));
-  }, [getSearchKey, query, rows]);
+    if (query.trim() === '') return rows;
+    const matches = searchRows(rows, query);
+    return isRanked ? matches : intersection(rows, matches);
+  }, [isRanked, query, rows, searchRows]);
 }
