@@ -4,12 +4,14 @@ import execa from 'execa';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 
+import { classifyScannedCode } from '@/domain/tools/toolCodes';
 import { addBin } from '@/tests/support/fieldRecords';
 import { addTool, createTestCompany, getLabelUrl } from '@/tests/support/testCompany';
 
 import { createLabelPdf } from './createLabelPdf';
 import { listLabelContents } from './labelContents';
 import { getLabelOrigin, LABEL_LAYOUTS } from './labelLayouts';
+import { createSpareLabels } from './spareLabels';
 
 const fontFiles = {
   regular: readFileSync('node_modules/dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf'),
@@ -53,6 +55,13 @@ test('names in any script print inside their label', async () => {
     expect(words.map((word) => word[3]).join(' ')).toContain(text);
   expect(Math.max(...words.map((word) => word[1]))).toBeLessThan(LABEL_LAYOUTS.roll.labelWidth);
   expect(Math.max(...words.map((word) => word[2]))).toBeLessThan(LABEL_LAYOUTS.roll.labelHeight);
+});
+
+test('spare labels never repeat, and the app takes each for the code that it shows', () => {
+  const labels = [30, 30].flatMap((labelCount) => createSpareLabels(labelCount, 'tools.example.com'));
+  expect(new Set(labels.map(({ url }) => url)).size).toBe(60);
+  for (const { url, identifier } of labels)
+    expect(classifyScannedCode(url)).toMatchObject({ kind: 'label', code: identifier });
 });
 
 test('a place includes its areas, and each type has its own link', () => {

@@ -1,4 +1,4 @@
-import { Button, SegmentedControl } from '@mantine/core';
+import { Button, NumberInput, SegmentedControl } from '@mantine/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router';
@@ -9,14 +9,15 @@ import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { useServices } from '@/console/src/hooks/useServices';
-import { listLabelContents, type LabelContent } from '@/console/src/labels/labelContents';
+import { listLabelContents, MAX_LABEL_COUNT, type LabelContent } from '@/console/src/labels/labelContents';
 import { sortRows } from '@/console/src/tables/sortRows';
-import { LABEL_PATH_SEGMENTS, type LabelType } from '@/domain/codes/labelCodes';
+import { LABEL_TYPES } from '@/domain/codes/labelCodes';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { PrintPanel } from './PrintPanel';
+import { useSpareLabels } from './useSpareLabels';
 
-const LABEL_TYPES = Object.keys(LABEL_PATH_SEGMENTS) as LabelType[];
+const PRINTED_TYPES = [...LABEL_TYPES, 'spare'] as const;
 /** Bins print place by place, in the order in which someone walks around to stick them on. */
 const PRINT_ORDER = {
   getValue: ({ detail, identifier, name }: LabelContent) => `${detail} ${identifier || name}`,
@@ -29,10 +30,13 @@ export function LabelsPage() {
   const [typeParam, setType] = useSearchParam('type');
   const [placeId, setPlaceId] = useSearchParam('place');
   const places = usePlaceOptions();
-  const type = LABEL_TYPES.find((candidate) => candidate === typeParam) ?? 'tool';
+  const type = PRINTED_TYPES.find((candidate) => candidate === typeParam) ?? 'tool';
+  const isSpare = type === 'spare';
+  const [spareLabels, replaceSpareLabels] = useSpareLabels();
   const labels = useRecordSelector(
     useCallback(
       (view) => {
+        if (type === 'spare') return [];
         const selection = selectedIds && new Set(selectedIds);
         const contents = listLabelContents(view, type, placeId, linkHost);
         return sortRows(
@@ -45,14 +49,19 @@ export function LabelsPage() {
   );
 
   return (
-    <Page title={t('console.sections.labels')} description={t('console.labels.description')}>
+    <Page
+      title={t('console.sections.labels')}
+      description={t(isSpare ? 'console.labels.spareHint' : 'console.labels.description')}
+    >
       <PrintPanel
         title={`${t('console.sections.labels')} ${t(`console.labels.types.${type}`)}`}
-        labels={labels}
+        {...(isSpare
+          ? { labels: spareLabels, onDownload: replaceSpareLabels }
+          : { labels, emptyText: t('console.labels.none') })}
       >
         <SegmentedControl
           aria-label={t('console.common.type')}
-          data={LABEL_TYPES.map((value) => ({ value, label: t(`console.labels.types.${value}`) }))}
+          data={PRINTED_TYPES.map((value) => ({ value, label: t(`console.labels.types.${value}`) }))}
           value={type}
           onChange={setType}
         />
@@ -67,7 +76,20 @@ export function LabelsPage() {
             }
           />
         )}
-        {!selectedIds && type !== 'user' && (
+        {isSpare && (
+          <NumberInput
+            label={t('console.labels.spareCount')}
+            min={1}
+            max={MAX_LABEL_COUNT}
+            allowDecimal={false}
+            allowNegative={false}
+            clampBehavior="strict"
+            hideControls
+            value={spareLabels.length || ''}
+            onChange={(value) => replaceSpareLabels(Number(value))}
+          />
+        )}
+        {!selectedIds && !isSpare && type !== 'user' && (
           <SearchSelect
             clearable
             label={t('console.fields.placeName')}

@@ -18,8 +18,10 @@ const LAYOUT_NAMES = Object.keys(LABEL_LAYOUTS) as LabelLayoutName[];
 export function PrintPanel({
   title,
   labels,
+  emptyText,
+  onDownload,
   children,
-}: PropsWithChildren<{ title: string; labels: LabelContent[] }>) {
+}: PropsWithChildren<{ title: string; labels: LabelContent[]; emptyText?: string; onDownload?(): void }>) {
   const { t } = useTranslation();
   const company = useCompany();
   const [layoutName, setLayoutName] = useStoredState<LabelLayoutName>('labelLayout', 'avery5160');
@@ -34,6 +36,7 @@ export function PrintPanel({
       const { downloadLabelPdf } = await import('@/console/src/labels/downloadLabelPdf');
       await downloadLabelPdf(title, labels, { layout, firstPositionIndex, companyName: company.name });
       setHasPrintedLabels(true);
+      onDownload?.();
     },
   });
 
@@ -55,7 +58,7 @@ export function PrintPanel({
                 ))}
               </Stack>
             </Radio.Group>
-            {labels.length === 0 && <Notice tone="info" text={t('console.labels.none')} />}
+            {labels.length === 0 && emptyText && <Notice tone="info" text={emptyText} />}
             {exceedsLabelLimit && (
               <Notice tone="warning" text={t('console.labels.tooMany', { maximum: MAX_LABEL_COUNT })} />
             )}
