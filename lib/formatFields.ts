@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { MessageParams } from '@/domain/operations/errors';
 
+import { formatCents } from './formatMoney';
 import { formatCalendarDate, formatDateTime } from './formatTime';
 
 /** The group of strings that names the values of each field that holds a code. */
@@ -21,7 +22,8 @@ export function formatFieldName(t: TFunction, field: string): string {
 /** Returns `text`, a result of `toFieldText`, in the reader's language. */
 export function formatFieldValue(t: TFunction, field: string, text: string): string {
   if (text === '') return t('edits.emptyValue');
-  if (field === 'dueDate') return formatCalendarDate(t, text);
+  if (field.endsWith('Date')) return formatCalendarDate(t, text);
+  if (field.endsWith('Cents')) return formatCents(Number(text));
   const prefix = VALUE_KEY_PREFIXES[field];
   return prefix ? t(`${prefix}.${text}`, { defaultValue: text }) : text;
 }

@@ -1,11 +1,12 @@
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Icon } from '@/components/theme/icons';
 import { tones, type Tone } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
+import type { GlyphProps } from '@/components/theme/tradeIcons';
 
 interface IconTileProps {
-  icon: Icon;
+  icon: ComponentType<GlyphProps>;
   tone?: Tone;
   size?: number;
 }

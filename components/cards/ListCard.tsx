@@ -25,6 +25,8 @@ export interface ListCardProps {
   /** Buttons or further content under the main row. */
   footer?: ReactNode;
   isSelected?: boolean;
+  /** A row of a dense `CardList`: it has no frame, and its pills share the subtitle's line. */
+  isDense?: boolean;
   testID?: string;
   onPress?(): void;
 }
@@ -39,9 +41,16 @@ export function ListCard({
   trailing,
   footer,
   isSelected,
+  isDense,
   testID,
   onPress,
 }: ListCardProps) {
+  const subtitleText = !!subtitle && (
+    <AppText variant="caption" numberOfLines={3}>
+      {subtitle}
+    </AppText>
+  );
+  const mainStyle = [styles.main, isDense && styles.denseMain];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -49,14 +58,11 @@ export function ListCard({
         <AppText variant="label" numberOfLines={3}>
           {title}
         </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" numberOfLines={3}>
-            {subtitle}
-          </AppText>
-        )}
-        {!!pills && (
-          <Row gap="xs" isWrapping style={styles.pills}>
+        {!isDense && subtitleText}
+        {(isDense || !!pills) && (
+          <Row gap={isDense ? 'none' : 'xs'} isWrapping style={isDense ? styles.densePills : styles.pills}>
             {pills}
+            {isDense && subtitleText}
           </Row>
         )}
       </Column>
@@ -64,14 +70,14 @@ export function ListCard({
     </>
   );
   return (
-    <Card isPadded={false} isSelected={isSelected} testID={testID}>
+    <Card isPadded={false} isSelected={isSelected} testID={testID} style={isDense && styles.denseCard}>
       <Row gap="none">
         {onPress ? (
-          <Touchable onPress={onPress} style={styles.main}>
+          <Touchable onPress={onPress} style={mainStyle}>
             {content}
           </Touchable>
         ) : (
-          <View style={styles.main}>{content}</View>
+          <View style={mainStyle}>{content}</View>
         )}
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </Row>
@@ -82,6 +88,9 @@ export function ListCard({
 
 const styles = StyleSheet.create({
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  denseCard: { borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 },
+  denseMain: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  densePills: { columnGap: spacing.sm },
   pills: { marginTop: spacing.xs },
   trailing: { paddingRight: spacing.md },
   footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },

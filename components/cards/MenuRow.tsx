@@ -33,7 +33,9 @@ function RowContent({ icon, label, detail, tone }: RowContentProps) {
   );
 }
 
-export function MenuRow({ onPress, ...contentProps }: RowContentProps & { onPress(): void }) {
+export type MenuRowProps = RowContentProps & { onPress(): void };
+
+export function MenuRow({ onPress, ...contentProps }: MenuRowProps) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <RowContent {...contentProps} />

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import Drill from 'lucide-react-native/icons/drill';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import { TOOL_STATUS_TONES } from '@/components/theme/toolStatusTones';
 import { getToolLocationName } from '@/domain/custody/destinations';
+import type { RecordReader } from '@/domain/records/types';
+import type { ToolScope } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { ListCard, type ListCardProps } from './ListCard';
 import { StatusPill } from './StatusPill';
+import { ToolThumbnail } from './ToolThumbnail';
 
 export function ToolStatusPill({ status }: { status: ToolStatus }) {
   const { t } = useTranslation();
@@ -23,26 +26,43 @@ export function ToolStatusPill({ status }: { status: ToolStatus }) {
   );
 }
 
+interface ToolListCardProps extends Partial<ListCardProps> {
+  tool: Tool;
+  /** The person, place or model that the list is named after, which the row does not repeat. */
+  scope?: ToolScope;
+  /** The status that goes without saying in this list. */
+  usualStatus?: ToolStatus | null;
+}
+
+function getLocationInScope(reader: RecordReader, tool: Tool, { holderUserId, placeId }: ToolScope): string {
+  if (!placeId || tool.pendingLineId)
+    return getToolLocationName(
+      reader,
+      tool.holderUserId === holderUserId ? { ...tool, holderUserId: null } : tool,
+    );
+  const areaName = tool.expectedPlaceId !== placeId && reader.getRecord('places', tool.expectedPlaceId)?.name;
+  return compact([reader.getRecord('users', tool.holderUserId)?.displayName, areaName]).join(', ');
+}
+
 /** A tool in any list. It opens the Tool card. `pills` replaces the status but never the damage warning. */
-export function ToolListCard({ tool, pills, ...cardProps }: { tool: Tool } & Partial<ListCardProps>) {
+export function ToolListCard({ tool, scope = {}, usualStatus, pills, ...cardProps }: ToolListCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const locationName = useRecordSelector((view) => getToolLocationName(view, tool));
+  const locationName = useRecordSelector((view) => getLocationInScope(view, tool, scope));
   const location =
     tool.status === 'in_transit' ? t('toolSummary.inTransitTo', { name: locationName }) : locationName;
-  const showsStatus = pills === undefined;
+  const showsStatus = pills === undefined && tool.status !== usualStatus;
   return (
     <ListCard
       testID={`tool-${tool.assetNo}`}
-      icon={Drill}
-      tone={TOOL_STATUS_TONES[tool.status]}
-      title={tool.name}
-      subtitle={[tool.assetNo, location].filter(Boolean).join(' · ')}
+      leading={<ToolThumbnail tool={tool} tone={cardProps.tone} />}
+      title={scope.modelId ? tool.assetNo : tool.name}
+      subtitle={compact([!scope.modelId && tool.assetNo, location]).join(' · ')}
       onPress={() => navigation.navigate('Tool', { toolId: tool.id })}
       pills={
         <>
           {showsStatus ? <ToolStatusPill status={tool.status} /> : pills}
-          {tool.isDamaged && !(showsStatus && tool.status === 'damaged') && (
+          {tool.isDamaged && !(pills === undefined && tool.status === 'damaged') && (
             <ToolStatusPill status="damaged" />
           )}
           <UnsyncedMark collection="tools" id={tool.id} />

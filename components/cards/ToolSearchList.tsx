@@ -7,37 +7,57 @@ import { CardList } from '@/components/layout/CardList';
 import type { Tool } from '@/domain/tools/types';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
 
-import { ToolListCard } from './ToolListCard';
-
-interface ToolSearchListProps {
+export interface ToolSearchListProps {
   query: string;
   /** Must keep its identity between renders. */
   isIncluded?(tool: Tool): boolean;
-  /** Defaults to a card that opens the Tool card. */
-  renderTool?(tool: Tool): ReactElement;
+  /** The rows are dense `ListCard` elements. */
+  isDense?: boolean;
   header?: ReactElement;
   /** Replaces "No matches". */
   emptyState?: ReactElement;
 }
 
-/** The virtualised results of a tool search. A new query or filter starts at the top. */
-export function ToolSearchList({ query, isIncluded, renderTool, header, emptyState }: ToolSearchListProps) {
-  const listRef = useRef<FlashListRef<Tool>>(null);
-  // The query is not deferred: FlashList mutates its layout while rendering, so a render must not be abandoned.
-  const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded);
+interface ToolRowsProps<Row> extends ToolSearchListProps {
+  rows: readonly Row[];
+  renderRow(row: Row): ReactElement;
+  onEndReached(): void;
+}
 
+/** Virtualised rows. A new query or filter starts at the top. */
+export function ToolRows<Row extends { id: string }>({
+  query,
+  isIncluded,
+  isDense,
+  header,
+  emptyState,
+  rows,
+  renderRow,
+  onEndReached,
+}: ToolRowsProps<Row>) {
+  const listRef = useRef<FlashListRef<Row>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [query, isIncluded]);
-
-  if (isIndexing) return <LoadingState />;
   return (
     <CardList
       ref={listRef}
-      data={tools}
-      renderItem={({ item }) => renderTool?.(item) ?? <ToolListCard tool={item} />}
-      onEndReached={loadNextPage}
+      isDense={isDense}
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
+      onEndReached={onEndReached}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState ?? <NoMatchesState />}
     />
   );
+}
+
+/** The results of a tool search, one row for each tool. */
+export function ToolSearchList({
+  renderTool,
+  ...listProps
+}: ToolSearchListProps & { renderTool(tool: Tool): ReactElement }) {
+  // The query is not deferred: FlashList mutates its layout while rendering, so a render must not be abandoned.
+  const { tools, isIndexing, loadNextPage } = useToolSearch(listProps.query, listProps.isIncluded);
+  if (isIndexing) return <LoadingState />;
+  return <ToolRows {...listProps} rows={tools} renderRow={renderTool} onEndReached={loadNextPage} />;
 }

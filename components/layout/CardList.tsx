@@ -3,7 +3,7 @@ import { createContext, use, useRef, type RefObject } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/components/theme/tokens';
+import { colors, spacing } from '@/components/theme/tokens';
 
 const ListRefContext = createContext<RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null> | null>(null);
 
@@ -22,8 +22,13 @@ function CardSeparator() {
 /** A virtualised list of cards that fills its parent. Rows are recycled, so they must hold no local state. */
 export function CardList<Item extends { id: string }>({
   ref,
+  isDense,
   ...listProps
-}: FlashListProps<Item> & { ref?: RefObject<FlashListRef<Item> | null> }) {
+}: FlashListProps<Item> & {
+  ref?: RefObject<FlashListRef<Item> | null>;
+  /** The rows touch each other and the edges of the screen. */
+  isDense?: boolean;
+}) {
   const insets = useSafeAreaInsets();
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
@@ -35,9 +40,12 @@ export function CardList<Item extends { id: string }>({
         keyExtractor={(item) => item.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={CardSeparator}
-        ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={{ padding: spacing.gutter, paddingBottom: spacing.xl + insets.bottom }}
+        ItemSeparatorComponent={isDense ? null : CardSeparator}
+        ListHeaderComponentStyle={isDense ? styles.denseHeader : styles.header}
+        contentContainerStyle={{
+          padding: isDense ? 0 : spacing.gutter,
+          paddingBottom: spacing.xl + insets.bottom,
+        }}
         {...listProps}
       />
     </ListRefContext>
@@ -46,5 +54,11 @@ export function CardList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   separator: { height: spacing.cardGap },
+  denseHeader: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.cardGap,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   header: { paddingBottom: spacing.cardGap },
 });

@@ -1,11 +1,24 @@
 import { takeRightWhile } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { ROLES } from '@/domain/roles';
+import { CATALOG_ROLES, hasRole, ROLES } from '@/domain/roles';
 
-import { formatPhotoPath, listPhotoUrls, photoReferenceSchema, type PhotoRecord } from './photos';
+import {
+  formatPhotoPath,
+  listPhotoUrls,
+  photoReferenceSchema,
+  type PhotoRecord,
+  type PhotoReference,
+} from './photos';
+
+function requirePhotoRecord(context: OperationContext, collection: PhotoReference['collection'], id: string) {
+  if (collection === 'toolPurchases' && !hasRole(context.user, ...CATALOG_ROLES))
+    throw new OperationError('permission_denied');
+  return context.requireRecord(collection, id);
+}
 
 function getUrlChanges(record: PhotoRecord, url: string) {
   if ('photoUrls' in record) return { photoUrls: [...record.photoUrls, url] };
@@ -20,7 +33,7 @@ const attachPhoto = defineOperation({
   roles: ROLES,
   listReads: ({ collection, recordId }) => [{ collection, id: recordId }],
   applyPayload(context, { collection, recordId, photoId, url }) {
-    const record = context.requireRecord(collection, recordId);
+    const record = requirePhotoRecord(context, collection, recordId);
     const pendingPhoto = record.pendingPhotos.find((photo) => photo.photoId === photoId);
     if (!pendingPhoto && listPhotoUrls(record).includes(url)) return;
     if (!pendingPhoto) throw new OperationError('not_found', { collection });
@@ -41,7 +54,7 @@ const discardPhoto = defineOperation({
   isSilent: true,
   listReads: ({ collection, recordId }) => [{ collection, id: recordId }],
   applyPayload(context, { collection, recordId, photoId }) {
-    const { pendingPhotos } = context.requireRecord(collection, recordId);
+    const { pendingPhotos } = requirePhotoRecord(context, collection, recordId);
     const pendingPhoto = pendingPhotos.find((photo) => photo.photoId === photoId);
     if (!pendingPhoto) return;
     if (pendingPhoto.userId !== context.user.id) throw new OperationError('permission_denied');

@@ -6,12 +6,13 @@ import { listRequestableCategories } from './requestRules';
 
 test('a tool without a category is requestable by name, and a retired tool is not requestable', () => {
   const company = createTestCompany();
-  const tools = [
+  const toolFields = [
     { name: 'Pipe threader', category: '' },
     { category: 'Drills' },
     { category: 'Drills' },
     { category: 'Lifts', status: 'retired' },
-  ].map((fields) => addTool(company, fields));
+  ];
+  for (const fields of toolFields) addTool(company, fields);
 
-  expect(listRequestableCategories(tools)).toEqual(['Drills', 'Pipe threader']);
+  expect(listRequestableCategories(company)).toEqual(['Drills', 'Pipe threader']);
 });

@@ -1,9 +1,9 @@
 import { orderBy } from 'es-toolkit';
 
 import type { User } from '@/domain/people/types';
+import type { RecordSource } from '@/domain/records/RecordStore';
 import { hasRole, type Role } from '@/domain/roles';
-import { listCategories } from '@/domain/tools/suggestions';
-import type { Tool } from '@/domain/tools/types';
+import { countCategoryNames } from '@/domain/tools/categories';
 
 import type { EquipmentRequest } from './types';
 
@@ -18,12 +18,12 @@ export function canFulfillRequest(user: User, request: EquipmentRequest): boolea
 }
 
 /** Lists what a request line can name, most numerous first. A tool without a category is listed by its name. */
-export function listRequestableCategories(tools: readonly Tool[]): string[] {
-  return listCategories(
-    tools
-      .filter((tool) => tool.status !== 'retired')
-      .map((tool) => ({ category: tool.category || tool.name })),
-  );
+export function listRequestableCategories(source: RecordSource): string[] {
+  const names = source
+    .listRecords('tools')
+    .filter((tool) => tool.status !== 'retired')
+    .map((tool) => tool.category || tool.name);
+  return countCategoryNames(source, names).map(({ name }) => name);
 }
 
 /** Lists the requests that `user` made or can answer: open ones by needed-by date, then the last closed. */

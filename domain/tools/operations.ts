@@ -1,5 +1,14 @@
+import { mergeCategory, separateCategory, updateCategory } from './categoryOperations';
 import { registerTool } from './registerTool';
 import { linkToolLabel, unlinkToolLabel } from './toolLabels';
 import { updateTool } from './updateTool';
 
-export const toolOperations = { registerTool, updateTool, linkToolLabel, unlinkToolLabel };
+export const toolOperations = {
+  registerTool,
+  updateTool,
+  linkToolLabel,
+  unlinkToolLabel,
+  updateCategory,
+  mergeCategory,
+  separateCategory,
+};

@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
+import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { createPendingPhotos } from '@/domain/photos/photos';
 import { CATALOG_ROLES } from '@/domain/roles';
@@ -10,35 +13,62 @@ import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
 import { purchaseEditSchema, writeToolPurchase } from './toolPurchases';
 import { createToolFields, getCustodyStamp, recordToolEvent } from './toolRecords';
 
+export const MAX_REGISTERED_UNIT_COUNT = 100;
+
+const unitSchema = toolDetailsSchema.extend({
+  qrCode: labelCodeSchema,
+  /** The text of a label that is already on the tool. */
+  aliasCode: scannedCodeSchema.nullish(),
+  placeId: idSchema.nullish(),
+  photoId: idSchema.nullish(),
+  purchase: purchaseEditSchema.optional(),
+});
+
+function registerUnit(
+  context: OperationContext,
+  { placeId, photoId, aliasCode, purchase, ...details }: z.output<typeof unitSchema>,
+): void {
+  assertIdentifiersUnused(context, details, null);
+  assertLabelCodeUnused(context, details.qrCode);
+  if (aliasCode) assertAliasUnused(context, aliasCode, null);
+  const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
+  const tool = context.createRecord(
+    'tools',
+    createToolFields({
+      ...details,
+      ...getCustodyStamp(context),
+      companyId: context.companyId,
+      aliasCodes: aliasCode ? [aliasCode] : [],
+      expectedPlaceId,
+      pendingPhotos: createPendingPhotos(context, [photoId]),
+    }),
+  );
+  ensureCategory(context, tool.category);
+  if (purchase) writeToolPurchase(context, tool.id, purchase);
+  recordToolEvent(context, tool.id, 'register', { placeId: expectedPlaceId });
+}
+
 export const registerTool = defineOperation({
-  schema: toolDetailsSchema.extend({
-    qrCode: labelCodeSchema,
-    /** The text of a label that is already on the tool. */
-    aliasCode: scannedCodeSchema.nullish(),
-    placeId: idSchema.nullish(),
-    photoId: idSchema.nullish(),
-    purchase: purchaseEditSchema.optional(),
+  schema: unitSchema.extend({
+    /** Further units of the model. The serial number, the scanned label and the photos are the first unit's. */
+    otherUnits: z
+      .array(unitSchema.pick({ assetNo: true, qrCode: true }))
+      .max(MAX_REGISTERED_UNIT_COUNT - 1)
+      .default([]),
   }),
   roles: CATALOG_ROLES,
   listReads: ({ placeId }) => toRecordKeys('places', [placeId]),
-  applyPayload(context, { placeId, photoId, aliasCode, purchase, ...details }) {
-    assertIdentifiersUnused(context, details, null);
-    assertLabelCodeUnused(context, details.qrCode);
-    if (aliasCode) assertAliasUnused(context, aliasCode, null);
-    const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
-    const tool = context.createRecord(
-      'tools',
-      createToolFields({
-        ...details,
-        ...getCustodyStamp(context),
-        companyId: context.companyId,
-        aliasCodes: aliasCode ? [aliasCode] : [],
-        expectedPlaceId,
-        pendingPhotos: createPendingPhotos(context, [photoId]),
-      }),
-    );
-    ensureCategory(context, tool.category);
-    if (purchase) writeToolPurchase(context, tool.id, purchase);
-    recordToolEvent(context, tool.id, 'register', { placeId: expectedPlaceId });
+  applyPayload(context, { otherUnits, ...firstUnit }) {
+    registerUnit(context, firstUnit);
+    const purchase = firstUnit.purchase && { ...firstUnit.purchase, photoId: undefined };
+    for (const unit of otherUnits)
+      registerUnit(context, {
+        ...firstUnit,
+        ...unit,
+        purchase,
+        serialNumber: null,
+        aliasCode: null,
+        photoId: null,
+      });
   },
 });

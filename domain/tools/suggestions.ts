@@ -1,6 +1,7 @@
-import { maxBy, orderBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
-import { foldText } from '@/domain/text';
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import type { RecordReader } from '@/domain/records/types';
 
 import type { Tool } from './types';
 
@@ -17,6 +18,10 @@ interface AssetSeries {
 function splitAssetNo(assetNo: string): { prefix: string; counter: string } | null {
   const match = TRAILING_COUNTER.exec(assetNo);
   return match && { prefix: assetNo.slice(0, match.index), counter: match[0] };
+}
+
+function advanceCounter(counter: string, offset: number): string {
+  return String(Number(counter) + offset).padStart(counter.length, '0');
 }
 
 /** Returns the next free number in the series of `previousAssetNoKey`, by default in the company's largest series. */
@@ -40,22 +45,17 @@ export function suggestAssetNo(tools: readonly Pick<Tool, 'assetNoKey'>[], previ
     (previousParts && seriesByPrefix.get(previousParts.prefix)) ??
     maxBy(Array.from(seriesByPrefix.values()), (candidate) => candidate.toolCount);
   if (!series) return FIRST_ASSET_NO;
-  return (
-    series.prefix + String(Number(series.highestCounter) + 1).padStart(series.highestCounter.length, '0')
-  );
+  return series.prefix + advanceCounter(series.highestCounter, 1);
 }
 
-/** Lists the categories in use, the most common first. */
-export function listCategories(tools: readonly Pick<Tool, 'category'>[]): string[] {
-  const toolCounts = new Map<string, number>();
-  for (const { category } of tools) toolCounts.set(category, (toolCounts.get(category) ?? 0) + 1);
-  toolCounts.delete('');
-  return orderBy(Array.from(toolCounts), [([, toolCount]) => toolCount], ['desc']).map(
-    ([category]) => category,
-  );
-}
-
-/** Returns the known spelling of `typedCategory`, so that "drills" does not become a second "Drills". */
-export function matchCategory(categories: readonly string[], typedCategory: string): string {
-  return categories.find((category) => foldText(category) === foldText(typedCategory)) ?? typedCategory;
+/** Lists the `count` free numbers that follow `assetNo`. One without a counter gets the suffixes -2, -3 and so on. */
+export function listNextAssetNos(reader: RecordReader, assetNo: string, count: number): string[] {
+  const { prefix, counter } = splitAssetNo(assetNo) ?? { prefix: `${assetNo}-`, counter: '1' };
+  const assetNos: string[] = [];
+  for (let offset = 1; assetNos.length < count; offset += 1) {
+    const candidate = prefix + advanceCounter(counter, offset);
+    if (reader.queryRecords('tools', 'assetNoKey', normalizeCode(candidate)).length === 0)
+      assetNos.push(candidate);
+  }
+  return assetNos;
 }

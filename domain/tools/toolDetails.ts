@@ -29,7 +29,7 @@ export const toolDetailsSchema = z.object({
   notes: noteSchema,
 });
 
-export type ToolDetails = Omit<z.output<typeof toolDetailsSchema>, 'notes'>;
+export type ToolDetails = z.output<typeof toolDetailsSchema>;
 
 /** Refuses another tool's asset number, and any identifier that another tool's label would shadow in a scan. */
 export function assertIdentifiersUnused(

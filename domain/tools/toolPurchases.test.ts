@@ -75,3 +75,24 @@ test('the number of other columns is bounded across edits', () => {
     'too_many_extra_fields',
   );
 });
+
+test('several units share the model and the purchase, but no serial number, label or photo', () => {
+  const written = company.runOperation('warehouse', 'registerTool', {
+    name: 'Saw',
+    make: 'Acme',
+    assetNo: 'S-1',
+    serialNumber: 'SN1',
+    aliasCode: 'OLD-1',
+    qrCode: company.createLabelCode(),
+    purchase: { costCents: 500, photoId: 'receipt' },
+    otherUnits: [{ assetNo: 'S-2', qrCode: company.createLabelCode() }],
+  });
+  expect(written.listRecords('tools')).toMatchObject([
+    { assetNo: 'S-1', make: 'Acme', serialNumber: 'SN1', aliasCodes: ['OLD-1'] },
+    { assetNo: 'S-2', make: 'Acme', serialNumber: null, aliasCodes: [] },
+  ]);
+  expect(written.listRecords('toolPurchases')).toMatchObject([
+    { costCents: 500, pendingPhotos: [{ photoId: 'receipt' }] },
+    { costCents: 500, pendingPhotos: [] },
+  ]);
+});

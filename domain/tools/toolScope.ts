@@ -1,17 +1,22 @@
 import { countBy, sumBy } from 'es-toolkit';
 
 import { listPlaceIdsWithin } from '@/domain/places/placeTree';
+import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
 
 import { countToolsByStatus } from './homeSummary';
+import { ToolModelIndex } from './ToolModelIndex';
 import { isUnretired } from './toolRecords';
+import { isIssued } from './toolStatus';
 import { TOOL_STATUSES, type Tool, type ToolStatus } from './types';
 
-/** The tools that one person is responsible for, those expected at a place or inside it, or with neither field all tools. */
+/** The tools that one person is responsible for, those expected at or inside a place, a model's units, or all tools. */
 export interface ToolScope {
   holderUserId?: string;
   placeId?: string;
+  /** An ID of the `ToolModelIndex`. */
+  modelId?: string;
 }
 
 /** Lists the tools that are expected at `placeId` or in an area inside it. */
@@ -65,13 +70,29 @@ export function countToolsAtPlace(source: RecordSource, placeId: string): number
   );
 }
 
-export function countScopeToolsByStatus(
-  source: RecordSource,
+/** Returns the status of most tools of a person or a place. */
+export function getUsualStatus(
+  reader: RecordReader,
   { holderUserId, placeId }: ToolScope,
+): ToolStatus | null {
+  if (!holderUserId && !placeId) return null;
+  return isIssued(reader, { holderUserId: holderUserId ?? null, expectedPlaceId: placeId ?? null })
+    ? 'in_use'
+    : 'available';
+}
+
+/** Returns null for the scope of all tools. */
+function listScopeTools(source: IndexedSource, { holderUserId, placeId, modelId }: ToolScope): Tool[] | null {
+  if (holderUserId) return listUserTools(source, holderUserId);
+  if (placeId) return listToolsAtPlace(source, placeId);
+  return modelId ? source.getIndex(ToolModelIndex).listUnits(modelId) : null;
+}
+
+export function countScopeToolsByStatus(
+  source: IndexedSource,
+  scope: ToolScope,
 ): { status: ToolStatus; toolCount: number }[] {
-  const tools = holderUserId
-    ? listUserTools(source, holderUserId)
-    : placeId && listToolsAtPlace(source, placeId);
+  const tools = listScopeTools(source, scope);
   if (!tools) return countToolsByStatus(source);
   const toolCounts = countBy(tools, (tool) => tool.status);
   return TOOL_STATUSES.map((status) => ({ status, toolCount: toolCounts[status] ?? 0 }));

@@ -30,6 +30,7 @@ export type ToolEvent = RecordTypes['toolEvents'];
 
 export type ToolErrorCode =
   | 'asset_number_taken'
+  | 'category_name_taken'
   | 'code_taken'
   | 'tool_not_missing'
   | 'tool_not_damaged'

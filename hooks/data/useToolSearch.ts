@@ -17,10 +17,14 @@ export interface ToolSearchResult {
 }
 
 /** Searches the company's tools, one page at a time. `isIncluded` must keep its identity between renders. */
-export function useToolSearch(query: string, isIncluded?: (tool: Tool) => boolean): ToolSearchResult {
+export function useToolSearch(
+  query: string,
+  isIncluded?: (tool: Tool) => boolean,
+  pageSize = PAGE_SIZE,
+): ToolSearchResult {
   const isIndexing = !useIndexBuild(ToolSearchIndex, BUILD_SLICE_TOOL_COUNT);
-  const [page, setPage] = useState({ query, isIncluded, limit: PAGE_SIZE });
-  const limit = page.query === query && page.isIncluded === isIncluded ? page.limit : PAGE_SIZE;
+  const [page, setPage] = useState({ query, isIncluded, limit: pageSize });
+  const limit = page.query === query && page.isIncluded === isIncluded ? page.limit : pageSize;
   const { tools, hasNextPage } = useRecordSelector(
     useCallback(
       (view) => {

@@ -1,6 +1,5 @@
 export default {
   tags: {
-    title: 'Tags',
     pair: 'Pair Bluetooth tag',
     pairHint: 'Find and count this tool without scanning',
     replace: 'Replace Bluetooth tag',

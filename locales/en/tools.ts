@@ -43,13 +43,6 @@ export default {
   },
   toolCard: {
     title: 'Tool',
-    holder: 'Holder',
-    lastHolder: 'Last holder',
-    responsible: 'Responsible',
-    nobody: 'Nobody',
-    destination: 'On its way to',
-    expectedPlace: 'Expected location',
-    withHolder: 'With its holder',
     noPlace: 'No place set',
     lastSeen: 'Last seen',
     lastPlace: 'Last confirmed place',

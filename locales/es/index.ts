@@ -18,6 +18,7 @@ import requests from './requests';
 import scan from './scan';
 import sync from './sync';
 import tags from './tags';
+import toolRecord from './toolRecord';
 import tools from './tools';
 import transfers from './transfers';
 
@@ -40,6 +41,7 @@ export const es = mergeAreas(
   scan,
   sync,
   tags,
+  toolRecord,
   tools,
   transfers,
 );

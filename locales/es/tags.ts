@@ -2,7 +2,6 @@ import type en from '@/locales/en/tags';
 
 export default {
   tags: {
-    title: 'Tags',
     pair: 'Vincular tag Bluetooth',
     pairHint: 'Localízala y cuéntala sin escanear',
     replace: 'Cambiar tag Bluetooth',

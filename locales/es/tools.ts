@@ -46,13 +46,6 @@ export default {
   },
   toolCard: {
     title: 'Herramienta',
-    holder: 'La tiene',
-    lastHolder: 'Última persona que la tuvo',
-    responsible: 'Responsable',
-    nobody: 'Nadie',
-    destination: 'En camino a',
-    expectedPlace: 'Dónde debe estar',
-    withHolder: 'Con quien la tiene',
     noPlace: 'Sin lugar asignado',
     lastSeen: 'Vista por última vez',
     lastPlace: 'Último lugar confirmado',

@@ -30,7 +30,7 @@ export function MyToolsSection() {
       action={tools.length > shownTools.length && seeAllAction}
     >
       {shownTools.map((tool) => (
-        <ToolListCard key={tool.id} tool={tool} />
+        <ToolListCard key={tool.id} tool={tool} scope={{ holderUserId: user.id }} usualStatus="in_use" />
       ))}
       {tools.length === 0 && (
         <Card isPadded={false}>

@@ -54,7 +54,12 @@ function PersonTools({ person }: { person: User }) {
     <CardList
       data={sortByText(tools, (tool) => tool.name)}
       renderItem={({ item }) => (
-        <ToolListCard tool={item} pills={isPossiblyWithUser(item, person) ? uncertaintyPill : undefined} />
+        <ToolListCard
+          tool={item}
+          scope={{ holderUserId: person.id }}
+          usualStatus="in_use"
+          pills={isPossiblyWithUser(item, person) ? uncertaintyPill : undefined}
+        />
       )}
       ListHeaderComponent={
         <Column>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { listRequestableCategories } from '@/domain/requests/requestRules';
-import { useRecordList } from '@/hooks/data/useRecords';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useItemOptions } from '@/screens/materials/useItems';
 
 interface LinePickerProps {
@@ -19,10 +19,7 @@ export function ItemPicker(pickerProps: LinePickerProps) {
 
 export function CategoryPicker(pickerProps: LinePickerProps) {
   const { t } = useTranslation();
-  const tools = useRecordList('tools');
-  const options = useMemo(
-    () => listRequestableCategories(tools).map((category) => ({ id: category, label: category })),
-    [tools],
-  );
+  const categories = useRecordSelector(listRequestableCategories);
+  const options = useMemo(() => categories.map((name) => ({ id: name, label: name })), [categories]);
   return <PickerSheet {...pickerProps} title={t('requests.addTools')} options={options} />;
 }

@@ -13,6 +13,7 @@ import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import type { Icon } from '@/components/theme/icons';
 import type { Tone } from '@/components/theme/tokens';
 import type { EquipmentRequest, RequestState } from '@/domain/requests/types';
+import { getCategoryName } from '@/domain/tools/categories';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatCalendarDate } from '@/lib/formatTime';
 
@@ -40,7 +41,8 @@ export function RequestListCard({ request }: { request: EquipmentRequest }) {
   const project = useRecord('projects', request.projectId);
   const lineTexts = useRecordSelector((view) =>
     request.lines.map(
-      ({ itemId, category, qty }) => `${category ?? view.getRecord('items', itemId)?.name} (${qty})`,
+      ({ itemId, category, qty }) =>
+        `${category ? getCategoryName(view, category) : view.getRecord('items', itemId)?.name} (${qty})`,
     ),
   );
   const dateText = t('requests.neededByDate', { date: formatCalendarDate(t, request.neededBy) });

@@ -21,8 +21,9 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatAmount } from '@/domain/materials/formatAmount';
 import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRules';
 import type { RequestLine } from '@/domain/requests/types';
+import { getCategoryName } from '@/domain/tools/categories';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatCalendarDate } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
@@ -34,10 +35,11 @@ import { REQUEST_APPEARANCES, RequestPills } from './RequestListCard';
 function RequestLineRow({ line }: { line: RequestLine }) {
   const navigation = useNavigation();
   const item = useRecord('items', line.itemId);
+  const categoryName = useRecordSelector((view) => line.category && getCategoryName(view, line.category));
   return (
     <DetailRow
       icon={line.category ? Drill : Package}
-      label={line.category ?? `${item?.name} · ${item?.sku}`}
+      label={categoryName ?? `${item?.name} · ${item?.sku}`}
       value={formatAmount(line.qty, item)}
       onPress={item && (() => navigation.navigate('Item', { itemId: item.id }))}
     />

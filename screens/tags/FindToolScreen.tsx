@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/cards/Card';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
@@ -28,7 +29,7 @@ import type { Tool } from '@/domain/tools/types';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useBleStatus } from '@/hooks/useTagSweep';
 import type { ScreenProps } from '@/screens/routes';
-import { ToolWhereabouts } from '@/screens/tools/card/ToolFacts';
+import { ToolWhereabouts } from '@/screens/tools/card/ToolWhereabouts';
 
 import { BluetoothNotice } from './BluetoothNotice';
 import { BrandPanel } from './BrandPanel';
@@ -130,7 +131,9 @@ export function FindToolScreen({ route }: ScreenProps<'FindTool'>) {
       ) : (
         <EmptyState icon={BluetoothOff} title={t('find.noTag')} message={t('find.noTagHint')} />
       )}
-      <ToolWhereabouts tool={tool} />
+      <Card isPadded={false}>
+        <ToolWhereabouts tool={tool} />
+      </Card>
       <LowBatteryNotice tool={tool} />
       {!!tool.bleTagId && (
         <AppText variant="caption" isCentered>

@@ -1,58 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { without } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
-import { useFormRecovery } from '@/components/forms/formRecovery';
-import { PhotoField } from '@/components/forms/PhotoField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
-import { pickEditedFields } from '@/domain/editedFields';
-import { listPhotoSources } from '@/domain/photos/photos';
-import { matchCategory } from '@/domain/tools/suggestions';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecord } from '@/hooks/data/useRecords';
+import { useToolForm } from '@/hooks/data/useToolForm';
 import type { ScreenProps } from '@/screens/routes';
-import type { PickedPhoto } from '@/services/media/pickPhoto';
 
 import { ToolFields } from './form/ToolFields';
-import { useToolForm } from './form/useToolForm';
+import { useToolFailure } from './form/useToolFailure';
+import { useToolPhotos } from './form/useToolPhotos';
 
 function EditToolForm({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const prepareEdit = useRecordEdit('tools', tool);
-  const { form, categories, showFailure } = useToolForm(tool);
-  const [storedPhoto] = listPhotoSources(tool);
-  // Null while the stored photo is untouched.
-  const [photos, setPhotos] = useState<PickedPhoto[] | null>(null);
+  const toolForm = useToolForm(tool);
+  const toolPhotos = useToolPhotos(toolForm);
+  const showFailure = useToolFailure(toolForm);
   const [updateTool, isSubmitting] = useOperation('updateTool');
-  const isChanged = form.formState.isDirty || photos !== null;
+  const isChanged = toolForm.form.formState.isDirty || toolPhotos.isChanged;
   const { discardSheet, allowLeaving } = useDiscardGuard(isChanged);
-  const { trackCapture } = useFormRecovery(setPhotos, {
-    getValues: () => pickEditedFields(form.getValues(), form.formState.defaultValues),
-    setValues: form.setValues,
-  });
 
-  const submitForm = form.handleSubmit(async (values) => {
-    const initialCategory = form.formState.defaultValues?.category ?? '';
-    const category =
-      values.category === initialCategory
-        ? initialCategory
-        : matchCategory(without(categories, initialCategory), values.category);
-    const changes = prepareEdit({ ...values, category }, showFailure);
-    if (!changes) return;
+  const submitForm = toolForm.form.handleSubmit(async (values) => {
+    const update = toolForm.prepareUpdate(values, showFailure);
+    if (!update) return;
     const payload = {
       toolId: tool.id,
-      changes,
-      photoId: photos ? (photos[0]?.photoId ?? null) : undefined,
-      seenPhotoId: storedPhoto?.photoId ?? null,
+      changes: update.changes,
+      ...toolPhotos.getPhotoEdit('tool'),
+      purchase: { ...update.purchase, ...toolPhotos.getPhotoEdit('receipt') },
     };
-    const options = { photos: photos ?? [], successText: t('toolForm.saved'), onFailure: showFailure };
+    const options = {
+      photos: toolPhotos.pickedPhotos,
+      successText: t('toolForm.saved'),
+      onFailure: showFailure,
+    };
     if (isChanged && !(await updateTool(payload, options))) return;
     allowLeaving();
     navigation.goBack();
@@ -64,16 +50,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
       subtitle={tool.assetNo}
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <ToolFields form={form} categories={categories} />
-      <PhotoField
-        label={t('photos.photo')}
-        isOptional
-        storedPhoto={photos ? undefined : storedPhoto}
-        photos={photos ?? []}
-        maxCount={1}
-        onChange={setPhotos}
-        onPickerToggle={trackCapture}
-      />
+      <ToolFields toolForm={toolForm} toolPhotos={toolPhotos} />
       {discardSheet}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -9,50 +9,54 @@ import { Button } from '@/components/forms/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Grid } from '@/components/layout/Stack';
 import { suggestAssetNo } from '@/domain/tools/suggestions';
-import type { ToolDetails } from '@/domain/tools/toolDetails';
+import type { ToolFormTexts } from '@/domain/tools/toolForm';
 import type { Tool } from '@/domain/tools/types';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
+import { getModelTexts } from '@/hooks/data/useToolForm';
 import type { ScreenProps } from '@/screens/routes';
 
 import { RegisterToolForm, type RegistrationDefaults } from './form/RegisterToolForm';
 import { RecordLabel } from './RecordLabel';
 
-const MODEL_FIELDS = ['name', 'category', 'barcode'] as const;
+/** The next unit of a delivery shares every other field. */
+const UNIT_FIELDS = ['serialNumber', 'notes', 'unitCount'] as const;
 
 /** Alternates between the form and the new tool's label, so that a delivery is registered in one visit. */
 export function RegisterToolScreen({ navigation, route }: ScreenProps<'RegisterTool'>) {
   const { t } = useTranslation();
   const view = useRecordView();
-  const [defaults, setDefaults] = useState<RegistrationDefaults>(() => ({
-    details: { assetNo: suggestAssetNo(view.listRecords('tools')) },
-    scannedCode: route.params?.scannedCode,
-  }));
-  const [tool, setTool] = useState<Tool | null>(null);
+  const [defaults, setDefaults] = useState<RegistrationDefaults>(() => {
+    const modelTool = view.getRecord('tools', route.params?.modelToolId);
+    const assetNo = suggestAssetNo(view.listRecords('tools'), modelTool?.assetNoKey);
+    return {
+      texts: { ...getModelTexts(t, view, modelTool), assetNo },
+      scannedCode: route.params?.scannedCode,
+    };
+  });
+  const [registration, setRegistration] = useState<{ tools: readonly Tool[]; texts: ToolFormTexts }>();
+  const tool = registration?.tools[0];
   // The tool leaves the view when the server refuses it.
   const isRejected = !useRecord('tools', tool?.id);
 
-  function startForm(
-    previousTool: Tool,
-    copiedFields: readonly (keyof ToolDetails)[],
-    scannedCode?: string,
-  ): void {
+  function startForm(previousTool: Tool, copiedTexts: Partial<ToolFormTexts>, scannedCode?: string): void {
     const assetNo = suggestAssetNo(view.listRecords('tools'), previousTool.assetNoKey);
-    setDefaults({ details: { ...pick(previousTool, copiedFields), assetNo }, scannedCode });
+    setDefaults({ texts: { ...copiedTexts, assetNo }, scannedCode });
     // An interrupted capture reopens the screen with its parameters.
     navigation.setParams({ scannedCode });
-    setTool(null);
+    setRegistration(undefined);
   }
 
-  if (!tool) return <RegisterToolForm {...defaults} onRegistered={setTool} />;
+  if (!tool)
+    return (
+      <RegisterToolForm {...defaults} onRegistered={(tools, texts) => setRegistration({ tools, texts })} />
+    );
+  const { tools, texts } = registration;
   if (isRejected) {
     return (
       <Screen
         title={t('operations.registerTool')}
         footer={
-          <Button
-            label={t('common.tryAgain')}
-            onPress={() => startForm(tool, [...MODEL_FIELDS, 'serialNumber'], defaults.scannedCode)}
-          />
+          <Button label={t('common.tryAgain')} onPress={() => startForm(tool, texts, defaults.scannedCode)} />
         }
       >
         <Notice
@@ -65,7 +69,11 @@ export function RegisterToolScreen({ navigation, route }: ScreenProps<'RegisterT
   }
   return (
     <Screen
-      title={t('toolForm.registered')}
+      title={
+        tools.length > 1
+          ? t('toolRecord.registeredSeveral', { total: tools.length })
+          : t('toolForm.registered')
+      }
       footer={
         <>
           <Grid>
@@ -73,13 +81,13 @@ export function RegisterToolScreen({ navigation, route }: ScreenProps<'RegisterT
               variant="secondary"
               icon={CopyPlus}
               label={t('toolForm.registerSame')}
-              onPress={() => startForm(tool, MODEL_FIELDS)}
+              onPress={() => startForm(tool, omit(texts, UNIT_FIELDS))}
             />
             <Button
               variant="secondary"
               icon={Plus}
               label={t('toolForm.registerNext')}
-              onPress={() => startForm(tool, [])}
+              onPress={() => startForm(tool, {})}
             />
           </Grid>
           <Button
@@ -90,7 +98,14 @@ export function RegisterToolScreen({ navigation, route }: ScreenProps<'RegisterT
       }
     >
       <RecordLabel record={tool} />
-      <Notice tone="success" message={t('toolLabels.printHint')} />
+      <Notice
+        tone="success"
+        message={
+          tools.length > 1
+            ? t('toolRecord.printSeveralHint', { first: tool.assetNo, last: tools.at(-1)?.assetNo })
+            : t('toolLabels.printHint')
+        }
+      />
     </Screen>
   );
 }

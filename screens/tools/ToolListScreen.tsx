@@ -1,5 +1,6 @@
 import Drill from 'lucide-react-native/icons/drill';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,10 @@ import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { formatMakeAndModel, ToolModelIndex } from '@/domain/tools/ToolModelIndex';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import type { ScreenProps } from '@/screens/routes';
 
 import { ToolGroupCard } from './list/ToolGroupCard';
@@ -49,25 +52,40 @@ export function ToolListScreen({ navigation, route: { params } }: ScreenProps<'T
   const holder = useRecord('users', params.holderUserId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, params.placeId ?? null));
   const relatedGroups = useRecordSelector((view) => listRelatedGroups(view, t, params));
+  const canRegister = useCanEditCatalog('registerTool');
+  const modelTool = useRecordSelector((view) =>
+    params.modelId ? view.getIndex(ToolModelIndex).listUnits(params.modelId)[0] : undefined,
+  );
   return (
     <ToolSearchScreen
       {...params}
       title={
         holder?.displayName ||
         placeLabel ||
+        modelTool?.name ||
         t(params.status ? `toolStatuses.${params.status}` : 'tools.title')
       }
+      subtitle={modelTool && formatMakeAndModel(modelTool)}
       headerActions={
-        canSendMessage &&
-        holder?.status === 'active' &&
-        holder.id !== user.id && (
-          <IconButton
-            variant="onBrand"
-            icon={MessageSquare}
-            label={t('person.sendMessage')}
-            onPress={() => navigation.navigate('Conversation', { userId: holder.id })}
-          />
-        )
+        modelTool
+          ? canRegister && (
+              <IconButton
+                variant="accent"
+                icon={Plus}
+                label={t('toolForm.registerSame')}
+                onPress={() => navigation.push('RegisterTool', { modelToolId: modelTool.id })}
+              />
+            )
+          : canSendMessage &&
+            holder?.status === 'active' &&
+            holder.id !== user.id && (
+              <IconButton
+                variant="onBrand"
+                icon={MessageSquare}
+                label={t('person.sendMessage')}
+                onPress={() => navigation.navigate('Conversation', { userId: holder.id })}
+              />
+            )
       }
       listHeader={
         relatedGroups.length > 0 ? (

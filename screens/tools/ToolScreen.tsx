@@ -22,16 +22,15 @@ import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
 import { ToolHandoverNotice } from '@/screens/transfers/WaitingHandovers';
 
-import { LinkedLabels } from './card/LinkedLabels';
 import { RecoveryButton } from './card/RecoveryButton';
 import { ToolConditionActions } from './card/ToolConditionActions';
+import { ToolDetailsCard } from './card/ToolDetailsCard';
 import { ToolEventRow } from './card/ToolEventRow';
-import { ToolIdentifiers, ToolWhereabouts } from './card/ToolFacts';
+import { ToolMenu } from './card/ToolMenu';
 import { ToolNotices } from './card/ToolNotices';
 import { ToolSummary } from './card/ToolSummary';
 import { useToolHistory } from './card/useToolHistory';
 import { RetiredLabelScreen } from './RetiredLabelScreen';
-import { LabelButton } from './sheets/LabelButton';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
   const { t } = useTranslation();
@@ -80,9 +79,6 @@ function ToolCard({ tool }: { tool: Tool }) {
       isScrollable={false}
       headerActions={
         <>
-          <LabelButton record={tool}>
-            <LinkedLabels tool={tool} />
-          </LabelButton>
           {canEdit && !isRetired && (
             <IconButton
               variant="onBrand"
@@ -91,6 +87,7 @@ function ToolCard({ tool }: { tool: Tool }) {
               onPress={() => navigation.navigate('EditTool', { toolId: tool.id })}
             />
           )}
+          <ToolMenu tool={tool} />
         </>
       }
       footer={renderMainAction()}
@@ -106,10 +103,9 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolSummary tool={tool} />
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />
-            <ToolWhereabouts tool={tool} />
-            <ToolConditionActions tool={tool} />
             <ToolTagSection tool={tool} />
-            <ToolIdentifiers tool={tool} />
+            <ToolConditionActions tool={tool} />
+            <ToolDetailsCard tool={tool} />
             <Section title={t('toolCard.history')} />
           </Column>
         }

@@ -6,8 +6,8 @@ export type ToolRoutes = {
   Tool: { toolId: string };
   ToolList: ToolScope & { status?: ToolStatus };
   ToolGroups: { groupBy: 'people' | 'places' | 'kits' };
-  /** `scannedCode` is the text of an unregistered label or barcode. */
-  RegisterTool: { scannedCode?: string } | undefined;
+  /** `scannedCode` is the text of an unregistered label or barcode. The form starts from the tool `modelToolId`. */
+  RegisterTool: { scannedCode?: string; modelToolId?: string } | undefined;
   EditTool: { toolId: string };
   LinkLabel: { scannedCode: string };
   ReportTool: { toolId: string; status: ReportForm['status'] };

@@ -16,14 +16,16 @@ export interface OutboxItemSummary extends PayloadSummary {
   linkKeys: RecordKey[];
 }
 
-/** Lists what the user typed into the edit that is `payload` or one of its fields. */
+/** Lists what the user typed into each edit that is `payload` or one of its fields. */
 function listEditedFields(reader: RecordReader, payload: object): OutboxItemSummary['editedFields'] {
-  const { seenValues = {}, ...values } = ([payload, ...Object.values(payload)].find(
+  const edits: Edit[] = [payload, ...Object.values(payload)].filter(
     (value) => isPlainObject(value) && value.seenValues,
-  ) ?? {}) as Edit;
-  return Object.entries(pickEditedFields(pick(values, Object.keys(seenValues)), seenValues)).map(
-    ([field, value]) => ({ field, text: toFieldText(reader, field, value) }),
   );
+  return edits
+    .flatMap(({ seenValues = {}, ...values }) =>
+      Object.entries(pickEditedFields(pick(values, Object.keys(seenValues)), seenValues)),
+    )
+    .map(([field, value]) => ({ field, text: toFieldText(reader, field, value) }));
 }
 
 function listNamedRecords(reader: RecordReader, keys: readonly RecordKey[]) {

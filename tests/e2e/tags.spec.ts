@@ -28,6 +28,7 @@ test('acceptance 06: a written and locked NFC tag opens its Tool card with the a
   await page.getByRole('tab', { name: 'Tools' }).click();
   await findToolCard(page, 'TL-1').click();
 
+  await findButton(page, 'More actions').click();
   await page.getByRole('button', { name: 'Write tag' }).click();
   await page.getByRole('switch', { name: 'Lock the tag' }).click();
   await findButton(page, 'Write tag').click();
@@ -167,6 +168,7 @@ test('pairing asks about equally close tags, refuses a taken one, and shows a lo
   );
   await openRoute(page, 'Tool', { toolId: 'saw' });
 
+  await findButton(page, 'More actions').click();
   await page.getByRole('button', { name: 'Pair Bluetooth tag' }).click();
   await expect(findText(page, 'Which tag is it?')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('already on Drill 2');
@@ -179,6 +181,7 @@ test('pairing asks about equally close tags, refuses a taken one, and shows a lo
 
   await findButton(page, 'Back').click();
   await findToolCard(page, 'TL-1').getByText('Battery 2.3 V').click();
+  await findButton(page, 'More actions').click();
   await findButton(page, 'Remove Bluetooth tag').click();
   await findButton(page, 'Remove').click();
   await expect.poll(() => readStoredRecord(company, 'tools', 'saw')).toMatchObject({ bleTagId: null });

@@ -124,6 +124,7 @@ test('a missing tool is found, retired and reinstated, and older history loads o
   await page.getByRole('radio', { name: 'Van 2' }).click();
   await confirmSheet(page, 'Report found');
   await expect(findText(page, 'Found at Van 2')).toBeVisible();
+  await findButton(page, 'More actions').click();
   for (const actionName of ['Retire tool', 'Reinstate']) {
     await findButton(page, actionName).click();
     await confirmSheet(page, actionName);

@@ -19,6 +19,7 @@ interface FormDialogProps<Input extends FieldValues, Output> extends DialogProps
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel?: string;
+  size?: string;
   /** Passes `options` on to the operation. A falsy result means a refusal, which keeps the form open. */
   onSave(values: Output, options: SaveOptions): Promise<unknown>;
 }
@@ -27,6 +28,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   title,
   form,
   submitLabel,
+  size,
   onSave,
   onClose,
   children,
@@ -55,7 +57,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   });
 
   return (
-    <Dialog title={title} onClose={requestClose}>
+    <Dialog title={title} size={size} onClose={requestClose}>
       <form noValidate onSubmit={submitForm}>
         <Stack>
           {children}

@@ -1,4 +1,4 @@
-import { Checkbox, MultiSelect, TextInput, type TextInputProps } from '@mantine/core';
+import { Autocomplete, Checkbox, MultiSelect, Textarea, TextInput, type TextInputProps } from '@mantine/core';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ function useInputProps<Input extends FieldValues, Output, Extra>({
 
 export function TextField<Input extends FieldValues, Output>(
   props: FieldProps<Input, Output> &
-    Pick<TextInputProps, 'inputMode' | 'autoComplete' | 'autoFocus' | 'size'>,
+    Pick<TextInputProps, 'inputMode' | 'autoComplete' | 'autoFocus' | 'size' | 'placeholder'>,
 ) {
   const { inputProps, value, ...field } = useInputProps(props);
   return (
@@ -46,6 +46,19 @@ export function TextField<Input extends FieldValues, Output>(
       value={value ?? ''}
     />
   );
+}
+
+export function TextAreaField<Input extends FieldValues, Output>(props: FieldProps<Input, Output>) {
+  const { inputProps, value, ...field } = useInputProps(props);
+  return <Textarea autosize maxRows={8} {...inputProps} {...field} value={value ?? ''} />;
+}
+
+/** Free text, with `data` as suggestions. */
+export function AutocompleteField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output> & { data: string[] },
+) {
+  const { inputProps, value, ...field } = useInputProps(props);
+  return <Autocomplete filter={filterOptions} {...inputProps} {...field} value={value ?? ''} />;
 }
 
 export function SelectField<Input extends FieldValues, Output>(

@@ -1,6 +1,7 @@
 import { lazy } from 'react';
 import { Navigate, type RouteObject } from 'react-router';
 
+import { CategoriesPage } from '@/console/src/pages/categories/CategoriesPage';
 import { KitsPage } from '@/console/src/pages/kits/KitsPage';
 import { LabelsPage } from '@/console/src/pages/labels/LabelsPage';
 import { BinsPage } from '@/console/src/pages/materials/BinsPage';
@@ -29,6 +30,7 @@ export const ROUTES: RouteObject[] = [
       { index: true, element: <Navigate to="/dashboard" replace /> },
       { path: 'dashboard', Component: DashboardPage },
       { path: 'tools', Component: ToolsPage },
+      { path: 'categories', Component: CategoriesPage },
       { path: 'kits', Component: KitsPage },
       { path: 'materials', Component: MaterialsPage },
       { path: 'bins', Component: BinsPage },

@@ -10,6 +10,7 @@ import {
   Package,
   QrCode,
   Settings,
+  Shapes,
   Users,
 } from 'lucide-react';
 
@@ -19,6 +20,7 @@ import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 export const SECTION_ICONS = {
   dashboard: ChartColumn,
   tools: Drill,
+  categories: Shapes,
   kits: BriefcaseBusiness,
   materials: Package,
   bins: Boxes,

@@ -3,7 +3,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow } from '@/components/cards/DetailRow';
+import { FactRow } from '@/components/cards/FactRow';
 import { omitRevokedCoordinates, type Coordinates } from '@/domain/detections/coordinates';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
@@ -12,7 +12,7 @@ import { useToaster } from '@/hooks/interface/useToaster';
 import { formatDateTime } from '@/lib/formatTime';
 import { openMapsApp } from '@/services/location/openMapsApp';
 
-/** Rows for a `RowGroup`. The last place and the last detection each keep their own time. */
+/** The last place and the last detection each keep their own time. */
 export function LastSeenRows({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const pushToast = useToaster();
@@ -34,18 +34,24 @@ export function LastSeenRows({ tool }: { tool: Tool }) {
 
   return (
     <>
-      {(placeText !== null || lastSeenAt === null) && (
-        <DetailRow
+      {placeText === null && lastSeenAt === null && (
+        <FactRow variant="caption" icon={Eye} text={t('toolCard.neverSeen')} />
+      )}
+      {placeText !== null && (
+        <FactRow
+          variant="caption"
           icon={Eye}
-          label={t(placeText && !isPlaceLatest ? 'toolCard.lastPlace' : 'toolCard.lastSeen')}
-          value={placeText ?? t('toolCard.neverSeen')}
+          text={`${t(isPlaceLatest ? 'toolCard.lastSeen' : 'toolCard.lastPlace')}: ${placeText}`}
         />
       )}
       {lastSeenAt !== null && (
-        <DetailRow
+        <FactRow
+          variant="caption"
           icon={coordinates ? MapPinned : ScanLine}
-          label={t(isPlaceLatest ? 'toolCard.lastDetected' : 'toolCard.lastSeen')}
-          value={[formatDateTime(t, lastSeenAt), coordinates && t('toolCard.openMap')]
+          text={[
+            `${t(isPlaceLatest ? 'toolCard.lastDetected' : 'toolCard.lastSeen')}: ${formatDateTime(t, lastSeenAt)}`,
+            coordinates && t('toolCard.openMap'),
+          ]
             .filter(Boolean)
             .join(' · ')}
           onPress={coordinates && (() => openMap(coordinates))}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
-import { getRepairError, getRetireError } from '@/domain/condition/lifecycle';
+import { getRepairError } from '@/domain/condition/lifecycle';
 import { getDamageReportError, getMissingReportError } from '@/domain/condition/reportChecks';
 import { acceptsUserContent } from '@/domain/operations/defineOperation';
 import { canSubmitOperation } from '@/domain/registry/operations';
@@ -14,25 +14,23 @@ import { useCompany, useCurrentUser, useRecordSelector } from '@/hooks/data/useR
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { LifecycleNoteSheet } from '@/screens/tools/sheets/LifecycleSheets';
 
-/** The reports, the repair and the retirement that the user can submit for `tool`. */
+/** The reports and the repair that the user can submit for `tool`. */
 export function ToolConditionActions({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const company = useCompany();
   const canReportMissing = useRecordSelector((view) => !getMissingReportError(view, user, tool));
-  const { custodyOperationId } = tool;
-  const [sheet, setSheet] = useSheetSubject<{
-    op: 'markRepaired' | 'retireTool';
-    custodyOperationId: string;
-  }>((subject) => subject.custodyOperationId === custodyOperationId);
+  const [repairedCustodyId, setRepairedCustodyId] = useSheetSubject<string>(
+    (id) => id === tool.custodyOperationId,
+  );
   const actions = (
     [
       {
         op: 'markRepaired',
         icon: Wrench,
         isAllowed: !getRepairError(tool),
-        onPress: () => setSheet({ op: 'markRepaired', custodyOperationId }),
+        onPress: () => setRepairedCustodyId(tool.custodyOperationId),
       },
       {
         op: 'reportDamaged',
@@ -47,12 +45,6 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
         isAllowed: canReportMissing && acceptsUserContent(company),
         onPress: () => navigation.navigate('ReportTool', { toolId: tool.id, status: 'missing' }),
       },
-      {
-        op: 'retireTool',
-        icon: TOOL_STATUS_ICONS.retired,
-        isAllowed: !getRetireError(tool),
-        onPress: () => setSheet({ op: 'retireTool', custodyOperationId }),
-      },
     ] as const
   ).filter((action) => action.isAllowed && canSubmitOperation(user, company, action.op));
   if (actions.length === 0) return null;
@@ -63,13 +55,16 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
           <Button
             key={op}
             variant={op === 'markRepaired' ? 'success' : 'secondary'}
+            isCompact
             icon={icon}
             label={t(`operations.${op}`)}
             onPress={onPress}
           />
         ))}
       </Grid>
-      {sheet && <LifecycleNoteSheet op={sheet.op} tool={tool} onClose={() => setSheet(null)} />}
+      {repairedCustodyId !== null && (
+        <LifecycleNoteSheet op="markRepaired" tool={tool} onClose={() => setRepairedCustodyId(null)} />
+      )}
     </>
   );
 }

@@ -1,66 +1,70 @@
+import { memoize } from 'es-toolkit';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
-import { useFormRecovery } from '@/components/forms/formRecovery';
-import { PhotoField } from '@/components/forms/PhotoField';
 import { SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { Screen } from '@/components/layout/Screen';
-import { matchCategory } from '@/domain/tools/suggestions';
 import { classifyScannedCode, scannedCodeSchema } from '@/domain/tools/toolCodes';
-import type { ToolDetails } from '@/domain/tools/toolDetails';
+import type { ToolFormTexts } from '@/domain/tools/toolForm';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useToolForm } from '@/hooks/data/useToolForm';
 import { createLabelCode } from '@/services/labelCodes';
-import type { PickedPhoto } from '@/services/media/pickPhoto';
 
 import { ToolFields } from './ToolFields';
 import { useStoragePlace } from './useStoragePlace';
-import { useToolForm } from './useToolForm';
+import { useToolFailure } from './useToolFailure';
+import { useToolPhotos } from './useToolPhotos';
 
 export interface RegistrationDefaults {
-  details: Partial<ToolDetails>;
+  texts: Partial<ToolFormTexts>;
   scannedCode?: string;
 }
 
 export function RegisterToolForm({
-  details,
+  texts,
   scannedCode,
   onRegistered,
-}: RegistrationDefaults & { onRegistered(tool: Tool): void }) {
+}: RegistrationDefaults & { onRegistered(tools: readonly Tool[], texts: ToolFormTexts): void }) {
   const { t } = useTranslation();
   const scanned =
     scannedCode && scannedCodeSchema.safeParse(scannedCode).success ? classifyScannedCode(scannedCode) : null;
-  const { form, categories, showFailure } = useToolForm(
-    scanned?.kind === 'barcode' ? { ...details, barcode: scanned.code } : details,
+  const toolForm = useToolForm(
+    undefined,
+    scanned?.kind === 'barcode' ? { ...texts, barcode: scanned.code } : texts,
   );
-  // One code per form, so that a double tap submits one payload.
-  const [qrCode] = useState(() => (scanned?.kind === 'label' ? scanned.code : createLabelCode()));
-  const [photos, setPhotos] = useState<PickedPhoto[]>([]);
+  const { form } = toolForm;
+  const toolPhotos = useToolPhotos(toolForm);
+  const showFailure = useToolFailure(toolForm);
+  // One code per unit and form, so that a double tap submits one payload.
+  const [getLabelCode] = useState(() =>
+    memoize((unitIndex: number) =>
+      unitIndex === 0 && scanned?.kind === 'label' ? scanned.code : createLabelCode(),
+    ),
+  );
   const [placeId, setPlaceId] = useStoragePlace();
   const placeOptions = usePlaceOptions();
   const [registerTool, isSubmitting] = useOperation('registerTool');
-  const { discardSheet } = useDiscardGuard(form.formState.isDirty || photos.length > 0);
-  const { trackCapture } = useFormRecovery(setPhotos, form);
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty || toolPhotos.isChanged);
 
   const submitForm = form.handleSubmit(async (values) => {
+    const registration = toolForm.prepareRegistration(values, getLabelCode);
     const submission = await registerTool(
       {
-        ...values,
-        category: matchCategory(categories, values.category),
-        qrCode,
+        ...registration,
         aliasCode: scanned?.kind === 'alias' ? scanned.code : null,
         placeId,
-        photoId: photos[0]?.photoId,
+        photoId: toolPhotos.getPhotoEdit('tool').photoId,
+        purchase: { ...registration.purchase, ...toolPhotos.getPhotoEdit('receipt') },
       },
-      { photos, onFailure: showFailure },
+      { photos: toolPhotos.pickedPhotos, onFailure: showFailure },
     );
-    const tool = submission?.listWrittenRecords('tools')[0];
-    if (tool) onRegistered(tool);
+    if (submission) onRegistered(submission.listWrittenRecords('tools'), form.getValues());
   });
 
   return (
@@ -77,23 +81,16 @@ export function RegisterToolForm({
         />
       )}
       {!!scannedCode && !scanned && <Notice tone="warning" message={t('toolLabels.unusable')} />}
-      <ToolFields form={form} categories={categories} />
-      {placeOptions.length > 0 && (
-        <SelectField
-          label={t('toolForm.place')}
-          options={placeOptions}
-          value={placeId}
-          onChange={setPlaceId}
-        />
-      )}
-      <PhotoField
-        label={t('photos.photo')}
-        isOptional
-        photos={photos}
-        maxCount={1}
-        onChange={setPhotos}
-        onPickerToggle={trackCapture}
-      />
+      <ToolFields toolForm={toolForm} toolPhotos={toolPhotos}>
+        {placeOptions.length > 0 && (
+          <SelectField
+            label={t('toolForm.place')}
+            options={placeOptions}
+            value={placeId}
+            onChange={setPlaceId}
+          />
+        )}
+      </ToolFields>
       {discardSheet}
     </Screen>
   );

@@ -1,34 +1,50 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { RowGroup } from '@/components/cards/Card';
+import { MenuRow } from '@/components/cards/MenuRow';
+import { Notice } from '@/components/feedback/Notice';
 import { ChoiceGroup } from '@/components/forms/Choice';
+import { PhotoField } from '@/components/forms/PhotoField';
+import { FormQuantityField } from '@/components/forms/QuantityField';
 import { FormTextField } from '@/components/forms/TextField';
 import { acceptPress } from '@/components/layout/doubleTapGuard';
-import { Column } from '@/components/layout/Stack';
+import { Column, Grid } from '@/components/layout/Stack';
 import { colors, radii, sizes } from '@/components/theme/tokens';
 import { CodeIndex } from '@/domain/codes';
 import { createTextFilter } from '@/domain/text';
 import { classifyScannedCode, findModelTool } from '@/domain/tools/toolCodes';
 import type { ToolDetails } from '@/domain/tools/toolDetails';
+import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
 import { useRecordView } from '@/hooks/data/useRecords';
+import type { ToolForm } from '@/hooks/data/useToolForm';
+import { useToolFormHints } from '@/hooks/data/useToolFormHints';
 
 import { ManufacturerCodeSheet } from './ManufacturerCodeSheet';
-import type { useToolForm } from './useToolForm';
+import { PurchaseFields } from './PurchaseFields';
+import type { useToolPhotos } from './useToolPhotos';
 
 const MAX_CATEGORY_SUGGESTION_COUNT = 6;
 const SCANNABLE_FIELDS = ['serialNumber', 'barcode'] as const;
 
-export function ToolFields({
-  form,
-  categories,
-}: Pick<ReturnType<typeof useToolForm>, 'form' | 'categories'>) {
+interface ToolFieldsProps {
+  toolForm: ToolForm;
+  toolPhotos: ReturnType<typeof useToolPhotos>;
+}
+
+/** The fields of Register and Edit. The children come before the photo. */
+export function ToolFields({ toolForm, toolPhotos, children }: PropsWithChildren<ToolFieldsProps>) {
   const { t } = useTranslation();
   const view = useRecordView();
+  const { form } = toolForm;
   const { control } = form;
+  const { hints, categories, serialWarning, modelSuggestions } = useToolFormHints(toolForm);
+  const receiptProps = toolPhotos.getFieldProps('receipt');
   const [scannedField, setScannedField] = useState<(typeof SCANNABLE_FIELDS)[number] | null>(null);
   const category = useWatch({ control, name: 'category' }) ?? '';
   const suggestedCategories = categories.includes(category)
@@ -39,14 +55,12 @@ export function ToolFields({
     form.setValue(field, value, { shouldDirty: true, shouldValidate: true });
   }
 
-  /** A barcode that the company already knows also fills in the model's name and category. */
+  /** A barcode that the company already knows also fills in the model's other fields. */
   function setBarcode(text: string): void {
     const { code } = classifyScannedCode(text);
     const modelTool = findModelTool(view, view.getIndex(CodeIndex), code);
     setField('barcode', code);
-    for (const field of ['name', 'category'] as const) {
-      if (modelTool && !form.getValues(field)) setField(field, modelTool[field]);
-    }
+    if (modelTool) toolForm.copyModel(modelTool);
   }
 
   function handleCode(text: string): void {
@@ -62,6 +76,31 @@ export function ToolFields({
         label={t('toolForm.name')}
         placeholder={t('toolForm.namePlaceholder')}
       />
+      {modelSuggestions.length > 0 && (
+        <RowGroup>
+          {modelSuggestions.map(({ modelTool, onSelect }) => (
+            <MenuRow
+              key={modelTool.id}
+              icon={CopyPlus}
+              label={modelTool.name}
+              detail={formatMakeAndModel(modelTool) || t('toolForm.registerSame')}
+              onPress={onSelect}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Grid>
+        {(['make', 'model'] as const).map((field) => (
+          <FormTextField
+            key={field}
+            control={control}
+            name={field}
+            label={t(`fieldNames.${field}`)}
+            isOptional
+            autoCorrect={false}
+          />
+        ))}
+      </Grid>
       <FormTextField
         control={control}
         name="assetNo"
@@ -69,8 +108,22 @@ export function ToolFields({
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {!toolForm.tool && (
+        <FormQuantityField
+          control={control}
+          name="unitCount"
+          label={t('toolRecord.unitCount')}
+          hint={hints.unitCount}
+        />
+      )}
       <Column gap="sm">
-        <FormTextField control={control} name="category" label={t('toolForm.category')} isOptional />
+        <FormTextField
+          control={control}
+          name="category"
+          label={t('toolForm.category')}
+          isOptional
+          hint={hints.category}
+        />
         {suggestedCategories.length > 0 && (
           <ChoiceGroup
             layout="chip"
@@ -82,29 +135,49 @@ export function ToolFields({
         )}
       </Column>
       {SCANNABLE_FIELDS.map((field) => (
-        <FormTextField
-          key={field}
-          control={control}
-          name={field}
-          label={t(`toolForm.${field}`)}
-          isOptional
-          autoCapitalize="characters"
-          autoCorrect={false}
-          right={
-            <TextInput.Icon
-              icon={() => <ScanBarcode size={24} color={colors.brand} />}
-              accessibilityLabel={t(`toolForm.scan.${field}`)}
-              forceTextInputFocus={false}
-              style={styles.scanButton}
-              onPress={(event) => {
-                if (!acceptPress(event)) return;
-                Keyboard.dismiss();
-                setScannedField(field);
-              }}
-            />
-          }
-        />
+        <Column key={field} gap="sm">
+          <FormTextField
+            control={control}
+            name={field}
+            label={t(`toolForm.${field}`)}
+            hint={hints[field]}
+            isOptional
+            autoCapitalize="characters"
+            autoCorrect={false}
+            right={
+              <TextInput.Icon
+                icon={() => <ScanBarcode size={24} color={colors.brand} />}
+                accessibilityLabel={t(`toolForm.scan.${field}`)}
+                forceTextInputFocus={false}
+                style={styles.scanButton}
+                onPress={(event) => {
+                  if (!acceptPress(event)) return;
+                  Keyboard.dismiss();
+                  setScannedField(field);
+                }}
+              />
+            }
+          />
+          {field === 'serialNumber' && !!serialWarning && <Notice tone="warning" message={serialWarning} />}
+        </Column>
       ))}
+      {children}
+      <PhotoField label={t('photos.photo')} {...toolPhotos.getFieldProps('tool')} />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('fieldNames.notes')}
+        hint={t('toolRecord.notesHint')}
+        isOptional
+        multiline
+      />
+      <PurchaseFields
+        form={form}
+        hints={hints}
+        hasReceipt={!!receiptProps.storedPhoto || receiptProps.photos.length > 0}
+      >
+        <PhotoField label={t('toolRecord.receipt')} {...receiptProps} />
+      </PurchaseFields>
       {scannedField && (
         <ManufacturerCodeSheet
           title={t(`toolForm.scan.${scannedField}`)}

@@ -1,9 +1,10 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ToolListCard } from '@/components/cards/ToolListCard';
 import { ToolSearchList } from '@/components/cards/ToolSearchList';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
@@ -12,12 +13,19 @@ import type { HeaderProps } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { colors, spacing } from '@/components/theme/tokens';
-import { countScopeToolsByStatus, isToolInScope, listScopePlaceIds } from '@/domain/tools/toolScope';
+import { ToolModelIndex } from '@/domain/tools/ToolModelIndex';
+import {
+  countScopeToolsByStatus,
+  getUsualStatus,
+  isToolInScope,
+  listScopePlaceIds,
+} from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import type { ToolRoutes } from '@/screens/tools/routes';
 
 import { StatusFilter } from './StatusFilter';
+import { ToolModelList } from './ToolModelList';
 
 type ToolSearchScreenProps = HeaderProps &
   ToolRoutes['ToolList'] & {
@@ -31,6 +39,7 @@ type ToolSearchScreenProps = HeaderProps &
 export function ToolSearchScreen({
   holderUserId,
   placeId,
+  modelId,
   status: fixedStatus,
   listHeader,
   emptyState,
@@ -40,17 +49,25 @@ export function ToolSearchScreen({
   const [query, setQuery] = useState('');
   const [selectedStatus, setSelectedStatus] = useState<ToolStatus | null>(null);
   const status = fixedStatus ?? selectedStatus;
-  const placeIds = useRecordSelector((view) => listScopePlaceIds(view, { holderUserId, placeId }));
+  const scope = { holderUserId, placeId, modelId };
+  const placeIds = useRecordSelector((view) => listScopePlaceIds(view, scope));
   const statusCounts = useRecordSelector(
-    useCallback((view) => countScopeToolsByStatus(view, { holderUserId, placeId }), [holderUserId, placeId]),
+    useCallback(
+      (view) => countScopeToolsByStatus(view, { holderUserId, placeId, modelId }),
+      [holderUserId, placeId, modelId],
+    ),
   );
+  const usualStatus = useRecordSelector((view) => status ?? getUsualStatus(view, scope));
+  const modelIndex = useRecordView().getIndex(ToolModelIndex);
   const isIncluded = useCallback(
     (tool: Tool) =>
-      (!status || tool.status === status) && isToolInScope(tool, { holderUserId, placeId }, placeIds),
-    [status, holderUserId, placeId, placeIds],
+      (!status || tool.status === status) &&
+      isToolInScope(tool, { holderUserId, placeId }, placeIds) &&
+      (!modelId || modelIndex.getModelId(tool) === modelId),
+    [status, holderUserId, placeId, placeIds, modelId, modelIndex],
   );
   const toolCount = sumBy(statusCounts, (entry) =>
-    !status || entry.status === status ? entry.toolCount : 0,
+    (status ? entry.status === status : entry.status !== 'retired') ? entry.toolCount : 0,
   );
   const statuses = statusCounts
     .filter((entry) => entry.toolCount > 0 || entry.status === status)
@@ -65,21 +82,34 @@ export function ToolSearchScreen({
       <Button variant="secondary" label={t('tools.clearStatus')} onPress={() => setSelectedStatus(null)} />
     </EmptyState>
   ) : undefined;
+  const listProps = {
+    query,
+    isIncluded,
+    isDense: true,
+    header: isFiltered ? undefined : listHeader,
+    emptyState: isFiltered ? noStatusMatches : emptyState,
+  };
 
   return (
-    <Screen {...headerProps} subtitle={t('tools.toolCount', { count: toolCount })} isScrollable={false}>
+    <Screen
+      {...headerProps}
+      subtitle={compact([t('tools.toolCount', { count: toolCount }), headerProps.subtitle]).join(' · ')}
+      isScrollable={false}
+    >
       <Column gap="sm" style={styles.controls}>
         <SearchField value={query} placeholder={t('tools.searchPlaceholder')} onChange={setQuery} />
         {!fixedStatus && (statuses.length > 1 || selectedStatus) && (
           <StatusFilter statuses={statuses} value={selectedStatus} onChange={setSelectedStatus} />
         )}
       </Column>
-      <ToolSearchList
-        query={query}
-        isIncluded={isIncluded}
-        header={isFiltered ? undefined : listHeader}
-        emptyState={isFiltered ? noStatusMatches : emptyState}
-      />
+      {holderUserId || placeId || modelId ? (
+        <ToolSearchList
+          {...listProps}
+          renderTool={(tool) => <ToolListCard isDense tool={tool} scope={scope} usualStatus={usualStatus} />}
+        />
+      ) : (
+        <ToolModelList {...listProps} status={status} />
+      )}
     </Screen>
   );
 }

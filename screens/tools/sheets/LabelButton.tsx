@@ -8,8 +8,24 @@ import { Sheet } from '@/components/sheets/Sheet';
 import type { Kit, Tool } from '@/domain/tools/types';
 import { RecordLabel } from '@/screens/tools/RecordLabel';
 
-/** A header button that shows the record's QR label in a sheet, above the children. */
-export function LabelButton({ record, children }: PropsWithChildren<{ record: Tool | Kit }>) {
+type LabelProps = PropsWithChildren<{ record: Tool | Kit }>;
+
+/** Shows the record's QR label above the children. */
+export function LabelSheet({ record, children, onClose }: LabelProps & { onClose(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('toolLabels.title')} onClose={onClose}>
+      <RecordLabel record={record} />
+      <AppText variant="caption" isCentered>
+        {t('toolLabels.printHint')}
+      </AppText>
+      {children}
+    </Sheet>
+  );
+}
+
+/** A header button that opens a `LabelSheet`. */
+export function LabelButton(props: LabelProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -20,15 +36,7 @@ export function LabelButton({ record, children }: PropsWithChildren<{ record: To
         label={t('toolLabels.title')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={t('toolLabels.title')} onClose={() => setIsOpen(false)}>
-          <RecordLabel record={record} />
-          <AppText variant="caption" isCentered>
-            {t('toolLabels.printHint')}
-          </AppText>
-          {children}
-        </Sheet>
-      )}
+      {isOpen && <LabelSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

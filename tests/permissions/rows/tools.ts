@@ -1,5 +1,6 @@
+import { ensureCategory } from '@/domain/tools/categories';
 import { ALL_ROLES, CATALOG_ROLES, FIELD_ROLES, SUPERVISOR_ROLES } from '@/tests/permissions/roleSets';
-import { addTool } from '@/tests/support/testCompany';
+import { addTool, runServerTransaction } from '@/tests/support/testCompany';
 
 function addToolLines(company, fields) {
   return company.listToolLines([addTool(company, fields).id]);
@@ -11,6 +12,7 @@ export const registerTool = {
   createPayload: (company) => ({
     name: 'Drill',
     assetNo: 'TL-1',
+    purchase: { costCents: 100 },
     qrCode: company.createLabelCode(),
     placeId: company.addPlace({ id: company.createUuid(), type: 'warehouse', name: 'Annex' }).id,
   }),
@@ -22,7 +24,30 @@ export const updateTool = {
   createPayload: (company, ownerId) => ({
     toolId: addTool(company, { holderUserId: ownerId }).id,
     changes: { name: 'Saw' },
+    purchase: { costCents: 100 },
   }),
+};
+
+export const updateCategory = {
+  ownerRoles: CATALOG_ROLES,
+  nonOwnerRoles: CATALOG_ROLES,
+  namesNoRecord: true,
+  createPayload: (company) => ({ categoryName: company.createUuid(), name: company.createUuid() }),
+};
+
+export const mergeCategory = {
+  ...updateCategory,
+  createPayload: (company) => ({ categoryName: company.createUuid(), targetName: company.createUuid() }),
+};
+
+export const separateCategory = {
+  ownerRoles: CATALOG_ROLES,
+  nonOwnerRoles: CATALOG_ROLES,
+  createPayload(company) {
+    const categoryName = company.createUuid();
+    runServerTransaction(company, (transaction) => ensureCategory(transaction, categoryName));
+    return { categoryName };
+  },
 };
 
 export const linkToolLabel = {

@@ -2,11 +2,16 @@ import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { toToolLine } from '@/domain/custody/custodyState';
 import { createEdit } from '@/domain/editedFields';
 import { getSeenKitIds } from '@/domain/kits/operations';
+import { BLANK_PURCHASE } from '@/domain/tools/toolPurchases';
 import { addTool } from '@/tests/support/testCompany';
 
 /** Few distinct values, so that offline phones often claim the same asset number or label. */
 function pickCode(random) {
   return `new-${random.getInteger(1, 12)}`;
+}
+
+function pickCategoryName(random) {
+  return `Group ${random.getInteger(1, 9)}`;
 }
 
 function pickTool({ view, random }, isIncluded = () => true) {
@@ -41,11 +46,23 @@ export const payloadGenerators = {
     name: 'New drill',
     assetNo: pickCode(random),
     qrCode: random.createLabelCode(),
+    category: pickCategoryName(random),
+    purchase: {
+      costCents: random.getInteger(0, 9999),
+      photoId: random.getBoolean(0.1) ? createPhotoId() : null,
+    },
+    otherUnits: random.getBoolean(0.2)
+      ? [{ assetNo: pickCode(random), qrCode: random.createLabelCode() }]
+      : [],
     placeId: 'tool-crib',
     photoId: random.getBoolean(0.2) ? createPhotoId() : null,
   }),
-  updateTool: createToolGenerator((tool, { random }) => ({
+  updateTool: createToolGenerator((tool, { view, random }) => ({
     toolId: tool.id,
+    purchase: createEdit(
+      { costCents: random.getInteger(0, 9999) },
+      view.getRecord('toolPurchases', tool.id) ?? BLANK_PURCHASE,
+    ),
     changes: createEdit(
       {
         name: `Drill ${random.getInteger(1, 99)}`,
@@ -54,6 +71,20 @@ export const payloadGenerators = {
       tool,
     ),
   })),
+  updateCategory({ view, random }) {
+    const category = random.pickOne(view.listRecords('categories'));
+    return (
+      category && { categoryName: category.name, ...createEdit({ name: pickCategoryName(random) }, category) }
+    );
+  },
+  mergeCategory: ({ random }) => ({
+    categoryName: pickCategoryName(random),
+    targetName: pickCategoryName(random),
+  }),
+  separateCategory({ view, random }) {
+    const category = random.pickOne(view.listRecords('categories'));
+    return category && { categoryName: category.name };
+  },
   linkToolLabel: createToolGenerator((tool, { random }) => ({
     toolId: tool.id,
     scannedCode: pickCode(random),
@@ -113,6 +144,12 @@ export const payloadGenerators = {
 
 export function listViolations(server) {
   const violations = [];
+  for (const { id, nameKey, mergedIntoId } of server.listRecords('categories')) {
+    if (server.queryRecords('categories', 'nameKey', nameKey).length > 1)
+      violations.push(`Several categories have the key ${nameKey}`);
+    if (mergedIntoId && server.getRecord('categories', mergedIntoId)?.mergedIntoId !== null)
+      violations.push(`Category ${id} is merged into ${mergedIntoId}, which is merged or absent`);
+  }
   const toolIdsByCode = new Map();
   for (const tool of server.listRecords('tools')) {
     for (const code of new Set([tool.assetNo, tool.qrCode, ...tool.aliasCodes].map(normalizeCode))) {

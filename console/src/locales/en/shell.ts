@@ -13,6 +13,7 @@ export default {
   sections: {
     dashboard: 'Dashboard',
     tools: 'Tools',
+    categories: 'Categories',
     kits: 'Kits',
     materials: 'Materials',
     bins: 'Bins',

@@ -15,6 +15,7 @@ export default {
   sections: {
     dashboard: 'Resumen',
     tools: 'Herramientas',
+    categories: 'Categorías',
     kits: 'Kits',
     materials: 'Materiales',
     bins: 'Cajas',

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { encodeImage } from '@/console/src/forms/encodeImage';
 import { TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
@@ -17,8 +18,6 @@ import { nameSchema } from '@/domain/schemas';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
-
-import { encodeSheetImage } from './encodeSheetImage';
 
 const editSchema = z.object({ title: nameSchema, file: z.instanceof(File).nullable() });
 const createSchema = editSchema.refine(({ file }) => file, {
@@ -44,7 +43,7 @@ export function SheetDialog({
     if (!titleEdit) return null;
     const edit = sheet && { sheetId: sheet.id, ...titleEdit, seenPhotoId: getCurrentPhotoId(sheet) };
     if (!file) return edit && updatePlanSheet(edit, options);
-    const encoded = await encodeSheetImage(file).catch((error: unknown) =>
+    const encoded = await encodeImage(file, MAX_SHEET_EDGE_PIXELS).catch((error: unknown) =>
       options.onFailure(toFailure(error)),
     );
     if (!encoded) return null;

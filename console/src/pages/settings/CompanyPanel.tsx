@@ -7,6 +7,7 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useCompany } from '@/hooks/data/useRecords';
 
+import { CurrencySelect } from './CurrencySelect';
 import { NameDialog } from './NameDialog';
 
 function CompanyNameDialog({ onClose }: DialogProps) {
@@ -56,6 +57,7 @@ export function CompanyPanel() {
           )
         }
       />
+      <CurrencySelect />
       {dialog}
     </Panel>
   );

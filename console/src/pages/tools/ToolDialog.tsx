@@ -1,59 +1,106 @@
-import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectField, TextField } from '@/console/src/forms/fields';
-import { FormDialog } from '@/console/src/forms/FormDialog';
+import { encodeImage } from '@/console/src/forms/encodeImage';
+import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
+import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
+import { useServices } from '@/console/src/hooks/useServices';
 import { createRandomCode } from '@/console/src/randomCodes';
-import { idSchema } from '@/domain/schemas';
+import { toFailure } from '@/domain/operations/errors';
+import { listPhotoSources } from '@/domain/photos/photos';
 import { suggestAssetNo } from '@/domain/tools/suggestions';
-import { toolDetailsSchema } from '@/domain/tools/toolDetails';
+import type { ToolFormValues } from '@/domain/tools/toolForm';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecordEdit } from '@/hooks/data/useRecordEdit';
-import { useRecordView } from '@/hooks/data/useRecords';
-import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
+import { useRecord, useRecordView } from '@/hooks/data/useRecords';
+import { getModelTexts, useToolForm } from '@/hooks/data/useToolForm';
 
-const OPTIONAL_FIELDS = ['category', 'serialNumber', 'barcode'] as const;
-const BLANK_TOOL = { name: '', category: '', serialNumber: '', barcode: '' };
-const formSchema = toolDetailsSchema.extend({ placeId: idSchema.nullish() });
+import { ReceiptField } from './ReceiptField';
+import { ToolDialogFields } from './ToolDialogFields';
 
-export function ToolDialog({ tool, onClose }: DialogProps & { tool?: Tool }) {
+const MAX_RECEIPT_EDGE_PIXELS = 2000;
+
+/** Edits `tool`, or adds tools, starting from `modelTool` if there is one. */
+export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: Tool; modelTool?: Tool }) {
   const { t } = useTranslation();
+  const view = useRecordView();
+  const { createUuid } = useServices();
   const places = usePlaceOptions();
   const [warehouse] = usePlaceOptions('warehouse');
   const [registerTool] = useOperation('registerTool');
   const [updateTool] = useOperation('updateTool');
-  const prepareEdit = useRecordEdit('tools', tool);
-  const view = useRecordView();
-  const [assetNo] = useState(() => tool?.assetNo ?? suggestAssetNo(view.listRecords('tools')));
-  const form = useValidatedForm(formSchema, {
-    ...pick(tool ?? BLANK_TOOL, ['name', ...OPTIONAL_FIELDS]),
-    assetNo,
-    placeId: warehouse?.value,
-  });
-  const { control } = form;
+  const [initialTexts] = useState(() =>
+    tool
+      ? {}
+      : {
+          ...getModelTexts(t, view, modelTool),
+          assetNo: suggestAssetNo(view.listRecords('tools'), modelTool?.assetNoKey),
+        },
+  );
+  const toolForm = useToolForm(tool, initialTexts);
+  const [placeId, setPlaceId] = useState(warehouse?.value ?? null);
+  // Undefined keeps the stored receipt, and null removes it.
+  const [receiptFile, setReceiptFile] = useState<File | null>();
+  const purchase = useRecord('toolPurchases', tool?.id);
+  const storedReceipt = purchase && listPhotoSources(purchase)[0];
+
+  async function saveTool(values: ToolFormValues, options: SaveOptions) {
+    const image =
+      receiptFile &&
+      (await encodeImage(receiptFile, MAX_RECEIPT_EDGE_PIXELS).catch((error: unknown) =>
+        options.onFailure(toFailure(error)),
+      ));
+    if (receiptFile && !image) return null;
+    const photos = image ? [{ photoId: createUuid(), bytes: image.bytes }] : [];
+    const receiptEdit = {
+      photoId: receiptFile && photos[0]?.photoId,
+      seenPhotoId: storedReceipt?.photoId ?? null,
+    };
+    if (!tool) {
+      const payload = toolForm.prepareRegistration(values, () => createRandomCode());
+      return registerTool(
+        { ...payload, placeId, purchase: { ...payload.purchase, ...receiptEdit } },
+        { ...options, photos },
+      );
+    }
+    const payload = toolForm.prepareUpdate(values, options.onFailure);
+    return (
+      payload &&
+      updateTool(
+        { ...payload, toolId: tool.id, purchase: { ...payload.purchase, ...receiptEdit } },
+        { ...options, photos },
+      )
+    );
+  }
+
   return (
     <FormDialog
       title={t(tool ? 'console.tools.edit' : 'console.tools.add')}
-      form={form}
+      size="xl"
+      form={toolForm.form}
       onClose={onClose}
-      onSave={async ({ placeId, ...details }, options) => {
-        if (!tool) return registerTool({ ...details, placeId, qrCode: createRandomCode() }, options);
-        const changes = prepareEdit(details, options.onFailure);
-        return changes && updateTool({ toolId: tool.id, changes }, options);
-      }}
+      onSave={saveTool}
     >
-      <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
-      <TextField control={control} name="assetNo" label={t('console.fields.assetNo')} />
-      {OPTIONAL_FIELDS.map((name) => (
-        <TextField key={name} control={control} name={name} label={t(`console.fields.${name}`)} isOptional />
-      ))}
-      {!tool && (
-        <SelectField control={control} name="placeId" label={t('console.fields.placeName')} data={places} />
-      )}
+      <ToolDialogFields
+        toolForm={toolForm}
+        placeField={
+          <SearchSelect
+            label={t('console.fields.placeName')}
+            data={places}
+            value={placeId}
+            onChange={setPlaceId}
+          />
+        }
+        receiptField={
+          <ReceiptField
+            storedReceipt={receiptFile === undefined ? storedReceipt : undefined}
+            file={receiptFile}
+            onChange={setReceiptFile}
+          />
+        }
+      />
     </FormDialog>
   );
 }

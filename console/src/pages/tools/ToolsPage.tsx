@@ -1,4 +1,4 @@
-import { History, Pencil, QrCode } from 'lucide-react';
+import { CopyPlus, History, Pencil, QrCode } from 'lucide-react';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -84,6 +84,11 @@ export function ToolsPage() {
             label: t('common.edit'),
             icon: Pencil,
             onSelect: () => editTool(tool),
+          },
+          {
+            label: t('toolForm.registerSame'),
+            icon: CopyPlus,
+            onSelect: () => openDialog((props) => <ToolDialog modelTool={tool} {...props} />),
           },
           { label: t('console.reports.history.title'), icon: History, onSelect: () => openHistory(tool) },
           isUnretired(tool) && {

@@ -1,18 +1,18 @@
 import { colors } from '@/components/theme/tokens';
 import { OperationError } from '@/domain/operations/errors';
 import { MAX_PHOTO_BYTES } from '@/domain/photos/photos';
-import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/projects';
 
 const JPEG_QUALITY = 0.85;
 
 /** Re-encodes an image at a size that phones can draw. This also applies its rotation and drops its EXIF data. */
-export async function encodeSheetImage(
+export async function encodeImage(
   file: Blob,
+  maxEdgePixels: number,
 ): Promise<{ bytes: Uint8Array; width: number; height: number }> {
   const bitmap = await createImageBitmap(file).catch(() => {
     throw new OperationError('photo_type_unsupported');
   });
-  const scale = Math.min(1, MAX_SHEET_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, maxEdgePixels / Math.max(bitmap.width, bitmap.height));
   const scaleEdge = (length: number) => Math.max(1, Math.round(length * scale));
   const canvas = new OffscreenCanvas(scaleEdge(bitmap.width), scaleEdge(bitmap.height));
   const { width, height } = canvas;

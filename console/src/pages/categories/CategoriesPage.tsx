@@ -1,0 +1,96 @@
+import { Group } from '@mantine/core';
+import { Merge, Pencil, Split } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '@/console/src/components/Page';
+import { TradeIcon } from '@/console/src/components/TradeIcon';
+import { useDialog } from '@/console/src/hooks/useDialog';
+import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { DataTable } from '@/console/src/tables/DataTable';
+import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordSelector } from '@/hooks/data/useRecords';
+
+import { CategoryChoiceDialog } from './CategoryChoiceDialog';
+import { CategoryDialog } from './CategoryDialog';
+import { listCategoryRows, type CategoryRow } from './categoryRows';
+
+const createColumns: ColumnFactory<CategoryRow> = (t) => [
+  {
+    header: t('console.fields.name'),
+    getValue: (row) => row.name,
+    renderCell: (row) => (
+      <Group component="span" gap="sm" wrap="nowrap">
+        <TradeIcon name={row.icon} />
+        {row.name}
+      </Group>
+    ),
+    width: 220,
+    isWrapped: true,
+  },
+  { header: t('console.sections.tools'), getValue: (row) => row.toolCount, isNumeric: true },
+  {
+    header: t('categories.formerNames'),
+    getValue: (row) => row.formerNames.join(', '),
+    width: 360,
+    isWrapped: true,
+  },
+];
+
+export function CategoriesPage() {
+  const { t } = useTranslation();
+  const [dialog, openDialog] = useDialog();
+  const [mergeCategory] = useOperation('mergeCategory');
+  const [separateCategory] = useOperation('separateCategory');
+  const rows = useRecordSelector(listCategoryRows);
+  const editCategory = (row: CategoryRow) => openDialog((props) => <CategoryDialog row={row} {...props} />);
+  const startMerge = (row: CategoryRow) =>
+    openDialog((props) => (
+      <CategoryChoiceDialog
+        title={t('categories.mergeTitle', { name: row.name })}
+        message={t('categories.mergeHint', { count: row.toolCount, name: row.name })}
+        label={t('categories.mergeTarget')}
+        submitLabel={t('categories.merge')}
+        names={rows.filter(({ id }) => id !== row.id).map(({ name }) => name)}
+        onSave={({ name }, options) => mergeCategory({ categoryName: row.name, targetName: name }, options)}
+        {...props}
+      />
+    ));
+  const startSeparation = (row: CategoryRow) =>
+    openDialog((props) => (
+      <CategoryChoiceDialog
+        title={t('categories.separateTitle', { name: row.name })}
+        message={t('categories.separateHint')}
+        label={t('console.fields.name')}
+        submitLabel={t('categories.separate')}
+        names={row.formerNames}
+        onSave={({ name }, options) => separateCategory({ categoryName: name }, options)}
+        {...props}
+      />
+    ));
+  return (
+    <Page title={t('console.sections.categories')} description={t('categories.hint')}>
+      <DataTable
+        label={t('console.sections.categories')}
+        rows={rows}
+        columns={useColumns(createColumns)}
+        emptyState={{
+          icon: SECTION_ICONS.categories,
+          title: t('categories.empty'),
+          hint: t('categories.emptyHint'),
+        }}
+        onOpenRow={editCategory}
+        listRowActions={(row) => [
+          { label: t('common.edit'), icon: Pencil, onSelect: () => editCategory(row) },
+          rows.length > 1 && { label: t('categories.merge'), icon: Merge, onSelect: () => startMerge(row) },
+          row.formerNames.length > 0 && {
+            label: t('categories.separate'),
+            icon: Split,
+            onSelect: () => startSeparation(row),
+          },
+        ]}
+      />
+      {dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,110 @@
+import { Button, Fieldset, Group, SimpleGrid } from '@mantine/core';
+import { CopyPlus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/console/src/components/Notice';
+import { AutocompleteField, TextAreaField, TextField } from '@/console/src/forms/fields';
+import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
+import { PURCHASE_FORM_FIELDS, type ToolForm } from '@/hooks/data/useToolForm';
+import { useToolFormHints } from '@/hooks/data/useToolFormHints';
+
+const COLUMN_COUNTS = { base: 1, xs: 2, sm: 3 };
+
+interface ToolDialogFieldsProps {
+  toolForm: ToolForm;
+  /** Shown for a new tool. */
+  placeField: ReactNode;
+  receiptField: ReactNode;
+}
+
+export function ToolDialogFields({ toolForm, placeField, receiptField }: ToolDialogFieldsProps) {
+  const { t } = useTranslation();
+  const { form, tool } = toolForm;
+  const { control } = form;
+  const { hints, categories, serialWarning, modelSuggestions } = useToolFormHints(toolForm);
+
+  function renderOptionalField(
+    name: 'make' | 'model' | 'serialNumber' | 'barcode' | (typeof PURCHASE_FORM_FIELDS)[number],
+  ) {
+    return (
+      <TextField
+        key={name}
+        control={control}
+        name={name}
+        label={t(`fieldNames.${name}`)}
+        description={hints[name]}
+        placeholder={name.endsWith('Date') ? t('toolRecord.datePlaceholder') : undefined}
+        isOptional
+      />
+    );
+  }
+
+  return (
+    <>
+      <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
+      {modelSuggestions.length > 0 && (
+        <Group gap="xs" role="group" aria-label={t('toolForm.suggestions')}>
+          {modelSuggestions.map(({ modelTool, onSelect }) => (
+            <Button
+              key={modelTool.id}
+              variant="default"
+              leftSection={<CopyPlus size={16} />}
+              onClick={onSelect}
+            >
+              {[modelTool.name, formatMakeAndModel(modelTool)].filter(Boolean).join(' · ')}
+            </Button>
+          ))}
+        </Group>
+      )}
+      <SimpleGrid cols={COLUMN_COUNTS}>
+        {renderOptionalField('make')}
+        {renderOptionalField('model')}
+        <AutocompleteField
+          control={control}
+          name="category"
+          label={t('fieldNames.category')}
+          description={hints.category}
+          data={categories}
+          isOptional
+        />
+        <TextField control={control} name="assetNo" label={t('fieldNames.assetNo')} />
+        {renderOptionalField('serialNumber')}
+        {renderOptionalField('barcode')}
+        {!tool && (
+          <TextField
+            control={control}
+            name="unitCount"
+            label={t('toolRecord.unitCount')}
+            description={hints.unitCount}
+            inputMode="numeric"
+          />
+        )}
+        {!tool && placeField}
+      </SimpleGrid>
+      {serialWarning && <Notice tone="warning" text={serialWarning} />}
+      <TextAreaField
+        control={control}
+        name="notes"
+        label={t('fieldNames.notes')}
+        description={t('toolRecord.notesHint')}
+        isOptional
+      />
+      <Fieldset legend={`${t('toolRecord.purchase')} · ${t('toolRecord.officeOnly')}`}>
+        <SimpleGrid cols={COLUMN_COUNTS}>
+          {PURCHASE_FORM_FIELDS.map(renderOptionalField)}
+          {receiptField}
+          {form.getValues('extraFields').map(({ name }, index) => (
+            <TextAreaField
+              key={name}
+              control={control}
+              name={`extraFields.${index}.value`}
+              label={name}
+              isOptional
+            />
+          ))}
+        </SimpleGrid>
+      </Fieldset>
+    </>
+  );
+}

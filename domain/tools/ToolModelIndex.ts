@@ -1,0 +1,164 @@
+import { memoize, sum } from 'es-toolkit';
+
+import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import type { RecordKey } from '@/domain/records/types';
+import { foldText, toNaturalKey } from '@/domain/text';
+
+import type { Tool, ToolStatus } from './types';
+
+/** Spaces and hyphens, except between two digits. */
+const WORD_SEPARATORS = /(?<!\d)[\s-]+|[\s-]+(?!\d)/g;
+
+interface ModelEntry {
+  toolsById: Map<string, Tool>;
+  statusCounts: Partial<Record<ToolStatus, number>>;
+  photoToolIds?: Set<string>;
+}
+
+export interface ToolModel {
+  id: string;
+  /** One of the counted units. */
+  tool: Tool;
+  unitCount: number;
+  statusCounts: ModelEntry['statusCounts'];
+}
+
+/** Without a `status`, every unit counts that is not retired. */
+function isCountedStatus(toolStatus: string, status: ToolStatus | null): boolean {
+  return status ? toolStatus === status : toolStatus !== 'retired';
+}
+
+function toKeyPart(text: string): string {
+  return toNaturalKey(foldText(text).replace(WORD_SEPARATORS, ''));
+}
+
+export function formatMakeAndModel({ make, model }: Pick<Tool, 'make' | 'model'>): string {
+  return [make, model].filter(Boolean).join(' ');
+}
+
+/** Groups the tools that have the same name, make and model, whatever their case, accents and spacing. */
+export class ToolModelIndex extends RecordIndex {
+  private readonly entriesByModelId = new Map<string, ModelEntry>();
+  private readonly toolsById = new Map<string, Tool>();
+  /** Null after a model was added or removed, until the next query. */
+  private sortedModelIds: string[] | null = null;
+  private readonly getKeyPart = memoize(toKeyPart);
+
+  constructor(source: RecordSource) {
+    super(source, ['tools']);
+  }
+
+  applyChange(change: RecordChange): boolean {
+    if (change.collection === 'tools') this.indexRecord(change);
+    return change.collection === 'tools';
+  }
+
+  /** The ID is also the model's sort key. It needs no build. */
+  getModelId({ name, make, model }: Tool): string {
+    return `${this.getKeyPart(name)}\t${this.getKeyPart(make ?? '')}\t${this.getKeyPart(model ?? '')}`;
+  }
+
+  /** Returns undefined when no unit has `status`. */
+  getModel(id: string, status: ToolStatus | null = null): ToolModel | undefined {
+    this.completeBuild();
+    const entry = this.entriesByModelId.get(id);
+    const statusCounts = { ...entry?.statusCounts };
+    const unitCount = sum(
+      Object.entries(statusCounts).map(([key, count]) => (isCountedStatus(key, status) ? count : 0)),
+    );
+    if (!entry || unitCount === 0) return undefined;
+    for (const tool of entry.toolsById.values()) {
+      if (isCountedStatus(tool.status, status)) return { id, tool, unitCount, statusCounts };
+    }
+    return undefined;
+  }
+
+  /** Lists by name the models that have a unit with `status`, and whose name, make or model contains `text`. */
+  listModels({
+    status = null,
+    text = '',
+    limit,
+  }: {
+    status?: ToolStatus | null;
+    text?: string;
+    limit: number;
+  }): ToolModel[] {
+    this.completeBuild();
+    this.sortedModelIds ??= Array.from(this.entriesByModelId.keys()).sort();
+    const keyPart = toKeyPart(text);
+    const models: ToolModel[] = [];
+    for (const id of this.sortedModelIds) {
+      const model = id.includes(keyPart) && this.getModel(id, status);
+      if (model && models.push(model) >= limit) break;
+    }
+    return models;
+  }
+
+  listUnits(modelId: string): Tool[] {
+    this.completeBuild();
+    return Array.from(this.entriesByModelId.get(modelId)?.toolsById.values() ?? []);
+  }
+
+  /** Returns a unit of the model of `tool` that has an uploaded photo. */
+  findPhotoTool(tool: Tool): Tool | undefined {
+    this.completeBuild();
+    const [toolId = ''] = this.entriesByModelId.get(this.getModelId(tool))?.photoToolIds ?? [];
+    return this.toolsById.get(toolId);
+  }
+
+  /** Replaces by their model the units of each model that `matches` has in full, unless it is the only model. */
+  groupMatches(matches: readonly Tool[], status: ToolStatus | null): (Tool | ToolModel)[] {
+    const matchCounts = new Map<string, number>();
+    const rows = matches.map((tool) => {
+      const modelId = isCountedStatus(tool.status, status) ? this.getModelId(tool) : '';
+      const position = matchCounts.get(modelId) ?? 0;
+      if (modelId) matchCounts.set(modelId, position + 1);
+      return { tool, modelId, position };
+    });
+    const getModel = memoize((modelId: string) => this.getModel(modelId, status));
+    return rows.flatMap<Tool | ToolModel>(({ tool, modelId, position }) => {
+      const model = getModel(modelId);
+      if (matchCounts.size < 2 || !model || model.unitCount !== matchCounts.get(modelId)) return tool;
+      return position === 0 ? model : [];
+    });
+  }
+
+  protected override indexRecord({ id }: RecordKey): void {
+    const previous = this.toolsById.get(id);
+    const tool = this.source.getRecord('tools', id);
+    // Adding first keeps the model's entry, and with it the sorted order, when only the status changes.
+    if (tool) this.addUnit(tool);
+    else this.toolsById.delete(id);
+    if (previous) this.removeUnit(previous, !!tool && this.getModelId(tool) === this.getModelId(previous));
+  }
+
+  private addUnit(tool: Tool): void {
+    const modelId = this.getModelId(tool);
+    let entry = this.entriesByModelId.get(modelId);
+    if (!entry) {
+      entry = { toolsById: new Map(), statusCounts: {} };
+      this.entriesByModelId.set(modelId, entry);
+      this.sortedModelIds = null;
+    }
+    this.toolsById.set(tool.id, tool);
+    entry.toolsById.set(tool.id, tool);
+    entry.statusCounts[tool.status] = (entry.statusCounts[tool.status] ?? 0) + 1;
+    if (tool.photoUrl) (entry.photoToolIds ??= new Set()).add(tool.id);
+    else entry.photoToolIds?.delete(tool.id);
+  }
+
+  /** `isReplaced`: the entry already holds a newer version of `tool`. */
+  private removeUnit(tool: Tool, isReplaced: boolean): void {
+    const modelId = this.getModelId(tool);
+    const entry = this.entriesByModelId.get(modelId);
+    if (!entry) return;
+    entry.statusCounts[tool.status] = (entry.statusCounts[tool.status] ?? 0) - 1;
+    if (isReplaced) return;
+    entry.toolsById.delete(tool.id);
+    entry.photoToolIds?.delete(tool.id);
+    if (entry.toolsById.size > 0) return;
+    this.entriesByModelId.delete(modelId);
+    this.sortedModelIds = null;
+  }
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { listDateReadings, type DateOrder } from '@/domain/dateText';
+import { parseMoney } from '@/domain/money';
+import {
+  createOptionalTextSchema,
+  MAX_NAME_LENGTH,
+  noteSchema,
+  textSchema,
+  typedTextSchema,
+} from '@/domain/schemas';
+
+import { MAX_REGISTERED_UNIT_COUNT } from './registerTool';
+import { toolDetailsSchema } from './toolDetails';
+import { MAX_COST_CENTS } from './toolPurchases';
+
+/** Blank text parses to null. Text for which `parseText` returns null gets the message `messageKey`. */
+function createParsedTextSchema<Value>(parseText: (text: string) => Value | null, messageKey: string) {
+  return typedTextSchema
+    .refine((text) => !text || parseText(text) !== null, { params: { messageKey } })
+    .transform((text) => (text ? parseText(text) : null));
+}
+
+export const unitCountSchema = typedTextSchema
+  .refine((text) => /^[1-9]\d*$/.test(text) && Number(text) <= MAX_REGISTERED_UNIT_COUNT, {
+    params: { messageKey: 'unitCount', maximum: MAX_REGISTERED_UNIT_COUNT },
+  })
+  .transform(Number);
+
+export function parseCost(text: string): number | null {
+  const cents = parseMoney(text);
+  return cents !== null && cents <= MAX_COST_CENTS ? cents : null;
+}
+
+/** The texts of the app's and the console's tool form. */
+export function createToolFormSchema(dateOrder: DateOrder) {
+  const dateSchema = createParsedTextSchema(
+    (text) => listDateReadings(text, dateOrder)[0] ?? null,
+    'dateText',
+  );
+  return toolDetailsSchema.extend({
+    unitCount: unitCountSchema,
+    costCents: createParsedTextSchema(parseCost, 'moneyText'),
+    purchaseDate: dateSchema,
+    vendor: createOptionalTextSchema(MAX_NAME_LENGTH),
+    warrantyEndDate: dateSchema,
+    extraFields: z.array(z.object({ name: textSchema, value: noteSchema, seenValue: textSchema })),
+  });
+}
+
+export type ToolFormTexts = z.input<ReturnType<typeof createToolFormSchema>>;
+export type ToolFormValues = z.output<ReturnType<typeof createToolFormSchema>>;

@@ -1,0 +1,93 @@
+import { mapValues, pick } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DateOrder } from '@/domain/dateText';
+import type { Failure } from '@/domain/operations/errors';
+import type { RecordReader } from '@/domain/records/types';
+import { getCategoryName, isSameCategory } from '@/domain/tools/categories';
+import { listNextAssetNos } from '@/domain/tools/suggestions';
+import { toolDetailsSchema } from '@/domain/tools/toolDetails';
+import { createToolFormSchema, type ToolFormTexts, type ToolFormValues } from '@/domain/tools/toolForm';
+import { BLANK_PURCHASE } from '@/domain/tools/toolPurchases';
+import type { Tool } from '@/domain/tools/types';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
+import { formatCents } from '@/lib/formatMoney';
+import { formatCalendarDate } from '@/lib/formatTime';
+
+import { useRecordEdit } from './useRecordEdit';
+import { useRecordView } from './useRecords';
+
+const TOOL_DETAIL_FIELDS = toolDetailsSchema.keyof().options;
+export const PURCHASE_FORM_FIELDS = ['costCents', 'vendor', 'purchaseDate', 'warrantyEndDate'] as const;
+/** What a further unit of a model takes from an earlier one. */
+const MODEL_FIELDS = ['name', 'category', 'make', 'model', 'barcode', 'costCents', 'vendor'] as const;
+
+function getFormTexts(t: TFunction, reader: RecordReader, tool?: Tool): ToolFormTexts {
+  const purchase = reader.getRecord('toolPurchases', tool?.id) ?? BLANK_PURCHASE;
+  const formatDate = (date: string | null) => (date ? formatCalendarDate(t, date) : '');
+  return {
+    ...mapValues(toolDetailsSchema.shape, (_schema, field) => tool?.[field] ?? ''),
+    category: getCategoryName(reader, tool?.category ?? ''),
+    unitCount: '1',
+    costCents: purchase.costCents === null ? '' : formatCents(purchase.costCents),
+    purchaseDate: formatDate(purchase.purchaseDate),
+    vendor: purchase.vendor ?? '',
+    warrantyEndDate: formatDate(purchase.warrantyEndDate),
+    extraFields: purchase.extraFields.map((field) => ({ ...field, seenValue: field.value })),
+  };
+}
+
+export function getModelTexts(t: TFunction, reader: RecordReader, modelTool: Tool | undefined) {
+  return pick(getFormTexts(t, reader, modelTool), MODEL_FIELDS);
+}
+
+/** The form, shared by the app and the console, that edits `tool` or else registers tools. */
+export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolFormTexts>) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const dateOrder: DateOrder = t('time.locale') === 'es' ? 'dayFirst' : 'monthFirst';
+  const schema = useMemo(() => createToolFormSchema(dateOrder), [dateOrder]);
+  const form = useValidatedForm(schema, { ...getFormTexts(t, view, tool), ...initialTexts });
+  const [seenCategory] = useState(tool?.category ?? '');
+  const prepareToolEdit = useRecordEdit('tools', tool);
+  const preparePurchaseEdit = useRecordEdit(
+    'toolPurchases',
+    view.getRecord('toolPurchases', tool?.id) ?? { ...BLANK_PURCHASE, id: tool?.id },
+  );
+
+  /** Fills the empty fields that all units of a model share. */
+  function copyModel(modelTool: Tool): void {
+    const texts = getModelTexts(t, view, modelTool);
+    for (const field of MODEL_FIELDS) {
+      if (!form.getValues(field))
+        form.setValue(field, texts[field], { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  /** Returns the form's part of a `registerTool` payload. */
+  function prepareRegistration(values: ToolFormValues, getLabelCode: (unitIndex: number) => string) {
+    const assetNos = listNextAssetNos(view, values.assetNo, values.unitCount - 1);
+    return {
+      ...pick(values, TOOL_DETAIL_FIELDS),
+      qrCode: getLabelCode(0),
+      purchase: pick(values, PURCHASE_FORM_FIELDS),
+      otherUnits: assetNos.map((assetNo, index) => ({ assetNo, qrCode: getLabelCode(index + 1) })),
+    };
+  }
+
+  /** Returns the form's part of an `updateTool` payload, or null after showing someone else's change. */
+  function prepareUpdate(values: ToolFormValues, onFailure: (failure: Failure) => void) {
+    // The field shows the category's current name, which need not be the stored one.
+    const category = isSameCategory(view, values.category, seenCategory) ? seenCategory : values.category;
+    const changes = prepareToolEdit({ ...pick(values, TOOL_DETAIL_FIELDS), category }, onFailure);
+    const purchase = changes && preparePurchaseEdit(pick(values, PURCHASE_FORM_FIELDS), onFailure);
+    const extraFields = values.extraFields.filter(({ value, seenValue }) => value !== seenValue);
+    return changes && purchase && { changes, purchase: { ...purchase, extraFields } };
+  }
+
+  return { form, tool, dateOrder, copyModel, prepareRegistration, prepareUpdate };
+}
+
+export type ToolForm = ReturnType<typeof useToolForm>;

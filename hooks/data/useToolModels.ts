@@ -1,0 +1,21 @@
+import { listPhotoSources } from '@/domain/photos/photos';
+import { ToolModelIndex } from '@/domain/tools/ToolModelIndex';
+import type { Tool } from '@/domain/tools/types';
+
+import { useIndexBuild } from './useIndexBuild';
+import { useRecordSelector } from './useRecords';
+
+const MODEL_SLICE_TOOL_COUNT = 2000;
+
+/** Builds the `ToolModelIndex` behind the screen. Returns whether it is built. */
+export function useModelIndexBuild(): boolean {
+  return useIndexBuild(ToolModelIndex, MODEL_SLICE_TOOL_COUNT);
+}
+
+/** Returns `tool`, unless it lacks a photo and another unit of its model has one. */
+export function usePhotoTool(tool: Tool): Tool {
+  const needsModelPhoto = useModelIndexBuild() && listPhotoSources(tool).length === 0;
+  return (
+    useRecordSelector((view) => needsModelPhoto && view.getIndex(ToolModelIndex).findPhotoTool(tool)) || tool
+  );
+}

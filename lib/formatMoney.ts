@@ -1,0 +1,11 @@
+import type { TFunction } from 'i18next';
+
+/** Returns a text such as "$1,299.00". Both languages use the separators of the United States. */
+export function formatMoney(t: TFunction, cents: number, currency: string): string {
+  return new Intl.NumberFormat(`${t('time.locale')}-US`, { style: 'currency', currency }).format(cents / 100);
+}
+
+/** Returns a text such as "1299.00", for a field or where the currency is not known. */
+export function formatCents(cents: number): string {
+  return (cents / 100).toFixed(2);
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/cards/ListCard';
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolRows, type ToolSearchListProps } from '@/components/cards/ToolSearchList';
+import { ToolThumbnail } from '@/components/cards/ToolThumbnail';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { AppText } from '@/components/layout/AppText';
+import { tones } from '@/components/theme/tokens';
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { formatMakeAndModel, ToolModelIndex, type ToolModel } from '@/domain/tools/ToolModelIndex';
+import type { Tool, ToolStatus } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useModelIndexBuild } from '@/hooks/data/useToolModels';
+import { useToolSearch } from '@/hooks/data/useToolSearch';
+
+const MODEL_PAGE_SIZE = 50;
+/** A model becomes one row only once the loaded matches have all of its units. */
+const MATCH_PAGE_SIZE = 1000;
+
+type ModelListProps = ToolSearchListProps & { status: ToolStatus | null };
+
+function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!('unitCount' in row) || row.unitCount === 1)
+    return <ToolListCard isDense tool={'unitCount' in row ? row.tool : row} usualStatus={status} />;
+  const { id, tool, unitCount, statusCounts } = row;
+  const availableCount = statusCounts.available ?? 0;
+  return (
+    <ListCard
+      isDense
+      testID="tool-model"
+      leading={<ToolThumbnail tool={tool} />}
+      title={tool.name}
+      subtitle={formatMakeAndModel(tool)}
+      pills={
+        <AppText
+          variant="captionStrong"
+          color={tones[!status && availableCount > 0 ? 'success' : 'neutral'].text}
+        >
+          {status
+            ? t('tools.toolCount', { count: unitCount })
+            : t('toolRecord.availableCount', { count: availableCount, total: unitCount })}
+        </AppText>
+      }
+      onPress={() => navigation.navigate('ToolList', { modelId: id, status: status ?? undefined })}
+    />
+  );
+}
+
+function AllModels({ status, ...listProps }: ModelListProps) {
+  const [limit, setLimit] = useState(MODEL_PAGE_SIZE);
+  const models = useRecordSelector(
+    useCallback((view) => view.getIndex(ToolModelIndex).listModels({ status, limit }), [status, limit]),
+  );
+  return (
+    <ToolRows
+      {...listProps}
+      rows={models}
+      renderRow={(row) => <ModelRow row={row} status={status} />}
+      onEndReached={() => models.length === limit && setLimit(limit * 2)}
+    />
+  );
+}
+
+function MatchingModels({ status, ...listProps }: ModelListProps) {
+  const { query, isIncluded } = listProps;
+  const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded, MATCH_PAGE_SIZE);
+  const isAssetNo = tools[0]?.assetNoKey === normalizeCode(query);
+  const rows = useRecordSelector(
+    useCallback(
+      (view) => (isAssetNo ? tools : view.getIndex(ToolModelIndex).groupMatches(tools, status)),
+      [isAssetNo, tools, status],
+    ),
+  );
+  if (isIndexing) return <LoadingState />;
+  return (
+    <ToolRows<Tool | ToolModel>
+      {...listProps}
+      rows={rows}
+      renderRow={(row) => <ModelRow row={row} status={status} />}
+      onEndReached={loadNextPage}
+    />
+  );
+}
+
+/** The company's tools, with one row for all units of a model. */
+export function ToolModelList(props: ModelListProps) {
+  const isBuilt = useModelIndexBuild();
+  // Builds the search index before the first keystroke.
+  useToolSearch('', undefined, 0);
+  if (!isBuilt) return <LoadingState />;
+  return props.query.trim() ? <MatchingModels {...props} /> : <AllModels {...props} />;
+}
