@@ -51,7 +51,9 @@ service cloud.firestore {
           'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
         ] && isActiveMember();
 
-        allow read: if collection in ['toolPurchases']
+        allow read: if collection in [
+          'toolPurchases', 'itemExtras', 'imports', 'importOrigins', 'importAnswers', 'removedRecords'
+        ]
           && isActiveMember() && (getUser().role == 'warehouse' || isManager());
 
         allow read: if collection in ['companySecrets', 'userContacts', 'invites', 'addressChanges']

@@ -56,6 +56,10 @@ export class LocalState {
     this.saveRetryTimer = new RetryTimer(dependencies, STORAGE_BACKOFF);
   }
 
+  get hasAllRecords(): boolean {
+    return !this.isReadingHistory && this.replica?.position.backfill.pageTokens.length === 0;
+  }
+
   /** Resolves once the view has what scanning and custody need. History follows. */
   async loadState(): Promise<void> {
     // The reads are sequential, because AsyncStorage merges concurrent ones and fails them together.
@@ -155,6 +159,7 @@ export class LocalState {
   private async readHistory(): Promise<void> {
     await this.replicaStorage.loadDeferredPages((writes) => this.rebaseView(writes));
     this.isReadingHistory = false;
+    this.reportChange();
   }
 
   private setReplica(replica: Replica | null): void {
@@ -173,8 +178,7 @@ export class LocalState {
   private async cleanUpPhotos(): Promise<void> {
     // A newer release may be able to read an unreadable item, whose photos look like orphans until then.
     if (this.outbox.subsets.unreadable.size > 0) return;
-    const hasAllRecords = !this.isReadingHistory && this.replica?.position.backfill.pageTokens.length === 0;
-    await Promise.all([hasAllRecords && this.photoFiles.deleteOrphans(), this.photoFiles.evictPhotos()]);
+    await Promise.all([this.hasAllRecords && this.photoFiles.deleteOrphans(), this.photoFiles.evictPhotos()]);
   }
 
   private evictStoredReplica(): Promise<void> {

@@ -38,6 +38,8 @@ export interface SyncStatus {
   uploadFailure: Failure | null;
   /** Null unless records are arriving in pages. */
   loadProgress: LoadProgress | null;
+  /** Whether the view also has the records that load behind the screens. */
+  hasAllRecords: boolean;
   syncedAt: number | null;
 }
 
@@ -170,6 +172,7 @@ export class SyncClient {
       latestFailure: failureGroups.slice(-1).flatMap(({ item }) => listFailures(item))[0] ?? null,
       uploadFailure: this.photoUploader.failure,
       loadProgress: this.puller.progress,
+      hasAllRecords: this.state.hasAllRecords,
       syncedAt: replica?.position.syncedAt ?? null,
     };
   }

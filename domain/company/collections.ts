@@ -20,6 +20,8 @@ export const companies = defineCollection({
     coordinatesRevokedAt: nullableTimestampSchema.default(null),
     /** The ISO 4217 code of every amount of money. */
     currency: textSchema.default(DEFAULT_CURRENCY),
+    /** When a record was last removed. Only an operation from before then can name a removed record. */
+    lastRemovalAt: nullableTimestampSchema.default(null),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

@@ -27,6 +27,7 @@ export function initializeCompany(
     locationCaptureEnabled: false,
     coordinatesRevokedAt: null,
     currency: DEFAULT_CURRENCY,
+    lastRemovalAt: null,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
     formatVersion,

@@ -99,7 +99,7 @@ export const createPlace = defineOperation({
 export const updatePlace = defineOperation({
   schema: placeSchema.safeExtend({ ...EDIT_FIELDS, placeId: idSchema }),
   roles: ['manager'],
-  listReads: listPlaceReads,
+  listReads: (edit) => [...toRecordKeys('places', [edit.placeId]), ...listPlaceReads(edit)],
   applyPayload(context, { placeId, ...edit }) {
     const pendingLines = context.queryRecords('transferLines', 'state', 'pending');
     const place = context.requireRecord('places', placeId);

@@ -9,7 +9,10 @@ import { applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { reclaimLabelCode } from '@/domain/removal/removalRules';
+import { takeRemovedRecord } from '@/domain/removal/removeRecord';
 import { idSchema } from '@/domain/schemas';
+import { ensureCategory, findCategory } from '@/domain/tools/categories';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import {
   assertAliasUnused,
@@ -19,37 +22,47 @@ import {
   toAliasCode,
 } from '@/domain/tools/toolCodes';
 import { assertIdentifiersUnused, toolDetailsSchema } from '@/domain/tools/toolDetails';
-import { createToolFields, recordToolEvent, requireUnretiredTool } from '@/domain/tools/toolRecords';
+import { purchaseEditSchema, writeToolPurchase } from '@/domain/tools/toolPurchases';
+import { createToolFields, isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
-import { defineImport } from './defineImport';
+import { defineImport, type LinePosition } from './defineImport';
 import {
-  canAssignHolder,
   getImportedCustody,
   importedCustodySchema,
-  UNASSIGNED_CUSTODY_ID,
+  isUnmoved,
+  recordImportEvent,
+  replaceImportedCustody,
 } from './importedCustody';
+import { createOrigin, markImportedEdits, rowMemorySchema, updateOrigin } from './origins';
 
 export const MAX_TOOL_LINE_COUNT = 500;
 
-const linksSchema = z.object({
+const sharedFieldsSchema = z.object({
   aliasCodes: z.array(scannedCodeSchema).max(MAX_ALIAS_COUNT).default([]),
   kitId: idSchema.optional(),
+  purchase: purchaseEditSchema.omit({ photoId: true, seenPhotoId: true }).optional(),
+  memory: rowMemorySchema.optional(),
 });
 
-const newToolSchema = linksSchema.extend({
+const newToolSchema = sharedFieldsSchema.extend({
   details: toolDetailsSchema,
   custody: importedCustodySchema,
   qrCode: labelCodeSchema,
   /** A hash of a row that has no asset number. The tool's ID derives from it, so a repeat finds the tool. */
   rowKey: z.guid().optional(),
+  /** The removed tool whose ID and label the new one takes. */
+  removedId: idSchema.optional(),
 });
 
-const toolUpdateSchema = linksSchema.extend({
+const toolUpdateSchema = sharedFieldsSchema.extend({
   toolId: idSchema,
   /** Its `seenValues` also name the kit that `kitId` replaces. */
-  changes: toolDetailsSchema.omit({ assetNo: true }).partial().extend(EDIT_FIELDS),
-  custody: importedCustodySchema.pick({ holderUserId: true }),
+  changes: toolDetailsSchema.partial().extend(EDIT_FIELDS),
+  /** Ignored once the tool has moved. */
+  custody: importedCustodySchema,
+  /** Otherwise `custody` can only name the holder of an available tool, as in release 1.0.0. */
+  replacesCustody: z.boolean().default(false),
 });
 
 export type ToolImportLine = z.input<typeof newToolSchema | typeof toolUpdateSchema>;
@@ -61,7 +74,7 @@ export function getImportedToolId(rowKey: string): string {
 /** Returns the old labels and the kit that a tool has after the line. An import removes neither. */
 function mergeLinks(
   context: OperationContext,
-  line: z.output<typeof linksSchema>,
+  line: z.output<typeof sharedFieldsSchema>,
   current: Pick<Tool, 'id' | 'aliasCodes' | 'kitId'>,
 ) {
   const aliasCodes = union(current.aliasCodes, line.aliasCodes.map(toAliasCode));
@@ -78,54 +91,85 @@ function mergeLinks(
   return { aliasCodes, kitId };
 }
 
-function createTool(context: OperationContext, line: z.output<typeof newToolSchema>, index: number): void {
-  const { details, custody, qrCode, rowKey } = line;
-  const id = rowKey ? getImportedToolId(rowKey) : context.createId('tools', index);
+function importCategory(context: OperationContext, name: string, importId: string | null): void {
+  const newCategory = !findCategory(context, name) && ensureCategory(context, name);
+  if (newCategory) createOrigin(context, 'categories', newCategory.id, { importId });
+}
+
+function createTool(
+  context: OperationContext,
+  line: z.output<typeof newToolSchema>,
+  { index, importId }: LinePosition,
+): void {
+  const { details, custody, rowKey } = line;
+  const knownId = line.removedId ?? (rowKey && getImportedToolId(rowKey));
   const [assetNoOwner] = context.queryRecords('tools', 'assetNoKey', normalizeCode(details.assetNo));
-  const isRepeat = rowKey ? !!context.getRecord('tools', id) : assetNoOwner?.name === details.name;
+  const isRepeat = knownId ? !!context.getRecord('tools', knownId) : assetNoOwner?.name === details.name;
   if (isRepeat) return;
+  const removedTool = takeRemovedRecord(context, 'tools', knownId);
+  const id = removedTool?.id ?? (rowKey ? getImportedToolId(rowKey) : context.createId('tools', index));
+  if (rowKey && context.getRecord('tools', id)) return;
+  const qrCode = removedTool?.qrCode === line.qrCode ? reclaimLabelCode(context, line.qrCode) : line.qrCode;
   assertIdentifiersUnused(context, details, null);
   assertLabelCodeUnused(context, qrCode);
   const fields = createToolFields({
     ...details,
     ...mergeLinks(context, line, { id, aliasCodes: [], kitId: null }),
     ...getImportedCustody(context, custody),
-    ...(!custody.holderUserId && { custodyOperationId: UNASSIGNED_CUSTODY_ID }),
     companyId: context.companyId,
     qrCode,
   });
   context.writeRecord('tools', { ...fields, id });
+  // The removed tool's values came from an import that was undone.
+  if (removedTool && context.getRecord('toolPurchases', id)) context.deleteRecord('toolPurchases', id);
+  if (line.purchase) writeToolPurchase(context, id, line.purchase);
   if (fields.status === 'retired') updateRetiredLabel(context, id);
-  recordToolEvent(context, id, 'register', {
-    placeId: custody.placeId ?? null,
-    toUserId: custody.holderUserId ?? null,
-  });
+  importCategory(context, details.category, importId);
+  recordImportEvent(context, id, 'register', custody);
+  const origin = { ...line.memory, importId, aliasCount: fields.aliasCodes.length };
+  createOrigin(context, 'tools', id, origin, { isNewId: !removedTool });
 }
 
-function updateTool(context: OperationContext, line: z.output<typeof toolUpdateSchema>): void {
-  const tool = requireUnretiredTool(context, line.toolId);
-  assertIdentifiersUnused(context, line.changes, tool.id);
-  const toUserId = canAssignHolder(tool) && line.custody.holderUserId;
+function updateTool(
+  context: OperationContext,
+  line: z.output<typeof toolUpdateSchema>,
+  { importId }: LinePosition,
+): void {
+  const { toolId, custody } = line;
+  const tool = context.requireRecord('tools', toolId);
+  if (!isUnretired(tool) && !isUnmoved(tool))
+    throw new OperationError('tool_retired', { toolName: tool.name });
+  assertIdentifiersUnused(context, line.changes, toolId);
   const { aliasCodes } = mergeLinks(context, line, tool);
-  applyWholeEdit(context, 'tools', tool.id, { ...line.changes, kitId: line.kitId }, { toolName: tool.name });
-  context.updateRecord('tools', tool.id, {
-    aliasCodes,
-    ...(toUserId && getImportedCustody(context, line.custody)),
+  const edit = { ...line.changes, kitId: line.kitId };
+  const { assetNo = tool.assetNo, category } = applyWholeEdit(context, 'tools', toolId, edit, {
+    toolName: tool.name,
   });
-  if (toUserId) recordToolEvent(context, tool.id, 'transfer', { toUserId });
+  context.updateRecord('tools', toolId, { aliasCodes, assetNoKey: normalizeCode(assetNo) });
+  if (category) importCategory(context, category, importId);
+  const setsCustody = line.replacesCustody || (!!custody.holderUserId && tool.status === 'available');
+  if (setsCustody && isUnmoved(tool)) replaceImportedCustody(context, tool, custody);
+  if (!isUnretired(tool) || custody.condition === 'retired') updateRetiredLabel(context, toolId);
+  markImportedEdits(context, 'tools', toolId);
+  if (line.purchase) {
+    writeToolPurchase(context, toolId, line.purchase, applyWholeEdit);
+    markImportedEdits(context, 'toolPurchases', toolId);
+  }
+  const previousAliasCount = context.getRecord('importOrigins', toolId)?.aliasCount ?? 0;
+  const aliasCount = previousAliasCount + aliasCodes.length - tool.aliasCodes.length;
+  updateOrigin(context, 'tools', toolId, { ...line.memory, aliasCount });
 }
 
-/** Creates tools and updates their details. A line that was already applied changes nothing. */
+/** Creates tools and updates them. A line that was already applied changes nothing. */
 export const importTools = defineImport({
   lineSchema: z.union([newToolSchema, toolUpdateSchema]),
   maxLineCount: MAX_TOOL_LINE_COUNT,
   listLineReads: (line) => [
-    ...('toolId' in line
-      ? toRecordKeys('tools', [line.toolId])
-      : toRecordKeys('places', [line.custody.placeId])),
+    ...toRecordKeys('tools', 'toolId' in line ? [line.toolId] : []),
+    ...toRecordKeys('places', [line.custody.placeId]),
     ...toRecordKeys('users', [line.custody.holderUserId]),
     ...toRecordKeys('kits', [line.kitId]),
   ],
-  applyLine: (context, line, index) =>
-    'toolId' in line ? updateTool(context, line) : createTool(context, line, index),
+  applyLine: (context, line, position) =>
+    'toolId' in line ? updateTool(context, line, position) : createTool(context, line, position),
 });

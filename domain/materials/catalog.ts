@@ -64,7 +64,7 @@ export function addBin(context: OperationContext, details: z.output<typeof binDe
   return insertBin(context, details);
 }
 
-function assertSkuAvailable(context: OperationContext, sku: string, itemId?: string): void {
+export function assertSkuAvailable(context: OperationContext, sku: string, itemId?: string): void {
   const owner = context.queryRecords('items', 'skuKey', normalizeCode(sku)).find(({ id }) => id !== itemId);
   if (owner) throw new OperationError('sku_taken', { sku, itemName: owner.name });
 }

@@ -89,7 +89,10 @@ const reorderQtySchema = reorderReferenceSchema.extend({ qty: positiveQuantitySc
 const reorderOperationDefaults = {
   roles: ['warehouse'] as const,
   isAllowedInDemo: true,
-  listReads: ({ reorderId }: { reorderId: string }) => toRecordKeys('reorders', [reorderId]),
+  listReads: ({ reorderId, itemId }: ReorderReference) => [
+    ...toRecordKeys('reorders', [reorderId]),
+    ...toRecordKeys('items', [itemId]),
+  ],
 };
 
 export const setReorderQty = defineOperation({

@@ -56,7 +56,9 @@ describe.each([
   let record;
   const submitEdit = (userId, edit) => company.tryOperation(userId, op, createPayload(record.id, edit));
   const getStoredValue = () =>
-    company.listWrites().find((write) => write.record.id === record.id).record[field];
+    company.listWrites().find((write) => write.record.id === record.id && field in write.record).record[
+      field
+    ];
 
   beforeEach(() => {
     record = addRecord(company);

@@ -36,7 +36,8 @@ export interface OperationDefinition<Schema extends z.ZodType = z.ZodType> {
   listCompactionKeys?(payload: z.output<Schema>): string[];
   /**
    * Lists the records that `payload` names, which the server fetches in its first bulk read. Each level of
-   * further reads by the handler costs one more bulk read for the whole batch.
+   * further reads by the handler costs one more bulk read for the whole batch. A listed record that has been
+   * removed since the user saw it is brought back.
    */
   listReads(payload: z.output<Schema>): RecordKey[];
   /** `reader` can lack the records that `payload` names. */

@@ -16,7 +16,7 @@ export interface BaseRecord {
   /** Marks a tombstone. Readers never return one. */
   isDeleted?: true;
   /** For each field whose value comes from an edit, who made that edit and when. Absent until the first edit. */
-  editStamps?: Partial<Record<string, { userId: string; at: Timestamp }>>;
+  editStamps?: Partial<Record<string, { userId: string; at: Timestamp; isImport?: boolean }>>;
 }
 
 type CollectionDefinitions = typeof definitions;

@@ -1,7 +1,9 @@
 import type { ParsedOperation } from '@/domain/operations/applyOperation';
+import type { OperationDefinition } from '@/domain/operations/defineOperation';
 import { createFailure } from '@/domain/operations/errors';
 import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
 import type { Operation } from '@/domain/operations/types';
+import { restoreForLateOperation } from '@/domain/removal/removeRecord';
 
 import { getOperationDefinition } from './operations';
 
@@ -17,11 +19,10 @@ export function parseOperation(operation: Operation): ParsedOperation {
     const field = parsed.error.issues[0]?.path.join('.').slice(0, 100) ?? '';
     return { operation, reads: [], error: createFailure('invalid_payload', { field }) };
   }
-  return {
-    operation,
-    reads: definition.listReads(parsed.data),
-    error: null,
-    definition,
-    payload: parsed.data,
+  const reads = definition.listReads(parsed.data);
+  const applyPayload: OperationDefinition['applyPayload'] = (context, payload) => {
+    restoreForLateOperation(context, operation, reads);
+    return definition.applyPayload(context, payload);
   };
+  return { operation, reads, error: null, definition: { ...definition, applyPayload }, payload: parsed.data };
 }

@@ -12,6 +12,8 @@ import { createCompanyView } from '@/tests/support/companyView';
 import { buildSampleCompany } from '.';
 
 const COLLECTIONS_WITHOUT_SCREEN = ['userContacts', 'invites', 'addressChanges', 'deferredDecisions'];
+/** The demo refuses imports. */
+const IMPORT_COLLECTIONS = ['imports', 'importOrigins', 'importAnswers', 'itemExtras', 'removedRecords'];
 
 const demo = buildSampleCompany('demo', Date.UTC(2027, 0, 15, 9), true);
 
@@ -19,7 +21,8 @@ test.each(ROLES)('a %s visitor has records in every collection that a screen sho
   const view = createCompanyView(demo, role);
   const emptyCollections = listReplicaCollections(demo.getRecord('users', role)).filter(
     (collection) =>
-      !COLLECTIONS_WITHOUT_SCREEN.includes(collection) && view.listRecords(collection).length === 0,
+      ![...COLLECTIONS_WITHOUT_SCREEN, ...IMPORT_COLLECTIONS].includes(collection) &&
+      view.listRecords(collection).length === 0,
   );
   expect(emptyCollections).toEqual([]);
 });

@@ -8,7 +8,7 @@ import type { ToolRow } from '@/console/src/import/rows/toolRows';
 import { createRandomCode } from '@/console/src/randomCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { getToolLocationName } from '@/domain/custody/destinations';
-import { canAssignHolder } from '@/domain/imports/importedCustody';
+import { isUnmoved } from '@/domain/imports/importedCustody';
 import { MAX_TOOL_LINE_COUNT, type ToolImportLine } from '@/domain/imports/importTools';
 import {
   assertLabelCodeUnused,
@@ -123,7 +123,8 @@ export function planTools(context: PlanContext, rows: readonly ToolRow[]): Recor
     const notes: ImportIssue[] = [];
     const changes = pickChangedFields(row, tool, DETAIL_FIELDS);
     assertIdentifiersUnused(source, changes, tool.id);
-    const holder = canAssignHolder(tool) && !row.condition ? findHolder(row, notes) : undefined;
+    const holder =
+      tool.status === 'available' && isUnmoved(tool) && !row.condition ? findHolder(row, notes) : undefined;
     if (!holder && notes.length === 0 && !hasFileCustody(row, tool)) notes.push({ code: 'custodyKept' });
     notes.unshift(...describeChanges(t, changes, tool));
     const aliasCodes = listNewAliases(row, tool, notes);

@@ -1,0 +1,116 @@
+import { z } from 'zod';
+
+import { findOpenReorder } from '@/domain/materials/stockLevels';
+import { toRecordKeys } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { getContact } from '@/domain/people/contacts';
+import type { User } from '@/domain/people/types';
+import type { RecordReader, RecordTypes } from '@/domain/records/types';
+import { removeRecord } from '@/domain/removal/removeRecord';
+import type { RemovableCollection } from '@/domain/removal/types';
+import { hasRole } from '@/domain/roles';
+import { idSchema } from '@/domain/schemas';
+import type { Tool, ToolPurchase } from '@/domain/tools/types';
+
+import { defineImport } from './defineImport';
+import { isUnmoved } from './importedCustody';
+import { isEditedByHand } from './origins';
+import type { ImportOrigin } from './types';
+
+/** Each line stores a copy of its record, and 200 of the largest fit in one commit. */
+export const MAX_UNDO_LINE_COUNT = 200;
+
+type UseCheck<C extends RemovableCollection> = (
+  reader: RecordReader,
+  record: RecordTypes[C],
+  origin: ImportOrigin,
+) => boolean;
+
+function hasPhoto(record: Tool | ToolPurchase | undefined): boolean {
+  return !!record && (record.photoUrl !== null || record.pendingPhotos.length > 0);
+}
+
+function hasRecords(...lists: (readonly unknown[])[]): boolean {
+  return lists.some((list) => list.length > 0);
+}
+
+const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
+  tools(reader, tool, { aliasCount }) {
+    const purchase = reader.getRecord('toolPurchases', tool.id);
+    return (
+      !isUnmoved(tool) ||
+      [tool.lastSeenAt, tool.lastSeenPlaceAt, tool.nfcUid, tool.bleTagId].some((value) => value !== null) ||
+      tool.aliasCodes.length > aliasCount ||
+      [tool, purchase].some(hasPhoto) ||
+      isEditedByHand(purchase)
+    );
+  },
+  bins: (_reader, bin, { at }) => bin.countedAt !== null || (bin.changedAt ?? 0) > at,
+  items(reader, { id }) {
+    const reorder = findOpenReorder(reader, id);
+    return hasRecords(reader.queryRecords('bins', 'itemId', id)) || reorder?.state === 'ordered';
+  },
+  kits: (reader, { id }) => hasRecords(reader.queryRecords('tools', 'kitId', id)),
+  categories: (reader, { id, name, mergedIntoId }) =>
+    mergedIntoId !== null ||
+    hasRecords(
+      reader.queryRecords('tools', 'category', name),
+      reader.queryRecords('categories', 'mergedIntoId', id),
+    ),
+  places: (reader, { id, type }) =>
+    (type === 'warehouse' && reader.queryRecords('places', 'type', type).length === 1) ||
+    hasRecords(
+      reader.queryRecords('places', 'parentPlaceId', id),
+      reader.queryRecords('tools', 'expectedPlaceId', id),
+      reader.queryRecords('bins', 'placeId', id),
+      reader.queryRecords('projects', 'jobsitePlaceId', id),
+      reader.queryRecords('transfers', 'toId', id),
+      reader.queryRecords('counts', 'placeId', id),
+    ),
+  users: (reader, { id, status }) =>
+    status !== 'active' ||
+    getContact(reader, id).joinedAt !== null ||
+    hasRecords(
+      reader.queryRecords('tools', 'holderUserId', id),
+      reader.queryRecords('places', 'responsibleUserId', id),
+      reader.queryRecords('transfers', 'toId', id),
+      reader.queryRecords('tasks', 'assigneeId', id),
+      reader.queryRecords('certifications', 'userId', id),
+    ),
+};
+
+function isUsed<C extends RemovableCollection>(
+  reader: RecordReader,
+  collection: C,
+  origin: ImportOrigin,
+): boolean {
+  const record = reader.getRecord(collection, origin.id);
+  return !!record && (isEditedByHand(record) || USE_CHECKS[collection](reader, record, origin));
+}
+
+/** Returns whether undoing its import keeps a record: someone has used it, or another record refers to it. */
+export function isKeptByUndo(reader: RecordReader, user: User, origin: ImportOrigin): boolean {
+  return (
+    (origin.collection === 'users' && !hasRole(user, 'manager')) || isUsed(reader, origin.collection, origin)
+  );
+}
+
+/** Removes records that an import created. A record comes after those that refer to it. */
+export const undoImport = defineImport({
+  lineSchema: z.object({ recordId: idSchema }),
+  maxLineCount: MAX_UNDO_LINE_COUNT,
+  // Listing the record itself would bring it back when two people undo one import.
+  listLineReads: ({ recordId }) => toRecordKeys('importOrigins', [recordId]),
+  applyLine(context, { recordId }, { importId }) {
+    const origin = context.requireRecord('importOrigins', recordId);
+    if (!context.getRecord(origin.collection, recordId)) return;
+    if (!importId || origin.importId !== importId || isKeptByUndo(context, context.user, origin))
+      throw new OperationError('used_since_import');
+    removeRecord(context, origin.collection, recordId);
+    context.updateRecord('importOrigins', recordId, { importId: null });
+    context.updateRecord('imports', importId, {
+      undoneByUserId: context.user.id,
+      undoneAt: context.occurredAt,
+    });
+  },
+});

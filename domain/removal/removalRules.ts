@@ -1,0 +1,135 @@
+import { attempt } from 'es-toolkit';
+import { parse as parseUuid } from 'uuid';
+
+import { encodeLabelCode, LABEL_CODE_LENGTH } from '@/domain/codes/labelCodes';
+import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { kits } from '@/domain/kits/collections';
+import { bins, items } from '@/domain/materials/collections';
+import { findOpenReorder } from '@/domain/materials/stockLevels';
+import type { RecordTransaction } from '@/domain/operations/context';
+import { toRecordKeys } from '@/domain/operations/defineOperation';
+import { users } from '@/domain/people/collections';
+import { createEmptyContact, getContact, releaseAddresses } from '@/domain/people/contacts';
+import { places } from '@/domain/places/collections';
+import type { CollectionDefinition } from '@/domain/records/defineCollection';
+import { deriveRecordId } from '@/domain/records/recordIds';
+import type { RecordKey, RecordReader, RecordTypes } from '@/domain/records/types';
+import { foldText } from '@/domain/text';
+import { ensureCategory } from '@/domain/tools/categories';
+import { categories, tools } from '@/domain/tools/collections';
+import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
+import { assertLabelCodeUnused, findCodeOwnerName } from '@/domain/tools/toolCodes';
+import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
+import { deriveToolStatus } from '@/domain/tools/toolStatus';
+
+import type { RemovableCollection } from './types';
+
+/** Leaves room for a suffix within the limits of asset numbers, SKUs and names. */
+const MAX_SUFFIXED_TEXT_LENGTH = 56;
+
+interface RemovalRule<StoredRecord> {
+  definition: Pick<CollectionDefinition, 'schema'>;
+  /** Lists the records that return with this one. */
+  listReferences?(record: StoredRecord): RecordKey[];
+  /** Ends what was derived from the record and must not outlast it. */
+  releaseRecord?(transaction: RecordTransaction, record: StoredRecord): void;
+  /** Returns the fields to replace on its return, because other records have taken or changed what they name. */
+  resolveConflicts?(reader: RecordReader, record: StoredRecord): Partial<StoredRecord>;
+  completeRestoration?(transaction: RecordTransaction, record: StoredRecord): void;
+}
+
+/** Returns `text`, or the first of "text (2)", "text (3)" and so on that is not taken. */
+function findUnusedText(text: string, isTaken: (candidate: string) => boolean): string {
+  let candidate = text;
+  for (let number = 2; isTaken(candidate); number += 1)
+    candidate = `${text.slice(0, MAX_SUFFIXED_TEXT_LENGTH)} (${number})`;
+  return candidate;
+}
+
+/** Returns `labelCode`, or a code derived from it if its label has been put on something else. */
+export function reclaimLabelCode(reader: RecordReader, labelCode: string): string {
+  const [error] = attempt(() => assertLabelCodeUnused(reader, labelCode));
+  if (!error) return labelCode;
+  const bytes = parseUuid(deriveRecordId(labelCode, 'labels')).subarray(0, LABEL_CODE_LENGTH);
+  return reclaimLabelCode(reader, encodeLabelCode(bytes));
+}
+
+export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordTypes[C]> } = {
+  tools: {
+    definition: tools,
+    listReferences: (tool) => [
+      ...toRecordKeys('places', [tool.expectedPlaceId, tool.lastSeenPlaceId]),
+      ...toRecordKeys('users', [tool.holderUserId, tool.lastHolderUserId]),
+      ...toRecordKeys('kits', [tool.kitId]),
+    ],
+    releaseRecord(transaction, { id, status }) {
+      if (status === 'retired' && transaction.getRecord('retiredLabels', id))
+        transaction.deleteRecord('retiredLabels', id);
+    },
+    resolveConflicts(reader, tool) {
+      const assetNo = findUnusedText(
+        tool.assetNo,
+        (candidate) => !!attempt(() => assertIdentifiersUnused(reader, { assetNo: candidate }, null))[0],
+      );
+      const isUsable = tool.status === 'available' || tool.status === 'in_use';
+      return {
+        assetNo,
+        assetNoKey: normalizeCode(assetNo),
+        qrCode: reclaimLabelCode(reader, tool.qrCode),
+        aliasCodes: tool.aliasCodes.filter((code) => findCodeOwnerName(reader, code, null) === undefined),
+        kitId: reader.getRecord('kits', tool.kitId)?.id ?? null,
+        status: isUsable ? deriveToolStatus(reader, tool) : tool.status,
+      };
+    },
+    completeRestoration(transaction, { id, category }) {
+      ensureCategory(transaction, category);
+      updateRetiredLabel(transaction, id);
+    },
+  },
+  bins: {
+    definition: bins,
+    listReferences: (bin) => [
+      ...toRecordKeys('items', [bin.itemId]),
+      ...toRecordKeys('places', [bin.placeId]),
+    ],
+    resolveConflicts: (reader, bin) => ({ qrCode: reclaimLabelCode(reader, bin.qrCode) }),
+  },
+  items: {
+    definition: items,
+    releaseRecord(transaction, item) {
+      const reorder = findOpenReorder(transaction, item.id);
+      if (reorder) transaction.deleteRecord('reorders', reorder.id);
+    },
+    resolveConflicts(reader, item) {
+      const sku = findUnusedText(
+        item.sku,
+        (candidate) => reader.queryRecords('items', 'skuKey', normalizeCode(candidate)).length > 0,
+      );
+      return { sku, skuKey: normalizeCode(sku) };
+    },
+  },
+  kits: {
+    definition: kits,
+    resolveConflicts: (reader, kit) => ({ qrCode: reclaimLabelCode(reader, kit.qrCode) }),
+  },
+  categories: { definition: categories },
+  places: {
+    definition: places,
+    listReferences: (place) => toRecordKeys('places', [place.parentPlaceId]),
+    resolveConflicts(reader, { companyId, parentPlaceId, name }) {
+      const siblingNames = reader
+        .queryRecords('places', 'companyId', companyId)
+        .flatMap((place) => (place.parentPlaceId === parentPlaceId ? foldText(place.name) : []));
+      return { name: findUnusedText(name, (candidate) => siblingNames.includes(foldText(candidate))) };
+    },
+  },
+  users: {
+    definition: users,
+    // A person returns without addresses, so that no operation of another role gives anyone access.
+    releaseRecord(transaction, user) {
+      releaseAddresses(transaction, getContact(transaction, user.id));
+      transaction.setRecord('userContacts', createEmptyContact(user.id));
+      transaction.deleteRecord('userContacts', user.id);
+    },
+  },
+};
