@@ -6,6 +6,7 @@ import { PHOTO_COLLECTIONS } from '@/domain/photos/photos';
 import { COLLECTION_NAMES, COLLECTIONS } from '@/domain/registry/collections';
 import { OPERATIONS } from '@/domain/registry/operations';
 import { canReadRecord, getReadScope } from '@/domain/registry/visibility';
+import { REMOVABLE_COLLECTIONS } from '@/domain/removal/types';
 import { composeNotificationEmail } from '@/functions/delivery/composeMessages';
 import { loadAreas } from '@/tests/simulation/loadAreas';
 import { createCompanyView } from '@/tests/support/companyView';
@@ -21,8 +22,10 @@ const SENTINEL_CENTS = 98_765_431;
 /** The price as cents, as typed and as formatted. */
 const SENTINEL_PATTERN = /987,?654\.?31/;
 const FIELD_USER_IDS = ['crew', 'crew-2', 'foreman', 'foreman-2'];
+/** Without `removedRecords`, from which a late operation restores copies of what its user could read. */
 const OFFICE_COLLECTIONS = COLLECTION_NAMES.filter(
   (name) =>
+    name !== 'removedRecords' &&
     getReadScope({ role: 'warehouse' }, name) &&
     !['crew', 'foreman'].some((role) => getReadScope({ role }, name)),
 );
@@ -101,6 +104,10 @@ test('each amount of money is named in cents, in a collection that only the offi
   expect(moneyCollections).toContain('toolPurchases');
   expect(difference(moneyCollections, OFFICE_COLLECTIONS)).toEqual([]);
   expect(moneyFields.filter((field) => !field.endsWith('Cents'))).toEqual([]);
+});
+
+test.each(REMOVABLE_COLLECTIONS)('a removed record of %s holds only what crew can read', (collection) => {
+  expect(getReadScope({ role: 'crew' }, collection)).toBe('all');
 });
 
 test.each(Object.entries(ROWS))(
