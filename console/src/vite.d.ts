@@ -8,4 +8,9 @@ declare module '*?url' {
   export default url;
 }
 
+declare module '*?worker&inline' {
+  const WorkerConstructor: new () => Worker;
+  export default WorkerConstructor;
+}
+
 declare module '*.css';

@@ -1,69 +1,65 @@
 const PLACE_NAMES =
-  'checkout location, current location, place, location, default location, location name, primary folder, main folder, folder, jobsite, job site, site, warehouse, van, truck, vehicle, stored at, where, ubicación actual, lugar, ubicación, localización, obra, sitio, bodega, almacén, camioneta';
-const AREA_NAMES =
-  'subfolder-level1, subfolder-level2, subfolder-level3, subfolder-level4, area, sublocation, zone, zona, room, cuarto, aisle, pasillo, shelf, estante';
-const ITEM_NAMES =
-  'item name, entry name, product name, title, item, product, nombre, nombre del artículo, nombre del producto, artículo, producto';
+  'checkout location, current location, place, * location, default location, primary folder, folder, * jobsite, job location, job, project, * site, warehouse, van, truck, vehicle, stored at, located at, where';
+const AREA_NAMES = 'subfolder level, area, sublocation, zone, room, aisle, shelf';
+const ITEM_NAMES = 'item name, entry name, product name, title, item, product';
 
 /**
- * For each field, the column names that mean it, best first: our own, common English and Spanish ones, and
- * those in the exports of Snipe-IT, Shelf, Homebox, Sortly and Asset Panda.
+ * For each field, the sets of words that name its column, best first. `columnWords.ts` has each word's other forms.
+ * An asterisk allows unknown words in front, as in "Storage location".
  */
 export const COLUMN_NAMES = {
   tools: {
-    name: `tool name, asset name, equipment name, nombre de la herramienta, nombre del equipo, nombre del activo, tool, herramienta, name, ${ITEM_NAMES}, equipment, equipo, asset, description, tool description, asset description, item description, descripción`,
+    name: `tool name, asset name, tool, name, ${ITEM_NAMES}, asset, * description`,
     assetNo:
-      'asset number, asset tag, asset tag id, asset id, asset code, tool number, tool id, tool code, tag number, equipment number, equipment id, inventory number, sid, sortly id, sequential id, número de activo, código de activo, id de activo, etiqueta de activo, número de herramienta, número de inventario, número de equipo, número económico, item number, sku, tag, code, código, clave, placa, id',
-    category:
-      'category, asset category, tool category, tool type, asset type, categoría, familia, type, tipo',
-    make: 'make, manufacturer, brand, marca',
-    model: 'model, model number, model name, asset model, modelo',
-    serialNumber: 'serial number, serial, s/n, número de serie, serie, n/s',
-    barcode: 'barcode, manufacturer barcode, barcode number, upc, ean, gtin, código de barras',
+      '* asset number, * asset tag, * asset id, asset code, asset label, * tool number, * tool id, tool code, * tag number, inventory number, inventory id, inventory code, control number, unit number, unit id, sid, sortly id, sequential id, número económico, item number, item id, sku, tag, code, id, number',
+    category: '* category, tool type, asset type, familia, type, class',
+    make: 'make, manufacturer, brand',
+    model: 'model, make model, manufacturer model, brand model',
+    serialNumber: '* serial, manufacturer serial, vin',
+    barcode: 'barcode, manufacturer barcode, upc, ean, gtin',
     placeName: PLACE_NAMES,
     areaName: AREA_NAMES,
     holderName:
-      'holder, held by, assigned to, assignee, checked out to, checked out to: full name, checked out, issued to, custodian, custody, employee, employee name, responsible, user, la tiene, quién la tiene, asignado a, asignada a, responsable, a cargo de, encargado, empleado, trabajador, usuario',
-    firstName: 'checked out to: first name, first name, primer nombre',
-    lastName: 'checked out to: last name, last name, apellido',
-    email: 'holder email, checked out to: email, employee email, email, correo, correo electrónico',
-    status: 'status, status label, asset status, estado, estatus, condition, condición',
-    kitName: 'kit, kit name, nombre del kit, juego',
-    aliasCodes:
-      'old labels, old label, etiquetas anteriores, etiqueta anterior, qr code, qr, qr id, código qr, url, label url, barcode/qr1-data, barcode/qr2-data',
-    qrCode: 'label code, código de etiqueta',
-    quantity: 'quantity, qty, cantidad',
-    toolNotes: 'notes, notas',
-    costCents: 'cost, purchase cost, price, costo',
-    purchaseDate: 'purchase date, fecha de compra',
-    vendor: 'vendor, supplier, proveedor',
-    warrantyEndDate: 'warranty end, fin de garantía',
-    isArchived: 'archived, archivado',
-    entryType: 'entry type, tipo de entrada',
+      'holder, held by, * assigned to, assignee, * checked out to, checked out to full name, checked out by, checked out, signed out to, signed out by, * issued to, custodian, custody, employee, responsible, responsible person, user, who has, has, assigned, a cargo, encargado, technician, person, full name',
+    firstName: 'checked out to first name, first name, employee first name',
+    lastName: 'checked out to last name, last name, employee last name, surname',
+    email: 'holder email, checked out to email, employee email, email',
+    status: '* status, status label, * condition, damaged, broken, missing, lost, stolen, retired, working',
+    kitName: 'kit',
+    aliasCodes: 'old label, qr code, qr, url, label url, barcode qr data',
+    qrCode: 'label code',
+    quantity: 'quantity, quantity on hand, total quantity, on hand, count',
+    toolNotes: 'note',
+    costCents:
+      'cost, purchase cost, purchase price, unit cost, unit price, cost each, price each, original cost, price paid, amount paid, purchase amount, purchase value, price',
+    purchaseDate: 'purchase date, purchase time, purchase on, purchase',
+    vendor: 'vendor, purchase from, where purchase',
+    warrantyEndDate: 'warranty end, warranty end date, warranty date, warranty',
+    isArchived: 'archived',
+    entryType: 'entry type',
   },
   items: {
-    name: `name, material name, nombre del material, ${ITEM_NAMES}, description, item description, descripción, material`,
-    sku: 'sku, item number, item code, item id, part number, product code, catalog number, stock number, sid, sortly id, número de parte, número de artículo, código de artículo, código de producto, code, código, clave, referencia, asset id, model number, id',
-    unit: 'unit, unit of measure, uom, u/m, units, unidad, unidad de medida, medida',
+    name: `name, material name, ${ITEM_NAMES}, * description, material`,
+    sku: 'sku, item number, item code, item id, * part number, product code, product number, material number, material code, catalog number, stock number, sid, sortly id, code, referencia, asset id, model number, id',
+    unit: 'unit, unit measure, uom, measure',
     quantity:
-      'remaining, balance, on hand, quantity on hand, qty on hand, in stock, quantity, qty, stock, count, existencia, existencias, saldo, cantidad, cant',
+      'remaining, balance, on hand, quantity on hand, in stock, quantity in stock, stock quantity, quantity, stock, count',
     minQty:
-      'minimum, minimum quantity, min quantity, min qty, min level, min amt, min stock, minimum stock, min, reorder point, reorder level, mínimo, cantidad mínima, existencia mínima, stock mínimo, punto de reorden',
-    reorderQty:
-      'reorder quantity, reorder qty, order quantity, order qty, cantidad a pedir, cantidad de pedido, cantidad de reorden',
+      'minimum, minimum quantity, minimum level, minimum amount, minimum stock, minimum stock level, minimum on hand, reorder point, reorder level, reorder at',
+    reorderQty: 'reorder quantity, reorder amount, order quantity',
     placeName: PLACE_NAMES,
     areaName: AREA_NAMES,
-    entryType: 'entry type, tipo de entrada',
+    qrCode: 'label code',
+    entryType: 'entry type',
   },
   users: {
-    name: 'full name, display name, employee name, name, employee, worker, person, nombre completo, nombre, empleado, trabajador',
-    firstName: 'first name, given name, first, nombres, primer nombre',
-    lastName: 'last name, family name, surname, last, apellidos, apellido',
-    email: 'email, email address, work email, correo, correo electrónico',
-    phone:
-      'mobile, mobile phone, mobile number, cell, cell phone, phone, phone number, telephone, celular, móvil, teléfono, número de teléfono, tel',
-    role: 'role, rol, position, job title, title, puesto, cargo',
-    locale: 'language, locale, idioma',
+    name: 'full name, display name, employee name, name, employee, person, technician',
+    firstName: 'first name, given name, first',
+    lastName: 'last name, family name, surname, surname paterno, last',
+    email: 'email, email address, work email, company email, personal email, contact email',
+    phone: 'mobile, mobile phone, phone, work phone',
+    role: 'role, position, job title, title, cargo',
+    locale: '* language',
   },
 } as const;
 
@@ -74,7 +70,7 @@ export function listImportFields(recordType: ImportRecordType): ImportField[] {
   return Object.keys(COLUMN_NAMES[recordType]) as ImportField[];
 }
 
-/** A name or place is its first filled column. Areas and old labels use every column. */
+/** A name or place is its first filled column. The others use every column. */
 export const MULTI_COLUMN_FIELDS: readonly ImportField[] = [
   'name',
   'placeName',
@@ -82,6 +78,15 @@ export const MULTI_COLUMN_FIELDS: readonly ImportField[] = [
   'aliasCodes',
   'status',
   'toolNotes',
+];
+/** Where two columns have the name of one of these, the second is an other column. */
+export const FIRST_COLUMN_FIELDS: readonly ImportField[] = [
+  'make',
+  'model',
+  'costCents',
+  'purchaseDate',
+  'vendor',
+  'warrantyEndDate',
 ];
 export const DATE_FIELDS: readonly ImportField[] = ['purchaseDate', 'warrantyEndDate'];
 export const QUANTITY_FIELDS: readonly ImportField[] = ['quantity', 'minQty', 'reorderQty'];

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, maxBy, memoize, sortBy } from 'es-toolkit';
+import { groupBy, mapValues, maxBy, memoize, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import { countFilledCells, getCellText, type Cell } from '@/console/src/import/read/cells';
 import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from '@/console/src/import/read/limits';
@@ -6,69 +6,117 @@ import { MAX_NAME_LENGTH } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 
 import {
-  COLUMN_NAMES,
-  listImportFields,
+  contradictsField,
+  holdsCodes,
+  holdsEmails,
+  holdsLineNumbers,
+  listSampleValues,
+} from './columnContents';
+import {
+  FIRST_COLUMN_FIELDS,
   MULTI_COLUMN_FIELDS,
   type ImportField,
   type ImportRecordType,
 } from './columnNames';
+import { listColumnWords } from './columnWords';
+import { hasUnknownWords, matchColumnName, type ColumnMatch } from './matchColumnName';
 
 /** For each field, the indexes of the columns that supply it. */
 export type ColumnMapping = Partial<Record<ImportField, number[]>>;
 
-/** Homebox's and Shelf's wrappers around a column name, and a remark in brackets. */
-const COLUMN_DECORATIONS = /^hb\.(?:field\.)?|^cf:|, ?type:.*|\(.*\)|\[.*\]/g;
-const NUMBER_WORDS = /#|\bn\.?[°º]|\b(?:no|nr|nro|num|numero)\b/g;
-const STOP_WORDS_AND_SEPARATORS = /\b(?:de|del|la|of)\b|[^a-z0-9]/g;
-
-function normalizeColumnName(name: string): string {
-  return foldText(name)
-    .replace(COLUMN_DECORATIONS, '')
-    .replaceAll('_', ' ')
-    .replace(NUMBER_WORDS, 'number')
-    .replace(STOP_WORDS_AND_SEPARATORS, '')
-    .replace(/number$/, 'no');
+interface MatchedColumn extends ColumnMatch {
+  index: number;
+  name: string;
 }
 
-const getKnownColumns = memoize((recordType: ImportRecordType) => {
-  // A field's identifier also names it, unless a listed name is spelled the same.
-  const identifiers = listImportFields(recordType).map((field) => ({ name: field, field, rank: 0 }));
-  const listedNames = Object.entries(COLUMN_NAMES[recordType]).flatMap(([field, names]) =>
-    names.split(', ').map((name, rank) => ({ name, field: field as ImportField, rank })),
-  );
-  return new Map(
-    [...identifiers, ...listedNames].map(({ name, ...column }) => [normalizeColumnName(name), column]),
-  );
-});
-
 export function listColumnNames(headerCells: readonly Cell[]): string[] {
-  return headerCells.slice(0, MAX_COLUMN_COUNT).map((cell) => getCellText(cell).slice(0, MAX_NAME_LENGTH));
+  return headerCells
+    .slice(0, MAX_COLUMN_COUNT)
+    .map((cell) => getCellText(cell).slice(0, MAX_NAME_LENGTH).trim());
+}
+
+function matchColumns(columnNames: readonly string[], recordType: ImportRecordType): MatchedColumn[] {
+  const columns = columnNames.flatMap((name, index) => {
+    const match = name ? matchColumnName(name, recordType) : undefined;
+    return match ? { ...match, index, name } : [];
+  });
+  // Sortly numbers its levels of areas.
+  return sortBy(columns, ['rank', ({ name }) => name.replace(/\D/g, '')]);
+}
+
+function hasWord({ name }: MatchedColumn, word: string): boolean {
+  return listColumnWords(name).includes(word);
+}
+
+/** Beside a column of names, an "Item" or "Tool" column of codes identifies the rows, or only numbers them. */
+function reassignCodeColumns(
+  columns: MatchedColumn[],
+  identifierField: ImportField,
+  listValues: (index: number) => string[],
+): MatchedColumn[] {
+  const hasNames = columns.some(
+    ({ field, index }) => field === 'name' && listValues(index).length > 0 && !holdsCodes(listValues(index)),
+  );
+  return columns.flatMap((column) => {
+    const isCodeColumn = column.field === 'name' && hasNames && holdsCodes(listValues(column.index));
+    const words = listColumnWords(column.name).join(' ');
+    const canNumberLines = words === 'number' || (isCodeColumn && words === 'item');
+    if (canNumberLines && holdsLineNumbers(listValues(column.index))) return [];
+    const isIdentifier = isCodeColumn && !hasWord(column, 'name') && !hasWord(column, 'description');
+    return isIdentifier ? { ...column, field: identifierField, rank: Infinity } : column;
+  });
 }
 
 /** A single-column field gets several indexes only when its best name is repeated, which is ambiguous. */
-export function suggestMapping(columnNames: readonly string[], recordType: ImportRecordType): ColumnMapping {
-  const matches = columnNames.flatMap((name, index) => {
-    const knownColumn = getKnownColumns(recordType).get(normalizeColumnName(name));
-    return knownColumn ? [{ ...knownColumn, index }] : [];
-  });
-  return mapValues(
-    groupBy(sortBy(matches, ['rank']), (match) => match.field),
-    (fieldMatches, field) =>
-      fieldMatches
-        .filter(({ rank }) => MULTI_COLUMN_FIELDS.includes(field) || rank === fieldMatches[0]?.rank)
-        .map(({ index }) => index),
+export function suggestMapping(
+  columnNames: readonly string[],
+  recordType: ImportRecordType,
+  rows: readonly { cells: readonly Cell[] }[] = [],
+): ColumnMapping {
+  const listValues = memoize((index: number) => listSampleValues(rows, index));
+  const namedColumns = matchColumns(columnNames, recordType).filter(
+    ({ field, index }) => !contradictsField(listValues(index), field),
   );
+  const columns =
+    recordType === 'users'
+      ? namedColumns
+      : reassignCodeColumns(namedColumns, recordType === 'tools' ? 'assetNo' : 'sku', listValues);
+  const mapping: ColumnMapping = mapValues(
+    groupBy(sortBy(columns, ['rank']), (column) => column.field),
+    (fieldColumns, field) => {
+      const bestName = foldText(fieldColumns[0]?.name ?? '');
+      return fieldColumns
+        .slice(0, FIRST_COLUMN_FIELDS.includes(field) ? 1 : undefined)
+        .filter(({ name }) => MULTI_COLUMN_FIELDS.includes(field) || foldText(name) === bestName)
+        .map(({ index }) => index);
+    },
+  );
+  if (recordType === 'tools') {
+    // A description is the name only in a row that has no other.
+    const fallbackColumns = columns.filter(({ field }) => field === 'name').slice(1);
+    for (const { index } of fallbackColumns.filter((column) => hasWord(column, 'description')))
+      (mapping.toolNotes ??= []).push(index);
+  }
+  if (recordType === 'users' && !mapping.email) {
+    // Under another name, such as "Supervisor", the addresses are someone else's.
+    const emailIndex = columnNames.findIndex(
+      (name, index) => /^(?:contact|$)/i.test(name) && holdsEmails(listValues(index)),
+    );
+    if (emailIndex !== -1) mapping.email = [emailIndex];
+  }
+  return mapping;
 }
 
 /** Finds the row that names the most fields. One known name can be a data value, so then the widest row wins. */
 export function findHeader(rows: readonly Cell[][], recordType: ImportRecordType) {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells, index) => ({
-    index,
-    cellCount: countFilledCells(cells),
-    fieldCount: Object.keys(suggestMapping(listColumnNames(cells), recordType)).length,
-  }));
+  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells, index) => {
+    const columns = uniqBy(matchColumns(listColumnNames(cells), recordType), (column) => column.field);
+    // A value such as "North jobsite" also matches with an unknown word.
+    const score = sumBy(columns, (column) => (hasUnknownWords(column) ? 0.5 : 1));
+    return { index, cellCount: countFilledCells(cells), fieldCount: columns.length, score };
+  });
   const widestRow = maxBy(candidates, (candidate) => candidate.cellCount);
-  const bestRow = maxBy(candidates, (candidate) => candidate.fieldCount);
-  if (!widestRow || !bestRow) return { index: 0, cellCount: 0, fieldCount: 0 };
+  const bestRow = maxBy(candidates, (candidate) => candidate.score);
+  if (!widestRow || !bestRow) return { index: 0, cellCount: 0, fieldCount: 0, score: 0 };
   return bestRow.fieldCount >= Math.min(2, widestRow.cellCount) ? bestRow : widestRow;
 }

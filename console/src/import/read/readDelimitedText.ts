@@ -4,43 +4,62 @@ import { detect as detectEncoding } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
-import { ImportError, MAX_QUOTED_LENGTH } from '@/console/src/import/importIssues';
+import { ImportError } from '@/console/src/import/importIssues';
 
-import type { Cell, Sheet } from './cells';
-import { HEADER_SEARCH_ROW_COUNT, MAX_LINE_COUNT, MAX_ROW_COUNT } from './limits';
+import { countFilledCells, type Cell, type Sheet } from './cells';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_FILE_MEGABYTES,
+  MAX_LINE_COUNT,
+  MAX_ROW_COUNT,
+  MEGABYTE,
+  type TextEncoding,
+} from './limits';
 
-/** The encodings in which Excel saves CSV. The last two look like Windows text, so the user must name them. */
-export const TEXT_ENCODINGS = ['utf8', 'win1252', 'macintosh', 'cp850'] as const;
-export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
+const LINE_FEED = 0x0a;
+const EMPTY_ROW_BYTES = new Set(Buffer.from(',;\t \r\n'));
+const BLANK_ROW: Cell[] = [];
 
-/** What Spanish accents, or other scripts, turn into when one legacy encoding is read as another. */
-const MISDECODED_TEXT =
-  /[A-Za-z][‡‚¡¢£¤–—][a-z]|[a-z]’(?!(?:[stdm]|ll|re|ve)\b)[a-z]|[À-ÿ]{4}|[\u0100-\u1fff\u3000-\uffff]/;
+/** Removes the empty rows that follow the last filled one. */
+function trimEmptyRows(bytes: Uint8Array): Uint8Array {
+  const lastFilledIndex = bytes.findLastIndex((byte) => !EMPTY_ROW_BYTES.has(byte));
+  return bytes.subarray(0, bytes.indexOf(LINE_FEED, lastFilledIndex + 1) + 1 || bytes.length);
+}
 
-function assertEncodingMatches(rows: string[][], encoding: string): void {
-  const pattern = encoding.startsWith('UTF') ? /\ufffd/ : MISDECODED_TEXT;
-  rows.forEach((cells, index) => {
-    const value = cells.find((cell) => pattern.test(cell));
-    if (value) throw new ImportError('garbledText', { value: value.slice(0, MAX_QUOTED_LENGTH) }, index + 1);
+function parseRows(text: string, delimiter: string | undefined): Cell[][] {
+  const rows: Cell[][] = [];
+  let filledRowCount = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    // Fast mode splits the whole text before the first row can be counted.
+    fastMode: false,
+    step({ data: cells, errors }) {
+      // An unbalanced quote swallows the rows after it, so no part of the file is trustworthy.
+      if (errors.some((error) => error.type === 'Quotes'))
+        throw new ImportError('unbalancedQuote', {}, rows.length + 1);
+      const isFilled = countFilledCells(cells) > 0;
+      if (isFilled) filledRowCount += 1;
+      rows.push(isFilled ? cells : BLANK_ROW);
+      if (filledRowCount > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT || rows.length > MAX_LINE_COUNT)
+        throw new ImportError('tooManyRows', { maximum: MAX_ROW_COUNT });
+    },
   });
+  return rows;
 }
 
 export function readDelimitedText(
-  bytes: Uint8Array,
+  paddedBytes: Uint8Array,
   findHeaderIndex: (rows: Cell[][]) => number,
   chosenEncoding?: TextEncoding,
 ): Sheet {
+  const bytes = trimEmptyRows(paddedBytes);
+  if (bytes.length > MAX_FILE_MEGABYTES * MEGABYTE)
+    throw new ImportError('fileTooLarge', { maximum: MAX_FILE_MEGABYTES });
   const encoding = chosenEncoding ?? detectEncoding(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) throw new ImportError('unreadableFile');
   const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r\n?/g, '\n');
   // Papa Parse gets the delimiter from the header alone, because a title or decimal commas mislead it.
   const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT).map((line) => Papa.parse<string[]>(line));
   const delimiter = lines[findHeaderIndex(lines.map((line) => line.data[0] ?? []))]?.meta.delimiter;
-  const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINE_COUNT });
-  if (meta.truncated) throw new ImportError('tooManyRows', { maximum: MAX_ROW_COUNT });
-  // An unbalanced quote swallows the rows after it, so no part of the file is trustworthy.
-  const quoteError = errors.find((error) => error.type === 'Quotes');
-  if (quoteError) throw new ImportError('unbalancedQuote', {}, (quoteError.row ?? 0) + 1);
-  if (!chosenEncoding) assertEncodingMatches(data, encoding);
-  return { name: '', rows: data, paddedDigitCount: 0 };
+  return { name: '', rows: parseRows(text, delimiter), encoding };
 }

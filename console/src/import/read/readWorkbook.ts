@@ -1,40 +1,64 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { ImportError } from '@/console/src/import/importIssues';
 
-import type { Cell, Sheet } from './cells';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits';
+import { countFilledCells, type Cell, type Sheet } from './cells';
+import { MAX_CELL_COUNT, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits';
+import { createSizeLimit, unpackWorkbook } from './unpackWorkbook';
+import { listSheetLayouts, type SheetLayout } from './workbookXml';
 
-/** A filled cell after column IZ (`MAX_COLUMN_COUNT`) or from row 100,000 (`MAX_LINE_COUNT`). */
-const OUT_OF_RANGE_CELL = /<(?:\w+:)?c [^>]*?\br="((?:[A-Z]{3}|[J-Z][A-Z])\d+|[A-Z]+\d{6,})"[^>/]*>/;
-const ZERO_PADDED_FORMAT = /formatCode="0(?:\\?-?0)+"/g;
+/** Returns `value` as a format such as "000-00" shows it. The first zero takes the digits that do not fit. */
+function applyMask(value: number, mask: string): string {
+  const zeroCount = mask.replaceAll('-', '').length;
+  const digits = [...String(value).padStart(zeroCount, '0')];
+  return mask.replace(/0/g, (_zero, offset) =>
+    digits.splice(0, offset === 0 ? digits.length - zeroCount + 1 : 1).join(''),
+  );
+}
 
-/** Unpacks the workbook's XML. Each entry's size is checked before it is inflated. */
-function unpackXmlParts(bytes: Uint8Array): string[] {
-  let unpackedByteCount = 0;
-  const parts = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      unpackedByteCount += originalSize;
-      if (unpackedByteCount > MAX_UNPACKED_MEGABYTES * MEGABYTE)
-        throw new ImportError('unpackedTooLarge', { maximum: MAX_UNPACKED_MEGABYTES });
-      return /(?:worksheets\/[^/]+|styles)\.xml$/.test(name);
-    },
-  });
-  return Object.values(parts).map((part) => strFromU8(part));
+/** Gives `rows` the values that the sheet shows: padded numbers, and a merged cell in each of its rows. */
+function applyLayout(
+  rows: Cell[][],
+  { paddedCells, mergedRanges }: SheetLayout,
+  addCellCount: (count: number) => void,
+): void {
+  for (const { rowIndex, columnIndex, mask } of paddedCells) {
+    const cells = rows[rowIndex] ?? [];
+    const value = cells[columnIndex];
+    if (typeof value === 'number' && /^\d{1,15}$/.test(String(value)))
+      cells[columnIndex] = applyMask(value, mask);
+  }
+  if (mergedRanges.length === 0) return;
+  // A row with no cell of its own only makes the row above it taller.
+  const filledRows = new Set(rows.filter((cells) => countFilledCells(cells) > 0));
+  for (const { rowIndex, lastRowIndex, columnIndex } of mergedRanges) {
+    const value = rows[rowIndex]?.[columnIndex] ?? null;
+    const mergedRows = value === null ? [] : rows.slice(rowIndex + 1, lastRowIndex + 1);
+    addCellCount(mergedRows.length);
+    for (const cells of mergedRows) if (filledRows.has(cells)) cells[columnIndex] = value;
+  }
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const xmlParts = unpackXmlParts(bytes);
+    const parts = unpackWorkbook(bytes);
+    const layouts = listSheetLayouts(parts);
     // The reader allocates the whole rectangle up to the last filled cell, however small the file is.
-    const [address] = xmlParts.flatMap((xml) => OUT_OF_RANGE_CELL.exec(xml)?.[1] ?? []);
-    if (address)
-      throw new ImportError('outOfRangeCell', { address, rows: MAX_ROW_COUNT, columns: MAX_COLUMN_COUNT });
-    const paddedFormats = xmlParts.flatMap((xml) => xml.match(ZERO_PADDED_FORMAT) ?? []);
-    const paddedDigitCount = Math.max(0, ...paddedFormats.map((format) => format.replace(/\D/g, '').length));
-    const sheets = await readXlsxFile(bytes);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][], paddedDigitCount }));
+    layouts.map((layout) => layout.cellCount).forEach(createSizeLimit(MAX_CELL_COUNT));
+    const entries = Array.from(parts, ([path, xml]) => [path, strToU8(xml)] as const);
+    const sheets = await readXlsxFile(zipSync(Object.fromEntries(entries), { level: 0 }));
+    const addMergedCellCount = createSizeLimit(MAX_CELL_COUNT);
+    const addTextLength = createSizeLimit(MAX_UNPACKED_MEGABYTES * MEGABYTE);
+    // The tab of a chart has no data.
+    return sheets.map(({ sheet: name, data = [] }, index) => {
+      const [rows, layout] = [data as Cell[][], layouts[index]];
+      if (layout) applyLayout(rows, layout, addMergedCellCount);
+      // A long text is stored once, and any number of cells can show it.
+      for (const cells of rows)
+        for (const cell of cells) if (typeof cell === 'string') addTextLength(cell.length);
+      return { name, rows };
+    });
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError('unreadableFile');
   }

@@ -1,14 +1,21 @@
 import type { z } from 'zod';
 
 import { unescapeCell } from '@/console/src/export/csvCells';
-import type { ImportField } from '@/console/src/import/columns/columnNames';
+import { FIRST_COLUMN_FIELDS, type ImportField } from '@/console/src/import/columns/columnNames';
 import {
   ImportError,
   MAX_QUOTED_LENGTH,
   type ImportIssue,
   type ImportIssueCode,
 } from '@/console/src/import/importIssues';
-import { cleanText, getCellText, SPREADSHEET_PRECISION, type Cell } from '@/console/src/import/read/cells';
+import {
+  cleanText,
+  getCellText,
+  PLACEHOLDER_TEXT,
+  SPREADSHEET_PRECISION,
+  toDateText,
+  type Cell,
+} from '@/console/src/import/read/cells';
 import { listDateReadings } from '@/domain/dateText';
 import { quantitySchema } from '@/domain/materials/quantity';
 import { listMoneyReadings } from '@/domain/money';
@@ -16,7 +23,6 @@ import type { MessageParams } from '@/domain/operations/errors';
 import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
 import type { CalendarDate } from '@/domain/records/types';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/schemas';
-import { DAY_MS } from '@/domain/time';
 import { MAX_COST_CENTS, MAX_EXTRA_FIELD_COUNT } from '@/domain/tools/toolPurchases';
 
 import { joinPlacePath, splitPlaceName, toPlaceKey } from './placePaths';
@@ -24,14 +30,9 @@ import { findUnitKey, isSameUnit, listQuantityReadings, splitQuantity } from './
 import type { OtherColumn } from './RowFormat';
 import type { TableContext } from './TableContext';
 
-/** "$ -" is an empty amount in the accounting format. */
-const PLACEHOLDER = /^(?:n\/a|none|null|ninguno|ninguna|(?:\$ ?)?[-–—?]+)$/i;
 const FORMULA_ERROR = /^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 /** What Excel saves in place of a long barcode or phone number. */
 const ROUNDED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
-/** A date without its cell format: the days since `SERIAL_DATE_EPOCH`, here from 1982 to 2064. */
-const SERIAL_DATE = /^([3-5]\d{4})(?:[.,]\d+)?$/;
-const SERIAL_DATE_EPOCH = Date.UTC(1899, 11, 30);
 const COUNT_UNIT_KEYS = ['ea', 'set', 'pr'];
 
 /** Reads the fields of one row. A method throws `ImportError` for a cell that it cannot read with certainty. */
@@ -78,8 +79,6 @@ export class RowReader {
     const isNumber = typeof cell === 'number';
     if (ROUNDED_NUMBER.test(text) || (isNumber && cell >= 10 ** SPREADSHEET_PRECISION))
       throw this.createError('roundedNumber', index);
-    if (isNumber && text.length < this.table.paddedDigitCount)
-      throw this.createError('zeroPaddedNumber', index);
     return text;
   }
 
@@ -129,21 +128,26 @@ export class RowReader {
   }
 
   readDate(field: ImportField): CalendarDate | null {
-    return this.readOptionalValue(field, 'notDate', 'ambiguousDate', (text) => {
-      const dayCount = Number(SERIAL_DATE.exec(text)?.[1]);
-      const dateText = dayCount ? getCellText(new Date(SERIAL_DATE_EPOCH + dayCount * DAY_MS)) : text;
-      return listDateReadings(dateText, this.table.dateOrder);
-    });
+    return this.readOptionalValue(field, 'notDate', 'ambiguousDate', (text) =>
+      listDateReadings(toDateText(text), this.table.dateOrder),
+    );
   }
 
   /** Lists the filled cells that no field has taken, so it must be called after every field is read. */
   readOtherColumns(): OtherColumn[] {
-    const otherColumns = this.table.columnLabels.flatMap((name, index) => {
-      if (this.usedIndexes.has(index) || this.table.ignoredIndexes.has(index) || !this.isFilled(index))
-        return [];
+    const { columnNames, columnLabels, mapping, ignoredIndexes } = this.table;
+    const otherColumns: OtherColumn[] = [];
+    columnLabels.forEach((label, index) => {
+      if (this.usedIndexes.has(index) || ignoredIndexes.has(index) || !this.isFilled(index)) return;
       const value = this.splitLines(index).join('\n');
       if (value.length > MAX_NOTE_LENGTH) this.addNote('valueShortened', index, { maximum: MAX_NOTE_LENGTH });
-      return { name, value: value.slice(0, MAX_NOTE_LENGTH).trim() };
+      // An export repeats a field's name for the text that the field could not take.
+      const name = columnNames[index] || label;
+      const keepsName =
+        name !== label &&
+        FIRST_COLUMN_FIELDS.some((field) => mapping[field]?.[0] === columnNames.indexOf(name)) &&
+        !otherColumns.some((column) => column.name === name);
+      otherColumns.push({ name: keepsName ? name : label, value: value.slice(0, MAX_NOTE_LENGTH).trim() });
     });
     if (otherColumns.length > MAX_EXTRA_FIELD_COUNT)
       throw new ImportError('tooManyOtherColumns', { maximum: MAX_EXTRA_FIELD_COUNT });
@@ -215,7 +219,7 @@ export class RowReader {
 
   private isFilled(index: number): boolean {
     const text = this.cells[index] === '' ? '' : getCellText(this.cells[index]);
-    return text !== '' && !PLACEHOLDER.test(text);
+    return text !== '' && !PLACEHOLDER_TEXT.test(text);
   }
 
   private findFilledColumn(field: ImportField): number {
@@ -235,7 +239,7 @@ export class RowReader {
     const text = getCellText(this.cells[index]);
     if (FORMULA_ERROR.test(text)) throw this.createError('formulaError', index);
     this.usedIndexes.add(index);
-    return PLACEHOLDER.test(text) ? '' : text;
+    return PLACEHOLDER_TEXT.test(text) ? '' : text;
   }
 
   private describeCell(index: number): MessageParams {

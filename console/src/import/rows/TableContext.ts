@@ -12,18 +12,18 @@ import type { RowOptions } from './RowFormat';
 
 /** What the rows of one file share. */
 export interface TableContext {
+  columnNames: readonly string[];
   columnLabels: readonly string[];
   mapping: ColumnMapping;
   ignoredIndexes: ReadonlySet<number>;
   decimalSeparator: DecimalSeparator | undefined;
   dateOrder: DateOrder | undefined;
-  paddedDigitCount: number;
   /** The first spelling of each place in the file. */
   placeNamesByKey: Map<string, string>;
 }
 
 /** Returns a unique label for each column: its name, with its letters where the name is blank or repeated. */
-export function listColumnLabels(columnNames: readonly string[]): string[] {
+function listColumnLabels(columnNames: readonly string[]): string[] {
   return columnNames.map((name, index) => {
     if (!name) return toColumnLetters(index);
     const suffix = columnNames.indexOf(name) === index ? '' : ` (${toColumnLetters(index)})`;
@@ -44,12 +44,12 @@ export function createTableContext(table: Table, mapping: ColumnMapping, options
     ...listTexts(['costCents']).map(removeCurrencyMarks),
   ];
   return {
+    columnNames: table.columnNames,
     columnLabels: listColumnLabels(table.columnNames),
     mapping,
     ignoredIndexes: new Set([...(options.ignoredColumnIndexes ?? []), ...(mapping.entryType ?? [])]),
     decimalSeparator: options.decimalSeparator ?? inferDecimalSeparator(numberTexts),
     dateOrder: options.dateOrder ?? inferDateOrder(listTexts(DATE_FIELDS)),
-    paddedDigitCount: table.paddedDigitCount,
     placeNamesByKey: new Map(),
   };
 }

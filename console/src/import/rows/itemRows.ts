@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
 import { QUANTITY_FIELDS } from '@/console/src/import/columns/columnNames';
+import { ImportError } from '@/console/src/import/importIssues';
+import { consoleI18n } from '@/console/src/locales/i18n';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { itemDetailsSchema } from '@/domain/materials/catalog';
+import { addQuantities } from '@/domain/materials/quantity';
+import { LOCALES } from '@/domain/people/types';
 
 import { toNameKey } from './placePaths';
 import type { ImportRow, OtherColumn, RowFormat } from './RowFormat';
 
-/** An item in one place. Null stands for an empty cell. */
+/** An item in one place. Null stands for an empty cell. `name` is empty in a row that only updates its SKU. */
 export interface ItemRow extends ImportRow {
   sku: string | null;
   name: string;
@@ -16,12 +20,19 @@ export interface ItemRow extends ImportRow {
   reorderQty: number | null;
   quantity: number | null;
   placeName: string | null;
+  /** The label of the row's bin, by which the Bins export tells apart two bins in one place. */
+  binCode: string;
   otherColumns: OtherColumn[];
 }
 
+/** The Materials export computes this status, so it is no data to keep. */
+const LOW_STOCK_TEXTS: string[] = LOCALES.map((locale) =>
+  consoleI18n.getFixedT(locale)('materials.lowStock'),
+);
+
 const { shape } = itemDetailsSchema;
 const textFieldsSchema = z.object({
-  name: shape.name,
+  name: shape.name.nullable().transform((name) => name ?? ''),
   sku: shape.sku.nullable(),
   unit: shape.unit.nullable(),
 });
@@ -31,25 +42,45 @@ export function getItemKey({ sku, name }: ItemRow): string {
   return sku ? `sku:${normalizeCode(sku)}` : `name:${toNameKey(name)}`;
 }
 
+function getBinKey(row: ItemRow): string {
+  return `${getItemKey(row)}\n${row.placeName ?? ''}`;
+}
+
 export const itemRowFormat: RowFormat<ItemRow> = {
   readRow(reader) {
     const unit = reader.readText('unit') || reader.findUnit(QUANTITY_FIELDS);
+    const values = reader.parseValues(textFieldsSchema, {
+      sku: reader.readIdentifier('sku') || null,
+      name: reader.readText('name') || null,
+      unit,
+    });
+    if (!values.name && !values.sku) throw new ImportError('missingName');
     return {
       rowNumber: reader.rowNumber,
-      ...reader.parseValues(textFieldsSchema, {
-        sku: reader.readIdentifier('sku') || null,
-        name: reader.readText('name'),
-        unit,
-      }),
+      ...values,
       minQty: reader.readQuantity('minQty', unit),
       reorderQty: reader.readQuantity('reorderQty', unit),
       quantity: reader.readQuantity('quantity', unit),
       placeName: reader.readPlaceName(),
-      otherColumns: reader.readOtherColumns(),
+      binCode: reader.readText('qrCode'),
+      otherColumns: reader.readOtherColumns().filter(({ value }) => !LOW_STOCK_TEXTS.includes(value)),
       notes: reader.notes,
     };
   },
-  listUniqueValues: (row) => [
-    { key: `${getItemKey(row)}\n${row.placeName ?? ''}`, value: row.sku ?? row.name },
-  ],
+
+  listUniqueValues: (row) => [{ key: `${getBinKey(row)}\n${row.binCode}`, value: row.sku ?? row.name }],
+
+  /** An import keeps one bin for an item in a place, so it adds up several. */
+  completeRows(rows) {
+    const firstRowsByKey = new Map<string, ItemRow>();
+    for (const row of rows) {
+      const key = `${getBinKey(row)}\n${row.unit}`;
+      const firstRow = firstRowsByKey.get(key);
+      if (firstRow) {
+        firstRow.quantity = addQuantities(firstRow.quantity ?? 0, row.quantity ?? 0);
+        firstRow.notes.push({ code: 'binAdded', params: { rowNumber: row.rowNumber } });
+      } else firstRowsByKey.set(key, row);
+    }
+    return [...firstRowsByKey.values()];
+  },
 };

@@ -37,7 +37,7 @@ const UNIT_PATTERNS = Object.entries({
 
 /** Returns the abbreviation that all spellings of `unit` share, or undefined for an unknown unit. */
 export function findUnitKey(unit: string): string | undefined {
-  const text = foldText(unit).replace(/\.$/, '');
+  const text = foldText(unit.normalize('NFKC')).replace(/\.$/, '');
   return UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
 }
 

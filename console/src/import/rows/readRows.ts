@@ -1,21 +1,31 @@
+import type { ImportField } from '@/console/src/import/columns/columnNames';
 import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
-import { catchImportError, ImportError } from '@/console/src/import/importIssues';
+import { catchImportError, ImportError, type ImportIssue } from '@/console/src/import/importIssues';
 import { countFilledCells, getCellText, type Cell } from '@/console/src/import/read/cells';
 import type { Table } from '@/console/src/import/read/readTable';
+import { MAX_NAME_LENGTH } from '@/domain/schemas';
 
 import type { ImportRow, RowFormat, RowOptions } from './RowFormat';
 import { RowReader } from './RowReader';
 import { createTableContext } from './TableContext';
 
-const TOTAL_LABEL = /^(?:(?:grand |gran |sub)?total(?:s|es| general)?|sum|suma):?$/i;
+export interface RefusedRow {
+  rowNumber: number;
+  name: string;
+  issue: ImportIssue;
+}
 
-/** Excludes the rules, totals and repeated headers of a printed report, and the folders in Sortly's export. */
-function isRecordRow(cells: readonly Cell[], { columnNames }: Table, mapping: ColumnMapping): boolean {
-  if (!cells.some((cell) => /[\p{L}\d]/u.test(String(cell ?? '')))) return false;
-  const words = cells.filter((cell) => typeof cell === 'string' && /\p{L}/u.test(cell));
-  if (words.length === 1 && TOTAL_LABEL.test(getCellText(words[0]))) return false;
-  if (mapping.entryType?.some((index) => /^folder$/i.test(getCellText(cells[index])))) return false;
-  return !columnNames.every((name, index) => getCellText(cells[index]) === name);
+/** Returns what the user knows a row by, whatever else is wrong with it. */
+function getRowName(cells: readonly Cell[], mapping: ColumnMapping): string {
+  const readText = (field: ImportField) =>
+    mapping[field]?.map((index) => getCellText(cells[index])).find(Boolean);
+  const joinTexts = (...fields: ImportField[]) => fields.map(readText).join(' ').trim();
+  const name =
+    readText('name') ||
+    joinTexts('make', 'model') ||
+    joinTexts('assetNo', 'sku') ||
+    joinTexts('firstName', 'lastName');
+  return name.slice(0, MAX_NAME_LENGTH);
 }
 
 /** Throws for a line of text whose cells may have shifted because a value contains the delimiter. */
@@ -31,14 +41,12 @@ export function readRows<Row extends ImportRow>(
   mapping: ColumnMapping,
   format: RowFormat<Row>,
   options: RowOptions,
-): { rows: Row[]; errors: ImportError[] } {
-  const recordRows = table.rows.filter(({ cells }) => isRecordRow(cells, table, mapping));
-  if (recordRows.length === 0) throw new ImportError('noRows');
-  const context = createTableContext({ ...table, rows: recordRows }, mapping, options);
-  const minCellCount = recordRows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
+): { rows: Row[]; errors: RefusedRow[] } {
+  const context = createTableContext(table, mapping, options);
+  const minCellCount = table.rows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
   const rowNumbersByKey = new Map<string, number>();
   const rows: Row[] = [];
-  const errors: ImportError[] = [];
+  const errors: RefusedRow[] = [];
 
   function readUniqueRow(rowNumber: number, cells: readonly Cell[]): Row {
     if (table.isDelimitedText) assertCellsAligned(cells, table.columnNames.length, minCellCount);
@@ -52,10 +60,10 @@ export function readRows<Row extends ImportRow>(
     return row;
   }
 
-  for (const { rowNumber, cells } of recordRows) {
+  for (const { rowNumber, cells } of table.rows) {
     const result = catchImportError(() => readUniqueRow(rowNumber, cells));
     if (result instanceof ImportError)
-      errors.push(new ImportError(result.issue.code, result.issue.params, rowNumber));
+      errors.push({ rowNumber, name: getRowName(cells, mapping), issue: result.issue });
     else rows.push(result);
   }
   return { rows: format.completeRows?.(rows) ?? rows, errors };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ImportError } from '@/console/src/import/importIssues';
+import { NO_TEXT, YES_TEXT } from '@/console/src/import/read/cells';
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import type { ToolCondition } from '@/domain/imports/importedCustody';
@@ -40,8 +41,6 @@ export interface ToolRow extends ImportRow, Omit<ToolDetails, 'notes'> {
   unknownStatus: string | null;
 }
 
-const YES_TEXT = /^(?:true|yes|y|x|si|1|verdadero)$/;
-const NO_TEXT = /^(?:false|no|n|0|falso)$/;
 /** Homebox exports this for an item without an asset ID. */
 const ABSENT_ASSET_NO = '000-000';
 

@@ -1,4 +1,6 @@
-import type { ImportIssue } from '@/console/src/import/importIssues';
+import { z } from 'zod';
+
+import { catchImportError, ImportError } from '@/console/src/import/importIssues';
 import { contactSchema, formatAddress, listAddresses, type Addresses } from '@/domain/people/addresses';
 import { LOCALES, type Locale } from '@/domain/people/types';
 import { ROLES, type Role } from '@/domain/roles';
@@ -6,6 +8,7 @@ import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 
 import type { ImportRow, RowFormat } from './RowFormat';
+import type { RowReader } from './RowReader';
 
 export interface UserRow extends ImportRow, Addresses {
   displayName: string;
@@ -25,19 +28,36 @@ const LOCALE_PATTERNS: Record<Locale, RegExp> = {
   es: /^(?:es\b|spanish|espanol)/,
 };
 
-const rowSchema = contactSchema.extend({ name: nameSchema });
+const nameFieldSchema = z.object({ name: nameSchema });
+
+/** One usable address is enough for an invite, so a bad one beside it is left out. */
+function readAddresses(reader: RowReader): Addresses {
+  const email = catchImportError(
+    () => reader.parseValues(contactSchema, { email: reader.readText('email'), phone: '' }).email,
+  );
+  const phone = catchImportError(
+    () => reader.parseValues(contactSchema, { email: '', phone: reader.readIdentifier('phone') }).phone,
+  );
+  const hasAddress = typeof email === 'string' || typeof phone === 'string';
+
+  function resolveAddress(address: string | null | ImportError, code: 'emailLeftOut' | 'phoneLeftOut') {
+    if (!(address instanceof ImportError)) return address;
+    if (!hasAddress) throw address;
+    reader.notes.push({ code, params: address.issue.params });
+    return null;
+  }
+
+  return { email: resolveAddress(email, 'emailLeftOut'), phone: resolveAddress(phone, 'phoneLeftOut') };
+}
 
 export const userRowFormat: RowFormat<UserRow> = {
   readRow(reader) {
-    const { name, email, phone } = reader.parseValues(rowSchema, {
-      name: reader.readPersonName('name'),
-      email: reader.readText('email'),
-      phone: reader.readIdentifier('phone'),
-    });
+    const { name } = reader.parseValues(nameFieldSchema, { name: reader.readPersonName('name') });
+    const { email, phone } = readAddresses(reader);
     const roleText = reader.readText('role');
     const role = ROLES.find((candidate) => ROLE_PATTERNS[candidate].test(foldText(roleText)));
     const localeText = foldText(reader.readText('locale'));
-    const notes: ImportIssue[] = role ? [] : [{ code: 'unknownRole', params: { value: roleText } }];
+    if (!role) reader.notes.push({ code: 'unknownRole', params: { value: roleText } });
     return {
       rowNumber: reader.rowNumber,
       displayName: name,
@@ -45,7 +65,7 @@ export const userRowFormat: RowFormat<UserRow> = {
       phone,
       role: role ?? 'crew',
       locale: LOCALES.find((locale) => LOCALE_PATTERNS[locale].test(localeText)) ?? null,
-      notes,
+      notes: reader.notes,
     };
   },
   listUniqueValues: (row) =>

@@ -22,6 +22,21 @@ export default {
     changeColumns: 'Change columns',
     usedColumns: 'Using {{names}}.',
     ignoredColumns: 'Ignoring {{names}}.',
+    keptColumns: 'Kept as other columns, for the office only: {{names}}.',
+    unstoredColumns: 'Not imported, because a person has no such field: {{names}}.',
+    otherColumns: 'Other columns to keep',
+    otherColumnsHint: 'Only the warehouse and managers see them.',
+    confirmUpdate: 'It has no names, only updates',
+    confirmRecordType: 'It is not a list of people',
+    skippedRows_one: '{{count, number}} row looks like a heading or a total',
+    skippedRows_other: '{{count, number}} rows look like headings or totals',
+    skippedRowsHint: 'A row is left out unless you check it.',
+    skippedKinds: { heading: 'Heading in row {{rowNumber}}', total: 'Total in row {{rowNumber}}' },
+    includeAllRows: 'Import all {{total, number}} of them',
+    encodingHint: 'Change this if accents look wrong in the preview.',
+    formatRequired: 'The file can be read both ways. Choose one, or those rows are refused.',
+    dateFormat: 'Date format',
+    dateOrders: { monthFirst: 'Month first: 3/4/25 is March 4', dayFirst: 'Day first: 3/4/25 is April 3' },
     columnNumber: '(column {{number}})',
     notInFile: 'Not in this file',
     sheet: 'Sheet',
@@ -89,8 +104,6 @@ export default {
     noNameColumn: 'No column with names was found. Choose it below.',
     repeatedColumn: 'Two columns are called “{{column}}”. Keep one of them below.',
     unbalancedQuote: 'A quotation mark is not closed, so the rows run together. Correct it and try again.',
-    garbledText:
-      'The accents in “{{value}}” look garbled. Choose below how the file was saved, or save it as CSV UTF-8.',
     tooManyCells:
       'This row has more cells than there are columns. Put quotes around a value that contains the separator.',
     spaceBeforeQuote: 'Remove the space between the separator and the quotation mark.',
@@ -109,16 +122,13 @@ export default {
     valueShortened: '{{column}} is cut to its first {{maximum, number}} characters.',
     tooManyOtherColumns:
       'A row can keep up to {{maximum}} other columns. Switch some off under Change columns.',
-    otherRecordType:
-      'This file looks like a list of people. Import it as people, or choose its columns below.',
+    otherRecordType: 'This file looks like a list of people.',
     emailLeftOut: '“{{value}}” is not an email address, so it is left out.',
     phoneLeftOut: '“{{value}}” is not a mobile number, so it is left out.',
     invalidQuantity:
       '{{column}}: “{{value}}” must be from 0 to under a billion, with at most three decimals.',
     roundedNumber:
       '{{column}}: the spreadsheet rounded this to {{value}}. Format the column as text and enter it again.',
-    zeroPaddedNumber:
-      '{{column}}: {{value}} may have leading zeros that only its cell format shows. Save the sheet as CSV to keep them.',
     dateCell:
       '{{column}}: the spreadsheet turned this into a date. Format the column as text and enter it again.',
     formulaError: '{{column}} has the formula error {{value}}.',
@@ -140,6 +150,7 @@ export default {
     custodyKept: 'It keeps its current holder, place and status.',
     noQuantity: 'No quantity, so the bin starts empty.',
     additionalBin: 'This adds a bin to an item that is already stocked elsewhere.',
+    binAdded: 'Includes the quantity of row {{rowNumber}}, another bin of this item in this place.',
     balanceKept: 'It keeps its current quantity. Count it in the app to correct it.',
     minimumFromFirstRow: 'The minimum and reorder quantity come from row {{firstRowNumber}}.',
     unknownRole: '“{{value}}” is not a role, so this person joins as field crew.',

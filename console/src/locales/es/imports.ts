@@ -25,6 +25,24 @@ export default {
     changeColumns: 'Cambiar columnas',
     usedColumns: 'Se usan: {{names}}.',
     ignoredColumns: 'Se ignoran: {{names}}.',
+    keptColumns: 'Se guardan como otras columnas, solo para la oficina: {{names}}.',
+    unstoredColumns: 'No se importan, porque una persona no tiene esos datos: {{names}}.',
+    otherColumns: 'Otras columnas que se guardan',
+    otherColumnsHint: 'Solo las ven el personal de bodega y los gerentes.',
+    confirmUpdate: 'No trae nombres, solo cambios',
+    confirmRecordType: 'No es una lista de personas',
+    skippedRows_one: '{{count, number}} fila parece un título o un total',
+    skippedRows_other: '{{count, number}} filas parecen títulos o totales',
+    skippedRowsHint: 'Cada fila se omite, a menos que la marques.',
+    skippedKinds: { heading: 'Título en la fila {{rowNumber}}', total: 'Total en la fila {{rowNumber}}' },
+    includeAllRows: 'Importar las {{total, number}}',
+    encodingHint: 'Cámbialo si los acentos se ven mal en la vista previa.',
+    formatRequired: 'El archivo se puede leer de las dos formas. Elige una, o esas filas se rechazan.',
+    dateFormat: 'Formato de las fechas',
+    dateOrders: {
+      monthFirst: 'Primero el mes: 3/4/25 es el 4 de marzo',
+      dayFirst: 'Primero el día: 3/4/25 es el 3 de abril',
+    },
     columnNumber: '(columna {{number}})',
     notInFile: 'No está en el archivo',
     sheet: 'Hoja',
@@ -97,8 +115,6 @@ export default {
     noNameColumn: 'No se encontró la columna de los nombres. Elígela abajo.',
     repeatedColumn: 'Hay dos columnas llamadas “{{column}}”. Deja solo una abajo.',
     unbalancedQuote: 'Hay unas comillas sin cerrar y las filas se juntan. Corrígelas y vuelve a intentarlo.',
-    garbledText:
-      'Los acentos de “{{value}}” se ven mal. Elige abajo cómo se guardó el archivo, o guárdalo como CSV UTF-8.',
     tooManyCells:
       'Esta fila tiene más celdas que columnas. Pon entre comillas el valor que contiene el separador.',
     spaceBeforeQuote: 'Quita el espacio entre el separador y las comillas.',
@@ -120,16 +136,13 @@ export default {
     valueShortened: '{{column}} se recorta a sus primeros {{maximum, number}} caracteres.',
     tooManyOtherColumns:
       'Una fila guarda hasta {{maximum}} columnas adicionales. Desactiva algunas en Cambiar columnas.',
-    otherRecordType:
-      'Este archivo parece una lista de personas. Impórtalo como personal, o elige sus columnas abajo.',
+    otherRecordType: 'Este archivo parece una lista de personas.',
     emailLeftOut: '“{{value}}” no es un correo, así que se omite.',
     phoneLeftOut: '“{{value}}” no es un número de celular, así que se omite.',
     invalidQuantity:
       '{{column}}: “{{value}}” debe ir de 0 a menos de mil millones, con tres decimales como máximo.',
     roundedNumber:
       '{{column}}: la hoja lo redondeó a {{value}}. Dale formato de texto a la columna y escríbelo otra vez.',
-    zeroPaddedNumber:
-      '{{column}}: {{value}} puede tener ceros a la izquierda que solo muestra su formato. Guarda la hoja como CSV para conservarlos.',
     dateCell:
       '{{column}}: la hoja lo convirtió en fecha. Dale formato de texto a la columna y escríbelo otra vez.',
     formulaError: '{{column}} tiene el error de fórmula {{value}}.',
@@ -153,6 +166,7 @@ export default {
     custodyKept: 'Conserva su persona, lugar y estado actuales.',
     noQuantity: 'No hay cantidad, así que la caja empieza vacía.',
     additionalBin: 'Esto agrega una caja a un artículo que ya está en otro lugar.',
+    binAdded: 'Incluye la cantidad de la fila {{rowNumber}}, otra caja de este artículo en este lugar.',
     balanceKept: 'Conserva su cantidad actual. Cuéntala en la app para corregirla.',
     minimumFromFirstRow: 'El mínimo y la cantidad a pedir vienen de la fila {{firstRowNumber}}.',
     unknownRole: '“{{value}}” no es un rol, así que esta persona entra como cuadrilla.',

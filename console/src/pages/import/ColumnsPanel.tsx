@@ -1,4 +1,5 @@
-import { Button, MultiSelect, SimpleGrid } from '@mantine/core';
+import { Button, Checkbox, Group, MultiSelect, SimpleGrid } from '@mantine/core';
+import { difference } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,29 +13,39 @@ import {
 } from '@/console/src/import/columns/columnNames';
 
 import { FormatOptions, type FileOptionsProps } from './FormatOptions';
+import { SkippedRows } from './SkippedRows';
 
 /** Says how the file was read, and lets the user correct it. */
 export function ColumnsPanel({ recordType, ...props }: FileOptionsProps & { recordType: ImportRecordType }) {
   const { file, options, onChange } = props;
   const { t } = useTranslation();
-  const [isEditing, setIsEditing] = useState(file.isRefused);
+  const [isEditing, setIsEditing] = useState(file.isRefused && !file.suggestedRecordType);
   if (!file.layout) return <FormatOptions {...props} />;
-  const { columnNames } = file.layout;
+  const { columnNames, columnIndexes } = file.layout;
   const mapping = options.mapping ?? file.layout.mapping;
-  const columns = columnNames.map((name, index) => ({
-    value: String(index),
-    label:
-      name && columnNames.indexOf(name) === index
-        ? name
-        : `${name} ${t('console.import.columnNumber', { number: index + 1 })}`.trim(),
-  }));
-  const usedIndexes = Object.values(mapping).flat();
-  const listNames = (isUsed: boolean) =>
-    columnNames.filter((name, index) => name && usedIndexes.includes(index) === isUsed).join(', ');
-  const summary = [
-    listNames(true) && t('console.import.usedColumns', { names: listNames(true) }),
-    listNames(false) && t('console.import.ignoredColumns', { names: listNames(false) }),
-  ];
+
+  function getColumnLabel(index: number): string {
+    const name = columnNames[index] ?? '';
+    if (name && columnNames.indexOf(name) === index) return name;
+    return `${name} ${t('console.import.columnNumber', { number: index + 1 })}`.trim();
+  }
+
+  const columns = columnIndexes.map((index) => ({ value: String(index), label: getColumnLabel(index) }));
+  const otherIndexes = difference(columnIndexes, Object.values(mapping).flat());
+  const canBeUpdate =
+    file.errors[0]?.code === 'noNameColumn' &&
+    [mapping.assetNo, mapping.serialNumber, mapping.sku].some((indexes) => indexes?.length);
+  const keepsOtherColumns = recordType !== 'users';
+  const keptIndexes = keepsOtherColumns ? difference(otherIndexes, options.ignoredColumnIndexes ?? []) : [];
+  const summary = (
+    [
+      ['usedColumns', difference(columnIndexes, otherIndexes)],
+      ['keptColumns', keptIndexes],
+      [keepsOtherColumns ? 'ignoredColumns' : 'unstoredColumns', difference(otherIndexes, keptIndexes)],
+    ] as const
+  )
+    .filter(([, indexes]) => indexes.length > 0)
+    .map(([key, indexes]) => t(`console.import.${key}`, { names: indexes.map(getColumnLabel).join(', ') }));
 
   function renderField(field: ImportField) {
     const values = (mapping[field] ?? []).map(String);
@@ -73,7 +84,32 @@ export function ColumnsPanel({ recordType, ...props }: FileOptionsProps & { reco
           {listImportFields(recordType).map(renderField)}
         </SimpleGrid>
       )}
+      {isEditing && keepsOtherColumns && otherIndexes.length > 0 && (
+        <Checkbox.Group
+          label={t('console.import.otherColumns')}
+          description={t('console.import.otherColumnsHint')}
+          inputWrapperOrder={['label', 'description', 'input']}
+          value={keptIndexes.map(String)}
+          onChange={(values) =>
+            onChange({ ...options, ignoredColumnIndexes: difference(otherIndexes, values.map(Number)) })
+          }
+        >
+          <Group mt="xs">
+            {otherIndexes.map((index) => (
+              <Checkbox key={index} value={String(index)} label={getColumnLabel(index)} />
+            ))}
+          </Group>
+        </Checkbox.Group>
+      )}
+      {(file.suggestedRecordType || canBeUpdate) && (
+        <Group>
+          <Button variant="default" onClick={() => onChange({ ...options, mapping })}>
+            {t(canBeUpdate ? 'console.import.confirmUpdate' : 'console.import.confirmRecordType')}
+          </Button>
+        </Group>
+      )}
       <FormatOptions {...props} showsAll={isEditing} />
+      <SkippedRows {...props} />
     </Panel>
   );
 }

@@ -1,6 +1,5 @@
 import { Button } from '@mantine/core';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@/console/src/components/LoadingState';
@@ -8,9 +7,8 @@ import { Notice } from '@/console/src/components/Notice';
 import { Page } from '@/console/src/components/Page';
 import { useStoredLocale } from '@/console/src/hooks/useStoredState';
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
-import { parseImportFile, type ParseOptions } from '@/console/src/import/parseImportFile';
+import type { ParseOptions } from '@/console/src/import/parseImportFile';
 import { planImport } from '@/console/src/import/plan/planImport';
-import { MAX_FILE_MEGABYTES, MEGABYTE } from '@/console/src/import/read/limits';
 import { useRecordView } from '@/hooks/data/useRecords';
 
 import { ColumnsPanel } from './ColumnsPanel';
@@ -20,27 +18,12 @@ import { PlanChoices, type Choices } from './PlanChoices';
 import { PlanTable } from './PlanTable';
 import { IMPORT_TARGETS } from './recordTypes';
 import { useImportRun } from './useImportRun';
+import { useParsedFile } from './useParsedFile';
 
 interface FileImportProps {
   file: File;
   recordType: ImportRecordType;
   onClose(): void;
-}
-
-function useParsedFile(file: File, recordType: ImportRecordType, options: ParseOptions) {
-  return useQuery({
-    queryKey: ['importFile', useId(), options],
-    async queryFn() {
-      // One byte past the limit is enough to refuse a file of any size.
-      const bytes = await file.slice(0, MAX_FILE_MEGABYTES * MEGABYTE + 1).arrayBuffer();
-      return parseImportFile(new Uint8Array(bytes), file.name, recordType, options);
-    },
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-    staleTime: Infinity,
-    gcTime: 0,
-    retry: false,
-  });
 }
 
 /** Takes one file from its preview through the import to the result. */

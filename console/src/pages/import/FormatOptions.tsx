@@ -1,4 +1,4 @@
-import { SimpleGrid, TextInput } from '@mantine/core';
+import { Radio, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,8 @@ import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
 import type { ImportIssueCode } from '@/console/src/import/importIssues';
 import type { ParsedFile, ParseOptions } from '@/console/src/import/parseImportFile';
-import { TEXT_ENCODINGS } from '@/console/src/import/read/readDelimitedText';
+import { TEXT_ENCODINGS } from '@/console/src/import/read/limits';
+import { DATE_ORDERS } from '@/domain/dateText';
 import { DECIMAL_SEPARATORS } from '@/domain/numberText';
 
 const TYPING_DELAY_MS = 300;
@@ -15,6 +16,38 @@ export interface FileOptionsProps {
   file: ParsedFile<ImportRecordType>;
   options: ParseOptions;
   onChange(options: ParseOptions): void;
+}
+
+interface FormatQuestionProps<Value extends string> {
+  label: string;
+  values: readonly Value[];
+  getLabel(value: Value): string;
+  value: Value | undefined;
+  onChange(value: Value | undefined): void;
+}
+
+function FormatQuestion<Value extends string>({
+  label,
+  values,
+  getLabel,
+  value,
+  onChange,
+}: FormatQuestionProps<Value>) {
+  const { t } = useTranslation();
+  return (
+    <Radio.Group
+      label={label}
+      error={!value && t('console.import.formatRequired')}
+      value={value ?? null}
+      onChange={(text) => onChange(values.find((candidate) => candidate === text))}
+    >
+      <Stack gap="xs" my="xs">
+        {values.map((candidate) => (
+          <Radio key={candidate} value={candidate} label={getLabel(candidate)} />
+        ))}
+      </Stack>
+    </Radio.Group>
+  );
 }
 
 /** Shows each reading option only where the file leaves it open. */
@@ -41,11 +74,12 @@ export function FormatOptions({
         onChange={(sheetName) => onChange({ sheetName: sheetName ?? undefined })}
       />
     ),
-    (hasError('garbledText') || options.encoding || (showsAll && layout?.isDelimitedText)) && (
+    (layout?.hasLegacyEncoding || options.encoding || (showsAll && layout?.isDelimitedText)) && (
       <SearchSelect
         key="encoding"
         clearable
         label={t('console.import.encoding')}
+        description={t('console.import.encodingHint')}
         placeholder={t('console.import.automatic')}
         data={TEXT_ENCODINGS.map((value) => ({ value, label: t(`console.import.encodings.${value}`) }))}
         value={options.encoding ?? null}
@@ -55,21 +89,23 @@ export function FormatOptions({
       />
     ),
     (hasError('ambiguousNumber') || options.decimalSeparator) && (
-      <SearchSelect
+      <FormatQuestion
         key="numbers"
         label={t('console.import.numberFormat')}
-        placeholder={t('common.choose')}
-        data={DECIMAL_SEPARATORS.map((value) => ({
-          value,
-          label: t(`console.import.decimalSeparators.${value}`),
-        }))}
-        value={options.decimalSeparator ?? null}
-        onChange={(value) =>
-          onChange({
-            ...options,
-            decimalSeparator: DECIMAL_SEPARATORS.find((separator) => separator === value),
-          })
-        }
+        values={DECIMAL_SEPARATORS}
+        getLabel={(value) => t(`console.import.decimalSeparators.${value}`)}
+        value={options.decimalSeparator}
+        onChange={(decimalSeparator) => onChange({ ...options, decimalSeparator })}
+      />
+    ),
+    (hasError('ambiguousDate') || options.dateOrder) && (
+      <FormatQuestion
+        key="dates"
+        label={t('console.import.dateFormat')}
+        values={DATE_ORDERS}
+        getLabel={(value) => t(`console.import.dateOrders.${value}`)}
+        value={options.dateOrder}
+        onChange={(dateOrder) => onChange({ ...options, dateOrder })}
       />
     ),
     !!layout?.mapping.aliasCodes?.length && (
