@@ -48,7 +48,7 @@ service cloud.firestore {
         allow read: if collection in [
           'places', 'users', 'tools', 'kits', 'toolEvents', 'transfers', 'transferLines', 'counts',
           'retiredLabels', 'categories', 'items', 'bins', 'stockMoves', 'reorders',
-          'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
+          'pools', 'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
         ] && isActiveMember();
 
         allow read: if collection in [

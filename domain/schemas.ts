@@ -32,11 +32,11 @@ export function createOptionalTextSchema(maxLength: number) {
 
 export const noteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
 
-/** A list of 1 to `maxCount` distinct IDs. */
-export function createIdListSchema(maxCount: number) {
+/** A list of `minCount` to `maxCount` distinct IDs. */
+export function createIdListSchema(maxCount: number, minCount = 1) {
   return z
     .array(idSchema)
-    .min(1)
+    .min(minCount)
     .max(maxCount)
     .refine((ids) => new Set(ids).size === ids.length, 'ids must be distinct');
 }

@@ -6,11 +6,14 @@ import {
   assertToolCheck,
   changeCustody,
   createConflictError,
+  custodyLineSchema,
+  isPoolLine,
   listToolLineReads,
   toolLineSchema,
 } from '@/domain/custody/custodyState';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import type { ErrorCode } from '@/domain/operations/errors';
+import { getRejoinedPoolId } from '@/domain/pools/poolRecords';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
@@ -29,13 +32,14 @@ export function getRetireError(tool: Tool): ErrorCode | null {
 }
 
 export const markRepaired = defineOperation({
-  schema: toolLineSchema.extend(lifecycleNoteSchema.shape),
+  schema: lifecycleNoteSchema.and(custodyLineSchema),
   roles: ['warehouse'],
   listReads: (line) => listToolLineReads([line]),
   applyPayload: (context, { note, ...line }) =>
     applyToolLines(context, [line], (tool, notifier) => {
       // A repair must not clear a further report that its author has not seen.
-      if (tool.custodyOperationId !== line.custodyOperationId) throw createConflictError(context, tool);
+      if (!isPoolLine(line) && tool.custodyOperationId !== line.custodyOperationId)
+        throw createConflictError(context, tool);
       assertToolCheck(tool, getRepairError(tool));
       recordToolEvent(context, tool.id, 'repaired', { note });
       const changes = { isDamaged: false, damageReporterIds: [] };
@@ -55,7 +59,7 @@ export const markRepaired = defineOperation({
 
 /** Takes a tool out of service, out of its holder's list and out of its kit. Its history stays. */
 export const retireTool = defineOperation({
-  schema: toolLineSchema.extend(lifecycleNoteSchema.shape),
+  schema: lifecycleNoteSchema.and(custodyLineSchema),
   roles: ['warehouse'],
   listReads: (line) => listToolLineReads([line]),
   applyPayload: (context, { note, ...line }) =>
@@ -84,7 +88,7 @@ export const reinstateTool = defineOperation({
     return applyToolLines(context, [line], (tool) => {
       assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
       recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
-      changeCustody(context, tool.id, { expectedPlaceId });
+      changeCustody(context, tool.id, { expectedPlaceId, poolId: getRejoinedPoolId(context, tool.id) });
       updateRetiredLabel(context, tool.id);
     });
   },

@@ -5,24 +5,30 @@ import {
   applyToolLines,
   assertToolCheck,
   changeCustody,
+  custodyLineSchema,
+  isPoolLine,
   listToolLineReads,
-  toolLineSchema,
+  type toolLineSchema,
   toolLinesSchema,
 } from '@/domain/custody/custodyState';
 import { markDamaged, notifyOfDamage } from '@/domain/custody/damage';
 import { cancelPendingLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { createPendingPhotos, photoIdsSchema } from '@/domain/photos/photos';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { pickUnitsAnywhere } from '@/domain/pools/pickUnits';
 import { createReasonSchema } from '@/domain/reasons';
+import type { RecordFields } from '@/domain/records/types';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { getCountEvidenceError } from '@/domain/tools/countEvidence';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { getSeenAtPlaceChanges, recordToolEvent } from '@/domain/tools/toolRecords';
+import type { Tool } from '@/domain/tools/types';
 
 import { getDamageReportError, getFoundReportError, getMissingReportError } from './reportChecks';
 
@@ -46,41 +52,58 @@ export type ReportForm = z.input<typeof reportFormSchema>;
 
 const MAX_PRE_DAMAGE_OPERATION_COUNT = 20;
 
+function recordDamage(
+  context: OperationContext,
+  { toolId, custodyOperationId }: z.output<typeof toolLineSchema>,
+  details: Partial<RecordFields<'toolEvents'>>,
+  notifier: ToolNotifier,
+): void {
+  const tool = context.requireRecord('tools', toolId);
+  // This event is created first: its ID is part of the photos' path and must not depend on a conflict.
+  const report = recordToolEvent(context, toolId, 'damaged', details);
+  const isCurrent = isCustodyCurrent(tool, custodyOperationId);
+  if (isCurrent) assertToolCheck(tool, getDamageReportError(context.user, tool));
+  const pendingLine = context.getRecord('transferLines', tool.pendingLineId);
+  // A return that the reporter has not seen stays open, because it takes the tool where it must go.
+  if (isCurrent || (pendingLine && pendingLine.toType !== 'warehouse')) {
+    cancelPendingLine(context, tool, notifier);
+    changeCustody(context, toolId, {
+      // The reporter's later operations name `clientId`. They must lose if that phone has missed a change.
+      custodyOperationId: isCurrent ? context.clientId : tool.custodyOperationId,
+      preDamageOperationIds: [...tool.preDamageOperationIds, tool.custodyOperationId].slice(
+        -MAX_PRE_DAMAGE_OPERATION_COUNT,
+      ),
+    });
+  }
+  markDamaged(context, toolId, [context.user.id]);
+  notifyOfDamage(context, report, notifier);
+}
+
 /** Damage is a safety matter, so a report never loses a conflict: it applies wherever the tool now is. */
 export const reportDamaged = defineOperation({
-  schema: damageSchema.safeExtend(toolLineSchema.shape),
+  schema: damageSchema.and(custodyLineSchema),
   roles: FIELD_ROLES,
-  listReads: ({ toolId }) => toRecordKeys('tools', [toolId]),
-  applyPayload(context, { toolId, custodyOperationId, reasonCode, note, photoIds }) {
-    const tool = context.requireRecord('tools', toolId);
+  listReads: (line) => listToolLineReads([line]),
+  applyPayload(context, { reasonCode, note, photoIds, ...line }) {
     const notifier = new ToolNotifier(context);
-    // This event is created first: its ID is part of the photos' path and must not depend on a conflict.
-    const report = recordToolEvent(context, toolId, 'damaged', {
-      reasonCode,
-      note,
-      pendingPhotos: createPendingPhotos(context, photoIds),
+    const toolLines = isPoolLine(line)
+      ? pickUnitsAnywhere(context, line).map((unit) => ({
+          toolId: unit.id,
+          // The reporter has not seen the custody of a unit that has entered a transfer since.
+          custodyOperationId:
+            unit.pendingLineId && !line.source.lineIdPrefix ? context.clientId : unit.custodyOperationId,
+        }))
+      : [line];
+    if (toolLines.length === 0) throw new OperationError('not_found', { collection: 'pools' });
+    toolLines.forEach((toolLine, index) => {
+      const pendingPhotos = createPendingPhotos(context, index === 0 ? photoIds : []);
+      recordDamage(context, toolLine, { reasonCode, note, pendingPhotos }, notifier);
     });
-    const isCurrent = isCustodyCurrent(tool, custodyOperationId);
-    if (isCurrent) assertToolCheck(tool, getDamageReportError(context.user, tool));
-    const pendingLine = context.getRecord('transferLines', tool.pendingLineId);
-    // A return that the reporter has not seen stays open, because it takes the tool where it must go.
-    if (isCurrent || (pendingLine && pendingLine.toType !== 'warehouse')) {
-      cancelPendingLine(context, tool, notifier);
-      changeCustody(context, toolId, {
-        // The reporter's later operations name `clientId`. They must lose if that phone has missed a change.
-        custodyOperationId: isCurrent ? context.clientId : tool.custodyOperationId,
-        preDamageOperationIds: [...tool.preDamageOperationIds, tool.custodyOperationId].slice(
-          -MAX_PRE_DAMAGE_OPERATION_COUNT,
-        ),
-      });
-    }
-    markDamaged(context, toolId, [context.user.id]);
-    notifyOfDamage(context, report, notifier);
     notifier.sendNotifications();
   },
 });
 
-/** Reports one tool with photos, or several tools from the reporter's own count. */
+/** Reports one tool or some units of one pool with photos, or several tools from the reporter's own count. */
 export const reportMissing = defineOperation({
   schema: z
     .object({
@@ -103,13 +126,14 @@ export const reportMissing = defineOperation({
     const warehouseUserIds = listUserIdsWithRole(context, 'warehouse');
     const count = countId ? context.requireRecord('counts', countId) : null;
     if (count && count.userId !== context.user.id) throw new OperationError('permission_denied');
-    return applyToolLines(context, lines, (tool, notifier) => {
+    function reportTool(tool: Tool, notifier: ToolNotifier): void {
       assertToolCheck(tool, getMissingReportError(context, context.user, tool));
       assertToolCheck(tool, count && getCountEvidenceError(count, tool));
       const responsibleUserId = getResponsibleUserId(context, tool);
       recordToolEvent(context, tool.id, 'missing', {
         note,
-        pendingPhotos,
+        // A photo belongs to one record, so the first unit's event takes them all.
+        pendingPhotos: pendingPhotos.splice(0),
         countId: count?.id ?? null,
         placeId: tool.expectedPlaceId,
       });
@@ -123,6 +147,9 @@ export const reportMissing = defineOperation({
         params: { note: note ?? '' },
         target: count ? { collection: 'counts', id: count.id } : undefined,
       });
+    }
+    return applyToolLines(context, lines, reportTool, {
+      isPreferred: (unit) => !!count && !getCountEvidenceError(count, unit),
     });
   },
 });

@@ -73,6 +73,7 @@ describe('the tally', () => {
     const sightings = getNewSightings(company, NO_SIGHTINGS, bleTagIds);
     expect(toCountLists(tallyCount(company, 'tool-crib', sightings))).toEqual({
       foundToolIds: ['heard'],
+      pools: [],
       missingToolIds: ['silent', 'untagged'],
       unexpectedToolIds: ['visitor'],
       unknownTagIds: [createTagId(9)],

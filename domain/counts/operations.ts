@@ -8,6 +8,13 @@ import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
+import {
+  assertPoolReadLimit,
+  listPoolReads,
+  MAX_POOL_UNIT_COUNT,
+  mergePoolQuantities,
+  poolQuantitySchema,
+} from '@/domain/pools/poolRecords';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { hasChangedSinceCount, hasHolderAndPlace, isCountOutdated } from '@/domain/tools/countEvidence';
@@ -15,10 +22,12 @@ import { getSeenAtPlaceChanges } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
 import { COUNT_PAGE_SIZE, listCountPages } from './countPages';
+import { tallyPool } from './poolTally';
 import {
   createExpectationCheck,
   listToolIds,
   listTools,
+  MAX_COUNTED_POOL_COUNT,
   MAX_EXPECTED_TOOL_COUNT,
   MAX_UNEXPECTED_TOOL_COUNT,
   MAX_UNKNOWN_TAG_COUNT,
@@ -64,6 +73,12 @@ const submitCount = defineOperation({
       missingToolIds: z.array(idSchema).max(MAX_EXPECTED_TOOL_COUNT),
       unexpectedToolIds: z.array(idSchema).max(MAX_UNEXPECTED_TOOL_COUNT),
       unknownTagIds: z.array(bleTagIdSchema).max(MAX_UNKNOWN_TAG_COUNT),
+      /** The number counted of each pool that was expected or entered. Its units are in none of the lists. */
+      pools: z
+        .array(poolQuantitySchema.extend({ quantity: z.int().min(0).max(MAX_POOL_UNIT_COUNT) }))
+        .max(MAX_COUNTED_POOL_COUNT)
+        .default([])
+        .transform(mergePoolQuantities),
       sweepWarning: z.enum(SWEEP_WARNINGS).nullable().default(null),
       /** Leaves the first page to `applyCountPage` too. */
       defersFirstPage: z.boolean().default(false),
@@ -74,14 +89,23 @@ const submitCount = defineOperation({
     }, 'each tool ID and tag ID must occur once'),
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ placeId, foundToolIds, missingToolIds, unexpectedToolIds }) => [
+  listReads: ({ placeId, foundToolIds, missingToolIds, unexpectedToolIds, pools }) => [
     ...toRecordKeys('places', [placeId]),
+    ...listPoolReads(pools),
     ...toRecordKeys('tools', [...foundToolIds, ...missingToolIds, ...unexpectedToolIds]),
   ],
-  applyPayload(context, { placeId, method, defersFirstPage, ...lists }) {
+  applyPayload(context, { placeId, method, defersFirstPage, pools, ...lists }) {
     const isExpected = createExpectationCheck(context, placeId);
+    assertPoolReadLimit(context, pools);
+    const poolTallies = pools.map((pool) => tallyPool(context, pool, isExpected, context.occurredAt));
+    // A tool can have joined a pool after the phone counted it by itself.
+    const namedIds = new Set([...lists.foundToolIds, ...lists.missingToolIds, ...lists.unexpectedToolIds]);
+    function listCountedTools(toolIds: string[], listName: keyof ReturnType<typeof tallyPool>): Tool[] {
+      const units = poolTallies.flatMap((tally) => tally[listName]).filter(({ id }) => !namedIds.has(id));
+      return [...units, ...listTools(context, toolIds)];
+    }
     // A phone that had not synced also expects the tools that left the place before the count.
-    const unfoundTools = listTools(context, lists.missingToolIds).filter(
+    const unfoundTools = listCountedTools(lists.missingToolIds, 'unfoundTools').filter(
       (tool) => isExpected(tool) || hasChangedSinceCount(context, tool),
     );
     const [heldTools, missingTools] = partition(unfoundTools, hasHolderAndPlace);
@@ -91,9 +115,9 @@ const submitCount = defineOperation({
       results: {
         kind: 'tools',
         ...lists,
-        foundToolIds: listToolIds(listTools(context, lists.foundToolIds)),
+        foundToolIds: listToolIds(listCountedTools(lists.foundToolIds, 'foundTools')),
         missingToolIds: listToolIds(missingTools),
-        unexpectedToolIds: listToolIds(listTools(context, lists.unexpectedToolIds)),
+        unexpectedToolIds: listToolIds(listCountedTools(lists.unexpectedToolIds, 'unexpectedTools')),
       },
       heldToolIds: listToolIds(heldTools),
       userId: context.user.id,

@@ -2,15 +2,19 @@ import { partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import { findToolByBleTag } from '@/domain/ble/toolTags';
 import { listPlaceIdsWithin } from '@/domain/places/placeTree';
+import { countPoolUnits, isSingleTool, mergePoolQuantities } from '@/domain/pools/poolRecords';
 import type { RecordReader } from '@/domain/records/types';
 import { hasHolderAndPlace } from '@/domain/tools/countEvidence';
 import { listToolsAtPlace } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 
+import { tallyPool } from './poolTally';
+
 // Together these keep a count under the size limits of one payload and one record.
 export const MAX_EXPECTED_TOOL_COUNT = 7000;
 export const MAX_UNEXPECTED_TOOL_COUNT = 1000;
 export const MAX_UNKNOWN_TAG_COUNT = 200;
+export const MAX_COUNTED_POOL_COUNT = 1000;
 
 const UNCOUNTED_STATUSES: readonly ToolStatus[] = ['retired', 'missing', 'in_transit'];
 
@@ -18,6 +22,8 @@ const UNCOUNTED_STATUSES: readonly ToolStatus[] = ['retired', 'missing', 'in_tra
 export interface Sightings {
   toolIds: string[];
   unknownTagIds: string[];
+  /** By pool ID, the number that was entered. It replaces the sightings of that pool's units. */
+  poolQuantities?: Record<string, number>;
 }
 
 export interface Tally {
@@ -69,11 +75,23 @@ export function tallyCount(reader: RecordReader, placeId: string, sightings: Sig
     (tagId) => findToolByBleTag(reader, tagId)?.id ?? [],
   );
   const sightedToolIds = new Set([...sightings.toolIds, ...latePairedToolIds]);
-  const [foundTools, unexpectedTools] = partition(
-    listTools(reader, Array.from(sightedToolIds).reverse()),
-    (tool) => expectedToolIds.has(tool.id),
+  const sightedTools = listTools(reader, Array.from(sightedToolIds).reverse());
+  const [foundTools, unexpectedTools] = partition(sightedTools.filter(isSingleTool), (tool) =>
+    expectedToolIds.has(tool.id),
   );
-  const unfoundTools = expectedTools.filter((tool) => !sightedToolIds.has(tool.id));
+  const unfoundTools = expectedTools.filter((tool) => isSingleTool(tool) && !sightedToolIds.has(tool.id));
+  const quantities = new Map([
+    ...countPoolUnits(expectedTools).map(({ poolId }) => [poolId, 0] as const),
+    ...countPoolUnits(sightedTools).map(({ poolId, quantity }) => [poolId, quantity] as const),
+    ...Object.entries(sightings.poolQuantities ?? {}),
+  ]);
+  for (const [poolId, quantity] of quantities) {
+    if (reader.getRecord('pools', poolId)?.isDissolved) continue;
+    const poolTally = tallyPool(reader, { poolId, quantity }, (tool) => expectedToolIds.has(tool.id));
+    foundTools.unshift(...poolTally.foundTools);
+    unfoundTools.push(...poolTally.unfoundTools);
+    unexpectedTools.unshift(...poolTally.unexpectedTools);
+  }
   const [heldTools, missingTools] = partition(
     sortBy(unfoundTools, ['name', 'assetNoKey']),
     hasHolderAndPlace,
@@ -108,10 +126,15 @@ export function getNewSightings(
 
 /** Returns the lists of the `submitCount` payload. */
 export function toCountLists({ foundTools, missingTools, heldTools, unexpectedTools, unknownTagIds }: Tally) {
+  const unfoundTools = [...missingTools, ...heldTools];
   return {
-    foundToolIds: listToolIds(foundTools),
-    missingToolIds: listToolIds([...missingTools, ...heldTools]),
-    unexpectedToolIds: listToolIds(unexpectedTools),
+    foundToolIds: listToolIds(foundTools.filter(isSingleTool)),
+    missingToolIds: listToolIds(unfoundTools.filter(isSingleTool)),
+    unexpectedToolIds: listToolIds(unexpectedTools.filter(isSingleTool)),
     unknownTagIds,
+    pools: mergePoolQuantities([
+      ...countPoolUnits([...foundTools, ...unexpectedTools]),
+      ...countPoolUnits(unfoundTools).map(({ poolId }) => ({ poolId, quantity: 0 })),
+    ]),
   };
 }

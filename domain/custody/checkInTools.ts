@@ -6,17 +6,20 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import { idSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
+import type { Tool } from '@/domain/tools/types';
 
 import { getDestinationError, getUnusableToolError } from './custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
   changeCustody,
+  isPoolLine,
   listToolLineReads,
   toolLinesSchema,
 } from './custodyState';
 import { getDestinationName } from './destinations';
 import { cancelPendingLine, closeLine, getArrivalChanges, getTransferTarget } from './lineTransitions';
+import type { ToolNotifier } from './ToolNotifier';
 import { createPendingLine, createTransfer } from './transferRecords';
 import type { Destination } from './types';
 
@@ -36,7 +39,7 @@ export const checkInTools = defineOperation({
     if (destinationError) throw new OperationError(destinationError);
     const params = { destinationName: getDestinationName(context, destination) };
 
-    return applyToolLines(context, lines, (tool, notifier, index) => {
+    function checkInTool(tool: Tool, notifier: ToolNotifier, index: number): void {
       assertToolCheck(tool, getUnusableToolError(tool));
       const responsibleUserId = getResponsibleUserId(context, tool);
       const pendingLine = context.getRecord('transferLines', tool.pendingLineId);
@@ -57,6 +60,12 @@ export const checkInTools = defineOperation({
       }
       changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));
       recordToolEvent(context, tool.id, 'check_in', { placeId });
+    }
+    return applyToolLines(context, lines, checkInTool, {
+      // The units at the counter are those that their holder is returning, whether or not the user saw that return.
+      isPreferred: (unit) => context.getRecord('transferLines', unit.pendingLineId)?.toType === 'warehouse',
+      listShortfallUserIds: (poolId) =>
+        lines.flatMap((line) => (isPoolLine(line) && line.poolId === poolId ? line.source.userId : [])),
     });
   },
 });

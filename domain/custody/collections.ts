@@ -35,6 +35,8 @@ export const transferLines = defineCollection({
     ...transfers.schema.shape,
     transferId: idSchema,
     toolId: idSchema,
+    /** Set if the transfer named a number of this pool's units. Decisions then do too. */
+    poolId: nullableIdSchema.default(null),
     /** Null for a return, which any warehouse user decides, and for a place with nobody responsible. */
     receiverUserId: nullableIdSchema,
     state: z.enum(['pending', 'accepted', 'rejected', 'cancelled']),
@@ -64,6 +66,7 @@ export const deferredDecisions = defineCollection({
     transferId: idSchema,
     claim: transfers.schema.pick({ fromUserId: true, clientId: true, toType: true, toId: true }),
     toolIds: z.array(idSchema),
+    pools: z.array(z.object({ poolId: idSchema, quantity: z.number() })).default([]),
     /** Null accepts the tools. */
     rejectReason: z.object({ reasonCode: z.enum(REJECT_REASON_CODES), note: nullableTextSchema }).nullable(),
     /** Only a tombstone is `ended`. */

@@ -10,6 +10,8 @@ import {
 import { OperationError } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import type { User } from '@/domain/people/types';
+import { listPoolReads, mergePoolQuantities, poolQuantitySchema } from '@/domain/pools/poolRecords';
+import { addShortfalls, listShortfalls } from '@/domain/pools/shortfalls';
 import type { RecordReader } from '@/domain/records/types';
 import { FIELD_ROLES } from '@/domain/roles';
 import { createIdListSchema } from '@/domain/schemas';
@@ -20,18 +22,26 @@ import { rejectReasonSchema } from './decisions';
 import { applyDecision, hasTransferArrived, isClaimConfirmed, listArrivalKeys } from './deferredDecisions';
 import { getReceiverUserId } from './destinations';
 import { getClaimedTransferId, MAX_HANDOVER_TOOL_COUNT, transferClaimSchema } from './handoverCode';
+import { pickPoolLines } from './lineSelection';
 import { ToolNotifier } from './ToolNotifier';
 import type { TransferClaim, TransferLine } from './types';
 
 /** Per user. It allows a separate decision on every tool of the largest transfer. */
 const MAX_WAITING_DECISION_COUNT = 200;
 
-const schema = z.object({
-  claim: transferClaimSchema,
-  toolIds: createIdListSchema(MAX_HANDOVER_TOOL_COUNT),
-  /** Null accepts the tools. */
-  rejectReason: rejectReasonSchema.nullable(),
-});
+const schema = z
+  .object({
+    claim: transferClaimSchema,
+    toolIds: createIdListSchema(MAX_HANDOVER_TOOL_COUNT, 0).default([]),
+    pools: z
+      .array(poolQuantitySchema)
+      .max(MAX_HANDOVER_TOOL_COUNT)
+      .default([])
+      .transform(mergePoolQuantities),
+    /** Null accepts the tools. */
+    rejectReason: rejectReasonSchema.nullable(),
+  })
+  .refine(({ toolIds, pools }) => toolIds.length + pools.length > 0, { path: ['toolIds'] });
 
 type HandoverDecision = z.output<typeof schema>;
 
@@ -47,10 +57,13 @@ export function getHandoverError(
 
 function decideArrivedLines(
   context: OperationContext,
-  { claim, toolIds, rejectReason }: HandoverDecision,
+  { claim, toolIds: namedToolIds, pools, rejectReason }: HandoverDecision,
   lines: readonly TransferLine[],
 ): OperationOutcome {
   const notifier = new ToolNotifier(context);
+  const openLines = lines.filter((line) => line.state === 'pending' && !namedToolIds.includes(line.toolId));
+  const unitLines = pickPoolLines(pools, () => openLines);
+  const toolIds = [...namedToolIds, ...unitLines.map((line) => line.toolId)];
   const outcome = applyLines(context, toolIds, String, (toolId) => {
     const tool = context.requireRecord('tools', toolId);
     const line = lines.find((candidate) => candidate.toolId === toolId);
@@ -60,12 +73,12 @@ function decideArrivedLines(
     applyDecision(context, line, tool, notifier, rejectReason);
   });
   notifier.sendNotifications();
-  return outcome;
+  return addShortfalls(outcome, toolIds.length, listShortfalls(context, pools, unitLines));
 }
 
 function deferDecision(
   context: OperationContext,
-  { claim, toolIds, rejectReason }: HandoverDecision,
+  { claim, toolIds, pools, rejectReason }: HandoverDecision,
   transferId: string,
 ): OperationOutcome {
   const ownDecisions = listWaitingDecisions(context, { userId: context.user.id });
@@ -82,19 +95,21 @@ function deferDecision(
     assertToolCheck(tool, decidedToolIds.includes(toolId) ? 'handover_already_answered' : null);
     deferredToolIds.push(toolId);
   });
-  if (outcome.error) return outcome;
+  if (outcome.error && pools.length === 0) return outcome;
+  for (const { poolId } of pools) context.requireRecord('pools', poolId);
   context.createRecord('deferredDecisions', {
     userId: context.user.id,
     transferId,
     claim,
     toolIds: deferredToolIds,
+    pools,
     rejectReason,
     state: 'waiting',
     clientId: context.clientId,
     occurredAt: context.occurredAt,
     createdAt: context.now,
   });
-  return { ...outcome, status: 'deferred' };
+  return { ...outcome, status: 'deferred', error: null };
 }
 
 /**
@@ -105,7 +120,11 @@ export const decideHandover = defineOperation({
   schema,
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ claim, toolIds }) => [...listArrivalKeys(claim), ...toRecordKeys('tools', toolIds)],
+  listReads: ({ claim, toolIds, pools }) => [
+    ...listArrivalKeys(claim),
+    ...toRecordKeys('tools', toolIds),
+    ...listPoolReads(pools),
+  ],
   applyPayload(context, decision) {
     assertFreeTextAllowed(context, decision.rejectReason?.note ?? null);
     const transferId = getClaimedTransferId(decision.claim);

@@ -1,34 +1,26 @@
-import { z } from 'zod';
-
 import type { OperationContext } from '@/domain/operations/context';
-import {
-  applyLines,
-  assertFreeTextAllowed,
-  defineOperation,
-  toRecordKeys,
-} from '@/domain/operations/defineOperation';
+import { applyLines, assertFreeTextAllowed, defineOperation } from '@/domain/operations/defineOperation';
 import type { ErrorCode } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import type { User } from '@/domain/people/types';
+import { addShortfalls } from '@/domain/pools/shortfalls';
 import { createReasonSchema } from '@/domain/reasons';
 import { FIELD_ROLES } from '@/domain/roles';
-import { createIdListSchema } from '@/domain/schemas';
 import type { Tool } from '@/domain/tools/types';
 
 import { canCancelLine, canDecideLine, canUndoLine } from './custodyChecks';
-import { assertToolCheck, createConflictError, MAX_TRANSFER_LINE_COUNT } from './custodyState';
+import { assertToolCheck, createConflictError } from './custodyState';
+import { lineSelectionSchema, listSelectionReads, selectLines, type LineSelection } from './lineSelection';
 import { acceptLine, cancelLine, rejectLine, undoLine } from './lineTransitions';
 import { ToolNotifier } from './ToolNotifier';
 import { REJECT_REASON_CODES, type TransferLine } from './types';
-
-const lineIdsSchema = z.object({ lineIds: createIdListSchema(MAX_TRANSFER_LINE_COUNT) });
 
 export const rejectReasonSchema = createReasonSchema(REJECT_REASON_CODES);
 
 const lineOperationDefaults = {
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ lineIds }: { lineIds: string[] }) => toRecordKeys('transferLines', lineIds),
+  listReads: listSelectionReads,
 };
 
 interface LineDecision {
@@ -38,23 +30,26 @@ interface LineDecision {
   applyDecision(context: OperationContext, line: TransferLine, tool: Tool, notifier: ToolNotifier): void;
 }
 
-function decideLines(context: OperationContext, lineIds: string[], decision: LineDecision): OperationOutcome {
+function decideLines(
+  context: OperationContext,
+  selection: LineSelection,
+  decision: LineDecision,
+): OperationOutcome {
+  function isApplicable(line: TransferLine): boolean {
+    const tool = context.getRecord('tools', line.toolId);
+    return !!tool && (decision.isApplicable?.(context.user, line, tool) ?? line.state === 'pending');
+  }
   const notifier = new ToolNotifier(context);
-  const outcome = applyLines(
-    context,
-    lineIds,
-    (lineId) => lineId,
-    (lineId) => {
-      const line = context.requireRecord('transferLines', lineId);
-      const tool = context.requireRecord('tools', line.toolId);
-      assertToolCheck(tool, decision.getPermissionError(context.user, line));
-      const isApplicable = decision.isApplicable?.(context.user, line, tool) ?? line.state === 'pending';
-      if (!isApplicable) throw createConflictError(context, tool);
-      decision.applyDecision(context, line, tool, notifier);
-    },
-  );
+  const { lineIds, shortfalls } = selectLines(context, selection, isApplicable);
+  const outcome = applyLines(context, lineIds, String, (lineId) => {
+    const line = context.requireRecord('transferLines', lineId);
+    const tool = context.requireRecord('tools', line.toolId);
+    assertToolCheck(tool, decision.getPermissionError(context.user, line));
+    if (!isApplicable(line)) throw createConflictError(context, tool);
+    decision.applyDecision(context, line, tool, notifier);
+  });
   notifier.sendNotifications();
-  return outcome;
+  return addShortfalls(outcome, lineIds.length, shortfalls);
 }
 
 function getDecisionError(user: User, line: TransferLine): ErrorCode | null {
@@ -63,28 +58,28 @@ function getDecisionError(user: User, line: TransferLine): ErrorCode | null {
 
 export const acceptTransferLines = defineOperation({
   ...lineOperationDefaults,
-  schema: lineIdsSchema,
-  applyPayload: (context, { lineIds }) =>
-    decideLines(context, lineIds, { getPermissionError: getDecisionError, applyDecision: acceptLine }),
+  schema: lineSelectionSchema,
+  applyPayload: (context, selection) =>
+    decideLines(context, selection, { getPermissionError: getDecisionError, applyDecision: acceptLine }),
 });
 
 export const rejectTransferLines = defineOperation({
   ...lineOperationDefaults,
-  schema: rejectReasonSchema.safeExtend(lineIdsSchema.shape),
-  applyPayload(context, { lineIds, ...reason }) {
-    assertFreeTextAllowed(context, reason.note);
-    return decideLines(context, lineIds, {
+  schema: rejectReasonSchema.and(lineSelectionSchema),
+  applyPayload(context, { reasonCode, note, ...selection }) {
+    assertFreeTextAllowed(context, note);
+    return decideLines(context, selection, {
       getPermissionError: getDecisionError,
-      applyDecision: (...parameters) => rejectLine(...parameters, reason),
+      applyDecision: (...parameters) => rejectLine(...parameters, { reasonCode, note }),
     });
   },
 });
 
 export const cancelTransferLines = defineOperation({
   ...lineOperationDefaults,
-  schema: lineIdsSchema,
-  applyPayload: (context, { lineIds }) =>
-    decideLines(context, lineIds, {
+  schema: lineSelectionSchema,
+  applyPayload: (context, selection) =>
+    decideLines(context, selection, {
       getPermissionError: (user, line) => (canCancelLine(user, line) ? null : 'permission_denied'),
       applyDecision: cancelLine,
     }),
@@ -92,9 +87,9 @@ export const cancelTransferLines = defineOperation({
 
 export const undoTransferLines = defineOperation({
   ...lineOperationDefaults,
-  schema: lineIdsSchema,
-  applyPayload: (context, { lineIds }) =>
-    decideLines(context, lineIds, {
+  schema: lineSelectionSchema,
+  applyPayload: (context, selection) =>
+    decideLines(context, selection, {
       getPermissionError: (user, line) => (line.fromUserId === user.id ? null : 'permission_denied'),
       isApplicable: canUndoLine,
       applyDecision: undoLine,

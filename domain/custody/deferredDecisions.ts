@@ -1,5 +1,6 @@
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 
+import { notifyUsers } from '@/domain/notifications/notifyUsers';
 import { OperationContext, type RecordTransaction } from '@/domain/operations/context';
 import { getResultId } from '@/domain/operations/types';
 import type { User } from '@/domain/people/types';
@@ -9,6 +10,7 @@ import type { Tool } from '@/domain/tools/types';
 
 import { isReceiver } from './custodyChecks';
 import { getClaimedTransferId } from './handoverCode';
+import { pickPoolLines } from './lineSelection';
 import { acceptLine, rejectLine } from './lineTransitions';
 import { ToolNotifier } from './ToolNotifier';
 import type { DeferredDecision, RejectReason, TransferClaim, TransferLine } from './types';
@@ -57,9 +59,10 @@ export function applyDecision(
 function endDecision(
   transaction: RecordTransaction,
   decision: DeferredDecision,
-  unappliedToolIds: readonly string[],
+  appliedLines: readonly TransferLine[],
   kind: 'handover_failed' | 'handover_expired',
 ): void {
+  const unappliedToolIds = decision.toolIds.filter((id) => !appliedLines.some((line) => line.toolId === id));
   const notifier = new ToolNotifier(transaction);
   const senderName = transaction.getRecord('users', decision.claim.fromUserId)?.displayName ?? '';
   for (const toolId of unappliedToolIds) {
@@ -67,6 +70,12 @@ function endDecision(
     if (tool) notifier.addTool([decision.userId], kind, tool, { params: { senderName } });
   }
   notifier.sendNotifications();
+  for (const { poolId, quantity } of decision.pools) {
+    const count = quantity - appliedLines.filter((line) => line.poolId === poolId).length;
+    const params = { senderName, toolName: transaction.getRecord('pools', poolId)?.name ?? '', count };
+    if (count > 0)
+      notifyUsers(transaction, [decision.userId], { kind, targetType: 'pools', targetId: poolId, params });
+  }
   // A tombstone keeps its fields, so the state changes first to take it out of queries.
   transaction.updateRecord('deferredDecisions', decision.id, { state: 'ended' });
   transaction.deleteRecord('deferredDecisions', decision.id);
@@ -106,21 +115,27 @@ function applyAsAuthor(
 
 /**
  * Applies or ends each of `decisions`, which waited for the transfer that has just created `lineIds`. The
- * earliest decision on a line wins.
+ * earliest decision on a single tool wins. A pool's shortfall is taken from the rejected units first.
  */
 export function resolveDeferredDecisions(
   context: OperationContext,
   decisions: readonly DeferredDecision[],
   lineIds: readonly string[],
 ): void {
-  for (const decision of sortBy(decisions, ['createdAt'])) {
+  const rejectsOnlyUnits = ({ rejectReason, toolIds }: DeferredDecision) =>
+    !!rejectReason && toolIds.length === 0;
+  for (const decision of sortBy(decisions, [
+    (candidate) => Number(rejectsOnlyUnits(candidate)),
+    'createdAt',
+  ])) {
     const author = context.requireRecord('users', decision.userId);
-    const lines = lineIds
+    const openLines = lineIds
       .map((lineId) => context.requireRecord('transferLines', lineId))
-      .filter((line) => line.state === 'pending' && isLineAnswered(context, decision, line));
+      .filter((line) => line.state === 'pending' && isClaimConfirmed(author, decision.claim, line));
+    const [namedLines, otherLines] = partition(openLines, (line) => decision.toolIds.includes(line.toolId));
+    const lines = [...namedLines, ...pickPoolLines(decision.pools, () => otherLines)];
     applyAsAuthor(context, decision, author, lines);
-    const unappliedToolIds = decision.toolIds.filter((id) => !lines.some((line) => line.toolId === id));
-    endDecision(context, decision, unappliedToolIds, 'handover_failed');
+    endDecision(context, decision, lines, 'handover_failed');
   }
 }
 
@@ -133,9 +148,9 @@ export function expireDeferredDecisions(
     const decision = transaction.getRecord('deferredDecisions', decisionId);
     if (!decision) continue;
     if (hasTransferArrived(transaction, decision.claim)) {
-      endDecision(transaction, decision, decision.toolIds, 'handover_failed');
+      endDecision(transaction, decision, [], 'handover_failed');
     } else if (transaction.now - decision.createdAt >= DEFERRED_DECISION_TIMEOUT_MS) {
-      endDecision(transaction, decision, decision.toolIds, 'handover_expired');
+      endDecision(transaction, decision, [], 'handover_expired');
     }
   }
 }

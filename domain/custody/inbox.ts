@@ -1,6 +1,8 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { User } from '@/domain/people/types';
+import { mergePoolQuantities } from '@/domain/pools/poolRecords';
+import type { PoolQuantity } from '@/domain/pools/types';
 import type { RecordReader } from '@/domain/records/types';
 
 import { canDecideLine, isReceiver, listWaitingDecisions } from './custodyChecks';
@@ -16,6 +18,7 @@ export interface WaitingHandover {
   id: string;
   claim: TransferClaim;
   toolIds: string[];
+  pools: PoolQuantity[];
 }
 
 export function listPendingLines(reader: RecordReader): readonly TransferLine[] {
@@ -56,5 +59,8 @@ export function listWaitingHandovers(reader: RecordReader, user: User): WaitingH
     id,
     claim,
     toolIds: decisions.flatMap((decision) => (decision.transferId === id ? decision.toolIds : [])),
+    pools: mergePoolQuantities(
+      decisions.flatMap((decision) => (decision.transferId === id ? decision.pools : [])),
+    ),
   }));
 }

@@ -6,6 +6,7 @@ import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/d
 import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { addShortfalls } from '@/domain/pools/shortfalls';
 import type { RecordReader } from '@/domain/records/types';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema, nullableIdSchema } from '@/domain/schemas';
@@ -18,11 +19,13 @@ import { getTransferError, getUnusableToolError } from './custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
+  createToolLinesSchema,
+  isPoolLine,
   listToolLineReads,
-  MAX_TRANSFER_LINE_COUNT,
+  pickLineUnits,
   toolLineSchema,
 } from './custodyState';
-import { DUE_DATE_EXTENSION_ROLES, toJobsiteId } from './loanTerms';
+import { DUE_DATE_EXTENSION_ROLES, getDueDate, toJobsiteId } from './loanTerms';
 import { ToolNotifier } from './ToolNotifier';
 
 // Neither operation replaces `custodyOperationId`, so a handover queued on another phone still applies afterwards.
@@ -41,10 +44,7 @@ export function getDueDateChangeError(reader: RecordReader, tool: Tool): ErrorCo
 export const changeToolJob = defineOperation({
   schema: z.object({
     jobsitePlaceId: nullableIdSchema,
-    lines: z
-      .array(toolLineSchema.extend({ seenPlaceId: nullableIdSchema }))
-      .min(1)
-      .max(MAX_TRANSFER_LINE_COUNT),
+    lines: createToolLinesSchema(toolLineSchema.extend({ seenPlaceId: nullableIdSchema })),
   }),
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
@@ -59,9 +59,10 @@ export const changeToolJob = defineOperation({
     return applyToolLines(context, lines, (tool, notifier, index) => {
       assertToolCheck(tool, getJobChangeError(context, context.user, tool));
       if (tool.expectedPlaceId === jobsitePlaceId) return;
+      const line = lines[index];
       const edit = {
         expectedPlaceId: jobsitePlaceId,
-        seenValues: { expectedPlaceId: lines[index]?.seenPlaceId },
+        seenValues: { expectedPlaceId: line && !isPoolLine(line) ? line.seenPlaceId : tool.expectedPlaceId },
       };
       applyWholeEdit(context, 'tools', tool.id, edit, { toolName: tool.name });
       recordToolEvent(context, tool.id, 'job_change', { placeId: jobsitePlaceId });
@@ -76,19 +77,21 @@ export const changeToolJob = defineOperation({
 export const changeDueDate = defineOperation({
   schema: z.object({
     dueDate: nullableCalendarDateSchema,
-    lines: z
-      .array(z.object({ toolId: idSchema, seenDueDate: nullableCalendarDateSchema }))
-      .min(1)
-      .max(MAX_TRANSFER_LINE_COUNT),
+    lines: createToolLinesSchema(z.object({ toolId: idSchema, seenDueDate: nullableCalendarDateSchema })),
   }),
   roles: DUE_DATE_EXTENSION_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ lines }) => lines.map(({ toolId }) => ({ collection: 'tools', id: toolId })),
+  listReads: ({ lines }) => listToolLineReads(lines),
   applyPayload(context, { dueDate, lines }) {
     const notifier = new ToolNotifier(context);
+    const { units, shortfalls } = pickLineUnits(context, lines);
+    const toolLines = [
+      ...lines.flatMap((line) => (isPoolLine(line) ? [] : line)),
+      ...units.map((unit) => ({ toolId: unit.id, seenDueDate: getDueDate(context, unit) })),
+    ];
     const outcome = applyLines(
       context,
-      lines,
+      toolLines,
       (line) => line.toolId,
       ({ toolId, seenDueDate }) => {
         const tool = context.requireRecord('tools', toolId);
@@ -110,6 +113,6 @@ export const changeDueDate = defineOperation({
       },
     );
     notifier.sendNotifications();
-    return outcome;
+    return addShortfalls(outcome, toolLines.length, shortfalls);
   },
 });

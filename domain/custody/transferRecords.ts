@@ -31,6 +31,7 @@ export function createPendingLine(
       ...terms,
       transferId,
       toolId: tool.id,
+      poolId: tool.poolId,
       receiverUserId: getReceiverUserId(context, transfer),
       state: 'pending',
       reasonCode: null,

@@ -7,12 +7,14 @@ import { FIELD_ROLES, hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
+import type { Tool } from '@/domain/tools/types';
 
 import { getDestinationError, getTransferError, listWaitingDecisions } from './custodyChecks';
 import {
   applyToolLines,
   assertToolCheck,
   changeCustody,
+  isPoolLine,
   listToolLineReads,
   toolLinesSchema,
 } from './custodyState';
@@ -77,11 +79,14 @@ export const transferTools = defineOperation({
     const waitingDecisions = listWaitingDecisions(context, { transferId: transfer.id });
 
     const lineIds: string[] = [];
-    const outcome = applyToolLines(context, lines, (tool, notifier, index) => {
+    function sendTool(tool: Tool, notifier: ToolNotifier, index: number): void {
+      const seenLine = lines[index];
       const line = createPendingLine(context, transfer, tool, index, getPermittedTerms(user, tool, terms));
       // The tool changed hands by code, so a damage report that overtook this operation applies where it now is.
       const precedesDamage =
-        lines[index]?.custodyOperationId !== tool.custodyOperationId &&
+        !!seenLine &&
+        !isPoolLine(seenLine) &&
+        seenLine.custodyOperationId !== tool.custodyOperationId &&
         waitingDecisions.some((decision) => isLineAnswered(context, decision, line));
       const sentTool = precedesDamage ? { ...tool, isDamaged: false } : tool;
       assertToolCheck(tool, getTransferError(context, user, sentTool, destination));
@@ -103,6 +108,10 @@ export const transferTools = defineOperation({
           target: getTransferTarget(line),
           params,
         });
+    }
+    const outcome = applyToolLines(context, lines, sendTool, {
+      excludesNewDamage: !isReturn,
+      listShortfallUserIds: () => inboxUserIds,
     });
     resolveDeferredDecisions(context, waitingDecisions, lineIds);
     notifyReceivers(context, lineIds, inboxUserIds, params);

@@ -54,6 +54,7 @@ function addKitTools(
     (toolId) => {
       const tool = requireUnretiredTool(context, toolId);
       if (tool.kitId === kitId) return;
+      if (tool.poolId) throw new OperationError('tool_in_pool', { toolName: tool.name });
       if (toolCount >= MAX_KIT_TOOL_COUNT)
         throw new OperationError('kit_full', { maximum: MAX_KIT_TOOL_COUNT });
       const seenValues = tool.kitId && toolId in seenKitIds ? { kitId: seenKitIds[toolId] } : {};

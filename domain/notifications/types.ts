@@ -4,6 +4,7 @@ import type { CustodyNotificationKind } from '@/domain/custody/types';
 import type { MaterialNotificationKind } from '@/domain/materials/types';
 import type { MessageNotificationKind } from '@/domain/messages/types';
 import type { PeopleNotificationKind } from '@/domain/people/types';
+import type { PoolNotificationKind } from '@/domain/pools/types';
 import type { ProjectNotificationKind } from '@/domain/projects/types';
 import type { RecordTypes } from '@/domain/records/types';
 import type { RequestNotificationKind } from '@/domain/requests/types';
@@ -17,6 +18,7 @@ export type NotificationKind =
   | MaterialNotificationKind
   | MessageNotificationKind
   | PeopleNotificationKind
+  | PoolNotificationKind
   | ProjectNotificationKind
   | RequestNotificationKind
   | ToolNotificationKind;

@@ -11,6 +11,7 @@ import type { MaterialErrorCode } from '@/domain/materials/types';
 import type { MessageErrorCode } from '@/domain/messages/types';
 import type { PeopleErrorCode } from '@/domain/people/types';
 import type { PhotoErrorCode } from '@/domain/photos/types';
+import type { PoolErrorCode } from '@/domain/pools/types';
 import type { ProjectErrorCode } from '@/domain/projects/types';
 import type { RequestErrorCode } from '@/domain/requests/types';
 import type { ToolErrorCode } from '@/domain/tools/types';
@@ -39,6 +40,7 @@ export type ErrorCode =
   | MessageErrorCode
   | PeopleErrorCode
   | PhotoErrorCode
+  | PoolErrorCode
   | ProjectErrorCode
   | RequestErrorCode
   | ToolErrorCode;

@@ -18,6 +18,7 @@ import { getAccessError, type OperationDefinition } from '@/domain/operations/de
 import { peopleOperations } from '@/domain/people/operations';
 import type { User } from '@/domain/people/types';
 import { photoOperations } from '@/domain/photos/operations';
+import { poolOperations } from '@/domain/pools/operations';
 import { projectOperations } from '@/domain/projects/operations';
 import { requestOperations } from '@/domain/requests/operations';
 import { toolOperations } from '@/domain/tools/operations';
@@ -38,6 +39,7 @@ export const OPERATIONS = {
   ...notificationOperations,
   ...peopleOperations,
   ...photoOperations,
+  ...poolOperations,
   ...projectOperations,
   ...requestOperations,
   ...toolOperations,

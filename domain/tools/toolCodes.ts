@@ -58,7 +58,7 @@ export function listLabelledTools(reader: RecordReader, code: string): Tool[] {
   ];
 }
 
-/** Returns the name of the bin, kit, person or tool, other than `ownToolId`, whose label has `code`. */
+/** Returns the name of the bin, kit, pool, person or tool, other than `ownToolId`, whose label has `code`. */
 function findLabelOwnerName(
   reader: RecordReader,
   code: string,
@@ -67,6 +67,7 @@ function findLabelOwnerName(
   return [
     ...listLabelledTools(reader, code).flatMap((tool) => (tool.id === ownToolId ? [] : tool.name)),
     ...reader.queryRecords('kits', 'qrCode', code).map((kit) => kit.name),
+    ...reader.queryRecords('pools', 'qrCode', code).map((pool) => pool.name),
     ...reader.queryRecords('users', 'badgeCode', code).map((user) => user.displayName),
     ...reader
       .queryRecords('bins', 'qrCode', code)

@@ -31,6 +31,8 @@ export function createToolFields(
     bleTagId: null,
     bleBatteryMillivolts: null,
     kitId: null,
+    poolId: null,
+    lastDeparture: null,
     photoUrl: null,
     pendingPhotos: [],
     status: 'available',

@@ -13,6 +13,7 @@ import materials from './materials';
 import messages from './messages';
 import notifications from './notifications';
 import people from './people';
+import pools from './pools';
 import projects from './projects';
 import requests from './requests';
 import scan from './scan';
@@ -36,6 +37,7 @@ export const es = mergeAreas(
   messages,
   notifications,
   people,
+  pools,
   projects,
   requests,
   scan,

@@ -38,6 +38,7 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   tool_found: [CircleCheck, 'success'],
   tool_repaired: [CircleCheck, 'success'],
   tool_retired: [TOOL_STATUS_ICONS.retired, 'neutral'],
+  pool_shortfall: [TOOL_STATUS_ICONS.missing, 'warning'],
   count_missing_tools: [TOOL_STATUS_ICONS.missing, 'warning'],
   request_submitted: [Hand, 'info'],
   request_approved: [CircleCheck, 'success'],

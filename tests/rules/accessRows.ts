@@ -54,6 +54,7 @@ export const COLLECTION_ROWS = {
   removedRecords: OFFICE,
   categories: MEMBERS,
   kits: MEMBERS,
+  pools: MEMBERS,
   toolEvents: MEMBERS,
   seenEvents: SERVER,
   coordinatePurges: SERVER,

@@ -51,7 +51,12 @@ export function ReinstateSheet({ tool, onClose }: ToolSheetProps) {
   const [storagePlaceId] = useStoragePlace();
 
   async function submitPlace(placeId: string): Promise<void> {
-    if (await reinstateTool({ ...toToolLine(tool), placeId }, { successText: t('toolLifecycle.reinstated') }))
+    if (
+      await reinstateTool(
+        { toolId: tool.id, custodyOperationId: tool.custodyOperationId, placeId },
+        { successText: t('toolLifecycle.reinstated') },
+      )
+    )
       onClose();
   }
 

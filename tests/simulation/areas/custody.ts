@@ -1,10 +1,11 @@
 import { pick } from 'es-toolkit';
 
 import { getTransferError } from '@/domain/custody/custodyChecks';
-import { toToolLine } from '@/domain/custody/custodyState';
+import { toToolLines } from '@/domain/custody/custodyState';
 import { expireDeferredDecisions } from '@/domain/custody/deferredDecisions';
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import { groupLinesByTransfer, listInboxLines } from '@/domain/custody/inbox';
+import { toLineSelection } from '@/domain/custody/lineSelection';
 import { sendLineReminders } from '@/domain/custody/reminders';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
@@ -18,7 +19,7 @@ export function seedCompany(company) {
 }
 
 function pickLineIds(lines, random) {
-  return { lineIds: random.pickSome(lines, 3).map((line) => line.id) };
+  return toLineSelection(random.pickSome(lines, 3));
 }
 
 /**
@@ -35,7 +36,7 @@ export const payloadGenerators = {
       ...(getPlaceDestination(view, toId) ?? { toType: 'person', toId }),
       jobsitePlaceId: random.pickOne(['jobsite', null]),
       dueDate: random.pickOne(['2020-01-03', '2040-01-06', null]),
-      lines: random.pickSome(tools, 3).map(toToolLine),
+      lines: toToolLines(random.pickSome(tools, 3)),
     };
   },
   acceptTransferLines: ({ view, user, random }) => pickLineIds(listInboxLines(view, user), random),
@@ -54,12 +55,11 @@ export const payloadGenerators = {
     const unsyncedLines = shownLines.filter((line) => !view.getRecord('transferLines', line.id));
     const group = random.pickOne(groupLinesByTransfer(unsyncedLines.length > 0 ? unsyncedLines : shownLines));
     if (!group) return null;
+    const lines = random.pickSome(group.lines, 3);
     return {
       claim: pick(group, ['fromUserId', 'clientId', 'toType', 'toId']),
-      toolIds: random.pickSome(
-        group.lines.map((line) => line.toolId),
-        3,
-      ),
+      toolIds: lines.flatMap((line) => (line.poolId ? [] : line.toolId)),
+      pools: toLineSelection(lines).poolLines,
       rejectReason: random.getBoolean(0.7)
         ? null
         : { reasonCode: random.pickOne(['wrong_tool', 'arrived_damaged']) },
@@ -67,7 +67,7 @@ export const payloadGenerators = {
   },
   checkInTools: ({ view, random }) => ({
     placeId: 'tool-crib',
-    lines: random.pickSome(view.listRecords('tools'), 3).map(toToolLine),
+    lines: toToolLines(random.pickSome(view.listRecords('tools'), 3)),
   }),
 };
 
