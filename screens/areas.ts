@@ -2,6 +2,7 @@ import type { AreaModule } from './AreaModule';
 import { certificationArea } from './certifications';
 import { countArea } from './counts';
 import { homeArea } from './home';
+import { loanArea } from './loans';
 import { materialArea } from './materials';
 import { messageArea } from './messages';
 import { projectArea } from './projects';
@@ -15,6 +16,7 @@ import { transferArea } from './transfers';
 export const AREAS: AreaModule<object>[] = [
   transferArea,
   toolArea,
+  loanArea,
   tagArea,
   countArea,
   materialArea,

@@ -7,6 +7,7 @@ type TargetGetter = (id: string) => RouteTarget;
 
 const TARGET_GETTERS: Record<LinkCollectionName, TargetGetter> &
   Partial<Record<CollectionName, TargetGetter>> = {
+  companies: () => ['Tabs', { screen: 'Home' }],
   tools: (toolId) => ['Tool', { toolId }],
   kits: (kitId) => ['Kit', { kitId }],
   transfers: (transferId) => ['TransferDetail', { transferId }],

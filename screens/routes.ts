@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CertificationRoutes } from './certifications/routes';
 import type { CountRoutes } from './counts/routes';
+import type { LoanRoutes } from './loans/routes';
 import type { MaterialRoutes } from './materials/routes';
 import type { MessageRoutes } from './messages/routes';
 import type { ProjectRoutes } from './projects/routes';
@@ -26,6 +27,7 @@ type ShellRoutes = {
 export type StackRoutes = ShellRoutes &
   CertificationRoutes &
   CountRoutes &
+  LoanRoutes &
   MaterialRoutes &
   MessageRoutes &
   ProjectRoutes &

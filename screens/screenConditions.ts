@@ -22,6 +22,7 @@ const SCREEN_CONDITIONS: {
   CountDetail: ANY_ROLE,
   CountStock: { op: 'countStock' },
   CrewCertifications: CARD_READERS,
+  DueTools: ANY_ROLE,
   EditKit: { op: 'updateKit', roles: APP_CATALOG_ROLES },
   EditTool: { op: 'updateTool', roles: APP_CATALOG_ROLES },
   FindAndCount: ANY_ROLE,

@@ -3,7 +3,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { getDueTone } from '@/components/theme/dueTones';
+import { getDueDate } from '@/domain/custody/loanTerms';
 import type { CalendarDate } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatDueStatus } from '@/lib/formatLoanTerms';
 
@@ -19,4 +22,9 @@ export function DuePill({ dueDate }: { dueDate: CalendarDate }) {
       icon={dueDate < today ? AlarmClock : CalendarClock}
     />
   );
+}
+
+export function ToolDuePill({ tool }: { tool: Tool }) {
+  const dueDate = useRecordSelector((view) => getDueDate(view, tool));
+  return dueDate ? <DuePill dueDate={dueDate} /> : null;
 }

@@ -11,6 +11,7 @@ import type { ToolScope } from '@/domain/tools/toolScope';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
+import { ToolDuePill } from './DuePill';
 import { ListCard, type ListCardProps } from './ListCard';
 import { StatusPill } from './StatusPill';
 import { ToolThumbnail } from './ToolThumbnail';
@@ -65,6 +66,7 @@ export function ToolListCard({ tool, scope = {}, usualStatus, pills, ...cardProp
           {tool.isDamaged && !(pills === undefined && tool.status === 'damaged') && (
             <ToolStatusPill status="damaged" />
           )}
+          <ToolDuePill tool={tool} />
           <UnsyncedMark collection="tools" id={tool.id} />
         </>
       }

@@ -22,6 +22,10 @@ export const companies = defineCollection({
     currency: textSchema.default(DEFAULT_CURRENCY),
     /** When a record was last removed. Only an operation from before then can name a removed record. */
     lastRemovalAt: nullableTimestampSchema.default(null),
+    /** An IANA name. Null until a manager opens the console. */
+    timeZone: nullableTextSchema.default(null),
+    /** Whether people without an email address get waiting transfers and the digest by SMS. */
+    smsNotificationsEnabled: z.boolean().default(false),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

@@ -28,6 +28,8 @@ export function initializeCompany(
     coordinatesRevokedAt: null,
     currency: DEFAULT_CURRENCY,
     lastRemovalAt: null,
+    timeZone: null,
+    smsNotificationsEnabled: false,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
     formatVersion,

@@ -7,6 +7,7 @@ import { applyEdit } from '@/domain/operations/applyEdit';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
+import { timeZoneSchema } from '@/domain/timeZones';
 
 import { joinCodeSchema, setJoinCode } from './joinCodes';
 import { createPlace, updatePlace } from './places';
@@ -23,6 +24,8 @@ const updateCompany = defineOperation({
       .regex(/^[A-Z]{3}$/)
       .optional(),
     locationCaptureEnabled: z.boolean().nullish(),
+    timeZone: timeZoneSchema.optional(),
+    smsNotificationsEnabled: z.boolean().optional(),
     certificationTypes: z
       .array(nameSchema)
       .max(MAX_CERTIFICATION_TYPE_COUNT)
@@ -37,9 +40,22 @@ const updateCompany = defineOperation({
       name: edit.name ?? undefined,
       currency: edit.currency,
       locationCaptureEnabled: edit.locationCaptureEnabled ?? undefined,
+      timeZone: edit.timeZone,
+      smsNotificationsEnabled: edit.smsNotificationsEnabled,
       certificationTypes: edit.certificationTypes ?? undefined,
     });
     if (changes.locationCaptureEnabled === false) revokeCoordinates(context);
+  },
+});
+
+/** Gives a company without a time zone that of a manager's browser. */
+const initializeTimeZone = defineOperation({
+  schema: z.object({ timeZone: timeZoneSchema }),
+  roles: ['manager'],
+  isSilent: true,
+  listReads: () => [],
+  applyPayload(context, { timeZone }) {
+    if (!context.company.timeZone) context.updateRecord('companies', context.companyId, { timeZone });
   },
 });
 
@@ -50,4 +66,10 @@ const replaceJoinCode = defineOperation({
   applyPayload: (context, { joinCode }) => setJoinCode(context, joinCode),
 });
 
-export const companyOperations = { updateCompany, replaceJoinCode, createPlace, updatePlace };
+export const companyOperations = {
+  updateCompany,
+  initializeTimeZone,
+  replaceJoinCode,
+  createPlace,
+  updatePlace,
+};

@@ -118,7 +118,8 @@ export const updatePlace = defineOperation({
     if (getRootPlace(context, placeId)?.type !== previousRootType) {
       const tools = placeIds.flatMap((id) => context.queryRecords('tools', 'expectedPlaceId', id));
       const projects = context.queryRecords('projects', 'jobsitePlaceId', placeId);
-      if (tools.length + projects.length + incomingLines.length > 0)
+      const jobLines = pendingLines.filter((line) => placeIds.includes(line.jobsitePlaceId ?? ''));
+      if (tools.length + projects.length + incomingLines.length + jobLines.length > 0)
         throw new OperationError('place_in_use', { name: place.name });
     }
     if (place.type === 'warehouse' && context.queryRecords('places', 'type', 'warehouse').length === 0)

@@ -1,8 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import { toCalendarDate } from '@/domain/calendarDate';
 import type { CalendarDate, Timestamp } from '@/domain/records/types';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { toZonedDate } from '@/domain/timeZones';
+import { useCompany } from '@/hooks/data/useRecords';
 
 /** Polling also notices a return from suspension and a change of time zone, which a timer to midnight misses. */
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -12,13 +13,10 @@ function subscribeToClock(onChange: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-function getToday(): CalendarDate {
-  return toCalendarDate(Date.now());
-}
-
-/** Returns the device's local date, and renders again when it changes. */
+/** Returns the date in the company's time zone, and renders again when it changes. */
 export function useToday(): CalendarDate {
-  return useSyncExternalStore(subscribeToClock, getToday);
+  const { timeZone } = useCompany();
+  return useSyncExternalStore(subscribeToClock, () => toZonedDate(Date.now(), timeZone));
 }
 
 function getCurrentMinute(): Timestamp {

@@ -1,13 +1,10 @@
 export default {
   loans: {
-    job: 'Job',
     noJob: 'No job',
     forJob: 'For {{name}}',
     chooseJob: 'For which job?',
     changeJob: 'Change job',
     changeAllTitle: 'Change the other tools too?',
-    changeAllMessage_one: '{{holderName}} has {{count}} more tool listed as “{{job}}”.',
-    changeAllMessage_other: '{{holderName}} has {{count}} more tools listed as “{{job}}”.',
     onlyThisTool: 'Only this tool',
     allTools: 'All {{count}} tools',
     dueBack: 'Due back',
@@ -32,6 +29,24 @@ export default {
     empty: 'Nothing is due',
     emptyHint: 'Tools appear here from the day they are due back.',
   },
+  reminders: {
+    title: 'Reminders',
+    hint: 'Due dates count days in this time zone. At 6 AM, everyone with something due gets one summary.',
+    smsHint:
+      'Sends a text for each transfer that waits for them, and for their morning summary. Up to 200 a day.',
+    sms: 'Toolmuster: {{subject}} {{url}}',
+    emailOrSms: 'Email or text notifications',
+  },
+  digestSections: {
+    ownOverdue_one: '{{count}} of your tools is overdue',
+    ownOverdue_other: '{{count}} of your tools are overdue',
+    ownDueToday_one: '{{count}} of your tools is due back today',
+    ownDueToday_other: '{{count}} of your tools are due back today',
+    othersOverdue_one: '{{count}} lent tool is overdue',
+    othersOverdue_other: '{{count}} lent tools are overdue',
+    othersDueToday_one: '{{count}} lent tool is due back today',
+    othersDueToday_other: '{{count}} lent tools are due back today',
+  },
   time: { patterns: { weekdayDate: 'EEE, MMM d' } },
   toolEvents: { job_change: 'Job changed', due_date_change: 'Due date changed' },
   fieldNames: {
@@ -42,12 +57,14 @@ export default {
   operations: {
     changeToolJob: 'Change job',
     changeDueDate: 'Change due date',
+    initializeTimeZone: 'Set time zone',
   },
   errors: {
     tool_not_held: 'Nobody has this tool. Transfer it to the jobsite instead.',
     tool_not_issued: 'This tool has been returned, so it has no due date.',
   },
   notificationKinds: {
+    digest: 'Your morning summary',
     job_changed_one: '{{actorName}} changed the job of {{toolName}}',
     job_changed_other: '{{actorName}} changed the job of {{count}} of your tools',
     due_date_changed_one: '{{actorName}} changed when {{toolName}} is due back',

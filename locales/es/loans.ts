@@ -2,14 +2,11 @@ import type en from '@/locales/en/loans';
 
 export default {
   loans: {
-    job: 'Obra',
     noJob: 'Sin obra',
     forJob: 'Para {{name}}',
     chooseJob: '¿Para qué obra?',
     changeJob: 'Cambiar obra',
     changeAllTitle: '¿Cambiar también las demás?',
-    changeAllMessage_one: '{{holderName}} tiene {{count}} herramienta más como “{{job}}”.',
-    changeAllMessage_other: '{{holderName}} tiene {{count}} herramientas más como “{{job}}”.',
     onlyThisTool: 'Solo esta',
     allTools: 'Las {{count}} herramientas',
     dueBack: 'Por devolver',
@@ -35,6 +32,24 @@ export default {
     empty: 'Nada por devolver',
     emptyHint: 'Las herramientas aparecen aquí desde el día en que deben devolverse.',
   },
+  reminders: {
+    title: 'Recordatorios',
+    hint: 'Las fechas límite se cuentan en esta zona horaria. A las 6 a. m., quien tenga algo pendiente recibe un resumen.',
+    smsHint:
+      'Envía un SMS por cada transferencia que les espera y con su resumen de la mañana. Hasta 200 al día.',
+    sms: 'Toolmuster: {{subject}} {{url}}',
+    emailOrSms: 'Notificaciones por correo o SMS',
+  },
+  digestSections: {
+    ownOverdue_one: '{{count}} de tus herramientas está atrasada',
+    ownOverdue_other: '{{count}} de tus herramientas están atrasadas',
+    ownDueToday_one: '{{count}} de tus herramientas se devuelve hoy',
+    ownDueToday_other: '{{count}} de tus herramientas se devuelven hoy',
+    othersOverdue_one: '{{count}} herramienta prestada está atrasada',
+    othersOverdue_other: '{{count}} herramientas prestadas están atrasadas',
+    othersDueToday_one: '{{count}} herramienta prestada se devuelve hoy',
+    othersDueToday_other: '{{count}} herramientas prestadas se devuelven hoy',
+  },
   time: { patterns: { weekdayDate: 'EEE d MMM' } },
   toolEvents: { job_change: 'Cambio de obra', due_date_change: 'Cambio de fecha límite' },
   fieldNames: {
@@ -45,12 +60,14 @@ export default {
   operations: {
     changeToolJob: 'Cambiar obra',
     changeDueDate: 'Cambiar fecha límite',
+    initializeTimeZone: 'Definir zona horaria',
   },
   errors: {
     tool_not_held: 'Nadie tiene esta herramienta. Transfiérela a la obra.',
     tool_not_issued: 'Esta herramienta ya se devolvió, así que no tiene fecha límite.',
   },
   notificationKinds: {
+    digest: 'Tu resumen de la mañana',
     job_changed_one: '{{actorName}} cambió la obra de {{toolName}}',
     job_changed_other: '{{actorName}} cambió la obra de {{count}} de tus herramientas',
     due_date_changed_one: '{{actorName}} cambió la fecha de devolución de {{toolName}}',

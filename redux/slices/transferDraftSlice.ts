@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { difference, union } from 'es-toolkit';
 
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
-import type { Destination } from '@/domain/custody/types';
+import type { Destination, LoanTerms } from '@/domain/custody/types';
 
 export type DraftName = 'transfer' | 'checkIn';
 
@@ -10,6 +10,8 @@ interface ToolDraft {
   /** In the order of scanning. */
   toolIds: string[];
   destination: Destination | null;
+  /** Only what the user chose for this destination. */
+  terms?: Partial<LoanTerms>;
 }
 
 type DraftAction<Fields> = PayloadAction<{ draftName: DraftName } & Fields>;
@@ -32,7 +34,10 @@ export const transferDraftSlice = createSlice({
       draft.toolIds = difference(draft.toolIds, payload.toolIds);
     },
     updateDraft(state, { payload: { draftName, ...changes } }: DraftAction<Partial<ToolDraft>>) {
-      Object.assign(state[draftName], changes);
+      const draft = state[draftName];
+      if ('destination' in changes && changes.destination?.toId !== draft.destination?.toId)
+        delete draft.terms;
+      Object.assign(draft, changes);
     },
   },
 });

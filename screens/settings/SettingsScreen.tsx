@@ -45,7 +45,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           {canUpdateProfile && (
             <SwitchRow
               icon={Mail}
-              label={t('settings.emailNotifications')}
+              label={t(
+                company.smsNotificationsEnabled ? 'reminders.emailOrSms' : 'settings.emailNotifications',
+              )}
               value={user.emailNotificationsEnabled}
               onChange={(emailNotificationsEnabled) => void updateProfile({ emailNotificationsEnabled })}
             />

@@ -17,6 +17,7 @@ import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
+import { ToolLoanActions } from '@/screens/loans/ToolLoanActions';
 import type { ScreenProps } from '@/screens/routes';
 import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
@@ -103,6 +104,7 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolSummary tool={tool} />
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />
+            <ToolLoanActions tool={tool} />
             <ToolTagSection tool={tool} />
             <ToolConditionActions tool={tool} />
             <ToolDetailsCard tool={tool} />

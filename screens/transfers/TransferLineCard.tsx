@@ -8,6 +8,7 @@ import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import type { TransferLine } from '@/domain/custody/types';
 import { useRecord } from '@/hooks/data/useRecords';
+import { formatJob } from '@/lib/formatLoanTerms';
 import { formatReason } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
 
@@ -23,7 +24,7 @@ const STATE_APPEARANCES = {
 
 /** What a card shows of a line. A handover has these fields before the line itself exists. */
 export type LineSummary = Pick<TransferLine, 'id' | 'toolId' | 'state'> &
-  Partial<Pick<TransferLine, 'reasonCode' | 'reason' | 'decidedAt' | 'decidedByUserId'>>;
+  Partial<Pick<TransferLine, 'reasonCode' | 'reason' | 'decidedAt' | 'decidedByUserId' | 'jobsitePlaceId'>>;
 
 interface TransferLineCardProps {
   line: LineSummary;
@@ -37,6 +38,7 @@ export function TransferLineCard({ line, decision, reversal }: TransferLineCardP
   const { t } = useTranslation();
   const tool = useRecord('tools', line.toolId);
   const decider = useRecord('users', line.decidedByUserId);
+  const jobsite = useRecord('places', line.jobsitePlaceId);
   if (!tool) return null;
   const appearance = STATE_APPEARANCES[line.state];
   const reason = formatReason(t, line.reasonCode ?? null, line.reason ?? null);
@@ -52,7 +54,7 @@ export function TransferLineCard({ line, decision, reversal }: TransferLineCardP
     <ToolListCard
       tool={tool}
       tone={appearance.tone}
-      subtitle={tool.assetNo}
+      subtitle={jobsite ? `${tool.assetNo} · ${formatJob(t, jobsite.name)}` : tool.assetNo}
       pills={!decision && <StatusPill {...appearance} label={t(`transfers.lineStates.${line.state}`)} />}
       trailing={
         reversal && (

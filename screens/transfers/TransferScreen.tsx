@@ -14,6 +14,8 @@ import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/u
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { formatFailure } from '@/lib/formatMessages';
 import { EMPTY_DRAFT, updateDraft } from '@/redux/slices/transferDraftSlice';
+import { LoanTermsBar } from '@/screens/loans/LoanTermsBar';
+import { useLoanTerms } from '@/screens/loans/useLoanTerms';
 import type { ScreenProps } from '@/screens/routes';
 
 import { DestinationBar } from './DestinationBar';
@@ -41,6 +43,8 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     draft.destination && !getDestinationError(reader, user, draft.destination) ? draft.destination : null,
   );
   const isReturn = destination?.toType === 'warehouse';
+  const terms = useLoanTerms(destination, draft.terms);
+  const [isEditingTerms, setIsEditingTerms] = useState(false);
 
   function selectDestination(selectedDestination: Destination): void {
     setIsChoosing(false);
@@ -80,7 +84,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
         label={t(isReturn ? 'transfers.draft.confirmReturn' : 'transfers.draft.confirmTransfer')}
         isDisabled={tools.length === 0}
         isLoading={isSubmitting}
-        onPress={() => sendTools(tools, destination)}
+        onPress={() => sendTools(tools, { ...destination, ...terms })}
       />
     );
   }
@@ -89,10 +93,21 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     <ToolDraftScreen
       draftName="transfer"
       title={t(isReturn ? 'transfers.returnTitle' : 'transfers.title')}
-      isPaused={isChoosing || unfinishedDraftSheet !== null || readdressSheet !== null}
+      isPaused={isChoosing || isEditingTerms || unfinishedDraftSheet !== null || readdressSheet !== null}
       destinationBar={
         <DestinationBar destination={destination} onPress={() => setIsChoosing(true)}>
           {!destination && <RecentDestinations onSelect={selectDestination} />}
+          {destination && !isReturn && (
+            <LoanTermsBar
+              destination={destination}
+              toolIds={draft.toolIds}
+              terms={terms}
+              onChange={(changes) =>
+                dispatch(updateDraft({ draftName: 'transfer', terms: { ...draft.terms, ...changes } }))
+              }
+              onSheetToggle={setIsEditingTerms}
+            />
+          )}
         </DestinationBar>
       }
       getToolError={(tool) => getTransferError(view, user, tool, destination)}

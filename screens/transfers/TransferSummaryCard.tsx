@@ -9,8 +9,10 @@ import { AppText } from '@/components/layout/AppText';
 import { Grid } from '@/components/layout/Stack';
 import { getDestinationName } from '@/domain/custody/destinations';
 import type { TransferGroup } from '@/domain/custody/inbox';
+import { getLineTerms } from '@/domain/custody/loanTerms';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
+import { LoanTermPills } from '@/screens/loans/LoanTermPills';
 
 import { DestinationSymbol } from './DestinationBar';
 import { formatToolNames } from './formatToolNames';
@@ -20,12 +22,13 @@ export function TransferSummaryCard({ group, children }: PropsWithChildren<{ gro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { senderName, destinationName, toolNames, hasDamagedTool } = useRecordSelector((view) => {
+  const { senderName, destinationName, toolNames, hasDamagedTool, terms } = useRecordSelector((view) => {
     const toolIds = group.lines.map((line) => line.toolId);
     return {
       senderName: view.getRecord('users', group.fromUserId)?.displayName ?? '',
       destinationName: getDestinationName(view, group),
       toolNames: formatToolNames(t, view, toolIds),
+      terms: getLineTerms(view, group.lines),
       hasDamagedTool: toolIds.some((id) => view.getRecord('tools', id)?.isDamaged),
     };
   });
@@ -49,6 +52,7 @@ export function TransferSummaryCard({ group, children }: PropsWithChildren<{ gro
       pills={
         <>
           {hasDamagedTool && <ToolStatusPill status="damaged" />}
+          <LoanTermPills terms={terms} />
           <UnsyncedMark collection="transfers" id={group.id} />
         </>
       }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { toToolLine } from '@/domain/custody/custodyState';
 import { getDestinationName } from '@/domain/custody/destinations';
-import type { Destination } from '@/domain/custody/types';
+import type { Destination, LoanTerms } from '@/domain/custody/types';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
@@ -58,7 +58,7 @@ export function useToolMoves({ listedCount, onStored }: MoveOptions = {}) {
     if (isPending) void offerHandoverCode(submission);
   }
 
-  async function sendTools(tools: Tool[], destination: Destination): Promise<void> {
+  async function sendTools(tools: Tool[], destination: Destination & Partial<LoanTerms>): Promise<void> {
     const submission = await submitTransfer({ ...destination, lines: tools.map(toToolLine) });
     if (submission) reportResult(submission, 'moved', destination, tools);
   }

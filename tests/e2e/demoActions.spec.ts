@@ -14,7 +14,8 @@ const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlac
   startImport importKits importPeople saveImportAnswers undoImport
   importTools importItems createItem updateItem createBin updateBin invitePerson resendInvite approveUser
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
-  updateProject createPlanSheet updatePlanSheet deletePlanSheet attachPhoto discardPhoto`.split(/\s+/);
+  updateProject createPlanSheet updatePlanSheet deletePlanSheet attachPhoto discardPhoto
+  initializeTimeZone`.split(/\s+/);
 
 function seedCompany(isDemo) {
   return seedSampleCompany((company) => {

@@ -56,6 +56,7 @@ function addToolStates(company) {
   addTool(company, { id: 'retired', assetNo: 'X-2', status: 'retired' });
   addTool(company, { id: 'missing', assetNo: 'X-3', status: 'missing' });
   addTool(company, { id: 'available', assetNo: 'X-4' });
+  addTool(company, { id: 'lent', assetNo: 'X-L', holderUserId: 'crew', expectedPlaceId: 'school-site' });
   sendTools(company, 'foreman', 'van-3', [addTool(company, { id: 'moved', assetNo: 'X-5' })]);
 }
 
@@ -67,6 +68,7 @@ function listStateVisits(company) {
     crew: [
       ['Tool', { toolId: 'available' }],
       ['Tool', { toolId: 'missing' }],
+      ['Tool', { toolId: 'lent' }],
     ],
     foreman: [
       ['Tool', { toolId: 'moved' }],

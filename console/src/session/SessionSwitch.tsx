@@ -17,6 +17,7 @@ import { useSessionClient } from '@/hooks/session/useSessionClient';
 import { AccessPage } from './AccessPage';
 import { BrandLayout } from './BrandLayout';
 import { SignInPage } from './SignInPage';
+import { useInitialTimeZone } from './useInitialTimeZone';
 import { useSignOut } from './useSignOut';
 import { requestLockRelease, useLockReleaseOnRequest, useWriterLock } from './writerLock';
 
@@ -24,6 +25,7 @@ import { requestLockRelease, useLockReleaseOnRequest, useWriterLock } from './wr
 function RoleGate() {
   const [, setLocale] = useStoredLocale();
   useProfileLocale(setLocale);
+  useInitialTimeZone();
   return useCanSubmit('registerTool') ? <Shell /> : <AccessPage isFieldRole />;
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/cards/Card';
+import { ToolDuePill } from '@/components/cards/DuePill';
 import { PhotoStrip } from '@/components/cards/PhotoStrip';
 import { ToolStatusPill } from '@/components/cards/ToolListCard';
 import { ToolIconTile } from '@/components/cards/ToolThumbnail';
@@ -36,6 +37,7 @@ export function ToolSummary({ tool }: { tool: Tool }) {
           <AppText variant="caption">{[tool.assetNo, categoryName].filter(Boolean).join(' · ')}</AppText>
           <Row gap="xs" isWrapping style={styles.pills}>
             <ToolStatusPill status={tool.status} />
+            <ToolDuePill tool={tool} />
             <UnsyncedMark collection="tools" id={tool.id} />
           </Row>
         </Column>

@@ -78,6 +78,7 @@ export function listScreenVisits(company) {
       ['PairTag', { toolId }],
       ['WriteTag', { toolId }],
       ['LowBatteries'],
+      ['DueTools'],
       ['FindAndCount'],
       ['CountDetail', { countId: findRecord('counts', (count) => count.results.kind === 'tools').id }],
       ['Items'],

@@ -22,3 +22,10 @@ export const changeDueDate = {
     lines: [{ toolId: addTool(company, { holderUserId: ownerId }).id, seenDueDate: null }],
   }),
 };
+
+export const initializeTimeZone = {
+  ownerRoles: ['manager'],
+  nonOwnerRoles: ['manager'],
+  namesNoRecord: true,
+  createPayload: () => ({ timeZone: 'America/Denver' }),
+};

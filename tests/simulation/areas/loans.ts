@@ -22,6 +22,7 @@ export const payloadGenerators = {
         .map((tool) => ({ toolId: tool.id, seenDueDate: getDueDate(view, tool) })),
     };
   },
+  initializeTimeZone: ({ random }) => ({ timeZone: random.pickOne(['America/Denver', 'Pacific/Guam']) }),
 };
 
 export function listViolations(server) {

@@ -12,13 +12,19 @@ import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns } from '@/console/src/tables/useColumns';
+import { isToolDue } from '@/domain/custody/loanTerms';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import { TOOL_STATUSES, type Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { createToolColumns } from './toolColumns';
 import { ToolDialog } from './ToolDialog';
 import { listToolsAt, UNPLACED_GROUPS } from './toolsByPlace';
+import { hasLoans, useDueDateColumn } from './useDueDateColumn';
+
+/** A value of the status filter that selects by due date. */
+const DUE_FILTER_VALUE = 'due';
 
 export function ToolsPage() {
   const { t } = useTranslation();
@@ -27,14 +33,18 @@ export function ToolsPage() {
   const [status] = useSearchParam('status');
   const [place] = useSearchParam('place');
   const placeOptions = usePlaceOptions();
-  const columns = useColumns(createToolColumns);
+  const columns = useDueDateColumn(useColumns(createToolColumns));
+  const today = useToday();
+  const dueOptions = useRecordSelector(hasLoans)
+    ? [{ value: DUE_FILTER_VALUE, label: t('loans.dueOrOverdue') }]
+    : [];
   const tools = useRecordSelector(
     useCallback(
       (view) =>
-        (place ? listToolsAt(view, place) : view.listRecords('tools')).filter(
-          (tool) => !status || tool.status === status,
+        (place ? listToolsAt(view, place) : view.listRecords('tools')).filter((tool) =>
+          status === DUE_FILTER_VALUE ? isToolDue(view, tool, today) : !status || tool.status === status,
         ),
-      [place, status],
+      [place, status, today],
     ),
   );
   const editTool = (tool?: Tool) => openDialog((props) => <ToolDialog tool={tool} {...props} />);
@@ -65,7 +75,10 @@ export function ToolsPage() {
             <FilterSelect
               name="status"
               label={t('console.fields.status')}
-              data={TOOL_STATUSES.map((value) => ({ value, label: t(`toolStatuses.${value}`) }))}
+              data={[
+                ...TOOL_STATUSES.map((value) => ({ value, label: t(`toolStatuses.${value}`) })),
+                ...dueOptions,
+              ]}
             />
             <FilterSelect
               name="place"
