@@ -1,23 +1,23 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/forms/Button';
 import { TextField } from '@/components/forms/TextField';
 
-import { UnregisteredCodeActions } from './UnregisteredCodeActions';
-
 const MAX_TYPED_CODE_LENGTH = 500;
 /** Longer than the sheet's animation: focusing a field that is still off screen scrolls its parents. */
 const FOCUS_DELAY_MS = 300;
 
-interface ManualCodeFormProps {
+export interface ManualCodeFormProps {
   /** Returns whether the code was recognised. If not, the form stays open with the text for correction. */
   onSubmit(text: string): boolean;
+  /** Replaces the button while the field holds a text that was not recognised. */
+  renderUnmatchedCode?(text: string, closeForm: () => void): ReactNode;
   onClose(): void;
 }
 
-export function ManualCodeForm({ onSubmit, onClose }: ManualCodeFormProps) {
+export function ManualCodeForm({ onSubmit, renderUnmatchedCode, onClose }: ManualCodeFormProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
@@ -42,7 +42,6 @@ export function ManualCodeForm({ onSubmit, onClose }: ManualCodeFormProps) {
         ref={inputRef}
         label={t('scan.codeLabel')}
         value={text}
-        error={isUnregistered ? t('scan.notRegistered') : undefined}
         onChangeText={setText}
         onSubmitEditing={submitCode}
         blurOnSubmit={false}
@@ -52,7 +51,7 @@ export function ManualCodeForm({ onSubmit, onClose }: ManualCodeFormProps) {
         enterKeyHint="search"
       />
       {isUnregistered ? (
-        <UnregisteredCodeActions scannedCode={text.trim()} onClose={onClose} />
+        renderUnmatchedCode?.(text.trim(), onClose)
       ) : (
         <Button label={t('scan.lookUp')} isDisabled={isBlank} onPress={submitCode} />
       )}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/feedback/Notice';
 import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/sheets/Sheet';
 import { CodeIndex, resolveCode, type CodeMatch, type Scan } from '@/domain/codes';
@@ -14,6 +15,7 @@ import { useToaster } from '@/hooks/interface/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
 import { playFeedback } from '@/services/feedback/playFeedback';
 
+import { CodeSuggestions, type SuggestedType } from './CodeSuggestions';
 import { MatchChooserSheet } from './MatchChooserSheet';
 import { SampleLabelButton } from './SampleLabelButton';
 import type { ScanMessage, ScanOutcome } from './ScanMessageCapsule';
@@ -22,23 +24,32 @@ import { UnregisteredCodeActions } from './UnregisteredCodeActions';
 
 export type { ScanMessage, ScanOutcome };
 
+const DEFAULT_SUGGESTED_TYPES: readonly SuggestedType[] = ['tool', 'kit'];
+
 export interface RecordScannerProps extends Omit<
   ScannerProps,
-  'onScan' | 'onTypedCode' | 'isCameraPaused' | 'children'
+  'onScan' | 'onTypedCode' | 'renderUnmatchedCode' | 'isCameraPaused' | 'children'
 > {
+  /** What typed text that is no code is searched among. Must keep its identity between renders. */
+  suggestedTypes?: readonly SuggestedType[];
   /** Returns what the screen did with the record, which selects the sound and vibration. */
   onMatch(match: CodeMatch): ScanOutcome;
 }
 
 /** A scanner that resolves each code from local data. It handles unknown, ambiguous and handover codes itself. */
-export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScannerProps) {
+export function RecordScanner({
+  onMatch,
+  isPaused,
+  suggestedTypes = DEFAULT_SUGGESTED_TYPES,
+  ...scannerProps
+}: RecordScannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const view = useRecordView();
   const user = useCurrentUser();
   const pushToast = useToaster();
   const reportDetection = useDetectionReporter();
-  const [unregisteredCode, setUnregisteredCode] = useState<string | null>(null);
+  const [unregisteredScan, setUnregisteredScan] = useState<Scan | null>(null);
   const [ambiguousScan, setAmbiguousScan] = useState<{ matches: CodeMatch[]; isTyped: boolean } | null>(null);
 
   function handleMatch(match: CodeMatch, isTyped: boolean): void {
@@ -75,14 +86,45 @@ export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScan
     return matches.length > 0;
   }
 
+  function renderUnmatchedCode({ text, format }: Scan, closeSheet: () => void, explanation: ReactNode) {
+    function selectSuggestion(match: CodeMatch): void {
+      closeSheet();
+      handleMatch(match, true);
+    }
+    return (
+      <>
+        {format ? (
+          explanation
+        ) : (
+          <CodeSuggestions
+            text={text}
+            types={suggestedTypes}
+            emptyState={explanation}
+            onSelect={selectSuggestion}
+          />
+        )}
+        <UnregisteredCodeActions scannedCode={text} onClose={closeSheet} />
+      </>
+    );
+  }
+
   return (
     <>
       <Scanner
         {...scannerProps}
         isPaused={isPaused || ambiguousScan !== null}
-        isCameraPaused={unregisteredCode !== null}
-        onScan={(scan) => setUnregisteredCode(resolveScan(scan, false) ? null : trimCode(scan.text))}
+        isCameraPaused={unregisteredScan !== null}
+        onScan={(scan) =>
+          setUnregisteredScan(resolveScan(scan, false) ? null : { ...scan, text: trimCode(scan.text) })
+        }
         onTypedCode={(scan) => resolveScan(scan, true)}
+        renderUnmatchedCode={(text, closeForm) =>
+          renderUnmatchedCode(
+            { text, format: null },
+            closeForm,
+            <Notice tone="warning" title={t('scan.notRegistered')} message={t('scan.notRegisteredHint')} />,
+          )
+        }
       >
         <SampleLabelButton onScan={(scan) => resolveScan(scan, true)} />
       </Scanner>
@@ -93,16 +135,19 @@ export function RecordScanner({ onMatch, isPaused, ...scannerProps }: RecordScan
           onClose={() => setAmbiguousScan(null)}
         />
       )}
-      {unregisteredCode !== null && (
+      {unregisteredScan && (
         <Sheet
           title={t('scan.notRegistered')}
-          subtitle={unregisteredCode}
+          subtitle={unregisteredScan.text}
           icon={SearchX}
           tone="warning"
-          onClose={() => setUnregisteredCode(null)}
+          onClose={() => setUnregisteredScan(null)}
         >
-          <AppText>{t('scan.notRegisteredHint')}</AppText>
-          <UnregisteredCodeActions scannedCode={unregisteredCode} onClose={() => setUnregisteredCode(null)} />
+          {renderUnmatchedCode(
+            unregisteredScan,
+            () => setUnregisteredScan(null),
+            <AppText>{t('scan.notRegisteredHint')}</AppText>,
+          )}
         </Sheet>
       )}
     </>

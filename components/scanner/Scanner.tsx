@@ -14,7 +14,7 @@ import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { CameraDeniedPanel } from './CameraDeniedPanel';
 import { CameraPanel } from './CameraPanel';
 import { KeyboardScannerInput } from './KeyboardScannerInput';
-import { ManualCodeForm } from './ManualCodeForm';
+import { ManualCodeForm, type ManualCodeFormProps } from './ManualCodeForm';
 import { ScanDeduplicator } from './ScanDeduplicator';
 import { ScanMessageCapsule, type ScanMessage } from './ScanMessageCapsule';
 import { useCameraAccess } from './useCameraAccess';
@@ -22,7 +22,7 @@ import { useCameraAccess } from './useCameraAccess';
 /** A scanner up to this height puts its controls beside the viewfinder instead of below it. */
 const MAX_COMPACT_HEIGHT = 340;
 
-export interface ScannerProps extends PropsWithChildren {
+export interface ScannerProps extends PropsWithChildren, Pick<ManualCodeFormProps, 'renderUnmatchedCode'> {
   hint: string;
   /** Each new object is shown over the camera for a few seconds. */
   message?: ScanMessage | null;
@@ -33,7 +33,7 @@ export interface ScannerProps extends PropsWithChildren {
   /** Must give the scanner a height. */
   style: StyleProp<ViewStyle>;
   onScan(scan: Scan): void;
-  /** Replaces `onScan` for manual entry. Returning false keeps the entry open with "Not registered". */
+  /** Replaces `onScan` for manual entry. Returning false keeps the entry open with `renderUnmatchedCode`. */
   onTypedCode?(scan: Scan): boolean;
 }
 
@@ -46,6 +46,7 @@ export function Scanner({
   style,
   onScan,
   onTypedCode,
+  renderUnmatchedCode,
   children,
 }: ScannerProps) {
   const { t } = useTranslation();
@@ -108,7 +109,11 @@ export function Scanner({
       )}
       {isTyping && (
         <Sheet title={t('scan.typeCode')} icon={Keyboard} onClose={() => setIsTyping(false)}>
-          <ManualCodeForm onSubmit={submitTypedCode} onClose={() => setIsTyping(false)} />
+          <ManualCodeForm
+            onSubmit={submitTypedCode}
+            renderUnmatchedCode={renderUnmatchedCode}
+            onClose={() => setIsTyping(false)}
+          />
         </Sheet>
       )}
     </View>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
@@ -6,7 +7,7 @@ import { Grid } from '@/components/layout/Stack';
 
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmSheetProps extends SheetProps {
+interface ConfirmSheetProps extends SheetProps, PropsWithChildren {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -21,6 +22,7 @@ export function ConfirmSheet({
   cancelLabel,
   isDestructive,
   onConfirm,
+  children,
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       {!!message && <AppText>{message}</AppText>}
+      {children}
       <Grid>
         <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={sheetProps.onClose} />
         <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={handleConfirm} />

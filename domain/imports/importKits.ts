@@ -18,7 +18,12 @@ export const importKits = defineImport({
     if (context.getRecord('kits', removedId)) return;
     const removedKit = takeRemovedRecord(context, 'kits', removedId);
     const id = removedKit?.id ?? context.createId('kits', index);
-    context.setRecord('kits', { id, name, qrCode: reclaimLabelCode(context, removedKit?.qrCode ?? qrCode) });
+    context.setRecord('kits', {
+      id,
+      name,
+      aliasCodes: [],
+      qrCode: reclaimLabelCode(context, removedKit?.qrCode ?? qrCode),
+    });
     createOrigin(context, 'kits', id, { importId });
   },
 });

@@ -75,7 +75,8 @@ const createKit = defineOperation({
   listReads: ({ toolIds }) => toRecordKeys('tools', toolIds),
   applyPayload(context, { toolIds, seenKitIds, ...fields }) {
     assertLabelCodeUnused(context, fields.qrCode);
-    return addKitTools(context, context.createRecord('kits', fields).id, toolIds, seenKitIds, 0);
+    const kit = context.createRecord('kits', { ...fields, aliasCodes: [] });
+    return addKitTools(context, kit.id, toolIds, seenKitIds, 0);
   },
 });
 

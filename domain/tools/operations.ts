@@ -1,6 +1,6 @@
 import { mergeCategory, separateCategory, updateCategory } from './categoryOperations';
 import { registerTool } from './registerTool';
-import { linkToolLabel, unlinkToolLabel } from './toolLabels';
+import { linkToolLabel, unlinkToolLabel, linkKitLabel, unlinkKitLabel } from './toolLabels';
 import { updateTool } from './updateTool';
 
 export const toolOperations = {
@@ -11,4 +11,6 @@ export const toolOperations = {
   updateCategory,
   mergeCategory,
   separateCategory,
+  linkKitLabel,
+  unlinkKitLabel,
 };

@@ -8,13 +8,15 @@ import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
 
-import type { Tool } from './types';
+import type { Kit, Tool } from './types';
 
 export const MAX_ALIAS_LENGTH = 300;
 export const MAX_ALIAS_COUNT = 10;
 
 /** A zero-padded counter on an asset label, one in ten of which has a valid GTIN check digit by chance. */
 const PADDED_COUNTER = /^0{3,}\d{1,6}$/;
+/** At most as long as `Tool.barcode` may be. */
+const PLAIN_NUMBER = /^\d[\d -]{0,63}$/;
 
 /** Returns the form in which `Tool.aliasCodes` stores the label `text`, so that a query finds its owner. */
 export function toAliasCode(text: string): string {
@@ -26,22 +28,31 @@ export const scannedCodeSchema = z
   .max(MAX_ALIAS_LENGTH)
   .refine((text) => normalizeCode(text) !== '');
 
+/** What a scanned number can be. */
+export const NUMBER_KINDS = ['alias', 'barcode'] as const;
+export type NumberKind = (typeof NUMBER_KINDS)[number];
+
 export interface ScannedCode {
   /** `label`: a spare tool label of ours. `barcode`: a manufacturer's code. `alias`: any other label. */
-  kind: 'label' | 'barcode' | 'alias';
+  kind: 'label' | NumberKind;
   /** The value to store. */
   code: string;
+  /** Whether the code is a number, whose kind the user decides. */
+  isAmbiguous: boolean;
 }
 
-export function classifyScannedCode(text: string): ScannedCode {
+/** Without `numberKind`, a number is a barcode if its check digit is valid. */
+export function classifyScannedCode(text: string, numberKind?: NumberKind | null): ScannedCode {
   const code = normalizeCode(text);
   const label = parseLabelUrl(code);
   if (label?.type === 'tool' && labelCodeSchema.safeParse(label.code).success) {
-    return { kind: 'label', code: label.code };
+    return { kind: 'label', code: label.code, isAmbiguous: false };
   }
   const gtin = PADDED_COUNTER.test(code) ? undefined : listGtins(code, null).find(hasValidCheckDigit);
-  if (gtin) return { kind: 'barcode', code: /^\d{8,14}$/.test(code) ? code : gtin };
-  return { kind: 'alias', code: getAliasKey(code) };
+  const isAmbiguous = !!gtin || PLAIN_NUMBER.test(code);
+  if (isAmbiguous && (numberKind ? numberKind === 'barcode' : gtin))
+    return { kind: 'barcode', code: /^\d{8,14}$/.test(code) ? code : (gtin ?? code), isAmbiguous };
+  return { kind: 'alias', code: getAliasKey(code), isAmbiguous };
 }
 
 /** Returns a tool of the model that the normalised manufacturer `barcode` names. */
@@ -58,6 +69,11 @@ export function listLabelledTools(reader: RecordReader, code: string): Tool[] {
   ];
 }
 
+/** Lists the kits whose own label or alias is the normalised `code`. */
+export function listLabelledKits(reader: RecordReader, code: string): Kit[] {
+  return [...reader.queryRecords('kits', 'qrCode', code), ...reader.queryRecords('kits', 'aliasCodes', code)];
+}
+
 /** Returns the name of the bin, kit, pool, person or tool, other than `ownToolId`, whose label has `code`. */
 function findLabelOwnerName(
   reader: RecordReader,
@@ -66,7 +82,7 @@ function findLabelOwnerName(
 ): string | undefined {
   return [
     ...listLabelledTools(reader, code).flatMap((tool) => (tool.id === ownToolId ? [] : tool.name)),
-    ...reader.queryRecords('kits', 'qrCode', code).map((kit) => kit.name),
+    ...listLabelledKits(reader, code).map((kit) => kit.name),
     ...reader.queryRecords('pools', 'qrCode', code).map((pool) => pool.name),
     ...reader.queryRecords('users', 'badgeCode', code).map((user) => user.displayName),
     ...reader

@@ -5,7 +5,7 @@ import { OperationError } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
 import { createOptionalTextSchema, MAX_NAME_LENGTH, nameSchema, noteSchema } from '@/domain/schemas';
 
-import { listLabelledTools, toAliasCode } from './toolCodes';
+import { listLabelledKits, listLabelledTools, toAliasCode } from './toolCodes';
 
 export const MAX_IDENTIFIER_LENGTH = 64;
 
@@ -48,8 +48,11 @@ export function assertIdentifiersUnused(
   }
   for (const field of IDENTIFIER_FIELDS) {
     const value = details[field];
+    if (!value) continue;
+    const code = toAliasCode(value);
     const labelOwner =
-      value && listLabelledTools(reader, toAliasCode(value)).find((tool) => tool.id !== ownToolId);
+      listLabelledTools(reader, code).find((tool) => tool.id !== ownToolId) ??
+      listLabelledKits(reader, code)[0];
     if (labelOwner) throw new OperationError('code_taken', { field, name: labelOwner.name });
   }
 }

@@ -1,8 +1,10 @@
+import { without } from 'es-toolkit';
 import { z } from 'zod';
 
 import { applyEdit } from '@/domain/operations/applyEdit';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import type { RecordReader } from '@/domain/records/types';
 import type { Role } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
@@ -11,6 +13,7 @@ import {
   assertAliasUnused,
   classifyScannedCode,
   MAX_ALIAS_COUNT,
+  NUMBER_KINDS,
   scannedCodeSchema,
   toAliasCode,
 } from './toolCodes';
@@ -25,12 +28,32 @@ const labelOperationDefaults = {
   listReads: ({ toolId }: { toolId: string }) => toRecordKeys('tools', [toolId]),
 };
 
+const kitLabelOperationDefaults = {
+  schema: z.object({ kitId: idSchema, scannedCode: scannedCodeSchema }),
+  roles: LABEL_ROLES,
+  listReads: ({ kitId }: { kitId: string }) => toRecordKeys('kits', [kitId]),
+};
+
+function appendAliasCode(
+  reader: RecordReader,
+  aliasCodes: readonly string[],
+  code: string,
+  ownToolId: string | null,
+): string[] {
+  assertAliasUnused(reader, code, ownToolId);
+  if (aliasCodes.length >= MAX_ALIAS_COUNT) {
+    throw new OperationError('too_many_labels', { maximum: MAX_ALIAS_COUNT });
+  }
+  return [...aliasCodes, code];
+}
+
 /** Makes one more label open a tool. Its own label and its NFC tag keep working. */
 export const linkToolLabel = defineOperation({
   ...labelOperationDefaults,
-  applyPayload(context, { toolId, scannedCode }) {
+  schema: labelOperationDefaults.schema.extend({ numberKind: z.enum(NUMBER_KINDS).nullish() }),
+  applyPayload(context, { toolId, scannedCode, numberKind }) {
     const tool = requireUnretiredTool(context, toolId);
-    const { kind, code } = classifyScannedCode(scannedCode);
+    const { kind, code } = classifyScannedCode(scannedCode, numberKind);
     if ([tool.qrCode, tool.barcode, ...tool.aliasCodes].includes(code)) return;
     // As an alias, a manufacturer barcode would make every unit of the model open this tool.
     if (kind === 'barcode') {
@@ -39,11 +62,9 @@ export const linkToolLabel = defineOperation({
       applyEdit(context, 'tools', toolId, { barcode: code });
       return;
     }
-    assertAliasUnused(context, code, toolId);
-    if (tool.aliasCodes.length >= MAX_ALIAS_COUNT) {
-      throw new OperationError('too_many_labels', { maximum: MAX_ALIAS_COUNT });
-    }
-    context.updateRecord('tools', toolId, { aliasCodes: [...tool.aliasCodes, code] });
+    context.updateRecord('tools', toolId, {
+      aliasCodes: appendAliasCode(context, tool.aliasCodes, code, toolId),
+    });
   },
 });
 
@@ -52,8 +73,26 @@ export const unlinkToolLabel = defineOperation({
   ...labelOperationDefaults,
   applyPayload(context, { toolId, scannedCode }) {
     const { aliasCodes } = context.requireRecord('tools', toolId);
-    const code = toAliasCode(scannedCode);
-    context.updateRecord('tools', toolId, { aliasCodes: aliasCodes.filter((alias) => alias !== code) });
+    context.updateRecord('tools', toolId, { aliasCodes: without(aliasCodes, toAliasCode(scannedCode)) });
     updateRetiredLabel(context, toolId);
+  },
+});
+
+/** Makes one more label open a kit. A kit has no barcode, so any number is a label. */
+export const linkKitLabel = defineOperation({
+  ...kitLabelOperationDefaults,
+  applyPayload(context, { kitId, scannedCode }) {
+    const { qrCode, aliasCodes } = context.requireRecord('kits', kitId);
+    const code = toAliasCode(scannedCode);
+    if (code === qrCode || aliasCodes.includes(code)) return;
+    context.updateRecord('kits', kitId, { aliasCodes: appendAliasCode(context, aliasCodes, code, null) });
+  },
+});
+
+export const unlinkKitLabel = defineOperation({
+  ...kitLabelOperationDefaults,
+  applyPayload(context, { kitId, scannedCode }) {
+    const { aliasCodes } = context.requireRecord('kits', kitId);
+    context.updateRecord('kits', kitId, { aliasCodes: without(aliasCodes, toAliasCode(scannedCode)) });
   },
 });

@@ -14,6 +14,11 @@ export default {
     notRegisteredHint: 'No tool, kit, bin or badge on this phone has that code.',
     registerTool: 'Register tool',
     linkToTool: 'Link to a tool',
+    linkToToolOrKit: 'Link to a tool or kit',
+    suggestions: 'No exact match. Is it one of these?',
+    moreSuggestions: 'There are more. Type more of the name or number.',
+    otherKeyboardLayout:
+      'The handheld scanner is set to another keyboard language. To use this label for the first time, scan it with the camera.',
     handheldScanner: 'Handheld scanner',
     copyCode: 'Copy code',
     codeCopied: 'Code copied',
@@ -21,4 +26,19 @@ export default {
     badgeOutsideTransfer: 'Scan badges inside a transfer',
     startTransfer: 'Start a transfer',
   },
+  labelLinks: {
+    target: 'What the label is on',
+    targets: { tool: 'Tool', kit: 'Kit' },
+    kitPrompt: 'Which kit is this label on?',
+    kitMessage: 'Scanning this label will open this kit for everyone. Its other labels keep working.',
+    kitUnlinkMessage: 'Scanning this label will no longer open the kit.',
+    kindQuestion: 'What is {{code}}?',
+    kinds: {
+      alias: { label: 'A label on this tool only', detail: 'Scanning it opens this tool.' },
+      barcode: { label: 'The manufacturer’s barcode', detail: 'Every unit of the model has the same one.' },
+    },
+    saveBarcode: 'Save barcode',
+    barcodeSaved: 'Barcode saved',
+  },
+  operations: { linkKitLabel: 'Link kit label', unlinkKitLabel: 'Remove kit label' },
 };

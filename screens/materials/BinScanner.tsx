@@ -8,6 +8,8 @@ import type { CodeMatch } from '@/domain/codes';
 import type { Bin } from '@/domain/materials/types';
 import { useRecordView } from '@/hooks/data/useRecords';
 
+const BIN_SUGGESTED_TYPES = ['bin'] as const;
+
 interface BinScannerProps {
   hint: string;
   isPaused?: boolean;
@@ -34,7 +36,15 @@ export function BinScanner({ getErrorText, onBin, ...scannerProps }: BinScannerP
     return 'added';
   }
 
-  return <RecordScanner {...scannerProps} message={message} style={styles.scanner} onMatch={handleMatch} />;
+  return (
+    <RecordScanner
+      {...scannerProps}
+      suggestedTypes={BIN_SUGGESTED_TYPES}
+      message={message}
+      style={styles.scanner}
+      onMatch={handleMatch}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

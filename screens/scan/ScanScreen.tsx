@@ -20,6 +20,8 @@ import type { ScreenProps } from '@/screens/routes';
 import { NfcReadButton } from '@/screens/tags/NfcReadSheet';
 import { useOpenLink } from '@/screens/tags/useLinks';
 
+const SCAN_SUGGESTED_TYPES = ['tool', 'kit', 'bin'] as const;
+
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -48,6 +50,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     >
       <RecordScanner
         hint={t('scan.hint')}
+        suggestedTypes={SCAN_SUGGESTED_TYPES}
         isPaused={!!badgeUser}
         style={{ flex: 1, paddingBottom: spacing.lg + insets.bottom }}
         onMatch={openMatch}

@@ -20,6 +20,7 @@ import { useCurrentUser, useRecord, useRecordQuery, useRecordSelector } from '@/
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import type { ScreenProps } from '@/screens/routes';
 
+import { LinkedKitLabels } from './card/LinkedLabels';
 import { LabelButton } from './sheets/LabelButton';
 
 /** Says at a glance whether the kit is usable and in one place. */
@@ -56,7 +57,9 @@ export function KitScreen({ navigation, route }: ScreenProps<'Kit'>) {
       isScrollable={false}
       headerActions={
         <>
-          <LabelButton record={kit} />
+          <LabelButton record={kit}>
+            <LinkedKitLabels kit={kit} />
+          </LabelButton>
           {canEdit && (
             <IconButton
               variant="onBrand"

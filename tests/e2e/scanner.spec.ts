@@ -1,4 +1,4 @@
-import { seedTestCompany } from '@/tests/support/emulator';
+import { readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
 import { addTool, getLabelUrl } from '@/tests/support/testCompany';
 
 import { showImage, showLabel } from './support/camera';
@@ -104,4 +104,30 @@ test('with the camera denied, manual entry and a handheld scanner still work', a
   await page.getByRole('radio', { name: /Blake Crew/ }).click();
   await scanWithHandheld(page, getLabelUrl('user', company.getRecord('users', 'foreman')));
   await expect(findButton(page, 'To: Fran Foreman')).toBeVisible();
+});
+
+test('typed text is offered and not opened, and a handheld scanner links a spare to a kit', async ({
+  openPhone,
+}) => {
+  const company = await seedTestCompany((builder) => {
+    builder.addRecord('kits', { id: 'kit', name: 'Rough-in kit', qrCode: builder.createLabelCode() });
+    addTool(builder, { name: 'Band saw', kitId: 'kit' });
+  });
+  const page = await openPhone({ company, userId: 'foreman', permissions: [] });
+  await openRoute(page, 'Scan');
+  await findButton(page, 'Type a code').click();
+  await page.getByLabel('Code or asset number').fill('bandsaws');
+  await findButton(page, 'Look up').click();
+  await page.getByRole('dialog').getByText('Band saw').click();
+  await expect(page.getByTestId('tool-summary')).toBeVisible();
+  await findButton(page, 'Back').click();
+
+  await scanWithHandheld(page, 'httpsÑ--tools.example.com-t-7K2M9XQ4TD');
+  await findButton(page, 'Link to a tool or kit').click();
+  await page.getByRole('radio', { name: 'Kit' }).click();
+  await findText(page, 'Rough-in kit').click();
+  await findButton(page, 'Link kit label').click();
+  await expect
+    .poll(() => readStoredRecord(company, 'kits', 'kit'))
+    .toMatchObject({ aliasCodes: ['7K2M9XQ4TD'] });
 });

@@ -8,8 +8,9 @@ import { Scanner } from '@/components/scanner/Scanner';
 import { Sheet } from '@/components/sheets/Sheet';
 import { radii } from '@/components/theme/tokens';
 import type { Scan } from '@/domain/codes';
+import { listGarbledLabels } from '@/domain/codes/keyboardLayouts';
 import { parseLabelUrl } from '@/domain/codes/labelCodes';
-import { trimCode } from '@/domain/codes/normalizeCode';
+import { normalizeCode, trimCode } from '@/domain/codes/normalizeCode';
 import { playFeedback } from '@/services/feedback/playFeedback';
 
 interface ManufacturerCodeSheetProps {
@@ -25,7 +26,8 @@ export function ManufacturerCodeSheet({ title, onCode, onClose }: ManufacturerCo
 
   function handleScan(scan: Scan): void {
     const text = trimCode(scan.text);
-    const outcome = parseLabelUrl(text) ? 'refused' : 'added';
+    const isOwnLabel = !!parseLabelUrl(text) || listGarbledLabels(normalizeCode(text)).length > 0;
+    const outcome = isOwnLabel ? 'refused' : 'added';
     playFeedback(outcome);
     if (outcome === 'refused') return setMessage({ outcome, text: t('toolForm.ownLabel') });
     onCode(text);

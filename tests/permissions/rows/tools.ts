@@ -91,6 +91,7 @@ function addKit(company) {
   return company.addRecord('kits', {
     id: company.createUuid(),
     name: 'Kit',
+    aliasCodes: ['KIT-1'],
     qrCode: company.createLabelCode(),
   });
 }
@@ -106,6 +107,18 @@ export const updateKit = {
   ownerRoles: CATALOG_ROLES,
   nonOwnerRoles: CATALOG_ROLES,
   createPayload: (company) => ({ kitId: addKit(company).id, addedToolIds: [addTool(company).id] }),
+};
+
+export const linkKitLabel = {
+  ownerRoles: SUPERVISOR_ROLES,
+  nonOwnerRoles: SUPERVISOR_ROLES,
+  createPayload: (company) => ({ kitId: addKit(company).id, scannedCode: 'KIT-2' }),
+};
+
+export const unlinkKitLabel = {
+  ownerRoles: SUPERVISOR_ROLES,
+  nonOwnerRoles: SUPERVISOR_ROLES,
+  createPayload: (company) => ({ kitId: addKit(company).id, scannedCode: 'KIT-1' }),
 };
 
 export const deleteKit = {

@@ -31,7 +31,12 @@ function createToolGenerator(createPayload, isIncluded) {
 }
 
 export function seedCompany(company) {
-  const kit = company.addRecord('kits', { id: 'kit', name: 'Kit', qrCode: company.createLabelCode() });
+  const kit = company.addRecord('kits', {
+    id: 'kit',
+    name: 'Kit',
+    aliasCodes: ['KIT-1'],
+    qrCode: company.createLabelCode(),
+  });
   const tool = addTool(company, { kitId: kit.id, status: 'damaged', isDamaged: true });
   company.runOperation('warehouse', 'updateTool', {
     toolId: tool.id,
@@ -136,6 +141,14 @@ export const payloadGenerators = {
       seenKitIds: getSeenKitIds(phone.view, addedToolIds),
     };
   },
+  linkKitLabel({ view, random }) {
+    const kit = random.pickOne(view.listRecords('kits'));
+    return kit ? { kitId: kit.id, scannedCode: pickCode(random) } : null;
+  },
+  unlinkKitLabel({ view, random }) {
+    const kit = random.pickOne(view.listRecords('kits').filter(({ aliasCodes }) => aliasCodes.length > 0));
+    return kit ? { kitId: kit.id, scannedCode: kit.aliasCodes[0] } : null;
+  },
   deleteKit({ view, random }) {
     const kit = random.pickOne(view.listRecords('kits'));
     return kit ? { kitId: kit.id } : null;
@@ -150,12 +163,14 @@ export function listViolations(server) {
     if (mergedIntoId && server.getRecord('categories', mergedIntoId)?.mergedIntoId !== null)
       violations.push(`Category ${id} is merged into ${mergedIntoId}, which is merged or absent`);
   }
-  const toolIdsByCode = new Map();
+  const ownerIdsByCode = new Map(
+    server.listRecords('kits').flatMap((kit) => kit.aliasCodes.map((code) => [code, kit.id])),
+  );
   for (const tool of server.listRecords('tools')) {
     for (const code of new Set([tool.assetNo, tool.qrCode, ...tool.aliasCodes].map(normalizeCode))) {
-      if (toolIdsByCode.has(code))
-        violations.push(`Code ${code} names tools ${toolIdsByCode.get(code)} and ${tool.id}`);
-      toolIdsByCode.set(code, tool.id);
+      if (ownerIdsByCode.has(code))
+        violations.push(`Code ${code} names ${ownerIdsByCode.get(code)} and ${tool.id}`);
+      ownerIdsByCode.set(code, tool.id);
     }
     const label = server.getRecord('retiredLabels', tool.id);
     const isRetired = tool.status === 'retired';
