@@ -1,9 +1,11 @@
 import { memoize } from 'es-toolkit';
 
-import { formatSearchText, splitSegments } from './searchText';
+import { formatCodeSearchText, formatSearchText, splitSegments } from './searchText';
 import { isWithinOneTypo, listInflections } from './spelling';
 
 const MIN_MISSPELLED_PREFIX_LENGTH = 5;
+/** A field that has neither words nor measures. Most distinct fields are such codes. */
+const PLAIN_CODE = /^(?=\D*\d)(?:[a-z][a-z\d-]*|[a-z\d]{10,})$/i;
 
 /** The words of the searched records. It only grows: a word that no record has any longer matches nothing. */
 export class Vocabulary {
@@ -13,6 +15,7 @@ export class Vocabulary {
 
   /** Adds the words of a field, and returns its search text. */
   readonly indexField = memoize((text: string): string => {
+    if (PLAIN_CODE.test(text)) return formatCodeSearchText(text.toLowerCase());
     const segments = splitSegments(text);
     segments.forEach(({ kind, phrase: word }, index) => {
       if (kind !== 'word') return;

@@ -19,6 +19,8 @@ import { createWordTerm } from './wordTerms';
 const MAX_QUERY_LENGTH = 200;
 const MIN_SPACED_CODE_LENGTH = 6;
 const MIN_JOINED_WORD_LENGTH = 3;
+/** Ignored between other parts of a query, so that "escalera de 8 pies" finds "Escalera 8 ft". */
+const CONNECTING_WORDS = ['de', 'del', 'para', 'of', 'for'];
 
 /** Joins a code that was typed with spaces, and splits a word from its number where they form no code. */
 function regroupSegments(corpus: SearchCorpus, segments: TextSegment[]): TextSegment[] {
@@ -73,7 +75,10 @@ export function planSearch(corpus: SearchCorpus, query: string): SearchPass[] {
   if (text === '') return [{ conditions: [] }];
   const segments = regroupSegments(corpus, splitSegments(text));
   if (segments.length === 0) return [];
-  const terms = createTerms(corpus, segments, query === query.trimEnd());
+  const requiredSegments = segments.filter(
+    ({ phrase }, index) => index === 0 || index === segments.length - 1 || !CONNECTING_WORDS.includes(phrase),
+  );
+  const terms = createTerms(corpus, requiredSegments, query === query.trimEnd());
   const prefixConditions = terms.map(({ exact, prefix }) => listNeedles({ exact, prefix }));
   const exactConditions = terms.map(({ exact, prefix }) =>
     listNeedles(exact.length > 0 ? { exact } : { exact, prefix }),
