@@ -39,21 +39,3 @@ export function sortByText<T>(values: readonly T[], getText: (value: T) => strin
     .sort()
     .map((key) => values[Number(key.slice(-SORTED_DIGIT_COUNT))] as T);
 }
-
-export function splitSearchTerms(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
-}
-
-/** Returns a filter for the `values` whose text contains every term of a query, ignoring case and accents. */
-export function createTextFilter<T>(
-  values: readonly T[],
-  getText: (value: T) => string,
-): (query: string) => readonly T[] {
-  let searchKeys: string[] | undefined;
-  return (query) => {
-    const terms = splitSearchTerms(query);
-    if (terms.length === 0) return values;
-    const keys = (searchKeys ??= values.map((value) => foldText(getText(value))));
-    return values.filter((_value, index) => terms.every((term) => keys[index]?.includes(term)));
-  };
-}

@@ -104,7 +104,6 @@ export default {
     scanned: {
       label: 'The label you scanned becomes its QR label',
       alias: 'The label you scanned will open this tool',
-      barcode: 'You scanned its manufacturer barcode',
     },
     register: 'Register',
     registered: 'Tool registered',
@@ -121,11 +120,8 @@ export default {
     printHint: 'This label works now. Print it from the office console.',
     linked: 'Other labels that open it',
     unlinkMessage: 'Scanning this label will no longer open the tool.',
-    linkTitle: 'Link to a tool',
     linkPrompt: 'Which tool is this label on?',
     linkMessage: 'Scanning this label will open this tool for everyone. Its other labels keep working.',
-    linkBarcodeMessage:
-      'This is a manufacturer barcode, which every unit of the model carries. It will be saved as this tool’s barcode.',
     linkSaved: 'Label linked',
     unusable: 'The code you scanned is blank or too long to be a tool’s label. Use another label.',
   },
@@ -185,7 +181,7 @@ export default {
   },
   errors: {
     tool_has_barcode: 'This is a manufacturer barcode, and {{toolName}} already has a different one.',
-    too_many_labels: 'A tool can have {{maximum}} extra labels at most. Remove one first.',
+    too_many_labels: 'A tool or kit can have {{maximum}} extra labels at most. Remove one first.',
     too_many_extra_fields: 'A tool can have {{maximum}} other columns at most.',
     kit_full: 'A kit holds {{maximum}} tools at most.',
     asset_number_taken: 'Asset number {{assetNo}} already belongs to {{toolName}}.',

@@ -107,7 +107,6 @@ export default {
     scanned: {
       label: 'La etiqueta que escaneaste será su etiqueta QR',
       alias: 'La etiqueta que escaneaste abrirá esta herramienta',
-      barcode: 'Escaneaste su código del fabricante',
     },
     register: 'Registrar',
     registered: 'Herramienta registrada',
@@ -122,14 +121,11 @@ export default {
   toolLabels: {
     title: 'Etiqueta QR',
     printHint: 'Esta etiqueta ya funciona. Imprímela desde la consola de la oficina.',
-    linked: 'Otras etiquetas que la abren',
+    linked: 'Otras etiquetas vinculadas',
     unlinkMessage: 'Al escanear esta etiqueta ya no se abrirá la herramienta.',
-    linkTitle: 'Vincular a una herramienta',
     linkPrompt: '¿En qué herramienta está la etiqueta?',
     linkMessage:
       'Al escanear esta etiqueta, todos verán esta herramienta. Sus otras etiquetas siguen funcionando.',
-    linkBarcodeMessage:
-      'Es un código del fabricante, igual en todas las unidades del modelo. Se guardará como el código de esta herramienta.',
     linkSaved: 'Etiqueta vinculada',
     unusable: 'El código que escaneaste está vacío o es muy largo para ser una etiqueta. Usa otra.',
   },
@@ -189,7 +185,8 @@ export default {
   },
   errors: {
     tool_has_barcode: 'Es un código del fabricante, y {{toolName}} ya tiene otro.',
-    too_many_labels: 'Una herramienta puede tener hasta {{maximum}} etiquetas extra. Quita una primero.',
+    too_many_labels:
+      'Una herramienta o un kit puede tener hasta {{maximum}} etiquetas extra. Quita una primero.',
     too_many_extra_fields: 'Una herramienta puede tener {{maximum}} columnas adicionales como máximo.',
     kit_full: 'Un kit puede tener hasta {{maximum}} herramientas.',
     asset_number_taken: 'El número de activo {{assetNo}} ya es de {{toolName}}.',

@@ -14,7 +14,7 @@ import { ToolGroupCard } from './list/ToolGroupCard';
 import { TOOL_GROUPINGS, type ToolGroup } from './list/toolGroups';
 
 function getSearchText({ name, detail }: ToolGroup): string {
-  return `${name} ${detail}`;
+  return `${name}\n${detail}`;
 }
 
 export function ToolGroupsScreen({ navigation, route }: ScreenProps<'ToolGroups'>) {

@@ -9,11 +9,12 @@ import { SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { Screen } from '@/components/layout/Screen';
-import { classifyScannedCode, scannedCodeSchema } from '@/domain/tools/toolCodes';
+import { classifyScannedCode, scannedCodeSchema, type NumberKind } from '@/domain/tools/toolCodes';
 import type { ToolFormTexts } from '@/domain/tools/toolForm';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useToolForm } from '@/hooks/data/useToolForm';
+import { CodeKindChoice } from '@/screens/tools/CodeKindChoice';
 import { createLabelCode } from '@/services/labelCodes';
 
 import { ToolFields } from './ToolFields';
@@ -32,8 +33,11 @@ export function RegisterToolForm({
   onRegistered,
 }: RegistrationDefaults & { onRegistered(tools: readonly Tool[], texts: ToolFormTexts): void }) {
   const { t } = useTranslation();
+  const [numberKind, setNumberKind] = useState<NumberKind | null>(null);
   const scanned =
-    scannedCode && scannedCodeSchema.safeParse(scannedCode).success ? classifyScannedCode(scannedCode) : null;
+    scannedCode && scannedCodeSchema.safeParse(scannedCode).success
+      ? classifyScannedCode(scannedCode, numberKind)
+      : null;
   const toolForm = useToolForm(
     undefined,
     scanned?.kind === 'barcode' ? { ...texts, barcode: scanned.code } : texts,
@@ -51,6 +55,13 @@ export function RegisterToolForm({
   const placeOptions = usePlaceOptions();
   const [registerTool, isSubmitting] = useOperation('registerTool');
   const { discardSheet } = useDiscardGuard(form.formState.isDirty || toolPhotos.isChanged);
+
+  function chooseNumberKind(kind: NumberKind): void {
+    const { code } = classifyScannedCode(scannedCode ?? '', 'barcode');
+    setNumberKind(kind);
+    if (kind === 'barcode') form.setValue('barcode', code);
+    else if (form.getValues('barcode') === code) form.setValue('barcode', '');
+  }
 
   const submitForm = form.handleSubmit(async (values) => {
     const registration = toolForm.prepareRegistration(values, getLabelCode);
@@ -72,11 +83,12 @@ export function RegisterToolForm({
       title={t('operations.registerTool')}
       footer={<Button label={t('toolForm.register')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      {scanned && (
+      {scanned && <CodeKindChoice scanned={scanned} onChange={chooseNumberKind} />}
+      {scanned && !scanned.isAmbiguous && (
         <Notice
           tone="brand"
           icon={QrCode}
-          title={t(`toolForm.scanned.${scanned.kind}`)}
+          title={t(scanned.kind === 'label' ? 'toolForm.scanned.label' : 'toolForm.scanned.alias')}
           message={scanned.code}
         />
       )}

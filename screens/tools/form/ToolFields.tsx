@@ -17,7 +17,7 @@ import { acceptPress } from '@/components/layout/doubleTapGuard';
 import { Column, Grid } from '@/components/layout/Stack';
 import { colors, radii, sizes } from '@/components/theme/tokens';
 import { CodeIndex } from '@/domain/codes';
-import { createTextFilter } from '@/domain/text';
+import { createTextFilter } from '@/domain/search/textFilter';
 import { classifyScannedCode, findModelTool } from '@/domain/tools/toolCodes';
 import type { ToolDetails } from '@/domain/tools/toolDetails';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
