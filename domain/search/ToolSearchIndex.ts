@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 
 import { listPlaceChain, listPlaceIdsWithin } from '@/domain/places/placeTree';
 import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
@@ -58,6 +58,7 @@ export class ToolSearchIndex extends RecordIndex {
     vocabulary: this.vocabulary,
     hasMatch: (conditions) => this.textIndex.findEntries({ conditions }, () => true, 1).length > 0,
   };
+  private readonly custodyTextsByKey = new Map<string, string>();
   private hasStaleCategories = false;
   private readonly internText = memoize((text: string) => text);
   // Names repeat, and folding an accented one is a JNI call on Android.
@@ -113,18 +114,32 @@ export class ToolSearchIndex extends RecordIndex {
   }
 
   private invalidateLocation(userOrPlaceId: string): void {
+    this.custodyTextsByKey.clear();
     const locationIds = listPlaceIdsWithin(this.source, userOrPlaceId);
     const staleIds = new Set(locationIds.filter((id) => this.getLocationText.cache.delete(id)));
     if (staleIds.size === 0) return;
     this.entriesByToolId.forEach(({ tool }) => {
-      if (this.listLocationIds(tool).some((id) => id && staleIds.has(id))) this.staleToolIds.add(tool.id);
+      if (this.listLocationIds(tool).some((id) => staleIds.has(id))) this.staleToolIds.add(tool.id);
     });
   }
 
-  private listLocationIds(tool: Tool): (string | null | undefined)[] {
+  private listLocationIds(tool: Tool): string[] {
     const { expectedPlaceId, pendingLineId } = tool;
     const destinationId = pendingLineId && this.source.getRecord('transferLines', pendingLineId)?.toId;
-    return [getResponsibleUserId(this.source, tool), expectedPlaceId, destinationId];
+    return compact([getResponsibleUserId(this.source, tool), expectedPlaceId, destinationId]);
+  }
+
+  private getCustodyText(tool: Tool): string {
+    const { holderUserId, expectedPlaceId, pendingLineId } = tool;
+    const key = (holderUserId ?? '') + (expectedPlaceId ?? '');
+    let text = pendingLineId ? undefined : this.custodyTextsByKey.get(key);
+    if (text === undefined) {
+      text = this.listLocationIds(tool)
+        .map((id) => this.getLocationText(id))
+        .join('');
+      if (!pendingLineId) this.custodyTextsByKey.set(key, text);
+    }
+    return text;
   }
 
   private indexTool(toolId: string): void {
@@ -152,8 +167,6 @@ export class ToolSearchIndex extends RecordIndex {
     const serialText = tool.serialNumber ? formatCodeSearchText(foldText(tool.serialNumber)) : '';
     const modelText =
       this.indexField(tool.make) + this.indexField(tool.model) + this.indexField(tool.barcode);
-    let locationText = '';
-    for (const id of this.listLocationIds(tool)) if (id) locationText += this.getLocationText(id);
     return {
       tool,
       isRetired: tool.status === 'retired',
@@ -163,7 +176,7 @@ export class ToolSearchIndex extends RecordIndex {
       // Unlike `+`, `join` returns a flat string, which does not retain its parts.
       codeText: [assetNoText, serialText].join(''),
       categoryText: this.getCategoryText(tool.category),
-      locationText: this.internText(locationText),
+      locationText: this.getCustodyText(tool),
     };
   }
 }
