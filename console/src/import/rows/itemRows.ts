@@ -8,8 +8,10 @@ import { itemDetailsSchema } from '@/domain/materials/catalog';
 import { addQuantities } from '@/domain/materials/quantity';
 import { LOCALES } from '@/domain/people/types';
 
+import { readOtherColumns } from './otherColumns';
 import { toNameKey } from './placePaths';
 import type { ImportRow, OtherColumn, RowFormat } from './RowFormat';
+import { findUnit, readQuantity } from './typedValues';
 
 /** An item in one place. Null stands for an empty cell. `name` is empty in a row that only updates its SKU. */
 export interface ItemRow extends ImportRow {
@@ -48,7 +50,7 @@ function getBinKey(row: ItemRow): string {
 
 export const itemRowFormat: RowFormat<ItemRow> = {
   readRow(reader) {
-    const unit = reader.readText('unit') || reader.findUnit(QUANTITY_FIELDS);
+    const unit = reader.readText('unit') || findUnit(reader, QUANTITY_FIELDS);
     const values = reader.parseValues(textFieldsSchema, {
       sku: reader.readIdentifier('sku') || null,
       name: reader.readText('name') || null,
@@ -58,12 +60,12 @@ export const itemRowFormat: RowFormat<ItemRow> = {
     return {
       rowNumber: reader.rowNumber,
       ...values,
-      minQty: reader.readQuantity('minQty', unit),
-      reorderQty: reader.readQuantity('reorderQty', unit),
-      quantity: reader.readQuantity('quantity', unit),
+      minQty: readQuantity(reader, 'minQty', unit),
+      reorderQty: readQuantity(reader, 'reorderQty', unit),
+      quantity: readQuantity(reader, 'quantity', unit),
       placeName: reader.readPlaceName(),
       binCode: reader.readText('qrCode'),
-      otherColumns: reader.readOtherColumns().filter(({ value }) => !LOW_STOCK_TEXTS.includes(value)),
+      otherColumns: readOtherColumns(reader).filter(({ value }) => !LOW_STOCK_TEXTS.includes(value)),
       notes: reader.notes,
     };
   },

@@ -12,9 +12,11 @@ import { MAX_ALIAS_COUNT, scannedCodeSchema } from '@/domain/tools/toolCodes';
 import { toolDetailsSchema, type ToolDetails } from '@/domain/tools/toolDetails';
 
 import { createNumberGenerator } from './generatedNumbers';
+import { readOtherColumns } from './otherColumns';
 import type { ImportRow, OtherColumn, RowFormat } from './RowFormat';
 import type { RowReader } from './RowReader';
 import { classifyStatus, pickSeverestMeaning } from './statusText';
+import { readCents, readCount, readDate } from './typedValues';
 
 /** Null stands for an empty cell. `name` is empty in a row that can only update the tool that it identifies. */
 export interface ToolRow extends ImportRow, Omit<ToolDetails, 'notes'> {
@@ -107,15 +109,15 @@ export const toolRowFormat: RowFormat<ToolRow> = {
       isNameGenerated: !values.name && name !== '',
       assetNo: values.assetNo ?? '',
       isAssetNoGenerated: !values.assetNo,
-      costCents: reader.readCents('costCents'),
-      purchaseDate: reader.readDate('purchaseDate'),
-      warrantyEndDate: reader.readDate('warrantyEndDate'),
-      quantity: reader.readCount('quantity'),
+      costCents: readCents(reader, 'costCents'),
+      purchaseDate: readDate(reader, 'purchaseDate'),
+      warrantyEndDate: readDate(reader, 'warrantyEndDate'),
+      quantity: readCount(reader, 'quantity'),
       placeName: reader.readPlaceName(),
       holderName: reader.readPersonName('holderName') || null,
       holderEmail: reader.readText('email').toLowerCase() || null,
       ...readStatus(reader),
-      otherColumns: reader.readOtherColumns(),
+      otherColumns: readOtherColumns(reader),
       notes: reader.notes,
     };
   },
