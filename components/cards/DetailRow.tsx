@@ -1,11 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
-import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
-import { colors, spacing } from '@/components/theme/tokens';
+import { colors } from '@/components/theme/tokens';
+
+import { RowFrame } from './RowFrame';
 
 interface DetailRowProps {
   icon: Icon;
@@ -16,30 +14,13 @@ interface DetailRowProps {
 
 /** One labelled value inside a `RowGroup`. */
 export function DetailRow({ icon: RowIcon, label, value, onPress }: DetailRowProps) {
-  const content = (
-    <>
+  return (
+    <RowFrame onPress={onPress}>
       <RowIcon size={22} color={colors.secondaryText} />
       <Column gap="none" isFlexible>
         <AppText variant="caption">{label}</AppText>
         <AppText variant="label">{value}</AppText>
       </Column>
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-      <ChevronRight size={20} color={colors.placeholder} />
-    </Touchable>
+    </RowFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.cardGap,
-  },
-});

@@ -1,10 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/layout/AppText';
-import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
-import { colors, spacing } from '@/components/theme/tokens';
+import { colors } from '@/components/theme/tokens';
+
+import { RowFrame } from './RowFrame';
 
 export interface Fact {
   icon: Icon;
@@ -19,8 +19,8 @@ export function FactRow({
   variant = 'body',
   onPress,
 }: Fact & { variant?: 'label' | 'body' | 'caption' }) {
-  const content = (
-    <>
+  return (
+    <RowFrame isCompact onPress={onPress}>
       <View style={styles.icon}>
         <RowIcon
           size={variant === 'caption' ? 16 : 22}
@@ -30,25 +30,8 @@ export function FactRow({
       <AppText variant={variant} style={styles.text}>
         {text}
       </AppText>
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-      <ChevronRight size={20} color={colors.placeholder} />
-    </Touchable>
+    </RowFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
-  },
-  icon: { width: 22, alignItems: 'center' },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ icon: { width: 22, alignItems: 'center' }, text: { flex: 1 } });

@@ -15,7 +15,7 @@ const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlac
   importTools importItems createItem updateItem createBin updateBin invitePerson resendInvite approveUser
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
   updateProject createPlanSheet updatePlanSheet deletePlanSheet attachPhoto discardPhoto
-  initializeTimeZone`.split(/\s+/);
+  initializeTimeZone updateCategory mergeCategory separateCategory`.split(/\s+/);
 
 function seedCompany(isDemo) {
   return seedSampleCompany((company) => {
@@ -80,9 +80,10 @@ function listControlVisits(company) {
         'X-1',
         {
           updateTool: t('common.edit'),
-          retireTool: t('operations.retireTool'),
           reportDamaged: t('operations.reportDamaged'),
           reportMissing: t('operations.reportMissing'),
+          // The rest are in the card's menu.
+          retireTool: t('operations.retireTool'),
           pairBleTag: t('tags.replace'),
           removeBleTag: t('tags.removal.ble.action'),
           bindNfcTag: t('tags.writeTag'),
@@ -108,6 +109,10 @@ test('the demo offers none of the actions that it refuses, and a real company of
         await openRoute(page, ...route);
         await expect(page.getByRole('heading').first()).toHaveText(heading);
         for (const [op, label] of Object.entries(labelsByOperation)) {
+          if (op === 'retireTool') {
+            const menuButton = findButton(page, t('toolRecord.moreActions'));
+            await (isDemo ? expect(menuButton).toBeHidden() : menuButton.click());
+          }
           if (op === 'unlinkToolLabel' || op === 'unlinkKitLabel') {
             await findButton(page, t('toolLabels.title')).click();
             await expect(page.getByRole('dialog')).toContainText(/OLD-[12]/);

@@ -20,7 +20,7 @@ test('the office prices a tool and merges its category, the warehouse adds units
     addTool(records, { name: 'Band saw', category: 'Saws', serialNumber: 'SN-77', holderUserId: 'crew' });
     addTool(records, { category: 'Power tools' });
   });
-  const office = await openConsole(openPage, { company, userId: 'manager', path: '/tools' });
+  const office = await openConsole(openPage, { company, userId: 'manager', path: '/#/tools' });
   await chooseRowAction(office, 'TL-1', 'Edit');
   await office.locator('input[type=file]').setInputFiles('assets/images/icon.png');
   await submitDialog(office, {

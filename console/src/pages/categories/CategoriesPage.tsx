@@ -16,17 +16,17 @@ import { CategoryDialog } from './CategoryDialog';
 import { listCategoryRows, type CategoryRow } from './categoryRows';
 
 const createColumns: ColumnFactory<CategoryRow> = (t) => [
+  { header: t('console.fields.name'), getValue: (row) => row.name, width: 200, isWrapped: true },
   {
-    header: t('console.fields.name'),
-    getValue: (row) => row.name,
+    header: t('fieldNames.icon'),
+    getValue: (row) => t(`categories.icons.${row.icon}`),
     renderCell: (row) => (
-      <Group component="span" gap="sm" wrap="nowrap">
+      <Group gap="xs" wrap="nowrap">
         <TradeIcon name={row.icon} />
-        {row.name}
+        {t(`categories.icons.${row.icon}`)}
       </Group>
     ),
-    width: 220,
-    isWrapped: true,
+    width: 200,
   },
   { header: t('console.sections.tools'), getValue: (row) => row.toolCount, isNumeric: true },
   {
