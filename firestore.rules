@@ -68,6 +68,9 @@ service cloud.firestore {
         allow read: if collection in ['conversations', 'messages']
           && isActiveMember() && getIdentityId() in resource.data.participantIds;
 
+        allow read: if collection == 'signatures'
+          && isActiveMember() && (getUser().role in ['foreman', 'warehouse'] || isManager() || isOwner());
+
         allow read: if collection == 'certifications'
           && isActiveMember() && (getUser().role == 'foreman' || isManager() || isOwner());
       }

@@ -117,7 +117,7 @@ export function createAppConfig(environment: Environment): ExpoConfig {
     extra: { eas: { projectId } },
     ios: {
       bundleIdentifier,
-      supportsTablet: false,
+      supportsTablet: true,
       userInterfaceStyle: 'light',
       associatedDomains: [`applinks:${linkHost}`],
       config: { usesNonExemptEncryption: false },

@@ -4,6 +4,7 @@ import { omit } from 'es-toolkit';
 import type { Session } from '@/domain/operations/protocol';
 
 import { countDraftSlice } from './slices/countDraftSlice';
+import { counterSlice } from './slices/counterSlice';
 import { formDraftsSlice } from './slices/formDraftsSlice';
 import { lastChoicesSlice } from './slices/lastChoicesSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -16,6 +17,7 @@ const reduceSlices = combineSlices(
   preferencesSlice,
   lastChoicesSlice,
   transferDraftSlice,
+  counterSlice,
   formDraftsSlice,
   countDraftSlice,
   stockCountDraftSlice,

@@ -1,5 +1,6 @@
 import type { AreaModule } from './AreaModule';
 import { certificationArea } from './certifications';
+import { counterArea } from './counter';
 import { countArea } from './counts';
 import { homeArea } from './home';
 import { loanArea } from './loans';
@@ -8,6 +9,7 @@ import { messageArea } from './messages';
 import { projectArea } from './projects';
 import { requestArea } from './requests';
 import { settingsArea } from './settings';
+import { signatureArea } from './signatures';
 import { tagArea } from './tags';
 import { toolArea } from './tools';
 import { transferArea } from './transfers';
@@ -15,6 +17,8 @@ import { transferArea } from './transfers';
 /** Menu items of one group appear in this order. */
 export const AREAS: AreaModule<object>[] = [
   transferArea,
+  counterArea,
+  signatureArea,
   toolArea,
   loanArea,
   tagArea,

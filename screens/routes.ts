@@ -2,12 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CertificationRoutes } from './certifications/routes';
+import type { CounterRoutes } from './counter/routes';
 import type { CountRoutes } from './counts/routes';
 import type { LoanRoutes } from './loans/routes';
 import type { MaterialRoutes } from './materials/routes';
 import type { MessageRoutes } from './messages/routes';
 import type { ProjectRoutes } from './projects/routes';
 import type { RequestRoutes } from './requests/routes';
+import type { SignatureRoutes } from './signatures/routes';
 import type { TagRoutes } from './tags/routes';
 import type { ToolRoutes } from './tools/routes';
 import type { TransferRoutes } from './transfers/routes';
@@ -26,12 +28,14 @@ type ShellRoutes = {
 /** The parameters of every screen in the signed-in stack. */
 export type StackRoutes = ShellRoutes &
   CertificationRoutes &
+  CounterRoutes &
   CountRoutes &
   LoanRoutes &
   MaterialRoutes &
   MessageRoutes &
   ProjectRoutes &
   RequestRoutes &
+  SignatureRoutes &
   TagRoutes &
   ToolRoutes &
   TransferRoutes;

@@ -10,6 +10,7 @@ import {
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
+import { I18nContext } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -49,9 +50,10 @@ export function SheetHost({ children }: PropsWithChildren) {
   );
 }
 
-/** Renders `children` as the top layer of the nearest `SheetHost`. */
+/** Renders `children` as the top layer of the nearest `SheetHost`, in the language of their screen. */
 export function SheetPortal({ children }: PropsWithChildren) {
   const sheetId = useId();
+  const translation = use(I18nContext);
   const { sheetIds, setSheetIds } = use(SheetStackContext);
   useEffect(() => {
     setSheetIds((ids) => [...ids, sheetId]);
@@ -59,7 +61,9 @@ export function SheetPortal({ children }: PropsWithChildren) {
   }, [setSheetIds, sheetId]);
   return (
     <Portal>
-      <CoverableView isCovered={sheetIds.slice(0, -1).includes(sheetId)}>{children}</CoverableView>
+      <I18nContext value={translation}>
+        <CoverableView isCovered={sheetIds.slice(0, -1).includes(sheetId)}>{children}</CoverableView>
+      </I18nContext>
     </Portal>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -16,7 +16,11 @@ const MIN_SIDE_BY_SIDE_WIDTH = 760;
 export function DevFrame({ children }: PropsWithChildren) {
   const store = useAppStore();
   const controls = useMemo(() => createDevControls(store), [store]);
-  const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isTablet = useSyncExternalStore(
+    controls.tabletSwitch.subscribeToValue,
+    controls.tabletSwitch.getValue,
+  );
+  const isWide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH && !isTablet;
   const [isOpen, setIsOpen] = useState(false);
   const radioScene = useRadioScene(isWide || isOpen);
   useEffect(() => void Object.assign(globalThis, { toolmusterDev: controls }), [controls]);

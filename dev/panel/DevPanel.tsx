@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signal from 'lucide-react-native/icons/signal';
+import Tablet from 'lucide-react-native/icons/tablet';
 
 import { RowGroup } from '@/components/cards/Card';
 import { ChoiceGroup } from '@/components/forms/Choice';
@@ -43,6 +44,7 @@ export function DevPanel({ controls, radioScene }: { controls: DevControls; radi
             label="Location permission"
             devSwitch={controls.locationPermissionSwitch}
           />
+          <DevSwitchRow icon={Tablet} label="Tablet width" devSwitch={controls.tabletSwitch} />
         </RowGroup>
       </Section>
       <RadioControls radio={controls.radio} scene={radioScene} />

@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 
 import { navigationRef } from '@/app/navigationRef';
 import { devServices, simulatedNfcClient, simulatedRadio } from '@/dev/services/devServices';
+import { DevSwitch } from '@/dev/services/DevSwitch';
 import { locationPermissionSwitch } from '@/dev/services/fakeLocationProvider';
 import { signalSwitch } from '@/dev/services/simulatedSignal';
 import type { SignInResponse } from '@/domain/auth/signIn';
@@ -25,6 +26,7 @@ export function createDevControls(store: InterfaceStore) {
     nfc: simulatedNfcClient,
     signalSwitch,
     locationPermissionSwitch,
+    tabletSwitch: new DevSwitch(false),
     startTestSession,
     signInAsTestUser: (session: Session) =>
       devServices.backend.callFunction<SignInResponse>('signInAsTestUser', session).then(startTestSession),

@@ -8,6 +8,7 @@ import type { PoolNotificationKind } from '@/domain/pools/types';
 import type { ProjectNotificationKind } from '@/domain/projects/types';
 import type { RecordTypes } from '@/domain/records/types';
 import type { RequestNotificationKind } from '@/domain/requests/types';
+import type { SignatureNotificationKind } from '@/domain/signatures/types';
 import type { ToolNotificationKind } from '@/domain/tools/types';
 
 /** Each kind has a message under `notificationKinds` in `locales/`. */
@@ -21,6 +22,7 @@ export type NotificationKind =
   | PoolNotificationKind
   | ProjectNotificationKind
   | RequestNotificationKind
+  | SignatureNotificationKind
   | ToolNotificationKind;
 
 export type Notification = RecordTypes['notifications'];

@@ -17,6 +17,7 @@ export const USER_DEFAULTS = {
   ...ENABLED_USER_FIELDS,
   isAdmin: false,
   locale: 'en',
+  hasSignedIn: true,
   emailNotificationsEnabled: true,
   sessionVersion: 1,
   identityId: null,
@@ -41,7 +42,12 @@ export function createUser(
   if (isBadgeTaken) throw new OperationError('invalid_payload', { field: 'badgeCode' });
   const user = transaction.createRecord(
     'users',
-    { ...USER_DEFAULTS, companyId: transaction.companyId, ...fields },
+    {
+      ...USER_DEFAULTS,
+      companyId: transaction.companyId,
+      hasSignedIn: contactFields.joinedAt !== null,
+      ...fields,
+    },
     index,
   );
   const contact = { ...createEmptyContact(user.id), ...contactFields };

@@ -25,6 +25,8 @@ export const users = defineCollection({
     badgeCode: textSchema,
     locale: z.enum(LOCALES),
     status: z.enum(['pending', 'active', 'disabled']),
+    /** Repeats whether the contact has a `joinedAt`, which phones cannot read. */
+    hasSignedIn: z.boolean().default(true),
     emailNotificationsEnabled: z.boolean(),
     /** A token is valid only while its claim of the same name equals this value. */
     sessionVersion: z.number(),

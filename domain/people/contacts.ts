@@ -84,6 +84,7 @@ export function confirmAddress(transaction: RecordTransaction, contact: UserCont
   if (findOtherCompanyEntry(transaction, address)) throw new OperationError('already_member');
   const confirmedAddresses = listConfirmedAddresses(contact);
   if (confirmedAddresses.includes(address) && !contact.isIdentityUnclaimed) return;
+  if (contact.joinedAt === null) transaction.updateRecord('users', contact.id, { hasSignedIn: true });
   const confirmedContact = transaction.updateRecord('userContacts', contact.id, {
     joinedAt: contact.joinedAt ?? transaction.now,
     isIdentityUnclaimed: false,

@@ -16,4 +16,5 @@ export * from '@/domain/pools/collections';
 export * from '@/domain/projects/collections';
 export * from '@/domain/removal/collections';
 export * from '@/domain/requests/collections';
+export * from '@/domain/signatures/collections';
 export * from '@/domain/tools/collections';

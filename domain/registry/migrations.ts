@@ -1,5 +1,6 @@
 import { markStoredDamage } from '@/domain/condition/migrations';
 import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
+import { markUsersWithoutSignIn } from '@/domain/people/migrations';
 import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
 import type { MigrationTable } from '@/domain/records/defineMigration';
 import { createToolCategories } from '@/domain/tools/categories';
@@ -14,4 +15,5 @@ export const MIGRATIONS: MigrationTable = {
   6: purgeToolCoordinates,
   7: purgeEventCoordinates,
   8: createToolCategories,
+  9: markUsersWithoutSignIn,
 };

@@ -21,6 +21,7 @@ import { photoOperations } from '@/domain/photos/operations';
 import { poolOperations } from '@/domain/pools/operations';
 import { projectOperations } from '@/domain/projects/operations';
 import { requestOperations } from '@/domain/requests/operations';
+import { signatureOperations } from '@/domain/signatures/operations';
 import { toolOperations } from '@/domain/tools/operations';
 
 export const OPERATIONS = {
@@ -42,6 +43,7 @@ export const OPERATIONS = {
   ...poolOperations,
   ...projectOperations,
   ...requestOperations,
+  ...signatureOperations,
   ...toolOperations,
 };
 

@@ -137,6 +137,9 @@ export const toolEvents = defineCollection({
     dueDate: nullableCalendarDateSchema.default(null),
     /** The count that stands in for the photo of a missing report. */
     countId: nullableIdSchema,
+    /** Set when `userId` decided by signing on the phone of `witnessUserId`. */
+    signatureId: nullableIdSchema.default(null),
+    witnessUserId: nullableIdSchema.default(null),
     occurredAt: timestampSchema,
     at: timestampSchema,
     ...PHOTO_LIST_FIELDS,

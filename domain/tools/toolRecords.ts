@@ -91,6 +91,8 @@ export function recordToolEvent(
     note: null,
     dueDate: null,
     countId: null,
+    signatureId: null,
+    witnessUserId: null,
     photoUrls: [],
     pendingPhotos: [],
     occurredAt: context.occurredAt,

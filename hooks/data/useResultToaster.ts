@@ -16,22 +16,24 @@ export interface ResultMessage extends ToastMessage {
  * Returns a function that shows `message` once the server has applied `submission`. If the server refuses, it shows
  * the failure; if the server does not answer, that the change is saved on this device. The caller does not wait.
  */
-export function useResultToaster(): (submission: Submission, message: ResultMessage) => void {
+export function useResultToaster(): (submission: Submission | Submission[], message: ResultMessage) => void {
   const { t } = useTranslation();
   const client = useSyncClient();
   const pushToast = useToaster();
   return useCallback(
     (submission, { localText, ...message }) =>
-      void client.waitForConfirmation(submission).then((confirmation) => {
-        if (confirmation.status === 'failed')
-          return pushToast({ tone: 'danger', text: formatFailure(t, confirmation.failure) });
-        if (confirmation.status === 'confirmed') return pushToast(message);
-        return pushToast({
-          tone: message.tone === 'success' ? 'info' : message.tone,
-          text: [localText, t('sync.savedOnDevice')].filter(Boolean).join(' · '),
-          action: message.action,
-        });
-      }),
+      void Promise.all([submission].flat().map((part) => client.waitForConfirmation(part))).then(
+        (results) => {
+          const failure = results.find((result) => result.status === 'failed')?.failure;
+          if (failure) return pushToast({ tone: 'danger', text: formatFailure(t, failure) });
+          if (results.every((result) => result.status === 'confirmed')) return pushToast(message);
+          return pushToast({
+            tone: message.tone === 'success' ? 'info' : message.tone,
+            text: [localText, t('sync.savedOnDevice')].filter(Boolean).join(' · '),
+            action: message.action,
+          });
+        },
+      ),
     [client, pushToast, t],
   );
 }

@@ -4,6 +4,7 @@ import auth from './auth';
 import certifications from './certifications';
 import common from './common';
 import company from './company';
+import counter from './counter';
 import counts from './counts';
 import edits from './edits';
 import home from './home';
@@ -28,6 +29,7 @@ export const en = mergeAreas(
   certifications,
   common,
   company,
+  counter,
   counts,
   edits,
   home,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Grid } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
 import { colors, radii, spacing, tones } from '@/components/theme/tokens';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 
 const APPEARANCES = {
   dark: {
@@ -57,6 +59,7 @@ function JobCard({ appearance, icon: CardIcon, title, subtitle, onPress }: JobCa
 export function JobCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasCounter = useCanSubmit('checkInTools');
   return (
     <Grid>
       <JobCard
@@ -66,13 +69,23 @@ export function JobCards() {
         subtitle={t('home.transferSubtitle')}
         onPress={() => navigation.navigate('Transfer')}
       />
-      <JobCard
-        appearance="light"
-        icon={ScanLine}
-        title={t('home.scanTitle')}
-        subtitle={t('home.scanSubtitle')}
-        onPress={() => navigation.navigate('Scan')}
-      />
+      {hasCounter ? (
+        <JobCard
+          appearance="light"
+          icon={ArrowDownUp}
+          title={t('counter.title')}
+          subtitle={t('counter.homeSubtitle')}
+          onPress={() => navigation.navigate('Counter')}
+        />
+      ) : (
+        <JobCard
+          appearance="light"
+          icon={ScanLine}
+          title={t('home.scanTitle')}
+          subtitle={t('home.scanSubtitle')}
+          onPress={() => navigation.navigate('Scan')}
+        />
+      )}
     </Grid>
   );
 }

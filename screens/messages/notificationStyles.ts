@@ -23,6 +23,8 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   transfer_received: [TOOL_STATUS_ICONS.in_transit, 'info'],
   transfer_accepted: [CircleCheck, 'success'],
   transfer_rejected: [CircleX, 'danger'],
+  accepted_in_person: [CircleCheck, 'success'],
+  rejected_in_person: [CircleX, 'neutral'],
   transfer_cancelled: [Ban, 'neutral'],
   transfer_reminder: [Clock, 'warning'],
   transfer_unanswered: [Clock, 'warning'],

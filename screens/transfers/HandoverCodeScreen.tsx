@@ -17,6 +17,7 @@ import { formatHandoverCodes } from '@/domain/custody/handoverCode';
 import { groupLinesByTransfer } from '@/domain/custody/inbox';
 import { useRecordQuery, useRecordView } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
+import { SignInPersonButton } from '@/screens/signatures/SignInPersonButton';
 
 const MAX_CODE_SIZE = 340;
 /** The page gutter, the card's padding and the quiet zone, on both sides. */
@@ -91,6 +92,7 @@ export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverC
           />
         </EmptyState>
       )}
+      <SignInPersonButton transferId={transferId} />
       {!!pendingLines[0]?.sequenceNumber && <Notice tone="success" message={t('handover.confirmed')} />}
     </Screen>
   );

@@ -4,13 +4,14 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
-import { Grid } from '@/components/layout/Stack';
+import { Column, Grid } from '@/components/layout/Stack';
 import { canCancelLine, canDecideLine, canUndoLine, isReceiver } from '@/domain/custody/custodyChecks';
 import { groupLinesByTransfer, type TransferGroup } from '@/domain/custody/inbox';
 import type { TransferLine } from '@/domain/custody/types';
 import { useCurrentUser, useRecord, useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
+import { SignInPersonButton } from '@/screens/signatures/SignInPersonButton';
 
 import { CustodyButton } from './CustodyButton';
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
@@ -79,7 +80,12 @@ function TransferLines({ group }: { group: TransferGroup }) {
             <RejectAllButton onPress={() => startRejection(pendingLines)} />
           ) : null
         }
-        ListHeaderComponent={<TransferParties transfer={group} />}
+        ListHeaderComponent={
+          <Column>
+            <TransferParties transfer={group} />
+            <SignInPersonButton transferId={group.id} />
+          </Column>
+        }
         renderItem={({ item: line }) => (
           <TransferLineCard
             line={line}

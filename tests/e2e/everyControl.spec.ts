@@ -13,6 +13,7 @@ import { findTextbox } from './support/fieldSteps';
 import { expect, findButton, test } from './support/fixtures';
 import { AUTOMATIC_OPERATIONS } from './support/outboxProbe';
 import { listScreenVisits } from './support/screenCatalog';
+import { drawSignature, findSignaturePad } from './support/signatures';
 import { callRadio } from './support/tags';
 
 /** The system's photo picker submits this one. */
@@ -37,6 +38,9 @@ const SCREEN_PREPARATIONS = {
   async Transfer(page) {
     // The draft of the previous visit raises a question.
     if (await page.getByRole('dialog').isVisible()) await findButton(page, 'Close').click();
+  },
+  async SignInPerson(page) {
+    if (await findSignaturePad(page).isVisible()) await drawSignature(page);
   },
   async NewRequest(page) {
     await findButton(page, 'Add tools').click();

@@ -61,6 +61,7 @@ export const COLLECTION_ROWS = {
   transfers: MEMBERS,
   transferLines: MEMBERS,
   deferredDecisions: OWNER,
+  signatures: { readerIds: ['foreman', 'warehouse', ...MANAGER_IDS], ownerField: 'userId' },
   counts: MEMBERS,
   items: MEMBERS,
   bins: MEMBERS,

@@ -24,6 +24,7 @@ import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatReason } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
 import { formatToolEvent } from '@/lib/formatToolEvent';
+import { EventSignature } from '@/screens/signatures/EventSignature';
 
 const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }> = {
   register: { icon: Plus, tone: 'brand' },
@@ -66,6 +67,7 @@ export function ToolEventRow({ event, isLast }: { event: ToolEvent; isLast: bool
           </AppText>
         </View>
         {!!reason && <AppText>{reason}</AppText>}
+        {!!event.signatureId && <EventSignature event={event} signatureId={event.signatureId} />}
         <PhotoStrip record={event} />
         {countId !== null && (
           <Button

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -28,6 +29,7 @@ export function InviteDialog({ onClose }: DialogProps) {
     locale,
   });
   const { control } = form;
+  const hasAddress = useWatch({ control, name: ['email', 'phone'] }).some((address) => address?.trim());
 
   function sendInvite(person: z.output<typeof inviteSchema>, { onFailure }: SaveOptions) {
     const [address] = listAddresses(person).map(formatAddress);
@@ -40,7 +42,7 @@ export function InviteDialog({ onClose }: DialogProps) {
   return (
     <FormDialog
       title={t('console.people.invite')}
-      submitLabel={t('console.people.sendInvite')}
+      submitLabel={t(hasAddress ? 'console.people.sendInvite' : 'signatures.addWithoutInvite')}
       form={form}
       onClose={onClose}
       onSave={sendInvite}

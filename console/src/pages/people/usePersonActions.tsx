@@ -1,4 +1,15 @@
-import { Check, IdCard, PackageSearch, Pencil, Send, Smartphone, UserCheck, UserX, X } from 'lucide-react';
+import {
+  Check,
+  IdCard,
+  PackageSearch,
+  Pencil,
+  QrCode,
+  Send,
+  Smartphone,
+  UserCheck,
+  UserX,
+  X,
+} from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
@@ -94,6 +105,11 @@ export function usePersonActions(openDialog: OpenDialog) {
           onSelect: () =>
             resendInvite({ userId }, { successText: t('console.people.inviteSent', { address }) }),
         },
+      {
+        label: t('signatures.printBadge'),
+        icon: QrCode,
+        onSelect: () => navigate('/labels?type=user', { state: [userId] }),
+      },
       state === 'joined' && createConfirmedAction('revoke', Smartphone),
       canDisableUser(currentUser, userId) && createConfirmedAction('disable', UserX),
     ];

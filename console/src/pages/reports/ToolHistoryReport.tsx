@@ -33,7 +33,13 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
   },
   {
     header: t('common.note'),
-    getValue: (event) => formatReason(t, event.reasonCode, event.note),
+    getValue: ({ reasonCode, note, witnessUserId }) =>
+      [
+        formatReason(t, reasonCode, note),
+        witnessUserId && t('signatures.witness', { name: getUserName(view, witnessUserId) }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
     width: 200,
     isWrapped: true,
   },

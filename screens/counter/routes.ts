@@ -1,0 +1,1 @@
+export type CounterRoutes = { Counter: undefined };
