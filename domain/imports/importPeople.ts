@@ -10,11 +10,14 @@ import { takeRemovedRecord } from '@/domain/removal/removeRecord';
 import { idSchema } from '@/domain/schemas';
 
 import { defineImport } from './defineImport';
-import { createOrigin } from './origins';
+import { createOrigin, rowMemorySchema } from './origins';
 
 export const MAX_PERSON_LINE_COUNT = 50;
 
-const lineSchema = personSchema.extend({ removedId: idSchema.optional() });
+const lineSchema = personSchema.extend({
+  removedId: idSchema.optional(),
+  memory: rowMemorySchema.optional(),
+});
 export type PersonImportLine = z.input<typeof lineSchema>;
 
 /** Adds a person under the ID and the badge of the removed one that the line names, if there is one. */
@@ -39,6 +42,6 @@ export const importPeople = defineImport({
   applyLine(context, line, { index, importId }) {
     if (context.getRecord('users', line.removedId)) return;
     const { id } = addRemovedPerson(context, line) ?? addPerson(context, line, index);
-    createOrigin(context, 'users', id, { importId });
+    createOrigin(context, 'users', id, { ...line.memory, importId });
   },
 });

@@ -22,7 +22,7 @@ import {
   toAliasCode,
 } from '@/domain/tools/toolCodes';
 import { assertIdentifiersUnused, toolDetailsSchema } from '@/domain/tools/toolDetails';
-import { purchaseEditSchema, writeToolPurchase } from '@/domain/tools/toolPurchases';
+import { purchaseEditSchema, writeToolPurchase, type PurchaseEdit } from '@/domain/tools/toolPurchases';
 import { createToolFields, isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
@@ -34,6 +34,7 @@ import {
   recordImportEvent,
   replaceImportedCustody,
 } from './importedCustody';
+import { importedPoolSchema, joinImportedPool } from './importedPools';
 import { createOrigin, markImportedEdits, rowMemorySchema, updateOrigin } from './origins';
 
 export const MAX_TOOL_LINE_COUNT = 500;
@@ -53,6 +54,7 @@ const newToolSchema = sharedFieldsSchema.extend({
   rowKey: z.guid().optional(),
   /** The removed tool whose ID and label the new one takes. */
   removedId: idSchema.optional(),
+  pool: importedPoolSchema.optional(),
 });
 
 const toolUpdateSchema = sharedFieldsSchema.extend({
@@ -96,6 +98,11 @@ function importCategory(context: OperationContext, name: string, importId: strin
   if (newCategory) createOrigin(context, 'categories', newCategory.id, { importId });
 }
 
+function importPurchase(context: OperationContext, toolId: string, edit: PurchaseEdit): void {
+  writeToolPurchase(context, toolId, edit, applyWholeEdit);
+  markImportedEdits(context, 'toolPurchases', toolId);
+}
+
 function createTool(
   context: OperationContext,
   line: z.output<typeof newToolSchema>,
@@ -120,9 +127,10 @@ function createTool(
     qrCode,
   });
   context.writeRecord('tools', { ...fields, id });
+  if (line.pool) joinImportedPool(context, line.pool, { ...fields, id });
   // The removed tool's values came from an import that was undone.
   if (removedTool && context.getRecord('toolPurchases', id)) context.deleteRecord('toolPurchases', id);
-  if (line.purchase) writeToolPurchase(context, id, line.purchase);
+  if (line.purchase) importPurchase(context, id, line.purchase);
   if (fields.status === 'retired') updateRetiredLabel(context, id);
   importCategory(context, details.category, importId);
   recordImportEvent(context, id, 'register', custody);
@@ -139,6 +147,7 @@ function updateTool(
   const tool = context.requireRecord('tools', toolId);
   if (!isUnretired(tool) && !isUnmoved(tool))
     throw new OperationError('tool_retired', { toolName: tool.name });
+  if (line.kitId && tool.poolId) throw new OperationError('tool_in_pool', { toolName: tool.name });
   assertIdentifiersUnused(context, line.changes, toolId);
   const { aliasCodes } = mergeLinks(context, line, tool);
   const edit = { ...line.changes, kitId: line.kitId };
@@ -151,10 +160,7 @@ function updateTool(
   if (setsCustody && isUnmoved(tool)) replaceImportedCustody(context, tool, custody);
   if (!isUnretired(tool) || custody.condition === 'retired') updateRetiredLabel(context, toolId);
   markImportedEdits(context, 'tools', toolId);
-  if (line.purchase) {
-    writeToolPurchase(context, toolId, line.purchase, applyWholeEdit);
-    markImportedEdits(context, 'toolPurchases', toolId);
-  }
+  if (line.purchase) importPurchase(context, toolId, line.purchase);
   const previousAliasCount = context.getRecord('importOrigins', toolId)?.aliasCount ?? 0;
   const aliasCount = previousAliasCount + aliasCodes.length - tool.aliasCodes.length;
   updateOrigin(context, 'tools', toolId, { ...line.memory, aliasCount });

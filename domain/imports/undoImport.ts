@@ -39,7 +39,9 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
     const purchase = reader.getRecord('toolPurchases', tool.id);
     return (
       !isUnmoved(tool) ||
-      [tool.lastSeenAt, tool.lastSeenPlaceAt, tool.nfcUid, tool.bleTagId].some((value) => value !== null) ||
+      [tool.lastSeenAt, tool.lastSeenPlaceAt, tool.nfcUid, tool.bleTagId, tool.dueDate].some(
+        (value) => value !== null,
+      ) ||
       tool.aliasCodes.length > aliasCount ||
       [tool, purchase].some(hasPhoto) ||
       isEditedByHand(purchase)
@@ -50,7 +52,7 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
     const reorder = findOpenReorder(reader, id);
     return hasRecords(reader.queryRecords('bins', 'itemId', id)) || reorder?.state === 'ordered';
   },
-  kits: (reader, { id }) => hasRecords(reader.queryRecords('tools', 'kitId', id)),
+  kits: (reader, { id, aliasCodes }) => hasRecords(aliasCodes, reader.queryRecords('tools', 'kitId', id)),
   categories: (reader, { id, name, mergedIntoId }) =>
     mergedIntoId !== null ||
     hasRecords(
@@ -65,6 +67,7 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
       reader.queryRecords('bins', 'placeId', id),
       reader.queryRecords('projects', 'jobsitePlaceId', id),
       reader.queryRecords('transfers', 'toId', id),
+      reader.queryRecords('transferLines', 'state', 'pending').filter((line) => line.jobsitePlaceId === id),
       reader.queryRecords('counts', 'placeId', id),
     ),
   users: (reader, { id, status }) =>

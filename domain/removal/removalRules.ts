@@ -11,6 +11,7 @@ import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { users } from '@/domain/people/collections';
 import { createEmptyContact, getContact, releaseAddresses } from '@/domain/people/contacts';
 import { places } from '@/domain/places/collections';
+import { getRejoinedPoolId } from '@/domain/pools/poolRecords';
 import type { CollectionDefinition } from '@/domain/records/defineCollection';
 import { deriveRecordId } from '@/domain/records/recordIds';
 import type { RecordKey, RecordReader, RecordTypes } from '@/domain/records/types';
@@ -81,7 +82,8 @@ export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordType
         status: isUsable ? deriveToolStatus(reader, tool) : tool.status,
       };
     },
-    completeRestoration(transaction, { id, category }) {
+    completeRestoration(transaction, { id, category, poolId }) {
+      if (poolId) transaction.updateRecord('tools', id, { poolId: getRejoinedPoolId(transaction, id) });
       ensureCategory(transaction, category);
       updateRetiredLabel(transaction, id);
     },

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 
 import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
+import { toRecordKeys } from '@/domain/operations/defineOperation';
 import type { Operation } from '@/domain/operations/types';
 import type { BaseRecord, RecordKey, RecordTypes } from '@/domain/records/types';
 
@@ -79,5 +80,12 @@ export function restoreForLateOperation(
   { minOccurredAt = 0 }: Operation,
   reads: readonly RecordKey[],
 ): void {
-  if (minOccurredAt < (context.company.lastRemovalAt ?? 0)) restoreRemovedRecords(context, reads);
+  if (minOccurredAt >= (context.company.lastRemovalAt ?? 0)) return;
+  // An operation names a pool and not its units, so it stands for those that the phone still had.
+  const unitIds = reads
+    .flatMap(({ collection, id }) =>
+      collection === 'pools' ? (context.getRecord('pools', id)?.toolIds ?? []) : [],
+    )
+    .filter((id) => (context.getRecord('removedRecords', id)?.removedAt ?? 0) > minOccurredAt);
+  restoreRemovedRecords(context, [...reads, ...toRecordKeys('tools', unitIds)]);
 }

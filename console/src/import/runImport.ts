@@ -1,24 +1,11 @@
-import { sumBy } from 'es-toolkit';
-
-import { OperationError, toFailure, type Failure } from '@/domain/operations/errors';
-import type { OperationOutcome } from '@/domain/operations/types';
+import { OperationError, type Failure } from '@/domain/operations/errors';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import { listFailures, type OutboxItem } from '@/sync/outbox/outboxItem';
 import type { SyncClient } from '@/sync/SyncClient';
 
-import type { PlannedOperation } from './plan/importPlan';
 import type { ImportPlan } from './plan/planImport';
-
-/** Enough to keep the server busy, and few enough that stopping takes effect soon. */
-const MAX_PENDING_LINE_COUNT = 1000;
-
-type OperationFailures = Pick<OperationOutcome, 'error' | 'rejectedLines'>;
-
-interface RunOptions {
-  /** Stops submitting. What is already in the outbox is still sent. */
-  signal: AbortSignal;
-  onProgress(storedFraction: number): void;
-}
+import type { UndoPlan } from './plan/planUndo';
+import { completeStepsInSlices, type Steps } from './plan/steps';
+import { runOperations, type RunOptions } from './runOperations';
 
 export interface ImportResult {
   plan: ImportPlan;
@@ -26,109 +13,22 @@ export interface ImportResult {
   failuresByRowNumber: Map<number, Failure>;
 }
 
-/** Resolves with the first outbox state that satisfies `isReached`. */
-function waitForOutbox(
-  client: SyncClient,
-  signal: AbortSignal,
-  isReached: (items: readonly OutboxItem[]) => boolean,
-): Promise<readonly OutboxItem[]> {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = client.subscribeToState(checkOutbox);
-    signal.addEventListener('abort', checkOutbox);
-    checkOutbox();
-
-    function checkOutbox(): void {
-      const items = client.listOutboxItems();
-      if (!signal.aborted && !isReached(items)) return;
-      unsubscribe();
-      signal.removeEventListener('abort', checkOutbox);
-      if (signal.aborted) reject(signal.reason);
-      else resolve(items);
-    }
-  });
-}
-
-/** Waits for the result of the item with `clientId`. Returns its failures, or null without any. */
-async function waitForFailures(
-  client: SyncClient,
-  clientId: string,
-  signal: AbortSignal,
-): Promise<OperationFailures | null> {
-  const findItem = (items: readonly OutboxItem[]) => items.find((item) => item.clientId === clientId);
-  const item = findItem(await waitForOutbox(client, signal, (items) => findItem(items)?.result !== null));
-  if (!item || listFailures(item).length === 0) return null;
-  // The import reports the failures by row, so they need not stay in the sync list.
-  await client.dismissItem(clientId);
-  return item.result;
-}
-
-/** Submits `operations` in order. Resolves with the refused lines once the replica holds the others. */
-async function runOperations(
-  client: SyncClient,
-  operations: PlannedOperation[],
-  { signal, onProgress }: RunOptions,
-) {
-  const countLines = (operation: PlannedOperation) => operation.rowNumbersByLine.length;
-  const totalLineCount = sumBy(operations, countLines);
-  const pendingOperations = new Map<string, PlannedOperation>();
-  const acknowledgedIds = new Set<string>();
-  const failures: { rowNumbers: number[]; failure: Failure }[] = [];
-  let submittedLineCount = 0;
-  let finishedLineCount = 0;
-
-  function finishOperation(operation: PlannedOperation, outcome: OperationFailures | null): void {
-    const failuresByLine = new Map(outcome?.rejectedLines.map(({ id, error }) => [Number(id), error]));
-    operation.rowNumbersByLine.forEach((rowNumbers, index) => {
-      const failure = failuresByLine.get(index) ?? outcome?.error;
-      if (failure) failures.push({ rowNumbers, failure });
-    });
-    finishedLineCount += countLines(operation);
-    onProgress(finishedLineCount / totalLineCount);
-  }
-
-  async function waitForCapacity(maxLineCount: number): Promise<void> {
-    for (const [clientId, operation] of pendingOperations) {
-      if (submittedLineCount - finishedLineCount <= maxLineCount) return;
-      finishOperation(operation, await waitForFailures(client, clientId, signal));
-      pendingOperations.delete(clientId);
-      acknowledgedIds.add(clientId);
-    }
-  }
-
-  for (const operation of operations) {
-    await waitForCapacity(MAX_PENDING_LINE_COUNT - countLines(operation));
-    signal.throwIfAborted();
-    submittedLineCount += countLines(operation);
-    await client.submitOperation(operation.op, operation.payload).then(
-      ({ clientId }) => pendingOperations.set(clientId, operation),
-      (error: unknown) => finishOperation(operation, { error: toFailure(error), rejectedLines: [] }),
-    );
-  }
-  await waitForCapacity(0);
-  await waitForOutbox(
-    client,
-    signal,
-    (items) => !items.some(({ clientId }) => acknowledgedIds.has(clientId)),
-  );
-  return failures;
-}
-
-/** Creates the places and kits that the file names, then stores its rows. Resolves when the server has them all. */
+/** Creates the places, kits and holders that the file names, then stores its rows. Resolves when the server has them all. */
 export async function runImport(
   client: SyncClient,
-  createPlan: (source: RecordSource) => ImportPlan,
+  createPlan: (source: RecordSource) => Steps<ImportPlan>,
   options: RunOptions,
 ): Promise<ImportResult> {
-  function planWithCurrentView(): ImportPlan {
+  function planWithCurrentView(): Promise<ImportPlan> {
     const view = client.getView();
     if (!view) throw new OperationError('permission_denied');
-    return createPlan(view);
+    return completeStepsInSlices(createPlan(view), options.signal);
   }
 
-  let plan = planWithCurrentView();
+  let plan = await planWithCurrentView();
   if (plan.setupOperations.length > 0) {
     const [firstLine] = await runOperations(client, plan.setupOperations, { ...options, onProgress() {} });
-    plan = planWithCurrentView();
+    plan = await planWithCurrentView();
     if (plan.setupOperations.length > 0)
       throw new OperationError(firstLine?.failure.code ?? 'not_found', firstLine?.failure.params);
   }
@@ -137,4 +37,16 @@ export async function runImport(
     rowNumbers.map((number) => [number, failure] as const),
   );
   return { plan, failuresByRowNumber: new Map(entries) };
+}
+
+/** Removes the records of `plan`. Resolves with the number that the server kept because they had been used. */
+export async function runUndo(
+  client: SyncClient,
+  plan: UndoPlan,
+  options: RunOptions,
+): Promise<{ usedCount: number }> {
+  const failures = await runOperations(client, plan.operations, options);
+  const otherFailure = failures.find(({ failure }) => failure.code !== 'used_since_import')?.failure;
+  if (otherFailure) throw new OperationError(otherFailure.code, otherFailure.params);
+  return { usedCount: failures.length };
 }

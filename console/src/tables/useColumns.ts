@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { useRecordView } from '@/hooks/data/useRecords';
+import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import type { Column } from './columns';
 
@@ -13,7 +14,9 @@ export type ColumnFactory<Row> = (t: TFunction, view: RecordSource) => Column<Ro
 export function useColumns<Row>(createColumns: ColumnFactory<Row>): Column<Row>[] {
   const { t } = useTranslation();
   const view = useRecordView();
-  return useMemo(() => createColumns(t, view), [createColumns, t, view]);
+  const { hasAllRecords } = useSyncStatus();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- Records that load behind the screens can add columns.
+  return useMemo(() => createColumns(t, view), [createColumns, t, view, hasAllRecords]);
 }
 
 export function getUserName(view: RecordSource, userId: string | null): string {

@@ -1,41 +1,76 @@
+import { uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
+import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
 import { formatImportIssue, ImportError, type ImportIssue } from '@/console/src/import/importIssues';
-import type { RootPlaceType } from '@/domain/imports/importPlaces';
 import { OperationError } from '@/domain/operations/errors';
-import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
 import type { Locale } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import type { OperationName, OperationPayload } from '@/domain/registry/operations';
+import type { Timestamp } from '@/domain/records/types';
+import type { RemovableCollection } from '@/domain/removal/types';
 import { formatFailure } from '@/lib/formatMessages';
 
-import type { PlaceResolver } from './PlaceResolver';
+import type { KitResolver } from './KitResolver';
+import type { LocationResolver } from './LocationResolver';
+import type { PlannedOperation } from './packLines';
+import type { Answer, Questionnaire } from './Questionnaire';
 
-/** A line of a few characters writes several records, so this also keeps a commit under its size limit. */
-const MAX_CHUNK_LENGTH = MAX_PAYLOAD_LENGTH * 0.4;
+export const ROW_ACTIONS = ['create', 'update', 'unchanged', 'skip', 'refuse'] as const;
+export type RowAction = (typeof ROW_ACTIONS)[number] | 'absent';
 
-export const ROW_ACTIONS = ['create', 'update', 'unchanged', 'refuse'] as const;
-export type RowAction = (typeof ROW_ACTIONS)[number];
+/** What a row with a quantity becomes: a pool of that many tools, which is the default, separate tools, or one tool. */
+export const QUANTITY_MODES = ['pool', 'units', 'single'] as const;
 
-export interface PlanOptions {
-  locale: Locale;
-  /** The user's types for new places, by the name of the root. */
-  placeTypes?: ReadonlyMap<string, RootPlaceType>;
-  /** Whether a row without an asset number is a new tool although an unmatched tool elsewhere has its name. */
-  ignoresNameMatches?: boolean;
+/** What the user has decided for a row, in place of the automatic match. */
+export type RowChoice = { type: 'skip' | 'new' } | { type: 'match'; recordId: string };
+
+/** What the user can decide in the preview. An absent choice has its safe default. */
+export interface PlanChoices {
+  /** By `ImportQuestion.key`. */
+  answers?: ReadonlyMap<string, Answer>;
+  /** By row number. */
+  rowChoices?: ReadonlyMap<number, RowChoice>;
+  /** Whether the rows that are assumed to be existing records are new ones. */
+  rejectsAssumedMatches?: boolean;
+  /** Whether the rows that resemble existing records, but are taken as new, are those records. */
+  acceptsSuggestedMatches?: boolean;
+  /** Whether a cell that has not changed replaces a later edit. */
+  overwritesEdits?: boolean;
+  quantityMode?: (typeof QUANTITY_MODES)[number];
   sendsInvites?: boolean;
+}
+
+export interface PlanOptions extends PlanChoices {
+  locale: Locale;
+  /** A UUID that stays the same when the plan is made again. */
+  importId: string;
+  fileName: string;
+  fileModifiedAt?: Timestamp;
 }
 
 export interface PlanContext extends PlanOptions {
   t: TFunction;
   source: RecordSource;
-  places: PlaceResolver;
+  /** The records that were removed, in their own collections. */
+  removedSource: RecordSource;
+  mapping: ColumnMapping;
+  questionnaire: Questionnaire;
+  locations: LocationResolver;
+  kits: KitResolver;
+}
+
+/** An existing record that a row may or may not be. */
+export interface NearMatch {
+  recordId: string;
+  /** `assumed`: it is that record by default. `suggested`: it is not. `conflict`: their serial numbers differ. */
+  type: 'assumed' | 'suggested' | 'conflict';
 }
 
 /** One row of the preview. */
 export interface PlannedRow {
   id: string;
-  rowNumber: number;
+  /** Null for a record whose row is absent from the file. */
+  rowNumber: number | null;
   action: RowAction;
   identifier: string;
   name: string;
@@ -43,46 +78,75 @@ export interface PlannedRow {
   detail: string;
   /** Why the row is refused, or what the import assumed. */
   message: string;
+  nearMatch?: NearMatch;
+  /** Set when its cells cannot be read, so that no choice can import it. */
+  isUnreadable?: boolean;
+  /** Set when `overwritesEdits` decides one of its cells. */
+  hasLaterEdit?: boolean;
 }
 
-export interface PlannedOperation {
-  op: OperationName;
-  payload: OperationPayload<OperationName>;
-  /** For each line of the payload, the file's rows that it stores. */
-  rowNumbersByLine: number[][];
-}
+export type RecordCounts = Partial<Record<RemovableCollection, number>>;
 
 export interface RecordPlan {
   rows: PlannedRow[];
-  /** Complete only once the plan has no new places or kits, whose IDs they name. */
+  /** The records from earlier versions of the file that no row names. They stay as they are. */
+  absentRows: PlannedRow[];
+  /** Complete only once the plan has no `setupOperations`, whose records they name. */
   operations: PlannedOperation[];
-  newKitNames?: string[];
-  /** The number of rows that `ignoresNameMatches` decides. */
-  nameMatchCount?: number;
+  newRecordCounts: RecordCounts;
+  /** The rows with a quantity above 1, and the sum of their quantities. */
+  quantities?: { rowCount: number; unitCount: number };
 }
 
-export interface PlannedLine<Line> {
-  line: Line;
-  rowNumbers: number[];
+/** An issue, or text in the user's language. */
+export type RowNote = ImportIssue | string;
+export type RowDecision = Omit<PlannedRow, 'id' | 'rowNumber' | 'name' | 'message'> & { notes: RowNote[] };
+
+export function isChangedRow({ action }: PlannedRow): boolean {
+  return action === 'create' || action === 'update';
 }
 
-export type RowDecision = Pick<PlannedRow, 'action' | 'identifier' | 'detail'> & { notes: ImportIssue[] };
+export function isNearMatchAccepted(choices: PlanChoices, type: NearMatch['type']): boolean {
+  return type === 'assumed' ? !choices.rejectsAssumedMatches : !!choices.acceptsSuggestedMatches;
+}
 
-export function createRefusedRow(rowNumber: number, message: string, name = ''): PlannedRow {
+export function getChosenRecordId({ rowChoices }: PlanChoices, rowNumber: number): string | undefined {
+  const choice = rowChoices?.get(rowNumber);
+  return choice?.type === 'match' ? choice.recordId : undefined;
+}
+
+export function hasRowChoice(
+  { rowChoices }: PlanChoices,
+  { rowNumber }: { rowNumber: number },
+  type: RowChoice['type'],
+): boolean {
+  return rowChoices?.get(rowNumber)?.type === type;
+}
+
+export function createRefusedRow(rowNumber: number, message: string, name: string): PlannedRow {
   return { id: String(rowNumber), rowNumber, action: 'refuse', identifier: '', name, detail: '', message };
 }
 
-/** Returns the preview of the row that `decideRow` plans, or of the error that it throws. */
+export function createAbsentRow(
+  fields: Pick<PlannedRow, 'id' | 'identifier' | 'name' | 'detail'>,
+): PlannedRow {
+  return { ...fields, rowNumber: null, action: 'absent', message: '' };
+}
+
+/** Returns the preview of the row that `decideRow` plans, or of the error that it throws, unless the row is skipped. */
 export function previewRow(
-  t: TFunction,
+  context: PlanContext,
   rowNumber: number,
   name: string,
   decideRow: () => RowDecision,
 ): PlannedRow {
+  const { t } = context;
+  if (hasRowChoice(context, { rowNumber }, 'skip'))
+    return { ...createRefusedRow(rowNumber, '', name), action: 'skip' };
   try {
     const { notes, ...decision } = decideRow();
-    const message = notes.map((note) => formatImportIssue(t, note)).join(' ');
-    return { id: String(rowNumber), rowNumber, name, message, ...decision };
+    const texts = notes.map((note) => (typeof note === 'string' ? note : formatImportIssue(t, note)));
+    return { id: String(rowNumber), rowNumber, name, message: uniq(texts).join(' '), ...decision };
   } catch (error) {
     if (error instanceof ImportError)
       return createRefusedRow(rowNumber, formatImportIssue(t, error.issue), name);
@@ -90,31 +154,4 @@ export function previewRow(
       return createRefusedRow(rowNumber, formatFailure(t, error.failure), name);
     throw error;
   }
-}
-
-type ImportOperationName = 'importPlaces' | 'importTools' | 'importItems';
-
-/** Packs lines into as few operations as the limits on line count and payload length allow. */
-export function packLines<Name extends ImportOperationName>(
-  op: Name,
-  plannedLines: readonly PlannedLine<OperationPayload<Name>['lines'][number]>[],
-  maxLineCount: number,
-): PlannedOperation[] {
-  const chunks: PlannedLine<unknown>[][] = [];
-  let chunk: PlannedLine<unknown>[] = [];
-  let chunkLength = Infinity;
-  for (const plannedLine of plannedLines) {
-    const lineLength = JSON.stringify(plannedLine.line).length;
-    if (chunk.length === maxLineCount || chunkLength + lineLength > MAX_CHUNK_LENGTH) {
-      chunks.push((chunk = []));
-      chunkLength = 0;
-    }
-    chunk.push(plannedLine);
-    chunkLength += lineLength;
-  }
-  return chunks.map((lines) => ({
-    op,
-    payload: { lines: lines.map(({ line }) => line) } as OperationPayload<ImportOperationName>,
-    rowNumbersByLine: lines.map(({ rowNumbers }) => rowNumbers),
-  }));
 }

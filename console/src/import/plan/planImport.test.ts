@@ -9,7 +9,7 @@ import { buildCodeIndex, resolveCode } from '@/domain/codes';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { buildSampleCompany } from '@/functions/demo/sample';
 import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
-import { importText, listActions } from '@/tests/support/importFiles';
+import { importText, listActions, previewText } from '@/tests/support/importFiles';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
 
 function describeTools(company) {
@@ -41,7 +41,7 @@ D,Pump,Truck 9 / Rack,,
 E,Bender,,Alex Crew,Stolen
 F,Ladder,,,
 G,Vacuum,Annex,,`,
-      { placeTypes: new Map([['Annex', 'jobsite']]) },
+      { answers: new Map([['place:annex', 'warehouse']]) },
     );
     expect(describeTools(company)).toEqual([
       'A Drill: in_use Alex Crew',
@@ -50,7 +50,7 @@ G,Vacuum,Annex,,`,
       'D Pump: in_use Truck 9 › Rack',
       'E Bender: missing',
       'F Ladder: available Main warehouse',
-      'G Vacuum: in_use Annex',
+      'G Vacuum: available Annex',
     ]);
     expect(company.listRecords('tools')[4].lastHolderUserId).toBe('crew');
   });
@@ -79,7 +79,7 @@ G,Vacuum,Annex,,`,
   test('a holder who is added later gets only the tools that have not moved since', async () => {
     const company = createTestCompany();
     const text = 'Name,Holder\nDrill,Pat Lee\nSaw,Pat Lee';
-    expect((await importText(company, 'tools', text))[0].message).toContain('“Pat Lee”');
+    expect((await importText(company, 'tools', text))[0].message).toContain('Pat Lee');
     company.runOperation('warehouse', 'checkInTools', {
       placeId: 'tool-crib',
       lines: company.listToolLines([company.listRecords('tools')[1].id]),
@@ -103,7 +103,7 @@ G,Vacuum,Annex,,`,
     });
     sendTools(company, 'warehouse', 'spare-van', [tool]);
     const rows = await importText(company, 'tools', `${text}\nDrill,Van 1`);
-    expect(listActions(rows)).toEqual(['update', 'unchanged', 'unchanged', 'create']);
+    expect(listActions(rows)).toEqual(['unchanged', 'unchanged', 'unchanged', 'create']);
   });
 
   test('any imported part of a file, then the whole file twice, gives one tool per row', async () => {
@@ -134,10 +134,11 @@ G,Vacuum,Annex,,`,
   test('the user decides whether a tool of the same name in another place is a new tool', async () => {
     const company = createTestCompany();
     await importText(company, 'tools', 'Name,Place\nDrill,Van 1');
-    expect(listActions(await importText(company, 'tools', 'Name,Place\nDrill,Van 2'))).toEqual(['unchanged']);
+    const { rows } = await previewText(company, 'tools', 'Name,Place\nDrill,Van 2');
+    expect(rows).toMatchObject([{ action: 'update', nearMatch: { type: 'assumed' } }]);
     for (const action of ['create', 'unchanged'])
       expect(
-        await importText(company, 'tools', 'Name,Place\nDrill,Van 2', { ignoresNameMatches: true }),
+        await importText(company, 'tools', 'Name,Place\nDrill,Van 2', { rejectsAssumedMatches: true }),
       ).toMatchObject([{ action }]);
   });
 

@@ -1,28 +1,37 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
 import type { ImportRowTypes, ParsedFile } from '@/console/src/import/parseImportFile';
-import { toNameKey } from '@/console/src/import/rows/placePaths';
+import { toPlaceKey } from '@/console/src/import/rows/placePaths';
 import { consoleI18n } from '@/console/src/locales/i18n';
-import { createRandomCode } from '@/console/src/randomCodes';
-import { MAX_PLACE_LINE_COUNT, type RootPlaceType } from '@/domain/imports/importPlaces';
-import type { RecordSource } from '@/domain/records/RecordStore';
+import { MAX_KIT_LINE_COUNT } from '@/domain/imports/importKits';
+import { MAX_PERSON_LINE_COUNT } from '@/domain/imports/importPeople';
+import { MAX_PLACE_LINE_COUNT } from '@/domain/imports/importPlaces';
+import { MAX_ANSWER_LINE_COUNT } from '@/domain/imports/saveImportAnswers';
+import { RecordStore, type RecordSource } from '@/domain/records/RecordStore';
+import { toRemovedRecord } from '@/domain/removal/removeRecord';
+import { MAX_NAME_LENGTH } from '@/domain/schemas';
 
 import {
   createRefusedRow,
-  packLines,
+  isChangedRow,
   type PlanContext,
-  type PlannedOperation,
   type PlanOptions,
   type RecordPlan,
 } from './importPlan';
-import { inferPlaceType, PlaceResolver } from './PlaceResolver';
+import { KitResolver } from './KitResolver';
+import { LocationIndex } from './LocationIndex';
+import { LocationResolver } from './LocationResolver';
+import { LocationFactory } from './locations';
+import { packLines, toPlannedLines, type PlannedOperation } from './packLines';
 import { planItems } from './planItems';
 import { planTools } from './planTools';
 import { planUsers } from './planUsers';
+import { Questionnaire, type ImportQuestion } from './Questionnaire';
+import { mapInSteps, type Steps } from './steps';
 
 const PLANNERS: {
-  [Type in ImportRecordType]: (context: PlanContext, rows: ImportRowTypes[Type][]) => RecordPlan;
+  [Type in ImportRecordType]: (context: PlanContext, rows: ImportRowTypes[Type][]) => Steps<RecordPlan>;
 } = {
   tools: planTools,
   items: planItems,
@@ -30,48 +39,103 @@ const PLANNERS: {
 };
 
 export interface ImportPlan extends RecordPlan {
-  newRootPlaces: { name: string; type: RootPlaceType }[];
-  /** Create the missing places and kits. The plan must be made again after them. */
+  questions: ImportQuestion[];
+  /** Create the missing places, kits and holders. The plan must be made again after them. */
   setupOperations: PlannedOperation[];
 }
 
+function* createPlanContext(
+  source: RecordSource,
+  recordType: ImportRecordType,
+  { rows, layout }: ParsedFile<ImportRecordType>,
+  options: PlanOptions,
+): Steps<PlanContext> {
+  const removedSource = new RecordStore();
+  yield* mapInSteps(source.listRecords('removedRecords'), (entry) =>
+    removedSource.writeRecord(entry.collection, toRemovedRecord(entry.collection, entry)),
+  );
+  // Only a tool can be with a person.
+  const acceptsPeople = recordType === 'tools';
+  const questionnaire = new Questionnaire(source, acceptsPeople, options.answers);
+  const placeNames = uniq(rows.flatMap((row) => ('placeName' in row && row.placeName) || []));
+  const sheetSuffix = layout && layout.sheetNames.length > 1 ? ` · ${layout.sheetName}` : '';
+  return {
+    ...options,
+    fileName: (options.fileName + sheetSuffix).slice(-MAX_NAME_LENGTH).trim(),
+    t: consoleI18n.getFixedT(options.locale),
+    source,
+    removedSource,
+    mapping: layout?.mapping ?? {},
+    questionnaire,
+    locations: new LocationResolver(
+      new LocationIndex(source, options.importId, acceptsPeople),
+      new LocationFactory(source, removedSource, options.locale),
+      questionnaire,
+      new Set(placeNames.map(toPlaceKey)),
+    ),
+    kits: new KitResolver(source, removedSource),
+  };
+}
+
 /** Compares a file with the company's records and returns what importing it would do. Writes nothing. */
-export function planImport<Type extends ImportRecordType>(
+export function* planImport<Type extends ImportRecordType>(
   source: RecordSource,
   recordType: Type,
   file: ParsedFile<Type>,
   options: PlanOptions,
-): ImportPlan {
-  const places = new PlaceResolver(source);
-  const plan = PLANNERS[recordType](
-    { ...options, source, places, t: consoleI18n.getFixedT(options.locale) },
-    file.rows,
-  );
-  const placeLines = places.listNewPaths().map((path) => {
-    const [name = ''] = path;
-    return {
-      name,
-      line: { path, rootType: options.placeTypes?.get(name) ?? inferPlaceType(name) },
-      rowNumbers: [],
-    };
-  });
-  const kitOperations = plan.newKitNames?.map((name): PlannedOperation => ({
-    op: 'createKit',
-    payload: { name, qrCode: createRandomCode() },
-    rowNumbersByLine: [[]],
+): Steps<ImportPlan> {
+  const context = yield* createPlanContext(source, recordType, file, options);
+  const { importId, fileName, locations, kits, questionnaire } = context;
+  const plan = yield* PLANNERS[recordType](context, file.rows);
+  const unreadableRows = file.errors.map(({ rowNumber, message, name }) => ({
+    ...createRefusedRow(rowNumber ?? 0, message, name),
+    isUnreadable: true,
   }));
-  const unreadableRows = file.errors.map(({ rowNumber, message }) =>
-    createRefusedRow(rowNumber ?? 0, message),
+  const rows = [...plan.rows, ...unreadableRows].sort(
+    (left, right) => (left.rowNumber ?? 0) - (right.rowNumber ?? 0),
   );
+  const refusedNames = new Set(rows.flatMap(({ action, name }) => (action === 'refuse' ? name : [])));
+
+  const payload = { importId, recordType, fileName, rowCount: rows.filter(isChangedRow).length };
+  const prependStart = (operations: PlannedOperation[]): PlannedOperation[] =>
+    operations.length === 0 || source.getRecord('imports', importId)
+      ? operations
+      : [{ op: 'startImport', payload, rowNumbersByLine: [] }, ...operations];
   return {
     ...plan,
-    rows: sortBy([...plan.rows, ...unreadableRows], ['rowNumber']),
-    newRootPlaces: uniqBy(placeLines, ({ name }) => toNameKey(name))
-      .filter(({ name }) => !places.hasRoot(name))
-      .map(({ name, line }) => ({ name, type: line.rootType })),
-    setupOperations: [
-      ...packLines('importPlaces', placeLines, MAX_PLACE_LINE_COUNT),
-      ...(kitOperations ?? []),
-    ],
+    rows,
+    absentRows: plan.absentRows.filter(({ name }) => !refusedNames.has(name)),
+    questions: questionnaire.listQuestions(),
+    newRecordCounts: {
+      places: locations.newPlaceIds.size,
+      kits: kits.newKitLines.length,
+      users: locations.personLinesById.size,
+      ...plan.newRecordCounts,
+    },
+    setupOperations: prependStart([
+      ...(yield* packLines(
+        'importPlaces',
+        importId,
+        toPlannedLines(locations.placeLinesById.values()),
+        MAX_PLACE_LINE_COUNT,
+      )),
+      ...(yield* packLines('importKits', importId, toPlannedLines(kits.newKitLines), MAX_KIT_LINE_COUNT)),
+      ...(yield* packLines(
+        'importPeople',
+        importId,
+        toPlannedLines(locations.personLinesById.values()),
+        MAX_PERSON_LINE_COUNT,
+      )),
+    ]),
+    // The answers come first, so that a stopped import continues with them.
+    operations: prependStart([
+      ...(yield* packLines(
+        'saveImportAnswers',
+        importId,
+        toPlannedLines(questionnaire.listAnswerLines()),
+        MAX_ANSWER_LINE_COUNT,
+      )),
+      ...plan.operations,
+    ]),
   };
 }

@@ -1,123 +1,94 @@
-import { ImportError, type ImportIssue } from '@/console/src/import/importIssues';
 import { createNumberGenerator } from '@/console/src/import/rows/generatedNumbers';
-import { getItemKey, type ItemRow } from '@/console/src/import/rows/itemRows';
+import type { ItemRow } from '@/console/src/import/rows/itemRows';
 import { toNameKey } from '@/console/src/import/rows/placePaths';
-import { createRandomCode } from '@/console/src/randomCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
-import { createEdit } from '@/domain/editedFields';
-import { MAX_BINS_PER_LINE, MAX_ITEM_LINE_COUNT, type ItemImportLine } from '@/domain/imports/importItems';
-import { sumQuantities } from '@/domain/materials/quantity';
+import { MAX_ITEM_LINE_COUNT } from '@/domain/imports/importItems';
 import type { Item } from '@/domain/materials/types';
+import { getPlaceLabel } from '@/domain/places/placeTree';
 
-import { describeChanges, pickChangedFields } from './changedFields';
-import { groupByKey } from './groupByKey';
+import { createEarlierRecordCheck } from './earlierImports';
+import { groupInSteps } from './groupByKey';
 import {
-  packLines,
+  createAbsentRow,
   previewRow,
   type PlanContext,
-  type PlannedLine,
+  type PlannedRow,
   type RecordPlan,
-  type RowDecision,
 } from './importPlan';
+import { ItemDraft } from './ItemDraft';
+import { matchBins } from './matchBins';
+import { hasGeneratedSku, matchItems, type ItemMatch } from './matchItems';
+import { packLines } from './packLines';
+import { mapInSteps, type Steps } from './steps';
 
-const DETAIL_FIELDS = ['name', 'unit', 'minQty', 'reorderQty'] as const;
-
-/** One item, which takes its details from its first row and a bin from each row. */
-interface ItemDraft extends PlannedLine<ItemImportLine> {
-  firstRowNumber: number;
-  existingItem: Item | undefined;
-  details: Pick<Item, 'sku' | (typeof DETAIL_FIELDS)[number]>;
-  /** What the first row changes in the existing item. */
-  changeNotes: ImportIssue[];
-  rowNumbersByPlace: Map<string, number>;
-}
-
-export function planItems({ t, source, places }: PlanContext, rows: readonly ItemRow[]): RecordPlan {
-  const itemsByName = groupByKey(source.listRecords('items'), (item) => toNameKey(item.name));
+export function* planItems(context: PlanContext, rows: readonly ItemRow[]): Steps<RecordPlan> {
+  const { source, removedSource } = context;
+  const matches = yield* matchItems(context, rows);
+  const binMatches = yield* matchBins(context, matches);
   const fileSkuKeys = new Set(rows.map((row) => normalizeCode(row.sku ?? '')));
+  const isSkuTaken = (sku: string) => fileSkuKeys.has(sku) || source.countRecords('items', 'skuKey', sku) > 0;
   const generateSku = createNumberGenerator(
     'MAT',
-    (sku) => fileSkuKeys.has(sku) || source.countRecords('items', 'skuKey', sku) > 0,
+    (sku) => isSkuTaken(sku) || removedSource.countRecords('items', 'skuKey', sku) > 0,
   );
-  const draftsByKey = new Map<string, ItemDraft>();
+  const removedItemsByName = yield* groupInSteps(
+    removedSource.listRecords('items'),
+    (item) => !isSkuTaken(item.skuKey) && toNameKey(item.name),
+  );
 
-  function findItem({ sku, name }: ItemRow): Item | undefined {
-    if (sku) return source.queryRecords('items', 'skuKey', normalizeCode(sku))[0];
-    const [item, otherItem] = itemsByName.get(toNameKey(name)) ?? [];
-    if (otherItem) throw new ImportError('ambiguousItem');
-    return item;
+  function takeRemovedItem({ sku, name }: ItemRow): Item | undefined {
+    return (
+      removedSource.queryRecords('items', 'skuKey', normalizeCode(sku ?? ''))[0] ??
+      removedItemsByName.get(toNameKey(name))?.pop()
+    );
   }
 
-  function createDraft(row: ItemRow, existingItem: Item | undefined): ItemDraft {
-    const draft = {
-      firstRowNumber: row.rowNumber,
-      existingItem,
-      rowNumbers: [],
-      rowNumbersByPlace: new Map(),
-    };
-    if (existingItem) {
-      const changes = pickChangedFields(row, existingItem, DETAIL_FIELDS);
-      const line = { itemId: existingItem.id, changes: createEdit(changes, existingItem), bins: [] };
-      return {
-        ...draft,
-        line,
-        details: { ...existingItem, ...changes },
-        changeNotes: describeChanges(t, changes, existingItem),
-      };
+  function createDraft(match: ItemMatch, row: ItemRow): ItemDraft {
+    const removedItem = match.item ? undefined : takeRemovedItem(row);
+    const createSku = () => (removedItem && hasGeneratedSku(removedItem) ? removedItem.sku : generateSku());
+    return new ItemDraft(context, match, row, { removedItem, createSku });
+  }
+
+  const draftsByMatch = new Map<ItemMatch, ItemDraft>();
+  const plannedRows: PlannedRow[] = [];
+  for (const match of matches) {
+    for (const row of match.rows) {
+      plannedRows.push(
+        previewRow(context, row.rowNumber, row.name || (match.item?.name ?? ''), () => {
+          const draft = draftsByMatch.get(match) ?? createDraft(match, row);
+          const decision = draft.planRow(row, binMatches.get(row) ?? { bins: [] });
+          // Only now, so that a refused row supplies no details.
+          draftsByMatch.set(match, draft);
+          return decision;
+        }),
+      );
+      yield;
     }
-    const details = {
-      sku: row.sku ?? generateSku(),
-      name: row.name,
-      unit: row.unit ?? t('console.materials.defaultUnit'),
-      minQty: row.minQty ?? 0,
-      reorderQty: row.reorderQty ?? 0,
-    };
-    return { ...draft, line: { details, bins: [] }, details, changeNotes: [] };
   }
 
-  /** A quantity in another unit would be added to, or relabel, the item's other balances. */
-  function assertSameUnit(row: ItemRow, { existingItem, details }: ItemDraft): void {
-    const hasStock = existingItem && source.countRecords('bins', 'itemId', existingItem.id) > 0;
-    const { unit } = hasStock ? existingItem : details;
-    if (row.unit && toNameKey(row.unit) !== toNameKey(unit))
-      throw new ImportError('otherUnit', { value: row.unit, unit });
-  }
-
-  function planRow(row: ItemRow): RowDecision {
-    const existingItem = findItem(row);
-    const key = existingItem?.id ?? getItemKey(row);
-    const draft = draftsByKey.get(key) ?? createDraft(row, existingItem);
-    const { details, firstRowNumber, line, rowNumbersByPlace } = draft;
-    assertSameUnit(row, draft);
-    if (toNameKey(row.name) !== toNameKey(details.name))
-      throw new ImportError('duplicateRow', { value: details.sku, firstRowNumber });
-    if (line.bins.length === MAX_BINS_PER_LINE)
-      throw new ImportError('tooManyPlaces', { maximum: MAX_BINS_PER_LINE });
-    const place = row.placeName ? places.requirePlace(row.placeName) : places.defaultPlace;
-    const placeRowNumber = rowNumbersByPlace.get(place.label);
-    if (placeRowNumber)
-      throw new ImportError('duplicateRow', { value: details.sku, firstRowNumber: placeRowNumber });
-    rowNumbersByPlace.set(place.label, row.rowNumber);
-    draftsByKey.set(key, draft);
-
-    const itemBins = existingItem ? source.queryRecords('bins', 'itemId', existingItem.id) : [];
-    const bins = itemBins.filter((bin) => !row.placeName || bin.placeId === place.id);
-    const isNewBin = bins.length === 0;
-    const balance = isNewBin ? (row.quantity ?? 0) : sumQuantities(bins.map((bin) => bin.balance));
-    if (isNewBin) line.bins.push({ placeId: place.id ?? '', qrCode: createRandomCode(), balance });
-    const notes = row.rowNumber === firstRowNumber ? [...draft.changeNotes] : [];
-    const action = isNewBin ? 'create' : notes.length > 0 ? 'update' : 'unchanged';
-    if (isNewBin && row.quantity === null) notes.push({ code: 'noQuantity' });
-    if (isNewBin && itemBins.length > 0) notes.push({ code: 'additionalBin' });
-    if (row.quantity !== null && row.quantity !== balance) notes.push({ code: 'balanceKept' });
-    const ignoredChanges = pickChangedFields(row, details, ['minQty', 'reorderQty']);
-    if (Object.keys(ignoredChanges).length > 0)
-      notes.push({ code: 'minimumFromFirstRow', params: { firstRowNumber } });
-    if (action !== 'unchanged') draft.rowNumbers.push(row.rowNumber);
-    return { action, identifier: details.sku, detail: `${balance} ${details.unit} · ${place.label}`, notes };
-  }
-
-  const plannedRows = rows.map((row) => previewRow(t, row.rowNumber, row.name, () => planRow(row)));
-  const changedDrafts = [...draftsByKey.values()].filter((draft) => draft.rowNumbers.length > 0);
-  return { rows: plannedRows, operations: packLines('importItems', changedDrafts, MAX_ITEM_LINE_COUNT) };
+  const matchedBinIds = new Set([...binMatches.values()].flatMap(({ bins }) => bins.map(({ id }) => id)));
+  const isEarlierRecord = createEarlierRecordCheck(context, matchedBinIds);
+  const absentBins = source
+    .listRecords('bins')
+    .filter((bin) => !matchedBinIds.has(bin.id) && isEarlierRecord(bin));
+  const drafts = [...draftsByMatch.values()].filter(
+    (draft) => draft.rowNumbers.length > 0 || draft.hasNewMemory,
+  );
+  return {
+    rows: plannedRows,
+    absentRows: yield* mapInSteps(absentBins, ({ id, itemId, balance, placeId }) => {
+      const { sku = '', name = '', unit = '' } = source.getRecord('items', itemId) ?? {};
+      return createAbsentRow({
+        id,
+        identifier: sku,
+        name,
+        detail: `${balance} ${unit} · ${getPlaceLabel(source, placeId)}`,
+      });
+    }),
+    operations: yield* packLines('importItems', context.importId, drafts, MAX_ITEM_LINE_COUNT),
+    newRecordCounts: {
+      items: drafts.filter(({ line }) => 'details' in line).length,
+      bins: drafts.flatMap(({ line }) => line.bins).length,
+    },
+  };
 }

@@ -1,161 +1,149 @@
-import { compact, pick } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 
-import type { ImportIssue } from '@/console/src/import/importIssues';
-import { cleanText } from '@/console/src/import/read/cells';
-import { createNumberGenerator } from '@/console/src/import/rows/generatedNumbers';
-import { toNameKey } from '@/console/src/import/rows/placePaths';
 import type { ToolRow } from '@/console/src/import/rows/toolRows';
-import { createRandomCode } from '@/console/src/randomCodes';
-import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { getToolLocationName } from '@/domain/custody/destinations';
-import { isUnmoved } from '@/domain/imports/importedCustody';
+import { createEdit } from '@/domain/editedFields';
 import { MAX_TOOL_LINE_COUNT, type ToolImportLine } from '@/domain/imports/importTools';
-import {
-  assertLabelCodeUnused,
-  findCodeOwnerName,
-  listAssetNoKeys,
-  toAliasCode,
-} from '@/domain/tools/toolCodes';
-import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
 import { isUnretired } from '@/domain/tools/toolRecords';
-import type { Tool } from '@/domain/tools/types';
 
-import { describeChanges, pickChangedFields } from './changedFields';
-import { groupByKey } from './groupByKey';
-import { createHolderLookup } from './holders';
+import { createEarlierRecordCheck } from './earlierImports';
+import { groupInSteps } from './groupByKey';
 import {
-  packLines,
+  createAbsentRow,
+  createRefusedRow,
+  hasRowChoice,
   previewRow,
   type PlanContext,
-  type PlannedLine,
+  type PlannedRow,
   type RecordPlan,
-  type RowDecision,
 } from './importPlan';
-import { KitResolver } from './KitResolver';
-import { matchTools } from './matchTools';
+import { createMatches, getDistinctiveSerialKey, matchTools } from './matchTools';
+import { packLines, type PlannedLine } from './packLines';
+import { planToolRow } from './planToolRow';
+import type { ToolPlanContext } from './planToolUnit';
+import { mapInSteps, type Steps } from './steps';
+import { ToolCodeAllocator } from './ToolCodeAllocator';
+import { hasCustodyCell } from './toolCustody';
+import { ToolMatcher, type ToolMatch } from './ToolMatcher';
+import { MAX_EXTRA_UNIT_COUNT, MAX_UNITS_PER_ROW } from './toolUnits';
 
-const DETAIL_FIELDS = ['name', 'category', 'serialNumber', 'barcode'] as const;
-
-/** Lists the codes by which a scan would open the row's tool. */
-function listRowCodes(row: ToolRow): string[] {
-  const otherCodes = compact([row.qrCode, row.serialNumber, row.barcode, ...row.aliasCodes]);
-  return [...(row.isAssetNoGenerated ? [] : [normalizeCode(row.assetNo)]), ...otherCodes.map(toAliasCode)];
+/** Separates the rows whose quantities exceed the limits. */
+function refuseLargeQuantities(context: PlanContext, fileRows: readonly ToolRow[]) {
+  const refusedRows: PlannedRow[] = [];
+  const message = context.t('console.importPlan.notes.tooManyUnits', {
+    perRow: MAX_UNITS_PER_ROW,
+    total: MAX_EXTRA_UNIT_COUNT,
+  });
+  let extraUnitCount = 0;
+  const rows = fileRows.filter(({ quantity, rowNumber, name }) => {
+    if (context.quantityMode === 'single') return true;
+    const isWithinLimits =
+      quantity <= MAX_UNITS_PER_ROW && extraUnitCount + quantity - 1 <= MAX_EXTRA_UNIT_COUNT;
+    if (isWithinLimits) extraUnitCount += quantity - 1;
+    else refusedRows.push(createRefusedRow(rowNumber, message, name));
+    return isWithinLimits;
+  });
+  return { rows, refusedRows };
 }
 
-export function planTools(context: PlanContext, rows: readonly ToolRow[]): RecordPlan {
-  const { t, source, places } = context;
-  const listHolders = createHolderLookup(source);
-  const { matches, nameMatchCount } = matchTools(context, rows, listHolders);
-  const kits = new KitResolver(source);
-  const fileCodes = groupByKey(
-    rows.flatMap((row) => listRowCodes(row).map((code) => ({ code, rowNumber: row.rowNumber }))),
-    ({ code }) => code,
-  );
-  const generateAssetNo = createNumberGenerator(
-    'TL',
-    (assetNo) => fileCodes.has(assetNo) || findCodeOwnerName(source, assetNo, null) !== undefined,
-  );
-  const lines: PlannedLine<ToolImportLine>[] = [];
+/** Returns a function that says where else the serial number of a row occurs. */
+function* indexSerials(
+  { t, source }: PlanContext,
+  matches: readonly ToolMatch[],
+): Steps<(match: ToolMatch) => string | undefined> {
+  const matchesBySerial = yield* groupInSteps(matches, ({ row }) => getDistinctiveSerialKey(row));
+  const toolsBySerial = yield* groupInSteps(source.listRecords('tools'), getDistinctiveSerialKey);
+  return (match) => {
+    const key = getDistinctiveSerialKey(match.row) ?? '';
+    const otherMatch = matchesBySerial.get(key)?.find((candidate) => candidate !== match);
+    if (otherMatch) return t('console.importPlan.notes.serialInRow', { rowNumber: otherMatch.row.rowNumber });
+    const tool = toolsBySerial.get(key)?.find((candidate) => !match.tools.includes(candidate));
+    return tool && t('console.importPlan.notes.serialOnTool', { name: tool.name, identifier: tool.assetNo });
+  };
+}
 
-  /** Leaves out a label that would take over the scans of another record. */
-  function listNewAliases(row: ToolRow, tool: Tool | undefined, notes: ImportIssue[]): string[] {
-    return row.aliasCodes.filter((value) => {
-      const code = toAliasCode(value);
-      if (code === tool?.qrCode || tool?.aliasCodes.some((alias) => cleanText(alias) === code)) return false;
-      const isInOtherRow = [code, ...listAssetNoKeys(code)].some((key) =>
-        fileCodes.get(key)?.some(({ rowNumber }) => rowNumber !== row.rowNumber),
-      );
-      const isShared = isInOtherRow || findCodeOwnerName(source, code, tool?.id ?? null) !== undefined;
-      if (isShared) notes.push({ code: 'sharedLabel', params: { value } });
-      return !isShared;
-    });
-  }
-
-  function findHolder(row: ToolRow, notes: ImportIssue[]) {
-    const holders = listHolders(row);
-    const value = row.holderName ?? row.holderEmail;
-    if (holders.length === 1 || !value) return holders[0];
-    notes.push({ code: holders.length === 0 ? 'unknownHolder' : 'ambiguousHolder', params: { value } });
-    return undefined;
-  }
-
-  function hasFileCustody(row: ToolRow, tool: Tool): boolean {
-    if (row.condition && row.condition !== tool.status) return false;
-    if (row.holderName ?? row.holderEmail)
-      return listHolders(row).some((user) => user.id === tool.holderUserId);
-    return (
-      !row.placeName || places.listMatchingPlaces(row.placeName).some(({ id }) => id === tool.expectedPlaceId)
-    );
-  }
-
-  function planNewTool(row: ToolRow, rowKey: string | undefined): RowDecision {
-    const notes = [...row.notes];
-    const details = { ...pick(row, DETAIL_FIELDS), assetNo: rowKey ? generateAssetNo() : row.assetNo };
-    assertIdentifiersUnused(source, details, null);
-    if (row.qrCode) assertLabelCodeUnused(source, row.qrCode);
-    const holder = findHolder(row, notes);
-    const isInService = row.condition !== 'retired';
-    const defaultPlace =
-      !holder && isInService && row.condition !== 'missing' ? places.defaultPlace : undefined;
-    const place = row.placeName ? places.requirePlace(row.placeName) : defaultPlace;
-    const line: ToolImportLine = {
-      details,
-      rowKey,
-      qrCode: row.qrCode ?? createRandomCode(),
-      aliasCodes: listNewAliases(row, undefined, notes),
-      kitId: row.kitName && isInService ? kits.addTool(row.kitName) : undefined,
-      custody: { holderUserId: holder?.id, placeId: place?.id, condition: row.condition ?? undefined },
-    };
-    lines.push({ line, rowNumbers: [row.rowNumber] });
-    const detail = [holder?.displayName ?? place?.label, row.condition && t(`toolStatuses.${row.condition}`)];
+/** Returns the lines that give displaced tools their label's code as a number, so that tools can swap numbers. */
+function vacateAssetNumbers(
+  { source, codes }: ToolPlanContext,
+  plannedLines: readonly PlannedLine<ToolImportLine>[],
+): PlannedLine<ToolImportLine>[] {
+  return plannedLines.flatMap(({ line, rowNumbers }) => {
+    if (!('toolId' in line) || !line.changes.assetNo || !codes.displacedIds.has(line.toolId)) return [];
+    const tool = source.getRecord('tools', line.toolId);
+    if (!tool) return [];
+    line.changes.seenValues = { ...line.changes.seenValues, assetNo: tool.qrCode };
     return {
-      action: 'create',
-      identifier: details.assetNo,
-      detail: detail.filter(Boolean).join(' · '),
-      notes,
+      line: { toolId: tool.id, changes: createEdit({ assetNo: tool.qrCode }, tool), custody: {} },
+      rowNumbers,
     };
-  }
+  });
+}
 
-  function planUpdate(row: ToolRow, tool: Tool): RowDecision {
-    const identifier = tool.assetNo;
-    if (!isUnretired(tool))
-      return { action: 'unchanged', identifier, detail: t('toolStatuses.retired'), notes: [] };
-    const notes: ImportIssue[] = [];
-    const changes = pickChangedFields(row, tool, DETAIL_FIELDS);
-    assertIdentifiersUnused(source, changes, tool.id);
-    const holder =
-      tool.status === 'available' && isUnmoved(tool) && !row.condition ? findHolder(row, notes) : undefined;
-    if (!holder && notes.length === 0 && !hasFileCustody(row, tool)) notes.push({ code: 'custodyKept' });
-    notes.unshift(...describeChanges(t, changes, tool));
-    const aliasCodes = listNewAliases(row, tool, notes);
-    const currentKitKey = toNameKey(source.getRecord('kits', tool.kitId)?.name ?? '');
-    const newKitName = row.kitName && toNameKey(row.kitName) !== currentKitKey ? row.kitName : undefined;
-    const isChanged = Object.keys(changes).length + aliasCodes.length > 0 || !!holder || !!newKitName;
-    if (isChanged) {
-      const kitId = newKitName && kits.addTool(newKitName);
-      const edit = {
-        ...changes,
-        seenValues: pick(tool, [...DETAIL_FIELDS.filter((field) => field in changes), 'kitId']),
-      };
-      const line = {
-        toolId: tool.id,
-        changes: edit,
-        aliasCodes,
-        kitId,
-        custody: { holderUserId: holder?.id },
-      };
-      lines.push({ line, rowNumbers: [row.rowNumber] });
-    }
-    const detail = holder?.displayName ?? getToolLocationName(source, tool);
-    return { action: isChanged ? 'update' : 'unchanged', identifier, detail, notes };
-  }
+export function* planTools(planContext: PlanContext, fileRows: readonly ToolRow[]): Steps<RecordPlan> {
+  const { source, removedSource } = planContext;
+  const { rows, refusedRows } = refuseLargeQuantities(planContext, fileRows);
+  const context = {
+    ...planContext,
+    codes: new ToolCodeAllocator(planContext),
+    hasCustodyCells: rows.some(hasCustodyCell),
+  };
+  const matches = yield* createMatches(context, rows);
+  const assetNoKeys = new Set(matches.flatMap(({ row, rowKey }) => (row.isAssetNoGenerated ? [] : rowKey)));
+  const matcher = new ToolMatcher(
+    context,
+    source,
+    matches.filter(({ row }) => !hasRowChoice(context, row, 'new')),
+    assetNoKeys,
+  );
+  yield* matchTools(context, matcher, matches);
 
+  const removedMatches = matches
+    .filter(({ tools, unitCount }) => tools.length < unitCount)
+    .map(({ row, rowKey, unitCount, tools }): ToolMatch => ({ row, rowKey, unitCount, tools: [...tools] }));
+  const removedMatcher = new ToolMatcher(
+    { ...context, rejectsAssumedMatches: false, acceptsSuggestedMatches: false },
+    removedSource,
+    removedMatches,
+    assetNoKeys,
+  );
+  yield* mapInSteps(removedMatches, (match) => removedMatcher.addOtherUnits(match));
+  yield* matchTools(context, removedMatcher, removedMatches);
+  const toolsByRow = new Map(removedMatches.map(({ row, tools }) => [row, tools]));
+
+  yield* mapInSteps(matches, (match) => context.codes.addMatch(match));
+  const describeRepeatedSerial = yield* indexSerials(context, matches);
+  const plannedLines: PlannedLine<ToolImportLine>[] = [];
+  const plannedRows = yield* mapInSteps(matches, (match) => {
+    const { row, tools } = match;
+    return previewRow(context, row.rowNumber, row.name || (tools[0]?.name ?? ''), () => {
+      const { lines, notes, ...decision } = planToolRow(
+        context,
+        match,
+        toolsByRow.get(row)?.slice(tools.length) ?? [],
+      );
+      for (const line of lines) plannedLines.push({ line, rowNumbers: [row.rowNumber] });
+      return { ...decision, notes: compact([...notes, describeRepeatedSerial(match)]) };
+    });
+  });
+
+  const isEarlierRecord = createEarlierRecordCheck(context, matcher.matchedIds);
+  const absentTools = source
+    .listRecords('tools')
+    .filter((tool) => !matcher.matchedIds.has(tool.id) && isUnretired(tool) && isEarlierRecord(tool));
+  const quantityRows = fileRows.filter(({ quantity }) => quantity > 1);
+  const lines = [...vacateAssetNumbers(context, plannedLines), ...plannedLines];
   return {
-    rows: matches.map(({ row, rowKey, tool }) =>
-      previewRow(t, row.rowNumber, row.name, () => (tool ? planUpdate(row, tool) : planNewTool(row, rowKey))),
+    rows: [...plannedRows, ...refusedRows],
+    absentRows: yield* mapInSteps(absentTools, (tool) =>
+      createAbsentRow({
+        id: tool.id,
+        identifier: tool.assetNo,
+        name: tool.name,
+        detail: getToolLocationName(source, tool),
+      }),
     ),
-    operations: packLines('importTools', lines, MAX_TOOL_LINE_COUNT),
-    newKitNames: kits.newKitNames,
-    nameMatchCount,
+    operations: yield* packLines('importTools', context.importId, lines, MAX_TOOL_LINE_COUNT),
+    newRecordCounts: { tools: plannedLines.filter(({ line }) => 'details' in line).length },
+    quantities: { rowCount: quantityRows.length, unitCount: sumBy(quantityRows, ({ quantity }) => quantity) },
   };
 }

@@ -3,30 +3,39 @@ import { toNameKey } from '@/console/src/import/rows/placePaths';
 import type { UserRow } from '@/console/src/import/rows/userRows';
 import { createRandomCode } from '@/console/src/randomCodes';
 import { createEdit } from '@/domain/editedFields';
+import { MAX_PERSON_LINE_COUNT, type PersonImportLine } from '@/domain/imports/importPeople';
 import { formatAddress, listAddresses } from '@/domain/people/addresses';
 import { getContact } from '@/domain/people/contacts';
 import { DAILY_INVITE_LIMITS } from '@/domain/people/invites';
 import type { User } from '@/domain/people/types';
 
-import { pickChangedFields } from './changedFields';
+import { CellHashes } from './CellHashes';
+import { createEarlierRecordCheck } from './earlierImports';
 import { groupByKey } from './groupByKey';
 import {
+  createAbsentRow,
+  getChosenRecordId,
+  hasRowChoice,
   previewRow,
   type PlanContext,
-  type PlannedOperation,
   type RecordPlan,
   type RowDecision,
 } from './importPlan';
+import { packLines, type PlannedLine, type PlannedOperation } from './packLines';
+import { RowComparison } from './RowComparison';
+import { mapInSteps, type Steps } from './steps';
 
 /** Adds people and completes their names and addresses. It never changes a role or replaces an address. */
-export function planUsers(
-  { t, source, locale, sendsInvites = true }: PlanContext,
-  rows: readonly UserRow[],
-): RecordPlan {
+export function* planUsers(context: PlanContext, rows: readonly UserRow[]): Steps<RecordPlan> {
+  const { t, source, removedSource, locale, sendsInvites = true } = context;
   const users = source.listRecords('users');
   const usersByEmail = groupByKey(users, (user) => getContact(source, user.id).email);
   const usersByPhone = groupByKey(users, (user) => getContact(source, user.id).phone);
   const usersByName = groupByKey(users, (user) => toNameKey(user.displayName));
+  const removedUsersByName = groupByKey(removedSource.listRecords('users'), (user) =>
+    toNameKey(user.displayName),
+  );
+  const newPersonLines: PlannedLine<PersonImportLine>[] = [];
   const operations: PlannedOperation[] = [];
   const remainingInvites = { ...DAILY_INVITE_LIMITS };
 
@@ -37,13 +46,18 @@ export function planUsers(
     const enabledOwners = owners.filter((user) => user.status !== 'disabled');
     return enabledOwners.length > 0 ? enabledOwners : owners.slice(0, 1);
   }
-  const matchedUsers = new Set(rows.flatMap(listAddressOwners));
+
+  function listKnownUsers(row: UserRow): User[] {
+    const chosenUser = source.getRecord('users', getChosenRecordId(context, row.rowNumber));
+    return chosenUser ? [chosenUser] : listAddressOwners(row);
+  }
+  const matchedUsers = new Set(rows.flatMap(listKnownUsers));
 
   /** A user with the row's name is the same person only when one of the two has no address. */
   function findUser(row: UserRow): User | undefined {
-    const [owner, otherOwner] = listAddressOwners(row);
+    const [owner, otherOwner] = listKnownUsers(row);
     if (otherOwner) throw new ImportError('addressesOfTwoPeople');
-    if (owner) return owner;
+    if (owner || hasRowChoice(context, row, 'new')) return owner;
     const nameMatch = usersByName
       .get(toNameKey(row.displayName))
       ?.find(
@@ -66,8 +80,15 @@ export function planUsers(
     const { rowNumber, notes, ...person } = row;
     const hasAddress = listAddresses(row).length > 0;
     const sendsInvite = sendsInvites && hasAddress && reserveInvite(row);
-    const payload = { ...person, locale: row.locale ?? locale, badgeCode: createRandomCode(), sendsInvite };
-    operations.push({ op: 'invitePerson', payload, rowNumbersByLine: [[rowNumber]] });
+    const line = {
+      ...person,
+      locale: row.locale ?? locale,
+      badgeCode: createRandomCode(),
+      sendsInvite,
+      removedId: removedUsersByName.get(toNameKey(row.displayName))?.pop()?.id,
+      memory: { cellHashes: new CellHashes().setCell('name', row.displayName).toString() },
+    };
+    newPersonLines.push({ line, rowNumbers: [rowNumber] });
     const inviteNotes: ImportIssue[] =
       sendsInvites && !sendsInvite ? [{ code: hasAddress ? 'inviteLimit' : 'noAddress' }] : [];
     return { action: 'create', detail: t(`roles.${row.role}`), notes: [...notes, ...inviteNotes] };
@@ -85,9 +106,12 @@ export function planUsers(
       email: contact.email ?? fileAddresses.email,
       phone: contact.phone ?? fileAddresses.phone,
     };
-    const notes: ImportIssue[] = [];
-    const { displayName } = pickChangedFields(row, user, ['displayName']);
-    if (displayName)
+    const comparison = new RowComparison(context, userId);
+    const { notes } = comparison;
+    const { displayName } = row;
+    if (
+      comparison.compareCell('name', displayName, user.displayName, { stamp: user.editStamps?.displayName })
+    )
       operations.push({
         op: 'renameUser',
         payload: { userId, ...createEdit({ displayName }, user) },
@@ -101,21 +125,35 @@ export function planUsers(
       });
       notes.push({ code: 'addressAdded' });
     }
-    const ignoredChanges = pickChangedFields(row, { ...addresses, role: user.role }, [
-      'email',
-      'phone',
-      'role',
-    ]);
-    if (Object.keys(ignoredChanges).length > 0) notes.push({ code: 'accessKept' });
-    return { action: operations.length > previousCount ? 'update' : 'unchanged', detail, notes };
+    const keptValues = { ...addresses, role: user.role };
+    if ((['email', 'phone', 'role'] as const).some((field) => row[field] && row[field] !== keptValues[field]))
+      notes.push({ code: 'accessKept' });
+    const action = operations.length > previousCount ? 'update' : 'unchanged';
+    return { action, detail, notes, hasLaterEdit: comparison.hasLaterEdit };
   }
 
-  const plannedRows = rows.map((row) =>
-    previewRow(t, row.rowNumber, row.displayName, () => {
+  const plannedRows = yield* mapInSteps(rows, (row) =>
+    previewRow(context, row.rowNumber, row.displayName, () => {
       const user = findUser(row);
       const identifier = listAddresses(row).map(formatAddress).join(', ');
       return { identifier, ...(user ? planUpdate(row, user) : planNewUser(row)) };
     }),
   );
-  return { rows: plannedRows, operations };
+  const isEarlierRecord = createEarlierRecordCheck(
+    context,
+    Array.from(matchedUsers, ({ id }) => id),
+  );
+  return {
+    rows: plannedRows,
+    absentRows: users
+      .filter((user) => user.status === 'active' && !matchedUsers.has(user) && isEarlierRecord(user))
+      .map(({ id, displayName, role }) =>
+        createAbsentRow({ id, identifier: '', name: displayName, detail: t(`roles.${role}`) }),
+      ),
+    operations: [
+      ...operations,
+      ...(yield* packLines('importPeople', context.importId, newPersonLines, MAX_PERSON_LINE_COUNT)),
+    ],
+    newRecordCounts: { users: newPersonLines.length },
+  };
 }

@@ -59,31 +59,12 @@ export default {
     decimalSeparators: { point: '1,234.5 (punto decimal)', comma: '1.234,5 (coma decimal)' },
     aliasPrefix: 'Inicio del enlace de las etiquetas anteriores',
     aliasPrefixHint: 'Para un archivo que solo trae el ID con el que termina el enlace de cada etiqueta.',
-    newPlaces_one: '{{count}} lugar nuevo',
-    newPlaces_other: '{{count}} lugares nuevos',
-    newPlacesHint:
-      'Revisa el tipo de cada uno. Lo que está en una camioneta o en una obra cuenta como en uso.',
-    ignoreNameMatches_one:
-      'Agregar {{count, number}} fila como herramienta nueva, aunque haya una con ese nombre en otro lugar',
-    ignoreNameMatches_other:
-      'Agregar {{count, number}} filas como herramientas nuevas, aunque haya otras con esos nombres en otro lugar',
-    ignoreNameMatchesHint: 'Sin número de activo, se toman como las herramientas que ya tienes.',
     sendInvites: 'Enviar las invitaciones ahora',
     sendInvitesHint: 'Si no, envías cada una después, en Personal.',
     row: 'Fila',
     result: 'Resultado',
     identifiers: { tools: 'N.º de activo', items: 'SKU', users: 'Contacto' },
     details: { tools: 'Persona o lugar', items: 'Existencia', users: 'Rol' },
-    planned: { create: 'Nueva', update: 'Cambia', unchanged: 'Sin cambio', refuse: 'Rechazada' },
-    done: { create: 'Agregada', update: 'Cambiada', unchanged: 'Sin cambio', refuse: 'Rechazada' },
-    filters: {
-      all: 'Todas ({{total, number}})',
-      create: 'Nuevas ({{total, number}})',
-      update: 'Con cambios ({{total, number}})',
-      unchanged: 'Sin cambio ({{total, number}})',
-      refuse: 'Rechazadas ({{total, number}})',
-      noted: 'Con nota ({{total, number}})',
-    },
     running: 'Importando',
     progress: '{{percent}}% guardado',
     runningHint: 'Deja esta página abierta hasta que termine.',
@@ -154,11 +135,6 @@ export default {
     tooManyPlaces: 'Una importación agrega hasta {{maximum, number}} lugares. Revisa la columna del lugar.',
     tooManyKits: 'Una importación agrega hasta {{maximum, number}} kits. Revisa la columna del kit.',
     addressesOfTwoPeople: 'Este correo y este celular son de dos personas distintas.',
-    unknownHolder:
-      'Nadie que pueda tener herramientas se llama “{{value}}”. Agrega a esa persona e importa otra vez para asignarla.',
-    ambiguousHolder:
-      'Hay varias personas llamadas “{{value}}”, así que no se asigna. Agrega una columna con su correo.',
-    unknownStatus: 'No se conoce el estado “{{value}}”, así que la herramienta cuenta como utilizable.',
     singleTool: 'La cantidad es {{quantity}}, pero una fila es una sola herramienta.',
     sharedLabel: 'Se omite la etiqueta anterior “{{value}}”, porque también identifica otra cosa.',
     valueAdded: '{{column}} pasa a ser “{{value}}”.',

@@ -14,6 +14,7 @@ import { PageGate } from '@/console/src/shell/PageGate';
 import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 
 import { FileImport } from './FileImport';
+import { ImportHistory } from './ImportHistory';
 import { IMPORT_TARGETS, IMPORT_TYPES } from './recordTypes';
 
 export default function ImportPage() {
@@ -26,7 +27,15 @@ export default function ImportPage() {
   const recordType = IMPORT_TYPES.find((candidate) => candidate === typeParam) ?? 'tools';
   if (!recordTypes.includes(recordType)) return <PageGate conditions={IMPORT_TARGETS[recordType]} />;
   if (file)
-    return <FileImport key={recordType} file={file} recordType={recordType} onClose={() => setFile(null)} />;
+    return (
+      <FileImport
+        key={recordType}
+        file={file}
+        recordType={recordType}
+        onChangeType={setType}
+        onClose={() => setFile(null)}
+      />
+    );
 
   const getTypeName = (type: typeof recordType) => t(`console.sections.${IMPORT_TARGETS[type].section}`);
   const downloadTemplate = () =>
@@ -81,6 +90,7 @@ export default function ImportPage() {
       <Text size="sm" c="dimmed" ta="center">
         {t('console.import.limits', { megabytes: MAX_FILE_MEGABYTES, rows: MAX_ROW_COUNT })}
       </Text>
+      <ImportHistory />
     </Page>
   );
 }

@@ -29,7 +29,7 @@ export function ImportSummary({ result, earlierRecords, recordType, onClose }: I
   const rows = useMemo(
     () =>
       result.plan.rows.map((row): PlannedRow => {
-        const failure = result.failuresByRowNumber.get(row.rowNumber);
+        const failure = result.failuresByRowNumber.get(row.rowNumber ?? 0);
         return failure ? { ...row, action: 'refuse', message: formatFailure(t, failure) } : row;
       }),
     [result, t],

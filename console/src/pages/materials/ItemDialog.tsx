@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { mapValues, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import { quantityTextSchema } from '@/domain/materials/quantity';
 import type { Item } from '@/domain/materials/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordEdit } from '@/hooks/data/useRecordEdit';
+import { useRecord } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 const formSchema = itemDetailsSchema.extend({ minQty: quantityTextSchema, reorderQty: quantityTextSchema });
@@ -24,6 +26,7 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
     mapValues(pick(item ?? blankItem, formSchema.keyof().options), String),
   );
   const { control } = form;
+  const extras = useRecord('itemExtras', item?.id);
   return (
     <FormDialog
       title={t(item ? 'console.materials.edit' : 'console.materials.add')}
@@ -47,6 +50,14 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
           description={t(`console.materials.hints.${name}`)}
           inputMode="decimal"
         />
+      ))}
+      {extras?.extraFields.map(({ name, value }) => (
+        <Text key={name} size="sm" style={{ overflowWrap: 'anywhere' }}>
+          <Text span inherit c="dimmed">
+            {name}:
+          </Text>{' '}
+          {value}
+        </Text>
       ))}
     </FormDialog>
   );

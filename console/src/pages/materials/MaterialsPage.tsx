@@ -9,6 +9,7 @@ import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
+import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { Item } from '@/domain/materials/types';
@@ -18,7 +19,7 @@ import { BinDialog } from './BinDialog';
 import { ItemDialog } from './ItemDialog';
 import { listItemStock, type ItemStock } from './itemStock';
 
-const createColumns: ColumnFactory<ItemStock> = (t) => [
+const createColumns: ColumnFactory<ItemStock> = (t, view) => [
   { header: t('console.fields.name'), getValue: (item) => item.name, width: 260 },
   { header: t('console.fields.sku'), getValue: (item) => item.sku },
   { header: t('console.fields.quantity'), getValue: (item) => item.total, isNumeric: true, width: 110 },
@@ -31,6 +32,7 @@ const createColumns: ColumnFactory<ItemStock> = (t) => [
     renderCell: (item) => item.isLow && <StatusPill tone="warning" label={t('materials.lowStock')} />,
     width: 160,
   },
+  ...createExtraFieldColumns(view, 'itemExtras'),
 ];
 
 export function MaterialsPage() {

@@ -1,14 +1,16 @@
-import { Group } from '@mantine/core';
-import { memoize } from 'es-toolkit';
+import { Group, Text } from '@mantine/core';
+import { compact, memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { TriangleAlert } from 'lucide-react';
 
 import { colors } from '@/components/theme/tokens';
 import { ToolStatusPill } from '@/console/src/components/StatusPill';
 import type { Column } from '@/console/src/tables/columns';
+import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import { getCategoryName } from '@/domain/tools/categories';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 
 export function defineToolColumns(t: TFunction, view: RecordSource) {
@@ -17,7 +19,11 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
   return {
     assetNo: { header: t('console.fields.assetNo'), getValue: (tool) => tool.assetNo, width: 150 },
     name: { header: t('console.fields.name'), getValue: (tool) => tool.name, width: 200, isWrapped: true },
-    category: { header: t('console.fields.category'), getValue: (tool) => tool.category, width: 110 },
+    category: {
+      header: t('console.fields.category'),
+      getValue: (tool) => getCategoryName(view, tool.category),
+      width: 110,
+    },
     status: {
       header: t('console.fields.status'),
       getValue: (tool) => getStatusLabel(tool.status),
@@ -59,11 +65,24 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
   } satisfies Record<string, Column<Tool>>;
 }
 
+function renderNameAndModel({ name, make, model }: Tool) {
+  return (
+    <>
+      {name}
+      <Text size="xs" c="dimmed">
+        {compact([make, model]).join(' ')}
+      </Text>
+    </>
+  );
+}
+
 /** The columns of the Tools page. Their export has every field that an import reads. */
 export const createToolColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, category, status, holder, place, serialNumber } = defineToolColumns(t, view);
   return [
-    ...[assetNo, name, category, status, holder, place, serialNumber],
+    ...[assetNo, { ...name, renderCell: renderNameAndModel }, category, status, holder, place, serialNumber],
+    { header: t('console.fields.make'), getValue: (tool) => tool.make, isHidden: true },
+    { header: t('console.fields.model'), getValue: (tool) => tool.model, isHidden: true },
     { header: t('console.fields.barcode'), getValue: (tool) => tool.barcode, isHidden: true },
     {
       header: t('console.fields.kitName'),
@@ -76,5 +95,15 @@ export const createToolColumns: ColumnFactory<Tool> = (t, view) => {
       getValue: (tool) => tool.aliasCodes.join('\n'),
       isHidden: true,
     },
+    { header: t('console.fields.toolNotes'), getValue: (tool) => tool.notes, isHidden: true },
+    ...(['costCents', 'purchaseDate', 'vendor', 'warrantyEndDate'] as const).map((field): Column<Tool> => ({
+      header: t(`console.fields.${field}`),
+      getValue(tool) {
+        const value = view.getRecord('toolPurchases', tool.id)?.[field] ?? null;
+        return typeof value === 'number' ? value / 100 : value;
+      },
+      isHidden: true,
+    })),
+    ...createExtraFieldColumns(view, 'toolPurchases'),
   ];
 };
