@@ -16,8 +16,8 @@ export default {
     notRegisteredHint: 'Ninguna herramienta, kit, caja ni gafete en este teléfono tiene ese código.',
     registerTool: 'Registrar herramienta',
     linkToTool: 'Vincular a una herramienta',
-    linkToToolOrKit: 'Vincular a herramienta o kit',
-    suggestions: 'No hay coincidencia exacta. ¿Buscas algo de esto?',
+    linkToToolOrKit: 'Vincular etiqueta',
+    suggestions: 'Nada coincide del todo. Se parecen:',
     moreSuggestions: 'Hay más. Escribe más del nombre o del número.',
     otherKeyboardLayout:
       'El escáner de mano usa otro idioma de teclado. Para usar esta etiqueta por primera vez, escanéala con la cámara.',
