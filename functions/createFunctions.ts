@@ -3,6 +3,7 @@ import { createCustodyFunctions } from './custody';
 import { createDeliveryFunctions } from './delivery';
 import { createDemoFunctions } from './demo';
 import { createDetectionFunctions } from './detections';
+import { createDigestFunctions } from './digest';
 import { createMediaFunctions } from './media';
 import { createMigrationFunctions } from './migrations';
 import { createServerContext, type ServerServices } from './serverContext';
@@ -17,6 +18,7 @@ export function createFunctions(services: ServerServices) {
     ...createDeliveryFunctions(context),
     ...createDemoFunctions(context),
     ...createDetectionFunctions(context),
+    ...createDigestFunctions(context),
     ...createMediaFunctions(context),
     ...createMigrationFunctions(context),
     ...createSyncFunctions(context),

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { NotificationContent } from '@/domain/notifications/types';
 import type { Failure, MessageParams } from '@/domain/operations/errors';
 
+import { formatDigest } from './formatDigest';
 import { formatEditConflict } from './formatFields';
 import { formatDueDate, formatJob } from './formatLoanTerms';
 import { formatDateTime } from './formatTime';
@@ -51,6 +52,7 @@ export function formatNotification(
   t: TFunction,
   { kind, params }: NotificationContent,
 ): { title: string; detail: string } {
+  if (kind === 'digest') return formatDigest(t, params);
   return {
     title: translateStoredKey(t, `notificationKinds.${kind}`, params, t('notifications.unknownKind')),
     detail: formatNotificationDetail(t, params),

@@ -1,6 +1,7 @@
 import type { CertificationNotificationKind } from '@/domain/certifications/types';
 import type { CountNotificationKind } from '@/domain/counts/types';
 import type { CustodyNotificationKind } from '@/domain/custody/types';
+import type { DigestNotificationKind } from '@/domain/digest/types';
 import type { MaterialNotificationKind } from '@/domain/materials/types';
 import type { MessageNotificationKind } from '@/domain/messages/types';
 import type { PeopleNotificationKind } from '@/domain/people/types';
@@ -16,6 +17,7 @@ export type NotificationKind =
   | CertificationNotificationKind
   | CountNotificationKind
   | CustodyNotificationKind
+  | DigestNotificationKind
   | MaterialNotificationKind
   | MessageNotificationKind
   | PeopleNotificationKind

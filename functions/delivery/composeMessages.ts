@@ -1,36 +1,66 @@
+import type { TFunction } from 'i18next';
+
 import { formatInviteUrl } from '@/domain/auth/inviteLinks';
 import type { Company } from '@/domain/company/types';
 import type { Notification } from '@/domain/notifications/types';
 import { formatAddress, isEmailAddress } from '@/domain/people/addresses';
 import { INVITE_LIFETIME_DAYS } from '@/domain/people/invites';
 import type { AddressChange, Invite, Locale } from '@/domain/people/types';
+import { formatDigestSections } from '@/lib/formatDigest';
 import { formatNotification } from '@/lib/formatMessages';
 import { getTranslator } from '@/locales/translator';
 
 import type { EmailMessage } from './EmailSender';
 import { toInertText } from './toInertText';
 
+interface NotificationRecipient {
+  address: string;
+  locale: Locale;
+}
+
+function formatTargetUrl(linkHost: string, { targetType, targetId }: Notification): string {
+  return `https://${linkHost}/r/${targetType}/${targetId}`;
+}
+
+function formatSubject(t: TFunction, [firstNotification, ...others]: readonly Notification[]): string {
+  const title = firstNotification ? toInertText(formatNotification(t, firstNotification).title) : '';
+  return others.length > 0 ? t('notifications.email.subject', { title, count: others.length }) : title;
+}
+
 /** Returns one email for all of `notifications`, each with a link to its record. */
 export function composeNotificationEmail(
   linkHost: string,
-  recipient: { email: string; locale: Locale },
+  recipient: NotificationRecipient,
   notifications: readonly Notification[],
 ): EmailMessage {
   const t = getTranslator(recipient.locale);
   const entries = notifications.map((notification) => {
-    const { title, detail } = formatNotification(t, notification);
-    const url = `https://${linkHost}/r/${notification.targetType}/${notification.targetId}`;
-    return [toInertText(title), toInertText(detail), url];
+    const sections =
+      notification.kind === 'digest'
+        ? formatDigestSections(t, notification.params)
+        : [formatNotification(t, notification)];
+    const paragraphs = sections.map(({ title, detail }) =>
+      [title, detail].filter(Boolean).map(toInertText).join('\n'),
+    );
+    return `${paragraphs.join('\n\n')}\n${formatTargetUrl(linkHost, notification)}`;
   });
-  const title = entries[0]?.[0] ?? '';
   return {
-    to: recipient.email,
-    subject:
-      entries.length > 1 ? t('notifications.email.subject', { title, count: entries.length - 1 }) : title,
-    text: [...entries.map((lines) => lines.filter(Boolean).join('\n')), t('notifications.email.footer')].join(
-      '\n\n',
-    ),
+    to: recipient.address,
+    subject: formatSubject(t, notifications),
+    text: [...entries, t('notifications.email.footer')].join('\n\n'),
   };
+}
+
+/** Returns one SMS for all of `notifications`, with a link to the record of the first. */
+export function composeNotificationSms(
+  linkHost: string,
+  recipient: NotificationRecipient,
+  notifications: readonly Notification[],
+): EmailMessage {
+  const t = getTranslator(recipient.locale);
+  const subject = formatSubject(t, notifications);
+  const [url] = notifications.map((notification) => formatTargetUrl(linkHost, notification));
+  return { to: recipient.address, subject, text: t('reminders.sms', { subject, url }) };
 }
 
 /** Returns the invite as an email or, for a phone number, with the shorter text of an SMS. */

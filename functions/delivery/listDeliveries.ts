@@ -1,14 +1,15 @@
 import { groupBy } from 'es-toolkit';
 
+import type { Company } from '@/domain/company/types';
 import type { Notification, QueuedEmail } from '@/domain/notifications/types';
 import { getAddressId } from '@/domain/people/addresses';
-import { getIdentityId, getIdentityUserId } from '@/domain/records/identities';
 import { readRecord } from '@/functions/commit/readRecord';
 import { readOpenInvite } from '@/functions/invites/getInvite';
 import type { ServerContext } from '@/functions/serverContext';
 
-import { composeAddressChange, composeInvite, composeNotificationEmail } from './composeMessages';
+import { composeAddressChange, composeInvite } from './composeMessages';
 import type { EmailMessage } from './EmailSender';
+import { loadNotificationMessage } from './loadNotificationMessage';
 import type { SmsBudget } from './sms';
 
 export interface Delivery {
@@ -18,33 +19,6 @@ export interface Delivery {
   smsPurpose?: SmsBudget['purpose'];
   /** Resolves to null when the message is not, or no longer, to be sent. */
   loadMessage(): Promise<EmailMessage | null>;
-}
-
-async function loadNotificationEmail(
-  { database, services }: ServerContext,
-  companyId: string,
-  identityId: string,
-  notifications: Notification[],
-): Promise<EmailMessage | null> {
-  const userId = getIdentityUserId(identityId);
-  const [user, contact] = await Promise.all([
-    readRecord(database, companyId, 'users', userId),
-    readRecord(database, companyId, 'userContacts', userId),
-  ]);
-  // Someone who never accepted their invite gets no other mail.
-  if (
-    user?.status !== 'active' ||
-    getIdentityId(user) !== identityId ||
-    !user.emailNotificationsEnabled ||
-    !contact?.email ||
-    contact.joinedAt === null
-  )
-    return null;
-  return composeNotificationEmail(
-    services.getSettings().linkHost,
-    { email: contact.email, locale: user.locale },
-    notifications,
-  );
 }
 
 async function loadInvite(
@@ -91,9 +65,10 @@ async function listAnnouncements(
 /** Lists the messages of one queue entry. */
 export async function listDeliveries(
   context: ServerContext,
-  companyId: string,
+  company: Company,
   entry: QueuedEmail,
 ): Promise<Delivery[]> {
+  const companyId = company.id;
   const keys = entry.notificationIds.map((id) => ({ collection: 'notifications' as const, id }));
   const records = keys.length > 0 ? await context.database.readRecords(companyId, keys) : [];
   const notifications = records.filter((record) => record && !record.isDeleted) as Notification[];
@@ -103,9 +78,10 @@ export async function listDeliveries(
   return [
     ...announcements.flat(),
     ...Object.entries(groupBy(notifications, ({ userId }) => userId)).map(
-      ([identityId, userNotifications]) => ({
+      ([identityId, userNotifications]): Delivery => ({
         key: identityId,
-        loadMessage: () => loadNotificationEmail(context, companyId, identityId, userNotifications),
+        smsPurpose: 'notification',
+        loadMessage: () => loadNotificationMessage(context, company, identityId, userNotifications),
       }),
     ),
     ...entry.inviteIds.map((inviteId) => ({

@@ -58,7 +58,7 @@ export async function sendQueuedEmails(
     readRecord(context.database, companyId, 'queuedEmails', entryId),
   ]);
   if (!entry) return;
-  const deliveries = company && !company.isDemo ? await listDeliveries(context, companyId, entry) : [];
+  const deliveries = company && !company.isDemo ? await listDeliveries(context, company, entry) : [];
   const runDelivery = limitAsync(async ({ key, smsPurpose = 'invite', loadMessage }: Delivery) => {
     const message = await loadMessage();
     const deliveryId = `${companyId}.${entryId}.${key}`;

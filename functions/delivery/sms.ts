@@ -14,7 +14,11 @@ export const DAILY_SMS_LIMITS_PER_COMPANY = {
   invite: 200,
   ownAddress: 50,
   announcement: 100,
+  notification: 200,
 };
+
+/** Notifications use at most this share of the deployment's limit, which leaves the rest for signing in. */
+const NOTIFICATION_SMS_SHARE = 0.5;
 
 export interface SmsBudget {
   companyId: string;
@@ -39,18 +43,13 @@ export async function sendSms(
   message: SmsMessage,
 ): Promise<void> {
   assertSmsSupported(context, message.to);
-  const refunds = [
-    await consumeRateLimit(
-      context,
-      createDailyLimit(purpose, DAILY_SMS_LIMITS_PER_COMPANY[purpose]),
-      companyId,
-    ),
-    await consumeRateLimit(
-      context,
-      createDailyLimit('total', context.services.getSettings().smsDailyLimit),
-      '',
-    ),
-  ];
+  const { smsDailyLimit } = context.services.getSettings();
+  const consumeBudget = (name: string, maxCount: number, key = '') =>
+    consumeRateLimit(context, createDailyLimit(name, maxCount), key);
+  const refunds = [await consumeBudget(purpose, DAILY_SMS_LIMITS_PER_COMPANY[purpose], companyId)];
+  if (purpose === 'notification')
+    refunds.push(await consumeBudget('notificationTotal', smsDailyLimit * NOTIFICATION_SMS_SHARE));
+  refunds.push(await consumeBudget('total', smsDailyLimit));
   try {
     await context.services.codeSender.sendMessage(message);
   } catch (error) {

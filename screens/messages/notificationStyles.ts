@@ -30,6 +30,7 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   transfer_unanswered: [Clock, 'warning'],
   job_changed: [PLACE_ICONS.jobsite, 'neutral'],
   due_date_changed: [CalendarClock, 'info'],
+  digest: [CalendarClock, 'warning'],
   handover_failed: [CircleX, 'danger'],
   handover_expired: [Clock, 'danger'],
   return_received: [PLACE_ICONS.warehouse, 'info'],

@@ -1,6 +1,7 @@
 import { format, resolveConfig } from 'prettier';
 import { expect, test } from 'vitest';
 
+import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
 import { COLLECTION_NAMES, isArrayField } from '@/domain/registry/collections';
 import { TTL_COLLECTIONS } from '@/domain/registry/documents';
 import { getLookupVersion } from '@/domain/registry/formatVersions';
@@ -69,6 +70,10 @@ const QUERIES_BY_FILE = {
     describeEqualityQuery('transferLines', 'state', 'remindedAt'),
     describeEqualityQuery('deferredDecisions', 'state'),
   ],
+  // A range on one field needs the same index as an equality.
+  'functions/digest/sendCompanyDigests.ts': DIGEST_SOURCES.map(({ collection, dateField }) =>
+    describeEqualityQuery(collection, dateField),
+  ),
   'functions/migrations/index.ts': [describeEqualityQuery('companies', 'formatVersion')],
   'functions/sync/documentScanner.ts': describeForEveryViewer(describePageQuery),
   // It only converts the descriptions of its callers.

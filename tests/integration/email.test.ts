@@ -14,6 +14,7 @@ import { createDeliveryFunctions } from '@/functions/delivery';
 import { createSmtpEmailSender } from '@/functions/delivery/EmailSender';
 import { sendQueuedEmails } from '@/functions/delivery/sendQueuedEmails';
 import { storeCompany } from '@/functions/demo/storeCompany';
+import { createDigestFunctions } from '@/functions/digest';
 import { createServerContext } from '@/functions/serverContext';
 import { listStoredRecords, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
@@ -243,3 +244,71 @@ test('an attached address gets no earlier email, and the old addresses and the o
   expect(listRecipients()).toEqual(['crew@example.com', 'manager-2@example.com', 'new@example.com']);
   expect(smsMessages).toMatchObject([{ to: phone, text: expect.stringContaining('Max Manager changed') }]);
 });
+
+/** Gives `crew-2` a phone number in place of an email address. */
+function arrangeSmsRecipient(company, smsNotificationsEnabled) {
+  company.updateRecord('companies', company.companyId, {
+    timeZone: 'America/Denver',
+    smsNotificationsEnabled,
+  });
+  company.addContact('crew-2', { phone: '+12025550143' });
+}
+
+async function runDigestSchedule({ company, context, clock }, time) {
+  clock.now = Date.parse(time);
+  const { sendMorningDigests } = createDigestFunctions(context);
+  // The run that finds the other's lease fails.
+  await Promise.allSettled([sendMorningDigests.run({}), sendMorningDigests.run({})]);
+  const queue = context.services.firestore.collection(`companies/${company.companyId}/queuedEmails`);
+  for (const { id } of await queue.listDocuments()) await sendQueuedEmails(context, company.companyId, id);
+}
+
+test('overlapping and repeated runs send each person one digest, by email or SMS', async () => {
+  const scenario = await seedIsolatedCompany((company) => {
+    arrangeSmsRecipient(company, true);
+    company.updateRecord('users', 'crew', { locale: 'es' });
+    addTool(company, { holderUserId: 'crew', dueDate: '2040-01-05' });
+    addTool(company, { holderUserId: 'crew', dueDate: '2040-01-06' });
+    addTool(company, { holderUserId: 'crew-2', dueDate: '2040-01-06' });
+    addTool(company, { holderUserId: 'foreman', dueDate: '2040-01-07' });
+  });
+  await runDigestSchedule(scenario, '2040-01-06T05:00-07:00');
+  expect(scenario.listRecipients()).toEqual([]);
+  await runDigestSchedule(scenario, '2040-01-06T06:00-07:00');
+  await runDigestSchedule(scenario, '2040-01-06T07:00-07:00');
+
+  const url = 'https://tools.example.com/r/companies/company-a';
+  expect(scenario.listRecipients()).toEqual(['crew@example.com', ...WAREHOUSE_EMAILS]);
+  expect(
+    scenario.mailbox.emails.find(({ recipients }) => recipients.includes('crew@example.com')).text,
+  ).toContain(
+    `1 de tus herramientas está atrasada\nDrill 2 (TL-2)\n\n1 de tus herramientas se devuelve hoy\nDrill 3 (TL-3)\n${url}`,
+  );
+  expect(scenario.smsMessages).toMatchObject([
+    { to: '+12025550143', text: `Toolmuster: 1 of your tools is due back today ${url}` },
+  ]);
+});
+
+test.each([
+  [true, 0, 1],
+  [true, 7, 0],
+  [false, 0, 0],
+])(
+  'with SMS set to %s and a delay of %i hours, a transfer and a message send %i SMS',
+  async (isEnabled, delayHours, expectedCount) => {
+    const { company, clock, smsMessages, commitOperation } = await seedIsolatedCompany((builder) =>
+      arrangeSmsRecipient(builder, isEnabled),
+    );
+    const triggers = [
+      await commitOperation(
+        'crew',
+        'transferTools',
+        createTransferPayload(company, 'crew-2', company.listRecords('tools')),
+      ),
+      await commitOperation('foreman', 'sendMessage', { toUserId: 'crew-2', body: 'Hello' }),
+    ];
+    clock.now += delayHours * HOUR_MS;
+    for (const runTrigger of triggers) await runTrigger();
+    expect(smsMessages).toHaveLength(expectedCount);
+  },
+);

@@ -1,6 +1,9 @@
 import { toToolLine } from '@/domain/custody/custodyState';
 import { getDueDateChangeError, getJobChangeError } from '@/domain/custody/loanEdits';
 import { getDueDate } from '@/domain/custody/loanTerms';
+import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
+import { sendDigests } from '@/domain/digest/sendDigests';
+import { toZonedDate } from '@/domain/timeZones';
 import { isIssued } from '@/domain/tools/toolStatus';
 
 export const payloadGenerators = {
@@ -23,6 +26,14 @@ export const payloadGenerators = {
     };
   },
   initializeTimeZone: ({ random }) => ({ timeZone: random.pickOne(['America/Denver', 'Pacific/Guam']) }),
+};
+
+export const serverJobs = {
+  sendMorningDigests(transaction) {
+    const date = toZonedDate(transaction.now, 'UTC');
+    const toolIds = transaction.queryRecords('tools', 'holderUserId', 'crew').map(({ id }) => id);
+    sendDigests(transaction, date, DIGEST_SOURCES[0].listEntries(transaction, toolIds, date));
+  },
 };
 
 export function listViolations(server) {

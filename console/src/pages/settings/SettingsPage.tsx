@@ -10,6 +10,7 @@ import { CertificationTypesPanel } from './CertificationTypesPanel';
 import { CompanyPanel } from './CompanyPanel';
 import { JoinCodePanel } from './JoinCodePanel';
 import { OwnAddressPanel } from './OwnAddressPanel';
+import { RemindersPanel } from './RemindersPanel';
 
 export function SettingsPage() {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function SettingsPage() {
         />
         <OwnAddressPanel />
         {canUpdateCompany && <CompanyPanel />}
+        {canUpdateCompany && <RemindersPanel />}
         {canReplaceJoinCode && <JoinCodePanel />}
         {canUpdateCompany && <CertificationTypesPanel />}
       </Stack>

@@ -1,0 +1,35 @@
+import { uniq } from 'es-toolkit';
+
+import { getToolLocationName } from '@/domain/custody/destinations';
+import { resolveLoans } from '@/domain/custody/dueTools';
+import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { getRootPlace } from '@/domain/places/placeTree';
+import { getResponsibleUserId } from '@/domain/tools/responsibility';
+
+import type { DigestEntry, DigestSource } from './types';
+
+/** A due tool concerns whoever has it, the person responsible for its job, and the warehouse. */
+const listDueToolEntries: DigestSource['listEntries'] = (reader, toolIds, today) => {
+  const warehouseUserIds = listUserIdsWithRole(reader, 'warehouse');
+  return resolveLoans(reader, toolIds)
+    .filter(({ dueDate }) => dueDate <= today)
+    .flatMap(({ tool, dueDate }) => {
+      const responsibleUserId = getResponsibleUserId(reader, tool);
+      const jobUserId = getRootPlace(reader, tool.expectedPlaceId)?.responsibleUserId;
+      const dueState = dueDate < today ? 'Overdue' : 'DueToday';
+      return uniq([responsibleUserId, jobUserId, ...warehouseUserIds]).flatMap((userId): DigestEntry | [] => {
+        if (!userId) return [];
+        return userId === responsibleUserId
+          ? { userId, section: `own${dueState}`, name: `${tool.name} (${tool.assetNo})` }
+          : {
+              userId,
+              section: `others${dueState}`,
+              name: `${tool.name} (${getToolLocationName(reader, tool)})`,
+            };
+      });
+    });
+};
+
+export const DIGEST_SOURCES: DigestSource[] = [
+  { collection: 'tools', dateField: 'dueDate', leadDayCount: 0, listEntries: listDueToolEntries },
+];

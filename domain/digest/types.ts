@@ -1,0 +1,24 @@
+import type { CalendarDate, CollectionName, RecordReader } from '@/domain/records/types';
+
+/** In the order in which a digest lists them. Each has a heading under `digestSections` in `locales/`. */
+export const DIGEST_SECTIONS = ['ownOverdue', 'ownDueToday', 'othersOverdue', 'othersDueToday'] as const;
+export type DigestSection = (typeof DIGEST_SECTIONS)[number];
+
+export type DigestNotificationKind = 'digest';
+
+export interface DigestEntry {
+  userId: string;
+  section: DigestSection;
+  /** Shown as it is, in any language. */
+  name: string;
+}
+
+/** A kind of record that a date brings into the digest. */
+export interface DigestSource {
+  collection: CollectionName;
+  dateField: string;
+  /** The candidates are the records whose `dateField` is at most this many days after today. */
+  leadDayCount: number;
+  /** Reads the candidates again, because they may have changed since they were selected. */
+  listEntries(reader: RecordReader, candidateIds: readonly string[], today: CalendarDate): DigestEntry[];
+}
