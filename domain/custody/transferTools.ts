@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { OperationContext } from '@/domain/operations/context';
-import { defineOperation } from '@/domain/operations/defineOperation';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError, type MessageParams } from '@/domain/operations/errors';
 import { FIELD_ROLES, hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
@@ -59,8 +59,9 @@ export const transferTools = defineOperation({
   }),
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ toType, toId, lines }) => [
+  listReads: ({ toType, toId, jobsitePlaceId, lines }) => [
     { collection: toType === 'person' ? 'users' : 'places', id: toId },
+    ...toRecordKeys('places', [jobsitePlaceId]),
     ...listToolLineReads(lines),
   ],
   summarizePayload: (destination, reader) => ({ receiverName: getDestinationName(reader, destination) }),

@@ -53,6 +53,15 @@ test.each(['crew', 'warehouse'])('a tool that %s returned the night before is in
   expect(listDigests(company)).toEqual([]);
 });
 
+test("a pool's units are named once, with their number", () => {
+  const company = createTestCompany();
+  range(6).forEach(() =>
+    addTool(company, { name: 'Cord', poolId: 'cords', holderUserId: 'crew', dueDate: FRIDAY }),
+  );
+  runDigestCommit(company, FRIDAY);
+  expect(listDigests(company)).toContain('crew: 6 of your tools are due back today: 6 × Cord');
+});
+
 test('many people take several commits, and a long section is cut', () => {
   const company = createTestCompany();
   for (const index of range(150)) {

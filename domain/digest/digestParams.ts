@@ -1,6 +1,5 @@
-import { uniq } from 'es-toolkit';
-
 import type { MessageParams } from '@/domain/operations/errors';
+import { groupInOrder } from '@/domain/pools/unitGroups';
 
 import { DIGEST_SECTIONS, type DigestEntry } from './types';
 
@@ -11,7 +10,9 @@ export function toDigestParams(entries: readonly DigestEntry[]): MessageParams {
   const params: MessageParams = {};
   for (const section of DIGEST_SECTIONS) {
     const sectionEntries = entries.filter((entry) => entry.section === section);
-    const names = uniq(sectionEntries.map((entry) => entry.name));
+    const names = groupInOrder(sectionEntries, (entry) => entry.name).map(([name, { length }]) =>
+      length > 1 ? `${length} × ${name}` : name,
+    );
     if (names.length === 0) continue;
     if (names.length > MAX_DIGEST_NAME_COUNT) names.splice(MAX_DIGEST_NAME_COUNT, Infinity, '…');
     params[`${section}Count`] = sectionEntries.length;

@@ -4,6 +4,7 @@ import { getToolLocationName } from '@/domain/custody/destinations';
 import { resolveLoans } from '@/domain/custody/dueTools';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
 import { getRootPlace } from '@/domain/places/placeTree';
+import { isSingleTool } from '@/domain/pools/poolRecords';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 
 import type { DigestEntry, DigestSource } from './types';
@@ -20,7 +21,11 @@ const listDueToolEntries: DigestSource['listEntries'] = (reader, toolIds, today)
       return uniq([responsibleUserId, jobUserId, ...warehouseUserIds]).flatMap((userId): DigestEntry | [] => {
         if (!userId) return [];
         return userId === responsibleUserId
-          ? { userId, section: `own${dueState}`, name: `${tool.name} (${tool.assetNo})` }
+          ? {
+              userId,
+              section: `own${dueState}`,
+              name: isSingleTool(tool) ? `${tool.name} (${tool.assetNo})` : tool.name,
+            }
           : {
               userId,
               section: `others${dueState}`,

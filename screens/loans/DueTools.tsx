@@ -11,7 +11,8 @@ import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
-import { listLoans, type Loan } from '@/domain/custody/dueTools';
+import { listLoans } from '@/domain/custody/dueTools';
+import { groupUnits, type UnitGroup } from '@/domain/pools/unitGroups';
 import { hasRole } from '@/domain/roles';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import type { Tool } from '@/domain/tools/types';
@@ -22,7 +23,7 @@ import { useToday } from '@/hooks/interface/useToday';
 import { useDueDateChange } from './useDueDateChange';
 
 /** Lists the user's own tools that are due or overdue and then, except for crew, everyone else's. */
-function useDueLoans(): Loan[] {
+function useDueRows(): UnitGroup[] {
   const user = useCurrentUser();
   const today = useToday();
   return useRecordSelector(
@@ -32,14 +33,17 @@ function useDueLoans(): Loan[] {
           listLoans(view).filter(({ dueDate }) => dueDate <= today),
           ({ tool }) => getResponsibleUserId(view, tool) === user.id,
         );
-        return hasRole(user, 'foreman', 'warehouse', 'manager') ? [...ownLoans, ...otherLoans] : ownLoans;
+        const loans = hasRole(user, 'foreman', 'warehouse', 'manager')
+          ? [...ownLoans, ...otherLoans]
+          : ownLoans;
+        return groupUnits(loans.map(({ tool }) => tool));
       },
       [today, user],
     ),
   );
 }
 
-function DueToolCard({ tool, onExtend }: { tool: Tool; onExtend(tool: Tool): void }) {
+function DueToolCard({ row: { tool }, onExtend }: { row: UnitGroup; onExtend(tool: Tool): void }) {
   const { t } = useTranslation();
   const canExtend = useCanSubmit('changeDueDate');
   const label = `${t('loans.extend')}: ${tool.name}`;
@@ -56,15 +60,15 @@ function DueToolCard({ tool, onExtend }: { tool: Tool; onExtend(tool: Tool): voi
 export function DueToolsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const loans = useDueLoans();
+  const rows = useDueRows();
   const { openDueDateSheet, dueDateSheet } = useDueDateChange();
-  if (loans.length === 0) return null;
+  if (rows.length === 0) return null;
   return (
     <PreviewSection
       title={t('loans.dueBack')}
-      rows={loans}
+      rows={rows}
       emptyText={t('loans.empty')}
-      renderRow={({ tool }) => <DueToolCard tool={tool} onExtend={openDueDateSheet} />}
+      renderRow={(row) => <DueToolCard row={row} onExtend={openDueDateSheet} />}
       onSeeAll={() => navigation.navigate('DueTools')}
     >
       {dueDateSheet}
@@ -74,13 +78,13 @@ export function DueToolsSection() {
 
 export function DueToolsScreen() {
   const { t } = useTranslation();
-  const loans = useDueLoans();
+  const rows = useDueRows();
   const { openDueDateSheet, dueDateSheet } = useDueDateChange();
   return (
     <Screen title={t('loans.dueBack')} isScrollable={false}>
       <CardList
-        data={loans}
-        renderItem={({ item }) => <DueToolCard tool={item.tool} onExtend={openDueDateSheet} />}
+        data={rows}
+        renderItem={({ item }) => <DueToolCard row={item} onExtend={openDueDateSheet} />}
         ListEmptyComponent={
           <EmptyState
             icon={CalendarCheck}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isPoolLine, toToolLines } from '@/domain/custody/custodyState';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { listLoans } from '@/domain/custody/dueTools';
 import { getDueDateChangeError } from '@/domain/custody/loanEdits';
@@ -21,7 +22,11 @@ interface SeenLoan {
 }
 
 function createPayload(tools: Tool[], seenDueDate: CalendarDate | null, dueDate: CalendarDate | null) {
-  return { dueDate, lines: tools.map(({ id }) => ({ toolId: id, seenDueDate })) };
+  const lines = toToolLines(tools.map((tool) => ({ ...tool, dueDate: seenDueDate })));
+  return {
+    dueDate,
+    lines: lines.map((line) => (isPoolLine(line) ? line : { toolId: line.toolId, seenDueDate })),
+  };
 }
 
 /** Sets, extends or removes the due date of a tool, and of those lent with it, with Undo. */

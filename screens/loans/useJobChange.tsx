@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
-import { toToolLine } from '@/domain/custody/custodyState';
+import { isPoolLine, toToolLines } from '@/domain/custody/custodyState';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { getJobChangeError } from '@/domain/custody/loanEdits';
 import { toJobsiteId } from '@/domain/custody/loanTerms';
@@ -16,7 +16,8 @@ import { JobSheet } from './JobSheet';
 import { useScopeQuestion } from './useScopeQuestion';
 
 function createPayload(tools: Tool[], seenPlaceId: string | null, jobsitePlaceId: string | null) {
-  return { jobsitePlaceId, lines: tools.map((tool) => ({ ...toToolLine(tool), seenPlaceId })) };
+  const lines = toToolLines(tools.map((tool) => ({ ...tool, expectedPlaceId: seenPlaceId })));
+  return { jobsitePlaceId, lines: lines.map((line) => (isPoolLine(line) ? line : { ...line, seenPlaceId })) };
 }
 
 /** Changes the job of a held tool, and of its holder's other tools on that job, with Undo. */

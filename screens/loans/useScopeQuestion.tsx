@@ -1,3 +1,4 @@
+import { partition, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { AppText } from '@/components/layout/AppText';
 import { Grid } from '@/components/layout/Stack';
 import { Sheet } from '@/components/sheets/Sheet';
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
+import { getUnitGroupId } from '@/domain/pools/unitGroups';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { formatToolNames } from '@/screens/transfers/formatToolNames';
@@ -23,15 +25,19 @@ interface ScopeQuestion {
 export function useScopeQuestion() {
   const { t } = useTranslation();
   const view = useRecordView();
-  const [question, setQuestion] = useState<ScopeQuestion | null>(null);
+  const [question, setQuestion] = useState<(ScopeQuestion & { rowTools: Tool[]; otherTools: Tool[] }) | null>(
+    null,
+  );
 
   function askForScope(newQuestion: ScopeQuestion): void {
-    const { tool, applyChange } = newQuestion;
-    const similarTools = newQuestion.similarTools
-      .filter(({ id }) => id !== tool.id)
-      .slice(0, MAX_TRANSFER_LINE_COUNT - 1);
-    if (similarTools.length > 0) setQuestion({ ...newQuestion, similarTools });
-    else void applyChange([tool]);
+    const { tool, similarTools, applyChange } = newQuestion;
+    // The units of a pool that share a row with `tool` need no question.
+    const [rowTools, otherTools] = partition(
+      uniqBy([tool, ...similarTools], ({ id }) => id).slice(0, MAX_TRANSFER_LINE_COUNT),
+      (similarTool) => getUnitGroupId(similarTool) === getUnitGroupId(tool),
+    );
+    if (otherTools.length > 0) setQuestion({ ...newQuestion, rowTools, otherTools });
+    else void applyChange(rowTools);
   }
 
   function answerQuestion(tools: Tool[]): void {
@@ -45,18 +51,18 @@ export function useScopeQuestion() {
         {formatToolNames(
           t,
           view,
-          question.similarTools.map(({ id }) => id),
+          question.otherTools.map(({ id }) => id),
         )}
       </AppText>
       <Grid>
         <Button
           variant="secondary"
           label={t('loans.onlyThisTool')}
-          onPress={() => answerQuestion([question.tool])}
+          onPress={() => answerQuestion(question.rowTools)}
         />
         <Button
-          label={t('loans.allTools', { count: question.similarTools.length + 1 })}
-          onPress={() => answerQuestion([question.tool, ...question.similarTools])}
+          label={t('loans.allTools', { count: question.rowTools.length + question.otherTools.length })}
+          onPress={() => answerQuestion([...question.rowTools, ...question.otherTools])}
         />
       </Grid>
     </Sheet>
