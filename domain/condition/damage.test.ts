@@ -58,6 +58,22 @@ describe('a report from a phone that has missed', () => {
     expect(getTool()).toMatchObject({ status: 'damaged', expectedPlaceId: 'main-warehouse' });
   });
 
+  test('a check-in is not cleared by a repair whose author has not seen it', () => {
+    const { company, tool, getTool, reportDamage } = createScenario();
+    reportDamage('foreman');
+    company.runOperation('warehouse', 'checkInTools', {
+      placeId: 'tool-crib',
+      lines: [toToolLine(getTool())],
+    });
+    const staleLine = toToolLine(getTool());
+    reportDamage('crew', tool);
+    expect(company.tryOperation('warehouse', 'markRepaired', staleLine).error?.code).toBe(
+      'changed_by_someone_else',
+    );
+    company.runOperation('warehouse', 'markRepaired', toToolLine(getTool()));
+    expect(getTool().isDamaged).toBe(false);
+  });
+
   test('a missing report leaves the tool missing', () => {
     const { company, tool, getTool, reportDamage } = createScenario();
     company.runOperation('crew', 'reportMissing', { lines: [toToolLine(tool)], photoIds: ['photo'] });

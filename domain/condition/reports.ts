@@ -12,6 +12,7 @@ import {
   toolLinesSchema,
 } from '@/domain/custody/custodyState';
 import { markDamaged, notifyOfDamage } from '@/domain/custody/damage';
+import { extendPreDamageIds, invalidateQueuedRepairs } from '@/domain/custody/damageCustodyIds';
 import { cancelPendingLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
@@ -50,8 +51,6 @@ export const reportFormSchema = z.discriminatedUnion('status', [
 ]);
 export type ReportForm = z.input<typeof reportFormSchema>;
 
-const MAX_PRE_DAMAGE_OPERATION_COUNT = 20;
-
 function recordDamage(
   context: OperationContext,
   { toolId, custodyOperationId }: z.output<typeof toolLineSchema>,
@@ -70,11 +69,10 @@ function recordDamage(
     changeCustody(context, toolId, {
       // The reporter's later operations name `clientId`. They must lose if that phone has missed a change.
       custodyOperationId: isCurrent ? context.clientId : tool.custodyOperationId,
-      preDamageOperationIds: [...tool.preDamageOperationIds, tool.custodyOperationId].slice(
-        -MAX_PRE_DAMAGE_OPERATION_COUNT,
-      ),
+      preDamageOperationIds: isCurrent ? extendPreDamageIds(tool) : tool.preDamageOperationIds,
     });
   }
+  if (!isCurrent) invalidateQueuedRepairs(context, toolId);
   markDamaged(context, toolId, [context.user.id]);
   notifyOfDamage(context, report, notifier);
 }
