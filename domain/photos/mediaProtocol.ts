@@ -1,7 +1,9 @@
 import { buf as computeCrc32 } from 'crc-32';
 
-/** The HTTP status of a refusal by the media function. Its body is a `Failure`. */
-export const MEDIA_FAILURE_STATUS = 422;
+import type { Failure } from '@/domain/operations/errors';
+
+/** The HTTP statuses of the media function's responses whose body is a `Failure`. */
+export const MEDIA_FAILURE_STATUSES = { permanent: 422, rateLimited: 429 };
 /**
  * Marks every response of the media function, which tells it from a captive portal's. In a download its value is
  * the `FileDigest` as JSON.
@@ -48,4 +50,9 @@ export function assembleFile(parts: readonly Uint8Array[], digest: FileDigest): 
     offset += part.length;
   }
   return isSameDigest(computeFileDigest(file), digest) ? file : null;
+}
+
+/** Release 1.0.0 ends an upload for good at status 422, whatever the code, and retries at any other. */
+export function getMediaFailureStatus({ code }: Failure): number {
+  return code === 'rate_limited' ? MEDIA_FAILURE_STATUSES.rateLimited : MEDIA_FAILURE_STATUSES.permanent;
 }

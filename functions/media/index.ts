@@ -5,7 +5,7 @@ import { OperationError } from '@/domain/operations/errors';
 import { RequestError } from '@/domain/operations/protocol';
 import {
   computeFileDigest,
-  MEDIA_FAILURE_STATUS,
+  getMediaFailureStatus,
   MEDIA_RESPONSE_HEADER,
   PHOTO_VARIANTS,
 } from '@/domain/photos/mediaProtocol';
@@ -81,7 +81,8 @@ export function createMediaFunctions(context: ServerContext) {
           response.sendStatus(405);
         }
       } catch (error) {
-        if (error instanceof OperationError) response.status(MEDIA_FAILURE_STATUS).json(error.failure);
+        if (error instanceof OperationError)
+          response.status(getMediaFailureStatus(error.failure)).json(error.failure);
         else if (error instanceof RequestError)
           response.sendStatus(error.code === 'unauthenticated' ? 401 : 403);
         else throw error;

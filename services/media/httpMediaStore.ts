@@ -1,7 +1,11 @@
 import { mapValues } from 'es-toolkit';
 
 import { OperationError, type Failure } from '@/domain/operations/errors';
-import { MEDIA_FAILURE_STATUS, MEDIA_RESPONSE_HEADER, type FileDigest } from '@/domain/photos/mediaProtocol';
+import {
+  MEDIA_FAILURE_STATUSES,
+  MEDIA_RESPONSE_HEADER,
+  type FileDigest,
+} from '@/domain/photos/mediaProtocol';
 import { formatPhotoPath, parsePhotoPath } from '@/domain/photos/photos';
 import type { FirebaseClients } from '@/lib/firebase';
 import { systemClock } from '@/services/DataServices';
@@ -24,7 +28,7 @@ export function createHttpMediaTransport({ auth, functionsUrl }: FirebaseClients
     // A captive portal can answer with any status and content type.
     if (!response.headers.has(MEDIA_RESPONSE_HEADER))
       throw new Error(`The response with status ${response.status} has no ${MEDIA_RESPONSE_HEADER} header`);
-    if (response.status === MEDIA_FAILURE_STATUS) {
+    if (Object.values(MEDIA_FAILURE_STATUSES).includes(response.status)) {
       const { code, params } = (await response.json()) as Failure;
       throw new OperationError(code, params);
     }
