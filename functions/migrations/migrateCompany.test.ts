@@ -6,7 +6,7 @@ import { MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
 import { MemoryServer } from '@/tests/support/memoryServer';
 import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
-import { migrateCompany } from './migrateCompany';
+import { MAX_UNCOMMITTED_STEP_COUNT, migrateCompany } from './migrateCompany';
 
 /** Not idempotent, so that a repeated record shows. */
 function createSuffixMigration(suffix) {
@@ -54,6 +54,22 @@ test('a step of large records is split to fit a commit', async () => {
   );
   for (const commit of server.database.commits.slice(1))
     expect(JSON.stringify(commit).length).toBeLessThan(MAX_COMMIT_BYTES);
+});
+
+test('steps that change no record share a commit', async () => {
+  const { server, context } = createServer(2.5 * MAX_UNCOMMITTED_STEP_COUNT, 'Drill');
+  const migration = createSuffixMigration('!');
+  const migrateRecord = (transaction, tool) =>
+    tool.id === 'tool-1' && migration.migrateRecord(transaction, tool);
+  const initialCommitCount = server.database.commits.length;
+  await migrateCompany(context, server.companyId, {
+    migrations: { 2: { ...migration, migrateRecord } },
+    maxStepSize: 1,
+  });
+  expect(server.records.getRecord('tools', 'tool-1').name).toBe('Drill!');
+  expect(server.records.getRecord('companies', server.companyId).formatVersion).toBe(2);
+  // The change, two positions and the end.
+  expect(server.database.commits.length - initialCommitCount).toBe(4);
 });
 
 test('migrations are numbered without a gap', () => {
