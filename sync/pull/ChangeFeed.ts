@@ -5,8 +5,8 @@ import type { ChangeBatch, SyncDependencies, Unsubscribe } from '@/sync/ports';
 
 import type { SyncPoint } from './syncPoint';
 
-const POLL_INTERVAL_MS = 5 * SECOND_MS;
-const SILENCE_INTERVAL_MS = 30 * SECOND_MS;
+export const CHANGE_POLL_INTERVAL_MS = 5 * SECOND_MS;
+export const SILENCE_INTERVAL_MS = 30 * SECOND_MS;
 /** A link that has come back twice within this time is unstable. */
 const INSTABILITY_WINDOW_MS = 3 * MINUTE_MS;
 
@@ -50,7 +50,7 @@ export class ChangeFeed {
   schedulePoll(): void {
     this.stopFeed();
     this.isPolling = true;
-    this.cancelFeed = this.dependencies.clock.startTimer(this.observer.onCatchUpDue, POLL_INTERVAL_MS);
+    this.cancelFeed = this.dependencies.clock.startTimer(this.observer.onCatchUpDue, CHANGE_POLL_INTERVAL_MS);
   }
 
   stopFeed(): void {
