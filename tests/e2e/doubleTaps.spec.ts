@@ -1,11 +1,11 @@
 import { delay } from 'es-toolkit';
 
 import { listStoredRecords, seedSampleCompany, seedTestCompany } from '@/tests/support/emulator';
-import { addBin } from '@/tests/support/fieldRecords';
+import { addBin, addCertification } from '@/tests/support/fieldRecords';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
 import { openConsole } from './support/console';
-import { doubleTap } from './support/doubleTap';
+import { doubleTap, doubleTapAt } from './support/doubleTap';
 import { chooseOption, findTextbox } from './support/fieldSteps';
 import { expect, findButton, findToolCard, openRoute, test } from './support/fixtures';
 import { installOutboxProbe, listSubmittedOperations } from './support/outboxProbe';
@@ -22,7 +22,16 @@ async function openProbedPhone(openPhone, company, userId) {
       ...expectedOperations,
     ]);
   }
-  return { page, expectDoubleTap };
+  return { page, outboxProbe, expectDoubleTap };
+}
+
+/** Runs in the page. Scrolls the center of `element` to `targetY`, and returns the remaining distance. */
+function scrollCenterToY(element, targetY) {
+  let list = element;
+  while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  const { top, height } = element.getBoundingClientRect();
+  list.scrollTop += top + height / 2 - targetY;
+  return Math.abs(element.getBoundingClientRect().top + height / 2 - targetY);
 }
 
 test('a double tap accepts, removes, transfers and checks in once', async ({ openPhone }) => {
@@ -77,11 +86,25 @@ test('a double tap on a task’s sheet or form does not complete the task', asyn
 });
 
 test('a double tap on Reject card does not verify the next card', async ({ openPhone }) => {
-  const { page, expectDoubleTap } = await openProbedPhone(openPhone, await seedSampleCompany(), 'manager');
+  const company = await seedTestCompany((builder) => {
+    for (const userId of ['crew', 'crew-2', 'foreman', 'foreman-2', 'warehouse'])
+      addCertification(builder, userId, { state: 'pending' });
+  });
+  const { page, outboxProbe, expectDoubleTap } = await openProbedPhone(openPhone, company, 'manager');
   await openRoute(page, 'VerifyCertifications');
   await expectDoubleTap(findButton(page, 'Reject'), []);
   await page.getByRole('dialog').getByRole('radio').first().click();
-  await expectDoubleTap(findButton(page, 'Reject card'), ['rejectCertification']);
+  await findButton(page, 'Reject card').click({ trial: true });
+  const { x, y, width, height } = await findButton(page, 'Reject card').boundingBox();
+  // The button's center is over the gap between a card's Reject and Approve.
+  const point = { x: x + width * 0.75, y: y + height / 2 };
+
+  await doubleTapAt(page, point, 300, async () => {
+    await expect(page.getByRole('dialog')).toBeHidden();
+    const distance = await findButton(page, 'Approve').nth(2).evaluate(scrollCenterToY, point.y);
+    expect(distance).toBeLessThan(5);
+  });
+  expect(await listSubmittedOperations(outboxProbe)).toEqual(['rejectCertification']);
 });
 
 test('a double tap on Receive stock only opens the form, also when its second tap is delivered late', async ({
