@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { useSyncClient } from './useSyncClient';
 
 /** The client retries network failures itself. This is for a refusal, such as that of a full storage. */
-const REFUSAL_RETRY_INTERVAL_MS = MINUTE_MS;
+const PHOTO_ERROR_RETRY_INTERVAL_MS = MINUTE_MS;
 
 /** `missing` is another phone's pending photo, or one that the server or the storage refuses. */
 type PhotoStatus = 'ready' | 'loading' | 'offline' | 'missing';
@@ -27,7 +27,7 @@ export function usePhotoUri(
     queryKey: ['photoUri', client.session.userId, source.photoId, source.url, variant, isPrefetch],
     queryFn: ({ signal }) => client.getPhotoUri(source, { variant, isPrefetch, signal }),
     retry: false,
-    refetchInterval: (query) => query.state.status === 'error' && REFUSAL_RETRY_INTERVAL_MS,
+    refetchInterval: (query) => query.state.status === 'error' && PHOTO_ERROR_RETRY_INTERVAL_MS,
   });
   const isStalled = useSyncExternalStore(client.subscribeToState, () =>
     client.isPhotoStalled(source, variant),

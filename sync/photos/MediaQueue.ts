@@ -31,7 +31,7 @@ interface QueueEntry {
   hasFailed: boolean;
 }
 
-export function isPermanentRefusal(error: unknown): error is OperationError {
+export function isPermanentMediaError(error: unknown): error is OperationError {
   return (
     error instanceof OperationError && !['server_unreachable', 'rate_limited'].includes(error.failure.code)
   );

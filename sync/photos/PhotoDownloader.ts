@@ -4,7 +4,7 @@ import type { LocalState } from '@/sync/LocalState';
 import type { SyncDependencies } from '@/sync/ports';
 
 import type { MediaOptions } from './mediaPorts';
-import { isPermanentRefusal, MediaQueue } from './MediaQueue';
+import { isPermanentMediaError, MediaQueue } from './MediaQueue';
 import { StoredPartialFile } from './StoredPartialFile';
 
 export const MAX_PARALLEL_DOWNLOAD_COUNT = 4;
@@ -122,7 +122,7 @@ export class PhotoDownloader {
           await photoFiles.cacheFile(fileName, bytes);
           this.settleWaiters(fileName);
         } catch (error) {
-          if (!isPermanentRefusal(error)) throw error;
+          if (!isPermanentMediaError(error)) throw error;
           this.settleWaiters(fileName, error);
         }
       },

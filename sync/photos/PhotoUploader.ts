@@ -5,7 +5,7 @@ import { isAccepted, type OutboxPhoto } from '@/sync/outbox/outboxItem';
 import type { SyncDependencies } from '@/sync/ports';
 
 import type { MediaOptions } from './mediaPorts';
-import { isPermanentRefusal, MediaQueue } from './MediaQueue';
+import { isPermanentMediaError, MediaQueue } from './MediaQueue';
 
 interface Upload {
   clientId: string;
@@ -85,7 +85,7 @@ export class PhotoUploader {
     try {
       return await this.dependencies.mediaStore.upload(bytes, formatPhotoPath(upload.photo), options);
     } catch (error) {
-      if (isPermanentRefusal(error)) return error.failure;
+      if (isPermanentMediaError(error)) return error.failure;
       throw error;
     }
   }

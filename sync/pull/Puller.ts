@@ -206,9 +206,9 @@ export class Puller {
   private handleFailure(error: unknown): void {
     if (this.runState !== 'running') return;
     // The first refusal may be a change of access, which the retry's access check reports as such.
-    const isRefusal = error instanceof RequestError;
-    if (!isRefusal || this.retryTimer.failureCount > 0) this.handleDisconnection();
-    this.needsAccessCheck ||= isRefusal;
+    const isRequestError = error instanceof RequestError;
+    if (!isRequestError || this.retryTimer.failureCount > 0) this.handleDisconnection();
+    this.needsAccessCheck ||= isRequestError;
     this.isInterrupted = true;
     this.retryTimer.scheduleRetry(() => void this.runSteps());
     this.state.reportChange();
