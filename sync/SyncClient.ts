@@ -19,7 +19,12 @@ import { Puller } from './pull/Puller';
 import { Pusher } from './push/Pusher';
 import { Submitter, type Submission } from './Submitter';
 import type { RecordView } from './view/OptimisticView';
-import { waitForConfirmation, type Confirmation } from './waitForConfirmation';
+import {
+  waitForConfirmation,
+  waitForLateConfirmation,
+  type Confirmation,
+  type ConfirmationSource,
+} from './waitForConfirmation';
 
 export interface SyncStatus {
   /** `active` until the server says otherwise, so that the app works without a connection. */
@@ -99,13 +104,12 @@ export class SyncClient {
 
   /** Waits briefly for the server's result of `submission`. Never rejects. */
   waitForConfirmation(submission: Submission): Promise<Confirmation> {
-    const source = {
-      clock: this.dependencies.clock,
-      getItem: (clientId: string) => this.state.outbox.getItem(clientId),
-      isOffline: () => this.status.isOffline,
-      subscribeToState: this.subscribeToState,
-    };
-    return waitForConfirmation(source, submission);
+    return waitForConfirmation(this.createConfirmationSource(), submission);
+  }
+
+  /** Keeps waiting for an unconfirmed `submission` for as long as a toast can call it unsent. Never rejects. */
+  waitForLateConfirmation(submission: Submission): Promise<Confirmation> {
+    return waitForLateConfirmation(this.createConfirmationSource(), submission);
   }
 
   retryItem(clientId: string): Promise<void> {
@@ -149,6 +153,15 @@ export class SyncClient {
     await this.submitter.stopActions();
     await this.state.closeState();
     if (clearsReplica) await this.state.clearReplica();
+  }
+
+  private createConfirmationSource(): ConfirmationSource {
+    return {
+      clock: this.dependencies.clock,
+      getItem: (clientId: string) => this.state.outbox.getItem(clientId),
+      isOffline: () => this.status.isOffline,
+      subscribeToState: this.subscribeToState,
+    };
   }
 
   private restartSending(): void {

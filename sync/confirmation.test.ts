@@ -61,3 +61,13 @@ test.each([[['drill']], [['drill', 'saw']]])(
     });
   },
 );
+
+test('a late confirmation waits while the device is offline', async () => {
+  const { server, phone } = await createSyncScenario();
+  phone.link.setMode('offline');
+  const lateConfirmation = phone.client.waitForLateConfirmation(await takeStock(phone, 1));
+  await server.clock.advanceBy(2 * CONFIRMATION_TIMEOUT_MS);
+  phone.link.setMode('online');
+  await server.clock.advanceBy(MINUTE_MS);
+  expect(await lateConfirmation).toEqual({ status: 'confirmed' });
+});

@@ -7,11 +7,13 @@ import type { Submission } from './Submitter';
 
 /** Longer than a push over a working link, and short enough for two people who stand face to face. */
 export const CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;
+/** Longer than any toast is shown. */
+const LATE_CONFIRMATION_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** What the server has made of a submission. `unconfirmed` means that only this device is known to have it. */
 export type Confirmation = { status: 'confirmed' | 'unconfirmed' } | { status: 'failed'; failure: Failure };
 
-interface ConfirmationSource {
+export interface ConfirmationSource {
   clock: Clock;
   getItem(clientId: string): OutboxItem | undefined;
   isOffline(): boolean;
@@ -32,9 +34,10 @@ function getConfirmation({ outcome }: Submission, item: OutboxItem | undefined):
 export function waitForConfirmation(
   source: ConfirmationSource,
   submission: Submission,
+  timeoutMs = CONFIRMATION_TIMEOUT_MS,
 ): Promise<Confirmation> {
   return new Promise((resolve) => {
-    const cancelTimer = source.clock.startTimer(() => checkResult(true), CONFIRMATION_TIMEOUT_MS);
+    const cancelTimer = source.clock.startTimer(() => checkResult(true), timeoutMs);
     const unsubscribe = source.subscribeToState(() => checkResult(source.isOffline()));
     function checkResult(isFinal: boolean): void {
       const confirmation = getConfirmation(submission, source.getItem(submission.clientId));
@@ -45,4 +48,12 @@ export function waitForConfirmation(
     }
     checkResult(source.isOffline());
   });
+}
+
+/** Like `waitForConfirmation`, with a longer timeout that also runs while the link is down. */
+export function waitForLateConfirmation(
+  source: ConfirmationSource,
+  submission: Submission,
+): Promise<Confirmation> {
+  return waitForConfirmation({ ...source, isOffline: () => false }, submission, LATE_CONFIRMATION_TIMEOUT_MS);
 }

@@ -33,6 +33,12 @@ export function Toaster({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  useEffect(() => {
+    void message?.replacement?.then((replacement) =>
+      setQueue((queue) => queue.flatMap((other) => (other === message ? (replacement ?? []) : other))),
+    );
+  }, [message]);
+
   return (
     <ToasterContext value={pushToast}>
       <CurrentToastContext value={toast}>{children}</CurrentToastContext>

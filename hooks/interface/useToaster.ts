@@ -8,6 +8,8 @@ export interface ToastMessage {
   action?: { label: string; onPress(): void };
   /** Waits for the result of the user's own action, which may offer Undo, instead of replacing it. */
   isLowPriority?: boolean;
+  /** If it resolves while this toast is shown, its message replaces the toast. Null only dismisses it. */
+  replacement?: Promise<ToastMessage | null>;
 }
 
 export type PushToast = (message: ToastMessage) => void;
