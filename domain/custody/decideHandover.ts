@@ -55,6 +55,21 @@ export function getHandoverError(
   return claim.fromUserId !== user.id && isReceiver(user, address) ? null : 'not_receiver';
 }
 
+/**
+ * Returns whether a receiver of the code made the last custody change of one of its tools. Only the decided lines,
+ * which load last, then tell a code that was answered from a new one.
+ */
+export function isHandoverPossiblyDecided(
+  reader: RecordReader,
+  claim: TransferClaim,
+  toolIds: readonly string[],
+): boolean {
+  return toolIds.some((toolId) => {
+    const user = reader.getRecord('users', reader.getRecord('tools', toolId)?.custodyChangedByUserId);
+    return !!user && !getHandoverError(reader, user, claim);
+  });
+}
+
 function decideArrivedLines(
   context: OperationContext,
   { claim, toolIds: namedToolIds, pools, rejectReason }: HandoverDecision,

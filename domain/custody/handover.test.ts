@@ -6,6 +6,7 @@ import { DAY_MS } from '@/domain/time';
 import { describeNotifications, runCompanyJob } from '@/tests/support/custody';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
 
+import { isHandoverPossiblyDecided } from './decideHandover';
 import { expireDeferredDecisions } from './deferredDecisions';
 import { formatHandoverCodes, getClaimedTransferId, parseHandoverCode } from './handoverCode';
 
@@ -237,3 +238,15 @@ describe('the code', () => {
     );
   });
 });
+
+test.each([null, { reasonCode: 'arrived_damaged' }])(
+  'the tools alone show a decision with rejectReason %j',
+  (rejectReason) => {
+    const { claim, syncSender } = confirmOffline();
+    const toolIds = tools.map(({ id }) => id);
+    expect(isHandoverPossiblyDecided(company, claim, toolIds)).toBe(false);
+    syncSender();
+    syncDecision('crew', claim, tools, rejectReason);
+    expect(isHandoverPossiblyDecided(company, claim, toolIds)).toBe(true);
+  },
+);
