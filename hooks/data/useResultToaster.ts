@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToaster, type ToastMessage } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 import type { Submission } from '@/sync/Submitter';
+import type { Confirmation } from '@/sync/waitForConfirmation';
 
 import { useSyncClient } from './useSyncClient';
 
@@ -12,28 +13,36 @@ export interface ResultMessage extends ToastMessage {
   localText?: string;
 }
 
+function isConfirmed({ status }: Confirmation): boolean {
+  return status === 'confirmed';
+}
+
 /**
  * Returns a function that shows `message` once the server has applied `submission`. If the server refuses, it shows
- * the failure; if the server does not answer, that the change is saved on this device. The caller does not wait.
+ * the failure; until the server answers, that the change is saved on this device. The caller does not wait.
  */
 export function useResultToaster(): (submission: Submission | Submission[], message: ResultMessage) => void {
   const { t } = useTranslation();
   const client = useSyncClient();
   const pushToast = useToaster();
   return useCallback(
-    (submission, { localText, ...message }) =>
-      void Promise.all([submission].flat().map((part) => client.waitForConfirmation(part))).then(
-        (results) => {
-          const failure = results.find((result) => result.status === 'failed')?.failure;
-          if (failure) return pushToast({ tone: 'danger', text: formatFailure(t, failure) });
-          if (results.every((result) => result.status === 'confirmed')) return pushToast(message);
-          return pushToast({
-            tone: message.tone === 'success' ? 'info' : message.tone,
-            text: [localText, t('sync.savedOnDevice')].filter(Boolean).join(' · '),
-            action: message.action,
-          });
-        },
-      ),
+    (submission, { localText, ...message }) => {
+      const parts = [submission].flat();
+      void Promise.all(parts.map((part) => client.waitForConfirmation(part))).then((results) => {
+        const failure = results.find((result) => result.status === 'failed')?.failure;
+        if (failure) return pushToast({ tone: 'danger', text: formatFailure(t, failure) });
+        if (results.every(isConfirmed)) return pushToast(message);
+        return pushToast({
+          tone: message.tone === 'success' ? 'info' : message.tone,
+          text: [localText, t('sync.savedOnDevice')].filter(Boolean).join(' · '),
+          action: message.action,
+          // The sync banner shows a late failure.
+          replacement: Promise.all(parts.map((part) => client.waitForLateConfirmation(part))).then(
+            (lateResults) => (lateResults.every(isConfirmed) ? message : null),
+          ),
+        });
+      });
+    },
     [client, pushToast, t],
   );
 }
