@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { RestorationState } from '@/components/feedback/RestorationState';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import type { Restoration } from '@/hooks/useRestoredRecord';
 
 import { Screen } from './Screen';
 
-/** Replaces a screen whose record is not in the view. */
+/** Replaces a screen whose record is not in the view. Without `restoration`, it first waits for history to load. */
 export function MissingRecordScreen({ title, restoration }: { title: string; restoration?: Restoration }) {
   const { t } = useTranslation();
+  const historyLoad = useHistoryLoad();
+  const loadState = restoration ?? historyLoad;
   return (
     <Screen title={title}>
-      {restoration?.isFetching || restoration?.hasFailed ? (
-        <RestorationState {...restoration} />
+      {loadState.isFetching || loadState.hasFailed ? (
+        <RestorationState {...loadState} />
       ) : (
         <EmptyState
           icon={SearchX}
