@@ -12,6 +12,7 @@ import { AppText } from '@/components/layout/AppText';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors, radii, spacing } from '@/components/theme/tokens';
 import { listInboxLines } from '@/domain/custody/inbox';
+import { listInboxToolRequests } from '@/domain/custody/toolRequests';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 
 const TAB_ICONS = { Home: House, Tools: Drill, Scan: ScanLine, Inbox, Menu };
@@ -21,7 +22,9 @@ const TAB_NAMES = Object.keys(TAB_ICONS) as (keyof typeof TAB_ICONS)[];
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const inboxCount = useRecordSelector((view) => listInboxLines(view, user).length);
+  const inboxCount = useRecordSelector(
+    (view) => listInboxLines(view, user).length + listInboxToolRequests(view, user).length,
+  );
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TAB_NAMES.map((name) => {

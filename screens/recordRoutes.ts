@@ -27,13 +27,7 @@ export function getRecordTarget(collection: CollectionName, id: string): RouteTa
   return TARGET_GETTERS[collection]?.(id) ?? null;
 }
 
-/** Returns the screen that a notification opens. An ask for a tool opens its transfer, ready to confirm. */
-export function getNotificationTarget({
-  targetType,
-  targetId,
-  params,
-}: NotificationContent): RouteTarget | null {
-  if (targetType === 'tools' && params.requesterUserId)
-    return ['Transfer', { toolIds: [targetId], toUserId: String(params.requesterUserId) }];
+/** Returns the screen that a notification opens. */
+export function getNotificationTarget({ targetType, targetId }: NotificationContent): RouteTarget | null {
   return getRecordTarget(targetType, targetId);
 }

@@ -25,6 +25,8 @@ export interface ListCardProps {
   /** Buttons or further content under the main row. */
   footer?: ReactNode;
   isSelected?: boolean;
+  /** Replaces the chevron, and makes the card's touch target a checkbox whose state is `isSelected`. */
+  checkbox?: ReactNode;
   /** A row of a dense `CardList`: it has no frame, and its pills share the subtitle's line. */
   isDense?: boolean;
   testID?: string;
@@ -41,6 +43,7 @@ export function ListCard({
   trailing,
   footer,
   isSelected,
+  checkbox,
   isDense,
   testID,
   onPress,
@@ -66,14 +69,18 @@ export function ListCard({
           </Row>
         )}
       </Column>
-      {onPress && !trailing && <ChevronRight size={20} color={colors.placeholder} />}
+      {checkbox ?? (onPress && !trailing && <ChevronRight size={20} color={colors.placeholder} />)}
     </>
   );
   return (
     <Card isPadded={false} isSelected={isSelected} testID={testID} style={isDense && styles.denseCard}>
       <Row gap="none">
         {onPress ? (
-          <Touchable onPress={onPress} style={mainStyle}>
+          <Touchable
+            {...(!!checkbox && { role: 'checkbox', 'aria-checked': isSelected })}
+            onPress={onPress}
+            style={mainStyle}
+          >
             {content}
           </Touchable>
         ) : (

@@ -13,6 +13,7 @@ import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { ToolDuePill } from './DuePill';
 import { ListCard, type ListCardProps } from './ListCard';
+import { useSelectableRow } from './selectableRows';
 import { StatusPill } from './StatusPill';
 import { ToolThumbnail } from './ToolThumbnail';
 
@@ -33,6 +34,8 @@ interface ToolListCardProps extends Partial<ListCardProps> {
   scope?: ToolScope;
   /** The status that goes without saying in this list. */
   usualStatus?: ToolStatus | null;
+  /** How many interchangeable units like `tool` the row selects. */
+  unitCount?: number;
 }
 
 function getLocationInScope(reader: RecordReader, tool: Tool, { holderUserId, placeId }: ToolScope): string {
@@ -46,12 +49,20 @@ function getLocationInScope(reader: RecordReader, tool: Tool, { holderUserId, pl
 }
 
 /** A tool in any list. It opens the Tool card. `pills` replaces the status but never the damage warning. */
-export function ToolListCard({ tool, scope = {}, usualStatus, pills, ...cardProps }: ToolListCardProps) {
+export function ToolListCard({
+  tool,
+  scope = {},
+  usualStatus,
+  unitCount = 1,
+  pills,
+  ...cardProps
+}: ToolListCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locationName = useRecordSelector((view) => getLocationInScope(view, tool, scope));
   const location =
     tool.status === 'in_transit' ? t('toolSummary.inTransitTo', { name: locationName }) : locationName;
+  const selectionProps = useSelectableRow(() => Array<Tool>(unitCount).fill(tool));
   const showsStatus = pills === undefined && tool.status !== usualStatus;
   return (
     <ListCard
@@ -71,6 +82,7 @@ export function ToolListCard({ tool, scope = {}, usualStatus, pills, ...cardProp
         </>
       }
       {...cardProps}
+      {...selectionProps}
     />
   );
 }

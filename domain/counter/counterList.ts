@@ -1,6 +1,6 @@
 import { compact, orderBy, uniqBy } from 'es-toolkit';
 
-import { getCheckInEffects } from '@/domain/custody/custodyActions';
+import { getMoveEffects } from '@/domain/custody/custodyActions';
 import { getDestinationError, getTransferError, getUnusableToolError } from '@/domain/custody/custodyChecks';
 import { getDueDate } from '@/domain/custody/loanTerms';
 import type { Destination, TransferLine } from '@/domain/custody/types';
@@ -88,7 +88,7 @@ function checkGroup(
   const issueError = getIssueError(reader, user, tool, userId);
   return {
     ...group,
-    ...getCheckInEffects(reader, userId ?? user.id, tool),
+    ...getMoveEffects(reader, userId ?? user.id, tool),
     errorCode: direction === 'out' ? issueError : getUnusableToolError(tool),
     isReversible:
       direction === 'out'

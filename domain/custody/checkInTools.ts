@@ -20,6 +20,7 @@ import {
 import { getDestinationName } from './destinations';
 import { cancelPendingLine, closeLine, getArrivalChanges, getTransferTarget } from './lineTransitions';
 import type { ToolNotifier } from './ToolNotifier';
+import { BATCH_FIELDS } from './transferParts';
 import { createPendingLine, createTransfer } from './transferRecords';
 import type { Destination } from './types';
 
@@ -28,12 +29,12 @@ import type { Destination } from './types';
  * line, which `undoTransferLines` reverses.
  */
 export const checkInTools = defineOperation({
-  schema: z.object({ placeId: idSchema, lines: toolLinesSchema }),
+  schema: z.object({ placeId: idSchema, ...BATCH_FIELDS, lines: toolLinesSchema }),
   roles: ['warehouse'],
   isAllowedInDemo: true,
   listReads: ({ placeId, lines }) => [...toRecordKeys('places', [placeId]), ...listToolLineReads(lines)],
   summarizePayload: ({ placeId }, reader) => ({ receiverName: getPlaceLabel(reader, placeId) }),
-  applyPayload(context, { placeId, lines }) {
+  applyPayload(context, { placeId, batchKey, lines }) {
     const destination: Destination = { toType: 'warehouse', toId: placeId };
     const destinationError = getDestinationError(context, context.user, destination);
     if (destinationError) throw new OperationError(destinationError);
@@ -55,7 +56,7 @@ export const checkInTools = defineOperation({
       if (responsibleUserId !== returnLine?.fromUserId)
         notifier.addTool([responsibleUserId], 'tool_moved', tool, { params });
       if (tool.holderUserId || tool.expectedPlaceId !== placeId) {
-        const line = createPendingLine(context, createTransfer(context, destination), tool, index);
+        const line = createPendingLine(context, createTransfer(context, destination, batchKey), tool, index);
         closeLine(context, line, 'accepted');
       }
       changeCustody(context, tool.id, getArrivalChanges(tool, destination, context.occurredAt));

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
@@ -28,6 +29,7 @@ const CUSTODY_ACTIONS = [
   'accept',
 ] as const;
 export type CustodyAction = (typeof CUSTODY_ACTIONS)[number];
+export type MoveAction = Extract<CustodyAction, 'transfer' | 'return' | 'checkIn'>;
 
 /** Returns the pending line of `tool` or, without one, the line that `user` can still undo. */
 export function findActionableLine(reader: RecordReader, user: User, tool: Tool): TransferLine | undefined {
@@ -37,8 +39,8 @@ export function findActionableLine(reader: RecordReader, user: User, tool: Tool)
   );
 }
 
-/** Returns whom a check-in by `userId` takes `tool` from, and the line that it cancels. A return has neither. */
-export function getCheckInEffects(
+/** Returns whom a move by `userId` takes `tool` from, and the line that it cancels. A pending return has neither. */
+export function getMoveEffects(
   reader: RecordReader,
   userId: string,
   tool: Tool,
@@ -49,22 +51,36 @@ export function getCheckInEffects(
   return { holder: holder?.id === userId ? undefined : holder, cancelledLine: pendingLine };
 }
 
+/** Returns why `action` cannot move `tool`, whatever the destination, or null. */
+export function getMoveError(
+  reader: RecordReader,
+  user: User,
+  tool: Tool,
+  action: MoveAction,
+): ErrorCode | null {
+  if (action === 'checkIn') return getUnusableToolError(tool);
+  const transferError = getTransferError(reader, user, tool, null);
+  if (transferError) return transferError;
+  if (action === 'transfer') return tool.isDamaged ? 'tool_damaged' : null;
+  const isInWarehouse =
+    !tool.holderUserId && getRootPlace(reader, tool.expectedPlaceId)?.type === 'warehouse';
+  return isInWarehouse ? 'already_there' : null;
+}
+
 /** Lists what `user` is offered on the card of `tool`. The last action is the main one. */
 export function listCustodyActions(reader: RecordReader, user: User, tool: Tool): CustodyAction[] {
   const line = findActionableLine(reader, user, tool);
   const isPending = line?.state === 'pending';
-  const isMovable = !getTransferError(reader, user, tool, null);
+  const canMove = (action: MoveAction) => !getMoveError(reader, user, tool, action);
   const isWarehouseUser = hasRole(user, 'warehouse');
-  const isInWarehouse =
-    !tool.holderUserId && getRootPlace(reader, tool.expectedPlaceId)?.type === 'warehouse';
   const isOffered: Record<CustodyAction, boolean> = {
     undo: line?.state === 'accepted',
     // A receiver rejects instead, which gives the sender a reason.
     cancel: isPending && canCancelLine(user, line) && !isReceiver(user, line),
-    checkIn: isWarehouseUser && !getUnusableToolError(tool),
-    return: isMovable && !isWarehouseUser && !isInWarehouse,
+    checkIn: isWarehouseUser && canMove('checkIn'),
+    return: !isWarehouseUser && canMove('return'),
     request: !getToolRequestError(reader, user, tool),
-    transfer: isMovable && !tool.isDamaged,
+    transfer: canMove('transfer'),
     reject: isPending && canDecideLine(user, line),
     accept: isPending && canDecideLine(user, line),
   };

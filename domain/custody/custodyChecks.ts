@@ -91,6 +91,7 @@ export function getToolRequestError(reader: RecordReader, user: User, tool: Tool
   const statusError = getImmovableToolError(reader, user, tool);
   if (statusError) return statusError;
   if (getResponsibleUserId(reader, tool) === user.id) return 'already_holder';
+  if (tool.requesterIds.includes(user.id)) return 'already_requested';
   return tool.isDamaged ? 'tool_damaged' : null;
 }
 

@@ -25,6 +25,7 @@ import type { Tool } from '@/domain/tools/types';
 import { isCustodyCurrent } from './custodyChecks';
 import { getToolLocationName } from './destinations';
 import { ToolNotifier } from './ToolNotifier';
+import { settleToolRequests } from './toolRequests';
 
 export const MAX_TRANSFER_LINE_COUNT = 200;
 
@@ -111,7 +112,9 @@ export function changeCustody(
   // A loan ends at a warehouse or with retirement. A missing tool can still be found on its job.
   const dueDate = tool.dueDate && (status === 'missing' || isIssued(context, tool)) ? tool.dueDate : null;
   const lastDeparture = getLastDeparture(previousTool, { ...tool, status });
-  return context.updateRecord('tools', toolId, { ...fields, status, dueDate, lastDeparture });
+  context.updateRecord('tools', toolId, { ...fields, status, dueDate, lastDeparture });
+  settleToolRequests(context, previousTool);
+  return context.requireRecord('tools', toolId);
 }
 
 /** Returns the error for an operation that lost a conflict: who changed `tool`, when, and its state now. */

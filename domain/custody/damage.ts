@@ -7,6 +7,7 @@ import { deriveToolStatus } from '@/domain/tools/toolStatus';
 import type { ToolEvent } from '@/domain/tools/types';
 
 import type { ToolNotifier } from './ToolNotifier';
+import { settleToolRequests } from './toolRequests';
 
 /** Marks a tool damaged wherever it is, without changing its custody. */
 export function markDamaged(transaction: RecordTransaction, toolId: string, reporterIds: string[]): void {
@@ -16,6 +17,7 @@ export function markDamaged(transaction: RecordTransaction, toolId: string, repo
     status: deriveToolStatus(transaction, { ...tool, isDamaged: true }, tool.status),
     damageReporterIds: union(tool.damageReporterIds, reporterIds),
   });
+  settleToolRequests(transaction, tool);
 }
 
 /** Tells the warehouse, and whoever now has the tool, of `report`. */

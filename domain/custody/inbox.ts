@@ -3,12 +3,14 @@ import { orderBy, uniqBy } from 'es-toolkit';
 import type { User } from '@/domain/people/types';
 import { mergePoolQuantities } from '@/domain/pools/poolRecords';
 import type { PoolQuantity } from '@/domain/pools/types';
+import { groupInOrder } from '@/domain/pools/unitGroups';
 import type { RecordReader } from '@/domain/records/types';
 
 import { canDecideLine, isReceiver, listWaitingDecisions } from './custodyChecks';
+import { getTransferGroupKey } from './transferParts';
 import type { Transfer, TransferClaim, TransferLine } from './types';
 
-/** Some or all lines of one transfer. */
+/** Some or all lines of one transfer. One that was split has the lines of all parts, and the IDs of one. */
 export interface TransferGroup extends Transfer {
   lines: TransferLine[];
 }
@@ -43,14 +45,11 @@ export function listSupervisedLines(reader: RecordReader, user: User): TransferL
 
 /** Groups `lines` by transfer, newest first. Line IDs sort in the order of the transfer's payload. */
 export function groupLinesByTransfer(lines: readonly TransferLine[]): TransferGroup[] {
-  const groupsById = new Map<string, TransferGroup>();
-  for (const line of orderBy(lines, ['createdAt', 'id'], ['desc', 'asc'])) {
-    const { transferId: id, fromUserId, toType, toId, createdAt, clientId } = line;
-    const group = groupsById.get(id) ?? { id, fromUserId, toType, toId, createdAt, clientId, lines: [] };
-    group.lines.push(line);
-    groupsById.set(id, group);
-  }
-  return Array.from(groupsById.values());
+  const sortedLines = orderBy(lines, ['createdAt', 'id'], ['desc', 'asc']);
+  return groupInOrder(sortedLines, getTransferGroupKey).map(([, groupLines]) => {
+    const [{ transferId: id, fromUserId, toType, toId, createdAt, clientId, batchKey }] = groupLines;
+    return { id, fromUserId, toType, toId, createdAt, clientId, batchKey, lines: groupLines };
+  });
 }
 
 export function listWaitingHandovers(reader: RecordReader, user: User): WaitingHandover[] {

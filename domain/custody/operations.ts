@@ -7,7 +7,7 @@ import {
   undoTransferLines,
 } from './decisions';
 import { changeDueDate, changeToolJob } from './loanEdits';
-import { requestTool } from './requestTool';
+import { declineToolRequest, requestTool, withdrawToolRequest } from './requestTool';
 import { transferTools } from './transferTools';
 
 export const custodyOperations = {
@@ -21,4 +21,6 @@ export const custodyOperations = {
   changeDueDate,
   decideHandover,
   requestTool,
+  declineToolRequest,
+  withdrawToolRequest,
 };

@@ -3,7 +3,7 @@ import type { ErrorCode } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 
-import { MAX_TRANSFER_LINE_COUNT } from './custodyState';
+import { MAX_MOVED_TOOL_COUNT } from './transferParts';
 
 export interface SkippedTool {
   tool: Tool;
@@ -27,8 +27,8 @@ export function partitionScannedTools(
   const skippedTools: SkippedTool[] = [];
   for (const tool of tools) {
     if (listedToolIds.includes(tool.id)) continue;
-    const isFull = listedToolIds.length + addedTools.length >= MAX_TRANSFER_LINE_COUNT;
-    const errorCode = getToolError(tool) ?? (isFull ? 'transfer_full' : null);
+    const isFull = listedToolIds.length + addedTools.length >= MAX_MOVED_TOOL_COUNT;
+    const errorCode = getToolError(tool) ?? (isFull ? 'draft_full' : null);
     if (errorCode) skippedTools.push({ tool, errorCode });
     else addedTools.push(tool);
   }

@@ -6,11 +6,15 @@ import { NO_LOAN_TERMS } from './loanTerms';
 import type { Destination, LoanTerms, Transfer, TransferLine } from './types';
 
 /** Writes the operation's one transfer. A repeated call writes the same record. */
-export function createTransfer(context: OperationContext, destination: Destination): Transfer {
+export function createTransfer(
+  context: OperationContext,
+  destination: Destination,
+  batchKey: string | null,
+): Transfer {
   const { user, now, clientId } = context;
   return context.createRecord(
     'transfers',
-    { ...destination, fromUserId: user.id, createdAt: now, clientId },
+    { ...destination, fromUserId: user.id, createdAt: now, clientId, batchKey },
     0,
   );
 }

@@ -28,6 +28,7 @@ import {
 } from './lineTransitions';
 import { getApplicableTerms, getPermittedTerms, LOAN_TERM_FIELDS } from './loanTerms';
 import { ToolNotifier } from './ToolNotifier';
+import { BATCH_FIELDS } from './transferParts';
 import { createPendingLine, createTransfer } from './transferRecords';
 import { DESTINATION_TYPES } from './types';
 
@@ -55,6 +56,9 @@ export const transferTools = defineOperation({
     toType: z.enum(DESTINATION_TYPES),
     toId: idSchema,
     ...LOAN_TERM_FIELDS,
+    ...BATCH_FIELDS,
+    /** The transfer answers the receiver's request, and fails if that has ended. */
+    isRequested: z.boolean().default(false),
     lines: toolLinesSchema,
   }),
   roles: FIELD_ROLES,
@@ -65,7 +69,7 @@ export const transferTools = defineOperation({
     ...listToolLineReads(lines),
   ],
   summarizePayload: (destination, reader) => ({ receiverName: getDestinationName(reader, destination) }),
-  applyPayload(context, { lines, jobsitePlaceId, dueDate, ...destination }) {
+  applyPayload(context, { lines, jobsitePlaceId, dueDate, batchKey, isRequested, ...destination }) {
     const { user } = context;
     const destinationError = getDestinationError(context, user, destination);
     if (destinationError) throw new OperationError(destinationError);
@@ -75,7 +79,7 @@ export const transferTools = defineOperation({
     const isAutoAccepted = isReturn ? hasRole(user, 'warehouse') : (receiverUserId ?? user.id) === user.id;
     const inboxUserIds = isAutoAccepted ? [] : listInboxUserIds(context, { ...destination, receiverUserId });
     const params = { destinationName: getDestinationName(context, destination) };
-    const transfer = createTransfer(context, destination);
+    const transfer = createTransfer(context, destination, batchKey);
     const terms = getApplicableTerms(context, destination, { jobsitePlaceId, dueDate });
     const waitingDecisions = listWaitingDecisions(context, { transferId: transfer.id });
 
@@ -83,12 +87,15 @@ export const transferTools = defineOperation({
     function sendTool(tool: Tool, notifier: ToolNotifier, index: number): void {
       const seenLine = lines[index];
       const line = createPendingLine(context, transfer, tool, index, getPermittedTerms(user, tool, terms));
+      const isAnswered = waitingDecisions.some((decision) => isLineAnswered(context, decision, line));
+      const isRequestEnded = isRequested && !isAnswered && !tool.requesterIds.includes(destination.toId);
+      assertToolCheck(tool, isRequestEnded ? 'tool_request_ended' : null);
       // The tool changed hands by code, so a damage report that overtook this operation applies where it now is.
       const precedesDamage =
         !!seenLine &&
         !isPoolLine(seenLine) &&
         seenLine.custodyOperationId !== tool.custodyOperationId &&
-        waitingDecisions.some((decision) => isLineAnswered(context, decision, line));
+        isAnswered;
       const sentTool = precedesDamage ? { ...tool, isDamaged: false } : tool;
       assertToolCheck(tool, getTransferError(context, user, sentTool, destination));
       const responsibleUserId = getResponsibleUserId(context, tool);

@@ -1,7 +1,7 @@
 import { times } from 'es-toolkit/compat';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
-import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { DAY_MS } from '@/domain/time';
 import { describeNotifications, runCompanyJob } from '@/tests/support/custody';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
 
@@ -10,6 +10,7 @@ import { getDefaultWarehouse, listRecentDestinations } from './destinations';
 import { listInboxLines, listSentLines, listSupervisedLines } from './inbox';
 import { sendLineReminders } from './reminders';
 import { listMatchedTools, partitionScannedTools } from './scannedTools';
+import { MAX_MOVED_TOOL_COUNT } from './transferParts';
 
 let company;
 beforeEach(() => {
@@ -159,7 +160,7 @@ test('a scanned kit adds its tools up to the limit and gives a reason for each o
 
   const { addedTools, skippedTools } = partitionScannedTools(
     listMatchedTools(company, { type: 'kit', id: 'kit' }),
-    [listed.id, ...times(198, String)],
+    [listed.id, ...times(MAX_MOVED_TOOL_COUNT - 2, String)],
     (tool) => getTransferError(company, getUser('foreman'), tool, { toType: 'person', toId: 'crew' }),
   );
 
@@ -168,35 +169,8 @@ test('a scanned kit adds its tools up to the limit and gives a reason for each o
     [missing.id, 'tool_missing'],
     [damaged.id, 'tool_damaged'],
     [inTransit.id, 'already_in_transit'],
-    [excess.id, 'transfer_full'],
+    [excess.id, 'draft_full'],
   ]);
-});
-
-describe('asking for a tool', () => {
-  const requestTool = ({ id }) =>
-    company.runOperation('crew-2', 'requestTool', { toolId: id }).listRecords('notifications');
-  const SUPERVISOR_IDS = ['foreman', 'foreman-2', 'warehouse', 'warehouse-2'];
-
-  test.each([
-    [{ holderUserId: 'foreman' }, ['foreman']],
-    [{ expectedPlaceId: 'crew-van' }, ['crew']],
-    [{}, SUPERVISOR_IDS],
-    [{ holderUserId: 'former' }, SUPERVISOR_IDS],
-  ])('with the custody %j notifies %j', (fields, expectedUserIds) => {
-    company.addUser({ id: 'former', displayName: 'Former Crew', role: 'crew', status: 'disabled' });
-    const tool = addTool(company, fields);
-    expect(requestTool(tool)).toMatchObject(
-      expectedUserIds.map((userId) => ({ userId, targetId: tool.id, params: { requesterUserId: 'crew-2' } })),
-    );
-  });
-
-  test('notifies at most once an hour', () => {
-    const tool = addTool(company, { holderUserId: 'crew' });
-    expect(requestTool(tool)).toHaveLength(1);
-    expect(() => requestTool(tool)).toThrow('already_requested');
-    company.now += HOUR_MS;
-    expect(requestTool(tool)).toHaveLength(1);
-  });
 });
 
 test('lines pending for 24 hours remind each side once and stay pending', () => {

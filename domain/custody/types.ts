@@ -28,6 +28,8 @@ export type LineAddress = Pick<TransferLine, 'toType' | 'receiverUserId'>;
 export type TransferClaim = DeferredDecision['claim'];
 export type DeferredDecision = RecordTypes['deferredDecisions'];
 
+export type ToolRequest = RecordTypes['toolRequests'];
+
 export type CustodyErrorCode =
   | 'changed_by_someone_else'
   | 'already_in_transit'
@@ -44,8 +46,13 @@ export type CustodyErrorCode =
   | 'invalid_destination'
   | 'already_holder'
   | 'already_requested'
+  | 'recently_declined'
+  | 'too_many_tool_requests'
+  | 'too_many_requesters'
+  | 'tool_request_ended'
   | 'nobody_to_ask'
   | 'transfer_full'
+  | 'draft_full'
   | 'not_in_inbox'
   | 'handover_waiting'
   | 'handover_failed'
@@ -64,5 +71,8 @@ export type CustodyNotificationKind =
   | 'due_date_changed'
   | 'tool_moved'
   | 'tool_requested'
+  | 'tool_request_declined'
+  | 'tool_request_moved'
+  | 'tool_request_unavailable'
   | 'handover_failed'
   | 'handover_expired';

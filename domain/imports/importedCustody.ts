@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { changeCustody } from '@/domain/custody/custodyState';
 import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import { getIdPrefix, getIdSeed } from '@/domain/records/recordIds';
@@ -94,7 +95,7 @@ export function replaceImportedCustody(
   const isInSameLocation =
     changes.holderUserId === tool.holderUserId && changes.expectedPlaceId === tool.expectedPlaceId;
   if (isInSameLocation && condition === previousCondition) return;
-  context.updateRecord('tools', tool.id, changes);
+  changeCustody(context, tool.id, changes);
   if (condition === previousCondition) recordImportEvent(context, tool.id, 'transfer', custody);
   else if (condition) recordImportEvent(context, tool.id, CONDITION_EVENT_TYPES[condition].start, custody);
   else if (previousCondition)

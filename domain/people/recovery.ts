@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
 import { cancelLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
+import { endToolRequest, listOwnToolRequests } from '@/domain/custody/toolRequests';
 import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import type { Task } from '@/domain/projects/types';
@@ -28,7 +29,7 @@ export function getResponsibilities(reader: RecordReader, userId: string) {
   };
 }
 
-/** Cancels the lines that wait for the user and ends their responsibility for places. */
+/** Cancels the lines that wait for the user, and ends their requests for tools and their responsibility for places. */
 export function releaseResponsibilities(context: OperationContext, userId: string) {
   const { places, incomingLines } = getResponsibilities(context, userId);
   const notifier = new ToolNotifier(context);
@@ -39,6 +40,7 @@ export function releaseResponsibilities(context: OperationContext, userId: strin
     return context.requireRecord('tools', tool.id);
   });
   notifier.sendNotifications();
+  for (const request of listOwnToolRequests(context, userId)) endToolRequest(context, request, 'withdrawn');
   for (const place of places) context.updateRecord('places', place.id, { responsibleUserId: null });
   return { places, cancelledTools };
 }

@@ -1,6 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
+import { toRequestEnding } from '@/domain/custody/requestTool';
 import { findOpenReorder } from '@/domain/materials/stockLevels';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
@@ -20,7 +21,12 @@ const ROUTINES = {
       lines: [{ binId: bin.id, countedQty: 50, ageMs: HOUR_MS }],
     });
   },
-  'a request for a tool': (company) => company.runOperation('crew', 'requestTool', { toolId: 'drill' }),
+  'a request for a tool'(company) {
+    const [request] = company
+      .runOperation('crew', 'requestTool', { toolId: 'drill' })
+      .listRecords('toolRequests');
+    company.runOperation('foreman', 'declineToolRequest', toRequestEnding(request));
+  },
 };
 
 test.each(Object.entries(ROUTINES))('%s reads no more records as history grows', (_title, runRoutine) => {

@@ -20,8 +20,12 @@ const OPEN_REQUEST_PREDICATES: Partial<Record<NotificationKind, OpenRequestPredi
   return_received: hasPendingLine,
   transfer_reminder: hasPendingLine,
   transfer_unanswered: hasPendingLine,
-  tool_requested: (reader, { targetId, at }) =>
-    (reader.getRecord('tools', targetId)?.custodyChangedAt ?? Infinity) <= at,
+  tool_requested(reader, { targetId, params, at }) {
+    // Release 1.0.0 stored no request.
+    if (!params.requestId) return (reader.getRecord('tools', targetId)?.custodyChangedAt ?? Infinity) <= at;
+    const request = reader.getRecord('toolRequests', String(params.requestId));
+    return request?.state === 'pending' && request.notifiedAt <= at;
+  },
   join_requested: (reader, { targetId }) => reader.getRecord('users', targetId)?.status === 'pending',
   tools_to_recover(reader, { targetId }) {
     const user = reader.getRecord('users', targetId);

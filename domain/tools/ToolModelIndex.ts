@@ -25,7 +25,7 @@ export interface ToolModel {
 }
 
 /** Without a `status`, every unit counts that is not retired. */
-function isCountedStatus(toolStatus: string, status: ToolStatus | null): boolean {
+export function isCountedStatus(toolStatus: string, status: ToolStatus | null): boolean {
   return status ? toolStatus === status : toolStatus !== 'retired';
 }
 

@@ -55,6 +55,8 @@ export const tools = defineCollection({
     dueDate: nullableCalendarDateSchema.default(null),
     /** Set exactly while `status` is `in_transit`. */
     pendingLineId: nullableIdSchema,
+    /** Who has a pending request for the tool, so that moving any other tool reads no request. */
+    requesterIds: z.array(idSchema).default([]),
     /** The `clientId` of the last operation that changed custody. A custody operation names the value it saw. */
     custodyOperationId: idSchema,
     /** Earlier values of `custodyOperationId` that only damage reports have replaced since. */

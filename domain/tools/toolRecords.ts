@@ -44,6 +44,7 @@ export function createToolFields(
     expectedPlaceId: null,
     dueDate: null,
     pendingLineId: null,
+    requesterIds: [],
     retiredAt: null,
     lastSeenLat: null,
     lastSeenLng: null,

@@ -25,7 +25,8 @@ interface SubmitOptions extends Pick<ResultMessage, 'localText'> {
 
 /**
  * Returns a function that submits `op` and resolves once the change is stored on this device. It resolves to
- * null after a failure, which it shows, and for a repeat of the payload that it has just submitted.
+ * null after a failure, which it shows, and for a repeat of the payload that it has just submitted. `submitParts` does
+ * the same for an action that needs several operations, and resolves to those that were stored.
  */
 export function useOperation<Name extends OperationName>(op: Name) {
   const { t } = useTranslation();
@@ -33,39 +34,50 @@ export function useOperation<Name extends OperationName>(op: Name) {
   const pushToast = useToaster();
   const pushResultToast = useResultToaster();
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const lastSubmissionRef = useRef<{ payload: unknown; blockedUntil: number } | null>(null);
+  const lastSubmissionRef = useRef<{ payloads: unknown; blockedUntil: number } | null>(null);
 
-  const submitOperation = useCallback(
+  const submitParts = useCallback(
     async (
-      payload: OperationPayload<Name>,
+      payloads: readonly OperationPayload<Name>[],
       { photos, successText, localText, onFailure }: SubmitOptions = {},
-    ): Promise<Submission | null> => {
+    ): Promise<Submission[]> => {
       const lastSubmission = lastSubmissionRef.current;
       if (
         lastSubmission &&
         performance.now() < lastSubmission.blockedUntil &&
-        isEqual(lastSubmission.payload, payload)
+        isEqual(lastSubmission.payloads, payloads)
       )
-        return null;
-      lastSubmissionRef.current = { payload, blockedUntil: Infinity };
+        return [];
+      lastSubmissionRef.current = { payloads, blockedUntil: Infinity };
       setIsSubmitting(true);
-      try {
-        const submission = await client.submitOperation(op, payload, photos);
-        lastSubmissionRef.current = { payload, blockedUntil: performance.now() + REPEAT_WINDOW_MS };
-        if (successText) pushResultToast(submission, { tone: 'success', text: successText, localText });
-        return submission;
-      } catch (error) {
-        lastSubmissionRef.current = null;
-        if (onFailure) onFailure(toFailure(error));
-        else pushToast({ tone: 'danger', text: formatFailure(t, toFailure(error)) });
-        if (!(error instanceof OperationError)) throw error;
-        return null;
-      } finally {
-        setIsSubmitting(false);
+      // The client stores them in this order, and a part that is refused does not hold back the others.
+      const results = await Promise.allSettled(
+        payloads.map((payload) => client.submitOperation(op, payload, photos)),
+      );
+      setIsSubmitting(false);
+      const submissions = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+      const errors = results.flatMap((result): unknown[] =>
+        result.status === 'rejected' ? [result.reason] : [],
+      );
+      if (errors.length === 0) {
+        lastSubmissionRef.current = { payloads, blockedUntil: performance.now() + REPEAT_WINDOW_MS };
+        if (successText) pushResultToast(submissions, { tone: 'success', text: successText, localText });
+        return submissions;
       }
+      lastSubmissionRef.current = null;
+      const error = errors.find((candidate) => !(candidate instanceof OperationError)) ?? errors[0];
+      if (onFailure) onFailure(toFailure(error));
+      else pushToast({ tone: 'danger', text: formatFailure(t, toFailure(error)) });
+      if (!(error instanceof OperationError)) throw error;
+      return submissions;
     },
     [client, op, pushResultToast, pushToast, t],
   );
+  const submitOperation = useCallback(
+    async (payload: OperationPayload<Name>, options?: SubmitOptions) =>
+      (await submitParts([payload], options))[0] ?? null,
+    [submitParts],
+  );
 
-  return [submitOperation, isSubmitting] as const;
+  return [submitOperation, isSubmitting, submitParts] as const;
 }

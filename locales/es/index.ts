@@ -21,7 +21,9 @@ import scan from './scan';
 import sync from './sync';
 import tags from './tags';
 import toolRecord from './toolRecord';
+import toolRequests from './toolRequests';
 import tools from './tools';
+import toolSelection from './toolSelection';
 import transfers from './transfers';
 
 export const es = mergeAreas(
@@ -46,6 +48,8 @@ export const es = mergeAreas(
   sync,
   tags,
   toolRecord,
+  toolRequests,
   tools,
+  toolSelection,
   transfers,
 );

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { difference, union } from 'es-toolkit';
 
-import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
+import { MAX_MOVED_TOOL_COUNT } from '@/domain/custody/transferParts';
 import type { Destination, LoanTerms } from '@/domain/custody/types';
 
 export type DraftName = 'transfer' | 'checkIn';
@@ -27,7 +27,7 @@ export const transferDraftSlice = createSlice({
   reducers: {
     addDraftTools(state, { payload }: DraftAction<{ toolIds: readonly string[] }>) {
       const draft = state[payload.draftName];
-      draft.toolIds = union(draft.toolIds, payload.toolIds).slice(0, MAX_TRANSFER_LINE_COUNT);
+      draft.toolIds = union(draft.toolIds, payload.toolIds).slice(0, MAX_MOVED_TOOL_COUNT);
     },
     removeDraftTools(state, { payload }: DraftAction<{ toolIds: readonly string[] }>) {
       const draft = state[payload.draftName];

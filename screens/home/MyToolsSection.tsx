@@ -23,11 +23,15 @@ export function MyToolsSection() {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('ToolList', { holderUserId: user.id }),
   };
+  const selectAction = {
+    label: t('toolSelection.select'),
+    onPress: () => navigation.navigate('ToolList', { holderUserId: user.id, startsSelecting: true }),
+  };
   return (
     <Section
       title={t('home.myTools')}
       count={tools.length}
-      action={tools.length > shownTools.length && seeAllAction}
+      action={tools.length > shownTools.length ? seeAllAction : tools.length > 1 && selectAction}
     >
       {shownTools.map((tool) => (
         <ToolListCard key={tool.id} tool={tool} scope={{ holderUserId: user.id }} usualStatus="in_use" />

@@ -19,10 +19,15 @@ import type { User } from '@/domain/people/types';
 import { canWorkOnTasks } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 import { listUserTools } from '@/domain/tools/toolScope';
+import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { TaskListCard } from '@/screens/projects/TaskListCard';
 import type { ScreenProps } from '@/screens/routes';
+import {
+  describeLoadedList,
+  SelectableToolsScreen,
+} from '@/screens/transfers/selection/SelectableToolsScreen';
 
 function TasksToReassign({ person }: { person: User }) {
   const { t } = useTranslation();
@@ -37,12 +42,9 @@ function TasksToReassign({ person }: { person: User }) {
   );
 }
 
-function PersonTools({ person }: { person: User }) {
+function PersonTools({ person, tools }: { person: User; tools: Tool[] }) {
   const { t } = useTranslation();
   const isDisabled = person.status === 'disabled';
-  const tools = useRecordSelector((view) =>
-    isDisabled ? listToolsToRecover(view, person) : listUserTools(view, person.id),
-  );
   const uncertaintyPill = (
     <StatusPill
       tone="warning"
@@ -82,6 +84,11 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
   const user = useCurrentUser();
   const canSendMessage = useCanSubmit('sendMessage');
   const person = useRecord('users', route.params.userId);
+  const tools = useRecordSelector((view) =>
+    person?.status === 'disabled'
+      ? listToolsToRecover(view, person)
+      : listUserTools(view, route.params.userId),
+  );
   if (!person || person.status === 'pending') {
     return (
       <Screen title={person?.displayName ?? t('person.title')}>
@@ -95,7 +102,8 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
   }
   const canMessage = canSendMessage && person.status === 'active' && person.id !== user.id;
   return (
-    <Screen
+    <SelectableToolsScreen
+      {...describeLoadedList(tools)}
       title={person.displayName}
       subtitle={t(`roles.${person.role}`)}
       isScrollable={false}
@@ -109,7 +117,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>) {
         )
       }
     >
-      <PersonTools person={person} />
-    </Screen>
+      <PersonTools person={person} tools={tools} />
+    </SelectableToolsScreen>
   );
 }

@@ -11,7 +11,6 @@ import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { Screen } from '@/components/layout/Screen';
 import { getTransferError } from '@/domain/custody/custodyChecks';
 import { listKitLocationNames } from '@/domain/kits/operations';
 import { sortByText } from '@/domain/text';
@@ -19,6 +18,10 @@ import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord, useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import type { ScreenProps } from '@/screens/routes';
+import {
+  describeLoadedList,
+  SelectableToolsScreen,
+} from '@/screens/transfers/selection/SelectableToolsScreen';
 
 import { LinkedKitLabels } from './card/LinkedLabels';
 import { LabelButton } from './sheets/LabelButton';
@@ -51,10 +54,11 @@ export function KitScreen({ navigation, route }: ScreenProps<'Kit'>) {
   );
   if (!kit) return <MissingRecordScreen title={t('kits.kit')} />;
   return (
-    <Screen
+    <SelectableToolsScreen
       title={kit.name}
       subtitle={t('tools.toolCount', { count: tools.length })}
       isScrollable={false}
+      {...describeLoadedList(tools)}
       headerActions={
         <>
           <LabelButton record={kit}>
@@ -88,6 +92,6 @@ export function KitScreen({ navigation, route }: ScreenProps<'Kit'>) {
           <EmptyState icon={BriefcaseBusiness} title={t('kits.empty')} message={t('kits.emptyHint')} />
         }
       />
-    </Screen>
+    </SelectableToolsScreen>
   );
 }

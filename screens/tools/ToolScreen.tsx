@@ -21,6 +21,7 @@ import { ToolLoanActions } from '@/screens/loans/ToolLoanActions';
 import type { ScreenProps } from '@/screens/routes';
 import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
+import { ToolRequestNotices } from '@/screens/transfers/ToolRequestCard';
 import { ToolHandoverNotice } from '@/screens/transfers/WaitingHandovers';
 
 import { RecoveryButton } from './card/RecoveryButton';
@@ -101,6 +102,7 @@ function ToolCard({ tool }: { tool: Tool }) {
         ItemSeparatorComponent={null}
         ListHeaderComponent={
           <Column gap="md">
+            <ToolRequestNotices tool={tool} />
             <ToolSummary tool={tool} />
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />

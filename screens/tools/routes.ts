@@ -4,7 +4,7 @@ import type { ToolStatus } from '@/domain/tools/types';
 
 export type ToolRoutes = {
   Tool: { toolId: string };
-  ToolList: ToolScope & { status?: ToolStatus };
+  ToolList: ToolScope & { status?: ToolStatus; startsSelecting?: boolean };
   ToolGroups: { groupBy: 'people' | 'places' | 'kits' };
   /** `scannedCode` is the text of an unregistered label or barcode. The form starts from the tool `modelToolId`. */
   RegisterTool: { scannedCode?: string; modelToolId?: string } | undefined;

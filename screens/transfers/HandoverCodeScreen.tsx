@@ -14,10 +14,12 @@ import { Grid } from '@/components/layout/Stack';
 import { spacing } from '@/components/theme/tokens';
 import { getDestinationName } from '@/domain/custody/destinations';
 import { formatHandoverCodes } from '@/domain/custody/handoverCode';
-import { groupLinesByTransfer } from '@/domain/custody/inbox';
-import { useRecordQuery, useRecordView } from '@/hooks/data/useRecords';
+import { groupInOrder } from '@/domain/pools/unitGroups';
+import { useRecordView } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 import { SignInPersonButton } from '@/screens/signatures/SignInPersonButton';
+
+import { useTransferGroup } from './useTransferGroup';
 
 const MAX_CODE_SIZE = 340;
 /** The page gutter, the card's padding and the quiet zone, on both sides. */
@@ -29,7 +31,7 @@ export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverC
   const view = useRecordView();
   const { width } = useWindowDimensions();
   const { transferId } = route.params;
-  const [group] = groupLinesByTransfer(useRecordQuery('transferLines', 'transferId', transferId));
+  const group = useTransferGroup(transferId);
   const [advanceCount, setAdvanceCount] = useState(0);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   if (!group) {
@@ -47,7 +49,9 @@ export function HandoverCodeScreen({ navigation, route }: ScreenProps<'HandoverC
   }
 
   const pendingLines = group.lines.filter((line) => line.state === 'pending');
-  const codes = formatHandoverCodes(view, pendingLines);
+  const codes = groupInOrder(pendingLines, (line) => line.transferId).flatMap(([, lines]) =>
+    formatHandoverCodes(view, lines),
+  );
   const codeIndex = advanceCount % codes.length;
   const code = codes[codeIndex];
   const hasPages = codes.length > 1;

@@ -18,6 +18,7 @@ import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { CustodyButton } from './CustodyButton';
 import { listInboxRows, type InboxRow } from './inboxRows';
 import { IncomingTransferCard } from './IncomingTransferCard';
+import { ToolRequestCard } from './ToolRequestCard';
 import { ScanToCheckButton, ShowCodeButton } from './transferButtons';
 import { TransferLineCard } from './TransferLineCard';
 import { TransferSummaryCard } from './TransferSummaryCard';
@@ -63,6 +64,8 @@ export function InboxScreen() {
         );
       case 'waiting':
         return <WaitingHandoverCard handover={row.handover} />;
+      case 'request':
+        return <ToolRequestCard request={row.request} tool={row.tool} />;
       case 'sent':
         return (
           <TransferSummaryCard group={row.group}>

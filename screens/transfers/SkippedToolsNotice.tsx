@@ -6,8 +6,20 @@ import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import { tones } from '@/components/theme/tokens';
 import type { SkippedTool } from '@/domain/custody/scannedTools';
-import { createFailure } from '@/domain/operations/errors';
+import { createFailure, type ErrorCode } from '@/domain/operations/errors';
 import { formatFailure } from '@/lib/formatMessages';
+
+export function SkipReason({ subject, errorCode }: { subject: string; errorCode: ErrorCode }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="none">
+      <AppText variant="captionStrong">{subject}</AppText>
+      <AppText variant="caption" color={tones.warning.text}>
+        {formatFailure(t, createFailure(errorCode))}
+      </AppText>
+    </Column>
+  );
+}
 
 /** Names the tools of scanned kits that were left out, each with its reason, until the user dismisses it. */
 export function SkippedToolsNotice({
@@ -22,12 +34,7 @@ export function SkippedToolsNotice({
   return (
     <Notice tone="warning" title={t('transfers.batch.refused', { count: skippedTools.length })}>
       {skippedTools.map(({ tool, errorCode }) => (
-        <Column key={tool.id} gap="none">
-          <AppText variant="captionStrong">{`${tool.name} · ${tool.assetNo}`}</AppText>
-          <AppText variant="caption" color={tones.warning.text}>
-            {formatFailure(t, createFailure(errorCode))}
-          </AppText>
-        </Column>
+        <SkipReason key={tool.id} subject={`${tool.name} · ${tool.assetNo}`} errorCode={errorCode} />
       ))}
       <Button variant="secondary" isCompact label={t('transfers.batch.dismiss')} onPress={onDismiss} />
     </Notice>

@@ -6,9 +6,9 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Grid } from '@/components/layout/Stack';
 import { canCancelLine, canDecideLine, canUndoLine, isReceiver } from '@/domain/custody/custodyChecks';
-import { groupLinesByTransfer, type TransferGroup } from '@/domain/custody/inbox';
+import type { TransferGroup } from '@/domain/custody/inbox';
 import type { TransferLine } from '@/domain/custody/types';
-import { useCurrentUser, useRecord, useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
 import { SignInPersonButton } from '@/screens/signatures/SignInPersonButton';
@@ -19,6 +19,7 @@ import { RejectAllButton, ScanToCheckButton, ShowCodeButton } from './transferBu
 import { TransferLineCard } from './TransferLineCard';
 import { TransferParties } from './TransferParties';
 import { useLineActions } from './useLineActions';
+import { useTransferGroup } from './useTransferGroup';
 
 function TransferLines({ group }: { group: TransferGroup }) {
   const { t } = useTranslation();
@@ -108,7 +109,7 @@ function TransferLines({ group }: { group: TransferGroup }) {
 export function TransferDetail({ transferId }: { transferId: string }) {
   const { t } = useTranslation();
   const transfer = useRecord('transfers', transferId);
-  const [group] = groupLinesByTransfer(useRecordQuery('transferLines', 'transferId', transferId));
+  const group = useTransferGroup(transferId);
   if (group) return <TransferLines group={group} />;
   if (!transfer) return <MissingRecordScreen title={t('transfers.title')} />;
   return (

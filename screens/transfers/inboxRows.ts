@@ -9,21 +9,26 @@ import {
   type TransferGroup,
   type WaitingHandover,
 } from '@/domain/custody/inbox';
-import type { TransferLine } from '@/domain/custody/types';
+import { listInboxToolRequests, listOwnToolRequests } from '@/domain/custody/toolRequests';
+import type { ToolRequest, TransferLine } from '@/domain/custody/types';
 import type { User } from '@/domain/people/types';
 import type { RecordReader } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
 
 type LineSection = 'incoming' | 'sent' | 'supervised';
+type RequestSection = 'requested' | 'ownRequests';
+type InboxSection = LineSection | RequestSection | 'waiting';
 
 export type InboxRow = { id: string } & (
   | { type: 'empty' }
-  | { type: 'heading'; section: LineSection | 'waiting'; toolCount: number }
+  | { type: 'heading'; section: InboxSection; toolCount: number }
   | { type: LineSection; group: TransferGroup }
   | { type: 'line'; line: TransferLine }
   | { type: 'waiting'; handover: WaitingHandover }
+  | { type: 'request'; request: ToolRequest; tool: Tool }
 );
 
-function prependHeading(section: LineSection | 'waiting', toolCount: number, rows: InboxRow[]): InboxRow[] {
+function prependHeading(section: InboxSection, toolCount: number, rows: InboxRow[]): InboxRow[] {
   return rows.length > 0 ? [{ id: section, type: 'heading', section, toolCount }, ...rows] : [];
 }
 
@@ -38,17 +43,27 @@ function listSectionRows(section: LineSection, lines: TransferLine[]): InboxRow[
   return prependHeading(section, lines.length, rows);
 }
 
+function listRequestRows(reader: RecordReader, section: RequestSection, requests: ToolRequest[]): InboxRow[] {
+  const rows = requests.flatMap((request): InboxRow[] => {
+    const tool = reader.getRecord('tools', request.toolId);
+    return tool ? [{ id: request.id, type: 'request', request, tool }] : [];
+  });
+  return prependHeading(section, rows.length, rows);
+}
+
 /** Flattens the sections of the inbox for one virtualised list. */
 export function listInboxRows(reader: RecordReader, user: User): InboxRow[] {
   const handovers = listWaitingHandovers(reader, user);
   const rows = [
     ...listSectionRows('incoming', listInboxLines(reader, user)),
+    ...listRequestRows(reader, 'requested', listInboxToolRequests(reader, user)),
     ...prependHeading(
       'waiting',
       sumBy(handovers, ({ toolIds }) => toolIds.length),
       handovers.map((handover) => ({ id: handover.id, type: 'waiting', handover })),
     ),
     ...listSectionRows('sent', listSentLines(reader, user)),
+    ...listRequestRows(reader, 'ownRequests', listOwnToolRequests(reader, user.id)),
     ...listSectionRows('supervised', listSupervisedLines(reader, user)),
   ];
   return rows.length > 0 ? rows : [{ id: 'empty', type: 'empty' }];

@@ -1,8 +1,7 @@
-import { chunk } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
+import { splitLineSelections } from '@/domain/custody/transferParts';
 import type { TransferLine } from '@/domain/custody/types';
 import type { RecordReader } from '@/domain/records/types';
 import { useOperation } from '@/hooks/data/useOperation';
@@ -12,10 +11,6 @@ import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
 import { RejectSheet } from './RejectSheet';
 
-function toPayload(lines: readonly TransferLine[]) {
-  return { lineIds: lines.map((line) => line.id) };
-}
-
 function areLinesPending(lines: readonly TransferLine[], reader: RecordReader): boolean {
   return lines.every(({ id }) => reader.getRecord('transferLines', id)?.state === 'pending');
 }
@@ -24,24 +19,19 @@ function areLinesPending(lines: readonly TransferLine[], reader: RecordReader): 
 export function useLineActions() {
   const { t } = useTranslation();
   const pushResultToast = useResultToaster();
-  const [submitAccept] = useOperation('acceptTransferLines');
-  const [submitReject] = useOperation('rejectTransferLines');
-  const [submitCancel] = useOperation('cancelTransferLines');
-  const [submitUndo] = useOperation('undoTransferLines');
+  const [, , submitAccept] = useOperation('acceptTransferLines');
+  const [, , submitReject] = useOperation('rejectTransferLines');
+  const [, , submitCancel] = useOperation('cancelTransferLines');
+  const [, , submitUndo] = useOperation('undoTransferLines');
   const [linesToReject, setLinesToReject] = useSheetSubject(areLinesPending);
   const [linesToCancel, setLinesToCancel] = useSheetSubject(areLinesPending);
 
-  /** Resolves to whether the decision was stored. An inbox can hold more lines than one operation takes. */
+  /** Resolves to whether the decision was stored. */
   async function acceptLines(lines: readonly TransferLine[]): Promise<boolean> {
-    let count = 0;
-    let submission = null;
-    for (const lineChunk of chunk(lines, MAX_TRANSFER_LINE_COUNT)) {
-      submission = await submitAccept(toPayload(lineChunk));
-      if (!submission) return false;
-      count += lineChunk.length - submission.outcome.rejectedLines.length;
-    }
-    if (submission)
-      pushResultToast(submission, { tone: 'success', text: t('transfers.results.accepted', { count }) });
+    const submissions = await submitAccept(splitLineSelections(lines));
+    if (submissions.length === 0) return false;
+    const count = submissions.flatMap((submission) => submission.listWrittenRecords('transferLines')).length;
+    pushResultToast(submissions, { tone: 'success', text: t('transfers.results.accepted', { count }) });
     return true;
   }
 
@@ -50,7 +40,10 @@ export function useLineActions() {
       {linesToReject && (
         <RejectSheet
           toolIds={linesToReject.map((line) => line.toolId)}
-          onReject={(reason, options) => submitReject({ ...toPayload(linesToReject), ...reason }, options)}
+          onReject={async (reason, options) => {
+            const payloads = splitLineSelections(linesToReject).map((part) => ({ ...part, ...reason }));
+            return (await submitReject(payloads, options))[0] ?? null;
+          }}
           onClose={() => setLinesToReject(null)}
         />
       )}
@@ -64,7 +57,9 @@ export function useLineActions() {
           cancelLabel={t('transfers.keepTransfer')}
           isDestructive
           onConfirm={() =>
-            submitCancel(toPayload(linesToCancel), { successText: t('transfers.results.cancelled') })
+            submitCancel(splitLineSelections(linesToCancel), {
+              successText: t('transfers.results.cancelled'),
+            })
           }
           onClose={() => setLinesToCancel(null)}
         />
@@ -78,6 +73,6 @@ export function useLineActions() {
     startRejection: setLinesToReject,
     startCancellation: setLinesToCancel,
     undoLines: (lines: readonly TransferLine[]) =>
-      submitUndo(toPayload(lines), { successText: t('transfers.results.undone') }),
+      submitUndo(splitLineSelections(lines), { successText: t('transfers.results.undone') }),
   };
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { getCheckInEffects } from '@/domain/custody/custodyActions';
+import { getMoveEffects } from '@/domain/custody/custodyActions';
 import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
 import { getDestinationName } from '@/domain/custody/destinations';
-import { listPlaceIdsWithin } from '@/domain/places/placeTree';
+import { findSoleWarehousePlaceId } from '@/domain/custody/movePlans';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
@@ -22,7 +22,7 @@ export function useWarehouseActions(tool: Tool) {
   const view = useRecordView();
   const { userId } = useSyncClient().session;
   const { sendTools, checkInTools } = useToolMoves();
-  const { holder, cancelledLine } = useRecordSelector((reader) => getCheckInEffects(reader, userId, tool));
+  const { holder, cancelledLine } = useRecordSelector((reader) => getMoveEffects(reader, userId, tool));
   const [sheet, setSheet] = useSheetSubject<{
     step: WarehouseAction | 'confirmCheckIn';
     custodyOperationId: string;
@@ -35,12 +35,9 @@ export function useWarehouseActions(tool: Tool) {
       : sendTools([tool], { toType: 'warehouse', toId }));
   }
 
-  /** Asks where only if there is a choice. The warehouse shelves a return, so areas count for check-in alone. */
   function choosePlace(action: WarehouseAction): void {
-    const placeIds = view
-      .queryRecords('places', 'type', 'warehouse')
-      .flatMap(({ id }) => (action === 'checkIn' ? listPlaceIdsWithin(view, id) : id));
-    if (placeIds[0] && placeIds.length === 1) moveTool(action, placeIds[0]);
+    const placeId = findSoleWarehousePlaceId(view, action);
+    if (placeId) moveTool(action, placeId);
     else setSheet({ step: action, custodyOperationId });
   }
 

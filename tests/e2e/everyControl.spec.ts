@@ -61,6 +61,7 @@ function addToolStates(company) {
   addTool(company, { id: 'missing', assetNo: 'X-3', status: 'missing' });
   addTool(company, { id: 'available', assetNo: 'X-4' });
   addTool(company, { id: 'lent', assetNo: 'X-L', holderUserId: 'crew', expectedPlaceId: 'school-site' });
+  company.runOperation('crew', 'requestTool', { toolId: addTool(company, { assetNo: 'X-R' }).id });
   sendTools(company, 'foreman', 'van-3', [addTool(company, { id: 'moved', assetNo: 'X-5' })]);
 }
 

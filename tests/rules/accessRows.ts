@@ -58,6 +58,7 @@ export const COLLECTION_ROWS = {
   toolEvents: MEMBERS,
   seenEvents: SERVER,
   coordinatePurges: SERVER,
+  toolRequests: MEMBERS,
   transfers: MEMBERS,
   transferLines: MEMBERS,
   deferredDecisions: OWNER,

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/cards/ListCard';
+import { useSelectableRow } from '@/components/cards/selectableRows';
 import { ToolListCard } from '@/components/cards/ToolListCard';
 import { ToolRows, type ToolSearchListProps } from '@/components/cards/ToolSearchList';
 import { ToolThumbnail } from '@/components/cards/ToolThumbnail';
@@ -10,9 +11,14 @@ import { LoadingState } from '@/components/feedback/LoadingState';
 import { AppText } from '@/components/layout/AppText';
 import { tones } from '@/components/theme/tokens';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
-import { formatMakeAndModel, ToolModelIndex, type ToolModel } from '@/domain/tools/ToolModelIndex';
+import {
+  formatMakeAndModel,
+  isCountedStatus,
+  ToolModelIndex,
+  type ToolModel,
+} from '@/domain/tools/ToolModelIndex';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useModelIndexBuild } from '@/hooks/data/useToolModels';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
 
@@ -25,6 +31,10 @@ type ModelListProps = ToolSearchListProps & { status: ToolStatus | null };
 function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const modelIndex = useRecordView().getIndex(ToolModelIndex);
+  const selectionProps = useSelectableRow(() =>
+    modelIndex.listUnits(row.id).filter((unit) => isCountedStatus(unit.status, status)),
+  );
   if (!('unitCount' in row) || row.unitCount === 1)
     return <ToolListCard isDense tool={'unitCount' in row ? row.tool : row} usualStatus={status} />;
   const { id, tool, unitCount, statusCounts } = row;
@@ -47,6 +57,7 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus |
         </AppText>
       }
       onPress={() => navigation.navigate('ToolList', { modelId: id, status: status ?? undefined })}
+      {...selectionProps}
     />
   );
 }

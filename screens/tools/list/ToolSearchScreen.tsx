@@ -10,10 +10,12 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
 import { SearchField } from '@/components/forms/SearchField';
 import type { HeaderProps } from '@/components/layout/Header';
-import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { colors, spacing } from '@/components/theme/tokens';
+import { MAX_MOVED_TOOL_COUNT } from '@/domain/custody/transferParts';
+import { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
 import { ToolModelIndex } from '@/domain/tools/ToolModelIndex';
+import { isUnretired } from '@/domain/tools/toolRecords';
 import {
   countScopeToolsByStatus,
   getUsualStatus,
@@ -23,6 +25,7 @@ import {
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import type { ToolRoutes } from '@/screens/tools/routes';
+import { SelectableToolsScreen } from '@/screens/transfers/selection/SelectableToolsScreen';
 
 import { StatusFilter } from './StatusFilter';
 import { ToolModelList } from './ToolModelList';
@@ -58,7 +61,8 @@ export function ToolSearchScreen({
     ),
   );
   const usualStatus = useRecordSelector((view) => status ?? getUsualStatus(view, scope));
-  const modelIndex = useRecordView().getIndex(ToolModelIndex);
+  const recordView = useRecordView();
+  const modelIndex = recordView.getIndex(ToolModelIndex);
   const isIncluded = useCallback(
     (tool: Tool) =>
       (!status || tool.status === status) &&
@@ -90,11 +94,23 @@ export function ToolSearchScreen({
     emptyState: isFiltered ? noStatusMatches : emptyState,
   };
 
+  /** The match beyond the limit makes the selection refuse, instead of taking only some. */
+  function listAllMatches(): Tool[] {
+    return recordView.getIndex(ToolSearchIndex).searchTools({
+      query,
+      isIncluded: (tool) => isUnretired(tool) && isIncluded(tool),
+      limit: MAX_MOVED_TOOL_COUNT + 1,
+    });
+  }
+
   return (
-    <Screen
+    <SelectableToolsScreen
       {...headerProps}
       subtitle={compact([t('tools.toolCount', { count: toolCount }), headerProps.subtitle]).join(' · ')}
       isScrollable={false}
+      hasTools={toolCount > 0 && status !== 'retired' && status !== 'missing'}
+      isListed={isIncluded}
+      listAllTools={listAllMatches}
     >
       <Column gap="sm" style={styles.controls}>
         <SearchField value={query} placeholder={t('tools.searchPlaceholder')} onChange={setQuery} />
@@ -110,7 +126,7 @@ export function ToolSearchScreen({
       ) : (
         <ToolModelList {...listProps} status={status} />
       )}
-    </Screen>
+    </SelectableToolsScreen>
   );
 }
 

@@ -7,6 +7,7 @@ import { getPlaceDestination } from '@/domain/custody/destinations';
 import { groupLinesByTransfer, listInboxLines } from '@/domain/custody/inbox';
 import { toLineSelection } from '@/domain/custody/lineSelection';
 import { sendLineReminders } from '@/domain/custody/reminders';
+import { listInboxToolRequests } from '@/domain/custody/toolRequests';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
 /** A simulated phone can decide a transfer to any of these. */
@@ -28,6 +29,11 @@ function pickLineIds(lines, random) {
  */
 export const payloadGenerators = {
   transferTools({ view, user, random }) {
+    const [request] = listInboxToolRequests(view, user);
+    if (request && random.getBoolean(0.2)) {
+      const lines = toToolLines([view.getRecord('tools', request.toolId)]);
+      return { toType: 'person', toId: request.requesterId, isRequested: true, lines };
+    }
     const tools = view.listRecords('tools').filter((tool) => !getTransferError(view, user, tool, null));
     const toId = random.getBoolean(0.7)
       ? random.pickOne(DESTINATION_IDS_WITH_PHONE)
@@ -67,6 +73,7 @@ export const payloadGenerators = {
   },
   checkInTools: ({ view, random }) => ({
     placeId: 'tool-crib',
+    batchKey: random.pickOne(['batch', null]),
     lines: toToolLines(random.pickSome(view.listRecords('tools'), 3)),
   }),
 };

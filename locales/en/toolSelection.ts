@@ -1,0 +1,26 @@
+export default {
+  toolSelection: {
+    select: 'Select',
+    selectAll: 'Select all',
+    clear: 'Select none',
+    stop: 'Stop selecting',
+    selectedCount_one: '{{count}} selected',
+    selectedCount_other: '{{count}} selected',
+    tooMany: 'You can select up to {{maximum, number}} tools at a time. Search or filter first.',
+    questions: {
+      transfer_one: 'Transfer {{count}} tool?',
+      transfer_other: 'Transfer {{count}} tools?',
+      return_one: 'Return {{count}} tool?',
+      return_other: 'Return {{count}} tools?',
+      checkIn_one: 'Check in {{count}} tool?',
+      checkIn_other: 'Check in {{count}} tools?',
+    },
+    continue: 'Continue',
+    takesFrom: 'This takes tools from {{names}}.',
+    cancelsTransfers_one: 'The pending transfer of {{count}} tool will be canceled.',
+    cancelsTransfers_other: 'The pending transfers of {{count}} tools will be canceled.',
+    skipped_one: '{{count}} tool cannot go',
+    skipped_other: '{{count}} tools cannot go',
+    noneReady: 'Nothing can be moved',
+  },
+};
