@@ -146,6 +146,10 @@ test('an import keeps a price from crew and foremen, in whichever column and how
       `Asset number,Name,Holder,Cost,Insured for\nA-1,${name},Alex Crew,"$987,654.31",987654.31`,
     );
   expect(company.listRecords('tools')).toMatchObject([{ name: 'Hammer drill' }]);
+  expect(hasSentinel(company.listRecords('toolPurchases'))).toBe(true);
+  // A price can be guessed from the hashes of its row's cells.
+  expect(company.listRecords('importOrigins')).toMatchObject([{ cellHashes: expect.stringMatching(/./) }]);
+  expect(OFFICE_COLLECTIONS).toContain('importOrigins');
   expect(listLeaks(company)).toEqual([]);
 });
 

@@ -7,7 +7,9 @@ import { MemoryServer } from '@/tests/support/memoryServer';
 import { createTestCompany } from '@/tests/support/testCompany';
 
 import { planImport } from './plan/planImport';
-import { runImport } from './runImport';
+import { planUndo } from './plan/planUndo';
+import { completeSteps } from './plan/steps';
+import { runImport, runUndo } from './runImport';
 
 const ROW_COUNT = 1700;
 const LARGE_TEXT = [
@@ -116,4 +118,29 @@ test('a row that only the server refuses is reported by its number', async () =>
   expect([...failuresByRowNumber]).toMatchObject([[4, { code: 'asset_number_taken' }]]);
   expect(server.records.listRecords('tools').map((tool) => tool.name)).toEqual(['Level', 'Drill']);
   expect(device.status).toMatchObject({ unsyncedCount: 0, failedCount: 0 });
+});
+
+test('a large import is undone, and a phone that was offline brings back the tool that it moved', async () => {
+  const server = new MemoryServer(createTestCompany());
+  const device = await openMemoryPhone(server, 'warehouse');
+  await runUntilSettled(server, startImport(device, LARGE_TEXT));
+  const phone = await openMemoryPhone(server, 'foreman');
+  phone.link.setMode('offline');
+  const [tool] = phone.view.listRecords('tools');
+  const lines = [{ toolId: tool.id, custodyOperationId: tool.custodyOperationId }];
+  await phone.client.submitOperation('transferTools', { toType: 'person', toId: 'crew', lines });
+
+  const { view } = device;
+  const plan = completeSteps(
+    planUndo(view, view.getRecord('users', 'warehouse'), view.listRecords('imports')[0].id),
+  );
+  const options = { signal: new AbortController().signal, onProgress() {} };
+  expect(await runUntilSettled(server, runUndo(device.client, plan, options))).toEqual({ usedCount: 0 });
+  expect(server.records.listRecords('tools')).toEqual([]);
+
+  phone.link.setMode('online');
+  await phone.waitUntilSynced();
+  expect(phone.status).toMatchObject({ failedCount: 0 });
+  expect(server.records.listRecords('tools')).toMatchObject([{ id: tool.id, status: 'in_transit' }]);
+  expect(server.records.getRecord('places', tool.expectedPlaceId).name).toMatch(/^Truck/);
 });
