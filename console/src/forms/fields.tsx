@@ -50,7 +50,7 @@ export function TextField<Input extends FieldValues, Output>(
 
 export function TextAreaField<Input extends FieldValues, Output>(props: FieldProps<Input, Output>) {
   const { inputProps, value, ...field } = useInputProps(props);
-  return <Textarea autosize maxRows={8} {...inputProps} {...field} value={value ?? ''} />;
+  return <Textarea rows={3} resize="vertical" {...inputProps} {...field} value={value ?? ''} />;
 }
 
 /** Free text, with `data` as suggestions. */
