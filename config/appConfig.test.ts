@@ -13,7 +13,7 @@ import { createAssociationFiles } from './associationFiles';
 import { createAppConfig } from './createAppConfig';
 
 const SETTINGS = parseEnv(readFileSync(`${ROOT_DIRECTORY}/.env.example`, 'utf8'));
-const LINK_PREFIXES = ['/t/', '/b/', '/k/', '/u/', '/r/', '/invite/'];
+const LINK_PREFIXES = ['/t/', '/b/', '/k/', '/p/', '/u/', '/r/', '/invite/'];
 
 function listNames(elements = []) {
   return elements

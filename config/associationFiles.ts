@@ -1,7 +1,7 @@
 import { readBuildSetting, type Environment } from './buildSettings';
 
 /** The paths on the link host that open the app: labels, record links and invites. The rest is the console. */
-export const LINK_PATH_PREFIXES = ['/t/', '/b/', '/k/', '/u/', '/r/', '/invite/'];
+export const LINK_PATH_PREFIXES = ['/t/', '/b/', '/k/', '/p/', '/u/', '/r/', '/invite/'];
 
 /** Returns the JSON text of the two files that the link host must serve, by path relative to its root. */
 export function createAssociationFiles(environment: Environment): Record<string, string> {

@@ -6,6 +6,7 @@ import { homeArea } from './home';
 import { loanArea } from './loans';
 import { materialArea } from './materials';
 import { messageArea } from './messages';
+import { poolArea } from './pools';
 import { projectArea } from './projects';
 import { requestArea } from './requests';
 import { settingsArea } from './settings';
@@ -22,6 +23,7 @@ export const AREAS: AreaModule<object>[] = [
   toolArea,
   loanArea,
   tagArea,
+  poolArea,
   countArea,
   materialArea,
   projectArea,

@@ -10,6 +10,7 @@ const TARGET_GETTERS: Record<LinkCollectionName, TargetGetter> &
   companies: () => ['Tabs', { screen: 'Home' }],
   tools: (toolId) => ['Tool', { toolId }],
   kits: (kitId) => ['Kit', { kitId }],
+  pools: (poolId) => ['Pool', { poolId }],
   transfers: (transferId) => ['TransferDetail', { transferId }],
   counts: (countId) => ['CountDetail', { countId }],
   bins: (binId) => ['Bin', { binId }],

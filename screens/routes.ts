@@ -7,6 +7,7 @@ import type { CountRoutes } from './counts/routes';
 import type { LoanRoutes } from './loans/routes';
 import type { MaterialRoutes } from './materials/routes';
 import type { MessageRoutes } from './messages/routes';
+import type { PoolRoutes } from './pools/routes';
 import type { ProjectRoutes } from './projects/routes';
 import type { RequestRoutes } from './requests/routes';
 import type { SignatureRoutes } from './signatures/routes';
@@ -33,6 +34,7 @@ export type StackRoutes = ShellRoutes &
   LoanRoutes &
   MaterialRoutes &
   MessageRoutes &
+  PoolRoutes &
   ProjectRoutes &
   RequestRoutes &
   SignatureRoutes &

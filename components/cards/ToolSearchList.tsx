@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { CardList } from '@/components/layout/CardList';
+import { groupUnits } from '@/domain/pools/unitGroups';
 import type { Tool } from '@/domain/tools/types';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
 
@@ -51,13 +52,21 @@ export function ToolRows<Row extends { id: string }>({
   );
 }
 
-/** The results of a tool search, one row for each tool. */
+/** The results of a tool search, one row for each tool, and for the units of a pool that are together. */
 export function ToolSearchList({
   renderTool,
   ...listProps
-}: ToolSearchListProps & { renderTool(tool: Tool): ReactElement }) {
+}: ToolSearchListProps & { renderTool(tool: Tool, rowTools: Tool[]): ReactElement }) {
   // The query is not deferred: FlashList mutates its layout while rendering, so a render must not be abandoned.
   const { tools, isIndexing, loadNextPage } = useToolSearch(listProps.query, listProps.isIncluded);
+  const rows = useMemo(() => groupUnits(tools), [tools]);
   if (isIndexing) return <LoadingState />;
-  return <ToolRows {...listProps} rows={tools} renderRow={renderTool} onEndReached={loadNextPage} />;
+  return (
+    <ToolRows
+      {...listProps}
+      rows={rows}
+      renderRow={(row) => renderTool(row.tool, row.tools)}
+      onEndReached={loadNextPage}
+    />
+  );
 }

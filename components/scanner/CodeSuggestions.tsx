@@ -4,12 +4,14 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/cards/ListCard';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import type { CodeMatch } from '@/domain/codes';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { getUnitPoolId } from '@/domain/pools/poolRecords';
+import { groupInOrder } from '@/domain/pools/unitGroups';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { createTextFilter } from '@/domain/search/textFilter';
 import { sortByText } from '@/domain/text';
@@ -53,11 +55,18 @@ export function CodeSuggestions({ text, types, emptyState, onSelect }: CodeSugge
   );
   if (isIndexing) return <LoadingState />;
   if (tools.length + containers.length === 0) return emptyState;
+  const rows = groupInOrder(tools, (tool) => getUnitPoolId(tool) ?? tool.id);
   return (
     <Column gap="sm">
       <AppText variant="label">{t('scan.suggestions')}</AppText>
-      {tools.slice(0, MAX_SUGGESTIONS_PER_LIST).map((tool) => (
-        <ToolListCard key={tool.id} tool={tool} onPress={() => onSelect({ type: 'tool', id: tool.id })} />
+      {rows.slice(0, MAX_SUGGESTIONS_PER_LIST).map(([id, [tool, ...otherUnits]]) => (
+        <ToolGroupRow
+          key={id}
+          tool={tool}
+          quantity={otherUnits.length + 1}
+          {...(id !== tool.id && { subtitle: t('pools.title'), pills: null })}
+          onPress={() => onSelect({ type: 'tool', id: tool.id })}
+        />
       ))}
       {containers.slice(0, MAX_SUGGESTIONS_PER_LIST).map(({ type, id, name, details }) => (
         <ListCard
@@ -68,7 +77,7 @@ export function CodeSuggestions({ text, types, emptyState, onSelect }: CodeSugge
           onPress={() => onSelect({ type, id })}
         />
       ))}
-      {Math.max(tools.length, containers.length) > MAX_SUGGESTIONS_PER_LIST && (
+      {Math.max(rows.length, containers.length) > MAX_SUGGESTIONS_PER_LIST && (
         <AppText variant="caption">{t('scan.moreSuggestions')}</AppText>
       )}
     </Column>

@@ -9,7 +9,14 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { CodeIndex, resolveCode, type CodeMatch, type Scan } from '@/domain/codes';
 import { trimCode } from '@/domain/codes/normalizeCode';
 import { getHandoverError } from '@/domain/custody/decideHandover';
-import { listHandoverToolIds, parseHandoverCode, type Handover } from '@/domain/custody/handoverCode';
+import {
+  listHandoverPools,
+  listHandoverToolIds,
+  parseHandoverCode,
+  type Handover,
+} from '@/domain/custody/handoverCode';
+import { mergePoolMatches } from '@/domain/pools/poolLabels';
+import { sumQuantities } from '@/domain/pools/poolRecords';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { useDetectionReporter } from '@/hooks/useDetectionReporter';
@@ -58,14 +65,18 @@ export function RecordScanner({
     if (match.type === 'tool' && !isTyped) reportDetection({ toolId: match.id });
   }
 
-  function openHandover({ claim, labelCodes }: Handover): ScanOutcome {
+  function openHandover(handover: Handover): ScanOutcome {
+    const { claim, terms, labelCodes, poolEntries = [] } = handover;
     const errorCode = getHandoverError(view, user, claim);
     if (errorCode) {
       pushToast({ tone: 'danger', text: t(`errors.${errorCode}`) });
       return 'refused';
     }
     const toolIds = listHandoverToolIds(view.getIndex(CodeIndex), labelCodes);
-    navigation.navigate('Handover', { claim, toolIds, unknownToolCount: labelCodes.length - toolIds.length });
+    const pools = listHandoverPools(view, handover);
+    const unknownToolCount =
+      labelCodes.length - toolIds.length + sumQuantities(poolEntries) - sumQuantities(pools);
+    navigation.navigate('Handover', { claim, terms, toolIds, pools, unknownToolCount });
     return 'added';
   }
 
@@ -76,7 +87,7 @@ export function RecordScanner({
       playFeedback(openHandover(handover));
       return true;
     }
-    const matches = resolveCode(view.getIndex(CodeIndex), scan);
+    const matches = mergePoolMatches(view, resolveCode(view.getIndex(CodeIndex), scan));
     if (!matches[0]) playFeedback('refused');
     else if (matches.length === 1) handleMatch(matches[0], isTyped);
     else {

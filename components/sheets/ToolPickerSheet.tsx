@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { ToolSearchList } from '@/components/cards/ToolSearchList';
 import { Button } from '@/components/forms/Button';
 import { SearchField } from '@/components/forms/SearchField';
@@ -26,11 +26,12 @@ export function ToolPicker({ isIncluded, selectedIds, onSelect }: ToolPickerProp
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
-  function renderTool(tool: Tool) {
-    const isSelected = selectedIds?.includes(tool.id);
+  function renderTool(tool: Tool, tools: Tool[]) {
+    const isSelected = tools.some(({ id }) => selectedIds?.includes(id));
     return (
-      <ToolListCard
+      <ToolGroupRow
         tool={tool}
+        quantity={tools.length}
         isSelected={isSelected}
         trailing={
           isSelected && (

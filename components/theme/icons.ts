@@ -4,6 +4,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -43,3 +44,5 @@ export const TONE_ICONS: Record<Tone, Icon> = {
   neutral: Info,
   brand: Info,
 };
+
+export const POOL_ICON: Icon = Layers;

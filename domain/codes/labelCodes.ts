@@ -4,12 +4,18 @@ import { z } from 'zod';
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const LABEL_CODE_LENGTH = 10;
 
-export const LABEL_PATH_SEGMENTS = { tool: 't', bin: 'b', kit: 'k', user: 'u' } as const;
+export const LABEL_PATH_SEGMENTS = { tool: 't', bin: 'b', kit: 'k', pool: 'p', user: 'u' } as const;
 export type LabelType = keyof typeof LABEL_PATH_SEGMENTS;
 
-export const LABEL_COLLECTIONS = { tool: 'tools', bin: 'bins', kit: 'kits', user: 'users' } as const;
+export const LABEL_COLLECTIONS = {
+  tool: 'tools',
+  bin: 'bins',
+  kit: 'kits',
+  pool: 'pools',
+  user: 'users',
+} as const;
 export const LABEL_TYPES = Object.keys(LABEL_PATH_SEGMENTS) as LabelType[];
-const LABEL_URL = /^[a-z][a-z0-9+.-]*:\/\/(?:[^/?#]*\/)?([tbku])\/([0-9a-z]+)\/?(?:[?#].*)?$/i;
+const LABEL_URL = /^[a-z][a-z0-9+.-]*:\/\/(?:[^/?#]*\/)?([tbkpu])\/([0-9a-z]+)\/?(?:[?#].*)?$/i;
 
 export const labelCodeSchema = z.string().regex(/^[0-9A-Z]{8,32}$/);
 

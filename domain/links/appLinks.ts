@@ -1,4 +1,4 @@
-const APP_LINK = /^[a-z][a-z0-9+.-]*:\/\/(?:[^/?#]*\/)?[tbkur]\//i;
+const APP_LINK = /^[a-z][a-z0-9+.-]*:\/\/(?:[^/?#]*\/)?[tbkpur]\//i;
 const RECORD_LINK = /^[a-z][a-z0-9+.-]*:\/\/(?:[^/?#]*\/)?r\/([a-z]+)\/([\w-]+)\/?(?:[?#].*)?$/i;
 
 /** Returns whether `url` has the path of a label or a record link, even a damaged one. */

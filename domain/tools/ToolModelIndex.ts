@@ -54,8 +54,9 @@ export class ToolModelIndex extends RecordIndex {
     return change.collection === 'tools';
   }
 
-  /** The ID is also the model's sort key. It needs no build. */
-  getModelId({ name, make, model }: Tool): string {
+  /** The ID is also the model's sort key. It needs no build. A pool is a model of its own, whatever its makes. */
+  getModelId({ name, make, model, poolId, status }: Tool): string {
+    if (poolId && status !== 'retired') return `${this.getKeyPart(name)}\t\t\t${poolId}`;
     return `${this.getKeyPart(name)}\t${this.getKeyPart(make ?? '')}\t${this.getKeyPart(model ?? '')}`;
   }
 
@@ -107,7 +108,7 @@ export class ToolModelIndex extends RecordIndex {
     return this.toolsById.get(toolId);
   }
 
-  /** Replaces by their model the units of each model that `matches` has in full, unless it is the only model. */
+  /** Replaces by their model the units of a pool, and of each model that `matches` has in full, unless it is the only model. */
   groupMatches(matches: readonly Tool[], status: ToolStatus | null): (Tool | ToolModel)[] {
     const matchCounts = new Map<string, number>();
     const rows = matches.map((tool) => {
@@ -119,7 +120,8 @@ export class ToolModelIndex extends RecordIndex {
     const getModel = memoize((modelId: string) => this.getModel(modelId, status));
     return rows.flatMap<Tool | ToolModel>(({ tool, modelId, position }) => {
       const model = getModel(modelId);
-      if (matchCounts.size < 2 || !model || model.unitCount !== matchCounts.get(modelId)) return tool;
+      const isWhole = matchCounts.size > 1 && model?.unitCount === matchCounts.get(modelId);
+      if (!model || !(isWhole || tool.poolId)) return tool;
       return position === 0 ? model : [];
     });
   }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 
 import { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
@@ -28,9 +29,11 @@ export function useToolSearch(
   const { tools, hasNextPage } = useRecordSelector(
     useCallback(
       (view) => {
-        const search = { query, isIncluded, limit: limit + 1 };
+        // The units of a pool share a row, so they must not fill the page.
+        const toolLimit = limit && limit + sumBy(view.listRecords('pools'), (pool) => pool.toolIds.length);
+        const search = { query, isIncluded, limit: toolLimit + 1 };
         const matches = isIndexing ? [] : view.getIndex(ToolSearchIndex).searchTools(search);
-        return { tools: matches.slice(0, limit), hasNextPage: matches.length > limit };
+        return { tools: matches.slice(0, toolLimit), hasNextPage: matches.length > toolLimit };
       },
       [isIndexing, query, isIncluded, limit],
     ),

@@ -1,6 +1,6 @@
 export default {
   pools: {
-    title: 'Tracked by quantity',
+    title: 'By quantity',
     unitCount: '{{quantity}} × {{name}}',
     availability: '{{availableCount}} of {{total}} available',
     locations: 'Where they are',
@@ -11,15 +11,14 @@ export default {
     recentHistory: 'Last 30 days',
     howMany: 'How many?',
     howManyHere: 'How many are here?',
+    enterCount: 'Tap to enter how many',
     expected: '{{quantity}} expected',
     maximum: 'Up to {{maximum}}',
     outOfRange: 'Enter a whole number from {{minimum}} to {{maximum}}.',
     decrease: 'One fewer',
     increase: 'One more',
-    all: 'All {{maximum}}',
-    change: 'Change how many: {{name}}',
-    added: '{{quantity}} × {{name}} on the list',
-    counted: 'Counted {{quantity}} × {{name}}',
+    chooseSource: 'Where do they come from?',
+    otherSource: 'From somewhere else',
     confirm: {
       add: 'Add {{quantity}}',
       check: 'Check off {{quantity}}',
@@ -34,9 +33,8 @@ export default {
       name: 'Pool name',
       explanation:
         'These tools share one shelf label, and scanning it asks how many. Their own labels keep working, but no longer tell them apart.',
-      pick: 'Add or remove tools',
-      addSameModel_one: 'Add {{count}} more with this name',
-      addSameModel_other: 'Add {{count}} more with this name',
+      pick: 'Add tools',
+      addNamesakes: 'Add {{quantity}} more with this name',
       save: 'Save pool',
       saved: 'Pool saved',
       dissolveMessage:
@@ -44,6 +42,7 @@ export default {
       dissolveSaved: 'The tools are tracked one by one again',
     },
   },
+  demo: { labelTypes: { pool: 'Pool' } },
   errors: {
     pool_shortfall:
       'Only {{pickedCount}} of {{quantity}} × {{toolName}} were left, so the rest did not go through.',

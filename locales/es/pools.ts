@@ -2,7 +2,7 @@ import type en from '@/locales/en/pools';
 
 export default {
   pools: {
-    title: 'Se lleva por cantidad',
+    title: 'Por cantidad',
     unitCount: '{{quantity}} × {{name}}',
     availability: '{{availableCount}} de {{total}} disponibles',
     locations: 'Dónde están',
@@ -13,15 +13,14 @@ export default {
     recentHistory: 'Últimos 30 días',
     howMany: '¿Cuántas?',
     howManyHere: '¿Cuántas hay aquí?',
+    enterCount: 'Toca para anotar cuántas',
     expected: 'Cantidad esperada: {{quantity}}',
     maximum: 'Hasta {{maximum}}',
     outOfRange: 'Escribe un número entero de {{minimum}} a {{maximum}}.',
     decrease: 'Una menos',
     increase: 'Una más',
-    all: 'Todas ({{maximum}})',
-    change: 'Cambiar la cantidad: {{name}}',
-    added: '{{quantity}} × {{name}} en la lista',
-    counted: 'Contaste {{quantity}} × {{name}}',
+    chooseSource: '¿De dónde vienen?',
+    otherSource: 'De otro lugar',
     confirm: {
       add: 'Agregar {{quantity}}',
       check: 'Marcar {{quantity}}',
@@ -36,9 +35,8 @@ export default {
       name: 'Nombre del lote',
       explanation:
         'Estas herramientas comparten una etiqueta de estante, y al escanearla se pregunta cuántas. Sus propias etiquetas siguen sirviendo, pero ya no las distinguen.',
-      pick: 'Agregar o quitar herramientas',
-      addSameModel_one: 'Agregar {{count}} más con este nombre',
-      addSameModel_other: 'Agregar {{count}} más con este nombre',
+      pick: 'Agregar herramientas',
+      addNamesakes: 'Agregar {{quantity}} más con este nombre',
       save: 'Guardar lote',
       saved: 'Lote guardado',
       dissolveMessage:
@@ -46,6 +44,7 @@ export default {
       dissolveSaved: 'Las herramientas se llevan otra vez una por una',
     },
   },
+  demo: { labelTypes: { pool: 'Lote' } },
   errors: {
     pool_shortfall:
       'Solo quedaban {{pickedCount}} de {{quantity}} × {{toolName}}, así que el resto no se aplicó.',

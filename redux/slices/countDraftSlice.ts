@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_SWEEP, extendSweep, type Sweep } from '@/domain/counts/sweep';
 import type { Sightings } from '@/domain/counts/tally';
 import type { CountMethod } from '@/domain/counts/types';
+import type { PoolQuantity } from '@/domain/pools/types';
 import type { Timestamp } from '@/domain/records/types';
 
 export interface CountDraft {
@@ -15,7 +16,7 @@ export interface CountDraft {
 type DraftAction<Fields = object> = PayloadAction<{ placeId: string; now: Timestamp } & Fields>;
 
 export function hasSightings({ sightings }: Pick<CountDraft, 'sightings'>): boolean {
-  return sightings.toolIds.length + sightings.unknownTagIds.length > 0;
+  return sightings.toolIds.length + sightings.unknownTagIds.length > 0 || !!sightings.poolQuantities;
 }
 
 function createDraft(method: CountMethod, now: Timestamp): CountDraft {
@@ -55,6 +56,12 @@ export const countDraftSlice = createSlice({
       sightings?.toolIds.forEach((toolId) => draft.sightings.toolIds.push(toolId));
       sightings?.unknownTagIds.forEach((tagId) => draft.sightings.unknownTagIds.push(tagId));
     },
+    setPoolQuantity(state, { payload: { placeId, now, poolId, quantity } }: DraftAction<PoolQuantity>) {
+      const draft = state[placeId];
+      if (!draft) return;
+      draft.updatedAt = now;
+      (draft.sightings.poolQuantities ??= {})[poolId] = quantity;
+    },
     removeSighting(
       state,
       { payload: { placeId, toolId } }: PayloadAction<{ placeId: string; toolId: string }>,
@@ -73,5 +80,11 @@ export const countDraftSlice = createSlice({
   },
 });
 
-export const { openCountDraft, updateCountDraft, removeSighting, restartSweep, discardCountDraft } =
-  countDraftSlice.actions;
+export const {
+  openCountDraft,
+  updateCountDraft,
+  setPoolQuantity,
+  removeSighting,
+  restartSweep,
+  discardCountDraft,
+} = countDraftSlice.actions;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sum } from 'es-toolkit';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
@@ -25,6 +26,7 @@ export function DraftCountCard({ placeId, draft }: { placeId: string; draft: Cou
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, placeId)) || t('counts.title');
+  const { toolIds, poolQuantities = {} } = draft.sightings;
   const [isDiscarding, setIsDiscarding] = useState(false);
   return (
     <>
@@ -32,7 +34,7 @@ export function DraftCountCard({ placeId, draft }: { placeId: string; draft: Cou
         icon={Clock}
         tone="warning"
         title={placeLabel}
-        subtitle={`${t('counts.countedSoFar', { count: draft.sightings.toolIds.length })} · ${formatDateTime(t, draft.updatedAt)}`}
+        subtitle={`${t('counts.countedSoFar', { count: toolIds.length + sum(Object.values(poolQuantities)) })} · ${formatDateTime(t, draft.updatedAt)}`}
         trailing={
           <IconButton
             icon={Trash}

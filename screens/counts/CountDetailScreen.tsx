@@ -4,7 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Notice } from '@/components/feedback/Notice';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import { Button } from '@/components/forms/Button';
@@ -12,9 +12,10 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { getCountTally, getReviewActions } from '@/domain/counts/review';
+import { listToolIds } from '@/domain/counts/tally';
 import { isToolCount, type ToolCount } from '@/domain/counts/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
-import type { Tool } from '@/domain/tools/types';
+import { groupUnits, type UnitGroup } from '@/domain/pools/unitGroups';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
 import { formatDateTime } from '@/lib/formatTime';
@@ -44,22 +45,28 @@ function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
   const actionableTools = tally[`${group}Tools`].filter((tool) => actionsByToolId.has(tool.id));
-  const selectedIdSet = new Set(actionableTools.length > 1 ? selectedIds : []);
+  const hasChoice = groupUnits(actionableTools).length > 1;
+  const selectedIdSet = new Set(hasChoice ? selectedIds : []);
   const selectedTools = actionableTools.filter((tool) => selectedIdSet.has(tool.id));
   const isAllSelected = selectedTools.length === actionableTools.length;
   const { sweepWarning } = count.results;
 
-  function renderTool(tool: Tool) {
-    if (group === 'found' || group === 'held') return <ToolListCard tool={tool} />;
+  function renderRow(row: UnitGroup) {
+    if (group === 'found' || group === 'held')
+      return <ToolGroupRow tool={row.tool} quantity={row.tools.length} />;
+    // Units that have moved since the count are not part of its difference.
+    const tools = row.tools.filter(({ id }) => actionsByToolId.has(id));
+    const [tool = row.tool] = tools;
     return (
       <ReviewCard
         count={count}
         group={group}
         tool={tool}
+        quantity={tools.length || row.tools.length}
         action={actionsByToolId.get(tool.id)}
-        isSelected={actionableTools.length > 1 ? selectedIdSet.has(tool.id) : undefined}
-        onToggle={() => setSelectedIds(xor(selectedIds, [tool.id]))}
-        onAction={(action) => requestAction(action, [tool])}
+        isSelected={hasChoice ? selectedIdSet.has(tool.id) : undefined}
+        onToggle={() => setSelectedIds(xor(selectedIds, listToolIds(tools)))}
+        onAction={(action) => requestAction(action, tools)}
       />
     );
   }
@@ -113,7 +120,7 @@ function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
         group={group}
         header={header}
         toolbar={
-          actionableTools.length > 1 && (
+          hasChoice && (
             <Section
               title={t('counts.review.title')}
               count={actionableTools.length}
@@ -121,7 +128,7 @@ function CountReview({ count, onDone }: { count: ToolCount; onDone(): void }) {
             />
           )
         }
-        renderTool={renderTool}
+        renderRow={renderRow}
         onGroupChange={setGroup}
       />
       {confirmationSheet}

@@ -9,16 +9,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { Grid } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { POOL_ICON } from '@/components/theme/icons';
 import { MIN_SWEEP_DURATION_MS, type Sweep } from '@/domain/counts/sweep';
 import type { Tally } from '@/domain/counts/tally';
 import type { Place } from '@/domain/places/types';
+import { isSingleTool } from '@/domain/pools/poolRecords';
+import type { UnitGroup } from '@/domain/pools/unitGroups';
 import { SECOND_MS } from '@/domain/time';
 import type { Tool } from '@/domain/tools/types';
 import { useCountSweep, useCountTally } from '@/hooks/useCountSweep';
@@ -31,6 +34,7 @@ import { useSweepReporter } from '@/screens/tags/useDetectedTags';
 import { useNfcAvailability } from '@/screens/tags/useNfcSession';
 
 import { CountProgress } from './CountProgress';
+import { PoolCountSheet } from './PoolCountSheet';
 import { SubmitCountButton } from './SubmitCountButton';
 import { TALLY_GROUPS, TallyList, type TallyGroup } from './TallyList';
 import { useCountScans } from './useCountScans';
@@ -60,16 +64,22 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
   const [group, setGroup] = useState<TallyGroup>('missing');
   const [isCameraOpen, setIsCameraOpen] = useState(draft.method === 'scan');
   const [openSheet, setOpenSheet] = useState<'nfc' | 'restart' | null>(null);
-  const { scanMessage, scannedToolIds, addScannedRecord, addTappedLink, removeScannedTool } = useCountScans(
-    place.id,
-    isActive,
-  );
+  const {
+    scanMessage,
+    scannedToolIds,
+    addScannedRecord,
+    addTappedLink,
+    removeScannedTool,
+    countedPoolId,
+    setCountedPoolId,
+  } = useCountScans(place.id, isActive);
   const tally = useCountTally(place.id, draft.sightings);
   useCountSweep(place.id, isActive && draft.method === 'ble', useSweepReporter());
 
   function renderPill(tool: Tool) {
     if (group === 'unexpected' || group === 'held') return undefined;
     if (group === 'found') return <StatusPill tone="success" label={t('counts.foundPill')} />;
+    if (tool.poolId) return <StatusPill tone="info" icon={POOL_ICON} label={t('pools.enterCount')} />;
     return usesBluetooth && tool.bleTagId ? (
       <StatusPill tone="neutral" icon={BluetoothSearching} label={t('counts.notHeardYet')} />
     ) : (
@@ -77,7 +87,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
     );
   }
 
-  function renderTool(tool: Tool) {
+  function renderRow({ tool, tools }: UnitGroup) {
     const removeButton = scannedToolIds.includes(tool.id) && (
       <IconButton
         icon={X}
@@ -86,8 +96,10 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
       />
     );
     return (
-      <ToolListCard
+      <ToolGroupRow
         tool={tool}
+        quantity={tools.length}
+        {...(!isSingleTool(tool) && { onPress: () => setCountedPoolId(tool.poolId) })}
         tone={TALLY_GROUPS[group].tone}
         pills={renderPill(tool)}
         trailing={removeButton}
@@ -150,19 +162,21 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
       {isCameraOpen && (
         <RecordScanner
           hint={t('counts.scanHint')}
-          isPaused={openSheet !== null}
+          isPaused={openSheet !== null || countedPoolId !== null}
           message={scanMessage}
           style={styles.scanner}
           onMatch={addScannedRecord}
         />
       )}
-      <TallyList
-        tally={tally}
-        group={group}
-        header={header}
-        renderTool={renderTool}
-        onGroupChange={setGroup}
-      />
+      <TallyList tally={tally} group={group} header={header} renderRow={renderRow} onGroupChange={setGroup} />
+      {countedPoolId && (
+        <PoolCountSheet
+          placeId={place.id}
+          poolId={countedPoolId}
+          tally={tally}
+          onClose={() => setCountedPoolId(null)}
+        />
+      )}
       {openSheet === 'nfc' && <NfcReadSheet onLink={addTappedLink} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'restart' && (
         <ConfirmSheet

@@ -8,7 +8,8 @@ import { StyleSheet } from 'react-native';
 
 import type { ListCardProps } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolListCard, ToolStatusPill } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
+import { ToolStatusPill } from '@/components/cards/ToolListCard';
 import { Button } from '@/components/forms/Button';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors } from '@/components/theme/tokens';
@@ -25,6 +26,7 @@ interface ReviewCardProps {
   count: ToolCount;
   group: 'missing' | 'unexpected';
   tool: Tool;
+  quantity: number;
   action: ReviewAction | undefined;
   /** Undefined when the tool is the only one with an action. */
   isSelected: boolean | undefined;
@@ -33,10 +35,21 @@ interface ReviewCardProps {
 }
 
 /** One difference of a submitted count, with what the user can do about it. */
-export function ReviewCard({ count, group, tool, action, isSelected, onToggle, onAction }: ReviewCardProps) {
+export function ReviewCard({
+  count,
+  group,
+  tool,
+  quantity,
+  action,
+  isSelected,
+  onToggle,
+  onAction,
+}: ReviewCardProps) {
   const { t } = useTranslation();
   const placeName = useRecordSelector((view) => getPlaceLabel(view, tool.lastSeenPlaceId));
-  const toolLabel = `${tool.name}, ${tool.assetNo}`;
+  const toolLabel = tool.poolId
+    ? t('pools.unitCount', { quantity, name: tool.name })
+    : `${tool.name}, ${tool.assetNo}`;
   const CheckboxIcon = isSelected ? SquareCheck : Square;
 
   function getAppearance(): Partial<ListCardProps> {
@@ -65,8 +78,9 @@ export function ReviewCard({ count, group, tool, action, isSelected, onToggle, o
   }
 
   return (
-    <ToolListCard
+    <ToolGroupRow
       tool={tool}
+      quantity={quantity}
       isSelected={!!action && isSelected}
       {...getAppearance()}
       trailing={

@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors, radii, spacing, tones } from '@/components/theme/tokens';
 import type { Tally } from '@/domain/counts/tally';
-import type { Tool } from '@/domain/tools/types';
+import { groupUnits, type UnitGroup } from '@/domain/pools/unitGroups';
 import { UnknownTagCard } from '@/screens/tags/UnknownTagCard';
 
 export const TALLY_GROUPS = {
@@ -25,9 +25,9 @@ export const TALLY_GROUPS = {
 export type TallyGroup = keyof typeof TALLY_GROUPS;
 export const TALLY_GROUP_NAMES = Object.keys(TALLY_GROUPS) as TallyGroup[];
 
-function listGroupRows(tally: Tally, group: TallyGroup): (Tool | { id: string })[] {
+function listGroupRows(tally: Tally, group: TallyGroup): (UnitGroup | { id: string })[] {
   const unknownTags = group === 'unexpected' ? tally.unknownTagIds.map((id) => ({ id })) : [];
-  return [...tally[`${group}Tools`], ...unknownTags];
+  return [...groupUnits(tally[`${group}Tools`]), ...unknownTags];
 }
 
 interface GroupTabProps {
@@ -73,21 +73,19 @@ interface TallyListProps {
   header: ReactNode;
   /** Shown between the tabs and the rows. */
   toolbar?: ReactNode;
-  renderTool(tool: Tool): ReactElement;
+  renderRow(row: UnitGroup): ReactElement;
   onGroupChange(group: TallyGroup): void;
 }
 
 /** The found, missing and unexpected lists of a count, under tabs that show their sizes. */
-export function TallyList({ tally, group, header, toolbar, renderTool, onGroupChange }: TallyListProps) {
+export function TallyList({ tally, group, header, toolbar, renderRow, onGroupChange }: TallyListProps) {
   const { t } = useTranslation();
   const rows = useMemo(() => listGroupRows(tally, group), [group, tally]);
   return (
     <CardList
       data={rows}
-      getItemType={(row) => ('assetNo' in row ? 'tool' : 'tag')}
-      renderItem={({ item }) =>
-        'assetNo' in item ? renderTool(item) : <UnknownTagCard bleTagId={item.id} />
-      }
+      getItemType={(row) => ('tool' in row ? 'tool' : 'tag')}
+      renderItem={({ item }) => ('tool' in item ? renderRow(item) : <UnknownTagCard bleTagId={item.id} />)}
       ListHeaderComponent={
         <Column>
           {header}

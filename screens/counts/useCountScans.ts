@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScanMessage, ScanOutcome } from '@/components/scanner/RecordScanner';
 import type { CodeMatch } from '@/domain/codes';
 import { listExpectedTools } from '@/domain/counts/tally';
+import { findMatchedPool } from '@/domain/pools/poolLabels';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { useAppStore } from '@/hooks/useInterfaceStore';
@@ -20,8 +21,15 @@ export function useCountScans(placeId: string, isActive: boolean) {
   const pushToast = useToaster();
   const [scanMessage, setScanMessage] = useState<ScanMessage>();
   const [scannedToolIds, setScannedToolIds] = useState<string[]>([]);
+  const [countedPoolId, setCountedPoolId] = useState<string | null>(null);
 
   function addMatch(match: CodeMatch): ScanMessage {
+    const pool = findMatchedPool(view, match);
+    if (pool?.isDissolved) return { outcome: 'refused', text: t('errors.pool_dissolved') };
+    if (pool) {
+      setCountedPoolId(pool.id);
+      return { outcome: 'added', text: pool.name };
+    }
     const tool = match.type === 'tool' ? view.getRecord('tools', match.id) : undefined;
     // Only a retired tool's label matches without its record.
     if (!tool)
@@ -61,5 +69,13 @@ export function useCountScans(placeId: string, isActive: boolean) {
     setScannedToolIds((toolIds) => toolIds.filter((id) => id !== toolId));
   }
 
-  return { scanMessage, scannedToolIds, addScannedRecord, addTappedLink, removeScannedTool };
+  return {
+    scanMessage,
+    scannedToolIds,
+    addScannedRecord,
+    addTappedLink,
+    removeScannedTool,
+    countedPoolId,
+    setCountedPoolId,
+  };
 }

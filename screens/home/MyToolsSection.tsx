@@ -5,10 +5,11 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/cards/Card';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
 import { Section } from '@/components/layout/Section';
+import { groupUnits } from '@/domain/pools/unitGroups';
 import { listRecentlyMovedTools } from '@/domain/tools/homeSummary';
 import { listUserTools } from '@/domain/tools/toolScope';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
@@ -18,7 +19,11 @@ export function MyToolsSection() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const tools = useRecordSelector(useCallback((view) => listUserTools(view, user.id), [user.id]));
-  const shownTools = useMemo(() => listRecentlyMovedTools(tools), [tools]);
+  const quantities = useMemo(
+    () => new Map(groupUnits(tools).map((row) => [row.tool, row.tools.length])),
+    [tools],
+  );
+  const shownTools = useMemo(() => listRecentlyMovedTools(Array.from(quantities.keys())), [quantities]);
   const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('ToolList', { holderUserId: user.id }),
@@ -31,10 +36,16 @@ export function MyToolsSection() {
     <Section
       title={t('home.myTools')}
       count={tools.length}
-      action={tools.length > shownTools.length ? seeAllAction : tools.length > 1 && selectAction}
+      action={quantities.size > shownTools.length ? seeAllAction : tools.length > 1 && selectAction}
     >
       {shownTools.map((tool) => (
-        <ToolListCard key={tool.id} tool={tool} scope={{ holderUserId: user.id }} usualStatus="in_use" />
+        <ToolGroupRow
+          key={tool.id}
+          tool={tool}
+          quantity={quantities.get(tool) ?? 1}
+          scope={{ holderUserId: user.id }}
+          usualStatus="in_use"
+        />
       ))}
       {tools.length === 0 && (
         <Card isPadded={false}>

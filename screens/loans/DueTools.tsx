@@ -5,7 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
@@ -43,13 +43,14 @@ function useDueRows(): UnitGroup[] {
   );
 }
 
-function DueToolCard({ row: { tool }, onExtend }: { row: UnitGroup; onExtend(tool: Tool): void }) {
+function DueToolCard({ row: { tool, tools }, onExtend }: { row: UnitGroup; onExtend(tool: Tool): void }) {
   const { t } = useTranslation();
   const canExtend = useCanSubmit('changeDueDate');
   const label = `${t('loans.extend')}: ${tool.name}`;
   return (
-    <ToolListCard
+    <ToolGroupRow
       tool={tool}
+      quantity={tools.length}
       testID={`due-${tool.assetNo}`}
       pills={null}
       trailing={canExtend && <IconButton icon={CalendarPlus} label={label} onPress={() => onExtend(tool)} />}

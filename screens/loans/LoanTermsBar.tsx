@@ -9,6 +9,7 @@ import { PLACE_ICONS } from '@/components/theme/icons';
 import { spacing } from '@/components/theme/tokens';
 import type { Destination, LoanTerms } from '@/domain/custody/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { resolveToolKeys } from '@/domain/pools/toolKeys';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
@@ -35,7 +36,7 @@ export function LoanTermsBar({ destination, toolIds, terms, onChange, onSheetTog
   const hasJobsites = useJobsites().length > 0;
   const jobsiteName = useRecordSelector((view) => getPlaceLabel(view, terms.jobsitePlaceId));
   const hasDatedTool = useRecordSelector((view) =>
-    toolIds.some((id) => view.getRecord('tools', id)?.dueDate),
+    resolveToolKeys(view, toolIds).some(({ tool }) => tool.dueDate),
   );
   const [editedTerm, setEditedTerm] = useState<keyof LoanTerms | null>(null);
   const noDateLabel = t(hasDatedTool ? 'loans.keepDates' : 'loans.noDate');

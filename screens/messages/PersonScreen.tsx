@@ -6,7 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
@@ -16,6 +16,7 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { isPossiblyWithUser, listOpenTasks, listToolsToRecover } from '@/domain/people/recovery';
 import type { User } from '@/domain/people/types';
+import { groupUnits } from '@/domain/pools/unitGroups';
 import { canWorkOnTasks } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
 import { listUserTools } from '@/domain/tools/toolScope';
@@ -54,13 +55,14 @@ function PersonTools({ person, tools }: { person: User; tools: Tool[] }) {
   );
   return (
     <CardList
-      data={sortByText(tools, (tool) => tool.name)}
+      data={groupUnits(sortByText(tools, (tool) => tool.name))}
       renderItem={({ item }) => (
-        <ToolListCard
-          tool={item}
+        <ToolGroupRow
+          tool={item.tool}
+          quantity={item.tools.length}
           scope={{ holderUserId: person.id }}
           usualStatus="in_use"
-          pills={isPossiblyWithUser(item, person) ? uncertaintyPill : undefined}
+          pills={isPossiblyWithUser(item.tool, person) ? uncertaintyPill : undefined}
         />
       )}
       ListHeaderComponent={

@@ -13,6 +13,7 @@ import { spacing } from '@/components/theme/tokens';
 import type { CodeMatch } from '@/domain/codes';
 import { getDestinationError } from '@/domain/custody/custodyChecks';
 import { createFailure } from '@/domain/operations/errors';
+import { findMatchedPool } from '@/domain/pools/poolLabels';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
@@ -34,7 +35,9 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const badgeError = badgeUser && getDestinationError(view, user, { toType: 'person', toId: badgeUser.id });
 
   function openMatch({ type, id }: CodeMatch): ScanOutcome {
-    if (type === 'tool') navigation.navigate('Tool', { toolId: id });
+    const pool = findMatchedPool(view, { type, id });
+    if (pool) navigation.navigate('Pool', { poolId: pool.id, asksQuantity: true });
+    else if (type === 'tool') navigation.navigate('Tool', { toolId: id });
     else if (type === 'bin') navigation.navigate('Bin', { binId: id });
     else if (type === 'kit') navigation.navigate('Kit', { kitId: id });
     else setBadgeUserId(id);

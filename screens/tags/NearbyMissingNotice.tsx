@@ -49,8 +49,9 @@ export function NearbyMissingNotices({
   nearbyTools: readonly Tool[];
   placeId?: string;
 }) {
+  // The tag of a missing unit's record can be on any tool of its pool.
   return nearbyTools
-    .filter((tool) => tool.status === 'missing')
+    .filter((tool) => tool.status === 'missing' && !tool.poolId)
     .sort((left, right) => (left.id < right.id ? -1 : 1))
     .slice(0, MAX_NOTICE_COUNT)
     .map((tool) => <NearbyMissingNotice key={tool.id} tool={tool} placeId={placeId} />);

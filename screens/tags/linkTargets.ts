@@ -1,11 +1,11 @@
 import { CodeIndex, resolveCode, type CodeMatch } from '@/domain/codes';
+import { LABEL_COLLECTIONS } from '@/domain/codes/labelCodes';
 import { parseRecordLink } from '@/domain/links/appLinks';
+import { findMatchedPool } from '@/domain/pools/poolLabels';
 import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { getRecordTarget } from '@/screens/recordRoutes';
 import type { RouteTarget } from '@/screens/routes';
 import type { RecordView } from '@/sync/view/OptimisticView';
-
-const COLLECTIONS_BY_LABEL_TYPE = { tool: 'tools', bin: 'bins', kit: 'kits' } as const;
 
 /** Returns the record whose label or NFC tag holds `url`. */
 export function findLinkMatch(view: RecordView, url: string): CodeMatch | undefined {
@@ -18,7 +18,7 @@ export function getLinkTarget(view: RecordView, url: string): RouteTarget | null
   const collection = COLLECTION_NAMES.find((name) => name === recordLink?.collection);
   if (recordLink && collection) return getRecordTarget(collection, recordLink.id);
   const match = findLinkMatch(view, url);
-  return match && match.type !== 'user'
-    ? getRecordTarget(COLLECTIONS_BY_LABEL_TYPE[match.type], match.id)
-    : null;
+  const pool = match && findMatchedPool(view, match);
+  if (pool) return ['Pool', { poolId: pool.id, asksQuantity: true }];
+  return match && match.type !== 'user' ? getRecordTarget(LABEL_COLLECTIONS[match.type], match.id) : null;
 }

@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { ChoiceGroup } from '@/components/forms/Choice';
@@ -12,18 +12,19 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { DAMAGE_REASON_CODES } from '@/domain/condition/reports';
-import { toToolLine } from '@/domain/custody/custodyState';
+import { toQuantityLine } from '@/domain/custody/custodyState';
 import { MAX_PHOTO_COUNT } from '@/domain/photos/photos';
+import { resolveToolKeys } from '@/domain/pools/toolKeys';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecord } from '@/hooks/data/useRecords';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { useReportForm } from './form/useReportForm';
 
 function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> & { tool: Tool }) {
   const { t } = useTranslation();
-  const { status } = route.params;
+  const { status, quantity = 1 } = route.params;
   const { form, photos, changePhotos } = useReportForm(status);
   const { control, formState } = form;
   const reason = useController({ control, name: 'reasonCode' });
@@ -35,8 +36,8 @@ function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> &
   const submitForm = form.handleSubmit(async (report) => {
     const options = { photos, successText: t('toolReport.saved') };
     const submission = await (report.status === 'damaged'
-      ? reportDamaged({ ...report, ...toToolLine(tool) }, options)
-      : reportMissing({ ...report, lines: [toToolLine(tool)] }, options));
+      ? reportDamaged({ ...report, ...toQuantityLine(tool, quantity) }, options)
+      : reportMissing({ ...report, lines: [toQuantityLine(tool, quantity)] }, options));
     if (!submission) return;
     allowLeaving();
     navigation.goBack();
@@ -47,7 +48,7 @@ function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> &
       title={t(status === 'damaged' ? 'operations.reportDamaged' : 'operations.reportMissing')}
       footer={<Button label={t('toolReport.send')} isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
-      <ToolListCard tool={tool} onPress={undefined} />
+      <ToolGroupRow tool={tool} quantity={quantity} onPress={undefined} />
       {tool.status === 'in_transit' && <Notice tone="warning" message={t('toolReport.cancelsTransfer')} />}
       {status === 'damaged' && (
         <FieldFrame label={t('toolReport.reason')} error={reason.fieldState.error && t('validation.reason')}>
@@ -83,9 +84,10 @@ function ReportToolForm({ tool, navigation, route }: ScreenProps<'ReportTool'> &
 
 export function ReportToolScreen(screenProps: ScreenProps<'ReportTool'>) {
   const { t } = useTranslation();
-  const tool = useRecord('tools', screenProps.route.params.toolId);
+  const { toolId } = screenProps.route.params;
+  const tool = useRecordSelector((view) => resolveToolKeys(view, [toolId])[0]?.tool);
   return tool ? (
-    <ReportToolForm key={tool.id} {...screenProps} tool={tool} />
+    <ReportToolForm key={toolId} {...screenProps} tool={tool} />
   ) : (
     <MissingRecordScreen title={t('toolCard.title')} />
   );

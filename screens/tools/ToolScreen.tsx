@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
@@ -12,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { getFoundReportError } from '@/domain/condition/reportChecks';
+import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
@@ -119,10 +121,18 @@ function ToolCard({ tool }: { tool: Tool }) {
   );
 }
 
-export function ToolScreen({ route }: ScreenProps<'Tool'>) {
+export function ToolScreen({ navigation, route }: ScreenProps<'Tool'>) {
   const { t } = useTranslation();
   const [tool, restoration] = useRestoredRecord('tools', route.params.toolId);
   const retiredLabel = useRecord('retiredLabels', route.params.toolId);
+  const poolId = tool && getUnitPoolId(tool);
+  // A unit's record stands for any of its pool's tools, so it has no card of its own.
+  useFocusEffect(
+    useCallback(() => {
+      if (poolId) navigation.replace('Pool', { poolId });
+    }, [navigation, poolId]),
+  );
+  if (poolId) return null;
   if (tool) return <ToolCard key={tool.id} tool={tool} />;
   if (retiredLabel) return <RetiredLabelScreen label={retiredLabel} restoration={restoration} />;
   return <MissingRecordScreen title={t('toolCard.title')} restoration={restoration} />;

@@ -10,7 +10,8 @@ export type ToolRoutes = {
   RegisterTool: { scannedCode?: string; modelToolId?: string } | undefined;
   EditTool: { toolId: string };
   LinkLabel: { scannedCode: string };
-  ReportTool: { toolId: string; status: ReportForm['status'] };
+  /** For `quantity` units of a pool, `toolId` is the tool key of the first. */
+  ReportTool: { toolId: string; quantity?: number; status: ReportForm['status'] };
   Kit: { kitId: string };
   /** Without parameters, it creates a kit. */
   EditKit: { kitId: string } | undefined;

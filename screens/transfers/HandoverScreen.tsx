@@ -5,34 +5,30 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { listWaitingDecisions } from '@/domain/custody/custodyChecks';
 import { getClaimedTransferId } from '@/domain/custody/handoverCode';
-import type { DeferredDecision } from '@/domain/custody/types';
+import { sumQuantities } from '@/domain/pools/poolRecords';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
+import { LoanTermPills } from '@/screens/loans/LoanTermPills';
+import { useUnitCountQuestion } from '@/screens/pools/useUnitCountQuestion';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CustodyButton } from './CustodyButton';
+import { listHandoverRows, toHandoverSelection, type HandoverRow } from './handoverRows';
 import { RejectSheet } from './RejectSheet';
 import { RejectAllButton } from './transferButtons';
 import { TransferDetail } from './TransferDetailScreen';
-import { TransferLineCard, type LineSummary } from './TransferLineCard';
+import { TransferLineCard } from './TransferLineCard';
 import { TransferParties } from './TransferParties';
 import { WaitingHandoverNotice } from './WaitingHandovers';
-
-function summarizeLine(toolId: string, decisions: readonly DeferredDecision[]): LineSummary {
-  const decision = decisions.find(({ toolIds }) => toolIds.includes(toolId));
-  if (!decision?.rejectReason) return { id: toolId, toolId, state: decision ? 'accepted' : 'pending' };
-  const { reasonCode, note } = decision.rejectReason;
-  return { id: toolId, toolId, state: 'rejected', reasonCode, reason: note };
-}
 
 /** A transfer that this phone knows only from its QR code. The real one replaces it as soon as it syncs. */
 export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   const { t } = useTranslation();
-  const { claim, toolIds, unknownToolCount } = route.params;
+  const { claim, terms, toolIds, pools = [], unknownToolCount } = route.params;
   const transferId = useMemo(() => getClaimedTransferId(claim), [claim]);
   const isTransferSynced = useRecordSelector(
     (view) =>
@@ -41,25 +37,34 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   );
   const decisions = useRecordSelector((view) => listWaitingDecisions(view, { transferId }));
   const [decideHandover] = useOperation('decideHandover');
-  const [toolIdsToReject, setToolIdsToReject] = useSheetSubject<string[]>((ids, view) =>
-    view
-      .queryRecords('transferLines', 'transferId', transferId)
-      .every((line) => line.state === 'pending' || !ids.includes(line.toolId)),
+  const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
+  const [rejection, setRejection] = useSheetSubject<ReturnType<typeof toHandoverSelection>>(
+    (selection, view) =>
+      view
+        .queryRecords('transferLines', 'transferId', transferId)
+        .every((line) => line.state === 'pending' || !selection.toolIds.includes(line.toolId)),
   );
-  const lines = toolIds.map((toolId) => summarizeLine(toolId, decisions));
-  const undecidedToolIds = lines.filter((line) => line.state === 'pending').map((line) => line.toolId);
+  const rows = listHandoverRows(toolIds, pools, decisions);
+  const undecidedRows = rows.filter((row) => row.state === 'pending');
 
-  function acceptTools(acceptedToolIds: string[]) {
-    const successText = t('transfers.results.accepted', { count: acceptedToolIds.length });
-    return decideHandover({ claim, toolIds: acceptedToolIds, rejectReason: null }, { successText });
+  function decideRows(action: 'accept' | 'reject', decidedRows: HandoverRow[]) {
+    const selection = toHandoverSelection(decidedRows);
+    if (action === 'reject') return setRejection(selection);
+    const successText = t('transfers.results.accepted', { count: sumQuantities(decidedRows) });
+    return decideHandover({ claim, ...selection, rejectReason: null }, { successText });
+  }
+
+  function decideRow(action: 'accept' | 'reject', row: HandoverRow) {
+    const onConfirm = (quantity: number) => decideRows(action, [{ ...row, quantity }]);
+    return askUnitCount({ poolId: row.poolId ?? null, maximum: row.quantity, action, onConfirm });
   }
 
   const footer =
-    undecidedToolIds.length > 0 ? (
+    undecidedRows.length > 0 ? (
       <CustodyButton
         action="accept"
         label={t('inbox.acceptAll')}
-        onPress={() => acceptTools(undecidedToolIds)}
+        onPress={() => decideRows('accept', undecidedRows)}
       />
     ) : (
       <Button label={t('common.done')} onPress={navigation.popToTop} />
@@ -67,6 +72,11 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   const header = (
     <Column>
       {decisions.length > 0 ? <WaitingHandoverNotice claim={claim} /> : <TransferParties transfer={claim} />}
+      {!!(terms?.jobsitePlaceId ?? terms?.dueDate) && terms && (
+        <Row gap="xs" isWrapping>
+          <LoanTermPills terms={terms} />
+        </Row>
+      )}
       {unknownToolCount > 0 && (
         <Notice tone="warning" message={t('handover.unknownTools', { count: unknownToolCount })} />
       )}
@@ -80,25 +90,26 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
       ) : (
         <Screen
           title={t('transfers.title')}
-          subtitle={t('transfers.toolCount', { count: toolIds.length + unknownToolCount })}
+          subtitle={t('transfers.toolCount', { count: sumQuantities(rows) + unknownToolCount })}
           footer={footer}
           isScrollable={false}
         >
           <CardList
-            data={lines}
+            data={rows}
             ListHeaderComponent={header}
             ListFooterComponent={
-              undecidedToolIds.length > 1 ? (
-                <RejectAllButton onPress={() => setToolIdsToReject(undecidedToolIds)} />
+              undecidedRows.length > 1 ? (
+                <RejectAllButton onPress={() => decideRows('reject', undecidedRows)} />
               ) : null
             }
             renderItem={({ item: line }) => (
               <TransferLineCard
                 line={line}
+                quantity={line.quantity}
                 decision={
                   line.state === 'pending' && {
-                    onAccept: () => acceptTools([line.toolId]),
-                    onReject: () => setToolIdsToReject([line.toolId]),
+                    onAccept: () => decideRow('accept', line),
+                    onReject: () => decideRow('reject', line),
                   }
                 }
               />
@@ -106,13 +117,13 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
           />
         </Screen>
       )}
-      {toolIdsToReject && (
+      {unitCountSheet}
+      {rejection && (
         <RejectSheet
-          toolIds={toolIdsToReject}
-          onReject={(rejectReason, options) =>
-            decideHandover({ claim, toolIds: toolIdsToReject, rejectReason }, options)
-          }
-          onClose={() => setToolIdsToReject(null)}
+          toolIds={rejection.toolIds}
+          unitCount={sumQuantities(rejection.pools)}
+          onReject={(rejectReason, options) => decideHandover({ claim, ...rejection, rejectReason }, options)}
+          onClose={() => setRejection(null)}
         />
       )}
     </>

@@ -30,9 +30,9 @@ export function InboxScreen() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const canAccept = useCanSubmit('acceptTransferLines');
-  const { acceptLines, startRejection, startCancellation, actionSheets } = useLineActions();
+  const { acceptLines, decideRow, startCancellation, actionSheets } = useLineActions();
   const rows = useRecordSelector(useCallback((view: RecordReader) => listInboxRows(view, user), [user]));
-  const inboxLines = rows.flatMap((row) => (row.type === 'line' ? row.line : []));
+  const inboxLines = rows.flatMap((row) => (row.type === 'line' ? row.lines : []));
   const scanCodeProps = {
     icon: QrCode,
     label: t('inbox.scanHandover'),
@@ -59,7 +59,8 @@ export function InboxScreen() {
         return (
           <TransferLineCard
             line={row.line}
-            decision={{ onAccept: () => acceptLines([row.line]), onReject: () => startRejection([row.line]) }}
+            quantity={row.lines.length}
+            decision={{ onAccept: () => decideRow('accept', row), onReject: () => decideRow('reject', row) }}
           />
         );
       case 'waiting':

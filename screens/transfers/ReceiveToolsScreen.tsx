@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ProgressMeter } from '@/components/feedback/ProgressMeter';
 import { IconButton } from '@/components/forms/IconButton';
@@ -16,6 +16,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { listInboxLines } from '@/domain/custody/inbox';
+import { assignToolKeys, groupKeyedTools } from '@/domain/pools/toolKeys';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
@@ -26,13 +27,24 @@ import { useLineActions } from './useLineActions';
 import { useToolScanning } from './useToolScanning';
 
 /** A tool with an unreadable label is checked off by a tap. */
-function ChecklistCard({ tool, isChecked, onToggle }: { tool: Tool; isChecked: boolean; onToggle(): void }) {
+function ChecklistCard({
+  tool,
+  quantity,
+  isChecked,
+  onToggle,
+}: {
+  tool: Tool;
+  quantity: number;
+  isChecked: boolean;
+  onToggle(): void;
+}) {
   const { t } = useTranslation();
   return (
-    <ToolListCard
+    <ToolGroupRow
       tool={tool}
+      quantity={quantity}
       tone={isChecked ? 'success' : 'neutral'}
-      subtitle={tool.assetNo}
+      subtitle={tool.poolId ? '' : tool.assetNo}
       pills={isChecked && <StatusPill tone="success" label={t('inbox.receive.checked')} />}
       isSelected={isChecked}
       trailing={
@@ -54,25 +66,25 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
   const user = useCurrentUser();
   const { acceptLines } = useLineActions();
   const [checkedToolIds, setCheckedToolIds] = useState<string[]>([]);
+  const lines = useRecordSelector((view) => listInboxLines(view, user));
   const rows = useRecordSelector((view) =>
-    listInboxLines(view, user).flatMap((line) => {
-      const tool = view.getRecord('tools', line.toolId);
-      return tool ? [{ id: tool.id, tool, line }] : [];
-    }),
+    assignToolKeys(lines.flatMap((line) => view.getRecord('tools', line.toolId) ?? [])),
   );
   const [checkedRows, uncheckedRows] = partition(rows, (row) => checkedToolIds.includes(row.id));
   const { discardSheet, allowLeaving } = useDiscardGuard(checkedRows.length > 0);
-  const { scannerProps, noticeProps } = useToolScanning({
+  const { scannerProps, noticeProps, poolSheet, askForUnits } = useToolScanning({
     toolIds: checkedRows.map((row) => row.id),
+    isIncoming: true,
     stringPrefix: 'inbox.receive',
-    getToolError: (tool) => (rows.some((row) => row.id === tool.id) ? null : 'not_in_inbox'),
+    getToolError: (tool) => (rows.some((row) => row.tool.id === tool.id) ? null : 'not_in_inbox'),
     onAdd: (toolIds) => setCheckedToolIds((previous) => union(previous, toolIds)),
     onRemove: (toolIds) => setCheckedToolIds((previous) => difference(previous, toolIds)),
   });
   const progressText = t('inbox.receive.progress', { checkedCount: checkedRows.length, total: rows.length });
 
   async function acceptCheckedTools(): Promise<void> {
-    if (!(await acceptLines(checkedRows.map((row) => row.line)))) return;
+    if (!(await acceptLines(lines.filter((line) => checkedRows.some((row) => row.tool.id === line.toolId)))))
+      return;
     allowLeaving();
     navigation.goBack();
   }
@@ -91,26 +103,36 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
       }
       isScrollable={false}
     >
-      <RecordScanner {...scannerProps} hint={t('inbox.receive.hint')} isPaused={!!discardSheet} />
+      <RecordScanner
+        {...scannerProps}
+        hint={t('inbox.receive.hint')}
+        isPaused={!!discardSheet || !!poolSheet}
+      />
       <CardList
-        data={[...uncheckedRows, ...checkedRows]}
+        data={[uncheckedRows, checkedRows]
+          .flatMap(groupKeyedTools)
+          .map((row) => ({ ...row, id: row.keys[0] ?? row.id }))}
         ListHeaderComponent={
           <Column>
             <ProgressMeter label={progressText} fraction={checkedRows.length / Math.max(1, rows.length)} />
             <SkippedToolsNotice {...noticeProps} />
           </Column>
         }
-        renderItem={({ item: { id, tool } }) => (
+        renderItem={({ item: { id, tool, keys } }) => (
           <ChecklistCard
             tool={tool}
+            quantity={keys.length}
             isChecked={checkedToolIds.includes(id)}
-            onToggle={() => setCheckedToolIds((previous) => xor(previous, [id]))}
+            onToggle={() =>
+              tool.poolId ? askForUnits(tool) : setCheckedToolIds((previous) => xor(previous, [id]))
+            }
           />
         )}
         ListEmptyComponent={
           <EmptyState icon={Inbox} title={t('inbox.emptyTitle')} message={t('inbox.emptyHint')} />
         }
       />
+      {poolSheet}
       {discardSheet}
     </Screen>
   );

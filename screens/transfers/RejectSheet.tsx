@@ -8,14 +8,16 @@ import type { Submission } from '@/sync/Submitter';
 
 interface RejectSheetProps {
   toolIds: readonly string[];
+  /** The units of pools that a transfer code names beside `toolIds`. */
+  unitCount?: number;
   /** Resolves to null after a failure, which keeps the sheet open with its text. */
   onReject(reason: RejectReason, options: { successText: string }): Promise<Submission | null>;
   onClose(): void;
 }
 
-export function RejectSheet({ toolIds, onReject, onClose }: RejectSheetProps) {
+export function RejectSheet({ toolIds, unitCount = 0, onReject, onClose }: RejectSheetProps) {
   const { t } = useTranslation();
-  const count = toolIds.length;
+  const count = toolIds.length + unitCount;
   const tool = useRecord('tools', count === 1 ? toolIds[0] : null);
 
   async function confirmRejection(reason: RejectReason): Promise<void> {
@@ -25,7 +27,7 @@ export function RejectSheet({ toolIds, onReject, onClose }: RejectSheetProps) {
   return (
     <ReasonSheet
       title={t('transfers.rejectTitle', { count })}
-      subtitle={tool ? `${tool.name} · ${tool.assetNo}` : t('transfers.toolCount', { count })}
+      subtitle={tool && !tool.poolId ? `${tool.name} · ${tool.assetNo}` : t('transfers.toolCount', { count })}
       confirmLabel={t('transfers.confirmReject', { count })}
       schema={rejectReasonSchema}
       reasonCodes={REJECT_REASON_CODES}

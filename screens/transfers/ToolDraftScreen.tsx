@@ -7,7 +7,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
@@ -19,6 +19,8 @@ import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { colors } from '@/components/theme/tokens';
 import { createFailure } from '@/domain/operations/errors';
+import { isSingleTool } from '@/domain/pools/poolRecords';
+import { groupKeyedTools, listGroupKeys, resolveToolKeys } from '@/domain/pools/toolKeys';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
@@ -67,11 +69,9 @@ export function ToolDraftScreen({
   const isPickable = useLatestCallback((tool: Tool) => !getToolError(tool));
 
   // The destination or the tool can change after the scan, so every row is checked again.
-  const rows = useRecordSelector((view) =>
-    draft.toolIds.flatMap((id) => {
-      const tool = view.getRecord('tools', id);
-      return tool ? [{ id, tool, errorCode: getToolError(tool) }] : [];
-    }),
+  const keyedTools = useRecordSelector((view) => resolveToolKeys(view, draft.toolIds));
+  const rows = useRecordSelector(() =>
+    groupKeyedTools(keyedTools).map((row) => ({ ...row, errorCode: getToolError(row.tool) })),
   );
   const [readyRows, blockedRows] = partition(rows, (row) => !row.errorCode);
 
@@ -79,8 +79,9 @@ export function ToolDraftScreen({
     dispatch(removeDraftTools({ draftName, toolIds }));
   }
 
-  const { scannerProps, noticeProps, foundSheet } = useToolScanning({
+  const { scannerProps, noticeProps, foundSheet, poolSheet, askForUnits } = useToolScanning({
     toolIds: draft.toolIds,
+    isIncoming: draftName === 'checkIn',
     stringPrefix: 'transfers.batch',
     getToolError,
     onBadge,
@@ -89,10 +90,10 @@ export function ToolDraftScreen({
   });
   const addTappedLink = useTagTaps(useIsFocused() && !isPaused, scannerProps.onMatch);
 
-  function togglePickedTool({ id }: Tool): void {
+  function togglePickedTool({ id, poolId }: Tool): void {
     if (draft.toolIds.includes(id)) removeTools([id]);
-    // Closing the sheet uncovers the reason.
-    else if (scannerProps.onMatch({ type: 'tool', id }) === 'refused') setIsPicking(false);
+    // Closing the sheet uncovers the reason, or the question of how many.
+    else if (scannerProps.onMatch({ type: 'tool', id }) === 'refused' || poolId) setIsPicking(false);
   }
 
   function clearDraft(): void {
@@ -108,12 +109,12 @@ export function ToolDraftScreen({
   return (
     <Screen
       title={title}
-      subtitle={rows.length > 0 ? t('transfers.toolCount', { count: rows.length }) : undefined}
+      subtitle={rows.length > 0 ? t('transfers.toolCount', { count: keyedTools.length }) : undefined}
       headerActions={<NfcReadButton onLink={addTappedLink} />}
       footer={
         <Row style={styles.footer}>
           {rows.length > 0 && <IconButton {...pickProps} />}
-          <Column isFlexible>{renderFooter(readyRows.map((row) => row.tool))}</Column>
+          <Column isFlexible>{renderFooter(readyRows.flatMap((row) => row.tools))}</Column>
         </Row>
       }
       isScrollable={false}
@@ -121,7 +122,7 @@ export function ToolDraftScreen({
       <RecordScanner
         {...scannerProps}
         hint={t(onBadge ? 'transfers.batch.hint' : 'transfers.batch.toolHint')}
-        isPaused={isPaused || isPicking || !!foundSheet}
+        isPaused={isPaused || isPicking || !!foundSheet || !!poolSheet}
       />
       {destinationBar}
       <CardList
@@ -129,9 +130,11 @@ export function ToolDraftScreen({
         ListHeaderComponent={
           noticeProps.skippedTools.length > 0 ? <SkippedToolsNotice {...noticeProps} /> : null
         }
-        renderItem={({ item: { tool, errorCode } }) => (
-          <ToolListCard
+        renderItem={({ item: { id, tool, keys, errorCode } }) => (
+          <ToolGroupRow
             tool={tool}
+            quantity={keys.length}
+            {...(!isSingleTool(tool) && !errorCode && { onPress: () => askForUnits(tool) })}
             pills={null}
             footer={
               errorCode && <Notice tone="danger" message={formatFailure(t, createFailure(errorCode))} />
@@ -141,7 +144,7 @@ export function ToolDraftScreen({
                 variant="plain"
                 icon={X}
                 label={t('transfers.batch.remove', { name: tool.name })}
-                onPress={() => removeTools([tool.id])}
+                onPress={() => removeTools([...keys, ...listGroupKeys(draft.toolIds, id)])}
               />
             }
           />
@@ -164,12 +167,13 @@ export function ToolDraftScreen({
         <ToolPickerSheet
           title={t('transfers.batch.pick')}
           isIncluded={isPickable}
-          selectedIds={draft.toolIds}
+          selectedIds={keyedTools.map(({ tool }) => tool.id)}
           onSelect={togglePickedTool}
           onClose={() => setIsPicking(false)}
         />
       )}
       {foundSheet}
+      {poolSheet}
       {children}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Column, Grid } from '@/components/layout/Stack';
 import { canCancelLine, canDecideLine, canUndoLine, isReceiver } from '@/domain/custody/custodyChecks';
 import type { TransferGroup } from '@/domain/custody/inbox';
-import type { TransferLine } from '@/domain/custody/types';
+import { groupPoolLines, type LineGroup } from '@/domain/custody/lineSelection';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
@@ -24,7 +24,8 @@ import { useTransferGroup } from './useTransferGroup';
 function TransferLines({ group }: { group: TransferGroup }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { acceptLines, startRejection, startCancellation, undoLines, actionSheets } = useLineActions();
+  const { acceptLines, startRejection, startCancellation, undoLines, decideRow, actionSheets } =
+    useLineActions();
   const pendingLines = group.lines.filter((line) => line.state === 'pending');
   const undoableLines = useRecordSelector((view) =>
     group.lines.filter((line) => {
@@ -36,14 +37,12 @@ function TransferLines({ group }: { group: TransferGroup }) {
   const canDecide = pendingLines.some((line) => canDecideLine(user, line));
   const canCancel = !isForUser && pendingLines.some((line) => canCancelLine(user, line));
 
-  function getReversal(line: TransferLine) {
-    if (line.state === 'pending')
-      return canCancel && { action: 'cancel' as const, onPress: () => startCancellation([line]) };
+  function getReversal(row: LineGroup) {
+    if (row.line.state === 'pending')
+      return canCancel && { action: 'cancel' as const, onPress: () => decideRow('cancel', row) };
+    const lines = row.lines.filter((line) => undoableLines.some(({ id }) => id === line.id));
     return (
-      undoableLines.some(({ id }) => id === line.id) && {
-        action: 'undo' as const,
-        onPress: () => undoLines([line]),
-      }
+      lines.length > 0 && { action: 'undo' as const, onPress: () => decideRow('undo', { ...row, lines }) }
     );
   }
 
@@ -75,7 +74,7 @@ function TransferLines({ group }: { group: TransferGroup }) {
       isScrollable={false}
     >
       <CardList
-        data={group.lines}
+        data={groupPoolLines(group.lines)}
         ListFooterComponent={
           canDecide && pendingLines.length > 1 ? (
             <RejectAllButton onPress={() => startRejection(pendingLines)} />
@@ -87,17 +86,18 @@ function TransferLines({ group }: { group: TransferGroup }) {
             <SignInPersonButton transferId={group.id} />
           </Column>
         }
-        renderItem={({ item: line }) => (
+        renderItem={({ item: row }) => (
           <TransferLineCard
-            line={line}
+            line={row.line}
+            quantity={row.lines.length}
             decision={
               canDecide &&
-              line.state === 'pending' && {
-                onAccept: () => acceptLines([line]),
-                onReject: () => startRejection([line]),
+              row.line.state === 'pending' && {
+                onAccept: () => decideRow('accept', row),
+                onReject: () => decideRow('reject', row),
               }
             }
-            reversal={getReversal(line)}
+            reversal={getReversal(row)}
           />
         )}
       />

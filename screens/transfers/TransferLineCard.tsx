@@ -1,11 +1,14 @@
+import { compact } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
+import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { ToolListCard } from '@/components/cards/ToolListCard';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
+import { POOL_ICON } from '@/components/theme/icons';
 import type { TransferLine } from '@/domain/custody/types';
 import { useRecord } from '@/hooks/data/useRecords';
 import { formatJob } from '@/lib/formatLoanTerms';
@@ -23,23 +26,32 @@ const STATE_APPEARANCES = {
 } as const;
 
 /** What a card shows of a line. A handover has these fields before the line itself exists. */
-export type LineSummary = Pick<TransferLine, 'id' | 'toolId' | 'state'> &
-  Partial<Pick<TransferLine, 'reasonCode' | 'reason' | 'decidedAt' | 'decidedByUserId' | 'jobsitePlaceId'>>;
+export type LineSummary = Pick<TransferLine, 'id' | 'state'> &
+  Partial<
+    Pick<
+      TransferLine,
+      'toolId' | 'poolId' | 'reasonCode' | 'reason' | 'decidedAt' | 'decidedByUserId' | 'jobsitePlaceId'
+    >
+  >;
 
 interface TransferLineCardProps {
   line: LineSummary;
+  /** For a pool, the number of lines that the card stands for. */
+  quantity?: number;
   /** Set when the user can accept or reject the line. */
   decision: { onAccept(): unknown; onReject(): void } | false;
   /** Set when the user can take the line back. */
   reversal?: { action: 'cancel' | 'undo'; onPress(): unknown } | false;
 }
 
-export function TransferLineCard({ line, decision, reversal }: TransferLineCardProps) {
+export function TransferLineCard({ line, quantity = 1, decision, reversal }: TransferLineCardProps) {
   const { t } = useTranslation();
   const tool = useRecord('tools', line.toolId);
   const decider = useRecord('users', line.decidedByUserId);
   const jobsite = useRecord('places', line.jobsitePlaceId);
-  if (!tool) return null;
+  const pool = useRecord('pools', line.poolId);
+  const title = pool ? t('pools.unitCount', { quantity, name: pool.name }) : tool?.name;
+  if (!title) return null;
   const appearance = STATE_APPEARANCES[line.state];
   const reason = formatReason(t, line.reasonCode ?? null, line.reason ?? null);
   const attribution =
@@ -50,22 +62,20 @@ export function TransferLineCard({ line, decision, reversal }: TransferLineCardP
       {attribution !== '' && <AppText variant="caption">{attribution}</AppText>}
     </Column>
   );
-  return (
-    <ToolListCard
-      tool={tool}
-      tone={appearance.tone}
-      subtitle={jobsite ? `${tool.assetNo} · ${formatJob(t, jobsite.name)}` : tool.assetNo}
-      pills={!decision && <StatusPill {...appearance} label={t(`transfers.lineStates.${line.state}`)} />}
-      trailing={
-        reversal && (
-          <IconButton
-            icon={CUSTODY_ACTION_ICONS[reversal.action]}
-            label={`${t(`transfers.actions.${reversal.action}`)}: ${tool.name}`}
-            onPress={reversal.onPress}
-          />
-        )
-      }
-      footer={decision ? <DecisionButtons toolName={tool.name} {...decision} /> : outcome}
-    />
-  );
+  const cardProps = {
+    title,
+    tone: appearance.tone,
+    subtitle: compact([!pool && tool?.assetNo, jobsite && formatJob(t, jobsite.name)]).join(' · '),
+    pills: !decision && <StatusPill {...appearance} label={t(`transfers.lineStates.${line.state}`)} />,
+    trailing: reversal && (
+      <IconButton
+        icon={CUSTODY_ACTION_ICONS[reversal.action]}
+        label={`${t(`transfers.actions.${reversal.action}`)}: ${title}`}
+        onPress={reversal.onPress}
+      />
+    ),
+    footer: decision ? <DecisionButtons toolName={title} {...decision} /> : outcome,
+  };
+  // A transfer code names no unit of a pool.
+  return tool ? <ToolListCard tool={tool} {...cardProps} /> : <ListCard icon={POOL_ICON} {...cardProps} />;
 }

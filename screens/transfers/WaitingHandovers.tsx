@@ -7,6 +7,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { findBlockingDecision } from '@/domain/custody/custodyChecks';
 import type { WaitingHandover } from '@/domain/custody/inbox';
 import type { TransferClaim } from '@/domain/custody/types';
+import { sumQuantities } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -16,7 +17,7 @@ export function useSenderName({ fromUserId }: TransferClaim): string {
   return useRecord('users', fromUserId)?.displayName ?? t('handover.unknownSender');
 }
 
-export function WaitingHandoverCard({ handover: { claim, toolIds } }: { handover: WaitingHandover }) {
+export function WaitingHandoverCard({ handover: { claim, toolIds, pools } }: { handover: WaitingHandover }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,8 +25,8 @@ export function WaitingHandoverCard({ handover: { claim, toolIds } }: { handover
       icon={Hourglass}
       tone="info"
       title={t('handover.waitingFor', { name: useSenderName(claim) })}
-      subtitle={t('transfers.toolCount', { count: toolIds.length })}
-      onPress={() => navigation.navigate('Handover', { claim, toolIds, unknownToolCount: 0 })}
+      subtitle={t('transfers.toolCount', { count: toolIds.length + sumQuantities(pools) })}
+      onPress={() => navigation.navigate('Handover', { claim, toolIds, pools, unknownToolCount: 0 })}
     />
   );
 }

@@ -9,9 +9,11 @@ import {
   type TransferGroup,
   type WaitingHandover,
 } from '@/domain/custody/inbox';
+import { groupPoolLines, type LineGroup } from '@/domain/custody/lineSelection';
 import { listInboxToolRequests, listOwnToolRequests } from '@/domain/custody/toolRequests';
 import type { ToolRequest, TransferLine } from '@/domain/custody/types';
 import type { User } from '@/domain/people/types';
+import { sumQuantities } from '@/domain/pools/poolRecords';
 import type { RecordReader } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 
@@ -23,7 +25,7 @@ export type InboxRow = { id: string } & (
   | { type: 'empty' }
   | { type: 'heading'; section: InboxSection; toolCount: number }
   | { type: LineSection; group: TransferGroup }
-  | { type: 'line'; line: TransferLine }
+  | ({ type: 'line' } & LineGroup)
   | { type: 'waiting'; handover: WaitingHandover }
   | { type: 'request'; request: ToolRequest; tool: Tool }
 );
@@ -37,7 +39,7 @@ function listSectionRows(section: LineSection, lines: TransferLine[]): InboxRow[
   const rows = groupLinesByTransfer(lines).flatMap((group): InboxRow[] => [
     { id: group.id, type: section, group },
     ...(section === 'incoming'
-      ? group.lines.map((line) => ({ id: line.id, type: 'line' as const, line }))
+      ? groupPoolLines(group.lines).map((lineGroup) => ({ ...lineGroup, type: 'line' as const }))
       : []),
   ]);
   return prependHeading(section, lines.length, rows);
@@ -59,7 +61,7 @@ export function listInboxRows(reader: RecordReader, user: User): InboxRow[] {
     ...listRequestRows(reader, 'requested', listInboxToolRequests(reader, user)),
     ...prependHeading(
       'waiting',
-      sumBy(handovers, ({ toolIds }) => toolIds.length),
+      sumBy(handovers, ({ toolIds, pools }) => toolIds.length + sumQuantities(pools)),
       handovers.map((handover) => ({ id: handover.id, type: 'waiting', handover })),
     ),
     ...listSectionRows('sent', listSentLines(reader, user)),

@@ -1,4 +1,5 @@
-import type { TransferClaim } from '@/domain/custody/types';
+import type { LoanTerms, TransferClaim } from '@/domain/custody/types';
+import type { PoolQuantity } from '@/domain/pools/types';
 
 export type TransferRoutes = {
   Scan: undefined;
@@ -8,5 +9,11 @@ export type TransferRoutes = {
   CheckIn: undefined;
   ReceiveTools: undefined;
   HandoverCode: { transferId: string };
-  Handover: { claim: TransferClaim; toolIds: string[]; unknownToolCount: number };
+  Handover: {
+    claim: TransferClaim;
+    terms?: Partial<LoanTerms>;
+    toolIds: string[];
+    pools?: PoolQuantity[];
+    unknownToolCount: number;
+  };
 };

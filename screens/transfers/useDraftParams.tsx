@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 
 import { getDefaultWarehouse } from '@/domain/custody/destinations';
 import type { Destination } from '@/domain/custody/types';
+import { toToolKeys } from '@/domain/pools/toolKeys';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -20,7 +21,8 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
   const user = useCurrentUser();
   const draft = useAppSelector((state) => state.transferDraft.transfer);
   const prefilledToolIdsRef = useRef<string[]>([]);
-  const { toolIds, toUserId, isReturn } = route.params ?? {};
+  const { toUserId, isReturn } = route.params ?? {};
+  const toolIds = route.params?.toolIds && toToolKeys(view, route.params.toolIds);
   const hasParams = !!(toolIds ?? toUserId ?? isReturn);
   const earlierToolIds = difference(draft.toolIds, toolIds ?? []);
   const needsConfirmation = hasParams && earlierToolIds.length > 0;

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import type { LineGroup } from '@/domain/custody/lineSelection';
 import { splitLineSelections } from '@/domain/custody/transferParts';
 import type { TransferLine } from '@/domain/custody/types';
 import type { RecordReader } from '@/domain/records/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useResultToaster } from '@/hooks/data/useResultToaster';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
+import { useUnitCountQuestion } from '@/screens/pools/useUnitCountQuestion';
 
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
 import { RejectSheet } from './RejectSheet';
@@ -25,6 +27,7 @@ export function useLineActions() {
   const [, , submitUndo] = useOperation('undoTransferLines');
   const [linesToReject, setLinesToReject] = useSheetSubject(areLinesPending);
   const [linesToCancel, setLinesToCancel] = useSheetSubject(areLinesPending);
+  const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
 
   /** Resolves to whether the decision was stored. */
   async function acceptLines(lines: readonly TransferLine[]): Promise<boolean> {
@@ -35,8 +38,26 @@ export function useLineActions() {
     return true;
   }
 
+  function undoLines(lines: readonly TransferLine[]) {
+    return submitUndo(splitLineSelections(lines), { successText: t('transfers.results.undone') });
+  }
+
+  const handlers = {
+    accept: acceptLines,
+    reject: setLinesToReject,
+    cancel: setLinesToCancel,
+    undo: undoLines,
+  };
+
+  /** Acts on one row of a transfer. For a pool it first asks how many. */
+  function decideRow(action: keyof typeof handlers, { line, lines }: LineGroup) {
+    const onConfirm = (quantity: number) => handlers[action](lines.slice(0, quantity));
+    return askUnitCount({ poolId: line.poolId, maximum: lines.length, action, onConfirm });
+  }
+
   const actionSheets = (
     <>
+      {unitCountSheet}
       {linesToReject && (
         <RejectSheet
           toolIds={linesToReject.map((line) => line.toolId)}
@@ -72,7 +93,7 @@ export function useLineActions() {
     acceptLines,
     startRejection: setLinesToReject,
     startCancellation: setLinesToCancel,
-    undoLines: (lines: readonly TransferLine[]) =>
-      submitUndo(splitLineSelections(lines), { successText: t('transfers.results.undone') }),
+    undoLines,
+    decideRow,
   };
 }

@@ -6,17 +6,22 @@ import type { ScanMessage, ScanOutcome } from '@/components/scanner/RecordScanne
 import type { CodeMatch } from '@/domain/codes';
 import { listMatchedTools, partitionScannedTools, type SkippedTool } from '@/domain/custody/scannedTools';
 import { createFailure, type ErrorCode } from '@/domain/operations/errors';
+import { findMatchedPool } from '@/domain/pools/poolLabels';
 import type { Tool } from '@/domain/tools/types';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatFailure } from '@/lib/formatMessages';
+import { usePoolPicking } from '@/screens/pools/usePoolPicking';
 import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';
 
 const SCANNER_HEIGHT_FRACTION = 0.28;
 const MIN_SCANNER_HEIGHT = 176;
 
 export interface ToolScanningOptions {
+  /** Tool keys, as are the arguments of `onAdd` and `onRemove`. */
   toolIds: readonly string[];
+  /** The user is taking the tools in, which decides where a pool's units come from by default. */
+  isIncoming: boolean;
   /** Selects the wording: tools are added to a draft, or checked against the inbox. */
   stringPrefix: 'transfers.batch' | 'inbox.receive';
   getToolError(tool: Tool): ErrorCode | null;
@@ -26,9 +31,10 @@ export interface ToolScanningOptions {
   onBadge?(userId: string): ScanMessage;
 }
 
-/** Continuous scanning of tools and kits into a list, with a message and an undo for each scan. */
+/** Continuous scanning of tools, kits and pools into a list, with a message and an undo for each scan. */
 export function useToolScanning({
   toolIds,
+  isIncoming,
   stringPrefix,
   getToolError,
   onAdd,
@@ -44,6 +50,18 @@ export function useToolScanning({
     (id, reader) => reader.getRecord('tools', id)?.status === 'missing',
   );
   const missingTool = useRecord('tools', missingToolId);
+
+  const { askForPool, askForUnits, poolSheet } = usePoolPicking({
+    keys: toolIds,
+    action: stringPrefix === 'inbox.receive' ? 'check' : 'add',
+    isIncoming,
+    getToolError,
+    onPick({ addedKeys, removedKeys }, pickMessage) {
+      onRemove(removedKeys);
+      onAdd(addedKeys);
+      setMessage(pickMessage);
+    },
+  });
 
   function describeSkippedTool({ tool, errorCode }: SkippedTool): ScanMessage {
     const reportFoundAction = {
@@ -62,6 +80,8 @@ export function useToolScanning({
     if (match.type === 'user' || match.type === 'bin') {
       return { outcome: 'refused', text: t(`transfers.batch.wrongLabel.${match.type}`) };
     }
+    const pool = findMatchedPool(view, match);
+    if (pool) return askForPool(pool);
     const tools = listMatchedTools(view, match);
     // Only a retired tool's label matches without its record.
     if (tools.length === 0)
@@ -109,6 +129,8 @@ export function useToolScanning({
   const style = { height: Math.max(MIN_SCANNER_HEIGHT, windowHeight * SCANNER_HEIGHT_FRACTION) };
   return {
     scannerProps: { message, style, onMatch: handleMatch },
+    askForUnits,
+    poolSheet,
     foundSheet: missingTool && (
       <ReportFoundSheet tool={missingTool} onClose={() => closeFoundSheet(missingTool.id)} />
     ),

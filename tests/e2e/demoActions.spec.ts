@@ -31,6 +31,7 @@ function seedCompany(isDemo) {
 /** Returns, by user, `[route, heading, labelsByOperation]`: the controls that lead to each operation. */
 function listControlVisits(company) {
   const [kit] = company.listRecords('kits');
+  const [pool] = company.listRecords('pools');
   const task = company.listRecords('tasks').find(({ assigneeId }) => assigneeId === 'crew');
   const sheet = company.requireRecord('planSheets', task.sheetId);
   const crewName = company.requireRecord('users', 'crew').displayName;
@@ -73,6 +74,11 @@ function listControlVisits(company) {
           linkKitLabel: t('scan.linkToToolOrKit'),
         },
       ],
+      [
+        ['Pool', { poolId: pool.id }],
+        pool.name,
+        { updatePool: t('common.edit'), dissolvePool: t('common.edit') },
+      ],
       [['Tool', { toolId: 'damaged' }], 'X-2', { markRepaired: t('operations.markRepaired') }],
       [['Tool', { toolId: 'retired' }], 'X-3', { reinstateTool: t('operations.reinstateTool') }],
       [
@@ -84,6 +90,7 @@ function listControlVisits(company) {
           reportMissing: t('operations.reportMissing'),
           // The rest are in the card's menu.
           retireTool: t('operations.retireTool'),
+          createPool: t('operations.createPool'),
           pairBleTag: t('tags.replace'),
           removeBleTag: t('tags.removal.ble.action'),
           bindNfcTag: t('tags.writeTag'),

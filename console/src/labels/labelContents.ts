@@ -1,5 +1,6 @@
 import { formatLabelUrl, type LabelType } from '@/domain/codes/labelCodes';
 import { getPlaceLabel, listPlaceIdsWithin } from '@/domain/places/placeTree';
+import { listPoolUnits } from '@/domain/pools/poolRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { isUnretired } from '@/domain/tools/toolRecords';
 
@@ -9,7 +10,7 @@ export const MAX_LABEL_COUNT = 6000;
 export interface LabelContent {
   /** The ID of the labeled record. */
   id: string;
-  /** The asset number or SKU. Empty for kits and badges. */
+  /** The asset number or SKU. Empty for kits, pools and badges. */
   identifier: string;
   name: string;
   /** A bin's place. Where it is empty, the label shows the company's name. */
@@ -25,7 +26,7 @@ const LABEL_SOURCES: Record<LabelType, (source: RecordSource, isInPlace: PlaceFi
   tool: (source, isInPlace) =>
     source
       .listRecords('tools')
-      .filter((tool) => isUnretired(tool) && isInPlace(tool.expectedPlaceId))
+      .filter((tool) => isUnretired(tool) && !tool.poolId && isInPlace(tool.expectedPlaceId))
       .map(({ id, name, qrCode, assetNo }) => ({ id, name, code: qrCode, identifier: assetNo })),
   bin: (source, isInPlace) =>
     source
@@ -42,6 +43,11 @@ const LABEL_SOURCES: Record<LabelType, (source: RecordSource, isInPlace: PlaceFi
         isInPlace(...source.queryRecords('tools', 'kitId', id).map((tool) => tool.expectedPlaceId)),
       )
       .map(({ id, name, qrCode }) => ({ id, name, code: qrCode })),
+  pool: (source, isInPlace) =>
+    source.listRecords('pools').flatMap(({ id, name, qrCode, isDissolved }) => {
+      const placeIds = isDissolved ? [] : listPoolUnits(source, id).map((unit) => unit.expectedPlaceId);
+      return placeIds.length > 0 && isInPlace(...placeIds) ? { id, name, code: qrCode } : [];
+    }),
   user: (source) =>
     source
       .queryRecords('users', 'status', 'active')

@@ -1,4 +1,4 @@
-const LINK_PATH = /^\/([tbku]|r|invite)((?:\/[\w-]+){1,2})\/?$/i;
+const LINK_PATH = /^\/([tbkpu]|r|invite)((?:\/[\w-]+){1,2})\/?$/i;
 const APP_SCHEME = 'toolmuster';
 
 export interface AppLink {

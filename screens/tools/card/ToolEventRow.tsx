@@ -45,8 +45,16 @@ const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }>
   unknown: { icon: Check, tone: 'neutral' },
 };
 
-/** One entry of the timeline. A line joins it to the next one unless it `isLast`. */
-export function ToolEventRow({ event, isLast }: { event: ToolEvent; isLast: boolean }) {
+/** One entry of the timeline. A line joins it to the next one unless it `isLast`. A pool's has a `quantity`. */
+export function ToolEventRow({
+  event,
+  quantity,
+  isLast,
+}: {
+  event: ToolEvent;
+  quantity?: number;
+  isLast: boolean;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actor = useRecord('users', event.userId);
@@ -63,7 +71,13 @@ export function ToolEventRow({ event, isLast }: { event: ToolEvent; isLast: bool
         <View>
           <AppText variant="label">{title}</AppText>
           <AppText variant="caption">
-            {[actor?.displayName, formatDateTime(t, event.occurredAt)].filter(Boolean).join(' · ')}
+            {[
+              quantity && t('tools.toolCount', { count: quantity }),
+              actor?.displayName,
+              formatDateTime(t, event.occurredAt),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </AppText>
         </View>
         {!!reason && <AppText>{reason}</AppText>}

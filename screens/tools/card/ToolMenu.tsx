@@ -10,8 +10,9 @@ import { RowGroup } from '@/components/cards/Card';
 import { MenuRow, type MenuRowProps } from '@/components/cards/MenuRow';
 import { IconButton } from '@/components/forms/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
-import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { POOL_ICON, TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import { getRetireError } from '@/domain/condition/lifecycle';
+import { getPoolJoinError } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
@@ -27,6 +28,7 @@ export function ToolMenu({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canRegister = useCanEditCatalog('registerTool');
+  const canPool = useCanEditCatalog('createPool') && !getPoolJoinError(tool, null);
   const canRetire = useCanSubmit('retireTool') && !getRetireError(tool);
   const { tagRows, tagSheet } = useTagMenu(tool);
   const [openSheet, setOpenSheet] = useState<'menu' | 'label' | null>(null);
@@ -46,6 +48,11 @@ export function ToolMenu({ tool }: { tool: Tool }) {
       icon: CopyPlus,
       label: t('toolForm.registerSame'),
       onPress: () => navigation.dispatch(StackActions.push('RegisterTool', { modelToolId: tool.id })),
+    },
+    canPool && {
+      icon: POOL_ICON,
+      label: t('operations.createPool'),
+      onPress: () => navigation.navigate('EditPool', { toolId: tool.id }),
     },
     ...tagRows,
     canRetire && {

@@ -24,6 +24,7 @@ export function useKitTools(kitId: string | undefined, initialToolIds: string[])
     if (toolIds.includes(tool.id))
       return { outcome: 'duplicate', text: t('kits.alreadyAdded', { toolName }) };
     if (!isUnretired(tool)) return { outcome: 'refused', text: t('errors.tool_retired') };
+    if (tool.poolId) return { outcome: 'refused', text: t('errors.tool_in_pool', { toolName }) };
     if (toolIds.length >= MAX_KIT_TOOL_COUNT) {
       return { outcome: 'refused', text: t('errors.kit_full', { maximum: MAX_KIT_TOOL_COUNT }) };
     }

@@ -11,6 +11,7 @@ import { LoadingState } from '@/components/feedback/LoadingState';
 import { AppText } from '@/components/layout/AppText';
 import { tones } from '@/components/theme/tokens';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
+import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import {
   formatMakeAndModel,
   isCountedStatus,
@@ -18,7 +19,7 @@ import {
   type ToolModel,
 } from '@/domain/tools/ToolModelIndex';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
-import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
+import { useRecord, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useModelIndexBuild } from '@/hooks/data/useToolModels';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
 
@@ -35,7 +36,8 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus |
   const selectionProps = useSelectableRow(() =>
     modelIndex.listUnits(row.id).filter((unit) => isCountedStatus(unit.status, status)),
   );
-  if (!('unitCount' in row) || row.unitCount === 1)
+  const pool = useRecord('pools', 'unitCount' in row ? getUnitPoolId(row.tool) : null);
+  if (!('unitCount' in row) || (row.unitCount === 1 && !pool))
     return <ToolListCard isDense tool={'unitCount' in row ? row.tool : row} usualStatus={status} />;
   const { id, tool, unitCount, statusCounts } = row;
   const availableCount = statusCounts.available ?? 0;
@@ -44,8 +46,8 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus |
       isDense
       testID="tool-model"
       leading={<ToolThumbnail tool={tool} />}
-      title={tool.name}
-      subtitle={formatMakeAndModel(tool)}
+      title={pool?.name ?? tool.name}
+      subtitle={pool ? t('pools.title') : formatMakeAndModel(tool)}
       pills={
         <AppText
           variant="captionStrong"
@@ -56,7 +58,11 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus |
             : t('toolRecord.availableCount', { count: availableCount, total: unitCount })}
         </AppText>
       }
-      onPress={() => navigation.navigate('ToolList', { modelId: id, status: status ?? undefined })}
+      onPress={() =>
+        pool
+          ? navigation.navigate('Pool', { poolId: pool.id })
+          : navigation.navigate('ToolList', { modelId: id, status: status ?? undefined })
+      }
       {...selectionProps}
     />
   );

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { ToolSearchList } from '@/components/cards/ToolSearchList';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
@@ -121,7 +121,9 @@ export function ToolSearchScreen({
       {holderUserId || placeId || modelId ? (
         <ToolSearchList
           {...listProps}
-          renderTool={(tool) => <ToolListCard isDense tool={tool} scope={scope} usualStatus={usualStatus} />}
+          renderTool={(tool, { length }) => (
+            <ToolGroupRow isDense tool={tool} quantity={length} scope={scope} usualStatus={usualStatus} />
+          )}
         />
       ) : (
         <ToolModelList {...listProps} status={status} />

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/sheets/Sheet';
+import type { Pool } from '@/domain/pools/types';
 import type { Kit, Tool } from '@/domain/tools/types';
 import { RecordLabel } from '@/screens/tools/RecordLabel';
 
-type LabelProps = PropsWithChildren<{ record: Tool | Kit }>;
+type LabelProps = PropsWithChildren<{ record: Tool | Kit | Pool }>;
 
 /** Shows the record's QR label above the children. */
 export function LabelSheet({ record, children, onClose }: LabelProps & { onClose(): void }) {

@@ -8,11 +8,13 @@ import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/sheets/Sheet';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import { lifecycleNoteSchema } from '@/domain/condition/lifecycle';
-import { toToolLine } from '@/domain/custody/custodyState';
+import { toQuantityLine } from '@/domain/custody/custodyState';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useStoragePlace } from '@/screens/tools/form/useStoragePlace';
+import { formatToolName } from '@/screens/transfers/formatToolNames';
 
 import { PlaceSheet } from './PlaceSheet';
 
@@ -27,17 +29,33 @@ interface ToolSheetProps {
 }
 
 /** Confirms a repair or a retirement, with a note for the history. */
-export function LifecycleNoteSheet({ op, tool, onClose }: ToolSheetProps & { op: keyof typeof APPEARANCES }) {
+export function LifecycleNoteSheet({
+  op,
+  tool,
+  quantity = 1,
+  onClose,
+}: ToolSheetProps & { op: keyof typeof APPEARANCES; quantity?: number }) {
   const { t } = useTranslation();
+  const view = useRecordView();
   const [submitOperation, isSubmitting] = useOperation(op);
   const { control, handleSubmit } = useValidatedForm(lifecycleNoteSchema, { note: '' });
   const { variant, ...appearance } = APPEARANCES[op];
   const submitForm = handleSubmit(async ({ note }) => {
-    if (await submitOperation({ ...toToolLine(tool), note }, { successText: t(`toolLifecycle.${op}.saved`) }))
+    if (
+      await submitOperation(
+        { ...toQuantityLine(tool, quantity), note },
+        { successText: t(`toolLifecycle.${op}.saved`) },
+      )
+    )
       onClose();
   });
   return (
-    <Sheet {...appearance} title={t(`operations.${op}`)} subtitle={tool.name} onClose={onClose}>
+    <Sheet
+      {...appearance}
+      title={t(`operations.${op}`)}
+      subtitle={formatToolName(t, view, tool, quantity)}
+      onClose={onClose}
+    >
       <AppText>{t(`toolLifecycle.${op}.message`)}</AppText>
       <FormTextField control={control} name="note" label={t('common.note')} isOptional />
       <Button variant={variant} label={t(`operations.${op}`)} isLoading={isSubmitting} onPress={submitForm} />

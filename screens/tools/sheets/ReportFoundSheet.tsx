@@ -1,29 +1,34 @@
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import { useTranslation } from 'react-i18next';
 
-import { toToolLine } from '@/domain/custody/custodyState';
+import { toQuantityLine } from '@/domain/custody/custodyState';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordView } from '@/hooks/data/useRecords';
 import { useLastChoice } from '@/hooks/useLastChoice';
+import { formatToolName } from '@/screens/transfers/formatToolNames';
 
 import { PlaceSheet } from './PlaceSheet';
 
 interface ReportFoundSheetProps {
   tool: Tool;
+  /** For a unit of a pool, how many like it were found. */
+  quantity?: number;
   /** Defaults to the user's last choice. */
   defaultPlaceId?: string;
   onClose(): void;
 }
 
-export function ReportFoundSheet({ tool, defaultPlaceId, onClose }: ReportFoundSheetProps) {
+export function ReportFoundSheet({ tool, quantity = 1, defaultPlaceId, onClose }: ReportFoundSheetProps) {
   const { t } = useTranslation();
+  const view = useRecordView();
   const [reportFound] = useOperation('reportFound');
   const [lastPlaceId, setLastPlaceId] = useLastChoice('foundPlace', 'places');
 
   async function submitReport(placeId: string): Promise<void> {
     if (
       !(await reportFound(
-        { lines: [toToolLine(tool)], placeId },
+        { lines: [toQuantityLine(tool, quantity)], placeId },
         { successText: t('toolReport.foundSaved') },
       ))
     )
@@ -35,7 +40,7 @@ export function ReportFoundSheet({ tool, defaultPlaceId, onClose }: ReportFoundS
   return (
     <PlaceSheet
       title={t('operations.reportFound')}
-      subtitle={tool.name}
+      subtitle={formatToolName(t, view, tool, quantity)}
       icon={SearchCheck}
       tone="success"
       label={t('toolReport.foundPlace')}

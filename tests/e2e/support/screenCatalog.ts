@@ -75,6 +75,8 @@ export function listScreenVisits(company) {
       ['LinkLabel', { scannedCode: '4711' }],
       ['Kit', { kitId: findRecord('kits').id }],
       ['EditKit', { kitId: findRecord('kits').id }],
+      ['Pool', { poolId: findRecord('pools').id }],
+      ['EditPool', { poolId: findRecord('pools').id }],
       ['CheckIn'],
       ['Counter'],
       ['PairTag', { toolId }],

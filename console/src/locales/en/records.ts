@@ -172,7 +172,7 @@ export default {
     print: 'Print labels',
     printOne: 'Print label',
     printBadges: 'Print badges',
-    types: { tool: 'Tools', bin: 'Bins', kit: 'Kits', user: 'Badges', spare: 'Spares' },
+    types: { tool: 'Tools', bin: 'Bins', kit: 'Kits', pool: 'Pools', user: 'Badges', spare: 'Spares' },
     spareCount: 'Number of labels',
     spareHint:
       'Stick a spare on a tool or kit, scan it in the app, and link it or register a new tool. Each download has new codes: print each PDF only once.',

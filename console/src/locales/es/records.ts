@@ -177,7 +177,14 @@ export default {
     print: 'Imprimir etiquetas',
     printOne: 'Imprimir etiqueta',
     printBadges: 'Imprimir gafetes',
-    types: { tool: 'Herramientas', bin: 'Cajas', kit: 'Kits', user: 'Gafetes', spare: 'Repuestos' },
+    types: {
+      tool: 'Herramientas',
+      bin: 'Cajas',
+      kit: 'Kits',
+      pool: 'Lotes',
+      user: 'Gafetes',
+      spare: 'Repuestos',
+    },
     spareCount: 'Cantidad de etiquetas',
     spareHint:
       'Pega una etiqueta de repuesto en una herramienta o un kit, escanéala en la app y vincúlala o registra una herramienta nueva. Cada descarga trae códigos nuevos: imprime cada PDF una sola vez.',

@@ -31,6 +31,7 @@ export function LabelsPage() {
   const [placeId, setPlaceId] = useSearchParam('place');
   const places = usePlaceOptions();
   const type = PRINTED_TYPES.find((candidate) => candidate === typeParam) ?? 'tool';
+  const hasPools = useRecordSelector((view) => view.listRecords('pools').length > 0);
   const isSpare = type === 'spare';
   const [spareLabels, replaceSpareLabels] = useSpareLabels();
   const labels = useRecordSelector(
@@ -61,7 +62,10 @@ export function LabelsPage() {
       >
         <SegmentedControl
           aria-label={t('console.common.type')}
-          data={PRINTED_TYPES.map((value) => ({ value, label: t(`console.labels.types.${value}`) }))}
+          data={PRINTED_TYPES.filter((value) => value !== 'pool' || hasPools).map((value) => ({
+            value,
+            label: t(`console.labels.types.${value}`),
+          }))}
           value={type}
           onChange={setType}
         />
