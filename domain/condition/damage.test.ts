@@ -116,6 +116,24 @@ test('a repair loses to a further report, and then tells every reporter and the 
   expect(getTool()).toMatchObject({ status: 'in_use', isDamaged: false, damageReporterIds: [] });
 });
 
+test.each(['checkInTools', 'acceptTransferLines'])(
+  'a repair that is queued behind %s loses to a report that arrives before both',
+  (op) => {
+    const { company, tool, getTool, reportDamage } = createScenario();
+    reportDamage('crew');
+    const payload =
+      op === 'checkInTools'
+        ? { placeId: 'tool-crib', lines: [toToolLine(getTool())] }
+        : { lineIds: sendTools(company, 'crew', 'main-warehouse', [getTool()]).map(({ id }) => id) };
+    reportDamage('foreman', tool);
+    company.runOperation('warehouse', op, payload);
+    const repairTool = (seenReportCount) =>
+      company.tryOperation('warehouse', 'markRepaired', { ...toToolLine(getTool()), seenReportCount });
+    expect(repairTool(1).error?.code).toBe('changed_by_someone_else');
+    expect(repairTool(2).error).toBeNull();
+  },
+);
+
 test.each(['sender', 'receiver'])(
   'a report follows a handover by code when the %s syncs first',
   (firstPhone) => {

@@ -32,13 +32,16 @@ export function getRetireError(tool: Tool): ErrorCode | null {
 }
 
 export const markRepaired = defineOperation({
-  schema: lifecycleNoteSchema.and(custodyLineSchema),
+  schema: lifecycleNoteSchema.extend({ seenReportCount: z.int().min(0).optional() }).and(custodyLineSchema),
   roles: ['warehouse'],
   listReads: (line) => listToolLineReads([line]),
-  applyPayload: (context, { note, ...line }) =>
+  applyPayload: (context, { note, seenReportCount = Infinity, ...line }) =>
     applyToolLines(context, [line], (tool, notifier) => {
       // A repair must not clear a further report that its author has not seen.
-      if (!isPoolLine(line) && tool.custodyOperationId !== line.custodyOperationId)
+      if (
+        !isPoolLine(line) &&
+        (tool.custodyOperationId !== line.custodyOperationId || tool.damageReportCount > seenReportCount)
+      )
         throw createConflictError(context, tool);
       assertToolCheck(tool, getRepairError(tool));
       recordToolEvent(context, tool.id, 'repaired', { note });

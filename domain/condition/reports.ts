@@ -73,6 +73,7 @@ function recordDamage(
     });
   }
   if (!isCurrent) invalidateQueuedRepairs(context, toolId);
+  context.updateRecord('tools', toolId, { damageReportCount: tool.damageReportCount + 1 });
   markDamaged(context, toolId, [context.user.id]);
   notifyOfDamage(context, report, notifier);
 }

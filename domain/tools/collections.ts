@@ -47,6 +47,8 @@ export const tools = defineCollection({
     isDamaged: z.boolean(),
     /** Who reported the damage. They are told of the repair. */
     damageReporterIds: z.array(idSchema).default([]),
+    /** How many `reportDamaged` operations have applied. A repair names the value that it saw. */
+    damageReportCount: z.number().default(0),
     holderUserId: nullableIdSchema,
     /** Who was responsible for the tool when it was reported missing. */
     lastHolderUserId: nullableIdSchema,

@@ -38,6 +38,7 @@ export function createToolFields(
     status: 'available',
     isDamaged: false,
     damageReporterIds: [],
+    damageReportCount: 0,
     preDamageOperationIds: [],
     holderUserId: null,
     lastHolderUserId: null,
