@@ -7,8 +7,10 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { listWaitingDecisions } from '@/domain/custody/custodyChecks';
+import { isHandoverPossiblyDecided } from '@/domain/custody/decideHandover';
 import { getClaimedTransferId } from '@/domain/custody/handoverCode';
 import { sumQuantities } from '@/domain/pools/poolRecords';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
@@ -36,6 +38,9 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
       view.countRecords('transferLines', 'transferId', transferId) > 0,
   );
   const decisions = useRecordSelector((view) => listWaitingDecisions(view, { transferId }));
+  const historyLoad = useHistoryLoad();
+  const isPossiblyDecided = useRecordSelector((view) => isHandoverPossiblyDecided(view, claim, toolIds));
+  const needsHistory = !historyLoad.isComplete && isPossiblyDecided && decisions.length === 0;
   const [decideHandover] = useOperation('decideHandover');
   const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
   const [rejection, setRejection] = useSheetSubject<ReturnType<typeof toHandoverSelection>>(
@@ -85,7 +90,7 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
 
   return (
     <>
-      {isTransferSynced ? (
+      {isTransferSynced || needsHistory ? (
         <TransferDetail transferId={transferId} />
       ) : (
         <Screen

@@ -8,6 +8,7 @@ import { Column, Grid } from '@/components/layout/Stack';
 import { canCancelLine, canDecideLine, canUndoLine, isReceiver } from '@/domain/custody/custodyChecks';
 import type { TransferGroup } from '@/domain/custody/inbox';
 import { groupPoolLines, type LineGroup } from '@/domain/custody/lineSelection';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
@@ -110,8 +111,10 @@ export function TransferDetail({ transferId }: { transferId: string }) {
   const { t } = useTranslation();
   const transfer = useRecord('transfers', transferId);
   const group = useTransferGroup(transferId);
+  const historyLoad = useHistoryLoad();
   if (group) return <TransferLines group={group} />;
-  if (!transfer) return <MissingRecordScreen title={t('transfers.title')} />;
+  // Decided lines can load later than their transfer.
+  if (!transfer || !historyLoad.isComplete) return <MissingRecordScreen title={t('transfers.title')} />;
   return (
     <Screen title={t('transfers.title')}>
       <EmptyState
