@@ -65,7 +65,7 @@ describe('a report from a phone that has missed', () => {
       placeId: 'tool-crib',
       lines: [toToolLine(getTool())],
     });
-    const staleLine = toToolLine(getTool());
+    const staleLine = { ...toToolLine(getTool()), seenReportCount: getTool().damageReportCount };
     reportDamage('crew', tool);
     expect(company.tryOperation('warehouse', 'markRepaired', staleLine).error?.code).toBe(
       'changed_by_someone_else',

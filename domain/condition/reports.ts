@@ -12,7 +12,6 @@ import {
   toolLinesSchema,
 } from '@/domain/custody/custodyState';
 import { markDamaged, notifyOfDamage } from '@/domain/custody/damage';
-import { extendPreDamageIds, invalidateQueuedRepairs } from '@/domain/custody/damageCustodyIds';
 import { cancelPendingLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
@@ -51,6 +50,8 @@ export const reportFormSchema = z.discriminatedUnion('status', [
 ]);
 export type ReportForm = z.input<typeof reportFormSchema>;
 
+const MAX_PRE_DAMAGE_OPERATION_COUNT = 20;
+
 function recordDamage(
   context: OperationContext,
   { toolId, custodyOperationId }: z.output<typeof toolLineSchema>,
@@ -69,10 +70,11 @@ function recordDamage(
     changeCustody(context, toolId, {
       // The reporter's later operations name `clientId`. They must lose if that phone has missed a change.
       custodyOperationId: isCurrent ? context.clientId : tool.custodyOperationId,
-      preDamageOperationIds: isCurrent ? extendPreDamageIds(tool) : tool.preDamageOperationIds,
+      preDamageOperationIds: [...tool.preDamageOperationIds, tool.custodyOperationId].slice(
+        -MAX_PRE_DAMAGE_OPERATION_COUNT,
+      ),
     });
   }
-  if (!isCurrent) invalidateQueuedRepairs(context, toolId);
   context.updateRecord('tools', toolId, { damageReportCount: tool.damageReportCount + 1 });
   markDamaged(context, toolId, [context.user.id]);
   notifyOfDamage(context, report, notifier);

@@ -21,8 +21,10 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
   const user = useCurrentUser();
   const company = useCompany();
   const canReportMissing = useRecordSelector((view) => !getMissingReportError(view, user, tool));
-  const [repairedCustodyId, setRepairedCustodyId] = useSheetSubject<string>(
-    (id) => id === tool.custodyOperationId,
+  const [toolToRepair, setToolToRepair] = useSheetSubject<Tool>(
+    (seenTool) =>
+      seenTool.custodyOperationId === tool.custodyOperationId &&
+      seenTool.damageReportCount === tool.damageReportCount,
   );
   const actions = (
     [
@@ -30,7 +32,7 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
         op: 'markRepaired',
         icon: Wrench,
         isAllowed: !getRepairError(tool),
-        onPress: () => setRepairedCustodyId(tool.custodyOperationId),
+        onPress: () => setToolToRepair(tool),
       },
       {
         op: 'reportDamaged',
@@ -62,8 +64,8 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
           />
         ))}
       </Grid>
-      {repairedCustodyId !== null && (
-        <LifecycleNoteSheet op="markRepaired" tool={tool} onClose={() => setRepairedCustodyId(null)} />
+      {toolToRepair && (
+        <LifecycleNoteSheet op="markRepaired" tool={tool} onClose={() => setToolToRepair(null)} />
       )}
     </>
   );

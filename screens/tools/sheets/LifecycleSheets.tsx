@@ -43,7 +43,11 @@ export function LifecycleNoteSheet({
   const submitForm = handleSubmit(async ({ note }) => {
     if (
       await submitOperation(
-        { ...toQuantityLine(tool, quantity), note },
+        {
+          ...toQuantityLine(tool, quantity),
+          note,
+          ...(op === 'markRepaired' && { seenReportCount: tool.damageReportCount }),
+        },
         { successText: t(`toolLifecycle.${op}.saved`) },
       )
     )
