@@ -1,9 +1,9 @@
-import { AlarmClock, CalendarClock } from 'lucide-react';
+import { Text } from '@mantine/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDueTone } from '@/components/theme/dueTones';
-import { StatusPill } from '@/console/src/components/StatusPill';
+import { tones } from '@/components/theme/tokens';
 import type { Column } from '@/console/src/tables/columns';
 import { listLoans } from '@/domain/custody/dueTools';
 import { getDueDate } from '@/domain/custody/loanTerms';
@@ -17,29 +17,36 @@ export function hasLoans(source: IndexedSource): boolean {
   return listLoans(source).length > 0;
 }
 
-/** Appends "Due back" to `columns` while any tool has a due date. */
+/** Shows a tool's due date under its status, where it costs the table no width, and adds it to the export. */
 export function useDueDateColumn(columns: Column<Tool>[]): Column<Tool>[] {
   const { t } = useTranslation();
   const view = useRecordView();
   const today = useToday();
   const isShown = useRecordSelector(hasLoans);
   return useMemo(() => {
-    const dueDateColumn: Column<Tool> = {
-      header: t('loans.dueBack'),
-      getValue: (tool) => getDueDate(view, tool),
+    if (!isShown) return columns;
+    const addDueStatus = (column: Column<Tool>): Column<Tool> => ({
+      ...column,
+      isWrapped: true,
       renderCell(tool) {
         const dueDate = getDueDate(view, tool);
-        if (!dueDate) return null;
         return (
-          <StatusPill
-            tone={getDueTone(dueDate, today)}
-            icon={dueDate < today ? AlarmClock : CalendarClock}
-            label={formatDueStatus(t, dueDate, today)}
-          />
+          <>
+            {column.renderCell?.(tool)}
+            {dueDate && (
+              <Text size="xs" fw={600} mt={2} c={tones[getDueTone(dueDate, today)].text}>
+                {formatDueStatus(t, dueDate, today)}
+              </Text>
+            )}
+          </>
         );
       },
-      width: 170,
-    };
-    return isShown ? [...columns, dueDateColumn] : columns;
+    });
+    return [
+      ...columns.map((column) =>
+        column.header === t('console.fields.status') ? addDueStatus(column) : column,
+      ),
+      { header: t('loans.dueBack'), getValue: (tool) => getDueDate(view, tool), isHidden: true },
+    ];
   }, [columns, isShown, t, today, view]);
 }
