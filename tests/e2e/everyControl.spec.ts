@@ -57,6 +57,12 @@ const SCREEN_PREPARATIONS = {
 function addToolStates(company) {
   const tags = { bleTagId: 'a'.repeat(32), nfcUid: '04A1B2C3D4E5F6', aliasCodes: ['OLD-1'] };
   addTool(company, { id: 'damaged', assetNo: 'X-1', status: 'damaged', isDamaged: true, ...tags });
+  company.addRecord('kits', {
+    id: 'kit',
+    name: 'Kit',
+    qrCode: company.createLabelCode(),
+    aliasCodes: ['OLD-2'],
+  });
   addTool(company, { id: 'retired', assetNo: 'X-2', status: 'retired' });
   addTool(company, { id: 'missing', assetNo: 'X-3', status: 'missing' });
   addTool(company, { id: 'available', assetNo: 'X-4' });
@@ -86,6 +92,8 @@ function listStateVisits(company) {
       ['Tool', { toolId: 'damaged' }],
       ['Tool', { toolId: 'retired' }],
       ['EditKit'],
+      ['Kit', { kitId: 'kit' }],
+      ['LinkLabel', { scannedCode: 'BOX-7' }, (page) => page.getByRole('radio', { name: 'Kit' }).click()],
       ['Request', { requestId: request.id }],
     ],
     manager: [],
@@ -115,10 +123,10 @@ test('acceptance 13: a double tap on any submitting control submits one operatio
         permissions: [],
       });
       await callRadio(page, 'setBeacons', []);
-      const visits = [...catalogVisits, ...stateVisits[userId]].map(([name, params]) => [
+      const visits = [...catalogVisits, ...stateVisits[userId]].map(([name, params, prepareScreen]) => [
         name,
         params,
-        SCREEN_PREPARATIONS[name],
+        prepareScreen ?? SCREEN_PREPARATIONS[name],
       ]);
       return doubleTapAllControls(page, company, userId, visits);
     }),

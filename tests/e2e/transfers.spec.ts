@@ -159,7 +159,8 @@ test('crew return, cancel and ask; the warehouse checks off, checks in and hands
   await openInbox(crew);
   await findButton(crew, 'Cancel').click();
   await findButton(crew, 'Cancel transfer').click();
-  await expect(findText(warehouse, 'Nothing to accept')).toBeVisible();
+  await expect(findButton(warehouse, 'Accept all')).toBeHidden();
+  await expect(findText(warehouse, 'Requests to answer · 1')).toBeVisible();
 
   await warehouse.getByRole('tab', { name: 'Home' }).click();
   await warehouse.getByRole('button', { name: /Check in tools/ }).click();
