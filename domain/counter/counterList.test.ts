@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 
+import { addPool } from '@/tests/support/pools';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
 
 import {
   directScannedTools,
   isJustConfirmed,
   listCounterEntries,
+  listPoolChoices,
   listToolsWithPerson,
   selectReadyTools,
 } from './counterList';
@@ -52,6 +54,26 @@ test('a kit that the person has in part comes in without sending the rest out', 
   const tools = [addTool(company, { holderUserId: 'crew' }), addTool(company)];
   expect(directScannedTools(company, tools, 'crew')).toEqual({ direction: 'in', tools: [tools[0]] });
   expect(directScannedTools(company, tools, 'crew-2')).toEqual({ direction: 'out', tools });
+});
+
+test('a pool offers the person’s own units and those on the shelf', () => {
+  const company = createTestCompany();
+  const pool = addPool(company, 10);
+  const sendUnits = (toId, quantity) =>
+    sendTools(
+      company,
+      'warehouse',
+      toId,
+      company.queryRecords('tools', 'status', 'available').slice(0, quantity),
+    );
+  sendUnits('crew', 2);
+  sendUnits('crew-2', 3);
+  expect(
+    listPoolChoices(company, pool.id, 'crew').map(({ direction, keys }) => [direction, keys.length]),
+  ).toEqual([
+    ['in', 2],
+    ['out', 5],
+  ]);
 });
 
 test('nothing goes out without a badge', () => {

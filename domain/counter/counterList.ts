@@ -7,8 +7,8 @@ import type { Destination, TransferLine } from '@/domain/custody/types';
 import type { ErrorCode } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
 import { listPoolUnits } from '@/domain/pools/poolRecords';
-import { assignToolKeys, resolveToolKeys } from '@/domain/pools/toolKeys';
-import { getUnitGroupId, groupInOrder, groupUnits, type UnitGroup } from '@/domain/pools/unitGroups';
+import { assignToolKeys, groupKeyedTools, resolveToolKeys } from '@/domain/pools/toolKeys';
+import { groupUnits, type UnitGroup } from '@/domain/pools/unitGroups';
 import type { RecordReader, Timestamp } from '@/domain/records/types';
 import { listUnsignedLines } from '@/domain/signatures/signers';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
@@ -100,14 +100,8 @@ function checkGroup(
 /** Checks each tool of `list` as it is now, for the warehouse user `user`. */
 export function listCounterEntries(reader: RecordReader, user: User, list: CounterList): CounterEntry[] {
   return COUNTER_DIRECTIONS.flatMap((direction) =>
-    groupInOrder(resolveToolKeys(reader, list[direction]), ({ tool }) => getUnitGroupId(tool)).map(
-      ([, group]) =>
-        checkGroup(reader, user, list.userId, {
-          ...group[0],
-          tools: group.map(({ tool }) => tool),
-          keys: group.map(({ id }) => id),
-          direction,
-        }),
+    groupKeyedTools(resolveToolKeys(reader, list[direction])).map((group) =>
+      checkGroup(reader, user, list.userId, { ...group, direction }),
     ),
   );
 }

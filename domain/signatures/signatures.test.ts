@@ -6,9 +6,11 @@ import { markUsersWithoutSignIn } from '@/domain/people/migrations';
 import { signInUser } from '@/domain/people/signIns';
 import { canReadRecord } from '@/domain/registry/visibility';
 import { describeNotifications } from '@/tests/support/custody';
+import { addPool, countUnitsByState } from '@/tests/support/pools';
 import { createSigningPayload, TEST_SIGNATURE_POINTS } from '@/tests/support/signatures';
 import { addTool, createTestCompany, runServerTransaction, sendTools } from '@/tests/support/testCompany';
 
+import { previewDecisions, toSignedDecisions } from './signedDecisions';
 import { decodeStrokes, encodedStrokesSchema, encodeStrokes } from './strokes';
 
 function createScenario(toId = 'crew', companyFields = {}) {
@@ -95,6 +97,22 @@ describe('signTransferLines', () => {
   ])('a signature by %s is refused with %s', (signerId, code) => {
     const { lines, signLines } = createScenario();
     expect(signLines('foreman', signerId, lines).error.code).toBe(code);
+  });
+
+  test('a signer accepts 5 of 6 units by number', () => {
+    const company = createTestCompany();
+    const pool = addPool(company, 6);
+    const lines = sendTools(company, 'warehouse', 'crew', company.listRecords('tools'));
+    const decisions = toSignedDecisions(
+      previewDecisions(lines, { [lines[0].id]: { reasonCode: 'arrived_damaged', note: null } }),
+    );
+    expect(decisions.acceptance).toMatchObject({ lineIds: [], poolLines: [{ quantity: 5 }] });
+    company.runOperation('foreman', 'signTransferLines', {
+      userId: 'crew',
+      points: TEST_SIGNATURE_POINTS,
+      ...decisions,
+    });
+    expect(countUnitsByState(company, pool.id)).toEqual({ 'crew in_use': 5, 'main-warehouse damaged': 1 });
   });
 
   test('the demo keeps no drawing', () => {

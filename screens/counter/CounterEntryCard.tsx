@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/cards/IconTile';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
@@ -41,11 +41,9 @@ export function CounterEntryCard({
         !hasPerson && direction === 'out' && t('counter.needsBadge'),
       ]).join(' ');
   return (
-    <ToolListCard
+    <ToolGroupRow
       tool={tool}
-      title={
-        tool.poolId ? t('pools.unitCount', { quantity: entry.tools.length, name: tool.name }) : tool.name
-      }
+      quantity={entry.tools.length}
       leading={<IconTile {...DIRECTION_APPEARANCES[direction]} {...(errorCode && { tone: 'neutral' })} />}
       pills={null}
       trailing={

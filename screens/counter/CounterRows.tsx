@@ -3,7 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
@@ -57,13 +57,9 @@ export function CounterRows({
         );
       case 'held':
         return (
-          <ToolListCard
+          <ToolGroupRow
             tool={row.tool}
-            title={
-              row.tool.poolId
-                ? t('pools.unitCount', { quantity: row.tools.length, name: row.tool.name })
-                : row.tool.name
-            }
+            quantity={row.tools.length}
             pills={
               !!row.tool.pendingLineId && (
                 <StatusPill tone="warning" icon={Clock} label={t('counter.notAccepted')} />

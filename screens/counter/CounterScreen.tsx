@@ -32,6 +32,7 @@ import { CounterFooter } from './CounterFooter';
 import { CounterLayout } from './CounterLayout';
 import { CounterRows } from './CounterRows';
 import { listEntryRows, listHeldRows, listSignerRows } from './counterSections';
+import { formatTotals } from './formatTotals';
 import { PersonBar } from './PersonBar';
 import { PoolQuantitiesSheet } from './PoolQuantitiesSheet';
 import { useCounterScans } from './useCounterScans';
@@ -78,6 +79,8 @@ function Counter({ placeId, onPlaceChange }: { placeId: string; onPlaceChange(pl
   }
 
   function togglePickedTool(tool: Tool): void {
+    // A pool asks how many in a sheet of its own.
+    if (tool.poolId) closePicker();
     if (entries.some(({ id }) => id === tool.id)) setDirection([tool.id], null);
     else addTool(tool);
   }
@@ -85,7 +88,7 @@ function Counter({ placeId, onPlaceChange }: { placeId: string; onPlaceChange(pl
   return (
     <Screen
       title={t('counter.title')}
-      subtitle={placeName}
+      subtitle={formatTotals(t, readyTools) || placeName}
       headerActions={
         <IconButton
           variant="onBrand"

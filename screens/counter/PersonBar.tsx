@@ -1,22 +1,19 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/cards/Avatar';
 import { IconTile } from '@/components/cards/IconTile';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { AppText } from '@/components/layout/AppText';
-import { Column, Row } from '@/components/layout/Stack';
-import { Touchable } from '@/components/layout/Touchable';
-import { colors, spacing } from '@/components/theme/tokens';
+import { Row } from '@/components/layout/Stack';
 import { getDueDate } from '@/domain/custody/loanTerms';
 import type { User } from '@/domain/people/types';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
+import { SelectionBar } from '@/screens/transfers/SelectionBar';
 
 interface PersonBarProps {
   person?: User;
@@ -33,45 +30,27 @@ export function PersonBar({ person, tools, onPress, children }: PropsWithChildre
     (view) => tools.filter((tool) => (getDueDate(view, tool) ?? today) < today).length,
   );
   return (
-    <View style={[styles.bar, person && styles.selected]}>
-      <Touchable onPress={onPress} style={styles.control}>
-        {person ? <Avatar name={person.displayName} /> : <IconTile icon={IdCard} tone="neutral" />}
-        <Column gap="none" isFlexible>
-          <AppText variant="title" numberOfLines={2}>
-            {person?.displayName ?? t('counter.choosePerson')}
-          </AppText>
-          <Row gap="sm" isWrapping style={styles.details}>
-            <AppText variant="caption">
-              {person
-                ? t('counter.heldCount', { count: tools.length })
-                : t('transfers.draft.destinationPrompt')}
-            </AppText>
-            {overdueCount > 0 && (
-              <StatusPill
-                tone="danger"
-                icon={AlarmClock}
-                label={t('counter.overdueCount', { count: overdueCount })}
-              />
-            )}
-          </Row>
-        </Column>
-        <ChevronDown size={22} color={colors.secondaryText} />
-      </Touchable>
-      {children}
-    </View>
+    <SelectionBar
+      isSelected={!!person}
+      leading={person ? <Avatar name={person.displayName} /> : <IconTile icon={IdCard} tone="neutral" />}
+      footer={children}
+      onPress={onPress}
+    >
+      <AppText variant="title" numberOfLines={2}>
+        {person?.displayName ?? t('counter.choosePerson')}
+      </AppText>
+      <Row gap="sm" isWrapping>
+        <AppText variant="caption">
+          {person ? t('counter.heldCount', { count: tools.length }) : t('transfers.draft.destinationPrompt')}
+        </AppText>
+        {overdueCount > 0 && (
+          <StatusPill
+            tone="danger"
+            icon={AlarmClock}
+            label={t('counter.overdueCount', { count: overdueCount })}
+          />
+        )}
+      </Row>
+    </SelectionBar>
   );
 }
-
-const styles = StyleSheet.create({
-  control: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
-  selected: { backgroundColor: colors.selected, borderBottomColor: colors.accent },
-  // The height of a pill, so that the list does not move from one person to the next.
-  details: { minHeight: 24 },
-});

@@ -27,6 +27,8 @@ export function listEntryRows(entries: readonly CounterEntry[]): CounterRow[] {
     const rows = sortBy(sectionEntries, [(entry) => !entry.errorCode]).map((entry): CounterRow => ({
       type: 'entry',
       ...entry,
+      // The rest of a pool's units can have a row with the same group ID.
+      id: `${direction}/${entry.id}`,
     }));
     return toSection(
       direction,

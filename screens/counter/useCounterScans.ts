@@ -14,7 +14,7 @@ import {
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
 import { listMatchedTools } from '@/domain/custody/scannedTools';
 import { createFailure } from '@/domain/operations/errors';
-import { getUnitPoolId } from '@/domain/pools/poolRecords';
+import { findMatchedPool } from '@/domain/pools/poolLabels';
 import type { Pool } from '@/domain/pools/types';
 import { canHoldTools } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
@@ -97,15 +97,15 @@ export function useCounterScans(confirmList: (options: ConfirmationOptions) => u
     if (listPoolChoices(view, scannedPool.id, userId).length === 0)
       return { outcome: 'refused', text: t('counter.noUnits', { name: scannedPool.name }) };
     setPool(scannedPool);
-    return { outcome: 'duplicate', text: scannedPool.name };
+    return { outcome: 'duplicate', text: t('pools.howMany') };
   }
 
   function applyMatch(match: CodeMatch): ScanMessage {
     if (match.type === 'user') return applyBadge(match.id);
     if (match.type === 'bin') return { outcome: 'refused', text: t('transfers.batch.wrongLabel.bin') };
-    const tools = listMatchedTools(view, match);
-    const scannedPool = tools[0] && view.getRecord('pools', getUnitPoolId(tools[0]));
+    const scannedPool = findMatchedPool(view, match);
     if (scannedPool) return applyPool(scannedPool);
+    const tools = listMatchedTools(view, match);
     return tools.length > 0 ? applyTools(tools) : { outcome: 'refused', text: t('transfers.batch.emptyKit') };
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { COUNTER_DIRECTIONS, listCounterEntries, selectReadyTools } from '@/domain/counter/counterList';
+import { listCounterEntries, selectReadyTools } from '@/domain/counter/counterList';
 import { toToolLines } from '@/domain/custody/custodyState';
 import { getDefaultJobsiteId } from '@/domain/custody/loanTerms';
 import { findSigner } from '@/domain/signatures/signers';
@@ -13,6 +13,7 @@ import { useToaster } from '@/hooks/interface/useToaster';
 import { useAppStore } from '@/hooks/useInterfaceStore';
 import { EMPTY_COUNTER_DRAFT, updateCounterDraft } from '@/redux/slices/counterSlice';
 
+import { formatTotals } from './formatTotals';
 import { useCounterUndo } from './useCounterUndo';
 
 export interface ConfirmationOptions {
@@ -67,10 +68,7 @@ export function useCounterSubmission(placeId: string): (options?: ConfirmationOp
       draft.in.length + draft.out.length - waitingIds.length - tools.in.length - tools.out.length;
     const text = compact([
       view.getRecord('users', userId)?.displayName,
-      ...COUNTER_DIRECTIONS.map(
-        (direction) =>
-          tools[direction].length > 0 && t(`counter.totals.${direction}`, { count: tools[direction].length }),
-      ),
+      formatTotals(t, tools),
       skippedCount > 0 && t('transfers.batch.refused', { count: skippedCount }),
     ]).join(' · ');
     const tone = skippedCount > 0 ? 'warning' : 'success';

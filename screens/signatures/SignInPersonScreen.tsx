@@ -20,6 +20,7 @@ import { listUnsignedLines } from '@/domain/signatures/signers';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
+import { useUnitCountQuestion } from '@/screens/pools/useUnitCountQuestion';
 import type { ScreenProps } from '@/screens/routes';
 import { RejectSheet } from '@/screens/transfers/RejectSheet';
 
@@ -50,6 +51,7 @@ function SigningSteps({
   const [linesToReject, setLinesToReject] = useSheetSubject<TransferLine[]>((subjectLines, view) =>
     subjectLines.every(({ id }) => view.getRecord('transferLines', id)?.state === 'pending'),
   );
+  const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
   const rejectedCount = lines.filter((line) => line.state === 'rejected').length;
   const acceptedCount = lines.length - rejectedCount;
 
@@ -105,10 +107,18 @@ function SigningSteps({
                 ),
               )
             }
-            onReject={() => setLinesToReject(group.lines)}
+            onReject={() =>
+              askUnitCount({
+                poolId: group.line.poolId,
+                maximum: group.lines.length,
+                action: 'reject',
+                onConfirm: (quantity) => setLinesToReject(group.lines.slice(-quantity)),
+              })
+            }
           />
         )}
       />
+      {unitCountSheet}
       {linesToReject && (
         <RejectSheet
           toolIds={linesToReject.map((line) => line.toolId)}

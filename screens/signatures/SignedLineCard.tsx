@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { AppText } from '@/components/layout/AppText';
 import type { TransferLine } from '@/domain/custody/types';
 import { useRecord } from '@/hooks/data/useRecords';
@@ -26,11 +26,11 @@ export function SignedLineCard({ line, quantity, onAccept, onReject }: SignedLin
   const reason = formatReason(t, line.reasonCode, line.reason);
   const tone = reason ? 'danger' : 'success';
   return (
-    <ToolListCard
+    <ToolGroupRow
       tool={tool}
-      title={tool.poolId ? t('pools.unitCount', { quantity: quantity, name: tool.name }) : tool.name}
+      quantity={quantity}
       tone={tone}
-      subtitle={tool.assetNo}
+      subtitle={tool.poolId ? '' : tool.assetNo}
       onPress={undefined}
       pills={
         <>
