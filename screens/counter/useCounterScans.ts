@@ -115,5 +115,10 @@ export function useCounterScans(confirmList: (options: ConfirmationOptions) => u
     return nextMessage.outcome;
   }
 
-  return { message, handleMatch, setDirection, pool, closePool: () => setPool(null) };
+  function closePool(): void {
+    setPool(null);
+    setMessage(null);
+  }
+
+  return { message, handleMatch, setDirection, pool, closePool };
 }

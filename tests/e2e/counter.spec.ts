@@ -5,6 +5,7 @@ import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 import { createSigningPayload } from '@/tests/support/signatures';
 import { addTool, getLabelUrl, sendTools } from '@/tests/support/testCompany';
 
+import { chooseRowAction, openConsole, submitDialog } from './support/console';
 import { expectStoredCustody } from './support/custody';
 import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
 import { recordInteractions, scanWithHandheld } from './support/scanner';
@@ -13,6 +14,20 @@ import { drawSignature } from './support/signatures';
 function scanBadge(page, company, userId) {
   return scanWithHandheld(page, getLabelUrl('user', company.getRecord('users', userId)));
 }
+
+test('the office adds a worker by name alone, and opens their badge for printing', async ({ openPage }) => {
+  const company = await seedTestCompany();
+  const page = await openConsole(openPage, { company, userId: 'manager', path: '/#/people' });
+
+  await findButton(page, 'Invite a person').click();
+  await submitDialog(page, { Name: 'Tomás Vega' }, 'Add by name');
+  await expect
+    .poll(async () => (await listStoredRecords(company, 'users')).filter((user) => !user.hasSignedIn))
+    .toMatchObject([{ displayName: 'Tomás Vega' }]);
+  await chooseRowAction(page, 'Tomás Vega', 'Print badge');
+
+  await expect(findButton(page, 'Download 1 label as PDF')).toBeVisible();
+});
 
 test('acceptance 15: with no signal, a worker with no phone signs for two tools and rejects a third', async ({
   openPhone,
