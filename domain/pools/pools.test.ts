@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { addPool, countUnitsByState } from '@/tests/support/pools';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
 
+import { findMatchedPool } from './poolLabels';
 import { listPoolUnits, MAX_POOL_UNIT_COUNT } from './poolRecords';
 import { resolveToolKeys, toToolKeys } from './toolKeys';
 
@@ -53,6 +54,7 @@ test('a retired unit leaves the number and returns with its reinstatement', () =
   const [retiredTool] = company.queryRecords('tools', 'status', 'retired');
   expect(listPoolUnits(company, poolId)).toHaveLength(2);
   expect(company.getRecord('retiredLabels', retiredTool.id).poolId).toBe(poolId);
+  expect(findMatchedPool(company, { type: 'tool', id: retiredTool.id }).id).toBe(poolId);
   company.runOperation('warehouse', 'reinstateTool', company.listToolLines([retiredTool.id])[0]);
   expect(listPoolUnits(company, poolId)).toHaveLength(3);
 });

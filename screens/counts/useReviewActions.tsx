@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { isCheckIn, listOtherHolderNames, type ReviewAction } from '@/domain/counts/review';
 import type { ToolCount } from '@/domain/counts/types';
-import { MAX_TRANSFER_LINE_COUNT, toToolLine, type ToolLine } from '@/domain/custody/custodyState';
+import { MAX_TRANSFER_LINE_COUNT, toToolLines } from '@/domain/custody/custodyState';
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
@@ -17,6 +17,8 @@ import { useResultToaster } from '@/hooks/data/useResultToaster';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
+import { useMoveSubmission } from '@/screens/transfers/useMoveSubmission';
+import type { Submission } from '@/sync/Submitter';
 
 export const REVIEW_ACTION_ICONS = {
   report_missing: SearchX,
@@ -31,10 +33,9 @@ export function useReviewActions(count: ToolCount) {
   const user = useCurrentUser();
   const pushToast = useToaster();
   const pushResultToast = useResultToaster();
-  const [reportMissing] = useOperation('reportMissing');
-  const [reportFound] = useOperation('reportFound');
-  const [checkInTools] = useOperation('checkInTools');
-  const [transferTools] = useOperation('transferTools');
+  const [, , reportMissing] = useOperation('reportMissing');
+  const [, , reportFound] = useOperation('reportFound');
+  const { submitCheckIn, submitTransfer } = useMoveSubmission();
   const [pendingAction, setPendingAction] = useSheetSubject<{
     action: 'report_missing' | 'move_here';
     tools: Tool[];
@@ -45,29 +46,22 @@ export function useReviewActions(count: ToolCount) {
   );
   const { placeId } = count;
 
-  function submitLines(action: ReviewAction, lines: ToolLine[]) {
-    if (action === 'report_missing') return reportMissing({ lines, photoIds: [], countId: count.id });
-    if (action === 'report_found') return reportFound({ lines, placeId });
+  async function submitAction(action: ReviewAction, tools: Tool[]): Promise<Submission[]> {
+    const parts = chunk(tools, MAX_TRANSFER_LINE_COUNT).map(toToolLines);
+    if (action === 'report_missing')
+      return reportMissing(parts.map((lines) => ({ lines, photoIds: [], countId: count.id })));
+    if (action === 'report_found') return reportFound(parts.map((lines) => ({ lines, placeId })));
     const destination = getPlaceDestination(view, placeId);
-    return (
-      destination &&
-      (isCheckIn(user, destination)
-        ? checkInTools({ placeId, lines })
-        : transferTools({ ...destination, lines }))
-    );
+    if (!destination) return [];
+    return isCheckIn(user, destination) ? submitCheckIn(tools, placeId) : submitTransfer(tools, destination);
   }
 
   async function applyAction(action: ReviewAction, tools: Tool[]): Promise<void> {
-    const rejectedLines = [];
-    let submission;
-    for (const lines of chunk(tools.map(toToolLine), MAX_TRANSFER_LINE_COUNT)) {
-      submission = await submitLines(action, lines);
-      if (!submission) return;
-      rejectedLines.push(...submission.outcome.rejectedLines);
-    }
+    const submissions = await submitAction(action, tools);
+    const rejectedLines = submissions.flatMap(({ outcome }) => outcome.rejectedLines);
     if (rejectedLines[0]) pushToast({ tone: 'danger', text: formatFailure(t, rejectedLines[0].error) });
-    else if (submission)
-      pushResultToast(submission, {
+    else if (submissions.length * MAX_TRANSFER_LINE_COUNT >= tools.length)
+      pushResultToast(submissions, {
         tone: 'success',
         text: t(`counts.review.${action}.done`, { count: tools.length }),
       });
