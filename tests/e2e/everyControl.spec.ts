@@ -68,6 +68,7 @@ function addToolStates(company) {
   addTool(company, { id: 'available', assetNo: 'X-4' });
   addTool(company, { id: 'lent', assetNo: 'X-L', holderUserId: 'crew', expectedPlaceId: 'school-site' });
   company.runOperation('crew', 'requestTool', { toolId: addTool(company, { assetNo: 'X-R' }).id });
+  addTool(company, { id: 'poolable', assetNo: 'X-P' });
   sendTools(company, 'foreman', 'van-3', [addTool(company, { id: 'moved', assetNo: 'X-5' })]);
 }
 
@@ -92,6 +93,7 @@ function listStateVisits(company) {
       ['Tool', { toolId: 'damaged' }],
       ['Tool', { toolId: 'retired' }],
       ['EditKit'],
+      ['EditPool', { toolId: 'poolable' }],
       ['Kit', { kitId: 'kit' }],
       ['LinkLabel', { scannedCode: 'BOX-7' }, (page) => page.getByRole('radio', { name: 'Kit' }).click()],
       ['Request', { requestId: request.id }],

@@ -27,17 +27,17 @@ test('acceptance 18: two offline phones each issue 6 of 40 cords; both succeed, 
   // One phone scans the shelf label, and the other the old label of a cord.
   const labels = [getLabelUrl('pool', pool), getLabelUrl('tool', company.listRecords('tools')[0])];
   for (const [index, page] of phones.entries()) {
-    const receiver = company.getRecord('users', ['crew', 'crew-2'][index]);
-    await openRoute(page, 'Transfer');
-    // A browser fetches the scan sound on first use, whereas a phone has it installed.
-    await scanWithHandheld(page, getLabelUrl('user', receiver));
-    await expect(findText(page, `To ${receiver.displayName}`)).toBeVisible();
+    // A browser fetches the icon font on first use, whereas a phone has it installed.
+    await openRoute(page, 'ToolList', { placeId: 'main-warehouse' });
+    await expect(findText(page, '40 × Extension cord')).toBeVisible();
+    await page.evaluate(() => document.fonts.ready);
+    await openRoute(page, 'Transfer', { toUserId: ['crew', 'crew-2'][index] });
     await page.context().setOffline(true);
     await expect(findText(page, 'Offline')).toBeVisible();
     await scanWithHandheld(page, labels[index]);
     await findButton(page, 'One more').click({ clickCount: 5 });
     await findButton(page, 'Add 6').click();
-    await expect(page.getByTestId('pool-units')).toContainText('6 × Extension cord');
+    await expect(findText(page, '6 × Extension cord').last()).toBeVisible();
     await findButton(page, 'Confirm transfer').click();
     await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
   }
