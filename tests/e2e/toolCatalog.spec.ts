@@ -2,7 +2,7 @@ import { DEV_LINK_HOST } from '@/dev/config';
 import { formatLabelUrl } from '@/domain/codes/labelCodes';
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
-import { addTool, getLabelUrl } from '@/tests/support/testCompany';
+import { addTool, createTransferPayload, getLabelUrl } from '@/tests/support/testCompany';
 
 import { showImage, showLabel } from './support/camera';
 import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
@@ -115,6 +115,10 @@ test('the warehouse edits a tool, links a spare label and builds a kit by scanni
   await expect
     .poll(() => readStoredRecord(company, 'tools', saw.id))
     .toMatchObject({ kitId: expect.any(String) });
+
+  await pushOperation(company, 'foreman', 'transferTools', createTransferPayload(company, 'crew', [saw]));
+  await expect(findText(page, '1 tool is waiting to be accepted')).toBeVisible();
+  await expect(findText(page, 'Complete and together')).toBeHidden();
 
   await findButton(page, 'Edit').click();
   await findButton(page, 'Delete kit').click();

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import type { ImportRecordType } from '@/console/src/import/columns/columnNames';
-import type { LabelType } from '@/domain/codes/labelCodes';
 
 export function AddButton({ label, onClick }: { label: string; onClick(): void }) {
   return (
@@ -24,11 +23,19 @@ export function ImportButton({ type }: { type: ImportRecordType }) {
 }
 
 /** Opens the Labels page for the records with `ids`, or for all of the type. */
-export function PrintLabelsButton({ type, ids }: { type: LabelType; ids?: string[] }) {
+const PRINT_TEXT_KEYS = {
+  tool: 'console.labels.print',
+  bin: 'console.labels.print',
+  kit: 'console.labels.print',
+  pool: 'console.labels.printShelfLabels',
+  user: 'console.labels.printBadges',
+} as const;
+
+export function PrintLabelsButton({ type, ids }: { type: keyof typeof PRINT_TEXT_KEYS; ids?: string[] }) {
   const { t } = useTranslation();
   return (
     <Button component={Link} to={`/labels?type=${type}`} state={ids} leftSection={<QrCode size={16} />}>
-      {t(type === 'user' ? 'console.labels.printBadges' : 'console.labels.print')}
+      {t(PRINT_TEXT_KEYS[type])}
     </Button>
   );
 }

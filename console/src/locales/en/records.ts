@@ -171,6 +171,7 @@ export default {
     description: 'Printing a label again gives the same code, so older copies keep working.',
     print: 'Print labels',
     printOne: 'Print label',
+    printShelfLabels: 'Print shelf labels',
     printBadges: 'Print badges',
     types: { tool: 'Tools', bin: 'Bins', kit: 'Kits', pool: 'Pools', user: 'Badges', spare: 'Spares' },
     spareCount: 'Number of labels',

@@ -176,6 +176,7 @@ export default {
       'Al reimprimir una etiqueta sale el mismo código, así que las copias anteriores siguen sirviendo.',
     print: 'Imprimir etiquetas',
     printOne: 'Imprimir etiqueta',
+    printShelfLabels: 'Imprimir etiquetas de estante',
     printBadges: 'Imprimir gafetes',
     types: {
       tool: 'Herramientas',

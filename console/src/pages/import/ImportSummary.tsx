@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { countBy, differenceBy } from 'es-toolkit';
+import { countBy, differenceBy, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import type { ImportRecordType } from '@/console/src/import/columns/columnNames'
 import type { PlannedRow } from '@/console/src/import/plan/importPlan';
 import type { ImportResult } from '@/console/src/import/runImport';
 import type { BaseRecord } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
 import { useRecordList } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
 
@@ -36,9 +37,14 @@ export function ImportSummary({ result, earlierRecords, recordType, onClose }: I
   );
   const { create = 0, update = 0, refuse = 0 } = countBy(rows, (row) => row.action);
   const { labelType, labelCollection } = IMPORT_TARGETS[recordType];
-  const newIds = differenceBy(useRecordList(labelCollection), earlierRecords, ({ id }) => id).map(
+  const newRecords: (BaseRecord & Partial<Pick<Tool, 'poolId'>>)[] = differenceBy(
+    useRecordList(labelCollection),
+    earlierRecords,
     ({ id }) => id,
   );
+  // The units of a pool share its shelf label.
+  const newIds = newRecords.flatMap(({ id, poolId }) => (poolId ? [] : id));
+  const poolIds = uniq(newRecords.flatMap(({ poolId }) => poolId ?? []));
   const savedText = t('console.import.saved', { count: create + update });
   return (
     <Page
@@ -48,6 +54,7 @@ export function ImportSummary({ result, earlierRecords, recordType, onClose }: I
           <Button variant="default" onClick={onClose}>
             {t('console.import.otherFile')}
           </Button>
+          {poolIds.length > 0 && <PrintLabelsButton type="pool" ids={poolIds} />}
           {newIds.length > 0 && <PrintLabelsButton type={labelType} ids={newIds} />}
         </>
       }
