@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '@/domain/calendarDate';
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -90,7 +90,7 @@ const submitCertification = defineOperation({
       submittedAt: context.occurredAt,
       reviewedByUserId: null,
     });
-    notifyOfCard(context, listUserIdsWithRole(context, 'manager'), 'certification_submitted', card);
+    notifyOfCard(context, listRoleRecipientIds(context, 'manager'), 'certification_submitted', card);
   },
 });
 

@@ -14,7 +14,7 @@ import {
 import { markDamaged, notifyOfDamage } from '@/domain/custody/damage';
 import { cancelPendingLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
-import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -124,7 +124,7 @@ export const reportMissing = defineOperation({
   applyPayload(context, { lines, note, photoIds, countId }) {
     assertFreeTextAllowed(context, note);
     const pendingPhotos = createPendingPhotos(context, photoIds);
-    const warehouseUserIds = listUserIdsWithRole(context, 'warehouse');
+    const warehouseUserIds = listRoleRecipientIds(context, 'warehouse');
     const count = countId ? context.requireRecord('counts', countId) : null;
     if (count && count.userId !== context.user.id) throw new OperationError('permission_denied');
     function reportTool(tool: Tool, notifier: ToolNotifier): void {
@@ -161,7 +161,7 @@ export const reportFound = defineOperation({
   isAllowedInDemo: true,
   listReads: ({ lines, placeId }) => [...listToolLineReads(lines), ...toRecordKeys('places', [placeId])],
   applyPayload(context, { lines, placeId }) {
-    const recipientIds = listUserIdsWithRole(context, 'warehouse', 'manager');
+    const recipientIds = listRoleRecipientIds(context, 'warehouse', 'manager');
     const placeName = getPlaceLabel(context, context.requireRecord('places', placeId).id);
     return applyToolLines(context, lines, (tool, notifier) => {
       assertToolCheck(tool, getFoundReportError(context.user, tool));

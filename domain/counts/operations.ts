@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { bleTagIdSchema } from '@/domain/ble/toolTags';
 import { applyDetections, locatedDetectionSchema } from '@/domain/detections/operations';
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -47,7 +47,7 @@ function notifyOfMissingTools(context: OperationContext, count: Count, missingTo
   const tools = missingTools.filter((tool) => !isCountOutdated(count, tool));
   if (!tools[0]) return;
   const recipientIds = [
-    ...listUserIdsWithRole(context, 'warehouse'),
+    ...listRoleRecipientIds(context, 'warehouse'),
     getRootPlace(context, count.placeId)?.responsibleUserId,
   ];
   notifyUsers(context, recipientIds, {

@@ -1,6 +1,6 @@
 import { union } from 'es-toolkit';
 
-import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { RecordTransaction } from '@/domain/operations/context';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { deriveToolStatus } from '@/domain/tools/toolStatus';
@@ -27,7 +27,10 @@ export function notifyOfDamage(
   notifier: ToolNotifier,
 ): void {
   const tool = transaction.requireRecord('tools', report.toolId);
-  const userIds = [...listUserIdsWithRole(transaction, 'warehouse'), getResponsibleUserId(transaction, tool)];
+  const userIds = [
+    ...listRoleRecipientIds(transaction, 'warehouse'),
+    getResponsibleUserId(transaction, tool),
+  ];
   const params = {
     actorName: transaction.getRecord('users', report.userId)?.displayName ?? '',
     reasonCode: report.reasonCode ?? '',

@@ -1,6 +1,6 @@
 import { compact, orderBy, uniqBy } from 'es-toolkit';
 
-import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { User } from '@/domain/people/types';
 import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
@@ -32,7 +32,9 @@ export function getReceiverUserId(reader: RecordReader, { toType, toId }: Destin
 }
 
 export function listInboxUserIds(reader: RecordReader, address: LineAddress): (string | null)[] {
-  return address.toType === 'warehouse' ? listUserIdsWithRole(reader, 'warehouse') : [address.receiverUserId];
+  return address.toType === 'warehouse'
+    ? listRoleRecipientIds(reader, 'warehouse')
+    : [address.receiverUserId];
 }
 
 /** Lists the still valid destinations of the transfers of `user`, most recent first. Check-ins do not count. */

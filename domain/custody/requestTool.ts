@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError, type ErrorCode } from '@/domain/operations/errors';
@@ -43,7 +43,7 @@ export const requestTool = defineOperation({
     const recent = previous && now - previous.notifiedAt < MIN_REQUEST_INTERVAL_MS ? previous : null;
     assertToolCheck(tool, recent?.state === 'declined' ? 'recently_declined' : null);
     const recipient = findRequestRecipient(context, tool);
-    const recipientIds = recipient ? [recipient.id] : listUserIdsWithRole(context, 'foreman', 'warehouse');
+    const recipientIds = recipient ? [recipient.id] : listRoleRecipientIds(context, 'foreman', 'warehouse');
     assertToolCheck(tool, recipientIds.length === 0 ? 'nobody_to_ask' : null);
 
     const isReopened = recent?.state === 'withdrawn';

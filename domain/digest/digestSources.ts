@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { resolveLoans } from '@/domain/custody/dueTools';
-import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import { getRootPlace } from '@/domain/places/placeTree';
 import { isSingleTool } from '@/domain/pools/poolRecords';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
@@ -11,7 +11,7 @@ import type { DigestEntry, DigestSource } from './types';
 
 /** A due tool concerns whoever has it, the person responsible for its job, and the warehouse. */
 const listDueToolEntries: DigestSource['listEntries'] = (reader, toolIds, today) => {
-  const warehouseUserIds = listUserIdsWithRole(reader, 'warehouse');
+  const warehouseUserIds = listRoleRecipientIds(reader, 'warehouse');
   return resolveLoans(reader, toolIds)
     .filter(({ dueDate }) => dueDate <= today)
     .flatMap(({ tool, dueDate }) => {

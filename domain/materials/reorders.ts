@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { EDIT_FIELDS } from '@/domain/editedFields';
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
@@ -62,7 +62,7 @@ export function draftReorderIfLow(context: OperationContext, itemId: string, { n
   // An item without a reorder quantity is restocked to its minimum.
   const reorder = createDraft(context, itemId, item.reorderQty || subtractQuantities(item.minQty, total));
   if (!notifies) return;
-  notifyUsers(context, listUserIdsWithRole(context, 'warehouse'), {
+  notifyUsers(context, listRoleRecipientIds(context, 'warehouse'), {
     kind: 'reorder_drafted',
     targetType: 'reorders',
     targetId: reorder.id,

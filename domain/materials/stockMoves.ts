@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { NotificationContent } from '@/domain/notifications/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys, type PayloadSummary } from '@/domain/operations/defineOperation';
@@ -52,7 +52,7 @@ function isIncludedInCount(context: OperationContext, { binId, seenCountedAt }: 
 }
 
 function notifyOfClamp(context: OperationContext, bin: Bin, requestedQty: Quantity): void {
-  const recipientIds = [...listUserIdsWithRole(context, 'warehouse'), context.user.id];
+  const recipientIds = [...listRoleRecipientIds(context, 'warehouse'), context.user.id];
   const placeName = getPlaceLabel(context, bin.placeId);
   const { name: itemName, unit } = context.requireRecord('items', bin.itemId);
   const content: NotificationContent = {

@@ -6,13 +6,13 @@ import { hasRole, type Role } from '@/domain/roles';
 import type { NotificationContent } from './types';
 
 /** Lists the active users with the permissions of any of `roles`. Without one, the managers answer for the role. */
-export function listUserIdsWithRole(reader: RecordReader, ...roles: Role[]): string[] {
+export function listRoleRecipientIds(reader: RecordReader, ...roles: Role[]): string[] {
   // An administrator of any role counts as a manager, so only that case reads every active user.
   const candidates = roles.includes('manager')
     ? reader.queryRecords('users', 'status', 'active')
     : roles.flatMap((role) => reader.queryRecords('users', 'role', role));
   const users = candidates.filter((user) => user.status === 'active' && hasRole(user, ...roles));
-  if (users.length === 0 && !roles.includes('manager')) return listUserIdsWithRole(reader, 'manager');
+  if (users.length === 0 && !roles.includes('manager')) return listRoleRecipientIds(reader, 'manager');
   return users.map((user) => user.id);
 }
 

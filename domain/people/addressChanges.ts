@@ -1,6 +1,6 @@
 import { difference, without } from 'es-toolkit';
 
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import { formatIdentityId } from '@/domain/records/identities';
@@ -88,7 +88,7 @@ export function startNewIdentity(context: OperationContext, user: User, addresse
     targetId: user.id,
     params: { name: user.displayName, address: addresses.map(formatAddress).join(', ') },
   } as const;
-  notifyUsers(context, without(listUserIdsWithRole(context, 'manager'), user.id), {
+  notifyUsers(context, without(listRoleRecipientIds(context, 'manager'), user.id), {
     ...content,
     kind: 'address_attached',
   });

@@ -1,4 +1,4 @@
-import { listUserIdsWithRole } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import { canHoldTools, canWorkOnTasks } from '@/domain/roles';
@@ -13,7 +13,7 @@ export function completeRoleChange(context: OperationContext, user: User): void 
   if (changedUser.isAdmin !== user.isAdmin && !canChangeAdminFlag(context, context.user, user))
     throw new OperationError('admin_required');
   // A manager who has never signed in does not count: their invite can expire with nobody left to renew it.
-  const hasManager = listUserIdsWithRole(context, 'manager').some(
+  const hasManager = listRoleRecipientIds(context, 'manager').some(
     (managerId) => context.getRecord('userContacts', managerId)?.joinedAt !== null,
   );
   if (!hasManager) throw new OperationError('last_manager');

@@ -1,4 +1,4 @@
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields } from '@/domain/records/types';
@@ -32,7 +32,7 @@ export function createApplicantUser(
 /** Creates a pending user and notifies the managers. */
 export function addJoinRequest(transaction: RecordTransaction, joinCode: string, applicant: Applicant): User {
   const pendingCount = transaction.queryRecords('users', 'status', 'pending').length;
-  const managerIds = listUserIdsWithRole(transaction, 'manager');
+  const managerIds = listRoleRecipientIds(transaction, 'manager');
   const secret = transaction.getRecord('companySecrets', transaction.companyId);
   if (transaction.company.isDemo || secret?.joinCode !== joinCode)
     throw new OperationError('join_code_wrong');

@@ -4,7 +4,7 @@ import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
 import { cancelLine } from '@/domain/custody/lineTransitions';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { endToolRequest, listOwnToolRequests } from '@/domain/custody/toolRequests';
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import type { Task } from '@/domain/projects/types';
 import type { RecordReader } from '@/domain/records/types';
@@ -51,7 +51,7 @@ export function listOpenTasks(reader: RecordReader, userId: string): Task[] {
 
 /** Tells the foreman of each open task of `user` that it needs a new assignee; without that foreman, the others. */
 export function notifyOfOpenTasks(context: OperationContext, user: User): void {
-  const foremanIds = listUserIdsWithRole(context, 'foreman');
+  const foremanIds = listRoleRecipientIds(context, 'foreman');
   const tasks = listOpenTasks(context, user.id);
   notifyUsers(
     context,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { EDIT_FIELDS } from '@/domain/editedFields';
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { applyEdit } from '@/domain/operations/applyEdit';
 import { OperationError } from '@/domain/operations/errors';
 import { ROLES } from '@/domain/roles';
@@ -88,7 +88,7 @@ export const disableUser = defineUserOperation({
     if (count === 0) return;
     notifyUsers(
       context,
-      listUserIdsWithRole(context, 'warehouse'),
+      listRoleRecipientIds(context, 'warehouse'),
       {
         kind: 'tools_to_recover',
         targetType: 'users',

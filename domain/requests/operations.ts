@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '@/domain/calendarDate';
 import { positiveQuantitySchema } from '@/domain/materials/quantity';
-import { listUserIdsWithRole, notifyUsers } from '@/domain/notifications/notifyUsers';
+import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -63,7 +63,7 @@ const submitRequest = defineOperation({
   ],
   applyPayload(context, details) {
     assertFreeTextAllowed(context, details.note);
-    const recipientIds = listUserIdsWithRole(context, ...ANSWER_ROLES);
+    const recipientIds = listRoleRecipientIds(context, ...ANSWER_ROLES);
     for (const { itemId, category } of details.lines) {
       if (itemId) context.requireRecord('items', itemId);
       // A category that no tool has is free text.
@@ -107,7 +107,7 @@ const answerRequest = defineOperation({
     notifyOfState(context, [request.requesterId], request);
     // The warehouse fulfils what the office approves.
     if (state !== 'declined' && context.user.role !== 'warehouse') {
-      notifyOfState(context, listUserIdsWithRole(context, 'warehouse'), request);
+      notifyOfState(context, listRoleRecipientIds(context, 'warehouse'), request);
     }
   },
 });

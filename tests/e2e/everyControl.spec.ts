@@ -12,7 +12,7 @@ import { doubleTapAllControls } from './support/doubleTapCrawler';
 import { findTextbox } from './support/fieldSteps';
 import { expect, findButton, test } from './support/fixtures';
 import { AUTOMATIC_OPERATIONS } from './support/outboxProbe';
-import { listScreenVisits } from './support/screenCatalog';
+import { listScreenVisits, setEnglishLocales } from './support/screenCatalog';
 import { drawSignature, findSignaturePad } from './support/signatures';
 import { callRadio } from './support/tags';
 
@@ -113,7 +113,10 @@ function listOperationsInSource() {
 
 test('acceptance 13: a double tap on any submitting control submits one operation', async ({ openPhone }) => {
   test.slow();
-  const company = await seedSampleCompany(addToolStates);
+  const company = await seedSampleCompany((builder) => {
+    setEnglishLocales(builder);
+    addToolStates(builder);
+  });
   const stateVisits = listStateVisits(company);
   const resultLists = await Promise.all(
     Object.entries(listScreenVisits(company)).map(async ([userId, catalogVisits]) => {

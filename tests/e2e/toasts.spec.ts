@@ -4,7 +4,7 @@ import { addTool } from '@/tests/support/testCompany';
 
 import { openConsole, submitDialog } from './support/console';
 import { expect, findButton, openRoute, test } from './support/fixtures';
-import { listScreenVisits } from './support/screenCatalog';
+import { listScreenVisits, setEnglishLocales } from './support/screenCatalog';
 import { callRadio } from './support/tags';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, reducedMotion: 'reduce' };
@@ -47,7 +47,7 @@ function listControlsMovedBy(banner) {
 }
 
 test('a banner moves no control on any screen', async ({ openPhone }) => {
-  const company = await seedSampleCompany();
+  const company = await seedSampleCompany(setEnglishLocales);
   const movedControls = [];
   for (const [userId, visits] of Object.entries(listScreenVisits(company))) {
     const page = await openPhone({ company, userId, ...SMALL_PHONE });

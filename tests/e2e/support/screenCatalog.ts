@@ -2,6 +2,11 @@ import { pick } from 'es-toolkit';
 
 import { getLabelUrl } from '@/tests/support/testCompany';
 
+/** The signing screen follows the signer's language, so a test that reads every screen in English needs this. */
+export function setEnglishLocales(company) {
+  for (const { id } of company.listRecords('users')) company.updateRecord('users', id, { locale: 'en' });
+}
+
 /** Returns, for each role's user of the sample company, the `[routeName, params]` pairs that they visit. */
 export function listScreenVisits(company) {
   function findRecord(collection, isMatch = () => true) {

@@ -123,7 +123,7 @@ export function hasRowChoice(
   return rowChoices?.get(rowNumber)?.type === type;
 }
 
-export function createRefusedRow(rowNumber: number, message: string, name: string): PlannedRow {
+export function createRejectedRow(rowNumber: number, message: string, name: string): PlannedRow {
   return { id: String(rowNumber), rowNumber, action: 'refuse', identifier: '', name, detail: '', message };
 }
 
@@ -142,16 +142,16 @@ export function previewRow(
 ): PlannedRow {
   const { t } = context;
   if (hasRowChoice(context, { rowNumber }, 'skip'))
-    return { ...createRefusedRow(rowNumber, '', name), action: 'skip' };
+    return { ...createRejectedRow(rowNumber, '', name), action: 'skip' };
   try {
     const { notes, ...decision } = decideRow();
     const texts = notes.map((note) => (typeof note === 'string' ? note : formatImportIssue(t, note)));
     return { id: String(rowNumber), rowNumber, name, message: uniq(texts).join(' '), ...decision };
   } catch (error) {
     if (error instanceof ImportError)
-      return createRefusedRow(rowNumber, formatImportIssue(t, error.issue), name);
+      return createRejectedRow(rowNumber, formatImportIssue(t, error.issue), name);
     if (error instanceof OperationError)
-      return createRefusedRow(rowNumber, formatFailure(t, error.failure), name);
+      return createRejectedRow(rowNumber, formatFailure(t, error.failure), name);
     throw error;
   }
 }

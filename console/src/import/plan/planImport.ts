@@ -13,7 +13,7 @@ import { toRemovedRecord } from '@/domain/removal/removeRecord';
 import { MAX_NAME_LENGTH } from '@/domain/schemas';
 
 import {
-  createRefusedRow,
+  createRejectedRow,
   isChangedRow,
   type PlanContext,
   type PlanOptions,
@@ -88,7 +88,7 @@ export function* planImport<Type extends ImportRecordType>(
   const { importId, fileName, locations, kits, questionnaire } = context;
   const plan = yield* PLANNERS[recordType](context, file.rows);
   const unreadableRows = file.errors.map(({ rowNumber, message, name }) => ({
-    ...createRefusedRow(rowNumber ?? 0, message, name),
+    ...createRejectedRow(rowNumber ?? 0, message, name),
     isUnreadable: true,
   }));
   const rows = [...plan.rows, ...unreadableRows].sort(

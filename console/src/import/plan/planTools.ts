@@ -10,7 +10,7 @@ import { createEarlierRecordCheck } from './earlierImports';
 import { groupInSteps } from './groupByKey';
 import {
   createAbsentRow,
-  createRefusedRow,
+  createRejectedRow,
   hasRowChoice,
   previewRow,
   type PlanContext,
@@ -40,7 +40,7 @@ function refuseLargeQuantities(context: PlanContext, fileRows: readonly ToolRow[
     const isWithinLimits =
       quantity <= MAX_UNITS_PER_ROW && extraUnitCount + quantity - 1 <= MAX_EXTRA_UNIT_COUNT;
     if (isWithinLimits) extraUnitCount += quantity - 1;
-    else refusedRows.push(createRefusedRow(rowNumber, message, name));
+    else refusedRows.push(createRejectedRow(rowNumber, message, name));
     return isWithinLimits;
   });
   return { rows, refusedRows };
