@@ -31,7 +31,7 @@ test('there is a sample label of each type, and each opens its record', () => {
   const view = createCompanyView(demo, 'crew');
   const labels = listSampleLabels(view, demo.getRecord('users', 'crew'));
 
-  expect(new Set(labels.map(({ type }) => type))).toEqual(new Set(['tool', 'bin', 'kit', 'user']));
+  expect(new Set(labels.map(({ type }) => type))).toEqual(new Set(['tool', 'bin', 'kit', 'pool', 'user']));
   for (const { type, id, code } of labels) {
     const scan = { text: formatLabelUrl('tools.example.com', type, code), format: 'qr' };
     expect(resolveCode(view.getIndex(CodeIndex), scan)).toMatchObject([{ type, id }]);
