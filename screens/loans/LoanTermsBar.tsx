@@ -7,6 +7,7 @@ import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { PLACE_ICONS } from '@/components/theme/icons';
 import { spacing } from '@/components/theme/tokens';
+import { listLoans } from '@/domain/custody/dueTools';
 import type { Destination, LoanTerms } from '@/domain/custody/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { resolveToolKeys } from '@/domain/pools/toolKeys';
@@ -33,7 +34,9 @@ export function LoanTermsBar({ destination, toolIds, terms, onChange, onSheetTog
   const { t } = useTranslation();
   const today = useToday();
   const canExtend = useCanSubmit('changeDueDate');
-  const hasJobsites = useJobsites().length > 0;
+  const showsJob = useJobsites().length > 0 && destination.toType === 'person';
+  // Crew see due dates only in a company that uses them.
+  const showsDate = useRecordSelector((view) => canExtend || !!terms.dueDate || listLoans(view).length > 0);
   const jobsiteName = useRecordSelector((view) => getPlaceLabel(view, terms.jobsitePlaceId));
   const hasDatedTool = useRecordSelector((view) =>
     resolveToolKeys(view, toolIds).some(({ tool }) => tool.dueDate),
@@ -47,10 +50,11 @@ export function LoanTermsBar({ destination, toolIds, terms, onChange, onSheetTog
     return () => onSheetToggle(false);
   }, [editedTerm, onSheetToggle]);
 
+  if (!showsJob && !showsDate && !editedTerm) return null;
   return (
     <View style={styles.bar}>
       <Grid>
-        {destination.toType === 'person' && hasJobsites && (
+        {showsJob && (
           <Button
             variant="secondary"
             isCompact
@@ -59,13 +63,15 @@ export function LoanTermsBar({ destination, toolIds, terms, onChange, onSheetTog
             onPress={() => setEditedTerm('jobsitePlaceId')}
           />
         )}
-        <Button
-          variant={terms.dueDate && terms.dueDate < today ? 'danger' : 'secondary'}
-          isCompact
-          icon={CalendarClock}
-          label={terms.dueDate ? formatDueStatus(t, terms.dueDate, today) : noDateLabel}
-          onPress={() => setEditedTerm('dueDate')}
-        />
+        {showsDate && (
+          <Button
+            variant={terms.dueDate && terms.dueDate < today ? 'danger' : 'secondary'}
+            isCompact
+            icon={CalendarClock}
+            label={terms.dueDate ? formatDueStatus(t, terms.dueDate, today) : noDateLabel}
+            onPress={() => setEditedTerm('dueDate')}
+          />
+        )}
       </Grid>
       {editedTerm === 'jobsitePlaceId' && (
         <JobSheet

@@ -1,13 +1,11 @@
 import { difference, union, xor } from 'es-toolkit';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { RemovableToolCard } from '@/components/cards/RemovableToolCard';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
-import { IconButton } from '@/components/forms/IconButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { CardList } from '@/components/layout/CardList';
@@ -119,19 +117,7 @@ export function EditPoolScreen({ navigation, route }: ScreenProps<'EditPool'>) {
     >
       <CardList
         data={tools}
-        renderItem={({ item }) => (
-          <ToolListCard
-            tool={item}
-            onPress={undefined}
-            trailing={
-              <IconButton
-                icon={X}
-                label={`${t('common.remove')}: ${item.assetNo}`}
-                onPress={() => toggleTool(item)}
-              />
-            }
-          />
-        )}
+        renderItem={({ item }) => <RemovableToolCard tool={item} onRemove={toggleTool} />}
         ListHeaderComponent={
           <Column gap="md">
             <Notice tone="info" icon={POOL_ICON} message={t('pools.form.explanation')} />

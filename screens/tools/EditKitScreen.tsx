@@ -1,12 +1,11 @@
 import { difference } from 'es-toolkit';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ToolListCard } from '@/components/cards/ToolListCard';
+import { RemovableToolCard } from '@/components/cards/RemovableToolCard';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { FormTextField } from '@/components/forms/TextField';
@@ -95,19 +94,7 @@ export function EditKitScreen({ navigation, route }: ScreenProps<'EditKit'>) {
     >
       <CardList
         data={tools}
-        renderItem={({ item }) => (
-          <ToolListCard
-            tool={item}
-            onPress={undefined}
-            trailing={
-              <IconButton
-                icon={X}
-                label={`${t('common.remove')}: ${item.assetNo}`}
-                onPress={() => toggleTool(item)}
-              />
-            }
-          />
-        )}
+        renderItem={({ item }) => <RemovableToolCard tool={item} onRemove={toggleTool} />}
         ListHeaderComponent={
           <Column gap="md">
             <FormTextField control={control} name="name" label={t('kits.name')} />

@@ -1,4 +1,5 @@
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
+import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool, getLabelUrl } from '@/tests/support/testCompany';
 
 import { showLabel } from './support/camera';
@@ -90,6 +91,21 @@ test('a foreman extends two tools at once, and undoes a change of job', async ({
 
   await openRoute(page, 'Transfer', { toUserId: 'crew' });
   await expect(findButton(page, 'For Clinic')).toBeVisible();
+});
+
+test('crew see no due date until the company uses one', async ({ openPhone }) => {
+  const company = await seedTestCompany((builder) =>
+    addTool(builder, { id: 'saw', holderUserId: 'foreman' }),
+  );
+  const page = await openPhone({ company, userId: 'crew' });
+  await openRoute(page, 'Transfer', { toUserId: 'crew-2' });
+  await expect(findButton(page, 'No job')).toBeVisible();
+  await expect(findButton(page, 'No due date')).toBeHidden();
+  await pushOperation(company, 'warehouse', 'changeDueDate', {
+    dueDate: '2090-01-06',
+    lines: [{ toolId: 'saw', seenDueDate: null }],
+  });
+  await expect(findButton(page, 'No due date')).toBeVisible();
 });
 
 test("the console gives the company its browser's time zone, and lists overdue tools", async ({
