@@ -28,7 +28,6 @@ export const imports = defineCollection({
     undoneAt: nullableTimestampSchema,
   }),
   visibility: OFFICE,
-  deferredRecords: 'all',
   getName: (storedImport) => storedImport.fileName,
 });
 
