@@ -150,6 +150,11 @@ describe('a phone', () => {
     const [bin] = company.listRecords('bins');
     const { client } = await openTestPhone(company, 'crew');
     const view = client.getView();
+    // The emulator garbles a stream whose listeners start during commits, so one commit first proves them started.
+    await commitChanges(company, (transaction) =>
+      transaction.updateRecord('places', 'jobsite', { name: 'Annex' }),
+    );
+    await waitForState(client, () => view.getRecord('places', 'jobsite').name === 'Annex');
     const totals = [];
     view.subscribeToChanges(() => {
       const takenQty = sumBy(view.queryRecords('stockMoves', 'kind', 'take'), (move) => move.qty);
