@@ -7,6 +7,8 @@ import type { SyncPoint } from './syncPoint';
 
 export const CHANGE_POLL_INTERVAL_MS = 5 * SECOND_MS;
 export const SILENCE_INTERVAL_MS = 30 * SECOND_MS;
+/** The time that listeners get to deliver a commit that is known to exist. */
+const DELIVERY_TIMEOUT_MS = 10 * SECOND_MS;
 /** A link that has come back twice within this time is unstable. */
 const INSTABILITY_WINDOW_MS = 3 * MINUTE_MS;
 
@@ -30,6 +32,7 @@ export class ChangeFeed {
   needsConnectionReset = false;
   isPolling = false;
   private cancelFeed: Unsubscribe = noop;
+  private shortenSilenceTimer: () => void = noop;
   private recoveryTimes: [previous: number, latest: number] = [-Infinity, -Infinity];
 
   constructor(
@@ -47,6 +50,10 @@ export class ChangeFeed {
     else this.startListening(syncPoint);
   }
 
+  expectChanges(): void {
+    this.shortenSilenceTimer();
+  }
+
   schedulePoll(): void {
     this.stopFeed();
     this.isPolling = true;
@@ -56,6 +63,7 @@ export class ChangeFeed {
   stopFeed(): void {
     this.cancelFeed();
     this.cancelFeed = noop;
+    this.shortenSilenceTimer = noop;
     this.isPolling = false;
   }
 
@@ -72,12 +80,15 @@ export class ChangeFeed {
       unsubscribe();
     };
 
-    const restartSilenceTimer = () => {
+    const restartSilenceTimer = (delayMs = SILENCE_INTERVAL_MS) => {
       cancelSilenceTimer();
+      // Further pushes must not postpone a timer that is already short.
+      this.shortenSilenceTimer =
+        delayMs > DELIVERY_TIMEOUT_MS ? () => restartSilenceTimer(DELIVERY_TIMEOUT_MS) : noop;
       cancelSilenceTimer = clock.startTimer(() => {
         restartSilenceTimer();
         this.observer.onSilence();
-      }, SILENCE_INTERVAL_MS);
+      }, delayMs);
     };
     const handleEnd = (isDisconnected: boolean) => {
       if (!isActive) return;

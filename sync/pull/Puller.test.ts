@@ -336,3 +336,15 @@ describe('a start from storage', () => {
     expect(phone.view.getRecord('tools', 'saw').expectedPlaceId).toBe('main-warehouse');
   });
 });
+
+test('listeners that omit an acknowledged change are replaced within seconds', async () => {
+  const { phone, clock } = await createSyncScenario();
+  const { transport } = phone.link.openConnection(phone.caller, { isAlive: true });
+  await phone.startApp({ transport: { ...transport, subscribeToChanges: () => () => {} } });
+  await clock.advanceBy(SECOND_MS);
+  await takeStock(phone, 1);
+  await clock.advanceBy(5 * SECOND_MS);
+  expect(phone.isSynced).toBe(false);
+  await clock.advanceBy(7 * SECOND_MS);
+  expect(phone.isSynced).toBe(true);
+});

@@ -4,6 +4,7 @@ import { RequestError, type AccessState } from '@/domain/operations/protocol';
 import { toViewer } from '@/domain/records/visibility';
 import { SECOND_MS } from '@/domain/time';
 import type { LocalState } from '@/sync/LocalState';
+import { needsReplay } from '@/sync/outbox/outboxItem';
 import type { ChangeBatch, SyncDependencies, Unsubscribe } from '@/sync/ports';
 import { RetryTimer } from '@/sync/RetryTimer';
 
@@ -86,6 +87,7 @@ export class Puller {
   handlePushSuccess(): void {
     if (this.hasFailed) this.restartPull({ resetsConnection: true });
     else if (this.feed.isPolling && this.state.outbox.subsets.unacknowledged.size === 0) this.restartPull();
+    else if (this.hasUndeliveredResults()) this.feed.expectChanges();
   }
 
   stopPull(): void {
@@ -94,6 +96,13 @@ export class Puller {
     this.unsubscribeFromStatus();
     this.retryTimer.cancelRetry();
     this.fetcher.abortRequest();
+  }
+
+  private hasUndeliveredResults(): boolean {
+    const { outbox, replica } = this.state;
+    return Array.from(outbox.subsets.acknowledged.values()).some((item) =>
+      needsReplay(item, replica?.cursor ?? 0),
+    );
   }
 
   private async runSteps(): Promise<void> {
@@ -165,6 +174,7 @@ export class Puller {
     if (!this.updater.applyBatch(batch)) this.restartPull({ checksAccess: true });
     // The batch may have completed a download, whose backfill is then due.
     else if (!this.retryTimer.isWaiting) void this.runSteps();
+    if (this.hasUndeliveredResults()) this.feed.expectChanges();
   }
 
   private handleResponse(): void {
