@@ -18,6 +18,11 @@ export function formatCsv(rows: readonly (readonly CellValue[])[]): string {
 export function formatTableCsv<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): string {
   return formatCsv([
     columns.map((column) => column.header),
-    ...rows.map((row) => columns.map((column) => column.getValue(row))),
+    ...rows.map((row) =>
+      columns.map(({ type, getValue }) => {
+        const value = getValue(row);
+        return type === 'money' && typeof value === 'number' ? value / 100 : value;
+      }),
+    ),
   ]);
 }

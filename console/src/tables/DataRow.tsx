@@ -1,13 +1,11 @@
 import { Checkbox, Table, UnstyledButton } from '@mantine/core';
 import { compact } from 'es-toolkit';
-import type { TFunction } from 'i18next';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateTime } from '@/lib/formatTime';
-
-import type { CellValue, Column } from './columns';
+import { isNumericColumn, type Column } from './columns';
 import { RowMenu, type RowAction } from './RowMenu';
+import { useCellFormatter } from './useCellFormatter';
 
 export const ROW_HEIGHT = 52;
 
@@ -25,11 +23,6 @@ interface DataRowProps<Row> extends RowBehavior<Row> {
   selection?: { isSelected: boolean; onToggle(): void };
 }
 
-function formatCellValue(t: TFunction, value: CellValue = null): string {
-  if (value instanceof Date) return formatDateTime(t, value.getTime());
-  return typeof value === 'number' ? t('console.common.number', { value }) : (value ?? '');
-}
-
 export function DataRow<Row>({
   ref,
   row,
@@ -40,7 +33,8 @@ export function DataRow<Row>({
   listRowActions,
 }: DataRowProps<Row>) {
   const { t } = useTranslation();
-  const rowName = formatCellValue(t, columns[0]?.getValue(row));
+  const formatCell = useCellFormatter();
+  const rowName = formatCell(columns[0]?.getValue(row), columns[0]?.type);
   return (
     <Table.Tr
       ref={ref}
@@ -58,14 +52,15 @@ export function DataRow<Row>({
           />
         </Table.Td>
       )}
-      {columns.map(({ header, getValue, renderCell, isNumeric, isWrapped }, columnIndex) => {
-        const text = formatCellValue(t, getValue(row));
+      {columns.map((column, columnIndex) => {
+        const { header, type, getValue, renderCell, isWrapped } = column;
+        const text = formatCell(getValue(row), type);
         return (
           <Table.Td
             key={header}
             title={text}
             data-wrapped={isWrapped}
-            ta={isNumeric ? 'right' : undefined}
+            ta={isNumericColumn(column) ? 'right' : undefined}
             fw={columnIndex === 0 ? 600 : undefined}
           >
             {columnIndex === 0 && onOpenRow ? (

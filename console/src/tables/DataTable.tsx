@@ -12,15 +12,19 @@ import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
 import type { RowBehavior } from './DataRow';
+import { PrintButton } from './PrintButton';
+import type { PrintOptions } from './PrintLayout';
 import { sortRows } from './sortRows';
 import { useRowSearch } from './useRowSearch';
 import { VirtualTable, type SortOrder } from './VirtualTable';
+
+import './tables.css';
 
 const NO_SORTED_COLUMN: SortOrder = { columnIndex: -1, isDescending: false };
 const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
 export const FIRST_COLUMN_DESCENDING: SortOrder = { columnIndex: 0, isDescending: true };
 
-interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>> {
+interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, PrintOptions {
   /** The table's accessible name and the name of its CSV file. */
   label: string;
   /** `rows` and `columns` must keep their identity between renders: a change sorts and indexes again. */
@@ -34,7 +38,7 @@ interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>> {
   renderSelectionActions?(selectedIds: string[]): ReactNode;
 }
 
-/** A table with search, sorting, selection and CSV export of the rows that match. */
+/** A table with search, sorting, selection, and totals, printing and export of the rows that match. */
 export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>) {
   const {
     label,
@@ -44,6 +48,8 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     filters,
     emptyState,
     renderSelectionActions,
+    printSubtitle,
+    printFooter,
     ...rowBehavior
   } = props;
   const { t } = useTranslation();
@@ -94,6 +100,14 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
           <Text role="status" c="dimmed" size="sm">
             {t('console.table.rowCount', { count: matchingRows.length })}
           </Text>
+          <PrintButton
+            label={label}
+            rows={matchingRows}
+            columns={visibleColumns}
+            query={deferredQuery}
+            printSubtitle={printSubtitle}
+            printFooter={printFooter}
+          />
           <Button
             variant="default"
             leftSection={<Download size={16} />}

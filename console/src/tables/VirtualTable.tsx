@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 
-import type { Column } from './columns';
+import { isNumericColumn, type Column } from './columns';
 import { DataRow, ROW_HEIGHT, type RowBehavior } from './DataRow';
+import { hasTotals, TotalsRow } from './TotalsRow';
 
 const DEFAULT_COLUMN_WIDTH = 140;
 const CONTROL_COLUMN_WIDTH = 48;
@@ -71,7 +72,7 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
       <Table
         className="data-table"
         aria-label={label}
-        aria-rowcount={rows.length + 1}
+        aria-rowcount={rows.length + (hasTotals(columns) ? 2 : 1)}
         layout="fixed"
         stickyHeader
         horizontalSpacing="sm"
@@ -91,7 +92,8 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
                 />
               </Table.Th>
             )}
-            {columns.map(({ header, width = DEFAULT_COLUMN_WIDTH, isNumeric }, columnIndex) => {
+            {columns.map((column, columnIndex) => {
+              const { header, width = DEFAULT_COLUMN_WIDTH } = column;
               const isSorted = sortOrder.columnIndex === columnIndex;
               const direction = sortOrder.isDescending ? 'descending' : 'ascending';
               return (
@@ -110,7 +112,7 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
                       component="span"
                       gap={4}
                       wrap="nowrap"
-                      justify={isNumeric ? 'flex-end' : undefined}
+                      justify={isNumericColumn(column) ? 'flex-end' : undefined}
                     >
                       {header}
                       {isSorted && <SortIcon size={14} />}
@@ -146,6 +148,16 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
           })}
           <tr aria-hidden style={{ height: virtualizer.getTotalSize() - (virtualRows.at(-1)?.end ?? 0) }} />
         </Table.Tbody>
+        {hasTotals(columns) && (
+          <tfoot>
+            <TotalsRow
+              rows={rows}
+              columns={columns}
+              hasSelectionCell={!!selection}
+              hasActionsCell={!!rowBehavior.listRowActions}
+            />
+          </tfoot>
+        )}
       </Table>
     </Box>
   );

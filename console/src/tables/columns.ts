@@ -2,16 +2,36 @@ import type { ReactNode } from 'react';
 
 export type CellValue = string | number | Date | null;
 
+/**
+ * Decides how a column's values are shown, sorted and exported.
+ *
+ * - `text`: a string, which stays text in a spreadsheet even if it is an identifier such as "00731"
+ * - `number`: a number
+ * - `money`: a number of cents
+ * - `calendarDate`: a string such as "2027-01-07"
+ * - `timestamp`: a `Date`, or milliseconds since the epoch
+ */
+export type ColumnType = 'text' | 'number' | 'money' | 'calendarDate' | 'timestamp';
+
 export interface Column<Row> {
   header: string;
-  /** The value that is sorted, searched and exported and, without `renderCell`, shown. */
+  /** The value that is sorted, searched, exported and printed and, without `renderCell`, shown. */
   getValue(row: Row): CellValue;
+  /** Without it, a string is `text`, a number is `number` and a `Date` is `timestamp`. */
+  type?: ColumnType;
   renderCell?(row: Row): ReactNode;
   /** The minimum width in pixels. Spare width is shared in proportion. */
   width?: number;
+  /** Equivalent to `type: 'number'`. */
   isNumeric?: boolean;
+  /** Adds the sum over the matching rows to the totals row. */
+  hasTotal?: boolean;
   /** Long text takes several lines instead of being cut off. */
   isWrapped?: boolean;
   /** Searched and exported, but not shown. */
   isHidden?: boolean;
+}
+
+export function isNumericColumn<Row>({ type, isNumeric = false }: Column<Row>): boolean {
+  return isNumeric || type === 'number' || type === 'money';
 }

@@ -77,6 +77,17 @@ export default {
     actions: 'Actions',
     actionsFor: 'Actions for {{name}}',
     exportCsv: 'Export CSV',
+    exportXlsx: 'Export',
+    exportFormats: 'Other file types',
+    exportFailed: 'The file could not be made. Check your connection and try again.',
+    columns: 'Columns',
+    resetColumns: 'Reset columns',
+    clearFilters: 'Clear filters',
+    total: 'Total',
+    print: 'Print',
+    printedQuery: 'Search: “{{query}}”',
+    printLimit:
+      'Only the first {{limit, number}} rows are printed. Totals count every row. Export the table to get them all.',
     noMatchesHint: 'Check the spelling, or clear the search and filters.',
   },
   checklist: {

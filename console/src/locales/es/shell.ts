@@ -82,6 +82,17 @@ export default {
     actions: 'Acciones',
     actionsFor: 'Acciones para {{name}}',
     exportCsv: 'Exportar CSV',
+    exportXlsx: 'Exportar',
+    exportFormats: 'Otros tipos de archivo',
+    exportFailed: 'No se pudo crear el archivo. Revisa tu conexión e inténtalo de nuevo.',
+    columns: 'Columnas',
+    resetColumns: 'Restablecer columnas',
+    clearFilters: 'Quitar filtros',
+    total: 'Total',
+    print: 'Imprimir',
+    printedQuery: 'Búsqueda: “{{query}}”',
+    printLimit:
+      'Solo se imprimen las primeras {{limit, number}} filas. Los totales cuentan todas. Exporta la tabla para tenerlas todas.',
     noMatchesHint: 'Revisa cómo lo escribiste, o quita la búsqueda y los filtros.',
   },
   checklist: {

@@ -1,0 +1,50 @@
+import { sumBy } from 'es-toolkit';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecordSelector } from '@/hooks/data/useRecords';
+
+import type { Column } from './columns';
+import { useCellFormatter } from './useCellFormatter';
+
+interface TotalsRowProps<Row> {
+  rows: readonly Row[];
+  columns: readonly Column<Row>[];
+  hasSelectionCell?: boolean;
+  hasActionsCell?: boolean;
+}
+
+export function hasTotals<Row>(columns: readonly Column<Row>[]): boolean {
+  return columns.some((column) => column.hasTotal);
+}
+
+export function TotalsRow<Row>({ rows, columns, hasSelectionCell, hasActionsCell }: TotalsRowProps<Row>) {
+  const { t } = useTranslation();
+  const formatCell = useCellFormatter();
+  const totals = useRecordSelector(
+    useCallback(
+      () =>
+        columns.map(({ hasTotal, getValue }) =>
+          hasTotal ? sumBy(rows, (row) => Number(getValue(row))) : null,
+        ),
+      [columns, rows],
+    ),
+  );
+  return (
+    <tr className="totals-row" aria-rowindex={rows.length + 2}>
+      {hasSelectionCell && <td />}
+      {columns.map(({ header, type, hasTotal }, columnIndex) =>
+        columnIndex === 0 && !hasTotal ? (
+          <th key={header} scope="row">
+            {t('console.table.total')}
+          </th>
+        ) : (
+          <td key={header} data-numeric>
+            {formatCell(totals[columnIndex], type)}
+          </td>
+        ),
+      )}
+      {hasActionsCell && <td />}
+    </tr>
+  );
+}

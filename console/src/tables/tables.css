@@ -1,0 +1,69 @@
+.totals-row :is(th, td) {
+  font-weight: 700;
+  text-align: left;
+}
+
+:is(.totals-row, .print-layout) [data-numeric] {
+  text-align: right;
+}
+
+.data-table .totals-row :is(th, td) {
+  position: sticky;
+  bottom: 0;
+  height: 44px;
+  padding-inline: var(--table-horizontal-spacing);
+  background: var(--color-page);
+  box-shadow: inset 0 1px var(--color-border);
+}
+
+.print-layout {
+  display: none;
+  color: black;
+  font-size: 9pt;
+}
+
+.print-layout :is(h1, p) {
+  margin: 0 0 2pt;
+}
+
+.print-layout table {
+  width: 100%;
+  margin-block: 8pt;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+
+.print-layout tr {
+  break-inside: avoid;
+}
+
+.print-layout :is(th, td) {
+  max-width: 3in;
+  padding: 3pt 4pt;
+  border-bottom: 1px solid var(--color-border);
+  overflow-wrap: break-word;
+  text-align: left;
+  vertical-align: top;
+}
+
+.print-layout thead th {
+  border-bottom: 2px solid;
+}
+
+.print-layout .totals-row {
+  border-top: 2px solid;
+}
+
+@media print {
+  body:has(> .print-layout) {
+    background: none;
+  }
+
+  body:has(> .print-layout) > :not(.print-layout) {
+    display: none;
+  }
+
+  .print-layout {
+    display: block;
+  }
+}
