@@ -5,6 +5,7 @@ export * from '@/domain/counts/collections';
 export * from '@/domain/custody/collections';
 export * from '@/domain/detections/collections';
 export * from '@/domain/imports/collections';
+export * from '@/domain/inspections/collections';
 export * from '@/domain/kits/collections';
 export * from '@/domain/materials/collections';
 export * from '@/domain/messages/collections';

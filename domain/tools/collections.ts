@@ -67,6 +67,12 @@ export const tools = defineCollection({
     custodyChangedAt: timestampSchema,
     /** Set while the tool has a record in `retiredLabels`. */
     retiredAt: nullableTimestampSchema.default(null),
+    /** Null for a tool that was imported, or registered by release 1.0.0. */
+    registeredAt: nullableTimestampSchema.default(null),
+    /** For each schedule with a result: the date of the last pass, and of a failure that no pass has followed. */
+    inspectionStates: z
+      .array(z.object({ scheduleId: idSchema, passDate: nullableTextSchema, failDate: nullableTextSchema }))
+      .default([]),
     lastSeenLat: z.number().nullable(),
     lastSeenLng: z.number().nullable(),
     lastSeenAt: nullableTimestampSchema,

@@ -40,6 +40,7 @@ function registerUnit(
       companyId: context.companyId,
       aliasCodes: aliasCode ? [aliasCode] : [],
       expectedPlaceId,
+      registeredAt: context.occurredAt,
       pendingPhotos: createPendingPhotos(context, [photoId]),
     }),
   );

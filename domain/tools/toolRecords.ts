@@ -47,6 +47,8 @@ export function createToolFields(
     pendingLineId: null,
     requesterIds: [],
     retiredAt: null,
+    registeredAt: null,
+    inspectionStates: [],
     lastSeenLat: null,
     lastSeenLng: null,
     lastSeenAt: null,

@@ -53,6 +53,7 @@ export const COLLECTION_ROWS = {
   importAnswers: OFFICE,
   removedRecords: OFFICE,
   categories: MEMBERS,
+  inspectionSchedules: MEMBERS,
   kits: MEMBERS,
   pools: MEMBERS,
   toolEvents: MEMBERS,
