@@ -54,10 +54,16 @@ export const stockMoves = defineCollection({
     qty: z.number(),
     /** What the user entered. */
     requestedQty: z.number(),
-    /** Set when `qty` was clamped to the bin's balance, which is then in doubt until the next count. */
+    /** Set when `qty` was clamped to the balance of `fromBinId`. Each bin is then in doubt until its next count. */
     adjustFlag: z.boolean(),
-    kind: z.enum(['take', 'receive', 'move', 'adjust']),
+    kind: z.enum(['take', 'receive', 'move', 'adjust', 'return']),
     projectId: nullableIdSchema,
+    /** The reorder that a receipt was credited to. */
+    reorderId: nullableIdSchema.default(null),
+    /** Set on a reversal, which has the `kind` of that move and the opposite direction. */
+    reversedMoveId: nullableIdSchema.default(null),
+    /** Set once this move has been reversed. */
+    reversalMoveId: nullableIdSchema.default(null),
     userId: idSchema,
     clientId: idSchema,
     occurredAt: timestampSchema,

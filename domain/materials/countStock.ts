@@ -10,6 +10,7 @@ import { formatAmount } from './formatAmount';
 import { addQuantities, quantitySchema, subtractQuantities, sumQuantities } from './quantity';
 import { draftReorderIfLow } from './reorders';
 import { listMovesAfter, recordMove } from './stockLedger';
+import { isPhysicalMove } from './stockLevels';
 import type { Bin, Quantity, StockMove } from './types';
 
 export const MAX_COUNTED_BIN_COUNT = 200;
@@ -42,7 +43,7 @@ function applyCountLine(context: OperationContext, bin: Bin, line: CountLine): Q
 
   // `requestedQty` is what physically moved: a clamp came from the balance that this count corrects.
   const balance = laterMoves
-    .filter((move) => move.kind !== 'adjust')
+    .filter(isPhysicalMove)
     .reduce(
       (sum, move) => Math.max(0, addQuantities(sum, getSign(move) * move.requestedQty)),
       line.countedQty,

@@ -1,7 +1,8 @@
 import { createBin, createItem, updateBin, updateItem } from './catalog';
 import { countStock } from './countStock';
 import { discardReorder, markReorderOrdered, setReorderQty } from './reorders';
-import { moveStock, receiveStock, takeStock } from './stockMoves';
+import { reverseStockMove } from './reverseStockMove';
+import { moveStock, receiveStock, returnStock, takeStock } from './stockMoves';
 
 export const materialOperations = {
   createItem,
@@ -11,6 +12,8 @@ export const materialOperations = {
   takeStock,
   receiveStock,
   moveStock,
+  returnStock,
+  reverseStockMove,
   countStock,
   setReorderQty,
   markReorderOrdered,

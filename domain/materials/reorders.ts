@@ -77,6 +77,18 @@ export function creditDelivery(context: OperationContext, reorder: Reorder, qty:
   if (receivedQty >= reorder.qty) closeReorder(context, reorder.id, 'received');
 }
 
+/** Takes a delivery back from `reorder`. If that had closed it, it reopens, unless the item was ordered again. */
+export function revertDelivery(context: OperationContext, reorder: Reorder, qty: Quantity): void {
+  const { id, itemId } = reorder;
+  const receivedQty = subtractQuantities(reorder.receivedQty, qty);
+  context.updateRecord('reorders', id, { receivedQty });
+  if (reorder.state !== 'received' || receivedQty >= reorder.qty) return;
+  const nextReorder = findOpenReorder(context, itemId);
+  if (nextReorder?.state === 'ordered') return;
+  if (nextReorder) closeReorder(context, nextReorder.id, 'discarded');
+  context.updateRecord('reorders', id, { state: 'ordered', openItemId: itemId, closedAt: null });
+}
+
 function requireOpenReorder(reorder: Reorder | undefined, { requiresDraft = true } = {}): Reorder {
   if (!reorder) throw new OperationError('not_found', { collection: 'reorders' });
   if (reorder.closedAt !== null) throw new OperationError('reorder_closed');

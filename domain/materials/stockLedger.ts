@@ -44,21 +44,29 @@ function changeBalance(context: OperationContext, binId: string, move: StockMove
 }
 
 /** The only writer of balances, so a bin's balance always equals its moves in minus its moves out. */
-export function recordMove(context: OperationContext, fields: MoveFields): void {
+export function recordMove(context: OperationContext, fields: MoveFields, index?: number): StockMove {
   const requestedQty = fields.requestedQty ?? fields.qty;
-  const move = context.createRecord('stockMoves', {
-    itemWeekKey: getItemWeekKey(fields.itemId, getWeekIndex(fields.occurredAt ?? context.occurredAt)),
-    fromBinId: null,
-    toBinId: null,
-    projectId: null,
-    requestedQty,
-    adjustFlag: fields.qty < requestedQty,
-    userId: context.user.id,
-    clientId: context.clientId,
-    occurredAt: context.occurredAt,
-    at: context.now,
-    ...fields,
-  });
+  const move = context.createRecord(
+    'stockMoves',
+    {
+      itemWeekKey: getItemWeekKey(fields.itemId, getWeekIndex(fields.occurredAt ?? context.occurredAt)),
+      fromBinId: null,
+      toBinId: null,
+      projectId: null,
+      reorderId: null,
+      reversedMoveId: null,
+      reversalMoveId: null,
+      requestedQty,
+      adjustFlag: fields.qty < requestedQty,
+      userId: context.user.id,
+      clientId: context.clientId,
+      occurredAt: context.occurredAt,
+      at: context.now,
+      ...fields,
+    },
+    index,
+  );
   if (move.fromBinId) changeBalance(context, move.fromBinId, move, -move.qty);
   if (move.toBinId) changeBalance(context, move.toBinId, move, move.qty);
+  return move;
 }

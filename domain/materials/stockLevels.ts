@@ -48,9 +48,16 @@ export function listBinMoves(reader: RecordReader, binId: string): StockMove[] {
   ];
 }
 
-/** Returns whether a move out of `bin` was clamped since its last count. */
+/** Returns whether material changed hands in `move`. Adjustments, reversed moves and reversals only correct records. */
+export function isPhysicalMove({ kind, reversedMoveId, reversalMoveId }: StockMove): boolean {
+  return kind !== 'adjust' && !reversedMoveId && !reversalMoveId;
+}
+
+export function isCountedSince({ countedAt }: Bin, move: StockMove): boolean {
+  return countedAt !== null && countedAt >= move.occurredAt;
+}
+
+/** Returns whether a move into or out of `bin` was clamped since its last count. */
 export function needsCount(reader: RecordReader, bin: Bin): boolean {
-  return reader
-    .queryRecords('stockMoves', 'fromBinId', bin.id)
-    .some((move) => move.adjustFlag && move.occurredAt > (bin.countedAt ?? 0));
+  return listBinMoves(reader, bin.id).some((move) => move.adjustFlag && !isCountedSince(bin, move));
 }

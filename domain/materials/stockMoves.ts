@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
-import type { NotificationContent } from '@/domain/notifications/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys, type PayloadSummary } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -10,12 +8,12 @@ import type { RecordKey, RecordReader } from '@/domain/records/types';
 import { FIELD_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
+import { applyMovement, type MovementEndpoint } from './applyMovement';
 import { addBin, binDetailsSchema } from './catalog';
 import { formatAmount } from './formatAmount';
 import { positiveQuantitySchema } from './quantity';
-import { creditDelivery, draftReorderIfLow, resolveReorder } from './reorders';
-import { recordMove } from './stockLedger';
-import type { Bin, Quantity, StockMove } from './types';
+import { creditDelivery, resolveReorder } from './reorders';
+import type { Bin, Quantity } from './types';
 
 /** Names a bin and the count of it that the user's phone knew. */
 const binReferenceSchema = z.object({ binId: idSchema, seenCountedAt: z.number().nullish() });
@@ -31,12 +29,6 @@ type BinReference = z.output<typeof binReferenceSchema>;
 type StockSource = z.output<typeof sourceSchema>;
 export type StockDestination = z.output<typeof destinationSchema>;
 
-interface Movement extends Pick<StockMove, 'kind' | 'itemId' | 'qty'> {
-  source?: StockSource;
-  destination?: BinReference;
-  projectId?: string | null;
-}
-
 export function toBinReference(bin: Bin): BinReference {
   return { binId: bin.id, seenCountedAt: bin.countedAt };
 }
@@ -46,64 +38,37 @@ export function toStockSource(bin: Bin): StockSource {
 }
 
 /** A count that the phone already knew precedes the move, whatever the phone's clock says. */
-function isIncludedInCount(context: OperationContext, { binId, seenCountedAt }: BinReference): boolean {
+function toEndpoint(context: OperationContext, { binId, seenCountedAt }: BinReference): MovementEndpoint {
   const { countedAt } = context.requireRecord('bins', binId);
-  return countedAt !== null && countedAt !== seenCountedAt && context.occurredAt < countedAt;
-}
-
-function notifyOfClamp(context: OperationContext, bin: Bin, requestedQty: Quantity): void {
-  const recipientIds = [...listRoleRecipientIds(context, 'warehouse'), context.user.id];
-  const placeName = getPlaceLabel(context, bin.placeId);
-  const { name: itemName, unit } = context.requireRecord('items', bin.itemId);
-  const content: NotificationContent = {
-    kind: 'stock_clamped',
-    targetType: 'bins',
-    targetId: bin.id,
-    params: { itemName, unit, placeName, requestedQty, balance: bin.balance },
+  return {
+    binId,
+    isCounted: countedAt !== null && countedAt !== seenCountedAt && context.occurredAt < countedAt,
   };
-  notifyUsers(context, recipientIds, content, { includesActor: true });
 }
 
-/** Returns how much of `qty` can leave `source`. */
-function releaseStock(context: OperationContext, source: StockSource, qty: Quantity): Quantity {
-  const bin = context.requireRecord('bins', source.binId);
-  if (qty > source.seenBalance) {
-    const { unit } = context.requireRecord('items', bin.itemId);
-    throw new OperationError('quantity_exceeds_balance', { balance: source.seenBalance, unit });
+function resolveSource(
+  context: OperationContext,
+  itemId: string,
+  from: StockSource,
+  qty: Quantity,
+): MovementEndpoint {
+  if (qty > from.seenBalance) {
+    const { unit } = context.requireRecord('items', itemId);
+    throw new OperationError('quantity_exceeds_balance', { balance: from.seenBalance, unit });
   }
-  if (isIncludedInCount(context, source)) {
-    recordMove(context, { kind: 'adjust', itemId: bin.itemId, toBinId: bin.id, qty });
-    return qty;
-  }
-  if (qty > bin.balance) notifyOfClamp(context, bin, qty);
-  return Math.min(qty, bin.balance);
+  return toEndpoint(context, from);
 }
 
-/** Records a move. In a bin that was counted after it occurred, an `adjust` offsets it. */
-function applyMovement(context: OperationContext, movement: Movement): void {
-  const { kind, itemId, source, destination } = movement;
-  const qty = source ? releaseStock(context, source, movement.qty) : movement.qty;
-  recordMove(context, {
-    kind,
-    itemId,
-    qty,
-    requestedQty: movement.qty,
-    fromBinId: source?.binId ?? null,
-    toBinId: destination?.binId ?? null,
-    projectId: movement.projectId ?? null,
-  });
-  if (destination && qty > 0 && isIncludedInCount(context, destination)) {
-    recordMove(context, { kind: 'adjust', itemId, fromBinId: destination.binId, qty });
-  }
-  draftReorderIfLow(context, itemId);
-}
-
-function resolveDestination(context: OperationContext, itemId: string, to: StockDestination): BinReference {
-  if (!('binId' in to)) return toBinReference(addBin(context, { ...to, itemId, balance: 0 }));
+function resolveDestination(
+  context: OperationContext,
+  itemId: string,
+  to: StockDestination,
+): MovementEndpoint {
+  if (!('binId' in to)) return { binId: addBin(context, { ...to, itemId, balance: 0 }).id, isCounted: false };
   if (context.requireRecord('bins', to.binId).itemId !== itemId) {
     throw new OperationError('bin_holds_other_item');
   }
-  return to;
+  return toEndpoint(context, to);
 }
 
 function listDestinationReads(to: StockDestination): RecordKey[] {
@@ -123,20 +88,43 @@ function summarizeMovement(
   };
 }
 
-export const takeStock = defineOperation({
-  schema: sourceSchema.extend({ qty: positiveQuantitySchema, projectId: idSchema.nullish() }),
+const projectMoveSchema = binReferenceSchema.extend({
+  qty: positiveQuantitySchema,
+  projectId: idSchema.nullish(),
+});
+
+type ProjectMove = z.output<typeof projectMoveSchema>;
+
+const projectMoveDefaults = {
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ binId, projectId }) => [
+  listReads: ({ binId, projectId }: ProjectMove) => [
     ...toRecordKeys('bins', [binId]),
     ...toRecordKeys('projects', [projectId]),
   ],
-  summarizePayload: ({ binId, qty }, reader) =>
+  summarizePayload: ({ binId, qty }: ProjectMove, reader: RecordReader) =>
     summarizeMovement(reader, reader.getRecord('bins', binId)?.itemId, qty),
-  applyPayload(context, { qty, projectId, ...source }) {
-    const { itemId } = context.requireRecord('bins', source.binId);
+};
+
+export const takeStock = defineOperation({
+  ...projectMoveDefaults,
+  schema: projectMoveSchema.extend(sourceSchema.shape),
+  applyPayload(context, { qty, projectId = null, ...from }) {
+    const { itemId } = context.requireRecord('bins', from.binId);
     if (projectId) context.requireRecord('projects', projectId);
+    const source = resolveSource(context, itemId, from, qty);
     applyMovement(context, { kind: 'take', itemId, qty, source, projectId });
+  },
+});
+
+/** Puts leftovers of a project into a bin. */
+export const returnStock = defineOperation({
+  ...projectMoveDefaults,
+  schema: projectMoveSchema,
+  applyPayload(context, { qty, projectId = null, ...to }) {
+    const { itemId } = context.requireRecord('bins', to.binId);
+    if (projectId) context.requireRecord('projects', projectId);
+    applyMovement(context, { kind: 'return', itemId, qty, destination: toEndpoint(context, to), projectId });
   },
 });
 
@@ -159,8 +147,15 @@ export const receiveStock = defineOperation({
     const destination = resolveDestination(context, itemId, to);
     // The goods arrived, so they are received even if someone else has closed the reorder.
     const reorder = reorderId ? resolveReorder(context, { reorderId, itemId }) : undefined;
-    if (reorder?.state === 'ordered' && reorder.itemId === itemId) creditDelivery(context, reorder, qty);
-    applyMovement(context, { kind: 'receive', itemId, qty, destination });
+    const isCredited = reorder?.state === 'ordered';
+    if (isCredited) creditDelivery(context, reorder, qty);
+    applyMovement(context, {
+      kind: 'receive',
+      itemId,
+      qty,
+      destination,
+      reorderId: isCredited ? reorder.id : null,
+    });
   },
 });
 
@@ -175,6 +170,7 @@ export const moveStock = defineOperation({
     const { itemId } = context.requireRecord('bins', from.binId);
     const destination = resolveDestination(context, itemId, to);
     if (destination.binId === from.binId) throw new OperationError('same_bin');
-    applyMovement(context, { kind: 'move', itemId, qty, source: from, destination });
+    const source = resolveSource(context, itemId, from, qty);
+    applyMovement(context, { kind: 'move', itemId, qty, source, destination });
   },
 });

@@ -15,6 +15,9 @@ export type MaterialErrorCode =
   | 'quantity_exceeds_balance'
   | 'bin_holds_other_item'
   | 'same_bin'
+  | 'move_not_reversible'
+  | 'move_already_reversed'
   | 'reorder_already_ordered'
   | 'reorder_closed';
-export type MaterialNotificationKind = 'stock_clamped' | 'reorder_drafted';
+export type MaterialNotificationKind =
+  'stock_clamped' | 'stock_move_clamped' | 'stock_reversal_clamped' | 'reorder_drafted';

@@ -19,11 +19,11 @@ export default {
     noBinsHint: 'It gets a bin when the warehouse receives it.',
     newBinHint: 'This adds a bin here. Its label can be printed in the console.',
     needsCount: 'This balance may be wrong',
-    needsCountHint: 'More was taken than the records showed. A count by the warehouse corrects it.',
+    needsCountHint: 'More was taken or moved than the records showed. A count by the warehouse corrects it.',
     allBins: 'In all bins',
     recentMoves: 'Recent activity',
     clamped: 'Entered {{amount}}',
-    moveKinds: { take: 'Taken', receive: 'Received', move: 'Moved', adjust: 'Adjusted' },
+    moveKinds: { take: 'Taken', receive: 'Received', move: 'Moved', adjust: 'Adjusted', return: 'Returned' },
     take: 'Take',
     taken: 'Took {{amount}}',
     scanBin: 'Scan a bin',
@@ -99,6 +99,8 @@ export default {
     quantity_exceeds_balance: 'This bin has only {{balance}} {{unit}}.',
     bin_holds_other_item: 'That bin holds a different item.',
     same_bin: 'The stock is already there. Choose another place.',
+    move_not_reversible: 'A correction cannot be undone. Enter it again, or count the bin.',
+    move_already_reversed: 'This was already undone.',
     reorder_already_ordered: 'This reorder was already marked as ordered.',
     reorder_closed: 'This reorder was already received or discarded.',
   },
@@ -110,6 +112,8 @@ export default {
     takeStock: 'Take material',
     receiveStock: 'Receive stock',
     moveStock: 'Move stock',
+    returnStock: 'Return material',
+    reverseStockMove: 'Undo stock entry',
     countStock: 'Count stock',
     setReorderQty: 'Edit reorder quantity',
     markReorderOrdered: 'Mark as ordered',
@@ -118,6 +122,10 @@ export default {
   notificationKinds: {
     stock_clamped:
       '{{itemName}} at {{placeName}} needs a count: {{actorName}} took {{requestedQty}} {{unit}}, but the balance was {{balance}}',
+    stock_move_clamped:
+      '{{itemName}} needs a count at {{placeName}} and at {{destinationName}}: {{actorName}} moved {{requestedQty}} {{unit}}, but the balance was {{balance}}',
+    stock_reversal_clamped:
+      '{{itemName}} at {{placeName}} needs a count: {{actorName}} undid an entry of {{requestedQty}} {{unit}}, but the balance was {{balance}}',
     reorder_drafted: '{{itemName}} is down to {{total}} {{unit}}. A reorder is drafted',
   },
 };

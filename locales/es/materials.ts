@@ -21,11 +21,17 @@ export default {
     noBinsHint: 'Tendrá una caja cuando la bodega lo reciba.',
     newBinHint: 'Se agregará una caja aquí. Su etiqueta se imprime en la consola.',
     needsCount: 'Esta existencia puede estar mal',
-    needsCountHint: 'Se tomó más de lo registrado. Un conteo de la bodega la corrige.',
+    needsCountHint: 'Se tomó o se movió más de lo registrado. Un conteo de la bodega la corrige.',
     allBins: 'En todas las cajas',
     recentMoves: 'Actividad reciente',
     clamped: 'Anotó {{amount}}',
-    moveKinds: { take: 'Salida', receive: 'Entrada', move: 'Traslado', adjust: 'Ajuste' },
+    moveKinds: {
+      take: 'Salida',
+      receive: 'Entrada',
+      move: 'Traslado',
+      adjust: 'Ajuste',
+      return: 'Devolución',
+    },
     take: 'Tomar',
     taken: 'Tomaste {{amount}}',
     scanBin: 'Escanear una caja',
@@ -101,6 +107,8 @@ export default {
     quantity_exceeds_balance: 'Esta caja solo tiene {{balance}} {{unit}}.',
     bin_holds_other_item: 'Esa caja es de otro artículo.',
     same_bin: 'El material ya está ahí. Elige otro lugar.',
+    move_not_reversible: 'Una corrección no se puede deshacer. Anótalo de nuevo o cuenta la caja.',
+    move_already_reversed: 'Esto ya se deshizo.',
     reorder_already_ordered: 'Este pedido ya se hizo.',
     reorder_closed: 'Este pedido ya se recibió o se descartó.',
   },
@@ -112,6 +120,8 @@ export default {
     takeStock: 'Tomar material',
     receiveStock: 'Recibir material',
     moveStock: 'Mover material',
+    returnStock: 'Devolver material',
+    reverseStockMove: 'Deshacer movimiento de material',
     countStock: 'Contar material',
     setReorderQty: 'Cambiar cantidad del pedido',
     markReorderOrdered: 'Marcar como pedido',
@@ -120,6 +130,10 @@ export default {
   notificationKinds: {
     stock_clamped:
       'Hay que contar {{itemName}} en {{placeName}}: {{actorName}} tomó {{requestedQty}} {{unit}}, pero la existencia era {{balance}}',
+    stock_move_clamped:
+      'Hay que contar {{itemName}} en {{placeName}} y en {{destinationName}}: {{actorName}} movió {{requestedQty}} {{unit}}, pero la existencia era {{balance}}',
+    stock_reversal_clamped:
+      'Hay que contar {{itemName}} en {{placeName}}: {{actorName}} deshizo un movimiento de {{requestedQty}} {{unit}}, pero la existencia era {{balance}}',
     reorder_drafted: '{{itemName}} bajó a {{total}} {{unit}}. Hay un pedido por hacer',
   },
 } satisfies typeof en;

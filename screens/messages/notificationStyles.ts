@@ -52,6 +52,8 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   request_declined: [CircleX, 'danger'],
   request_fulfilled: [PLACE_ICONS.van, 'success'],
   stock_clamped: [Package, 'warning'],
+  stock_move_clamped: [Package, 'warning'],
+  stock_reversal_clamped: [Package, 'warning'],
   reorder_drafted: [Package, 'info'],
   task_assigned: [ClipboardList, 'info'],
   task_reassigned: [ClipboardList, 'neutral'],

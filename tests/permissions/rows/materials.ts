@@ -38,6 +38,23 @@ export const takeStock = {
   createPayload: (company) => createTakePayload(addBin(company), 1),
 };
 
+export const returnStock = {
+  ...takeStock,
+  createPayload: (company) => ({ binId: addBin(company).id, qty: 1, projectId: 'project' }),
+};
+
+export const reverseStockMove = {
+  ownerRoles: FIELD_ROLES,
+  nonOwnerRoles: ['warehouse'],
+  isAllowedInDemo: true,
+  createPayload(company, ownerId) {
+    const written = company.runOperation('crew', 'takeStock', createTakePayload(addBin(company), 1));
+    const [{ id: moveId }] = written.listRecords('stockMoves');
+    company.updateRecord('stockMoves', moveId, { userId: ownerId });
+    return { moveId };
+  },
+};
+
 export const receiveStock = {
   ...WAREHOUSE_ROW,
   createPayload(company) {

@@ -1,9 +1,12 @@
+import { sortBy } from 'es-toolkit';
+
 import { createEdit } from '@/domain/editedFields';
 import { toReorderReference } from '@/domain/materials/reorders';
+import { getReversalError } from '@/domain/materials/reverseStockMove';
 import { findOpenReorder } from '@/domain/materials/stockLevels';
 import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
 import { createEditGenerator } from '@/tests/simulation/edits';
-import { addBin } from '@/tests/support/fieldRecords';
+import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
 
 function pickQuantity(random) {
   return random.getInteger(1, 60) / 10;
@@ -33,7 +36,8 @@ function withRecord(collection, createPayload) {
 export function seedCompany(company) {
   const { itemId } = addBin(company, { name: 'Wire nuts', balance: 10, minQty: 8 });
   addBin(company, { itemId, balance: 2.5, placeId: 'crew-van' });
-  addBin(company, { name: 'Conduit', balance: 6, minQty: 5, reorderQty: 4 });
+  const bin = addBin(company, { name: 'Conduit', balance: 7, minQty: 5, reorderQty: 4 });
+  company.runOperation('crew', 'takeStock', createTakePayload(bin, 1));
 }
 
 export const payloadGenerators = {
@@ -57,6 +61,16 @@ export const payloadGenerators = {
     qty: Math.min(bin.balance, pickQuantity(random)),
     projectId: 'project',
   })),
+  returnStock: withRecord('bins', (bin, { random }) => ({
+    ...toBinReference(bin),
+    qty: pickQuantity(random),
+    projectId: 'project',
+  })),
+  // Every phone picks the oldest move that it may reverse, so that two of them often reverse the same one.
+  reverseStockMove({ view, user }) {
+    const moves = view.listRecords('stockMoves').filter((move) => !getReversalError(move, user));
+    return moves.length > 0 ? { moveId: sortBy(moves, ['at', 'id'])[0].id } : null;
+  },
   receiveStock: withRecord('items', (item, phone) => ({
     itemId: item.id,
     qty: pickQuantity(phone.random),
@@ -91,9 +105,24 @@ function sumThousandths(moves) {
   return moves.reduce((sum, move) => sum + Math.round(move.qty * 1000), 0);
 }
 
-/** Stock is conserved and never negative, and an item has at most one open reorder. */
+function listReversalViolations(server) {
+  return server.listRecords('stockMoves').flatMap((move) => {
+    const reversals = server.queryRecords('stockMoves', 'reversedMoveId', move.id);
+    const expectedCount = move.reversalMoveId && !move.reversedMoveId ? 1 : 0;
+    if (reversals.length !== expectedCount)
+      return `Move ${move.id}: expected ${expectedCount} reversals, found ${reversals.length}`;
+    return reversals
+      .filter(
+        ({ fromBinId, toBinId, requestedQty }) =>
+          fromBinId !== move.toBinId || toBinId !== move.fromBinId || requestedQty !== move.qty,
+      )
+      .map(({ id }) => `Move ${move.id}: reversal ${id} is not its inverse`);
+  });
+}
+
+/** Stock is conserved and never negative, no move is reversed twice, and an item has at most one open reorder. */
 export function listViolations(server) {
-  const violations = [];
+  const violations = listReversalViolations(server);
   for (const { id, balance } of server.listRecords('bins')) {
     const inflow = sumThousandths(server.queryRecords('stockMoves', 'toBinId', id));
     const outflow = sumThousandths(server.queryRecords('stockMoves', 'fromBinId', id));
