@@ -11,6 +11,7 @@ import { ROLES } from '@/domain/roles';
 import { createOptionalTextSchema, idSchema, nameSchema } from '@/domain/schemas';
 
 import { CARD_REJECT_REASON_CODES, type Certification, type CertificationNotificationKind } from './types';
+import { createCard, updateCard } from './writeCard';
 
 const MAX_CARD_NUMBER_LENGTH = 64;
 
@@ -65,7 +66,7 @@ function reviewCard(
   const { state, photoUrl } = context.requireRecord('certifications', certificationId);
   if (state !== 'pending') throw new OperationError('certification_already_reviewed');
   if (review.state === 'verified' && !photoUrl) throw new OperationError('certification_photo_pending');
-  const card = context.updateRecord('certifications', certificationId, {
+  const card = updateCard(context, certificationId, {
     ...review,
     reviewedByUserId: context.user.id,
   });
@@ -79,7 +80,7 @@ const submitCertification = defineOperation({
   listReads: () => [],
   applyPayload(context, { photoId, ...details }) {
     assertCertificationType(context, details.type);
-    const card = context.createRecord('certifications', {
+    const card = createCard(context, {
       ...details,
       userId: context.user.id,
       photoUrl: null,

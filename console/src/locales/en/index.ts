@@ -1,7 +1,8 @@
 import importPlan from './importPlan';
 import imports from './imports';
+import pdf from './pdf';
 import records from './records';
 import reports from './reports';
 import shell from './shell';
 
-export const en = { ...imports, ...importPlan, ...records, ...reports, ...shell };
+export const en = { ...imports, ...importPlan, ...pdf, ...records, ...reports, ...shell };
