@@ -53,6 +53,7 @@ service cloud.firestore {
         ] && isActiveMember();
 
         allow read: if collection in [
+          'prices',
           'toolPurchases', 'itemExtras', 'imports', 'importOrigins', 'importAnswers', 'removedRecords'
         ]
           && isActiveMember() && (getUser().role == 'warehouse' || isManager());

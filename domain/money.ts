@@ -16,12 +16,16 @@ export function removeCurrencyMarks(text: string): string {
 }
 
 /** Lists the amounts, in cents, that `text` can mean. A negative amount has no reading. */
-export function listMoneyReadings(text: string, separator?: DecimalSeparator): number[] {
+export function listMoneyReadings(
+  text: string,
+  separator?: DecimalSeparator,
+  convertAmount = toCents,
+): number[] {
   if (text.length > MAX_MONEY_TEXT_LENGTH) return [];
   const numberText = removeCurrencyMarks(text);
   return listNumberReadings(numberText, separator ?? (THOUSANDS_COMMA.test(numberText) ? 'point' : undefined))
     .filter((amount) => amount >= 0 && Number.isFinite(amount))
-    .map(toCents);
+    .map(convertAmount);
 }
 
 /** Returns the cents of an amount such as "$1,299.00" or "1.299,00 €", or null unless it has exactly one reading. */

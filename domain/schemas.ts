@@ -32,6 +32,13 @@ export function createOptionalTextSchema(maxLength: number) {
 
 export const noteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
 
+/** Blank text parses to null. Text for which `parseText` returns null gets the message `messageKey`. */
+export function createParsedTextSchema<Value>(parseText: (text: string) => Value | null, messageKey: string) {
+  return typedTextSchema
+    .refine((text) => !text || parseText(text) !== null, { params: { messageKey } })
+    .transform((text) => (text ? parseText(text) : null));
+}
+
 /** A list of `minCount` to `maxCount` distinct IDs. */
 export function createIdListSchema(maxCount: number, minCount = 1) {
   return z

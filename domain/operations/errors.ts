@@ -12,6 +12,7 @@ import type { MessageErrorCode } from '@/domain/messages/types';
 import type { PeopleErrorCode } from '@/domain/people/types';
 import type { PhotoErrorCode } from '@/domain/photos/types';
 import type { PoolErrorCode } from '@/domain/pools/types';
+import type { PriceErrorCode } from '@/domain/prices/types';
 import type { ProjectErrorCode } from '@/domain/projects/types';
 import type { RequestErrorCode } from '@/domain/requests/types';
 import type { ToolErrorCode } from '@/domain/tools/types';
@@ -41,6 +42,7 @@ export type ErrorCode =
   | PeopleErrorCode
   | PhotoErrorCode
   | PoolErrorCode
+  | PriceErrorCode
   | ProjectErrorCode
   | RequestErrorCode
   | ToolErrorCode;

@@ -14,6 +14,7 @@ export * from '@/domain/operations/collections';
 export * from '@/domain/people/collections';
 export * from '@/domain/places/collections';
 export * from '@/domain/pools/collections';
+export * from '@/domain/prices/collections';
 export * from '@/domain/projects/collections';
 export * from '@/domain/removal/collections';
 export * from '@/domain/requests/collections';

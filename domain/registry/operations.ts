@@ -19,6 +19,7 @@ import { peopleOperations } from '@/domain/people/operations';
 import type { User } from '@/domain/people/types';
 import { photoOperations } from '@/domain/photos/operations';
 import { poolOperations } from '@/domain/pools/operations';
+import { priceOperations } from '@/domain/prices/operations';
 import { projectOperations } from '@/domain/projects/operations';
 import { requestOperations } from '@/domain/requests/operations';
 import { signatureOperations } from '@/domain/signatures/operations';
@@ -41,6 +42,7 @@ export const OPERATIONS = {
   ...peopleOperations,
   ...photoOperations,
   ...poolOperations,
+  ...priceOperations,
   ...projectOperations,
   ...requestOperations,
   ...signatureOperations,

@@ -4,6 +4,7 @@ import { listDateReadings, type DateOrder } from '@/domain/dateText';
 import { parseMoney } from '@/domain/money';
 import {
   createOptionalTextSchema,
+  createParsedTextSchema,
   MAX_NAME_LENGTH,
   noteSchema,
   textSchema,
@@ -13,13 +14,6 @@ import {
 import { MAX_REGISTERED_UNIT_COUNT } from './registerTool';
 import { toolDetailsSchema } from './toolDetails';
 import { MAX_COST_CENTS } from './toolPurchases';
-
-/** Blank text parses to null. Text for which `parseText` returns null gets the message `messageKey`. */
-function createParsedTextSchema<Value>(parseText: (text: string) => Value | null, messageKey: string) {
-  return typedTextSchema
-    .refine((text) => !text || parseText(text) !== null, { params: { messageKey } })
-    .transform((text) => (text ? parseText(text) : null));
-}
 
 export const unitCountSchema = typedTextSchema
   .refine((text) => /^[1-9]\d*$/.test(text) && Number(text) <= MAX_REGISTERED_UNIT_COUNT, {

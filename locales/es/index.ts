@@ -15,6 +15,7 @@ import messages from './messages';
 import notifications from './notifications';
 import people from './people';
 import pools from './pools';
+import prices from './prices';
 import projects from './projects';
 import requests from './requests';
 import scan from './scan';
@@ -42,6 +43,7 @@ export const es = mergeAreas(
   notifications,
   people,
   pools,
+  prices,
   projects,
   requests,
   scan,

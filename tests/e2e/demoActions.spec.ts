@@ -11,7 +11,7 @@ const t = getTranslator('en');
 
 /** The operations that the demo refuses and that only the console or the photo queue submits. */
 const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlace updatePlace importPlaces
-  startImport importKits importPeople saveImportAnswers undoImport
+  startImport importKits importPeople saveImportAnswers undoImport editPrices
   importTools importItems createItem updateItem createBin updateBin invitePerson resendInvite approveUser
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
   updateProject createPlanSheet updatePlanSheet deletePlanSheet attachPhoto discardPhoto

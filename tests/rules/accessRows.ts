@@ -46,6 +46,7 @@ export const COLLECTION_ROWS = {
   addressChanges: MANAGERS,
   tools: MEMBERS,
   retiredLabels: MEMBERS,
+  prices: OFFICE,
   toolPurchases: OFFICE,
   itemExtras: OFFICE,
   imports: OFFICE,

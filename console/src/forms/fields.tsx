@@ -34,7 +34,7 @@ function useInputProps<Input extends FieldValues, Output, Extra>({
 
 export function TextField<Input extends FieldValues, Output>(
   props: FieldProps<Input, Output> &
-    Pick<TextInputProps, 'inputMode' | 'autoComplete' | 'autoFocus' | 'size' | 'placeholder'>,
+    Pick<TextInputProps, 'inputMode' | 'autoComplete' | 'autoFocus' | 'size' | 'placeholder' | 'type'>,
 ) {
   const { inputProps, value, ...field } = useInputProps(props);
   return (

@@ -1,0 +1,13 @@
+import type { RecordTypes } from '@/domain/records/types';
+
+export const PRICED_COLLECTIONS = ['tools', 'categories', 'items'] as const;
+export type PricedCollection = (typeof PRICED_COLLECTIONS)[number];
+
+export interface PriceSubject {
+  collection: PricedCollection;
+  id: string;
+}
+
+export type PriceEntry = RecordTypes['prices']['entries'][number];
+
+export type PriceErrorCode = 'too_many_prices';
