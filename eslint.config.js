@@ -39,7 +39,7 @@ const AREA_ORDERS = {
   domain: {
     areas: `records operations notifications
       codes photos places prices tools pools search ble nfc detections custody condition inspections kits counts people company auth
-      materials certifications projects requests messages removal imports demo signatures counter *
+      materials qualifications warnings certifications projects requests messages removal imports demo signatures counter *
       registry`,
     entryFiles: [],
   },

@@ -70,7 +70,7 @@ service cloud.firestore {
         allow read: if collection in ['conversations', 'messages']
           && isActiveMember() && getIdentityId() in resource.data.participantIds;
 
-        allow read: if collection == 'signatures'
+        allow read: if collection in ['signatures', 'qualifications', 'cardWarnings']
           && isActiveMember() && (getUser().role in ['foreman', 'warehouse'] || isManager() || isOwner());
 
         allow read: if collection == 'certifications'

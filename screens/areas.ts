@@ -14,6 +14,7 @@ import { signatureArea } from './signatures';
 import { tagArea } from './tags';
 import { toolArea } from './tools';
 import { transferArea } from './transfers';
+import { warningArea } from './warnings';
 
 /** Menu items of one group appear in this order. */
 export const AREAS: AreaModule<object>[] = [
@@ -30,6 +31,7 @@ export const AREAS: AreaModule<object>[] = [
   requestArea,
   homeArea,
   certificationArea,
+  warningArea,
   messageArea,
   settingsArea,
 ];

@@ -14,6 +14,7 @@ import type { SignatureRoutes } from './signatures/routes';
 import type { TagRoutes } from './tags/routes';
 import type { ToolRoutes } from './tools/routes';
 import type { TransferRoutes } from './transfers/routes';
+import type { WarningRoutes } from './warnings/routes';
 
 export type TabRoutes = { Home: undefined; Tools: undefined; Inbox: undefined; Menu: undefined };
 
@@ -40,7 +41,8 @@ export type StackRoutes = ShellRoutes &
   SignatureRoutes &
   TagRoutes &
   ToolRoutes &
-  TransferRoutes;
+  TransferRoutes &
+  WarningRoutes;
 
 export type RouteName = keyof StackRoutes;
 

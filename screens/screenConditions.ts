@@ -13,6 +13,7 @@ const SCREEN_CONDITIONS: {
   AddCertification: { op: 'submitCertification' },
   Badge: ANY_ROLE,
   Bin: ANY_ROLE,
+  CardWarnings: { readableCollection: 'cardWarnings' },
   Certification: ANY_ROLE,
   Certifications: (params, userId) => (params && params.userId !== userId ? CARD_READERS : ANY_ROLE),
   CheckIn: { op: 'checkInTools' },

@@ -33,6 +33,12 @@ const SOUNDS: Record<string, Tone[]> = {
     { frequencyHz: 0, durationMs: 30 },
     { frequencyHz: 233, durationMs: 240, overtoneCount: 4 },
   ],
+  warning: [
+    { frequencyHz: 1319, durationMs: 120, overtoneCount: 1 },
+    { frequencyHz: 932, durationMs: 120, overtoneCount: 1 },
+    { frequencyHz: 1319, durationMs: 120, overtoneCount: 1 },
+    { frequencyHz: 932, durationMs: 120, overtoneCount: 1 },
+  ],
   tick: [{ frequencyHz: 2093, durationMs: 30 }],
 };
 

@@ -7,7 +7,7 @@ import { Row } from '@/components/layout/Stack';
 import { TONE_ICONS } from '@/components/theme/icons';
 import { radii, sizes, spacing, tones } from '@/components/theme/tokens';
 
-export type ScanOutcome = 'added' | 'duplicate' | 'refused';
+export type ScanOutcome = 'added' | 'duplicate' | 'warning' | 'refused';
 
 export interface ScanMessage {
   outcome: ScanOutcome;
@@ -18,6 +18,7 @@ export interface ScanMessage {
 const APPEARANCES = {
   added: { tone: 'success', durationMs: 5000 },
   duplicate: { tone: 'warning', durationMs: 2500 },
+  warning: { tone: 'warning', durationMs: 8000 },
   refused: { tone: 'danger', durationMs: 8000 },
 } as const;
 
@@ -49,7 +50,7 @@ export function ScanMessageCapsule({
       <ToneIcon size={22} color={tones[tone].text} />
       <AppText
         color={tones[tone].text}
-        numberOfLines={outcome === 'refused' ? undefined : 2}
+        numberOfLines={outcome === 'refused' || outcome === 'warning' ? undefined : 2}
         style={styles.text}
       >
         {text}

@@ -1,4 +1,5 @@
 import type { RecordTransaction } from '@/domain/operations/context';
+import { updateQualifications } from '@/domain/qualifications/qualifications';
 import type { RecordFields } from '@/domain/records/types';
 
 import type { Certification } from './types';
@@ -6,6 +7,7 @@ import type { Certification } from './types';
 /** Every write of a card, other than of its photo, ends here. */
 export function writeCard(transaction: RecordTransaction, card: Certification): Certification {
   transaction.writeRecord('certifications', card);
+  updateQualifications(transaction, card.userId);
   return card;
 }
 

@@ -15,6 +15,7 @@ import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { listUserTools } from '@/domain/tools/toolScope';
 import { isIssued } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
+import type { AddressedTool } from '@/domain/warnings/types';
 
 const REPEAT_SCAN_WINDOW_MS = 30_000;
 
@@ -40,6 +41,11 @@ export interface CounterEntry extends DirectedGroup {
   cancelledLine?: TransferLine;
   /** Whether the other direction is plausible, as when someone returns a colleague's tool. */
   isReversible: boolean;
+}
+
+/** Returns where the tools go out to, or null until a badge is scanned. */
+export function toCounterDestination(userId: string | null): Destination | null {
+  return userId ? { toType: 'person', toId: userId } : null;
 }
 
 /** Includes a tool that the person has not accepted yet. With a null `userId`, returns whether anyone has it. */
@@ -73,8 +79,9 @@ export function isJustConfirmed(list: CounterList, user: User, tool: Tool, now: 
 }
 
 function getIssueError(reader: RecordReader, user: User, tool: Tool, toId: string | null): ErrorCode | null {
-  if (!toId) return getTransferError(reader, user, tool, null) ?? (tool.isDamaged ? 'tool_damaged' : null);
-  const destination: Destination = { toType: 'person', toId };
+  const destination = toCounterDestination(toId);
+  if (!destination)
+    return getTransferError(reader, user, tool, null) ?? (tool.isDamaged ? 'tool_damaged' : null);
   return getDestinationError(reader, user, destination) ?? getTransferError(reader, user, tool, destination);
 }
 
@@ -141,5 +148,13 @@ export function listToolsWithPerson(reader: RecordReader, userId: string): Tool[
     uniqBy([...compact(sentTools), ...listUserTools(reader, userId)], (tool) => tool.id),
     [(tool) => !getDueDate(reader, tool), (tool) => getDueDate(reader, tool)],
     ['asc'],
+  );
+}
+
+/** Lists the tools of `entries` that can go out, also before a badge is scanned. */
+export function listOutgoingTools(entries: readonly CounterEntry[], userId: string | null): AddressedTool[] {
+  const destination = toCounterDestination(userId);
+  return entries.flatMap(({ tool, direction, errorCode }) =>
+    direction === 'out' && !errorCode ? { tool, destination } : [],
   );
 }

@@ -2,6 +2,7 @@ import { markStoredDamage } from '@/domain/condition/migrations';
 import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
 import { markUsersWithoutSignIn } from '@/domain/people/migrations';
 import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
+import { deriveStoredQualifications } from '@/domain/qualifications/qualifications';
 import type { MigrationTable } from '@/domain/records/defineMigration';
 import { createToolCategories } from '@/domain/tools/categories';
 import { expireRetiredTools } from '@/domain/tools/retiredLabels';
@@ -16,4 +17,5 @@ export const MIGRATIONS: MigrationTable = {
   7: purgeEventCoordinates,
   8: createToolCategories,
   9: markUsersWithoutSignIn,
+  10: deriveStoredQualifications,
 };

@@ -24,6 +24,7 @@ import { projectOperations } from '@/domain/projects/operations';
 import { requestOperations } from '@/domain/requests/operations';
 import { signatureOperations } from '@/domain/signatures/operations';
 import { toolOperations } from '@/domain/tools/operations';
+import { addWarningRecording } from '@/domain/warnings/recordWarnings';
 
 export const OPERATIONS = {
   ...bleOperations,
@@ -31,7 +32,7 @@ export const OPERATIONS = {
   ...companyOperations,
   ...conditionOperations,
   ...countOperations,
-  ...custodyOperations,
+  ...addWarningRecording(custodyOperations),
   ...detectionOperations,
   ...importOperations,
   ...kitOperations,
@@ -45,7 +46,7 @@ export const OPERATIONS = {
   ...priceOperations,
   ...projectOperations,
   ...requestOperations,
-  ...signatureOperations,
+  ...addWarningRecording(signatureOperations),
   ...toolOperations,
 };
 

@@ -58,7 +58,7 @@ export function ensureCategory(transaction: RecordTransaction, name: string): Ca
   if (storedCategory || !nameKey) return storedCategory;
   // Every phone derives the same ID. JSON escapes a lone surrogate, which the hash cannot encode.
   const id = deriveRecordId(JSON.stringify(nameKey), 'categories');
-  const category = { id, name, nameKey, icon: null, mergedIntoId: null };
+  const category = { id, name, nameKey, icon: null, requiredCardTypes: [], mergedIntoId: null };
   transaction.setRecord('categories', category);
   return category;
 }

@@ -1,3 +1,4 @@
+import { unionBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { EDIT_FIELDS } from '@/domain/editedFields';
@@ -7,10 +8,13 @@ import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
+import { foldText } from '@/domain/text';
 
 import { ensureCategory, findCategory, findCategoryNameOwner, toCategoryKey } from './categories';
 import { TRADE_ICON_NAMES } from './tradeIcons';
 import type { Category } from './types';
+
+export const MAX_REQUIRED_CARD_TYPE_COUNT = 100;
 
 // Payloads hold names instead of IDs, so they also work before the migration has created the records.
 const categoryNameSchema = z.object({ categoryName: nameSchema });
@@ -32,6 +36,7 @@ function moveNameKey(context: OperationContext, category: Category, name: string
     name: category.name,
     nameKey: category.nameKey,
     icon: null,
+    requiredCardTypes: category.requiredCardTypes,
     mergedIntoId: category.id,
   };
   if (owner) context.updateRecord('categories', owner.id, formerName);
@@ -44,6 +49,7 @@ export const updateCategory = defineOperation({
     ...EDIT_FIELDS,
     name: nameSchema.refine(toCategoryKey).optional(),
     icon: z.enum(TRADE_ICON_NAMES).optional(),
+    requiredCardTypes: z.array(nameSchema).max(MAX_REQUIRED_CARD_TYPE_COUNT).overwrite(uniq).optional(),
   }),
   roles: CATALOG_ROLES,
   listReads: () => [],
@@ -68,6 +74,9 @@ export const mergeCategory = defineOperation({
       throw new OperationError('changed_by_someone_else', { field: 'category', storedValue: category.name });
     for (const { id } of [category, ...context.queryRecords('categories', 'mergedIntoId', category.id)])
       context.updateRecord('categories', id, { mergedIntoId: target.id });
+    const requiredCardTypes = unionBy(target.requiredCardTypes, category.requiredCardTypes, foldText);
+    if (requiredCardTypes.length > target.requiredCardTypes.length)
+      context.updateRecord('categories', target.id, { requiredCardTypes });
   },
 });
 

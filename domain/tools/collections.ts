@@ -126,6 +126,8 @@ export const categories = defineCollection({
     nameKey: textSchema,
     /** Null until the office picks one. */
     icon: nullableTextSchema,
+    /** The types of card that a holder of its tools needs. A type stays here when it leaves the company's list. */
+    requiredCardTypes: z.array(textSchema).default([]),
     /** For a merged or former name, the category that has its tools. That one is never merged itself. */
     mergedIntoId: nullableIdSchema,
   }),
@@ -145,6 +147,8 @@ export const toolEvents = defineCollection({
     note: nullableTextSchema,
     /** The due date that the event set. */
     dueDate: nullableCalendarDateSchema.default(null),
+    /** For a transfer, the schedules that were overdue when it was sent. */
+    overdueInspectionNames: z.array(textSchema).default([]),
     /** The count that stands in for the photo of a missing report. */
     countId: nullableIdSchema,
     /** Set when `userId` decided by signing on the phone of `witnessUserId`. */

@@ -94,6 +94,7 @@ export function recordToolEvent(
     reasonCode: null,
     note: null,
     dueDate: null,
+    overdueInspectionNames: [],
     countId: null,
     signatureId: null,
     witnessUserId: null,

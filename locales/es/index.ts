@@ -26,6 +26,7 @@ import toolRequests from './toolRequests';
 import tools from './tools';
 import toolSelection from './toolSelection';
 import transfers from './transfers';
+import warnings from './warnings';
 
 export const es = mergeAreas(
   auth,
@@ -54,4 +55,5 @@ export const es = mergeAreas(
   tools,
   toolSelection,
   transfers,
+  warnings,
 );

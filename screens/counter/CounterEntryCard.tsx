@@ -3,32 +3,28 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/cards/IconTile';
-import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
-import type { CounterDirection, CounterEntry } from '@/domain/counter/counterList';
+import { toCounterDestination, type CounterDirection, type CounterEntry } from '@/domain/counter/counterList';
 import { getDestinationName } from '@/domain/custody/destinations';
 import { createFailure } from '@/domain/operations/errors';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
+import { WarnedToolRow } from '@/screens/warnings/WarnedToolRow';
 
 import { DIRECTION_APPEARANCES } from './directionAppearances';
 
 interface CounterEntryCardProps {
   entry: CounterEntry;
-  hasPerson: boolean;
+  /** The person at the counter. */
+  userId: string | null;
   /** Null removes the entry. */
   onDirectionChange(direction: CounterDirection | null): void;
   onReportFound(): void;
 }
 
-export function CounterEntryCard({
-  entry,
-  hasPerson,
-  onDirectionChange,
-  onReportFound,
-}: CounterEntryCardProps) {
+export function CounterEntryCard({ entry, userId, onDirectionChange, onReportFound }: CounterEntryCardProps) {
   const { t } = useTranslation();
   const { tool, direction, errorCode, holder, cancelledLine, isReversible } = entry;
   const receiverName = useRecordSelector((view) => cancelledLine && getDestinationName(view, cancelledLine));
@@ -36,12 +32,13 @@ export function CounterEntryCard({
   const message = errorCode
     ? formatFailure(t, createFailure(errorCode))
     : compact([
-        hasPerson && holder && t('counter.heldBy', { name: holder.displayName }),
+        userId && holder && t('counter.heldBy', { name: holder.displayName }),
         receiverName && t('transfers.checkInCancelsTransfer', { name: receiverName }),
-        !hasPerson && direction === 'out' && t('counter.needsBadge'),
+        !userId && direction === 'out' && t('counter.needsBadge'),
       ]).join(' ');
   return (
-    <ToolGroupRow
+    <WarnedToolRow
+      destination={direction === 'out' && !errorCode ? toCounterDestination(userId) : undefined}
       tool={tool}
       quantity={entry.tools.length}
       leading={<IconTile {...DIRECTION_APPEARANCES[direction]} {...(errorCode && { tone: 'neutral' })} />}

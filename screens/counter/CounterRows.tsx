@@ -50,7 +50,7 @@ export function CounterRows({
         return (
           <CounterEntryCard
             entry={row}
-            hasPerson={!!userId}
+            userId={userId}
             onDirectionChange={(direction) => onDirectionChange(row.keys, direction)}
             onReportFound={() => onReportFound(row.tool.id)}
           />

@@ -10,7 +10,13 @@ import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { PLACE_ICONS } from '@/components/theme/icons';
-import { listCounterEntries, listToolsWithPerson, selectReadyTools } from '@/domain/counter/counterList';
+import {
+  listCounterEntries,
+  listOutgoingTools,
+  listToolsWithPerson,
+  selectReadyTools,
+  toCounterDestination,
+} from '@/domain/counter/counterList';
 import { getDefaultWarehouse } from '@/domain/custody/destinations';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { listWaitingSigners } from '@/domain/signatures/signers';
@@ -27,6 +33,7 @@ import { useTagTaps } from '@/screens/tags/useLinks';
 import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';
 import { useDestinationOptions } from '@/screens/transfers/useDestinationOptions';
 import { WarehousePickerSheet } from '@/screens/transfers/WarehousePickerSheet';
+import { useAudibleWarnings } from '@/screens/warnings/useWarnings';
 
 import { CounterFooter } from './CounterFooter';
 import { CounterLayout } from './CounterLayout';
@@ -45,7 +52,7 @@ function Counter({ placeId, onPlaceChange }: { placeId: string; onPlaceChange(pl
   const draft = useAppSelector((state) => state.counter);
   const { userId } = draft;
   const dispatch = useAppDispatch();
-  const receiver = userId ? { toType: 'person' as const, toId: userId } : null;
+  const receiver = toCounterDestination(userId);
   const terms = useLoanTerms(receiver, draft.terms);
   const [isEditingTerms, setIsEditingTerms] = useState(false);
   const person = useRecord('users', userId);
@@ -69,6 +76,7 @@ function Counter({ placeId, onPlaceChange }: { placeId: string; onPlaceChange(pl
   const readyTools = selectReadyTools(entries, userId);
   const closePicker = () => setPicker(null);
   const addTool = ({ id }: Tool) => handleMatch({ type: 'tool', id });
+  useAudibleWarnings(() => listOutgoingTools(entries, userId));
   useTagTaps(useIsFocused() && !isPaused, handleMatch);
 
   function getSigningAction() {

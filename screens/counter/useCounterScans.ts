@@ -8,6 +8,7 @@ import {
   directScannedTools,
   isJustConfirmed,
   listCounterEntries,
+  listOutgoingTools,
   listPoolChoices,
   type CounterDirection,
 } from '@/domain/counter/counterList';
@@ -22,6 +23,7 @@ import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useAppStore } from '@/hooks/useInterfaceStore';
 import { formatFailure } from '@/lib/formatMessages';
 import { EMPTY_COUNTER_DRAFT, updateCounterDraft } from '@/redux/slices/counterSlice';
+import { useScanWarning } from '@/screens/warnings/useWarnings';
 
 import type { ConfirmationOptions } from './useCounterSubmission';
 
@@ -31,6 +33,7 @@ export function useCounterScans(confirmList: (options: ConfirmationOptions) => u
   const store = useAppStore();
   const view = useRecordView();
   const user = useCurrentUser();
+  const addWarning = useScanWarning();
   const [message, setMessage] = useState<ScanMessage | null>(null);
   const [pool, setPool] = useState<Pool | null>(null);
 
@@ -51,8 +54,9 @@ export function useCounterScans(confirmList: (options: ConfirmationOptions) => u
       return { outcome: 'duplicate', text: `${t('counter.personLabel')}: ${name}` };
     if (currentUserId) confirmList({ nextUserId: userId });
     else store.dispatch(updateCounterDraft({ userId }));
+    const outgoingTools = listOutgoingTools(listCounterEntries(view, user, store.getState().counter), userId);
     return canHoldTools(person)
-      ? { outcome: 'added', text: `${t('counter.personLabel')}: ${name}` }
+      ? addWarning({ outcome: 'added', text: `${t('counter.personLabel')}: ${name}` }, outgoingTools)
       : { outcome: 'duplicate', text: `${name}: ${t('errors.receiver_unavailable')}` };
   }
 
@@ -87,7 +91,10 @@ export function useCounterScans(confirmList: (options: ConfirmationOptions) => u
       t(`counter.added.${direction}`, { count: ids.length, name: entries[0]?.tool.name }),
       holder && t('counter.heldBy', { name: holder.displayName }),
     ];
-    return { outcome: holder ? 'duplicate' : 'added', text: compact(texts).join(' · ') };
+    return addWarning(
+      { outcome: holder ? 'duplicate' : 'added', text: compact(texts).join(' · ') },
+      listOutgoingTools(entries, draft.userId),
+    );
   }
 
   /** Units are interchangeable, so only a badge tells whose come in. */

@@ -11,7 +11,7 @@ import { useAppStore } from '@/hooks/useInterfaceStore';
 import { removeSighting, updateCountDraft } from '@/redux/slices/countDraftSlice';
 import { useTagTaps } from '@/screens/tags/useLinks';
 
-const TOAST_TONES = { added: 'success', duplicate: 'info', refused: 'warning' } as const;
+const TOAST_TONES = { added: 'success', duplicate: 'info', warning: 'warning', refused: 'warning' } as const;
 
 /** Adds scanned, typed and tapped tools to the draft count of `placeId`. */
 export function useCountScans(placeId: string, isActive: boolean) {

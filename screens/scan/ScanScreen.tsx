@@ -12,10 +12,13 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { spacing } from '@/components/theme/tokens';
 import type { CodeMatch } from '@/domain/codes';
 import { getDestinationError } from '@/domain/custody/custodyChecks';
+import { listMatchedTools } from '@/domain/custody/scannedTools';
 import { createFailure } from '@/domain/operations/errors';
 import { findMatchedPool } from '@/domain/pools/poolLabels';
+import { addressTools, listHandoverWarnings } from '@/domain/warnings/handoverWarnings';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordView } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
 import { formatFailure } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';
 import { NfcReadButton } from '@/screens/tags/NfcReadSheet';
@@ -28,6 +31,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const insets = useSafeAreaInsets();
   const view = useRecordView();
   const user = useCurrentUser();
+  const today = useToday();
   const canTransfer = useCanSubmit('transferTools');
   const openLink = useOpenLink();
   const [badgeUserId, setBadgeUserId] = useState<string | null>(null);
@@ -41,7 +45,10 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     else if (type === 'bin') navigation.navigate('Bin', { binId: id });
     else if (type === 'kit') navigation.navigate('Kit', { kitId: id });
     else setBadgeUserId(id);
-    return 'added';
+    const tools = type === 'tool' || type === 'kit' ? listMatchedTools(view, { type, id }) : [];
+    return listHandoverWarnings(view, user, addressTools(tools, null), today).length > 0
+      ? 'warning'
+      : 'added';
   }
 
   return (

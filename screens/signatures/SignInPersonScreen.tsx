@@ -11,18 +11,22 @@ import { CardList } from '@/components/layout/CardList';
 import { LocaleProvider } from '@/components/layout/LocaleProvider';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
+import { Column } from '@/components/layout/Stack';
 import { MAX_TRANSFER_LINE_COUNT } from '@/domain/custody/custodyState';
 import { groupPoolLines } from '@/domain/custody/lineSelection';
 import type { RejectReason, TransferLine } from '@/domain/custody/types';
 import type { User } from '@/domain/people/types';
 import { previewDecisions, toSignedDecisions } from '@/domain/signatures/signedDecisions';
 import { listUnsignedLines } from '@/domain/signatures/signers';
+import { listLineTools } from '@/domain/warnings/handoverWarnings';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useUnitCountQuestion } from '@/screens/pools/useUnitCountQuestion';
 import type { ScreenProps } from '@/screens/routes';
 import { RejectSheet } from '@/screens/transfers/RejectSheet';
+import { useAudibleWarnings } from '@/screens/warnings/useWarnings';
+import { WarningNotices } from '@/screens/warnings/WarningNotices';
 
 import { SignatureForm } from './SignatureForm';
 import { SignedLineCard } from './SignedLineCard';
@@ -52,8 +56,10 @@ function SigningSteps({
     subjectLines.every(({ id }) => view.getRecord('transferLines', id)?.state === 'pending'),
   );
   const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
-  const rejectedCount = lines.filter((line) => line.state === 'rejected').length;
-  const acceptedCount = lines.length - rejectedCount;
+  const acceptedLines = lines.filter((line) => line.state === 'accepted');
+  const acceptedCount = acceptedLines.length;
+  const rejectedCount = lines.length - acceptedCount;
+  const warnings = useAudibleWarnings((view) => listLineTools(view, acceptedLines));
 
   function getConfirmLabel(): string {
     if (rejectedCount === 0) return t('signatures.accept', { count: acceptedCount });
@@ -86,7 +92,14 @@ function SigningSteps({
     >
       <CardList
         data={groupPoolLines(lines)}
-        ListHeaderComponent={lines.length > 0 ? <AppText>{t('signatures.instructions')}</AppText> : null}
+        ListHeaderComponent={
+          lines.length > 0 ? (
+            <Column>
+              <WarningNotices warnings={warnings} namesTools />
+              <AppText>{t('signatures.instructions')}</AppText>
+            </Column>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon={CircleCheck}

@@ -10,13 +10,15 @@ import { listWaitingDecisions } from '@/domain/custody/custodyChecks';
 import { isHandoverPossiblyDecided } from '@/domain/custody/decideHandover';
 import { getClaimedTransferId } from '@/domain/custody/handoverCode';
 import { sumQuantities } from '@/domain/pools/poolRecords';
+import { listLineTools } from '@/domain/warnings/handoverWarnings';
 import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { LoanTermPills } from '@/screens/loans/LoanTermPills';
 import { useUnitCountQuestion } from '@/screens/pools/useUnitCountQuestion';
 import type { ScreenProps } from '@/screens/routes';
+import { useWarningConfirmation } from '@/screens/warnings/useWarningConfirmation';
 
 import { CustodyButton } from './CustodyButton';
 import { listHandoverRows, toHandoverSelection, type HandoverRow } from './handoverRows';
@@ -43,6 +45,8 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   const needsHistory = !historyLoad.isComplete && isPossiblyDecided && decisions.length === 0;
   const [decideHandover] = useOperation('decideHandover');
   const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
+  const reader = useRecordView();
+  const { confirmWarnings, warningSheet } = useWarningConfirmation('accept');
   const [rejection, setRejection] = useSheetSubject<ReturnType<typeof toHandoverSelection>>(
     (selection, view) =>
       view
@@ -51,12 +55,15 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
   );
   const rows = listHandoverRows(toolIds, pools, decisions);
   const undecidedRows = rows.filter((row) => row.state === 'pending');
+  const addressRow = (row: HandoverRow) => ({ ...row, toType: claim.toType, toId: claim.toId });
 
   function decideRows(action: 'accept' | 'reject', decidedRows: HandoverRow[]) {
     const selection = toHandoverSelection(decidedRows);
     if (action === 'reject') return setRejection(selection);
     const successText = t('transfers.results.accepted', { count: sumQuantities(decidedRows) });
-    return decideHandover({ claim, ...selection, rejectReason: null }, { successText });
+    return confirmWarnings(listLineTools(reader, decidedRows.map(addressRow)), () =>
+      decideHandover({ claim, ...selection, rejectReason: null }, { successText }),
+    );
   }
 
   function decideRow(action: 'accept' | 'reject', row: HandoverRow) {
@@ -109,7 +116,7 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
             }
             renderItem={({ item: line }) => (
               <TransferLineCard
-                line={line}
+                line={addressRow(line)}
                 quantity={line.quantity}
                 decision={
                   line.state === 'pending' && {
@@ -123,6 +130,7 @@ export function HandoverScreen({ navigation, route }: ScreenProps<'Handover'>) {
         </Screen>
       )}
       {unitCountSheet}
+      {warningSheet}
       {rejection && (
         <RejectSheet
           toolIds={rejection.toolIds}

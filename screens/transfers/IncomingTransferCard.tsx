@@ -11,20 +11,23 @@ import { useLineActions } from './useLineActions';
 export function IncomingTransferCard({ group }: { group: TransferGroup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { acceptLines } = useLineActions();
+  const { acceptLines, warningSheet } = useLineActions();
   return (
-    <TransferSummaryCard group={group}>
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('inbox.review')}
-        onPress={() => navigation.navigate('TransferDetail', { transferId: group.id })}
-      />
-      <Button
-        isCompact
-        label={t(group.lines.length > 1 ? 'inbox.acceptAll' : 'transfers.actions.accept')}
-        onPress={() => acceptLines(group.lines)}
-      />
-    </TransferSummaryCard>
+    <>
+      <TransferSummaryCard group={group}>
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('inbox.review')}
+          onPress={() => navigation.navigate('TransferDetail', { transferId: group.id })}
+        />
+        <Button
+          isCompact
+          label={t(group.lines.length > 1 ? 'inbox.acceptAll' : 'transfers.actions.accept')}
+          onPress={() => acceptLines(group.lines)}
+        />
+      </TransferSummaryCard>
+      {warningSheet}
+    </>
   );
 }

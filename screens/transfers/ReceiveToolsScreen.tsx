@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '@/components/cards/StatusPill';
-import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ProgressMeter } from '@/components/feedback/ProgressMeter';
 import { IconButton } from '@/components/forms/IconButton';
@@ -16,10 +15,12 @@ import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { listInboxLines } from '@/domain/custody/inbox';
+import type { TransferLine } from '@/domain/custody/types';
 import { assignToolKeys, groupKeyedTools } from '@/domain/pools/toolKeys';
 import type { Tool } from '@/domain/tools/types';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
+import { WarnedToolRow } from '@/screens/warnings/WarnedToolRow';
 
 import { CustodyButton } from './CustodyButton';
 import { SkippedToolsNotice } from './SkippedToolsNotice';
@@ -29,18 +30,21 @@ import { useToolScanning } from './useToolScanning';
 /** A tool with an unreadable label is checked off by a tap. */
 function ChecklistCard({
   tool,
+  line,
   quantity,
   isChecked,
   onToggle,
 }: {
   tool: Tool;
+  line?: TransferLine;
   quantity: number;
   isChecked: boolean;
   onToggle(): void;
 }) {
   const { t } = useTranslation();
   return (
-    <ToolGroupRow
+    <WarnedToolRow
+      destination={line}
       tool={tool}
       quantity={quantity}
       tone={isChecked ? 'success' : 'neutral'}
@@ -64,12 +68,13 @@ function ChecklistCard({
 export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { acceptLines } = useLineActions();
+  const { acceptLines, warningSheet } = useLineActions();
   const [checkedToolIds, setCheckedToolIds] = useState<string[]>([]);
   const lines = useRecordSelector((view) => listInboxLines(view, user));
   const rows = useRecordSelector((view) =>
     assignToolKeys(lines.flatMap((line) => view.getRecord('tools', line.toolId) ?? [])),
   );
+  const findLine = (tool: Tool) => lines.find((line) => line.toolId === tool.id);
   const [checkedRows, uncheckedRows] = partition(rows, (row) => checkedToolIds.includes(row.id));
   const { discardSheet, allowLeaving } = useDiscardGuard(checkedRows.length > 0);
   const { scannerProps, noticeProps, poolSheet, askForUnits } = useToolScanning({
@@ -77,16 +82,18 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
     isIncoming: true,
     stringPrefix: 'inbox.receive',
     getToolError: (tool) => (rows.some((row) => row.tool.id === tool.id) ? null : 'not_in_inbox'),
+    listAddressedTools: (tools) => tools.map((tool) => ({ tool, destination: findLine(tool) ?? null })),
     onAdd: (toolIds) => setCheckedToolIds((previous) => union(previous, toolIds)),
     onRemove: (toolIds) => setCheckedToolIds((previous) => difference(previous, toolIds)),
   });
   const progressText = t('inbox.receive.progress', { checkedCount: checkedRows.length, total: rows.length });
 
-  async function acceptCheckedTools(): Promise<void> {
-    if (!(await acceptLines(lines.filter((line) => checkedRows.some((row) => row.tool.id === line.toolId)))))
-      return;
-    allowLeaving();
-    navigation.goBack();
+  function acceptCheckedTools() {
+    const checkedLines = lines.filter((line) => checkedRows.some((row) => row.tool.id === line.toolId));
+    return acceptLines(checkedLines, () => {
+      allowLeaving();
+      navigation.goBack();
+    });
   }
 
   return (
@@ -106,7 +113,7 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
       <RecordScanner
         {...scannerProps}
         hint={t('inbox.receive.hint')}
-        isPaused={!!discardSheet || !!poolSheet}
+        isPaused={!!discardSheet || !!poolSheet || !!warningSheet}
       />
       <CardList
         data={[uncheckedRows, checkedRows]
@@ -121,6 +128,7 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
         renderItem={({ item: { id, tool, keys } }) => (
           <ChecklistCard
             tool={tool}
+            line={findLine(tool)}
             quantity={keys.length}
             isChecked={checkedToolIds.includes(id)}
             onToggle={() =>
@@ -134,6 +142,7 @@ export function ReceiveToolsScreen({ navigation }: ScreenProps<'ReceiveTools'>) 
       />
       {poolSheet}
       {discardSheet}
+      {warningSheet}
     </Screen>
   );
 }

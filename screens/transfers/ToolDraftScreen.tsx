@@ -7,7 +7,6 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
@@ -18,10 +17,12 @@ import { Column, Row } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { colors } from '@/components/theme/tokens';
+import type { Destination } from '@/domain/custody/types';
 import { createFailure } from '@/domain/operations/errors';
 import { isSingleTool } from '@/domain/pools/poolRecords';
 import { groupKeyedTools, listGroupKeys, resolveToolKeys } from '@/domain/pools/toolKeys';
 import type { Tool } from '@/domain/tools/types';
+import { addressTools } from '@/domain/warnings/handoverWarnings';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
@@ -36,6 +37,8 @@ import {
 } from '@/redux/slices/transferDraftSlice';
 import { NfcReadButton } from '@/screens/tags/NfcReadSheet';
 import { useTagTaps } from '@/screens/tags/useLinks';
+import { useAudibleWarnings } from '@/screens/warnings/useWarnings';
+import { WarnedToolRow } from '@/screens/warnings/WarnedToolRow';
 
 import { SkippedToolsNotice } from './SkippedToolsNotice';
 import { useToolScanning, type ToolScanningOptions } from './useToolScanning';
@@ -45,6 +48,8 @@ interface ToolDraftScreenProps extends Pick<ToolScanningOptions, 'getToolError' 
   title: string;
   /** Set while a sheet among the children is open. */
   isPaused: boolean;
+  /** Of a transfer, which warns; null until it is chosen. */
+  destination?: Destination | null;
   destinationBar: ReactNode;
   /** Gets the draft's tools that can still go, in the order of scanning. */
   renderFooter(readyTools: Tool[]): ReactNode;
@@ -55,6 +60,7 @@ export function ToolDraftScreen({
   draftName,
   title,
   isPaused,
+  destination,
   destinationBar,
   getToolError,
   onBadge,
@@ -74,6 +80,10 @@ export function ToolDraftScreen({
     groupKeyedTools(keyedTools).map((row) => ({ ...row, errorCode: getToolError(row.tool) })),
   );
   const [readyRows, blockedRows] = partition(rows, (row) => !row.errorCode);
+  const readyTools = readyRows.flatMap((row) => row.tools);
+  const listAddressedTools = (tools: Tool[]) =>
+    destination === undefined ? [] : addressTools(tools, destination);
+  useAudibleWarnings(() => listAddressedTools(readyTools));
 
   function removeTools(toolIds: string[]): void {
     dispatch(removeDraftTools({ draftName, toolIds }));
@@ -84,6 +94,7 @@ export function ToolDraftScreen({
     isIncoming: draftName === 'checkIn',
     stringPrefix: 'transfers.batch',
     getToolError,
+    listAddressedTools,
     onBadge,
     onAdd: (toolIds) => dispatch(addDraftTools({ draftName, toolIds })),
     onRemove: removeTools,
@@ -114,7 +125,7 @@ export function ToolDraftScreen({
       footer={
         <Row style={styles.footer}>
           {rows.length > 0 && <IconButton {...pickProps} />}
-          <Column isFlexible>{renderFooter(readyRows.flatMap((row) => row.tools))}</Column>
+          <Column isFlexible>{renderFooter(readyTools)}</Column>
         </Row>
       }
       isScrollable={false}
@@ -131,7 +142,8 @@ export function ToolDraftScreen({
           noticeProps.skippedTools.length > 0 ? <SkippedToolsNotice {...noticeProps} /> : null
         }
         renderItem={({ item: { id, tool, keys, errorCode } }) => (
-          <ToolGroupRow
+          <WarnedToolRow
+            destination={errorCode ? undefined : destination}
             tool={tool}
             quantity={keys.length}
             {...(!isSingleTool(tool) && !errorCode && { onPress: () => askForUnits(tool) })}

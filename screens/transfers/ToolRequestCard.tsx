@@ -15,6 +15,7 @@ import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
+import { useWarningConfirmation } from '@/screens/warnings/useWarningConfirmation';
 
 import { CustodyButton } from './CustodyButton';
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
@@ -36,6 +37,7 @@ function useRequestContent({ request, tool }: RequestProps) {
     view.getRecord('places', getDefaultJobsiteId(view, requesterId)),
   );
   const { sendTools } = useToolMoves();
+  const { confirmWarnings, warningSheet } = useWarningConfirmation('send');
   const [declineRequest] = useOperation('declineToolRequest');
   const [withdrawRequest] = useOperation('withdrawToolRequest');
   const time = formatDateTime(t, request.createdAt);
@@ -60,10 +62,14 @@ function useRequestContent({ request, tool }: RequestProps) {
       ),
     };
 
-  function sendTool(): Promise<void> {
+  function sendTool() {
+    const destination = { toType: 'person' as const, toId: requesterId };
     const terms = { jobsitePlaceId: jobsite?.id, isRequested: true };
     // The request is for this very tool, even if it is a unit of a pool.
-    return sendTools([{ ...tool, poolId: null }], { toType: 'person', toId: requesterId, ...terms });
+    const sentTool = { ...tool, poolId: null };
+    return confirmWarnings([{ tool, destination }], () =>
+      sendTools([sentTool], { ...destination, ...terms }),
+    );
   }
 
   const buttonProps = { isCompact: true, subjectName: `${tool.name}, ${requesterName}` };
@@ -72,18 +78,26 @@ function useRequestContent({ request, tool }: RequestProps) {
     title: t('toolRequests.requestedBy', { name: requesterName }),
     detail: jobsite ? `${t('loans.forJob', { name: jobsite.name })} · ${time}` : time,
     buttons: (
-      <Grid>
-        <CustodyButton
-          {...buttonProps}
-          action="reject"
-          variant="secondary"
-          label={t('toolRequests.decline')}
-          onPress={() =>
-            declineRequest(toRequestEnding(request), { successText: t('toolRequests.declined') })
-          }
-        />
-        <CustodyButton {...buttonProps} action="transfer" label={t('toolRequests.send')} onPress={sendTool} />
-      </Grid>
+      <>
+        <Grid>
+          <CustodyButton
+            {...buttonProps}
+            action="reject"
+            variant="secondary"
+            label={t('toolRequests.decline')}
+            onPress={() =>
+              declineRequest(toRequestEnding(request), { successText: t('toolRequests.declined') })
+            }
+          />
+          <CustodyButton
+            {...buttonProps}
+            action="transfer"
+            label={t('toolRequests.send')}
+            onPress={sendTool}
+          />
+        </Grid>
+        {warningSheet}
+      </>
     ),
   };
 }

@@ -9,11 +9,14 @@ import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import { POOL_ICON } from '@/components/theme/icons';
-import type { TransferLine } from '@/domain/custody/types';
+import type { Destination, TransferLine } from '@/domain/custody/types';
+import { listLineTools } from '@/domain/warnings/handoverWarnings';
 import { useRecord } from '@/hooks/data/useRecords';
 import { formatJob } from '@/lib/formatLoanTerms';
 import { formatReason } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
+import { useWarnings } from '@/screens/warnings/useWarnings';
+import { WarningNotices } from '@/screens/warnings/WarningNotices';
 
 import { DecisionButtons } from './CustodyButton';
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
@@ -35,7 +38,7 @@ export type LineSummary = Pick<TransferLine, 'id' | 'state'> &
   >;
 
 interface TransferLineCardProps {
-  line: LineSummary;
+  line: LineSummary & Destination;
   /** For a pool, the number of lines that the card stands for. */
   quantity?: number;
   /** Set when the user can accept or reject the line. */
@@ -50,6 +53,7 @@ export function TransferLineCard({ line, quantity = 1, decision, reversal }: Tra
   const decider = useRecord('users', line.decidedByUserId);
   const jobsite = useRecord('places', line.jobsitePlaceId);
   const pool = useRecord('pools', line.poolId);
+  const warnings = useWarnings((view) => (line.state === 'pending' ? listLineTools(view, [line]) : []));
   const title = pool ? t('pools.unitCount', { quantity, name: pool.name }) : tool?.name;
   if (!title) return null;
   const appearance = STATE_APPEARANCES[line.state];
@@ -62,6 +66,7 @@ export function TransferLineCard({ line, quantity = 1, decision, reversal }: Tra
       {attribution !== '' && <AppText variant="caption">{attribution}</AppText>}
     </Column>
   );
+  const footer = decision ? <DecisionButtons toolName={title} {...decision} /> : outcome;
   const cardProps = {
     title,
     tone: appearance.tone,
@@ -74,7 +79,12 @@ export function TransferLineCard({ line, quantity = 1, decision, reversal }: Tra
         onPress={reversal.onPress}
       />
     ),
-    footer: decision ? <DecisionButtons toolName={title} {...decision} /> : outcome,
+    footer: (warnings.length > 0 || footer) && (
+      <>
+        <WarningNotices warnings={warnings} />
+        {footer}
+      </>
+    ),
   };
   // A transfer code names no unit of a pool.
   return tool ? <ToolListCard tool={tool} {...cardProps} /> : <ListCard icon={POOL_ICON} {...cardProps} />;

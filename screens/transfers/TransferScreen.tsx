@@ -10,6 +10,7 @@ import { getDestinationName } from '@/domain/custody/destinations';
 import type { Destination } from '@/domain/custody/types';
 import { createFailure } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
+import { addressTools } from '@/domain/warnings/handoverWarnings';
 import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { formatFailure } from '@/lib/formatMessages';
@@ -17,6 +18,7 @@ import { EMPTY_DRAFT, updateDraft } from '@/redux/slices/transferDraftSlice';
 import { LoanTermsBar } from '@/screens/loans/LoanTermsBar';
 import { useLoanTerms } from '@/screens/loans/useLoanTerms';
 import type { ScreenProps } from '@/screens/routes';
+import { useWarningConfirmation } from '@/screens/warnings/useWarningConfirmation';
 
 import { DestinationBar } from './DestinationBar';
 import { DestinationPicker, RecentDestinations } from './DestinationPicker';
@@ -37,6 +39,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     listedCount: draft.toolIds.length,
     onStored: closeDraft,
   });
+  const { confirmWarnings, warningSheet } = useWarningConfirmation('send');
   const [isChoosing, setIsChoosing] = useState(false);
   // A stored destination can become invalid, for example when the office disables the receiver.
   const destination = useRecordSelector((reader) =>
@@ -84,7 +87,11 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
         label={t(isReturn ? 'transfers.draft.confirmReturn' : 'transfers.draft.confirmTransfer')}
         isDisabled={tools.length === 0}
         isLoading={isSubmitting}
-        onPress={() => sendTools(tools, { ...destination, ...terms })}
+        onPress={() =>
+          confirmWarnings(addressTools(tools, destination), () =>
+            sendTools(tools, { ...destination, ...terms }),
+          )
+        }
       />
     );
   }
@@ -93,7 +100,14 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     <ToolDraftScreen
       draftName="transfer"
       title={t(isReturn ? 'transfers.returnTitle' : 'transfers.title')}
-      isPaused={isChoosing || isEditingTerms || unfinishedDraftSheet !== null || readdressSheet !== null}
+      destination={destination}
+      isPaused={
+        isChoosing ||
+        !!warningSheet ||
+        isEditingTerms ||
+        unfinishedDraftSheet !== null ||
+        readdressSheet !== null
+      }
       destinationBar={
         <DestinationBar destination={destination} onPress={() => setIsChoosing(true)}>
           {!destination && <RecentDestinations onSelect={selectDestination} />}
@@ -115,6 +129,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
       renderFooter={renderFooter}
     >
       {unfinishedDraftSheet ?? readdressSheet}
+      {warningSheet}
       {isChoosing && (
         <Sheet
           title={t('transfers.draft.chooseDestination')}

@@ -5,10 +5,13 @@ import type { LineGroup } from '@/domain/custody/lineSelection';
 import { splitLineSelections } from '@/domain/custody/transferParts';
 import type { TransferLine } from '@/domain/custody/types';
 import type { RecordReader } from '@/domain/records/types';
+import { listLineTools } from '@/domain/warnings/handoverWarnings';
 import { useOperation } from '@/hooks/data/useOperation';
+import { useRecordView } from '@/hooks/data/useRecords';
 import { useResultToaster } from '@/hooks/data/useResultToaster';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useUnitCountQuestion } from '@/screens/pools/useUnitCountQuestion';
+import { useWarningConfirmation } from '@/screens/warnings/useWarningConfirmation';
 
 import { CUSTODY_ACTION_ICONS } from './custodyIcons';
 import { RejectSheet } from './RejectSheet';
@@ -17,9 +20,13 @@ function areLinesPending(lines: readonly TransferLine[], reader: RecordReader): 
   return lines.every(({ id }) => reader.getRecord('transferLines', id)?.state === 'pending');
 }
 
-/** The decisions on transfer lines, with their questions and confirmations. Render `actionSheets`. */
+/**
+ * The decisions on transfer lines, with their questions and confirmations. Render `actionSheets`, or
+ * `warningSheet` to only accept.
+ */
 export function useLineActions() {
   const { t } = useTranslation();
+  const view = useRecordView();
   const pushResultToast = useResultToaster();
   const [, , submitAccept] = useOperation('acceptTransferLines');
   const [, , submitReject] = useOperation('rejectTransferLines');
@@ -28,14 +35,19 @@ export function useLineActions() {
   const [linesToReject, setLinesToReject] = useSheetSubject(areLinesPending);
   const [linesToCancel, setLinesToCancel] = useSheetSubject(areLinesPending);
   const { askUnitCount, unitCountSheet } = useUnitCountQuestion();
+  const { confirmWarnings, warningSheet } = useWarningConfirmation('accept');
 
-  /** Resolves to whether the decision was stored. */
-  async function acceptLines(lines: readonly TransferLine[]): Promise<boolean> {
+  async function submitAcceptance(lines: readonly TransferLine[], onStored?: () => void): Promise<void> {
     const submissions = await submitAccept(splitLineSelections(lines));
-    if (submissions.length === 0) return false;
+    if (submissions.length === 0) return;
     const count = submissions.flatMap((submission) => submission.listWrittenRecords('transferLines')).length;
     pushResultToast(submissions, { tone: 'success', text: t('transfers.results.accepted', { count }) });
-    return true;
+    onStored?.();
+  }
+
+  /** `onStored` runs once the decision is stored on this device. */
+  function acceptLines(lines: readonly TransferLine[], onStored?: () => void) {
+    return confirmWarnings(listLineTools(view, lines), () => submitAcceptance(lines, onStored));
   }
 
   function undoLines(lines: readonly TransferLine[]) {
@@ -58,6 +70,7 @@ export function useLineActions() {
   const actionSheets = (
     <>
       {unitCountSheet}
+      {warningSheet}
       {linesToReject && (
         <RejectSheet
           toolIds={linesToReject.map((line) => line.toolId)}
@@ -90,6 +103,7 @@ export function useLineActions() {
 
   return {
     actionSheets,
+    warningSheet,
     acceptLines,
     startRejection: setLinesToReject,
     startCancellation: setLinesToCancel,

@@ -8,11 +8,13 @@ import { listMatchedTools, partitionScannedTools, type SkippedTool } from '@/dom
 import { createFailure, type ErrorCode } from '@/domain/operations/errors';
 import { findMatchedPool } from '@/domain/pools/poolLabels';
 import type { Tool } from '@/domain/tools/types';
+import type { AddressedTool } from '@/domain/warnings/types';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatFailure } from '@/lib/formatMessages';
 import { usePoolPicking } from '@/screens/pools/usePoolPicking';
 import { ReportFoundSheet } from '@/screens/tools/sheets/ReportFoundSheet';
+import { useScanWarning } from '@/screens/warnings/useWarnings';
 
 const SCANNER_HEIGHT_FRACTION = 0.28;
 const MIN_SCANNER_HEIGHT = 176;
@@ -27,6 +29,8 @@ export interface ToolScanningOptions {
   getToolError(tool: Tool): ErrorCode | null;
   onAdd(toolIds: string[]): void;
   onRemove(toolIds: string[]): void;
+  /** Says where scanned tools are going. Without it, no scan warns. */
+  listAddressedTools?(tools: Tool[]): AddressedTool[];
   /** Without it, a badge is refused. */
   onBadge?(userId: string): ScanMessage;
 }
@@ -39,10 +43,12 @@ export function useToolScanning({
   getToolError,
   onAdd,
   onRemove,
+  listAddressedTools,
   onBadge,
 }: ToolScanningOptions) {
   const { t } = useTranslation();
   const view = useRecordView();
+  const addWarning = useScanWarning();
   const { height: windowHeight } = useWindowDimensions();
   const [message, setMessage] = useState<ScanMessage | null>(null);
   const [skippedKitTools, setSkippedKitTools] = useState<SkippedTool[]>([]);
@@ -105,13 +111,14 @@ export function useToolScanning({
         t(`${stringPrefix}.added`, { count: addedIds.length, name: addedTools[0]?.name }),
       skippedTools.length > 0 && t('transfers.batch.refused', { count: skippedTools.length }),
     ];
-    return {
+    const addedMessage: ScanMessage = {
       // A partly refused kit sounds refused, so that the user looks at the screen.
       outcome: skippedTools.length > 0 ? 'refused' : 'added',
       text: texts.filter(Boolean).join(' · '),
       action:
         addedIds.length > 0 ? { label: t('common.undo'), onPress: () => onRemove(addedIds) } : undefined,
     };
+    return addWarning(addedMessage, listAddressedTools?.(addedTools) ?? []);
   }
 
   function handleMatch(match: CodeMatch): ScanOutcome {

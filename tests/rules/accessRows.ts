@@ -26,6 +26,7 @@ const MEMBERS = { readerIds: MEMBER_IDS };
 const OFFICE = { readerIds: ['warehouse', ...MANAGER_IDS] };
 const MANAGERS = { readerIds: MANAGER_IDS };
 const OWNER = { readerIds: [], ownerField: 'userId' };
+const OWNER_AND_STAFF = { readerIds: ['foreman', 'warehouse', ...MANAGER_IDS], ownerField: 'userId' };
 const PARTICIPANTS = { readerIds: [], ownerField: 'participantIds' };
 const SERVER = { readerIds: [] };
 
@@ -64,7 +65,9 @@ export const COLLECTION_ROWS = {
   transfers: MEMBERS,
   transferLines: MEMBERS,
   deferredDecisions: OWNER,
-  signatures: { readerIds: ['foreman', 'warehouse', ...MANAGER_IDS], ownerField: 'userId' },
+  signatures: OWNER_AND_STAFF,
+  qualifications: OWNER_AND_STAFF,
+  cardWarnings: OWNER_AND_STAFF,
   counts: MEMBERS,
   items: MEMBERS,
   bins: MEMBERS,

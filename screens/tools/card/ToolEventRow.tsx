@@ -25,6 +25,7 @@ import { formatReason } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
 import { formatToolEvent } from '@/lib/formatToolEvent';
 import { EventSignature } from '@/screens/signatures/EventSignature';
+import { EventWarnings } from '@/screens/warnings/EventWarnings';
 
 const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }> = {
   register: { icon: Plus, tone: 'brand' },
@@ -81,6 +82,7 @@ export function ToolEventRow({
           </AppText>
         </View>
         {!!reason && <AppText>{reason}</AppText>}
+        <EventWarnings event={event} />
         {!!event.signatureId && <EventSignature event={event} signatureId={event.signatureId} />}
         <PhotoStrip record={event} />
         {countId !== null && (

@@ -23,7 +23,7 @@ export async function recordInteractions(page) {
     const entries = { sounds: [], vibrations: [], tapCount: 0 };
     const { play } = HTMLAudioElement.prototype;
     HTMLAudioElement.prototype.play = function () {
-      entries.sounds.push(this.src.match(/added|duplicate|refused/)[0]);
+      entries.sounds.push(this.src.match(/(added|duplicate|refused|warning)[^/]*$/)[1]);
       return play.call(this);
     };
     navigator.vibrate = (pattern) => entries.vibrations.push(String(pattern));

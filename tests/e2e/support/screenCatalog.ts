@@ -69,6 +69,7 @@ export function listScreenVisits(company) {
       ['Requests'],
       ['NewRequest'],
       ['CrewCertifications'],
+      ['CardWarnings'],
       ['Notifications'],
     ],
     warehouse: [

@@ -40,6 +40,16 @@ export default {
       description: 'Everyone’s current cards and when they expire.',
       emptyHint: 'People submit their cards in the app.',
     },
+    cardWarnings: {
+      title: 'Issued without a card',
+      description: 'Tools that went to someone without a card that their category requires.',
+      emptyHint: 'Choose the cards that a category requires under Categories.',
+      tool: 'Tool',
+      missingCards: 'Missing cards',
+      sender: 'Sent by',
+      confirmedBy: 'Confirmed by',
+      reversed: 'Rejected or canceled',
+    },
     archive: {
       title: 'Export everything',
       description:

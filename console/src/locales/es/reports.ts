@@ -42,6 +42,16 @@ export default {
       description: 'Las tarjetas actuales de todos y cuándo vencen.',
       emptyHint: 'El personal envía sus tarjetas desde la app.',
     },
+    cardWarnings: {
+      title: 'Entregadas sin tarjeta',
+      description: 'Herramientas que recibió alguien sin una tarjeta que exige su categoría.',
+      emptyHint: 'Elige en Categorías las tarjetas que exige cada una.',
+      tool: 'Herramienta',
+      missingCards: 'Tarjetas faltantes',
+      sender: 'Enviada por',
+      confirmedBy: 'Confirmada por',
+      reversed: 'Rechazada o cancelada',
+    },
     archive: {
       title: 'Exportar todo',
       description:

@@ -1,4 +1,5 @@
 import { Group } from '@mantine/core';
+import { compact } from 'es-toolkit';
 import { Merge, Pencil, Split } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,9 +31,15 @@ const createColumns: ColumnFactory<CategoryRow> = (t) => [
   },
   { header: t('console.sections.tools'), getValue: (row) => row.toolCount, isNumeric: true },
   {
+    header: t('fieldNames.requiredCardTypes'),
+    getValue: (row) => row.requiredCardTypes.join(', '),
+    width: 160,
+    isWrapped: true,
+  },
+  {
     header: t('categories.formerNames'),
     getValue: (row) => row.formerNames.join(', '),
-    width: 360,
+    width: 220,
     isWrapped: true,
   },
 ];
@@ -48,7 +55,10 @@ export function CategoriesPage() {
     openDialog((props) => (
       <CategoryChoiceDialog
         title={t('categories.mergeTitle', { name: row.name })}
-        message={t('categories.mergeHint', { count: row.toolCount, name: row.name })}
+        message={compact([
+          t('categories.mergeHint', { count: row.toolCount, name: row.name }),
+          rows.some((other) => other.requiredCardTypes.length > 0) && t('categories.mergeCardsHint'),
+        ]).join(' ')}
         label={t('categories.mergeTarget')}
         submitLabel={t('categories.merge')}
         names={rows.filter(({ id }) => id !== row.id).map(({ name }) => name)}

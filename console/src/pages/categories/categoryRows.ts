@@ -23,6 +23,7 @@ export function listCategoryRows(source: RecordSource) {
       toolCount: count,
       icon: getCategoryIcon(source, name),
       storedIcon: category?.icon ?? null,
+      requiredCardTypes: category?.requiredCardTypes ?? [],
       formerNames: category
         ? source.queryRecords('categories', 'mergedIntoId', category.id).map((other) => other.name)
         : [],

@@ -5,6 +5,7 @@ import { Navigate, useParams } from 'react-router';
 import { Page } from '@/console/src/components/Page';
 import { PageGate } from '@/console/src/shell/PageGate';
 
+import { CardWarningsReport } from './CardWarningsReport';
 import { CertificationsReport } from './CertificationsReport';
 import { CountsReport, UsageReport } from './periodReports';
 import { listReportNames, type ReportName } from './reportNames';
@@ -20,6 +21,7 @@ const REPORTS: Record<ReportName, ComponentType> = {
   counts: CountsReport,
   usage: UsageReport,
   certifications: CertificationsReport,
+  cardWarnings: CardWarningsReport,
 };
 
 export function ReportPage() {

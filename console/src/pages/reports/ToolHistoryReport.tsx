@@ -10,6 +10,7 @@ import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { ToolEvent } from '@/domain/tools/types';
 import { formatReason } from '@/lib/formatMessages';
+import { formatOverdueHandover } from '@/lib/formatWarnings';
 
 import { HistoryLoader } from './HistoryLoader';
 import { REPORT_ICONS } from './reportNames';
@@ -33,9 +34,10 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
   },
   {
     header: t('common.note'),
-    getValue: ({ reasonCode, note, witnessUserId }) =>
+    getValue: ({ reasonCode, note, overdueInspectionNames, witnessUserId }) =>
       [
         formatReason(t, reasonCode, note),
+        formatOverdueHandover(t, overdueInspectionNames),
         witnessUserId && t('signatures.witness', { name: getUserName(view, witnessUserId) }),
       ]
         .filter(Boolean)

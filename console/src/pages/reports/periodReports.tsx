@@ -15,7 +15,7 @@ import { ReportTable } from './ReportTable';
 const PERIOD_DAY_COUNTS = { month: 30, quarter: 90, year: 365, all: Infinity };
 type Period = keyof typeof PERIOD_DAY_COUNTS;
 
-function PeriodLoader<C extends HistoryCollection>(props: ComponentProps<typeof HistoryLoader<C>>) {
+export function PeriodLoader<C extends HistoryCollection>(props: ComponentProps<typeof HistoryLoader<C>>) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('quarter');
   return (

@@ -5,6 +5,7 @@ import {
   IdCard,
   Package,
   PackageSearch,
+  ShieldAlert,
   TriangleAlert,
   UserRound,
 } from 'lucide-react';
@@ -18,6 +19,7 @@ export const REPORT_ICONS = {
   counts: ClipboardCheck,
   usage: Package,
   certifications: IdCard,
+  cardWarnings: ShieldAlert,
 };
 
 export type ReportName = keyof typeof REPORT_ICONS;

@@ -1,0 +1,69 @@
+import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
+import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import type { CardWarning } from '@/domain/warnings/types';
+import { formatMissingQualifications } from '@/lib/formatWarnings';
+
+import { PeriodLoader } from './periodReports';
+import { ReportTable } from './ReportTable';
+
+const createColumns: ColumnFactory<CardWarning> = (t, view) => [
+  {
+    header: t('console.reports.when'),
+    getValue: (warning) => new Date(warning.occurredAt),
+    width: 130,
+    isWrapped: true,
+  },
+  {
+    header: t('console.reports.person'),
+    getValue: (warning) => getUserName(view, warning.userId),
+    width: 130,
+  },
+  {
+    header: t('console.fields.assetNo'),
+    getValue: (warning) => view.getRecord('tools', warning.toolId)?.assetNo ?? '',
+    width: 120,
+  },
+  {
+    header: t('console.reports.cardWarnings.tool'),
+    getValue: (warning) => view.getRecord('tools', warning.toolId)?.name ?? '',
+    width: 140,
+    isWrapped: true,
+  },
+  {
+    header: t('console.reports.cardWarnings.missingCards'),
+    getValue: (warning) => formatMissingQualifications(t, warning.missingQualifications),
+    width: 170,
+    isWrapped: true,
+  },
+  {
+    header: t('console.reports.cardWarnings.sender'),
+    getValue: (warning) => getUserName(view, warning.fromUserId),
+    isHidden: true,
+  },
+  {
+    header: t('console.reports.cardWarnings.confirmedBy'),
+    getValue: (warning) => getUserName(view, warning.confirmedByUserId),
+    width: 150,
+  },
+  {
+    header: t('common.note'),
+    getValue: (warning) => (warning.isReversed ? t('console.reports.cardWarnings.reversed') : ''),
+    width: 110,
+    isWrapped: true,
+  },
+];
+
+export function CardWarningsReport() {
+  return (
+    <PeriodLoader collection="cardWarnings">
+      {(warnings) => (
+        <ReportTable
+          name="cardWarnings"
+          rows={warnings}
+          createColumns={createColumns}
+          initialSortOrder={FIRST_COLUMN_DESCENDING}
+        />
+      )}
+    </PeriodLoader>
+  );
+}

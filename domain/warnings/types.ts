@@ -1,0 +1,23 @@
+import type { Destination } from '@/domain/custody/types';
+import type { MissingQualification } from '@/domain/qualifications/qualifications';
+import type { RecordTypes } from '@/domain/records/types';
+import type { Tool } from '@/domain/tools/types';
+
+export type CardWarning = RecordTypes['cardWarnings'];
+
+export interface AddressedTool {
+  tool: Tool;
+  /** Null until the sender has chosen one. */
+  destination: Destination | null;
+}
+
+export type WarningCause =
+  { kind: 'inspection'; name: string } | ({ kind: 'card'; userId: string } & MissingQualification);
+
+/** One cause, with all tools of a list that it concerns. */
+export interface HandoverWarning {
+  /** Equal for equal causes. */
+  id: string;
+  cause: WarningCause;
+  tools: Tool[];
+}

@@ -1,0 +1,1 @@
+export type WarningRoutes = { CardWarnings: undefined };

@@ -1,0 +1,52 @@
+import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
+import { addTool, getLabelUrl } from '@/tests/support/testCompany';
+import { addLift, addLiftCard, addMeter } from '@/tests/support/warnings';
+
+import { expectStoredCustody } from './support/custody';
+import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
+import { recordInteractions, scanWithHandheld } from './support/scanner';
+
+const OVERDUE_TEXT = 'Calibration is overdue';
+const CARD_TEXT = 'Alex Crew’s Aerial Lift card expired Jan 31, 2020';
+
+test('acceptance 20: an overdue meter and a lift for someone whose card has expired warn before confirming', async ({
+  openPhone,
+}) => {
+  const company = await seedTestCompany((builder) => {
+    addTool(builder, { id: 'drill' });
+    addMeter(builder, '2020-01-01', { id: 'meter' });
+    addLift(builder, { id: 'lift' });
+    addLiftCard(builder, 'crew', { expiresOn: '2020-01-31' });
+  });
+  const [warehouse, crew] = await Promise.all(
+    ['warehouse', 'crew'].map((userId) => openPhone({ company, userId })),
+  );
+  await openRoute(warehouse, 'Transfer', { toUserId: 'crew' });
+  const readInteractions = await recordInteractions(warehouse);
+
+  for (const [toolId, expectedText, expectedSound] of [
+    ['meter', OVERDUE_TEXT, 'warning'],
+    ['drill', 'Drill 1', 'added'],
+    ['lift', CARD_TEXT, 'warning'],
+  ]) {
+    const tool = company.getRecord('tools', toolId);
+    await scanWithHandheld(warehouse, getLabelUrl('tool', tool));
+    await expect(findToolCard(warehouse, tool.assetNo)).toContainText(expectedText);
+    await expect.poll(async () => (await readInteractions()).sounds.at(-1)).toBe(expectedSound);
+  }
+  await findButton(warehouse, 'Confirm transfer').click();
+  for (const text of [OVERDUE_TEXT, CARD_TEXT])
+    await expect(warehouse.getByRole('dialog')).toContainText(text);
+  await findButton(warehouse, 'Send anyway').click();
+
+  await findButton(crew, 'Accept all').click();
+  await expect(crew.getByRole('dialog')).toContainText('Your Aerial Lift card expired Jan 31, 2020');
+  await findButton(crew, 'Accept anyway').click();
+  await expectStoredCustody(company, Array(3).fill('in_use crew'));
+  expect(await listStoredRecords(company, 'cardWarnings')).toMatchObject([
+    { toolId: 'lift', userId: 'crew', confirmedByUserId: 'warehouse' },
+  ]);
+  await expect(warehouse.getByTestId('card-warning-TL-3')).toContainText('Aerial Lift: expired');
+  await openRoute(warehouse, 'Tool', { toolId: 'meter' });
+  await expect(findText(warehouse, 'Sent while overdue: Calibration')).toBeVisible();
+});
