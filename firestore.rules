@@ -53,7 +53,7 @@ service cloud.firestore {
         ] && isActiveMember();
 
         allow read: if collection in [
-          'prices',
+          'prices', 'toolPeriods',
           'toolPurchases', 'itemExtras', 'imports', 'importOrigins', 'importAnswers', 'removedRecords'
         ]
           && isActiveMember() && (getUser().role == 'warehouse' || isManager());

@@ -18,6 +18,7 @@ import { idSchema, noteSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
+import { trackCustody } from '@/domain/tools/trackCustody';
 import type { Tool } from '@/domain/tools/types';
 
 export const lifecycleNoteSchema = z.object({ note: noteSchema });
@@ -47,8 +48,12 @@ export const markRepaired = defineOperation({
       recordToolEvent(context, tool.id, 'repaired', { note });
       const changes = { isDamaged: false, damageReporterIds: [] };
       // A pending line stays open, and its decision sets the status.
-      if (tool.status === 'in_transit') context.updateRecord('tools', tool.id, changes);
-      else changeCustody(context, tool.id, changes);
+      if (tool.status === 'in_transit') {
+        context.updateRecord('tools', tool.id, changes);
+        trackCustody(context, tool);
+      } else {
+        changeCustody(context, tool.id, changes);
+      }
       notifier.addTool(
         [...tool.damageReporterIds, getResponsibleUserId(context, tool)],
         'tool_repaired',
@@ -90,8 +95,8 @@ export const reinstateTool = defineOperation({
     const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
     return applyToolLines(context, [line], (tool) => {
       assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
-      recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
       changeCustody(context, tool.id, { expectedPlaceId, poolId: getRejoinedPoolId(context, tool.id) });
+      recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
       updateRetiredLabel(context, tool.id);
     });
   },

@@ -1,6 +1,6 @@
 import { takeWhile } from 'es-toolkit';
 
-import { markDamaged, notifyOfDamage } from '@/domain/custody/damage';
+import { notifyOfDamage, writeDamageFields } from '@/domain/custody/damage';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import { defineMigration } from '@/domain/records/defineMigration';
 import type { RecordReader } from '@/domain/records/types';
@@ -28,7 +28,7 @@ export const markStoredDamage = defineMigration({
     const reports = listOpenDamageReports(transaction, tool);
     const isUsable = tool.status === 'available' || tool.status === 'in_use';
     const reporterIds = reports.map((report) => report.userId);
-    if (reports[0] || (tool.isDamaged && isUsable)) markDamaged(transaction, tool.id, reporterIds);
+    if (reports[0] || (tool.isDamaged && isUsable)) writeDamageFields(transaction, tool.id, reporterIds);
     if (tool.isDamaged || !reports[0] || tool.status === 'retired') return;
     const notifier = new ToolNotifier(transaction);
     notifyOfDamage(transaction, reports[0], notifier);

@@ -1,5 +1,3 @@
-import { orderBy } from 'es-toolkit';
-
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
@@ -20,16 +18,6 @@ export function getCustodian(reader: RecordReader, tool: Tool): Custodian | null
     return { relation: 'lastHolder', userId: tool.lastHolderUserId };
   const userId = getResponsibleUserId(reader, tool);
   return userId ? { relation: 'responsible', userId } : null;
-}
-
-/** Returns the custodian of `tool` or, without one, the latest holder that its accepted lines in `source` name. */
-export function getLastHolderId(source: RecordSource, tool: Tool): string | null {
-  const custodian = getCustodian(source, tool);
-  if (custodian) return custodian.userId;
-  const holderIds = orderBy(source.queryRecords('transferLines', 'toolId', tool.id), ['createdAt'], ['desc'])
-    .filter((line) => line.state === 'accepted')
-    .map((line) => (line.toType === 'person' ? line.toId : line.previousHolderUserId));
-  return holderIds.find(Boolean) ?? null;
 }
 
 /** Lists the tools that a person holds or that are in a van or on a jobsite. */

@@ -16,10 +16,11 @@ import {
 import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import { addShortfalls, listShortfalls } from '@/domain/pools/shortfalls';
 import { getUnitSource, groupUnits } from '@/domain/pools/unitGroups';
-import type { RecordFields, RecordKey, RecordReader } from '@/domain/records/types';
+import type { RecordFields, RecordKey, RecordReader, Timestamp } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 import { getCustodyStamp } from '@/domain/tools/toolRecords';
 import { deriveToolStatus, isIssued } from '@/domain/tools/toolStatus';
+import { trackCustody } from '@/domain/tools/trackCustody';
 import type { Tool } from '@/domain/tools/types';
 
 import { isCustodyCurrent } from './custodyChecks';
@@ -99,11 +100,15 @@ export function pickLineUnits(
   return { units, shortfalls: listShortfalls(reader, poolLines, units) };
 }
 
-/** Every change of a tool's custody goes through this function. `changes.status` is a request to `deriveToolStatus`. */
+/**
+ * Every change of a tool's custody goes through this function. `changes.status` is a request to `deriveToolStatus`.
+ * An undo passes as `restoredMovedAt` what `getMovedAt` returned before the move.
+ */
 export function changeCustody(
   context: OperationContext,
   toolId: string,
   changes: Partial<RecordFields<'tools'>>,
+  restoredMovedAt?: Timestamp | null,
 ): Tool {
   const fields = { pendingLineId: null, ...getCustodyStamp(context), ...changes };
   const previousTool = context.requireRecord('tools', toolId);
@@ -113,6 +118,7 @@ export function changeCustody(
   const dueDate = tool.dueDate && (status === 'missing' || isIssued(context, tool)) ? tool.dueDate : null;
   const lastDeparture = getLastDeparture(previousTool, { ...tool, status });
   context.updateRecord('tools', toolId, { ...fields, status, dueDate, lastDeparture });
+  trackCustody(context, previousTool, restoredMovedAt);
   settleToolRequests(context, previousTool);
   return context.requireRecord('tools', toolId);
 }

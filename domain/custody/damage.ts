@@ -1,16 +1,20 @@
 import { union } from 'es-toolkit';
 
 import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
-import type { RecordTransaction } from '@/domain/operations/context';
+import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { deriveToolStatus } from '@/domain/tools/toolStatus';
+import { trackCustody } from '@/domain/tools/trackCustody';
 import type { ToolEvent } from '@/domain/tools/types';
 
 import type { ToolNotifier } from './ToolNotifier';
 import { settleToolRequests } from './toolRequests';
 
-/** Marks a tool damaged wherever it is, without changing its custody. */
-export function markDamaged(transaction: RecordTransaction, toolId: string, reporterIds: string[]): void {
+export function writeDamageFields(
+  transaction: RecordTransaction,
+  toolId: string,
+  reporterIds: string[],
+): void {
   const tool = transaction.requireRecord('tools', toolId);
   transaction.updateRecord('tools', toolId, {
     isDamaged: true,
@@ -18,6 +22,13 @@ export function markDamaged(transaction: RecordTransaction, toolId: string, repo
     damageReporterIds: union(tool.damageReporterIds, reporterIds),
   });
   settleToolRequests(transaction, tool);
+}
+
+/** Marks a tool damaged from now on, wherever it is, without changing its custody. */
+export function markDamaged(context: OperationContext, toolId: string, reporterIds: string[]): void {
+  const previousTool = context.requireRecord('tools', toolId);
+  writeDamageFields(context, toolId, reporterIds);
+  trackCustody(context, previousTool);
 }
 
 /** Tells the warehouse, and whoever now has the tool, of `report`. */

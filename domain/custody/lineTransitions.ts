@@ -50,11 +50,12 @@ function listPartyUserIds(reader: RecordReader, line: TransferLine, restoredTool
 }
 
 function restorePreviousCustody(context: OperationContext, line: TransferLine): Tool {
-  return changeCustody(context, line.toolId, {
+  const changes = {
     status: line.previousStatus,
     holderUserId: line.previousHolderUserId,
     expectedPlaceId: line.previousExpectedPlaceId,
-  });
+  };
+  return changeCustody(context, line.toolId, changes, line.previousMovedAt);
 }
 
 export function acceptLine(

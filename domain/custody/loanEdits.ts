@@ -13,6 +13,7 @@ import { idSchema, nullableIdSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import { isIssued } from '@/domain/tools/toolStatus';
+import { trackCustody } from '@/domain/tools/trackCustody';
 import type { Tool } from '@/domain/tools/types';
 
 import { getTransferError, getUnusableToolError } from './custodyChecks';
@@ -65,6 +66,7 @@ export const changeToolJob = defineOperation({
         seenValues: { expectedPlaceId: line && !isPoolLine(line) ? line.seenPlaceId : tool.expectedPlaceId },
       };
       applyWholeEdit(context, 'tools', tool.id, edit, { toolName: tool.name });
+      trackCustody(context, tool);
       recordToolEvent(context, tool.id, 'job_change', { placeId: jobsitePlaceId });
       notifier.addTool([tool.holderUserId], 'job_changed', tool, {
         params: { jobsiteName: getPlaceLabel(context, jobsitePlaceId) },

@@ -7,6 +7,7 @@ import { getDestinationName, listInboxUserIds } from './destinations';
 import { listPendingLines } from './inbox';
 import { getTransferTarget } from './lineTransitions';
 import { ToolNotifier } from './ToolNotifier';
+import { getTransferGroupKey } from './transferParts';
 import type { TransferLine } from './types';
 
 const OVERDUE_LINE_AGE_MS = DAY_MS;
@@ -19,10 +20,16 @@ export function isReminderDue(line: TransferLine, now: Timestamp): boolean {
   return isLineOverdue(line, now) && line.remindedAt === null;
 }
 
+function listOverdueLines(reader: RecordReader, now: Timestamp): TransferLine[] {
+  return listPendingLines(reader).filter((line) => isLineOverdue(line, now));
+}
+
 export function listOverdueTools(reader: RecordReader, now: Timestamp): Tool[] {
-  return listPendingLines(reader)
-    .filter((line) => isLineOverdue(line, now))
-    .flatMap((line) => reader.getRecord('tools', line.toolId) ?? []);
+  return listOverdueLines(reader, now).flatMap((line) => reader.getRecord('tools', line.toolId) ?? []);
+}
+
+export function countOverdueTransfers(reader: RecordReader, now: Timestamp): number {
+  return new Set(listOverdueLines(reader, now).map(getTransferGroupKey)).size;
 }
 
 /** Reminds the receiver and the sender of those of `lineIds` that are due, once per transfer. */

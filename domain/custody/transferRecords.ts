@@ -1,4 +1,5 @@
 import type { OperationContext } from '@/domain/operations/context';
+import { getMovedAt } from '@/domain/tools/custodyMarks';
 import type { Tool } from '@/domain/tools/types';
 
 import { getReceiverUserId } from './destinations';
@@ -47,6 +48,7 @@ export function createPendingLine(
       previousStatus: tool.status,
       previousHolderUserId: tool.holderUserId,
       previousExpectedPlaceId: tool.expectedPlaceId,
+      previousMovedAt: getMovedAt(tool),
     },
     index,
   );

@@ -100,17 +100,17 @@ export const transferTools = defineOperation({
       assertToolCheck(tool, getTransferError(context, user, sentTool, destination));
       const responsibleUserId = getResponsibleUserId(context, tool);
       lineIds.push(line.id);
-      recordToolEvent(context, tool.id, isReturn ? 'return' : 'transfer', {
-        placeId: line.jobsitePlaceId,
-        dueDate: line.dueDate,
-        ...getDestinationEventFields(destination),
-      });
       if (isAutoAccepted) {
         closeLine(context, line, 'accepted');
         changeCustody(context, tool.id, getArrivalChanges(tool, line, context.occurredAt));
       } else {
         changeCustody(context, tool.id, { pendingLineId: line.id });
       }
+      recordToolEvent(context, tool.id, isReturn ? 'return' : 'transfer', {
+        placeId: line.jobsitePlaceId,
+        dueDate: line.dueDate,
+        ...getDestinationEventFields(destination),
+      });
       if (!inboxUserIds.includes(responsibleUserId))
         notifier.addTool([responsibleUserId], 'tool_moved', tool, {
           target: getTransferTarget(line),

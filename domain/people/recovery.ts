@@ -8,6 +8,7 @@ import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notify
 import type { OperationContext } from '@/domain/operations/context';
 import type { Task } from '@/domain/projects/types';
 import type { RecordReader } from '@/domain/records/types';
+import { getMovedAt } from '@/domain/tools/custodyMarks';
 import { listToolsAtPlace } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
 
@@ -90,7 +91,9 @@ export function listToolsToRecover(reader: RecordReader, user: User): Tool[] {
   const toolsAtPlaces = departure?.placeIds
     .filter((placeId) => reader.getRecord('places', placeId)?.responsibleUserId === null)
     .flatMap((placeId) => listToolsAtPlace(reader, placeId))
-    .filter((tool) => !tool.holderUserId && (tool.lastSeenPlaceAt ?? 0) <= departure.at);
+    .filter(
+      (tool) => !tool.holderUserId && Math.max(getMovedAt(tool), tool.lastSeenPlaceAt ?? 0) <= departure.at,
+    );
   const incomingTools = Object.keys(user.cancelledCustodyIds)
     .flatMap((toolId) => reader.getRecord('tools', toolId) ?? [])
     .filter((tool) => isPossiblyWithUser(tool, user));

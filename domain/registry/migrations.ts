@@ -1,4 +1,5 @@
 import { markStoredDamage } from '@/domain/condition/migrations';
+import { deriveToolPeriods } from '@/domain/custody/migrations';
 import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
 import { markUsersWithoutSignIn } from '@/domain/people/migrations';
 import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
@@ -18,4 +19,5 @@ export const MIGRATIONS: MigrationTable = {
   8: createToolCategories,
   9: markUsersWithoutSignIn,
   10: deriveStoredQualifications,
+  11: deriveToolPeriods,
 };

@@ -3,6 +3,7 @@ import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields, Timestamp } from '@/domain/records/types';
 
+import { getCustodyAt } from './custodyMarks';
 import { toAliasCode } from './toolCodes';
 import type { Tool, ToolEvent, ToolEventType } from './types';
 
@@ -46,6 +47,9 @@ export function createToolFields(
     dueDate: null,
     pendingLineId: null,
     requesterIds: [],
+    lastMove: null,
+    missingReport: null,
+    damageReport: null,
     retiredAt: null,
     registeredAt: null,
     inspectionStates: [],
@@ -79,6 +83,7 @@ export function requireUnretiredTool(context: OperationContext, toolId: string):
   return tool;
 }
 
+/** The event takes the tool's custody as it is now, so the event of a move is recorded after the move. */
 export function recordToolEvent(
   context: OperationContext,
   toolId: string,
@@ -98,6 +103,7 @@ export function recordToolEvent(
     countId: null,
     signatureId: null,
     witnessUserId: null,
+    custody: getCustodyAt(context, context.requireRecord('tools', toolId), context.occurredAt),
     photoUrls: [],
     pendingPhotos: [],
     occurredAt: context.occurredAt,

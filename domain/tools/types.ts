@@ -27,6 +27,9 @@ export const TOOL_EVENT_TYPES = [
 ] as const;
 export type ToolEventType = (typeof TOOL_EVENT_TYPES)[number];
 export type ToolEvent = RecordTypes['toolEvents'];
+export type Custody = NonNullable<ToolEvent['custody']>;
+export type ConditionReport = NonNullable<Tool['damageReport']>;
+export type ToolPeriod = RecordTypes['toolPeriods'];
 
 export type ToolErrorCode =
   | 'asset_number_taken'

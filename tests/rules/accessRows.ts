@@ -48,6 +48,7 @@ export const COLLECTION_ROWS = {
   tools: MEMBERS,
   retiredLabels: MEMBERS,
   prices: OFFICE,
+  toolPeriods: OFFICE,
   toolPurchases: OFFICE,
   itemExtras: OFFICE,
   imports: OFFICE,

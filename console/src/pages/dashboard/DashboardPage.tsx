@@ -11,7 +11,7 @@ import { REPORT_ICONS } from '@/console/src/pages/reports/reportNames';
 import { listCertificationRows } from '@/console/src/pages/reports/reportRows';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { needsRenewal } from '@/domain/certifications/certificationStatus';
-import { listOverdueTools } from '@/domain/custody/reminders';
+import { countOverdueTransfers } from '@/domain/custody/reminders';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useCurrentMinute, useToday } from '@/hooks/interface/useToday';
@@ -36,7 +36,7 @@ export default function DashboardPage() {
     useCallback(
       (view) => ({
         tools: view.listRecords('tools').length,
-        overdue: listOverdueTools(view, now).length,
+        overdue: countOverdueTransfers(view, now),
         lowStock: listItemStock(view).filter((item) => item.isLow).length,
         expiring: listCertificationRows(view, today).filter((row) => needsRenewal(row.status)).length,
       }),

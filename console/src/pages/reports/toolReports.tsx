@@ -1,10 +1,12 @@
 import { useCallback } from 'react';
 
 import { defineToolColumns } from '@/console/src/pages/tools/toolColumns';
+import type { Column } from '@/console/src/tables/columns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getLastHolderId, listIssuedTools } from '@/domain/custody/custodians';
+import { listIssuedTools } from '@/domain/custody/custodians';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { listOverdueTools } from '@/domain/custody/reminders';
+import { getConditionReport } from '@/domain/tools/custodyMarks';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { listMissingOrDamagedTools } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
@@ -37,10 +39,15 @@ const createMissingOrDamagedColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
   const lastHolder = {
     header: t('console.reports.lastHolder'),
-    getValue: (tool: Tool) => getUserName(view, getLastHolderId(view, tool)),
+    getValue: (tool: Tool) => getUserName(view, getConditionReport(tool)?.userId ?? null),
     width: 170,
   };
-  return [assetNo, name, status, lastHolder, place, since, serialNumber];
+  const reportedAt: Column<Tool> = {
+    ...since,
+    type: 'timestamp',
+    getValue: (tool) => getConditionReport(tool)?.at ?? null,
+  };
+  return [assetNo, name, status, lastHolder, place, reportedAt, serialNumber];
 };
 
 export function MissingOrDamagedReport() {
@@ -58,7 +65,7 @@ const createTransferColumns: ColumnFactory<Tool> = (t, view) => {
   const getSenderName = (tool: Tool) =>
     getUserName(view, view.getRecord('transferLines', tool.pendingLineId)?.fromUserId ?? null);
   return [
-    since,
+    { ...since, type: 'timestamp', getValue: (tool) => tool.custodyChangedAt },
     assetNo,
     name,
     { header: t('console.reports.from'), getValue: getSenderName },
