@@ -32,5 +32,5 @@ export function formatMissingQualifications(t: TFunction, cards: readonly Missin
 
 /** Returns the empty string if `names` has no overdue schedule. */
 export function formatOverdueHandover(t: TFunction, names: readonly string[]): string {
-  return names.length > 0 ? t('warnings.sentOverdue', { names: names.join(', ') }) : '';
+  return names.length > 0 ? t('warnings.overdueAtHandover', { names: names.join(', ') }) : '';
 }

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { Destination, TransferLine } from '@/domain/custody/types';
 import { listOverdueInspections } from '@/domain/inspections/dueInspections';
 import type { User } from '@/domain/people/types';
@@ -64,7 +66,7 @@ function listCardCauses(
   return listMissingToolCards(reader, tool, userId, today).map((card) => ({ kind: 'card', userId, ...card }));
 }
 
-/** Lists what `viewer` is warned of before `addressedTools` change hands. */
+/** Lists what `viewer` is warned of before `addressedTools` change hands, cards first. */
 export function listHandoverWarnings(
   reader: RecordReader,
   viewer: User,
@@ -83,5 +85,5 @@ export function listHandoverWarnings(
       warningsById.set(id, warning);
     }
   }
-  return Array.from(warningsById.values());
+  return sortBy(Array.from(warningsById.values()), [({ cause }) => cause.kind]);
 }

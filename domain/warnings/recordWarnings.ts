@@ -1,10 +1,10 @@
-import { mapValues } from 'es-toolkit';
+import { difference, mapValues, memoize } from 'es-toolkit';
 
 import type { TransferLine } from '@/domain/custody/types';
 import type { OperationContext } from '@/domain/operations/context';
 import type { OperationDefinition } from '@/domain/operations/defineOperation';
 import { canReadQualifications } from '@/domain/qualifications/qualifications';
-import type { CalendarDate, CollectionName, RecordTypes } from '@/domain/records/types';
+import type { CalendarDate, CollectionName, RecordTypes, Timestamp } from '@/domain/records/types';
 import { toZonedDate } from '@/domain/timeZones';
 import type { ToolEvent } from '@/domain/tools/types';
 
@@ -16,26 +16,35 @@ function listWrittenRecords<C extends CollectionName>(context: OperationContext,
     .flatMap((write) => (write.collection === collection ? [write.record as RecordTypes[C]] : []));
 }
 
-/** A handover that syncs late is judged by the day on which it happened. */
-function getEventDate(context: OperationContext, event: ToolEvent): CalendarDate {
-  return toZonedDate(event.occurredAt, context.company.timeZone);
-}
-
-function recordOverdueInspections(context: OperationContext, line: TransferLine, event: ToolEvent): void {
-  const tool = context.requireRecord('tools', line.toolId);
-  const names = listOverdueInspectionNames(
-    context,
-    { tool, destination: line },
-    getEventDate(context, event),
+/** An acceptance records only what has become overdue since its transfer. */
+function recordOverdueInspections(
+  context: OperationContext,
+  line: TransferLine,
+  event: ToolEvent,
+  toCompanyDate: (time: Timestamp) => CalendarDate,
+): void {
+  const date = toCompanyDate(event.occurredAt);
+  const sentDate = event.type === 'accept' && toCompanyDate(line.createdAt);
+  if (sentDate && date <= sentDate) return;
+  const addressedTool = { tool: context.requireRecord('tools', line.toolId), destination: line };
+  const names = difference(
+    listOverdueInspectionNames(context, addressedTool, date),
+    sentDate ? listOverdueInspectionNames(context, addressedTool, sentDate) : [],
   );
   if (names.length > 0) context.updateRecord('toolEvents', event.id, { overdueInspectionNames: names });
 }
 
-function recordCardWarning(context: OperationContext, line: TransferLine, event: ToolEvent): void {
+function recordCardWarning(
+  context: OperationContext,
+  line: TransferLine,
+  event: ToolEvent,
+  date: CalendarDate,
+): void {
   const { id, toolId, fromUserId, toId: userId } = line;
+  if (line.toType !== 'person') return;
   if (!canReadQualifications(context.requireRecord('users', event.userId), userId)) return;
   const tool = context.requireRecord('tools', toolId);
-  const missingQualifications = listMissingToolCards(context, tool, userId, getEventDate(context, event));
+  const missingQualifications = listMissingToolCards(context, tool, userId, date);
   if (missingQualifications.length === 0 || context.getRecord('cardWarnings', id)) return;
   context.setRecord('cardWarnings', {
     id,
@@ -51,16 +60,23 @@ function recordCardWarning(context: OperationContext, line: TransferLine, event:
   });
 }
 
+function reverseCardWarning(context: OperationContext, { id, toType }: TransferLine): void {
+  if (toType === 'person' && context.getRecord('cardWarnings', id))
+    context.updateRecord('cardWarnings', id, { isReversed: true });
+}
+
+/** A handover that syncs late is judged by the day on which it occurred. */
 function recordWarnings(context: OperationContext): void {
+  const toCompanyDate = memoize((time: Timestamp) => toZonedDate(time, context.company.timeZone));
   const lines = listWrittenRecords(context, 'transferLines');
   const linesByToolId = new Map(lines.map((line) => [line.toolId, line]));
   for (const event of listWrittenRecords(context, 'toolEvents')) {
     const line = linesByToolId.get(event.toolId);
-    if (line && event.type === 'transfer') recordOverdueInspections(context, line, event);
-    if (line?.toType !== 'person') continue;
-    if (event.type === 'transfer' || event.type === 'accept') recordCardWarning(context, line, event);
-    if ((event.type === 'reject' || event.type === 'cancel') && context.getRecord('cardWarnings', line.id))
-      context.updateRecord('cardWarnings', line.id, { isReversed: true });
+    if (!line) continue;
+    if (event.type === 'transfer' || event.type === 'accept') {
+      recordOverdueInspections(context, line, event, toCompanyDate);
+      recordCardWarning(context, line, event, toCompanyDate(event.occurredAt));
+    } else if (event.type === 'reject' || event.type === 'cancel') reverseCardWarning(context, line);
   }
 }
 

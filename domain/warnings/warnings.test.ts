@@ -55,6 +55,18 @@ describe('an overdue tool', () => {
     ]);
   });
 
+  test('is recorded at its acceptance only if it became overdue in transit', () => {
+    const lines = sendTools(company, 'warehouse', 'crew', [
+      addMeter(company, YESTERDAY),
+      addMeter(company, TODAY, { id: 'due-today' }),
+    ]);
+    company.now += DAY_MS;
+    const events = decideLines('crew', 'acceptTransferLines', lines).listRecords('toolEvents');
+    expect(events.filter((event) => event.overdueInspectionNames.length > 0)).toMatchObject([
+      { type: 'accept', toolId: 'due-today' },
+    ]);
+  });
+
   test('and an expired card are judged by the day of the handover, not of its sync', () => {
     addLiftCard(company, 'crew', { expiresOn: YESTERDAY });
     const payload = createTransferPayload(company, 'crew', [addMeter(company, YESTERDAY), addLift(company)]);

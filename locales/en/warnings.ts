@@ -14,7 +14,7 @@ export default {
     send: { question: 'Send anyway?', confirm: 'Send anyway' },
     accept: { question: 'Accept anyway?', confirm: 'Accept anyway' },
     recordedHint: 'If you go on, it is recorded.',
-    sentOverdue: 'Sent while overdue: {{names}}',
+    overdueAtHandover: 'Overdue at the time: {{names}}',
     receivedWithoutCard: 'No valid card at the time: {{types}}',
     expiredType: '{{type}} (expired {{date}})',
     openTitle: 'Issued without a card',

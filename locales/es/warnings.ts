@@ -16,7 +16,7 @@ export default {
     send: { question: '¿Enviar de todos modos?', confirm: 'Sí, enviar' },
     accept: { question: '¿Aceptar de todos modos?', confirm: 'Sí, aceptar' },
     recordedHint: 'Si continúas, queda registrado.',
-    sentOverdue: 'Enviada con el plazo vencido: {{names}}',
+    overdueAtHandover: 'Plazo vencido en ese momento: {{names}}',
     receivedWithoutCard: 'Sin tarjeta vigente en ese momento: {{types}}',
     expiredType: '{{type}} (venció el {{date}})',
     openTitle: 'Entregadas sin tarjeta',

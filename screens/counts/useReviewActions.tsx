@@ -11,6 +11,7 @@ import { MAX_TRANSFER_LINE_COUNT, toToolLines } from '@/domain/custody/custodySt
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { Tool } from '@/domain/tools/types';
+import { addressTools } from '@/domain/warnings/handoverWarnings';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useResultToaster } from '@/hooks/data/useResultToaster';
@@ -18,6 +19,7 @@ import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
 import { useMoveSubmission } from '@/screens/transfers/useMoveSubmission';
+import { useWarningConfirmation } from '@/screens/warnings/useWarningConfirmation';
 import type { Submission } from '@/sync/Submitter';
 
 export const REVIEW_ACTION_ICONS = {
@@ -36,6 +38,7 @@ export function useReviewActions(count: ToolCount) {
   const [, , reportMissing] = useOperation('reportMissing');
   const [, , reportFound] = useOperation('reportFound');
   const { submitCheckIn, submitTransfer } = useMoveSubmission();
+  const { confirmWarnings, warningSheet } = useWarningConfirmation('send');
   const [pendingAction, setPendingAction] = useSheetSubject<{
     action: 'report_missing' | 'move_here';
     tools: Tool[];
@@ -67,10 +70,15 @@ export function useReviewActions(count: ToolCount) {
       });
   }
 
+  function confirmAction(action: ReviewAction, tools: Tool[]): void {
+    const movedTools = action === 'move_here' ? addressTools(tools, getPlaceDestination(view, placeId)) : [];
+    confirmWarnings(movedTools, () => applyAction(action, tools));
+  }
+
   function requestAction(action: ReviewAction, tools: Tool[]): void {
     const takesFromHolder = action === 'move_here' && listOtherHolderNames(view, user, tools).length > 0;
     if (action === 'report_missing' || takesFromHolder) setPendingAction({ action, tools });
-    else void applyAction(action, tools);
+    else confirmAction(action, tools);
   }
 
   const messageParams = pendingAction && {
@@ -87,9 +95,9 @@ export function useReviewActions(count: ToolCount) {
       message={t(`counts.review.${pendingAction.action}.consequence`, messageParams)}
       confirmLabel={t(`counts.review.${pendingAction.action}.label`)}
       isDestructive={pendingAction.action === 'report_missing'}
-      onConfirm={() => applyAction(pendingAction.action, pendingAction.tools)}
+      onConfirm={() => confirmAction(pendingAction.action, pendingAction.tools)}
       onClose={() => setPendingAction(null)}
     />
   );
-  return { requestAction, confirmationSheet };
+  return { requestAction, confirmationSheet: confirmationSheet ?? warningSheet };
 }

@@ -2,6 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Barcode from 'lucide-react-native/icons/barcode';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Hash from 'lucide-react-native/icons/hash';
+import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Store from 'lucide-react-native/icons/store';
@@ -17,9 +18,10 @@ import { AppText } from '@/components/layout/AppText';
 import { Column } from '@/components/layout/Stack';
 import { spacing } from '@/components/theme/tokens';
 import { listPhotoSources } from '@/domain/photos/photos';
+import { findCategory } from '@/domain/tools/categories';
 import { BLANK_PURCHASE } from '@/domain/tools/toolPurchases';
 import type { Tool } from '@/domain/tools/types';
-import { useCompany, useRecord } from '@/hooks/data/useRecords';
+import { useCompany, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatMoney } from '@/lib/formatMoney';
 import { formatCalendarDate } from '@/lib/formatTime';
@@ -34,7 +36,11 @@ export function ToolDetailsCard({ tool }: { tool: Tool }) {
   const { costCents, purchaseDate, vendor, warrantyEndDate, extraFields } = purchase ?? BLANK_PURCHASE;
   const cost = costCents === null ? null : formatMoney(t, costCents, currency);
   const hasReceipt = !!purchase && listPhotoSources(purchase).length > 0;
+  const requiredCards = useRecordSelector((view) =>
+    findCategory(view, tool.category)?.requiredCardTypes.join(', '),
+  );
   const rows = [
+    { icon: IdCard, label: t('fieldNames.requiredCardTypes'), value: requiredCards },
     { icon: StickyNote, label: t('fieldNames.notes'), value: tool.notes },
     { icon: Hash, label: t('toolForm.serialNumber'), value: tool.serialNumber },
     { icon: Barcode, label: t('toolForm.barcode'), value: tool.barcode },
@@ -54,7 +60,8 @@ export function ToolDetailsCard({ tool }: { tool: Tool }) {
   ].flatMap(({ value, ...row }) => (value ? [{ ...row, value }] : []));
   if (rows.length === 0 && !hasReceipt) return null;
   const serialText = tool.serialNumber && t('toolRecord.serial', { serialNumber: tool.serialNumber });
-  const summary = [serialText, cost, tool.notes].filter(Boolean).join(' · ');
+  const cardText = requiredCards && `${t('fieldNames.requiredCardTypes')}: ${requiredCards}`;
+  const summary = [cardText, serialText, cost, tool.notes].filter(Boolean).join(' · ');
   return (
     <Disclosure
       title={t('toolCard.details')}

@@ -32,7 +32,11 @@ export const updateCategory = {
   ownerRoles: CATALOG_ROLES,
   nonOwnerRoles: CATALOG_ROLES,
   namesNoRecord: true,
-  createPayload: (company) => ({ categoryName: company.createUuid(), name: company.createUuid() }),
+  createPayload: (company) => ({
+    categoryName: company.createUuid(),
+    name: company.createUuid(),
+    requiredCardTypes: ['Aerial Lift'],
+  }),
 };
 
 export const mergeCategory = {
