@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
+import { getLocales } from 'expo-localization';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, Suspense, useEffect, type ComponentType, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { setDeviceSeparators } from '@/domain/numberFormat';
 import { i18n } from '@/lib/i18n';
 import { openInterfaceStore } from '@/redux/persistence';
 import type { AppServices } from '@/services/AppServices';
@@ -21,6 +23,8 @@ interface AppOptions {
 
 export function registerApp(services: AppServices, { Frame = Fragment, reportCrash }: AppOptions): void {
   void preventAutoHideAsync();
+  const [{ decimalSeparator: decimal, digitGroupingSeparator: group }] = getLocales();
+  if (decimal && group) setDeviceSeparators({ decimal, group });
   let storePromise = openInterfaceStore(services.keyValueStore);
 
   function reopenStore(): void {

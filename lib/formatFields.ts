@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { formatNumber } from '@/domain/numberFormat';
 import type { MessageParams } from '@/domain/operations/errors';
 
 import { formatCents } from './formatMoney';
@@ -24,6 +25,7 @@ export function formatFieldValue(t: TFunction, field: string, text: string): str
   if (text === '') return t('edits.emptyValue');
   if (field.endsWith('Date')) return formatCalendarDate(t, text);
   if (field.endsWith('Cents')) return formatCents(Number(text));
+  if (/^qty$|Qty$/.test(field)) return formatNumber(Number(text));
   const prefix = VALUE_KEY_PREFIXES[field];
   return prefix ? t(`${prefix}.${text}`, { defaultValue: text }) : text;
 }

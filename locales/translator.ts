@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
+import { formatNumber } from '@/domain/numberFormat';
 import type { Locale } from '@/domain/people/types';
 
 import { en } from './en';
@@ -40,11 +41,8 @@ export function createI18n(): i18n {
     // React escapes text itself, and emails are plain text.
     interpolation: { escapeValue: false },
   });
-  // Crews in the US write 1,500.5 in both languages; plain `es` would format as Spain does.
-  instance.services.formatter?.addCached(
-    'number',
-    (language) => new Intl.NumberFormat(`${language}-US`).format,
-  );
+  // Separators follow the device and not the language: crews in the US write 1,500.5 in Spanish too.
+  instance.services.formatter?.add('number', formatNumber);
   return instance;
 }
 

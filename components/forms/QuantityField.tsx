@@ -10,6 +10,7 @@ import { recordInputPress } from '@/components/layout/doubleTapGuard';
 import { Column, Row } from '@/components/layout/Stack';
 import { colors, radii, spacing } from '@/components/theme/tokens';
 import { addQuantities, parseQuantity } from '@/domain/materials/quantity';
+import { formatNumberInput } from '@/domain/numberFormat';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -35,7 +36,7 @@ export function FormQuantityField<Values extends FieldValues, Output>({
   const quantity = typeof parsed === 'number' ? parsed : 0;
 
   function stepQuantity(step: number): void {
-    onChange(String(Math.max(0, addQuantities(quantity, step))));
+    onChange(formatNumberInput(Math.max(0, addQuantities(quantity, step))));
   }
 
   return (

@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { createHashRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 
+import { setDeviceSeparators } from '@/domain/numberFormat';
 import { ToasterContext } from '@/hooks/interface/useToaster';
 import { queryClient } from '@/lib/queryClient';
 
@@ -24,6 +25,9 @@ import '@mantine/notifications/styles.layer.css';
 import './theme/console.css';
 
 export function renderConsole(container: HTMLElement, services: ConsoleServices): void {
+  const [group, decimal] =
+    (10_000.5).toLocaleString(navigator.language, { numberingSystem: 'latn' }).match(/\D/g) ?? [];
+  if (decimal && group) setDeviceSeparators({ decimal, group });
   ignoreDoubleClicks();
   createRoot(container).render(
     <ServicesContext value={services}>

@@ -1,6 +1,8 @@
+import { formatNumber } from '@/domain/numberFormat';
+
 import type { Item, Quantity } from './types';
 
-/** Returns a text such as "1250 ft". Digits are not grouped, so what is shown can be typed back unchanged. */
-export function formatAmount(qty: Quantity, item: Item | undefined): string {
-  return item ? `${qty} ${item.unit}` : String(qty);
+/** Returns a text such as "1,250 ft". */
+export function formatAmount(qty: Quantity, item: Pick<Item, 'unit'> | undefined): string {
+  return item ? `${formatNumber(qty)} ${item.unit}` : formatNumber(qty);
 }

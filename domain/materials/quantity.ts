@@ -1,6 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { getDeviceSeparators } from '@/domain/numberFormat';
+
 import type { Quantity } from './types';
 
 export const MAX_QUANTITY = 999_999_999;
@@ -13,10 +15,10 @@ const NUMBER_FORMS = [
   /^(\d*)(?:[.,](\d*))?$/,
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d*))?$/,
 ];
-/** "1,250" and "1.250" can be 1250 or 1.25. "1.125" has no shorter decimal form, so it is read as a decimal. */
-const AMBIGUOUS_FORM = /^[1-9]\d{0,2}(?:,\d{3}|\.\d{2}0)$/;
+/** "1,250" and "1.250" can be 1250 or 1.25. */
+const THREE_DIGIT_FORM = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const NEGATIVE_FORM = /^[-−–]\s*[\d.,]/;
 
 function toThousandths(quantity: Quantity): number {
@@ -51,19 +53,24 @@ export type QuantityValidationIssue =
   | { messageKey: 'quantityRequired' }
   | { messageKey: 'quantityAmbiguous'; integer: number; decimal: number };
 
-/** Parses a quantity as people write it, with a decimal point or comma. Zero is valid. */
+function parseThreeDigitForm(text: string, separator: string): Quantity | QuantityValidationIssue {
+  const deviceSeparators = getDeviceSeparators();
+  const integer = Number(text.replace(separator, ''));
+  const decimal = Number(text.replace(separator, '.'));
+  if (separator === deviceSeparators.group) return integer;
+  // A decimal needs no trailing zero, so "1.500" on a US device can come from someone who groups with points.
+  if (separator === deviceSeparators.decimal && !text.endsWith('0')) return decimal;
+  return { messageKey: 'quantityAmbiguous', integer, decimal };
+}
+
+/** Parses a quantity in the device's number format, or in another if it has only one reading. Zero is valid. */
 export function parseQuantity(input: string): Quantity | QuantityValidationIssue {
   const text = input.trim();
   if (text === '') return { messageKey: 'quantityRequired' };
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return { messageKey: 'quantityNotNumeric' };
   if (NEGATIVE_FORM.test(text)) return { messageKey: 'quantityNegative' };
-  if (AMBIGUOUS_FORM.test(text)) {
-    return {
-      messageKey: 'quantityAmbiguous',
-      integer: Number(text.replace(/\D/, '')),
-      decimal: Number(text.replace(',', '.')),
-    };
-  }
+  const separator = THREE_DIGIT_FORM.exec(text)?.[1];
+  if (separator) return parseThreeDigitForm(text, separator);
   const match = NUMBER_FORMS.find((form) => form.test(text))?.exec(text);
   if (!match) return { messageKey: 'quantityNotNumeric' };
   const [, integerPart = '', fractionPart = ''] = match;

@@ -7,6 +7,7 @@ import { Button } from '@/components/forms/Button';
 import { FormQuantityField } from '@/components/forms/QuantityField';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { Quantity } from '@/domain/materials/types';
+import { formatNumberInput } from '@/domain/numberFormat';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
@@ -34,7 +35,7 @@ export function QuantitySheet({
   const { t } = useTranslation();
   const item = useRecord('items', itemId);
   const { control, handleSubmit } = useValidatedForm(z.object({ qty: schema }), {
-    qty: String(initialQty ?? ''),
+    qty: initialQty === undefined ? '' : formatNumberInput(initialQty),
   });
   return (
     <Sheet {...sheetProps} icon={PackageOpen} title={item?.name ?? label}>

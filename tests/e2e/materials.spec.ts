@@ -51,7 +51,7 @@ test('names the cause of a refused quantity, and takes decimals exactly', async 
   for (const [text, expectedMessage] of [
     ['0', 'The quantity must be more than zero'],
     ['-1', 'The quantity cannot be negative'],
-    ['1,500', 'This could mean 1500 or 1.5. Type the one you mean.'],
+    ['1.500', 'This could mean 1,500 or 1.5. Type the one you mean.'],
     ['0,4', 'This bin has only 0.3 gal.'],
   ]) {
     await takeQuantity(page, text);
