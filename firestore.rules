@@ -53,6 +53,7 @@ service cloud.firestore {
         ] && isActiveMember();
 
         allow read: if collection in [
+          'purchaseOrders', 'orderCounters',
           'prices', 'toolPeriods',
           'toolPurchases', 'itemExtras', 'imports', 'importOrigins', 'importAnswers', 'removedRecords'
         ]

@@ -15,12 +15,21 @@ interface MatchChooserSheetProps {
   onClose(): void;
 }
 
-/** Asks which of the tools that share a code was scanned. The user's own tools come first. */
+/** Asks which of the tools, or of the items, that share a code was scanned. The user's own tools come first. */
 export function MatchChooserSheet({ matches, onSelect, onClose }: MatchChooserSheetProps) {
   const { t } = useTranslation();
   const view = useRecordView();
   const userId = useCurrentUser().id;
+  const type = matches[0]?.type === 'item' ? 'item' : 'tool';
   const options = useMemo(() => {
+    if (type === 'item') {
+      const items = matches.flatMap((match) => view.getRecord('items', match.id) ?? []);
+      return sortByText(items, (item) => item.name).map(({ id, name, sku }) => ({
+        id,
+        label: name,
+        detail: sku,
+      }));
+    }
     const tools = matches.flatMap((match) => view.getRecord('tools', match.id) ?? []);
     const sortedTools = sortByText(tools, (tool) => tool.assetNo);
     return partition(sortedTools, (tool) => tool.holderUserId === userId)
@@ -37,12 +46,12 @@ export function MatchChooserSheet({ matches, onSelect, onClose }: MatchChooserSh
           .filter(Boolean)
           .join(' · '),
       }));
-  }, [matches, t, userId, view]);
+  }, [matches, t, type, userId, view]);
   return (
     <PickerSheet
-      title={t('scan.chooseTool')}
+      title={t(type === 'item' ? 'materials.chooseItem' : 'scan.chooseTool')}
       options={options}
-      onSelect={(id) => onSelect({ type: 'tool', id })}
+      onSelect={(id) => onSelect({ type, id })}
       onClose={onClose}
     />
   );

@@ -7,16 +7,17 @@ import { LABEL_COLLECTIONS, LABEL_TYPES, labelCodeSchema, parseLabelUrl, type La
 import { normalizeCode } from './normalizeCode';
 
 export interface CodeMatch {
-  type: LabelType;
+  type: LabelType | 'item';
   id: string;
 }
 
-/** The fields of a tool, bin, kit or user that a scan can match. */
+/** The fields of a tool, item, bin, kit or user that a scan can match. */
 export interface CodedRecord {
   id: string;
   qrCode?: string;
   badgeCode?: string;
   assetNo?: string;
+  skuKey?: string;
   serialNumber?: string | null;
   barcode?: string | null;
   aliasCodes?: readonly string[];
@@ -30,14 +31,18 @@ type KeyKind =
   | 'paddedAssetNo'
   | 'serialNumber'
   | 'compactNumber'
-  | 'barcode';
+  | 'barcode'
+  | 'sku'
+  | 'itemBarcode';
 
 /** Nearly every key has one match, which is stored without a map to save memory. */
 type MatchTable = Map<string, CodeMatch | Map<string, CodeMatch>>;
 
-const labelTypesByCollection = new Map<CollectionName, LabelType>(
+const matchTypesByCollection = new Map<CollectionName, CodeMatch['type']>(
   LABEL_TYPES.map((type) => [LABEL_COLLECTIONS[type], type]),
-).set('retiredLabels', 'tool');
+)
+  .set('retiredLabels', 'tool')
+  .set('items', 'item');
 
 const SEPARATORS = /[^A-Z\d\u00c0-\u1fff\u2c00-\uffff]+/g;
 const LEADING_ZEROS_OF_NUMBERS = /(?<!\d)0+(?=\d)/g;
@@ -83,8 +88,10 @@ function visitIndexKeys(record: CodedRecord, visitKey: KeyVisitor): void {
     if (unpaddedAssetNo !== assetNo) visitKey('paddedAssetNo', unpaddedAssetNo);
   }
   if (record.serialNumber) visitNumberKeys('serialNumber', normalizeCode(record.serialNumber), visitKey);
+  if (record.skuKey) visitKey('sku', record.skuKey);
   if (record.barcode) {
-    for (const key of listBarcodeKeys(normalizeCode(record.barcode), null)) visitKey('barcode', key);
+    const kind = record.skuKey === undefined ? 'barcode' : 'itemBarcode';
+    for (const key of listBarcodeKeys(normalizeCode(record.barcode), null)) visitKey(kind, key);
   }
   for (const aliasCode of record.aliasCodes ?? []) {
     const alias = normalizeCode(aliasCode);
@@ -105,14 +112,16 @@ export class CodeIndex extends RecordIndex {
     serialNumber: new Map(),
     compactNumber: new Map(),
     barcode: new Map(),
+    sku: new Map(),
+    itemBarcode: new Map(),
   };
 
   constructor(source: RecordSource) {
-    super(source, Array.from(labelTypesByCollection.keys()));
+    super(source, Array.from(matchTypesByCollection.keys()));
   }
 
   applyChange({ collection, id, previous, current }: RecordChange): boolean {
-    const type = labelTypesByCollection.get(collection);
+    const type = matchTypesByCollection.get(collection);
     if (!type) return false;
     if (previous) this.removeRecord(previous);
     if (current) this.addRecord(type, current);
@@ -130,13 +139,13 @@ export class CodeIndex extends RecordIndex {
   }
 
   protected override indexRecord({ collection, id }: RecordKey): void {
-    const type = labelTypesByCollection.get(collection);
+    const type = matchTypesByCollection.get(collection);
     const record = this.source.getRecord(collection, id);
     if (type && record) this.addRecord(type, record);
   }
 
   /** Adding a record a second time changes nothing. */
-  private addRecord(type: LabelType, record: CodedRecord): void {
+  private addRecord(type: CodeMatch['type'], record: CodedRecord): void {
     const match = { type, id: record.id };
     visitIndexKeys(record, (kind, key) => {
       const table = this.tables[kind];

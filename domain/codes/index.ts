@@ -98,6 +98,9 @@ export function resolveCode(codeIndex: CodeIndex, scan: Scan): CodeMatch[] {
     // The inexact forms of our own labels come last, so that they never hide another tool's exact number.
     () => codeIndex.findMatches('linkedLabel', getAliasKey(code)),
     () => codeIndex.findMatches('alias', getAliasKey(code)),
+    // Adding an item never changes which tool a scan opens.
+    () => codeIndex.findMatches('sku', code),
+    () => listBarcodeKeys(code, scan.format).flatMap((key) => codeIndex.findMatches('itemBarcode', key)),
   ];
   const keyboardLookups = [
     () => findByLabelCode(codeIndex, correctTypedLabelCode(code)),

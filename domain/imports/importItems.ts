@@ -11,13 +11,15 @@ import {
   itemDetailsSchema,
 } from '@/domain/materials/catalog';
 import { subtractQuantities } from '@/domain/materials/quantity';
-import { draftReorderIfLow } from '@/domain/materials/reorders';
+import { reconcileDraft } from '@/domain/materials/reorders';
 import { recordMove } from '@/domain/materials/stockLedger';
 import type { Bin } from '@/domain/materials/types';
 import { applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { priceCentsSchema } from '@/domain/prices/amounts';
+import { setPrice } from '@/domain/prices/priceHistory';
 import { reclaimLabelCode } from '@/domain/removal/removalRules';
 import { takeRemovedRecord } from '@/domain/removal/removeRecord';
 import { idSchema, MAX_NOTE_LENGTH, nameSchema, typedTextSchema } from '@/domain/schemas';
@@ -42,6 +44,10 @@ const sharedFieldsSchema = z.object({
     .array(z.object({ name: nameSchema, value: typedTextSchema.max(MAX_NOTE_LENGTH) }))
     .max(MAX_EXTRA_FIELD_COUNT)
     .default([]),
+  /** The other columns that a field has taken over. */
+  removedExtraNames: z.array(nameSchema).max(MAX_EXTRA_FIELD_COUNT).default([]),
+  /** Applies from the day of the import. Null keeps the stored one. */
+  unitCostCents: priceCentsSchema.nullable().default(null),
   memory: rowMemorySchema.optional(),
 });
 const itemUpdateSchema = sharedFieldsSchema.extend({
@@ -72,7 +78,8 @@ function createItemOnce(
   const removedItem = takeRemovedRecord(context, 'items', removedId);
   const id = removedItem?.id ?? context.createId('items', index);
   context.writeRecord('items', { ...createItemFields(details), id });
-  if (removedItem && context.getRecord('itemExtras', id)) context.deleteRecord('itemExtras', id);
+  for (const collection of ['itemExtras', 'prices'] as const)
+    if (removedItem && context.getRecord(collection, id)) context.deleteRecord(collection, id);
   createOrigin(context, 'items', id, { ...memory, importId }, { isNewId: !removedItem });
   return id;
 }
@@ -89,6 +96,24 @@ function updateItem(context: OperationContext, line: z.output<typeof itemUpdateS
   for (const { binId, memory } of line.matchedBins)
     if (context.getRecord('bins', binId)) updateOrigin(context, 'bins', binId, memory);
   return itemId;
+}
+
+function updateOfficeRecords(
+  context: OperationContext,
+  id: string,
+  { unitCostCents, removedExtraNames, ...line }: z.output<typeof sharedFieldsSchema>,
+): void {
+  if (unitCostCents !== null) {
+    setPrice(context, { collection: 'items', id }, unitCostCents);
+    markImportedEdits(context, 'prices', id);
+  }
+  if (line.extraFields.length + removedExtraNames.length === 0) return;
+  const storedFields = context.getRecord('itemExtras', id)?.extraFields ?? [];
+  const keptFields = storedFields.filter(({ name }) => !removedExtraNames.includes(name));
+  const extraFields = unionBy(line.extraFields, keptFields, ({ name }) => name);
+  if (extraFields.length > MAX_EXTRA_FIELD_COUNT)
+    throw new OperationError('too_many_extra_fields', { maximum: MAX_EXTRA_FIELD_COUNT });
+  context.setRecord('itemExtras', { id, extraFields });
 }
 
 /** The bin still has its earlier opening balance in the ledger, so only the difference is booked. */
@@ -139,13 +164,7 @@ export const importItems = defineImport({
       stockedPlaceIds.add(bin.placeId);
       createBin(context, itemId, bin, { ...position, index: position.index * MAX_BINS_PER_LINE + binIndex });
     });
-    if (line.extraFields.length > 0) {
-      const storedFields = context.getRecord('itemExtras', itemId)?.extraFields ?? [];
-      const extraFields = unionBy(line.extraFields, storedFields, ({ name }) => name);
-      if (extraFields.length > MAX_EXTRA_FIELD_COUNT)
-        throw new OperationError('too_many_extra_fields', { maximum: MAX_EXTRA_FIELD_COUNT });
-      context.setRecord('itemExtras', { id: itemId, extraFields });
-    }
-    draftReorderIfLow(context, itemId, { notifies: false });
+    updateOfficeRecords(context, itemId, line);
+    reconcileDraft(context, itemId, { notifies: false });
   },
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findOpenReorder } from '@/domain/materials/stockLevels';
+import { findOpenReorder, isAutomaticDraft } from '@/domain/materials/stockLevels';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getContact } from '@/domain/people/contacts';
@@ -48,9 +48,13 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
     );
   },
   bins: (_reader, bin, { at }) => bin.countedAt !== null || (bin.changedAt ?? 0) > at,
-  items(reader, { id }) {
-    const reorder = findOpenReorder(reader, id);
-    return hasRecords(reader.queryRecords('bins', 'itemId', id)) || reorder?.state === 'ordered';
+  items(reader, item) {
+    const reorder = findOpenReorder(reader, item.id);
+    return (
+      hasRecords(reader.queryRecords('bins', 'itemId', item.id)) ||
+      (!!reorder && !isAutomaticDraft(reorder, item)) ||
+      isEditedByHand(reader.getRecord('prices', item.id))
+    );
   },
   kits: (reader, { id, aliasCodes }) => hasRecords(aliasCodes, reader.queryRecords('tools', 'kitId', id)),
   categories: (reader, { id, name, mergedIntoId }) =>

@@ -3,7 +3,7 @@ import type { NotificationContent } from '@/domain/notifications/types';
 import type { OperationContext } from '@/domain/operations/context';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 
-import { draftReorderIfLow } from './reorders';
+import { reconcileDraft } from './reorders';
 import { recordMove } from './stockLedger';
 import type { MaterialNotificationKind, StockMove } from './types';
 
@@ -69,6 +69,6 @@ export function applyMovement(
   if (destination?.isCounted && qty > 0)
     recordMove(context, { kind: 'adjust', itemId, fromBinId: destination.binId, qty });
   if (source && move.adjustFlag) notifyOfClamp(context, move, source.binId);
-  draftReorderIfLow(context, itemId);
+  reconcileDraft(context, itemId);
   return move;
 }

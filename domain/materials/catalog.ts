@@ -9,16 +9,25 @@ import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/o
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields } from '@/domain/records/types';
 import { CATALOG_ROLES } from '@/domain/roles';
-import { idSchema, nameSchema, typedTextSchema } from '@/domain/schemas';
+import { idSchema, MAX_NAME_LENGTH, nameSchema, typedTextSchema } from '@/domain/schemas';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 
 import { quantitySchema } from './quantity';
-import { draftReorderIfLow } from './reorders';
+import { reconcileDraft } from './reorders';
 import { recordMove } from './stockLedger';
 import type { Bin } from './types';
 
 export const MAX_SKU_LENGTH = 64;
 export const MAX_UNIT_LENGTH = 20;
+
+/** Blank text parses to null. An absent field stays absent, so that an edit without it erases nothing. */
+function createClearableTextSchema(maxLength: number) {
+  return typedTextSchema
+    .max(maxLength)
+    .nullable()
+    .transform((text) => text || null)
+    .optional();
+}
 
 /** The fields that a person types, shared by the forms, the import and the server. */
 export const itemDetailsSchema = z.object({
@@ -27,7 +36,12 @@ export const itemDetailsSchema = z.object({
   unit: typedTextSchema.min(1).max(MAX_UNIT_LENGTH),
   minQty: quantitySchema,
   reorderQty: quantitySchema,
+  supplier: createClearableTextSchema(MAX_NAME_LENGTH),
+  partNumber: createClearableTextSchema(MAX_SKU_LENGTH),
+  barcode: createClearableTextSchema(MAX_SKU_LENGTH),
 });
+
+export type ItemDetails = z.output<typeof itemDetailsSchema>;
 
 export const binDetailsSchema = z.object({
   itemId: idSchema,
@@ -36,8 +50,9 @@ export const binDetailsSchema = z.object({
   balance: quantitySchema,
 });
 
-export function createItemFields(details: z.output<typeof itemDetailsSchema>): RecordFields<'items'> {
-  return { ...details, skuKey: normalizeCode(details.sku) };
+export function createItemFields(details: ItemDetails): RecordFields<'items'> {
+  const { supplier = null, partNumber = null, barcode = null } = details;
+  return { ...details, supplier, partNumber, barcode, skuKey: normalizeCode(details.sku) };
 }
 
 /** Creates a bin without checking its references, and records its opening balance as an `adjust` move. */
@@ -84,13 +99,12 @@ export const updateItem = defineOperation({
   roles: CATALOG_ROLES,
   listReads: ({ itemId }) => toRecordKeys('items', [itemId]),
   applyPayload(context, { itemId, ...edit }) {
-    const item = context.requireRecord('items', itemId);
-    const { sku, minQty = item.minQty } = applyEdit(context, 'items', itemId, edit);
+    const { sku, minQty } = applyEdit(context, 'items', itemId, edit);
     if (sku) {
       assertSkuAvailable(context, sku, itemId);
       context.updateRecord('items', itemId, { skuKey: normalizeCode(sku) });
     }
-    if (minQty > item.minQty) draftReorderIfLow(context, itemId);
+    if (minQty !== undefined) reconcileDraft(context, itemId);
   },
 });
 
@@ -103,7 +117,7 @@ export const createBin = defineOperation({
   ],
   applyPayload(context, details) {
     addBin(context, details);
-    draftReorderIfLow(context, details.itemId);
+    reconcileDraft(context, details.itemId);
   },
 });
 

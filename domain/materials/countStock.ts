@@ -8,7 +8,7 @@ import { idSchema } from '@/domain/schemas';
 
 import { formatAmount } from './formatAmount';
 import { addQuantities, quantitySchema, subtractQuantities, sumQuantities } from './quantity';
-import { draftReorderIfLow } from './reorders';
+import { reconcileDraft } from './reorders';
 import { listMovesAfter, recordMove } from './stockLedger';
 import { isPhysicalMove } from './stockLevels';
 import type { Bin, Quantity, StockMove } from './types';
@@ -112,7 +112,7 @@ export const countStock = defineOperation({
         at: context.now,
       });
     }
-    for (const itemId of uniq(results.map(({ bin }) => bin.itemId))) draftReorderIfLow(context, itemId);
+    for (const itemId of uniq(results.map(({ bin }) => bin.itemId))) reconcileDraft(context, itemId);
     return outcome;
   },
 });

@@ -1,6 +1,7 @@
 import { createBin, createItem, updateBin, updateItem } from './catalog';
 import { countStock } from './countStock';
-import { discardReorder, markReorderOrdered, setReorderQty } from './reorders';
+import { placeOrder } from './purchaseOrders';
+import { addReorder, discardReorder, markReorderOrdered, setReorderQty } from './reorders';
 import { reverseStockMove } from './reverseStockMove';
 import { moveStock, receiveStock, returnStock, takeStock } from './stockMoves';
 
@@ -15,7 +16,9 @@ export const materialOperations = {
   returnStock,
   reverseStockMove,
   countStock,
+  addReorder,
   setReorderQty,
   markReorderOrdered,
+  placeOrder,
   discardReorder,
 };

@@ -86,6 +86,35 @@ test('a short delivery leaves the rest open; a full one lets the item be drafted
   expect(listStates()).toEqual(['received', 'draft']);
 });
 
+test.each([
+  ['an automatic draft', {}, []],
+  ['an edited draft', { isEdited: true }, ['draft']],
+  ['a draft of release 1.0.0 with the reorder quantity', { isEdited: null }, []],
+  ['a draft of release 1.0.0 with another quantity', { isEdited: null, qty: 7 }, ['draft']],
+])('restocking leaves of %s (%j) the states %j', (_description, fields, expectedStates) => {
+  const draft = addReorder(company);
+  company.updateRecord('reorders', draft.id, fields);
+  receiveDelivery(draft, 4);
+  expect(listStates()).toEqual(expectedStates);
+});
+
+test('a late edit brings back a draft that restocking deleted, and it then stays', () => {
+  const draft = addReorder(company);
+  receiveDelivery(draft, 4);
+  company.runOperation('warehouse', 'setReorderQty', { ...toReorderReference(draft), qty: 30 });
+  receiveDelivery(draft, 4);
+  expect(company.listRecords('reorders')).toMatchObject([{ state: 'draft', qty: 30 }]);
+});
+
+test('adding a reorder takes over an automatic draft, but not that of a person', () => {
+  const { id, itemId } = addReorder(company);
+  company.runOperation('warehouse', 'addReorder', { itemId, qty: 7 });
+  expect(company.tryOperation('warehouse-2', 'addReorder', { itemId, qty: 9 }).error.code).toBe(
+    'reorder_exists',
+  );
+  expect(company.listRecords('reorders')).toMatchObject([{ id, qty: 7 }]);
+});
+
 test('receives a delivery whose reorder someone else discarded', () => {
   const order = addOrder(10);
   company.runOperation('warehouse-2', 'discardReorder', { reorderId: order.id });

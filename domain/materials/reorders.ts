@@ -9,8 +9,13 @@ import { OperationError } from '@/domain/operations/errors';
 import { idSchema } from '@/domain/schemas';
 
 import { formatAmount } from './formatAmount';
-import { addQuantities, positiveQuantitySchema, subtractQuantities } from './quantity';
-import { findOpenReorder, getItemTotal, isLowStock } from './stockLevels';
+import {
+  addQuantities,
+  positiveQuantitySchema,
+  positiveQuantityTextSchema,
+  subtractQuantities,
+} from './quantity';
+import { findOpenReorder, getItemTotal, isAutomaticDraft, isLowStock } from './stockLevels';
 import type { Quantity, Reorder } from './types';
 
 /** Names a reorder as the user's phone showed it. */
@@ -20,7 +25,11 @@ const reorderReferenceSchema = z.object({
   isSeenAsDraft: z.boolean().nullish(),
 });
 
+export const reorderQtySchema = reorderReferenceSchema.extend({ qty: positiveQuantitySchema });
+export const reorderFormSchema = z.object({ itemId: idSchema, qty: positiveQuantityTextSchema });
+
 type ReorderReference = z.output<typeof reorderReferenceSchema>;
+type ReorderLine = z.output<typeof reorderQtySchema>;
 
 export function toReorderReference({ id, itemId, state }: Reorder): ReorderReference {
   return { reorderId: id, itemId, isSeenAsDraft: state === 'draft' };
@@ -38,13 +47,15 @@ export function resolveReorder(
   return itemId && reorder?.itemId !== itemId ? findOpenReorder(context, itemId) : reorder;
 }
 
-function createDraft(context: OperationContext, itemId: string, qty: Quantity): Reorder {
+function createDraft(context: OperationContext, itemId: string, qty: Quantity, isEdited: boolean): Reorder {
   return context.createRecord('reorders', {
     itemId,
     openItemId: itemId,
     qty,
     receivedQty: 0,
     state: 'draft',
+    isEdited,
+    purchaseOrderId: null,
     createdAt: context.now,
     closedAt: null,
   });
@@ -54,13 +65,28 @@ function closeReorder(context: OperationContext, reorderId: string, state: 'rece
   context.updateRecord('reorders', reorderId, { state, openItemId: null, closedAt: context.now });
 }
 
-/** Drafts a reorder if the item's total is below its minimum and it has no open reorder. */
-export function draftReorderIfLow(context: OperationContext, itemId: string, { notifies = true } = {}): void {
+/** Unlike a discarded draft, a deleted one can still be edited or ordered by a phone that was offline. */
+function deleteDraft(context: OperationContext, reorderId: string): void {
+  // A tombstone keeps its fields, and a query for the open reorder must not read it.
+  closeReorder(context, reorderId, 'discarded');
+  context.deleteRecord('reorders', reorderId);
+}
+
+/** Drafts a reorder for an item below its minimum that has no open one, and deletes the automatic draft of any other. */
+export function reconcileDraft(context: OperationContext, itemId: string, { notifies = true } = {}): void {
   const total = getItemTotal(context, itemId);
   const item = context.requireRecord('items', itemId);
-  if (!isLowStock(item, total) || findOpenReorder(context, itemId)) return;
+  const openReorder = findOpenReorder(context, itemId);
+  const isLow = isLowStock(item, total);
+  if (!isLow && openReorder && isAutomaticDraft(openReorder, item)) deleteDraft(context, openReorder.id);
+  if (!isLow || openReorder) return;
   // An item without a reorder quantity is restocked to its minimum.
-  const reorder = createDraft(context, itemId, item.reorderQty || subtractQuantities(item.minQty, total));
+  const reorder = createDraft(
+    context,
+    itemId,
+    item.reorderQty || subtractQuantities(item.minQty, total),
+    false,
+  );
   if (!notifies) return;
   notifyUsers(context, listRoleRecipientIds(context, 'warehouse'), {
     kind: 'reorder_drafted',
@@ -89,6 +115,18 @@ export function revertDelivery(context: OperationContext, reorder: Reorder, qty:
   context.updateRecord('reorders', id, { state: 'ordered', openItemId: itemId, closedAt: null });
 }
 
+/** As `resolveReorder`, but drafts `qty` if the server has no reorder, because a person has decided to order. */
+function resolveOrCreateReorder(
+  context: OperationContext,
+  { qty, ...reference }: ReorderLine,
+): Reorder | undefined {
+  const { itemId } = reference;
+  const reorder = resolveReorder(context, reference);
+  return reorder || !itemId
+    ? reorder
+    : createDraft(context, context.requireRecord('items', itemId).id, qty, true);
+}
+
 function requireOpenReorder(reorder: Reorder | undefined, { requiresDraft = true } = {}): Reorder {
   if (!reorder) throw new OperationError('not_found', { collection: 'reorders' });
   if (reorder.closedAt !== null) throw new OperationError('reorder_closed');
@@ -96,7 +134,15 @@ function requireOpenReorder(reorder: Reorder | undefined, { requiresDraft = true
   return reorder;
 }
 
-const reorderQtySchema = reorderReferenceSchema.extend({ qty: positiveQuantitySchema });
+/** `line.qty` is what the user ordered, which a concurrent edit of the draft must not change. */
+export function markOrdered(
+  context: OperationContext,
+  line: ReorderLine,
+  purchaseOrderId: string | null,
+): void {
+  const { id } = requireOpenReorder(resolveOrCreateReorder(context, line));
+  context.updateRecord('reorders', id, { qty: line.qty, state: 'ordered', purchaseOrderId });
+}
 
 const reorderOperationDefaults = {
   roles: ['warehouse'] as const,
@@ -107,30 +153,39 @@ const reorderOperationDefaults = {
   ],
 };
 
-export const setReorderQty = defineOperation({
+/** Drafts a reorder whatever the item's stock. It takes over a draft that the server made meanwhile. */
+export const addReorder = defineOperation({
   ...reorderOperationDefaults,
-  schema: reorderQtySchema.extend(EDIT_FIELDS),
-  applyPayload(context, { qty, seenValues, ...reference }) {
-    const { id, editStamps } = requireOpenReorder(resolveReorder(context, reference));
-    // The server can draft another quantity than an offline phone did, and that is nobody's edit.
-    applyEdit(context, 'reorders', id, { qty, seenValues: editStamps?.qty && seenValues });
+  schema: z.object({ itemId: idSchema, qty: positiveQuantitySchema }),
+  listReads: ({ itemId }) => toRecordKeys('items', [itemId]),
+  applyPayload(context, { itemId, qty }) {
+    const item = context.requireRecord('items', itemId);
+    const reorder = findOpenReorder(context, itemId);
+    if (!reorder) createDraft(context, itemId, qty, true);
+    else if (isAutomaticDraft(reorder, item))
+      context.updateRecord('reorders', reorder.id, { qty, isEdited: true });
+    else throw new OperationError('reorder_exists', { itemName: item.name });
   },
 });
 
-/** `qty` is what the user ordered, which a concurrent edit of the draft must not change. */
+export const setReorderQty = defineOperation({
+  ...reorderOperationDefaults,
+  schema: reorderQtySchema.extend(EDIT_FIELDS),
+  applyPayload(context, { seenValues, ...line }) {
+    const { id, editStamps } = requireOpenReorder(resolveOrCreateReorder(context, line));
+    // The server can draft another quantity than an offline phone did, and that is nobody's edit.
+    applyEdit(context, 'reorders', id, { qty: line.qty, seenValues: editStamps?.qty && seenValues });
+    context.updateRecord('reorders', id, { isEdited: true });
+  },
+});
+
 export const markReorderOrdered = defineOperation({
   ...reorderOperationDefaults,
   schema: reorderQtySchema,
   summarizePayload: ({ qty, itemId }, reader) => ({
     amount: formatAmount(qty, reader.getRecord('items', itemId)),
   }),
-  applyPayload(context, { qty, ...reference }) {
-    let reorder = resolveReorder(context, reference);
-    // The supplier has the order, so it is recorded even if the server never found the item low.
-    if (reference.itemId)
-      reorder ??= createDraft(context, context.requireRecord('items', reference.itemId).id, qty);
-    context.updateRecord('reorders', requireOpenReorder(reorder).id, { qty, state: 'ordered' });
-  },
+  applyPayload: (context, line) => markOrdered(context, line, null),
 });
 
 export const discardReorder = defineOperation({

@@ -7,6 +7,9 @@ import { sortByText } from '@/domain/text';
 import { subtractQuantities, sumQuantities } from './quantity';
 import type { Bin, Item, Quantity, Reorder, StockMove } from './types';
 
+/** Suppliers round an order up to whole boxes or reels. */
+const MAX_EXPECTED_DELIVERY_RATIO = 1.5;
+
 /** Returns the sum of the balances of the item's bins. */
 export function getItemTotal(reader: RecordReader, itemId: string): Quantity {
   return sumQuantities(reader.queryRecords('bins', 'itemId', itemId).map((bin) => bin.balance));
@@ -35,6 +38,16 @@ export function isLowStock(item: Item, total: Quantity): boolean {
 /** Returns the item's draft or ordered reorder. An item has at most one. */
 export function findOpenReorder(reader: RecordReader, itemId: string): Reorder | undefined {
   return reader.queryRecords('reorders', 'openItemId', itemId)[0];
+}
+
+/** Returns whether low stock made `reorder` and nobody has edited or ordered it. */
+export function isAutomaticDraft({ state, isEdited, qty }: Reorder, item: Item): boolean {
+  return state === 'draft' && !(isEdited ?? qty !== item.reorderQty);
+}
+
+/** Returns whether a delivery of `qty` exceeds `order` by so much that it may be mistyped. */
+export function isExcessiveDelivery(order: Reorder, qty: Quantity): boolean {
+  return order.receivedQty + qty > order.qty * MAX_EXPECTED_DELIVERY_RATIO;
 }
 
 export function getOutstandingQty({ qty, receivedQty }: Reorder): Quantity {

@@ -7,6 +7,7 @@ export type Item = RecordTypes['items'];
 export type Bin = RecordTypes['bins'];
 export type StockMove = RecordTypes['stockMoves'];
 export type Reorder = RecordTypes['reorders'];
+export type PurchaseOrder = RecordTypes['purchaseOrders'];
 
 export type StockCountResults = Extract<RecordTypes['counts']['results'], { kind: 'stock' }>;
 
@@ -18,6 +19,8 @@ export type MaterialErrorCode =
   | 'move_not_reversible'
   | 'move_already_reversed'
   | 'reorder_already_ordered'
-  | 'reorder_closed';
+  | 'reorder_closed'
+  | 'reorder_exists'
+  | 'supplier_changed';
 export type MaterialNotificationKind =
   'stock_clamped' | 'stock_move_clamped' | 'stock_reversal_clamped' | 'reorder_drafted';

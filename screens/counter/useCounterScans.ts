@@ -109,7 +109,8 @@ export function useCounterScans(confirmList: (options: ConfirmationOptions) => u
 
   function applyMatch(match: CodeMatch): ScanMessage {
     if (match.type === 'user') return applyBadge(match.id);
-    if (match.type === 'bin') return { outcome: 'refused', text: t('transfers.batch.wrongLabel.bin') };
+    if (match.type === 'bin' || match.type === 'item')
+      return { outcome: 'refused', text: t(`transfers.batch.wrongLabel.${match.type}`) };
     const scannedPool = findMatchedPool(view, match);
     if (scannedPool) return applyPool(scannedPool);
     const tools = listMatchedTools(view, match);

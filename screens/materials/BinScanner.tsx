@@ -16,15 +16,22 @@ interface BinScannerProps {
   /** Returns the message that explains why `bin` cannot be used, or null. */
   getErrorText?(bin: Bin): string | null;
   onBin(bin: Bin): void;
+  /** Without it, an item's barcode or SKU is refused. */
+  onItem?(itemId: string): void;
 }
 
-/** A camera panel that accepts only bin labels. */
-export function BinScanner({ getErrorText, onBin, ...scannerProps }: BinScannerProps) {
+/** A camera panel that accepts bin labels. */
+export function BinScanner({ getErrorText, onBin, onItem, ...scannerProps }: BinScannerProps) {
   const { t } = useTranslation();
   const view = useRecordView();
   const [message, setMessage] = useState<ScanMessage | null>(null);
 
   function handleMatch({ type, id }: CodeMatch): ScanOutcome {
+    if (type === 'item' && onItem) {
+      setMessage(null);
+      onItem(id);
+      return 'added';
+    }
     const bin = type === 'bin' ? view.getRecord('bins', id) : undefined;
     const errorText = bin && getErrorText?.(bin);
     if (!bin || errorText) {

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import Boxes from 'lucide-react-native/icons/boxes';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackageOpen from 'lucide-react-native/icons/package-open';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -21,8 +22,8 @@ import { Grid } from '@/components/layout/Stack';
 import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { getItemTotal, needsCount } from '@/domain/materials/stockLevels';
-import { toStockSource } from '@/domain/materials/stockMoves';
-import type { Bin, Item } from '@/domain/materials/types';
+import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
+import type { Bin, Item, Quantity } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { idSchema } from '@/domain/schemas';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
@@ -88,17 +89,25 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   );
   const { discardSheet } = useDiscardGuard(!!formState.dirtyFields.qty);
   const [takeStock, isSubmitting] = useOperation('takeStock');
+  const [returnStock, isReturning] = useOperation('returnStock');
   const showFailure = useStockFailure(setError);
   const canTake = useCanSubmit('takeStock');
 
-  const submitTake = handleSubmit(async ({ qty, projectId }) => {
-    const successText = t('materials.taken', { amount: formatAmount(qty, item) });
-    const payload = { ...toStockSource(bin), qty, projectId };
-    if (!(await takeStock(payload, { successText, localText: successText, onFailure: showFailure }))) return;
+  async function submitMove(
+    kind: 'take' | 'return',
+    { qty, projectId }: { qty: Quantity; projectId?: string },
+  ) {
+    const amount = formatAmount(qty, item);
+    const successText = t(kind === 'take' ? 'materials.taken' : 'materials.returned', { amount });
+    const options = { successText, localText: successText, onFailure: showFailure };
+    const submission = await (kind === 'take'
+      ? takeStock({ ...toStockSource(bin), qty, projectId }, options)
+      : returnStock({ ...toBinReference(bin), qty, projectId }, options));
+    if (!submission) return;
     if (projectId) rememberProject(projectId);
     reset({ qty: '', projectId });
     Keyboard.dismiss();
-  });
+  }
 
   return (
     <Screen
@@ -110,7 +119,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
             icon={PackageMinus}
             label={t('materials.take')}
             isLoading={isSubmitting}
-            onPress={submitTake}
+            onPress={handleSubmit((values) => submitMove('take', values))}
           />
         )
       }
@@ -132,6 +141,15 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
           options={projectOptions}
         />
       )}
+      {canTake && (
+        <Button
+          variant="secondary"
+          icon={PackagePlus}
+          label={t('materials.returnLeftovers')}
+          isLoading={isReturning}
+          onPress={handleSubmit((values) => submitMove('return', values))}
+        />
+      )}
       <RowGroup>
         <DetailRow
           icon={Boxes}
@@ -141,7 +159,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
         />
       </RowGroup>
       <WarehouseActions bin={bin} />
-      <RecentMoves binId={bin.id} item={item} />
+      <RecentMoves bin={bin} item={item} />
       {discardSheet}
     </Screen>
   );

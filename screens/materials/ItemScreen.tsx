@@ -21,6 +21,7 @@ import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { BalanceCard } from './BalanceCard';
+import { PurchasingDetails } from './PurchasingDetails';
 
 export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export function ItemScreen({ navigation, route }: ScreenProps<'Item'>) {
             onPress={() => navigation.navigate('Bin', { binId: bin.id })}
           />
         )}
+        ListFooterComponent={<PurchasingDetails item={item} />}
         ListEmptyComponent={
           <EmptyState icon={PackageOpen} title={t('materials.noBins')} message={t('materials.noBinsHint')} />
         }

@@ -16,8 +16,8 @@ import { useRecordSelector } from '@/hooks/data/useRecords';
 import { StockPills } from './StockPills';
 import { useSortedItems } from './useItems';
 
-function getSearchText({ name, sku }: Item): string {
-  return `${name}\n${sku}`;
+function getSearchText({ name, sku, partNumber, barcode, supplier }: Item): string {
+  return [name, sku, partNumber, barcode, supplier].filter(Boolean).join('\n');
 }
 
 function MaterialListCard({ item }: { item: Item }) {

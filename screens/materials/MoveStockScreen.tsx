@@ -64,6 +64,10 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
     if (!canAddBin) setValue('toPlaceId', '');
   }
 
+  function selectItem(id: string): void {
+    selectSource(id, findMainBin(view, id)?.id);
+  }
+
   function getErrorText(bin: Bin): string | null {
     if (!fromBin) return null;
     if (bin.id === fromBin.id) return t('errors.same_bin');
@@ -117,6 +121,7 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
           hint={t(fromBin ? 'materials.scanDestinationHint' : 'materials.scanSourceHint')}
           getErrorText={getErrorText}
           onBin={selectBin}
+          onItem={fromBin ? undefined : selectItem}
         />
       )}
       <SelectField
@@ -124,7 +129,7 @@ export function MoveStockScreen({ navigation, route: { params } }: ScreenProps<'
         options={itemOptions}
         value={itemId}
         error={formState.errors.itemId?.message}
-        onChange={(id) => selectSource(id, findMainBin(view, id)?.id)}
+        onChange={selectItem}
       />
       {item && (
         <FormSelectField

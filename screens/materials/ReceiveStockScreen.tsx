@@ -13,10 +13,17 @@ import { FormQuantityField } from '@/components/forms/QuantityField';
 import { FormSelectField, SelectField } from '@/components/forms/SelectField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
-import { findOpenReorder, findMainBin, getOutstandingQty } from '@/domain/materials/stockLevels';
-import type { Bin } from '@/domain/materials/types';
+import {
+  findOpenReorder,
+  findMainBin,
+  getOutstandingQty,
+  isExcessiveDelivery,
+} from '@/domain/materials/stockLevels';
+import type { Bin, Quantity } from '@/domain/materials/types';
+import { formatNumberInput } from '@/domain/numberFormat';
 import type { RecordReader } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 import { useOperation } from '@/hooks/data/useOperation';
@@ -38,7 +45,7 @@ function getInitialValues(reader: RecordReader, params: MaterialRoutes['ReceiveS
   const { itemId, binId } = params;
   const bin = reader.getRecord('bins', binId) ?? findMainBin(reader, itemId);
   const reorder = findOpenReorder(reader, itemId);
-  const qty = reorder?.state === 'ordered' ? String(getOutstandingQty(reorder)) : '';
+  const qty = reorder?.state === 'ordered' ? formatNumberInput(getOutstandingQty(reorder)) : '';
   return { itemId, placeId: bin?.placeId ?? '', qty };
 }
 
@@ -47,11 +54,12 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
   const view = useRecordView();
   const itemOptions = useItemOptions();
   const form = useValidatedForm(receiveFormSchema, getInitialValues(view, params));
-  const { control, handleSubmit, reset, setValue, formState } = form;
+  const { control, handleSubmit, reset, resetField, setValue, formState } = form;
   const [itemId, placeId] = useWatch({ control, name: ['itemId', 'placeId'] });
   const [scannedBinId, setScannedBinId] = useState(params?.binId);
   const [isScanning, setIsScanning] = useState(!params);
   const [isPartOfOrder, setIsPartOfOrder] = useState(true);
+  const [excessiveQty, setExcessiveQty] = useState<Quantity | null>(null);
   const item = useRecord('items', itemId);
   const { canAddBin, destination, destinationHint, placeOptions, renewBinCode } = useStockDestination(
     item,
@@ -63,21 +71,29 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
   const { discardSheet, allowLeaving } = useDiscardGuard(!!formState.dirtyFields.qty);
   const [receiveStock, isSubmitting] = useOperation('receiveStock');
 
-  function selectItem(id: string): void {
+  function setItemId(id: string): void {
+    if (id === itemId) return;
+    // A prefilled quantity is that of the previous item's order.
+    if (!formState.dirtyFields.qty) resetField('qty', { defaultValue: '' });
+    setIsPartOfOrder(true);
     setValue('itemId', id, { shouldValidate: true });
+  }
+
+  function selectItem(id: string): void {
+    setItemId(id);
     if (!placeId || !canAddBin)
       setValue('placeId', findMainBin(view, id)?.placeId ?? '', { shouldValidate: formState.isSubmitted });
     setIsScanning(false);
   }
 
   function selectBin(scannedBin: Bin): void {
-    setValue('itemId', scannedBin.itemId, { shouldValidate: true });
+    setItemId(scannedBin.itemId);
     setValue('placeId', scannedBin.placeId, { shouldValidate: true });
     setScannedBinId(scannedBin.id);
     setIsScanning(false);
   }
 
-  const submitReceipt = handleSubmit(async ({ qty }) => {
+  async function submitReceipt(qty: Quantity): Promise<void> {
     const reorderId = isPartOfOrder ? order?.id : null;
     const payload = { itemId, qty, reorderId, to: destination };
     const successText = t('materials.received', { amount: formatAmount(qty, item) });
@@ -90,9 +106,12 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
     } else {
       // A delivery usually has several items, so the form returns to the camera.
       setIsScanning(true);
-      setIsPartOfOrder(true);
     }
-  });
+  }
+
+  const reviewReceipt = handleSubmit(({ qty }) =>
+    order && isPartOfOrder && isExcessiveDelivery(order, qty) ? setExcessiveQty(qty) : submitReceipt(qty),
+  );
 
   return (
     <Screen
@@ -102,12 +121,17 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
           icon={PackagePlus}
           label={t('materials.receive')}
           isLoading={isSubmitting}
-          onPress={submitReceipt}
+          onPress={reviewReceipt}
         />
       }
     >
       {isScanning ? (
-        <BinScanner hint={t('materials.scanDestinationHint')} onBin={selectBin} />
+        <BinScanner
+          hint={t('materials.scanDeliveryHint')}
+          isPaused={excessiveQty !== null}
+          onBin={selectBin}
+          onItem={selectItem}
+        />
       ) : (
         <Button
           variant="secondary"
@@ -141,6 +165,20 @@ export function ReceiveStockScreen({ navigation, route: { params } }: ScreenProp
             onChange={setIsPartOfOrder}
           />
         </RowGroup>
+      )}
+      {excessiveQty !== null && (
+        <ConfirmSheet
+          icon={Truck}
+          tone="warning"
+          title={t('materials.excessTitle', { amount: formatAmount(excessiveQty, item) })}
+          subtitle={item?.name}
+          message={t('materials.excessHint', {
+            amount: formatAmount(order ? getOutstandingQty(order) : 0, item),
+          })}
+          confirmLabel={t('materials.receiveAnyway')}
+          onConfirm={() => submitReceipt(excessiveQty)}
+          onClose={() => setExcessiveQty(null)}
+        />
       )}
       {discardSheet}
     </Screen>

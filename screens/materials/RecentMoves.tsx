@@ -1,59 +1,104 @@
-import { orderBy } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
+import { OlderPageFooter } from '@/components/feedback/OlderPageFooter';
+import { IconButton } from '@/components/forms/IconButton';
 import { Section } from '@/components/layout/Section';
 import { formatAmount } from '@/domain/materials/formatAmount';
-import { listBinMoves } from '@/domain/materials/stockLevels';
-import type { Item, StockMove } from '@/domain/materials/types';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { getReversalError } from '@/domain/materials/reverseStockMove';
+import type { Bin, Item, StockMove } from '@/domain/materials/types';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatDateTime } from '@/lib/formatTime';
 
-const SHOWN_MOVE_COUNT = 5;
+import { ReversalSheet } from './ReversalSheet';
+import { useBinMoves } from './useBinMoves';
 
 interface RecentMovesProps {
-  binId: string;
+  bin: Bin;
   item: Item;
 }
 
-function MoveCard({ move, binId, item }: RecentMovesProps & { move: StockMove }) {
+function formatMoveTitle(t: TFunction, move: StockMove, { bin, item }: RecentMovesProps): string {
+  const { kind, reversedMoveId, toBinId, qty } = move;
+  const name =
+    reversedMoveId && kind !== 'adjust' ? t(`stockReversal.kinds.${kind}`) : t(`materials.moveKinds.${kind}`);
+  return `${name} ${toBinId === bin.id ? '+' : '−'}${formatAmount(qty, item)}`;
+}
+
+function MoveCard({ move, bin, item, onUndo }: RecentMovesProps & { move: StockMove; onUndo?(): void }) {
   const { t } = useTranslation();
   const user = useRecord('users', move.userId);
   const project = useRecord('projects', move.projectId);
   const actorText = [user?.displayName, project?.name].filter(Boolean).join(' · ');
-  const isInflow = move.toBinId === binId;
+  const isInflow = move.toBinId === bin.id;
+  const title = formatMoveTitle(t, move, { bin, item });
   return (
     <ListCard
       icon={isInflow ? ArrowDownToLine : ArrowUpFromLine}
       tone={isInflow ? 'success' : 'neutral'}
-      title={`${t(`materials.moveKinds.${move.kind}`)} ${isInflow ? '+' : '−'}${formatAmount(move.qty, item)}`}
+      title={title}
       subtitle={`${actorText}\n${formatDateTime(t, move.occurredAt)}`}
       pills={
-        move.adjustFlag && (
-          <StatusPill
-            tone="warning"
-            label={t('materials.clamped', { amount: formatAmount(move.requestedQty, item) })}
-          />
+        (move.adjustFlag || !!move.reversalMoveId) && (
+          <>
+            {move.adjustFlag && (
+              <StatusPill
+                tone="warning"
+                label={t('materials.clamped', { amount: formatAmount(move.requestedQty, item) })}
+              />
+            )}
+            {!!move.reversalMoveId && (
+              <StatusPill tone="neutral" icon={Undo2} label={t('stockReversal.reversed')} />
+            )}
+          </>
         )
+      }
+      trailing={
+        onUndo && <IconButton icon={Undo2} label={`${t('common.undo')}: ${title}`} onPress={onUndo} />
       }
     />
   );
 }
 
-export function RecentMoves({ binId, item }: RecentMovesProps) {
+export function RecentMoves(props: RecentMovesProps) {
   const { t } = useTranslation();
-  const moves = useRecordSelector((view) =>
-    orderBy(listBinMoves(view, binId), ['occurredAt', 'id'], ['desc']).slice(0, SHOWN_MOVE_COUNT),
+  const user = useCurrentUser();
+  const canReverse = useCanSubmit('reverseStockMove');
+  const { moves, pager } = useBinMoves(props.bin);
+  const isReversible = (move: StockMove) => canReverse && !getReversalError(move, user);
+  const [reversedMove, setReversedMove] = useSheetSubject<StockMove>((move, view) =>
+    isReversible(view.getRecord('stockMoves', move.id) ?? move),
   );
-  if (moves.length === 0) return null;
+  if (props.bin.changedAt === null) return null;
   return (
     <Section title={t('materials.recentMoves')}>
       {moves.map((move) => (
-        <MoveCard key={move.id} move={move} binId={binId} item={item} />
+        <MoveCard
+          key={move.id}
+          {...props}
+          move={move}
+          onUndo={isReversible(move) ? () => setReversedMove(move) : undefined}
+        />
       ))}
+      <OlderPageFooter
+        pager={pager}
+        label={t('materials.olderMoves')}
+        failureMessage={t('materials.olderMovesFailed')}
+      />
+      {reversedMove && (
+        <ReversalSheet
+          moveId={reversedMove.id}
+          subtitle={formatMoveTitle(t, reversedMove, props)}
+          onClose={() => setReversedMove(null)}
+        />
+      )}
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { ListCard, type ListCardProps } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import { formatAmount } from '@/domain/materials/formatAmount';
+import { getOrderNumber } from '@/domain/materials/purchaseOrders';
 import { getItemTotal, getOutstandingQty } from '@/domain/materials/stockLevels';
 import type { Reorder } from '@/domain/materials/types';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -17,6 +18,8 @@ export function ReorderCard({ reorder, ...cardProps }: { reorder: Reorder } & Pa
   const { t } = useTranslation();
   const item = useRecord('items', reorder.itemId);
   const total = useRecordSelector((view) => getItemTotal(view, reorder.itemId));
+  const order = useRecord('purchaseOrders', reorder.purchaseOrderId);
+  const orderNumber = order && getOrderNumber(order);
   if (!item) return null;
   const { qty, receivedQty } = reorder;
   const { labelKey, ...appearance } = reorder.state === 'draft' ? DRAFT_APPEARANCE : ORDERED_APPEARANCE;
@@ -35,6 +38,7 @@ export function ReorderCard({ reorder, ...cardProps }: { reorder: Reorder } & Pa
           {receivedQty > 0 && (
             <StatusPill tone="neutral" label={t('reorders.partlyReceived', { qty, receivedQty })} />
           )}
+          {!!orderNumber && <StatusPill tone="neutral" label={orderNumber} />}
           <UnsyncedMark collection="reorders" id={reorder.id} />
         </>
       }

@@ -1,6 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -9,46 +11,24 @@ import { ChoiceGroup } from '@/components/forms/Choice';
 import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
 import { Column, Row } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
+import { groupBySupplier, type SupplierGroup } from '@/domain/materials/purchaseOrders';
 import { toReorderReference } from '@/domain/materials/reorders';
-import type { Quantity, Reorder } from '@/domain/materials/types';
+import type { Reorder } from '@/domain/materials/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecordEdit } from '@/hooks/data/useRecordEdit';
-import { useRecord } from '@/hooks/data/useRecords';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import type { ScreenProps } from '@/screens/routes';
 
-import { QuantitySheet } from './QuantitySheet';
 import { ReorderCard } from './ReorderCard';
+import { AddReorderSheet, PlaceOrderSheet, ReorderQuantitySheet } from './reorderSheets';
 import type { OpenReorderState } from './routes';
 import { useReorders } from './useReorders';
 
 const OPEN_STATES: OpenReorderState[] = ['draft', 'ordered'];
-
-function ReorderQuantitySheet({ reorder, onClose }: { reorder: Reorder; onClose(): void }) {
-  const { t } = useTranslation();
-  const [setReorderQty] = useOperation('setReorderQty');
-  const prepareEdit = useRecordEdit('reorders', reorder);
-
-  async function saveQuantity(qty: Quantity): Promise<void> {
-    const edit = prepareEdit({ qty });
-    if (edit && (await setReorderQty({ ...toReorderReference(reorder), ...edit }))) onClose();
-  }
-
-  return (
-    <QuantitySheet
-      itemId={reorder.itemId}
-      label={t('materials.quantity')}
-      schema={positiveQuantityTextSchema}
-      initialQty={reorder.qty}
-      onSave={saveQuantity}
-      onClose={onClose}
-    />
-  );
-}
 
 export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const { t } = useTranslation();
@@ -57,6 +37,18 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
   const reordersByState = { draft: useReorders('draft'), ordered: useReorders('ordered') };
   const [sheet, setSheet] = useSheetSubject<{ kind: 'edit' | 'discard'; reorder: Reorder }>(
     ({ reorder }, view) => view.getRecord('reorders', reorder.id)?.state === reorder.state,
+  );
+  const shownReorders = reordersByState[shownState];
+  const groups = useRecordSelector(
+    useCallback((view) => groupBySupplier(view, shownReorders), [shownReorders]),
+  );
+  // A company that names no suppliers gets no headings.
+  const rows = groups.some((group) => group.supplier)
+    ? groups.flatMap((group) => [group, ...group.reorders])
+    : shownReorders;
+  const [isAdding, setIsAdding] = useState(false);
+  const [orderedGroup, setOrderedGroup] = useSheetSubject<SupplierGroup>(({ reorders }, view) =>
+    reorders.every(({ id }) => view.getRecord('reorders', id)?.state === 'draft'),
   );
   const sheetItem = useRecord('items', sheet?.reorder.itemId);
   const [markOrdered] = useOperation('markReorderOrdered');
@@ -96,10 +88,35 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
     );
   }
 
+  function renderRow(row: SupplierGroup | Reorder) {
+    if (!('reorders' in row)) return <ReorderCard reorder={row} footer={canEdit && renderActions(row)} />;
+    const action = { label: t('reorders.orderAll'), onPress: () => setOrderedGroup(row) };
+    return (
+      <Section
+        title={row.supplier ?? t('reorders.noSupplier')}
+        action={canEdit && shownState === 'draft' && action}
+      />
+    );
+  }
+
   return (
-    <Screen title={t('reorders.title')} isScrollable={false}>
+    <Screen
+      title={t('reorders.title')}
+      isScrollable={false}
+      headerActions={
+        canEdit && (
+          <IconButton
+            variant="onBrand"
+            icon={Plus}
+            label={t('reorders.add')}
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
+    >
       <CardList
-        data={reordersByState[shownState]}
+        data={rows}
+        getItemType={(row) => ('reorders' in row ? 'heading' : 'reorder')}
         ListHeaderComponent={
           <ChoiceGroup
             layout="chip"
@@ -112,7 +129,7 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
             onChange={(reorderState) => navigation.setParams({ reorderState })}
           />
         }
-        renderItem={({ item }) => <ReorderCard reorder={item} footer={canEdit && renderActions(item)} />}
+        renderItem={({ item }) => renderRow(item)}
         ListEmptyComponent={
           <EmptyState
             icon={ShoppingCart}
@@ -121,6 +138,13 @@ export function ReordersScreen({ navigation, route }: ScreenProps<'Reorders'>) {
           />
         }
       />
+      {isAdding && (
+        <AddReorderSheet
+          onAdded={() => navigation.setParams({ reorderState: 'draft' })}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {orderedGroup && <PlaceOrderSheet group={orderedGroup} onClose={() => setOrderedGroup(null)} />}
       {sheet?.kind === 'edit' && <ReorderQuantitySheet reorder={sheet.reorder} onClose={closeSheet} />}
       {sheet?.kind === 'discard' && (
         <ConfirmSheet

@@ -42,6 +42,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     const pool = findMatchedPool(view, { type, id });
     if (pool) navigation.navigate('Pool', { poolId: pool.id, asksQuantity: true });
     else if (type === 'tool') navigation.navigate('Tool', { toolId: id });
+    else if (type === 'item') navigation.navigate('Item', { itemId: id });
     else if (type === 'bin') navigation.navigate('Bin', { binId: id });
     else if (type === 'kit') navigation.navigate('Kit', { kitId: id });
     else setBadgeUserId(id);

@@ -20,5 +20,6 @@ export function getLinkTarget(view: RecordView, url: string): RouteTarget | null
   const match = findLinkMatch(view, url);
   const pool = match && findMatchedPool(view, match);
   if (pool) return ['Pool', { poolId: pool.id, asksQuantity: true }];
+  if (match?.type === 'item') return ['Item', { itemId: match.id }];
   return match && match.type !== 'user' ? getRecordTarget(LABEL_COLLECTIONS[match.type], match.id) : null;
 }

@@ -83,7 +83,7 @@ export function useToolScanning({
 
   function applyMatch(match: CodeMatch): ScanMessage {
     if (match.type === 'user' && onBadge) return onBadge(match.id);
-    if (match.type === 'user' || match.type === 'bin') {
+    if (match.type === 'user' || match.type === 'bin' || match.type === 'item') {
       return { outcome: 'refused', text: t(`transfers.batch.wrongLabel.${match.type}`) };
     }
     const pool = findMatchedPool(view, match);

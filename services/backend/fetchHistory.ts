@@ -22,6 +22,7 @@ export const HISTORY_PARENT_FIELDS = {
   cardWarnings: 'toolId',
   counts: 'placeId',
   stockMoves: 'itemId',
+  purchaseOrders: 'supplier',
   messages: 'conversationId',
   tasks: 'sheetId',
   comments: 'taskId',

@@ -51,6 +51,8 @@ export const COLLECTION_ROWS = {
   toolPeriods: OFFICE,
   toolPurchases: OFFICE,
   itemExtras: OFFICE,
+  purchaseOrders: OFFICE,
+  orderCounters: OFFICE,
   imports: OFFICE,
   importOrigins: OFFICE,
   importAnswers: OFFICE,

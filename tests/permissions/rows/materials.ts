@@ -1,6 +1,6 @@
 import { toStockSource } from '@/domain/materials/stockMoves';
 import { CATALOG_ROLES, FIELD_ROLES } from '@/tests/permissions/roleSets';
-import { addBin, addItem, addReorder, createTakePayload } from '@/tests/support/fieldRecords';
+import { addBin, addItem, addReorder as addDraft, createTakePayload } from '@/tests/support/fieldRecords';
 
 const CATALOG_ROW = { ownerRoles: CATALOG_ROLES, nonOwnerRoles: CATALOG_ROLES };
 const WAREHOUSE_ROW = { ownerRoles: ['warehouse'], nonOwnerRoles: ['warehouse'], isAllowedInDemo: true };
@@ -79,12 +79,25 @@ export const countStock = {
 
 export const setReorderQty = {
   ...WAREHOUSE_ROW,
-  createPayload: (company) => ({ reorderId: addReorder(company).id, qty: 30 }),
+  createPayload: (company) => ({ reorderId: addDraft(company).id, qty: 30 }),
 };
 
 export const markReorderOrdered = setReorderQty;
 
 export const discardReorder = {
   ...WAREHOUSE_ROW,
-  createPayload: (company) => ({ reorderId: addReorder(company).id }),
+  createPayload: (company) => ({ reorderId: addDraft(company).id }),
+};
+
+export const addReorder = {
+  ...WAREHOUSE_ROW,
+  createPayload: (company) => ({ itemId: addItem(company).id, qty: 30 }),
+};
+
+export const placeOrder = {
+  ...WAREHOUSE_ROW,
+  createPayload(company) {
+    const { id: reorderId, itemId } = addDraft(company);
+    return { supplier: null, lines: [{ reorderId, itemId, qty: 30 }] };
+  },
 };

@@ -1,12 +1,13 @@
 import { sortBy } from 'es-toolkit';
 
 import { createEdit } from '@/domain/editedFields';
+import { groupBySupplier, toOrderPayload } from '@/domain/materials/purchaseOrders';
 import { toReorderReference } from '@/domain/materials/reorders';
 import { getReversalError } from '@/domain/materials/reverseStockMove';
 import { findOpenReorder } from '@/domain/materials/stockLevels';
 import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
 import { createEditGenerator } from '@/tests/simulation/edits';
-import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
+import { addBin, addReorder, createTakePayload } from '@/tests/support/fieldRecords';
 
 function pickQuantity(random) {
   return random.getInteger(1, 60) / 10;
@@ -38,6 +39,8 @@ export function seedCompany(company) {
   addBin(company, { itemId, balance: 2.5, placeId: 'crew-van' });
   const bin = addBin(company, { name: 'Conduit', balance: 7, minQty: 5, reorderQty: 4 });
   company.runOperation('crew', 'takeStock', createTakePayload(bin, 1));
+  const [group] = groupBySupplier(company, [addReorder(company)]);
+  company.runOperation('warehouse', 'placeOrder', toOrderPayload(group));
 }
 
 export const payloadGenerators = {
@@ -45,6 +48,7 @@ export const payloadGenerators = {
     sku: `SKU-${random.getInteger(1, 6)}`,
     name: 'Tape',
     unit: 'roll',
+    supplier: random.pickOne(['Northside', null]),
     minQty: pickQuantity(random),
     reorderQty: pickQuantity(random),
   }),
@@ -90,6 +94,11 @@ export const payloadGenerators = {
       seenChangedAt: bin.changedAt,
     })),
   }),
+  addReorder: withRecord('items', (item, { random }) => ({ itemId: item.id, qty: pickQuantity(random) })),
+  placeOrder({ view, random }) {
+    const group = random.pickOne(groupBySupplier(view, view.queryRecords('reorders', 'state', 'draft')));
+    return group ? toOrderPayload(group) : null;
+  },
   setReorderQty: withRecord('reorders', (reorder, { random }) => ({
     ...toReorderReference(reorder),
     ...createEdit({ qty: pickQuantity(random) }, reorder),
@@ -120,7 +129,10 @@ function listReversalViolations(server) {
   });
 }
 
-/** Stock is conserved and never negative, no move is reversed twice, and an item has at most one open reorder. */
+/**
+ * Stock is conserved and never negative, no move is reversed twice, an item has at most one open reorder, and order
+ * numbers have no gap or duplicate.
+ */
 export function listViolations(server) {
   const violations = listReversalViolations(server);
   for (const { id, balance } of server.listRecords('bins')) {
@@ -138,5 +150,8 @@ export function listViolations(server) {
       .filter(({ state }) => state === 'draft' || state === 'ordered');
     if (openReorders.length > 1) violations.push(`Item ${id}: ${openReorders.length} open reorders`);
   }
+  sortBy(server.listRecords('purchaseOrders'), ['number']).forEach(({ id, number }, index) => {
+    if (number !== index + 1) violations.push(`Order ${id}: expected number ${index + 1}, found ${number}`);
+  });
   return violations;
 }
