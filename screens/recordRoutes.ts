@@ -16,6 +16,7 @@ const TARGET_GETTERS: Record<LinkCollectionName, TargetGetter> &
   bins: (binId) => ['Bin', { binId }],
   items: (itemId) => ['Item', { itemId }],
   reorders: () => ['Reorders'],
+  planSheets: (sheetId) => ['PlanSheet', { sheetId }],
   tasks: (taskId) => ['Task', { taskId }],
   equipmentRequests: (requestId) => ['Request', { requestId }],
   certifications: (certificationId) => ['Certification', { certificationId }],

@@ -1,7 +1,9 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/forms/Button';
 import { Row } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -9,8 +11,14 @@ import { listPhotoSources, type PhotoRecord } from '@/domain/photos/photos';
 
 import { Photo } from './Photo';
 
+interface PhotoStripProps {
+  record: PhotoRecord;
+  size?: number;
+  removal?: { isRemovable(photoId: string): boolean; onRemove(photoId: string): void };
+}
+
 /** Thumbnails of a record's photos. A tap enlarges one. */
-export function PhotoStrip({ record, size = 104 }: { record: PhotoRecord; size?: number }) {
+export function PhotoStrip({ record, size = 104, removal }: PhotoStripProps) {
   const { t } = useTranslation();
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const sources = listPhotoSources(record);
@@ -36,6 +44,17 @@ export function PhotoStrip({ record, size = 104 }: { record: PhotoRecord; size?:
             contentFit="contain"
             style={styles.enlarged}
           />
+          {removal?.isRemovable(openSource.photoId) && (
+            <Button
+              variant="text"
+              icon={Trash}
+              label={t('operations.removeTaskPhoto')}
+              onPress={() => {
+                setOpenPhotoId(null);
+                removal.onRemove(openSource.photoId);
+              }}
+            />
+          )}
         </Sheet>
       )}
     </Row>

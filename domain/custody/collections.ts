@@ -51,6 +51,7 @@ export const transferLines = defineCollection({
     jobsitePlaceId: nullableIdSchema.default(null),
     /** On acceptance it replaces the tool's due date. Null keeps that date. */
     dueDate: nullableCalendarDateSchema.default(null),
+    equipmentRequestId: nullableIdSchema.default(null),
     previousDueDate: nullableCalendarDateSchema.default(null),
     previousStatus: z.enum(TOOL_STATUSES),
     previousHolderUserId: nullableIdSchema,

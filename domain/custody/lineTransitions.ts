@@ -6,6 +6,7 @@ import type { Tool } from '@/domain/tools/types';
 
 import { changeCustody } from './custodyState';
 import { markDamaged, notifyOfDamage } from './damage';
+import { removeSentTool } from './sentTools';
 import type { ToolNotifier } from './ToolNotifier';
 import type { Destination, LoanTerms, RejectReason, TransferLine } from './types';
 
@@ -43,6 +44,7 @@ export function closeLine(
     decidedAt: context.now,
     decidedByUserId: context.user.id,
   });
+  if (state !== 'accepted') removeSentTool(context, line);
 }
 
 function listPartyUserIds(reader: RecordReader, line: TransferLine, restoredTool: Tool): (string | null)[] {

@@ -44,6 +44,7 @@ export function createPendingLine(
       decidedAt: null,
       decidedByUserId: null,
       remindedAt: null,
+      equipmentRequestId: null,
       previousDueDate: tool.dueDate,
       previousStatus: tool.status,
       previousHolderUserId: tool.holderUserId,

@@ -4,7 +4,7 @@ import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError, type MessageParams } from '@/domain/operations/errors';
 import { FIELD_ROLES, hasRole } from '@/domain/roles';
-import { idSchema } from '@/domain/schemas';
+import { idSchema, nullableIdSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
@@ -27,6 +27,7 @@ import {
   getTransferTarget,
 } from './lineTransitions';
 import { getApplicableTerms, getPermittedTerms, LOAN_TERM_FIELDS } from './loanTerms';
+import { addSentTool } from './sentTools';
 import { ToolNotifier } from './ToolNotifier';
 import { BATCH_FIELDS } from './transferParts';
 import { createPendingLine, createTransfer } from './transferRecords';
@@ -59,6 +60,8 @@ export const transferTools = defineOperation({
     ...BATCH_FIELDS,
     /** The transfer answers the receiver's request, and fails if that has ended. */
     isRequested: z.boolean().default(false),
+    /** The equipment request that the warehouse is fulfilling. */
+    equipmentRequestId: nullableIdSchema.default(null),
     lines: toolLinesSchema,
   }),
   roles: FIELD_ROLES,
@@ -69,7 +72,10 @@ export const transferTools = defineOperation({
     ...listToolLineReads(lines),
   ],
   summarizePayload: (destination, reader) => ({ receiverName: getDestinationName(reader, destination) }),
-  applyPayload(context, { lines, jobsitePlaceId, dueDate, batchKey, isRequested, ...destination }) {
+  applyPayload(
+    context,
+    { lines, jobsitePlaceId, dueDate, batchKey, isRequested, equipmentRequestId, ...destination },
+  ) {
     const { user } = context;
     const destinationError = getDestinationError(context, user, destination);
     if (destinationError) throw new OperationError(destinationError);
@@ -100,6 +106,7 @@ export const transferTools = defineOperation({
       assertToolCheck(tool, getTransferError(context, user, sentTool, destination));
       const responsibleUserId = getResponsibleUserId(context, tool);
       lineIds.push(line.id);
+      if (!isReturn && hasRole(user, 'warehouse')) addSentTool(context, line, equipmentRequestId);
       if (isAutoAccepted) {
         closeLine(context, line, 'accepted');
         changeCustody(context, tool.id, getArrivalChanges(tool, line, context.occurredAt));

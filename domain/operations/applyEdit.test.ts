@@ -103,7 +103,7 @@ test('every operation named update… takes the values that it replaces, except 
   const names = Object.keys(OPERATIONS).filter((name) => {
     if (!name.startsWith('update')) return false;
     const jsonSchema = z.toJSONSchema(OPERATIONS[name].schema, { io: 'input', unrepresentable: 'any' });
-    return !JSON.stringify(jsonSchema).includes('seenValues');
+    return !/seenValues|seenEditCount/.test(JSON.stringify(jsonSchema));
   });
   expect(names).toEqual(['updateProfile']);
 });

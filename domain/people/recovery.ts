@@ -47,7 +47,9 @@ export function releaseResponsibilities(context: OperationContext, userId: strin
 }
 
 export function listOpenTasks(reader: RecordReader, userId: string): Task[] {
-  return reader.queryRecords('tasks', 'assigneeId', userId).filter((task) => task.status !== 'done');
+  return reader
+    .queryRecords('tasks', 'assigneeId', userId)
+    .filter((task) => task.status !== 'done' && !task.deletedByUserId);
 }
 
 /** Tells the foreman of each open task of `user` that it needs a new assignee; without that foreman, the others. */

@@ -8,6 +8,7 @@ import { CATALOG_ROLES, hasRole, ROLES } from '@/domain/roles';
 
 import {
   formatPhotoPath,
+  isPhotoCancelled,
   listPhotoUrls,
   photoReferenceSchema,
   type PhotoRecord,
@@ -35,7 +36,7 @@ const attachPhoto = defineOperation({
   applyPayload(context, { collection, recordId, photoId, url }) {
     const record = requirePhotoRecord(context, collection, recordId);
     const pendingPhoto = record.pendingPhotos.find((photo) => photo.photoId === photoId);
-    if (!pendingPhoto && listPhotoUrls(record).includes(url)) return;
+    if (!pendingPhoto && (listPhotoUrls(record).includes(url) || isPhotoCancelled(record, photoId))) return;
     if (!pendingPhoto) throw new OperationError('not_found', { collection });
     if (pendingPhoto.userId !== context.user.id) throw new OperationError('permission_denied');
     // A single photo supersedes earlier ones, which would otherwise hide it or replace it when they arrive.

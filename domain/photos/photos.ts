@@ -70,10 +70,17 @@ export function createPendingPhotos(
   return pendingPhotos;
 }
 
+/** Lists every file that `record` keeps, which includes a sheet's earlier images before its current one. */
 export function listPhotoUrls(record: PhotoRecord): string[] {
   if ('photoUrls' in record) return record.photoUrls;
-  const url = 'imageUrl' in record ? record.imageUrl : record.photoUrl;
-  return url ? [url] : [];
+  if ('imageUrl' in record)
+    return [...record.earlierRevisions, record].flatMap(({ imageUrl }) => imageUrl ?? []);
+  return record.photoUrl ? [record.photoUrl] : [];
+}
+
+/** Returns whether the author removed the photo before its upload ended, so that the upload is no failure. */
+export function isPhotoCancelled(record: PhotoRecord | undefined, photoId: string): boolean {
+  return !!record && 'cancelledPhotoIds' in record && record.cancelledPhotoIds.includes(photoId);
 }
 
 /** A photo to display. `url` is null while the photo is pending. */
@@ -82,10 +89,14 @@ export interface PhotoSource {
   url: string | null;
 }
 
+export function toPhotoSource(url: string): PhotoSource {
+  return { photoId: url.slice(url.lastIndexOf('/') + 1), url };
+}
+
 /** Lists the photos of `record`. Where it holds one photo, a pending photo replaces the attached one. */
 export function listPhotoSources(record: PhotoRecord): PhotoSource[] {
   const sources: PhotoSource[] = [
-    ...listPhotoUrls(record).map((url) => ({ photoId: url.slice(url.lastIndexOf('/') + 1), url })),
+    ...listPhotoUrls(record).map(toPhotoSource),
     ...record.pendingPhotos.map(({ photoId }) => ({ photoId, url: null })),
   ];
   return 'photoUrls' in record ? sources : sources.slice(-1);

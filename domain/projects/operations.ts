@@ -1,11 +1,14 @@
 import { createPlanSheet, createProject, deletePlanSheet, updatePlanSheet, updateProject } from './projects';
+import { attachPhoto, restoreSheetRevision } from './sheetRevisions';
+import { addComment, addTaskPhotos, removeComment, removeTaskPhoto } from './taskContent';
 import {
-  addComment,
-  addTaskPhotos,
   blockTask,
   completeTask,
   createTask,
+  deleteTask,
+  moveTaskPin,
   reopenTask,
+  restoreTask,
   startTask,
   updateTask,
 } from './tasks';
@@ -16,12 +19,19 @@ export const projectOperations = {
   createPlanSheet,
   updatePlanSheet,
   deletePlanSheet,
+  attachPhoto,
+  restoreSheetRevision,
   createTask,
   updateTask,
   startTask,
   blockTask,
   completeTask,
   reopenTask,
+  moveTaskPin,
+  deleteTask,
+  restoreTask,
   addTaskPhotos,
+  removeTaskPhoto,
   addComment,
+  removeComment,
 };

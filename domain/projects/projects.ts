@@ -9,16 +9,11 @@ import { registerPhotoEdit } from '@/domain/photos/photoEdits';
 import { createPendingPhotos, listPhotoSources, type PhotoSource } from '@/domain/photos/photos';
 import { idSchema, nameSchema } from '@/domain/schemas';
 
+import { addPendingRevision, assertPageUnused, sheetImageSchema, toRevision } from './sheetRevisions';
 import { countOpenTasks } from './taskRules';
 import type { PlanSheet } from './types';
 
-/** A decoded image of this size takes 64 MB. Android refuses to draw a bitmap above 100 MB. */
-export const MAX_SHEET_EDGE_PIXELS = 4096;
-
 export const projectDetailsSchema = z.object({ name: nameSchema, jobsitePlaceId: idSchema });
-
-const edgeSchema = z.int().min(1).max(MAX_SHEET_EDGE_PIXELS);
-const sheetImageSchema = z.object({ photoId: idSchema, width: edgeSchema, height: edgeSchema });
 
 /** Returns the image to show. An attached image stays in use until its replacement is uploaded. */
 export function getSheetImage(sheet: PlanSheet): PhotoSource | undefined {
@@ -29,10 +24,6 @@ function assertJobsite(context: OperationContext, placeId: string): void {
   if (context.requireRecord('places', placeId).type !== 'jobsite') {
     throw new OperationError('place_not_jobsite');
   }
-}
-
-function getImageFields(context: OperationContext, { photoId, ...size }: z.output<typeof sheetImageSchema>) {
-  return { ...size, pendingPhotos: createPendingPhotos(context, [photoId]) };
 }
 
 export const createProject = defineOperation({
@@ -64,16 +55,26 @@ export const createPlanSheet = defineOperation({
   listReads: ({ projectId }) => toRecordKeys('projects', [projectId]),
   applyPayload(context, { projectId, title, image }) {
     context.requireRecord('projects', projectId);
+    if (image.pageKey) {
+      const sheets = context.queryRecords('planSheets', 'pageKey', image.pageKey);
+      assertPageUnused(
+        sheets.filter((sheet) => sheet.projectId === projectId),
+        image.pageKey,
+      );
+    }
     context.createRecord('planSheets', {
       projectId,
       title,
       imageUrl: null,
-      ...getImageFields(context, image),
+      ...toRevision(context, image),
+      pendingPhotos: createPendingPhotos(context, [image.photoId]),
+      pendingRevision: null,
+      earlierRevisions: [],
     });
   },
 });
 
-/** Renames a sheet or replaces its image. Pins keep their relative positions. */
+/** Renames a sheet or adds a revision. Pins keep their relative positions. */
 export const updatePlanSheet = defineOperation({
   schema: z.object({
     ...EDIT_FIELDS,
@@ -88,7 +89,7 @@ export const updatePlanSheet = defineOperation({
     applyEdit(context, 'planSheets', sheetId, edit);
     if (!image) return;
     registerPhotoEdit(context, 'planSheets', sheetId, seenPhotoId);
-    context.updateRecord('planSheets', sheetId, getImageFields(context, image));
+    addPendingRevision(context, sheetId, image);
   },
 });
 

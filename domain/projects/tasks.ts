@@ -4,27 +4,27 @@ import { z } from 'zod';
 import { calendarDateSchema } from '@/domain/calendarDate';
 import { assertCertificationType } from '@/domain/certifications/operations';
 import { EDIT_FIELDS } from '@/domain/editedFields';
-import { notifyUsers } from '@/domain/notifications/notifyUsers';
-import { applyEdit } from '@/domain/operations/applyEdit';
+import { applyEdit, registerDerivedEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
-import { OperationError, type MessageParams } from '@/domain/operations/errors';
-import { createPendingPhotos, listPhotoSources, photoIdsSchema } from '@/domain/photos/photos';
+import { OperationError } from '@/domain/operations/errors';
 import { createReasonSchema } from '@/domain/reasons';
-import { canWorkOnTasks, TASK_ROLES } from '@/domain/roles';
-import { idSchema, MAX_NOTE_LENGTH, nameSchema, typedTextSchema } from '@/domain/schemas';
+import { canWorkOnTasks } from '@/domain/roles';
+import { idSchema, nameSchema } from '@/domain/schemas';
 
-import { MAX_TASK_COMMENT_COUNT, setTaskClosedAt } from './taskRetention';
-import { canChangeTask, canStartTask } from './taskRules';
 import {
-  BLOCK_REASON_CODES,
-  TASK_PRIORITIES,
-  type ProjectNotificationKind,
-  type Task,
-  type TaskStatus,
-} from './types';
+  notifyOfTask,
+  recordTaskEvent,
+  requirePermittedTask,
+  requireTaskForChange,
+  taskIdSchema,
+  taskOperationDefaults,
+  undoTaskDeletion,
+} from './taskChanges';
+import { setTaskClosedAt } from './taskRetention';
+import { canStartTask } from './taskRules';
+import { BLOCK_REASON_CODES, TASK_PRIORITIES, type Task, type TaskStatus } from './types';
 
-export const MAX_TASK_PHOTO_COUNT = 20;
 const MAX_REQUIRED_TYPE_COUNT = 20;
 
 export const taskDetailsSchema = z.object({
@@ -41,31 +41,9 @@ export const taskDetailsSchema = z.object({
 export type TaskDetails = z.output<typeof taskDetailsSchema>;
 
 export const blockReasonSchema = createReasonSchema(BLOCK_REASON_CODES);
-export const commentSchema = z.object({ body: typedTextSchema.min(1).max(MAX_NOTE_LENGTH) });
 
 const fractionSchema = z.number().min(0).max(1);
-const taskIdSchema = z.object({ taskId: idSchema });
-
-const taskOperationDefaults = {
-  roles: TASK_ROLES,
-  listReads: ({ taskId }: { taskId: string }) => toRecordKeys('tasks', [taskId]),
-};
-
-/** Notifies `userIds`: by default the assignee, and the foremen who created and who assigned the task. */
-function notifyOfTask(
-  context: OperationContext,
-  task: Task,
-  kind: ProjectNotificationKind,
-  params: MessageParams = {},
-  userIds = [task.assigneeId, task.createdByUserId, task.editStamps?.assigneeId?.userId],
-): void {
-  notifyUsers(context, userIds, {
-    kind,
-    targetType: 'tasks',
-    targetId: task.id,
-    params: { taskTitle: task.title, ...params },
-  });
-}
+const pinSchema = z.object({ x: fractionSchema, y: fractionSchema });
 
 /** Checks the values that differ from `previous`, and notifies the old and the new assignee. */
 function applyAssignment(context: OperationContext, task: Task, previous?: Task): void {
@@ -80,12 +58,6 @@ function applyAssignment(context: OperationContext, task: Task, previous?: Task)
   notifyOfTask(context, task, 'task_reassigned', { name: assignee.displayName }, [previous?.assigneeId]);
 }
 
-function requirePermittedTask(context: OperationContext, taskId: string, isPermitted = canChangeTask): Task {
-  const task = context.requireRecord('tasks', taskId);
-  if (!isPermitted(context.user, task)) throw new OperationError('not_assignee');
-  return task;
-}
-
 /** Only `reopenTask` leaves `done`, so a late Start or Block from an offline phone cannot undo a completion. */
 function changeStatus(context: OperationContext, task: Task, status: TaskStatus, changes?: Partial<Task>) {
   if (task.status === 'done') throw new OperationError('task_done');
@@ -93,7 +65,7 @@ function changeStatus(context: OperationContext, task: Task, status: TaskStatus,
 }
 
 export const createTask = defineOperation({
-  schema: taskDetailsSchema.extend({ sheetId: idSchema, x: fractionSchema, y: fractionSchema }),
+  schema: taskDetailsSchema.extend({ sheetId: idSchema, ...pinSchema.shape }),
   roles: ['foreman'],
   listReads: ({ sheetId, assigneeId }) => [
     ...toRecordKeys('planSheets', [sheetId]),
@@ -107,7 +79,11 @@ export const createTask = defineOperation({
       blockReasonCode: null,
       blockReason: null,
       closedAt: null,
+      deletedByUserId: null,
+      events: [],
       photoUrls: [],
+      photoAuthors: [],
+      cancelledPhotoIds: [],
       pendingPhotos: [],
       createdByUserId: context.user.id,
     });
@@ -124,7 +100,7 @@ export const updateTask = defineOperation({
     ...toRecordKeys('users', [assigneeId]),
   ],
   applyPayload(context, { taskId, ...edit }) {
-    const previous = context.requireRecord('tasks', taskId);
+    const previous = requireTaskForChange(context, taskId);
     const changes = applyEdit(context, 'tasks', taskId, edit);
     assertFreeTextAllowed(context, changes.title ?? null);
     applyAssignment(context, context.requireRecord('tasks', taskId), previous);
@@ -139,6 +115,7 @@ export const startTask = defineOperation({
   applyPayload(context, { taskId }) {
     const task = requirePermittedTask(context, taskId, canStartTask);
     changeStatus(context, task, 'in_progress');
+    if (task.status === 'blocked') recordTaskEvent(context, taskId, 'resumed');
     applyEdit(context, 'tasks', taskId, { assigneeId: task.assigneeId ?? context.user.id });
   },
 });
@@ -151,6 +128,7 @@ export const blockTask = defineOperation({
     assertFreeTextAllowed(context, note);
     const task = requirePermittedTask(context, taskId);
     changeStatus(context, task, 'blocked', { blockReasonCode: reasonCode, blockReason: note });
+    recordTaskEvent(context, taskId, 'blocked', { reasonCode, note });
     notifyOfTask(context, task, 'task_blocked', { reasonCode, note: note ?? '' });
   },
 });
@@ -164,6 +142,7 @@ export const completeTask = defineOperation({
     if (task.status === 'done') return;
     changeStatus(context, task, 'done');
     setTaskClosedAt(context, taskId, context.now);
+    recordTaskEvent(context, taskId, 'completed');
     notifyOfTask(context, task, 'task_completed');
   },
 });
@@ -178,41 +157,47 @@ export const reopenTask = defineOperation({
     if (status !== 'done') return;
     notifyOfTask(context, context.updateRecord('tasks', taskId, { status: 'open' }), 'task_reopened');
     setTaskClosedAt(context, taskId, null);
+    recordTaskEvent(context, taskId, 'reopened');
   },
 });
 
-export const addTaskPhotos = defineOperation({
+export const moveTaskPin = defineOperation({
   ...taskOperationDefaults,
-  schema: taskIdSchema.extend({ photoIds: photoIdsSchema.min(1) }),
-  applyPayload(context, { taskId, photoIds }) {
-    const task = requirePermittedTask(context, taskId);
-    const existingIds = listPhotoSources(task).map((source) => source.photoId);
-    const newIds = uniq(photoIds).filter((photoId) => !existingIds.includes(photoId));
-    if (existingIds.length + newIds.length > MAX_TASK_PHOTO_COUNT) {
-      throw new OperationError('too_many_task_photos', { maximum: MAX_TASK_PHOTO_COUNT });
-    }
-    context.updateRecord('tasks', taskId, {
-      pendingPhotos: [...task.pendingPhotos, ...createPendingPhotos(context, newIds)],
+  schema: taskIdSchema.extend({ pin: pinSchema, seenPin: pinSchema }),
+  roles: ['foreman'],
+  isAllowedInDemo: true,
+  applyPayload(context, { taskId, pin, seenPin }) {
+    const { x, y } = requireTaskForChange(context, taskId);
+    registerDerivedEdit(context, 'tasks', taskId, {
+      field: 'pin',
+      seenValue: `${seenPin.x},${seenPin.y}`,
+      storedValue: `${x},${y}`,
     });
+    context.updateRecord('tasks', taskId, pin);
   },
 });
 
-export const addComment = defineOperation({
+export const deleteTask = defineOperation({
   ...taskOperationDefaults,
-  schema: commentSchema.extend(taskIdSchema.shape),
-  applyPayload(context, { taskId, body }) {
+  schema: taskIdSchema,
+  roles: ['foreman'],
+  isAllowedInDemo: true,
+  applyPayload(context, { taskId }) {
     const task = context.requireRecord('tasks', taskId);
-    if (context.queryRecords('comments', 'taskId', taskId).length >= MAX_TASK_COMMENT_COUNT)
-      throw new OperationError('too_many_comments', { maximum: MAX_TASK_COMMENT_COUNT });
-    const { user, occurredAt, now } = context;
-    context.createRecord('comments', {
-      taskId,
-      body,
-      userId: user.id,
-      occurredAt,
-      at: now,
-      closedAt: task.closedAt,
-    });
-    notifyOfTask(context, task, 'task_commented', { note: body });
+    if (task.deletedByUserId) return;
+    context.updateRecord('tasks', taskId, { deletedByUserId: context.user.id });
+    if (task.closedAt === null) setTaskClosedAt(context, taskId, context.now);
+    recordTaskEvent(context, taskId, 'deleted');
+    notifyOfTask(context, task, 'task_deleted');
+  },
+});
+
+export const restoreTask = defineOperation({
+  ...deleteTask,
+  applyPayload(context, { taskId }) {
+    const task = context.requireRecord('tasks', taskId);
+    if (!task.deletedByUserId) return;
+    context.requireRecord('planSheets', task.sheetId);
+    undoTaskDeletion(context, task, 'task_restored');
   },
 });

@@ -8,6 +8,9 @@ type OpenRequestPredicate = (reader: RecordReader, notification: Notification) =
 const hasPendingLine: OpenRequestPredicate = (reader, { targetId }) =>
   reader.queryRecords('transferLines', 'transferId', targetId).some((line) => line.state === 'pending');
 
+const needsAnswer: OpenRequestPredicate = (reader, { targetId }) =>
+  reader.getRecord('equipmentRequests', targetId)?.state === 'submitted';
+
 /** An approval asks the warehouse to fulfill the request. To the requester it is an answer. */
 const needsFulfillment: OpenRequestPredicate = (reader, { targetId, userId }) => {
   const request = reader.getRecord('equipmentRequests', targetId);
@@ -34,8 +37,8 @@ const OPEN_REQUEST_PREDICATES: Partial<Record<NotificationKind, OpenRequestPredi
   tasks_to_reassign: (reader, { targetId }) => listOpenTasks(reader, targetId).length > 0,
   certification_submitted: (reader, { targetId }) =>
     reader.getRecord('certifications', targetId)?.state === 'pending',
-  request_submitted: (reader, { targetId }) =>
-    reader.getRecord('equipmentRequests', targetId)?.state === 'submitted',
+  request_submitted: needsAnswer,
+  request_edited: needsAnswer,
   request_approved: needsFulfillment,
   request_partly: needsFulfillment,
   reorder_drafted: (reader, { targetId }) => reader.getRecord('reorders', targetId)?.state === 'draft',

@@ -27,7 +27,11 @@ export const equipmentRequests = defineCollection({
     lines: z.array(storedRequestLineSchema),
     neededBy: calendarDateSchema,
     note: nullableTextSchema,
-    state: z.enum(['submitted', ...ANSWER_STATES, 'fulfilled']),
+    state: z.enum(['submitted', ...ANSWER_STATES, 'fulfilled', 'cancelled']),
+    /** An answer or an edit names the count that it saw. */
+    editCount: z.number().default(0),
+    /** The tools of the transfers made for the request, except those rejected or cancelled. */
+    sentToolIds: z.array(idSchema).default([]),
     answer: nullableTextSchema,
     answeredByUserId: nullableIdSchema,
     createdAt: timestampSchema,

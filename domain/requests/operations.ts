@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '@/domain/calendarDate';
+import { pickEditedFields } from '@/domain/editedFields';
 import { positiveQuantitySchema } from '@/domain/materials/quantity';
 import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
@@ -8,8 +9,13 @@ import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/o
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema, nameSchema, noteSchema } from '@/domain/schemas';
 
-import { ANSWER_ROLES, canAnswerRequest, canFulfillRequest } from './requestRules';
-import { ANSWER_STATES, type EquipmentRequest } from './types';
+import { ANSWER_ROLES, canFulfillRequest } from './requestRules';
+import {
+  ANSWER_STATES,
+  type EquipmentRequest,
+  type RequestErrorCode,
+  type RequestNotificationKind,
+} from './types';
 
 export const MAX_REQUEST_LINE_COUNT = 30;
 
@@ -39,46 +45,75 @@ export const requestAnswerSchema = z
   });
 
 const requestIdSchema = z.object({ requestId: idSchema });
+const requestDetailsSchema = createRequestSchema(positiveQuantitySchema);
+const editCountSchema = z.int().min(0);
 
-function notifyOfState(context: OperationContext, userIds: string[], request: EquipmentRequest): void {
+export type RequestDetails = z.output<typeof requestDetailsSchema>;
+
+function notifyOfState(
+  context: OperationContext,
+  userIds: string[],
+  request: EquipmentRequest,
+  kind: RequestNotificationKind = `request_${request.state}`,
+): void {
   const note = request.state === 'submitted' ? request.note : request.answer;
   notifyUsers(context, userIds, {
-    kind: `request_${request.state}`,
+    kind,
     targetType: 'equipmentRequests',
     targetId: request.id,
     params: { projectName: context.requireRecord('projects', request.projectId).name, note: note ?? '' },
   });
 }
 
+function listDetailReads({ projectId, lines }: RequestDetails) {
+  const itemIds = lines.map((line) => line.itemId);
+  return [...toRecordKeys('projects', [projectId]), ...toRecordKeys('items', itemIds)];
+}
+
+function assertValidDetails(context: OperationContext, { note, lines }: RequestDetails): void {
+  assertFreeTextAllowed(context, note);
+  for (const { itemId, category } of lines) {
+    if (itemId) context.requireRecord('items', itemId);
+    // A category that no tool has is free text.
+    if (
+      category &&
+      context.company.isDemo &&
+      context.queryRecords('tools', 'category', category).length === 0
+    )
+      throw new OperationError('demo_restricted');
+  }
+}
+
+function requireOwnRequest(context: OperationContext, requestId: string): EquipmentRequest {
+  const request = context.requireRecord('equipmentRequests', requestId);
+  if (request.requesterId !== context.user.id) throw new OperationError('permission_denied');
+  return request;
+}
+
+/** Of an answer and a change that cross, the first to reach the server applies. */
+function assertUnanswered({ state }: EquipmentRequest, answeredErrorCode: RequestErrorCode): void {
+  if (state === 'cancelled') throw new OperationError('request_was_cancelled');
+  if (state !== 'submitted') throw new OperationError(answeredErrorCode);
+}
+
+function assertUnchanged({ editCount }: EquipmentRequest, seenEditCount = editCount): void {
+  if (seenEditCount !== editCount) throw new OperationError('request_changed');
+}
+
 const submitRequest = defineOperation({
-  schema: createRequestSchema(positiveQuantitySchema),
+  schema: requestDetailsSchema,
   roles: ['foreman'],
   isAllowedInDemo: true,
-  listReads: ({ projectId, lines }) => [
-    ...toRecordKeys('projects', [projectId]),
-    ...toRecordKeys(
-      'items',
-      lines.map((line) => line.itemId),
-    ),
-  ],
+  listReads: listDetailReads,
   applyPayload(context, details) {
-    assertFreeTextAllowed(context, details.note);
     const recipientIds = listRoleRecipientIds(context, ...ANSWER_ROLES);
-    for (const { itemId, category } of details.lines) {
-      if (itemId) context.requireRecord('items', itemId);
-      // A category that no tool has is free text.
-      if (
-        category &&
-        context.company.isDemo &&
-        context.queryRecords('tools', 'category', category).length === 0
-      ) {
-        throw new OperationError('demo_restricted');
-      }
-    }
+    assertValidDetails(context, details);
     const request = context.createRecord('equipmentRequests', {
       ...details,
       requesterId: context.user.id,
       state: 'submitted',
+      editCount: 0,
+      sentToolIds: [],
       answer: null,
       answeredByUserId: null,
       createdAt: context.now,
@@ -88,16 +123,59 @@ const submitRequest = defineOperation({
   },
 });
 
+const updateRequest = defineOperation({
+  schema: requestDetailsSchema.extend({ ...requestIdSchema.shape, seenEditCount: editCountSchema }),
+  roles: ['foreman'],
+  isAllowedInDemo: true,
+  listReads: (payload) => [
+    ...toRecordKeys('equipmentRequests', [payload.requestId]),
+    ...listDetailReads(payload),
+  ],
+  applyPayload(context, { requestId, seenEditCount, ...details }) {
+    const previous = requireOwnRequest(context, requestId);
+    assertUnanswered(previous, 'request_answered_first');
+    const changes = pickEditedFields(details, previous);
+    if (Object.keys(changes).length === 0) return;
+    assertUnchanged(previous, seenEditCount);
+    assertValidDetails(context, { ...details, note: changes.note ?? null });
+    const request = context.updateRecord('equipmentRequests', requestId, {
+      ...changes,
+      editCount: previous.editCount + 1,
+    });
+    notifyOfState(context, listRoleRecipientIds(context, ...ANSWER_ROLES), request, 'request_edited');
+  },
+});
+
+const cancelRequest = defineOperation({
+  schema: requestIdSchema,
+  roles: ['foreman'],
+  isAllowedInDemo: true,
+  listReads: ({ requestId }) => toRecordKeys('equipmentRequests', [requestId]),
+  applyPayload(context, { requestId }) {
+    const previous = requireOwnRequest(context, requestId);
+    if (previous.state === 'cancelled') return;
+    assertUnanswered(previous, 'request_answered_first');
+    const request = context.updateRecord('equipmentRequests', requestId, {
+      state: 'cancelled',
+      closedAt: context.now,
+    });
+    notifyOfState(context, listRoleRecipientIds(context, ...ANSWER_ROLES), request);
+  },
+});
+
 const answerRequest = defineOperation({
-  schema: requestAnswerSchema.safeExtend(requestIdSchema.shape),
+  schema: requestAnswerSchema.safeExtend({
+    ...requestIdSchema.shape,
+    seenEditCount: editCountSchema.optional(),
+  }),
   roles: ANSWER_ROLES,
   isAllowedInDemo: true,
   listReads: ({ requestId }) => toRecordKeys('equipmentRequests', [requestId]),
-  applyPayload(context, { requestId, state, answer }) {
+  applyPayload(context, { requestId, state, answer, seenEditCount }) {
     assertFreeTextAllowed(context, answer);
-    if (!canAnswerRequest(context.user, context.requireRecord('equipmentRequests', requestId))) {
-      throw new OperationError('request_already_answered');
-    }
+    const previous = context.requireRecord('equipmentRequests', requestId);
+    assertUnanswered(previous, 'request_already_answered');
+    assertUnchanged(previous, seenEditCount);
     const request = context.updateRecord('equipmentRequests', requestId, {
       state,
       answer,
@@ -130,4 +208,10 @@ const fulfillRequest = defineOperation({
   },
 });
 
-export const requestOperations = { submitRequest, answerRequest, fulfillRequest };
+export const requestOperations = {
+  submitRequest,
+  updateRequest,
+  cancelRequest,
+  answerRequest,
+  fulfillRequest,
+};

@@ -2,10 +2,12 @@ import { orderBy } from 'es-toolkit';
 
 import type { User } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
+import type { RecordReader } from '@/domain/records/types';
 import { hasRole, type Role } from '@/domain/roles';
-import { countCategoryNames } from '@/domain/tools/categories';
+import { countCategoryNames, getCategoryName, isSameCategory } from '@/domain/tools/categories';
+import type { Tool } from '@/domain/tools/types';
 
-import type { EquipmentRequest } from './types';
+import type { EquipmentRequest, RequestLine } from './types';
 
 export const ANSWER_ROLES: readonly Role[] = ['warehouse', 'manager'];
 
@@ -13,16 +15,43 @@ export function canAnswerRequest(user: User, request: EquipmentRequest): boolean
   return request.state === 'submitted' && hasRole(user, ...ANSWER_ROLES);
 }
 
+export function canChangeRequest(user: User, request: EquipmentRequest): boolean {
+  return request.state === 'submitted' && request.requesterId === user.id && hasRole(user, 'foreman');
+}
+
 export function canFulfillRequest(user: User, request: EquipmentRequest): boolean {
   return (request.state === 'approved' || request.state === 'partly') && hasRole(user, 'warehouse');
 }
 
-/** Lists what a request line can name, most numerous first. A tool without a category is listed by its name. */
+export function getRequestLineName(reader: RecordReader, { itemId, category }: RequestLine): string {
+  return category ? getCategoryName(reader, category) : (reader.getRecord('items', itemId)?.name ?? '');
+}
+
+/** A tool without a category is requested by its name. */
+function getRequestableName(tool: Tool): string {
+  return tool.category || tool.name;
+}
+
+/** Counts the `tools` that `line` asks for. */
+export function countRequestedTools(
+  reader: RecordReader,
+  { category }: RequestLine,
+  tools: readonly Tool[],
+): number {
+  return tools.filter((tool) => category && isSameCategory(reader, category, getRequestableName(tool)))
+    .length;
+}
+
+export function listSentTools(reader: RecordReader, request: EquipmentRequest): Tool[] {
+  return request.sentToolIds.flatMap((toolId) => reader.getRecord('tools', toolId) ?? []);
+}
+
+/** Lists what a request line can name, most numerous first. */
 export function listRequestableCategories(source: RecordSource): string[] {
   const names = source
     .listRecords('tools')
     .filter((tool) => tool.status !== 'retired')
-    .map((tool) => tool.category || tool.name);
+    .map(getRequestableName);
   return countCategoryNames(source, names).map(({ name }) => name);
 }
 

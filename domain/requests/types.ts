@@ -6,5 +6,10 @@ export type RequestState = EquipmentRequest['state'];
 export type RequestLine = EquipmentRequest['lines'][number];
 export type EquipmentRequest = RecordTypes['equipmentRequests'];
 
-export type RequestErrorCode = 'request_already_answered' | 'request_not_approved';
-export type RequestNotificationKind = `request_${RequestState}`;
+export type RequestErrorCode =
+  | 'request_already_answered'
+  | 'request_answered_first'
+  | 'request_changed'
+  | 'request_was_cancelled'
+  | 'request_not_approved';
+export type RequestNotificationKind = `request_${RequestState | 'edited'}`;

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/projects';
+import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/sheetRevisions';
 import { createPhotoBytes } from '@/tests/support/photoScenario';
 
 import { createThumbnail } from './thumbnails';

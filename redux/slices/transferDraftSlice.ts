@@ -12,11 +12,12 @@ interface ToolDraft {
   destination: Destination | null;
   /** Only what the user chose for this destination. */
   terms?: Partial<LoanTerms>;
+  equipmentRequestId?: string;
 }
 
 type DraftAction<Fields> = PayloadAction<{ draftName: DraftName } & Fields>;
 
-export const EMPTY_DRAFT: ToolDraft = { toolIds: [], destination: null };
+export const EMPTY_DRAFT: ToolDraft = { toolIds: [], destination: null, equipmentRequestId: undefined };
 
 const initialState: Record<DraftName, ToolDraft> = { transfer: EMPTY_DRAFT, checkIn: EMPTY_DRAFT };
 

@@ -9,6 +9,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hand from 'lucide-react-native/icons/hand';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Layers from 'lucide-react-native/icons/layers';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Package from 'lucide-react-native/icons/package';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -47,6 +48,8 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   pool_shortfall: [TOOL_STATUS_ICONS.missing, 'warning'],
   count_missing_tools: [TOOL_STATUS_ICONS.missing, 'warning'],
   request_submitted: [Hand, 'info'],
+  request_edited: [Hand, 'warning'],
+  request_cancelled: [Ban, 'neutral'],
   request_approved: [CircleCheck, 'success'],
   request_partly: [CircleCheck, 'warning'],
   request_declined: [CircleX, 'danger'],
@@ -55,10 +58,15 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   stock_move_clamped: [Package, 'warning'],
   stock_reversal_clamped: [Package, 'warning'],
   reorder_drafted: [Package, 'info'],
+  sheet_revised: [Layers, 'warning'],
+  sheet_revision_restored: [Layers, 'warning'],
   task_assigned: [ClipboardList, 'info'],
   task_reassigned: [ClipboardList, 'neutral'],
   task_unassigned: [ClipboardList, 'neutral'],
   task_reopened: [ClipboardList, 'warning'],
+  task_deleted: [ClipboardList, 'neutral'],
+  task_restored: [ClipboardList, 'info'],
+  task_restored_by_change: [ClipboardList, 'warning'],
   task_blocked: [Ban, 'danger'],
   task_completed: [CircleCheck, 'success'],
   task_commented: [MessageSquare, 'neutral'],

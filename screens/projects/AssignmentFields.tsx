@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/forms/Choice';
@@ -26,7 +26,8 @@ export function AssignmentFields({ control }: { control: Control<TaskDetails, un
   const {
     field: { value: assigneeId, onChange: setAssigneeId },
   } = useController({ control, name: 'assigneeId' });
-  const assigneeOptions = useAssigneeOptions(requiredTypes);
+  const dueDate = useWatch({ control, name: 'dueDate' });
+  const assigneeOptions = useAssigneeOptions({ requiredCertTypes: requiredTypes, dueDate });
   const offeredTypes = Array.from(new Set([...certificationTypes, ...requiredTypes]));
   return (
     <>

@@ -8,6 +8,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/forms/IconButton';
 import { Row } from '@/components/layout/Stack';
+import type { Icon } from '@/components/theme/icons';
 import { spacing } from '@/components/theme/tokens';
 import { getSheetImage } from '@/domain/projects/projects';
 import type { PlanSheet, Task } from '@/domain/projects/types';
@@ -28,9 +29,11 @@ interface PlanCanvasProps {
   /** A cluster is drawn at its first task. */
   tasks: readonly Task[];
   selectedTask: Task | undefined;
-  canAddTask: boolean;
-  onAddTask(sheetPoint: Point): void;
-  onOpenTasks(tasks: PinCluster<Task>): void;
+  /** Names the button that picks the center, as a long press picks any point. Null disables both. */
+  pickLabel: string | null;
+  pickIcon?: Icon;
+  onPickPoint(sheetPoint: Point): void;
+  onOpenTasks?(tasks: PinCluster<Task>): void;
 }
 
 export function PlanCanvas({
@@ -38,8 +41,9 @@ export function PlanCanvas({
   sheet,
   tasks,
   selectedTask,
-  canAddTask,
-  onAddTask,
+  pickLabel,
+  pickIcon = MapPinPlus,
+  onPickPoint,
   onOpenTasks,
 }: PlanCanvasProps) {
   const { t } = useTranslation();
@@ -56,15 +60,15 @@ export function PlanCanvas({
   const clusters = useMemo(() => clusterPins(tasks, layout, clusterZoom), [tasks, layout, clusterZoom]);
 
   const openTasks = useLatestCallback((cluster: PinCluster<Task>) => {
-    if (!isDragEnding()) onOpenTasks(cluster);
+    if (!isDragEnding()) onOpenTasks?.(cluster);
   });
 
   const longPress = Gesture.LongPress()
-    .enabled(canAddTask)
+    .enabled(pickLabel !== null)
     .runOnJS(true)
     .onStart((framePoint) => {
       const { x, y } = toSheetPoint(layout, viewport.get(), framePoint);
-      if (x >= 0 && x <= 1 && y >= 0 && y <= 1) onAddTask({ x, y });
+      if (x >= 0 && x <= 1 && y >= 0 && y <= 1) onPickPoint({ x, y });
     });
 
   return (
@@ -87,12 +91,12 @@ export function PlanCanvas({
         </View>
       </GestureDetector>
       <Row gap="sm" style={styles.controls}>
-        {canAddTask && (
+        {pickLabel !== null && (
           <IconButton
             variant="accent"
-            icon={MapPinPlus}
-            label={t('plans.addAtCenter')}
-            onPress={() => onAddTask(viewport.get())}
+            icon={pickIcon}
+            label={pickLabel}
+            onPress={() => onPickPoint(viewport.get())}
           />
         )}
         <IconButton

@@ -2,14 +2,12 @@ import { partition } from 'es-toolkit';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { PickerSheet } from '@/components/sheets/PickerSheet';
-import { colors } from '@/components/theme/tokens';
 import { sortTasks } from '@/domain/projects/taskRules';
 import type { Task } from '@/domain/projects/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
@@ -17,7 +15,8 @@ import { useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
 import { PlanCanvas } from './PlanCanvas';
-import type { Size } from './planGeometry';
+import { PlanFrame } from './PlanFrame';
+import { RevisionBar } from './RevisionBar';
 import { TASK_APPEARANCES } from './taskAppearance';
 
 export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>) {
@@ -29,22 +28,18 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
   const selectedTask = useRecord('tasks', selectedTaskId);
   const sheetTasks = useRecordQuery('tasks', 'sheetId', sheetId);
   // The selected task comes first, so that no other pin absorbs it.
-  const tasks = useMemo(
-    () => partition(sortTasks(sheetTasks), (task) => task.id === selectedTaskId).flat(),
-    [sheetTasks, selectedTaskId],
-  );
-  const [frame, setFrame] = useState<Size | null>(null);
+  const tasks = useMemo(() => {
+    const pinnedTasks = sortTasks(sheetTasks.filter((task) => !task.deletedByUserId));
+    return partition(pinnedTasks, (task) => task.id === selectedTaskId).flat();
+  }, [sheetTasks, selectedTaskId]);
+  const [shownImageUrl, setShownImageUrl] = useState<string | null>(null);
+  const earlierRevision = sheet?.earlierRevisions.find(({ imageUrl }) => imageUrl === shownImageUrl);
+  const shownSheet = useMemo(() => sheet && { ...sheet, ...earlierRevision }, [sheet, earlierRevision]);
   const [clusterTasks, setClusterTasks] = useState<Task[] | null>(null);
-  if (!sheet) return <MissingRecordScreen title={t('plans.sheet')} />;
+  if (!sheet || !shownSheet) return <MissingRecordScreen title={t('plans.sheet')} />;
 
   function openTask(taskId: string): void {
     navigation.navigate('Task', { taskId });
-  }
-
-  function measureFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A toast or banner changes the height and must not move the pins. A browser reports zero for a covered screen.
-    if (layout.height > 0 && layout.width !== frame?.width)
-      setFrame({ width: layout.width, height: layout.height });
   }
 
   return (
@@ -73,21 +68,22 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
         </>
       }
     >
-      <View style={styles.frame} onLayout={measureFrame}>
-        {frame && (
+      <RevisionBar sheet={sheet} shownRevision={earlierRevision} onSelect={setShownImageUrl} />
+      <PlanFrame
+        renderPlan={(frame) => (
           <PlanCanvas
             frame={frame}
-            sheet={sheet}
+            sheet={shownSheet}
             tasks={tasks}
             selectedTask={selectedTask}
-            canAddTask={canAddTask}
-            onAddTask={({ x, y }) => navigation.navigate('TaskForm', { sheetId, x, y })}
+            pickLabel={canAddTask ? t('plans.addAtCenter') : null}
+            onPickPoint={({ x, y }) => navigation.navigate('TaskForm', { sheetId, x, y })}
             onOpenTasks={(cluster) =>
               cluster.length > 1 ? setClusterTasks(cluster) : openTask(cluster[0].id)
             }
           />
         )}
-      </View>
+      />
       {clusterTasks && (
         <PickerSheet
           title={t('plans.cluster', { total: clusterTasks.length })}
@@ -104,5 +100,3 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: colors.border } });

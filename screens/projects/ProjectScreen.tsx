@@ -9,6 +9,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { sortByText } from '@/domain/text';
 import { useRecord, useRecordQuery } from '@/hooks/data/useRecords';
+import { formatRevision } from '@/lib/formatRevision';
 import type { ScreenProps } from '@/screens/routes';
 
 import { OpenTaskCountPill } from './OpenTaskCountPill';
@@ -28,6 +29,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
           <ListCard
             icon={MapIcon}
             title={sheet.title}
+            subtitle={sheet.revisionDate ? formatRevision(t, sheet) : undefined}
             pills={<OpenTaskCountPill sheets={[sheet]} />}
             onPress={() => navigation.navigate('PlanSheet', { sheetId: sheet.id })}
           />

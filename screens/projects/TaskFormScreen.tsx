@@ -39,11 +39,11 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
       : { title: '', dueDate: today, priority: 'normal', assigneeId: null, requiredCertTypes: [] },
   );
   const { control, handleSubmit, setValue, formState } = useValidatedForm(taskDetailsSchema, initialDetails);
-  const [priority, assigneeId, requiredTypes] = useWatch({
+  const [priority, assigneeId, requiredCertTypes, dueDate] = useWatch({
     control,
-    name: ['priority', 'assigneeId', 'requiredCertTypes'],
+    name: ['priority', 'assigneeId', 'requiredCertTypes', 'dueDate'],
   });
-  const warning = useCertificationWarning(assigneeId, requiredTypes);
+  const warning = useCertificationWarning({ assigneeId, requiredCertTypes, dueDate });
   const [unconfirmedDetails, setUnconfirmedDetails] = useState<TaskDetails | null>(null);
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
   const prepareEdit = useRecordEdit('tasks', task);
@@ -64,7 +64,8 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
 
   const submitForm = handleSubmit(async (details) => {
     const changes = pickEditedFields(details, initialDetails);
-    if (warning && (changes.assigneeId || changes.requiredCertTypes)) setUnconfirmedDetails(details);
+    if (warning && (changes.assigneeId || changes.requiredCertTypes || changes.dueDate))
+      setUnconfirmedDetails(details);
     else await saveTask(details);
   });
 

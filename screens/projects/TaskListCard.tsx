@@ -7,22 +7,23 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
-import { isTaskOverdue } from '@/domain/projects/taskRules';
+import { isTaskOpen, isTaskOverdue } from '@/domain/projects/taskRules';
 import type { Task } from '@/domain/projects/types';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatCalendarDate } from '@/lib/formatTime';
 
-import { TASK_APPEARANCES } from './taskAppearance';
+import { getShownTaskStatus, TASK_APPEARANCES } from './taskAppearance';
 
 export function TaskPills({ task }: { task: Task }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { status, priority } = task;
+  const { priority } = task;
+  const status = getShownTaskStatus(task);
   return (
     <>
       <StatusPill {...TASK_APPEARANCES[status]} label={t(`tasks.statuses.${status}`)} />
-      {status !== 'done' && (priority === 'high' || priority === 'urgent') && (
+      {isTaskOpen(task) && (priority === 'high' || priority === 'urgent') && (
         <StatusPill
           tone={priority === 'urgent' ? 'danger' : 'warning'}
           icon={Flag}
@@ -47,7 +48,7 @@ export function TaskListCard({ task, detail }: { task: Task; detail: 'assignee' 
   return (
     <ListCard
       icon={MapPin}
-      tone={TASK_APPEARANCES[task.status].tone}
+      tone={TASK_APPEARANCES[getShownTaskStatus(task)].tone}
       title={task.title}
       subtitle={[dueText, detail === 'assignee' ? assigneeName : project?.name].filter(Boolean).join(' · ')}
       pills={<TaskPills task={task} />}

@@ -16,17 +16,17 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { MAX_TASK_COMMENT_COUNT } from '@/domain/projects/taskRetention';
-import { canStartTask } from '@/domain/projects/taskRules';
+import { canStartTask, isTaskOpen } from '@/domain/projects/taskRules';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
-import { formatReason } from '@/lib/formatMessages';
 import { formatCalendarDate } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
 
 import { TaskActions } from './TaskActions';
-import { TASK_APPEARANCES } from './taskAppearance';
 import { TaskComments } from './TaskComments';
+import { RestoreTaskButton, TaskCorrections } from './TaskCorrections';
+import { TaskHistory, TaskStatusNotice } from './TaskHistory';
 import { TaskPills } from './TaskListCard';
 import { TaskPhotos } from './TaskPhotos';
 import { useCertificationWarning } from './useAssignees';
@@ -43,9 +43,11 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
   const sheet = useRecord('planSheets', task?.sheetId);
   const project = useRecord('projects', sheet?.projectId);
   const assignee = useRecord('users', task?.assigneeId);
-  const warning = useCertificationWarning(task?.assigneeId ?? null, task?.requiredCertTypes ?? []);
+  const warning = useCertificationWarning(task);
+  const canCorrect = useCanSubmit('deleteTask') && !!sheet;
   if (!task) return <MissingRecordScreen title={t('tasks.task')} restoration={restoration} />;
-  const openForm = canEdit ? () => navigation.navigate('TaskForm', { taskId }) : undefined;
+  const isDeleted = task.deletedByUserId !== null;
+  const openForm = canEdit && !isDeleted ? () => navigation.navigate('TaskForm', { taskId }) : undefined;
   return (
     <Screen
       title={t('tasks.task')}
@@ -55,7 +57,11 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
           <IconButton variant="onBrand" icon={Pencil} label={t('tasks.editTask')} onPress={openForm} />
         )
       }
-      footer={canStartTask(user, task) && <TaskActions task={task} />}
+      footer={
+        isDeleted
+          ? canCorrect && <RestoreTaskButton taskId={taskId} />
+          : canStartTask(user, task) && <TaskActions task={task} />
+      }
     >
       <Column gap="sm">
         <AppText variant="headline">{task.title}</AppText>
@@ -63,13 +69,8 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
           <TaskPills task={task} />
         </Row>
       </Column>
-      {task.status === 'blocked' && (
-        <Notice
-          {...TASK_APPEARANCES.blocked}
-          title={formatReason(t, task.blockReasonCode, task.blockReason)}
-        />
-      )}
-      {warning && task.status !== 'done' && <Notice tone="warning" {...warning} />}
+      <TaskStatusNotice task={task} />
+      {warning && isTaskOpen(task) && <Notice tone="warning" {...warning} />}
       <RowGroup>
         <DetailRow icon={Calendar} label={t('tasks.dueDate')} value={formatCalendarDate(t, task.dueDate)} />
         <DetailRow icon={Flag} label={t('tasks.priority')} value={t(`tasks.priorities.${task.priority}`)} />
@@ -95,9 +96,11 @@ export function TaskScreen({ navigation, route }: ScreenProps<'Task'>) {
           />
         )}
       </RowGroup>
+      {canCorrect && !isDeleted && <TaskCorrections task={task} />}
       <TaskPhotos task={task} />
       <RestorationState {...restoration} />
-      <TaskComments key={taskId} taskId={taskId} />
+      <TaskComments key={taskId} taskId={taskId} isTaskDeleted={isDeleted} />
+      <TaskHistory task={task} />
     </Screen>
   );
 }

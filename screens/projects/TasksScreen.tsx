@@ -9,6 +9,7 @@ import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { sortTasks } from '@/domain/projects/taskRules';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -22,9 +23,13 @@ export function TasksScreen({ navigation, route }: ScreenProps<'Tasks'>) {
   const sheet = useRecord('planSheets', sheetId);
   const tasks = useRecordQuery('tasks', sheetId ? 'sheetId' : 'assigneeId', sheetId ?? user.id);
   const { records: completedTasks, ...pager } = useOlderTasks(sheetId ?? '');
+  const includesDeletedTasks = useCanSubmit('restoreTask') && !!sheetId;
   const sortedTasks = useMemo(
-    () => sortTasks(unionBy(tasks, completedTasks, (task) => task.id)),
-    [completedTasks, tasks],
+    () =>
+      sortTasks(unionBy(tasks, completedTasks, (task) => task.id)).filter(
+        (task) => includesDeletedTasks || !task.deletedByUserId,
+      ),
+    [completedTasks, includesDeletedTasks, tasks],
   );
   return (
     <Screen title={t(sheetId ? 'tasks.tasks' : 'tasks.myTasks')} subtitle={sheet?.title} isScrollable={false}>

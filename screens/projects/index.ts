@@ -4,6 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { TASK_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
+import { MovePinScreen } from './MovePinScreen';
 import { MyTasksSection } from './MyTasksSection';
 import { PlanSheetScreen } from './PlanSheetScreen';
 import { ProjectScreen } from './ProjectScreen';
@@ -21,6 +22,7 @@ export const projectArea: AreaModule<ProjectRoutes> = {
     PlanSheet: PlanSheetScreen,
     Tasks: TasksScreen,
     Task: TaskScreen,
+    MovePin: MovePinScreen,
     TaskForm: TaskFormScreen,
   },
   menuItems: [

@@ -6,5 +6,6 @@ export type ProjectRoutes = {
   /** Without parameters: the user's own tasks. */
   Tasks: { sheetId: string } | undefined;
   Task: { taskId: string };
+  MovePin: { taskId: string };
   TaskForm: { taskId: string } | { sheetId: string; x: number; y: number };
 };

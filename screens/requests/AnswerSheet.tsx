@@ -14,12 +14,13 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 interface AnswerSheetProps {
   requestId: string;
+  seenEditCount: number;
   /** The component stays mounted while closed, so that closing it keeps the typed answer. */
   isOpen: boolean;
   onClose(): void;
 }
 
-export function AnswerSheet({ requestId, isOpen, onClose }: AnswerSheetProps) {
+export function AnswerSheet({ requestId, seenEditCount, isOpen, onClose }: AnswerSheetProps) {
   const { t } = useTranslation();
   const acceptsUserContent = useAcceptsUserContent();
   const { control, handleSubmit } = useValidatedForm(requestAnswerSchema, { state: 'approved', answer: '' });
@@ -31,7 +32,7 @@ export function AnswerSheet({ requestId, isOpen, onClose }: AnswerSheetProps) {
   // The other decisions need free text, which the demo refuses.
   const offeredStates = ANSWER_STATES.filter((id) => acceptsUserContent || id === 'approved');
   const submitAnswer = handleSubmit(async (answer) => {
-    if (await answerRequest({ requestId, ...answer })) onClose();
+    if (await answerRequest({ requestId, seenEditCount, ...answer })) onClose();
   });
   return (
     <Sheet icon={ClipboardPen} title={t('requests.answerRequest')} onClose={onClose}>

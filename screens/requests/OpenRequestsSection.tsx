@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useRequests } from '@/hooks/data/useRequests';
 
 import { RequestListCard } from './RequestListCard';
-import { useRequests } from './useRequests';
 
 export function OpenRequestsSection() {
   const { t } = useTranslation();

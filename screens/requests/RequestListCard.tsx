@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -11,25 +12,31 @@ import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import type { Icon } from '@/components/theme/icons';
-import type { Tone } from '@/components/theme/tokens';
+import { REQUEST_STATE_TONES } from '@/components/theme/requestStateTones';
+import { formatAmount } from '@/domain/materials/formatAmount';
+import { getRequestLineName } from '@/domain/requests/requestRules';
 import type { EquipmentRequest, RequestState } from '@/domain/requests/types';
-import { getCategoryName } from '@/domain/tools/categories';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatCalendarDate } from '@/lib/formatTime';
 
-export const REQUEST_APPEARANCES: Record<RequestState, { icon: Icon; tone: Tone }> = {
-  submitted: { icon: Clock, tone: 'info' },
-  approved: { icon: CircleCheck, tone: 'success' },
-  partly: { icon: CircleDashed, tone: 'warning' },
-  declined: { icon: CircleX, tone: 'danger' },
-  fulfilled: { icon: PackageCheck, tone: 'neutral' },
+const REQUEST_STATE_ICONS: Record<RequestState, Icon> = {
+  submitted: Clock,
+  approved: CircleCheck,
+  partly: CircleDashed,
+  declined: CircleX,
+  fulfilled: PackageCheck,
+  cancelled: Ban,
 };
+
+export function getRequestAppearance(state: RequestState) {
+  return { icon: REQUEST_STATE_ICONS[state], tone: REQUEST_STATE_TONES[state] };
+}
 
 export function RequestPills({ request: { id, state } }: { request: EquipmentRequest }) {
   const { t } = useTranslation();
   return (
     <>
-      <StatusPill {...REQUEST_APPEARANCES[state]} label={t(`requests.states.${state}`)} />
+      <StatusPill {...getRequestAppearance(state)} label={t(`requests.states.${state}`)} />
       <UnsyncedMark collection="equipmentRequests" id={id} />
     </>
   );
@@ -40,16 +47,13 @@ export function RequestListCard({ request }: { request: EquipmentRequest }) {
   const navigation = useNavigation();
   const project = useRecord('projects', request.projectId);
   const lineTexts = useRecordSelector((view) =>
-    request.lines.map(
-      ({ itemId, category, qty }) =>
-        `${category ? getCategoryName(view, category) : view.getRecord('items', itemId)?.name} (${qty})`,
-    ),
+    request.lines.map((line) => `${getRequestLineName(view, line)} (${formatAmount(line.qty, undefined)})`),
   );
   const dateText = t('requests.neededByDate', { date: formatCalendarDate(t, request.neededBy) });
   return (
     <ListCard
       icon={ClipboardPen}
-      tone={REQUEST_APPEARANCES[request.state].tone}
+      tone={REQUEST_STATE_TONES[request.state]}
       title={lineTexts.join(', ')}
       subtitle={[dateText, project?.name].filter(Boolean).join('\n')}
       pills={<RequestPills request={request} />}

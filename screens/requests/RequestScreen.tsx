@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Drill from 'lucide-react-native/icons/drill';
-import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserIcon from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -15,36 +14,27 @@ import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
-import { Section } from '@/components/layout/Section';
-import { Column, Row } from '@/components/layout/Stack';
+import { Column, Grid, Row } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { formatAmount } from '@/domain/materials/formatAmount';
-import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRules';
-import type { RequestLine } from '@/domain/requests/types';
-import { getCategoryName } from '@/domain/tools/categories';
+import { canAnswerRequest, canChangeRequest, canFulfillRequest } from '@/domain/requests/requestRules';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatCalendarDate } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
 import { CUSTODY_ACTION_ICONS } from '@/screens/transfers/custodyIcons';
 
 import { AnswerSheet } from './AnswerSheet';
-import { REQUEST_APPEARANCES, RequestPills } from './RequestListCard';
+import { RequestLines } from './RequestLines';
+import { getRequestAppearance, RequestPills } from './RequestListCard';
 
-function RequestLineRow({ line }: { line: RequestLine }) {
-  const navigation = useNavigation();
-  const item = useRecord('items', line.itemId);
-  const categoryName = useRecordSelector((view) => line.category && getCategoryName(view, line.category));
-  return (
-    <DetailRow
-      icon={line.category ? Drill : Package}
-      label={categoryName ?? `${item?.name} · ${item?.sku}`}
-      value={formatAmount(line.qty, item)}
-      onPress={item && (() => navigation.navigate('Item', { itemId: item.id }))}
-    />
-  );
-}
+const REQUEST_SHEET_CONDITIONS = {
+  answer: canAnswerRequest,
+  fulfill: canFulfillRequest,
+  cancel: canChangeRequest,
+};
+
+type RequestSheetName = keyof typeof REQUEST_SHEET_CONDITIONS;
 
 export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   const { t } = useTranslation();
@@ -54,14 +44,36 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   const project = useRecord('projects', request?.projectId);
   const requester = useRecord('users', request?.requesterId);
   const answerer = useRecord('users', request?.answeredByUserId);
-  const [openSheet, setOpenSheet] = useSheetSubject<'answer' | 'fulfill'>(
-    (sheet) => !!request && (sheet === 'answer' ? canAnswerRequest : canFulfillRequest)(user, request),
+  // An edit closes the sheet, so that nobody answers what they have not read.
+  const [sheet, setSheet] = useSheetSubject<{ name: RequestSheetName; editCount: number }>(
+    ({ name, editCount }) =>
+      request?.editCount === editCount && REQUEST_SHEET_CONDITIONS[name](user, request),
   );
+  const [cancelRequest] = useOperation('cancelRequest');
   const [fulfillRequest] = useOperation('fulfillRequest');
   if (!request) return <MissingRecordScreen title={t('requests.request')} />;
-  const closeSheet = () => setOpenSheet(null);
+  const openSheet = (name: RequestSheetName) => setSheet({ name, editCount: request.editCount });
+  const closeSheet = () => setSheet(null);
+  const changeButtons = canChangeRequest(user, request) && (
+    <Grid>
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Ban}
+        label={t('operations.cancelRequest')}
+        onPress={() => openSheet('cancel')}
+      />
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Pencil}
+        label={t('operations.updateRequest')}
+        onPress={() => navigation.navigate('EditRequest', { requestId })}
+      />
+    </Grid>
+  );
   const answerButton = canAnswerRequest(user, request) && (
-    <Button label={t('requests.answerRequest')} onPress={() => setOpenSheet('answer')} />
+    <Button label={t('requests.answerRequest')} onPress={() => openSheet('answer')} />
   );
   const fulfillButtons = canFulfillRequest(user, request) && (
     <>
@@ -71,14 +83,12 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
           isCompact
           icon={CUSTODY_ACTION_ICONS.transfer}
           label={t('operations.transferTools')}
-          onPress={() => navigation.navigate('Transfer', { toUserId: request.requesterId })}
+          onPress={() =>
+            navigation.navigate('Transfer', { toUserId: request.requesterId, equipmentRequestId: requestId })
+          }
         />
       )}
-      <Button
-        icon={PackageCheck}
-        label={t('requests.markFulfilled')}
-        onPress={() => setOpenSheet('fulfill')}
-      />
+      <Button icon={PackageCheck} label={t('requests.markFulfilled')} onPress={() => openSheet('fulfill')} />
     </>
   );
   return (
@@ -91,18 +101,12 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
       </Column>
       {!!request.answer && (
         <Notice
-          {...REQUEST_APPEARANCES[request.state]}
+          {...getRequestAppearance(request.state)}
           title={t('requests.answerFrom', { name: answerer?.displayName })}
           message={request.answer}
         />
       )}
-      <Section title={t('requests.lines')}>
-        <RowGroup>
-          {request.lines.map((line, index) => (
-            <RequestLineRow key={index} line={line} />
-          ))}
-        </RowGroup>
-      </Section>
+      <RequestLines request={request} />
       <RowGroup>
         <DetailRow
           icon={Calendar}
@@ -115,19 +119,34 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
         )}
         {!!request.note && <DetailRow icon={StickyNote} label={t('common.note')} value={request.note} />}
       </RowGroup>
+      {changeButtons}
       <AnswerSheet
         key={requestId}
         requestId={requestId}
-        isOpen={openSheet === 'answer'}
+        seenEditCount={request.editCount}
+        isOpen={sheet?.name === 'answer'}
         onClose={closeSheet}
       />
-      {openSheet === 'fulfill' && (
+      {sheet?.name === 'fulfill' && (
         <ConfirmSheet
           icon={PackageCheck}
           title={t('requests.fulfillTitle')}
           message={t('requests.fulfillHint', { name: requester?.displayName })}
           confirmLabel={t('requests.states.fulfilled')}
           onConfirm={() => fulfillRequest({ requestId })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'cancel' && (
+        <ConfirmSheet
+          icon={Ban}
+          tone="danger"
+          isDestructive
+          title={t('requests.cancelTitle')}
+          message={t('requests.cancelHint')}
+          cancelLabel={t('requests.keep')}
+          confirmLabel={t('requests.confirmCancel')}
+          onConfirm={() => cancelRequest({ requestId })}
           onClose={closeSheet}
         />
       )}

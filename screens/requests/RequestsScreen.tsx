@@ -7,10 +7,10 @@ import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useRequests } from '@/hooks/data/useRequests';
 import type { ScreenProps } from '@/screens/routes';
 
 import { RequestListCard } from './RequestListCard';
-import { useRequests } from './useRequests';
 
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
   const { t } = useTranslation();

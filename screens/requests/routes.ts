@@ -1,1 +1,6 @@
-export type RequestRoutes = { Requests: undefined; Request: { requestId: string }; NewRequest: undefined };
+export type RequestRoutes = {
+  Requests: undefined;
+  Request: { requestId: string };
+  NewRequest: undefined;
+  EditRequest: { requestId: string };
+};

@@ -51,6 +51,7 @@ interface ToolDraftScreenProps extends Pick<ToolScanningOptions, 'getToolError' 
   /** Of a transfer, which warns; null until it is chosen. */
   destination?: Destination | null;
   destinationBar: ReactNode;
+  listHeader?: ReactNode;
   /** Gets the draft's tools that can still go, in the order of scanning. */
   renderFooter(readyTools: Tool[]): ReactNode;
 }
@@ -62,6 +63,7 @@ export function ToolDraftScreen({
   isPaused,
   destination,
   destinationBar,
+  listHeader,
   getToolError,
   onBadge,
   renderFooter,
@@ -116,6 +118,7 @@ export function ToolDraftScreen({
     });
   }
 
+  const skippedNotice = noticeProps.skippedTools.length > 0 && <SkippedToolsNotice {...noticeProps} />;
   const pickProps = { icon: ListPlus, label: t('transfers.batch.pick'), onPress: () => setIsPicking(true) };
   return (
     <Screen
@@ -139,7 +142,12 @@ export function ToolDraftScreen({
       <CardList
         data={[...readyRows, ...blockedRows].reverse()}
         ListHeaderComponent={
-          noticeProps.skippedTools.length > 0 ? <SkippedToolsNotice {...noticeProps} /> : null
+          skippedNotice || listHeader ? (
+            <Column>
+              {skippedNotice}
+              {listHeader}
+            </Column>
+          ) : null
         }
         renderItem={({ item: { id, tool, keys, errorCode } }) => (
           <WarnedToolRow

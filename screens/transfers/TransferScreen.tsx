@@ -11,12 +11,13 @@ import type { Destination } from '@/domain/custody/types';
 import { createFailure } from '@/domain/operations/errors';
 import type { Tool } from '@/domain/tools/types';
 import { addressTools } from '@/domain/warnings/handoverWarnings';
-import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecord, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useAppDispatch, useAppSelector } from '@/hooks/useInterfaceStore';
 import { formatFailure } from '@/lib/formatMessages';
 import { EMPTY_DRAFT, updateDraft } from '@/redux/slices/transferDraftSlice';
 import { LoanTermsBar } from '@/screens/loans/LoanTermsBar';
 import { useLoanTerms } from '@/screens/loans/useLoanTerms';
+import { RequestedToolsNotice } from '@/screens/requests/RequestedToolsNotice';
 import type { ScreenProps } from '@/screens/routes';
 import { useWarningConfirmation } from '@/screens/warnings/useWarningConfirmation';
 
@@ -46,7 +47,12 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
     draft.destination && !getDestinationError(reader, user, draft.destination) ? draft.destination : null,
   );
   const isReturn = destination?.toType === 'warehouse';
-  const terms = useLoanTerms(destination, draft.terms);
+  const request = useRecord('equipmentRequests', isReturn ? null : draft.equipmentRequestId);
+  const project = useRecord('projects', request?.projectId);
+  const terms = useLoanTerms(destination, {
+    ...(project && { jobsitePlaceId: project.jobsitePlaceId }),
+    ...draft.terms,
+  });
   const [isEditingTerms, setIsEditingTerms] = useState(false);
 
   function selectDestination(selectedDestination: Destination): void {
@@ -89,7 +95,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
         isLoading={isSubmitting}
         onPress={() =>
           confirmWarnings(addressTools(tools, destination), () =>
-            sendTools(tools, { ...destination, ...terms }),
+            sendTools(tools, { ...destination, ...terms, equipmentRequestId: request?.id }),
           )
         }
       />
@@ -124,6 +130,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>) {
           )}
         </DestinationBar>
       }
+      listHeader={request && <RequestedToolsNotice request={request} toolKeys={draft.toolIds} />}
       getToolError={(tool) => getTransferError(view, user, tool, destination)}
       onBadge={handleBadge}
       renderFooter={renderFooter}

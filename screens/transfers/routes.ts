@@ -4,7 +4,8 @@ import type { PoolQuantity } from '@/domain/pools/types';
 export type TransferRoutes = {
   Scan: undefined;
   /** The parameters fill the draft. `isReturn` selects the user's usual warehouse as its destination. */
-  Transfer: { toolIds?: string[]; toUserId?: string; isReturn?: boolean } | undefined;
+  Transfer:
+    { toolIds?: string[]; toUserId?: string; isReturn?: boolean; equipmentRequestId?: string } | undefined;
   TransferDetail: { transferId: string };
   CheckIn: undefined;
   ReceiveTools: undefined;

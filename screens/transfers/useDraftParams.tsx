@@ -21,7 +21,7 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
   const user = useCurrentUser();
   const draft = useAppSelector((state) => state.transferDraft.transfer);
   const prefilledToolIdsRef = useRef<string[]>([]);
-  const { toUserId, isReturn } = route.params ?? {};
+  const { toUserId, isReturn, equipmentRequestId } = route.params ?? {};
   const toolIds = route.params?.toolIds && toToolKeys(view, route.params.toolIds);
   const hasParams = !!(toolIds ?? toUserId ?? isReturn);
   const earlierToolIds = difference(draft.toolIds, toolIds ?? []);
@@ -35,7 +35,7 @@ export function useDraftParams({ navigation, route }: ScreenProps<'Transfer'>) {
 
   const applyParams = useLatestCallback((mode: 'merge' | 'replace') => {
     if (mode === 'replace') dispatch(updateDraft({ draftName, ...EMPTY_DRAFT }));
-    if (destination) dispatch(updateDraft({ draftName, destination }));
+    if (destination) dispatch(updateDraft({ draftName, destination, equipmentRequestId }));
     if (toolIds && draft.toolIds.length === 0) prefilledToolIdsRef.current = toolIds;
     if (toolIds) dispatch(addDraftTools({ draftName, toolIds }));
     clearParams();

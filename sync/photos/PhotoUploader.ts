@@ -1,5 +1,5 @@
 import { createFailure, type Failure } from '@/domain/operations/errors';
-import { formatPhotoPath, hasPhotoList, type PhotoReference } from '@/domain/photos/photos';
+import { formatPhotoPath, hasPhotoList, isPhotoCancelled, type PhotoReference } from '@/domain/photos/photos';
 import type { LocalState } from '@/sync/LocalState';
 import { isAccepted, type OutboxPhoto } from '@/sync/outbox/outboxItem';
 import type { SyncDependencies } from '@/sync/ports';
@@ -72,7 +72,9 @@ export class PhotoUploader {
     const outcome = await this.sendPhoto(upload, options);
     if (typeof outcome === 'string' && this.isAwaited(upload))
       await this.submitAttachment({ collection, recordId, photoId }, outcome);
-    if (this.isAwaited(upload)) this.finishUpload(upload, typeof outcome === 'string' ? null : outcome);
+    const isCancelled = isPhotoCancelled(this.state.view?.getRecord(collection, recordId), photoId);
+    if (this.isAwaited(upload))
+      this.finishUpload(upload, typeof outcome === 'string' || isCancelled ? null : outcome);
   }
 
   /** Returns the URL of the uploaded file, or a permanent refusal. Throws after a retryable failure. */

@@ -14,7 +14,7 @@ const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlac
   startImport importKits importPeople saveImportAnswers undoImport editPrices
   importTools importItems createItem updateItem createBin updateBin invitePerson resendInvite approveUser
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
-  updateProject createPlanSheet updatePlanSheet deletePlanSheet attachPhoto discardPhoto
+  updateProject createPlanSheet updatePlanSheet deletePlanSheet restoreSheetRevision attachPhoto discardPhoto
   initializeTimeZone updateCategory mergeCategory separateCategory`.split(/\s+/);
 
 function seedCompany(isDemo) {
@@ -48,7 +48,11 @@ function listControlVisits(company) {
       [
         ['Task', { taskId: task.id }],
         t('tasks.task'),
-        { addTaskPhotos: t('photos.take'), addComment: t('tasks.postComment') },
+        {
+          addTaskPhotos: t('photos.take'),
+          addComment: t('tasks.postComment'),
+          removeComment: t('operations.removeComment'),
+        },
       ],
       [['Settings'], t('settings.title'), { updateProfile: t('settings.emailNotifications') }],
     ],

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { difference, isEqual, uniq } from 'es-toolkit';
 
 import { seedSampleCompany } from '@/tests/support/emulator';
+import { addTask } from '@/tests/support/fieldRecords';
 import { createTagId } from '@/tests/support/tags';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
@@ -72,6 +73,12 @@ function addToolStates(company) {
   sendTools(company, 'foreman', 'van-3', [addTool(company, { id: 'moved', assetNo: 'X-5' })]);
 }
 
+function addTaskStates(company) {
+  const taskId = addTask(company, { sheetId: company.listRecords('planSheets')[0].id }).id;
+  company.updateRecord('tasks', taskId, { pendingPhotos: [{ photoId: 'photo', userId: 'foreman' }] });
+  company.runOperation('foreman', 'deleteTask', { taskId });
+}
+
 /** Returns, by user, the states of screens that have controls which the catalog's visits lack. */
 function listStateVisits(company) {
   const doneTask = company.listRecords('tasks').find(({ status }) => status === 'done');
@@ -87,6 +94,8 @@ function listStateVisits(company) {
       ['ReportTool', { toolId: 'moved', status: 'missing' }],
       ['Task', { taskId: doneTask.id }],
       ['Task', { taskId: company.listRecords('tasks').find(({ status }) => status === 'open').id }],
+      ['Task', { taskId: company.listRecords('tasks').find((task) => task.deletedByUserId).id }],
+      ['Request', { requestId: company.queryRecords('equipmentRequests', 'state', 'submitted')[0].id }],
       ['TaskForm', { sheetId: doneTask.sheetId, x: 0.5, y: 0.5 }],
     ],
     warehouse: [
@@ -116,6 +125,7 @@ test('acceptance 13: a double tap on any submitting control submits one operatio
   const company = await seedSampleCompany((builder) => {
     setEnglishLocales(builder);
     addToolStates(builder);
+    addTaskStates(builder);
   });
   const stateVisits = listStateVisits(company);
   const resultLists = await Promise.all(

@@ -23,6 +23,7 @@ export function listScreenVisits(company) {
   );
   const claim = { ...pick(transfer, ['fromUserId', 'toType', 'toId']), clientId: company.createUuid() };
   const bin = findRecord('bins');
+  const requestId = findRecord('equipmentRequests', ({ state }) => state === 'submitted').id;
   const task = findRecord('tasks', ({ assigneeId }) => assigneeId === 'crew');
 
   return {
@@ -66,8 +67,10 @@ export function listScreenVisits(company) {
       ['Project', { projectId: findRecord('projects').id }],
       ['PlanSheet', { sheetId: task.sheetId }],
       ['TaskForm', { taskId: task.id }],
+      ['MovePin', { taskId: task.id }],
       ['Requests'],
       ['NewRequest'],
+      ['EditRequest', { requestId }],
       ['CrewCertifications'],
       ['CardWarnings'],
       ['Notifications'],
@@ -97,7 +100,7 @@ export function listScreenVisits(company) {
       ['MoveStock', { binId: bin.id }],
       ['CountStock', { binId: bin.id }],
       ['Reorders'],
-      ['Request', { requestId: findRecord('equipmentRequests', ({ state }) => state === 'submitted').id }],
+      ['Request', { requestId }],
     ],
     manager: [
       ['Tabs', { screen: 'Home' }],

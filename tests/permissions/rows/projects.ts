@@ -1,4 +1,6 @@
+import { ALL_ROLES } from '@/tests/permissions/roleSets';
 import { addPlanSheet, addProject, addTask, createTaskPayload } from '@/tests/support/fieldRecords';
+import { addRevisedSheet, createRestorePayload } from '@/tests/support/planRecords';
 
 const TASK_ROLES = ['crew', 'foreman'];
 const MANAGER_ROW = { ownerRoles: ['manager'], nonOwnerRoles: ['manager'] };
@@ -68,4 +70,51 @@ export const addComment = {
   ...createAssigneeRow({ body: 'Ready for inspection' }),
   nonOwnerRoles: TASK_ROLES,
   isAllowedInDemo: false,
+};
+
+export const restoreSheetRevision = {
+  ...MANAGER_ROW,
+  createPayload: (company) => createRestorePayload(addRevisedSheet(company)),
+};
+
+export const moveTaskPin = {
+  ...createAssigneeRow({ pin: { x: 0.1, y: 0.2 }, seenPin: { x: 0.25, y: 0.5 } }),
+  ...FOREMAN_ROW,
+};
+
+export const deleteTask = { ...createAssigneeRow(), ...FOREMAN_ROW };
+
+export const restoreTask = {
+  ...deleteTask,
+  createPayload(company) {
+    const taskId = addTask(company).id;
+    company.runOperation('foreman', 'deleteTask', { taskId });
+    return { taskId };
+  },
+};
+
+/** The owner of a photo or a comment is its author, also after a change of role. */
+export const removeTaskPhoto = {
+  ownerRoles: ALL_ROLES,
+  nonOwnerRoles: [],
+  isAllowedInDemo: true,
+  createPayload(company, userId) {
+    const taskId = addTask(company).id;
+    company.updateRecord('tasks', taskId, {
+      photoUrls: [`media:/tasks/${taskId}/photo`],
+      photoAuthors: [{ photoId: 'photo', userId }],
+    });
+    return { taskId, photoId: 'photo' };
+  },
+};
+
+export const removeComment = {
+  ownerRoles: ALL_ROLES,
+  nonOwnerRoles: [],
+  createPayload(company, userId) {
+    const [{ id }] = company
+      .runOperation('crew', 'addComment', { taskId: addTask(company).id, body: 'Wrong task' })
+      .listRecords('comments');
+    return { commentId: company.updateRecord('comments', id, { userId }).id };
+  },
 };

@@ -23,3 +23,21 @@ export const fulfillRequest = {
     requestId: company.updateRecord('equipmentRequests', addRequest(company).id, { state: 'approved' }).id,
   }),
 };
+
+export const cancelRequest = {
+  ownerRoles: ['foreman'],
+  nonOwnerRoles: [],
+  isAllowedInDemo: true,
+  createPayload: (company, requesterId) => ({
+    requestId: company.updateRecord('equipmentRequests', addRequest(company).id, { requesterId }).id,
+  }),
+};
+
+export const updateRequest = {
+  ...cancelRequest,
+  createPayload: (company, requesterId) => ({
+    ...cancelRequest.createPayload(company, requesterId),
+    ...submitRequest.createPayload(company),
+    seenEditCount: 0,
+  }),
+};

@@ -1,7 +1,8 @@
-import { canChangeTask, canStartTask } from '@/domain/projects/taskRules';
+import { canChangeTask, canStartTask, isTaskOpen } from '@/domain/projects/taskRules';
 import { TASK_PRIORITIES } from '@/domain/projects/types';
 import { createEditGenerator } from '@/tests/simulation/edits';
 import { addPlanSheet, addTask } from '@/tests/support/fieldRecords';
+import { addRevisedSheet, createRestorePayload } from '@/tests/support/planRecords';
 
 function pickId({ view, random }, collection) {
   return random.pickOne(view.listRecords(collection))?.id;
@@ -18,6 +19,10 @@ function pickAssigneeId({ random }) {
 export function seedCompany(company) {
   const { id: sheetId } = company.updateRecord('planSheets', addPlanSheet(company).id, { pendingPhotos: [] });
   for (const assigneeId of [null, 'crew', 'crew-2']) addTask(company, { sheetId, assigneeId });
+  const taskId = addTask(company, { sheetId: addRevisedSheet(company).id }).id;
+  for (const userId of ['crew', 'foreman'])
+    company.runOperation(userId, 'addComment', { taskId, body: 'Wrong task' });
+  company.runOperation('foreman', 'deleteTask', { taskId });
 }
 
 export const payloadGenerators = {
@@ -33,6 +38,12 @@ export const payloadGenerators = {
   updatePlanSheet: createEditGenerator('planSheets', 'sheetId', (phone) => ({
     title: `Level ${phone.random.getInteger(1, 9)}`,
   })),
+  restoreSheetRevision({ view, random }) {
+    const sheet = random.pickOne(
+      view.listRecords('planSheets').filter(({ earlierRevisions }) => earlierRevisions.length > 0),
+    );
+    return sheet && createRestorePayload(sheet);
+  },
   deletePlanSheet: (phone) => ({ sheetId: pickId(phone, 'planSheets') }),
   createTask: (phone) => ({
     sheetId: pickId(phone, 'planSheets'),
@@ -49,20 +60,41 @@ export const payloadGenerators = {
   blockTask: (phone) => ({ ...pickTask(phone), reasonCode: 'no_access' }),
   completeTask: (phone) => pickTask(phone),
   reopenTask: (phone) => pickTask(phone),
+  moveTaskPin({ view, random }) {
+    const task = random.pickOne(view.listRecords('tasks'));
+    const pin = { x: random.getFraction(), y: random.getFraction() };
+    return task && { taskId: task.id, pin, seenPin: { x: task.x, y: task.y } };
+  },
+  deleteTask: (phone) => pickTask(phone),
+  restoreTask: (phone) => pickTask(phone, (_user, task) => task.deletedByUserId),
+  removeTaskPhoto({ view, user, random }) {
+    const ownPhotos = view
+      .listRecords('tasks')
+      .flatMap(({ id, photoAuthors }) =>
+        photoAuthors
+          .filter(({ userId }) => userId === user.id)
+          .map(({ photoId }) => ({ taskId: id, photoId })),
+      );
+    return random.pickOne(ownPhotos);
+  },
+  removeComment: ({ view, user, random }) => ({
+    commentId: random.pickOne(view.listRecords('comments').filter(({ userId }) => userId === user.id))?.id,
+  }),
   addTaskPhotos: (phone) => ({ ...pickTask(phone), photoIds: [phone.createPhotoId()] }),
   addComment: (phone) => ({ taskId: pickId(phone, 'tasks'), body: 'Ready for inspection' }),
 };
 
-/** A task closes with its comments, has a block reason exactly while blocked, and has a sheet until it is done. */
+/** A task closes with its comments, has a block reason exactly while blocked, and has a sheet while it is open. */
 export function listViolations(server) {
-  return server.listRecords('tasks').flatMap(({ id, status, blockReasonCode, sheetId, closedAt }) => {
+  return server.listRecords('tasks').flatMap((task) => {
+    const { id, status, blockReasonCode, sheetId, closedAt } = task;
     const closedTimes = server.queryRecords('comments', 'taskId', id).map((comment) => comment.closedAt);
-    if ((status === 'done') !== (closedAt !== null) || closedTimes.some((time) => time !== closedAt))
+    if (isTaskOpen(task) !== (closedAt === null) || closedTimes.some((time) => time !== closedAt))
       return [`Task ${id}: status ${status} with closedAt ${closedAt}, and ${closedTimes} on its comments`];
     if ((status === 'blocked') !== (blockReasonCode !== null)) {
       return [`Task ${id}: status ${status} with blockReasonCode ${blockReasonCode}`];
     }
-    const isOrphan = status !== 'done' && !server.getRecord('planSheets', sheetId);
+    const isOrphan = isTaskOpen(task) && !server.getRecord('planSheets', sheetId);
     return isOrphan ? [`Task ${id}: status ${status} on deleted sheet ${sheetId}`] : [];
   });
 }

@@ -1,8 +1,9 @@
 import { ANSWER_STATES } from '@/domain/requests/types';
 import { addRequest, createRequestPayload } from '@/tests/support/fieldRecords';
 
-function pickRequestId({ view, random }, state) {
-  return random.pickOne(view.queryRecords('equipmentRequests', 'state', state))?.id;
+function pickRequest({ view, random }, state) {
+  const request = random.pickOne(view.queryRecords('equipmentRequests', 'state', state));
+  return { requestId: request?.id, seenEditCount: request?.editCount };
 }
 
 export function seedCompany(company) {
@@ -15,18 +16,26 @@ export function seedCompany(company) {
 
 export const payloadGenerators = {
   submitRequest: () => createRequestPayload(),
+  updateRequest: (phone) =>
+    createRequestPayload({
+      ...pickRequest(phone, 'submitted'),
+      note: `Gate ${phone.random.getInteger(1, 9)}`,
+    }),
+  cancelRequest: (phone) => ({ requestId: pickRequest(phone, 'submitted').requestId }),
   answerRequest: (phone) => ({
-    requestId: pickRequestId(phone, 'submitted'),
+    ...pickRequest(phone, 'submitted'),
     state: phone.random.pickOne(ANSWER_STATES),
     answer: 'One is available',
   }),
-  fulfillRequest: (phone) => ({ requestId: pickRequestId(phone, 'approved') }),
+  fulfillRequest: (phone) => ({ requestId: pickRequest(phone, 'approved').requestId }),
 };
 
-/** A request is closed exactly when it is declined or fulfilled. */
+/** A request is closed exactly when it is declined, cancelled or fulfilled. */
 export function listViolations(server) {
   return server
     .listRecords('equipmentRequests')
-    .filter(({ state, closedAt }) => ['declined', 'fulfilled'].includes(state) !== (closedAt !== null))
+    .filter(
+      ({ state, closedAt }) => ['declined', 'cancelled', 'fulfilled'].includes(state) !== (closedAt !== null),
+    )
     .map(({ id, state, closedAt }) => `Request ${id}: state ${state} with closedAt ${closedAt}`);
 }

@@ -89,14 +89,10 @@ export default {
     addSheet: 'Add a plan sheet',
     editSheet: 'Edit plan sheet',
     sheetTitle: 'Title',
-    image: 'Image',
-    newImage: 'New image (pins keep their positions)',
-    imageHint:
-      'JPEG or PNG; export a PDF page as an image first. It is reduced to {{pixels, number}} pixels.',
     uploading: 'Uploading',
     deleteSheetHint: 'It disappears from every phone. This cannot be undone.',
     noSheets: 'No plan sheets yet',
-    noSheetsHint: 'Add an image of each drawing. Foremen then pin tasks on it in the app.',
+    noSheetsHint: 'Add the drawings as a PDF or as images. Foremen then pin tasks on them in the app.',
   },
   people: {
     invite: 'Invite a person',

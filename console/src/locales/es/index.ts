@@ -1,8 +1,9 @@
 import importPlan from './importPlan';
 import imports from './imports';
 import pdf from './pdf';
+import plans from './plans';
 import records from './records';
 import reports from './reports';
 import shell from './shell';
 
-export const es = { ...imports, ...importPlan, ...pdf, ...records, ...reports, ...shell };
+export const es = { ...imports, ...importPlan, ...pdf, ...plans, ...records, ...reports, ...shell };

@@ -92,14 +92,11 @@ export default {
     addSheet: 'Agregar plano',
     editSheet: 'Editar plano',
     sheetTitle: 'Título',
-    image: 'Imagen',
-    newImage: 'Imagen nueva (las marcas conservan su posición)',
-    imageHint:
-      'JPEG o PNG; si es un PDF, expórtalo primero como imagen. Se reduce a {{pixels, number}} pixeles.',
     uploading: 'Subiendo',
     deleteSheetHint: 'Desaparece de todos los teléfonos. No se puede deshacer.',
     noSheets: 'Aún no hay planos',
-    noSheetsHint: 'Agrega una imagen de cada plano. Luego los capataces marcan las tareas en la app.',
+    noSheetsHint:
+      'Agrega los planos en PDF o como imágenes. Luego los capataces marcan las tareas en la app.',
   },
   people: {
     invite: 'Invitar a alguien',

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Drill from 'lucide-react-native/icons/drill';
 import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,39 +18,54 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Grid } from '@/components/layout/Stack';
 import { calendarDateSchema, toCalendarDate } from '@/domain/calendarDate';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
-import { createRequestSchema, MAX_REQUEST_LINE_COUNT } from '@/domain/requests/operations';
+import type { CalendarDate } from '@/domain/records/types';
+import {
+  createRequestSchema,
+  MAX_REQUEST_LINE_COUNT,
+  type RequestDetails,
+} from '@/domain/requests/operations';
+import type { EquipmentRequest } from '@/domain/requests/types';
 import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
-import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useProjectChoice } from '@/screens/projects/useProjectChoice';
-import type { ScreenProps } from '@/screens/routes';
 
 import { CategoryPicker, ItemPicker } from './RequestLinePicker';
 
 /** Only the form refuses a past date: a request that was made offline can reach the server after it. */
-const requestFormSchema = createRequestSchema(positiveQuantityTextSchema).extend({
-  neededBy: calendarDateSchema.refine((date) => date >= toCalendarDate(Date.now()), {
-    params: { messageKey: 'dateInPast' },
-  }),
-});
+function createFormSchema(storedDate: CalendarDate | undefined) {
+  return createRequestSchema(positiveQuantityTextSchema).extend({
+    neededBy: calendarDateSchema.refine((date) => date === storedDate || date >= toCalendarDate(Date.now()), {
+      params: { messageKey: 'dateInPast' },
+    }),
+  });
+}
 
-export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
+interface RequestFormProps {
+  request?: EquipmentRequest;
+  isSubmitting: boolean;
+  /** A falsy result means a failure, which keeps the form open. */
+  onSave(details: RequestDetails): Promise<unknown>;
+}
+
+export function RequestForm({ request, isSubmitting, onSave }: RequestFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const view = useRecordView();
   const acceptsUserContent = useAcceptsUserContent();
   const { projectOptions, defaultProjectId = '', rememberProject } = useProjectChoice();
-  const { control, handleSubmit, formState } = useValidatedForm(requestFormSchema, {
-    projectId: defaultProjectId,
-    lines: [],
-    neededBy: '',
-    note: '',
+  const schema = useMemo(() => createFormSchema(request?.neededBy), [request?.neededBy]);
+  const { control, handleSubmit, formState } = useValidatedForm(schema, {
+    projectId: request?.projectId ?? defaultProjectId,
+    lines: request?.lines.map((line) => ({ ...line, qty: formatAmount(line.qty, undefined) })) ?? [],
+    neededBy: request?.neededBy ?? '',
+    note: request?.note ?? '',
   });
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
   const [openPicker, setOpenPicker] = useState<'category' | 'item' | null>(null);
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const [submitRequest, isSubmitting] = useOperation('submitRequest');
   const closePicker = () => setOpenPicker(null);
 
   function addLine(itemId: string | null, category: string | null): void {
@@ -58,7 +74,7 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
   }
 
   const submitForm = handleSubmit(async (details) => {
-    if (!(await submitRequest(details, { successText: t('requests.submitted') }))) return;
+    if (!(await onSave(details))) return;
     rememberProject(details.projectId);
     allowLeaving();
     navigation.goBack();
@@ -94,8 +110,14 @@ export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>) {
 
   return (
     <Screen
-      title={t('requests.newRequest')}
-      footer={<Button label={t('requests.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+      title={t(request ? 'operations.updateRequest' : 'requests.newRequest')}
+      footer={
+        <Button
+          label={t(request ? 'common.save' : 'requests.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormSelectField
         control={control}
