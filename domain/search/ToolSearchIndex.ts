@@ -52,7 +52,7 @@ function isLocationTextChanged({ collection, previous, current }: RecordChange):
 export class ToolSearchIndex extends RecordIndex {
   private readonly textIndex = new SortedTextIndex(isEntryBefore);
   private readonly entriesByToolId = new Map<string, ToolEntry>();
-  private readonly staleToolIds = new Set<string>();
+  protected readonly staleToolIds = new Set<string>();
   private readonly vocabulary = new Vocabulary();
   private readonly corpus: SearchCorpus = {
     vocabulary: this.vocabulary,
@@ -104,6 +104,9 @@ export class ToolSearchIndex extends RecordIndex {
   protected override indexRecord({ id }: RecordKey): void {
     this.indexTool(id);
   }
+
+  /** Further fields to search. A subclass adds to `staleToolIds` when they change. */
+  protected listDetailTexts?(tool: Tool): string[];
 
   private invalidateCategories(): void {
     this.hasStaleCategories = false;
@@ -167,6 +170,7 @@ export class ToolSearchIndex extends RecordIndex {
     const serialText = tool.serialNumber ? formatCodeSearchText(foldText(tool.serialNumber)) : '';
     const modelText =
       this.indexField(tool.make) + this.indexField(tool.model) + this.indexField(tool.barcode);
+    const detailText = this.listDetailTexts ? this.vocabulary.indexFields(this.listDetailTexts(tool)) : '';
     return {
       tool,
       isRetired: tool.status === 'retired',
@@ -176,7 +180,7 @@ export class ToolSearchIndex extends RecordIndex {
       // Unlike `+`, `join` returns a flat string, which does not retain its parts.
       codeText: [assetNoText, serialText].join(''),
       categoryText: this.getCategoryText(tool.category),
-      locationText: this.getCustodyText(tool),
+      locationText: this.getCustodyText(tool) + detailText,
     };
   }
 }

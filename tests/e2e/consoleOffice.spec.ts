@@ -186,7 +186,8 @@ test('each dashboard figure opens its list, and exports reach past the replica',
   }
   await chooseRowAction(page, 'TL-1', 'Tool history');
   await expect(findRow(page, 'Transferred')).toBeVisible();
-  expect(await readFile(await downloadWith(page, 'Export CSV'), 'utf8')).toContain(
+  await findButton(page, 'Other file types').click();
+  expect(await readFile(await downloadWith(page, 'Export CSV', 'menuitem'), 'utf8')).toContain(
     'TL-1,Transferred,Wes Warehouse,,Van 2',
   );
   await openSection(page, 'Reports');

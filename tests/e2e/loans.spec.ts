@@ -120,7 +120,7 @@ test("the console gives the company its browser's time zone, and lists overdue t
   await expect.poll(readTimeZone).toBe('America/Denver');
 
   await openSection(page, 'Tools');
-  await chooseOption(page, 'Status', 'Due or overdue');
+  await chooseOption(page, 'Due back', 'Due or overdue');
   await expect(findRow(page, 'TL-1')).toContainText('days overdue');
   await expect(findRow(page, 'TL-2')).toBeHidden();
 

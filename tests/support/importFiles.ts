@@ -4,7 +4,7 @@ import { planUndo } from '@/console/src/import/plan/planUndo';
 import { completeSteps } from '@/console/src/import/plan/steps';
 
 export function parseText(recordType, text, options) {
-  return parseImportFile(Buffer.from(text), 'file.csv', recordType, options);
+  return parseImportFile(Buffer.from(text), options?.fileName ?? 'file.csv', recordType, options);
 }
 
 function runOperations(company, userId, operations) {

@@ -4,9 +4,14 @@ import { kebabCase } from 'es-toolkit';
 import { foldText } from '@/domain/text';
 import { MINUTE_MS } from '@/domain/time';
 
-const CONTENT_TYPES = { csv: 'text/csv;charset=utf-8', pdf: 'application/pdf', zip: 'application/zip' };
+const CONTENT_TYPES = {
+  csv: 'text/csv;charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+};
 
-/** Saves `content` under a name such as `who-has-what-2027-01-07.csv`. */
+/** Saves `content` under a name such as `who-has-what-2027-01-07.xlsx`. */
 export function downloadFile(
   title: string,
   extension: keyof typeof CONTENT_TYPES,

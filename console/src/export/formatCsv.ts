@@ -1,28 +1,32 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import type { CellValue, Column } from '@/console/src/tables/columns';
 
-import { CONVERTIBLE_TEXT } from './csvCells';
+import { escapeCell } from './csvCells';
+import { getExportValue } from './exportValues';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
+/** A spreadsheet may split unquoted text at these too, which would start a cell that is not escaped. */
+const OTHER_DELIMITERS = /[;\t]/;
+
+function formatCsvCell(value: CellValue): string | number | null {
+  if (value instanceof Date) return lightFormat(value, 'yyyy-MM-dd HH:mm:ss');
+  return typeof value === 'string' ? escapeCell(value) : value;
+}
 
 export function formatCsv(rows: readonly (readonly CellValue[])[]): string {
-  const plainRows = rows.map((cells) =>
-    cells.map((cell) => (cell instanceof Date ? format(cell, 'yyyy-MM-dd HH:mm:ss') : cell)),
+  const text = Papa.unparse(
+    rows.map((cells) => cells.map(formatCsvCell)),
+    { quotes: (cell) => OTHER_DELIMITERS.test(cell) },
   );
-  return `${BYTE_ORDER_MARK}${Papa.unparse(plainRows, { escapeFormulae: CONVERTIBLE_TEXT })}\r\n`;
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
 }
 
 export function formatTableCsv<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): string {
   return formatCsv([
     columns.map((column) => column.header),
-    ...rows.map((row) =>
-      columns.map(({ type, getValue }) => {
-        const value = getValue(row);
-        return type === 'money' && typeof value === 'number' ? value / 100 : value;
-      }),
-    ),
+    ...rows.map((row) => columns.map((column) => getExportValue(column, row))),
   ]);
 }

@@ -2,7 +2,8 @@ import { omit } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatCsv } from '@/console/src/export/formatCsv';
+import { createWorkbook } from '@/console/src/export/createWorkbook';
+import { formatTableCsv } from '@/console/src/export/formatCsv';
 import { consoleI18n } from '@/console/src/locales/i18n';
 import { createToolColumns } from '@/console/src/pages/tools/toolColumns';
 import { getCategoryName } from '@/domain/tools/categories';
@@ -16,10 +17,10 @@ A-2,Drill,Drills,Arden,D-1,SN100002,Van 1,,Broken,,80,,
 ,Cord,,,,,Tool crib,,,2,12.5,,Orange
 A-4,Pump,,,,,Van 2,Blake Crew,Stolen,,,,
 A-5,Level,,,,,,,Sold,,,,`;
-const TOOL_COUNT = 7;
+const TOOL_COUNT = 8;
 
 const textArbitrary = fc
-  .array(fc.constantFrom('Peña', '3/4"', '=1+1', '0042', "'tis", 'a,b;c', '12E4', '-5', '电钻'), {
+  .array(fc.constantFrom('Peña', '3/4"', '=1+1', '0042', "'tis", "'05", 'a,b;c', '12E4', '-5', '电钻'), {
     minLength: 1,
     maxLength: 3,
   })
@@ -61,11 +62,13 @@ test('importing an export applies exactly the edits of its descriptive cells', a
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom('en', 'es'),
+      fc.constantFrom(['Tools.csv', formatTableCsv], ['Tools.xlsx', createWorkbook]),
       fc.array(editArbitrary, { maxLength: 12 }),
-      async (locale, edits) => {
+      async (locale, [fileName, writeFile], edits) => {
         const company = createTestCompany();
         await importText(company, 'tools', FIRST_FILE);
         sendTools(company, 'warehouse', 'crew-2', [addTool(company)]);
+        addTool(company, { holderUserId: 'crew', dueDate: '2027-02-05' });
         const t = consoleI18n.getFixedT(locale);
         const columns = createToolColumns(t, company);
         const headers = columns.map(({ header }) => header);
@@ -74,11 +77,11 @@ test('importing an export applies exactly the edits of its descriptive cells', a
           .map((tool) => columns.map((column) => column.getValue(tool)));
         const expectedStates = listToolStates(company);
         for (const { toolIndex, field, value } of edits) {
-          rows[toolIndex][headers.indexOf(t(`console.fields.${field}`, field))] =
-            field === 'costCents' ? value / 100 : value;
+          rows[toolIndex][headers.indexOf(t(`console.fields.${field}`, field))] = value;
           expectedStates[toolIndex][field] = value;
         }
-        await importText(company, 'tools', formatCsv([headers, ...rows]), { fileName: 'Tools.csv' });
+        const cellColumns = columns.map((column, index) => ({ ...column, getValue: (row) => row[index] }));
+        await importText(company, 'tools', await writeFile(cellColumns, rows), { fileName });
         expect(listToolStates(company)).toEqual(expectedStates);
       },
     ),

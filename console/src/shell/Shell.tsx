@@ -6,9 +6,12 @@ import { NavLink, Outlet, useLocation } from 'react-router';
 
 import { colors, sizes } from '@/components/theme/tokens';
 import { LoadingState } from '@/console/src/components/LoadingState';
+import { GlobalSearch } from '@/console/src/search/GlobalSearch';
+import { SearchIndexPreloader } from '@/console/src/search/SearchIndexPreloader';
 import { LOGO_URL } from '@/console/src/theme/logoUrl';
 import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
+import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import { PageGate } from './PageGate';
 import { getSectionConditions, SECTION_ICONS, SECTION_NAMES } from './sections';
@@ -24,6 +27,7 @@ export function Shell() {
   const isDisplayed = useDisplayFilter();
   const [, currentSection = ''] = useLocation().pathname.split('/');
   const [isMenuOpen, menu] = useDisclosure();
+  const { hasAllRecords } = useSyncStatus();
 
   return (
     <AppShell
@@ -58,6 +62,7 @@ export function Shell() {
         </Group>
       </AppShell.Header>
       <AppShell.Navbar className="on-brand" bg={colors.brand} p="xs" style={{ overflowY: 'auto' }}>
+        <GlobalSearch onReveal={menu.open} onNavigate={menu.close} />
         <AppShell.Section grow>
           {SECTION_NAMES.filter((name) => isDisplayed(getSectionConditions(name))).map((name) => (
             <NavLink key={name} to={`/${name}`} className="nav-link" onClick={menu.close}>
@@ -75,6 +80,8 @@ export function Shell() {
           </PageGate>
         </Suspense>
       </AppShell.Main>
+      {/* Purchases load last, and each would make the index read its tool again. */}
+      {hasAllRecords && <SearchIndexPreloader />}
     </AppShell>
   );
 }

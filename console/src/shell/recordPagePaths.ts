@@ -6,6 +6,7 @@ import type { SectionName } from './sections';
 
 const SECTIONS_BY_COLLECTION: Partial<Record<CollectionName, SectionName>> = {
   tools: 'tools',
+  pools: 'tools',
   kits: 'kits',
   items: 'materials',
   bins: 'bins',
@@ -19,6 +20,8 @@ export function getRecordPagePath(reader: RecordReader, { collection, id }: Reco
   const record = reader.getRecord(collection, id);
   if (!record) return null;
   if (collection === 'planSheets' && 'projectId' in record) return `/projects/${record.projectId}`;
+  // A bin has the name of its item, which other bins share.
+  if (collection === 'bins' && 'qrCode' in record) return `/bins?search=${record.qrCode}`;
   const section = SECTIONS_BY_COLLECTION[collection];
   const search =
     COLLECTIONS[collection].getNumber?.(record as never) ?? getRecordName(reader, collection, record) ?? '';

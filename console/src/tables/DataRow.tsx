@@ -3,13 +3,19 @@ import { compact } from 'es-toolkit';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isNumericColumn, type Column } from './columns';
+import { useRecordSelector } from '@/hooks/data/useRecords';
+
+import { getColumnKey, isNumericColumn, type Column } from './columns';
 import { RowMenu, type RowAction } from './RowMenu';
 import { useCellFormatter } from './useCellFormatter';
 
-export const ROW_HEIGHT = 52;
+const ROW_HEIGHT = 52;
+const DENSE_ROW_HEIGHT = 41;
 
 export interface RowBehavior<Row> {
+  isDense?: boolean;
+  /** Names the row's controls for a screen reader. The default is the first cell's text. */
+  getRowName?(row: Row): string;
   /** Makes the first cell a button. */
   onOpenRow?(row: Row): void;
   listRowActions?(row: Row): (RowAction | false)[];
@@ -23,23 +29,31 @@ interface DataRowProps<Row> extends RowBehavior<Row> {
   selection?: { isSelected: boolean; onToggle(): void };
 }
 
+export function getRowHeight(isDense = false): number {
+  return isDense ? DENSE_ROW_HEIGHT : ROW_HEIGHT;
+}
+
 export function DataRow<Row>({
   ref,
   row,
   rowIndex,
   columns,
   selection,
+  isDense,
+  getRowName,
   onOpenRow,
   listRowActions,
 }: DataRowProps<Row>) {
   const { t } = useTranslation();
   const formatCell = useCellFormatter();
-  const rowName = formatCell(columns[0]?.getValue(row), columns[0]?.type);
+  // A column can read other records, which change without `row`.
+  const texts = useRecordSelector(() => columns.map(({ getValue, type }) => formatCell(getValue(row), type)));
+  const rowName = getRowName?.(row) ?? texts[0] ?? '';
   return (
     <Table.Tr
       ref={ref}
       data-index={rowIndex}
-      h={ROW_HEIGHT}
+      h={getRowHeight(isDense)}
       aria-rowindex={rowIndex + 2}
       data-selected={selection?.isSelected || undefined}
     >
@@ -53,11 +67,11 @@ export function DataRow<Row>({
         </Table.Td>
       )}
       {columns.map((column, columnIndex) => {
-        const { header, type, getValue, renderCell, isWrapped } = column;
-        const text = formatCell(getValue(row), type);
+        const { renderCell, isWrapped } = column;
+        const text = texts[columnIndex];
         return (
           <Table.Td
-            key={header}
+            key={getColumnKey(column)}
             title={text}
             data-wrapped={isWrapped}
             ta={isNumericColumn(column) ? 'right' : undefined}

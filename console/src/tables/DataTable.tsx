@@ -1,21 +1,24 @@
-import { Button, CloseButton, Divider, Flex, Group, Paper, Text, TextInput } from '@mantine/core';
-import { Download, Search, SearchX } from 'lucide-react';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { Button, Divider, Flex, Group, Paper, Text } from '@mantine/core';
+import { SearchX } from 'lucide-react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 import { EmptyState, type EmptyStateProps } from '@/console/src/components/EmptyState';
-import { downloadFile } from '@/console/src/export/downloadFile';
-import { formatTableCsv } from '@/console/src/export/formatCsv';
-import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
+import { ColumnMenu } from './ColumnMenu';
 import type { Column } from './columns';
 import type { RowBehavior } from './DataRow';
+import { ExportButton, type ExportOptions } from './ExportButton';
 import { PrintButton } from './PrintButton';
 import type { PrintOptions } from './PrintLayout';
 import { sortRows } from './sortRows';
-import { useRowSearch } from './useRowSearch';
+import { TableSearchField } from './TableSearchField';
+import { useColumnChoice } from './useColumnChoice';
+import { useRowSearch, type RowIdSearch } from './useRowSearch';
+import { useSortParam } from './useSortParam';
+import { useTableQuery } from './useTableQuery';
 import { VirtualTable, type SortOrder } from './VirtualTable';
 
 import './tables.css';
@@ -24,16 +27,25 @@ const NO_SORTED_COLUMN: SortOrder = { columnIndex: -1, isDescending: false };
 const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
 export const FIRST_COLUMN_DESCENDING: SortOrder = { columnIndex: 0, isDescending: true };
 
-interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, PrintOptions {
-  /** The table's accessible name and the name of its CSV file. */
+interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, ExportOptions<NoInfer<Row>>, PrintOptions {
+  /** The table's accessible name, its printed title and the name of its exported file. */
   label: string;
   /** `rows` and `columns` must keep their identity between renders: a change sorts and indexes again. */
   rows: readonly Row[];
   columns: readonly Column<Row>[];
   initialSortOrder?: SortOrder;
+  /** Shown beside the search field. */
   filters?: ReactNode;
+  /** Shown in a row of its own, for more filters than fit beside the search field. */
+  filterBar?: ReactNode;
   /** Shown when there are no rows and no search. Omit it while a filter is set. */
   emptyState?: EmptyStateProps;
+  /** Precedes the URL parameters `search` and `sort`. Each further table of a page needs its own. */
+  paramPrefix?: string;
+  /** Lets the user choose among `columns`, and names the stored choice. */
+  columnStorageKey?: string;
+  /** Replaces the search of the cells' text, for rows that have an index. It must keep its identity. */
+  searchRowIds?: RowIdSearch;
   /** Makes rows selectable. */
   renderSelectionActions?(selectedIds: string[]): ReactNode;
 }
@@ -46,34 +58,37 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     columns,
     initialSortOrder,
     filters,
+    filterBar,
     emptyState,
+    paramPrefix = '',
+    columnStorageKey,
+    searchRowIds,
     renderSelectionActions,
+    listMemberRows,
     printSubtitle,
     printFooter,
     ...rowBehavior
   } = props;
   const { t } = useTranslation();
-  const [linkedQuery] = useSearchParam('search');
-  // What the user types replaces the query of a link, until another link is followed.
-  const [typedQuery, setTypedQuery] = useState<{ text: string; linkedQuery: string | null }>();
-  const query = typedQuery?.linkedQuery === linkedQuery ? typedQuery.text : (linkedQuery ?? '');
-  const setQuery = (text: string) => setTypedQuery({ text, linkedQuery });
-  const [chosenSortOrder, setSortOrder] = useState<SortOrder>();
+  const tableQuery = useTableQuery(`${paramPrefix}search`);
+  const deferredQuery = useDeferredValue(tableQuery.query);
+  const columnChoice = useColumnChoice(columns, columnStorageKey);
+  const { visibleColumns } = columnChoice;
+  const [chosenSortOrder, setSortOrder] = useSortParam(`${paramPrefix}sort`, visibleColumns);
   const sortOrder = chosenSortOrder ?? initialSortOrder ?? FIRST_COLUMN_ASCENDING;
   const { columnIndex, isDescending } = sortOrder;
+  const sortColumn = visibleColumns[columnIndex];
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const deferredQuery = useDeferredValue(query);
-  const visibleColumns = useMemo(() => columns.filter((column) => !column.isHidden), [columns]);
   // A column can look up names in the view, so a changed name can change the order of unchanged rows.
   const sortedRows = useRecordSelector(
-    useCallback(() => {
-      const sortColumn = visibleColumns[columnIndex];
-      return sortColumn ? sortRows(rows, sortColumn, isDescending) : rows;
-    }, [rows, visibleColumns, columnIndex, isDescending]),
+    useCallback(
+      () => (sortColumn ? sortRows(rows, sortColumn, isDescending) : rows),
+      [rows, sortColumn, isDescending],
+    ),
   );
   // The best matches come first, until the user sorts by a column.
   const isRanked = !chosenSortOrder && deferredQuery.trim() !== '';
-  const matchingRows = useRowSearch(sortedRows, columns, deferredQuery, isRanked);
+  const matchingRows = useRowSearch(sortedRows, columns, deferredQuery, isRanked, searchRowIds);
   const noMatchesState = {
     icon: SearchX,
     title: t('common.noMatches'),
@@ -83,23 +98,13 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   return (
     <Paper withBorder flex="1 0 auto" display="flex" style={{ flexDirection: 'column', overflow: 'hidden' }}>
       <Group gap="xs" p="sm">
-        <TextInput
-          aria-label={t('common.search')}
-          placeholder={t('common.search')}
-          leftSection={<Search size={16} />}
-          rightSection={
-            query && <CloseButton aria-label={t('common.clearSearch')} onClick={() => setQuery('')} />
-          }
-          value={query}
-          onChange={(event) => setQuery(event.currentTarget.value)}
-          flex="1 1 180px"
-          maw={{ sm: 280 }}
-        />
+        <TableSearchField {...tableQuery} />
         {filters}
-        <Group gap="sm" ml="auto">
+        <Group gap="xs" ml="auto">
           <Text role="status" c="dimmed" size="sm">
             {t('console.table.rowCount', { count: matchingRows.length })}
           </Text>
+          {columnStorageKey && <ColumnMenu columns={columns} {...columnChoice} />}
           <PrintButton
             label={label}
             rows={matchingRows}
@@ -108,15 +113,13 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
             printSubtitle={printSubtitle}
             printFooter={printFooter}
           />
-          <Button
-            variant="default"
-            leftSection={<Download size={16} />}
-            disabled={matchingRows.length === 0}
-            onClick={() => downloadFile(label, 'csv', formatTableCsv(columns, matchingRows))}
-          >
-            {t('console.table.exportCsv')}
-          </Button>
+          <ExportButton label={label} rows={matchingRows} columns={columns} listMemberRows={listMemberRows} />
         </Group>
+        {filterBar && (
+          <Group gap="xs" w="100%">
+            {filterBar}
+          </Group>
+        )}
       </Group>
       <Divider color={colors.border} />
       <Flex pos="relative" flex={1} mih={360}>

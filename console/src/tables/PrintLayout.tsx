@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/hooks/data/useRecords';
 
-import { isNumericColumn, type Column } from './columns';
+import { getColumnKey, isNumericColumn, type Column } from './columns';
 import { hasTotals, TotalsRow } from './TotalsRow';
 import { useCellFormatter } from './useCellFormatter';
 
-/** About 120 pages. */
+/** About 150 pages. */
 const MAX_PRINTED_ROW_COUNT = 5000;
 
 export interface PrintOptions {
@@ -49,7 +49,7 @@ export function PrintLayout<Row extends { id: string }>(props: PrintLayoutProps<
         <thead>
           <tr>
             {columns.map((column) => (
-              <th key={column.header} data-numeric={isNumericColumn(column) || undefined}>
+              <th key={getColumnKey(column)} data-numeric={isNumericColumn(column) || undefined}>
                 {column.header}
               </th>
             ))}
@@ -59,7 +59,7 @@ export function PrintLayout<Row extends { id: string }>(props: PrintLayoutProps<
           {rows.slice(0, MAX_PRINTED_ROW_COUNT).map((row) => (
             <tr key={row.id}>
               {columns.map((column) => (
-                <td key={column.header} data-numeric={isNumericColumn(column) || undefined}>
+                <td key={getColumnKey(column)} data-numeric={isNumericColumn(column) || undefined}>
                   {formatCell(column.getValue(row), column.type)}
                 </td>
               ))}

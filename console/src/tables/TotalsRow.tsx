@@ -33,13 +33,13 @@ export function TotalsRow<Row>({ rows, columns, hasSelectionCell, hasActionsCell
   return (
     <tr className="totals-row" aria-rowindex={rows.length + 2}>
       {hasSelectionCell && <td />}
-      {columns.map(({ header, type, hasTotal }, columnIndex) =>
+      {columns.map(({ type, hasTotal }, columnIndex) =>
         columnIndex === 0 && !hasTotal ? (
-          <th key={header} scope="row">
+          <th key={columnIndex} scope="row">
             {t('console.table.total')}
           </th>
         ) : (
-          <td key={header} data-numeric>
+          <td key={columnIndex} data-numeric>
             {formatCell(totals[columnIndex], type)}
           </td>
         ),

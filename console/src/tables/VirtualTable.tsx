@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 
-import { isNumericColumn, type Column } from './columns';
-import { DataRow, ROW_HEIGHT, type RowBehavior } from './DataRow';
+import { DEFAULT_COLUMN_WIDTH, getColumnKey, isNumericColumn, type Column } from './columns';
+import { DataRow, getRowHeight, type RowBehavior } from './DataRow';
 import { hasTotals, TotalsRow } from './TotalsRow';
 
-const DEFAULT_COLUMN_WIDTH = 140;
 const CONTROL_COLUMN_WIDTH = 48;
 
 export interface SortOrder {
@@ -44,10 +43,13 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollRef.current,
-    estimateSize: () => ROW_HEIGHT,
+    estimateSize: () => getRowHeight(rowBehavior.isDense),
     overscan: 6,
   });
-  useEffect(() => void scrollRef.current?.scrollTo({ top: 0 }), [query, sortOrder]);
+  useEffect(
+    () => void scrollRef.current?.scrollTo({ top: 0 }),
+    [query, sortOrder.columnIndex, sortOrder.isDescending],
+  );
   const virtualRows = virtualizer.getVirtualItems();
   const totalWidth = sumBy(columns, (column) => column.width ?? DEFAULT_COLUMN_WIDTH);
   const isAllSelected = !!selection && rows.every((row) => selection.selectedIds.has(row.id));
@@ -75,6 +77,7 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
         aria-rowcount={rows.length + (hasTotals(columns) ? 2 : 1)}
         layout="fixed"
         stickyHeader
+        data-dense={rowBehavior.isDense}
         horizontalSpacing="sm"
         borderColor={colors.border}
         miw={
@@ -98,7 +101,7 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
               const direction = sortOrder.isDescending ? 'descending' : 'ascending';
               return (
                 <Table.Th
-                  key={header}
+                  key={getColumnKey(column)}
                   w={`${(100 * width) / totalWidth}%`}
                   aria-sort={isSorted ? direction : undefined}
                 >

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+export const DEFAULT_COLUMN_WIDTH = 140;
+
 export type CellValue = string | number | Date | null;
 
 /**
@@ -14,9 +16,13 @@ export type CellValue = string | number | Date | null;
 export type ColumnType = 'text' | 'number' | 'money' | 'calendarDate' | 'timestamp';
 
 export interface Column<Row> {
+  /** Names the column, in every language, in the URL and in a stored choice of columns. */
+  id?: string;
   header: string;
   /** The value that is sorted, searched, exported and printed and, without `renderCell`, shown. */
   getValue(row: Row): CellValue;
+  /** Replaces `getValue` for sorting. */
+  getSortValue?(row: Row): CellValue;
   /** Without it, a string is `text`, a number is `number` and a `Date` is `timestamp`. */
   type?: ColumnType;
   renderCell?(row: Row): ReactNode;
@@ -28,8 +34,14 @@ export interface Column<Row> {
   hasTotal?: boolean;
   /** Long text takes several lines instead of being cut off. */
   isWrapped?: boolean;
-  /** Searched and exported, but not shown. */
+  /** Searched and exported, but not shown unless the user chooses it. */
   isHidden?: boolean;
+  /** Left out of exports. */
+  isDisplayOnly?: boolean;
+}
+
+export function getColumnKey<Row>({ id, header }: Column<Row>): string {
+  return id ?? header;
 }
 
 export function isNumericColumn<Row>({ type, isNumeric = false }: Column<Row>): boolean {

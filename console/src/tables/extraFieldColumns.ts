@@ -20,6 +20,7 @@ export function createExtraFieldColumns(
       for (const { name } of extraFields) names.add(name);
   // An import takes spellings of one name for one column.
   return [...groupByKey([...names], toNameKey).values()].map((spellings) => ({
+    id: `extra.${toNameKey(spellings[0] ?? '')}`,
     header: spellings[0] ?? '',
     getValue: ({ id }) => listFields(id).find(({ name }) => spellings.includes(name))?.value ?? null,
     isHidden: true,

@@ -18,10 +18,10 @@ function getTextRanks(column: object, values: readonly CellValue[]): Map<string,
 /** Returns `rows` in the order of `column`. Rows without a value come last in both directions. */
 export function sortRows<Row>(
   rows: readonly Row[],
-  column: Pick<Column<Row>, 'getValue'>,
+  column: Pick<Column<Row>, 'getValue' | 'getSortValue'>,
   isDescending = false,
 ): Row[] {
-  const values = rows.map(column.getValue);
+  const values = rows.map(column.getSortValue ?? column.getValue);
   const textRanks = getTextRanks(column, values);
   function getSortKey(value: CellValue = null): number {
     if (value === null || value === '') return Number.MAX_VALUE;

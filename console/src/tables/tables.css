@@ -1,3 +1,20 @@
+.data-table[data-dense] {
+  font-size: 13px;
+  line-height: 1.2;
+}
+
+.data-table[data-dense] :is(th, td):not(:first-child) {
+  padding-inline: 6px;
+}
+
+.data-table[data-dense] .row-button {
+  height: 40px;
+}
+
+.data-table[data-dense] td[data-wrapped] {
+  padding-block: 4px;
+}
+
 .totals-row :is(th, td) {
   font-weight: 700;
   text-align: left;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/hooks/data/useRecords';
-import { formatMoney } from '@/lib/formatMoney';
+import { formatPrice } from '@/lib/formatMoney';
 import { formatCalendarDate, formatDateTime } from '@/lib/formatTime';
 
 import type { CellValue, ColumnType } from './columns';
@@ -17,6 +17,6 @@ export function useCellFormatter({ isAbsolute = false } = {}): CellFormatter {
     if (typeof value === 'string') return type === 'calendarDate' ? formatCalendarDate(t, value) : value;
     if (value instanceof Date || type === 'timestamp')
       return formatDateTime(t, Number(value), isAbsolute ? 0 : undefined);
-    return type === 'money' ? formatMoney(t, value, currency) : t('console.common.number', { value });
+    return type === 'money' ? formatPrice(t, value, currency) : t('console.common.number', { value });
   };
 }

@@ -8,7 +8,7 @@ import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import type { Column } from './columns';
 
-/** A column may look up names in `view`. Any other value belongs in the row, or its changes are not shown. */
+/** A column may read records of `view`. The search of a table follows changes of their names only. */
 export type ColumnFactory<Row> = (t: TFunction, view: RecordSource) => Column<Row>[];
 
 export function useColumns<Row>(createColumns: ColumnFactory<Row>): Column<Row>[] {

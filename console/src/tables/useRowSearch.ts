@@ -1,6 +1,7 @@
-import { intersection } from 'es-toolkit';
+import { intersection, once } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 
+import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { createSearchDocument, searchDocuments, type SearchDocument } from '@/domain/search/textFilter';
 import { Vocabulary } from '@/domain/search/Vocabulary';
@@ -12,6 +13,9 @@ import type { Column } from './columns';
 const NAME_COLLECTIONS = ['users', 'places', 'kits', 'items', 'projects', 'categories'] as const;
 /** The leading columns name a row, so a match in them ranks first. */
 const PRIMARY_COLUMN_COUNT = 2;
+
+/** Returns the distinct IDs that match `query`, best first. An ID that no row has is ignored. */
+export type RowIdSearch = (source: IndexedSource, query: string) => string[];
 
 function createRowSearch<Row extends object>(source: RecordSource, columns: readonly Column<Row>[]) {
   // These reads make `useRecordSelector` replace the cache when a name changes.
@@ -40,16 +44,25 @@ function createRowSearch<Row extends object>(source: RecordSource, columns: read
  * Returns the `rows` that match `query`: best first if `isRanked`, else in their order. Only new row objects have
  * their cells read.
  */
-export function useRowSearch<Row extends object>(
+export function useRowSearch<Row extends { id: string }>(
   rows: readonly Row[],
   columns: readonly Column<Row>[],
   query: string,
   isRanked: boolean,
+  searchRowIds?: RowIdSearch,
 ): readonly Row[] {
   const searchRows = useRecordSelector(useCallback((view) => createRowSearch(view, columns), [columns]));
+  const getRowsById = useMemo(() => once(() => new Map(rows.map((row) => [row.id, row]))), [rows]);
+  const hasQuery = query.trim() !== '';
+  const matchingIds = useRecordSelector(
+    useCallback(
+      (view) => (hasQuery ? searchRowIds?.(view, query) : undefined),
+      [hasQuery, query, searchRowIds],
+    ),
+  );
   return useMemo(() => {
-    if (query.trim() === '') return rows;
-    const matches = searchRows(rows, query);
+    if (!hasQuery) return rows;
+    const matches = matchingIds?.flatMap((id) => getRowsById().get(id) ?? []) ?? searchRows(rows, query);
     return isRanked ? matches : intersection(rows, matches);
-  }, [isRanked, query, rows, searchRows]);
+  }, [getRowsById, hasQuery, isRanked, matchingIds, query, rows, searchRows]);
 }

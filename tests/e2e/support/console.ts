@@ -61,9 +61,9 @@ export async function uploadFile(page, name, content) {
 }
 
 /** Clicks a button and returns the path of the file that it saves. */
-export async function downloadWith(page, buttonName) {
+export async function downloadWith(page, buttonName, role = 'button') {
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
+  await page.getByRole(role, { name: buttonName }).click();
   return (await download).path();
 }
 

@@ -1,5 +1,6 @@
 import { DATE_FIELDS, QUANTITY_FIELDS, type ImportField } from '@/console/src/import/columns/columnNames';
 import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
+import { listReadOnlyColumnIndexes } from '@/console/src/import/columns/readOnlyColumns';
 import { getCellText, toColumnLetters, type Cell } from '@/console/src/import/read/cells';
 import type { Table } from '@/console/src/import/read/readTable';
 import { inferDateOrder, type DateOrder } from '@/domain/dateText';
@@ -47,7 +48,10 @@ export function createTableContext(table: Table, mapping: ColumnMapping, options
     columnNames: table.columnNames,
     columnLabels: listColumnLabels(table.columnNames),
     mapping,
-    ignoredIndexes: new Set([...(options.ignoredColumnIndexes ?? []), ...(mapping.entryType ?? [])]),
+    ignoredIndexes: new Set([
+      ...(options.ignoredColumnIndexes ?? listReadOnlyColumnIndexes(table.columnNames)),
+      ...(mapping.entryType ?? []),
+    ]),
     decimalSeparator: options.decimalSeparator ?? inferDecimalSeparator(numberTexts),
     dateOrder: options.dateOrder ?? inferDateOrder(listTexts(DATE_FIELDS)),
     placeNamesByKey: new Map(),

@@ -11,6 +11,7 @@ import {
   type ImportField,
   type ImportRecordType,
 } from '@/console/src/import/columns/columnNames';
+import { listReadOnlyColumnIndexes } from '@/console/src/import/columns/readOnlyColumns';
 
 import { FormatOptions, type FileOptionsProps } from './FormatOptions';
 import { SkippedRows } from './SkippedRows';
@@ -36,7 +37,8 @@ export function ColumnsPanel({ recordType, ...props }: FileOptionsProps & { reco
     file.errors[0]?.code === 'noNameColumn' &&
     [mapping.assetNo, mapping.serialNumber, mapping.sku].some((indexes) => indexes?.length);
   const keepsOtherColumns = recordType !== 'users';
-  const keptIndexes = keepsOtherColumns ? difference(otherIndexes, options.ignoredColumnIndexes ?? []) : [];
+  const ignoredIndexes = options.ignoredColumnIndexes ?? listReadOnlyColumnIndexes(columnNames);
+  const keptIndexes = keepsOtherColumns ? difference(otherIndexes, ignoredIndexes) : [];
   const summary = (
     [
       ['usedColumns', difference(columnIndexes, otherIndexes)],

@@ -1,60 +1,96 @@
-import { CopyPlus, History, Pencil, QrCode } from 'lucide-react';
+import { uniq } from 'es-toolkit';
+import { CopyPlus, History, List, Pencil, QrCode } from 'lucide-react';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
-import { AddButton, ImportButton, PrintLabelsButton } from '@/console/src/components/actionButtons';
+import { AddButton, ImportButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
-import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
-import { useSearchParam } from '@/console/src/hooks/useSearchParam';
+import { searchAllTools } from '@/console/src/search/toolSearch';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
-import { FilterSelect } from '@/console/src/tables/FilterSelect';
-import { useColumns } from '@/console/src/tables/useColumns';
-import { isToolDue } from '@/domain/custody/loanTerms';
+import { describeFilters, FilterBar } from '@/console/src/tables/FilterBar';
+import type { RowIdSearch } from '@/console/src/tables/useRowSearch';
+import { getUnitGroupId } from '@/domain/pools/unitGroups';
 import { isUnretired } from '@/domain/tools/toolRecords';
-import { TOOL_STATUSES, type Tool } from '@/domain/tools/types';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import type { Tool } from '@/domain/tools/types';
+import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 
-import { createToolColumns } from './toolColumns';
 import { ToolDialog } from './ToolDialog';
-import { listToolsAt, UNPLACED_GROUPS } from './toolsByPlace';
-import { hasLoans, useDueDateColumn } from './useDueDateColumn';
-
-/** A value of the status filter that selects by due date. */
-const DUE_FILTER_VALUE = 'due';
+import { filterTools } from './toolFilters';
+import { groupToolRows, listRowTools, listSelectedTools, type ToolTableRow } from './toolRows';
+import { ToolSelectionActions } from './ToolSelectionActions';
+import { useToolFilters, useToolFilterValues } from './useToolFilters';
+import { useToolTableColumns } from './useToolTableColumns';
 
 export function ToolsPage() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigate = useNavigate();
+  const view = useRecordView();
   const [dialog, openDialog] = useDialog();
-  const [status] = useSearchParam('status');
-  const [place] = useSearchParam('place');
-  const placeOptions = usePlaceOptions();
-  const columns = useDueDateColumn(useColumns(createToolColumns));
+  const filterValues = useToolFilterValues();
+  const filters = useToolFilters(filterValues);
   const today = useToday();
-  const dueOptions = useRecordSelector(hasLoans)
-    ? [{ value: DUE_FILTER_VALUE, label: t('loans.dueOrOverdue') }]
-    : [];
-  const tools = useRecordSelector(
+  const listsUnits = !!filterValues.pool;
+  const rows = useRecordSelector<ToolTableRow[]>(
     useCallback(
-      (view) =>
-        (place ? listToolsAt(view, place) : view.listRecords('tools')).filter((tool) =>
-          status === DUE_FILTER_VALUE ? isToolDue(view, tool, today) : !status || tool.status === status,
-        ),
-      [place, status, today],
+      (source) => {
+        const tools = filterTools(source, filterValues, today);
+        return listsUnits ? tools : groupToolRows(source, tools);
+      },
+      [filterValues, listsUnits, today],
     ),
+  );
+  const searchRowIds: RowIdSearch = useCallback(
+    (source, query) =>
+      uniq(
+        searchAllTools(source, i18n.language, query).map((tool) =>
+          listsUnits ? tool.id : getUnitGroupId(tool),
+        ),
+      ),
+    [i18n.language, listsUnits],
   );
   const editTool = (tool?: Tool) => openDialog((props) => <ToolDialog tool={tool} {...props} />);
   const openHistory = (tool: Tool) => navigate(`/reports/history?tool=${tool.id}`);
+  const openUnits = (row: ToolTableRow) => navigate(`/tools?pool=${row.poolId}`);
   const title = t('console.sections.tools');
   const emptyState = {
     icon: SECTION_ICONS.tools,
     title: t('console.tools.empty'),
     hint: t('console.tools.emptyHint'),
   };
+
+  function openRow(row: ToolTableRow) {
+    if (row.units) return openUnits(row);
+    return isUnretired(row) ? editTool(row) : openHistory(row);
+  }
+
+  const listPoolActions = (row: ToolTableRow) => [
+    { label: t('console.toolTable.showUnits'), icon: List, onSelect: () => openUnits(row) },
+    {
+      label: t('console.labels.printOne'),
+      icon: QrCode,
+      onSelect: () => navigate('/labels?type=pool', { state: [row.poolId] }),
+    },
+  ];
+
+  const listToolActions = (tool: Tool) => [
+    isUnretired(tool) && { label: t('common.edit'), icon: Pencil, onSelect: () => editTool(tool) },
+    {
+      label: t('toolForm.registerSame'),
+      icon: CopyPlus,
+      onSelect: () => openDialog((props) => <ToolDialog modelTool={tool} {...props} />),
+    },
+    { label: t('console.reports.history.title'), icon: History, onSelect: () => openHistory(tool) },
+    isUnretired(tool) &&
+      !tool.poolId && {
+        label: t('console.labels.printOne'),
+        icon: QrCode,
+        onSelect: () => navigate('/labels?type=tool', { state: [tool.id] }),
+      },
+  ];
 
   return (
     <Page
@@ -68,49 +104,21 @@ export function ToolsPage() {
     >
       <DataTable
         label={title}
-        rows={tools}
-        columns={columns}
-        filters={
-          <>
-            <FilterSelect
-              name="status"
-              label={t('console.fields.status')}
-              data={[
-                ...TOOL_STATUSES.map((value) => ({ value, label: t(`toolStatuses.${value}`) })),
-                ...dueOptions,
-              ]}
-            />
-            <FilterSelect
-              name="place"
-              label={t('console.fields.placeName')}
-              data={[
-                ...UNPLACED_GROUPS.map((value) => ({ value, label: t(`console.tools.groups.${value}`) })),
-                ...placeOptions,
-              ]}
-            />
-          </>
+        rows={rows}
+        columns={useToolTableColumns()}
+        columnStorageKey="tools"
+        isDense
+        filterBar={<FilterBar filters={filters} />}
+        printSubtitle={describeFilters(filters, filterValues)}
+        emptyState={Object.keys(filterValues).length > 0 ? undefined : emptyState}
+        searchRowIds={searchRowIds}
+        listMemberRows={listRowTools}
+        getRowName={({ units, name, assetNo }) =>
+          units ? t('pools.unitCount', { quantity: units.length, name }) : assetNo
         }
-        emptyState={status || place ? undefined : emptyState}
-        onOpenRow={(tool) => (isUnretired(tool) ? editTool(tool) : openHistory(tool))}
-        listRowActions={(tool) => [
-          isUnretired(tool) && {
-            label: t('common.edit'),
-            icon: Pencil,
-            onSelect: () => editTool(tool),
-          },
-          {
-            label: t('toolForm.registerSame'),
-            icon: CopyPlus,
-            onSelect: () => openDialog((props) => <ToolDialog modelTool={tool} {...props} />),
-          },
-          { label: t('console.reports.history.title'), icon: History, onSelect: () => openHistory(tool) },
-          isUnretired(tool) && {
-            label: t('console.labels.printOne'),
-            icon: QrCode,
-            onSelect: () => navigate('/labels?type=tool', { state: [tool.id] }),
-          },
-        ]}
-        renderSelectionActions={(ids) => <PrintLabelsButton type="tool" ids={ids} />}
+        onOpenRow={openRow}
+        listRowActions={(row) => (row.units ? listPoolActions(row) : listToolActions(row))}
+        renderSelectionActions={(ids) => <ToolSelectionActions tools={listSelectedTools(view, ids)} />}
       />
       {dialog}
     </Page>

@@ -1,16 +1,19 @@
-import { Group, Text } from '@mantine/core';
-import { compact, memoize } from 'es-toolkit';
+import { Group } from '@mantine/core';
+import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { TriangleAlert } from 'lucide-react';
 
 import { colors } from '@/components/theme/tokens';
 import { ToolStatusPill } from '@/console/src/components/StatusPill';
-import type { Column } from '@/console/src/tables/columns';
+import type { ImportField } from '@/console/src/import/columns/columnNames';
+import type { CellValue, Column, ColumnType } from '@/console/src/tables/columns';
 import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { getDueDate } from '@/domain/custody/loanTerms';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { getCategoryName } from '@/domain/tools/categories';
+import { getMovedAt } from '@/domain/tools/custodyMarks';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 
 export function defineToolColumns(t: TFunction, view: RecordSource) {
@@ -54,7 +57,7 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
     },
     since: {
       header: t('console.reports.since'),
-      getValue: (tool) => new Date(tool.custodyChangedAt),
+      getValue: (tool) => new Date(getMovedAt(tool)),
       width: 195,
     },
     serialNumber: {
@@ -65,45 +68,49 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
   } satisfies Record<string, Column<Tool>>;
 }
 
-function renderNameAndModel({ name, make, model }: Tool) {
-  return (
-    <>
-      {name}
-      <Text size="xs" c="dimmed">
-        {compact([make, model]).join(' ')}
-      </Text>
-    </>
-  );
-}
-
 /** The columns of the Tools page. Their export has every field that an import reads. */
 export const createToolColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, category, status, holder, place, serialNumber } = defineToolColumns(t, view);
+  const getPurchase = (tool: Tool) => view.getRecord('toolPurchases', tool.id);
+  function defineHiddenColumn(
+    id: ImportField,
+    getValue: (tool: Tool) => CellValue | undefined,
+    type?: ColumnType,
+  ): Column<Tool> {
+    return {
+      id,
+      header: t(`console.fields.${id}`),
+      getValue: (tool) => getValue(tool) ?? null,
+      type,
+      isHidden: true,
+    };
+  }
   return [
-    ...[assetNo, { ...name, renderCell: renderNameAndModel }, category, status, holder, place, serialNumber],
-    { header: t('console.fields.make'), getValue: (tool) => tool.make, isHidden: true },
-    { header: t('console.fields.model'), getValue: (tool) => tool.model, isHidden: true },
-    { header: t('console.fields.barcode'), getValue: (tool) => tool.barcode, isHidden: true },
+    ...Object.entries({ assetNo, name, category, status, holder, place, serialNumber }).map(
+      ([id, column]) => ({ id, ...column }),
+    ),
+    defineHiddenColumn('make', (tool) => tool.make),
+    defineHiddenColumn('model', (tool) => tool.model),
+    defineHiddenColumn('barcode', (tool) => tool.barcode),
+    defineHiddenColumn('kitName', (tool) => view.getRecord('kits', tool.kitId)?.name),
+    defineHiddenColumn('qrCode', (tool) => tool.qrCode),
+    defineHiddenColumn('aliasCodes', (tool) => tool.aliasCodes.join('\n')),
+    defineHiddenColumn('toolNotes', (tool) => tool.notes),
     {
-      header: t('console.fields.kitName'),
-      getValue: (tool) => view.getRecord('kits', tool.kitId)?.name ?? '',
+      id: 'dueDate',
+      header: t('loans.dueBack'),
+      getValue: (tool) => getDueDate(view, tool),
+      type: 'calendarDate',
       isHidden: true,
     },
-    { header: t('console.fields.qrCode'), getValue: (tool) => tool.qrCode, isHidden: true },
     {
-      header: t('console.fields.aliasCodes'),
-      getValue: (tool) => tool.aliasCodes.join('\n'),
-      isHidden: true,
+      ...defineHiddenColumn('costCents', (tool) => getPurchase(tool)?.costCents, 'money'),
+      hasTotal: true,
+      width: 110,
     },
-    { header: t('console.fields.toolNotes'), getValue: (tool) => tool.notes, isHidden: true },
-    ...(['costCents', 'purchaseDate', 'vendor', 'warrantyEndDate'] as const).map((field): Column<Tool> => ({
-      header: t(`console.fields.${field}`),
-      getValue(tool) {
-        const value = view.getRecord('toolPurchases', tool.id)?.[field] ?? null;
-        return typeof value === 'number' ? value / 100 : value;
-      },
-      isHidden: true,
-    })),
+    defineHiddenColumn('purchaseDate', (tool) => getPurchase(tool)?.purchaseDate, 'calendarDate'),
+    defineHiddenColumn('vendor', (tool) => getPurchase(tool)?.vendor),
+    defineHiddenColumn('warrantyEndDate', (tool) => getPurchase(tool)?.warrantyEndDate, 'calendarDate'),
     ...createExtraFieldColumns(view, 'toolPurchases'),
   ];
 };

@@ -1,0 +1,56 @@
+import { Box, Center, Group, Image, Text } from '@mantine/core';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { tones } from '@/components/theme/tokens';
+import { TradeIcon } from '@/console/src/components/TradeIcon';
+import { listPhotoSources, type PhotoSource } from '@/domain/photos/photos';
+import { getToolIcon } from '@/domain/tools/tradeIcons';
+import type { Tool } from '@/domain/tools/types';
+import { usePhotoUri } from '@/hooks/data/usePhotoUri';
+import { useRecordSelector } from '@/hooks/data/useRecords';
+import { usePhotoTool } from '@/hooks/data/useToolModels';
+
+import type { ToolTableRow } from './toolRows';
+
+const TOOL_TILE_SIZE = 32;
+
+function ThumbnailImage({ source, fallback }: { source: PhotoSource; fallback: ReactNode }) {
+  const { uri } = usePhotoUri(source, 'thumbnail');
+  return uri ? <Image src={uri} alt="" h="100%" radius="sm" /> : fallback;
+}
+
+/** The photo of a tool or of its model, and its icon while there is none to show. */
+function ToolTile({ tool }: { tool: Tool }) {
+  const [source] = listPhotoSources(usePhotoTool(tool));
+  const icon = <TradeIcon name={useRecordSelector((view) => getToolIcon(view, tool))} />;
+  return (
+    <Center
+      w={TOOL_TILE_SIZE}
+      h={TOOL_TILE_SIZE}
+      bg={tones.brand.fill}
+      c={tones.brand.text}
+      bdrs="sm"
+      flex="none"
+    >
+      {source ? <ThumbnailImage source={source} fallback={icon} /> : icon}
+    </Center>
+  );
+}
+
+export function ToolNameCell({ row }: { row: ToolTableRow }) {
+  return (
+    <Group gap={8} wrap="nowrap">
+      <ToolTile tool={row.units?.[0] ?? row} />
+      <Box miw={0}>
+        {row.name}
+        {/* The units of a pool can be of different makes. */}
+        {!row.units && (
+          <Text fz="xs" lh="inherit" c="dimmed" truncate>
+            {compact([row.make, row.model]).join(' ')}
+          </Text>
+        )}
+      </Box>
+    </Group>
+  );
+}

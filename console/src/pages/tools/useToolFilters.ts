@@ -1,0 +1,73 @@
+import { pick } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'react-router';
+
+import { usePlaceOptions, type Option } from '@/console/src/hooks/useRecordOptions';
+import type { TableFilter } from '@/console/src/tables/FilterBar';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import { sortByText } from '@/domain/text';
+import { countCategoryNames } from '@/domain/tools/categories';
+import { TOOL_STATUSES } from '@/domain/tools/types';
+import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+
+import {
+  MAX_DAYS_BY_DUE_FILTER,
+  TOOL_FILTER_NAMES,
+  type DueFilter,
+  type ToolFilterName,
+  type ToolFilters,
+} from './toolFilters';
+import { UNPLACED_GROUPS } from './toolsByPlace';
+import { hasLoans } from './useToolTableColumns';
+
+function sortOptions(options: readonly Option[]): Option[] {
+  return sortByText(options, (option) => option.label);
+}
+
+function listCategoryOptions(source: RecordSource): Option[] {
+  const names = source.listRecords('tools').map((tool) => tool.category);
+  return sortOptions(countCategoryNames(source, names).map(({ name }) => ({ value: name, label: name })));
+}
+
+/** Includes people who have left, because they can still have tools. */
+function listHolderOptions(source: RecordSource): Option[] {
+  const users = source.listRecords('users').filter((user) => user.status !== 'pending');
+  return sortOptions(users.map((user) => ({ value: user.id, label: user.displayName })));
+}
+
+/** The result keeps its identity while only other URL parameters, such as the search, change. */
+export function useToolFilterValues(): ToolFilters {
+  const [searchParams] = useSearchParams();
+  const json = JSON.stringify(pick(Object.fromEntries(searchParams), TOOL_FILTER_NAMES));
+  return useMemo(() => JSON.parse(json), [json]);
+}
+
+export function useToolFilters({ due, pool: poolId }: ToolFilters): TableFilter[] {
+  const { t } = useTranslation();
+  const pool = useRecord('pools', poolId);
+  const filters: Record<ToolFilterName, Omit<TableFilter, 'name'> | false | undefined> = {
+    category: { label: t('console.fields.category'), data: useRecordSelector(listCategoryOptions) },
+    holder: { label: t('console.fields.holderName'), data: useRecordSelector(listHolderOptions) },
+    place: {
+      label: t('console.fields.placeName'),
+      data: [
+        ...UNPLACED_GROUPS.map((value) => ({ value, label: t(`console.tools.groups.${value}`) })),
+        ...usePlaceOptions(),
+      ],
+    },
+    status: {
+      label: t('console.fields.status'),
+      data: TOOL_STATUSES.map((value) => ({ value, label: t(`toolStatuses.${value}`) })),
+    },
+    due: (useRecordSelector(hasLoans) || !!due) && {
+      label: t('loans.dueBack'),
+      data: (Object.keys(MAX_DAYS_BY_DUE_FILTER) as DueFilter[]).map((value) => ({
+        value,
+        label: t(value === 'today' ? 'loans.dueOrOverdue' : `console.toolTable.dueFilters.${value}`),
+      })),
+    },
+    pool: pool && { label: t('pools.title'), data: [{ value: pool.id, label: pool.name }] },
+  };
+  return TOOL_FILTER_NAMES.flatMap((name) => (filters[name] ? { name, ...filters[name] } : []));
+}

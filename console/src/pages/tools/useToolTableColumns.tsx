@@ -1,0 +1,92 @@
+import { Text } from '@mantine/core';
+import { isNotNil, sumBy, uniq } from 'es-toolkit';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDueTone } from '@/components/theme/dueTones';
+import { tones } from '@/components/theme/tokens';
+import type { CellValue, Column } from '@/console/src/tables/columns';
+import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { listLoans } from '@/domain/custody/dueTools';
+import { getDueDate } from '@/domain/custody/loanTerms';
+import type { IndexedSource } from '@/domain/records/RecordIndex';
+import type { Tool } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
+import { formatDueStatus } from '@/lib/formatLoanTerms';
+
+import { createToolColumns } from './toolColumns';
+import { ToolNameCell } from './ToolNameCell';
+import { listRowTools, type ToolTableRow } from './toolRows';
+
+export function hasLoans(source: IndexedSource): boolean {
+  return listLoans(source).length > 0;
+}
+
+function DueDateCell({ tool }: { tool: Tool }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const dueDate = useRecordSelector((view) => getDueDate(view, tool));
+  return (
+    dueDate && (
+      <Text inherit fw={600} c={tones[getDueTone(dueDate, today)].text}>
+        {formatDueStatus(t, dueDate, today)}
+      </Text>
+    )
+  );
+}
+
+/** Returns the sum for a column with a total, and otherwise the value that all `units` share, or null. */
+function combineUnitValues({ getValue, hasTotal }: Column<Tool>, units: readonly Tool[]): CellValue {
+  const values = units.map(getValue);
+  if (hasTotal && values.some(isNotNil)) return sumBy(values, Number);
+  return uniq(values).length === 1 ? (values[0] ?? null) : null;
+}
+
+/** Adapts the tools' columns to rows that can stand for several units, and adds their quantity. */
+export function useToolTableColumns(): Column<ToolTableRow>[] {
+  const showsDueDates = useRecordSelector(hasLoans);
+  const createColumns: ColumnFactory<ToolTableRow> = useCallback(
+    (t, view) => {
+      const overridesById: Record<string, Partial<Column<ToolTableRow>>> = {
+        assetNo: {
+          getValue: ({ units, assetNo }) =>
+            units ? t('console.toolTable.unitCount', { count: units.length }) : assetNo,
+          getSortValue: ({ units, name, assetNo }) => (units ? name : assetNo),
+          width: 135,
+        },
+        name: { renderCell: (row) => <ToolNameCell row={row} />, width: 180 },
+        category: { width: 100, isWrapped: true },
+        status: { width: 130 },
+        holder: { width: 115, isWrapped: true },
+        place: { width: 130 },
+        dueDate: {
+          renderCell: (row) => <DueDateCell tool={row} />,
+          isHidden: !showsDueDates,
+          isWrapped: true,
+          width: 118,
+        },
+      };
+      return [
+        ...createToolColumns(t, view).map((column) => ({
+          ...column,
+          getValue: (row: ToolTableRow) =>
+            row.units ? combineUnitValues(column, row.units) : column.getValue(row),
+          ...overridesById[column.id ?? ''],
+        })),
+        {
+          id: 'quantity',
+          header: t('console.fields.quantity'),
+          getValue: (row) => listRowTools(row).length,
+          type: 'number',
+          hasTotal: true,
+          isHidden: true,
+          isDisplayOnly: true,
+          width: 100,
+        },
+      ];
+    },
+    [showsDueDates],
+  );
+  return useColumns(createColumns);
+}
