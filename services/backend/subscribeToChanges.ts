@@ -92,9 +92,12 @@ export function subscribeToChanges(
       doc(firestore, getSequencePath(companyId)),
       LISTEN_OPTIONS,
       (snapshot) => {
+        const { fromCache } = snapshot.metadata;
+        // The SDK may have kept a copy from an earlier subscription, which says nothing about the connection.
+        if (fromCache && !sequence && snapshot.exists()) return;
         sequence = snapshot.data() as SequenceState | undefined;
-        trackSnapshot('sequence', snapshot.metadata.fromCache);
-        if (snapshot.metadata.fromCache) observer.onStale();
+        trackSnapshot('sequence', fromCache);
+        if (fromCache) observer.onStale();
       },
       observer.onError,
     );
@@ -102,10 +105,11 @@ export function subscribeToChanges(
 
   function reportChanges(): void {
     if (!sequence || !hasUnreportedSnapshot || staleListenerNames.size > 0) return;
-    const [resultWrites, writes] = partition(
-      Array.from(bufferedWrites.values()),
-      (write) => write.collection === 'operationResults',
-    );
+    const { sequenceNumber } = sequence;
+    const allWrites = Array.from(bufferedWrites.values());
+    // A record that is ahead of the sequence document belongs to a commit that has arrived only in part.
+    if (allWrites.some(({ record }) => (record.sequenceNumber ?? 0) > sequenceNumber)) return;
+    const [resultWrites, writes] = partition(allWrites, (write) => write.collection === 'operationResults');
     const results = resultWrites.map((write) => toOperationResult(write.record as StoredOperationResult));
     bufferedWrites.clear();
     hasUnreportedSnapshot = false;

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { range, sortBy, sumBy } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { HISTORY_RETENTION_MS } from '@/domain/records/defineCollection';
+import { toViewer } from '@/domain/records/visibility';
 import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { toRecord } from '@/domain/registry/documents';
-import { isRootCollection } from '@/domain/registry/paths';
+import { getSequencePath, isRootCollection } from '@/domain/registry/paths';
 import { MAX_RESPONSE_RECORD_COUNT, RESPONSE_LENGTH_PER_RECORD } from '@/domain/registry/replicaPages';
 import { canReadRecord, getReadScope, listReplicaCollections } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
@@ -142,6 +144,22 @@ describe('getReplicaPage', () => {
     for (const collection of collections)
       expect(listPageRecords(responses, collection).filter((record) => record.text)).toHaveLength(4);
   });
+});
+
+test('a cached copy of the sequence document does not end a new subscription', async () => {
+  const company = await seedTestCompany();
+  const { clients, transport } = await connectUser(company, 'crew');
+  const { firestore } = clients;
+  await new Promise((resolve) =>
+    onTestFinished(onSnapshot(doc(firestore, getSequencePath(company.companyId)), resolve)),
+  );
+  await disableNetwork(firestore);
+
+  const observer = { onChanges: vi.fn(), onStale: vi.fn(), onError: vi.fn() };
+  onTestFinished(transport.subscribeToChanges(toViewer(company.getRecord('users', 'crew')), 0, observer));
+  await enableNetwork(firestore);
+  await expect.poll(() => observer.onChanges.mock.calls.length).toBeGreaterThan(0);
+  expect(observer.onStale).not.toHaveBeenCalled();
 });
 
 describe('a phone', () => {
