@@ -143,6 +143,14 @@ describe('a catch-up', () => {
     expect(countRenamedTools(phone)).toBe(1);
   });
 
+  test('starts with a small request, however fast the first load was', async () => {
+    const { server, clock, phone, responses } = await createPagedScenario();
+    server.pageRecordCount = Infinity;
+    await updateAllRecords(server, 'tools', { name: 'Renamed' });
+    await clock.advanceUntil(() => countRenamedTools(phone) > 0);
+    expect(countSentRecords(responses.slice(0, 1), 'tools')).toBeLessThanOrEqual(250);
+  });
+
   test('resumes after a kill', async () => {
     const { server, clock, phone, responses } = await createPagedScenario();
     await updateAllRecords(server, 'tools', { name: 'Renamed' });

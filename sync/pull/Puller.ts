@@ -78,7 +78,7 @@ export class Puller {
       this.feed.needsConnectionReset = true;
       this.retryTimer.resetBackoff();
       if (this.hasFailed) this.fetcher.abortRequestAfter(MIN_PULL_TIMEOUT_MS);
-      else if (this.runState === 'idle') this.fetcher.resetLinkEstimate();
+      else if (this.runState === 'idle') this.fetcher.lastDurationMs = 0;
     }
     void this.runSteps();
   }
@@ -109,6 +109,7 @@ export class Puller {
     if (this.runState !== 'idle') return;
     this.runState = 'running';
     this.retryTimer.cancelRetry();
+    if (!this.hasFailed) this.fetcher.resetRequestSize();
     try {
       for (let step = this.startStep(); step; step = this.startStep()) {
         await step;

@@ -52,9 +52,8 @@ export class ReplicaFetcher {
   ) {}
 
   /** Forgets that the link was fast, because the phone may have moved since the last request. */
-  resetLinkEstimate(): void {
+  resetRequestSize(): void {
     this.recordCount.value = Math.min(this.recordCount.value, INITIAL_RESPONSE_RECORD_COUNT);
-    this.lastDurationMs = 0;
   }
 
   abortRequest(): void {
