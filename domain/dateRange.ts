@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 
 import { addCalendarDays } from './calendarDate';
 import type { CalendarDate, Timestamp } from './records/types';
-import { toZonedDate } from './timeZones';
 
 /** Includes both dates. */
 export interface DateRange {
@@ -31,7 +30,11 @@ export function getMonthRange(date: CalendarDate, monthOffset = 0): DateRange {
   return { startDate: getFirstDate(monthIndex), endDate: addCalendarDays(getFirstDate(monthIndex + 1), -1) };
 }
 
-export function isInDateRange(time: Timestamp, { startDate, endDate }: DateRange, timeZone: string | null) {
-  const date = toZonedDate(time, timeZone);
+export function isInDateRange(date: CalendarDate, { startDate, endDate }: DateRange): boolean {
   return date >= startDate && date <= endDate;
+}
+
+/** Returns the part of the range up to `lastDate`. If there is none, its end is before its start. */
+export function limitDateRange({ startDate, endDate }: DateRange, lastDate: CalendarDate): DateRange {
+  return { startDate, endDate: endDate < lastDate ? endDate : lastDate };
 }

@@ -19,5 +19,5 @@ export function formatPrice(t: TFunction, cents: number, currency: string): stri
 
 /** Returns a text such as "1299.00" or "0.185", for a field or where the currency is not known. */
 export function formatCents(cents: number): string {
-  return (cents / 100).toFixed(4).replace(/0{1,2}$/, '');
+  return localizeSeparators((cents / 100).toFixed(4).replace(/0{1,2}$/, ''));
 }

@@ -1,5 +1,6 @@
+import type { DateRange } from '@/domain/dateRange';
 import type { User } from '@/domain/people/types';
-import type { BaseRecord, CollectionName } from '@/domain/records/types';
+import type { BaseRecord, CollectionName, RecordTypes } from '@/domain/records/types';
 import type { FirebaseClients } from '@/lib/firebase';
 import { createFirebaseBackend } from '@/services/backend/Backend';
 import { browserConnectivity } from '@/services/connectivity/browserConnectivity';
@@ -8,11 +9,17 @@ import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 import { createIndexedDbFileStore, createIndexedDbKeyValueStore } from '@/services/storage/indexedDbStores';
 
 import { fetchCollection } from './export/fetchCollection';
+import { fetchDateRange, type RangeCollection } from './pages/reports/fetchDateRange';
 
 const DATABASE_NAME = 'toolmuster-console';
 
 export interface ConsoleServices extends DataServices {
   fetchCollection(user: User, collection: CollectionName): Promise<BaseRecord[]>;
+  fetchDateRange<C extends RangeCollection>(
+    user: User,
+    collection: C,
+    range: DateRange,
+  ): Promise<RecordTypes[C][]>;
 }
 
 export function createBrowserServices(clients: FirebaseClients, linkHost: string): ConsoleServices {
@@ -24,6 +31,7 @@ export function createBrowserServices(clients: FirebaseClients, linkHost: string
     mediaStore: createHttpMediaStore(clients),
     connectivity: browserConnectivity,
     fetchCollection: (user, collection) => fetchCollection(clients.firestore, user, collection),
+    fetchDateRange: (user, collection, range) => fetchDateRange(clients.firestore, user, collection, range),
     createUuid: () => crypto.randomUUID(),
   };
 }

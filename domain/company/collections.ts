@@ -26,6 +26,8 @@ export const companies = defineCollection({
     timeZone: nullableTextSchema.default(null),
     /** Whether people without an email address get waiting transfers and the digest by SMS. */
     smsNotificationsEnabled: z.boolean().default(false),
+    /** Whether jobs are charged for tools on Saturdays and Sundays. */
+    weekendChargesEnabled: z.boolean().default(false),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

@@ -30,6 +30,7 @@ export function initializeCompany(
     lastRemovalAt: null,
     timeZone: null,
     smsNotificationsEnabled: false,
+    weekendChargesEnabled: false,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
     formatVersion,

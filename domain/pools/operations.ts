@@ -9,6 +9,7 @@ import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/d
 import type { OperationOutcome } from '@/domain/operations/types';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { createIdListSchema, idSchema, nameSchema } from '@/domain/schemas';
+import { copyPoolDayRates } from '@/domain/tools/dayRates';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 import type { Tool } from '@/domain/tools/types';
 
@@ -23,7 +24,10 @@ function addUnits(context: OperationContext, poolId: string, toolIds: string[]):
 }
 
 function releaseUnits(context: OperationContext, units: Tool[]): void {
-  for (const { id } of units) context.updateRecord('tools', id, { poolId: null });
+  for (const unit of units) {
+    copyPoolDayRates(context, unit);
+    context.updateRecord('tools', unit.id, { poolId: null });
+  }
 }
 
 /** Makes existing tools a pool. They keep their custody, history, numbers and labels. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { listMoneyReadings } from '@/domain/money';
+import { getDeviceSeparators } from '@/domain/numberFormat';
 import type { DecimalSeparator } from '@/domain/numberText';
 import { createParsedTextSchema } from '@/domain/schemas';
 
@@ -25,19 +26,23 @@ export function toPriceCents(amount: number): number {
 /** Returns the cents of a price such as "$0.185", or null unless it has exactly one reading that is in range. */
 export function parsePrice(text: string, separator?: DecimalSeparator): number | null {
   const readings = listMoneyReadings(text, separator, toPriceCents);
-  // Prices are displayed with a decimal point and often have three decimals, so "1.185" has no thousands.
+  // Prices often have three decimals, so without `separator` "1.185" has no thousands.
   const [cents] = readings.length > 1 ? listMoneyReadings(text, 'point', toPriceCents) : readings;
   return cents !== undefined && cents <= MAX_PRICE_CENTS ? cents : null;
 }
 
-/** A price as it is typed. Blank text parses to null. */
-export const priceTextSchema = createParsedTextSchema(parsePrice, 'moneyText');
+/** A price as it is typed, read in the device's number format if it has that form. Blank text parses to null. */
+export const priceTextSchema = createParsedTextSchema(
+  (text) => parsePrice(text, getDeviceSeparators().decimal === ',' ? 'comma' : 'point') ?? parsePrice(text),
+  'moneyText',
+);
 
 /** Returns the exact sum of each quantity times its price, rounded once to whole cents, half away from zero. */
-export function sumCostCents(lines: readonly { quantity: number; priceCents: number }[]): number {
+export function sumCostCents(lines: readonly { quantity: number; priceCents: number | null }[]): number {
   const sum = lines.reduce(
     (total, { quantity, priceCents }) =>
-      total + BigInt(Math.round(quantity * QUANTITY_SCALE)) * BigInt(Math.round(priceCents * PRICE_SCALE)),
+      total +
+      BigInt(Math.round(quantity * QUANTITY_SCALE)) * BigInt(Math.round((priceCents ?? 0) * PRICE_SCALE)),
     BigInt(0),
   );
   return Number((sum + PRODUCT_SCALE / BigInt(sum < 0 ? -2 : 2)) / PRODUCT_SCALE);

@@ -1,4 +1,4 @@
-import { isEqual, minBy, sortBy } from 'es-toolkit';
+import { isEqual, minBy, sortBy, uniq } from 'es-toolkit';
 
 import { registerDerivedEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
@@ -13,6 +13,7 @@ export const MAX_PRICE_ENTRY_COUNT = 1000;
 /** The name of each collection's price, under `fieldNames` in `locales/`. */
 export const PRICE_FIELD_NAMES = {
   tools: 'dayRateCents',
+  pools: 'dayRateCents',
   categories: 'dayRateCents',
   items: 'unitCostCents',
 } as const;
@@ -37,6 +38,19 @@ export function findPriceCents(
     if (amountCents !== null) return amountCents;
   }
   return null;
+}
+
+/** Returns one history: `entries`, with the amounts of `fallbackEntries` wherever their price has ended. */
+export function combinePriceEntries(
+  entries: readonly PriceEntry[],
+  fallbackEntries: readonly PriceEntry[],
+): readonly PriceEntry[] {
+  const firstDate = entries[0]?.effectiveDate;
+  if (!firstDate || fallbackEntries.length === 0) return firstDate ? entries : fallbackEntries;
+  return uniq([...entries, ...fallbackEntries].map((entry) => entry.effectiveDate))
+    .filter((date) => date >= firstDate)
+    .sort()
+    .map((date) => ({ effectiveDate: date, amountCents: findPriceCents([entries, fallbackEntries], date) }));
 }
 
 /** Returns the price on `date` of the record with `id`, or null. The first price covers earlier days. */

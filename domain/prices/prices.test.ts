@@ -1,8 +1,9 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
+import { setDeviceSeparators, US_SEPARATORS } from '@/domain/numberFormat';
 import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
-import { parsePrice, sumCostCents } from './amounts';
+import { parsePrice, priceTextSchema, sumCostCents } from './amounts';
 import { priceRowsSchema } from './priceForm';
 import { findPriceCents, getPriceCents, listPriceEntries } from './priceHistory';
 
@@ -63,6 +64,14 @@ test.each([
   ['forty', null],
 ])('the price %s is %s cents', (text, expectedCents) => {
   expect(parsePrice(text)).toBe(expectedCents);
+});
+
+test("a typed price follows the device's decimal comma", () => {
+  setDeviceSeparators({ decimal: ',', group: '.' });
+  onTestFinished(() => setDeviceSeparators(US_SEPARATORS));
+  expect(['1,185', '1.185', '12.50'].map((text) => priceTextSchema.parse(text))).toEqual([
+    118.5, 118_500, 1250,
+  ]);
 });
 
 test('costs are exact and round once, symmetrically', () => {

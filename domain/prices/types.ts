@@ -1,6 +1,6 @@
 import type { RecordTypes } from '@/domain/records/types';
 
-export const PRICED_COLLECTIONS = ['tools', 'categories', 'items'] as const;
+export const PRICED_COLLECTIONS = ['tools', 'pools', 'categories', 'items'] as const;
 export type PricedCollection = (typeof PRICED_COLLECTIONS)[number];
 
 export interface PriceSubject {

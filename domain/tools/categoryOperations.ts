@@ -11,6 +11,7 @@ import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 
 import { ensureCategory, findCategory, findCategoryNameOwner, toCategoryKey } from './categories';
+import { mergeDayRates, separateDayRates } from './dayRates';
 import { TRADE_ICON_NAMES } from './tradeIcons';
 import type { Category } from './types';
 
@@ -72,7 +73,9 @@ export const mergeCategory = defineOperation({
     // After someone else's merge, the name stands for tools that the user did not mean.
     if (category.nameKey !== toCategoryKey(categoryName))
       throw new OperationError('changed_by_someone_else', { field: 'category', storedValue: category.name });
-    for (const { id } of [category, ...context.queryRecords('categories', 'mergedIntoId', category.id)])
+    const formerNames = context.queryRecords('categories', 'mergedIntoId', category.id);
+    mergeDayRates(context, category, formerNames, target);
+    for (const { id } of [category, ...formerNames])
       context.updateRecord('categories', id, { mergedIntoId: target.id });
     const requiredCardTypes = unionBy(target.requiredCardTypes, category.requiredCardTypes, foldText);
     if (requiredCardTypes.length > target.requiredCardTypes.length)
@@ -88,6 +91,7 @@ export const separateCategory = defineOperation({
   applyPayload(context, { categoryName }) {
     const owner = findCategoryNameOwner(context, categoryName);
     if (!owner) throw new OperationError('not_found', { collection: 'categories' });
+    separateDayRates(context, owner);
     context.updateRecord('categories', owner.id, { mergedIntoId: null });
   },
 });

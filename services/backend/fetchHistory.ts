@@ -19,7 +19,6 @@ import { buildQuery } from './buildQuery';
 /** For each collection that can be paged by time, the field that names the record it belongs to. */
 export const HISTORY_PARENT_FIELDS = {
   toolEvents: 'toolId',
-  cardWarnings: 'toolId',
   counts: 'placeId',
   stockMoves: 'itemId',
   purchaseOrders: 'supplier',

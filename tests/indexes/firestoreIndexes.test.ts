@@ -1,6 +1,7 @@
 import { format, resolveConfig } from 'prettier';
 import { expect, test } from 'vitest';
 
+import { DATED_COLLECTIONS, describeRangeQuery } from '@/console/src/pages/reports/fetchDateRange';
 import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
 import { COLLECTION_NAMES, isArrayField } from '@/domain/registry/collections';
 import { TTL_COLLECTIONS } from '@/domain/registry/documents';
@@ -59,6 +60,10 @@ const QUERIES_BY_FILE = {
     collection,
     filters: listVisibilityFilters(viewer, collection),
   })),
+  'console/src/pages/reports/fetchDateRange.ts': [
+    describeEqualityQuery('toolPeriods', 'months'),
+    ...DATED_COLLECTIONS.map((collection) => describeRangeQuery({ role: 'manager' }, collection)),
+  ],
   'functions/commit/firestoreDatabase.ts': listHandlerQueries()
     // A lookup field is queried until its migration has written the key documents.
     .filter(

@@ -16,6 +16,8 @@ export function usePriceEdit(collection: PricedCollection, recordId: string | un
   const today = useToday();
   const [editPrices] = useOperation('editPrices');
   const [initialEntries] = useState(() => listPriceEntries(view, recordId));
+  // The form's entries when they were last saved, and the stored entries that the user has been shown.
+  const savedEntriesRef = useRef(initialEntries);
   const seenEntriesRef = useRef(initialEntries);
   const storedRows = initialEntries.map(({ effectiveDate, amountCents }) => ({
     effectiveDate,
@@ -33,8 +35,8 @@ export function usePriceEdit(collection: PricedCollection, recordId: string | un
     formEntries: PriceEntry[],
     onFailure: (failure: Failure) => void,
   ): Promise<boolean> {
-    const entries = differenceWith(formEntries, initialEntries, isEqual);
-    const editedEntries = [...entries, ...differenceWith(initialEntries, formEntries, isEqual)];
+    const entries = differenceWith(formEntries, savedEntriesRef.current, isEqual);
+    const editedEntries = [...entries, ...differenceWith(savedEntriesRef.current, formEntries, isEqual)];
     if (editedEntries.length === 0) return true;
     const editedDates = new Set(editedEntries.map((entry) => entry.effectiveDate));
     const seenEntries = seenEntriesRef.current.filter((entry) => editedDates.has(entry.effectiveDate));
@@ -43,6 +45,7 @@ export function usePriceEdit(collection: PricedCollection, recordId: string | un
       { onFailure: (failure) => onFailure({ ...failure, params: { ...failure.params, isFormOpen: 1 } }) },
     );
     seenEntriesRef.current = listPriceEntries(view, recordId);
+    if (submission) savedEntriesRef.current = formEntries;
     return submission !== null;
   }
 

@@ -1,5 +1,26 @@
 export default {
   reports: {
+    jobCost: {
+      title: 'Job cost',
+      description: 'Tool-days at their day rate, plus the materials used.',
+      emptyHint: 'No tools or materials were charged in this period.',
+      job: 'Job',
+      allJobs: 'All jobs',
+      toolDays: 'Tool-days',
+      number: 'Asset or SKU',
+      days_one: 'day',
+      days_other: 'days',
+      rate: 'Rate',
+      cost: 'Cost',
+      unpriced_one:
+        '{{count}} tool or item has no price and adds nothing to the total. Set a day rate in Categories or Tools, or a unit cost in Materials.',
+      unpriced_other:
+        '{{count}} tools or items have no price and add nothing to the total. Set day rates in Categories or Tools, and unit costs in Materials.',
+      rules:
+        'A day is charged to the last jobsite where the tool was expected that day. Days missing or damaged are free.',
+      weekendsFree: 'Weekends are free.',
+      weekendsCharged: 'Weekends are charged.',
+    },
     holders: {
       title: 'Who has what',
       description: 'Every tool that is with a person, in a van or on a jobsite.',
@@ -32,7 +53,7 @@ export default {
     },
     usage: {
       title: 'Materials by project',
-      description: 'How much of each item was taken for each project.',
+      description: 'How much of each item was taken for each project, less what came back.',
       emptyHint: 'No materials were taken in this period.',
     },
     certifications: {
@@ -61,7 +82,21 @@ export default {
     chooseTool: 'Choose a tool',
     chooseToolHint: 'Type its name or asset number above.',
     period: 'Period',
-    periods: { month: '30 days', quarter: '90 days', year: '1 year', all: 'All' },
+    periods: {
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      last30Days: 'Last 30 days',
+      last90Days: 'Last 90 days',
+      thisYear: 'This year',
+      lastYear: 'Last year',
+      all: 'All dates',
+      custom: 'Chosen dates',
+    },
+    startDate: 'First day',
+    endDate: 'Last day',
+    invertedRange: 'Before the first day',
+    range: '{{startDate}} to {{endDate}}',
+    openRange: 'Up to {{endDate}}',
     expiring: 'Expired or due soon',
     project: 'Project',
     issuedOn: 'Issued',

@@ -2,6 +2,27 @@ import type en from '@/console/src/locales/en/reports';
 
 export default {
   reports: {
+    jobCost: {
+      title: 'Costo por obra',
+      description: 'Los días de herramienta a su tarifa diaria, más los materiales usados.',
+      emptyHint: 'No se cargaron herramientas ni materiales en este periodo.',
+      job: 'Obra',
+      allJobs: 'Todas las obras',
+      toolDays: 'Días de uso',
+      number: 'Activo o SKU',
+      days_one: 'día',
+      days_other: 'días',
+      rate: 'Precio',
+      cost: 'Costo',
+      unpriced_one:
+        '{{count}} herramienta o artículo no tiene precio y no suma al total. Pon una tarifa diaria en Categorías o Herramientas, o un costo unitario en Materiales.',
+      unpriced_other:
+        '{{count}} herramientas o artículos no tienen precio y no suman al total. Pon tarifas diarias en Categorías o Herramientas, y costos unitarios en Materiales.',
+      rules:
+        'Cada día se carga a la última obra donde se esperaba la herramienta ese día. Los días en que estuvo perdida o dañada no se cargan.',
+      weekendsFree: 'Los fines de semana no se cargan.',
+      weekendsCharged: 'Los fines de semana se cargan.',
+    },
     holders: {
       title: 'Quién tiene qué',
       description: 'Cada herramienta que está con alguien, en una camioneta o en una obra.',
@@ -63,7 +84,21 @@ export default {
     chooseTool: 'Elige una herramienta',
     chooseToolHint: 'Escribe arriba su nombre o su número de activo.',
     period: 'Periodo',
-    periods: { month: '30 días', quarter: '90 días', year: '1 año', all: 'Todo' },
+    periods: {
+      thisMonth: 'Este mes',
+      lastMonth: 'El mes pasado',
+      last30Days: 'Últimos 30 días',
+      last90Days: 'Últimos 90 días',
+      thisYear: 'Este año',
+      lastYear: 'El año pasado',
+      all: 'Todas las fechas',
+      custom: 'Fechas elegidas',
+    },
+    startDate: 'Primer día',
+    endDate: 'Último día',
+    invertedRange: 'Antes del primer día',
+    range: 'Del {{startDate}} al {{endDate}}',
+    openRange: 'Hasta el {{endDate}}',
     expiring: 'Vencidas o por vencer',
     project: 'Proyecto',
     issuedOn: 'Emitida',

@@ -1,6 +1,7 @@
 import { Group } from '@mantine/core';
 import { compact } from 'es-toolkit';
 import { Merge, Pencil, Split } from 'lucide-react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/console/src/components/Page';
@@ -11,6 +12,7 @@ import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { CategoryChoiceDialog } from './CategoryChoiceDialog';
 import { CategoryDialog } from './CategoryDialog';
@@ -36,6 +38,7 @@ const createColumns: ColumnFactory<CategoryRow> = (t) => [
     width: 160,
     isWrapped: true,
   },
+  { header: t('fieldNames.dayRateCents'), getValue: (row) => row.dayRateCents, type: 'money', width: 130 },
   {
     header: t('categories.formerNames'),
     getValue: (row) => row.formerNames.join(', '),
@@ -49,7 +52,8 @@ export function CategoriesPage() {
   const [dialog, openDialog] = useDialog();
   const [mergeCategory] = useOperation('mergeCategory');
   const [separateCategory] = useOperation('separateCategory');
-  const rows = useRecordSelector(listCategoryRows);
+  const today = useToday();
+  const rows = useRecordSelector(useCallback((view) => listCategoryRows(view, today), [today]));
   const editCategory = (row: CategoryRow) => openDialog((props) => <CategoryDialog row={row} {...props} />);
   const startMerge = (row: CategoryRow) =>
     openDialog((props) => (

@@ -1,5 +1,5 @@
 import { Group, Radio } from '@mantine/core';
-import { union } from 'es-toolkit';
+import { union, compact } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,14 +7,18 @@ import { z } from 'zod';
 import { colors } from '@/components/theme/tokens';
 import { TradeIcon } from '@/console/src/components/TradeIcon';
 import { MultiSelectField, TextField } from '@/console/src/forms/fields';
-import { FormDialog } from '@/console/src/forms/FormDialog';
+import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
+import { PriceField } from '@/console/src/forms/PriceField';
+import { usePriceEdit } from '@/console/src/forms/usePriceEdit';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { createEdit } from '@/domain/editedFields';
+import { priceRowsSchema } from '@/domain/prices/priceForm';
 import { nameSchema } from '@/domain/schemas';
+import { findCategory } from '@/domain/tools/categories';
 import { MAX_REQUIRED_CARD_TYPE_COUNT } from '@/domain/tools/categoryOperations';
 import { TRADE_ICON_NAMES } from '@/domain/tools/tradeIcons';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCompany } from '@/hooks/data/useRecords';
+import { useCompany, useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 import type { CategoryRow } from './categoryRows';
@@ -23,6 +27,7 @@ const formSchema = z.object({
   name: nameSchema,
   icon: z.enum(TRADE_ICON_NAMES),
   requiredCardTypes: z.array(nameSchema),
+  prices: priceRowsSchema,
 });
 
 export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRow }) {
@@ -30,23 +35,29 @@ export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRo
   const [updateCategory] = useOperation('updateCategory');
   const { requiredCardTypes } = row;
   const cardTypes = union(useCompany().certificationTypes, requiredCardTypes);
-  const form = useValidatedForm(formSchema, { name: row.name, icon: row.icon, requiredCardTypes });
+  const view = useRecordView();
+  const { initialRows, savePrices } = usePriceEdit('categories', findCategory(view, row.name)?.id);
+  const form = useValidatedForm(formSchema, {
+    name: row.name,
+    icon: row.icon,
+    requiredCardTypes,
+    prices: initialRows,
+  });
   const { field } = useController({ control: form.control, name: 'icon' });
+
+  async function saveCategory({ prices, ...values }: z.output<typeof formSchema>, options: SaveOptions) {
+    const edit = createEdit(values, { name: row.name, icon: row.storedIcon, requiredCardTypes });
+    const saveDetails = () => updateCategory({ categoryName: row.name, ...edit }, options);
+    const saveRates = () =>
+      savePrices(compact([findCategory(view, row.name)?.id]), prices, options.onFailure);
+    // The details come last, so that "Saved" covers both, unless they first have to create the category's record.
+    return findCategory(view, row.name)
+      ? (await saveRates()) && saveDetails()
+      : (await saveDetails()) && saveRates();
+  }
+
   return (
-    <FormDialog
-      title={t('operations.updateCategory')}
-      form={form}
-      onClose={onClose}
-      onSave={(values, options) =>
-        updateCategory(
-          {
-            categoryName: row.name,
-            ...createEdit(values, { name: row.name, icon: row.storedIcon, requiredCardTypes }),
-          },
-          options,
-        )
-      }
-    >
+    <FormDialog title={t('operations.updateCategory')} form={form} onClose={onClose} onSave={saveCategory}>
       <TextField
         control={form.control}
         name="name"
@@ -89,6 +100,11 @@ export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRo
           ))}
         </Group>
       </Radio.Group>
+      <PriceField
+        control={form.control}
+        label={t('fieldNames.dayRateCents')}
+        description={t('prices.categoryHint')}
+      />
     </FormDialog>
   );
 }

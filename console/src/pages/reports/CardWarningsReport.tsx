@@ -1,10 +1,11 @@
+import { identity } from 'es-toolkit';
+
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { CardWarning } from '@/domain/warnings/types';
 import { formatMissingQualifications } from '@/lib/formatWarnings';
 
-import { PeriodLoader } from './periodReports';
-import { ReportTable } from './ReportTable';
+import { FetchedRangeReport } from './rangeReports';
 
 const createColumns: ColumnFactory<CardWarning> = (t, view) => [
   {
@@ -55,15 +56,12 @@ const createColumns: ColumnFactory<CardWarning> = (t, view) => [
 
 export function CardWarningsReport() {
   return (
-    <PeriodLoader collection="cardWarnings">
-      {(warnings) => (
-        <ReportTable
-          name="cardWarnings"
-          rows={warnings}
-          createColumns={createColumns}
-          initialSortOrder={FIRST_COLUMN_DESCENDING}
-        />
-      )}
-    </PeriodLoader>
+    <FetchedRangeReport
+      name="cardWarnings"
+      collection="cardWarnings"
+      listRows={identity}
+      createColumns={createColumns}
+      initialSortOrder={FIRST_COLUMN_DESCENDING}
+    />
   );
 }

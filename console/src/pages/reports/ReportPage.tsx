@@ -7,12 +7,14 @@ import { PageGate } from '@/console/src/shell/PageGate';
 
 import { CardWarningsReport } from './CardWarningsReport';
 import { CertificationsReport } from './CertificationsReport';
+import { JobCostReport } from './JobCostReport';
 import { CountsReport, UsageReport } from './periodReports';
 import { listReportNames, type ReportName } from './reportNames';
 import { ToolHistoryReport } from './ToolHistoryReport';
 import { HoldersReport, MissingOrDamagedReport, RecoveryReport, TransfersReport } from './toolReports';
 
 const REPORTS: Record<ReportName, ComponentType> = {
+  jobCost: JobCostReport,
   holders: HoldersReport,
   problems: MissingOrDamagedReport,
   transfers: TransfersReport,

@@ -13,8 +13,10 @@ import { formatReason } from '@/lib/formatMessages';
 import { formatOverdueHandover } from '@/lib/formatWarnings';
 
 import { HistoryLoader } from './HistoryLoader';
+import { FilteredRangeReport } from './rangeReports';
 import { REPORT_ICONS } from './reportNames';
-import { ReportTable } from './ReportTable';
+
+const getEventTime = (event: ToolEvent) => event.occurredAt;
 
 const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
   { header: t('console.reports.when'), getValue: (event) => new Date(event.occurredAt), width: 195 },
@@ -50,12 +52,13 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
 export function ToolHistoryReport() {
   const { t } = useTranslation();
   const [toolId, setToolId] = useSearchParam('tool');
+  const tools = useRecordOptions('tools');
   return (
     <>
       <SearchSelect
         aria-label={t('console.reports.chooseTool')}
         placeholder={t('console.reports.chooseTool')}
-        data={useRecordOptions('tools')}
+        data={tools}
         value={toolId}
         onChange={setToolId}
         maw={440}
@@ -63,9 +66,11 @@ export function ToolHistoryReport() {
       {toolId ? (
         <HistoryLoader collection="toolEvents" parentId={toolId}>
           {(events) => (
-            <ReportTable
+            <FilteredRangeReport
               name="history"
+              subject={tools.find((tool) => tool.value === toolId)?.label}
               rows={events}
+              getTime={getEventTime}
               createColumns={createColumns}
               initialSortOrder={FIRST_COLUMN_DESCENDING}
             />

@@ -1,38 +1,14 @@
-import { SegmentedControl } from '@mantine/core';
-import { useState, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import type { Count } from '@/domain/counts/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
-import { useRecordView } from '@/hooks/data/useRecords';
-import type { HistoryCollection } from '@/services/backend/fetchHistory';
+import type { RecordSource } from '@/domain/records/RecordStore';
 
-import { HistoryLoader } from './HistoryLoader';
+import { FetchedRangeReport } from './rangeReports';
 import { summarizeCount, sumProjectUsage, type CountRow, type UsageRow } from './reportRows';
-import { ReportTable } from './ReportTable';
 
-const PERIOD_DAY_COUNTS = { month: 30, quarter: 90, year: 365, all: Infinity };
-type Period = keyof typeof PERIOD_DAY_COUNTS;
-
-export function PeriodLoader<C extends HistoryCollection>(props: ComponentProps<typeof HistoryLoader<C>>) {
-  const { t } = useTranslation();
-  const [period, setPeriod] = useState<Period>('quarter');
-  return (
-    <>
-      <SegmentedControl
-        aria-label={t('console.reports.period')}
-        data={(Object.keys(PERIOD_DAY_COUNTS) as Period[]).map((value) => ({
-          value,
-          label: t(`console.reports.periods.${value}`),
-        }))}
-        value={period}
-        onChange={setPeriod}
-        w="fit-content"
-      />
-      <HistoryLoader {...props} dayCount={PERIOD_DAY_COUNTS[period]} />
-    </>
-  );
+function listCountRows(counts: Count[], source: RecordSource): CountRow[] {
+  return counts.map((count) => summarizeCount(source, count));
 }
 
 const createCountColumns: ColumnFactory<CountRow> = (t, view) => [
@@ -58,7 +34,8 @@ const createCountColumns: ColumnFactory<CountRow> = (t, view) => [
   {
     header: t('console.reports.matching'),
     getValue: (count) => count.matchCount,
-    isNumeric: true,
+    type: 'number',
+    hasTotal: true,
     width: 110,
   },
   {
@@ -76,18 +53,14 @@ const createCountColumns: ColumnFactory<CountRow> = (t, view) => [
 ];
 
 export function CountsReport() {
-  const view = useRecordView();
   return (
-    <PeriodLoader collection="counts">
-      {(counts) => (
-        <ReportTable
-          name="counts"
-          rows={counts.map((count) => summarizeCount(view, count))}
-          createColumns={createCountColumns}
-          initialSortOrder={FIRST_COLUMN_DESCENDING}
-        />
-      )}
-    </PeriodLoader>
+    <FetchedRangeReport
+      name="counts"
+      collection="counts"
+      listRows={listCountRows}
+      createColumns={createCountColumns}
+      initialSortOrder={FIRST_COLUMN_DESCENDING}
+    />
   );
 }
 
@@ -103,20 +76,28 @@ const createUsageColumns: ColumnFactory<UsageRow> = (t, view) => [
     width: 240,
   },
   { header: t('console.fields.sku'), getValue: (row) => view.getRecord('items', row.itemId)?.sku ?? '' },
-  { header: t('console.fields.quantity'), getValue: (row) => row.qty, isNumeric: true, width: 110 },
+  { header: t('console.fields.quantity'), getValue: (row) => row.qty, type: 'number', width: 110 },
   {
     header: t('console.fields.unit'),
     getValue: (row) => view.getRecord('items', row.itemId)?.unit ?? '',
     width: 90,
   },
+  {
+    header: t('console.reports.jobCost.cost'),
+    getValue: (row) => row.costCents,
+    type: 'money',
+    hasTotal: true,
+    width: 120,
+  },
 ];
 
 export function UsageReport() {
   return (
-    <PeriodLoader collection="stockMoves">
-      {(moves) => (
-        <ReportTable name="usage" rows={sumProjectUsage(moves)} createColumns={createUsageColumns} />
-      )}
-    </PeriodLoader>
+    <FetchedRangeReport
+      name="usage"
+      collection="stockMoves"
+      listRows={sumProjectUsage}
+      createColumns={createUsageColumns}
+    />
   );
 }

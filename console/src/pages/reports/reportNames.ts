@@ -1,4 +1,5 @@
 import {
+  Calculator,
   ClipboardCheck,
   History,
   Hourglass,
@@ -11,6 +12,7 @@ import {
 } from 'lucide-react';
 
 export const REPORT_ICONS = {
+  jobCost: Calculator,
   holders: UserRound,
   problems: TriangleAlert,
   transfers: Hourglass,

@@ -6,12 +6,21 @@ import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
 import { listCertificationRows, summarizeCount, sumProjectUsage } from './reportRows';
 
-test('usage adds up takes exactly and ignores other moves', () => {
+test('usage adds up takes less returns exactly, and ignores reversed and other moves', () => {
   const company = createTestCompany();
   const bin = addBin(company);
   for (const qty of [0.1, 0.2]) company.runOperation('crew', 'takeStock', createTakePayload(bin, qty));
-  expect(sumProjectUsage(company.listRecords('stockMoves'))).toMatchObject([
-    { projectId: 'project', qty: 0.3 },
+  const [mistake] = company
+    .runOperation('crew', 'takeStock', createTakePayload(bin, 5))
+    .listRecords('stockMoves');
+  company.runOperation('crew', 'reverseStockMove', { moveId: mistake.id });
+  company.runOperation('crew', 'returnStock', { binId: bin.id, qty: 0.05, projectId: 'project' });
+  company.addRecord('prices', {
+    id: bin.itemId,
+    entries: [{ effectiveDate: '2027-01-01', amountCents: 400 }],
+  });
+  expect(sumProjectUsage(company.listRecords('stockMoves'), company)).toMatchObject([
+    { projectId: 'project', qty: 0.25, costCents: 100 },
   ]);
 });
 

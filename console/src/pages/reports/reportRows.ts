@@ -1,13 +1,19 @@
+import { groupBy, uniqBy } from 'es-toolkit';
+
 import {
   getCertificationStatus,
   listCurrentCertifications,
   type CertificationStatus,
 } from '@/domain/certifications/certificationStatus';
 import type { Certification } from '@/domain/certifications/types';
+import { priceStockMove } from '@/domain/costs/jobCosts';
 import type { Count } from '@/domain/counts/types';
+import { getProjectQuantity } from '@/domain/materials/projectUsage';
 import { addQuantities, subtractQuantities } from '@/domain/materials/quantity';
 import type { StockMove } from '@/domain/materials/types';
+import { formatNumber } from '@/domain/numberFormat';
 import { isPossiblyWithUser, listToolsToRecover } from '@/domain/people/recovery';
+import { sumCostCents } from '@/domain/prices/amounts';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
@@ -34,22 +40,25 @@ export function listCertificationRows(source: RecordSource, today: CalendarDate)
     .map((card) => ({ ...card, status: getCertificationStatus(card, today) }));
 }
 
-export type UsageRow = Pick<StockMove, 'id' | 'projectId' | 'itemId' | 'qty'>;
+export type UsageRow = Pick<StockMove, 'id' | 'projectId' | 'itemId' | 'qty'> & { costCents: number | null };
 
-/** Sums takes by project and item. It uses what people entered, because a clamp corrects only the bin's balance. */
-export function sumProjectUsage(moves: readonly StockMove[]): UsageRow[] {
-  const rowsById = new Map<string, UsageRow>();
-  for (const { kind, projectId, itemId, requestedQty } of moves) {
-    const id = `${projectId}/${itemId}`;
-    if (kind === 'take')
-      rowsById.set(id, {
-        id,
-        projectId,
-        itemId,
-        qty: addQuantities(rowsById.get(id)?.qty ?? 0, requestedQty),
-      });
-  }
-  return [...rowsById.values()];
+/** Sums takes less returns by project and item, each at the unit cost of its date. */
+export function sumProjectUsage(moves: readonly StockMove[], source: RecordSource): UsageRow[] {
+  const timeZone = source.listRecords('companies')[0]?.timeZone ?? null;
+  const getRowId = (move: StockMove) => `${move.projectId}/${move.itemId}`;
+  const chargedMoves = moves.filter((move) => getProjectQuantity(move) !== 0);
+  const movesByRowId = groupBy(chargedMoves, getRowId);
+  return uniqBy(chargedMoves, getRowId).map((firstMove) => {
+    const id = getRowId(firstMove);
+    const charges = (movesByRowId[id] ?? []).map((move) => priceStockMove(source, move, timeZone));
+    return {
+      id,
+      projectId: firstMove.projectId,
+      itemId: firstMove.itemId,
+      qty: charges.reduce((sum, charge) => addQuantities(sum, charge.quantity), 0),
+      costCents: charges.some((charge) => charge.priceCents !== null) ? sumCostCents(charges) : null,
+    };
+  });
 }
 
 export type CountRow = Count & { matchCount: number; shortages: string[]; surpluses: string[] };
@@ -70,7 +79,7 @@ export function summarizeCount(source: RecordSource, count: Count): CountRow {
       const difference = subtractQuantities(countedQty, expectedQty);
       const { sku = binId, unit = '' } =
         source.getRecord('items', source.getRecord('bins', binId)?.itemId) ?? {};
-      return Math.sign(difference) === sign ? `${sku} (${Math.abs(difference)} ${unit})` : [];
+      return Math.sign(difference) === sign ? `${sku} (${formatNumber(Math.abs(difference))} ${unit})` : [];
     });
   return {
     ...count,

@@ -1,20 +1,24 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { defineToolColumns } from '@/console/src/pages/tools/toolColumns';
-import type { Column } from '@/console/src/tables/columns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { listIssuedTools } from '@/domain/custody/custodians';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { listOverdueTools } from '@/domain/custody/reminders';
-import { getConditionReport } from '@/domain/tools/custodyMarks';
+import { getConditionReport, getMovedAt } from '@/domain/tools/custodyMarks';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { listMissingOrDamagedTools } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useCurrentMinute } from '@/hooks/interface/useToday';
 
+import { FilteredRangeReport } from './rangeReports';
 import { listRecoveryRows, type RecoveryRow } from './reportRows';
 import { ReportTable } from './ReportTable';
+
+const getReportedAt = (tool: Tool) => getConditionReport(tool)?.at ?? tool.custodyChangedAt;
+const getSentAt = (tool: Tool) => tool.custodyChangedAt;
 
 const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
@@ -26,9 +30,12 @@ const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
 };
 
 export function HoldersReport() {
+  const { t } = useTranslation();
   return (
-    <ReportTable
+    <FilteredRangeReport
       name="holders"
+      getTime={getMovedAt}
+      rangeLabel={t('console.reports.since')}
       rows={useRecordSelector(listIssuedTools)}
       createColumns={createHolderColumns}
     />
@@ -42,18 +49,24 @@ const createMissingOrDamagedColumns: ColumnFactory<Tool> = (t, view) => {
     getValue: (tool: Tool) => getUserName(view, getConditionReport(tool)?.userId ?? null),
     width: 170,
   };
-  const reportedAt: Column<Tool> = {
-    ...since,
-    type: 'timestamp',
-    getValue: (tool) => getConditionReport(tool)?.at ?? null,
-  };
-  return [assetNo, name, status, lastHolder, place, reportedAt, serialNumber];
+  return [
+    assetNo,
+    name,
+    status,
+    lastHolder,
+    place,
+    { ...since, type: 'timestamp', getValue: getReportedAt },
+    serialNumber,
+  ];
 };
 
 export function MissingOrDamagedReport() {
+  const { t } = useTranslation();
   return (
-    <ReportTable
+    <FilteredRangeReport
       name="problems"
+      getTime={getReportedAt}
+      rangeLabel={t('console.reports.since')}
       rows={useRecordSelector(listMissingOrDamagedTools)}
       createColumns={createMissingOrDamagedColumns}
     />
@@ -65,7 +78,7 @@ const createTransferColumns: ColumnFactory<Tool> = (t, view) => {
   const getSenderName = (tool: Tool) =>
     getUserName(view, view.getRecord('transferLines', tool.pendingLineId)?.fromUserId ?? null);
   return [
-    { ...since, type: 'timestamp', getValue: (tool) => tool.custodyChangedAt },
+    { ...since, type: 'timestamp', getValue: getSentAt },
     assetNo,
     name,
     { header: t('console.reports.from'), getValue: getSenderName },
@@ -74,10 +87,13 @@ const createTransferColumns: ColumnFactory<Tool> = (t, view) => {
 };
 
 export function TransfersReport() {
+  const { t } = useTranslation();
   const now = useCurrentMinute();
   return (
-    <ReportTable
+    <FilteredRangeReport
       name="transfers"
+      getTime={getSentAt}
+      rangeLabel={t('console.reports.since')}
       rows={useRecordSelector(useCallback((view) => listOverdueTools(view, now), [now]))}
       createColumns={createTransferColumns}
     />

@@ -1,0 +1,97 @@
+import { groupBy, maxBy, orderBy, uniq } from 'es-toolkit';
+
+import { addCalendarDays, countDaysBetween } from '@/domain/calendarDate';
+import { findPriceCents } from '@/domain/prices/priceHistory';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import type { CalendarDate, RecordReader, Timestamp } from '@/domain/records/types';
+import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
+import { toZonedDate } from '@/domain/timeZones';
+import { listDayRateHistories } from '@/domain/tools/dayRates';
+import { listOpenPeriods, type OpenToolPeriod } from '@/domain/tools/toolPeriods';
+import type { Tool, ToolPeriod } from '@/domain/tools/types';
+
+import type { Charge, CostSettings } from './types';
+
+/** The date of day index 0: a Monday before every date that a user can enter. */
+const ORIGIN_DATE = '1900-01-01';
+
+/** Without `endedAt`, the period lasts. */
+type CostPeriod = OpenToolPeriod & { endedAt?: Timestamp };
+
+function toDayIndex(date: CalendarDate): number {
+  return countDaysBetween(ORIGIN_DATE, date);
+}
+
+function countWeekdaysBefore(dayIndex: number): number {
+  return 5 * Math.floor(dayIndex / 7) + Math.min(dayIndex % 7, 5);
+}
+
+/** Drops each period that ends before its start, and ends the `location` period before it at that time. */
+function applyLateMoves(periods: readonly CostPeriod[]): CostPeriod[] {
+  const correctedTimes = new Map<Timestamp | undefined, Timestamp>();
+  return orderBy(periods, ['startedAt'], ['desc']).flatMap((period) => {
+    const isLocation = period.type === 'location';
+    const endedAt = (isLocation && correctedTimes.get(period.endedAt)) || period.endedAt;
+    if (endedAt === undefined || endedAt >= period.startedAt) return { ...period, endedAt };
+    if (isLocation) correctedTimes.set(period.startedAt, endedAt);
+    return [];
+  });
+}
+
+/** Splits the range wherever a period or a rate starts or ends, so the work does not depend on its length. */
+function chargeTool(
+  reader: RecordReader,
+  tool: Tool,
+  periods: readonly CostPeriod[],
+  { startDate, endDate, timeZone, weekendChargesEnabled }: CostSettings,
+): Charge[] {
+  const [startIndex, endIndex] = [toDayIndex(startDate), toDayIndex(endDate) + 1];
+  // A span has every day that its period touches, from `fromIndex` up to but not including `toIndex`.
+  const spans = applyLateMoves(periods).map((period) => ({
+    ...period,
+    fromIndex: toDayIndex(toZonedDate(period.startedAt, timeZone)),
+    toIndex: period.endedAt === undefined ? endIndex : toDayIndex(toZonedDate(period.endedAt, timeZone)) + 1,
+  }));
+  const histories = listDayRateHistories(reader, tool);
+  const boundaries = uniq([
+    startIndex,
+    ...spans.flatMap((span) => [span.fromIndex, span.toIndex]),
+    ...histories.flat().map((entry) => toDayIndex(entry.effectiveDate)),
+  ])
+    .filter((dayIndex) => dayIndex >= startIndex && dayIndex < endIndex)
+    .sort((left, right) => left - right);
+
+  return boundaries.flatMap((fromIndex, index): Charge | [] => {
+    const toIndex = boundaries[index + 1] ?? endIndex;
+    const activeSpans = spans.filter((span) => span.fromIndex <= fromIndex && fromIndex < span.toIndex);
+    const jobsitePlaceId = maxBy(activeSpans, (span) => span.startedAt)?.placeId;
+    if (!jobsitePlaceId || activeSpans.some((span) => span.type !== 'location')) return [];
+    return {
+      jobsitePlaceId,
+      collection: tool.poolId ? 'pools' : 'tools',
+      recordId: tool.poolId ?? tool.id,
+      quantity: weekendChargesEnabled
+        ? toIndex - fromIndex
+        : countWeekdaysBefore(toIndex) - countWeekdaysBefore(fromIndex),
+      priceCents: findPriceCents(histories, addCalendarDays(ORIGIN_DATE, fromIndex)),
+    };
+  });
+}
+
+/**
+ * Charges each day to the last jobsite where the tool was expected that day, unless it was missing or damaged at any
+ * time of the day. `endedPeriods` must include those of every month of the range.
+ */
+export function listToolCharges(
+  source: RecordSource,
+  endedPeriods: readonly ToolPeriod[],
+  settings: CostSettings,
+): Charge[] {
+  const reader = includeRemovedRecords(source);
+  const openPeriods = source.listRecords('tools').flatMap((tool) => listOpenPeriods(reader, tool));
+  const periodsByToolId = groupBy([...endedPeriods, ...openPeriods], (period) => period.toolId);
+  return Object.entries(periodsByToolId).flatMap(([toolId, periods]) => {
+    const tool = reader.getRecord('tools', toolId);
+    return tool ? chargeTool(reader, tool, periods, settings) : [];
+  });
+}

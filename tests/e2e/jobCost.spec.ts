@@ -1,0 +1,65 @@
+import { readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
+import { addTool, sendTools } from '@/tests/support/testCompany';
+
+import { chooseOption, findRow, openConsole, openSection, submitDialog } from './support/console';
+import { expect, findButton, test } from './support/fixtures';
+
+function arrangeDrillHistory(company) {
+  const setTime = (text) => (company.now = Date.parse(`${text}-07:00`));
+  company.updateRecord('companies', company.companyId, {
+    timeZone: 'America/Denver',
+    createdAt: setTime('2026-11-02T08:00'),
+  });
+  company.addPlace({ id: 'job-a', type: 'jobsite', name: 'Job A' });
+  company.addPlace({ id: 'job-b', type: 'jobsite', name: 'Job B' });
+  const drill = addTool(company, { category: 'Drills' });
+  company.runOperation('warehouse', 'updateCategory', { categoryName: 'Drills' });
+  setTime('2026-11-27T09:00');
+  sendTools(company, 'warehouse', 'job-a', [drill]);
+  setTime('2026-12-02T12:00');
+  sendTools(company, 'foreman', 'job-b', [drill]);
+  setTime('2026-12-08T16:00');
+  company.runOperation('warehouse', 'checkInTools', {
+    placeId: 'main-warehouse',
+    lines: company.listToolLines([drill.id]),
+  });
+}
+
+test('acceptance 21: December charges a drill to two jobs, and still does after its rate changes', async ({
+  openPage,
+}) => {
+  const company = await seedTestCompany(arrangeDrillHistory);
+  const [category] = company.listRecords('categories');
+  const page = await openConsole(openPage, { company, userId: 'warehouse', path: '/#/categories' });
+
+  async function expectDecemberCharges(expectedRatesCents) {
+    await expect
+      .poll(async () => (await readStoredRecord(company, 'prices', category.id))?.entries)
+      .toMatchObject(expectedRatesCents.map((amountCents) => ({ amountCents })));
+    await openSection(page, 'Reports');
+    await page.getByRole('link', { name: 'Job cost' }).click();
+    await chooseOption(page, 'Period', 'December 2026');
+    await expect(page).toHaveURL(/from=2026-12-01&to=2026-12-31/);
+    await expect(page.getByRole('row')).toHaveText([
+      /Cost/,
+      /Job A.*\$40\.00$/,
+      /Job B.*\$200\.00$/,
+      /Total.*\$240\.00$/,
+    ]);
+  }
+
+  await findRow(page, 'Drills').click();
+  await submitDialog(page, { 'Day rate (optional)': '40', 'Effective from': '2026-12-15' });
+  await expectDecemberCharges([4000]);
+
+  await openSection(page, 'Categories');
+  await findRow(page, 'Drills').click();
+  await findButton(page, 'New price').click();
+  await page.getByRole('dialog').getByLabel('Day rate', { exact: true }).first().fill('55');
+  await submitDialog(page);
+  await expect(findRow(page, 'Drills')).toContainText('$55.00');
+  await expectDecemberCharges([4000, 5500]);
+
+  await findRow(page, 'Job B').click();
+  await expect(findRow(page, 'Drill 1')).toHaveText(/TL-1.*5\s*days\s*\$40\.00\s*\$200\.00/);
+});
