@@ -25,7 +25,19 @@ const TEMPLATE_FIELDS: Record<ImportRecordType, ImportField[]> = {
     'vendor',
     'warrantyEndDate',
   ],
-  items: ['sku', 'name', 'unit', 'quantity', 'minQty', 'reorderQty', 'placeName'],
+  items: [
+    'sku',
+    'name',
+    'unit',
+    'quantity',
+    'minQty',
+    'reorderQty',
+    'placeName',
+    'unitCostCents',
+    'supplier',
+    'partNumber',
+    'barcode',
+  ],
   users: ['name', 'email', 'phone', 'role', 'locale'],
 };
 

@@ -1,6 +1,7 @@
 const PLACE_NAMES =
   'checkout location, current location, place, * location, default location, primary folder, folder, * jobsite, job location, job, project, * site, warehouse, van, truck, vehicle, stored at, located at, where';
 const AREA_NAMES = 'subfolder level, area, sublocation, zone, room, aisle, shelf';
+const BARCODE_NAMES = 'barcode, manufacturer barcode, upc, ean, gtin';
 const ITEM_NAMES = 'item name, entry name, product name, title, item, product';
 
 /**
@@ -16,7 +17,7 @@ export const COLUMN_NAMES = {
     make: 'make, manufacturer, brand',
     model: 'model, make model, manufacturer model, brand model',
     serialNumber: '* serial, manufacturer serial, vin',
-    barcode: 'barcode, manufacturer barcode, upc, ean, gtin',
+    barcode: BARCODE_NAMES,
     placeName: PLACE_NAMES,
     areaName: AREA_NAMES,
     holderName:
@@ -47,6 +48,12 @@ export const COLUMN_NAMES = {
     minQty:
       'minimum, minimum quantity, minimum level, minimum amount, minimum stock, minimum stock level, minimum on hand, reorder point, reorder level, reorder at',
     reorderQty: 'reorder quantity, reorder amount, order quantity',
+    supplier: 'vendor, preferred vendor, primary vendor, default vendor, purchase from',
+    partNumber:
+      'vendor part number, vendor sku, vendor item number, manufacturer part number, manufacturer part, manufacturer number, mpn',
+    barcode: BARCODE_NAMES,
+    unitCostCents:
+      'unit cost, cost each, cost per unit, cost, purchase cost, last cost, average cost, purchase price, unit price, price each, price per unit, price',
     placeName: PLACE_NAMES,
     areaName: AREA_NAMES,
     qrCode: 'label code',
@@ -86,6 +93,9 @@ export const FIRST_COLUMN_FIELDS: readonly ImportField[] = [
   'costCents',
   'purchaseDate',
   'vendor',
+  'supplier',
+  'partNumber',
+  'unitCostCents',
   'warrantyEndDate',
 ];
 export const DATE_FIELDS: readonly ImportField[] = ['purchaseDate', 'warrantyEndDate'];

@@ -9,6 +9,7 @@ const WORD_FORMS = `
   archived archivado
   asset equipment equip eqpt eq activo equipo
   assigned asignado asignada
+  average avg promedio
   balance saldo
   barcode barras
   brand marca
@@ -47,6 +48,7 @@ const WORD_FORMS = `
   old anterior
   order pedir pedido
   part parte
+  per por
   phone telephone telefono tel ph
   place lugar
   point punto

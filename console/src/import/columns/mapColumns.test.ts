@@ -24,7 +24,8 @@ test.each([
     'Vendor phone|Repair cost|Model year|Date assigned|Previous location|Location history|Warranty status|Private notes|Tags|PO #|Employee ID|Barcode/QR1-Type',
   ],
   ['items', 'minQty', 'Min. Amount|MinQty|Existencia mínima'],
-  ['items', undefined, 'Unit cost|Qty on order|Max qty'],
+  ['items', 'unitCostCents', 'Unit cost|Cost/Unit|Avg. cost|Precio unitario'],
+  ['items', undefined, 'Total cost|Qty on order|Max qty'],
   ['users', 'phone', 'Cell #|Mobile Phone Number|Teléfono celular'],
   ['users', undefined, 'Employee ID|Emergency phone|Username'],
 ])('%s: the names of %s', (recordType, expectedField, names) => {

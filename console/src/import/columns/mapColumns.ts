@@ -24,6 +24,9 @@ import { hasUnknownWords, matchColumnName, type ColumnMatch } from './matchColum
 /** For each field, the indexes of the columns that supply it. */
 export type ColumnMapping = Partial<Record<ImportField, number[]>>;
 
+/** The price of more than one unit, as in "Cost (per 100)", "Price (M)" or "Cost (total)". */
+const BULK_PRICE_NAME = /\b1[,.]?0{2,3}(?!\d)|\b(?:c|m|mft|hundred|thousand|ciento|millar|total|ext\w*)\b/i;
+
 interface MatchedColumn extends ColumnMatch {
   index: number;
   name: string;
@@ -38,7 +41,8 @@ export function listColumnNames(headerCells: readonly Cell[]): string[] {
 function matchColumns(columnNames: readonly string[], recordType: ImportRecordType): MatchedColumn[] {
   const columns = columnNames.flatMap((name, index) => {
     const match = name ? matchColumnName(name, recordType) : undefined;
-    return match ? { ...match, index, name } : [];
+    if (!match || (match.field === 'unitCostCents' && BULK_PRICE_NAME.test(name))) return [];
+    return { ...match, index, name };
   });
   // Sortly numbers its levels of areas.
   return sortBy(columns, ['rank', ({ name }) => name.replace(/\D/g, '')]);
@@ -67,6 +71,16 @@ function reassignCodeColumns(
   });
 }
 
+/** A part, catalog or model number is the SKU, unless a better column is. */
+function reassignPartNumbers(columns: MatchedColumn[]): MatchedColumn[] {
+  const skuName = foldText(sortBy(columns, ['rank']).find(({ field }) => field === 'sku')?.name ?? '');
+  return columns.map((column) => {
+    if (column.field !== 'sku' || foldText(column.name) === skuName) return column;
+    const isPartNumber = ['part', 'catalog', 'model'].some((word) => hasWord(column, word));
+    return isPartNumber ? { ...column, field: 'partNumber', rank: Infinity } : column;
+  });
+}
+
 /** A single-column field gets several indexes only when its best name is repeated, which is ambiguous. */
 export function suggestMapping(
   columnNames: readonly string[],
@@ -82,11 +96,13 @@ export function suggestMapping(
       ? namedColumns
       : reassignCodeColumns(namedColumns, recordType === 'tools' ? 'assetNo' : 'sku', listValues);
   const mapping: ColumnMapping = mapValues(
-    groupBy(sortBy(columns, ['rank']), (column) => column.field),
+    groupBy(sortBy(reassignPartNumbers(columns), ['rank']), (column) => column.field),
     (fieldColumns, field) => {
       const bestName = foldText(fieldColumns[0]?.name ?? '');
+      const takesFirstColumn =
+        FIRST_COLUMN_FIELDS.includes(field) || (recordType === 'items' && field === 'barcode');
       return fieldColumns
-        .slice(0, FIRST_COLUMN_FIELDS.includes(field) ? 1 : undefined)
+        .slice(0, takesFirstColumn ? 1 : undefined)
         .filter(({ name }) => MULTI_COLUMN_FIELDS.includes(field) || foldText(name) === bestName)
         .map(({ index }) => index);
     },

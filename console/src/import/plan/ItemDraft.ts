@@ -8,17 +8,29 @@ import { createRandomCode } from '@/console/src/randomCodes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { createEdit } from '@/domain/editedFields';
 import { MAX_BINS_PER_LINE, type ItemImportLine } from '@/domain/imports/importItems';
+import type { ItemDetails } from '@/domain/materials/catalog';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import { sumQuantities } from '@/domain/materials/quantity';
 import type { Bin, Item } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 
 import type { PlanContext, RowDecision, RowNote } from './importPlan';
+import { compareOfficeCells } from './itemCells';
 import type { RowLocation } from './locations';
 import { createBinMemory, type BinMatch } from './matchBins';
 import type { ItemMatch } from './matchItems';
 import { RowComparison } from './RowComparison';
 
-const ITEM_FIELDS = ['sku', 'name', 'unit', 'minQty', 'reorderQty'] as const;
+const ITEM_FIELDS = [
+  'sku',
+  'name',
+  'unit',
+  'minQty',
+  'reorderQty',
+  'supplier',
+  'partNumber',
+  'barcode',
+] as const;
 
 /** The line of one item, to which each of its rows adds a bin. */
 export class ItemDraft {
@@ -27,7 +39,7 @@ export class ItemDraft {
   readonly rowNumbers: number[] = [];
   /** Whether the line has cells to remember, although it may change nothing. */
   hasNewMemory = false;
-  private readonly details: Pick<Item, (typeof ITEM_FIELDS)[number]>;
+  private readonly details: ItemDetails;
   private readonly comparison: RowComparison;
   private readonly changesItem: boolean;
   private readonly removedBins: Bin[];
@@ -40,7 +52,7 @@ export class ItemDraft {
     private readonly firstRow: ItemRow,
     { removedItem, createSku }: { removedItem: Item | undefined; createSku(): string },
   ) {
-    const { t, source, removedSource } = context;
+    const { t, removedSource } = context;
     const { item, rowKey } = match;
     if (!item && match.isAmbiguous) throw new ImportError('ambiguousItem');
     if (!item && !firstRow.name) throw new ImportError('missingName');
@@ -49,12 +61,9 @@ export class ItemDraft {
       sku: { isEquivalent: normalizeCode(firstRow.sku ?? '') === item?.skuKey },
       unit: { isEquivalent: !!item && isSameUnit(firstRow.unit ?? '', item.unit) },
     });
-    const extraFields = this.comparison.pickOtherColumns(
-      firstRow.otherColumns,
-      source.getRecord('itemExtras', item?.id)?.extraFields,
-    );
+    const { hasChanges, ...officeCells } = compareOfficeCells(context, this.comparison, firstRow, item);
     const memory = { rowKey, cellHashes: this.comparison.cells.toString() };
-    this.changesItem = Object.keys(changes).length + extraFields.length > 0;
+    this.changesItem = hasChanges || Object.keys(changes).length > 0;
     this.removedBins = [...removedSource.queryRecords('bins', 'itemId', item?.id ?? removedItem?.id ?? '')];
     if (item) {
       this.details = { ...item, ...changes };
@@ -63,14 +72,14 @@ export class ItemDraft {
         changes: createEdit(changes, item),
         bins: [],
         matchedBins: [],
-        extraFields,
+        ...officeCells,
         memory,
       };
       this.hasNewMemory = !this.isRemembered(item.id, memory);
     } else {
       const defaults = { name: '', unit: t('console.materials.defaultUnit'), minQty: 0, reorderQty: 0 };
       this.details = { ...defaults, ...changes, sku: firstRow.sku ?? createSku() };
-      this.line = { details: this.details, removedId: removedItem?.id, bins: [], extraFields, memory };
+      this.line = { details: this.details, removedId: removedItem?.id, bins: [], ...officeCells, memory };
     }
   }
 
@@ -107,7 +116,7 @@ export class ItemDraft {
     return {
       action,
       identifier: details.sku,
-      detail: `${balance} ${details.unit} · ${placeLabel}`,
+      detail: `${formatAmount(balance, details)} · ${placeLabel}`,
       notes,
       nearMatch: nearItem ? nearMatch : nearBin && { recordId: nearBin.itemId, type: 'assumed' },
       hasLaterEdit: isFirstRow && this.comparison.hasLaterEdit,

@@ -3,6 +3,7 @@ import type { ItemRow } from '@/console/src/import/rows/itemRows';
 import { toNameKey } from '@/console/src/import/rows/placePaths';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { MAX_ITEM_LINE_COUNT } from '@/domain/imports/importItems';
+import { formatAmount } from '@/domain/materials/formatAmount';
 import type { Item } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 
@@ -82,7 +83,7 @@ export function* planItems(context: PlanContext, rows: readonly ItemRow[]): Step
         id,
         identifier: sku,
         name,
-        detail: `${balance} ${unit} · ${getPlaceLabel(source, placeId)}`,
+        detail: `${formatAmount(balance, { unit })} · ${getPlaceLabel(source, placeId)}`,
       });
     }),
     operations: yield* packLines('importItems', context.importId, drafts, MAX_ITEM_LINE_COUNT),

@@ -42,7 +42,7 @@ export function createTableContext(table: Table, mapping: ColumnMapping, options
       .map(getCellText);
   const numberTexts = [
     ...listTexts(QUANTITY_FIELDS).map((text) => splitQuantity(text).numberText),
-    ...listTexts(['costCents']).map(removeCurrencyMarks),
+    ...listTexts(['costCents', 'unitCostCents']).map(removeCurrencyMarks),
   ];
   return {
     columnNames: table.columnNames,

@@ -4,14 +4,16 @@ import { QUANTITY_FIELDS } from '@/console/src/import/columns/columnNames';
 import { ImportError } from '@/console/src/import/importIssues';
 import { consoleI18n } from '@/console/src/locales/i18n';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
-import { itemDetailsSchema } from '@/domain/materials/catalog';
+import { itemDetailsSchema, MAX_SKU_LENGTH } from '@/domain/materials/catalog';
 import { addQuantities } from '@/domain/materials/quantity';
 import { LOCALES } from '@/domain/people/types';
+import { MAX_NAME_LENGTH } from '@/domain/schemas';
 
 import { readOtherColumns } from './otherColumns';
 import { toNameKey } from './placePaths';
 import type { ImportRow, OtherColumn, RowFormat } from './RowFormat';
-import { findUnit, readQuantity } from './typedValues';
+import type { RowReader } from './RowReader';
+import { findUnit, readOptionalText, readPriceCents, readQuantity } from './typedValues';
 
 /** An item in one place. Null stands for an empty cell. `name` is empty in a row that only updates its SKU. */
 export interface ItemRow extends ImportRow {
@@ -21,6 +23,12 @@ export interface ItemRow extends ImportRow {
   minQty: number | null;
   reorderQty: number | null;
   quantity: number | null;
+  supplier: string | null;
+  partNumber: string | null;
+  barcode: string | null;
+  unitCostCents: number | null;
+  /** The columns that supplied those four fields. An earlier import may have stored them as other columns. */
+  purchasingColumnNames: string[];
   placeName: string | null;
   /** The label of the row's bin, by which the Bins export tells apart two bins in one place. */
   binCode: string;
@@ -48,6 +56,21 @@ function getBinKey(row: ItemRow): string {
   return `${getItemKey(row)}\n${row.placeName ?? ''}`;
 }
 
+function readPurchasingFields(reader: RowReader) {
+  const previousCount = reader.usedIndexes.size;
+  const values = {
+    supplier: readOptionalText(reader, 'supplier', MAX_NAME_LENGTH),
+    partNumber: readOptionalText(reader, 'partNumber', MAX_SKU_LENGTH),
+    barcode: readOptionalText(reader, 'barcode', MAX_SKU_LENGTH),
+    unitCostCents: readPriceCents(reader, 'unitCostCents'),
+  };
+  const indexes = [...reader.usedIndexes].slice(previousCount);
+  return {
+    ...values,
+    purchasingColumnNames: indexes.flatMap((index) => reader.table.columnLabels[index] ?? []),
+  };
+}
+
 export const itemRowFormat: RowFormat<ItemRow> = {
   readRow(reader) {
     const unit = reader.readText('unit') || findUnit(reader, QUANTITY_FIELDS);
@@ -65,6 +88,7 @@ export const itemRowFormat: RowFormat<ItemRow> = {
       quantity: readQuantity(reader, 'quantity', unit),
       placeName: reader.readPlaceName(),
       binCode: reader.readText('qrCode'),
+      ...readPurchasingFields(reader),
       otherColumns: readOtherColumns(reader).filter(({ value }) => !LOW_STOCK_TEXTS.includes(value)),
       notes: reader.notes,
     };

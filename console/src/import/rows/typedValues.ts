@@ -1,9 +1,15 @@
 import type { ImportField } from '@/console/src/import/columns/columnNames';
-import { MAX_QUOTED_LENGTH, type ImportIssueCode } from '@/console/src/import/importIssues';
+import {
+  catchImportError,
+  ImportError,
+  MAX_QUOTED_LENGTH,
+  type ImportIssueCode,
+} from '@/console/src/import/importIssues';
 import { toDateText } from '@/console/src/import/read/cells';
 import { listDateReadings } from '@/domain/dateText';
 import { quantitySchema } from '@/domain/materials/quantity';
 import { listMoneyReadings } from '@/domain/money';
+import { MAX_PRICE_CENTS, toPriceCents } from '@/domain/prices/amounts';
 import type { CalendarDate } from '@/domain/records/types';
 import { MAX_COST_CENTS } from '@/domain/tools/toolPurchases';
 
@@ -86,6 +92,29 @@ export function readCents(reader: RowReader, field: ImportField): number | null 
       (cents) => cents <= MAX_COST_CENTS,
     ),
   );
+}
+
+/** As `readCents`, with the four decimals of a price. */
+export function readPriceCents(reader: RowReader, field: ImportField): number | null {
+  return readOptionalValue(reader, field, 'notMoney', 'ambiguousNumber', (text, isNumber) =>
+    listMoneyReadings(text, isNumber ? 'point' : reader.table.decimalSeparator, toPriceCents).filter(
+      (cents) => cents <= MAX_PRICE_CENTS,
+    ),
+  );
+}
+
+/** A cell that is too long, or that a spreadsheet has converted, does not refuse its row but stays an other column. */
+export function readOptionalText(reader: RowReader, field: ImportField, maxLength: number): string | null {
+  const index = reader.findFilledColumn(field);
+  const result = catchImportError(() => {
+    const text = reader.readIdentifier(field);
+    if (text.length > maxLength) throw reader.createError('tooLong', index, { maximum: maxLength });
+    return text;
+  });
+  if (!(result instanceof ImportError)) return result || null;
+  reader.usedIndexes.delete(index);
+  reader.notes.push(result.issue);
+  return null;
 }
 
 export function readDate(reader: RowReader, field: ImportField): CalendarDate | null {

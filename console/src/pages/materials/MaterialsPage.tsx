@@ -4,43 +4,35 @@ import { useTranslation } from 'react-i18next';
 
 import { AddButton, ImportButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
-import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
-import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
-import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { useColumns } from '@/console/src/tables/useColumns';
 import type { Item } from '@/domain/materials/types';
+import { getPriceCents } from '@/domain/prices/priceHistory';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
 
 import { BinDialog } from './BinDialog';
 import { ItemDialog } from './ItemDialog';
-import { listItemStock, type ItemStock } from './itemStock';
-
-const createColumns: ColumnFactory<ItemStock> = (t, view) => [
-  { header: t('console.fields.name'), getValue: (item) => item.name, width: 260 },
-  { header: t('console.fields.sku'), getValue: (item) => item.sku },
-  { header: t('console.fields.quantity'), getValue: (item) => item.total, isNumeric: true, width: 110 },
-  { header: t('console.fields.unit'), getValue: (item) => item.unit, width: 90 },
-  { header: t('console.fields.minQty'), getValue: (item) => item.minQty, isNumeric: true, width: 100 },
-  { header: t('console.fields.reorderQty'), getValue: (item) => item.reorderQty, isHidden: true },
-  {
-    header: t('console.fields.status'),
-    getValue: (item) => (item.isLow ? t('materials.lowStock') : null),
-    renderCell: (item) => item.isLow && <StatusPill tone="warning" label={t('materials.lowStock')} />,
-    width: 160,
-  },
-  ...createExtraFieldColumns(view, 'itemExtras'),
-];
+import { listItemStock } from './itemStock';
+import { createMaterialColumns } from './materialColumns';
 
 export function MaterialsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
   const [status] = useSearchParam('status');
+  const today = useToday();
   const items = useRecordSelector(
-    useCallback((view) => listItemStock(view).filter((item) => !status || item.isLow), [status]),
+    useCallback(
+      (view) =>
+        listItemStock(view)
+          .filter((item) => !status || item.isLow)
+          .map((item) => ({ ...item, unitCostCents: getPriceCents(view, item.id, today) })),
+      [status, today],
+    ),
   );
   const editItem = (item?: Item) => openDialog((props) => <ItemDialog item={item} {...props} />);
   const emptyState = {
@@ -61,7 +53,7 @@ export function MaterialsPage() {
       <DataTable
         label={t('console.sections.materials')}
         rows={items}
-        columns={useColumns(createColumns)}
+        columns={useColumns(createMaterialColumns)}
         filters={
           <FilterSelect
             name="status"
