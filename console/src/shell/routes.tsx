@@ -6,6 +6,7 @@ import { KitsPage } from '@/console/src/pages/kits/KitsPage';
 import { LabelsPage } from '@/console/src/pages/labels/LabelsPage';
 import { BinsPage } from '@/console/src/pages/materials/BinsPage';
 import { MaterialsPage } from '@/console/src/pages/materials/MaterialsPage';
+import { ReordersPage } from '@/console/src/pages/materials/ReordersPage';
 import { PeoplePage } from '@/console/src/pages/people/PeoplePage';
 import { PlacesPage } from '@/console/src/pages/places/PlacesPage';
 import { ProjectPage } from '@/console/src/pages/projects/ProjectPage';
@@ -34,6 +35,7 @@ export const ROUTES: RouteObject[] = [
       { path: 'kits', Component: KitsPage },
       { path: 'materials', Component: MaterialsPage },
       { path: 'bins', Component: BinsPage },
+      { path: 'reorders', Component: ReordersPage },
       { path: 'places', Component: PlacesPage },
       { path: 'projects', Component: ProjectsPage },
       { path: 'projects/:projectId', Component: ProjectPage },

@@ -11,6 +11,7 @@ import {
   QrCode,
   Settings,
   Shapes,
+  ShoppingCart,
   Users,
 } from 'lucide-react';
 
@@ -24,6 +25,7 @@ export const SECTION_ICONS = {
   kits: BriefcaseBusiness,
   materials: Package,
   bins: Boxes,
+  reorders: ShoppingCart,
   places: MapPin,
   projects: MapIcon,
   people: Users,

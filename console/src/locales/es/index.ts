@@ -3,7 +3,17 @@ import imports from './imports';
 import pdf from './pdf';
 import plans from './plans';
 import records from './records';
+import reorders from './reorders';
 import reports from './reports';
 import shell from './shell';
 
-export const es = { ...imports, ...importPlan, ...pdf, ...plans, ...records, ...reports, ...shell };
+export const es = {
+  ...imports,
+  ...importPlan,
+  ...pdf,
+  ...plans,
+  ...records,
+  ...reorders,
+  ...reports,
+  ...shell,
+};

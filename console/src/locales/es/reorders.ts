@@ -1,0 +1,33 @@
+import type en from '@/console/src/locales/en/reorders';
+
+export default {
+  reorders: {
+    orders: 'Órdenes de compra',
+    order: 'Orden',
+    orderTitle: 'Orden de compra {{number}}',
+    newOrder: 'Nueva orden de compra',
+    orderDate: 'Fecha de la orden',
+    orderedBy: 'Pedido por',
+    toOrder: 'Por pedir',
+    ordered: 'Pedido',
+    received: 'Recibido',
+    items: 'Artículos',
+    itemCount_one: '1 artículo',
+    itemCount_other: '{{count, number}} artículos',
+    amount: 'Importe',
+    total: 'Total',
+    partialTotal: 'El total no incluye los artículos sin costo unitario.',
+    note: 'Nota para el proveedor',
+    noteHint: 'Por ejemplo, dónde y cuándo entregar.',
+    lineLimit: 'Una orden admite hasta {{maximum}} artículos. Los demás quedan por pedir, para otra orden.',
+    sendHint: 'Obtienes un PDF numerado para enviarlo al proveedor. Toolmuster no envía nada.',
+    unnumbered: 'Una orden recibe su número y su PDF cuando se sincroniza.',
+    download: 'Descargar PDF',
+    olderOrders: 'Ver órdenes de hace más de 30 días',
+    olderOrdersFailed: 'Las órdenes anteriores necesitan conexión.',
+    noOrders: 'No hay órdenes de compra recientes',
+    noOrdersHint: 'Elige “Pedir todo” en los pedidos de un proveedor para crear una.',
+    readOnly: 'Solo el personal de bodega agrega, cambia y hace pedidos.',
+    changeOwnRole: 'Cambiar mi rol',
+  },
+} satisfies typeof en;
