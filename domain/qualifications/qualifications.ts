@@ -8,7 +8,8 @@ import type { CalendarDate, RecordReader, RecordTypes } from '@/domain/records/t
 import { hasRole } from '@/domain/roles';
 import { foldText } from '@/domain/text';
 
-import { qualifications } from './collections';
+/** The number of `deriveStoredQualifications` among the migrations. */
+export const QUALIFICATIONS_FORMAT_VERSION = 10;
 
 type HeldCardType = RecordTypes['qualifications']['heldTypes'][number];
 
@@ -46,8 +47,11 @@ export const deriveStoredQualifications = defineMigration({
   migrateRecord: (transaction, card) => updateQualifications(transaction, card.userId),
 });
 
-export function canReadQualifications(viewer: User, userId: string): boolean {
-  return viewer.id === userId || hasRole(viewer, ...qualifications.visibility.roles);
+/** The warehouse reads no cards, so it knows nothing until the migration has derived their records. */
+export function canReadQualifications(reader: RecordReader, viewer: User, userId: string): boolean {
+  if (viewer.id === userId || hasRole(viewer, 'foreman', 'manager')) return true;
+  const formatVersion = reader.getRecord('companies', viewer.companyId)?.formatVersion ?? 0;
+  return hasRole(viewer, 'warehouse') && formatVersion >= QUALIFICATIONS_FORMAT_VERSION;
 }
 
 /** Types match whatever their case and accents, as in the company's list. A card is valid through `expiresOn`. */

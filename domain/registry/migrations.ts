@@ -3,7 +3,10 @@ import { deriveToolPeriods } from '@/domain/custody/migrations';
 import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
 import { markUsersWithoutSignIn } from '@/domain/people/migrations';
 import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
-import { deriveStoredQualifications } from '@/domain/qualifications/qualifications';
+import {
+  deriveStoredQualifications,
+  QUALIFICATIONS_FORMAT_VERSION,
+} from '@/domain/qualifications/qualifications';
 import type { MigrationTable } from '@/domain/records/defineMigration';
 import { createToolCategories } from '@/domain/tools/categories';
 import { expireRetiredTools } from '@/domain/tools/retiredLabels';
@@ -18,6 +21,6 @@ export const MIGRATIONS: MigrationTable = {
   7: purgeEventCoordinates,
   8: createToolCategories,
   9: markUsersWithoutSignIn,
-  10: deriveStoredQualifications,
+  [QUALIFICATIONS_FORMAT_VERSION]: deriveStoredQualifications,
   11: deriveToolPeriods,
 };

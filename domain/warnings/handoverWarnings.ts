@@ -61,7 +61,7 @@ function listCardCauses(
   { tool, destination }: AddressedTool,
   today: CalendarDate,
 ): WarningCause[] {
-  if (destination?.toType !== 'person' || !canReadQualifications(viewer, destination.toId)) return [];
+  if (destination?.toType !== 'person' || !canReadQualifications(reader, viewer, destination.toId)) return [];
   const userId = destination.toId;
   return listMissingToolCards(reader, tool, userId, today).map((card) => ({ kind: 'card', userId, ...card }));
 }

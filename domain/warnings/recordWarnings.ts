@@ -42,7 +42,7 @@ function recordCardWarning(
 ): void {
   const { id, toolId, fromUserId, toId: userId } = line;
   if (line.toType !== 'person') return;
-  if (!canReadQualifications(context.requireRecord('users', event.userId), userId)) return;
+  if (!canReadQualifications(context, context.requireRecord('users', event.userId), userId)) return;
   const tool = context.requireRecord('tools', toolId);
   const missingQualifications = listMissingToolCards(context, tool, userId, date);
   if (missingQualifications.length === 0 || context.getRecord('cardWarnings', id)) return;

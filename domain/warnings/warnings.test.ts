@@ -4,6 +4,7 @@ import { getPlaceDestination } from '@/domain/custody/destinations';
 import { canReadRecord } from '@/domain/registry/visibility';
 import { DAY_MS } from '@/domain/time';
 import { createCompanyView } from '@/tests/support/companyView';
+import { addCertification } from '@/tests/support/fieldRecords';
 import { addPool } from '@/tests/support/pools';
 import { createSigningPayload } from '@/tests/support/signatures';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
@@ -87,6 +88,14 @@ describe('a missing card', () => {
     expect(listCauses(viewerId, 'crew', [addLift(company)])).toEqual(
       Array(expectedCount).fill({ kind: 'card', userId: 'crew', type: 'Aerial Lift', expiredOn: YESTERDAY }),
     );
+  });
+
+  test('is not mistaken for a stored card that the migration has yet to reach', () => {
+    company.updateRecord('companies', company.companyId, { formatVersion: 1 });
+    addCertification(company, 'crew', { type: 'Aerial Lift' });
+    for (const viewerId of ['warehouse', 'foreman', 'crew'])
+      expect(listCauses(viewerId, 'crew', [addLift(company)])).toEqual([]);
+    expect(listCauses('crew-2', 'crew-2', [addLift(company)])).toHaveLength(1);
   });
 
   test('is no concern with a valid one, or for a van or jobsite', () => {
