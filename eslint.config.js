@@ -38,7 +38,7 @@ const ALLOWED_IMPORTS = {
 const AREA_ORDERS = {
   domain: {
     areas: `records operations notifications
-      codes photos places prices tools pools search ble nfc detections custody condition inspections kits counts people company auth
+      codes photos places prices tools pools search ble nfc detections custody repairs condition rentals inspections kits counts people company auth
       materials qualifications warnings certifications projects requests messages removal imports demo signatures counter *
       registry`,
     entryFiles: [],

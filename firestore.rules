@@ -54,7 +54,7 @@ service cloud.firestore {
 
         allow read: if collection in [
           'purchaseOrders', 'orderCounters',
-          'prices', 'toolPeriods',
+          'prices', 'toolPeriods', 'repairs',
           'toolPurchases', 'itemExtras', 'imports', 'importOrigins', 'importAnswers', 'removedRecords'
         ]
           && isActiveMember() && (getUser().role == 'warehouse' || isManager());

@@ -11,6 +11,8 @@ const VALUE_KEY_PREFIXES: Partial<Record<string, string>> = {
   priority: 'tasks.priorities',
   role: 'roles',
   type: 'placeTypes',
+  outcome: 'reasons',
+  isUnderWarranty: 'edits.booleans',
   isAdmin: 'edits.booleans',
   locationCaptureEnabled: 'edits.booleans',
   smsNotificationsEnabled: 'edits.booleans',

@@ -8,6 +8,8 @@ import { materialArea } from './materials';
 import { messageArea } from './messages';
 import { poolArea } from './pools';
 import { projectArea } from './projects';
+import { rentalArea } from './rentals';
+import { repairArea } from './repairs';
 import { requestArea } from './requests';
 import { settingsArea } from './settings';
 import { signatureArea } from './signatures';
@@ -25,6 +27,8 @@ export const AREAS: AreaModule<object>[] = [
   loanArea,
   tagArea,
   poolArea,
+  repairArea,
+  rentalArea,
   countArea,
   materialArea,
   projectArea,

@@ -9,6 +9,8 @@ import type { MaterialRoutes } from './materials/routes';
 import type { MessageRoutes } from './messages/routes';
 import type { PoolRoutes } from './pools/routes';
 import type { ProjectRoutes } from './projects/routes';
+import type { RentalRoutes } from './rentals/routes';
+import type { RepairRoutes } from './repairs/routes';
 import type { RequestRoutes } from './requests/routes';
 import type { SignatureRoutes } from './signatures/routes';
 import type { TagRoutes } from './tags/routes';
@@ -37,6 +39,8 @@ export type StackRoutes = ShellRoutes &
   MessageRoutes &
   PoolRoutes &
   ProjectRoutes &
+  RentalRoutes &
+  RepairRoutes &
   RequestRoutes &
   SignatureRoutes &
   TagRoutes &

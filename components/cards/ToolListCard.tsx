@@ -8,16 +8,18 @@ import { TOOL_STATUS_TONES } from '@/components/theme/toolStatusTones';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import type { RecordReader } from '@/domain/records/types';
 import type { ToolScope } from '@/domain/tools/toolScope';
-import type { Tool, ToolStatus } from '@/domain/tools/types';
+import { getDisplayStatus, isOnRent } from '@/domain/tools/toolStatus';
+import type { DisplayStatus, Tool, ToolStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { ToolDuePill } from './DuePill';
 import { ListCard, type ListCardProps } from './ListCard';
+import { RentalPill } from './RentalPill';
 import { useSelectableRow } from './selectableRows';
 import { StatusPill } from './StatusPill';
 import { ToolThumbnail } from './ToolThumbnail';
 
-export function ToolStatusPill({ status }: { status: ToolStatus }) {
+export function ToolStatusPill({ status }: { status: DisplayStatus }) {
   const { t } = useTranslation();
   return (
     <StatusPill
@@ -63,7 +65,8 @@ export function ToolListCard({
   const location =
     tool.status === 'in_transit' ? t('toolSummary.inTransitTo', { name: locationName }) : locationName;
   const selectionProps = useSelectableRow(() => Array<Tool>(unitCount).fill(tool));
-  const showsStatus = pills === undefined && tool.status !== usualStatus;
+  const status = useRecordSelector((view) => getDisplayStatus(view, tool));
+  const showsStatus = pills === undefined && status !== usualStatus;
   return (
     <ListCard
       testID={`tool-${tool.assetNo}`}
@@ -73,10 +76,11 @@ export function ToolListCard({
       onPress={() => navigation.navigate('Tool', { toolId: tool.id })}
       pills={
         <>
-          {showsStatus ? <ToolStatusPill status={tool.status} /> : pills}
-          {tool.isDamaged && !(pills === undefined && tool.status === 'damaged') && (
+          {showsStatus ? <ToolStatusPill status={status} /> : pills}
+          {tool.isDamaged && !(pills === undefined && status === 'damaged') && (
             <ToolStatusPill status="damaged" />
           )}
+          {isOnRent(tool) && <RentalPill offRentDate={tool.offRentDate} />}
           <ToolDuePill tool={tool} />
           <UnsyncedMark collection="tools" id={tool.id} />
         </>

@@ -9,14 +9,16 @@ import { useRecordList, useRecordView } from '@/hooks/data/useRecords';
 
 import type { ChoiceOption } from './Choice';
 
-/** Returns the company's places by name. `rootType` limits them to places of that type and their areas. */
+/** Returns by name the places of `rootType` and their areas or, without it, every place but the repair shops. */
 export function usePlaceOptions(rootType?: PlaceType): ChoiceOption[] {
   const { t } = useTranslation();
   const view = useRecordView();
   const places = useRecordList('places');
   return useMemo(() => {
     const options = places
-      .filter((place) => !rootType || getRootPlace(view, place.id)?.type === rootType)
+      .filter((place) =>
+        rootType ? getRootPlace(view, place.id)?.type === rootType : place.type !== 'repair_shop',
+      )
       .map(({ id, type }) => ({
         id,
         label: getPlaceLabel(view, id),

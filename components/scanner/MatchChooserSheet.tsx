@@ -7,6 +7,7 @@ import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import type { CodeMatch } from '@/domain/codes';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { sortByText } from '@/domain/text';
+import { isOnRent } from '@/domain/tools/toolStatus';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 
 interface MatchChooserSheetProps {
@@ -41,6 +42,7 @@ export function MatchChooserSheet({ matches, onSelect, onClose }: MatchChooserSh
         detail: [
           t(`toolStatuses.${tool.status}`),
           tool.isDamaged && tool.status !== 'damaged' && t('toolStatuses.damaged'),
+          isOnRent(tool) && t('rentals.rented'),
           getToolLocationName(view, tool),
         ]
           .filter(Boolean)

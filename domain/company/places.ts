@@ -7,6 +7,7 @@ import type { RecordTransaction } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getRootPlace, listPlaceChain, listPlaceIdsWithin, MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
+import { requireStoragePlace } from '@/domain/places/repairShops';
 import { PLACE_TYPES, type Place, type PlaceType } from '@/domain/places/types';
 import type { RecordKey } from '@/domain/records/types';
 import { canHoldTools } from '@/domain/roles';
@@ -53,7 +54,7 @@ function validatePlace(
       (place) =>
         place.id !== placeId && place.parentPlaceId === parentPlaceId && foldText(place.name) === nameKey,
     );
-  if (parentPlaceId) transaction.requireRecord('places', parentPlaceId);
+  if (parentPlaceId) requireStoragePlace(transaction, parentPlaceId);
   if (isNameTaken) throw new OperationError('place_name_taken', { name });
   if (responsibleUserId && !canHoldTools(transaction.getRecord('users', responsibleUserId)))
     throw new OperationError('responsible_user_unavailable');
@@ -122,6 +123,11 @@ export const updatePlace = defineOperation({
       if (tools.length + projects.length + incomingLines.length + jobLines.length > 0)
         throw new OperationError('place_in_use', { name: place.name });
     }
+    if (
+      changes.type === 'repair_shop' &&
+      (placeIds.length > 1 || context.queryRecords('bins', 'placeId', placeId).length > 0)
+    )
+      throw new OperationError('place_has_storage', { name: place.name });
     if (place.type === 'warehouse' && context.queryRecords('places', 'type', 'warehouse').length === 0)
       throw new OperationError('last_warehouse');
     for (const line of incomingLines) {

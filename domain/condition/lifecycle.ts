@@ -11,14 +11,17 @@ import {
   listToolLineReads,
   toolLineSchema,
 } from '@/domain/custody/custodyState';
+import { clearDamage } from '@/domain/custody/damage';
+import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import type { ErrorCode } from '@/domain/operations/errors';
 import { getRejoinedPoolId } from '@/domain/pools/poolRecords';
+import { endRepair } from '@/domain/repairs/repairRecords';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
-import { trackCustody } from '@/domain/tools/trackCustody';
+import { isAtRepairShop } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 export const lifecycleNoteSchema = z.object({ note: noteSchema });
@@ -46,26 +49,25 @@ export const markRepaired = defineOperation({
         throw createConflictError(context, tool);
       assertToolCheck(tool, getRepairError(tool));
       recordToolEvent(context, tool.id, 'repaired', { note });
-      const changes = { isDamaged: false, damageReporterIds: [] };
+      clearDamage(context, tool.id, notifier, note);
+      // A repair at a shop stays open until the tool is back.
+      if (!isAtRepairShop(context, tool)) endRepair(context, tool, 'repaired');
       // A pending line stays open, and its decision sets the status.
-      if (tool.status === 'in_transit') {
-        context.updateRecord('tools', tool.id, changes);
-        trackCustody(context, tool);
-      } else {
-        changeCustody(context, tool.id, changes);
-      }
-      notifier.addTool(
-        [...tool.damageReporterIds, getResponsibleUserId(context, tool)],
-        'tool_repaired',
-        tool,
-        {
-          params: { note: note ?? '' },
-        },
-      );
+      if (tool.status !== 'in_transit') changeCustody(context, tool.id, {});
     }),
 });
 
 /** Takes a tool out of service, out of its holder's list and out of its kit. Its history stays. */
+export function applyRetirement(context: OperationContext, toolId: string): void {
+  changeCustody(context, toolId, {
+    status: 'retired',
+    holderUserId: null,
+    expectedPlaceId: null,
+    kitId: null,
+  });
+  updateRetiredLabel(context, toolId);
+}
+
 export const retireTool = defineOperation({
   schema: lifecycleNoteSchema.and(custodyLineSchema),
   roles: ['warehouse'],
@@ -77,13 +79,8 @@ export const retireTool = defineOperation({
         params: { note: note ?? '' },
       });
       recordToolEvent(context, tool.id, 'retire', { note });
-      changeCustody(context, tool.id, {
-        status: 'retired',
-        holderUserId: null,
-        expectedPlaceId: null,
-        kitId: null,
-      });
-      updateRetiredLabel(context, tool.id);
+      endRepair(context, tool, 'not_repaired');
+      applyRetirement(context, tool.id);
     }),
 });
 
@@ -95,7 +92,13 @@ export const reinstateTool = defineOperation({
     const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
     return applyToolLines(context, [line], (tool) => {
       assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
-      changeCustody(context, tool.id, { expectedPlaceId, poolId: getRejoinedPoolId(context, tool.id) });
+      changeCustody(context, tool.id, {
+        expectedPlaceId,
+        poolId: getRejoinedPoolId(context, tool.id),
+        // A rental that was returned is on rent again.
+        offRentDate: tool.vendorReturn?.offRentDate ?? tool.offRentDate,
+        vendorReturn: null,
+      });
       recordToolEvent(context, tool.id, 'reinstate', { placeId: expectedPlaceId });
       updateRetiredLabel(context, tool.id);
     });

@@ -8,6 +8,7 @@ import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
+import { requireStoragePlace } from '@/domain/places/repairShops';
 import {
   assertPoolReadLimit,
   listPoolReads,
@@ -110,7 +111,7 @@ const submitCount = defineOperation({
     );
     const [heldTools, missingTools] = partition(unfoundTools, hasHolderAndPlace);
     const count = context.createRecord('counts', {
-      placeId: context.requireRecord('places', placeId).id,
+      placeId: requireStoragePlace(context, placeId).id,
       method,
       results: {
         kind: 'tools',

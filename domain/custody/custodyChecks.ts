@@ -4,6 +4,7 @@ import { getRootPlace } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import { canHoldTools, hasRole } from '@/domain/roles';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
+import { isAtRepairShop } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 import type { DeferredDecision, Destination, LineAddress, TransferLine } from './types';
@@ -67,6 +68,7 @@ export function findBlockingDecision(
 
 function getImmovableToolError(reader: RecordReader, user: User, tool: Tool): ErrorCode | null {
   if (tool.status === 'in_transit') return 'already_in_transit';
+  if (isAtRepairShop(reader, tool)) return 'tool_at_shop';
   return getUnusableToolError(tool) ?? (findBlockingDecision(reader, user, tool) ? 'handover_waiting' : null);
 }
 

@@ -31,6 +31,24 @@ export function markDamaged(context: OperationContext, toolId: string, reporterI
   trackCustody(context, previousTool);
 }
 
+/** Clears a tool's damage without changing its custody, and tells its reporters and whoever has it. */
+export function clearDamage(
+  context: OperationContext,
+  toolId: string,
+  notifier: ToolNotifier,
+  note: string | null,
+): void {
+  const tool = context.requireRecord('tools', toolId);
+  context.updateRecord('tools', toolId, {
+    isDamaged: false,
+    status: deriveToolStatus(context, { ...tool, isDamaged: false }, tool.status),
+    damageReporterIds: [],
+  });
+  trackCustody(context, tool);
+  const userIds = [...tool.damageReporterIds, getResponsibleUserId(context, tool)];
+  notifier.addTool(userIds, 'tool_repaired', tool, { params: { note: note ?? '' } });
+}
+
 /** Tells the warehouse, and whoever now has the tool, of `report`. */
 export function notifyOfDamage(
   transaction: RecordTransaction,

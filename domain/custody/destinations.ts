@@ -11,10 +11,10 @@ import type { Tool } from '@/domain/tools/types';
 import { getDestinationError } from './custodyChecks';
 import type { Destination, LineAddress } from './types';
 
-/** Returns the destination for a place or one of its areas, or null for an unknown `placeId`. */
+/** Returns the destination for a place or one of its areas, or null for a repair shop or an unknown `placeId`. */
 export function getPlaceDestination(reader: RecordReader, placeId: string): Destination | null {
   const toType = getRootPlace(reader, placeId)?.type;
-  return toType && toType !== 'area' ? { toType, toId: placeId } : null;
+  return toType && toType !== 'area' && toType !== 'repair_shop' ? { toType, toId: placeId } : null;
 }
 
 export function getDestinationName(reader: RecordReader, { toType, toId }: Destination): string {

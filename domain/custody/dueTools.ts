@@ -1,9 +1,10 @@
 import { sortBy, union } from 'es-toolkit';
 
 import { addCalendarDays } from '@/domain/calendarDate';
-import { RecordIndex, type IndexedSource, type RecordChange } from '@/domain/records/RecordIndex';
+import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
-import type { CalendarDate, RecordKey, RecordReader } from '@/domain/records/types';
+import type { CalendarDate, RecordReader } from '@/domain/records/types';
+import { DatedToolIndex } from '@/domain/tools/DatedToolIndex';
 import type { Tool } from '@/domain/tools/types';
 
 import { listPendingLines } from './inbox';
@@ -18,27 +19,9 @@ export interface Loan {
   dueDate: CalendarDate;
 }
 
-class DatedToolIndex extends RecordIndex {
-  private readonly toolIds = new Set<string>();
-
+class DueDateIndex extends DatedToolIndex {
   constructor(source: RecordSource) {
-    super(source, ['tools']);
-  }
-
-  applyChange(change: RecordChange): boolean {
-    if (change.collection !== 'tools') return false;
-    this.indexRecord(change);
-    return !change.previous?.dueDate !== !change.current?.dueDate;
-  }
-
-  listToolIds(): string[] {
-    this.completeBuild();
-    return Array.from(this.toolIds);
-  }
-
-  protected override indexRecord({ id }: RecordKey): void {
-    if (this.source.getRecord('tools', id)?.dueDate) this.toolIds.add(id);
-    else this.toolIds.delete(id);
+    super(source, 'dueDate');
   }
 }
 
@@ -55,7 +38,7 @@ export function resolveLoans(reader: RecordReader, datedToolIds: readonly string
 
 /** Lists every loan. Only the first call for `source` reads every tool. */
 export function listLoans(source: IndexedSource): Loan[] {
-  return resolveLoans(source, source.getIndex(DatedToolIndex).listToolIds());
+  return resolveLoans(source, source.getIndex(DueDateIndex).listToolIds());
 }
 
 export function isFriday(date: CalendarDate): boolean {

@@ -5,7 +5,9 @@ import { resolveLoans } from '@/domain/custody/dueTools';
 import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import { getRootPlace } from '@/domain/places/placeTree';
 import { isSingleTool } from '@/domain/pools/poolRecords';
+import { RENTAL_DIGEST_SOURCE } from '@/domain/rentals/rentalDigest';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
+import { isAtRepairShop } from '@/domain/tools/toolStatus';
 
 import type { DigestEntry, DigestSource } from './types';
 
@@ -28,7 +30,7 @@ const listDueToolEntries: DigestSource['listEntries'] = (reader, toolIds, today)
             }
           : {
               userId,
-              section: `others${dueState}`,
+              section: `${isAtRepairShop(reader, tool) ? 'repairs' : 'others'}${dueState}`,
               name: `${tool.name} (${getToolLocationName(reader, tool)})`,
             };
       });
@@ -37,4 +39,5 @@ const listDueToolEntries: DigestSource['listEntries'] = (reader, toolIds, today)
 
 export const DIGEST_SOURCES: DigestSource[] = [
   { collection: 'tools', dateField: 'dueDate', leadDayCount: 0, listEntries: listDueToolEntries },
+  RENTAL_DIGEST_SOURCE,
 ];

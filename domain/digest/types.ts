@@ -1,7 +1,17 @@
 import type { CalendarDate, CollectionName, RecordReader } from '@/domain/records/types';
 
 /** In the order in which a digest lists them. Each has a heading under `digestSections` in `locales/`. */
-export const DIGEST_SECTIONS = ['ownOverdue', 'ownDueToday', 'othersOverdue', 'othersDueToday'] as const;
+export const DIGEST_SECTIONS = [
+  'ownOverdue',
+  'ownDueToday',
+  'othersOverdue',
+  'othersDueToday',
+  'repairsOverdue',
+  'repairsDueToday',
+  'rentalsOverdue',
+  'rentalsEndingToday',
+  'rentalsEndingSoon',
+] as const;
 export type DigestSection = (typeof DIGEST_SECTIONS)[number];
 
 export type DigestNotificationKind = 'digest';

@@ -18,6 +18,7 @@ import { applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { requireStoragePlace } from '@/domain/places/repairShops';
 import { priceCentsSchema } from '@/domain/prices/amounts';
 import { setPrice } from '@/domain/prices/priceHistory';
 import { reclaimLabelCode } from '@/domain/removal/removalRules';
@@ -156,7 +157,7 @@ export const importItems = defineImport({
     ),
   ],
   applyLine(context, line, position) {
-    for (const { placeId } of line.bins) context.requireRecord('places', placeId);
+    for (const { placeId } of line.bins) requireStoragePlace(context, placeId);
     const itemId = 'itemId' in line ? updateItem(context, line) : createItemOnce(context, line, position);
     const stockedPlaceIds = new Set(context.queryRecords('bins', 'itemId', itemId).map((bin) => bin.placeId));
     line.bins.forEach((bin, binIndex) => {

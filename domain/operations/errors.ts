@@ -14,6 +14,8 @@ import type { PhotoErrorCode } from '@/domain/photos/types';
 import type { PoolErrorCode } from '@/domain/pools/types';
 import type { PriceErrorCode } from '@/domain/prices/types';
 import type { ProjectErrorCode } from '@/domain/projects/types';
+import type { RentalErrorCode } from '@/domain/rentals/types';
+import type { RepairErrorCode } from '@/domain/repairs/types';
 import type { RequestErrorCode } from '@/domain/requests/types';
 import type { ToolErrorCode } from '@/domain/tools/types';
 
@@ -44,6 +46,8 @@ export type ErrorCode =
   | PoolErrorCode
   | PriceErrorCode
   | ProjectErrorCode
+  | RentalErrorCode
+  | RepairErrorCode
   | RequestErrorCode
   | ToolErrorCode;
 

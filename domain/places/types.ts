@@ -1,5 +1,5 @@
 import type { RecordTypes } from '@/domain/records/types';
 
-export const PLACE_TYPES = ['warehouse', 'van', 'jobsite', 'area'] as const;
+export const PLACE_TYPES = ['warehouse', 'van', 'jobsite', 'area', 'repair_shop'] as const;
 export type PlaceType = (typeof PLACE_TYPES)[number];
 export type Place = RecordTypes['places'];

@@ -72,6 +72,9 @@ export function countPoolUnits(tools: readonly Tool[]): PoolQuantity[] {
 export function getPoolJoinError(tool: Tool, poolId: string | null): ErrorCode | null {
   if (!isUnretired(tool)) return 'tool_retired';
   if (tool.kitId) return 'tool_in_kit';
+  // A unit has no card, on which a rental or a repair ends.
+  if (tool.rentalVendor) return 'tool_rented';
+  if (tool.repairId) return 'repair_open';
   return tool.poolId && tool.poolId !== poolId ? 'tool_in_pool' : null;
 }
 

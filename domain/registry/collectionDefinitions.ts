@@ -18,6 +18,7 @@ export * from '@/domain/prices/collections';
 export * from '@/domain/projects/collections';
 export * from '@/domain/qualifications/collections';
 export * from '@/domain/removal/collections';
+export * from '@/domain/repairs/collections';
 export * from '@/domain/requests/collections';
 export * from '@/domain/signatures/collections';
 export * from '@/domain/tools/collections';

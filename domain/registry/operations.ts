@@ -21,6 +21,8 @@ import { photoOperations } from '@/domain/photos/operations';
 import { poolOperations } from '@/domain/pools/operations';
 import { priceOperations } from '@/domain/prices/operations';
 import { projectOperations } from '@/domain/projects/operations';
+import { rentalOperations } from '@/domain/rentals/operations';
+import { repairOperations } from '@/domain/repairs/operations';
 import { requestOperations } from '@/domain/requests/operations';
 import { signatureOperations } from '@/domain/signatures/operations';
 import { toolOperations } from '@/domain/tools/operations';
@@ -45,6 +47,8 @@ export const OPERATIONS = {
   ...poolOperations,
   ...priceOperations,
   ...projectOperations,
+  ...rentalOperations,
+  ...repairOperations,
   ...requestOperations,
   ...addWarningRecording(signatureOperations),
   ...toolOperations,

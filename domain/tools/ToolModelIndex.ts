@@ -5,6 +5,7 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordKey } from '@/domain/records/types';
 import { foldText, toNaturalKey } from '@/domain/text';
 
+import { isOnRent } from './toolStatus';
 import type { Tool, ToolStatus } from './types';
 
 /** Spaces and hyphens, except between two digits. */
@@ -14,6 +15,8 @@ interface ModelEntry {
   toolsById: Map<string, Tool>;
   statusCounts: Partial<Record<ToolStatus, number>>;
   photoToolIds?: Set<string>;
+  /** Absent until a unit is on rent. */
+  rentedCount?: number;
 }
 
 export interface ToolModel {
@@ -22,6 +25,7 @@ export interface ToolModel {
   tool: Tool;
   unitCount: number;
   statusCounts: ModelEntry['statusCounts'];
+  rentedCount?: number;
 }
 
 /** Without a `status`, every unit counts that is not retired. */
@@ -70,7 +74,8 @@ export class ToolModelIndex extends RecordIndex {
     );
     if (!entry || unitCount === 0) return undefined;
     for (const tool of entry.toolsById.values()) {
-      if (isCountedStatus(tool.status, status)) return { id, tool, unitCount, statusCounts };
+      if (isCountedStatus(tool.status, status))
+        return { id, tool, unitCount, statusCounts, rentedCount: entry.rentedCount };
     }
     return undefined;
   }
@@ -146,6 +151,7 @@ export class ToolModelIndex extends RecordIndex {
     this.toolsById.set(tool.id, tool);
     entry.toolsById.set(tool.id, tool);
     entry.statusCounts[tool.status] = (entry.statusCounts[tool.status] ?? 0) + 1;
+    if (isOnRent(tool)) entry.rentedCount = (entry.rentedCount ?? 0) + 1;
     if (tool.photoUrl) (entry.photoToolIds ??= new Set()).add(tool.id);
     else entry.photoToolIds?.delete(tool.id);
   }
@@ -156,6 +162,7 @@ export class ToolModelIndex extends RecordIndex {
     const entry = this.entriesByModelId.get(modelId);
     if (!entry) return;
     entry.statusCounts[tool.status] = (entry.statusCounts[tool.status] ?? 0) - 1;
+    if (isOnRent(tool)) entry.rentedCount = (entry.rentedCount ?? 0) - 1;
     if (isReplaced) return;
     entry.toolsById.delete(tool.id);
     entry.photoToolIds?.delete(tool.id);

@@ -14,6 +14,7 @@ import {
   timestampSchema,
 } from '@/domain/schemas';
 
+import { custodySnapshotSchema } from './custodySnapshot';
 import { TOOL_EVENT_TYPES, TOOL_STATUSES } from './types';
 
 /** A field is null for nobody, for no place, and where it is not known. */
@@ -63,6 +64,17 @@ export const tools = defineCollection({
     expectedPlaceId: nullableIdSchema,
     /** When the tool is due back at a warehouse. Screens read it through `getDueDate`. */
     dueDate: nullableCalendarDateSchema.default(null),
+    /** The repair that has no outcome yet. Only the office can read that record. */
+    repairId: nullableIdSchema.default(null),
+    /** Set for a rental, also after it has ended. */
+    rentalVendor: nullableTextSchema.default(null),
+    /** The last day of the rental. Set together with `rentalVendor`, until the tool is returned. */
+    offRentDate: nullableCalendarDateSchema.default(null),
+    /** Set while the tool is retired because its vendor has it back. It holds what undoing that restores. */
+    vendorReturn: custodySnapshotSchema
+      .extend({ offRentDate: nullableTextSchema, kitId: nullableIdSchema, wasMissing: z.boolean() })
+      .nullable()
+      .default(null),
     /** Set exactly while `status` is `in_transit`. */
     pendingLineId: nullableIdSchema,
     /** Who has a pending request for the tool, so that moving any other tool reads no request. */

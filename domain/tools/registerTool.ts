@@ -4,10 +4,12 @@ import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { createPendingPhotos } from '@/domain/photos/photos';
+import { requireStoragePlace } from '@/domain/places/repairShops';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { ensureCategory } from './categories';
+import { editRentalTerms, rentalEditSchema } from './rentalTerms';
 import { assertAliasUnused, assertLabelCodeUnused, scannedCodeSchema } from './toolCodes';
 import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
 import { purchaseEditSchema, writeToolPurchase } from './toolPurchases';
@@ -22,16 +24,17 @@ const unitSchema = toolDetailsSchema.extend({
   placeId: idSchema.nullish(),
   photoId: idSchema.nullish(),
   purchase: purchaseEditSchema.optional(),
+  rental: rentalEditSchema.optional(),
 });
 
 function registerUnit(
   context: OperationContext,
-  { placeId, photoId, aliasCode, purchase, ...details }: z.output<typeof unitSchema>,
+  { placeId, photoId, aliasCode, purchase, rental, ...details }: z.output<typeof unitSchema>,
 ): void {
   assertIdentifiersUnused(context, details, null);
   assertLabelCodeUnused(context, details.qrCode);
   if (aliasCode) assertAliasUnused(context, aliasCode, null);
-  const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
+  const expectedPlaceId = placeId ? requireStoragePlace(context, placeId).id : null;
   const tool = context.createRecord(
     'tools',
     createToolFields({
@@ -47,6 +50,7 @@ function registerUnit(
   ensureCategory(context, tool.category);
   if (purchase) writeToolPurchase(context, tool.id, purchase);
   recordToolEvent(context, tool.id, 'register', { placeId: expectedPlaceId });
+  if (rental) editRentalTerms(context, tool, rental);
 }
 
 export const registerTool = defineOperation({

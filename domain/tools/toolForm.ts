@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { listDateReadings, type DateOrder } from '@/domain/dateText';
 import { parseMoney } from '@/domain/money';
+import { priceTextSchema } from '@/domain/prices/amounts';
 import {
   createOptionalTextSchema,
   createParsedTextSchema,
@@ -14,6 +15,9 @@ import {
 import { MAX_REGISTERED_UNIT_COUNT } from './registerTool';
 import { toolDetailsSchema } from './toolDetails';
 import { MAX_COST_CENTS } from './toolPurchases';
+
+export const RENTAL_TERM_FIELDS = ['rentalVendor', 'offRentDate'] as const;
+export const RENTAL_FORM_FIELDS = [...RENTAL_TERM_FIELDS, 'dayRateCents'] as const;
 
 export const unitCountSchema = typedTextSchema
   .refine((text) => /^[1-9]\d*$/.test(text) && Number(text) <= MAX_REGISTERED_UNIT_COUNT, {
@@ -32,14 +36,23 @@ export function createToolFormSchema(dateOrder: DateOrder) {
     (text) => listDateReadings(text, dateOrder)[0] ?? null,
     'dateText',
   );
-  return toolDetailsSchema.extend({
-    unitCount: unitCountSchema,
-    costCents: createParsedTextSchema(parseCost, 'moneyText'),
-    purchaseDate: dateSchema,
-    vendor: createOptionalTextSchema(MAX_NAME_LENGTH),
-    warrantyEndDate: dateSchema,
-    extraFields: z.array(z.object({ name: textSchema, value: noteSchema, seenValue: textSchema })),
-  });
+  return toolDetailsSchema
+    .extend({
+      unitCount: unitCountSchema,
+      costCents: createParsedTextSchema(parseCost, 'moneyText'),
+      purchaseDate: dateSchema,
+      vendor: createOptionalTextSchema(MAX_NAME_LENGTH),
+      warrantyEndDate: dateSchema,
+      extraFields: z.array(z.object({ name: textSchema, value: noteSchema, seenValue: textSchema })),
+      rentalVendor: createOptionalTextSchema(MAX_NAME_LENGTH),
+      offRentDate: dateSchema,
+      dayRateCents: priceTextSchema,
+    })
+    .superRefine((values, context) => {
+      if (RENTAL_FORM_FIELDS.every((field) => values[field] === null)) return;
+      const field = RENTAL_TERM_FIELDS.find((candidate) => values[candidate] === null);
+      if (field) context.addIssue({ code: 'custom', path: [field], params: { messageKey: 'rentalTerms' } });
+    });
 }
 
 export type ToolFormTexts = z.input<ReturnType<typeof createToolFormSchema>>;

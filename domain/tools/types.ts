@@ -1,8 +1,10 @@
-import type { RecordTypes } from '@/domain/records/types';
+import type { CalendarDate, RecordTypes } from '@/domain/records/types';
 
 export const TOOL_STATUSES = ['available', 'in_use', 'in_transit', 'damaged', 'missing', 'retired'] as const;
 export type ToolStatus = (typeof TOOL_STATUSES)[number];
+export type DisplayStatus = ToolStatus | 'at_shop' | 'returned_to_vendor';
 export type Tool = RecordTypes['tools'];
+export type RentedTool = Tool & { rentalVendor: string; offRentDate: CalendarDate };
 export type ToolLocation = Pick<Tool, 'holderUserId' | 'expectedPlaceId'>;
 export type ToolPurchase = RecordTypes['toolPurchases'];
 export type Category = RecordTypes['categories'];
@@ -24,6 +26,13 @@ export const TOOL_EVENT_TYPES = [
   'repaired',
   'retire',
   'reinstate',
+  'repair_start',
+  'repair_cancel',
+  'repair_end',
+  'repair_correction',
+  'off_rent_change',
+  'vendor_return',
+  'vendor_return_undo',
 ] as const;
 export type ToolEventType = (typeof TOOL_EVENT_TYPES)[number];
 export type ToolEvent = RecordTypes['toolEvents'];

@@ -9,6 +9,7 @@ import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { ensureCategory } from './categories';
+import { editRentalTerms, rentalEditSchema } from './rentalTerms';
 import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
 import { purchaseEditSchema, writeToolPurchase } from './toolPurchases';
 import { requireUnretiredTool } from './toolRecords';
@@ -21,13 +22,14 @@ export const updateTool = defineOperation({
     photoId: idSchema.nullish(),
     seenPhotoId: idSchema.nullish(),
     purchase: purchaseEditSchema.optional(),
+    rental: rentalEditSchema.optional(),
   }),
   roles: CATALOG_ROLES,
   listReads: ({ toolId, purchase }) => [
     ...toRecordKeys('tools', [toolId]),
     ...toRecordKeys('toolPurchases', [purchase && toolId]),
   ],
-  applyPayload(context, { toolId, changes: edit, photoId, seenPhotoId, purchase }) {
+  applyPayload(context, { toolId, changes: edit, photoId, seenPhotoId, purchase, rental }) {
     const tool = requireUnretiredTool(context, toolId);
     const changes = applyEdit(context, 'tools', toolId, edit);
     assertIdentifiersUnused(context, changes, toolId);
@@ -35,5 +37,6 @@ export const updateTool = defineOperation({
     if (changes.category) ensureCategory(context, changes.category);
     if (photoId !== undefined) replacePhoto(context, 'tools', toolId, photoId, seenPhotoId);
     if (purchase) writeToolPurchase(context, toolId, purchase);
+    if (rental) editRentalTerms(context, tool, rental);
   },
 });

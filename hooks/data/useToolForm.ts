@@ -5,13 +5,21 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateOrder } from '@/domain/dateText';
 import type { Failure } from '@/domain/operations/errors';
+import { getPriceCents } from '@/domain/prices/priceHistory';
 import type { RecordReader } from '@/domain/records/types';
 import { getCategoryName, isSameCategory } from '@/domain/tools/categories';
 import { listNextAssetNos } from '@/domain/tools/suggestions';
 import { toolDetailsSchema } from '@/domain/tools/toolDetails';
-import { createToolFormSchema, type ToolFormTexts, type ToolFormValues } from '@/domain/tools/toolForm';
+import {
+  createToolFormSchema,
+  RENTAL_FORM_FIELDS,
+  RENTAL_TERM_FIELDS,
+  type ToolFormTexts,
+  type ToolFormValues,
+} from '@/domain/tools/toolForm';
 import { BLANK_PURCHASE } from '@/domain/tools/toolPurchases';
 import type { Tool } from '@/domain/tools/types';
+import { useToday } from '@/hooks/interface/useToday';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatCents } from '@/lib/formatMoney';
 import { formatCalendarDate } from '@/lib/formatTime';
@@ -21,10 +29,16 @@ import { useRecordView } from './useRecords';
 
 const TOOL_DETAIL_FIELDS = toolDetailsSchema.keyof().options;
 export const PURCHASE_FORM_FIELDS = ['costCents', 'vendor', 'purchaseDate', 'warrantyEndDate'] as const;
+export type OfficeFormField = (typeof PURCHASE_FORM_FIELDS | typeof RENTAL_FORM_FIELDS)[number];
 /** What a further unit of a model takes from an earlier one. */
 const MODEL_FIELDS = ['name', 'category', 'make', 'model', 'barcode', 'costCents', 'vendor'] as const;
 
-function getFormTexts(t: TFunction, reader: RecordReader, tool?: Tool): ToolFormTexts {
+function getFormTexts(
+  t: TFunction,
+  reader: RecordReader,
+  tool?: Tool,
+  dayRateCents: number | null = null,
+): ToolFormTexts {
   const purchase = reader.getRecord('toolPurchases', tool?.id) ?? BLANK_PURCHASE;
   const formatDate = (date: string | null) => (date ? formatCalendarDate(t, date) : '');
   return {
@@ -35,6 +49,9 @@ function getFormTexts(t: TFunction, reader: RecordReader, tool?: Tool): ToolForm
     purchaseDate: formatDate(purchase.purchaseDate),
     vendor: purchase.vendor ?? '',
     warrantyEndDate: formatDate(purchase.warrantyEndDate),
+    rentalVendor: tool?.rentalVendor ?? '',
+    offRentDate: formatDate(tool?.offRentDate ?? null),
+    dayRateCents: dayRateCents === null ? '' : formatCents(dayRateCents),
     extraFields: purchase.extraFields.map((field) => ({ ...field, seenValue: field.value })),
   };
 }
@@ -49,7 +66,10 @@ export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolF
   const view = useRecordView();
   const dateOrder: DateOrder = t('time.locale') === 'es' ? 'dayFirst' : 'monthFirst';
   const schema = useMemo(() => createToolFormSchema(dateOrder), [dateOrder]);
-  const form = useValidatedForm(schema, { ...getFormTexts(t, view, tool), ...initialTexts });
+  const today = useToday();
+  // The form shows the day rate only of a rental.
+  const [seenRateCents] = useState(() => (tool?.rentalVendor ? getPriceCents(view, tool.id, today) : null));
+  const form = useValidatedForm(schema, { ...getFormTexts(t, view, tool, seenRateCents), ...initialTexts });
   const [seenCategory] = useState(tool?.category ?? '');
   const prepareToolEdit = useRecordEdit('tools', tool);
   const preparePurchaseEdit = useRecordEdit(
@@ -73,6 +93,7 @@ export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolF
       ...pick(values, TOOL_DETAIL_FIELDS),
       qrCode: getLabelCode(0),
       purchase: pick(values, PURCHASE_FORM_FIELDS),
+      rental: values.rentalVendor ? pick(values, RENTAL_FORM_FIELDS) : undefined,
       otherUnits: assetNos.map((assetNo, index) => ({ assetNo, qrCode: getLabelCode(index + 1) })),
     };
   }
@@ -84,7 +105,13 @@ export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolF
     const changes = prepareToolEdit({ ...pick(values, TOOL_DETAIL_FIELDS), category }, onFailure);
     const purchase = changes && preparePurchaseEdit(pick(values, PURCHASE_FORM_FIELDS), onFailure);
     const extraFields = values.extraFields.filter(({ value, seenValue }) => value !== seenValue);
-    return changes && purchase && { changes, purchase: { ...purchase, extraFields } };
+    const terms = purchase && prepareToolEdit(pick(values, RENTAL_TERM_FIELDS), onFailure);
+    if (!changes || !purchase || !terms) return null;
+    const rateEdit = values.dayRateCents !== seenRateCents && {
+      dayRateCents: values.dayRateCents,
+      seenValues: { ...terms.seenValues, ...(seenRateCents !== null && { dayRateCents: seenRateCents }) },
+    };
+    return { changes, purchase: { ...purchase, extraFields }, rental: { ...terms, ...rateEdit } };
   }
 
   return { form, tool, dateOrder, copyModel, prepareRegistration, prepareUpdate };

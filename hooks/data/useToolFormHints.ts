@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { CodeIndex } from '@/domain/codes';
 import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { listDateReadings } from '@/domain/dateText';
+import { parsePrice } from '@/domain/prices/amounts';
 import { countCategoryNames, getCategoryName, toCategoryKey } from '@/domain/tools/categories';
 import { listNextAssetNos } from '@/domain/tools/suggestions';
 import { parseCost, unitCountSchema, type ToolFormTexts } from '@/domain/tools/toolForm';
 import { ToolModelIndex } from '@/domain/tools/ToolModelIndex';
-import { formatMoney } from '@/lib/formatMoney';
+import { formatMoney, formatPrice } from '@/lib/formatMoney';
 import { formatCalendarDate } from '@/lib/formatTime';
 
 import { useCompany, useRecordSelector, useRecordView } from './useRecords';
@@ -54,6 +55,7 @@ export function useToolFormHints({ form, tool, dateOrder, copyModel }: ToolForm)
   }
 
   const costCents = parseCost(texts.costCents ?? '');
+  const rateCents = parsePrice(texts.dayRateCents ?? '');
   const categoryName = getCategoryName(view, texts.category ?? '');
   const unitCount = unitCountSchema.safeParse(texts.unitCount).data ?? 1;
   const lastAssetNo = assetNo.trim() && listNextAssetNos(view, assetNo.trim(), unitCount - 1).at(-1);
@@ -70,6 +72,11 @@ export function useToolFormHints({ form, tool, dateOrder, copyModel }: ToolForm)
         : t('toolRecord.costEach', { amount: formatMoney(t, costCents, currency) }),
     purchaseDate: describeDate(texts.purchaseDate),
     warrantyEndDate: describeDate(texts.warrantyEndDate),
+    offRentDate: describeDate(texts.offRentDate),
+    dayRateCents:
+      rateCents === null
+        ? t('toolRecord.officeOnly')
+        : t('rentals.perDay', { amount: formatPrice(t, rateCents, currency) }),
   };
 
   return {

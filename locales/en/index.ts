@@ -17,6 +17,8 @@ import people from './people';
 import pools from './pools';
 import prices from './prices';
 import projects from './projects';
+import rentals from './rentals';
+import repairs from './repairs';
 import requests from './requests';
 import scan from './scan';
 import sync from './sync';
@@ -46,6 +48,8 @@ export const en = mergeAreas(
   pools,
   prices,
   projects,
+  rentals,
+  repairs,
   requests,
   scan,
   sync,

@@ -15,6 +15,7 @@ import { listLoans } from '@/domain/custody/dueTools';
 import { groupUnits, type UnitGroup } from '@/domain/pools/unitGroups';
 import { hasRole } from '@/domain/roles';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
+import { isAtRepairShop } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
@@ -46,13 +47,14 @@ function useDueRows(): UnitGroup[] {
 function DueToolCard({ row: { tool, tools }, onExtend }: { row: UnitGroup; onExtend(tool: Tool): void }) {
   const { t } = useTranslation();
   const canExtend = useCanSubmit('changeDueDate');
+  const isAtShop = useRecordSelector((view) => isAtRepairShop(view, tool));
   const label = `${t('loans.extend')}: ${tool.name}`;
   return (
     <ToolGroupRow
       tool={tool}
       quantity={tools.length}
       testID={`due-${tool.assetNo}`}
-      pills={null}
+      pills={isAtShop ? undefined : null}
       trailing={canExtend && <IconButton icon={CalendarPlus} label={label} onPress={() => onExtend(tool)} />}
     />
   );

@@ -30,7 +30,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
     if (!update) return;
     const payload = {
       toolId: tool.id,
-      changes: update.changes,
+      ...update,
       ...toolPhotos.getPhotoEdit('tool'),
       purchase: { ...update.purchase, ...toolPhotos.getPhotoEdit('receipt') },
     };

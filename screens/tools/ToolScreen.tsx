@@ -12,6 +12,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
+import { PLACE_ICONS } from '@/components/theme/icons';
 import { getFoundReportError } from '@/domain/condition/reportChecks';
 import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
@@ -20,6 +21,9 @@ import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
 import { ToolLoanActions } from '@/screens/loans/ToolLoanActions';
+import { ToolRentalNotice } from '@/screens/rentals/ToolRentalNotice';
+import { RepairCompletionButton } from '@/screens/repairs/RepairButtons';
+import { ToolRepairSection, useRepairOffers } from '@/screens/repairs/ToolRepairSection';
 import type { ScreenProps } from '@/screens/routes';
 import { ToolTagSection } from '@/screens/tags/ToolTagSection';
 import { ToolCustodyActions, useCustodyActions } from '@/screens/transfers/ToolCustodyActions';
@@ -68,11 +72,21 @@ function ToolCard({ tool }: { tool: Tool }) {
   const canReinstate = useCanSubmit('reinstateTool');
   const history = useToolHistory(tool.id);
   const custodyActions = useCustodyActions(tool);
+  const { openRepair, isAtShop } = useRepairOffers(tool);
   const isRetired = tool.status === 'retired';
 
   function renderMainAction() {
     if (isRetired) return canReinstate && <RecoveryButton op="reinstateTool" tool={tool} />;
     if (!getFoundReportError(user, tool)) return <RecoveryButton op="reportFound" tool={tool} />;
+    if (openRepair && isAtShop)
+      return (
+        <RepairCompletionButton
+          tool={tool}
+          repair={openRepair}
+          icon={PLACE_ICONS.warehouse}
+          label={t('repairs.takeBack')}
+        />
+      );
     return custodyActions.length > 0 && <ToolCustodyActions tool={tool} />;
   }
 
@@ -108,9 +122,11 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolSummary tool={tool} />
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />
+            {!!tool.rentalVendor && <ToolRentalNotice tool={tool} />}
             <ToolLoanActions tool={tool} />
             <ToolTagSection tool={tool} />
             <ToolConditionActions tool={tool} />
+            <ToolRepairSection tool={tool} />
             <ToolDetailsCard tool={tool} />
             <Section title={t('toolCard.history')} />
           </Column>

@@ -15,7 +15,7 @@ import { listAxeViolations } from './support/screenAudits';
 const FILE_TEXT = 'Código,Nombre,Lugar,Responsable\nA-1,Taladro,Camión 7,Nadie\nA-1,Sierra,,';
 const DATE_WORDS = 'ene feb mar abr may jun jul ago sep oct nov dic am pm';
 const DATA_FIELD =
-  /\.(?:name|displayName|title|category|make|model|vendor|unit|note|email|assetNo|sku|number|certificationTypes\.\d+)$/;
+  /\.(?:name|displayName|title|category|make|model|vendor|rentalVendor|unit|note|email|assetNo|sku|number|certificationTypes\.\d+)$/;
 
 function listWords(text) {
   return text.toLowerCase().match(/(?<![\p{L}\d])\p{L}{2,}(?![\p{L}\d])/gu) ?? [];

@@ -14,7 +14,7 @@ import { listScreenVisits } from './support/screenCatalog';
 
 /** The record fields that hold what people typed, which is shown untranslated. */
 const USER_TEXT_FIELDS =
-  'name displayName title category make model notes vendor assetNo sku unit body note answer number reason blockReason rejectReason certificationTypes qrCode badgeCode'.split(
+  'name displayName title category make model notes vendor rentalVendor assetNo sku unit body note answer number reason blockReason rejectReason certificationTypes qrCode badgeCode'.split(
     ' ',
   );
 const SPANISH_DATE_TEXT = 'ene feb mar abr may jun jul ago sep oct nov dic';

@@ -49,6 +49,7 @@ export const COLLECTION_ROWS = {
   retiredLabels: MEMBERS,
   prices: OFFICE,
   toolPeriods: OFFICE,
+  repairs: OFFICE,
   toolPurchases: OFFICE,
   itemExtras: OFFICE,
   purchaseOrders: OFFICE,

@@ -3,6 +3,8 @@ import {
   Archive,
   ArrowRightLeft,
   CircleCheck,
+  Hammer,
+  PackageCheck,
   SearchX,
   TriangleAlert,
   Wrench,
@@ -12,17 +14,19 @@ import { useTranslation } from 'react-i18next';
 
 import { tones, type Tone } from '@/components/theme/tokens';
 import { TOOL_STATUS_TONES } from '@/components/theme/toolStatusTones';
-import type { ToolStatus } from '@/domain/tools/types';
+import type { DisplayStatus } from '@/domain/tools/types';
 
 import { TONE_ICONS } from './toneIcons';
 
-const TOOL_STATUS_ICONS: Record<ToolStatus, LucideIcon> = {
+const TOOL_STATUS_ICONS: Record<DisplayStatus, LucideIcon> = {
   available: CircleCheck,
   in_use: Wrench,
   in_transit: ArrowRightLeft,
   damaged: TriangleAlert,
   missing: SearchX,
   retired: Archive,
+  at_shop: Hammer,
+  returned_to_vendor: PackageCheck,
 };
 
 interface StatusPillProps {
@@ -51,7 +55,7 @@ export function StatusPill({ tone, label, icon: Icon = TONE_ICONS[tone] }: Statu
   );
 }
 
-export function ToolStatusPill({ status }: { status: ToolStatus }) {
+export function ToolStatusPill({ status }: { status: DisplayStatus }) {
   const { t } = useTranslation();
   return (
     <StatusPill

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import { sortRows } from '@/console/src/tables/sortRows';
-import { getPlaceLabel } from '@/domain/places/placeTree';
-import type { PlaceType } from '@/domain/places/types';
+import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
+import type { Place, PlaceType } from '@/domain/places/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { BaseRecord } from '@/domain/records/types';
 import { canHoldTools } from '@/domain/roles';
@@ -26,7 +26,14 @@ function toOptions<T extends BaseRecord>(records: readonly T[], getLabel: (recor
   return sortRows(options, LABEL_ORDER);
 }
 
+function listPlaceOptions(view: RecordSource, isIncluded: (place: Place) => boolean): Option[] {
+  return toOptions(view.listRecords('places').filter(isIncluded), (place) => getPlaceLabel(view, place.id));
+}
+
 const OPTION_SELECTORS = {
+  allPlaces: (view: RecordSource) => listPlaceOptions(view, () => true),
+  warehousePlaces: (view: RecordSource) =>
+    listPlaceOptions(view, ({ id }) => getRootPlace(view, id)?.type === 'warehouse'),
   holders: (view: RecordSource) =>
     toOptions(view.listRecords('users').filter(canHoldTools), (user) => user.displayName),
   items: (view: RecordSource) => toOptions(view.listRecords('items'), (item) => `${item.name} · ${item.sku}`),
@@ -39,13 +46,12 @@ export function useRecordOptions(kind: keyof typeof OPTION_SELECTORS): Option[] 
   return useRecordSelector(OPTION_SELECTORS[kind]);
 }
 
+/** Returns the places of `type` or, without it, every place but the repair shops. */
 export function usePlaceOptions(type?: PlaceType): Option[] {
   return useRecordSelector(
     useCallback(
       (view) =>
-        toOptions(type ? view.queryRecords('places', 'type', type) : view.listRecords('places'), (place) =>
-          getPlaceLabel(view, place.id),
-        ),
+        listPlaceOptions(view, (place) => (type ? place.type === type : place.type !== 'repair_shop')),
       [type],
     ),
   );

@@ -31,7 +31,8 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
       {
         op: 'markRepaired',
         icon: Wrench,
-        isAllowed: !getRepairError(tool),
+        // Recording the outcome of an open repair replaces it.
+        isAllowed: !getRepairError(tool) && !tool.repairId,
         onPress: () => setToolToRepair(tool),
       },
       {

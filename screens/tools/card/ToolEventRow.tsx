@@ -17,7 +17,7 @@ import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import { Button } from '@/components/forms/Button';
 import { AppText } from '@/components/layout/AppText';
 import { Column, Row } from '@/components/layout/Stack';
-import { PLACE_ICONS, TOOL_STATUS_ICONS, type Icon } from '@/components/theme/icons';
+import { PLACE_ICONS, RENTAL_ICON, TOOL_STATUS_ICONS, type Icon } from '@/components/theme/icons';
 import { colors, spacing, type Tone } from '@/components/theme/tokens';
 import type { ToolEvent, ToolEventType } from '@/domain/tools/types';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -43,6 +43,13 @@ const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }>
   repaired: { icon: Wrench, tone: 'success' },
   retire: { icon: TOOL_STATUS_ICONS.retired, tone: 'neutral' },
   reinstate: { icon: ArchiveRestore, tone: 'success' },
+  repair_start: { icon: PLACE_ICONS.repair_shop, tone: 'warning' },
+  repair_cancel: { icon: Ban, tone: 'neutral' },
+  repair_end: { icon: PLACE_ICONS.repair_shop, tone: 'info' },
+  repair_correction: { icon: PLACE_ICONS.repair_shop, tone: 'neutral' },
+  off_rent_change: { icon: RENTAL_ICON, tone: 'neutral' },
+  vendor_return: { icon: TOOL_STATUS_ICONS.returned_to_vendor, tone: 'neutral' },
+  vendor_return_undo: { icon: Undo2, tone: 'neutral' },
   unknown: { icon: Check, tone: 'neutral' },
 };
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { isReturnedToVendor } from '@/domain/tools/toolStatus';
 import type { Tool, ToolEvent } from '@/domain/tools/types';
 import { formatReason } from '@/lib/formatMessages';
 
@@ -20,7 +21,7 @@ export function ToolNotices({ tool, events }: { tool: Tool; events: readonly Too
           message={t('toolCard.missingMessage')}
         />
       )}
-      {tool.status === 'retired' && (
+      {tool.status === 'retired' && !isReturnedToVendor(tool) && (
         <Notice tone="neutral" icon={TOOL_STATUS_ICONS.retired} message={t('toolCard.retiredMessage')} />
       )}
       {tool.isDamaged && (

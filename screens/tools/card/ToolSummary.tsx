@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { ToolDuePill } from '@/components/cards/DuePill';
 import { PhotoStrip } from '@/components/cards/PhotoStrip';
+import { RentalPill } from '@/components/cards/RentalPill';
 import { ToolStatusPill } from '@/components/cards/ToolListCard';
 import { ToolIconTile } from '@/components/cards/ToolThumbnail';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
@@ -12,6 +13,7 @@ import { colors, radii, spacing } from '@/components/theme/tokens';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { getCategoryName } from '@/domain/tools/categories';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
+import { getDisplayStatus, isOnRent } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { usePhotoTool } from '@/hooks/data/useToolModels';
@@ -22,6 +24,7 @@ import { ToolWhereabouts } from './ToolWhereabouts';
 export function ToolSummary({ tool }: { tool: Tool }) {
   const photoTool = usePhotoTool(tool);
   const categoryName = useRecordSelector((view) => getCategoryName(view, tool.category));
+  const status = useRecordSelector((view) => getDisplayStatus(view, tool));
   const makeAndModel = formatMakeAndModel(tool);
   return (
     <Card isPadded={false} style={styles.card}>
@@ -36,7 +39,8 @@ export function ToolSummary({ tool }: { tool: Tool }) {
           {!!makeAndModel && <AppText>{makeAndModel}</AppText>}
           <AppText variant="caption">{[tool.assetNo, categoryName].filter(Boolean).join(' · ')}</AppText>
           <Row gap="xs" isWrapping style={styles.pills}>
-            <ToolStatusPill status={tool.status} />
+            <ToolStatusPill status={status} />
+            {isOnRent(tool) && <RentalPill offRentDate={tool.offRentDate} />}
             <ToolDuePill tool={tool} />
             <UnsyncedMark collection="tools" id={tool.id} />
           </Row>

@@ -20,13 +20,14 @@ import { CodeIndex } from '@/domain/codes';
 import { createTextFilter } from '@/domain/search/textFilter';
 import { classifyScannedCode, findModelTool } from '@/domain/tools/toolCodes';
 import type { ToolDetails } from '@/domain/tools/toolDetails';
+import { RENTAL_FORM_FIELDS } from '@/domain/tools/toolForm';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
 import { useRecordView } from '@/hooks/data/useRecords';
-import type { ToolForm } from '@/hooks/data/useToolForm';
+import { PURCHASE_FORM_FIELDS, type ToolForm } from '@/hooks/data/useToolForm';
 import { useToolFormHints } from '@/hooks/data/useToolFormHints';
 
+import { CollapsibleFields } from './CollapsibleFields';
 import { ManufacturerCodeSheet } from './ManufacturerCodeSheet';
-import { PurchaseFields } from './PurchaseFields';
 import type { useToolPhotos } from './useToolPhotos';
 
 const MAX_CATEGORY_SUGGESTION_COUNT = 6;
@@ -171,13 +172,23 @@ export function ToolFields({ toolForm, toolPhotos, children }: PropsWithChildren
         isOptional
         multiline
       />
-      <PurchaseFields
+      <CollapsibleFields
+        title={t('toolRecord.purchase')}
+        summary={t('toolRecord.officeOnly')}
+        fields={PURCHASE_FORM_FIELDS}
         form={form}
         hints={hints}
-        hasReceipt={!!receiptProps.storedPhoto || receiptProps.photos.length > 0}
+        hasChildValue={!!receiptProps.storedPhoto || receiptProps.photos.length > 0}
       >
         <PhotoField label={t('toolRecord.receipt')} {...receiptProps} />
-      </PurchaseFields>
+      </CollapsibleFields>
+      <CollapsibleFields
+        title={t('rentals.rental')}
+        summary={t('rentals.formHint')}
+        fields={RENTAL_FORM_FIELDS}
+        form={form}
+        hints={hints}
+      />
       {scannedField && (
         <ManufacturerCodeSheet
           title={t(`toolForm.scan.${scannedField}`)}

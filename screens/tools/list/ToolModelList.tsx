@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +40,8 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus |
   const pool = useRecord('pools', 'unitCount' in row ? getUnitPoolId(row.tool) : null);
   if (!('unitCount' in row) || (row.unitCount === 1 && !pool))
     return <ToolListCard isDense tool={'unitCount' in row ? row.tool : row} usualStatus={status} />;
-  const { id, tool, unitCount, statusCounts } = row;
+  const { id, tool, unitCount, statusCounts, rentedCount } = row;
+  const rentedText = !status && rentedCount && t('rentals.rentedCount', { count: rentedCount });
   const availableCount = statusCounts.available ?? 0;
   return (
     <ListCard
@@ -47,7 +49,7 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus |
       testID="tool-model"
       leading={<ToolThumbnail tool={tool} />}
       title={pool?.name ?? tool.name}
-      subtitle={pool ? t('pools.title') : formatMakeAndModel(tool)}
+      subtitle={pool ? t('pools.title') : compact([formatMakeAndModel(tool), rentedText]).join(' · ')}
       pills={
         <AppText
           variant="captionStrong"

@@ -62,7 +62,7 @@ function listPeople(source: RecordSource, t: TFunction): ToolGroup[] {
 }
 
 function listPlaces(source: RecordSource, t: TFunction): ToolGroup[] {
-  return ['warehouse', 'van', 'jobsite'].flatMap((type) =>
+  return ['warehouse', 'van', 'jobsite', 'repair_shop'].flatMap((type) =>
     toPlaceGroups(source, t, source.queryRecords('places', 'type', type)),
   );
 }

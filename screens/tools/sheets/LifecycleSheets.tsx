@@ -2,6 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { FormTextField } from '@/components/forms/TextField';
 import { AppText } from '@/components/layout/AppText';
@@ -9,6 +10,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import { lifecycleNoteSchema } from '@/domain/condition/lifecycle';
 import { toQuantityLine } from '@/domain/custody/custodyState';
+import { isOnRent } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
@@ -61,6 +63,9 @@ export function LifecycleNoteSheet({
       onClose={onClose}
     >
       <AppText>{t(`toolLifecycle.${op}.message`)}</AppText>
+      {op === 'retireTool' && isOnRent(tool) && (
+        <Notice tone="warning" message={t('rentals.retireWarning', { vendor: tool.rentalVendor })} />
+      )}
       <FormTextField control={control} name="note" label={t('common.note')} isOptional />
       <Button variant={variant} label={t(`operations.${op}`)} isLoading={isSubmitting} onPress={submitForm} />
     </Sheet>

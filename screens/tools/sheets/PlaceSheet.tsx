@@ -9,13 +9,24 @@ import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
 interface PlaceSheetProps extends SheetProps {
   label: string;
   defaultPlaceId: string | null;
+  /** Offered even if it is a repair shop. */
+  includedPlaceId?: string | null;
   onConfirm(placeId: string): unknown;
 }
 
 /** Confirms an action that needs a place. Its button repeats the title. */
-export function PlaceSheet({ label, defaultPlaceId, onConfirm, ...sheetProps }: PlaceSheetProps) {
+export function PlaceSheet({
+  label,
+  defaultPlaceId,
+  includedPlaceId,
+  onConfirm,
+  ...sheetProps
+}: PlaceSheetProps) {
   const { t } = useTranslation();
-  const options = usePlaceOptions();
+  const options = [
+    ...usePlaceOptions(),
+    ...usePlaceOptions('repair_shop').filter(({ id }) => id === includedPlaceId),
+  ];
   const [placeId, setPlaceId] = useState(defaultPlaceId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   return (

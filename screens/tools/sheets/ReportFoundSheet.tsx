@@ -2,6 +2,7 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import { useTranslation } from 'react-i18next';
 
 import { toQuantityLine } from '@/domain/custody/custodyState';
+import { isRepairShop } from '@/domain/places/repairShops';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordView } from '@/hooks/data/useRecords';
@@ -33,7 +34,7 @@ export function ReportFoundSheet({ tool, quantity = 1, defaultPlaceId, onClose }
       ))
     )
       return;
-    setLastPlaceId(placeId);
+    if (!isRepairShop(view, placeId)) setLastPlaceId(placeId);
     onClose();
   }
 
@@ -45,6 +46,7 @@ export function ReportFoundSheet({ tool, quantity = 1, defaultPlaceId, onClose }
       tone="success"
       label={t('toolReport.foundPlace')}
       defaultPlaceId={defaultPlaceId ?? lastPlaceId}
+      includedPlaceId={tool.expectedPlaceId}
       onConfirm={submitReport}
       onClose={onClose}
     />

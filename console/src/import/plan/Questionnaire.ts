@@ -7,7 +7,7 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import { canHoldTools } from '@/domain/roles';
 
 /** `person` and a place type each ask for a new record. */
-export type FixedAnswer = ToolCondition | 'usable' | 'nobody' | 'person' | PlaceType;
+export type FixedAnswer = ToolCondition | 'usable' | 'nobody' | 'person' | Exclude<PlaceType, 'repair_shop'>;
 export type Answer = FixedAnswer | `${'users' | 'places'}/${string}`;
 
 export interface ImportQuestion {

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/console/src/components/Notice';
 import { AutocompleteField, TextAreaField, TextField } from '@/console/src/forms/fields';
+import { RENTAL_FORM_FIELDS } from '@/domain/tools/toolForm';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
-import { PURCHASE_FORM_FIELDS, type ToolForm } from '@/hooks/data/useToolForm';
+import { PURCHASE_FORM_FIELDS, type OfficeFormField, type ToolForm } from '@/hooks/data/useToolForm';
 import { useToolFormHints } from '@/hooks/data/useToolFormHints';
 
 const COLUMN_COUNTS = { base: 1, xs: 2, sm: 3 };
@@ -24,9 +25,7 @@ export function ToolDialogFields({ toolForm, placeField, receiptField }: ToolDia
   const { control } = form;
   const { hints, categories, serialWarning, modelSuggestions } = useToolFormHints(toolForm);
 
-  function renderOptionalField(
-    name: 'make' | 'model' | 'serialNumber' | 'barcode' | (typeof PURCHASE_FORM_FIELDS)[number],
-  ) {
+  function renderOptionalField(name: 'make' | 'model' | 'serialNumber' | 'barcode' | OfficeFormField) {
     return (
       <TextField
         key={name}
@@ -104,6 +103,9 @@ export function ToolDialogFields({ toolForm, placeField, receiptField }: ToolDia
             />
           ))}
         </SimpleGrid>
+      </Fieldset>
+      <Fieldset legend={`${t('rentals.rental')} · ${t('rentals.formHint')}`}>
+        <SimpleGrid cols={COLUMN_COUNTS}>{RENTAL_FORM_FIELDS.map(renderOptionalField)}</SimpleGrid>
       </Fieldset>
     </>
   );

@@ -7,33 +7,39 @@ import { Disclosure } from '@/components/cards/Disclosure';
 import { FormTextField } from '@/components/forms/TextField';
 import { Column } from '@/components/layout/Stack';
 import { spacing } from '@/components/theme/tokens';
-import { PURCHASE_FORM_FIELDS, type ToolForm } from '@/hooks/data/useToolForm';
+import type { OfficeFormField, ToolForm } from '@/hooks/data/useToolForm';
 
-interface PurchaseFieldsProps extends Pick<ToolForm, 'form'> {
+interface CollapsibleFieldsProps extends Pick<ToolForm, 'form'> {
   hints: Partial<Record<string, string>>;
-  hasReceipt: boolean;
+  title: string;
+  summary: string;
+  fields: readonly OfficeFormField[];
+  hasChildValue?: boolean;
 }
 
-/** The office's fields, folded away until they have a value. The children follow them. */
-export function PurchaseFields({
+/** Optional fields, collapsed until one has a value. The children follow them. */
+export function CollapsibleFields({
   form: { control },
   hints,
-  hasReceipt,
+  title,
+  summary,
+  fields,
+  hasChildValue = false,
   children,
-}: PropsWithChildren<PurchaseFieldsProps>) {
+}: PropsWithChildren<CollapsibleFieldsProps>) {
   const { t } = useTranslation();
   const [isToggledOpen, setIsToggledOpen] = useState<boolean>();
-  const hasValue = useWatch({ control, name: PURCHASE_FORM_FIELDS }).some(Boolean) || hasReceipt;
+  const hasValue = useWatch({ control, name: fields }).some(Boolean) || hasChildValue;
   const { errors } = useFormState({ control });
   return (
     <Disclosure
-      title={t('toolRecord.purchase')}
-      summary={t('toolRecord.officeOnly')}
-      isOpen={PURCHASE_FORM_FIELDS.some((field) => errors[field]) || (isToggledOpen ?? hasValue)}
+      title={title}
+      summary={summary}
+      isOpen={fields.some((field) => errors[field]) || (isToggledOpen ?? hasValue)}
       onToggle={setIsToggledOpen}
     >
       <Column gap="gutter" style={styles.fields}>
-        {PURCHASE_FORM_FIELDS.map((field) => (
+        {fields.map((field) => (
           <FormTextField
             key={field}
             control={control}
@@ -42,7 +48,7 @@ export function PurchaseFields({
             isOptional
             hint={hints[field]}
             placeholder={field.endsWith('Date') ? t('toolRecord.datePlaceholder') : undefined}
-            inputMode={field === 'costCents' ? 'decimal' : 'text'}
+            inputMode={field.endsWith('Cents') ? 'decimal' : 'text'}
             autoCorrect={false}
             onFocus={() => setIsToggledOpen(true)}
           />

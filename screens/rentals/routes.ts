@@ -1,0 +1,1 @@
+export type RentalRoutes = { Rentals: undefined };

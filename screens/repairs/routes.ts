@@ -1,0 +1,1 @@
+export type RepairRoutes = { Repairs: undefined };
