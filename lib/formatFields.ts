@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { formatNumber } from '@/domain/numberFormat';
 import type { MessageParams } from '@/domain/operations/errors';
 
+import { formatInterval } from './formatInspections';
 import { formatCents } from './formatMoney';
 import { formatCalendarDate, formatDateTime } from './formatTime';
 
@@ -25,6 +26,7 @@ export function formatFieldName(t: TFunction, field: string): string {
 /** Returns `text`, a result of `toFieldText`, in the reader's language. */
 export function formatFieldValue(t: TFunction, field: string, text: string): string {
   if (text === '') return t('edits.emptyValue');
+  if (field === 'interval') return formatInterval(t, JSON.parse(text));
   if (field.endsWith('Date')) return formatCalendarDate(t, text);
   if (field.endsWith('Cents')) return formatCents(Number(text));
   if (/^qty$|Qty$/.test(field)) return formatNumber(Number(text));

@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { Icon } from '@/components/theme/icons';
+import type { RecordSource } from '@/domain/records/RecordStore';
 import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
 import type { RouteName, RouteTarget, ScreenProps } from './routes';
@@ -13,6 +14,8 @@ export interface MenuItem extends DisplayConditions {
   icon: Icon;
   labelKey: ParseKeys;
   target: RouteTarget;
+  /** Hides the item while the company does not use its feature. */
+  isInUse?(source: RecordSource): boolean;
 }
 
 export interface HomeSection extends DisplayConditions {

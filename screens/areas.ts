@@ -3,6 +3,7 @@ import { certificationArea } from './certifications';
 import { counterArea } from './counter';
 import { countArea } from './counts';
 import { homeArea } from './home';
+import { inspectionArea } from './inspections';
 import { loanArea } from './loans';
 import { materialArea } from './materials';
 import { messageArea } from './messages';
@@ -25,6 +26,7 @@ export const AREAS: AreaModule<object>[] = [
   signatureArea,
   toolArea,
   loanArea,
+  inspectionArea,
   tagArea,
   poolArea,
   repairArea,

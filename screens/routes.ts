@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CertificationRoutes } from './certifications/routes';
 import type { CounterRoutes } from './counter/routes';
 import type { CountRoutes } from './counts/routes';
+import type { InspectionRoutes } from './inspections/routes';
 import type { LoanRoutes } from './loans/routes';
 import type { MaterialRoutes } from './materials/routes';
 import type { MessageRoutes } from './messages/routes';
@@ -34,6 +35,7 @@ export type StackRoutes = ShellRoutes &
   CertificationRoutes &
   CounterRoutes &
   CountRoutes &
+  InspectionRoutes &
   LoanRoutes &
   MaterialRoutes &
   MessageRoutes &

@@ -52,7 +52,7 @@ export type ReportForm = z.input<typeof reportFormSchema>;
 
 const MAX_PRE_DAMAGE_OPERATION_COUNT = 20;
 
-function recordDamage(
+export function recordDamage(
   context: OperationContext,
   { toolId, custodyOperationId }: z.output<typeof toolLineSchema>,
   details: Partial<RecordFields<'toolEvents'>>,

@@ -6,6 +6,8 @@ export const DIGEST_SECTIONS = [
   'ownDueToday',
   'othersOverdue',
   'othersDueToday',
+  'inspectionsOverdue',
+  'inspectionsDueSoon',
   'repairsOverdue',
   'repairsDueToday',
   'rentalsOverdue',
@@ -31,4 +33,15 @@ export interface DigestSource {
   leadDayCount: number;
   /** Reads the candidates again, because they may have changed since they were selected. */
   listEntries(reader: RecordReader, candidateIds: readonly string[], today: CalendarDate): DigestEntry[];
+}
+
+export interface DigestScanner {
+  listIds(collection: CollectionName): Promise<string[]>;
+  /** Lists the distinct non-empty strings in `field`, at the cost of one read for each. */
+  listDistinctValues(collection: CollectionName, field: string): Promise<string[]>;
+}
+
+/** A source whose dates are derived, so that no stored date selects its candidates. */
+export interface ScanningDigestSource extends Pick<DigestSource, 'listEntries'> {
+  selectCandidates(scanner: DigestScanner): Promise<string[]>;
 }

@@ -35,6 +35,7 @@ import {
   replaceImportedCustody,
 } from './importedCustody';
 import { importedPoolSchema, joinImportedPool } from './importedPools';
+import { deleteImportedSchedules, importedSchedulesSchema, importSchedules } from './importedSchedules';
 import { createOrigin, markImportedEdits, rowMemorySchema, updateOrigin } from './origins';
 
 export const MAX_TOOL_LINE_COUNT = 500;
@@ -43,6 +44,7 @@ const sharedFieldsSchema = z.object({
   aliasCodes: z.array(scannedCodeSchema).max(MAX_ALIAS_COUNT).default([]),
   kitId: idSchema.optional(),
   purchase: purchaseEditSchema.omit({ photoId: true, seenPhotoId: true }).optional(),
+  schedules: importedSchedulesSchema.optional(),
   memory: rowMemorySchema.optional(),
 });
 
@@ -131,6 +133,8 @@ function createTool(
   // The removed tool's values came from an import that was undone.
   if (removedTool && context.getRecord('toolPurchases', id)) context.deleteRecord('toolPurchases', id);
   if (line.purchase) importPurchase(context, id, line.purchase);
+  if (removedTool?.hasOwnSchedules) deleteImportedSchedules(context, id);
+  importSchedules(context, id, line.schedules);
   if (fields.status === 'retired') updateRetiredLabel(context, id);
   importCategory(context, details.category, importId);
   recordImportEvent(context, id, 'register', custody);
@@ -161,6 +165,7 @@ function updateTool(
   if (!isUnretired(tool) || custody.condition === 'retired') updateRetiredLabel(context, toolId);
   markImportedEdits(context, 'tools', toolId);
   if (line.purchase) importPurchase(context, toolId, line.purchase);
+  importSchedules(context, toolId, line.schedules);
   const previousAliasCount = context.getRecord('importOrigins', toolId)?.aliasCount ?? 0;
   const aliasCount = previousAliasCount + aliasCodes.length - tool.aliasCodes.length;
   updateOrigin(context, 'tools', toolId, { ...line.memory, aliasCount });

@@ -10,6 +10,7 @@ import { removeRecord } from '@/domain/removal/removeRecord';
 import type { RemovableCollection } from '@/domain/removal/types';
 import { hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
+import { listOwnSchedules } from '@/domain/tools/inspectionRetention';
 import type { Tool, ToolPurchase } from '@/domain/tools/types';
 
 import { defineImport } from './defineImport';
@@ -42,6 +43,10 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
       [tool.lastSeenAt, tool.lastSeenPlaceAt, tool.nfcUid, tool.bleTagId, tool.dueDate].some(
         (value) => value !== null,
       ) ||
+      tool.inspectionStates.length > 0 ||
+      listOwnSchedules(reader, tool).some(
+        (schedule) => schedule.interval !== null || isEditedByHand(schedule),
+      ) ||
       tool.aliasCodes.length > aliasCount ||
       [tool, purchase].some(hasPhoto) ||
       isEditedByHand(purchase)
@@ -62,6 +67,7 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
     hasRecords(
       reader.queryRecords('tools', 'category', name),
       reader.queryRecords('categories', 'mergedIntoId', id),
+      reader.queryRecords('inspectionSchedules', 'categoryId', id),
     ),
   places: (reader, { id, type }) =>
     (type === 'warehouse' && reader.queryRecords('places', 'type', type).length === 1) ||

@@ -1,9 +1,12 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
+import { addCalendarDays, countDaysBetween } from '@/domain/calendarDate';
 import { isSingleTool } from '@/domain/pools/poolRecords';
+import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, RecordReader } from '@/domain/records/types';
 import { toZonedDate } from '@/domain/timeZones';
 import { findCategory, toCategoryKey } from '@/domain/tools/categories';
+import { listOwnSchedules } from '@/domain/tools/inspectionRetention';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
@@ -15,7 +18,28 @@ export interface ToolInspection {
   schedule: InspectionSchedule;
   interval: InspectionInterval;
   lastPassDate: CalendarDate | null;
+  /** The date of a failure that no pass has followed. */
+  failDate: CalendarDate | null;
   dueDate: CalendarDate;
+}
+
+export const INSPECTION_STATUSES = ['overdue', 'dueSoon', 'failed', 'current'] as const;
+export type InspectionStatus = (typeof INSPECTION_STATUSES)[number];
+
+export const INSPECTION_NOTICE_DAY_COUNT = 30;
+
+/** Returns the latest due date that counts as due soon. */
+export function getNoticeEndDate(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT);
+}
+
+export function getInspectionStatus(
+  { dueDate, failDate }: ToolInspection,
+  today: CalendarDate,
+): InspectionStatus {
+  if (failDate) return 'failed';
+  if (dueDate < today) return 'overdue';
+  return countDaysBetween(today, dueDate) <= INSPECTION_NOTICE_DAY_COUNT ? 'dueSoon' : 'current';
 }
 
 /** Schedules with one key are one kind of inspection, of which a tool has at most one. */
@@ -25,6 +49,13 @@ export function toScheduleKey({ name }: { name: string }): string {
 
 export function isActiveSchedule(schedule: InspectionSchedule): boolean {
   return !schedule.isArchived;
+}
+
+/** A company for which this is false sees nothing of inspections in the app. */
+export function hasInspectionSchedules(source: RecordSource): boolean {
+  return source
+    .listRecords('inspectionSchedules')
+    .some((schedule) => isActiveSchedule(schedule) && schedule.toolRetiredAt === null);
 }
 
 /** A unit of a pool stands for any of its tools, so no result can belong to it. */
@@ -45,19 +76,19 @@ export function listCategorySchedules(reader: RecordReader, categoryName: string
   ]);
 }
 
-/** A pass counts for every schedule of its name, so it survives a change of category and a replaced schedule. */
-function getLastPassDate(reader: RecordReader, tool: Tool, schedule: InspectionSchedule) {
-  let lastPassDate: CalendarDate | null = null;
-  for (const { scheduleId, passDate } of tool.inspectionStates) {
-    if (!passDate || (lastPassDate && passDate <= lastPassDate)) continue;
-    const passedSchedule = reader.getRecord('inspectionSchedules', scheduleId);
-    if (
-      scheduleId === schedule.id ||
-      (passedSchedule && toScheduleKey(passedSchedule) === toScheduleKey(schedule))
-    )
-      lastPassDate = passDate;
+/** A result counts for every schedule of its name, so it survives a change of category and a replaced schedule. */
+function getResultDates(reader: RecordReader, tool: Tool, schedule: InspectionSchedule) {
+  let lastPassDate = '';
+  let failDate = '';
+  for (const state of tool.inspectionStates) {
+    if (state.scheduleId !== schedule.id) {
+      const otherSchedule = reader.getRecord('inspectionSchedules', state.scheduleId);
+      if (!otherSchedule || toScheduleKey(otherSchedule) !== toScheduleKey(schedule)) continue;
+    }
+    if (state.passDate && state.passDate > lastPassDate) lastPassDate = state.passDate;
+    if (state.failDate && state.failDate > failDate) failDate = state.failDate;
   }
-  return lastPassDate;
+  return { lastPassDate: lastPassDate || null, failDate: (failDate >= lastPassDate && failDate) || null };
 }
 
 /** A tool that is registered after a schedule's first date has passed gets one interval from that day. */
@@ -85,10 +116,7 @@ export function listToolInspections(
   categorySchedules = listCategorySchedules(reader, tool.category),
 ): ToolInspection[] {
   if (!isInspectable(tool)) return [];
-  const schedules = reader
-    .queryRecords('inspectionSchedules', 'toolId', tool.id)
-    .concat(categorySchedules)
-    .filter(isActiveSchedule);
+  const schedules = listOwnSchedules(reader, tool).concat(categorySchedules).filter(isActiveSchedule);
   return (schedules.length > 1 ? uniqBy(schedules, toScheduleKey) : schedules)
     .map((schedule) => {
       const interval =
@@ -96,11 +124,11 @@ export function listToolInspections(
         schedules.find((other) => other.interval && toScheduleKey(other) === toScheduleKey(schedule))
           ?.interval ??
         DEFAULT_INSPECTION_INTERVAL;
-      const lastPassDate = getLastPassDate(reader, tool, schedule);
+      const { lastPassDate, failDate } = getResultDates(reader, tool, schedule);
       const dueDate = lastPassDate
         ? addInterval(lastPassDate, interval)
         : getFirstDueDate(reader, tool, schedule, interval);
-      return { schedule, interval, lastPassDate, dueDate };
+      return { schedule, interval, lastPassDate, failDate, dueDate };
     })
     .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
 }

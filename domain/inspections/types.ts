@@ -8,3 +8,13 @@ export interface InspectionInterval {
 }
 
 export type InspectionSchedule = RecordTypes['inspectionSchedules'];
+
+export const INSPECTION_OUTCOMES = ['pass', 'fail'] as const;
+export type Inspection = RecordTypes['inspections'];
+
+export type InspectionErrorCode =
+  | 'schedule_name_taken'
+  | 'too_many_schedules'
+  | 'no_inspection_schedule'
+  | 'inspection_batch_full'
+  | 'inspection_date_in_future';

@@ -1,4 +1,4 @@
-import { isEqual, mapValues, omit } from 'es-toolkit';
+import { isEqual, isPlainObject, mapValues, omit } from 'es-toolkit';
 
 import { pickEditedFields, type Edit } from '@/domain/editedFields';
 import type { BaseRecord, CollectionName, RecordFields, RecordReader } from '@/domain/records/types';
@@ -9,8 +9,9 @@ import type { RejectedLine } from './types';
 
 type FieldChanges<C extends CollectionName> = Partial<RecordFields<C>>;
 
-/** Returns the value of `field` as a message parameter: empty for none, and a name in place of a record's ID. */
+/** Returns the value of `field` as a message parameter: empty for none, JSON for an object, and a name for an ID. */
 export function toFieldText(reader: RecordReader, field: string, value: unknown): string {
+  if (isPlainObject(value)) return JSON.stringify(value);
   const text = [value ?? []].flat().join(', ');
   if (!field.endsWith('Id') || !text) return text;
   const record = reader.getRecord('places', text) ?? reader.getRecord('kits', text);

@@ -7,6 +7,7 @@ import type { CompanyErrorCode } from '@/domain/company/types';
 import type { CountErrorCode } from '@/domain/counts/types';
 import type { CustodyErrorCode } from '@/domain/custody/types';
 import type { ImportErrorCode } from '@/domain/imports/types';
+import type { InspectionErrorCode } from '@/domain/inspections/types';
 import type { MaterialErrorCode } from '@/domain/materials/types';
 import type { MessageErrorCode } from '@/domain/messages/types';
 import type { PeopleErrorCode } from '@/domain/people/types';
@@ -39,6 +40,7 @@ export type ErrorCode =
   | CountErrorCode
   | CustodyErrorCode
   | ImportErrorCode
+  | InspectionErrorCode
   | MaterialErrorCode
   | MessageErrorCode
   | PeopleErrorCode

@@ -21,6 +21,7 @@ const HAS_PHOTO_LIST: { [C in PhotoCollection]: 'photoUrls' extends keyof Record
   tools: false,
   toolPurchases: false,
   toolEvents: true,
+  inspections: false,
   tasks: true,
   planSheets: false,
   certifications: false,

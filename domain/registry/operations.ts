@@ -9,6 +9,7 @@ import { countOperations } from '@/domain/counts/operations';
 import { custodyOperations } from '@/domain/custody/operations';
 import { detectionOperations } from '@/domain/detections/operations';
 import { importOperations } from '@/domain/imports/operations';
+import { inspectionOperations } from '@/domain/inspections/operations';
 import { kitOperations } from '@/domain/kits/operations';
 import { materialOperations } from '@/domain/materials/operations';
 import { messageOperations } from '@/domain/messages/operations';
@@ -37,6 +38,7 @@ export const OPERATIONS = {
   ...addWarningRecording(custodyOperations),
   ...detectionOperations,
   ...importOperations,
+  ...inspectionOperations,
   ...kitOperations,
   ...materialOperations,
   ...messageOperations,

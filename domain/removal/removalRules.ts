@@ -18,6 +18,7 @@ import type { RecordKey, RecordReader, RecordTypes } from '@/domain/records/type
 import { foldText } from '@/domain/text';
 import { ensureCategory } from '@/domain/tools/categories';
 import { categories, tools } from '@/domain/tools/collections';
+import { updateInspectionRetention } from '@/domain/tools/inspectionRetention';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import { assertLabelCodeUnused, findCodeOwnerName } from '@/domain/tools/toolCodes';
 import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
@@ -63,7 +64,9 @@ export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordType
       ...toRecordKeys('users', [tool.holderUserId, tool.lastHolderUserId]),
       ...toRecordKeys('kits', [tool.kitId]),
     ],
-    releaseRecord(transaction, { id, status }) {
+    releaseRecord(transaction, tool) {
+      const { id, status } = tool;
+      updateInspectionRetention(transaction, tool, transaction.now);
       if (status === 'retired' && transaction.getRecord('retiredLabels', id))
         transaction.deleteRecord('retiredLabels', id);
     },

@@ -96,6 +96,8 @@ export const tools = defineCollection({
     retiredAt: nullableTimestampSchema.default(null),
     /** Null for a tool that was imported, or registered by release 1.0.0. */
     registeredAt: nullableTimestampSchema.default(null),
+    /** Set once the tool has a record in `inspectionSchedules`, so that moving any other tool reads none. */
+    hasOwnSchedules: z.boolean().default(false),
     /** For each schedule with a result: the date of the last pass, and of a failure that no pass has followed. */
     inspectionStates: z
       .array(z.object({ scheduleId: idSchema, passDate: nullableTextSchema, failDate: nullableTextSchema }))

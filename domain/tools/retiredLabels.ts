@@ -4,6 +4,7 @@ import type { RecordTransaction } from '@/domain/operations/context';
 import { defineMigration } from '@/domain/records/defineMigration';
 
 import { retiredLabels } from './collections';
+import { updateInspectionRetention } from './inspectionRetention';
 
 /** Derives the tool's `retiredAt` and its record in `retiredLabels`, after a change of its status or its labels. */
 export function updateRetiredLabel(transaction: RecordTransaction, toolId: string): void {
@@ -11,6 +12,7 @@ export function updateRetiredLabel(transaction: RecordTransaction, toolId: strin
   const label = transaction.getRecord('retiredLabels', toolId);
   const retiredAt = tool.status === 'retired' ? tool.custodyChangedAt : null;
   if (retiredAt !== tool.retiredAt) transaction.updateRecord('tools', toolId, { retiredAt });
+  updateInspectionRetention(transaction, tool, retiredAt);
   if (retiredAt === null) {
     if (label) transaction.deleteRecord('retiredLabels', toolId);
     return;

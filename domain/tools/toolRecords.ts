@@ -56,6 +56,7 @@ export function createToolFields(
     damageReport: null,
     retiredAt: null,
     registeredAt: null,
+    hasOwnSchedules: false,
     inspectionStates: [],
     lastSeenLat: null,
     lastSeenLng: null,

@@ -1,11 +1,14 @@
 import { addCalendarDays } from '@/domain/calendarDate';
 import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
+import { INSPECTION_DIGEST_SOURCES } from '@/domain/digest/inspectionSources';
 import { getDigestDate, sendDigests } from '@/domain/digest/sendDigests';
 import type { CalendarDate } from '@/domain/records/types';
 import { getCollectionPath } from '@/domain/registry/paths';
 import { readRecord } from '@/functions/commit/readRecord';
 import { deliverOnce } from '@/functions/delivery/deliverOnce';
 import type { ServerContext } from '@/functions/serverContext';
+
+import { createDigestScanner } from './createDigestScanner';
 
 async function commitDigests(
   { services, committer }: ServerContext,
@@ -22,13 +25,22 @@ async function commitDigests(
       return { source, candidateIds: snapshot.docs.map((document) => document.id) };
     }),
   );
+  const scanner = createDigestScanner(services.firestore, companyId);
+  const scannedSelections = await Promise.all(
+    INSPECTION_DIGEST_SOURCES.map(async (source) => ({
+      source,
+      candidateIds: await source.selectCandidates(scanner),
+    })),
+  );
   let hasUnsentDigests = true;
   while (hasUnsentDigests) {
     hasUnsentDigests = await committer.commitTransaction(companyId, (transaction) =>
       sendDigests(
         transaction,
         date,
-        selections.flatMap(({ source, candidateIds }) => source.listEntries(transaction, candidateIds, date)),
+        [...selections, ...scannedSelections].flatMap(({ source, candidateIds }) =>
+          source.listEntries(transaction, candidateIds, date),
+        ),
       ),
     );
   }

@@ -9,6 +9,7 @@ import counts from './counts';
 import edits from './edits';
 import home from './home';
 import imports from './imports';
+import inspections from './inspections';
 import loans from './loans';
 import materials from './materials';
 import messages from './messages';
@@ -40,6 +41,7 @@ export const es = mergeAreas(
   edits,
   home,
   imports,
+  inspections,
   loans,
   materials,
   messages,

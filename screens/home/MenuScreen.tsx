@@ -5,6 +5,7 @@ import { MenuRow } from '@/components/cards/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { MENU_GROUPS } from '@/screens/AreaModule';
 import { AREAS } from '@/screens/areas';
 import { useOpenRoute } from '@/screens/useOpenRoute';
@@ -13,7 +14,9 @@ export function MenuScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const isDisplayed = useDisplayFilter();
-  const items = AREAS.flatMap((area) => area.menuItems ?? []).filter(isDisplayed);
+  const items = useRecordSelector((view) =>
+    AREAS.flatMap((area) => area.menuItems ?? []).filter((item) => item.isInUse?.(view) ?? true),
+  ).filter(isDisplayed);
   const groups = MENU_GROUPS.filter((group) => items.some((item) => item.group === group));
   return (
     <Screen title={t('menu.title')} isTab>

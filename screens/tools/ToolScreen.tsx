@@ -20,6 +20,7 @@ import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
+import { ToolInspectionSection } from '@/screens/inspections/ToolInspectionSection';
 import { ToolLoanActions } from '@/screens/loans/ToolLoanActions';
 import { ToolRentalNotice } from '@/screens/rentals/ToolRentalNotice';
 import { RepairCompletionButton } from '@/screens/repairs/RepairButtons';
@@ -124,6 +125,7 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolHandoverNotice tool={tool} />
             {!!tool.rentalVendor && <ToolRentalNotice tool={tool} />}
             <ToolLoanActions tool={tool} />
+            <ToolInspectionSection tool={tool} />
             <ToolTagSection tool={tool} />
             <ToolConditionActions tool={tool} />
             <ToolRepairSection tool={tool} />

@@ -19,6 +19,7 @@ import { buildQuery } from './buildQuery';
 /** For each collection that can be paged by time, the field that names the record it belongs to. */
 export const HISTORY_PARENT_FIELDS = {
   toolEvents: 'toolId',
+  inspections: 'toolId',
   counts: 'placeId',
   stockMoves: 'itemId',
   purchaseOrders: 'supplier',

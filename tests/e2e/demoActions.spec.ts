@@ -15,6 +15,7 @@ const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlac
   importTools importItems createItem updateItem createBin updateBin invitePerson resendInvite approveUser
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
   updateProject createPlanSheet updatePlanSheet deletePlanSheet restoreSheetRevision attachPhoto discardPhoto
+  createInspectionSchedule updateInspectionSchedule
   initializeTimeZone updateCategory mergeCategory separateCategory`.split(/\s+/);
 
 function seedCompany(isDemo) {

@@ -76,6 +76,10 @@ const QUERIES_BY_FILE = {
     describeEqualityQuery('deferredDecisions', 'state'),
   ],
   // A range on one field needs the same index as an equality.
+  'functions/digest/createDigestScanner.ts': [
+    describeEqualityQuery('inspectionSchedules', 'categoryId'),
+    describeEqualityQuery('tools', 'category'),
+  ],
   'functions/digest/sendCompanyDigests.ts': DIGEST_SOURCES.map(({ collection, dateField }) =>
     describeEqualityQuery(collection, dateField),
   ),

@@ -60,6 +60,7 @@ export const COLLECTION_ROWS = {
   removedRecords: OFFICE,
   categories: MEMBERS,
   inspectionSchedules: MEMBERS,
+  inspections: MEMBERS,
   kits: MEMBERS,
   pools: MEMBERS,
   toolEvents: MEMBERS,

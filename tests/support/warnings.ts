@@ -20,7 +20,7 @@ export function addLift(company, fields = {}) {
 
 /** Adds a tool whose calibration is due on `firstDueDate`. */
 export function addMeter(company, firstDueDate, fields = {}) {
-  const tool = addTool(company, { name: 'Multimeter', ...fields });
+  const tool = addTool(company, { name: 'Multimeter', hasOwnSchedules: true, ...fields });
   company.addRecord('inspectionSchedules', {
     id: company.createUuid(),
     categoryId: null,

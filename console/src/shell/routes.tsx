@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import { Navigate, type RouteObject } from 'react-router';
 
 import { CategoriesPage } from '@/console/src/pages/categories/CategoriesPage';
+import { InspectionsPage, ToolInspectionsPage } from '@/console/src/pages/inspections/InspectionsPage';
 import { KitsPage } from '@/console/src/pages/kits/KitsPage';
 import { LabelsPage } from '@/console/src/pages/labels/LabelsPage';
 import { BinsPage } from '@/console/src/pages/materials/BinsPage';
@@ -33,6 +34,8 @@ export const ROUTES: RouteObject[] = [
       { path: 'tools', Component: ToolsPage },
       { path: 'categories', Component: CategoriesPage },
       { path: 'kits', Component: KitsPage },
+      { path: 'inspections', Component: InspectionsPage },
+      { path: 'inspections/:toolId', Component: ToolInspectionsPage },
       { path: 'materials', Component: MaterialsPage },
       { path: 'bins', Component: BinsPage },
       { path: 'reorders', Component: ReordersPage },

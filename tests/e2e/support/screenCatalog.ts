@@ -22,6 +22,7 @@ export function listScreenVisits(company) {
     ({ fromUserId, toId }) => fromUserId === 'foreman' && toId === 'crew',
   );
   const claim = { ...pick(transfer, ['fromUserId', 'toType', 'toId']), clientId: company.createUuid() };
+  const inspectedToolId = findRecord('inspections', ({ outcome }) => outcome === 'fail').toolId;
   const bin = findRecord('bins');
   const requestId = findRecord('equipmentRequests', ({ state }) => state === 'submitted').id;
   const task = findRecord('tasks', ({ assigneeId }) => assigneeId === 'crew');
@@ -94,6 +95,9 @@ export function listScreenVisits(company) {
       ['WriteTag', { toolId }],
       ['LowBatteries'],
       ['DueTools'],
+      ['DueInspections'],
+      ['InspectTools', { toolId: inspectedToolId }],
+      ['ToolInspections', { toolId: inspectedToolId }],
       ['Repairs'],
       ['Tool', { toolId: findRecord('tools', (tool) => tool.repairId).id }],
       ['Rentals'],

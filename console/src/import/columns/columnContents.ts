@@ -64,6 +64,8 @@ export function contradictsField(values: readonly string[], field: ImportField):
       return isMostly(values, (value) => isYesOrNo(value) || isDate(value));
     case 'purchaseDate':
     case 'warrantyEndDate':
+    case 'calibrationDueDate':
+    case 'inspectionDueDate':
       return isMostly(values, Boolean) && !values.some(isDate);
     default:
       return false;

@@ -3,6 +3,8 @@ const PLACE_NAMES =
 const AREA_NAMES = 'subfolder level, area, sublocation, zone, room, aisle, shelf';
 const BARCODE_NAMES = 'barcode, manufacturer barcode, upc, ean, gtin';
 const ITEM_NAMES = 'item name, entry name, product name, title, item, product';
+const DUE_DATE_NAMES =
+  '% due, % due date, next %, next % date, next % due, next % due date, % end, % end date';
 
 /**
  * For each field, the sets of words that name its column, best first. `columnWords.ts` has each word's other forms.
@@ -36,6 +38,8 @@ export const COLUMN_NAMES = {
     purchaseDate: 'purchase date, purchase time, purchase on, purchase',
     vendor: 'vendor, purchase from, where purchase',
     warrantyEndDate: 'warranty end, warranty end date, warranty date, warranty',
+    calibrationDueDate: DUE_DATE_NAMES.replaceAll('%', 'calibration'),
+    inspectionDueDate: DUE_DATE_NAMES.replaceAll('%', 'inspection'),
     isArchived: 'archived',
     entryType: 'entry type',
   },
@@ -97,6 +101,13 @@ export const FIRST_COLUMN_FIELDS: readonly ImportField[] = [
   'partNumber',
   'unitCostCents',
   'warrantyEndDate',
+  'calibrationDueDate',
+  'inspectionDueDate',
 ];
-export const DATE_FIELDS: readonly ImportField[] = ['purchaseDate', 'warrantyEndDate'];
+export const DATE_FIELDS: readonly ImportField[] = [
+  'purchaseDate',
+  'warrantyEndDate',
+  'calibrationDueDate',
+  'inspectionDueDate',
+];
 export const QUANTITY_FIELDS: readonly ImportField[] = ['quantity', 'minQty', 'reorderQty'];

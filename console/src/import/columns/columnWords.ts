@@ -13,6 +13,7 @@ const WORD_FORMS = `
   balance saldo
   barcode barras
   brand marca
+  calibration cal calib recal recalibration calibracion
   catalog cat catalogo
   category categoria
   code codigo cod clave
@@ -29,6 +30,7 @@ const WORD_FORMS = `
   first primer
   full completo
   has tiene
+  inspection insp inspect inspeccion
   inventory inv inventario
   item articulo
   jobsite obra
@@ -43,6 +45,7 @@ const WORD_FORMS = `
   mobile cell cellphone celular cel movil
   model mdl modelo
   name nombre
+  next prox proxima proximo siguiente
   note comment remark nota comentario observacion
   number no nr nro num nbr numero
   old anterior
@@ -83,8 +86,7 @@ const WORD_FORMS = `
   warehouse whse bodega almacen
   zone zona`;
 /** Known words that name no field, so that "Previous location" and "Tags" match none. */
-const OTHER_WORDS =
-  'previous prev prior former parent next calibration cal inspection payment photo foto tags username';
+const OTHER_WORDS = 'previous prev prior former parent payment photo foto tags username';
 const STOP_WORDS = new Set(['of', 'the', 'it', 'de', 'del', 'la', 'el', 'electronico']);
 
 /** Homebox's, Shelf's and Sortly's additions to a column name, and a remark in brackets. */

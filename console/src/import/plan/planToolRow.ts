@@ -12,6 +12,7 @@ import { getChosenRecordId, type RowDecision } from './importPlan';
 import { hasOtherSerial, hasToolName } from './matchTools';
 import { planNewTool, planToolUpdate, type ToolPlanContext, type UnitPlan } from './planToolUnit';
 import type { ToolMatch } from './ToolMatcher';
+import { hasScheduleCells } from './toolSchedules';
 import { getUnitGroupKey, getUnitRow, planUnitPool } from './toolUnits';
 
 function planUnits(
@@ -75,7 +76,9 @@ export function planToolRow(
 
   const kitName = unitCount > MAX_KIT_TOOL_COUNT ? null : row.kitName;
   const pool =
-    kitName || row.condition === 'retired' ? undefined : planUnitPool(context, match, removedTools);
+    kitName || row.condition === 'retired' || hasScheduleCells(row)
+      ? undefined
+      : planUnitPool(context, match, removedTools);
   const appliedRow = { ...row, kitName, serialNumber: keepsSerial ? null : row.serialNumber };
   const plans = planUnits(context, match, appliedRow, removedTools, pool);
   const count = unitCount - tools.length;

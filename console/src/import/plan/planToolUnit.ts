@@ -86,6 +86,7 @@ export function planNewTool(
   const line: ToolImportLine = {
     details,
     purchase: cells.purchase,
+    schedules: cells.schedules,
     custody,
     rowKey: row.isAssetNoGenerated && !removedTool ? deriveIdKey(context, unit) : undefined,
     removedId: removedTool?.id,
@@ -111,8 +112,8 @@ export function planToolUpdate(context: ToolPlanContext, unit: ToolUnit, tool: T
       stamp: tool.editStamps?.assetNo,
     },
   );
-  const { details, purchase } = compareToolCells(context, comparison, row, tool);
-  const hasNewValues = isRenumbered || Object.keys(details).length > 0 || !!purchase;
+  const { details, purchase, schedules } = compareToolCells(context, comparison, row, tool);
+  const hasNewValues = isRenumbered || Object.keys(details).length > 0 || !!purchase || !!schedules;
   if (!isUnretired(tool) && !isUnmoved(tool)) {
     const notes = hasNewValues ? [t('console.importPlan.notes.retiredKept')] : [];
     return { action: 'unchanged', identifier: tool.assetNo, detail: t('toolStatuses.retired'), notes };
@@ -147,6 +148,7 @@ export function planToolUpdate(context: ToolPlanContext, unit: ToolUnit, tool: T
     toolId: tool.id,
     changes: { ...edit, seenValues: { ...edit.seenValues, kitId: tool.kitId } },
     purchase,
+    schedules,
     aliasCodes,
     custody: custody ?? {},
     replacesCustody: !!custody,

@@ -8,6 +8,7 @@ import { formatMoney } from '@/lib/formatMoney';
 
 import type { PlanContext } from './importPlan';
 import type { RowComparison } from './RowComparison';
+import { compareScheduleCells } from './toolSchedules';
 
 const DETAIL_FIELDS = ['name', 'category', 'make', 'model', 'serialNumber', 'barcode'] as const;
 const PURCHASE_FIELDS = ['costCents', 'purchaseDate', 'vendor', 'warrantyEndDate'] as const;
@@ -49,5 +50,6 @@ export function compareToolCells(
   return {
     details: { ...details, ...(changesNotes && { notes: row.toolNotes }) },
     purchase: changesPurchase ? { ...purchaseEdit, extraFields } : undefined,
+    schedules: compareScheduleCells({ t, source }, comparison, row, tool),
   };
 }

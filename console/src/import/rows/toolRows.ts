@@ -28,6 +28,8 @@ export interface ToolRow extends ImportRow, Omit<ToolDetails, 'notes'> {
   purchaseDate: CalendarDate | null;
   vendor: string | null;
   warrantyEndDate: CalendarDate | null;
+  calibrationDueDate: CalendarDate | null;
+  inspectionDueDate: CalendarDate | null;
   otherColumns: OtherColumn[];
   /** A whole number, at least 1. */
   quantity: number;
@@ -112,6 +114,8 @@ export const toolRowFormat: RowFormat<ToolRow> = {
       costCents: readCents(reader, 'costCents'),
       purchaseDate: readDate(reader, 'purchaseDate'),
       warrantyEndDate: readDate(reader, 'warrantyEndDate'),
+      calibrationDueDate: readDate(reader, 'calibrationDueDate'),
+      inspectionDueDate: readDate(reader, 'inspectionDueDate'),
       quantity: readCount(reader, 'quantity'),
       placeName: reader.readPlaceName(),
       holderName: reader.readPersonName('holderName') || null,

@@ -12,6 +12,8 @@ export default {
     costCents: 'Cost',
     purchaseDate: 'Purchase date',
     vendor: 'Vendor',
+    calibrationDueDate: 'Calibration due',
+    inspectionDueDate: 'Inspection due',
     warrantyEndDate: 'Warranty end',
     placeName: 'Place',
     areaName: 'Area',

@@ -13,6 +13,7 @@ export default {
   sections: {
     dashboard: 'Dashboard',
     tools: 'Tools',
+    inspections: 'Inspections',
     categories: 'Categories',
     kits: 'Kits',
     materials: 'Materials',
@@ -134,6 +135,8 @@ export default {
     overdue_other: 'Transfers waiting over a day',
     lowStock_one: 'Item low on stock',
     lowStock_other: 'Items low on stock',
+    inspections_one: 'Inspection overdue or due soon',
+    inspections_other: 'Inspections overdue or due soon',
     expiring_one: 'Card expired or due soon',
     expiring_other: 'Cards expired or due soon',
   },

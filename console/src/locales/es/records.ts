@@ -13,6 +13,8 @@ export default {
     costCents: 'Costo',
     purchaseDate: 'Fecha de compra',
     vendor: 'Proveedor',
+    calibrationDueDate: 'Próxima calibración',
+    inspectionDueDate: 'Próxima inspección',
     warrantyEndDate: 'Fin de garantía',
     placeName: 'Lugar',
     areaName: 'Área',

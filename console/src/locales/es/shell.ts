@@ -15,6 +15,7 @@ export default {
   sections: {
     dashboard: 'Resumen',
     tools: 'Herramientas',
+    inspections: 'Inspecciones',
     categories: 'Categorías',
     kits: 'Kits',
     materials: 'Materiales',
@@ -145,6 +146,8 @@ export default {
     overdue_other: 'Transferencias con más de un día',
     lowStock_one: 'Artículo bajo el mínimo',
     lowStock_other: 'Artículos bajo el mínimo',
+    inspections_one: 'Inspección vencida o por vencer',
+    inspections_other: 'Inspecciones vencidas o por vencer',
     expiring_one: 'Tarjeta vencida o por vencer',
     expiring_other: 'Tarjetas vencidas o por vencer',
   },

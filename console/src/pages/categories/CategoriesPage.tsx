@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/console/src/components/Page';
 import { TradeIcon } from '@/console/src/components/TradeIcon';
 import { useDialog } from '@/console/src/hooks/useDialog';
+import { ScheduleDialog } from '@/console/src/pages/inspections/ScheduleDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { hasInspectionSchedules } from '@/domain/inspections/dueInspections';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
@@ -54,6 +56,7 @@ export function CategoriesPage() {
   const [separateCategory] = useOperation('separateCategory');
   const today = useToday();
   const rows = useRecordSelector(useCallback((view) => listCategoryRows(view, today), [today]));
+  const hasSchedules = useRecordSelector(hasInspectionSchedules);
   const editCategory = (row: CategoryRow) => openDialog((props) => <CategoryDialog row={row} {...props} />);
   const startMerge = (row: CategoryRow) =>
     openDialog((props) => (
@@ -62,6 +65,7 @@ export function CategoriesPage() {
         message={compact([
           t('categories.mergeHint', { count: row.toolCount, name: row.name }),
           rows.some((other) => other.requiredCardTypes.length > 0) && t('categories.mergeCardsHint'),
+          hasSchedules && t('inspections.console.mergeHint'),
         ]).join(' ')}
         label={t('categories.mergeTarget')}
         submitLabel={t('categories.merge')}
@@ -96,6 +100,11 @@ export function CategoriesPage() {
         onOpenRow={editCategory}
         listRowActions={(row) => [
           { label: t('common.edit'), icon: Pencil, onSelect: () => editCategory(row) },
+          {
+            label: t('inspections.console.add'),
+            icon: SECTION_ICONS.inspections,
+            onSelect: () => openDialog((props) => <ScheduleDialog categoryName={row.name} {...props} />),
+          },
           rows.length > 1 && { label: t('categories.merge'), icon: Merge, onSelect: () => startMerge(row) },
           row.formerNames.length > 0 && {
             label: t('categories.separate'),

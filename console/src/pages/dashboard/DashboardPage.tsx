@@ -12,6 +12,8 @@ import { listCertificationRows } from '@/console/src/pages/reports/reportRows';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { needsRenewal } from '@/domain/certifications/certificationStatus';
 import { countOverdueTransfers } from '@/domain/custody/reminders';
+import { getNoticeEndDate, hasInspectionSchedules } from '@/domain/inspections/dueInspections';
+import { InspectionDueIndex } from '@/domain/inspections/InspectionDueIndex';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useCurrentMinute, useToday } from '@/hooks/interface/useToday';
@@ -23,6 +25,7 @@ const ALERTS = [
   { name: 'overdue', path: '/reports/transfers', icon: REPORT_ICONS.transfers },
   { name: 'lowStock', path: '/materials?status=low', icon: SECTION_ICONS.materials },
   { name: 'expiring', path: '/reports/certifications?status=expiring', icon: REPORT_ICONS.certifications },
+  { name: 'inspections', path: '/inspections?status=due', icon: SECTION_ICONS.inspections },
 ] as const;
 
 export default function DashboardPage() {
@@ -32,6 +35,7 @@ export default function DashboardPage() {
   const canReadCertifications = useCanReadAll('certifications');
   const now = useCurrentMinute();
   const today = useToday();
+  const hasSchedules = useRecordSelector(hasInspectionSchedules);
   const counts = useRecordSelector(
     useCallback(
       (view) => ({
@@ -39,11 +43,14 @@ export default function DashboardPage() {
         overdue: countOverdueTransfers(view, now),
         lowStock: listItemStock(view).filter((item) => item.isLow).length,
         expiring: listCertificationRows(view, today).filter((row) => needsRenewal(row.status)).length,
+        inspections: hasSchedules ? view.getIndex(InspectionDueIndex).countRows(getNoticeEndDate(today)) : 0,
       }),
-      [now, today],
+      [hasSchedules, now, today],
     ),
   );
-  const alerts = ALERTS.filter(({ name }) => canReadCertifications || name !== 'expiring');
+  const alerts = ALERTS.filter(
+    ({ name }) => (canReadCertifications || name !== 'expiring') && (hasSchedules || name !== 'inspections'),
+  );
   return (
     <Page title={t('console.sections.dashboard')}>
       {canInvite && <Checklist />}

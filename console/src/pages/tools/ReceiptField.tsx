@@ -1,33 +1,16 @@
-import { Anchor, Button, FileInput, Group, Image, Input, Text } from '@mantine/core';
+import { Button, FileInput, Group, Input } from '@mantine/core';
 import { ImageUp } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
+import { PhotoLink } from '@/console/src/components/PhotoLink';
 import { PHOTO_CONTENT_TYPES } from '@/domain/photos/imageFormats';
 import type { PhotoSource } from '@/domain/photos/photos';
-import { usePhotoUri } from '@/hooks/data/usePhotoUri';
 
 interface ReceiptFieldProps {
   storedReceipt?: PhotoSource;
   file?: File | null;
   /** Null removes the stored receipt, and undefined keeps it. */
   onChange(file?: File | null): void;
-}
-
-function ReceiptLink({ source }: { source: PhotoSource }) {
-  const { t } = useTranslation();
-  const { uri, status } = usePhotoUri(source, 'original');
-  const missingText = t(source.url ? 'photos.unavailable' : 'photos.pending');
-  if (!uri)
-    return (
-      <Text size="sm" c="dimmed">
-        {status === 'loading' ? t('common.loading') : missingText}
-      </Text>
-    );
-  return (
-    <Anchor href={uri} download={`${t('toolRecord.receipt')}.jpg`}>
-      <Image src={uri} alt={t('toolRecord.receipt')} w={56} h={56} radius="sm" />
-    </Anchor>
-  );
 }
 
 export function ReceiptField({ storedReceipt, file, onChange }: ReceiptFieldProps) {
@@ -37,7 +20,7 @@ export function ReceiptField({ storedReceipt, file, onChange }: ReceiptFieldProp
     return (
       <Input.Wrapper label={label} labelElement="div">
         <Group gap="sm">
-          <ReceiptLink source={storedReceipt} />
+          <PhotoLink source={storedReceipt} label={label} />
           <Button variant="default" onClick={() => onChange(null)}>
             {t('common.remove')}
           </Button>

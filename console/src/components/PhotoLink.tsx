@@ -1,0 +1,23 @@
+import { Anchor, Image, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoSource } from '@/domain/photos/photos';
+import { usePhotoUri } from '@/hooks/data/usePhotoUri';
+
+/** A thumbnail that downloads the photo. */
+export function PhotoLink({ source, label }: { source: PhotoSource; label: string }) {
+  const { t } = useTranslation();
+  const { uri, status } = usePhotoUri(source, 'original');
+  const missingText = t(source.url ? 'photos.unavailable' : 'photos.pending');
+  if (!uri)
+    return (
+      <Text size="sm" c="dimmed">
+        {status === 'loading' ? t('common.loading') : missingText}
+      </Text>
+    );
+  return (
+    <Anchor href={uri} download={`${label}.jpg`}>
+      <Image src={uri} alt={label} w={56} h={56} radius="sm" />
+    </Anchor>
+  );
+}

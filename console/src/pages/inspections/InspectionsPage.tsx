@@ -1,0 +1,68 @@
+import { SegmentedControl } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { Navigate, useParams, useSearchParams } from 'react-router';
+
+import { AddButton } from '@/console/src/components/actionButtons';
+import { Page } from '@/console/src/components/Page';
+import { useDialog } from '@/console/src/hooks/useDialog';
+import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { useRecord } from '@/hooks/data/useRecords';
+
+import { DueInspectionsTable } from './DueInspectionsTable';
+import { ScheduleDialog } from './ScheduleDialog';
+import { SchedulesTable } from './SchedulesTable';
+import { ToolInspectionsPanel } from './ToolInspectionsPanel';
+
+const INSPECTION_VIEWS = ['dates', 'schedules'] as const;
+
+export function InspectionsPage() {
+  const { t } = useTranslation();
+  const [dialog, openDialog] = useDialog();
+  const [searchParams, setSearchParams] = useSearchParams();
+  const viewName = searchParams.get('view') === 'schedules' ? 'schedules' : 'dates';
+  const emptyState = {
+    icon: SECTION_ICONS.inspections,
+    title: t('inspections.console.empty'),
+    hint: t('inspections.console.emptyHint'),
+  };
+  return (
+    <Page
+      title={t('console.sections.inspections')}
+      description={t('inspections.console.hint')}
+      actions={
+        <>
+          <SegmentedControl
+            aria-label={t('inspections.title')}
+            data={INSPECTION_VIEWS.map((value) => ({
+              value,
+              label: t(`inspections.console.views.${value}`),
+            }))}
+            value={viewName}
+            onChange={(view) => setSearchParams({ view })}
+          />
+          <AddButton
+            label={t('inspections.console.add')}
+            onClick={() => openDialog((props) => <ScheduleDialog {...props} />)}
+          />
+        </>
+      }
+    >
+      {viewName === 'schedules' ? (
+        <SchedulesTable emptyState={emptyState} openDialog={openDialog} />
+      ) : (
+        <DueInspectionsTable emptyState={emptyState} />
+      )}
+      {dialog}
+    </Page>
+  );
+}
+
+export function ToolInspectionsPage() {
+  const tool = useRecord('tools', useParams().toolId);
+  if (!tool) return <Navigate to="/inspections" replace />;
+  return (
+    <Page title={`${tool.assetNo} · ${tool.name}`} parentSection="inspections">
+      <ToolInspectionsPanel key={tool.id} tool={tool} />
+    </Page>
+  );
+}

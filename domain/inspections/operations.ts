@@ -1,0 +1,9 @@
+import { recordInspections, voidInspection } from './resultOperations';
+import { createInspectionSchedule, updateInspectionSchedule } from './scheduleOperations';
+
+export const inspectionOperations = {
+  createInspectionSchedule,
+  updateInspectionSchedule,
+  recordInspections,
+  voidInspection,
+};

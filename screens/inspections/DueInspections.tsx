@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { sortBy } from 'es-toolkit';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ToolListCard } from '@/components/cards/ToolListCard';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { CardList } from '@/components/layout/CardList';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { getNoticeEndDate, hasInspectionSchedules } from '@/domain/inspections/dueInspections';
+import {
+  InspectionDueIndex,
+  listInspectionRows,
+  type InspectionRow,
+} from '@/domain/inspections/InspectionDueIndex';
+import { CATALOG_ROLES, hasRole } from '@/domain/roles';
+import { listUserTools } from '@/domain/tools/toolScope';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useIndexBuild } from '@/hooks/data/useIndexBuild';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
+import type { ScreenProps } from '@/screens/routes';
+
+import { InspectionPill } from './InspectionPill';
+import { InspectToolsButton } from './InspectToolsButton';
+
+const HOME_INSPECTION_ROW_COUNT = 3;
+const DUE_INDEX_SLICE_TOOL_COUNT = 500;
+
+/** Returns what is overdue or due soon, among the user's own tools or all. `rows` has the first `maxCount` of `rowCount`. */
+function useDueInspections(isOwn: boolean, maxCount?: number) {
+  const user = useCurrentUser();
+  const endDate = getNoticeEndDate(useToday());
+  return useRecordSelector(
+    useCallback(
+      (view) => {
+        if (!isOwn) {
+          const index = view.getIndex(InspectionDueIndex);
+          return { rows: index.listRows(endDate, maxCount), rowCount: index.countRows(endDate) };
+        }
+        const rows = listUserTools(view, user.id)
+          .flatMap((tool) => listInspectionRows(view, tool))
+          .filter(({ dueDate }) => dueDate <= endDate);
+        return { rows: sortBy(rows, ['dueDate']).slice(0, maxCount), rowCount: rows.length };
+      },
+      [endDate, isOwn, maxCount, user.id],
+    ),
+  );
+}
+
+function DueInspectionCard({ row }: { row: InspectionRow }) {
+  const tool = useRecord('tools', row.toolId);
+  if (!tool) return null;
+  return (
+    <ToolListCard
+      tool={tool}
+      testID={`inspection-${tool.assetNo}`}
+      pills={<InspectionPill inspection={row} hasName />}
+    />
+  );
+}
+
+function DueInspectionsPreview({ isOwn }: { isOwn: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rows, rowCount } = useDueInspections(isOwn, HOME_INSPECTION_ROW_COUNT);
+  if (rowCount === 0) return null;
+  return (
+    <Section
+      title={t('inspections.due')}
+      count={rowCount}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () => navigation.navigate('DueInspections', isOwn ? { isOwn } : undefined),
+      }}
+    >
+      {rows.map((row) => (
+        <DueInspectionCard key={row.id} row={row} />
+      ))}
+      <InspectToolsButton variant="secondary" />
+    </Section>
+  );
+}
+
+function CompanyInspectionsPreview() {
+  return (
+    useIndexBuild(InspectionDueIndex, DUE_INDEX_SLICE_TOOL_COUNT) && <DueInspectionsPreview isOwn={false} />
+  );
+}
+
+export function DueInspectionsSection() {
+  const user = useCurrentUser();
+  if (!useRecordSelector(hasInspectionSchedules)) return null;
+  return hasRole(user, ...CATALOG_ROLES) ? <CompanyInspectionsPreview /> : <DueInspectionsPreview isOwn />;
+}
+
+export function DueInspectionsScreen({ route }: ScreenProps<'DueInspections'>) {
+  const { t } = useTranslation();
+  const canRecord = useCanSubmit('recordInspections');
+  const { rows } = useDueInspections(route.params?.isOwn ?? false);
+  return (
+    <Screen title={t('inspections.due')} isScrollable={false} footer={canRecord && <InspectToolsButton />}>
+      <CardList
+        data={rows}
+        renderItem={({ item }) => <DueInspectionCard row={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={CalendarCheck}
+            tone="success"
+            title={t('inspections.nothingDue')}
+            message={t('inspections.nothingDueHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
