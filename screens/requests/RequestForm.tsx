@@ -18,8 +18,8 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Grid } from '@/components/layout/Stack';
 import { calendarDateSchema, toCalendarDate } from '@/domain/calendarDate';
-import { formatAmount } from '@/domain/materials/formatAmount';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
+import { formatNumberInput } from '@/domain/numberFormat';
 import type { CalendarDate } from '@/domain/records/types';
 import {
   createRequestSchema,
@@ -59,7 +59,7 @@ export function RequestForm({ request, isSubmitting, onSave }: RequestFormProps)
   const schema = useMemo(() => createFormSchema(request?.neededBy), [request?.neededBy]);
   const { control, handleSubmit, formState } = useValidatedForm(schema, {
     projectId: request?.projectId ?? defaultProjectId,
-    lines: request?.lines.map((line) => ({ ...line, qty: formatAmount(line.qty, undefined) })) ?? [],
+    lines: request?.lines.map((line) => ({ ...line, qty: formatNumberInput(line.qty) })) ?? [],
     neededBy: request?.neededBy ?? '',
     note: request?.note ?? '',
   });

@@ -13,7 +13,7 @@ import { StatusPill } from '@/components/cards/StatusPill';
 import { UnsyncedMark } from '@/components/feedback/UnsyncedMark';
 import type { Icon } from '@/components/theme/icons';
 import { REQUEST_STATE_TONES } from '@/components/theme/requestStateTones';
-import { formatAmount } from '@/domain/materials/formatAmount';
+import { formatNumber } from '@/domain/numberFormat';
 import { getRequestLineName } from '@/domain/requests/requestRules';
 import type { EquipmentRequest, RequestState } from '@/domain/requests/types';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -47,7 +47,7 @@ export function RequestListCard({ request }: { request: EquipmentRequest }) {
   const navigation = useNavigation();
   const project = useRecord('projects', request.projectId);
   const lineTexts = useRecordSelector((view) =>
-    request.lines.map((line) => `${getRequestLineName(view, line)} (${formatAmount(line.qty, undefined)})`),
+    request.lines.map((line) => `${getRequestLineName(view, line)} (${formatNumber(line.qty)})`),
   );
   const dateText = t('requests.neededByDate', { date: formatCalendarDate(t, request.neededBy) });
   return (

@@ -34,7 +34,7 @@ export function RequestedToolsNotice({
     <Notice
       tone={isComplete ? 'success' : 'info'}
       icon={isComplete ? undefined : ClipboardPen}
-      title={t('requests.requested', { lines: lineTexts.join(' · ') })}
+      title={lineTexts.join('\n')}
       message={compact([request.note, request.answer]).join('\n')}
     />
   );

@@ -1,6 +1,6 @@
 import { PDFDocument, rgb } from 'pdf-lib';
 
-import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
+import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 
 import { chooseRowAction, openConsole, submitDialog, uploadFile } from './support/console';
 import { findTextbox } from './support/fieldSteps';
@@ -60,7 +60,7 @@ test('acceptance 24: a three-page PDF becomes sheets that open in the app, and a
   await findTextbox(phone, 'Title').fill('Set floor box');
   await findButton(phone, 'Save').click();
   await expect.poll(() => listStoredRecords(company, 'tasks')).toHaveLength(1);
-  const [task] = await listStoredRecords(company, 'tasks');
+  const tasks = await listStoredRecords(company, 'tasks');
 
   await chooseRowAction(page, 'Clinic 2', 'New revision');
   await uploadFile(page, 'Addendum.pdf', await createPlanPdf([BLUE, RED]));
@@ -69,7 +69,7 @@ test('acceptance 24: a three-page PDF becomes sheets that open in the app, and a
   await expect(findText(phone, 'Revision of Mar 4, 2026')).toBeVisible();
   await expectSheetColor(phone, RED);
   await expect(findButton(phone, 'Set floor box, Open')).toBeVisible();
-  expect(await readStoredRecord(company, 'tasks', task.id)).toEqual(task);
+  expect(await listStoredRecords(company, 'tasks')).toEqual(tasks);
 
   await findText(phone, 'Revision of Mar 4, 2026').click();
   await phone.getByRole('radio', { name: 'Superseded' }).click();

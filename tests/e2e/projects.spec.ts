@@ -96,7 +96,7 @@ test('a long press adds a pin, which stays on its spot through pinch and pan', a
   });
   await openMenuItem(page, 'Projects and plans');
   await page.getByRole('button', { name: 'Clinic fit-out' }).click();
-  await findButton(page, 'Level 1').click();
+  await page.getByRole('button', { name: 'Level 1' }).click();
   await expect(findText(page, 'No tasks on this sheet')).toBeVisible();
 
   const image = findTestId(page, 'plan-image');

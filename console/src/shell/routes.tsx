@@ -14,6 +14,7 @@ import { ProjectPage } from '@/console/src/pages/projects/ProjectPage';
 import { ProjectsPage } from '@/console/src/pages/projects/ProjectsPage';
 import { ReportPage } from '@/console/src/pages/reports/ReportPage';
 import { ReportsPage } from '@/console/src/pages/reports/ReportsPage';
+import { RequestsPage } from '@/console/src/pages/requests/RequestsPage';
 import { SettingsPage } from '@/console/src/pages/settings/SettingsPage';
 import { ToolsPage } from '@/console/src/pages/tools/ToolsPage';
 import { SessionSwitch } from '@/console/src/session/SessionSwitch';
@@ -42,6 +43,7 @@ export const ROUTES: RouteObject[] = [
       { path: 'places', Component: PlacesPage },
       { path: 'projects', Component: ProjectsPage },
       { path: 'projects/:projectId', Component: ProjectPage },
+      { path: 'requests', Component: RequestsPage },
       { path: 'people', Component: PeoplePage },
       { path: 'import', Component: ImportPage },
       { path: 'labels', Component: LabelsPage },

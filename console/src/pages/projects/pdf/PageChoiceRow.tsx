@@ -8,7 +8,8 @@ import { colors } from '@/components/theme/tokens';
 import type { PageChoice } from './pageChoices';
 import type { PlanPdf } from './PlanPdf';
 
-const PAGE_PREVIEW_EDGE_PIXELS = 400;
+/** pdf.js draws no line thinner than a pixel, so a dense drawing would be black at the preview's own size. */
+const PAGE_PREVIEW_EDGE_PIXELS = 1200;
 
 function PagePreview({ pdf, pageNumber }: { pdf: PlanPdf; pageNumber: number }) {
   // Undefined while the page is drawn, and null after a failure.

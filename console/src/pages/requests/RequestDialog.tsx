@@ -1,0 +1,111 @@
+import { Box, Button, Group, Radio, SimpleGrid, Text } from '@mantine/core';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/console/src/components/Dialog';
+import { Notice } from '@/console/src/components/Notice';
+import { TextAreaField } from '@/console/src/forms/fields';
+import { FormDialog } from '@/console/src/forms/FormDialog';
+import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { requestAnswerSchema } from '@/domain/requests/operations';
+import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRules';
+import { ANSWER_STATES, type EquipmentRequest } from '@/domain/requests/types';
+import { useOperation } from '@/hooks/data/useOperation';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
+import { formatCalendarDate } from '@/lib/formatTime';
+
+import { listLineTexts, listSentToolTexts } from './requestTexts';
+
+interface RequestDialogProps extends DialogProps {
+  /** As it was when the dialog opened. An answer is refused if it has changed since. */
+  request: EquipmentRequest;
+}
+
+function RequestFacts({ request }: { request: EquipmentRequest }) {
+  const { t } = useTranslation();
+  const facts = useRecordSelector((view) => {
+    const answererName = view.getRecord('users', request.answeredByUserId)?.displayName;
+    return [
+      [t('projects.project'), view.getRecord('projects', request.projectId)?.name],
+      [t('console.requests.state'), t(`requests.states.${request.state}`)],
+      [t('requests.requestedBy'), view.getRecord('users', request.requesterId)?.displayName],
+      [t('requests.neededBy'), formatCalendarDate(t, request.neededBy)],
+      [t('requests.lines'), listLineTexts(view, request).join('\n')],
+      [t('requests.sent'), listSentToolTexts(view, request).join('\n')],
+      [t('common.note'), request.note],
+      request.answer
+        ? [t('requests.answerFrom', { name: answererName }), request.answer]
+        : [t('requests.approvedBy'), answererName],
+    ].filter(([, value]) => value);
+  });
+  return (
+    <SimpleGrid cols={{ base: 1, xs: 2 }}>
+      {facts.map(([label, value]) => (
+        <Box key={label}>
+          <Text size="sm" c="dimmed">
+            {label}
+          </Text>
+          <Text fw={600} style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
+            {value}
+          </Text>
+        </Box>
+      ))}
+    </SimpleGrid>
+  );
+}
+
+function AnswerDialog({ request, onClose }: RequestDialogProps) {
+  const { t } = useTranslation();
+  const form = useValidatedForm(requestAnswerSchema, { state: 'approved', answer: '' });
+  const { field } = useController({ control: form.control, name: 'state' });
+  const [answerRequest] = useOperation('answerRequest');
+  return (
+    <FormDialog
+      title={t('requests.answerRequest')}
+      size="lg"
+      form={form}
+      submitLabel={t('requests.sendAnswer')}
+      onSave={(answer, options) =>
+        answerRequest({ requestId: request.id, seenEditCount: request.editCount, ...answer }, options)
+      }
+      onClose={onClose}
+    >
+      <RequestFacts request={request} />
+      <Radio.Group label={t('requests.decision')} {...field}>
+        <Group mt="xs">
+          {ANSWER_STATES.map((state) => (
+            <Radio key={state} value={state} label={t(`requests.decisions.${state}`)} />
+          ))}
+        </Group>
+      </Radio.Group>
+      <TextAreaField
+        control={form.control}
+        name="answer"
+        label={t('requests.answer')}
+        isOptional={field.value === 'approved'}
+      />
+    </FormDialog>
+  );
+}
+
+export function RequestDialog({ request, onClose }: RequestDialogProps) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const requester = useRecord('users', request.requesterId);
+  const [fulfillRequest] = useOperation('fulfillRequest');
+  if (canAnswerRequest(user, request)) return <AnswerDialog request={request} onClose={onClose} />;
+  const markFulfilled = async () => (await fulfillRequest({ requestId: request.id })) && onClose();
+  return (
+    <Dialog title={t('requests.request')} size="lg" onClose={onClose}>
+      <RequestFacts request={request} />
+      {canFulfillRequest(user, request) && (
+        <Notice
+          tone="info"
+          text={`${t('requests.fulfillTitle')} ${t('requests.fulfillHint', { name: requester?.displayName })}`}
+          action={<Button onClick={markFulfilled}>{t('requests.markFulfilled')}</Button>}
+        />
+      )}
+    </Dialog>
+  );
+}

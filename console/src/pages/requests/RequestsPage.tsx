@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { REQUEST_STATE_TONES } from '@/components/theme/requestStateTones';
+import { Page } from '@/console/src/components/Page';
+import { StatusPill } from '@/console/src/components/StatusPill';
+import { useDialog } from '@/console/src/hooks/useDialog';
+import { SECTION_ICONS } from '@/console/src/shell/sections';
+import { DataTable } from '@/console/src/tables/DataTable';
+import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import type { EquipmentRequest } from '@/domain/requests/types';
+import { useRequests } from '@/hooks/data/useRequests';
+
+import { RequestDialog } from './RequestDialog';
+import { listLineTexts } from './requestTexts';
+
+/** Keeps the order of `useRequests`, which puts the most urgent first. */
+const UNSORTED_ORDER = { columnIndex: -1, isDescending: false };
+
+const createColumns: ColumnFactory<EquipmentRequest> = (t, view) => [
+  {
+    header: t('requests.lines'),
+    getValue: (request) => listLineTexts(view, request).join(', '),
+    width: 260,
+    isWrapped: true,
+  },
+  {
+    header: t('projects.project'),
+    getValue: (request) => view.getRecord('projects', request.projectId)?.name ?? null,
+    width: 180,
+  },
+  {
+    header: t('requests.requestedBy'),
+    getValue: (request) => view.getRecord('users', request.requesterId)?.displayName ?? null,
+    width: 150,
+  },
+  {
+    header: t('requests.neededBy'),
+    getValue: (request) => request.neededBy,
+    type: 'calendarDate',
+    width: 140,
+  },
+  {
+    header: t('console.requests.state'),
+    getValue: ({ state }) => t(`requests.states.${state}`),
+    renderCell: ({ state }) => (
+      <StatusPill tone={REQUEST_STATE_TONES[state]} label={t(`requests.states.${state}`)} />
+    ),
+    width: 180,
+  },
+];
+
+export function RequestsPage() {
+  const { t } = useTranslation();
+  const [dialog, openDialog] = useDialog();
+  return (
+    <Page title={t('console.sections.requests')} description={t('console.requests.description')}>
+      <DataTable
+        label={t('requests.title')}
+        rows={useRequests()}
+        columns={useColumns(createColumns)}
+        initialSortOrder={UNSORTED_ORDER}
+        emptyState={{
+          icon: SECTION_ICONS.requests,
+          title: t('requests.empty'),
+          hint: t('console.requests.emptyHint'),
+        }}
+        onOpenRow={(request) => openDialog((props) => <RequestDialog request={request} {...props} />)}
+      />
+      {dialog}
+    </Page>
+  );
+}
