@@ -5,6 +5,8 @@ import { useId, useState } from 'react';
 import { createPortal, flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 
+import { useSyncStatus } from '@/hooks/data/useSyncClient';
+
 import { PrintLayout, type PrintLayoutProps } from './PrintLayout';
 
 /** The table whose button was pressed. The browser's own Print command leaves it null and prints every table. */
@@ -17,6 +19,7 @@ function requestTable(tableId: string | null): void {
 /** While the browser prints, a layout of all `rows` replaces the page, which has only the rows in view. */
 export function PrintButton<Row extends { id: string }>(props: PrintLayoutProps<Row>) {
   const { t } = useTranslation();
+  const { hasAllRecords } = useSyncStatus();
   const tableId = useId();
   const [isPrinting, setIsPrinting] = useState(false);
   useWindowEvent('beforeprint', () =>
@@ -33,7 +36,7 @@ export function PrintButton<Row extends { id: string }>(props: PrintLayoutProps<
           variant="default"
           size="input-sm"
           aria-label={t('console.table.print')}
-          disabled={props.rows.length === 0}
+          disabled={!hasAllRecords || props.rows.length === 0}
           onClick={() => {
             requestTable(tableId);
             window.print();
