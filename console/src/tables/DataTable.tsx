@@ -1,6 +1,6 @@
 import { Button, Divider, Flex, Group, Paper, Text } from '@mantine/core';
 import { SearchX } from 'lucide-react';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
@@ -79,6 +79,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const { columnIndex, isDescending } = sortOrder;
   const sortColumn = visibleColumns[columnIndex];
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const selection = useMemo(() => ({ selectedIds, onChange: setSelectedIds }), [selectedIds]);
   // A column can look up names in the view, so a changed name can change the order of unchanged rows.
   const sortedRows = useRecordSelector(
     useCallback(
@@ -133,7 +134,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
             query={deferredQuery}
             sortOrder={isRanked ? NO_SORTED_COLUMN : sortOrder}
             onSort={setSortOrder}
-            selection={renderSelectionActions && { selectedIds, onChange: setSelectedIds }}
+            selection={renderSelectionActions && selection}
             {...rowBehavior}
           />
         )}

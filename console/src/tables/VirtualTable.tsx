@@ -2,7 +2,7 @@ import { Box, Checkbox, Group, Table, UnstyledButton, VisuallyHidden } from '@ma
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { sumBy } from 'es-toolkit';
 import { ArrowDown, ArrowUp } from 'lucide-react';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
@@ -35,7 +35,7 @@ interface VirtualTableProps<Row> extends RowBehavior<Row> {
 }
 
 /** Renders only the rows in view, between two spacer rows. */
-export function VirtualTable<Row extends { id: string }>(props: VirtualTableProps<Row>) {
+function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProps<Row>) {
   const { label, rows, columns, query, sortOrder, onSort, selection, ...rowBehavior } = props;
   const { t } = useTranslation();
   const scrollRef = useRef<HTMLDivElement>(null);
@@ -165,3 +165,6 @@ export function VirtualTable<Row extends { id: string }>(props: VirtualTableProp
     </Box>
   );
 }
+
+/** Memoised, so that a keystroke in the search field does not render the rows before their deferred search. */
+export const VirtualTable = memo(VirtualTableContent) as typeof VirtualTableContent;

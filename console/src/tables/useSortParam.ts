@@ -1,3 +1,6 @@
+import { useCallbackRef } from '@mantine/hooks';
+import { useMemo } from 'react';
+
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 
 import type { Column } from './columns';
@@ -12,7 +15,12 @@ export function useSortParam<Row>(paramName: string, visibleColumns: readonly Co
   const columnIds = visibleColumns.map(({ id }, index) => id ?? String(index));
   const isDescending = !!value?.startsWith('-');
   const columnIndex = value ? columnIds.indexOf(value.slice(Number(isDescending))) : -1;
-  const setSortOrder = (order: SortOrder) =>
-    setValue(`${order.isDescending ? '-' : ''}${columnIds[order.columnIndex]}`);
-  return [columnIndex === -1 ? null : { columnIndex, isDescending }, setSortOrder] as const;
+  const sortOrder = useMemo(
+    () => (columnIndex === -1 ? null : { columnIndex, isDescending }),
+    [columnIndex, isDescending],
+  );
+  const setSortOrder = useCallbackRef((order: SortOrder) =>
+    setValue(`${order.isDescending ? '-' : ''}${columnIds[order.columnIndex]}`),
+  );
+  return [sortOrder, setSortOrder] as const;
 }
