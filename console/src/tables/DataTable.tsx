@@ -23,7 +23,7 @@ import { VirtualTable, type SortOrder } from './VirtualTable';
 
 import './tables.css';
 
-const NO_SORTED_COLUMN: SortOrder = { columnIndex: -1, isDescending: false };
+export const NO_SORTED_COLUMN: SortOrder = { columnIndex: -1, isDescending: false };
 const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
 export const FIRST_COLUMN_DESCENDING: SortOrder = { columnIndex: 0, isDescending: true };
 

@@ -74,7 +74,7 @@ export default {
     archive: {
       title: 'Export everything',
       description:
-        'Every record that you may read, with its full history, as CSV and JSON. Photos are not included.',
+        'Every record that you may read, with its full history, for Excel and as CSV and JSON. Photos are not included.',
       download: 'Download ZIP',
     },
     empty: 'Nothing to report',

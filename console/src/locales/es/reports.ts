@@ -76,7 +76,7 @@ export default {
     archive: {
       title: 'Exportar todo',
       description:
-        'Todos los registros que puedes ver, con su historial completo, en CSV y JSON. No incluye las fotos.',
+        'Todos los registros que puedes ver, con su historial completo, para Excel y en CSV y JSON. No incluye las fotos.',
       download: 'Descargar ZIP',
     },
     empty: 'Nada que reportar',
