@@ -6,6 +6,7 @@ import { applyEdit } from '@/domain/operations/applyEdit';
 import type { RecordTransaction } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { ensureJobProject } from '@/domain/places/jobProjects';
 import { getRootPlace, listPlaceChain, listPlaceIdsWithin, MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
 import { requireStoragePlace } from '@/domain/places/repairShops';
 import { PLACE_TYPES, type Place, type PlaceType } from '@/domain/places/types';
@@ -38,6 +39,21 @@ function listPlaceReads({ parentPlaceId, responsibleUserId }: PlaceFields): Reco
   return [...toRecordKeys('places', [parentPlaceId]), ...toRecordKeys('users', [responsibleUserId])];
 }
 
+/** Returns whether a place other than `ownPlaceId` has `name` inside `parentPlaceId`. */
+export function isPlaceNameTaken(
+  transaction: RecordTransaction,
+  { name, parentPlaceId }: Pick<Place, 'name' | 'parentPlaceId'>,
+  ownPlaceId: string | null,
+): boolean {
+  const nameKey = foldText(name);
+  return transaction
+    .queryRecords('places', 'companyId', transaction.companyId)
+    .some(
+      (place) =>
+        place.id !== ownPlaceId && place.parentPlaceId === parentPlaceId && foldText(place.name) === nameKey,
+    );
+}
+
 /** Returns the fields to store for the place with `placeId`, which is null for a new place. */
 function validatePlace(
   transaction: RecordTransaction,
@@ -47,13 +63,7 @@ function validatePlace(
   const { name, type } = input;
   const parentPlaceId = type === 'area' ? input.parentPlaceId : null;
   const responsibleUserId = canHaveResponsibleUser(type) ? input.responsibleUserId : null;
-  const nameKey = foldText(name);
-  const isNameTaken = transaction
-    .queryRecords('places', 'companyId', transaction.companyId)
-    .some(
-      (place) =>
-        place.id !== placeId && place.parentPlaceId === parentPlaceId && foldText(place.name) === nameKey,
-    );
+  const isNameTaken = isPlaceNameTaken(transaction, { name, parentPlaceId }, placeId);
   if (parentPlaceId) requireStoragePlace(transaction, parentPlaceId);
   if (isNameTaken) throw new OperationError('place_name_taken', { name });
   if (responsibleUserId && !canHoldTools(transaction.getRecord('users', responsibleUserId)))
@@ -68,7 +78,9 @@ function assertDepth(depth: number): void {
 export function addPlace(transaction: RecordTransaction, input: PlaceFields, index?: number): Place {
   const fields = validatePlace(transaction, input, null);
   assertDepth(listPlaceChain(transaction, fields.parentPlaceId).length + 1);
-  return transaction.createRecord('places', { ...fields, companyId: transaction.companyId }, index);
+  const place = transaction.createRecord('places', { ...fields, companyId: transaction.companyId }, index);
+  ensureJobProject(transaction, place.id);
+  return place;
 }
 
 /** Returns the number of levels that `place` and its areas, together `placeIds`, take up. */
@@ -118,9 +130,8 @@ export const updatePlace = defineOperation({
     // The type of the root decides a tool's status and who answers a transfer, so only an unused place changes it.
     if (getRootPlace(context, placeId)?.type !== previousRootType) {
       const tools = placeIds.flatMap((id) => context.queryRecords('tools', 'expectedPlaceId', id));
-      const projects = context.queryRecords('projects', 'jobsitePlaceId', placeId);
       const jobLines = pendingLines.filter((line) => placeIds.includes(line.jobsitePlaceId ?? ''));
-      if (tools.length + projects.length + incomingLines.length + jobLines.length > 0)
+      if (tools.length + incomingLines.length + jobLines.length > 0)
         throw new OperationError('place_in_use', { name: place.name });
     }
     if (

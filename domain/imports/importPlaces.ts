@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { addPlace } from '@/domain/company/places';
+import { ensureJobProject } from '@/domain/places/jobProjects';
 import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
-import { takeRemovedRecord } from '@/domain/removal/removeRecord';
+import { restoreDependents, takeRemovedRecord } from '@/domain/removal/removeRecord';
 import { nameSchema, nullableIdSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 
@@ -40,7 +41,11 @@ export const importPlaces = defineImport({
         responsibleUserId: null,
       } as const;
       const removedPlace = takeRemovedRecord(context, 'places', removedIds[depth] ?? undefined);
-      if (removedPlace) context.setRecord('places', { ...removedPlace, ...fields });
+      if (removedPlace) {
+        context.setRecord('places', { ...removedPlace, ...fields });
+        if (removedPlace.type === fields.type) restoreDependents(context, removedPlace.id);
+        ensureJobProject(context, removedPlace.id);
+      }
       const { id } = removedPlace ?? addPlace(context, fields, index * MAX_PLACE_DEPTH + depth);
       createOrigin(context, 'places', id, { importId }, { isNewId: !removedPlace });
       return id;

@@ -5,9 +5,11 @@ import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { getContact } from '@/domain/people/contacts';
 import type { User } from '@/domain/people/types';
+import { listJobProjects } from '@/domain/places/jobProjects';
 import type { RecordReader, RecordTypes } from '@/domain/records/types';
 import { removeRecord } from '@/domain/removal/removeRecord';
 import type { RemovableCollection } from '@/domain/removal/types';
+import { isUnusedDefaultProject } from '@/domain/removal/unusedProjects';
 import { hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 import { listOwnSchedules } from '@/domain/tools/inspectionRetention';
@@ -75,7 +77,7 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
       reader.queryRecords('places', 'parentPlaceId', id),
       reader.queryRecords('tools', 'expectedPlaceId', id),
       reader.queryRecords('bins', 'placeId', id),
-      reader.queryRecords('projects', 'jobsitePlaceId', id),
+      listJobProjects(reader, id).filter((project) => !isUnusedDefaultProject(reader, project)),
       reader.queryRecords('transfers', 'toId', id),
       reader.queryRecords('transferLines', 'state', 'pending').filter((line) => line.jobsitePlaceId === id),
       reader.queryRecords('counts', 'placeId', id),

@@ -2,6 +2,7 @@ import { markStoredDamage } from '@/domain/condition/migrations';
 import { deriveToolPeriods } from '@/domain/custody/migrations';
 import { purgeEventCoordinates, purgeToolCoordinates } from '@/domain/detections/coordinates';
 import { markUsersWithoutSignIn } from '@/domain/people/migrations';
+import { createJobProjects } from '@/domain/places/jobProjects';
 import { closeCompletedTasks, stampComments } from '@/domain/projects/taskRetention';
 import {
   deriveStoredQualifications,
@@ -23,4 +24,5 @@ export const MIGRATIONS: MigrationTable = {
   9: markUsersWithoutSignIn,
   [QUALIFICATIONS_FORMAT_VERSION]: deriveStoredQualifications,
   11: deriveToolPeriods,
+  12: createJobProjects,
 };

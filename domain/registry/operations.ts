@@ -10,6 +10,7 @@ import { custodyOperations } from '@/domain/custody/operations';
 import { detectionOperations } from '@/domain/detections/operations';
 import { importOperations } from '@/domain/imports/operations';
 import { inspectionOperations } from '@/domain/inspections/operations';
+import { jobOperations } from '@/domain/jobs/operations';
 import { kitOperations } from '@/domain/kits/operations';
 import { materialOperations } from '@/domain/materials/operations';
 import { messageOperations } from '@/domain/messages/operations';
@@ -54,6 +55,8 @@ export const OPERATIONS = {
   ...requestOperations,
   ...addWarningRecording(signatureOperations),
   ...toolOperations,
+  // These extend operations above.
+  ...jobOperations,
 };
 
 export type OperationName = keyof typeof OPERATIONS;

@@ -6,15 +6,13 @@ import { normalizeCode } from '@/domain/codes/normalizeCode';
 import { kits } from '@/domain/kits/collections';
 import { bins, items } from '@/domain/materials/collections';
 import { findOpenReorder } from '@/domain/materials/stockLevels';
-import type { RecordTransaction } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { users } from '@/domain/people/collections';
 import { createEmptyContact, getContact, releaseAddresses } from '@/domain/people/contacts';
 import { places } from '@/domain/places/collections';
 import { getRejoinedPoolId } from '@/domain/pools/poolRecords';
-import type { CollectionDefinition } from '@/domain/records/defineCollection';
 import { deriveRecordId } from '@/domain/records/recordIds';
-import type { RecordKey, RecordReader, RecordTypes } from '@/domain/records/types';
+import type { RecordReader, RecordTypes } from '@/domain/records/types';
 import { foldText } from '@/domain/text';
 import { ensureCategory } from '@/domain/tools/categories';
 import { categories, tools } from '@/domain/tools/collections';
@@ -24,21 +22,10 @@ import { assertLabelCodeUnused, findCodeOwnerName } from '@/domain/tools/toolCod
 import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
 import { deriveToolStatus } from '@/domain/tools/toolStatus';
 
-import type { RemovableCollection } from './types';
+import type { RemovableCollection, RemovalRule } from './types';
 
 /** Leaves room for a suffix within the limits of asset numbers, SKUs and names. */
 const MAX_SUFFIXED_TEXT_LENGTH = 56;
-
-interface RemovalRule<StoredRecord> {
-  definition: Pick<CollectionDefinition, 'schema'>;
-  /** Lists the records that return with this one. */
-  listReferences?(record: StoredRecord): RecordKey[];
-  /** Ends what was derived from the record and must not outlast it. */
-  releaseRecord?(transaction: RecordTransaction, record: StoredRecord): void;
-  /** Returns the fields to replace on its return, because other records have taken or changed what they name. */
-  resolveConflicts?(reader: RecordReader, record: StoredRecord): Partial<StoredRecord>;
-  completeRestoration?(transaction: RecordTransaction, record: StoredRecord): void;
-}
 
 /** Returns `text`, or the first of "text (2)", "text (3)" and so on that is not taken. */
 function findUnusedText(text: string, isTaken: (candidate: string) => boolean): string {

@@ -2,6 +2,19 @@ import { groupBy, isEqual, sortBy, uniqWith } from 'es-toolkit';
 
 import { TTL_FIELD } from '@/domain/registry/documents';
 
+/**
+ * Few documents that are rarely written. They keep Firestore's automatic single-field indexes, which serve every
+ * field and use none of the limited field overrides. No release has exempted them.
+ */
+const AUTOMATICALLY_INDEXED_GROUPS = [
+  'addressChanges',
+  'categories',
+  'importAnswers',
+  'imports',
+  'inspectionSchedules',
+  'orderCounters',
+];
+
 /** Returns the indexes that serve a `QueryDescription`, each as its list of fields. */
 export function listRequiredIndexes({ filters, sortOrder }) {
   const fields = filters.map(({ field, operator }) => ({
@@ -50,7 +63,7 @@ export function deriveIndexFile({ queries, collectionGroups, ttlCollectionGroups
         arrayConfig,
       })),
     })),
-  ];
+  ].filter(({ collectionGroup }) => !AUTOMATICALLY_INDEXED_GROUPS.includes(collectionGroup));
   return {
     indexes: indexes.filter(({ fields }) => fields.length > 1),
     fieldOverrides: sortBy(fieldOverrides, ['collectionGroup', 'fieldPath']),

@@ -28,6 +28,8 @@ export function ProjectDialog({ project, onClose }: DialogProps & { project?: Pr
   );
 
   async function saveProject({ name, jobsitePlaceId: chosenId }: Omit<Project, 'id'>, options: SaveOptions) {
+    // A new jobsite has a project of its name.
+    if (!project && chosenId === NEW_JOBSITE_ID) return createPlace({ name, type: 'jobsite' }, options);
     const jobsitePlaceId =
       chosenId === NEW_JOBSITE_ID
         ? (

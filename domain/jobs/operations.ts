@@ -1,0 +1,70 @@
+import { isPlaceNameTaken, updatePlace } from '@/domain/company/places';
+import type { OperationContext } from '@/domain/operations/context';
+import { defineOperation } from '@/domain/operations/defineOperation';
+import { OperationError } from '@/domain/operations/errors';
+import { ensureJobProject, isDefaultProject, listJobProjects } from '@/domain/places/jobProjects';
+import { createProject, updateProject } from '@/domain/projects/projects';
+import { listDependents } from '@/domain/removal/dependents';
+import { removeRecord } from '@/domain/removal/removeRecord';
+import { isUnusedDefaultProject } from '@/domain/removal/unusedProjects';
+
+/** A project that someone puts on a jobsite replaces the default one, unless that is in use. */
+function removeReplacedProject(context: OperationContext, placeId: string): void {
+  const projects = listJobProjects(context, placeId);
+  const unusedProject =
+    projects.length > 1 && projects.find((project) => isUnusedDefaultProject(context, project));
+  if (unusedProject) removeRecord(context, 'projects', unusedProject.id);
+}
+
+/** Extends the operations on places and projects, so that a jobsite and its project stay one job. */
+export const jobOperations = {
+  createProject: defineOperation({
+    ...createProject,
+    applyPayload(context, payload) {
+      createProject.applyPayload(context, payload);
+      removeReplacedProject(context, payload.jobsitePlaceId);
+    },
+  }),
+
+  updateProject: defineOperation({
+    ...updateProject,
+    applyPayload(context, payload) {
+      const previous = context.requireRecord('projects', payload.projectId);
+      updateProject.applyPayload(context, payload);
+      const { name, jobsitePlaceId } = context.requireRecord('projects', payload.projectId);
+      const place = context.requireRecord('places', jobsitePlaceId);
+      if (place.id !== previous.jobsitePlaceId) {
+        removeReplacedProject(context, place.id);
+        ensureJobProject(context, previous.jobsitePlaceId);
+      } else if (
+        name !== previous.name &&
+        place.name === previous.name &&
+        listJobProjects(context, place.id).length === 1 &&
+        !isPlaceNameTaken(context, { ...place, name }, place.id)
+      ) {
+        context.updateRecord('places', place.id, { name });
+      }
+    },
+  }),
+
+  updatePlace: defineOperation({
+    ...updatePlace,
+    applyPayload(context, payload) {
+      const projects = listJobProjects(context, payload.placeId);
+      const previous = context.requireRecord('places', payload.placeId);
+      updatePlace.applyPayload(context, payload);
+      const { id, name, type } = context.requireRecord('places', payload.placeId);
+      for (const project of projects) {
+        if (type !== previous.type && type !== 'jobsite') {
+          const dependents = listDependents(context, { collection: 'projects', id: project.id }, context.now);
+          if (!isDefaultProject(project) || dependents.length > 0)
+            throw new OperationError('place_in_use', { name: previous.name });
+          removeRecord(context, 'projects', project.id);
+        } else if (name !== previous.name && project.name === previous.name) {
+          context.updateRecord('projects', project.id, { name });
+        }
+      }
+      ensureJobProject(context, id);
+    },
+  }),
+};
