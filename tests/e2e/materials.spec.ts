@@ -1,8 +1,13 @@
+import execa from 'execa';
+
+import { DAY_MS } from '@/domain/time';
+import { toZonedDate } from '@/domain/timeZones';
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
 import { addBin, addReorder } from '@/tests/support/fieldRecords';
 import { getLabelUrl } from '@/tests/support/testCompany';
 
 import { showImage, showLabel } from './support/camera';
+import { CONSOLE_URL, downloadWith, findRow, openConsole, submitDialog } from './support/console';
 import { findTestId, findTextbox, openMenuItem } from './support/fieldSteps';
 import { expect, findButton, findText, openRoute, test } from './support/fixtures';
 
@@ -39,6 +44,53 @@ test('acceptance 05: falling below the minimum drafts one reorder', async ({ ope
     ]);
     expect(await listStoredRecords(company, 'reorders')).toMatchObject([{ state: 'draft', qty: 20 }]);
   }
+});
+
+test('acceptance 23: after an undone take and a return, the job shows 210 ft and $38.85', async ({
+  openPhone,
+  openPage,
+}) => {
+  const company = await seedTestCompany((builder) =>
+    addBin(builder, { name: 'THHN 12', unit: 'ft', balance: 5000 }),
+  );
+  const [bin] = company.listRecords('bins');
+  const [page, consolePage] = await Promise.all([
+    openPhone({ company, userId: 'crew' }),
+    openConsole(openPage, { company, userId: 'manager', path: '/#/materials' }),
+  ]);
+  await findButton(consolePage, 'THHN 12').click();
+  await submitDialog(consolePage, { 'Unit cost (optional)': '0.185' });
+
+  await openRoute(page, 'Bin', { binId: bin.id });
+  await takeQuantity(page, '2,500');
+  await findButton(page, 'Undo: Taken −2,500 ft').click();
+  await findButton(page.getByRole('dialog'), 'Undo').click();
+  await expect(findTestId(page, 'balance')).toHaveText('5,000 ft');
+  await takeQuantity(page, '250');
+  await expect(findTextbox(page, 'Quantity')).toBeEmpty();
+  await findTextbox(page, 'Quantity').fill('40');
+  await findButton(page, 'Return leftovers').click();
+  await pollBalance(company, bin).toBe(4790);
+
+  const [from, to] = [-2, 2].map((dayCount) => toZonedDate(Date.now() + dayCount * DAY_MS, 'UTC'));
+  await consolePage.goto(
+    `${CONSOLE_URL}/#/reports/jobCost?${new URLSearchParams({ job: 'jobsite', from, to })}`,
+  );
+  await expect(findRow(consolePage, 'THHN 12')).toHaveText(/\D210\s*ft\s*\$0\.185\s*\$38\.85$/);
+});
+
+test("the console orders a supplier's drafts as a numbered PDF", async ({ openPage }) => {
+  const company = await seedTestCompany((builder) =>
+    addBin(builder, { supplier: 'Northside', balance: 1, minQty: 5 }),
+  );
+  const page = await openConsole(openPage, { company, userId: 'warehouse', path: '/#/reorders' });
+  const downloadText = async (buttonName) =>
+    (await execa('pdftotext', ['-layout', await downloadWith(page, buttonName), '-'])).stdout;
+  await findButton(page, 'Order all: Northside').click();
+  const expectedText = /PO-0001.*Northside.*Wire nuts.*20 ea/s;
+  expect(await downloadText('Create order')).toMatch(expectedText);
+  await findText(page, 'Purchase orders').click();
+  expect(await downloadText(/^PO-0001/)).toMatch(expectedText);
 });
 
 test('names the cause of a refused quantity, and takes decimals exactly', async ({ openPhone }) => {

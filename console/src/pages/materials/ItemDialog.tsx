@@ -72,17 +72,17 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextField control={control} name="sku" label={t('console.fields.sku')} />
         <TextField control={control} name="unit" label={t('console.fields.unit')} />
+        {(['minQty', 'reorderQty'] as const).map((name) => (
+          <TextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`console.fields.${name}`)}
+            description={t(`console.materials.hints.${name}`)}
+            inputMode="decimal"
+          />
+        ))}
       </SimpleGrid>
-      {(['minQty', 'reorderQty'] as const).map((name) => (
-        <TextField
-          key={name}
-          control={control}
-          name={name}
-          label={t(`console.fields.${name}`)}
-          description={t(`console.materials.hints.${name}`)}
-          inputMode="decimal"
-        />
-      ))}
       <AutocompleteField
         control={control}
         name="supplier"

@@ -1,16 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
 import type { ColumnFactory } from '@/console/src/tables/useColumns';
-import { useCompany } from '@/hooks/data/useRecords';
-import { formatPrice } from '@/lib/formatMoney';
 
 import type { ItemStock } from './itemStock';
-
-function UnitCost({ cents }: { cents: number }) {
-  return formatPrice(useTranslation().t, cents, useCompany().currency);
-}
 
 export const createMaterialColumns: ColumnFactory<ItemStock & { unitCostCents: number | null }> = (
   t,
@@ -22,13 +14,7 @@ export const createMaterialColumns: ColumnFactory<ItemStock & { unitCostCents: n
   { header: t('console.fields.unit'), getValue: (item) => item.unit, width: 75 },
   { header: t('console.fields.minQty'), getValue: (item) => item.minQty, isNumeric: true, width: 95 },
   { header: t('console.fields.reorderQty'), getValue: (item) => item.reorderQty, isHidden: true },
-  {
-    header: t('console.fields.unitCostCents'),
-    getValue: (item) => item.unitCostCents,
-    renderCell: ({ unitCostCents }) => unitCostCents !== null && <UnitCost cents={unitCostCents} />,
-    type: 'money',
-    width: 120,
-  },
+  { header: t('console.fields.unitCostCents'), getValue: (item) => item.unitCostCents, type: 'money' },
   { header: t('console.fields.supplier'), getValue: (item) => item.supplier, isHidden: true },
   { header: t('console.fields.partNumber'), getValue: (item) => item.partNumber, isHidden: true },
   { header: t('console.fields.barcode'), getValue: (item) => item.barcode, isHidden: true },
