@@ -8,6 +8,7 @@ export const INSPECTION_STATUS_TONES: Record<InspectionStatus, Tone> = {
   overdue: 'danger',
   dueSoon: 'warning',
   current: 'success',
+  notYetDue: 'neutral',
 };
 
 const RESULT_TONES = { pass: 'success', fail: 'danger', voided: 'neutral' } satisfies Record<string, Tone>;

@@ -23,7 +23,7 @@ export interface ToolInspection {
   dueDate: CalendarDate;
 }
 
-export const INSPECTION_STATUSES = ['overdue', 'dueSoon', 'failed', 'current'] as const;
+export const INSPECTION_STATUSES = ['overdue', 'dueSoon', 'failed', 'current', 'notYetDue'] as const;
 export type InspectionStatus = (typeof INSPECTION_STATUSES)[number];
 
 export const INSPECTION_NOTICE_DAY_COUNT = 30;
@@ -34,12 +34,13 @@ export function getNoticeEndDate(today: CalendarDate): CalendarDate {
 }
 
 export function getInspectionStatus(
-  { dueDate, failDate }: ToolInspection,
+  { dueDate, failDate, lastPassDate }: ToolInspection,
   today: CalendarDate,
 ): InspectionStatus {
   if (failDate) return 'failed';
   if (dueDate < today) return 'overdue';
-  return countDaysBetween(today, dueDate) <= INSPECTION_NOTICE_DAY_COUNT ? 'dueSoon' : 'current';
+  if (countDaysBetween(today, dueDate) <= INSPECTION_NOTICE_DAY_COUNT) return 'dueSoon';
+  return lastPassDate ? 'current' : 'notYetDue';
 }
 
 /** Schedules with one key are one kind of inspection, of which a tool has at most one. */

@@ -38,7 +38,8 @@ test.each([0, 1.5, 241])('%d months is no interval', (count) => {
 });
 
 test('an inspection is due soon for 30 days, and overdue from the day after its date', () => {
-  const inspection = { dueDate: '2027-03-31', failDate: null };
+  const inspection = { dueDate: '2027-03-31', failDate: null, lastPassDate: '2026-03-31' };
+  expect(getInspectionStatus({ ...inspection, lastPassDate: null }, '2027-02-28')).toBe('notYetDue');
   expect(
     ['2027-02-28', '2027-03-01', '2027-03-31', '2027-04-01'].map((today) =>
       getInspectionStatus(inspection, today),

@@ -15,6 +15,7 @@ export default {
       dueSoon: 'Due soon',
       failed: 'Failed',
       current: 'Up to date',
+      notYetDue: 'Not due yet',
     },
     dueStatus: {
       dueOn: 'Due {{date}}',

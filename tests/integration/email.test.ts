@@ -17,6 +17,7 @@ import { storeCompany } from '@/functions/demo/storeCompany';
 import { createDigestFunctions } from '@/functions/digest';
 import { createServerContext } from '@/functions/serverContext';
 import { listStoredRecords, seedTestCompany, waitForEmail } from '@/tests/support/emulator';
+import { addSchedule } from '@/tests/support/inspections';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { createSignInServer, createTestEmail } from '@/tests/support/signInServer';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
@@ -287,6 +288,21 @@ test('overlapping and repeated runs send each person one digest, by email or SMS
   expect(scenario.smsMessages).toMatchObject([
     { to: '+12025550143', text: `Toolmuster: 1 of your tools is due back today ${url}` },
   ]);
+});
+
+test('the digest finds the inspections of single tools and of every spelling of a category', async () => {
+  const scenario = await seedIsolatedCompany((company) => {
+    for (const category of ['Harnesses', 'Drills', 'harnesses'])
+      addTool(company, { category, assetNo: category });
+    addSchedule(company, { firstDueDate: '2040-01-05' });
+    addSchedule(company, { toolId: addTool(company).id, name: 'Calibration', firstDueDate: '2040-01-20' });
+  });
+  await runDigestSchedule(scenario, '2040-01-06T07:00-07:00');
+
+  expect(scenario.listRecipients()).toEqual(WAREHOUSE_EMAILS);
+  expect(scenario.mailbox.emails[0].text).toMatch(
+    /2 inspections are overdue\n.*\(Harnesses\).*\(harnesses\).*\n\n1 inspection is due soon\n.*Calibration/,
+  );
 });
 
 test.each([

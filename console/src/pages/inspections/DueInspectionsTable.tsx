@@ -34,7 +34,7 @@ interface DueTableRow extends InspectionRow {
 
 const createColumns: ColumnFactory<DueTableRow> = (t, view) => [
   { header: t('console.fields.assetNo'), getValue: (row) => row.tool.assetNo },
-  { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 170, isWrapped: true },
+  { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 150, isWrapped: true },
   { header: t('inspections.schedule'), getValue: (row) => row.schedule.name, isWrapped: true },
   { header: t('inspections.console.dueDate'), getValue: (row) => row.dueDate, type: 'calendarDate' },
   {

@@ -19,7 +19,7 @@ const createColumns: ColumnFactory<InspectionSchedule> = (t, view) => {
   const formatState = ({ isArchived }: InspectionSchedule) =>
     t(isArchived ? 'inspections.console.stopped' : 'inspections.console.active');
   return [
-    { header: t('console.fields.name'), getValue: (row) => row.name, width: 180, isWrapped: true },
+    { header: t('console.fields.name'), getValue: (row) => row.name, width: 150, isWrapped: true },
     {
       header: t('inspections.console.ownerType'),
       getValue: (row) => t(row.toolId ? 'inspections.console.tool' : 'console.fields.category'),
@@ -27,7 +27,7 @@ const createColumns: ColumnFactory<InspectionSchedule> = (t, view) => {
     {
       header: t('inspections.console.appliesTo'),
       getValue: (row) => getScheduleOwnerName(view, row),
-      width: 220,
+      width: 200,
       isWrapped: true,
     },
     {
@@ -39,7 +39,7 @@ const createColumns: ColumnFactory<InspectionSchedule> = (t, view) => {
       header: t('fieldNames.firstDueDate'),
       getValue: (row) => row.firstDueDate,
       type: 'calendarDate',
-      width: 150,
+      width: 170,
     },
     {
       header: t('console.fields.status'),
