@@ -7,7 +7,8 @@ export const DUE_SOON_DAY_COUNT = 30;
 
 export type RenewalStatus = 'due_soon' | 'expired';
 export type ExpiryStatus = 'valid' | RenewalStatus;
-export type CertificationStatus = ExpiryStatus | 'pending' | 'rejected';
+export type CertificationStatus = ExpiryStatus | 'pending' | 'rejected' | 'revoked';
+export type ListedCardStatus = CertificationStatus | 'replaced';
 
 /** Why a person does not meet the requirement for one type of card. */
 export interface CertificationGap {
@@ -23,6 +24,7 @@ export function getExpiryStatus(expiresOn: CalendarDate | null, today: CalendarD
 }
 
 export function getCertificationStatus(card: Certification, today: CalendarDate): CertificationStatus {
+  if (card.isRevoked) return 'revoked';
   return card.state === 'verified' ? getExpiryStatus(card.expiresOn, today) : card.state;
 }
 
@@ -35,13 +37,20 @@ export function isCertificationValid(card: Certification, today: CalendarDate): 
   return card.state === 'verified' && getExpiryStatus(card.expiresOn, today) !== 'expired';
 }
 
+export function expiresAfter(
+  card: Pick<Certification, 'expiresOn'>,
+  other: Pick<Certification, 'expiresOn'>,
+): boolean {
+  return (card.expiresOn ?? MAX_CALENDAR_DATE) > (other.expiresOn ?? MAX_CALENDAR_DATE);
+}
+
 function isSupersededBy(card: Certification, other: Certification): boolean {
   if (other.type !== card.type || card.state === 'pending') return false;
   const isOtherNewer = other.submittedAt > card.submittedAt;
   if (card.state === 'rejected') return isOtherNewer;
   if (other.state !== 'verified') return false;
   if (other.expiresOn === card.expiresOn) return isOtherNewer;
-  return (other.expiresOn ?? MAX_CALENDAR_DATE) > (card.expiresOn ?? MAX_CALENDAR_DATE);
+  return expiresAfter(other, card);
 }
 
 /**
@@ -54,6 +63,18 @@ export function dropSupersededCards(cards: readonly Certification[]): Certificat
 
 export function listCurrentCertifications(reader: RecordReader, userId: string): Certification[] {
   return dropSupersededCards(reader.queryRecords('certifications', 'userId', userId));
+}
+
+/** As `getCertificationStatus`, for a list that includes superseded cards. */
+export function getListedCardStatus(
+  reader: RecordReader,
+  card: Certification,
+  today: CalendarDate,
+): ListedCardStatus {
+  const isReplaced =
+    card.state === 'verified' &&
+    reader.queryRecords('certifications', 'userId', card.userId).some((other) => isSupersededBy(card, other));
+  return isReplaced ? 'replaced' : getCertificationStatus(card, today);
 }
 
 /** Lists the `requiredTypes` of which one person's `cards` include no valid one. */

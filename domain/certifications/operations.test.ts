@@ -32,7 +32,7 @@ test('a card cannot be verified before its photo arrives', () => {
   expect(result.error.code).toBe('certification_photo_pending');
 });
 
-test('a rejection needs a reason, tells it to the owner, and is final', () => {
+test('a rejection needs a reason, tells it to the owner, and refuses a late approval', () => {
   const certificationId = addCertification(company, 'crew', { state: 'pending' }).id;
   const payload = { certificationId, reasonCode: 'other', note: ' ' };
   expect(company.tryOperation('manager', 'rejectCertification', payload).error.code).toBe('invalid_payload');

@@ -1,76 +1,56 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { calendarDateSchema } from '@/domain/calendarDate';
-import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
-import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
+import { assertFreeTextAllowed, defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { createPendingPhotos } from '@/domain/photos/photos';
 import { createReasonSchema } from '@/domain/reasons';
 import { ROLES } from '@/domain/roles';
-import { createOptionalTextSchema, idSchema, nameSchema } from '@/domain/schemas';
 
-import { CARD_REJECT_REASON_CODES, type Certification, type CertificationNotificationKind } from './types';
+import { assertCertificationType, certificationDetailsSchema } from './cardDetails';
+import { CARD_OPERATION_DEFAULTS, certificationIdSchema } from './cardOperationDefaults';
+import { createApproval, notifyOfCard, PENDING_REVIEW } from './cardReviews';
+import { isCardSubmitter, lacksRequiredPhoto } from './cardRules';
+import { officeCardOperations } from './officeCards';
+import { CARD_REJECT_REASON_CODES, CARD_REVOKE_REASON_CODES, type Certification } from './types';
 import { createCard, updateCard } from './writeCard';
 
-const MAX_CARD_NUMBER_LENGTH = 64;
-
-export const certificationDetailsSchema = z
-  .object({
-    photoId: idSchema,
-    type: nameSchema,
-    number: createOptionalTextSchema(MAX_CARD_NUMBER_LENGTH).transform((number) => number ?? ''),
-    issuedOn: calendarDateSchema.nullable().default(null),
-    expiresOn: calendarDateSchema.nullable(),
-  })
-  .refine(({ issuedOn, expiresOn }) => !issuedOn || !expiresOn || issuedOn <= expiresOn, {
-    path: ['expiresOn'],
-  });
+export { assertCertificationType };
 
 export const cardRejectReasonSchema = createReasonSchema(CARD_REJECT_REASON_CODES);
+export const cardRevokeReasonSchema = createReasonSchema(CARD_REVOKE_REASON_CODES);
 
-const certificationIdSchema = z.object({ certificationId: idSchema });
+const rejectionSchema = cardRejectReasonSchema.safeExtend(certificationIdSchema.shape);
+const revocationSchema = cardRevokeReasonSchema.safeExtend(certificationIdSchema.shape);
 
-const reviewOperationDefaults = {
-  roles: ['manager'] as const,
-  isAllowedInDemo: true,
-  listReads: ({ certificationId }: { certificationId: string }) =>
-    toRecordKeys('certifications', [certificationId]),
-};
+const reviewOperationDefaults = { ...CARD_OPERATION_DEFAULTS, isAllowedInDemo: true };
 
-export function assertCertificationType(context: OperationContext, type: string): void {
-  if (!context.company.certificationTypes.includes(type)) {
-    throw new OperationError('certification_type_unknown', { type });
-  }
+/** A manager's own card goes to the other managers instead. Release 1.0.0 offers to verify it, so that is no error. */
+function approveCard(context: OperationContext, { id, userId }: Certification): void {
+  const card = updateCard(context, id, createApproval(context, userId));
+  notifyOfCard(
+    context,
+    card.state === 'verified' ? 'certification_verified' : 'certification_submitted',
+    card,
+  );
 }
 
-function notifyOfCard(
+function rejectCard(
   context: OperationContext,
-  userIds: string[],
-  kind: CertificationNotificationKind,
-  card: Certification,
+  { certificationId, reasonCode, note }: z.output<typeof rejectionSchema | typeof revocationSchema>,
+  expectedState: 'pending' | 'verified',
 ): void {
-  notifyUsers(context, userIds, {
-    kind,
-    targetType: 'certifications',
-    targetId: card.id,
-    params: { type: card.type, reasonCode: card.rejectReasonCode ?? '', note: card.rejectReason ?? '' },
-  });
-}
-
-function reviewCard(
-  context: OperationContext,
-  certificationId: string,
-  review: Partial<Certification> & { state: 'verified' | 'rejected' },
-): void {
-  const { state, photoUrl } = context.requireRecord('certifications', certificationId);
-  if (state !== 'pending') throw new OperationError('certification_already_reviewed');
-  if (review.state === 'verified' && !photoUrl) throw new OperationError('certification_photo_pending');
+  assertFreeTextAllowed(context, note);
+  const { state } = context.requireRecord('certifications', certificationId);
+  if (state !== expectedState) throw new OperationError('certification_already_reviewed');
   const card = updateCard(context, certificationId, {
-    ...review,
+    state: 'rejected',
+    isRevoked: state === 'verified',
+    rejectReasonCode: reasonCode,
+    rejectReason: note,
     reviewedByUserId: context.user.id,
   });
-  notifyOfCard(context, [card.userId], `certification_${review.state}`, card);
+  notifyOfCard(context, card.isRevoked ? 'certification_revoked' : 'certification_rejected', card);
 }
 
 /** The card always belongs to the submitting user. */
@@ -82,36 +62,68 @@ const submitCertification = defineOperation({
     assertCertificationType(context, details.type);
     const card = createCard(context, {
       ...details,
+      ...PENDING_REVIEW,
       userId: context.user.id,
       photoUrl: null,
       pendingPhotos: createPendingPhotos(context, [photoId]),
-      state: 'pending',
-      rejectReasonCode: null,
-      rejectReason: null,
       submittedAt: context.occurredAt,
-      reviewedByUserId: null,
+      addedByUserId: null,
+      importedCellHashes: '',
     });
-    notifyOfCard(context, listRoleRecipientIds(context, 'manager'), 'certification_submitted', card);
+    notifyOfCard(context, 'certification_submitted', card);
+  },
+});
+
+const withdrawCertification = defineOperation({
+  ...reviewOperationDefaults,
+  roles: ROLES,
+  applyPayload(context, { certificationId }) {
+    const card = context.requireRecord('certifications', certificationId);
+    if (!isCardSubmitter(context.user, card)) throw new OperationError('permission_denied');
+    if (card.state !== 'pending') throw new OperationError('certification_already_reviewed');
+    updateCard(context, certificationId, { isDeleted: true });
   },
 });
 
 const verifyCertification = defineOperation({
   ...reviewOperationDefaults,
-  schema: certificationIdSchema,
-  applyPayload: (context, { certificationId }) => reviewCard(context, certificationId, { state: 'verified' }),
+  applyPayload(context, { certificationId }) {
+    const card = context.requireRecord('certifications', certificationId);
+    if (card.state !== 'pending') throw new OperationError('certification_already_reviewed');
+    if (lacksRequiredPhoto(card)) throw new OperationError('certification_photo_pending');
+    approveCard(context, card);
+  },
 });
 
 const rejectCertification = defineOperation({
   ...reviewOperationDefaults,
-  schema: cardRejectReasonSchema.safeExtend(certificationIdSchema.shape),
-  applyPayload(context, { certificationId, reasonCode, note }) {
-    assertFreeTextAllowed(context, note);
-    reviewCard(context, certificationId, {
-      state: 'rejected',
-      rejectReasonCode: reasonCode,
-      rejectReason: note,
-    });
+  schema: rejectionSchema,
+  applyPayload: (context, payload) => rejectCard(context, payload, 'pending'),
+});
+
+const revokeCertification = defineOperation({
+  ...reviewOperationDefaults,
+  schema: revocationSchema,
+  applyPayload: (context, payload) => rejectCard(context, payload, 'verified'),
+});
+
+/** Makes a revoked card verified again, and a rejected one pending again. */
+const restoreCertification = defineOperation({
+  ...reviewOperationDefaults,
+  applyPayload(context, { certificationId }) {
+    const card = context.requireRecord('certifications', certificationId);
+    if (card.state !== 'rejected') throw new OperationError('certification_already_reviewed');
+    if (card.isRevoked) approveCard(context, card);
+    else notifyOfCard(context, 'certification_reopened', updateCard(context, card.id, PENDING_REVIEW));
   },
 });
 
-export const certificationOperations = { submitCertification, verifyCertification, rejectCertification };
+export const certificationOperations = {
+  submitCertification,
+  withdrawCertification,
+  verifyCertification,
+  rejectCertification,
+  revokeCertification,
+  restoreCertification,
+  ...officeCardOperations,
+};

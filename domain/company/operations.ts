@@ -12,7 +12,7 @@ import { timeZoneSchema } from '@/domain/timeZones';
 import { joinCodeSchema, setJoinCode } from './joinCodes';
 import { createPlace, updatePlace } from './places';
 
-const MAX_CERTIFICATION_TYPE_COUNT = 100;
+export const MAX_CERTIFICATION_TYPE_COUNT = 100;
 
 /** Changes the company's settings. An absent field keeps its value. */
 const updateCompany = defineOperation({

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 
+import { CARD_DIGEST_SOURCE } from '@/domain/certifications/personCards';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { resolveLoans } from '@/domain/custody/dueTools';
 import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
@@ -40,4 +41,5 @@ const listDueToolEntries: DigestSource['listEntries'] = (reader, toolIds, today)
 export const DIGEST_SOURCES: DigestSource[] = [
   { collection: 'tools', dateField: 'dueDate', leadDayCount: 0, listEntries: listDueToolEntries },
   RENTAL_DIGEST_SOURCE,
+  CARD_DIGEST_SOURCE,
 ];

@@ -4,6 +4,8 @@ import type { CalendarDate, CollectionName, RecordReader } from '@/domain/record
 export const DIGEST_SECTIONS = [
   'ownOverdue',
   'ownDueToday',
+  'ownCardsExpired',
+  'ownCardsExpiring',
   'othersOverdue',
   'othersDueToday',
   'inspectionsOverdue',
@@ -31,6 +33,8 @@ export interface DigestSource {
   dateField: string;
   /** The candidates are the records whose `dateField` is at most this many days after today. */
   leadDayCount: number;
+  /** And at least this many, for a date that stays on its record after it has passed. */
+  minLeadDayCount?: number;
   /** Reads the candidates again, because they may have changed since they were selected. */
   listEntries(reader: RecordReader, candidateIds: readonly string[], today: CalendarDate): DigestEntry[];
 }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { defineCollection } from '@/domain/records/defineCollection';
 import { OFFICE } from '@/domain/records/visibility';
-import { REMOVABLE_COLLECTIONS } from '@/domain/removal/types';
 import {
   idSchema,
   nullableIdSchema,
@@ -13,7 +12,7 @@ import {
 } from '@/domain/schemas';
 import { toolPurchases } from '@/domain/tools/collections';
 
-import { IMPORT_RECORD_TYPES, QUESTION_KINDS } from './types';
+import { IMPORT_RECORD_TYPES, IMPORTED_COLLECTIONS, QUESTION_KINDS } from './types';
 
 export const imports = defineCollection({
   schema: z.object({
@@ -34,7 +33,7 @@ export const imports = defineCollection({
 /** What imports remember of a record that they created or updated. Its ID is that record's. */
 export const importOrigins = defineCollection({
   schema: z.object({
-    collection: z.enum(REMOVABLE_COLLECTIONS),
+    collection: z.enum(IMPORTED_COLLECTIONS),
     /** The import that created the record, until undoing it removes the record. */
     importId: nullableIdSchema,
     at: timestampSchema,

@@ -1,3 +1,4 @@
+import { importCertifications } from './importCertifications';
 import { importItems } from './importItems';
 import { importKits } from './importKits';
 import { importPeople } from './importPeople';
@@ -14,6 +15,7 @@ export const importOperations = {
   importPeople,
   importTools,
   importItems,
+  importCertifications,
   saveImportAnswers,
   undoImport,
 };

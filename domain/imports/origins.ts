@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import type { OperationContext } from '@/domain/operations/context';
 import type { BaseRecord, CollectionName, RecordFields } from '@/domain/records/types';
-import type { RemovableCollection } from '@/domain/removal/types';
+
+import type { ImportedCollection } from './types';
 
 export const MAX_CELL_HASHES_LENGTH = 1800;
 const MAX_ROW_KEY_LENGTH = 400;
@@ -20,7 +21,7 @@ type OriginFields = Partial<RecordFields<'importOrigins'>>;
 /** Records that an import has just created a record. `isNewId` spares the server a read. */
 export function createOrigin(
   context: OperationContext,
-  collection: RemovableCollection,
+  collection: ImportedCollection,
   id: string,
   fields: OriginFields,
   { isNewId = false } = {},
@@ -34,7 +35,7 @@ export function createOrigin(
 /** Remembers the row of a record that existed before this import. */
 export function updateOrigin(
   context: OperationContext,
-  collection: RemovableCollection,
+  collection: ImportedCollection,
   id: string,
   fields: OriginFields,
 ): void {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Certification } from '@/domain/certifications/types';
+import { updateCard } from '@/domain/certifications/writeCard';
 import { findOpenReorder, isAutomaticDraft } from '@/domain/materials/stockLevels';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -8,7 +10,6 @@ import type { User } from '@/domain/people/types';
 import { listJobProjects } from '@/domain/places/jobProjects';
 import type { RecordReader, RecordTypes } from '@/domain/records/types';
 import { removeRecord } from '@/domain/removal/removeRecord';
-import type { RemovableCollection } from '@/domain/removal/types';
 import { isUnusedDefaultProject } from '@/domain/removal/unusedProjects';
 import { hasRole } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
@@ -18,18 +19,18 @@ import type { Tool, ToolPurchase } from '@/domain/tools/types';
 import { defineImport } from './defineImport';
 import { isUnmoved } from './importedCustody';
 import { isEditedByHand } from './origins';
-import type { ImportOrigin } from './types';
+import type { ImportedCollection, ImportOrigin } from './types';
 
 /** Each line stores a copy of its record, and 200 of the largest fit in one commit. */
 export const MAX_UNDO_LINE_COUNT = 200;
 
-type UseCheck<C extends RemovableCollection> = (
+type UseCheck<C extends ImportedCollection> = (
   reader: RecordReader,
   record: RecordTypes[C],
   origin: ImportOrigin,
 ) => boolean;
 
-function hasPhoto(record: Tool | ToolPurchase | undefined): boolean {
+function hasPhoto(record: Tool | ToolPurchase | Certification | undefined): boolean {
   return !!record && (record.photoUrl !== null || record.pendingPhotos.length > 0);
 }
 
@@ -37,7 +38,8 @@ function hasRecords(...lists: (readonly unknown[])[]): boolean {
   return lists.some((list) => list.length > 0);
 }
 
-const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
+const USE_CHECKS: { [C in ImportedCollection]: UseCheck<C> } = {
+  certifications: (_reader, card) => card.state === 'rejected' || hasPhoto(card),
   tools(reader, tool, { aliasCount }) {
     const purchase = reader.getRecord('toolPurchases', tool.id);
     return (
@@ -94,7 +96,7 @@ const USE_CHECKS: { [C in RemovableCollection]: UseCheck<C> } = {
     ),
 };
 
-function isUsed<C extends RemovableCollection>(
+function isUsed<C extends ImportedCollection>(
   reader: RecordReader,
   collection: C,
   origin: ImportOrigin,
@@ -106,7 +108,8 @@ function isUsed<C extends RemovableCollection>(
 /** Returns whether undoing its import keeps a record: someone has used it, or another record refers to it. */
 export function isKeptByUndo(reader: RecordReader, user: User, origin: ImportOrigin): boolean {
   return (
-    (origin.collection === 'users' && !hasRole(user, 'manager')) || isUsed(reader, origin.collection, origin)
+    (['users', 'certifications'].includes(origin.collection) && !hasRole(user, 'manager')) ||
+    isUsed(reader, origin.collection, origin)
   );
 }
 
@@ -121,7 +124,9 @@ export const undoImport = defineImport({
     if (!context.getRecord(origin.collection, recordId)) return;
     if (!importId || origin.importId !== importId || isKeptByUndo(context, context.user, origin))
       throw new OperationError('used_since_import');
-    removeRecord(context, origin.collection, recordId);
+    // The warehouse can read `removedRecords`, so a card leaves no copy there.
+    if (origin.collection === 'certifications') updateCard(context, recordId, { isDeleted: true });
+    else removeRecord(context, origin.collection, recordId);
     context.updateRecord('importOrigins', recordId, { importId: null });
     context.updateRecord('imports', importId, {
       undoneByUserId: context.user.id,

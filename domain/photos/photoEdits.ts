@@ -33,7 +33,7 @@ export function registerPhotoEdit(
 /** Replaces the one photo of a record, or removes it if `photoId` is null. */
 export function replacePhoto(
   context: OperationContext,
-  collection: 'tools' | 'toolPurchases',
+  collection: 'tools' | 'toolPurchases' | 'certifications',
   id: string,
   photoId: string | null,
   seenPhotoId?: string | null,

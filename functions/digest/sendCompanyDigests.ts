@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@/domain/calendarDate';
+import { addCalendarDays, MIN_CALENDAR_DATE } from '@/domain/calendarDate';
 import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
 import { INSPECTION_DIGEST_SOURCES } from '@/domain/digest/inspectionSources';
 import { getDigestDate, sendDigests } from '@/domain/digest/sendDigests';
@@ -17,8 +17,12 @@ async function commitDigests(
 ): Promise<void> {
   const selections = await Promise.all(
     DIGEST_SOURCES.map(async (source) => {
+      const { minLeadDayCount } = source;
+      const minDate =
+        minLeadDayCount === undefined ? MIN_CALENDAR_DATE : addCalendarDays(date, minLeadDayCount);
       const snapshot = await services.firestore
         .collection(getCollectionPath(companyId, source.collection))
+        .where(source.dateField, '>=', minDate)
         .where(source.dateField, '<=', addCalendarDays(date, source.leadDayCount))
         .select()
         .get();

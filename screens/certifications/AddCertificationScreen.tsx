@@ -13,7 +13,7 @@ import { FormSelectField } from '@/components/forms/SelectField';
 import { FormTextField } from '@/components/forms/TextField';
 import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { Screen } from '@/components/layout/Screen';
-import { certificationDetailsSchema } from '@/domain/certifications/operations';
+import { certificationDetailsSchema } from '@/domain/certifications/cardDetails';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCompany } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/cards/Avatar';
 import { ListCard } from '@/components/cards/ListCard';
 import { StatusPill } from '@/components/cards/StatusPill';
+import { CERTIFICATION_TONES } from '@/components/theme/certificationTones';
 import type { CardHolder } from '@/domain/certifications/cardHolders';
 import { isCertificationValid } from '@/domain/certifications/certificationStatus';
 import { useToday } from '@/hooks/interface/useToday';
-
-import { CERTIFICATION_TONES } from './CertificationPills';
 
 /** A person with their expired cards in red and those due soon in amber. */
 export function CardHolderCard({ holder: { user, cards, alerts } }: { holder: CardHolder }) {

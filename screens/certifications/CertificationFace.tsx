@@ -11,8 +11,9 @@ import type { Certification } from '@/domain/certifications/types';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
+import { formatExpiry } from '@/lib/formatCards';
 
-import { CertificationPills, formatExpiry } from './CertificationPills';
+import { CertificationPills } from './CertificationPills';
 
 /** The proportions of an ID-1 card. */
 const CARD_ASPECT_RATIO = 85.6 / 54;

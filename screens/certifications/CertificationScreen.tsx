@@ -8,27 +8,33 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
+import { getCertificationStatus, needsRenewal } from '@/domain/certifications/certificationStatus';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useToday } from '@/hooks/interface/useToday';
 import { formatReason } from '@/lib/formatMessages';
 import type { ScreenProps } from '@/screens/routes';
 
 import { CertificationFace } from './CertificationFace';
+import { useCardCorrections } from './useCardCorrections';
 import { useCardPhotoSheet } from './useCardPhotoSheet';
 import { useCardReview } from './useCardReview';
 
 export function CertificationScreen({ navigation, route }: ScreenProps<'Certification'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const today = useToday();
   const canVerify = useCanSubmit('verifyCertification');
   const canAddCard = useCanSubmit('submitCertification');
   const card = useRecord('certifications', route.params.certificationId);
   const reviewer = useRecord('users', card?.reviewedByUserId);
   const { photoSheet, enlargePhoto } = useCardPhotoSheet();
   const { renderReviewButtons, reasonSheet } = useCardReview();
+  const { renderCorrectionButton, correctionSheet } = useCardCorrections();
   if (!card) return <MissingRecordScreen title={t('certifications.card')} />;
   const canReview = card.state === 'pending' && canVerify;
-  const resubmitButton = card.state === 'rejected' && card.userId === user.id && canAddCard && (
+  const needsNewCard = card.state === 'rejected' || needsRenewal(getCertificationStatus(card, today));
+  const resubmitButton = needsNewCard && card.userId === user.id && canAddCard && (
     <Button
       icon={Plus}
       label={t('certifications.addCard')}
@@ -46,8 +52,10 @@ export function CertificationScreen({ navigation, route }: ScreenProps<'Certific
           <DetailRow icon={UserCheck} label={t('certifications.reviewedBy')} value={reviewer.displayName} />
         </RowGroup>
       )}
+      {renderCorrectionButton(card)}
       {photoSheet}
       {reasonSheet}
+      {correctionSheet}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { listCurrentCertifications } from '@/domain/certifications/certificationStatus';
+import { listPersonCards } from '@/domain/certifications/personCards';
 import { sortByText } from '@/domain/text';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -20,10 +21,13 @@ export function CertificationsScreen({ navigation, route }: ScreenProps<'Certifi
   const user = useCurrentUser();
   const canAddCard = useCanSubmit('submitCertification');
   const holder = useRecord('users', route.params?.userId) ?? user;
-  const cards = useRecordSelector((view) =>
-    sortByText(listCurrentCertifications(view, holder.id), (card) => card.type),
-  );
   const isOwnList = holder.id === user.id;
+  const showsSuperseded = useCanSubmit('revokeCertification') || isOwnList;
+  const cards = useRecordSelector((view) =>
+    showsSuperseded
+      ? listPersonCards(view, holder.id)
+      : sortByText(listCurrentCertifications(view, holder.id), (card) => card.type),
+  );
   const hasCards = cards.some((card) => card.state !== 'rejected');
 
   return (

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { usePendingCards } from '@/hooks/data/usePendingCards';
 
 import { CertificationFace } from './CertificationFace';
 import { useCardPhotoSheet } from './useCardPhotoSheet';
 import { useCardReview } from './useCardReview';
-import { usePendingCards } from './usePendingCards';
 
 export function VerifyCertificationsScreen() {
   const { t } = useTranslation();

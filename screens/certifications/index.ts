@@ -6,7 +6,11 @@ import type { AreaModule } from '@/screens/AreaModule';
 
 import { AddCertificationScreen } from './AddCertificationScreen';
 import { CertificationScreen } from './CertificationScreen';
-import { CertificationAlertsSection, PendingCardsSection } from './CertificationSections';
+import {
+  CardsToRenewSection,
+  CertificationAlertsSection,
+  PendingCardsSection,
+} from './CertificationSections';
 import { CertificationsScreen } from './CertificationsScreen';
 import { CrewCertificationsScreen } from './CrewCertificationsScreen';
 import { InspectorScreen } from './InspectorScreen';
@@ -43,6 +47,7 @@ export const certificationArea: AreaModule<CertificationRoutes> = {
   homeSections: [
     { order: 46, Component: CertificationAlertsSection, roles: ['foreman'] },
     { order: 46, Component: PendingCardsSection, op: 'verifyCertification' },
+    { order: 48, Component: CardsToRenewSection },
   ],
   backgroundComponents: [OwnCardPrefetcher],
 };

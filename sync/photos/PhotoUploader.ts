@@ -72,7 +72,9 @@ export class PhotoUploader {
     const outcome = await this.sendPhoto(upload, options);
     if (typeof outcome === 'string' && this.isAwaited(upload))
       await this.submitAttachment({ collection, recordId, photoId }, outcome);
-    const isCancelled = isPhotoCancelled(this.state.view?.getRecord(collection, recordId), photoId);
+    const record = this.state.view?.getRecord(collection, recordId);
+    // Cards never age out of the view, so an absent one was withdrawn or deleted.
+    const isCancelled = record ? isPhotoCancelled(record, photoId) : collection === 'certifications';
     if (this.isAwaited(upload))
       this.finishUpload(upload, typeof outcome === 'string' || isCancelled ? null : outcome);
   }

@@ -22,3 +22,19 @@ test('a photo that is removed before its upload never reaches the server, and le
   expect(server.mediaFilesByUrl.size).toBe(0);
   expect(phone.client.listOutboxItems()).toEqual([]);
 });
+
+test('a card that is withdrawn before its photo uploads leaves no failure', async () => {
+  const { server, phone } = await createSyncScenario({ userId: 'crew' });
+  const photoId = server.random.createUuid();
+  phone.link.setMode('offline');
+  await phone.client.submitOperation('submitCertification', { type: 'OSHA 10', expiresOn: null, photoId }, [
+    { photoId, bytes: createPhotoBytes(100) },
+  ]);
+  const [{ id: certificationId }] = phone.view.listRecords('certifications');
+  await phone.client.submitOperation('withdrawCertification', { certificationId });
+
+  await reconnectPhone(phone);
+  expect(server.records.listRecords('certifications')).toEqual([]);
+  expect(server.mediaFilesByUrl.size).toBe(0);
+  expect(phone.client.listOutboxItems()).toEqual([]);
+});

@@ -1,9 +1,12 @@
+import execa from 'execa';
+
 import { getRelativeDate, getSampleImage } from '@/functions/demo/sample/sampleValues';
 import { formatCalendarDate } from '@/lib/formatTime';
 import { getTranslator } from '@/locales/translator';
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
 
 import { choosePhoto } from './support/choosePhoto';
+import { downloadWith, openConsole, submitDialog } from './support/console';
 import { chooseOption, findTestId, openMenuItem, waitForPhotoDownload } from './support/fieldSteps';
 import { expect, findButton, findText, signInAs, test } from './support/fixtures';
 
@@ -14,6 +17,17 @@ function trackWakeLocks() {
     globalThis.wakeLockCount += 1;
     return { release: () => (globalThis.wakeLockCount -= 1) };
   };
+}
+
+function submitCardWithPhoto(builder, details) {
+  const [{ id }] = builder
+    .runOperation('crew', 'submitCertification', { ...details, photoId: 'photo' })
+    .listRecords('certifications');
+  builder.attachPhoto(
+    { collection: 'certifications', recordId: id, photoId: 'photo' },
+    getSampleImage(details.number, 'crew'),
+  );
+  return id;
 }
 
 test('acceptance 07: a submitted card is pending, then verified and due soon', async ({ openPhone }) => {
@@ -45,18 +59,51 @@ test('acceptance 07: a submitted card is pending, then verified and due soon', a
   ]);
 });
 
+test('acceptance 25: a wrongly verified card is revoked, and Inspector mode shows the right one', async ({
+  openPage,
+  openPhone,
+}) => {
+  const [incorrectNumber, correctNumber] = ['EX-224190', 'EX-220731'];
+  const company = await seedTestCompany((builder) => {
+    for (const [number, expiresOn] of [
+      [incorrectNumber, null],
+      [correctNumber, getRelativeDate(Date.now(), 400)],
+    ]) {
+      const certificationId = submitCardWithPhoto(builder, { type: 'Aerial Lift', number, expiresOn });
+      builder.runOperation('manager', 'verifyCertification', { certificationId });
+    }
+  });
+  const [crewPage, consolePage] = await Promise.all([
+    openPhone({ company, userId: 'crew' }),
+    openConsole(openPage, { company, userId: 'manager', path: '/#/cards/crew' }),
+  ]);
+  await openMenuItem(crewPage, 'My certifications');
+  await findButton(crewPage, 'Inspector mode').click();
+  await expect(findText(crewPage, `No. ${correctNumber}`)).toBeHidden();
+  await expect(findText(crewPage, `No. ${incorrectNumber}`)).toBeVisible();
+
+  const tile = consolePage.getByRole('article').filter({ hasText: incorrectNumber });
+  await findButton(tile, 'Actions for Aerial Lift').click();
+  await consolePage.getByRole('menuitem', { name: 'Revoke' }).click();
+  await consolePage.getByRole('radio', { name: 'Details do not match' }).click();
+  await submitDialog(consolePage, {}, 'Revoke card');
+  await expect(tile).toContainText('Revoked');
+
+  await expect(findText(crewPage, `No. ${correctNumber}`)).toBeVisible();
+  await expect(findText(crewPage, `No. ${incorrectNumber}`)).toBeHidden();
+
+  const pdfPath = await downloadWith(consolePage, 'PDF of valid cards');
+  const pdfText = (await execa('pdftotext', [pdfPath, '-'])).stdout;
+  expect(pdfText).toContain(correctNumber);
+  expect(pdfText).not.toContain(incorrectNumber);
+  expect((await execa('pdfimages', ['-list', pdfPath])).stdout.match(/jpeg/g)).toHaveLength(1);
+});
+
 test('inspector mode shows card photos offline and keeps the screen awake until it closes', async ({
   openPhone,
 }) => {
   const company = await seedTestCompany((builder) => {
-    const payload = { type: 'OSHA 10', number: 'EX-104418', expiresOn: null, photoId: 'photo' };
-    const [{ id }] = builder
-      .runOperation('crew', 'submitCertification', payload)
-      .listRecords('certifications');
-    builder.attachPhoto(
-      { collection: 'certifications', recordId: id, photoId: 'photo' },
-      getSampleImage(payload.number, 'crew'),
-    );
+    submitCardWithPhoto(builder, { type: 'OSHA 10', number: 'EX-104418', expiresOn: null });
   });
   const page = await openPhone();
   await Promise.all([waitForPhotoDownload(page, 'certifications'), signInAs(page, company, 'crew')]);

@@ -72,6 +72,7 @@ test('every console page is in Spanish and has no serious accessibility violatio
   await auditPage('dashboard');
   for (const path of [
     ...SECTION_NAMES.slice(1),
+    'cards/crew',
     `projects/${company.listRecords('planSheets')[0].projectId}`,
     ...listReportNames(true).map(
       (name) => `reports/${name}?tool=${company.listRecords('toolEvents').at(-1).toolId}`,

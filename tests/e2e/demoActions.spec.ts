@@ -13,6 +13,7 @@ const t = getTranslator('en');
 const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlace updatePlace importPlaces
   startImport importKits importPeople saveImportAnswers undoImport editPrices
   importTools importItems createItem updateItem createBin updateBin invitePerson resendInvite approveUser
+  addCertification updateCertification deleteCertification importCertifications
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
   updateProject createPlanSheet updatePlanSheet deletePlanSheet restoreSheetRevision attachPhoto discardPhoto
   createInspectionSchedule updateInspectionSchedule

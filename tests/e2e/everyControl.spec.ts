@@ -4,7 +4,7 @@ import path from 'node:path';
 import { difference, isEqual, uniq } from 'es-toolkit';
 
 import { seedSampleCompany } from '@/tests/support/emulator';
-import { addTask } from '@/tests/support/fieldRecords';
+import { addCertification, addTask } from '@/tests/support/fieldRecords';
 import { createTagId } from '@/tests/support/tags';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
@@ -83,11 +83,16 @@ function addTaskStates(company) {
 function listStateVisits(company) {
   const doneTask = company.listRecords('tasks').find(({ status }) => status === 'done');
   const request = company.listRecords('equipmentRequests').find(({ state }) => state === 'partly');
+  const visitCard = (isMatch) => [
+    'Certification',
+    { certificationId: company.listRecords('certifications').find(isMatch).id },
+  ];
   return {
     crew: [
       ['Tool', { toolId: 'available' }],
       ['Tool', { toolId: 'missing' }],
       ['Tool', { toolId: 'lent' }],
+      visitCard(({ userId, state }) => userId === 'crew' && state === 'pending'),
     ],
     foreman: [
       ['Tool', { toolId: 'moved' }],
@@ -107,7 +112,7 @@ function listStateVisits(company) {
       ['LinkLabel', { scannedCode: 'BOX-7' }, (page) => page.getByRole('radio', { name: 'Kit' }).click()],
       ['Request', { requestId: request.id }],
     ],
-    manager: [],
+    manager: [visitCard(({ state }) => state === 'verified'), visitCard(({ isRevoked }) => isRevoked)],
   };
 }
 
@@ -126,6 +131,7 @@ test('acceptance 13: a double tap on any submitting control submits one operatio
     setEnglishLocales(builder);
     addToolStates(builder);
     addTaskStates(builder);
+    addCertification(builder, 'crew', { state: 'pending', photoUrl: null });
   });
   const stateVisits = listStateVisits(company);
   const resultLists = await Promise.all(

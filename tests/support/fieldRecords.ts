@@ -92,6 +92,9 @@ export function addCertification(company, userId, fields = {}) {
     rejectReason: null,
     submittedAt: company.now++,
     reviewedByUserId: null,
+    isRevoked: false,
+    addedByUserId: null,
+    importedCellHashes: '',
     ...fields,
   });
 }

@@ -31,6 +31,8 @@ function listPlaceOptions(view: RecordSource, isIncluded: (place: Place) => bool
 }
 
 const OPTION_SELECTORS = {
+  activeUsers: (view: RecordSource) =>
+    toOptions(view.queryRecords('users', 'status', 'active'), (user) => user.displayName),
   allPlaces: (view: RecordSource) => listPlaceOptions(view, () => true),
   warehousePlaces: (view: RecordSource) =>
     listPlaceOptions(view, ({ id }) => getRootPlace(view, id)?.type === 'warehouse'),

@@ -5,6 +5,7 @@ import type { Locale } from '@/domain/people/types';
 
 import { holdsWords, listSampleValues } from './columns/columnContents';
 import {
+  isInventoryType,
   listImportFields,
   MULTI_COLUMN_FIELDS,
   type ImportField,
@@ -14,6 +15,7 @@ import { isListOfPeople } from './columns/isListOfPeople';
 import { suggestMapping, type ColumnMapping } from './columns/mapColumns';
 import { formatImportIssue, ImportError, type ImportIssueCode } from './importIssues';
 import { readTable, type Table, type TableOptions, type TableRow } from './read/readTable';
+import { cardRowFormat, type CardRow } from './rows/cardRows';
 import { itemRowFormat, type ItemRow } from './rows/itemRows';
 import { readRows, type RefusedRow } from './rows/readRows';
 import type { RowFormat, RowOptions } from './rows/RowFormat';
@@ -25,12 +27,14 @@ export interface ImportRowTypes {
   tools: ToolRow;
   items: ItemRow;
   users: UserRow;
+  certifications: CardRow;
 }
 
 const ROW_FORMATS: { [Type in ImportRecordType]: RowFormat<ImportRowTypes[Type]> } = {
   tools: toolRowFormat,
   items: itemRowFormat,
   users: userRowFormat,
+  certifications: cardRowFormat,
 };
 
 /** A file needs one of these. A list without names updates the records that it identifies. */
@@ -38,6 +42,7 @@ const IDENTIFYING_FIELDS: Record<ImportRecordType, ImportField[]> = {
   tools: ['name', 'model', 'assetNo', 'serialNumber'],
   items: ['name', 'sku'],
   users: ['name', 'firstName'],
+  certifications: ['name', 'firstName', 'email'],
 };
 
 /** The user's corrections. An absent one is worked out from the file. */
@@ -75,6 +80,9 @@ function assertMappingUsable(
 ): void {
   if (!IDENTIFYING_FIELDS[recordType].some((field) => mapping[field]?.length))
     throw new ImportError('noNameColumn');
+  // Without its expiry column, every card would be valid for good.
+  if (recordType === 'certifications' && !(mapping.cardType?.length && mapping.expiresOn?.length))
+    throw new ImportError('noCardColumn');
   for (const field of listImportFields(recordType)) {
     const repeatedIndex = MULTI_COLUMN_FIELDS.includes(field) ? undefined : mapping[field]?.[1];
     if (repeatedIndex !== undefined)
@@ -120,7 +128,7 @@ export async function parseImportFile<Type extends ImportRecordType>(
       (index) => columnNames[index] || contentRows.some(({ cells }) => (cells[index] ?? '') !== ''),
     );
     layout = { ...table, mapping, columnIndexes, skippedRows };
-    if (recordType !== 'users' && !options.mapping) assertSuggestionCertain(layout, contentRows);
+    if (isInventoryType(recordType) && !options.mapping) assertSuggestionCertain(layout, contentRows);
     assertMappingUsable(mapping, columnNames, recordType);
     const skippedNumbers = new Set(
       difference(

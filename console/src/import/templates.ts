@@ -39,6 +39,7 @@ const TEMPLATE_FIELDS: Record<ImportRecordType, ImportField[]> = {
     'barcode',
   ],
   users: ['name', 'email', 'phone', 'role', 'locale'],
+  certifications: ['name', 'cardType', 'cardNumber', 'issuedOn', 'expiresOn'],
 };
 
 /** Has no example row, which would be imported as a record if it were left in. */

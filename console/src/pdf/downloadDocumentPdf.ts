@@ -5,9 +5,9 @@ import { limitAsync } from 'es-toolkit';
 
 import { downloadFile } from '@/console/src/export/downloadFile';
 import { encodeImage } from '@/console/src/forms/encodeImage';
-import { OperationError } from '@/domain/operations/errors';
 import type { PhotoVariant } from '@/domain/photos/mediaProtocol';
 import type { MediaStore } from '@/sync/photos/mediaPorts';
+import { isPermanentMediaError } from '@/sync/photos/MediaQueue';
 
 import { createDocumentPdf, type DocumentPdfOptions } from './createDocumentPdf';
 import type { PrintableDocument } from './documentBlocks';
@@ -30,7 +30,7 @@ export async function downloadDocumentPdf(
       const { bytes } = await encodeImage(file, MAX_PRINTED_EDGE_PIXELS);
       return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
     } catch (error) {
-      if (!(error instanceof OperationError) || error.failure.code === 'rate_limited') throw error;
+      if (!isPermanentMediaError(error)) throw error;
       unavailablePhotoCount += 1;
       return null;
     }

@@ -1,6 +1,8 @@
 import { lazy } from 'react';
 import { Navigate, type RouteObject } from 'react-router';
 
+import { CardsPage } from '@/console/src/pages/cards/CardsPage';
+import { PersonCardsPage } from '@/console/src/pages/cards/PersonCardsPage';
 import { CategoriesPage } from '@/console/src/pages/categories/CategoriesPage';
 import { InspectionsPage, ToolInspectionsPage } from '@/console/src/pages/inspections/InspectionsPage';
 import { KitsPage } from '@/console/src/pages/kits/KitsPage';
@@ -45,6 +47,8 @@ export const ROUTES: RouteObject[] = [
       { path: 'projects/:projectId', Component: ProjectPage },
       { path: 'requests', Component: RequestsPage },
       { path: 'people', Component: PeoplePage },
+      { path: 'cards', Component: CardsPage },
+      { path: 'cards/:userId', Component: PersonCardsPage },
       { path: 'import', Component: ImportPage },
       { path: 'labels', Component: LabelsPage },
       { path: 'reports', Component: ReportsPage },

@@ -7,6 +7,7 @@ import {
   Drill,
   FileText,
   FileUp,
+  IdCard,
   MapIcon,
   MapPin,
   Package,
@@ -33,6 +34,7 @@ export const SECTION_ICONS = {
   projects: MapIcon,
   requests: ClipboardPen,
   people: Users,
+  cards: IdCard,
   import: FileUp,
   labels: QrCode,
   reports: FileText,
@@ -47,6 +49,7 @@ export const SECTION_NAMES = Object.keys(SECTION_ICONS) as SectionName[];
 const SECTION_CONDITIONS = new Map<string, DisplayConditions>([
   ['projects', { op: 'createProject' }],
   ['people', { op: 'invitePerson' }],
+  ['cards', { op: 'addCertification' }],
 ] satisfies [SectionName, DisplayConditions][]);
 
 export function getSectionConditions(sectionName: string): DisplayConditions {

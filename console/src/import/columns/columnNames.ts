@@ -72,10 +72,27 @@ export const COLUMN_NAMES = {
     role: 'role, position, job title, title, cargo',
     locale: '* language',
   },
+  certifications: {
+    name: 'full name, employee name, holder name, employee, person, persona, holder, technician, name',
+    firstName: 'first name, employee first name, given name, first',
+    lastName: 'last name, employee last name, family name, surname, last',
+    email: 'email, email address, employee email, work email',
+    cardType:
+      'certification, certification name, certification type, training, training name, training type, card type, card name, type, card',
+    cardNumber: 'card number, certification number, card id, certification id, number',
+    issuedOn:
+      'issued, issued date, issue, issue date, emision, emision date, expedicion, expedicion date, completed, completed date, completion date, training date',
+    expiresOn: 'end, end date, valid end, valid to, renewal date, vigencia, caducidad, caducidad date',
+    status: 'status',
+  },
 } as const;
 
 export type ImportRecordType = keyof typeof COLUMN_NAMES;
 export type ImportField = { [Type in ImportRecordType]: keyof (typeof COLUMN_NAMES)[Type] }[ImportRecordType];
+
+export function isInventoryType(recordType: ImportRecordType): boolean {
+  return recordType === 'tools' || recordType === 'items';
+}
 
 export function listImportFields(recordType: ImportRecordType): ImportField[] {
   return Object.keys(COLUMN_NAMES[recordType]) as ImportField[];
@@ -105,6 +122,8 @@ export const FIRST_COLUMN_FIELDS: readonly ImportField[] = [
   'inspectionDueDate',
 ];
 export const DATE_FIELDS: readonly ImportField[] = [
+  'issuedOn',
+  'expiresOn',
   'purchaseDate',
   'warrantyEndDate',
   'calibrationDueDate',

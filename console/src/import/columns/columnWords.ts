@@ -14,8 +14,10 @@ const WORD_FORMS = `
   barcode barras
   brand marca
   calibration cal calib recal recalibration calibracion
+  card tarjeta
   catalog cat catalogo
   category categoria
+  certification cert certificate credential license certificacion certificado credencial licencia
   code codigo cod clave
   condition cond condicion
   cost costo coste
@@ -74,10 +76,12 @@ const WORD_FORMS = `
   tag placa
   technician tech tecnico
   tool herramienta
+  training course curso capacitacion
   type tipo
   unit unidad unitario
   uom um
   user usuario
+  valid valida valido vigente
   value valor
   van camioneta
   vendor supplier seller proveedor

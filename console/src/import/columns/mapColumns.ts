@@ -27,6 +27,12 @@ export type ColumnMapping = Partial<Record<ImportField, number[]>>;
 /** The price of more than one unit, as in "Cost (per 100)", "Price (M)" or "Cost (total)". */
 const BULK_PRICE_NAME = /\b1[,.]?0{2,3}(?!\d)|\b(?:c|m|mft|hundred|thousand|ciento|millar|total|ext\w*)\b/i;
 
+const IDENTIFIER_FIELDS: Partial<Record<ImportRecordType, ImportField>> = {
+  tools: 'assetNo',
+  items: 'sku',
+  certifications: 'cardNumber',
+};
+
 interface MatchedColumn extends ColumnMatch {
   index: number;
   name: string;
@@ -91,10 +97,10 @@ export function suggestMapping(
   const namedColumns = matchColumns(columnNames, recordType).filter(
     ({ field, index }) => !contradictsField(listValues(index), field),
   );
-  const columns =
-    recordType === 'users'
-      ? namedColumns
-      : reassignCodeColumns(namedColumns, recordType === 'tools' ? 'assetNo' : 'sku', listValues);
+  const identifierField = IDENTIFIER_FIELDS[recordType];
+  const columns = identifierField
+    ? reassignCodeColumns(namedColumns, identifierField, listValues)
+    : namedColumns;
   const mapping: ColumnMapping = mapValues(
     groupBy(sortBy(reassignPartNumbers(columns), ['rank']), (column) => column.field),
     (fieldColumns, field) => {

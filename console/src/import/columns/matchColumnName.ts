@@ -14,6 +14,7 @@ const NEUTRAL_WORDS: Record<ImportRecordType, string[]> = {
   tools: ['tool', 'asset', 'item', 'name', 'current', 'main', 'assigned', 'to', 'a'],
   items: ['material', 'product', 'item', 'name', 'current', 'main', 'to', 'a'],
   users: ['employee'],
+  certifications: ['certification', 'card', 'training'],
 };
 /** Neutral only for `NUMBERED_FIELDS`: "Truck #" is a place, but "Vendor #" is no vendor. */
 const NUMBER_WORDS = ['number', 'id', 'code'];

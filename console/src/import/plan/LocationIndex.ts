@@ -15,12 +15,21 @@ export function toDisplayName(name: string): string {
   return name.split(/, ?/).reverse().join(' ').trim();
 }
 
+/** Returns a function that finds `users` by email address or name, also as "Last, First". */
+export function indexUsers(source: RecordSource, users: readonly User[]): (text: string) => User[] {
+  const usersByEmail = groupByKey(users, (user) => getContact(source, user.id).email);
+  const usersByName = groupByKey(users, (user) => toNameKey(user.displayName));
+  return (text) => {
+    const key = toNameKey(text);
+    return usersByEmail.get(key) ?? usersByName.get(key) ?? usersByName.get(toDisplayName(key)) ?? [];
+  };
+}
+
 /** Finds the company's places, and the people who can hold tools, by the names in a file. */
 export class LocationIndex {
   private readonly placesByPath: Map<string, Place[]>;
   private readonly placesByName: Map<string, Place[]>;
-  private readonly usersByEmail: Map<string, User[]>;
-  private readonly usersByName: Map<string, User[]>;
+  readonly listUsers: (text: string) => User[];
 
   constructor(
     private readonly source: RecordSource,
@@ -35,25 +44,13 @@ export class LocationIndex {
       places,
       (place) => source.getRecord('importOrigins', place.id)?.importId !== importId && toPlaceKey(place.name),
     );
-    this.usersByEmail = groupByKey(users, (user) => getContact(source, user.id).email);
-    this.usersByName = groupByKey(users, (user) => toNameKey(user.displayName));
+    this.listUsers = indexUsers(source, users);
   }
 
   /** Matches a whole path, or else the name of an area. */
   listPlaces(placeName: string): Place[] {
     const key = toPlaceKey(placeName);
     return this.placesByPath.get(key) ?? this.placesByName.get(key) ?? [];
-  }
-
-  /** Matches an email address or a name, also as "Last, First". */
-  listUsers(text: string): User[] {
-    const key = toNameKey(text);
-    return (
-      this.usersByEmail.get(key) ??
-      this.usersByName.get(key) ??
-      this.usersByName.get(toDisplayName(key)) ??
-      []
-    );
   }
 
   /** Returns the warehouse with the most tools. */

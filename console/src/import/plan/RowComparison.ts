@@ -4,7 +4,7 @@ import { toNameKey } from '@/console/src/import/rows/placePaths';
 import type { OtherColumn } from '@/console/src/import/rows/RowFormat';
 import type { BaseRecord } from '@/domain/records/types';
 
-import { getImportedCells, isFilled, type CellContent, type CellHashes } from './CellHashes';
+import { CellHashes, isFilled, type CellContent } from './CellHashes';
 import type { PlanContext, RowNote } from './importPlan';
 
 type EditStamp = NonNullable<BaseRecord['editStamps']>[string];
@@ -35,9 +35,10 @@ export class RowComparison {
   constructor(
     private readonly context: PlanContext,
     private readonly recordId?: string,
+    cellHashes = context.source.getRecord('importOrigins', recordId)?.cellHashes,
   ) {
-    this.previousCells = getImportedCells(context.source, recordId);
-    this.cells = getImportedCells(context.source, recordId);
+    this.previousCells = new CellHashes(cellHashes);
+    this.cells = new CellHashes(cellHashes);
   }
 
   /** Returns whether `value` replaces `storedValue`. */

@@ -3,11 +3,11 @@ import type { TFunction } from 'i18next';
 
 import type { ColumnMapping } from '@/console/src/import/columns/mapColumns';
 import { formatImportIssue, ImportError, type ImportIssue } from '@/console/src/import/importIssues';
+import type { ImportedCollection } from '@/domain/imports/types';
 import { OperationError } from '@/domain/operations/errors';
 import type { Locale } from '@/domain/people/types';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { Timestamp } from '@/domain/records/types';
-import type { RemovableCollection } from '@/domain/removal/types';
 import { formatFailure } from '@/lib/formatMessages';
 
 import type { KitResolver } from './KitResolver';
@@ -85,7 +85,7 @@ export interface PlannedRow {
   hasLaterEdit?: boolean;
 }
 
-export type RecordCounts = Partial<Record<RemovableCollection, number>>;
+export type RecordCounts = Partial<Record<ImportedCollection, number>>;
 
 export interface RecordPlan {
   rows: PlannedRow[];

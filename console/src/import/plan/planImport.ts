@@ -24,6 +24,7 @@ import { LocationIndex } from './LocationIndex';
 import { LocationResolver } from './LocationResolver';
 import { LocationFactory } from './locations';
 import { packLines, toPlannedLines, type PlannedOperation } from './packLines';
+import { planCards } from './planCards';
 import { planItems } from './planItems';
 import { planTools } from './planTools';
 import { planUsers } from './planUsers';
@@ -36,6 +37,7 @@ const PLANNERS: {
   tools: planTools,
   items: planItems,
   users: planUsers,
+  certifications: planCards,
 };
 
 export interface ImportPlan extends RecordPlan {

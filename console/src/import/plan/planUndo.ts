@@ -1,13 +1,12 @@
 import { countBy } from 'es-toolkit';
 
-import type { ImportOrigin } from '@/domain/imports/types';
+import { IMPORTED_COLLECTIONS, type ImportOrigin } from '@/domain/imports/types';
 import { isKeptByUndo, MAX_UNDO_LINE_COUNT } from '@/domain/imports/undoImport';
 import type { User } from '@/domain/people/types';
 import { listPlaceChain } from '@/domain/places/placeTree';
 import { RecordOverlay } from '@/domain/records/RecordOverlay';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
-import { REMOVABLE_COLLECTIONS } from '@/domain/removal/types';
 import { findCategory } from '@/domain/tools/categories';
 
 import type { RecordCounts } from './importPlan';
@@ -55,7 +54,7 @@ export function* planUndo(source: RecordSource, user: User, importId: string): S
   const keptOrigins: ImportOrigin[] = [];
   const getDepth = ({ id }: ImportOrigin) => listPlaceChain(source, id).length;
   let mentionedIds = yield* collectUsedPoolUnitIds(source, user);
-  for (const collection of REMOVABLE_COLLECTIONS) {
+  for (const collection of IMPORTED_COLLECTIONS) {
     const candidates = origins.filter(
       (origin) => origin.collection === collection && source.getRecord(collection, origin.id),
     );

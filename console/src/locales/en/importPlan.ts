@@ -24,6 +24,8 @@ export default {
       places_other: '{{count, number}} places',
       users_one: '{{count, number}} person',
       users_other: '{{count, number}} people',
+      certifications_one: '{{count, number}} card',
+      certifications_other: '{{count, number}} cards',
     },
     questions: 'What do these mean?',
     questionsHint:
@@ -103,6 +105,7 @@ export default {
       match: 'It is one that I already have',
       new: 'It is a new one',
       skip: 'Skip this row',
+      person: 'Choose the person',
     },
     sameAs: 'Same as',
     notes: {

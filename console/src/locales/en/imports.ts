@@ -7,6 +7,8 @@ export default {
       tools: 'One row for each tool. Only the name is required; missing asset numbers are made for you.',
       items: 'One row for each item in each place. Only the name is required; each row gets a bin.',
       users: 'One row for each person, with the email or mobile number that gets their invite.',
+      certifications:
+        'One row for each card: the person, the certification and when it expires. Imported cards count as verified.',
     },
     limits:
       'CSV or XLSX, up to {{megabytes}} MB and {{rows, number}} rows. You see a preview before anything is saved.',
@@ -23,7 +25,7 @@ export default {
     usedColumns: 'Using {{names}}.',
     ignoredColumns: 'Ignoring {{names}}.',
     keptColumns: 'Kept as other columns, for the office only: {{names}}.',
-    unstoredColumns: 'Not imported, because a person has no such field: {{names}}.',
+    unstoredColumns: 'Not imported, because there is no such field: {{names}}.',
     otherColumns: 'Other columns to keep',
     otherColumnsHint: 'Only the warehouse and managers see them.',
     confirmUpdate: 'It has no names, only updates',
@@ -57,8 +59,13 @@ export default {
     sendInvitesHint: 'Otherwise you send each one later, under People.',
     row: 'Row',
     result: 'Result',
-    identifiers: { tools: 'Asset number', items: 'SKU', users: 'Email or phone' },
-    details: { tools: 'Holder or place', items: 'Stock', users: 'Role' },
+    identifiers: {
+      tools: 'Asset number',
+      items: 'SKU',
+      users: 'Email or phone',
+      certifications: 'Certification',
+    },
+    details: { tools: 'Holder or place', items: 'Stock', users: 'Role', certifications: 'Expiration date' },
     running: 'Importing',
     progress: '{{percent}}% saved',
     runningHint: 'Keep this page open until it finishes.',
@@ -74,6 +81,21 @@ export default {
     refused_other: '{{count, number}} rows were refused. Correct them and import the same file again.',
   },
   importIssues: {
+    noCardColumn:
+      'A list of cards needs a column for the certification and one for the expiration date. Choose them below.',
+    missingCardType: 'The certification is empty.',
+    missingExpiry: 'Other {{value}} cards expire. Enter the date, or write “Does not expire”.',
+    notCardDate: '{{column}}: “{{value}}” is not a date with a day, a month and a year.',
+    expiresBeforeIssue: 'The expiration date is before the issue date.',
+    unverifiedCard: '{{column}} is “{{value}}”, and an imported card would count as verified.',
+    unknownPerson:
+      'No active person is called “{{value}}”. Add them under People, or choose Change to say who it is.',
+    ambiguousPerson: 'Several people are called “{{value}}”. Choose Change to say who it is.',
+    tooManyCardTypes: 'A company has up to {{maximum}} certification types. Check that column.',
+    cardTypeAdded: '“{{value}}” is added to the certification types.',
+    longerCardKept: 'This person has one that lasts longer, and that one counts.',
+    pendingCardKept: 'This card still waits to be verified.',
+    rejectedCardKept: 'This card was rejected or revoked, and stays so.',
     unsupportedFile: 'This kind of file cannot be imported. Save it as CSV or as an Excel workbook (.xlsx).',
     unreadableFile:
       'This file cannot be read. It may be damaged or have a password. Save it again as CSV or XLSX.',

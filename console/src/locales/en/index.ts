@@ -1,3 +1,4 @@
+import cards from './cards';
 import importPlan from './importPlan';
 import imports from './imports';
 import pdf from './pdf';
@@ -8,6 +9,7 @@ import reports from './reports';
 import shell from './shell';
 
 export const en = {
+  ...cards,
   ...imports,
   ...importPlan,
   ...pdf,

@@ -37,6 +37,10 @@ export default {
     partNumber: 'Supplier part number',
     unitCostCents: 'Unit cost',
     role: 'Role',
+    cardType: 'Certification',
+    cardNumber: 'Card number',
+    issuedOn: 'Issue date',
+    expiresOn: 'Expiration date',
     locale: 'Language',
   },
   tools: {

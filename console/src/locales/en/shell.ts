@@ -23,6 +23,7 @@ export default {
     projects: 'Projects',
     requests: 'Requests',
     people: 'People',
+    cards: 'Cards',
     import: 'Import',
     labels: 'Labels',
     reports: 'Reports',

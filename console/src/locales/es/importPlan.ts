@@ -26,6 +26,8 @@ export default {
       places_other: '{{count, number}} lugares',
       users_one: '{{count, number}} persona',
       users_other: '{{count, number}} personas',
+      certifications_one: '{{count, number}} tarjeta',
+      certifications_other: '{{count, number}} tarjetas',
     },
     questions: '¿Qué significan estos valores?',
     questionsHint:
@@ -105,6 +107,7 @@ export default {
       match: 'Es un registro que ya tengo',
       new: 'Es un registro nuevo',
       skip: 'Omitir esta fila',
+      person: 'Elegir a la persona',
     },
     sameAs: 'Corresponde a',
     notes: {

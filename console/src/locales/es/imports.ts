@@ -10,6 +10,8 @@ export default {
         'Una fila por herramienta. Solo el nombre es obligatorio; los números de activo que falten se crean solos.',
       items: 'Una fila por artículo y lugar. Solo el nombre es obligatorio; cada fila recibe una caja.',
       users: 'Una fila por persona, con el correo o celular que recibirá su invitación.',
+      certifications:
+        'Una fila por tarjeta: la persona, la certificación y cuándo vence. Las tarjetas importadas cuentan como verificadas.',
     },
     limits:
       'CSV o XLSX, hasta {{megabytes}} MB y {{rows, number}} filas. Verás una vista previa antes de guardar.',
@@ -26,7 +28,7 @@ export default {
     usedColumns: 'Se usan: {{names}}.',
     ignoredColumns: 'Se ignoran: {{names}}.',
     keptColumns: 'Se guardan como otras columnas, solo para la oficina: {{names}}.',
-    unstoredColumns: 'No se importan, porque una persona no tiene esos datos: {{names}}.',
+    unstoredColumns: 'No se importan, porque no hay campos para esos datos: {{names}}.',
     otherColumns: 'Otras columnas que se guardan',
     otherColumnsHint: 'Solo las ven el personal de bodega y los gerentes.',
     confirmUpdate: 'No trae nombres, solo cambios',
@@ -63,8 +65,8 @@ export default {
     sendInvitesHint: 'Si no, envías cada una después, en Personal.',
     row: 'Fila',
     result: 'Resultado',
-    identifiers: { tools: 'N.º de activo', items: 'SKU', users: 'Contacto' },
-    details: { tools: 'Persona o lugar', items: 'Existencia', users: 'Rol' },
+    identifiers: { tools: 'N.º de activo', items: 'SKU', users: 'Contacto', certifications: 'Certificación' },
+    details: { tools: 'Persona o lugar', items: 'Existencia', users: 'Rol', certifications: 'Vencimiento' },
     running: 'Importando',
     progress: '{{percent}}% guardado',
     runningHint: 'Deja esta página abierta hasta que termine.',
@@ -81,6 +83,21 @@ export default {
     refused_other: 'Se rechazaron {{count, number}} filas. Corrígelas y vuelve a importar el mismo archivo.',
   },
   importIssues: {
+    noCardColumn:
+      'Una lista de tarjetas necesita una columna para la certificación y otra para el vencimiento. Elígelas abajo.',
+    missingCardType: 'La certificación está vacía.',
+    missingExpiry: 'Otras tarjetas de {{value}} vencen. Escribe la fecha o “No vence”.',
+    notCardDate: '{{column}}: “{{value}}” no es una fecha con día, mes y año.',
+    expiresBeforeIssue: 'El vencimiento es anterior a la emisión.',
+    unverifiedCard: '{{column}} dice “{{value}}”, y una tarjeta importada contaría como verificada.',
+    unknownPerson:
+      'Ninguna persona activa se llama “{{value}}”. Agrégala en Personal, o elige Cambiar para indicar quién es.',
+    ambiguousPerson: 'Varias personas se llaman “{{value}}”. Elige Cambiar para indicar quién es.',
+    tooManyCardTypes: 'Una empresa tiene hasta {{maximum}} tipos de certificación. Revisa esa columna.',
+    cardTypeAdded: '“{{value}}” se agrega a los tipos de certificación.',
+    longerCardKept: 'Esta persona tiene una que dura más, y esa es la que cuenta.',
+    pendingCardKept: 'Esta tarjeta sigue pendiente de verificación.',
+    rejectedCardKept: 'Esta tarjeta fue rechazada o revocada, y así se queda.',
     unsupportedFile:
       'Este tipo de archivo no se puede importar. Guárdalo como CSV o como libro de Excel (.xlsx).',
     unreadableFile:

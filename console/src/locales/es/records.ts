@@ -38,6 +38,10 @@ export default {
     partNumber: 'N.º de parte del proveedor',
     unitCostCents: 'Costo unitario',
     role: 'Rol',
+    cardType: 'Certificación',
+    cardNumber: 'Núm. de tarjeta',
+    issuedOn: 'Emisión',
+    expiresOn: 'Vencimiento',
     locale: 'Idioma',
   },
   tools: {

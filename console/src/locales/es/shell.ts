@@ -25,6 +25,7 @@ export default {
     projects: 'Proyectos',
     requests: 'Solicitudes',
     people: 'Personal',
+    cards: 'Tarjetas',
     import: 'Importar',
     labels: 'Etiquetas',
     reports: 'Reportes',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '@/console/src/components/Page';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import {
+  isInventoryType,
   listImportFields,
   MULTI_COLUMN_FIELDS,
   type ImportField,
@@ -36,7 +37,7 @@ export function ColumnsPanel({ recordType, ...props }: FileOptionsProps & { reco
   const canBeUpdate =
     file.errors[0]?.code === 'noNameColumn' &&
     [mapping.assetNo, mapping.serialNumber, mapping.sku].some((indexes) => indexes?.length);
-  const keepsOtherColumns = recordType !== 'users';
+  const keepsOtherColumns = isInventoryType(recordType);
   const ignoredIndexes = options.ignoredColumnIndexes ?? listReadOnlyColumnIndexes(columnNames);
   const keptIndexes = keepsOtherColumns ? difference(otherIndexes, ignoredIndexes) : [];
   const summary = (

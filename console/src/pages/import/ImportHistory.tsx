@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '@/components/theme/tokens';
 import { Panel } from '@/console/src/components/Page';
 import { StatusPill } from '@/console/src/components/StatusPill';
+import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import type { StoredImport } from '@/domain/imports/types';
 import { useRecord, useRecordList, useRecordSelector } from '@/hooks/data/useRecords';
@@ -22,6 +23,7 @@ function ImportEntry({ storedImport, onUndo }: { storedImport: StoredImport; onU
   const user = useRecord('users', userId);
   const undoingUser = useRecord('users', undoneByUserId);
   const hasRecords = useRecordSelector((view) => view.countRecords('importOrigins', 'importId', id) > 0);
+  const canUndo = useCanReadAll('certifications') || recordType !== 'certifications';
   const details = compact([
     t(`console.sections.${IMPORT_TARGETS[recordType].section}`),
     t('console.table.rowCount', { count: rowCount }),
@@ -54,7 +56,7 @@ function ImportEntry({ storedImport, onUndo }: { storedImport: StoredImport; onU
             {t('console.importHistory.onlyUpdates')}
           </Text>
         )}
-        {hasRecords && (
+        {hasRecords && canUndo && (
           <Button
             variant="default"
             aria-label={t('console.importHistory.undoFile', { fileName })}

@@ -55,7 +55,7 @@ export function ImportSummary({ result, earlierRecords, recordType, onClose }: I
             {t('console.import.otherFile')}
           </Button>
           {poolIds.length > 0 && <PrintLabelsButton type="pool" ids={poolIds} />}
-          {newIds.length > 0 && <PrintLabelsButton type={labelType} ids={newIds} />}
+          {labelType && newIds.length > 0 && <PrintLabelsButton type={labelType} ids={newIds} />}
         </>
       }
     >

@@ -11,6 +11,13 @@ import type { ImportRecordType } from '@/console/src/import/columns/columnNames'
 import type { PlannedRow, RowChoice } from '@/console/src/import/plan/importPlan';
 
 const CHOICE_TYPES = ['automatic', 'match', 'new', 'skip'] as const;
+/** A card's row is matched with a person, which decides whether the card is new. */
+const MATCH_OPTION_KINDS = {
+  tools: 'tools',
+  items: 'items',
+  users: 'holders',
+  certifications: 'activeUsers',
+} as const;
 
 interface RowChoiceDialogProps extends DialogProps {
   recordType: ImportRecordType;
@@ -22,7 +29,8 @@ interface RowChoiceDialogProps extends DialogProps {
 /** Lets the user skip a row, or say which record it is. */
 export function RowChoiceDialog({ recordType, row, choice, onChoose, onClose }: RowChoiceDialogProps) {
   const { t } = useTranslation();
-  const options = useRecordOptions(recordType === 'users' ? 'holders' : recordType);
+  const options = useRecordOptions(MATCH_OPTION_KINDS[recordType]);
+  const isCard = recordType === 'certifications';
   const [type, setType] = useState<(typeof CHOICE_TYPES)[number]>(choice?.type ?? 'automatic');
   const [recordId, setRecordId] = useState(
     choice?.type === 'match' ? choice.recordId : row.nearMatch?.recordId,
@@ -42,8 +50,12 @@ export function RowChoiceDialog({ recordType, row, choice, onChoose, onClose }: 
         onChange={(value) => setType(value as typeof type)}
       >
         <Stack gap="sm" mt="sm">
-          {CHOICE_TYPES.map((value) => (
-            <Radio key={value} value={value} label={t(`console.importPlan.rowChoices.${value}`)} />
+          {CHOICE_TYPES.filter((value) => !isCard || value !== 'new').map((value) => (
+            <Radio
+              key={value}
+              value={value}
+              label={t(`console.importPlan.rowChoices.${isCard && value === 'match' ? 'person' : value}`)}
+            />
           ))}
         </Stack>
       </Radio.Group>

@@ -9,9 +9,15 @@ export const IMPORT_TARGETS = {
   tools: { op: 'importTools', section: 'tools', labelType: 'tool', labelCollection: 'tools' },
   items: { op: 'importItems', section: 'materials', labelType: 'bin', labelCollection: 'bins' },
   users: { op: 'invitePerson', section: 'people', labelType: 'user', labelCollection: 'users' },
+  certifications: {
+    op: 'importCertifications',
+    section: 'cards',
+    labelType: null,
+    labelCollection: 'certifications',
+  },
 } as const satisfies Record<
   ImportRecordType,
-  { op: OperationName; section: SectionName; labelType: LabelType; labelCollection: CollectionName }
+  { op: OperationName; section: SectionName; labelType: LabelType | null; labelCollection: CollectionName }
 >;
 
 export const IMPORT_TYPES = Object.keys(IMPORT_TARGETS) as ImportRecordType[];

@@ -1,26 +1,17 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Tone } from '@/components/theme/tokens';
-import { StatusPill } from '@/console/src/components/StatusPill';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
+import { CardStatusPill } from '@/console/src/pages/cards/CardStatusPill';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { needsRenewal, type CertificationStatus } from '@/domain/certifications/certificationStatus';
+import { needsRenewal } from '@/domain/certifications/certificationStatus';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
-import { formatCalendarDate } from '@/lib/formatTime';
+import { formatCardExpiryDate } from '@/lib/formatCards';
 
 import { listCertificationRows, type CertificationRow } from './reportRows';
 import { ReportTable } from './ReportTable';
-
-const STATUS_TONES: Record<CertificationStatus, Tone> = {
-  valid: 'success',
-  due_soon: 'warning',
-  expired: 'danger',
-  pending: 'info',
-  rejected: 'neutral',
-};
 
 const createColumns: ColumnFactory<CertificationRow> = (t, view) => [
   { header: t('console.reports.person'), getValue: (card) => getUserName(view, card.userId), width: 180 },
@@ -30,16 +21,13 @@ const createColumns: ColumnFactory<CertificationRow> = (t, view) => [
   {
     header: t('console.reports.expiresOn'),
     getValue: (card) => card.expiresOn,
-    renderCell: ({ expiresOn }) =>
-      expiresOn ? formatCalendarDate(t, expiresOn) : t('certifications.noExpiry'),
+    renderCell: (card) => formatCardExpiryDate(t, card),
     width: 200,
   },
   {
     header: t('console.fields.status'),
     getValue: ({ status }) => t(`certifications.statuses.${status}`),
-    renderCell: ({ status }) => (
-      <StatusPill tone={STATUS_TONES[status]} label={t(`certifications.statuses.${status}`)} />
-    ),
+    renderCell: ({ status }) => <CardStatusPill status={status} />,
   },
 ];
 

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { encodeImage } from '@/console/src/forms/encodeImage';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
+import { PhotoFileField } from '@/console/src/forms/PhotoFileField';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
+import { usePhotoFile } from '@/console/src/forms/usePhotoFile';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
-import { useServices } from '@/console/src/hooks/useServices';
 import { createRandomCode } from '@/console/src/randomCodes';
-import { toFailure } from '@/domain/operations/errors';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { suggestAssetNo } from '@/domain/tools/suggestions';
 import type { ToolFormValues } from '@/domain/tools/toolForm';
@@ -17,16 +16,12 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { getModelTexts, useToolForm } from '@/hooks/data/useToolForm';
 
-import { ReceiptField } from './ReceiptField';
 import { ToolDialogFields } from './ToolDialogFields';
-
-const MAX_RECEIPT_EDGE_PIXELS = 2000;
 
 /** Edits `tool`, or adds tools, starting from `modelTool` if there is one. */
 export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: Tool; modelTool?: Tool }) {
   const { t } = useTranslation();
   const view = useRecordView();
-  const { createUuid } = useServices();
   const places = usePlaceOptions();
   const [warehouse] = usePlaceOptions('warehouse');
   const [registerTool] = useOperation('registerTool');
@@ -41,23 +36,13 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
   );
   const toolForm = useToolForm(tool, initialTexts);
   const [placeId, setPlaceId] = useState(warehouse?.value ?? null);
-  // Undefined keeps the stored receipt, and null removes it.
-  const [receiptFile, setReceiptFile] = useState<File | null>();
   const purchase = useRecord('toolPurchases', tool?.id);
-  const storedReceipt = purchase && listPhotoSources(purchase)[0];
+  const receipt = usePhotoFile(purchase && listPhotoSources(purchase)[0]);
 
   async function saveTool(values: ToolFormValues, options: SaveOptions) {
-    const image =
-      receiptFile &&
-      (await encodeImage(receiptFile, MAX_RECEIPT_EDGE_PIXELS).catch((error: unknown) =>
-        options.onFailure(toFailure(error)),
-      ));
-    if (receiptFile && !image) return null;
-    const photos = image ? [{ photoId: createUuid(), bytes: image.bytes }] : [];
-    const receiptEdit = {
-      photoId: receiptFile && photos[0]?.photoId,
-      seenPhotoId: storedReceipt?.photoId ?? null,
-    };
+    const photoEdit = await receipt.prepareEdit(options.onFailure);
+    if (!photoEdit) return null;
+    const { photos, ...receiptEdit } = photoEdit;
     if (!tool) {
       const payload = toolForm.prepareRegistration(values, () => createRandomCode());
       return registerTool(
@@ -93,13 +78,7 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
             onChange={setPlaceId}
           />
         }
-        receiptField={
-          <ReceiptField
-            storedReceipt={receiptFile === undefined ? storedReceipt : undefined}
-            file={receiptFile}
-            onChange={setReceiptFile}
-          />
-        }
+        receiptField={<PhotoFileField label={t('toolRecord.receipt')} {...receipt.fieldProps} />}
       />
     </FormDialog>
   );

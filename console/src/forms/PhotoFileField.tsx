@@ -6,21 +6,21 @@ import { PhotoLink } from '@/console/src/components/PhotoLink';
 import { PHOTO_CONTENT_TYPES } from '@/domain/photos/imageFormats';
 import type { PhotoSource } from '@/domain/photos/photos';
 
-interface ReceiptFieldProps {
-  storedReceipt?: PhotoSource;
+interface PhotoFileFieldProps {
+  label: string;
+  storedPhoto?: PhotoSource;
   file?: File | null;
-  /** Null removes the stored receipt, and undefined keeps it. */
+  /** Null removes the stored photo, and undefined keeps it. */
   onChange(file?: File | null): void;
 }
 
-export function ReceiptField({ storedReceipt, file, onChange }: ReceiptFieldProps) {
+export function PhotoFileField({ label, storedPhoto, file, onChange }: PhotoFileFieldProps) {
   const { t } = useTranslation();
-  const label = t('toolRecord.receipt');
-  if (storedReceipt) {
+  if (storedPhoto) {
     return (
       <Input.Wrapper label={label} labelElement="div">
         <Group gap="sm">
-          <PhotoLink source={storedReceipt} label={label} />
+          <PhotoLink source={storedPhoto} label={label} />
           <Button variant="default" onClick={() => onChange(null)}>
             {t('common.remove')}
           </Button>
