@@ -61,7 +61,7 @@ test.each([
   ['places', 'jobsite', { responsibleUserId: 'crew-2' }, ['search']],
   ['places', 'jobsite', { name: 'Renamed' }, ['search']],
   ['users', 'crew', { displayName: 'Renamed' }, ['codes', 'search']],
-  ['items', 'wire', { name: 'Wire' }, ['absentRecord', 'items']],
+  ['items', 'wire', { name: 'Wire' }, ['absentRecord', 'codes', 'items']],
   ['tools', 'saw', { assetNo: 'NEW-1' }, ['list', 'codes', 'search']],
   ['tools', 'saw', { bleBatteryMillivolts: 2000 }, ['list', 'codes', 'search', 'batteries']],
   ['tools', 'saw', { holderUserId: 'crew' }, ['query', 'count', 'list', 'codes', 'search']],
