@@ -7,6 +7,7 @@ import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { requireStoragePlace } from '@/domain/places/repairShops';
 import type { RecordFields } from '@/domain/records/types';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema, MAX_NAME_LENGTH, nameSchema, typedTextSchema } from '@/domain/schemas';
@@ -74,7 +75,7 @@ export function insertBin(
 export function addBin(context: OperationContext, details: z.output<typeof binDetailsSchema>): Bin {
   assertFreeTextAllowed(context, details.qrCode);
   assertLabelCodeUnused(context, details.qrCode);
-  context.requireRecord('places', details.placeId);
+  requireStoragePlace(context, details.placeId);
   context.requireRecord('items', details.itemId);
   return insertBin(context, details);
 }
@@ -127,7 +128,7 @@ export const updateBin = defineOperation({
   roles: CATALOG_ROLES,
   listReads: ({ binId, placeId }) => [...toRecordKeys('bins', [binId]), ...toRecordKeys('places', [placeId])],
   applyPayload(context, { binId, ...edit }) {
-    context.requireRecord('places', edit.placeId);
+    requireStoragePlace(context, edit.placeId);
     applyEdit(context, 'bins', binId, edit);
   },
 });

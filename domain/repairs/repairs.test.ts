@@ -250,7 +250,8 @@ test('only the warehouse of a company with a shop is offered to send a tool', ()
   expect(['crew', 'foreman', 'warehouse', 'manager'].filter(canSend)).toEqual(['warehouse']);
 });
 
-test('a shop is no destination, and takes no area or new tool', () => {
+test('a shop is no destination, and takes no area, new tool or bin', () => {
+  const { id: binId, itemId } = addBin(company);
   addRepairShop(company);
   expect(getPlaceDestination(company, 'shop')).toBeNull();
   expect([
@@ -261,7 +262,14 @@ test('a shop is no destination, and takes no area or new tool', () => {
       qrCode: company.createLabelCode(),
       placeId: 'shop',
     }),
-  ]).toEqual(['place_is_repair_shop', 'place_is_repair_shop']);
+    getErrorCode('warehouse', 'updateBin', { binId, placeId: 'shop' }),
+    getErrorCode('warehouse', 'createBin', {
+      itemId,
+      placeId: 'shop',
+      qrCode: company.createLabelCode(),
+      balance: 0,
+    }),
+  ]).toEqual(Array(4).fill('place_is_repair_shop'));
 });
 
 test('a place with a bin cannot become a shop', () => {

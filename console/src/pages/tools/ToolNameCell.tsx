@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 
 import { tones } from '@/components/theme/tokens';
 import { TradeIcon } from '@/console/src/components/TradeIcon';
+import { RentedMark } from '@/console/src/pages/repairs/RentedMark';
 import { listPhotoSources, type PhotoSource } from '@/domain/photos/photos';
+import { isOnRent } from '@/domain/tools/toolStatus';
 import { getToolIcon } from '@/domain/tools/tradeIcons';
 import type { Tool } from '@/domain/tools/types';
 import { usePhotoUri } from '@/hooks/data/usePhotoUri';
@@ -50,6 +52,7 @@ export function ToolNameCell({ row }: { row: ToolTableRow }) {
             {compact([row.make, row.model]).join(' ')}
           </Text>
         )}
+        {isOnRent(row) && <RentedMark tool={row} />}
       </Box>
     </Group>
   );

@@ -7,6 +7,7 @@ import { useNavigate } from 'react-router';
 import { AddButton, ImportButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
+import { useRentalActions, useRepairActions } from '@/console/src/pages/repairs/toolActions';
 import { searchAllTools } from '@/console/src/search/toolSearch';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
@@ -30,6 +31,8 @@ export function ToolsPage() {
   const navigate = useNavigate();
   const view = useRecordView();
   const [dialog, openDialog] = useDialog();
+  const listRepairActions = useRepairActions(openDialog);
+  const listRentalActions = useRentalActions(openDialog);
   const filterValues = useToolFilterValues();
   const filters = useToolFilters(filterValues);
   const today = useToday();
@@ -90,6 +93,8 @@ export function ToolsPage() {
         icon: QrCode,
         onSelect: () => navigate('/labels?type=tool', { state: [tool.id] }),
       },
+    ...listRepairActions(tool),
+    ...listRentalActions(tool),
   ];
 
   return (

@@ -6,6 +6,7 @@ import { TriangleAlert } from 'lucide-react';
 import { colors } from '@/components/theme/tokens';
 import { ToolStatusPill } from '@/console/src/components/StatusPill';
 import type { ImportField } from '@/console/src/import/columns/columnNames';
+import { RentedMark } from '@/console/src/pages/repairs/RentedMark';
 import type { CellValue, Column, ColumnType } from '@/console/src/tables/columns';
 import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
@@ -14,6 +15,8 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { getCategoryName } from '@/domain/tools/categories';
 import { getMovedAt } from '@/domain/tools/custodyMarks';
+import { RENTAL_TERM_FIELDS } from '@/domain/tools/toolForm';
+import { getDisplayStatus, isOnRent } from '@/domain/tools/toolStatus';
 import type { Tool, ToolStatus } from '@/domain/tools/types';
 
 export function defineToolColumns(t: TFunction, view: RecordSource) {
@@ -21,7 +24,18 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
   const getStatusLabel = memoize((status: ToolStatus) => t(`toolStatuses.${status}`));
   return {
     assetNo: { header: t('console.fields.assetNo'), getValue: (tool) => tool.assetNo, width: 150 },
-    name: { header: t('console.fields.name'), getValue: (tool) => tool.name, width: 200, isWrapped: true },
+    name: {
+      header: t('console.fields.name'),
+      getValue: (tool) => tool.name,
+      renderCell: (tool) => (
+        <>
+          {tool.name}
+          {isOnRent(tool) && <RentedMark tool={tool} />}
+        </>
+      ),
+      width: 200,
+      isWrapped: true,
+    },
     category: {
       header: t('console.fields.category'),
       getValue: (tool) => getCategoryName(view, tool.category),
@@ -30,10 +44,10 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
     status: {
       header: t('console.fields.status'),
       getValue: (tool) => getStatusLabel(tool.status),
-      renderCell: ({ status, isDamaged }) => (
+      renderCell: (tool) => (
         <Group gap={4} wrap="nowrap">
-          <ToolStatusPill status={status} />
-          {isDamaged && status !== 'damaged' && (
+          <ToolStatusPill status={getDisplayStatus(view, tool)} />
+          {tool.isDamaged && getDisplayStatus(view, tool) !== 'damaged' && (
             <TriangleAlert
               role="img"
               aria-label={t('toolStatuses.damaged')}
@@ -111,6 +125,14 @@ export const createToolColumns: ColumnFactory<Tool> = (t, view) => {
     defineHiddenColumn('purchaseDate', (tool) => getPurchase(tool)?.purchaseDate, 'calendarDate'),
     defineHiddenColumn('vendor', (tool) => getPurchase(tool)?.vendor),
     defineHiddenColumn('warrantyEndDate', (tool) => getPurchase(tool)?.warrantyEndDate, 'calendarDate'),
+    ...RENTAL_TERM_FIELDS.map((id): Column<Tool> => ({
+      id,
+      header: t(`fieldNames.${id}`),
+      getValue: (tool) => tool[id],
+      type: id === 'offRentDate' ? 'calendarDate' : 'text',
+      isHidden: true,
+      isDisplayOnly: true,
+    })),
     ...createExtraFieldColumns(view, 'toolPurchases'),
   ];
 };

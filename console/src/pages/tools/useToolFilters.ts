@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
 
-import { usePlaceOptions, type Option } from '@/console/src/hooks/useRecordOptions';
+import { useRecordOptions, type Option } from '@/console/src/hooks/useRecordOptions';
 import type { TableFilter } from '@/console/src/tables/FilterBar';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { sortByText } from '@/domain/text';
@@ -53,7 +53,7 @@ export function useToolFilters({ due, pool: poolId }: ToolFilters): TableFilter[
       label: t('console.fields.placeName'),
       data: [
         ...UNPLACED_GROUPS.map((value) => ({ value, label: t(`console.tools.groups.${value}`) })),
-        ...usePlaceOptions(),
+        ...useRecordOptions('allPlaces'),
       ],
     },
     status: {
