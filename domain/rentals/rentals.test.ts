@@ -81,6 +81,7 @@ test.each([
       purchaseDate: '',
       warrantyEndDate: '',
       extraFields: [],
+      prices: [],
     };
     const { error } = createToolFormSchema('monthFirst').safeParse({
       ...texts,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { listDateReadings, type DateOrder } from '@/domain/dateText';
 import { parseMoney } from '@/domain/money';
 import { priceTextSchema } from '@/domain/prices/amounts';
+import { priceRowsSchema } from '@/domain/prices/priceForm';
 import {
   createOptionalTextSchema,
   createParsedTextSchema,
@@ -47,6 +48,8 @@ export function createToolFormSchema(dateOrder: DateOrder) {
       rentalVendor: createOptionalTextSchema(MAX_NAME_LENGTH),
       offRentDate: dateSchema,
       dayRateCents: priceTextSchema,
+      /** The dated day rates, which the console edits in place of `dayRateCents`. */
+      prices: priceRowsSchema,
     })
     .superRefine((values, context) => {
       if (RENTAL_FORM_FIELDS.every((field) => values[field] === null)) return;

@@ -52,6 +52,7 @@ function getFormTexts(
     rentalVendor: tool?.rentalVendor ?? '',
     offRentDate: formatDate(tool?.offRentDate ?? null),
     dayRateCents: dayRateCents === null ? '' : formatCents(dayRateCents),
+    prices: [],
     extraFields: purchase.extraFields.map((field) => ({ ...field, seenValue: field.value })),
   };
 }
@@ -67,8 +68,10 @@ export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolF
   const dateOrder: DateOrder = t('time.locale') === 'es' ? 'dayFirst' : 'monthFirst';
   const schema = useMemo(() => createToolFormSchema(dateOrder), [dateOrder]);
   const today = useToday();
-  // The form shows the day rate only of a rental.
-  const [seenRateCents] = useState(() => (tool?.rentalVendor ? getPriceCents(view, tool.id, today) : null));
+  // The form shows the day rate only of a rental, and only if it does not show `prices`.
+  const [seenRateCents] = useState(() =>
+    tool?.rentalVendor && !initialTexts?.prices ? getPriceCents(view, tool.id, today) : null,
+  );
   const form = useValidatedForm(schema, { ...getFormTexts(t, view, tool, seenRateCents), ...initialTexts });
   const [seenCategory] = useState(tool?.category ?? '');
   const prepareToolEdit = useRecordEdit('tools', tool);

@@ -48,18 +48,18 @@ test('acceptance 21: December charges a drill to two jobs, and still does after 
     ]);
   }
 
-  await findRow(page, 'Drills').click();
+  await findButton(page, 'Drills').click();
   await submitDialog(page, { 'Day rate (optional)': '40', 'Effective from': '2026-12-15' });
   await expectDecemberCharges([4000]);
 
   await openSection(page, 'Categories');
-  await findRow(page, 'Drills').click();
+  await findButton(page, 'Drills').click();
   await findButton(page, 'New price').click();
   await page.getByRole('dialog').getByLabel('Day rate', { exact: true }).first().fill('55');
   await submitDialog(page);
   await expect(findRow(page, 'Drills')).toContainText('$55.00');
   await expectDecemberCharges([4000, 5500]);
 
-  await findRow(page, 'Job B').click();
+  await findButton(page, 'Job B').click();
   await expect(findRow(page, 'Drill 1')).toHaveText(/TL-1.*5\s*days\s*\$40\.00\s*\$200\.00/);
 });

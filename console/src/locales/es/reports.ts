@@ -55,7 +55,7 @@ export default {
     },
     usage: {
       title: 'Materiales por proyecto',
-      description: 'Cuánto se tomó de cada artículo para cada proyecto.',
+      description: 'Cuánto se tomó de cada artículo para cada proyecto, menos lo devuelto.',
       emptyHint: 'No se tomaron materiales en este periodo.',
     },
     certifications: {

@@ -21,7 +21,7 @@ import { CategoryDialog } from './CategoryDialog';
 import { listCategoryRows, type CategoryRow } from './categoryRows';
 
 const createColumns: ColumnFactory<CategoryRow> = (t) => [
-  { header: t('console.fields.name'), getValue: (row) => row.name, width: 200, isWrapped: true },
+  { header: t('console.fields.name'), getValue: (row) => row.name, width: 140, isWrapped: true },
   {
     header: t('fieldNames.icon'),
     getValue: (row) => t(`categories.icons.${row.icon}`),
@@ -31,20 +31,20 @@ const createColumns: ColumnFactory<CategoryRow> = (t) => [
         {t(`categories.icons.${row.icon}`)}
       </Group>
     ),
-    width: 200,
+    width: 160,
   },
-  { header: t('console.sections.tools'), getValue: (row) => row.toolCount, isNumeric: true },
+  { header: t('console.sections.tools'), getValue: (row) => row.toolCount, type: 'number', width: 125 },
   {
     header: t('fieldNames.requiredCardTypes'),
     getValue: (row) => row.requiredCardTypes.join(', '),
     width: 160,
     isWrapped: true,
   },
-  { header: t('fieldNames.dayRateCents'), getValue: (row) => row.dayRateCents, type: 'money', width: 130 },
+  { header: t('fieldNames.dayRateCents'), getValue: (row) => row.dayRateCents, type: 'money', width: 115 },
   {
     header: t('categories.formerNames'),
     getValue: (row) => row.formerNames.join(', '),
-    width: 220,
+    width: 210,
     isWrapped: true,
   },
 ];

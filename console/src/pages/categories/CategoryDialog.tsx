@@ -65,6 +65,11 @@ export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRo
         description={t('categories.renameHint')}
         autoFocus
       />
+      <PriceField
+        control={form.control}
+        label={t('fieldNames.dayRateCents')}
+        description={t('prices.categoryHint')}
+      />
       {cardTypes.length > 0 && (
         <MultiSelectField
           control={form.control}
@@ -100,11 +105,6 @@ export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRo
           ))}
         </Group>
       </Radio.Group>
-      <PriceField
-        control={form.control}
-        label={t('fieldNames.dayRateCents')}
-        description={t('prices.categoryHint')}
-      />
     </FormDialog>
   );
 }

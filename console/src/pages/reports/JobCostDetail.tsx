@@ -70,6 +70,7 @@ export function JobCostDetail({ jobsitePlaceId, children }: PropsWithChildren<{ 
             subject={jobName}
             range={range}
             rows={lines}
+            isDense
             createColumns={createLineColumns}
             printFooter={<CostRules />}
           />
