@@ -53,7 +53,7 @@ const returnToVendor = defineOperation({
       });
       applyRetirement(context, tool.id);
       recordToolEvent(context, tool.id, 'vendor_return', { note: tool.rentalVendor });
-      notifier.addTool([getResponsibleUserId(context, tool)], 'tool_retired', tool);
+      notifier.addTool([getResponsibleUserId(context, tool)], 'rental_returned', tool);
     }),
 });
 
@@ -82,7 +82,7 @@ const undoVendorReturn = defineOperation({
       );
       updateRetiredLabel(context, tool.id);
       recordToolEvent(context, tool.id, 'vendor_return_undo');
-      notifier.addTool([getResponsibleUserId(context, custody)], 'transfer_cancelled', tool);
+      notifier.addTool([getResponsibleUserId(context, custody)], 'custody_restored', tool);
     }),
 });
 

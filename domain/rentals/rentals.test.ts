@@ -133,7 +133,7 @@ test('a return retires it without a loss, and undoing that restores everything',
   const expectedMovedAt = getMovedAt(getTool());
   company.now += DAY_MS;
   expect(describeNotifications(submitToolOperation('returnToVendor').written)).toEqual([
-    'crew tool_retired 1',
+    'crew rental_returned 1',
   ]);
   expect(getTool()).toMatchObject({ status: 'retired', holderUserId: null, kitId: null, offRentDate: null });
   expect(isReturnedToVendor(getTool())).toBe(true);

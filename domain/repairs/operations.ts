@@ -108,7 +108,7 @@ const cancelRepair = defineOperation({
     changeCustody(context, tool.id, { ...custody, repairId: null }, repair.previousCustody.movedAt);
     recordToolEvent(context, tool.id, 'repair_cancel', { placeId: repair.shopId });
     const notifier = new ToolNotifier(context);
-    notifier.addTool([getResponsibleUserId(context, custody)], 'transfer_cancelled', tool);
+    notifier.addTool([getResponsibleUserId(context, custody)], 'custody_restored', tool);
     notifier.sendNotifications();
   },
 });

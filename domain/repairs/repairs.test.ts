@@ -151,7 +151,7 @@ describe('a damaged tool at a shop', () => {
 
   test('returns to its holder, job and due date when the sending is undone', () => {
     expect(describeNotifications(runAsWarehouse('cancelRepair', repairKey))).toEqual([
-      'crew transfer_cancelled 1',
+      'crew custody_restored 1',
     ]);
     expect(getTool()).toMatchObject({ ...LOAN, status: 'damaged', repairId: null });
     expect(getRepair()).toBeUndefined();

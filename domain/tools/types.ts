@@ -53,4 +53,10 @@ export type ToolErrorCode =
   | 'kit_full';
 
 export type ToolNotificationKind =
-  'tool_damaged' | 'tool_missing' | 'tool_found' | 'tool_repaired' | 'tool_retired';
+  | 'tool_damaged'
+  | 'tool_missing'
+  | 'tool_found'
+  | 'tool_repaired'
+  | 'tool_retired'
+  | 'rental_returned'
+  | 'custody_restored';

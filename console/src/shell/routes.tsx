@@ -14,6 +14,7 @@ import { PeoplePage } from '@/console/src/pages/people/PeoplePage';
 import { PlacesPage } from '@/console/src/pages/places/PlacesPage';
 import { ProjectPage } from '@/console/src/pages/projects/ProjectPage';
 import { ProjectsPage } from '@/console/src/pages/projects/ProjectsPage';
+import { RepairsPage } from '@/console/src/pages/repairs/RepairsPage';
 import { ReportPage } from '@/console/src/pages/reports/ReportPage';
 import { ReportsPage } from '@/console/src/pages/reports/ReportsPage';
 import { RequestsPage } from '@/console/src/pages/requests/RequestsPage';
@@ -39,6 +40,7 @@ export const ROUTES: RouteObject[] = [
       { path: 'kits', Component: KitsPage },
       { path: 'inspections', Component: InspectionsPage },
       { path: 'inspections/:toolId', Component: ToolInspectionsPage },
+      { path: 'repairs/:tableName?', Component: RepairsPage },
       { path: 'materials', Component: MaterialsPage },
       { path: 'bins', Component: BinsPage },
       { path: 'reorders', Component: ReordersPage },

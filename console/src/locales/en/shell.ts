@@ -16,6 +16,7 @@ export default {
     inspections: 'Inspections',
     categories: 'Categories',
     kits: 'Kits',
+    repairs: 'Repairs & rentals',
     materials: 'Materials',
     bins: 'Bins',
     reorders: 'Reorders',

@@ -18,6 +18,7 @@ export default {
     inspections: 'Inspecciones',
     categories: 'Categorías',
     kits: 'Kits',
+    repairs: 'Taller y rentas',
     materials: 'Materiales',
     bins: 'Cajas',
     reorders: 'Pedidos',
