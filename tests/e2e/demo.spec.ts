@@ -21,7 +21,7 @@ test('a visitor explores the demo with sample labels, and the open app survives 
   await openRoute(page, 'Scan');
   await findButton(page, 'Samples').click();
   const label = page.getByRole('radio').first();
-  const [assetNo] = (await label.innerText()).match(/TL-\d+/);
+  const [assetNo] = (await label.innerText()).match(/[A-Z]+-\d+/);
   await label.click();
   await expect(page.getByRole('heading', { name: assetNo })).toBeVisible();
   await expect(findText(page, 'Demo')).toBeVisible();
