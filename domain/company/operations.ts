@@ -26,6 +26,7 @@ const updateCompany = defineOperation({
     locationCaptureEnabled: z.boolean().nullish(),
     timeZone: timeZoneSchema.optional(),
     smsNotificationsEnabled: z.boolean().optional(),
+    weekendChargesEnabled: z.boolean().optional(),
     certificationTypes: z
       .array(nameSchema)
       .max(MAX_CERTIFICATION_TYPE_COUNT)
@@ -42,6 +43,7 @@ const updateCompany = defineOperation({
       locationCaptureEnabled: edit.locationCaptureEnabled ?? undefined,
       timeZone: edit.timeZone,
       smsNotificationsEnabled: edit.smsNotificationsEnabled,
+      weekendChargesEnabled: edit.weekendChargesEnabled,
       certificationTypes: edit.certificationTypes ?? undefined,
     });
     if (changes.locationCaptureEnabled === false) revokeCoordinates(context);

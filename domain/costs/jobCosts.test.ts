@@ -80,6 +80,8 @@ test('each weekday goes to its last jobsite, and a later rate changes no earlier
   addCategoryRate('Drills', '2026-11-01', 4000);
   addPrice('tools', 'drill', '2026-12-07', 1000);
   expect(getTotals()).toEqual({ a: 4000, b: 14_000 });
+  company.runOperation('manager', 'updateCompany', { weekendChargesEnabled: true });
+  expect(getDayCounts()).toEqual({ a: 1, b: 7 });
 });
 
 test("days are those of the company's time zone", () => {

@@ -57,6 +57,18 @@ export function CompanyPanel() {
           )
         }
       />
+      <Switch
+        size="md"
+        label={t('fieldNames.weekendChargesEnabled')}
+        description={t('prices.weekendHint')}
+        checked={company.weekendChargesEnabled}
+        onChange={(event) =>
+          updateCompany(
+            { weekendChargesEnabled: event.currentTarget.checked },
+            { successText: t('console.common.saved') },
+          )
+        }
+      />
       <CurrencySelect />
       {dialog}
     </Panel>

@@ -5,6 +5,7 @@ import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import { PhotoFileField } from '@/console/src/forms/PhotoFileField';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import { usePhotoFile } from '@/console/src/forms/usePhotoFile';
+import { usePriceEdit } from '@/console/src/forms/usePriceEdit';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { createRandomCode } from '@/console/src/randomCodes';
@@ -34,7 +35,11 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
           assetNo: suggestAssetNo(view.listRecords('tools'), modelTool?.assetNoKey),
         },
   );
-  const toolForm = useToolForm(tool, initialTexts);
+  const { initialRows, savePrices } = usePriceEdit(
+    tool?.poolId ? 'pools' : 'tools',
+    tool?.poolId ?? tool?.id,
+  );
+  const toolForm = useToolForm(tool, { ...initialTexts, prices: initialRows });
   const [placeId, setPlaceId] = useState(warehouse?.value ?? null);
   const purchase = useRecord('toolPurchases', tool?.id);
   const receipt = usePhotoFile(purchase && listPhotoSources(purchase)[0]);
@@ -45,14 +50,17 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
     const { photos, ...receiptEdit } = photoEdit;
     if (!tool) {
       const payload = toolForm.prepareRegistration(values, () => createRandomCode());
-      return registerTool(
+      const submission = await registerTool(
         { ...payload, placeId, purchase: { ...payload.purchase, ...receiptEdit } },
         { ...options, photos },
       );
+      const toolIds = submission?.listWrittenRecords('tools').map(({ id }) => id);
+      return toolIds && savePrices(toolIds, values.prices, options.onFailure);
     }
     const payload = toolForm.prepareUpdate(values, options.onFailure);
     return (
       payload &&
+      (await savePrices([tool.poolId ?? tool.id], values.prices, options.onFailure)) &&
       updateTool(
         { ...payload, toolId: tool.id, purchase: { ...payload.purchase, ...receiptEdit } },
         { ...options, photos },

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/console/src/components/Notice';
 import { AutocompleteField, TextAreaField, TextField } from '@/console/src/forms/fields';
-import { RENTAL_FORM_FIELDS } from '@/domain/tools/toolForm';
+import { PriceField } from '@/console/src/forms/PriceField';
+import { RENTAL_TERM_FIELDS } from '@/domain/tools/toolForm';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
 import { PURCHASE_FORM_FIELDS, type OfficeFormField, type ToolForm } from '@/hooks/data/useToolForm';
 import { useToolFormHints } from '@/hooks/data/useToolFormHints';
@@ -105,7 +106,14 @@ export function ToolDialogFields({ toolForm, placeField, receiptField }: ToolDia
         </SimpleGrid>
       </Fieldset>
       <Fieldset legend={`${t('rentals.rental')} · ${t('rentals.formHint')}`}>
-        <SimpleGrid cols={COLUMN_COUNTS}>{RENTAL_FORM_FIELDS.map(renderOptionalField)}</SimpleGrid>
+        <SimpleGrid cols={COLUMN_COUNTS}>{RENTAL_TERM_FIELDS.map(renderOptionalField)}</SimpleGrid>
+      </Fieldset>
+      <Fieldset legend={`${t('console.reports.jobCost.title')} · ${t('toolRecord.officeOnly')}`}>
+        <PriceField
+          control={control}
+          label={t('fieldNames.dayRateCents')}
+          description={t(tool?.poolId ? 'prices.poolHint' : 'prices.toolHint')}
+        />
       </Fieldset>
     </>
   );
