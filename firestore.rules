@@ -47,7 +47,7 @@ service cloud.firestore {
       match /{collection}/{recordId} {
         allow read: if collection in [
           'places', 'users', 'tools', 'kits', 'toolEvents', 'transfers', 'transferLines', 'counts',
-          'inspectionSchedules', 'inspections',
+          'inspectionSchedules', 'inspections', 'archivedRecords',
           'retiredLabels', 'categories', 'items', 'bins', 'stockMoves', 'reorders', 'toolRequests',
           'pools', 'projects', 'planSheets', 'tasks', 'comments', 'equipmentRequests'
         ] && isActiveMember();

@@ -11,6 +11,7 @@ import { timeZoneSchema } from '@/domain/timeZones';
 
 import { joinCodeSchema, setJoinCode } from './joinCodes';
 import { createPlace, updatePlace } from './places';
+import { applyPlaceType } from './placeTypes';
 
 export const MAX_CERTIFICATION_TYPE_COUNT = 100;
 
@@ -74,4 +75,5 @@ export const companyOperations = {
   replaceJoinCode,
   createPlace,
   updatePlace,
+  applyPlaceType,
 };

@@ -15,6 +15,9 @@ import { canHoldTools } from '@/domain/roles';
 import { idSchema, nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 
+import { listIncomingLines, listPlaceTools } from './placeContents';
+import { updatePlaceTools } from './placeTypes';
+
 export function canHaveResponsibleUser(type: PlaceType): boolean {
   return type === 'van' || type === 'jobsite';
 }
@@ -78,7 +81,11 @@ function assertDepth(depth: number): void {
 export function addPlace(transaction: RecordTransaction, input: PlaceFields, index?: number): Place {
   const fields = validatePlace(transaction, input, null);
   assertDepth(listPlaceChain(transaction, fields.parentPlaceId).length + 1);
-  const place = transaction.createRecord('places', { ...fields, companyId: transaction.companyId }, index);
+  const place = transaction.createRecord(
+    'places',
+    { ...fields, companyId: transaction.companyId, createdAt: transaction.now },
+    index,
+  );
   ensureJobProject(transaction, place.id);
   return place;
 }
@@ -114,12 +121,9 @@ export const updatePlace = defineOperation({
   roles: ['manager'],
   listReads: (edit) => [...toRecordKeys('places', [edit.placeId]), ...listPlaceReads(edit)],
   applyPayload(context, { placeId, ...edit }) {
-    const pendingLines = context.queryRecords('transferLines', 'state', 'pending');
+    const incomingLines = listIncomingLines(context, placeId);
     const place = context.requireRecord('places', placeId);
     const placeIds = listPlaceIdsWithin(context, placeId);
-    const incomingLines = pendingLines.filter(
-      (line) => line.toType !== 'person' && placeIds.includes(line.toId),
-    );
     const previousRootType = getRootPlace(context, placeId)?.type;
     const levelCount = countLevels(context, place, placeIds);
     const changes = applyEdit(context, 'places', placeId, edit);
@@ -127,12 +131,17 @@ export const updatePlace = defineOperation({
     if (fields.parentPlaceId) assertMovable(context, placeIds, levelCount, fields.parentPlaceId);
     context.updateRecord('places', placeId, fields);
 
-    // The type of the root decides a tool's status and who answers a transfer, so only an unused place changes it.
-    if (getRootPlace(context, placeId)?.type !== previousRootType) {
-      const tools = placeIds.flatMap((id) => context.queryRecords('tools', 'expectedPlaceId', id));
-      const jobLines = pendingLines.filter((line) => placeIds.includes(line.jobsitePlaceId ?? ''));
-      if (tools.length + incomingLines.length + jobLines.length > 0)
+    const rootType = getRootPlace(context, placeId)?.type;
+    if (rootType !== previousRootType) {
+      // The type of the root decides who answers a transfer, and a stay at a repair shop has a record of its own.
+      if (incomingLines.length > 0)
+        throw new OperationError('place_has_incoming_tools', {
+          name: place.name,
+          count: incomingLines.length,
+        });
+      if ([rootType, previousRootType].includes('repair_shop') && listPlaceTools(context, placeId).length > 0)
         throw new OperationError('place_in_use', { name: place.name });
+      updatePlaceTools(context, placeId);
     }
     if (
       changes.type === 'repair_shop' &&

@@ -10,6 +10,8 @@ export type CompanyErrorCode =
   | 'place_cycle'
   | 'place_too_deep'
   | 'place_in_use'
+  | 'place_has_incoming_tools'
+  | 'job_has_plans'
   | 'last_warehouse'
   | 'responsible_user_unavailable';
 

@@ -3,6 +3,7 @@ import { getTransferError, getUnusableToolError } from '@/domain/custody/custody
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import type { Destination } from '@/domain/custody/types';
 import type { User } from '@/domain/people/types';
+import { toHistoryReader } from '@/domain/records/archivedRecords';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole } from '@/domain/roles';
 import { hasChangedSinceCount, wasSeenSinceCount } from '@/domain/tools/countEvidence';
@@ -26,11 +27,12 @@ export function wasSeenElsewhereSinceCount(count: ToolCount, tool: Tool): boolea
 
 /** Returns the lists of a submitted count, with each tool in its current state. */
 export function getCountTally(reader: RecordReader, { results, heldToolIds }: ToolCount): Tally {
+  const historyReader = toHistoryReader(reader);
   return {
-    foundTools: listTools(reader, results.foundToolIds),
-    missingTools: listTools(reader, results.missingToolIds),
-    heldTools: listTools(reader, heldToolIds),
-    unexpectedTools: listTools(reader, results.unexpectedToolIds),
+    foundTools: listTools(historyReader, results.foundToolIds),
+    missingTools: listTools(historyReader, results.missingToolIds),
+    heldTools: listTools(historyReader, heldToolIds),
+    unexpectedTools: listTools(historyReader, results.unexpectedToolIds),
     unknownTagIds: results.unknownTagIds,
   };
 }

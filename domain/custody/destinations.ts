@@ -2,7 +2,7 @@ import { compact, orderBy, uniqBy } from 'es-toolkit';
 
 import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { User } from '@/domain/people/types';
-import { getPlaceLabel, getRootPlace } from '@/domain/places/placeTree';
+import { getPlaceLabel, getRootPlace, listPlaceChain } from '@/domain/places/placeTree';
 import type { RecordReader } from '@/domain/records/types';
 import { canHoldTools, hasRole } from '@/domain/roles';
 import { sortByText } from '@/domain/text';
@@ -15,6 +15,16 @@ import type { Destination, LineAddress } from './types';
 export function getPlaceDestination(reader: RecordReader, placeId: string): Destination | null {
   const toType = getRootPlace(reader, placeId)?.type;
   return toType && toType !== 'area' && toType !== 'repair_shop' ? { toType, toId: placeId } : null;
+}
+
+/** Returns `destination` with the present type of its place, if that has been corrected. A phone can have missed that. */
+export function correctDestinationType(reader: RecordReader, destination: Destination): Destination {
+  const isCorrected =
+    destination.toType !== 'person' &&
+    listPlaceChain(reader, destination.toId).some(
+      ({ editStamps }) => editStamps?.type ?? editStamps?.parentPlaceId,
+    );
+  return (isCorrected && getPlaceDestination(reader, destination.toId)) || destination;
 }
 
 export function getDestinationName(reader: RecordReader, { toType, toId }: Destination): string {

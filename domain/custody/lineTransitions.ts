@@ -2,6 +2,7 @@ import type { OperationContext } from '@/domain/operations/context';
 import type { RecordKey, RecordReader, Timestamp } from '@/domain/records/types';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { getSeenAtPlaceChanges, recordToolEvent } from '@/domain/tools/toolRecords';
+import { isIssued } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 import { changeCustody } from './custodyState';
@@ -121,7 +122,9 @@ export function undoLine(
   cancelLine(context, line, tool, notifier);
   // A date that the line only carried along stays as it is, because it may have been extended since.
   if (line.dueDate || !line.previousDueDate || line.toType === 'warehouse')
-    context.updateRecord('tools', tool.id, { dueDate: line.previousDueDate });
+    context.updateRecord('tools', tool.id, {
+      dueDate: isIssued(context, context.requireRecord('tools', tool.id)) ? line.previousDueDate : null,
+    });
   if (tool.lastSeenPlaceId === line.toId && tool.lastSeenPlaceAt === tool.custodyChangedAt)
     context.updateRecord('tools', tool.id, { lastSeenPlaceId: null, lastSeenPlaceAt: null });
 }

@@ -19,7 +19,12 @@ import {
   toolLinesSchema,
 } from './custodyState';
 import { isLineAnswered, resolveDeferredDecisions } from './deferredDecisions';
-import { getDestinationName, getReceiverUserId, listInboxUserIds } from './destinations';
+import {
+  correctDestinationType,
+  getDestinationName,
+  getReceiverUserId,
+  listInboxUserIds,
+} from './destinations';
 import {
   closeLine,
   getArrivalChanges,
@@ -74,9 +79,10 @@ export const transferTools = defineOperation({
   summarizePayload: (destination, reader) => ({ receiverName: getDestinationName(reader, destination) }),
   applyPayload(
     context,
-    { lines, jobsitePlaceId, dueDate, batchKey, isRequested, equipmentRequestId, ...destination },
+    { lines, jobsitePlaceId, dueDate, batchKey, isRequested, equipmentRequestId, ...seenDestination },
   ) {
     const { user } = context;
+    const destination = correctDestinationType(context, seenDestination);
     const destinationError = getDestinationError(context, user, destination);
     if (destinationError) throw new OperationError(destinationError);
 

@@ -22,7 +22,7 @@ import { requireStoragePlace } from '@/domain/places/repairShops';
 import { priceCentsSchema } from '@/domain/prices/amounts';
 import { setPrice } from '@/domain/prices/priceHistory';
 import { reclaimLabelCode } from '@/domain/removal/removalRules';
-import { takeRemovedRecord } from '@/domain/removal/removeRecord';
+import { restoreUsedRecord, takeRemovedRecord } from '@/domain/removal/restoreRecord';
 import { idSchema, MAX_NOTE_LENGTH, nameSchema, typedTextSchema } from '@/domain/schemas';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 import { MAX_EXTRA_FIELD_COUNT } from '@/domain/tools/toolPurchases';
@@ -76,6 +76,7 @@ function createItemOnce(
   const [item] = context.queryRecords('items', 'skuKey', normalizeCode(details.sku));
   if (item?.name === details.name && item.unit === details.unit) return item.id;
   assertSkuAvailable(context, details.sku);
+  if (removedId && restoreUsedRecord(context, 'items', removedId)) return removedId;
   const removedItem = takeRemovedRecord(context, 'items', removedId);
   const id = removedItem?.id ?? context.createId('items', index);
   context.writeRecord('items', { ...createItemFields(details), id });
@@ -136,6 +137,7 @@ function createBin(
   { removedId, memory, ...details }: z.output<typeof binSchema>,
   { index, importId }: LinePosition,
 ): void {
+  if (restoreUsedRecord(context, 'bins', removedId)) return;
   const removedBin = takeRemovedRecord(context, 'bins', removedId);
   if (removedBin && removedBin.itemId !== itemId)
     throw new OperationError('not_found', { collection: 'bins' });

@@ -1,7 +1,7 @@
 import { labelCodeSchema } from '@/domain/codes/labelCodes';
 import { kitDetailsSchema } from '@/domain/kits/operations';
 import { reclaimLabelCode } from '@/domain/removal/removalRules';
-import { takeRemovedRecord } from '@/domain/removal/removeRecord';
+import { restoreUsedRecord, takeRemovedRecord } from '@/domain/removal/restoreRecord';
 import { idSchema } from '@/domain/schemas';
 
 import { defineImport } from './defineImport';
@@ -15,7 +15,7 @@ export const importKits = defineImport({
   maxLineCount: MAX_KIT_LINE_COUNT,
   listLineReads: () => [],
   applyLine(context, { name, qrCode, removedId }, { index, importId }) {
-    if (context.getRecord('kits', removedId)) return;
+    if (context.getRecord('kits', removedId) || restoreUsedRecord(context, 'kits', removedId)) return;
     const removedKit = takeRemovedRecord(context, 'kits', removedId);
     const id = removedKit?.id ?? context.createId('kits', index);
     context.setRecord('kits', {

@@ -6,7 +6,7 @@ import { listAddresses } from '@/domain/people/addresses';
 import { claimAddresses, createEmptyContact, listAddressReads } from '@/domain/people/contacts';
 import { issueInvite } from '@/domain/people/invites';
 import type { User } from '@/domain/people/types';
-import { takeRemovedRecord } from '@/domain/removal/removeRecord';
+import { takeRemovedRecord } from '@/domain/removal/restoreRecord';
 import { idSchema } from '@/domain/schemas';
 
 import { defineImport } from './defineImport';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addPlace } from '@/domain/company/places';
 import { ensureJobProject } from '@/domain/places/jobProjects';
 import { MAX_PLACE_DEPTH } from '@/domain/places/placeTree';
-import { restoreDependents, takeRemovedRecord } from '@/domain/removal/removeRecord';
+import { restoreDependents, restoreUsedRecord, takeRemovedRecord } from '@/domain/removal/restoreRecord';
 import { nameSchema, nullableIdSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 
@@ -34,13 +34,15 @@ export const importPlaces = defineImport({
         .queryRecords('places', 'companyId', context.companyId)
         .find((place) => place.parentPlaceId === parentPlaceId && foldText(place.name) === nameKey);
       if (existingPlace) return existingPlace.id;
+      const removedId = removedIds[depth] ?? undefined;
+      if (removedId && restoreUsedRecord(context, 'places', removedId)) return removedId;
       const fields = {
         name,
         type: parentPlaceId ? 'area' : rootType,
         parentPlaceId,
         responsibleUserId: null,
       } as const;
-      const removedPlace = takeRemovedRecord(context, 'places', removedIds[depth] ?? undefined);
+      const removedPlace = takeRemovedRecord(context, 'places', removedId);
       if (removedPlace) {
         context.setRecord('places', { ...removedPlace, ...fields });
         if (removedPlace.type === fields.type) restoreDependents(context, removedPlace.id);

@@ -10,7 +10,7 @@ import type { OperationContext } from '@/domain/operations/context';
 import { toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { reclaimLabelCode } from '@/domain/removal/removalRules';
-import { takeRemovedRecord } from '@/domain/removal/removeRecord';
+import { restoreUsedRecord, takeRemovedRecord } from '@/domain/removal/restoreRecord';
 import { idSchema } from '@/domain/schemas';
 import { ensureCategory, findCategory } from '@/domain/tools/categories';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
@@ -114,7 +114,7 @@ function createTool(
   const knownId = line.removedId ?? (rowKey && getImportedToolId(rowKey));
   const [assetNoOwner] = context.queryRecords('tools', 'assetNoKey', normalizeCode(details.assetNo));
   const isRepeat = knownId ? !!context.getRecord('tools', knownId) : assetNoOwner?.name === details.name;
-  if (isRepeat) return;
+  if (isRepeat || restoreUsedRecord(context, 'tools', line.removedId)) return;
   const removedTool = takeRemovedRecord(context, 'tools', knownId);
   const id = removedTool?.id ?? (rowKey ? getImportedToolId(rowKey) : context.createId('tools', index));
   if (rowKey && context.getRecord('tools', id)) return;

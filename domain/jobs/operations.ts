@@ -2,7 +2,7 @@ import { isPlaceNameTaken, updatePlace } from '@/domain/company/places';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
-import { ensureJobProject, isDefaultProject, listJobProjects } from '@/domain/places/jobProjects';
+import { ensureJobProject, listJobProjects } from '@/domain/places/jobProjects';
 import { createProject, updateProject } from '@/domain/projects/projects';
 import { listDependents } from '@/domain/removal/dependents';
 import { removeRecord } from '@/domain/removal/removeRecord';
@@ -57,9 +57,8 @@ export const jobOperations = {
       for (const project of projects) {
         if (type !== previous.type && type !== 'jobsite') {
           const dependents = listDependents(context, { collection: 'projects', id: project.id }, context.now);
-          if (!isDefaultProject(project) || dependents.length > 0)
-            throw new OperationError('place_in_use', { name: previous.name });
-          removeRecord(context, 'projects', project.id);
+          if (dependents.length > 0) throw new OperationError('job_has_plans', { name: previous.name });
+          removeRecord(context, 'projects', project.id, { reason: 'archived' });
         } else if (name !== previous.name && project.name === previous.name) {
           context.updateRecord('projects', project.id, { name });
         }

@@ -103,16 +103,4 @@ const updateKit = defineOperation({
   },
 });
 
-/** Deletes a kit. Its tools stay where they are. */
-const deleteKit = defineOperation({
-  schema: z.object({ kitId: idSchema }),
-  roles: CATALOG_ROLES,
-  listReads: ({ kitId }) => toRecordKeys('kits', [kitId]),
-  applyPayload(context, { kitId }) {
-    const kitTools = context.queryRecords('tools', 'kitId', kitId);
-    context.deleteRecord('kits', kitId);
-    for (const tool of kitTools) context.updateRecord('tools', tool.id, { kitId: null });
-  },
-});
-
-export const kitOperations = { createKit, updateKit, deleteKit };
+export const kitOperations = { createKit, updateKit };

@@ -1,6 +1,7 @@
 import { isString } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { ArchiveErrorCode } from '@/domain/archive/types';
 import type { AuthErrorCode } from '@/domain/auth/types';
 import type { CertificationErrorCode } from '@/domain/certifications/types';
 import type { CompanyErrorCode } from '@/domain/company/types';
@@ -9,6 +10,7 @@ import type { CustodyErrorCode } from '@/domain/custody/types';
 import type { ImportErrorCode } from '@/domain/imports/types';
 import type { InspectionErrorCode } from '@/domain/inspections/types';
 import type { MaterialErrorCode } from '@/domain/materials/types';
+import type { MergeErrorCode } from '@/domain/merging/types';
 import type { MessageErrorCode } from '@/domain/messages/types';
 import type { PeopleErrorCode } from '@/domain/people/types';
 import type { PhotoErrorCode } from '@/domain/photos/types';
@@ -34,6 +36,7 @@ type PipelineErrorCode =
 /** Each code has a user-facing message under `errors` in `locales/`. */
 export type ErrorCode =
   | PipelineErrorCode
+  | ArchiveErrorCode
   | AuthErrorCode
   | CertificationErrorCode
   | CompanyErrorCode
@@ -42,6 +45,7 @@ export type ErrorCode =
   | ImportErrorCode
   | InspectionErrorCode
   | MaterialErrorCode
+  | MergeErrorCode
   | MessageErrorCode
   | PeopleErrorCode
   | PhotoErrorCode

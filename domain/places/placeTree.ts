@@ -1,3 +1,4 @@
+import { toHistoryReader } from '@/domain/records/archivedRecords';
 import type { RecordReader } from '@/domain/records/types';
 
 import type { Place } from './types';
@@ -16,6 +17,12 @@ export function listPlaceChain(reader: RecordReader, placeId: string | null): Pl
   return chain;
 }
 
+/** As `listPlaceChain`, but also for a place that has been archived. */
+export function listHistoricalPlaceChain(reader: RecordReader, placeId: string | null): Place[] {
+  const isCurrent = !placeId || reader.getRecord('places', placeId);
+  return listPlaceChain(isCurrent ? reader : toHistoryReader(reader), placeId);
+}
+
 /** Returns the warehouse, van or jobsite that is, or contains, the place with `placeId`. */
 export function getRootPlace(reader: RecordReader, placeId: string | null): Place | undefined {
   return listPlaceChain(reader, placeId)[0];
@@ -23,7 +30,7 @@ export function getRootPlace(reader: RecordReader, placeId: string | null): Plac
 
 /** Returns a name such as "Main warehouse › Tool crib", or an empty string for an unknown `placeId`. */
 export function getPlaceLabel(reader: RecordReader, placeId: string | null): string {
-  return listPlaceChain(reader, placeId)
+  return listHistoricalPlaceChain(reader, placeId)
     .map((place) => place.name)
     .join(' › ');
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { archiveOperations } from '@/domain/archive/operations';
 import { bleOperations } from '@/domain/ble/operations';
 import { certificationOperations } from '@/domain/certifications/operations';
 import { companyOperations } from '@/domain/company/operations';
@@ -13,6 +14,7 @@ import { inspectionOperations } from '@/domain/inspections/operations';
 import { jobOperations } from '@/domain/jobs/operations';
 import { kitOperations } from '@/domain/kits/operations';
 import { materialOperations } from '@/domain/materials/operations';
+import { mergeOperations } from '@/domain/merging/operations';
 import { messageOperations } from '@/domain/messages/operations';
 import { nfcOperations } from '@/domain/nfc/operations';
 import { notificationOperations } from '@/domain/notifications/operations';
@@ -31,6 +33,7 @@ import { toolOperations } from '@/domain/tools/operations';
 import { addWarningRecording } from '@/domain/warnings/recordWarnings';
 
 export const OPERATIONS = {
+  ...archiveOperations,
   ...bleOperations,
   ...certificationOperations,
   ...companyOperations,
@@ -42,6 +45,7 @@ export const OPERATIONS = {
   ...inspectionOperations,
   ...kitOperations,
   ...materialOperations,
+  ...mergeOperations,
   ...messageOperations,
   ...nfcOperations,
   ...notificationOperations,

@@ -1,9 +1,14 @@
+import { followMerges } from '@/domain/merging/followMerges';
 import type { ParsedOperation } from '@/domain/operations/applyOperation';
 import type { OperationDefinition } from '@/domain/operations/defineOperation';
 import { createFailure } from '@/domain/operations/errors';
 import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
 import type { Operation } from '@/domain/operations/types';
-import { restoreForLateOperation } from '@/domain/removal/removeRecord';
+import {
+  isLateOperation,
+  restoreArrivalPlaces,
+  restoreForLateOperation,
+} from '@/domain/removal/lateOperations';
 
 import { getOperationDefinition } from './operations';
 
@@ -21,8 +26,12 @@ export function parseOperation(operation: Operation): ParsedOperation {
   }
   const reads = definition.listReads(parsed.data);
   const applyPayload: OperationDefinition['applyPayload'] = (context, payload) => {
-    restoreForLateOperation(context, operation, reads);
-    return definition.applyPayload(context, payload);
+    const isLate = isLateOperation(context, operation);
+    const currentPayload = isLate ? followMerges(context, payload, reads) : payload;
+    if (isLate) restoreForLateOperation(context, operation, definition.listReads(currentPayload));
+    const outcome = definition.applyPayload(context, currentPayload);
+    restoreArrivalPlaces(context);
+    return outcome;
   };
   return { operation, reads, error: null, definition: { ...definition, applyPayload }, payload: parsed.data };
 }

@@ -13,6 +13,7 @@ import { places } from '@/domain/places/collections';
 import { getRejoinedPoolId } from '@/domain/pools/poolRecords';
 import { deriveRecordId } from '@/domain/records/recordIds';
 import type { RecordReader, RecordTypes } from '@/domain/records/types';
+import { canHoldTools } from '@/domain/roles';
 import { foldText } from '@/domain/text';
 import { ensureCategory } from '@/domain/tools/categories';
 import { categories, tools } from '@/domain/tools/collections';
@@ -20,9 +21,11 @@ import { updateInspectionRetention } from '@/domain/tools/inspectionRetention';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import { assertLabelCodeUnused, findCodeOwnerName } from '@/domain/tools/toolCodes';
 import { assertIdentifiersUnused } from '@/domain/tools/toolDetails';
+import { isUnretired } from '@/domain/tools/toolRecords';
 import { deriveToolStatus } from '@/domain/tools/toolStatus';
 
-import type { RemovableCollection, RemovalRule } from './types';
+import { JOB_REMOVAL_RULES } from './jobRemovalRules';
+import type { RemovalRule, RestorableCollection } from './types';
 
 /** Leaves room for a suffix within the limits of asset numbers, SKUs and names. */
 const MAX_SUFFIXED_TEXT_LENGTH = 56;
@@ -43,13 +46,30 @@ export function reclaimLabelCode(reader: RecordReader, labelCode: string): strin
   return reclaimLabelCode(reader, encodeLabelCode(bytes));
 }
 
-export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordTypes[C]> } = {
+/** Returns `tagId`, or null if the tag has been put on another tool. */
+function reclaimTag(reader: RecordReader, field: 'nfcUid' | 'bleTagId', tagId: string | null): string | null {
+  return tagId && reader.queryRecords('tools', field, tagId).length === 0 ? tagId : null;
+}
+
+function listUnusedAliases(reader: RecordReader, aliasCodes: readonly string[]): string[] {
+  return aliasCodes.filter((code) => findCodeOwnerName(reader, code, null) === undefined);
+}
+
+export const REMOVAL_RULES: { [C in RestorableCollection]: RemovalRule<RecordTypes[C]> } = {
+  ...JOB_REMOVAL_RULES,
   tools: {
     definition: tools,
-    listReferences: (tool) => [
-      ...toRecordKeys('places', [tool.expectedPlaceId, tool.lastSeenPlaceId]),
+    listReferences: (tool, reader) => [
+      // A closed job stays closed if the tool was only seen or lost there.
+      ...toRecordKeys('places', [tool.expectedPlaceId, tool.lastSeenPlaceId]).filter(
+        ({ id }) =>
+          (id === tool.expectedPlaceId && tool.status !== 'missing') ||
+          !reader.getRecord('archivedRecords', id),
+      ),
       ...toRecordKeys('users', [tool.holderUserId, tool.lastHolderUserId]),
-      ...toRecordKeys('kits', [tool.kitId]),
+      ...toRecordKeys('kits', [tool.kitId]).filter(
+        ({ id }) => reader.getRecord('removedRecords', id)?.reason === 'undone',
+      ),
     ],
     releaseRecord(transaction, tool) {
       const { id, status } = tool;
@@ -67,7 +87,9 @@ export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordType
         assetNo,
         assetNoKey: normalizeCode(assetNo),
         qrCode: reclaimLabelCode(reader, tool.qrCode),
-        aliasCodes: tool.aliasCodes.filter((code) => findCodeOwnerName(reader, code, null) === undefined),
+        aliasCodes: listUnusedAliases(reader, tool.aliasCodes),
+        nfcUid: reclaimTag(reader, 'nfcUid', tool.nfcUid),
+        bleTagId: reclaimTag(reader, 'bleTagId', tool.bleTagId),
         kitId: reader.getRecord('kits', tool.kitId)?.id ?? null,
         status: isUsable ? deriveToolStatus(reader, tool) : tool.status,
       };
@@ -88,6 +110,7 @@ export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordType
   },
   items: {
     definition: items,
+    hasDependents: true,
     releaseRecord(transaction, item) {
       const reorder = findOpenReorder(transaction, item.id);
       if (reorder) transaction.deleteRecord('reorders', reorder.id);
@@ -102,17 +125,32 @@ export const REMOVAL_RULES: { [C in RemovableCollection]: RemovalRule<RecordType
   },
   kits: {
     definition: kits,
-    resolveConflicts: (reader, kit) => ({ qrCode: reclaimLabelCode(reader, kit.qrCode) }),
+    resolveConflicts: (reader, kit) => ({
+      qrCode: reclaimLabelCode(reader, kit.qrCode),
+      aliasCodes: listUnusedAliases(reader, kit.aliasCodes),
+    }),
+    completeRestoration(transaction, kit, memberIds) {
+      for (const tool of memberIds.map((id) => transaction.getRecord('tools', id))) {
+        if (tool && isUnretired(tool) && !tool.kitId && !tool.poolId)
+          transaction.updateRecord('tools', tool.id, { kitId: kit.id });
+      }
+    },
   },
   categories: { definition: categories },
   places: {
     definition: places,
+    hasDependents: true,
     listReferences: (place) => toRecordKeys('places', [place.parentPlaceId]),
-    resolveConflicts(reader, { companyId, parentPlaceId, name }) {
+    resolveConflicts(reader, { companyId, parentPlaceId, name, responsibleUserId }) {
       const siblingNames = reader
         .queryRecords('places', 'companyId', companyId)
         .flatMap((place) => (place.parentPlaceId === parentPlaceId ? foldText(place.name) : []));
-      return { name: findUnusedText(name, (candidate) => siblingNames.includes(foldText(candidate))) };
+      return {
+        name: findUnusedText(name, (candidate) => siblingNames.includes(foldText(candidate))),
+        responsibleUserId: canHoldTools(reader.getRecord('users', responsibleUserId))
+          ? responsibleUserId
+          : null,
+      };
     },
   },
   users: {

@@ -25,15 +25,25 @@ export interface RestorableKey extends RecordKey {
   collection: RestorableCollection;
 }
 
+/** `undone`: an import was undone, or a default project replaced. `deleted`: it had never been used. */
+export const REMOVAL_REASONS = ['archived', 'merged', 'deleted', 'undone'] as const;
+export type RemovalReason = (typeof REMOVAL_REASONS)[number];
+
 export type RemovedRecord = RecordTypes['removedRecords'];
 
 export interface RemovalRule<StoredRecord> {
   definition: Pick<CollectionDefinition, 'schema'>;
   /** Lists the records that return with this one. */
-  listReferences?(record: StoredRecord): RecordKey[];
+  listReferences?(record: StoredRecord, reader: RecordReader): RecordKey[];
+  /** `listDependents` can list records for it when it is removed by itself. */
+  hasDependents?: true;
   /** Ends what was derived from the record and must not outlast it. */
   releaseRecord?(transaction: RecordTransaction, record: StoredRecord): void;
   /** Returns the fields to replace on its return, because other records have taken or changed what they name. */
   resolveConflicts?(reader: RecordReader, record: StoredRecord): Partial<StoredRecord>;
-  completeRestoration?(transaction: RecordTransaction, record: StoredRecord): void;
+  completeRestoration?(
+    transaction: RecordTransaction,
+    record: StoredRecord,
+    memberIds: readonly string[],
+  ): void;
 }

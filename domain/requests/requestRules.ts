@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
 import type { User } from '@/domain/people/types';
+import { getHistoricalRecord } from '@/domain/records/archivedRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole, type Role } from '@/domain/roles';
@@ -24,7 +25,9 @@ export function canFulfillRequest(user: User, request: EquipmentRequest): boolea
 }
 
 export function getRequestLineName(reader: RecordReader, { itemId, category }: RequestLine): string {
-  return category ? getCategoryName(reader, category) : (reader.getRecord('items', itemId)?.name ?? '');
+  return category
+    ? getCategoryName(reader, category)
+    : (getHistoricalRecord(reader, 'items', itemId)?.name ?? '');
 }
 
 /** A tool without a category is requested by its name. */
@@ -43,7 +46,7 @@ export function countRequestedTools(
 }
 
 export function listSentTools(reader: RecordReader, request: EquipmentRequest): Tool[] {
-  return request.sentToolIds.flatMap((toolId) => reader.getRecord('tools', toolId) ?? []);
+  return request.sentToolIds.flatMap((toolId) => getHistoricalRecord(reader, 'tools', toolId) ?? []);
 }
 
 /** Lists what a request line can name, most numerous first. */

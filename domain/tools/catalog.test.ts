@@ -236,9 +236,9 @@ describe('kits', () => {
 
     company.runOperation('warehouse', 'deleteKit', { kitId });
     expect(listKitIds(company)).toEqual([null, otherKitId, null]);
-    expect(
-      company.tryOperation('warehouse', 'updateKit', { kitId, addedToolIds: [tools[0].id] }).error.code,
-    ).toBe('not_found');
+    // An edit that syncs late brings the kit back.
+    company.runOperation('warehouse', 'updateKit', { kitId, addedToolIds: [tools[0].id] });
+    expect(listKitIds(company)).toEqual([kitId, otherKitId, kitId]);
   });
 
   test('refuses a retired tool and the tool past the limit, and keeps the rest', () => {

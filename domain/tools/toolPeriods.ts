@@ -1,5 +1,5 @@
 import { listMonths } from '@/domain/dateRange';
-import { getRootPlace } from '@/domain/places/placeTree';
+import { listHistoricalPlaceChain } from '@/domain/places/placeTree';
 import type { RecordFields, RecordReader, Timestamp } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';
 
@@ -10,7 +10,8 @@ export type OpenToolPeriod = Pick<ToolPeriod, 'toolId' | 'type' | 'placeId' | 's
 
 /** Returns the time that `tool` has spent with its holder and place. `placeId` is null outside a jobsite. */
 export function getLocationPeriod(reader: RecordReader, tool: Tool): OpenToolPeriod {
-  const place = getRootPlace(reader, tool.expectedPlaceId);
+  // A missing tool's job can have been closed.
+  const [place] = listHistoricalPlaceChain(reader, tool.expectedPlaceId);
   const placeId = place?.type === 'jobsite' ? place.id : null;
   return { toolId: tool.id, type: 'location', placeId, startedAt: getMovedAt(tool) };
 }

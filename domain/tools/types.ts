@@ -33,6 +33,10 @@ export const TOOL_EVENT_TYPES = [
   'off_rent_change',
   'vendor_return',
   'vendor_return_undo',
+  'archive',
+  'restore',
+  'merge',
+  'separate',
 ] as const;
 export type ToolEventType = (typeof TOOL_EVENT_TYPES)[number];
 export type ToolEvent = RecordTypes['toolEvents'];

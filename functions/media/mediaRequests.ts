@@ -8,6 +8,7 @@ import type { MediaPart, MediaRange } from '@/domain/photos/mediaProtocol';
 import { formatPhotoPath, listPhotoUrls, MAX_PHOTO_BYTES } from '@/domain/photos/photos';
 import type { PhotoRecord, PhotoReference } from '@/domain/photos/photos';
 import { canReadRecord } from '@/domain/registry/visibility';
+import { toRemovedRecord } from '@/domain/removal/removeRecord';
 import type { Caller } from '@/functions/callables/access';
 import { readRecord } from '@/functions/commit/readRecord';
 import type { ServerContext } from '@/functions/serverContext';
@@ -40,8 +41,18 @@ function getFileReference({ context, user, reference }: MediaRequest): DocumentR
   return getMediaReference(context.services.firestore, user.companyId, reference);
 }
 
-async function requireVisibleRecord({ context, user, reference }: MediaRequest): Promise<PhotoRecord> {
-  const record = await readRecord(context.database, user.companyId, reference.collection, reference.recordId);
+/** A removed record keeps its photos, and takes those that were still on their way. */
+async function readPhotoRecord({ context, user, reference }: MediaRequest): Promise<PhotoRecord | undefined> {
+  const { collection, recordId } = reference;
+  const record = await readRecord(context.database, user.companyId, collection, recordId);
+  if (record) return record;
+  const entry = await readRecord(context.database, user.companyId, 'removedRecords', recordId);
+  return entry?.collection === collection ? toRemovedRecord(collection, entry) : undefined;
+}
+
+async function requireVisibleRecord(request: MediaRequest): Promise<PhotoRecord> {
+  const { user, reference } = request;
+  const record = await readPhotoRecord(request);
   if (!record || !canReadRecord(user, reference.collection, record)) throw new OperationError('not_found');
   return record;
 }
@@ -114,10 +125,10 @@ export async function downloadMedia(request: MediaRequest, range: MediaRange): P
 
 /** Deletes the user's own upload, unless a record still shows it. */
 export async function removeMedia(request: MediaRequest): Promise<void> {
-  const { context, user, reference } = request;
+  const { user, reference } = request;
   const document = await readMediaDocument(getFileReference(request));
   if (!document) return;
-  const record = await readRecord(context.database, user.companyId, reference.collection, reference.recordId);
+  const record = await readPhotoRecord(request);
   if (document.userId !== user.id || (record && isAttached(record, reference)))
     throw new OperationError('permission_denied');
   await writeMediaFile(getFileReference(request), null);

@@ -8,6 +8,7 @@ import {
 } from '@/domain/records/defineMigration';
 import type { RecordReader } from '@/domain/records/types';
 import { MIGRATIONS } from '@/domain/registry/migrations';
+import { migrateRemovedRecord } from '@/domain/removal/migrateRemovedRecord';
 import { estimateWriteBytes, MAX_COMMIT_BYTES } from '@/functions/commit/commitSize';
 import { createServerTransaction } from '@/functions/commit/Committer';
 import type { PlannedWrite } from '@/functions/commit/RecordDatabase';
@@ -59,7 +60,10 @@ function migrateRecords(transaction: RecordTransaction, migration: Migration, id
   const isRebuild = Boolean(addedLookupFields || changesRetention);
   for (const id of ids) {
     const record = transaction.getRecord(collection, id);
-    if (!record) continue;
+    if (!record) {
+      migrateRemovedRecord(transaction, migration, id);
+      continue;
+    }
     if (isRebuild) transaction.writeRecord(collection, record);
     migration.migrateRecord?.(transaction, record);
   }

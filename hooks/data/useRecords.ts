@@ -4,6 +4,7 @@ import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-s
 
 import type { Company } from '@/domain/company/types';
 import type { User } from '@/domain/people/types';
+import { getHistoricalRecord } from '@/domain/records/archivedRecords';
 import type { CollectionName, QueryField, RecordTypes } from '@/domain/records/types';
 import { useRequiredContext } from '@/hooks/interface/useRequiredContext';
 import type { RecordView } from '@/sync/view/OptimisticView';
@@ -30,6 +31,14 @@ export function useRecord<C extends CollectionName>(
   id: string | null | undefined,
 ): RecordTypes[C] | undefined {
   return useStableRead((view) => view.getRecord(collection, id));
+}
+
+/** As `useRecord`, but also finds an archived record, which history still names. */
+export function useHistoricalRecord<C extends CollectionName>(
+  collection: C,
+  id: string | null | undefined,
+): RecordTypes[C] | undefined {
+  return useStableRead((view) => getHistoricalRecord(view, collection, id));
 }
 
 export function useRecordQuery<C extends CollectionName>(

@@ -6,8 +6,7 @@ export default {
     place_name_taken: 'There is already a place named {{name}} there.',
     place_cycle: 'A place cannot be inside itself or one of its own areas.',
     place_too_deep: 'Places can be nested at most {{maximum}} levels deep.',
-    place_in_use:
-      '{{name}} has tools, transfers or a project, so it cannot become or move into another kind of place.',
+    place_in_use: '{{name}} has tools, so it cannot become or stop being a repair shop. Check them in first.',
     last_warehouse: 'The company needs at least one warehouse for returns.',
     responsible_user_unavailable: 'The person responsible must be active crew, a foreman or warehouse staff.',
   },

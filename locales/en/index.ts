@@ -1,5 +1,6 @@
 import { mergeAreas } from '@/locales/mergeAreas';
 
+import archive from './archive';
 import auth from './auth';
 import certifications from './certifications';
 import common from './common';
@@ -32,6 +33,7 @@ import transfers from './transfers';
 import warnings from './warnings';
 
 export const en = mergeAreas(
+  archive,
   auth,
   certifications,
   common,

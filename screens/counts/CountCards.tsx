@@ -14,7 +14,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { PLACE_ICONS } from '@/components/theme/icons';
 import type { ToolCount } from '@/domain/counts/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useHistoricalRecord, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useAppDispatch } from '@/hooks/useInterfaceStore';
 import { formatDateTime } from '@/lib/formatTime';
 import { discardCountDraft, type CountDraft } from '@/redux/slices/countDraftSlice';
@@ -62,7 +62,7 @@ export function DraftCountCard({ placeId, draft }: { placeId: string; draft: Cou
 export function PastCountCard({ count }: { count: ToolCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const place = useRecord('places', count.placeId);
+  const place = useHistoricalRecord('places', count.placeId);
   const placeLabel = useRecordSelector((view) => getPlaceLabel(view, count.placeId));
   const counter = useRecord('users', count.userId);
   const { foundToolIds, missingToolIds, unexpectedToolIds, unknownTagIds } = count.results;

@@ -13,7 +13,7 @@ import { formatAmount } from '@/domain/materials/formatAmount';
 import { getReversalError } from '@/domain/materials/reverseStockMove';
 import type { Bin, Item, StockMove } from '@/domain/materials/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
-import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCurrentUser, useHistoricalRecord, useRecord } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatDateTime } from '@/lib/formatTime';
 
@@ -35,7 +35,7 @@ function formatMoveTitle(t: TFunction, move: StockMove, { bin, item }: RecentMov
 function MoveCard({ move, bin, item, onUndo }: RecentMovesProps & { move: StockMove; onUndo?(): void }) {
   const { t } = useTranslation();
   const user = useRecord('users', move.userId);
-  const project = useRecord('projects', move.projectId);
+  const project = useHistoricalRecord('projects', move.projectId);
   const actorText = [user?.displayName, project?.name].filter(Boolean).join(' · ');
   const isInflow = move.toBinId === bin.id;
   const title = formatMoveTitle(t, move, { bin, item });

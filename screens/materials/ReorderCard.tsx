@@ -9,14 +9,14 @@ import { formatAmount } from '@/domain/materials/formatAmount';
 import { getOrderNumber } from '@/domain/materials/purchaseOrders';
 import { getItemTotal, getOutstandingQty } from '@/domain/materials/stockLevels';
 import type { Reorder } from '@/domain/materials/types';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useHistoricalRecord, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 
 const DRAFT_APPEARANCE = { icon: ShoppingCart, tone: 'warning', labelKey: 'reorders.toOrder' } as const;
 const ORDERED_APPEARANCE = { icon: Truck, tone: 'info', labelKey: 'reorders.expected' } as const;
 
 export function ReorderCard({ reorder, ...cardProps }: { reorder: Reorder } & Partial<ListCardProps>) {
   const { t } = useTranslation();
-  const item = useRecord('items', reorder.itemId);
+  const item = useHistoricalRecord('items', reorder.itemId);
   const total = useRecordSelector((view) => getItemTotal(view, reorder.itemId));
   const order = useRecord('purchaseOrders', reorder.purchaseOrderId);
   const orderNumber = order && getOrderNumber(order);

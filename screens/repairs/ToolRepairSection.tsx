@@ -11,7 +11,7 @@ import { PLACE_ICONS } from '@/components/theme/icons';
 import { getRepairOffers, listToolRepairs } from '@/domain/repairs/repairRecords';
 import type { Repair } from '@/domain/repairs/types';
 import type { Tool } from '@/domain/tools/types';
-import { useCompany, useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useCompany, useCurrentUser, useHistoricalRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import { formatMoney } from '@/lib/formatMoney';
@@ -28,7 +28,7 @@ export function useRepairOffers(tool: Tool) {
 function RepairRow({ repair, onPress }: { repair: Repair; onPress?(): void }) {
   const { t } = useTranslation();
   const company = useCompany();
-  const shop = useRecord('places', repair.shopId);
+  const shop = useHistoricalRecord('places', repair.shopId);
   const cost = repair.costCents !== null && formatMoney(t, repair.costCents, company.currency);
   return (
     <RowFrame onPress={onPress}>

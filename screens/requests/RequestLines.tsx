@@ -14,14 +14,14 @@ import { assignToolKeys, groupKeyedTools } from '@/domain/pools/toolKeys';
 import { countRequestedTools, getRequestLineName, listSentTools } from '@/domain/requests/requestRules';
 import type { EquipmentRequest, RequestLine } from '@/domain/requests/types';
 import type { Tool } from '@/domain/tools/types';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useHistoricalRecord, useRecordSelector } from '@/hooks/data/useRecords';
 
 const SENT_TOOL_PAGE_SIZE = 20;
 
 function RequestLineRow({ line, sentTools }: { line: RequestLine; sentTools: readonly Tool[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const item = useRecord('items', line.itemId);
+  const item = useHistoricalRecord('items', line.itemId);
   const name = useRecordSelector((view) => getRequestLineName(view, line));
   const sentCount = useRecordSelector((view) => countRequestedTools(view, line, sentTools));
   const amount = formatAmount(line.qty, item);

@@ -16,7 +16,7 @@ import { REQUEST_STATE_TONES } from '@/components/theme/requestStateTones';
 import { formatNumber } from '@/domain/numberFormat';
 import { getRequestLineName } from '@/domain/requests/requestRules';
 import type { EquipmentRequest, RequestState } from '@/domain/requests/types';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useHistoricalRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatCalendarDate } from '@/lib/formatTime';
 
 const REQUEST_STATE_ICONS: Record<RequestState, Icon> = {
@@ -45,7 +45,7 @@ export function RequestPills({ request: { id, state } }: { request: EquipmentReq
 export function RequestListCard({ request }: { request: EquipmentRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const project = useRecord('projects', request.projectId);
+  const project = useHistoricalRecord('projects', request.projectId);
   const lineTexts = useRecordSelector((view) =>
     request.lines.map((line) => `${getRequestLineName(view, line)} (${formatNumber(line.qty)})`),
   );

@@ -18,7 +18,7 @@ import { Column, Grid, Row } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { canAnswerRequest, canChangeRequest, canFulfillRequest } from '@/domain/requests/requestRules';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCurrentUser, useHistoricalRecord, useRecord } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { formatCalendarDate } from '@/lib/formatTime';
 import type { ScreenProps } from '@/screens/routes';
@@ -41,7 +41,7 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   const { requestId } = route.params;
   const user = useCurrentUser();
   const request = useRecord('equipmentRequests', requestId);
-  const project = useRecord('projects', request?.projectId);
+  const project = useHistoricalRecord('projects', request?.projectId);
   const requester = useRecord('users', request?.requesterId);
   const answerer = useRecord('users', request?.answeredByUserId);
   // An edit closes the sheet, so that nobody answers what they have not read.

@@ -8,9 +8,10 @@ import { RestorationState } from '@/components/feedback/RestorationState';
 import { Screen } from '@/components/layout/Screen';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import type { RecordTypes } from '@/domain/records/types';
+import { useRecord } from '@/hooks/data/useRecords';
 import type { Restoration } from '@/hooks/useRestoredRecord';
 
-/** Replaces the Tool card of a retired tool until its details arrive from the server. */
+/** Replaces the Tool card of an archived tool, and that of a retired one until its details arrive from the server. */
 export function RetiredLabelScreen({
   label,
   restoration,
@@ -19,6 +20,7 @@ export function RetiredLabelScreen({
   restoration: Restoration;
 }) {
   const { t } = useTranslation();
+  const isArchived = !!useRecord('archivedRecords', label.id);
   return (
     <Screen title={label.assetNo} subtitle={t('toolCard.title')}>
       <ListCard
@@ -26,10 +28,14 @@ export function RetiredLabelScreen({
         tone="neutral"
         title={label.name}
         subtitle={label.assetNo}
-        pills={<ToolStatusPill status="retired" />}
+        pills={!isArchived && <ToolStatusPill status="retired" />}
       />
-      <Notice tone="neutral" icon={TOOL_STATUS_ICONS.retired} message={t('toolCard.retiredMessage')} />
-      <RestorationState {...restoration} />
+      <Notice
+        tone="neutral"
+        icon={TOOL_STATUS_ICONS.retired}
+        message={t(isArchived ? 'archive.toolMessage' : 'toolCard.retiredMessage')}
+      />
+      {!isArchived && <RestorationState {...restoration} />}
     </Screen>
   );
 }

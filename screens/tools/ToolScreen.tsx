@@ -14,10 +14,11 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { PLACE_ICONS } from '@/components/theme/icons';
 import { getFoundReportError } from '@/domain/condition/reportChecks';
+import { getSurvivorId } from '@/domain/merging/followMerges';
 import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
-import { useCurrentUser, useRecord } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
 import { ToolInspectionSection } from '@/screens/inspections/ToolInspectionSection';
@@ -141,8 +142,9 @@ function ToolCard({ tool }: { tool: Tool }) {
 
 export function ToolScreen({ navigation, route }: ScreenProps<'Tool'>) {
   const { t } = useTranslation();
-  const [tool, restoration] = useRestoredRecord('tools', route.params.toolId);
-  const retiredLabel = useRecord('retiredLabels', route.params.toolId);
+  const toolId = useRecordSelector((view) => getSurvivorId(view, route.params.toolId));
+  const [tool, restoration] = useRestoredRecord('tools', toolId);
+  const retiredLabel = useRecord('retiredLabels', toolId);
   const poolId = tool && getUnitPoolId(tool);
   // A unit's record stands for any of its pool's tools, so it has no card of its own.
   useFocusEffect(

@@ -11,7 +11,7 @@ import { Column } from '@/components/layout/Stack';
 import { POOL_ICON } from '@/components/theme/icons';
 import type { Destination, TransferLine } from '@/domain/custody/types';
 import { listLineTools } from '@/domain/warnings/handoverWarnings';
-import { useRecord } from '@/hooks/data/useRecords';
+import { useHistoricalRecord, useRecord } from '@/hooks/data/useRecords';
 import { formatJob } from '@/lib/formatLoanTerms';
 import { formatReason } from '@/lib/formatMessages';
 import { formatDateTime } from '@/lib/formatTime';
@@ -49,9 +49,9 @@ interface TransferLineCardProps {
 
 export function TransferLineCard({ line, quantity = 1, decision, reversal }: TransferLineCardProps) {
   const { t } = useTranslation();
-  const tool = useRecord('tools', line.toolId);
+  const tool = useHistoricalRecord('tools', line.toolId);
   const decider = useRecord('users', line.decidedByUserId);
-  const jobsite = useRecord('places', line.jobsitePlaceId);
+  const jobsite = useHistoricalRecord('places', line.jobsitePlaceId);
   const pool = useRecord('pools', line.poolId);
   const warnings = useWarnings((view) => (line.state === 'pending' ? listLineTools(view, [line]) : []));
   const title = pool ? t('pools.unitCount', { quantity, name: pool.name }) : tool?.name;

@@ -6,7 +6,7 @@ import { createTestCompany } from '@/tests/support/testCompany';
 const ROWS = Object.assign({}, ...Object.values(import.meta.glob('./rows/*.ts', { eager: true })));
 
 /** The screens of these offer them only once the records that they name are loaded. */
-const OPERATIONS_ON_DEFERRED_RECORDS = ['undoImport', 'reverseStockMove'];
+const OPERATIONS_ON_DEFERRED_RECORDS = ['separateTools', 'undoImport', 'reverseStockMove'];
 
 function appliesWithoutDeferredRecords(op) {
   const [userId] = ROWS[op].ownerRoles;

@@ -47,6 +47,7 @@ export const COLLECTION_ROWS = {
   addressChanges: MANAGERS,
   tools: MEMBERS,
   retiredLabels: MEMBERS,
+  archivedRecords: MEMBERS,
   prices: OFFICE,
   toolPeriods: OFFICE,
   repairs: OFFICE,

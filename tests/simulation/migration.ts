@@ -38,7 +38,8 @@ export function startMigration(simulation) {
 
 /** Each tool that existed at the start was migrated once, and none more often. */
 export function* checkMigration({ server }) {
-  const initialIds = new Set(server.database.commits[0].writes.map(({ record }) => record.id));
+  const toolWrites = server.database.commits[0].writes.filter(({ collection }) => collection === 'tools');
+  const initialIds = new Set(toolWrites.map(({ record }) => record.id));
   for (const { id, migrationCount = 0 } of server.records.listRecords('tools')) {
     if (migrationCount > 1 || (migrationCount === 0 && initialIds.has(id)))
       yield `Tool ${id} was migrated ${migrationCount} times`;

@@ -31,6 +31,8 @@ interface ConfirmDialogProps extends DialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** True by default. */
+  isDestructive?: boolean;
   /** A falsy result means a failure, which keeps the dialog open. */
   onConfirm(): Promise<unknown>;
 }
@@ -40,6 +42,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  isDestructive = true,
   onConfirm,
   onClose,
   children,
@@ -53,7 +56,10 @@ export function ConfirmDialog({
         <Button variant="default" onClick={onClose} data-autofocus>
           {t('common.cancel')}
         </Button>
-        <Button color="danger" onClick={async () => (await onConfirm()) && onClose()}>
+        <Button
+          color={isDestructive ? 'danger' : undefined}
+          onClick={async () => (await onConfirm()) && onClose()}
+        >
           {confirmLabel}
         </Button>
       </Group>

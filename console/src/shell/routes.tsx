@@ -20,6 +20,7 @@ import { ReportsPage } from '@/console/src/pages/reports/ReportsPage';
 import { RequestsPage } from '@/console/src/pages/requests/RequestsPage';
 import { SettingsPage } from '@/console/src/pages/settings/SettingsPage';
 import { ToolsPage } from '@/console/src/pages/tools/ToolsPage';
+import { ArchivePage } from '@/console/src/removal/ArchivePage';
 import { SessionSwitch } from '@/console/src/session/SessionSwitch';
 
 import { ErrorPage } from './ErrorPage';
@@ -55,6 +56,7 @@ export const ROUTES: RouteObject[] = [
       { path: 'labels', Component: LabelsPage },
       { path: 'reports', Component: ReportsPage },
       { path: 'reports/:reportName', Component: ReportPage },
+      { path: 'archive', Component: ArchivePage },
       { path: 'settings', Component: SettingsPage },
       { path: '*', element: <Navigate to="/dashboard" replace /> },
     ],

@@ -1,4 +1,5 @@
 import {
+  Archive,
   Boxes,
   BriefcaseBusiness,
   ChartColumn,
@@ -40,6 +41,7 @@ export const SECTION_ICONS = {
   import: FileUp,
   labels: QrCode,
   reports: FileText,
+  archive: Archive,
   settings: Settings,
 };
 

@@ -3,6 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
+import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -50,6 +51,10 @@ const APPEARANCES: Record<ToolEventType | 'unknown', { icon: Icon; tone: Tone }>
   off_rent_change: { icon: RENTAL_ICON, tone: 'neutral' },
   vendor_return: { icon: TOOL_STATUS_ICONS.returned_to_vendor, tone: 'neutral' },
   vendor_return_undo: { icon: Undo2, tone: 'neutral' },
+  archive: { icon: TOOL_STATUS_ICONS.retired, tone: 'neutral' },
+  restore: { icon: ArchiveRestore, tone: 'success' },
+  merge: { icon: Merge, tone: 'neutral' },
+  separate: { icon: Undo2, tone: 'neutral' },
   unknown: { icon: Check, tone: 'neutral' },
 };
 

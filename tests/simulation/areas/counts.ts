@@ -76,7 +76,7 @@ export function listViolations(server) {
   return [
     ...listTagViolations(server),
     ...countedIds
-      .filter((id) => !server.getRecord('tools', id))
+      .filter((id) => !server.getRecord('tools', id) && !server.getRecord('removedRecords', id))
       .map((id) => `A count names the unknown tool ${id}`),
     ...positionTimes
       .filter(

@@ -113,6 +113,10 @@ export function listViolations(server) {
     ...REFERENCES.flatMap(([collection, field, targetCollection]) =>
       server
         .listRecords(collection)
+        // A missing tool keeps the place where it was lost.
+        .filter(
+          (record) => record.status !== 'missing' || !server.getRecord('archivedRecords', record[field]),
+        )
         .filter((record) => record[field] && !server.getRecord(targetCollection, record[field]))
         .map((record) => `${field} of ${collection}/${record.id} names a removed record`),
     ),

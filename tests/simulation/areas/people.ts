@@ -108,7 +108,13 @@ export const payloadGenerators = {
     const place = random.pickOne(view.listRecords('places'));
     return {
       placeId: place.id,
-      ...createEdit({ ...pickPlaceFields(view, random), type: place.type }, place),
+      ...createEdit(
+        {
+          ...pickPlaceFields(view, random),
+          type: random.getBoolean(0.7) ? place.type : random.pickOne(['warehouse', 'van', 'jobsite']),
+        },
+        place,
+      ),
     };
   },
 };

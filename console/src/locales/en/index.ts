@@ -4,6 +4,7 @@ import imports from './imports';
 import pdf from './pdf';
 import plans from './plans';
 import records from './records';
+import removal from './removal';
 import reorders from './reorders';
 import reports from './reports';
 import shell from './shell';
@@ -15,6 +16,7 @@ export const en = {
   ...pdf,
   ...plans,
   ...records,
+  ...removal,
   ...reorders,
   ...reports,
   ...shell,

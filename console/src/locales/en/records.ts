@@ -55,7 +55,6 @@ export default {
     edit: 'Edit kit',
     contents: 'Contents',
     toolsHint: 'A tool is in one kit at a time. Adding it here takes it out of any other.',
-    deleteHint: 'Its label stops working. Its tools stay where they are.',
     empty: 'No kits yet',
     emptyHint: 'Add a kit for tools that travel together. One scan then hands over all of them.',
   },

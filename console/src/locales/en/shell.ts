@@ -20,6 +20,7 @@ export default {
     materials: 'Materials',
     bins: 'Bins',
     reorders: 'Reorders',
+    archive: 'Archive',
     places: 'Places',
     projects: 'Projects',
     requests: 'Requests',

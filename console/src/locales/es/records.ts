@@ -56,7 +56,6 @@ export default {
     edit: 'Editar kit',
     contents: 'Contenido',
     toolsHint: 'Una herramienta está en un solo kit. Al agregarla aquí sale de cualquier otro.',
-    deleteHint: 'Su etiqueta deja de funcionar. Sus herramientas se quedan donde están.',
     empty: 'Aún no hay kits',
     emptyHint: 'Agrega un kit para las herramientas que viajan juntas. Con un escaneo se entregan todas.',
   },

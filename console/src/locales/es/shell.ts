@@ -22,6 +22,7 @@ export default {
     materials: 'Materiales',
     bins: 'Cajas',
     reorders: 'Pedidos',
+    archive: 'Archivados',
     places: 'Lugares',
     projects: 'Proyectos',
     requests: 'Solicitudes',

@@ -1,16 +1,15 @@
-import { Pencil, Trash2 } from 'lucide-react';
+import { Pencil } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton, PrintLabelsButton } from '@/console/src/components/actionButtons';
-import { ConfirmDialog } from '@/console/src/components/Dialog';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
+import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { Kit, Tool } from '@/domain/tools/types';
-import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { KitDialog } from './KitDialog';
@@ -36,18 +35,8 @@ const createColumns: ColumnFactory<KitRow> = (t) => [
 export function KitsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
-  const [deleteKit] = useOperation('deleteKit');
+  const listRemovalActions = useRemovalActions(openDialog);
   const editKit = (kit?: Kit) => openDialog((props) => <KitDialog kit={kit} {...props} />);
-  const confirmDeletion = ({ id, name }: Kit) =>
-    openDialog((props) => (
-      <ConfirmDialog
-        title={t('console.common.deleteTitle', { name })}
-        message={t('console.kits.deleteHint')}
-        confirmLabel={t('console.common.delete')}
-        onConfirm={() => deleteKit({ kitId: id })}
-        {...props}
-      />
-    ));
   return (
     <Page
       title={t('console.sections.kits')}
@@ -65,12 +54,7 @@ export function KitsPage() {
         onOpenRow={editKit}
         listRowActions={(kit) => [
           { label: t('common.edit'), icon: Pencil, onSelect: () => editKit(kit) },
-          {
-            label: t('console.common.delete'),
-            icon: Trash2,
-            isDestructive: true,
-            onSelect: () => confirmDeletion(kit),
-          },
+          ...listRemovalActions('kits', [kit.id]),
         ]}
         renderSelectionActions={(ids) => <PrintLabelsButton type="kit" ids={ids} />}
       />

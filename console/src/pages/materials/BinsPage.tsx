@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AddButton, PrintLabelsButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
+import { RemovalButtons } from '@/console/src/removal/RemovalButtons';
+import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
@@ -33,6 +35,7 @@ const createColumns: ColumnFactory<BinRow> = (t, view) => [
 export function BinsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
+  const listRemovalActions = useRemovalActions(openDialog);
   const editBin = (bin?: Bin) => openDialog((props) => <BinDialog bin={bin} {...props} />);
   return (
     <Page
@@ -49,7 +52,13 @@ export function BinsPage() {
           hint: t('console.bins.emptyHint'),
         }}
         onOpenRow={editBin}
-        renderSelectionActions={(ids) => <PrintLabelsButton type="bin" ids={ids} />}
+        listRowActions={(bin) => listRemovalActions('bins', [bin.id])}
+        renderSelectionActions={(ids) => (
+          <>
+            <RemovalButtons collection="bins" ids={ids} />
+            <PrintLabelsButton type="bin" ids={ids} />
+          </>
+        )}
       />
       {dialog}
     </Page>

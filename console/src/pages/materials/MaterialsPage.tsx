@@ -6,6 +6,8 @@ import { AddButton, ImportButton } from '@/console/src/components/actionButtons'
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
+import { RemovalButtons } from '@/console/src/removal/RemovalButtons';
+import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
@@ -23,6 +25,7 @@ import { createMaterialColumns } from './materialColumns';
 export function MaterialsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
+  const listRemovalActions = useRemovalActions(openDialog);
   const [status] = useSearchParam('status');
   const today = useToday();
   const items = useRecordSelector(
@@ -70,7 +73,9 @@ export function MaterialsPage() {
             icon: Plus,
             onSelect: () => openDialog((props) => <BinDialog itemId={item.id} {...props} />),
           },
+          ...listRemovalActions('items', [item.id]),
         ]}
+        renderSelectionActions={(ids) => <RemovalButtons collection="items" ids={ids} />}
       />
       {dialog}
     </Page>

@@ -5,10 +5,13 @@ import { SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions, useRecordOptions } from '@/console/src/hooks/useRecordOptions';
+import { changesRootType, PlaceTypeNotice } from '@/console/src/removal/PlaceTypeNotice';
 import { canHaveResponsibleUser, placeSchema } from '@/domain/company/places';
+import { listPlaceTypePayloads } from '@/domain/company/placeTypes';
 import { PLACE_TYPES, type Place } from '@/domain/places/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordEdit } from '@/hooks/data/useRecordEdit';
+import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
 export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place }) {
@@ -17,13 +20,15 @@ export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place })
   const holders = useRecordOptions('holders');
   const [createPlace] = useOperation('createPlace');
   const [updatePlace] = useOperation('updatePlace');
+  const [, , applyPlaceType] = useOperation('applyPlaceType');
+  const view = useRecordView();
   const prepareEdit = useRecordEdit('places', place);
   const form = useValidatedForm(
     placeSchema,
     place ?? { name: '', type: 'van', parentPlaceId: null, responsibleUserId: null },
   );
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
+  const [type, parentPlaceId = null] = useWatch({ control, name: ['type', 'parentPlaceId'] });
   return (
     <FormDialog
       title={t(place ? 'console.places.edit' : 'console.places.add')}
@@ -32,7 +37,12 @@ export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place })
       onSave={async (fields, options) => {
         if (!place) return createPlace(fields, options);
         const edit = prepareEdit(fields, options.onFailure);
-        return edit && updatePlace({ placeId: place.id, ...edit }, options);
+        const pagePayloads = changesRootType(view, place, fields)
+          ? listPlaceTypePayloads(view, place.id)
+          : [];
+        const submission = edit && (await updatePlace({ placeId: place.id, ...edit }, options));
+        if (submission) await applyPlaceType(pagePayloads);
+        return submission;
       }}
     >
       <TextField control={control} name="name" label={t('console.fields.name')} autoFocus />
@@ -60,6 +70,7 @@ export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place })
           isOptional
         />
       )}
+      {place && <PlaceTypeNotice place={place} type={type} parentPlaceId={parentPlaceId} />}
     </FormDialog>
   );
 }

@@ -6,6 +6,7 @@ import { AddButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { listToolsAt } from '@/console/src/pages/tools/toolsByPlace';
+import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { getUserName, useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
@@ -42,6 +43,7 @@ export function PlacesPage() {
   const canCreate = useCanSubmit('createPlace');
   const canUpdate = useCanSubmit('updatePlace');
   const [dialog, openDialog] = useDialog();
+  const listRemovalActions = useRemovalActions(openDialog);
   const editPlace = (place?: Place) => openDialog((props) => <PlaceDialog place={place} {...props} />);
   return (
     <Page
@@ -65,6 +67,7 @@ export function PlacesPage() {
             icon: QrCode,
             onSelect: () => navigate(`/labels?place=${place.id}`),
           },
+          ...listRemovalActions('places', [place.id]),
         ]}
       />
       {dialog}

@@ -1,0 +1,4 @@
+import { mergeTools } from './mergeTools';
+import { separateTools } from './separateTools';
+
+export const mergeOperations = { mergeTools, separateTools };
