@@ -22,7 +22,7 @@ function describeTools(company) {
 
 function exportTools(company, locale) {
   return formatTableCsv(
-    createToolColumns(consoleI18n.getFixedT(locale), company),
+    createToolColumns(consoleI18n.getFixedT(locale), company).filter((column) => !column.isDisplayOnly),
     company.listRecords('tools'),
   );
 }
