@@ -1,6 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
-import { AppState } from 'react-native';
 
 import { Toaster } from '@/components/feedback/Toaster';
 import { SheetHost } from '@/components/sheets/SheetHost';
@@ -29,7 +28,7 @@ function VisibleContent({ children }: PropsWithChildren) {
 }
 
 function SessionContent() {
-  const { backend } = useServices();
+  const { backend, foregroundSignal } = useServices();
   const client = useSyncClient();
   const signOut = useSignOut();
   const view = useSyncExternalStore(client.subscribeToState, client.getView);
@@ -37,15 +36,10 @@ function SessionContent() {
   // Firebase ends a sign-in by itself when the server refuses its refresh token.
   useEffect(() => backend.subscribeToAuthUser((userId) => void (userId ?? signOut())), [backend, signOut]);
 
-  useEffect(() => {
-    // The connection survives the `inactive` state of iOS, as under the NFC sheet or a permission prompt.
-    let wasInBackground = AppState.currentState === 'background';
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && wasInBackground) client.restartSync();
-      if (state !== 'inactive') wasInBackground = state === 'background';
-    });
-    return () => subscription.remove();
-  }, [client]);
+  useEffect(
+    () => foregroundSignal.subscribeToChanges((isForeground) => isForeground && client.restartSync()),
+    [client, foregroundSignal],
+  );
 
   if (!view) return <AccessScreen />;
   return (

@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import { isLocationCaptured } from '@/domain/detections/coordinates';
 import type { Detection } from '@/domain/detections/operations';
 import type { AppServices } from '@/services/AppServices';
@@ -15,21 +13,15 @@ const reportersByClient = new WeakMap<SyncClient, DetectionReporter>();
 
 function getReporter(
   client: SyncClient,
-  { keyValueStore, locationProvider }: AppServices,
+  { foregroundSignal, keyValueStore, locationProvider }: AppServices,
 ): DetectionReporter {
   const reporter =
     reportersByClient.get(client) ??
     new DetectionReporter({
       clock: systemClock,
       keyValueStore,
-      isForeground: () => AppState.currentState !== 'background',
-      subscribeToBackground(onBackground) {
-        const subscription = AppState.addEventListener(
-          'change',
-          (state) => state === 'background' && onBackground(),
-        );
-        return () => subscription.remove();
-      },
+      isForeground: foregroundSignal.isForeground,
+      subscribeToBackground: foregroundSignal.subscribeToPause,
       isCaptureEnabled: () =>
         isLocationCaptured(client.getView()?.getRecord('companies', client.session.companyId)),
       getCoordinates: () => locationProvider.getCoordinates(),

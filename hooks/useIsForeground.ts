@@ -1,12 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { useServices } from './useServices';
 
-/** Returns false in the background. The `inactive` state of iOS, as under a system prompt, is foreground. */
+/** Returns whether the user is in the app, as `ForegroundSignal` defines it. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const { foregroundSignal } = useServices();
+  return useSyncExternalStore(foregroundSignal.subscribeToChanges, foregroundSignal.isForeground);
 }

@@ -16,12 +16,14 @@ export function useBleStatus() {
 
 /** Listens for Bluetooth tags while `isActive`, and calls `onUpdate` a few times a second. */
 export function useTagSweep(isActive: boolean, onUpdate: (update: SweepUpdate) => void): void {
-  const { bleScanner } = useServices();
+  const { bleScanner, foregroundSignal } = useServices();
   const handleUpdate = useLatestCallback(onUpdate);
-  useEffect(
-    () => (isActive ? startTagSweep(bleScanner, systemClock, handleUpdate) : undefined),
-    [bleScanner, handleUpdate, isActive],
-  );
+  useEffect(() => {
+    if (!isActive) return;
+    // Android can report an absence only at its end, and that time was not spent listening.
+    const clock = { ...systemClock, getTime: foregroundSignal.getLastActiveTime };
+    return startTagSweep(bleScanner, clock, handleUpdate);
+  }, [bleScanner, foregroundSignal, handleUpdate, isActive]);
 }
 
 /** Returns the latest update with its signals in a stable order of strength, or null while there is no scan. */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createFirebaseClients } from '@/lib/firebase';
 import { requireSetting } from '@/lib/settings';
@@ -13,9 +13,10 @@ import { createBlePlxRadio } from './ble/blePlxRadio';
 import { SharedBleScanner } from './ble/SharedBleScanner';
 import { createNetInfoConnectivity } from './connectivity/netInfoConnectivity';
 import { systemClock } from './DataServices';
+import { ForegroundSignal } from './foreground/ForegroundSignal';
 import { expoLinkSource } from './links/expoLinkSource';
 import { LinkDispatcher } from './links/LinkDispatcher';
-import { expoLocationProvider } from './location/expoLocationProvider';
+import { createExpoLocationProvider } from './location/expoLocationProvider';
 import { createHttpMediaStore } from './media/httpMediaStore';
 import { createNfcManagerClient } from './nfc/nfcManagerClient';
 import { createListenerPushGateway } from './push/PushGateway';
@@ -28,6 +29,7 @@ export function createProductionServices(): AppServices {
     projectId: requireSetting('EXPO_PUBLIC_FIREBASE_PROJECT_ID', process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
   };
   const clients = createFirebaseClients(firebaseOptions, getReactNativePersistence(AsyncStorage));
+  const foregroundSignal = new ForegroundSignal(AppState, systemClock, Platform.OS);
   return {
     linkHost: requireSetting('EXPO_PUBLIC_LINK_HOST', process.env.EXPO_PUBLIC_LINK_HOST),
     backend: createFirebaseBackend(clients),
@@ -37,10 +39,11 @@ export function createProductionServices(): AppServices {
     connectivity: createNetInfoConnectivity(),
     createUuid: randomUUID,
     backgroundScheduler: expoBackgroundScheduler,
-    bleScanner: new SharedBleScanner(createBlePlxRadio(asyncStorageStore), systemClock, AppState),
+    bleScanner: new SharedBleScanner(createBlePlxRadio(asyncStorageStore), systemClock, foregroundSignal),
+    foregroundSignal,
     nfcTagClient: createNfcManagerClient(),
     linkDispatcher: new LinkDispatcher(expoLinkSource),
-    locationProvider: expoLocationProvider,
+    locationProvider: createExpoLocationProvider(asyncStorageStore),
     pushGateway: createListenerPushGateway(),
   };
 }

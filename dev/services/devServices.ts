@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { DEV_LINK_HOST, getPorts, LOOPBACK_HOST } from '@/dev/config';
 import type { AppServices } from '@/services/AppServices';
 import { createFirebaseBackend } from '@/services/backend/Backend';
 import { SharedBleScanner } from '@/services/ble/SharedBleScanner';
 import { systemClock } from '@/services/DataServices';
+import { ForegroundSignal } from '@/services/foreground/ForegroundSignal';
 import { expoLinkSource } from '@/services/links/expoLinkSource';
 import { LinkDispatcher } from '@/services/links/LinkDispatcher';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
@@ -25,6 +26,7 @@ const { serverUrl, persistence, connectivity, ...stores } =
 const emulatorHost = serverUrl.hostname === 'localhost' ? LOOPBACK_HOST : serverUrl.hostname;
 export const clients = createEmulatorClients(emulatorHost, getPorts(Number(serverUrl.port)), persistence);
 
+const foregroundSignal = new ForegroundSignal(AppState, systemClock, Platform.OS);
 export const simulatedRadio = new SimulatedRadio(systemClock, Math.random);
 export const simulatedNfcClient = new SimulatedNfcClient(Object.values(SAMPLE_NFC_TAGS));
 
@@ -37,7 +39,8 @@ export const devServices = {
   linkHost: DEV_LINK_HOST,
   createUuid: randomUUID,
   backgroundScheduler: new FakeBackgroundScheduler(),
-  bleScanner: new SharedBleScanner(simulatedRadio, systemClock, AppState),
+  bleScanner: new SharedBleScanner(simulatedRadio, systemClock, foregroundSignal),
+  foregroundSignal,
   nfcTagClient: simulatedNfcClient,
   // The page's own URL stands in for the link that starts the app, and simulated taps for later links.
   linkDispatcher: new LinkDispatcher({

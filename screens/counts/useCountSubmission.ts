@@ -5,7 +5,7 @@ import { isToolCount } from '@/domain/counts/types';
 import type { OperationPayload } from '@/domain/registry/operations';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useSharedReporter } from '@/hooks/useDetectionReporter';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useServices } from '@/hooks/useServices';
 
 /**
  * Returns a function that submits a count and resolves to its ID. Detections wait for it, so that each tool is
@@ -13,10 +13,21 @@ import { useIsForeground } from '@/hooks/useIsForeground';
  */
 export function useCountSubmission() {
   const reporter = useSharedReporter();
-  const isForeground = useIsForeground();
+  const { foregroundSignal } = useServices();
   const [submitCount, isSubmittingCount] = useOperation('submitCount');
   const [applyCountPage, isSubmittingPage] = useOperation('applyCountPage');
-  useEffect(() => (isForeground ? reporter.holdBatches() : undefined), [isForeground, reporter]);
+
+  useEffect(() => {
+    let releaseBatches = reporter.holdBatches();
+    const unsubscribe = foregroundSignal.subscribeToPause(() => {
+      releaseBatches();
+      releaseBatches = reporter.holdBatches();
+    });
+    return () => {
+      unsubscribe();
+      releaseBatches();
+    };
+  }, [foregroundSignal, reporter]);
 
   async function submitWithPages(payload: OperationPayload<'submitCount'>): Promise<string | null> {
     const submission = await submitCount({ ...payload, defersFirstPage: true });

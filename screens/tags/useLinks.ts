@@ -26,14 +26,21 @@ export function useLinkHandler(isActive: boolean, handler: LinkHandler): void {
   );
 }
 
+/** The link of a tag that is tapped from outside the app arrives before the app is in the foreground. */
+function useTapReporter(): (toolId: string) => void {
+  const { foregroundSignal } = useServices();
+  const reportDetection = useDetectionReporter();
+  return (toolId) => foregroundSignal.runInForeground(() => reportDetection({ toolId }));
+}
+
 /** Returns a function that opens the screen of a link. */
 export function useOpenLink(): LinkHandler {
   const view = useRecordView();
   const openRoute = useOpenRoute();
-  const reportDetection = useDetectionReporter();
+  const reportTap = useTapReporter();
   return ({ url, isImmediate }) => {
     const match = isImmediate ? findLinkMatch(view, url) : undefined;
-    if (match?.type === 'tool') reportDetection({ toolId: match.id });
+    if (match?.type === 'tool') reportTap(match.id);
     openRoute(getLinkTarget(view, url) ?? ['Link', { url }]);
     return true;
   };
@@ -47,12 +54,12 @@ export function useTagTaps(isActive: boolean, onMatch: (match: CodeMatch) => Sca
   const { t } = useTranslation();
   const view = useRecordView();
   const pushToast = useToaster();
-  const reportDetection = useDetectionReporter();
+  const reportTap = useTapReporter();
 
   function handleTap({ url }: IncomingLink): true {
     const match = findLinkMatch(view, url);
     if (!match) pushToast({ tone: 'warning', text: t('scan.notRegistered') });
-    if (match?.type === 'tool') reportDetection({ toolId: match.id });
+    if (match?.type === 'tool') reportTap(match.id);
     playFeedback(match ? onMatch(match) : 'refused');
     return true;
   }

@@ -1,9 +1,9 @@
 import { isEqual, noop } from 'es-toolkit';
-import type { AppStateStatic } from 'react-native';
 
 import type { Advertisement } from '@/domain/ble';
 import { TaskMutex } from '@/domain/TaskMutex';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import type { ForegroundSignal } from '@/services/foreground/ForegroundSignal';
 import { Emitter } from '@/sync/Emitter';
 import type { Clock, Unsubscribe } from '@/sync/ports';
 
@@ -35,13 +35,13 @@ export class SharedBleScanner implements BleScanner {
   constructor(
     private readonly radio: BleRadio,
     private readonly clock: Clock,
-    private readonly appState: Pick<AppStateStatic, 'currentState' | 'addEventListener'>,
+    private readonly foregroundSignal: ForegroundSignal,
   ) {
     radio.subscribeToChanges(() => void this.refreshAvailability());
-    appState.addEventListener('change', (state) => {
+    foregroundSignal.subscribeToChanges((isForeground) => {
       // The user may have changed a permission in the meantime, so a return reads it before scanning.
-      if (state === 'background') this.updateScan();
-      else void this.refreshAvailability();
+      if (isForeground) void this.refreshAvailability();
+      else this.updateScan();
     });
     void this.refreshAvailability();
   }
@@ -84,7 +84,7 @@ export class SharedBleScanner implements BleScanner {
   }
 
   private isScanRequested(): boolean {
-    return this.listenerCount > 0 && this.appState.currentState !== 'background';
+    return this.listenerCount > 0 && this.foregroundSignal.isForeground();
   }
 
   private updateScan(): void {
@@ -114,7 +114,7 @@ export class SharedBleScanner implements BleScanner {
     if (isRetry) this.setTimer(() => this.confirmScan(), RETRY_CONFIRMATION_MS);
     else this.confirmScan();
     this.radio.startScan(
-      (advertisement) => this.advertisementEmitter.emitEvent(advertisement),
+      (advertisement) => this.handleAdvertisement(advertisement),
       (blocker) => this.handleScanError(blocker),
     );
   }
@@ -128,6 +128,12 @@ export class SharedBleScanner implements BleScanner {
     this.cancelTimer();
     if (this.isRadioScanning) this.radio.stopScan();
     this.isRadioScanning = false;
+  }
+
+  /** No timer runs in Android's background, so there an advertisement is the event that ends the scan. */
+  private handleAdvertisement(advertisement: Advertisement): void {
+    if (this.foregroundSignal.isForeground()) this.advertisementEmitter.emitEvent(advertisement);
+    else this.updateScan();
   }
 
   private handleScanError(blocker: BleBlocker | null): void {
