@@ -6,7 +6,10 @@ const screen = vi.hoisted(() => ({ level: 0 }));
 
 vi.mock('expo-brightness', () => ({
   isAvailableAsync: async () => true,
-  getBrightnessAsync: async () => screen.level,
+  async getBrightnessAsync() {
+    if (process.env.EXPO_OS === 'android') throw new Error('SettingNotFoundException');
+    return screen.level;
+  },
   setBrightnessAsync: async (level) => void (screen.level = level),
   restoreSystemBrightnessAsync: async () => void (screen.level = 'system'),
 }));

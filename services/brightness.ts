@@ -1,3 +1,4 @@
+import { asyncNoop } from 'es-toolkit';
 import {
   getBrightnessAsync,
   isAvailableAsync,
@@ -7,22 +8,25 @@ import {
 
 import { TaskMutex } from '@/domain/TaskMutex';
 
+type RestoreBrightness = () => Promise<void>;
+
 /** Keeps a restore behind the change that it undoes, so full brightness is never saved as the user's level. */
 const mutex = new TaskMutex();
 
-/** Sets the screen to full brightness, and returns the function that restores it. A browser has no such control. */
-export function maximizeBrightness(): () => Promise<void> {
-  const previousLevel = mutex.runTask(async () => {
-    if (!(await isAvailableAsync())) return null;
-    const level = await getBrightnessAsync();
+async function saveBrightness(): Promise<RestoreBrightness> {
+  // Android overrides the level for this activity only, and reading it can throw under adaptive brightness.
+  if (process.env.EXPO_OS === 'android') return restoreSystemBrightnessAsync;
+  const level = await getBrightnessAsync();
+  return () => setBrightnessAsync(level);
+}
+
+/** Sets the screen to full brightness where the device allows it, and returns the function that restores it. */
+export function maximizeBrightness(): RestoreBrightness {
+  const restorePromise = mutex.runTask(async () => {
+    if (!(await isAvailableAsync())) return asyncNoop;
+    const restoreBrightness = await saveBrightness();
     await setBrightnessAsync(1);
-    return level;
+    return restoreBrightness;
   });
-  return () =>
-    mutex.runTask(async () => {
-      const level = await previousLevel;
-      if (level === null) return;
-      // Android overrides the level for this activity only. iOS changes the system's level.
-      await (process.env.EXPO_OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(level));
-    });
+  return () => mutex.runTask(async () => (await restorePromise)());
 }
