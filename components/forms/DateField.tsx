@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -14,6 +14,7 @@ import { formatCalendarDate } from '@/lib/formatTime';
 
 import { Button } from './Button';
 import type { FieldProps } from './FieldFrame';
+import { InputOverridesContext } from './inputOverrides';
 import { PickerField } from './SelectField';
 
 export interface DateFieldProps extends FieldProps {
@@ -23,7 +24,7 @@ export interface DateFieldProps extends FieldProps {
 }
 
 /** Opens the system's date picker: a dialog on Android, and a calendar in a sheet on iOS. */
-export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
+function SystemDateField({ value, onChange, ...fieldProps }: DateFieldProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const today = useToday();
@@ -70,6 +71,11 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
       )}
     </>
   );
+}
+
+export function DateField(props: DateFieldProps) {
+  const { DateInput = SystemDateField } = use(InputOverridesContext);
+  return <DateInput {...props} />;
 }
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

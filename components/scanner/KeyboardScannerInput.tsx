@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { InputOverridesContext } from '@/components/forms/inputOverrides';
 import { sizes } from '@/components/theme/tokens';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 
@@ -11,33 +12,27 @@ import { KeyboardScanBuffer } from './KeyboardScanBuffer';
 const IDLE_TIMEOUT_MS = 750;
 const FOCUS_CHECK_INTERVAL_MS = 200;
 
-function hasFocusedTextInput(): boolean {
-  // react-native-web implements only the older of the two functions.
-  const { State } = TextInput;
-  return !!(process.env.EXPO_OS === 'web' ? State.currentlyFocusedField() : State.currentlyFocusedInput());
+function focusIdleSystemInput(input: TextInput | null): void {
+  if (!TextInput.State.currentlyFocusedInput()) input?.focus();
 }
 
 /** Receives ring and handheld scanners, which act as keyboards. It has the focus while no other field does. */
 export function KeyboardScannerInput({ onCode }: { onCode(text: string): void }) {
   const { t } = useTranslation();
+  const { focusIdleInput = focusIdleSystemInput } = use(InputOverridesContext);
   const inputRef = useRef<TextInput>(null);
   const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [buffer] = useState(() => new KeyboardScanBuffer());
 
   useEffect(() => {
-    function focusIfIdle(): void {
-      // Without the option, which phones ignore, a browser scrolls the list back to the scanner.
-      const input: { focus(options: { preventScroll: boolean }): void } | null = inputRef.current;
-      if (!hasFocusedTextInput()) input?.focus({ preventScroll: true });
-    }
-    focusIfIdle();
+    focusIdleInput(inputRef.current);
     // No event reports that another field has lost the focus.
-    const focusTimer = setInterval(focusIfIdle, FOCUS_CHECK_INTERVAL_MS);
+    const focusTimer = setInterval(() => focusIdleInput(inputRef.current), FOCUS_CHECK_INTERVAL_MS);
     return () => {
       clearInterval(focusTimer);
       clearTimeout(idleTimerRef.current);
     };
-  }, []);
+  }, [focusIdleInput]);
 
   const submitText = useLatestCallback((text: string) => {
     clearTimeout(idleTimerRef.current);

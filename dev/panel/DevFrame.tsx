@@ -2,7 +2,9 @@ import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChild
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { InputOverridesContext } from '@/components/forms/inputOverrides';
 import { colors } from '@/components/theme/tokens';
+import { devInputOverrides } from '@/dev/inputs/devInputOverrides';
 import { useAppStore } from '@/hooks/useInterfaceStore';
 
 import { createDevControls } from './devControls';
@@ -26,7 +28,9 @@ export function DevFrame({ children }: PropsWithChildren) {
   useEffect(() => void Object.assign(globalThis, { toolmusterDev: controls }), [controls]);
   return (
     <View style={styles.frame}>
-      <View style={isWide ? styles.phone : styles.fullWidth}>{children}</View>
+      <View style={isWide ? styles.phone : styles.fullWidth}>
+        <InputOverridesContext value={devInputOverrides}>{children}</InputOverridesContext>
+      </View>
       {(isWide || isOpen) && (
         <SafeAreaView style={[styles.panel, isWide ? styles.sidePanel : StyleSheet.absoluteFill]}>
           <DevPanel controls={controls} radioScene={radioScene} />

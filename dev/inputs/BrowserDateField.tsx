@@ -1,10 +1,9 @@
 import type { CSSProperties } from 'react';
 
+import type { DateFieldProps } from '@/components/forms/DateField';
+import { FieldFrame } from '@/components/forms/FieldFrame';
 import { colors, radii, sizes, spacing } from '@/components/theme/tokens';
 import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from '@/domain/calendarDate';
-
-import type { DateFieldProps } from './DateField';
-import { FieldFrame } from './FieldFrame';
 
 const INPUT_STYLE: CSSProperties = {
   boxSizing: 'border-box',
@@ -18,7 +17,7 @@ const INPUT_STYLE: CSSProperties = {
 };
 
 /** The browser's date input, whose value is already a date without a time zone. */
-export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
+export function BrowserDateField({ value, onChange, ...fieldProps }: DateFieldProps) {
   const isInvalid = !!fieldProps.error;
   const border = isInvalid ? `2px solid ${colors.danger}` : `1px solid ${colors.inputBorder}`;
   return (
