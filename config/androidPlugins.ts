@@ -55,6 +55,15 @@ export const withNdefIntentFilter: ConfigPlugin<{ scheme: string; host: string; 
     return modConfig;
   });
 
+/** Adds to the configuration changes that the activity handles without being restarted. */
+export const withHandledConfigChanges: ConfigPlugin<string[]> = (config, changeNames) =>
+  withAndroidManifest(config, (modConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults).$;
+    const handledNames = attributes['android:configChanges']?.split('|') ?? [];
+    attributes['android:configChanges'] = [...new Set([...handledNames, ...changeNames])].join('|');
+    return modConfig;
+  });
+
 export const withAsyncStorageSize: ConfigPlugin<number> = (config, sizeInMegabytes) =>
   withGradleProperties(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(

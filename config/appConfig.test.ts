@@ -2,11 +2,14 @@ import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
 import { omit } from 'es-toolkit';
-import execa from 'execa';
 import { XML } from 'expo/config-plugins';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '@/dev/scripts/environment';
+import { ROOT_DIRECTORY } from '@/dev/scripts/environment';
+import { firestore } from '@/firebase.json';
+import { FUNCTIONS_REGION } from '@/lib/firebase';
+import { version } from '@/package.json';
+import { createProjectCopy } from '@/tests/support/projectCopy';
 
 import { formatDataExtractionRules } from './androidPlugins';
 import { createAssociationFiles } from './associationFiles';
@@ -21,19 +24,19 @@ function listNames(elements = []) {
     .sort();
 }
 
-describe('the generated native configuration', () => {
+describe('the native configuration that a .env file alone generates', () => {
   let config, android, ios, manifest;
 
   beforeAll(async () => {
-    const { stdout } = await execa('expo', ['config', '--type=introspect', '--json'], {
-      cwd: ROOT_DIRECTORY,
-      env: { ...EXPO_ENVIRONMENT, ...SETTINGS, EXPO_NO_DOTENV: '1' },
-      preferLocal: true,
-    });
-    config = JSON.parse(stdout);
+    const { runCommand, removeCopy } = await createProjectCopy();
+    config = JSON.parse(
+      await runCommand('expo', 'config', '--type=introspect', '--json').finally(removeCopy),
+    );
     ({ android, ios } = config._internal.modResults);
     ({ manifest } = android.manifest);
   });
+
+  test('the version is that of package.json', () => expect(config.version).toBe(version));
 
   test('Android requests only the permissions that the app uses', () => {
     const listPermissions = (mergeRule) =>
@@ -144,6 +147,10 @@ describe('the generated native configuration', () => {
       EXUpdatesURL: `https://u.expo.dev/${SETTINGS.EAS_PROJECT_ID}`,
     });
   });
+});
+
+test("a first deploy creates the database in the functions' region", () => {
+  expect(firestore.location).toBe(FUNCTIONS_REGION);
 });
 
 test('a build uploads source maps only when a Sentry project is configured', () => {

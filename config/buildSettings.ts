@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { requireSetting } from '../lib/settings';
 
 export type Environment = Record<string, string | undefined>;
@@ -23,6 +26,12 @@ const SETTING_FORMATS = {
     description: 'SHA-256 fingerprints of 32 colon-separated hex bytes, separated by commas',
   },
 };
+
+/** Adds the values of the project's `.env` file, if it has one, to the variables that `process.env` lacks. */
+export function loadSettingsFile(): void {
+  const settingsPath = path.join(__dirname, '../.env');
+  if (existsSync(settingsPath)) process.loadEnvFile(settingsPath);
+}
 
 /** Returns the setting `name`. Throws an error that names it when it is missing or malformed. */
 export function readBuildSetting(environment: Environment, name: keyof typeof SETTING_FORMATS): string {

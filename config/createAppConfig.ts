@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import {
   withAsyncStorageSize,
   withDataExtractionRules,
+  withHandledConfigChanges,
   withNdefIntentFilter,
   withPermissionAttributes,
 } from './androidPlugins';
@@ -11,6 +12,7 @@ import { readBuildSetting, type Environment } from './buildSettings';
 import { PERMISSION_PROMPTS } from './permissionPrompts';
 import { colors } from '../components/theme/tokens';
 import { requireSetting } from '../lib/settings';
+import { version } from '../package.json';
 
 /** Android's default of 6 MB does not hold the replica of a typical company. */
 const ASYNC_STORAGE_SIZE_MB = 512;
@@ -42,6 +44,8 @@ function listLibraryPlugins(): Plugins {
   const cameraPermission = prompts.NSCameraUsageDescription;
   return [
     'expo-background-task',
+    // A build made with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
@@ -103,7 +107,7 @@ export function createAppConfig(environment: Environment): ExpoConfig {
     name: 'Toolmuster',
     slug: 'toolmuster',
     scheme: 'toolmuster',
-    version: '1.1.0',
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     icon: './assets/images/icon.png',
@@ -135,6 +139,8 @@ export function createAppConfig(environment: Environment): ExpoConfig {
   };
   config = withPermissionAttributes(config, ANDROID_PERMISSION_ATTRIBUTES);
   config = withNdefIntentFilter(config, linkPatterns);
+  // A Bluetooth barcode scanner changes this configuration whenever it connects or sleeps.
+  config = withHandledConfigChanges(config, ['navigation']);
   config = withAsyncStorageSize(config, ASYNC_STORAGE_SIZE_MB);
   return withDataExtractionRules(config);
 }
