@@ -6,6 +6,7 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
+import type { DateOrder } from '@/domain/dateText';
 import type { CalendarDate, Timestamp } from '@/domain/records/types';
 
 function formatWithPattern(
@@ -33,4 +34,9 @@ export function formatDateTime(t: TFunction, timestamp: Timestamp, now: Timestam
   if (ageInDays === 0) return t('time.today', { time });
   if (ageInDays === 1) return t('time.yesterday', { time });
   return `${formatWithPattern(t, timestamp, isSameYear(now, timestamp) ? 'date' : 'dateWithYear')}, ${time}`;
+}
+
+/** Returns the order in which users of the current language type a date. */
+export function getDateOrder(t: TFunction): DateOrder {
+  return t('time.locale') === 'es' ? 'dayFirst' : 'monthFirst';
 }

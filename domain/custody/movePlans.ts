@@ -23,15 +23,16 @@ export function listMoveActions(user: User): MoveAction[] {
   return [hasRole(user, 'warehouse') ? 'checkIn' : 'return', 'transfer'];
 }
 
-export function planMove(
+/** `getError` returns why the action cannot apply to a tool, or null. */
+export function planToolAction(
   reader: RecordReader,
   user: User,
   tools: readonly Tool[],
-  action: MoveAction,
+  getError: (tool: Tool) => ErrorCode | null,
 ): MovePlan {
   const toolsByErrorCode = new Map<ErrorCode | null, Tool[]>();
   for (const tool of tools) {
-    const errorCode = getMoveError(reader, user, tool, action);
+    const errorCode = getError(tool);
     if (!toolsByErrorCode.has(errorCode)) toolsByErrorCode.set(errorCode, []);
     toolsByErrorCode.get(errorCode)?.push(tool);
   }
@@ -48,6 +49,15 @@ export function planMove(
     ),
     cancelledLineCount: effects.filter(({ cancelledLine }) => cancelledLine).length,
   };
+}
+
+export function planMove(
+  reader: RecordReader,
+  user: User,
+  tools: readonly Tool[],
+  action: MoveAction,
+): MovePlan {
+  return planToolAction(reader, user, tools, (tool) => getMoveError(reader, user, tool, action));
 }
 
 export function needsMoveConfirmation({ skippedGroups, holders, cancelledLineCount }: MovePlan): boolean {

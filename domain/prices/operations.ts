@@ -18,7 +18,7 @@ import {
 } from './priceHistory';
 import { PRICED_COLLECTIONS, type PriceEntry, type PriceSubject } from './types';
 
-const MAX_PRICED_RECORD_COUNT = 200;
+export const MAX_PRICED_RECORD_COUNT = 200;
 /** Stands for a date without an entry, which differs from an entry whose amount is null. */
 const NO_ENTRY = '';
 

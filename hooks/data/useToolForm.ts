@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DateOrder } from '@/domain/dateText';
 import type { Failure } from '@/domain/operations/errors';
 import { getPriceCents } from '@/domain/prices/priceHistory';
 import type { RecordReader } from '@/domain/records/types';
@@ -22,7 +21,7 @@ import type { Tool } from '@/domain/tools/types';
 import { useToday } from '@/hooks/interface/useToday';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatCents } from '@/lib/formatMoney';
-import { formatCalendarDate } from '@/lib/formatTime';
+import { getDateOrder, formatCalendarDate } from '@/lib/formatTime';
 
 import { useRecordEdit } from './useRecordEdit';
 import { useRecordView } from './useRecords';
@@ -65,7 +64,7 @@ export function getModelTexts(t: TFunction, reader: RecordReader, modelTool: Too
 export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolFormTexts>) {
   const { t } = useTranslation();
   const view = useRecordView();
-  const dateOrder: DateOrder = t('time.locale') === 'es' ? 'dayFirst' : 'monthFirst';
+  const dateOrder = getDateOrder(t);
   const schema = useMemo(() => createToolFormSchema(dateOrder), [dateOrder]);
   const today = useToday();
   // The form shows the day rate only of a rental, and only if it does not show `prices`.

@@ -14,7 +14,6 @@ export default {
     nextFriday: 'Next Friday',
     otherDate: 'Another date',
     useDate: 'Use this date',
-    pastDate: 'Choose today or a later date.',
     keepDates: 'Keep current dates',
     keepsEarlierDate: 'A tool that is due sooner keeps its date. A foreman or the warehouse can extend it.',
     setDate: 'Set due date',
@@ -47,6 +46,7 @@ export default {
     othersDueToday_one: '{{count}} lent tool is due back today',
     othersDueToday_other: '{{count}} lent tools are due back today',
   },
+  validation: { pastDueDate: 'Choose today or a later date.' },
   time: { patterns: { weekdayDate: 'EEE, MMM d' } },
   toolEvents: { job_change: 'Job changed', due_date_change: 'Due date changed' },
   fieldNames: {

@@ -16,7 +16,6 @@ export default {
     nextFriday: 'El próximo viernes',
     otherDate: 'Otra fecha',
     useDate: 'Usar esta fecha',
-    pastDate: 'Elige hoy o una fecha posterior.',
     keepDates: 'Mantener las fechas',
     keepsEarlierDate:
       'Una herramienta que vence antes conserva su fecha. Un capataz o la bodega puede extenderla.',
@@ -50,6 +49,7 @@ export default {
     othersDueToday_one: '{{count}} herramienta prestada se devuelve hoy',
     othersDueToday_other: '{{count}} herramientas prestadas se devuelven hoy',
   },
+  validation: { pastDueDate: 'Elige hoy o una fecha posterior.' },
   time: { patterns: { weekdayDate: 'EEE d MMM' } },
   toolEvents: { job_change: 'Cambio de obra', due_date_change: 'Cambio de fecha límite' },
   fieldNames: {

@@ -29,7 +29,7 @@ function OtherDateForm({ dueDate, onSelect }: DueDateProps) {
       <DateField
         label={t('loans.otherDate')}
         value={date}
-        error={isSubmitted && !isValid ? t('loans.pastDate') : undefined}
+        error={isSubmitted && !isValid ? t('validation.pastDueDate') : undefined}
         onChange={setDate}
       />
       <Button

@@ -7,8 +7,8 @@ import { isSingleTool } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
 import type { HandoverWarning } from '@/domain/warnings/types';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
+import { formatNameList } from '@/lib/formatNameList';
 import { formatWarningCause } from '@/lib/formatWarnings';
-import { formatNameList } from '@/screens/transfers/formatNameList';
 
 interface WarningNoticesProps {
   warnings: readonly HandoverWarning[];

@@ -19,6 +19,7 @@ interface FormDialogProps<Input extends FieldValues, Output> extends DialogProps
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel?: string;
+  isSubmitDisabled?: boolean;
   size?: string;
   /** Passes `options` on to the operation. A falsy result means a refusal, which keeps the form open. */
   onSave(values: Output, options: SaveOptions): Promise<unknown>;
@@ -28,6 +29,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   title,
   form,
   submitLabel,
+  isSubmitDisabled,
   size,
   onSave,
   onClose,
@@ -77,7 +79,7 @@ export function FormDialog<Input extends FieldValues, Output>({
             <Button variant="default" onClick={isConfirmingDiscard ? keepEditing : requestClose}>
               {t(isConfirmingDiscard ? 'common.keepEditing' : 'common.cancel')}
             </Button>
-            <Button type="submit" loading={isSubmitting}>
+            <Button type="submit" loading={isSubmitting} disabled={isSubmitDisabled}>
               {submitLabel ?? t('common.save')}
             </Button>
           </Group>

@@ -1,8 +1,9 @@
 import { Checkbox, Table, UnstyledButton } from '@mantine/core';
 import { compact } from 'es-toolkit';
-import type { Ref } from 'react';
+import type { MouseEvent, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordLink } from '@/console/src/components/RecordLink';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { getColumnKey, isNumericColumn, type Column } from './columns';
@@ -16,7 +17,7 @@ export interface RowBehavior<Row> {
   isDense?: boolean;
   /** Names the row's controls for a screen reader. The default is the first cell's text. */
   getRowName?(row: Row): string;
-  /** Makes the first cell a button. */
+  /** Makes the first cell a button, which a click elsewhere in the row also presses. */
   onOpenRow?(row: Row): void;
   listRowActions?(row: Row): (RowAction | false)[];
 }
@@ -31,6 +32,15 @@ interface DataRowProps<Row> extends RowBehavior<Row> {
 
 export function getRowHeight(isDense = false): number {
   return isDense ? DENSE_ROW_HEIGHT : ROW_HEIGHT;
+}
+
+/** Forwards a click to the first cell's control, unless it hit another control or ended a selection of text. */
+function forwardRowClick({ currentTarget, target }: MouseEvent<HTMLElement>): void {
+  // React also bubbles the events of the row's menu, which is in a portal.
+  const isInRow = target instanceof Element && currentTarget.contains(target);
+  if (!isInRow || target.closest('a, button, [data-control-cell]') || getSelection()?.type === 'Range')
+    return;
+  currentTarget.querySelector<HTMLElement>('.row-button')?.click();
 }
 
 export function DataRow<Row>({
@@ -56,9 +66,10 @@ export function DataRow<Row>({
       h={getRowHeight(isDense)}
       aria-rowindex={rowIndex + 2}
       data-selected={selection?.isSelected || undefined}
+      onClick={forwardRowClick}
     >
       {selection && (
-        <Table.Td>
+        <Table.Td data-control-cell>
           <Checkbox
             aria-label={t('console.table.selectRow', { name: rowName })}
             checked={selection.isSelected}
@@ -67,8 +78,14 @@ export function DataRow<Row>({
         </Table.Td>
       )}
       {columns.map((column, columnIndex) => {
-        const { renderCell, isWrapped } = column;
+        const { renderCell, getLinkTarget, isWrapped } = column;
         const text = texts[columnIndex];
+        const content = renderCell?.(row) ?? text;
+        const link = getLinkTarget && text && (
+          <RecordLink {...getLinkTarget(row)} className={columnIndex === 0 ? 'row-button' : undefined}>
+            {content}
+          </RecordLink>
+        );
         return (
           <Table.Td
             key={getColumnKey(column)}
@@ -82,13 +99,13 @@ export function DataRow<Row>({
                 {text}
               </UnstyledButton>
             ) : (
-              (renderCell?.(row) ?? text)
+              link || content
             )}
           </Table.Td>
         );
       })}
       {listRowActions && (
-        <Table.Td px={4}>
+        <Table.Td px={4} data-control-cell>
           <RowMenu rowName={rowName} actions={compact(listRowActions(row))} />
         </Table.Td>
       )}

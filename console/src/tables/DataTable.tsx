@@ -47,7 +47,7 @@ interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, ExportOptions<N
   /** Replaces the search of the cells' text, for rows that have an index. It must keep its identity. */
   searchRowIds?: RowIdSearch;
   /** Makes rows selectable. */
-  renderSelectionActions?(selectedIds: string[]): ReactNode;
+  renderSelectionActions?(selectedIds: string[], clearSelection: () => void): ReactNode;
 }
 
 /** A table with search, sorting, selection, and totals, printing and export of the rows that match. */
@@ -79,6 +79,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const { columnIndex, isDescending } = sortOrder;
   const sortColumn = visibleColumns[columnIndex];
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const clearSelection = () => setSelectedIds(new Set());
   const selection = useMemo(() => ({ selectedIds, onChange: setSelectedIds }), [selectedIds]);
   // A column can look up names in the view, so a changed name can change the order of unchanged rows.
   const sortedRows = useRecordSelector(
@@ -144,10 +145,10 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
           <Text size="sm" fw={600} mr="auto">
             {t('console.table.selectedCount', { count: selectedIds.size })}
           </Text>
-          <Button variant="default" onClick={() => setSelectedIds(new Set())}>
+          <Button variant="default" onClick={clearSelection}>
             {t('console.common.clear')}
           </Button>
-          {renderSelectionActions?.([...selectedIds])}
+          {renderSelectionActions?.([...selectedIds], clearSelection)}
         </Group>
       )}
     </Paper>

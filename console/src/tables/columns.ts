@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { RecordLinkTarget } from '@/console/src/components/RecordLink';
+
 export const DEFAULT_COLUMN_WIDTH = 140;
 
 export type CellValue = string | number | Date | null;
@@ -26,6 +28,8 @@ export interface Column<Row> {
   /** Without it, a string is `text`, a number is `number` and a `Date` is `timestamp`. */
   type?: ColumnType;
   renderCell?(row: Row): ReactNode;
+  /** The record whose page the cell links to. A click elsewhere in the row follows the first column's link. */
+  getLinkTarget?(row: Row): RecordLinkTarget;
   /** The minimum width in pixels. Spare width is shared in proportion. */
   width?: number;
   /** Equivalent to `type: 'number'`. */

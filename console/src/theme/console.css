@@ -134,7 +134,23 @@ body {
   white-space: nowrap;
 }
 
-.row-button:hover {
+a.row-button {
+  align-content: center;
+  color: inherit;
+  text-decoration: none;
+  outline-offset: -2px;
+}
+
+.data-table tr:has(.row-button) {
+  cursor: pointer;
+}
+
+.record-link {
+  color: var(--mantine-color-anchor);
+  text-decoration: none;
+}
+
+:is(.row-button, .record-link):hover {
   text-decoration: underline;
 }
 

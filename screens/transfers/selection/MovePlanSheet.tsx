@@ -7,8 +7,8 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { MoveAction } from '@/domain/custody/custodyActions';
 import type { MovePlan } from '@/domain/custody/movePlans';
+import { formatNameList } from '@/lib/formatNameList';
 import { CUSTODY_ACTION_ICONS } from '@/screens/transfers/custodyIcons';
-import { formatNameList } from '@/screens/transfers/formatNameList';
 import { SkipReason } from '@/screens/transfers/SkippedToolsNotice';
 
 interface MovePlanSheetProps {

@@ -1,4 +1,5 @@
 import cards from './cards';
+import custody from './custody';
 import importPlan from './importPlan';
 import imports from './imports';
 import pdf from './pdf';
@@ -11,6 +12,7 @@ import shell from './shell';
 
 export const en = {
   ...cards,
+  ...custody,
   ...imports,
   ...importPlan,
   ...pdf,

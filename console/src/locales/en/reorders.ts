@@ -26,6 +26,5 @@ export default {
     noOrders: 'No recent purchase orders',
     noOrdersHint: 'Choose “Order all” for a supplier’s drafts to create one.',
     readOnly: 'Only warehouse staff add, change and place reorders.',
-    changeOwnRole: 'Change my role',
   },
 };

@@ -28,6 +28,5 @@ export default {
     noOrders: 'No hay órdenes de compra recientes',
     noOrdersHint: 'Elige “Pedir todo” en los pedidos de un proveedor para crear una.',
     readOnly: 'Solo el personal de bodega agrega, cambia y hace pedidos.',
-    changeOwnRole: 'Cambiar mi rol',
   },
 } satisfies typeof en;

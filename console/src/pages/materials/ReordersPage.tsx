@@ -1,15 +1,15 @@
-import { Button, SegmentedControl } from '@mantine/core';
+import { SegmentedControl } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 
 import { AddButton } from '@/console/src/components/actionButtons';
 import { Notice } from '@/console/src/components/Notice';
 import { Page } from '@/console/src/components/Page';
+import { WarehouseRoleButton } from '@/console/src/custody/WarehouseRoleButton';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import type { SupplierGroup } from '@/domain/materials/purchaseOrders';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
-import { useCurrentUser, useRecordQuery } from '@/hooks/data/useRecords';
+import { useRecordQuery } from '@/hooks/data/useRecords';
 
 import { OrderDialog } from './OrderDialog';
 import { OrderTable } from './OrderTable';
@@ -22,7 +22,6 @@ const REORDER_TABS = ['draft', 'ordered', 'orders'] as const;
 
 export function ReordersPage() {
   const { t } = useTranslation();
-  const { isAdmin } = useCurrentUser();
   const canOrder = useCanSubmit('placeOrder');
   const [dialog, openDialog] = useDialog();
   const [tabParam, setTab] = useSearchParam('tab');
@@ -41,17 +40,7 @@ export function ReordersPage() {
       actions={canOrder && <AddButton label={t('reorders.add')} onClick={addReorder} />}
     >
       {!canOrder && (
-        <Notice
-          tone="info"
-          text={t('console.reorders.readOnly')}
-          action={
-            isAdmin && (
-              <Button component={Link} to="/people" variant="default">
-                {t('console.reorders.changeOwnRole')}
-              </Button>
-            )
-          }
-        />
+        <Notice tone="info" text={t('console.reorders.readOnly')} action={<WarehouseRoleButton />} />
       )}
       <SegmentedControl
         aria-label={t('console.sections.reorders')}

@@ -1,18 +1,58 @@
 import { compact, partition, uniq } from 'es-toolkit';
+import { Pencil } from 'lucide-react';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ActionBar } from '@/console/src/components/ActionBar';
 import { PrintLabelsButton } from '@/console/src/components/actionButtons';
+import { EditToolsDialog } from '@/console/src/custody/EditToolsDialog';
+import { useToolActions } from '@/console/src/custody/useToolActions';
+import { WarehouseRoleButton } from '@/console/src/custody/WarehouseRoleButton';
+import { useDialog } from '@/console/src/hooks/useDialog';
 import { isSingleTool } from '@/domain/pools/poolRecords';
-import type { Tool } from '@/domain/tools/types';
+import { isUnretired } from '@/domain/tools/toolRecords';
+import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
-/** `tools` has every unit of a selected pool row. */
-export function ToolSelectionActions({ tools }: { tools: readonly Tool[] }) {
+import { listSelectedTools } from './toolRows';
+
+export function ToolSelectionActions({ rowIds, onClear }: { rowIds: string[]; onClear(): void }) {
+  const { t } = useTranslation();
+  const view = useRecordView();
+  const tools = useRecordSelector(useCallback((source) => listSelectedTools(source, rowIds), [rowIds]));
+  const [dialog, openDialog] = useDialog();
+  const canEdit = useCanSubmit('updateTool') && tools.some(isUnretired);
+  const listToolActions = useToolActions((renderDialog) =>
+    openDialog(({ onClose }) =>
+      renderDialog({
+        // Moved rows can leave the table, where they must not stay selected unseen.
+        onClose: () =>
+          tools.every(
+            (tool) => view.getRecord('tools', tool.id)?.custodyOperationId === tool.custodyOperationId,
+          )
+            ? onClose()
+            : onClear(),
+      }),
+    ),
+  );
   const [singleTools, units] = partition(tools, isSingleTool);
+  const editTools = () => openDialog((props) => <EditToolsDialog tools={tools} {...props} />);
   return (
     <>
       {units.length > 0 && (
         <PrintLabelsButton type="pool" ids={uniq(compact(units.map((unit) => unit.poolId)))} />
       )}
       {singleTools.length > 0 && <PrintLabelsButton type="tool" ids={singleTools.map((tool) => tool.id)} />}
+      <WarehouseRoleButton />
+      <ActionBar
+        subjectName={t('tools.toolCount', { count: tools.length })}
+        actions={[
+          canEdit && { label: t('common.edit'), icon: Pencil, onSelect: editTools },
+          ...listToolActions(tools),
+        ]}
+        maxButtonCount={3}
+      />
+      {dialog}
     </>
   );
 }

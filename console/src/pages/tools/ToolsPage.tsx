@@ -16,12 +16,12 @@ import type { RowIdSearch } from '@/console/src/tables/useRowSearch';
 import { getUnitGroupId } from '@/domain/pools/unitGroups';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
-import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 
 import { ToolDialog } from './ToolDialog';
 import { filterTools } from './toolFilters';
-import { groupToolRows, listRowTools, listSelectedTools, type ToolTableRow } from './toolRows';
+import { groupToolRows, listRowTools, type ToolTableRow } from './toolRows';
 import { ToolSelectionActions } from './ToolSelectionActions';
 import { useToolFilters, useToolFilterValues } from './useToolFilters';
 import { useToolTableColumns } from './useToolTableColumns';
@@ -29,7 +29,6 @@ import { useToolTableColumns } from './useToolTableColumns';
 export function ToolsPage() {
   const { t, i18n } = useTranslation();
   const navigate = useNavigate();
-  const view = useRecordView();
   const [dialog, openDialog] = useDialog();
   const listRepairActions = useRepairActions(openDialog);
   const listRentalActions = useRentalActions(openDialog);
@@ -123,7 +122,9 @@ export function ToolsPage() {
         }
         onOpenRow={openRow}
         listRowActions={(row) => (row.units ? listPoolActions(row) : listToolActions(row))}
-        renderSelectionActions={(ids) => <ToolSelectionActions tools={listSelectedTools(view, ids)} />}
+        renderSelectionActions={(ids, clearSelection) => (
+          <ToolSelectionActions rowIds={ids} onClear={clearSelection} />
+        )}
       />
       {dialog}
     </Page>

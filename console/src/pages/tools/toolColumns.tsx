@@ -23,7 +23,12 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
   // Sorting and searching read every row, and `t` is the slowest part of one.
   const getStatusLabel = memoize((status: ToolStatus) => t(`toolStatuses.${status}`));
   return {
-    assetNo: { header: t('console.fields.assetNo'), getValue: (tool) => tool.assetNo, width: 150 },
+    assetNo: {
+      header: t('console.fields.assetNo'),
+      getValue: (tool) => tool.assetNo,
+      getLinkTarget: ({ id }) => ({ collection: 'tools', id }),
+      width: 150,
+    },
     name: {
       header: t('console.fields.name'),
       getValue: (tool) => tool.name,
@@ -61,11 +66,13 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
     holder: {
       header: t('console.fields.holderName'),
       getValue: (tool) => getUserName(view, tool.holderUserId),
+      getLinkTarget: (tool) => ({ collection: 'users', id: tool.holderUserId }),
       width: 130,
     },
     place: {
       header: t('console.fields.placeName'),
       getValue: (tool) => getPlaceLabel(view, tool.expectedPlaceId),
+      getLinkTarget: (tool) => ({ collection: 'places', id: tool.expectedPlaceId }),
       width: 190,
       isWrapped: true,
     },

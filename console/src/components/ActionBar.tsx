@@ -1,0 +1,30 @@
+import { Button } from '@mantine/core';
+import { compact, partition } from 'es-toolkit';
+
+import { RowMenu, type RowAction } from '@/console/src/tables/RowMenu';
+
+interface ActionBarProps {
+  /** Names the menu for a screen reader. */
+  subjectName: string;
+  actions: (RowAction | false)[];
+  maxButtonCount: number;
+}
+
+/** Shows the first of `actions` as buttons, and the rest in a menu. A destructive action is always in the menu. */
+export function ActionBar({ subjectName, actions, maxButtonCount }: ActionBarProps) {
+  const offeredActions = compact(actions);
+  const [buttonActions, menuActions] = partition(
+    offeredActions,
+    (action) => !action.isDestructive && offeredActions.indexOf(action) < maxButtonCount,
+  );
+  return (
+    <>
+      {buttonActions.map(({ label, icon: Icon, onSelect }) => (
+        <Button key={label} variant="default" leftSection={<Icon size={16} />} onClick={onSelect}>
+          {label}
+        </Button>
+      ))}
+      <RowMenu rowName={subjectName} actions={menuActions} />
+    </>
+  );
+}
