@@ -1,3 +1,6 @@
 import { startPage } from './src/startPage';
 
-startPage(async () => (await import('./src/productionServices')).createProductionServices());
+// The build has checked both settings.
+const { EXPO_PUBLIC_OPERATOR_NAME: name = '', EXPO_PUBLIC_OPERATOR_EMAIL: email = '' } = import.meta.env;
+
+startPage({ name, email }, async () => (await import('./src/productionServices')).createProductionServices());

@@ -4,6 +4,7 @@ import { createDeliveryFunctions } from './delivery';
 import { createDemoFunctions } from './demo';
 import { createDetectionFunctions } from './detections';
 import { createDigestFunctions } from './digest';
+import { createErasureFunctions } from './erasure';
 import { createMediaFunctions } from './media';
 import { createMigrationFunctions } from './migrations';
 import { createServerContext, type ServerServices } from './serverContext';
@@ -19,6 +20,7 @@ export function createFunctions(services: ServerServices) {
     ...createDemoFunctions(context),
     ...createDetectionFunctions(context),
     ...createDigestFunctions(context),
+    ...createErasureFunctions(context),
     ...createMediaFunctions(context),
     ...createMigrationFunctions(context),
     ...createSyncFunctions(context),

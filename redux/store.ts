@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/toolkit';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import type { Session } from '@/domain/operations/protocol';
 
@@ -8,7 +8,7 @@ import { counterSlice } from './slices/counterSlice';
 import { formDraftsSlice } from './slices/formDraftsSlice';
 import { lastChoicesSlice } from './slices/lastChoicesSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
-import { endSession, sessionSlice, startSession } from './slices/sessionSlice';
+import { discardDrafts, endSession, sessionSlice, startSession } from './slices/sessionSlice';
 import { stockCountDraftSlice } from './slices/stockCountDraftSlice';
 import { transferDraftSlice } from './slices/transferDraftSlice';
 
@@ -45,6 +45,8 @@ function switchUser(state: Partial<InterfaceState>, nextSession: Session | null)
 
 function reduceState(state: Partial<InterfaceState> = {}, action: UnknownAction): InterfaceState {
   if (startSession.match(action)) return reduceSlices(switchUser(state, action.payload), action);
+  if (discardDrafts.match(action))
+    return reduceSlices(pick(state, ['session', 'preferences', 'signedOutDrafts']), action);
   return reduceSlices(endSession.match(action) ? switchUser(state, null) : state, action);
 }
 

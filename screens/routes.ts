@@ -25,6 +25,7 @@ type ShellRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Badge: undefined;
   OwnAddress: undefined;
+  Privacy: undefined;
   SampleLabels: undefined;
   Settings: undefined;
   SyncQueue: undefined;

@@ -52,6 +52,7 @@ const SCREEN_CONDITIONS: {
   Person: ANY_ROLE,
   PlanSheet: ANY_ROLE,
   Pool: ANY_ROLE,
+  Privacy: ANY_ROLE,
   Project: ANY_ROLE,
   Projects: ANY_ROLE,
   ReceiveStock: { op: 'receiveStock' },

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -7,6 +7,8 @@ import { build as buildWithEsbuild } from 'esbuild';
 import execa from 'execa';
 
 import { createAssociationFiles } from '@/config/associationFiles';
+import { PRIVACY_PAGE_NAMES } from '@/domain/links/privacyLinks';
+import { requireSetting } from '@/lib/settings';
 
 import { getFunctionsBuildOptions } from './functionsBuild';
 import { assertProductionModules } from './moduleLists';
@@ -73,6 +75,8 @@ async function buildApp(): Promise<void> {
 
 async function buildConsole(): Promise<void> {
   const associationFiles = createAssociationFiles(process.env);
+  requireSetting('EXPO_PUBLIC_OPERATOR_NAME', process.env.EXPO_PUBLIC_OPERATOR_NAME);
+  requireSetting('EXPO_PUBLIC_OPERATOR_EMAIL', process.env.EXPO_PUBLIC_OPERATOR_EMAIL);
   await execa('vite', ['build', '--config=console/vite.config.mts'], {
     cwd: ROOT_DIRECTORY,
     preferLocal: true,
@@ -82,6 +86,12 @@ async function buildConsole(): Promise<void> {
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath, json);
   }
+  // The stores' link checks need status 200, which a host's fallback page does not have.
+  for (const name of PRIVACY_PAGE_NAMES)
+    await cp(
+      path.join(ROOT_DIRECTORY, 'dist/console/index.html'),
+      path.join(ROOT_DIRECTORY, 'dist/console', name, 'index.html'),
+    );
   console.log('console: built into dist/console');
 }
 

@@ -8,6 +8,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { Outbox } from './outbox/Outbox';
 import { listFailures, needsReplay } from './outbox/outboxItem';
+import { listDeletedPrivatePhotos } from './photos/listDeletedPrivatePhotos';
 import { PhotoFiles } from './photos/PhotoFiles';
 import type { ChangeBatch, SyncDependencies } from './ports';
 import { DownloadStorage } from './pull/DownloadStorage';
@@ -80,6 +81,7 @@ export class LocalState {
   }
 
   applyWrites(replica: Replica, writes: RecordWrite[]): void {
+    this.photoFiles.deleteCachedPhotos(listDeletedPrivatePhotos(replica, writes)).catch(noop);
     for (const { collection, record } of writes) replica.writeRecord(collection, record);
     if (replica === this.replica && writes.length <= MAX_REBASE_WRITE_COUNT) this.rebaseView(writes);
     else this.setReplica(replica);

@@ -155,6 +155,14 @@ export class SyncClient {
     if (clearsReplica) await this.state.clearReplica();
   }
 
+  /** For an account that is erased: closes the client and deletes all that it has stored, unsent changes included. */
+  async eraseLocalData(): Promise<void> {
+    const { outbox } = this.state;
+    await this.closeClient();
+    this.puller.access = 'erased';
+    await outbox.deleteItems(outbox.listItems()).finally(() => this.state.clearReplica());
+  }
+
   private createConfirmationSource(): ConfirmationSource {
     return {
       clock: this.dependencies.clock,

@@ -1,3 +1,6 @@
 import { startPage } from '@/console/src/startPage';
 
-startPage(async () => (await import('./devServices')).devServices);
+startPage(
+  { name: 'Example Operator LLC', email: 'privacy@example.com' },
+  async () => (await import('./devServices')).devServices,
+);

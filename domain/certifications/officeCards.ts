@@ -5,6 +5,7 @@ import { applyWholeEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
+import { requireUnerasedUser } from '@/domain/people/defineUserOperation';
 import { replacePhoto } from '@/domain/photos/photoEdits';
 import { createPendingPhotos } from '@/domain/photos/photos';
 import { idSchema } from '@/domain/schemas';
@@ -37,7 +38,7 @@ export function addOfficeCard(
   { photoId, ...details }: z.output<typeof newOfficeCardSchema>,
   { index, importedCellHashes = '' }: { index?: number; importedCellHashes?: string } = {},
 ): Certification {
-  context.requireRecord('users', details.userId);
+  requireUnerasedUser(context, details.userId);
   assertCertificationType(context, details.type);
   const fields = {
     ...details,

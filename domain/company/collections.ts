@@ -28,6 +28,10 @@ export const companies = defineCollection({
     smsNotificationsEnabled: z.boolean().default(false),
     /** Whether jobs are charged for tools on Saturdays and Sundays. */
     weekendChargesEnabled: z.boolean().default(false),
+    /** An email address or phone number that every member sees. */
+    officeContact: nullableTextSchema.default(null),
+    /** When the company will be purged. Until then it works as before and can be restored. */
+    deletionDueAt: nullableTimestampSchema.default(null),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

@@ -31,6 +31,8 @@ export function initializeCompany(
     timeZone: null,
     smsNotificationsEnabled: false,
     weekendChargesEnabled: false,
+    officeContact: null,
+    deletionDueAt: null,
     isDemo: false,
     certificationTypes: DEFAULT_CERTIFICATION_TYPES,
     formatVersion,

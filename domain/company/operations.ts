@@ -5,6 +5,7 @@ import { revokeCoordinates } from '@/domain/detections/coordinates';
 import { EDIT_FIELDS } from '@/domain/editedFields';
 import { applyEdit } from '@/domain/operations/applyEdit';
 import { defineOperation } from '@/domain/operations/defineOperation';
+import { addressSchema } from '@/domain/people/addresses';
 import { nameSchema } from '@/domain/schemas';
 import { foldText } from '@/domain/text';
 import { timeZoneSchema } from '@/domain/timeZones';
@@ -26,6 +27,7 @@ const updateCompany = defineOperation({
       .optional(),
     locationCaptureEnabled: z.boolean().nullish(),
     timeZone: timeZoneSchema.optional(),
+    officeContact: addressSchema.nullish(),
     smsNotificationsEnabled: z.boolean().optional(),
     weekendChargesEnabled: z.boolean().optional(),
     certificationTypes: z
@@ -43,6 +45,7 @@ const updateCompany = defineOperation({
       currency: edit.currency,
       locationCaptureEnabled: edit.locationCaptureEnabled ?? undefined,
       timeZone: edit.timeZone,
+      officeContact: edit.officeContact,
       smsNotificationsEnabled: edit.smsNotificationsEnabled,
       weekendChargesEnabled: edit.weekendChargesEnabled,
       certificationTypes: edit.certificationTypes ?? undefined,

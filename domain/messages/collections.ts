@@ -22,7 +22,7 @@ export const conversations = defineCollection({
     lastMessageAt: timestampSchema,
     lastMessageOccurredAt: nullableTimestampSchema.default(null),
     lastSenderId: idSchema,
-    /** The start of the last message, or null when it is only a photo. */
+    /** The start of the last message, null when it is only a photo, or empty when it was erased. */
     lastMessagePreview: nullableTextSchema,
   }),
   visibility: PARTICIPANTS,

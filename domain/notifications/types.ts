@@ -2,6 +2,7 @@ import type { CertificationNotificationKind } from '@/domain/certifications/type
 import type { CountNotificationKind } from '@/domain/counts/types';
 import type { CustodyNotificationKind } from '@/domain/custody/types';
 import type { DigestNotificationKind } from '@/domain/digest/types';
+import type { ErasureNotificationKind } from '@/domain/erasure/types';
 import type { MaterialNotificationKind } from '@/domain/materials/types';
 import type { MessageNotificationKind } from '@/domain/messages/types';
 import type { PeopleNotificationKind } from '@/domain/people/types';
@@ -18,6 +19,7 @@ export type NotificationKind =
   | CountNotificationKind
   | CustodyNotificationKind
   | DigestNotificationKind
+  | ErasureNotificationKind
   | MaterialNotificationKind
   | MessageNotificationKind
   | PeopleNotificationKind

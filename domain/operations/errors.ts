@@ -7,6 +7,7 @@ import type { CertificationErrorCode } from '@/domain/certifications/types';
 import type { CompanyErrorCode } from '@/domain/company/types';
 import type { CountErrorCode } from '@/domain/counts/types';
 import type { CustodyErrorCode } from '@/domain/custody/types';
+import type { ErasureErrorCode } from '@/domain/erasure/types';
 import type { ImportErrorCode } from '@/domain/imports/types';
 import type { InspectionErrorCode } from '@/domain/inspections/types';
 import type { MaterialErrorCode } from '@/domain/materials/types';
@@ -42,6 +43,7 @@ export type ErrorCode =
   | CompanyErrorCode
   | CountErrorCode
   | CustodyErrorCode
+  | ErasureErrorCode
   | ImportErrorCode
   | InspectionErrorCode
   | MaterialErrorCode

@@ -96,8 +96,8 @@ export const replicaHeadRequestSchema = sessionSchema.extend({
 
 export type ReplicaHeadRequest = z.infer<typeof replicaHeadRequestSchema>;
 
-/** `revoked`: the office signed this phone out, or the user no longer exists. */
-export type AccessState = User['status'] | 'revoked';
+/** `revoked`: the office signed this phone out, or the user no longer exists. `erased`: disabled for good. */
+export type AccessState = User['status'] | 'revoked' | 'erased';
 
 export type ReplicaHead =
   | { access: Exclude<AccessState, 'active'> }

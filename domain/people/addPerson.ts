@@ -21,6 +21,7 @@ export const USER_DEFAULTS = {
   emailNotificationsEnabled: true,
   sessionVersion: 1,
   identityId: null,
+  erasureScope: null,
 } satisfies Partial<User>;
 
 export const personSchema = contactSchema.extend({

@@ -66,6 +66,8 @@ export const addressSchema = createAddressSchema(
   'address',
 );
 
+export const optionalAddressSchema = createOptionalSchema(addressSchema);
+
 export const contactSchema = z.object({
   email: createOptionalSchema(emailSchema),
   phone: createOptionalSchema(phoneSchema),

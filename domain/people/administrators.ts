@@ -1,3 +1,4 @@
+import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordReader } from '@/domain/records/types';
@@ -5,11 +6,18 @@ import type { RecordReader } from '@/domain/records/types';
 import { getContact } from './contacts';
 import type { User } from './types';
 
+/** A manager who has never signed in does not count: their invite can expire with nobody left to renew it. */
+export function listSignedInManagerIds(reader: RecordReader): string[] {
+  return listRoleRecipientIds(reader, 'manager').filter(
+    (managerId) => reader.getRecord('userContacts', managerId)?.joinedAt !== null,
+  );
+}
+
 /**
  * A manager acts as an administrator only while no administrator has signed in. A disabled one counts, so that
  * disabling them does not lift the rule. `user` replaces the stored record, which an operation may have changed.
  */
-function canManageAdmins(reader: RecordReader, actor: User, user: User): boolean {
+export function canManageAdmins(reader: RecordReader, actor: User, user: User): boolean {
   return (
     actor.isAdmin ||
     ![

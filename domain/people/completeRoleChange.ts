@@ -1,9 +1,8 @@
-import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import { canHoldTools, canWorkOnTasks } from '@/domain/roles';
 
-import { canChangeAdminFlag } from './administrators';
+import { canChangeAdminFlag, listSignedInManagerIds } from './administrators';
 import { notifyOfOpenTasks, releaseResponsibilities } from './recovery';
 import type { User } from './types';
 
@@ -12,11 +11,7 @@ export function completeRoleChange(context: OperationContext, user: User): void 
   const changedUser = context.requireRecord('users', user.id);
   if (changedUser.isAdmin !== user.isAdmin && !canChangeAdminFlag(context, context.user, user))
     throw new OperationError('admin_required');
-  // A manager who has never signed in does not count: their invite can expire with nobody left to renew it.
-  const hasManager = listRoleRecipientIds(context, 'manager').some(
-    (managerId) => context.getRecord('userContacts', managerId)?.joinedAt !== null,
-  );
-  if (!hasManager) throw new OperationError('last_manager');
+  if (listSignedInManagerIds(context).length === 0) throw new OperationError('last_manager');
   if (canWorkOnTasks(user) && !canWorkOnTasks(changedUser)) notifyOfOpenTasks(context, user);
   if (canHoldTools(changedUser) || !canHoldTools(user)) return;
   const count = context.queryRecords('tools', 'holderUserId', user.id).length;

@@ -7,6 +7,7 @@ import { listAddresses } from './addresses';
 import { assertCanChangeAddresses } from './administrators';
 import { completeRoleChange } from './completeRoleChange';
 import { getContact } from './contacts';
+import { requireUnerasedUser } from './defineUserOperation';
 import { deleteJoinRequest } from './joinRequests';
 import { ENABLED_USER_FIELDS } from './recovery';
 import type { User } from './types';
@@ -18,7 +19,7 @@ export function mergeJoinRequest(
   existingUserId: string,
   role: Role,
 ): void {
-  const existingUser = context.requireRecord('users', existingUserId);
+  const existingUser = requireUnerasedUser(context, existingUserId);
   const { joinedAt, inviteId } = getContact(context, existingUserId);
   const [address] = listAddresses(getContact(context, applicant.id));
   if (!address) throw new OperationError('address_required');

@@ -16,6 +16,7 @@ export type PeopleErrorCode =
   | 'already_joined'
   | 'invite_limit_reached'
   | 'user_status_changed'
+  | 'user_erased'
   | 'user_holds_tools'
   | 'last_manager'
   | 'cannot_disable_self';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { EDIT_FIELDS } from '@/domain/editedFields';
 import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { applyEdit } from '@/domain/operations/applyEdit';
+import type { OperationContext } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import { ROLES } from '@/domain/roles';
 import { nameSchema } from '@/domain/schemas';
@@ -65,38 +66,41 @@ export const changeAddresses = defineUserOperation({
   },
 });
 
+/** Disables an active user, and tells those who must recover their tools and reassign their tasks. */
+export function endAccess(context: OperationContext, user: User): void {
+  const { id, displayName, sessionVersion } = user;
+  // The new session version keeps old tokens invalid if the user is enabled again.
+  context.updateRecord('users', id, { status: 'disabled', sessionVersion: sessionVersion + 1 });
+  const contact = getContact(context, id);
+  releaseAddresses(context, contact);
+  if (contact.inviteId) context.updateRecord('userContacts', id, { inviteId: null });
+  notifyOfOpenTasks(context, user);
+  const { places, cancelledTools } = releaseResponsibilities(context, id);
+  const disabledUser = context.updateRecord('users', id, {
+    departure: { at: context.now, placeIds: places.map((place) => place.id) },
+    cancelledCustodyIds: Object.fromEntries(cancelledTools.map((tool) => [tool.id, tool.custodyOperationId])),
+  });
+  const count = listToolsToRecover(context, disabledUser).length;
+  if (count === 0) return;
+  notifyUsers(
+    context,
+    listRoleRecipientIds(context, 'warehouse'),
+    {
+      kind: 'tools_to_recover',
+      targetType: 'users',
+      targetId: id,
+      params: { name: displayName, count },
+    },
+    { includesActor: true },
+  );
+}
+
 export const disableUser = defineUserOperation({
   schema: userPayloadSchema,
   statuses: ['active'],
   applyToUser(context, user) {
-    const { id, displayName, sessionVersion } = user;
-    if (!canDisableUser(context.user, id)) throw new OperationError('cannot_disable_self');
-    // The new session version keeps old tokens invalid if the user is enabled again.
-    context.updateRecord('users', id, { status: 'disabled', sessionVersion: sessionVersion + 1 });
-    const contact = getContact(context, id);
-    releaseAddresses(context, contact);
-    if (contact.inviteId) context.updateRecord('userContacts', id, { inviteId: null });
-    notifyOfOpenTasks(context, user);
-    const { places, cancelledTools } = releaseResponsibilities(context, id);
-    const disabledUser = context.updateRecord('users', id, {
-      departure: { at: context.now, placeIds: places.map((place) => place.id) },
-      cancelledCustodyIds: Object.fromEntries(
-        cancelledTools.map((tool) => [tool.id, tool.custodyOperationId]),
-      ),
-    });
-    const count = listToolsToRecover(context, disabledUser).length;
-    if (count === 0) return;
-    notifyUsers(
-      context,
-      listRoleRecipientIds(context, 'warehouse'),
-      {
-        kind: 'tools_to_recover',
-        targetType: 'users',
-        targetId: id,
-        params: { name: displayName, count },
-      },
-      { includesActor: true },
-    );
+    if (!canDisableUser(context.user, user.id)) throw new OperationError('cannot_disable_self');
+    endAccess(context, user);
   },
 });
 

@@ -4,6 +4,7 @@ export * from '@/domain/company/collections';
 export * from '@/domain/counts/collections';
 export * from '@/domain/custody/collections';
 export * from '@/domain/detections/collections';
+export * from '@/domain/erasure/collections';
 export * from '@/domain/imports/collections';
 export * from '@/domain/inspections/collections';
 export * from '@/domain/kits/collections';

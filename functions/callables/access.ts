@@ -33,7 +33,7 @@ export function assertSameSession(caller: Caller, session: Session): void {
 }
 
 export function getAccessState(caller: Caller, user: User | undefined): AccessState {
-  if (user?.status === 'disabled') return 'disabled';
+  if (user?.status === 'disabled') return user.erasureScope ? 'erased' : 'disabled';
   return user?.sessionVersion === caller.sessionVersion ? user.status : 'revoked';
 }
 

@@ -8,6 +8,7 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
+import { listDroppedPhotos } from '@/domain/erasure/listedPhotos';
 import type { SequenceState } from '@/domain/operations/protocol';
 import type { BaseRecord, CollectionName, RecordKey } from '@/domain/records/types';
 import { isArrayField } from '@/domain/registry/collections';
@@ -16,6 +17,7 @@ import { getLookupVersion } from '@/domain/registry/formatVersions';
 import { getCollectionPath, getRecordPath, getSequencePath, isRootCollection } from '@/domain/registry/paths';
 
 import { createDocumentReader, type DocumentReader } from './documentReader';
+import { formatMediaId, getDroppedPhotosPath } from './droppedPhotos';
 import {
   collectLookupKeyChanges,
   getLookupKeyPath,
@@ -92,19 +94,22 @@ function buildBatch(
 ): WriteBatch {
   const batch = firestore.batch();
   const sequenceReference = firestore.doc(getSequencePath(companyId));
+  const droppedPhotos = firestore.collection(getDroppedPhotosPath(companyId));
   if (previousSequence) {
     const lastUpdateTime = previousSequence.version as Timestamp;
     batch.update(sequenceReference, { ...nextSequence }, { lastUpdateTime });
   } else {
     batch.create(sequenceReference, nextSequence);
   }
-  for (const { collection, record, isCreate } of writes) {
+  for (const { collection, record, previousRecord, isCreate } of writes) {
     const reference = firestore.doc(getRecordPath(companyId, collection, record.id));
     const document = toDocument(collection, record);
     // A root document gets no tombstone: its absence lets `create` decide a race between two companies.
     if (record.isDeleted && isRootCollection(collection)) batch.delete(reference, { exists: !isCreate });
     else if (isCreate) batch.create(reference, document);
     else batch.set(reference, document);
+    for (const photo of listDroppedPhotos(collection, previousRecord, record))
+      batch.set(droppedPhotos.doc(formatMediaId(photo)), { at: nextSequence.committedAt });
   }
   for (const [path, change] of collectLookupKeyChanges(companyId, writes))
     batch.set(firestore.doc(path), change, { merge: true });

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 
 import { difference, range } from 'es-toolkit';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import type { PhotoContentType } from '@/domain/photos/imageFormats';
 import { computeFileDigest, type FileDigest, type MediaRange } from '@/domain/photos/mediaProtocol';
 import type { PhotoReference } from '@/domain/photos/photos';
+import { formatMediaId } from '@/functions/commit/droppedPhotos';
 
 /** Below Firestore's limit of 1 MiB per document. */
 export const DOCUMENT_PART_BYTES = 1_000_000;
@@ -30,12 +31,16 @@ interface MediaDocument extends MediaFile {
   digest?: FileDigest;
 }
 
+export function getMediaCollection(firestore: Firestore, companyId: string): CollectionReference {
+  return firestore.collection(`companies/${companyId}/media`);
+}
+
 export function getMediaReference(
   firestore: Firestore,
   companyId: string,
-  { collection, recordId, photoId }: PhotoReference,
+  reference: PhotoReference,
 ): DocumentReference {
-  return firestore.doc(`companies/${companyId}/media/${collection}.${recordId}.${photoId}`);
+  return getMediaCollection(firestore, companyId).doc(formatMediaId(reference));
 }
 
 function getPartReference(mediaReference: DocumentReference, partId: string): DocumentReference {

@@ -10,11 +10,16 @@ import { useTokenSignIn, type TokenSignInOptions } from './useTokenSignIn';
  * first asks for that person's, and counts as `active` until the server refuses.
  */
 export function useAccessState(options: TokenSignInOptions): AccessState {
-  const { session } = useSyncClient();
+  const client = useSyncClient();
+  const { session } = client;
   const { access } = useSyncStatus();
   const { mutate, isError } = useTokenSignIn(options);
   useEffect(() => {
     if (access === 'revoked') mutate({ functionName: 'resumeApprovedSession', data: session });
   }, [access, mutate, session]);
+  useEffect(() => {
+    // The account may have been erased from another device.
+    if (access === 'erased') void client.eraseLocalData();
+  }, [access, client]);
   return access === 'revoked' && !isError ? 'active' : access;
 }

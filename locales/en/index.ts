@@ -8,6 +8,7 @@ import company from './company';
 import counter from './counter';
 import counts from './counts';
 import edits from './edits';
+import erasure from './erasure';
 import home from './home';
 import imports from './imports';
 import inspections from './inspections';
@@ -41,6 +42,7 @@ export const en = mergeAreas(
   counter,
   counts,
   edits,
+  erasure,
   home,
   imports,
   inspections,

@@ -9,7 +9,9 @@ export const sessionSlice = createSlice({
   reducers: {
     startSession: (_state, action: PayloadAction<Session>) => action.payload,
     endSession: () => null,
+    /** The store resets the current user's drafts. */
+    discardDrafts: (session) => session,
   },
 });
 
-export const { startSession, endSession } = sessionSlice.actions;
+export const { startSession, endSession, discardDrafts } = sessionSlice.actions;

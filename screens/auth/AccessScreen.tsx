@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -14,8 +14,13 @@ import { colors } from '@/components/theme/tokens';
 import type { AccessState } from '@/domain/operations/protocol';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useAccessState } from '@/hooks/session/useAccessState';
+import { useAppDispatch } from '@/hooks/useInterfaceStore';
+import { useServices } from '@/hooks/useServices';
 import { useSignInOptions } from '@/hooks/useSignIn';
 import { useSignOut } from '@/hooks/useSignOut';
+import { discardDrafts } from '@/redux/slices/sessionSlice';
+import { DeleteAccountSheet } from '@/screens/settings/DeleteAccountSheet';
+import { deleteDraftPhotos } from '@/services/media/draftPhotos';
 
 import { AuthLayout } from './AuthLayout';
 import { SignOutSheet } from './SignOutSheet';
@@ -58,21 +63,38 @@ function FirstLoadProgress() {
   );
 }
 
+function useDraftErasure(isErased: boolean): void {
+  const { fileStore } = useServices();
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (!isErased) return;
+    dispatch(discardDrafts());
+    void deleteDraftPhotos(fileStore);
+  }, [dispatch, fileStore, isErased]);
+}
+
 /** Shown to a signed-in user without a replica: during the first load, before approval, or after access ended. */
 export function AccessScreen() {
   const { t } = useTranslation();
   const access = useAccessState(useSignInOptions());
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const canDeleteAccount = access === 'pending' || access === 'disabled';
+  useDraftErasure(access === 'erased');
   return (
     <AuthLayout>
       <AccessMessage access={access} />
       <FirstLoadProgress />
-      {access === 'revoked' ? (
-        <Button label={t('auth.signInAgain')} onPress={signOut} />
+      {access === 'revoked' || access === 'erased' ? (
+        <Button label={t(access === 'erased' ? 'common.done' : 'auth.signInAgain')} onPress={signOut} />
       ) : (
         <Button variant="text" label={t('auth.signOut')} onPress={() => setIsSigningOut(true)} />
       )}
+      {canDeleteAccount && (
+        <Button variant="text" label={t('erasure.account.action')} onPress={() => setIsDeleting(true)} />
+      )}
+      {canDeleteAccount && isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </AuthLayout>
   );

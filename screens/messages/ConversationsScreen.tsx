@@ -28,7 +28,7 @@ function ConversationCard({ conversation, onPress }: { conversation: Conversatio
   const user = useCurrentUser();
   const name = useRecord('users', getOtherUserId(conversation, user.id))?.displayName ?? '';
   const count = countUnreadMessages(conversation, user.id);
-  const text = conversation.lastMessagePreview ?? t('photos.photo');
+  const text = (conversation.lastMessagePreview ?? t('photos.photo')) || t('erasure.erasedMessage');
   return (
     <ListCard
       leading={<Avatar name={name} />}

@@ -85,6 +85,9 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   tasks_to_reassign: [ClipboardList, 'warning'],
   address_attached: [KeyRound, 'warning'],
   own_address_attached: [KeyRound, 'info'],
+  account_deleted: [UserX, 'warning'],
+  company_deletion_scheduled: [CalendarClock, 'danger'],
+  company_restored: [CircleCheck, 'success'],
 };
 
 /** A kind that a newer release wrote gets the bell. */

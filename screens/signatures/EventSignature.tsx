@@ -34,7 +34,7 @@ export function EventSignature({ event, signatureId }: { event: ToolEvent; signa
   const witnessText = t('signatures.witness', { name: witness?.displayName });
   const label = t('signatures.imageLabel', { name: signer?.displayName });
   // An event has the `userId` of its signature.
-  const isReadable = canReadRecord(user, 'signatures', event);
+  const isReadable = canReadRecord(user, 'signatures', event) && !signer?.erasureScope;
   return (
     <>
       <AppText>{witnessText}</AppText>

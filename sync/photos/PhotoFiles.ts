@@ -2,7 +2,7 @@ import { noop, orderBy } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import { isTruncatedImage } from '@/domain/photos/imageFormats';
-import type { PhotoVariant } from '@/domain/photos/mediaProtocol';
+import { PHOTO_VARIANTS, type PhotoVariant } from '@/domain/photos/mediaProtocol';
 import {
   listPhotoSources,
   PHOTO_COLLECTIONS,
@@ -99,6 +99,14 @@ export class PhotoFiles {
 
   deletePhotos(photos: readonly { photoId: string }[]): Promise<void> {
     return this.deleteFiles(photos.map((photo) => this.getFileName(photo)));
+  }
+
+  /** Deletes every variant of `photos`. */
+  async deleteCachedPhotos(photos: readonly PhotoSource[]): Promise<void> {
+    const fileNames = photos.flatMap((photo) =>
+      PHOTO_VARIANTS.map((variant) => this.getFileName(photo, variant)),
+    );
+    if (fileNames.length > 0) await this.cacheMutex.runTask(() => this.deleteFiles(fileNames));
   }
 
   /** Never deletes a file that waits for upload, because no other copy of it exists. */

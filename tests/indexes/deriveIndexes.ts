@@ -9,6 +9,7 @@ import { TTL_FIELD } from '@/domain/registry/documents';
 const AUTOMATICALLY_INDEXED_GROUPS = [
   'addressChanges',
   'categories',
+  'erasures',
   'importAnswers',
   'imports',
   'inspectionSchedules',

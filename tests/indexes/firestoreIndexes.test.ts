@@ -3,13 +3,14 @@ import { expect, test } from 'vitest';
 
 import { DATED_COLLECTIONS, describeRangeQuery } from '@/console/src/pages/reports/fetchDateRange';
 import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
-import { COLLECTION_NAMES, isArrayField } from '@/domain/registry/collections';
+import { COLLECTION_NAMES, COLLECTIONS, isArrayField } from '@/domain/registry/collections';
 import { TTL_COLLECTIONS } from '@/domain/registry/documents';
 import { getLookupVersion } from '@/domain/registry/formatVersions';
 import { describeChangesQuery, describePageQuery, listVisibilityFilters } from '@/domain/registry/queries';
 import { listReplicaCollections } from '@/domain/registry/visibility';
 import { ROLES } from '@/domain/roles';
 import { listLookupFields } from '@/functions/commit/lookupKeys';
+import { listErasurePasses } from '@/functions/erasure/runErasure';
 import { describeHistoryQuery, HISTORY_PARENT_FIELDS } from '@/services/backend/fetchHistory';
 
 import { deriveIndexFile, listRequiredIndexes } from './deriveIndexes';
@@ -83,6 +84,12 @@ const QUERIES_BY_FILE = {
   'functions/digest/sendCompanyDigests.ts': DIGEST_SOURCES.map(({ collection, dateField }) =>
     describeEqualityQuery(collection, dateField),
   ),
+  // `droppedPhotos` keeps its automatic indexes.
+  'functions/erasure/deleteUnlistedPhotos.ts': [],
+  'functions/erasure/purgeCompany.ts': COLLECTION_NAMES.filter(
+    (name) => COLLECTIONS[name].isRoot && 'companyId' in COLLECTIONS[name].schema.shape,
+  ).map((name) => describeEqualityQuery(name, 'companyId')),
+  'functions/erasure/runErasure.ts': listErasurePasses({ userId: 'user', identityIds: ['user'] }),
   'functions/migrations/index.ts': [describeEqualityQuery('companies', 'formatVersion')],
   'functions/sync/documentScanner.ts': describeForEveryViewer(describePageQuery),
   // It only converts the descriptions of its callers.

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { PNG } from 'pngjs';
 
 import { runScript } from '@/dev/scripts/environment';
+import { getErasureId } from '@/domain/erasure/startErasure';
 import { applyOperation } from '@/domain/operations/applyOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
@@ -78,6 +79,16 @@ function buildCompany(areas) {
   company.addRecord('migrationCursors', {
     id: SESSION.companyId,
     targetVersion: COMPANY_FORMAT_VERSION,
+    lastRecordId: null,
+  });
+  company.addRecord('erasures', {
+    id: getErasureId(SESSION.companyId, 'erased'),
+    companyId: SESSION.companyId,
+    userId: 'erased',
+    identityIds: ['erased'],
+    replacements: [],
+    replacementName: null,
+    passKey: null,
     lastRecordId: null,
   });
   fillEmptyCollections(company, areas);

@@ -67,6 +67,7 @@ export const COLLECTION_ROWS = {
   toolEvents: MEMBERS,
   seenEvents: SERVER,
   coordinatePurges: SERVER,
+  erasures: SERVER,
   toolRequests: MEMBERS,
   transfers: MEMBERS,
   transferLines: MEMBERS,
@@ -103,6 +104,7 @@ export const SERVER_COLLECTION_PATHS = [
   'companies/company-a/media/tools.tool.photo/mediaParts',
   'companies/company-a/media/tools.tool.photo/mediaUploads',
   'companies/company-a/lookupKeys',
+  'companies/company-a/droppedPhotos',
   'companies/company-a/unknownCollection',
   'companies/company-a/tools/colleague/unknownCollection',
 ];

@@ -31,6 +31,7 @@ interface ConfirmDialogProps extends DialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  isLoading?: boolean;
   /** True by default. */
   isDestructive?: boolean;
   /** A falsy result means a failure, which keeps the dialog open. */
@@ -42,6 +43,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  isLoading,
   isDestructive = true,
   onConfirm,
   onClose,
@@ -58,6 +60,7 @@ export function ConfirmDialog({
         </Button>
         <Button
           color={isDestructive ? 'danger' : undefined}
+          loading={isLoading}
           onClick={async () => (await onConfirm()) && onClose()}
         >
           {confirmLabel}

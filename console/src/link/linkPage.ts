@@ -18,17 +18,25 @@ const STYLES = `
     font-weight: 700; line-height: ${sizes.control}px; text-decoration: none; }`;
 
 /** Uses no framework, because the page opens on a stranger's phone over a weak signal. */
-export function renderLinkPage(container: HTMLElement, { kind, appUrl }: AppLink): void {
-  const locale = navigator.language.startsWith('es') ? 'es' : 'en';
-  const strings = { en, es }[locale];
-  const { title, message, hint } = strings[kind];
+export function renderPublicPage(container: HTMLElement, locale: string, contentHtml: string): void {
   document.documentElement.lang = locale;
   container.innerHTML = `
     <style>${STYLES}</style>
     <main>
       <img src="${LOGO_URL}" alt="" width="88" height="88">
       <h1>Toolmuster</h1>
-      <section><h2>${title}</h2><p>${message}</p><a>${strings.openApp}</a><p>${hint}</p></section>
+      <section>${contentHtml}</section>
     </main>`;
+}
+
+export function renderLinkPage(container: HTMLElement, { kind, appUrl }: AppLink): void {
+  const locale = navigator.language.startsWith('es') ? 'es' : 'en';
+  const strings = { en, es }[locale];
+  const { title, message, hint } = strings[kind];
+  renderPublicPage(
+    container,
+    locale,
+    `<h2>${title}</h2><p>${message}</p><a>${strings.openApp}</a><p>${hint}</p>`,
+  );
   container.querySelector('a')?.setAttribute('href', appUrl);
 }

@@ -2,8 +2,10 @@ import { Button, Loader, Progress, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
+import { useDialog } from '@/console/src/hooks/useDialog';
 import { useServices } from '@/console/src/hooks/useServices';
 import { useStoredSession } from '@/console/src/hooks/useStoredState';
+import { DeleteAccountDialog } from '@/console/src/pages/settings/DeleteAccountDialog';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useAccessState } from '@/hooks/session/useAccessState';
 
@@ -19,8 +21,10 @@ export function AccessPage({ isFieldRole = false }: { isFieldRole?: boolean }) {
   const signOut = useSignOut();
   const loadState = isOffline ? 'offline' : 'loading';
   const state = isFieldRole ? 'fieldRole' : access === 'active' ? loadState : access;
+  const textKey = state === 'erased' ? 'auth.access.erased' : (`console.access.${state}` as const);
+  const [dialog, openDialog] = useDialog();
   return (
-    <BrandLayout title={t(`console.access.${state}.title`)} message={t(`console.access.${state}.message`)}>
+    <BrandLayout title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
       {!isFieldRole && loadProgress?.totalCount ? (
         <Stack gap="xs">
           <Progress
@@ -38,6 +42,14 @@ export function AccessPage({ isFieldRole = false }: { isFieldRole?: boolean }) {
       <Button variant="default" size="md" onClick={signOut}>
         {t('auth.signOut')}
       </Button>
+      {(state === 'pending' || state === 'disabled') && (
+        <>
+          <Button variant="subtle" onClick={() => openDialog((props) => <DeleteAccountDialog {...props} />)}>
+            {t('erasure.account.action')}
+          </Button>
+          {dialog}
+        </>
+      )}
     </BrandLayout>
   );
 }

@@ -13,6 +13,7 @@ import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
+import { CompanyDeletionBanner } from './CompanyDeletionBanner';
 import { PageGate } from './PageGate';
 import { getSectionConditions, SECTION_ICONS, SECTION_NAMES } from './sections';
 import { SignOutButton } from './SignOutButton';
@@ -74,6 +75,7 @@ export function Shell() {
         <SignOutButton />
       </AppShell.Navbar>
       <AppShell.Main>
+        <CompanyDeletionBanner />
         <Suspense key={currentSection} fallback={<LoadingState />}>
           <PageGate conditions={getSectionConditions(currentSection)}>
             <Outlet />

@@ -13,6 +13,8 @@ const SKIPPED_CONTROL_KEYS = [
   'Take photo',
   'From library',
   'Sign out',
+  'Delete my account',
+  'Who runs this service',
   'Español',
   'Allow camera',
   'Type a code',

@@ -51,6 +51,7 @@ export function listScreenVisits(company) {
       ['Conversation', { userId: 'foreman' }],
       ['Settings'],
       ['OwnAddress'],
+      ['Privacy'],
       ['SyncQueue'],
       ['SampleLabels'],
     ],

@@ -13,7 +13,9 @@ import { listPeople, type Person } from './people';
 /** Finds the records that `applicant` may already have. `candidates` starts with the likeliest. */
 export function matchApplicant(source: RecordSource, actor: User, applicant: Person, now: Timestamp) {
   const { matchedUserId } = getContact(source, applicant.id);
-  const people = listPeople(source, now).filter(({ id, state }) => state !== 'pending' && id !== actor.id);
+  const people = listPeople(source, now).filter(
+    ({ id, state, erasureScope }) => state !== 'pending' && !erasureScope && id !== actor.id,
+  );
   const addressMatches = people.filter(
     (person) =>
       person.id === matchedUserId || intersection(listAddresses(person), listAddresses(applicant)).length > 0,

@@ -1,5 +1,6 @@
 import {
   Check,
+  Eraser,
   IdCard,
   PackageSearch,
   Pencil,
@@ -22,6 +23,7 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser } from '@/hooks/data/useRecords';
 
 import { ApproveDialog } from './ApproveDialog';
+import { ErasePersonDialog } from './ErasePersonDialog';
 import type { Person } from './people';
 import { ProfileDialog } from './ProfileDialog';
 import { RoleDialog } from './RoleDialog';
@@ -83,16 +85,22 @@ export function usePersonActions(openDialog: OpenDialog) {
       ];
     if (state === 'disabled')
       return [
-        profileAction,
+        !person.erasureScope && profileAction,
         {
           label: t('console.reports.recovery.title'),
           icon: PackageSearch,
           onSelect: () => navigate('/reports/recovery'),
         },
-        {
+        !person.erasureScope && {
           label: t('console.people.enable'),
           icon: UserCheck,
           onSelect: () => enableUser({ userId }, savedOptions),
+        },
+        person.erasureScope !== 'dataAndName' && {
+          label: t(person.erasureScope ? 'erasure.person.nameAction' : 'erasure.person.action'),
+          icon: Eraser,
+          isDestructive: true,
+          onSelect: () => openDialog((props) => <ErasePersonDialog person={person} {...props} />),
         },
       ];
     return [

@@ -9,7 +9,9 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { CertificationTypesPanel } from './CertificationTypesPanel';
 import { CompanyPanel } from './CompanyPanel';
 import { JoinCodePanel } from './JoinCodePanel';
+import { OfficeContactPanel } from './OfficeContactPanel';
 import { OwnAddressPanel } from './OwnAddressPanel';
+import { PrivacyPanels } from './PrivacyPanels';
 import { RemindersPanel } from './RemindersPanel';
 
 export function SettingsPage() {
@@ -27,9 +29,11 @@ export function SettingsPage() {
         />
         <OwnAddressPanel />
         {canUpdateCompany && <CompanyPanel />}
+        {canUpdateCompany && <OfficeContactPanel />}
         {canUpdateCompany && <RemindersPanel />}
         {canReplaceJoinCode && <JoinCodePanel />}
         {canUpdateCompany && <CertificationTypesPanel />}
+        <PrivacyPanels />
       </Stack>
     </Page>
   );

@@ -1,0 +1,3 @@
+const { version } = require('../package.json');
+
+module.exports = ({ config }) => ({ ...config, version });
