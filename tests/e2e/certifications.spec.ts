@@ -1,9 +1,12 @@
+import { readFile } from 'node:fs/promises';
+
 import execa from 'execa';
 
 import { getRelativeDate, getSampleImage } from '@/functions/demo/sample/sampleValues';
 import { formatCalendarDate } from '@/lib/formatTime';
 import { getTranslator } from '@/locales/translator';
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
+import { extractPdfText } from '@/tests/support/extractPdfText';
 
 import { choosePhoto } from './support/choosePhoto';
 import { downloadWith, openConsole, submitDialog } from './support/console';
@@ -93,7 +96,7 @@ test('acceptance 25: a wrongly verified card is revoked, and Inspector mode show
   await expect(findText(crewPage, `No. ${incorrectNumber}`)).toBeHidden();
 
   const pdfPath = await downloadWith(consolePage, 'PDF of valid cards');
-  const pdfText = (await execa('pdftotext', [pdfPath, '-'])).stdout;
+  const pdfText = await extractPdfText(await readFile(pdfPath));
   expect(pdfText).toContain(correctNumber);
   expect(pdfText).not.toContain(incorrectNumber);
   expect((await execa('pdfimages', ['-list', pdfPath])).stdout.match(/jpeg/g)).toHaveLength(1);

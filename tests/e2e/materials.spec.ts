@@ -1,8 +1,9 @@
-import execa from 'execa';
+import { readFile } from 'node:fs/promises';
 
 import { DAY_MS } from '@/domain/time';
 import { toZonedDate } from '@/domain/timeZones';
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
+import { extractPdfText } from '@/tests/support/extractPdfText';
 import { addBin, addReorder } from '@/tests/support/fieldRecords';
 import { getLabelUrl } from '@/tests/support/testCompany';
 
@@ -85,7 +86,7 @@ test("the console orders a supplier's drafts as a numbered PDF", async ({ openPa
   );
   const page = await openConsole(openPage, { company, userId: 'warehouse', path: '/#/reorders' });
   const downloadText = async (buttonName) =>
-    (await execa('pdftotext', ['-layout', await downloadWith(page, buttonName), '-'])).stdout;
+    extractPdfText(await readFile(await downloadWith(page, buttonName)));
   await findButton(page, 'Order all: Northside').click();
   const expectedText = /PO-0001.*Northside.*Wire nuts.*20 ea/s;
   expect(await downloadText('Create order')).toMatch(expectedText);

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import execa from 'execa';
 import pdfMake from 'pdfmake';
 
 import { consoleI18n } from '@/console/src/locales/i18n';
@@ -22,8 +21,4 @@ export function createTestPdf(document, options = {}) {
     fontSources,
     ...options,
   });
-}
-
-export async function extractPdfText(pdf) {
-  return (await execa('pdftotext', ['-layout', '-', '-'], { input: Buffer.from(pdf) })).stdout;
 }

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import execa from 'execa';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 
 import { classifyScannedCode } from '@/domain/tools/toolCodes';
+import { extractPdfText } from '@/tests/support/extractPdfText';
 import { addBin } from '@/tests/support/fieldRecords';
 import { addTool, createTestCompany, getLabelUrl } from '@/tests/support/testCompany';
 
@@ -47,9 +47,8 @@ test.each([
 test('names in any script print inside their label', async () => {
   const printedNames = ['Peña ½” Nguyễn', 'Дрель Ωμέγα'];
   const names = [...printedNames, '电钻 ड्रिल 👩‍🔧', 'مثقاب מקדחה', 'W'.repeat(120), 'a\u0000\nb '.repeat(24)];
-  const input = Buffer.from(await createToolPdf(names, LABEL_LAYOUTS.roll));
-  const { stdout } = await execa('pdftotext', ['-bbox', '-', '-'], { input });
-  const words = [...stdout.matchAll(/xMax="([\d.]+)" yMax="([\d.]+)">(.*?)</g)];
+  const markup = await extractPdfText(await createToolPdf(names, LABEL_LAYOUTS.roll), '-bbox');
+  const words = [...markup.matchAll(/xMax="([\d.]+)" yMax="([\d.]+)">(.*?)</g)];
 
   for (const text of [...printedNames, '□□', 'Eléctrica Muñoz'])
     expect(words.map((word) => word[3]).join(' ')).toContain(text);

@@ -4,7 +4,8 @@ import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { createTestPdf, extractPdfText } from '@/tests/support/documentPdf';
+import { createTestPdf } from '@/tests/support/documentPdf';
+import { extractPdfText } from '@/tests/support/extractPdfText';
 
 import { getPaperSize } from './documentBlocks';
 

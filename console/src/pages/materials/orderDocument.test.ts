@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { consoleI18n } from '@/console/src/locales/i18n';
 import { groupBySupplier, toOrderPayload } from '@/domain/materials/purchaseOrders';
-import { createTestPdf, extractPdfText } from '@/tests/support/documentPdf';
+import { createTestPdf } from '@/tests/support/documentPdf';
+import { extractPdfText } from '@/tests/support/extractPdfText';
 import { importText } from '@/tests/support/importFiles';
 import { createTestCompany } from '@/tests/support/testCompany';
 
