@@ -54,7 +54,7 @@ service cloud.firestore {
 
         allow read: if collection in [
           'purchaseOrders', 'orderCounters',
-          'prices', 'toolPeriods', 'repairs',
+          'prices', 'toolPeriods', 'repairs', 'theftReports', 'theftLines',
           'toolPurchases', 'itemExtras', 'imports', 'importOrigins', 'importAnswers', 'removedRecords'
         ]
           && isActiveMember() && (getUser().role == 'warehouse' || isManager());

@@ -11,6 +11,7 @@ const TARGET_GETTERS: Record<LinkCollectionName, TargetGetter> &
   tools: (toolId) => ['Tool', { toolId }],
   kits: (kitId) => ['Kit', { kitId }],
   pools: (poolId) => ['Pool', { poolId }],
+  places: (placeId) => ['ToolList', { placeId }],
   transfers: (transferId) => ['TransferDetail', { transferId }],
   counts: (countId) => ['CountDetail', { countId }],
   bins: (binId) => ['Bin', { binId }],

@@ -9,12 +9,14 @@ import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 import { createIndexedDbFileStore, createIndexedDbKeyValueStore } from '@/services/storage/indexedDbStores';
 
 import { fetchCollection } from './export/fetchCollection';
+import { fetchConditionEvents } from './pages/reports/fetchConditionEvents';
 import { fetchDateRange, type RangeCollection } from './pages/reports/fetchDateRange';
 
 const DATABASE_NAME = 'toolmuster-console';
 
 export interface ConsoleServices extends DataServices {
   fetchCollection(user: User, collection: CollectionName): Promise<BaseRecord[]>;
+  fetchConditionEvents(user: User): Promise<RecordTypes['toolEvents'][]>;
   fetchDateRange<C extends RangeCollection>(
     user: User,
     collection: C,
@@ -31,6 +33,7 @@ export function createBrowserServices(clients: FirebaseClients, linkHost: string
     mediaStore: createHttpMediaStore(clients),
     connectivity: browserConnectivity,
     fetchCollection: (user, collection) => fetchCollection(clients.firestore, user, collection),
+    fetchConditionEvents: (user) => fetchConditionEvents(clients.firestore, user),
     fetchDateRange: (user, collection, range) => fetchDateRange(clients.firestore, user, collection, range),
     createUuid: () => crypto.randomUUID(),
   };

@@ -104,6 +104,20 @@ export const reportDamaged = defineOperation({
   },
 });
 
+/** Makes `tool` missing and cancels its pending line. Returns the ID of whoever was responsible for it. */
+export function recordMissing(
+  context: OperationContext,
+  tool: Tool,
+  details: Partial<RecordFields<'toolEvents'>>,
+  notifier: ToolNotifier,
+): string | null {
+  const lastHolderUserId = getResponsibleUserId(context, tool);
+  recordToolEvent(context, tool.id, 'missing', { ...details, placeId: tool.expectedPlaceId });
+  cancelPendingLine(context, tool, notifier);
+  changeCustody(context, tool.id, { status: 'missing', holderUserId: null, lastHolderUserId });
+  return lastHolderUserId;
+}
+
 /** Reports one tool or some units of one pool with photos, or several tools from the reporter's own count. */
 export const reportMissing = defineOperation({
   schema: z
@@ -130,20 +144,13 @@ export const reportMissing = defineOperation({
     function reportTool(tool: Tool, notifier: ToolNotifier): void {
       assertToolCheck(tool, getMissingReportError(context, context.user, tool));
       assertToolCheck(tool, count && getCountEvidenceError(count, tool));
-      const responsibleUserId = getResponsibleUserId(context, tool);
-      recordToolEvent(context, tool.id, 'missing', {
+      const details = {
         note,
         // A photo belongs to one record, so the first unit's event takes them all.
         pendingPhotos: pendingPhotos.splice(0),
         countId: count?.id ?? null,
-        placeId: tool.expectedPlaceId,
-      });
-      cancelPendingLine(context, tool, notifier);
-      changeCustody(context, tool.id, {
-        status: 'missing',
-        holderUserId: null,
-        lastHolderUserId: responsibleUserId,
-      });
+      };
+      const responsibleUserId = recordMissing(context, tool, details, notifier);
       notifier.addTool([...warehouseUserIds, responsibleUserId], 'tool_missing', tool, {
         params: { note: note ?? '' },
         target: count ? { collection: 'counts', id: count.id } : undefined,

@@ -144,6 +144,8 @@ export const ERASURE_RULES: { [C in CollectionName]: ErasureRule<RecordTypes[C]>
   seenEvents: 'companyRecord',
   stockMoves: 'companyRecord',
   tasks: 'companyRecord',
+  theftLines: 'companyRecord',
+  theftReports: 'companyRecord',
   toolEvents: 'companyRecord',
   toolPeriods: 'companyRecord',
   toolPurchases: 'companyRecord',

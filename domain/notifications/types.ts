@@ -11,6 +11,7 @@ import type { ProjectNotificationKind } from '@/domain/projects/types';
 import type { RecordTypes } from '@/domain/records/types';
 import type { RequestNotificationKind } from '@/domain/requests/types';
 import type { SignatureNotificationKind } from '@/domain/signatures/types';
+import type { TheftNotificationKind } from '@/domain/thefts/types';
 import type { ToolNotificationKind } from '@/domain/tools/types';
 
 /** Each kind has a message under `notificationKinds` in `locales/`. */
@@ -27,6 +28,7 @@ export type NotificationKind =
   | ProjectNotificationKind
   | RequestNotificationKind
   | SignatureNotificationKind
+  | TheftNotificationKind
   | ToolNotificationKind;
 
 export type Notification = RecordTypes['notifications'];

@@ -22,5 +22,6 @@ export * from '@/domain/removal/collections';
 export * from '@/domain/repairs/collections';
 export * from '@/domain/requests/collections';
 export * from '@/domain/signatures/collections';
+export * from '@/domain/thefts/collections';
 export * from '@/domain/tools/collections';
 export * from '@/domain/warnings/collections';

@@ -29,6 +29,7 @@ import { rentalOperations } from '@/domain/rentals/operations';
 import { repairOperations } from '@/domain/repairs/operations';
 import { requestOperations } from '@/domain/requests/operations';
 import { signatureOperations } from '@/domain/signatures/operations';
+import { theftOperations } from '@/domain/thefts/operations';
 import { toolOperations } from '@/domain/tools/operations';
 import { addWarningRecording } from '@/domain/warnings/recordWarnings';
 
@@ -58,6 +59,7 @@ export const OPERATIONS = {
   ...repairOperations,
   ...requestOperations,
   ...addWarningRecording(signatureOperations),
+  ...theftOperations,
   ...toolOperations,
   // These extend operations above.
   ...jobOperations,

@@ -26,6 +26,7 @@ import requests from './requests';
 import scan from './scan';
 import sync from './sync';
 import tags from './tags';
+import thefts from './thefts';
 import toolRecord from './toolRecord';
 import toolRequests from './toolRequests';
 import tools from './tools';
@@ -60,6 +61,7 @@ export const es = mergeAreas(
   scan,
   sync,
   tags,
+  thefts,
   toolRecord,
   toolRequests,
   tools,

@@ -47,6 +47,8 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   rental_returned: [TOOL_STATUS_ICONS.returned_to_vendor, 'neutral'],
   custody_restored: [TOOL_STATUS_ICONS.in_transit, 'info'],
   tool_retired: [TOOL_STATUS_ICONS.retired, 'neutral'],
+  theft_reported: [TOOL_STATUS_ICONS.missing, 'danger'],
+  theft_withdrawn: [CircleCheck, 'success'],
   pool_shortfall: [TOOL_STATUS_ICONS.missing, 'warning'],
   count_missing_tools: [TOOL_STATUS_ICONS.missing, 'warning'],
   request_submitted: [Hand, 'info'],

@@ -175,14 +175,17 @@ test('each dashboard figure opens its list, and exports reach past the replica',
 
   for (const [linkName, rowText] of Object.entries({
     '1 Transfer waiting over a day': 'Drill 2',
-    '1 Item low on stock': 'Wire',
+    '1 Item to order': 'Wire',
     '1 Card expired or due soon': 'Alex Crew',
     'In transit 1': 'Drill 2',
     'Van 2 1': 'Drill 1',
   })) {
     await openSection(page, 'Dashboard');
     await page.getByRole('link', { name: linkName }).click();
-    await expect(page.getByRole('row')).toHaveText([/./, new RegExp(rowText)]);
+    await expect(page.getByRole('row').filter({ hasNotText: /^Total/ })).toHaveText([
+      /./,
+      new RegExp(rowText),
+    ]);
   }
   await chooseRowAction(page, 'TL-1', 'Tool history');
   await expect(findRow(page, 'Transferred')).toBeVisible();

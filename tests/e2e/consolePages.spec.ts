@@ -15,7 +15,7 @@ import { listAxeViolations } from './support/screenAudits';
 const FILE_TEXT = 'Código,Nombre,Lugar,Responsable\nA-1,Taladro,Camión 7,Nadie\nA-1,Sierra,,';
 const DATE_WORDS = 'ene feb mar abr may jun jul ago sep oct nov dic am pm';
 const DATA_FIELD =
-  /\.(?:name|displayName|title|category|make|model|vendor|rentalVendor|unit|note|email|assetNo|sku|number|certificationTypes\.\d+)$/;
+  /\.(?:name|displayName|title|category|make|model|vendor|rentalVendor|unit|note|email|assetNo|serialNumber|sku|number|certificationTypes\.\d+)$/;
 
 function listWords(text) {
   return text.toLowerCase().match(/(?<![\p{L}\d])\p{L}{2,}(?![\p{L}\d])/gu) ?? [];
@@ -75,8 +75,10 @@ test('every console page is in Spanish and has no serious accessibility violatio
     'cards/crew',
     `projects/${company.listRecords('planSheets')[0].projectId}`,
     ...listReportNames(true).map(
-      (name) => `reports/${name}?tool=${company.listRecords('toolEvents').at(-1).toolId}`,
+      (name) => `reports/${name}?person=crew&tool=${company.listRecords('toolEvents').at(-1).toolId}`,
     ),
+    'reports/theft/new?place=van-2',
+    `reports/theft/${company.listRecords('theftReports')[0].id}`,
   ]) {
     await openPath(path);
     await auditPage(path);

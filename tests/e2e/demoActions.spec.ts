@@ -17,6 +17,7 @@ const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlac
   declineUser renameUser changeRole changeAddresses disableUser enableUser revokeSessions createProject
   updateProject createPlanSheet updatePlanSheet deletePlanSheet restoreSheetRevision attachPhoto discardPhoto
   createInspectionSchedule updateInspectionSchedule
+  reportTheft updateTheftReport withdrawTheftLines
   initializeTimeZone updateCategory mergeCategory separateCategory`.split(/\s+/);
 
 function seedCompany(isDemo) {

@@ -61,6 +61,9 @@ const QUERIES_BY_FILE = {
     collection,
     filters: listVisibilityFilters(viewer, collection),
   })),
+  'console/src/pages/reports/fetchConditionEvents.ts': ['type', 'reasonCode'].map((field) =>
+    describeEqualityQuery('toolEvents', field),
+  ),
   'console/src/pages/reports/fetchDateRange.ts': [
     describeEqualityQuery('toolPeriods', 'months'),
     ...DATED_COLLECTIONS.map((collection) => describeRangeQuery({ role: 'manager' }, collection)),

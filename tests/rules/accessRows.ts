@@ -51,6 +51,8 @@ export const COLLECTION_ROWS = {
   prices: OFFICE,
   toolPeriods: OFFICE,
   repairs: OFFICE,
+  theftReports: OFFICE,
+  theftLines: OFFICE,
   toolPurchases: OFFICE,
   itemExtras: OFFICE,
   purchaseOrders: OFFICE,

@@ -17,6 +17,8 @@ import { ProjectsPage } from '@/console/src/pages/projects/ProjectsPage';
 import { RepairsPage } from '@/console/src/pages/repairs/RepairsPage';
 import { ReportPage } from '@/console/src/pages/reports/ReportPage';
 import { ReportsPage } from '@/console/src/pages/reports/ReportsPage';
+import { NewTheftPage } from '@/console/src/pages/reports/theft/NewTheftPage';
+import { TheftReportPage } from '@/console/src/pages/reports/theft/TheftReportPage';
 import { RequestsPage } from '@/console/src/pages/requests/RequestsPage';
 import { SettingsPage } from '@/console/src/pages/settings/SettingsPage';
 import { ToolsPage } from '@/console/src/pages/tools/ToolsPage';
@@ -57,6 +59,8 @@ export const ROUTES: RouteObject[] = [
       { path: 'reports', Component: ReportsPage },
       { path: 'reports/:reportName', Component: ReportPage },
       { path: 'archive', Component: ArchivePage },
+      { path: 'reports/theft/new', Component: NewTheftPage },
+      { path: 'reports/theft/:reportId', Component: TheftReportPage },
       { path: 'settings', Component: SettingsPage },
       { path: '*', element: <Navigate to="/dashboard" replace /> },
     ],

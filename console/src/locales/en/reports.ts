@@ -1,5 +1,10 @@
+import dashboard from './dashboard';
+import valueReports from './valueReports';
+
 export default {
+  ...dashboard,
   reports: {
+    ...valueReports,
     jobCost: {
       title: 'Job cost',
       description: 'Tool-days at their day rate, plus the materials used.',

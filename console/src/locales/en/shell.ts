@@ -131,18 +131,6 @@ export default {
       hint: 'They hand out tools and take them back. It can be you.',
     },
   },
-  dashboard: {
-    byStatus: 'Tools by status',
-    byPlace: 'Tools by place',
-    overdue_one: 'Transfer waiting over a day',
-    overdue_other: 'Transfers waiting over a day',
-    lowStock_one: 'Item low on stock',
-    lowStock_other: 'Items low on stock',
-    inspections_one: 'Inspection overdue or due soon',
-    inspections_other: 'Inspections overdue or due soon',
-    expiring_one: 'Card expired or due soon',
-    expiring_other: 'Cards expired or due soon',
-  },
   settings: {
     languageHint: 'For this console and your emails.',
     company: 'Company',

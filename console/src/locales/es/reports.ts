@@ -1,7 +1,12 @@
 import type en from '@/console/src/locales/en/reports';
 
+import dashboard from './dashboard';
+import valueReports from './valueReports';
+
 export default {
+  ...dashboard,
   reports: {
+    ...valueReports,
     jobCost: {
       title: 'Costo por obra',
       description: 'Los días de herramienta a su tarifa diaria, más los materiales usados.',

@@ -142,18 +142,6 @@ export default {
       hint: 'Esa persona entrega y recibe herramientas. Puedes ser tú.',
     },
   },
-  dashboard: {
-    byStatus: 'Herramientas por estado',
-    byPlace: 'Herramientas por lugar',
-    overdue_one: 'Transferencia con más de un día',
-    overdue_other: 'Transferencias con más de un día',
-    lowStock_one: 'Artículo bajo el mínimo',
-    lowStock_other: 'Artículos bajo el mínimo',
-    inspections_one: 'Inspección vencida o por vencer',
-    inspections_other: 'Inspecciones vencidas o por vencer',
-    expiring_one: 'Tarjeta vencida o por vencer',
-    expiring_other: 'Tarjetas vencidas o por vencer',
-  },
   settings: {
     languageHint: 'Para esta consola y tus correos.',
     company: 'Empresa',

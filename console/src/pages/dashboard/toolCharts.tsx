@@ -1,25 +1,27 @@
 import { DonutChart } from '@mantine/charts';
 import { Anchor, Box, Center, Group, Progress, Text } from '@mantine/core';
 import { orderBy, sumBy } from 'es-toolkit';
-import { useCallback, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 
 import { colors, tones } from '@/components/theme/tokens';
 import { Panel } from '@/console/src/components/Page';
-import { listToolsAt, UNPLACED_GROUPS } from '@/console/src/pages/tools/toolsByPlace';
+import type { PlaceValueRow } from '@/console/src/pages/reports/usePlaceValues';
 import { countToolsByStatus } from '@/domain/tools/homeSummary';
-import type { ToolStatus } from '@/domain/tools/types';
+import type { DisplayStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 const MAX_PLACE_BAR_COUNT = 8;
-const STATUS_COLORS: Record<ToolStatus, string> = {
+const STATUS_COLORS: Record<DisplayStatus, string> = {
   available: tones.success.text,
   in_use: tones.info.text,
   in_transit: colors.accent,
   damaged: tones.danger.text,
   missing: colors.navy,
   retired: colors.inputBorder,
+  at_shop: tones.warning.text,
+  returned_to_vendor: tones.neutral.text,
 };
 
 function ChartRow({ path, value, children }: PropsWithChildren<{ path: string; value: number }>) {
@@ -78,24 +80,11 @@ export function StatusChart() {
   );
 }
 
-export function PlaceChart() {
+export function PlaceChart({ rows }: { rows: PlaceValueRow[] }) {
   const { t } = useTranslation();
-  const bars = useRecordSelector(
-    useCallback(
-      (view) => {
-        const groups = [
-          ...view.listRecords('places').filter((place) => !place.parentPlaceId),
-          ...UNPLACED_GROUPS.map((id) => ({ id, name: t(`console.tools.groups.${id}`) })),
-        ].map(({ id, name }) => ({ id, name, value: listToolsAt(view, id).length }));
-        return orderBy(
-          groups.filter(({ value }) => value > 0),
-          ['value'],
-          ['desc'],
-        ).slice(0, MAX_PLACE_BAR_COUNT);
-      },
-      [t],
-    ),
-  );
+  const bars = orderBy(rows, ['toolCount'], ['desc'])
+    .filter(({ toolCount }) => toolCount > 0)
+    .slice(0, MAX_PLACE_BAR_COUNT);
   return (
     <Panel
       title={t('console.dashboard.byPlace')}
@@ -106,14 +95,14 @@ export function PlaceChart() {
       }
     >
       <div>
-        {bars.map(({ id, name, value }) => (
+        {bars.map(({ id, name, toolCount: value }) => (
           <ChartRow key={id} path={`/tools?place=${id}`} value={value}>
             <Text component="span" inherit truncate w="40%">
               {name}
             </Text>
             <Progress.Root size={14} flex={1} bg={colors.track}>
               <Progress.Section
-                value={(100 * value) / (bars[0]?.value ?? value)}
+                value={(100 * value) / (bars[0]?.toolCount ?? value)}
                 color={colors.accent}
                 withAria={false}
               />

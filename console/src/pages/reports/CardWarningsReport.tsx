@@ -17,11 +17,13 @@ const createColumns: ColumnFactory<CardWarning> = (t, view) => [
   {
     header: t('console.reports.person'),
     getValue: (warning) => getUserName(view, warning.userId),
+    getLinkTarget: (warning) => ({ collection: 'users', id: warning.userId }),
     width: 130,
   },
   {
     header: t('console.fields.assetNo'),
     getValue: (warning) => view.getRecord('tools', warning.toolId)?.assetNo ?? '',
+    getLinkTarget: (warning) => ({ collection: 'tools', id: warning.toolId }),
     width: 120,
   },
   {

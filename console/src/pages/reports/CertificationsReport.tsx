@@ -14,7 +14,12 @@ import { listCertificationRows, type CertificationRow } from './reportRows';
 import { ReportTable } from './ReportTable';
 
 const createColumns: ColumnFactory<CertificationRow> = (t, view) => [
-  { header: t('console.reports.person'), getValue: (card) => getUserName(view, card.userId), width: 180 },
+  {
+    header: t('console.reports.person'),
+    getValue: (card) => getUserName(view, card.userId),
+    getLinkTarget: (card) => ({ collection: 'users', id: card.userId }),
+    width: 180,
+  },
   { header: t('console.common.type'), getValue: (card) => card.type, width: 180 },
   { header: t('certifications.number'), getValue: (card) => card.number, width: 170 },
   { header: t('console.reports.issuedOn'), getValue: (card) => card.issuedOn, isHidden: true },

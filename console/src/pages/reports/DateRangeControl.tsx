@@ -17,7 +17,7 @@ interface DateRangeProps {
 }
 
 /** Returns a text such as "December 2026" for `2026-12`. */
-function formatMonth(locale: string, month: string): string {
+export function formatMonth(locale: string, month: string): string {
   return new Date(month).toLocaleDateString(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' });
 }
 

@@ -18,6 +18,7 @@ const createLineColumns: ColumnFactory<CostLine> = (t, view) => {
     {
       header: t('console.fields.name'),
       getValue: (line) => view.getRecord(line.collection, line.recordId)?.name ?? '',
+      getLinkTarget: (line) => ({ collection: line.collection, id: line.recordId }),
       width: 230,
       isWrapped: true,
     },

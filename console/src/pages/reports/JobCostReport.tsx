@@ -19,8 +19,7 @@ import { DateRangeControl } from './DateRangeControl';
 import { JobCostDetail } from './JobCostDetail';
 import { ReportTable } from './ReportTable';
 import { useDateRange } from './useDateRange';
-
-const MONEY_TOTAL = { type: 'money', hasTotal: true } as const;
+import { MONEY_TOTAL } from './valueColumns';
 
 const createJobColumns: ColumnFactory<JobCost> = (t, view) => [
   {

@@ -7,14 +7,24 @@ import { PageGate } from '@/console/src/shell/PageGate';
 
 import { CardWarningsReport } from './CardWarningsReport';
 import { CertificationsReport } from './CertificationsReport';
+import { HoldingsReport } from './HoldingsReport';
+import { IdleReport } from './IdleReport';
 import { JobCostReport } from './JobCostReport';
+import { LossesReport } from './LossesReport';
 import { CountsReport, UsageReport } from './periodReports';
 import { listReportNames, type ReportName } from './reportNames';
+import { TheftList } from './theft/TheftList';
 import { ToolHistoryReport } from './ToolHistoryReport';
 import { HoldersReport, MissingOrDamagedReport, RecoveryReport, TransfersReport } from './toolReports';
+import { ValueReport } from './ValueReport';
 
 const REPORTS: Record<ReportName, ComponentType> = {
   jobCost: JobCostReport,
+  losses: LossesReport,
+  idle: IdleReport,
+  value: ValueReport,
+  theft: TheftList,
+  holdings: HoldingsReport,
   holders: HoldersReport,
   problems: MissingOrDamagedReport,
   transfers: TransfersReport,

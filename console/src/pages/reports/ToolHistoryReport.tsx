@@ -8,7 +8,9 @@ import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 import type { ToolEvent } from '@/domain/tools/types';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { formatReason } from '@/lib/formatMessages';
 import { formatOverdueHandover } from '@/lib/formatWarnings';
 
@@ -26,11 +28,20 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
     isHidden: true,
   },
   { header: t('console.reports.event'), getValue: (event) => t(`toolEvents.${event.type}`), width: 170 },
-  { header: t('console.reports.by'), getValue: (event) => getUserName(view, event.userId) },
-  { header: t('console.reports.to'), getValue: (event) => getUserName(view, event.toUserId) },
+  {
+    header: t('console.reports.by'),
+    getValue: (event) => getUserName(view, event.userId),
+    getLinkTarget: (event) => ({ collection: 'users', id: event.userId }),
+  },
+  {
+    header: t('console.reports.to'),
+    getValue: (event) => getUserName(view, event.toUserId),
+    getLinkTarget: (event) => ({ collection: 'users', id: event.toUserId }),
+  },
   {
     header: t('console.fields.placeName'),
     getValue: (event) => getPlaceLabel(view, event.placeId),
+    getLinkTarget: (event) => ({ collection: 'places', id: event.placeId }),
     width: 180,
     isWrapped: true,
   },
@@ -53,11 +64,14 @@ export function ToolHistoryReport() {
   const { t } = useTranslation();
   const [toolId, setToolId] = useSearchParam('tool');
   const tools = useRecordOptions('tools');
+  // An archived tool is not among the options.
+  const tool = useRecordSelector((view) => includeRemovedRecords(view).getRecord('tools', toolId));
+  const toolLabel = tool && `${tool.assetNo} · ${tool.name}`;
   return (
     <>
       <SearchSelect
         aria-label={t('console.reports.chooseTool')}
-        placeholder={t('console.reports.chooseTool')}
+        placeholder={toolLabel ?? t('console.reports.chooseTool')}
         data={tools}
         value={toolId}
         onChange={setToolId}
@@ -68,7 +82,7 @@ export function ToolHistoryReport() {
           {(events) => (
             <FilteredRangeReport
               name="history"
-              subject={tools.find((tool) => tool.value === toolId)?.label}
+              subject={toolLabel}
               rows={events}
               getTime={getEventTime}
               createColumns={createColumns}

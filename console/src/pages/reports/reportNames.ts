@@ -1,18 +1,28 @@
 import {
   Calculator,
+  CirclePause,
   ClipboardCheck,
+  Coins,
   History,
   Hourglass,
   IdCard,
   Package,
   PackageSearch,
   ShieldAlert,
+  Signature,
+  Siren,
+  TrendingDown,
   TriangleAlert,
   UserRound,
 } from 'lucide-react';
 
 export const REPORT_ICONS = {
   jobCost: Calculator,
+  losses: TrendingDown,
+  idle: CirclePause,
+  value: Coins,
+  theft: Siren,
+  holdings: Signature,
   holders: UserRound,
   problems: TriangleAlert,
   transfers: Hourglass,

@@ -18,12 +18,13 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 
-export type RecoveryRow = Tool & { personName: string; isUncertain: boolean };
+export type RecoveryRow = Tool & { personId: string; personName: string; isUncertain: boolean };
 
 export function listRecoveryRows(source: RecordSource): RecoveryRow[] {
   return source.queryRecords('users', 'status', 'disabled').flatMap((user) =>
     listToolsToRecover(source, user).map((tool) => ({
       ...tool,
+      personId: user.id,
       personName: user.displayName,
       isUncertain: isPossiblyWithUser(tool, user),
     })),

@@ -25,6 +25,7 @@ const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
   const person = {
     header: t('console.reports.person'),
     getValue: (tool: Tool) => getUserName(view, getResponsibleUserId(view, tool)),
+    getLinkTarget: (tool: Tool) => ({ collection: 'users' as const, id: getResponsibleUserId(view, tool) }),
   };
   return [person, assetNo, name, place, status, since, serialNumber];
 };
@@ -47,6 +48,7 @@ const createMissingOrDamagedColumns: ColumnFactory<Tool> = (t, view) => {
   const lastHolder = {
     header: t('console.reports.lastHolder'),
     getValue: (tool: Tool) => getUserName(view, getConditionReport(tool)?.userId ?? null),
+    getLinkTarget: (tool: Tool) => ({ collection: 'users' as const, id: getConditionReport(tool)?.userId }),
     width: 170,
   };
   return [
@@ -107,6 +109,7 @@ const createRecoveryColumns: ColumnFactory<RecoveryRow> = (t, view) => {
       header: t('console.reports.person'),
       getValue: ({ personName, isUncertain }) =>
         isUncertain ? t('person.possiblyWith', { name: personName }) : personName,
+      getLinkTarget: (row) => ({ collection: 'users', id: row.personId }),
       width: 240,
     },
     assetNo,

@@ -1,0 +1,5 @@
+/* Shows either the cards or the notice that follows them. */
+.attention-cards:empty,
+.attention-cards:not(:empty) + * {
+  display: none;
+}

@@ -1,0 +1,41 @@
+import { uniqBy } from 'es-toolkit';
+
+import { getRootPlace } from '@/domain/places/placeTree';
+import { deriveRecordId } from '@/domain/records/recordIds';
+import type { RecordReader } from '@/domain/records/types';
+import { isUnretired } from '@/domain/tools/toolRecords';
+import { listToolsAtPlace } from '@/domain/tools/toolScope';
+import type { Tool, ToolEvent } from '@/domain/tools/types';
+
+import type { TheftLine } from './types';
+
+/** Identifies the present disappearance of the missing `tool`, so that no two reports claim it. */
+export function getTheftLineId(tool: Tool): string {
+  return deriveRecordId(`${tool.id}/${tool.custodyOperationId}`, 'theftLines');
+}
+
+export function isReportedStolen(reader: RecordReader, tool: Tool): boolean {
+  return tool.status === 'missing' && !!reader.getRecord('theftLines', getTheftLineId(tool));
+}
+
+/** Returns whether `tool` has turned up since `line`. Its `events` are needed only once it is retired. */
+export function isRecovered(line: TheftLine, tool: Tool, events: readonly ToolEvent[]): boolean {
+  // After a merge, `tool` is the survivor and has another ID.
+  if (isUnretired(tool))
+    return tool.status !== 'missing' || getTheftLineId({ ...tool, id: line.toolId }) !== line.id;
+  return events.some(({ type, at }) => (type === 'found' || type === 'reinstate') && at > line.at);
+}
+
+/** Lists what can have been stolen from a place: its tools, also missing ones, and for a van those of its driver. */
+export function listTheftCandidates(reader: RecordReader, placeId: string): Tool[] {
+  const place = getRootPlace(reader, placeId);
+  const driverId = place?.type === 'van' ? place.responsibleUserId : null;
+  const driverTools = driverId ? reader.queryRecords('tools', 'holderUserId', driverId) : [];
+  const missingDriverTools = reader
+    .queryRecords('tools', 'status', 'missing')
+    .filter((tool) => driverId && tool.lastHolderUserId === driverId);
+  return uniqBy(
+    [...listToolsAtPlace(reader, placeId), ...driverTools, ...missingDriverTools],
+    (tool) => tool.id,
+  ).filter((tool) => isUnretired(tool) && !isReportedStolen(reader, tool));
+}
