@@ -14,10 +14,12 @@ import { listScreenVisits } from './support/screenCatalog';
 
 /** The record fields that hold what people typed, which is shown untranslated. */
 const USER_TEXT_FIELDS =
-  'name displayName title category make model notes vendor rentalVendor assetNo sku unit body note answer number reason blockReason rejectReason certificationTypes qrCode badgeCode'.split(
+  'name displayName title category make model notes vendor rentalVendor supplier assetNo sku unit body note answer number reason blockReason rejectReason certificationTypes qrCode badgeCode'.split(
     ' ',
   );
-const SPANISH_DATE_TEXT = 'ene feb mar abr may jun jul ago sep oct nov dic';
+const SPANISH_DATE_TEXT = 'ene feb mar abr may jun jul ago sep oct nov dic lun mar mié jue vie sáb dom';
+/** An order's number is the same in every language. */
+const ORDER_NUMBER_PREFIX = 'PO';
 const LARGE_FONT_SCALE = 1.5;
 
 function listWords(texts) {
@@ -36,7 +38,13 @@ function createVocabulary(company) {
     .flatMap(({ record }) => Object.values(pick(record, USER_TEXT_FIELDS)));
   const initials = company.listRecords('users').map((user) => user.displayName.replace(/\P{Lu}/gu, ''));
   return new Set(
-    listWords([...initials, ...Object.values(flattenObject(es)), ...userTexts, SPANISH_DATE_TEXT]),
+    listWords([
+      ...initials,
+      ...Object.values(flattenObject(es)),
+      ...userTexts,
+      SPANISH_DATE_TEXT,
+      ORDER_NUMBER_PREFIX,
+    ]),
   );
 }
 
