@@ -168,7 +168,7 @@ export default {
     save: 'Save kit',
     saved: 'Kit saved',
     deleted: 'Kit deleted',
-    deleteMessage: 'Its label stops working. Its tools stay where they are.',
+    deleteMessage: 'Its label stops working. Its tools stay where they are. The office can restore it.',
     transfer: 'Transfer kit',
     complete: 'Complete and together',
     inTransit_one: '{{count}} tool is waiting to be accepted',

@@ -43,7 +43,7 @@ const REFERENCES = [
 ];
 
 export function listViolations(server) {
-  const exists = (collection, id) =>
+  const findRecord = (collection, id) =>
     server.getRecord(collection, id) ?? server.getRecord('removedRecords', id);
   return [
     ...server
@@ -56,7 +56,7 @@ export function listViolations(server) {
       .map(({ id }) => `The copy of ${id} has outlasted its removal`),
     ...server
       .listRecords('toolEvents')
-      .filter(({ toolId }) => !exists('tools', toolId) || getSurvivorId(server, toolId) !== toolId)
+      .filter(({ toolId }) => !findRecord('tools', toolId) || getSurvivorId(server, toolId) !== toolId)
       .map(({ id, toolId }) => `Event ${id} belongs to the merged or unknown tool ${toolId}`),
     ...REFERENCES.flatMap(([collection, field, targetCollection]) =>
       server
