@@ -161,6 +161,9 @@ describe('closing a job', () => {
     const { company } = createJob();
     const records = listJobRecords(company);
     archiveRecord(company, 'places', 'jobsite');
+    expect(
+      new Set(company.queryRecords('notifications', 'kind', 'job_closed').map(({ userId }) => userId)),
+    ).toEqual(new Set(['crew', 'foreman']));
     company.now += 90 * DAY_MS;
     const view = createCompanyView(company, 'crew');
     for (const collection of ['projects', 'planSheets', 'tasks', 'equipmentRequests'])

@@ -13,6 +13,7 @@ import { createIdListSchema, idSchema } from '@/domain/schemas';
 import { endPeriod, listOpenPeriods } from '@/domain/tools/toolPeriods';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 
+import { notifyOfClosing } from './notifyOfClosing';
 import { listRemovalBlockers } from './removalBlockers';
 import { ARCHIVABLE_COLLECTIONS, type ArchivableCollection } from './types';
 import { isUnused } from './unusedRecords';
@@ -53,7 +54,7 @@ function removeCheckedRecord(
   isDeletion: boolean,
 ): void {
   if (!context.getRecord(collection, id) && context.getRecord('removedRecords', id)) return;
-  context.requireRecord(collection, id);
+  const record = context.requireRecord(collection, id);
   if (isDeletion && !isUnused(context, collection, id, context.occurredAt))
     throw new OperationError('record_was_used');
   const [blocker] = listRemovalBlockers(context, collection, id, isDeletion);
@@ -62,6 +63,8 @@ function removeCheckedRecord(
   if (collection === 'tools') removeTool(context, id, reason);
   else if (collection === 'kits') removeKit(context, id);
   else removeRecord(context, collection, id, { reason });
+  const isJob = 'jobsitePlaceId' in record || ('type' in record && record.type === 'jobsite');
+  if (isJob && !context.getRecord(collection, id)) notifyOfClosing(context, id, record.name);
 }
 
 /** Archives records, or deletes unused ones. Archiving a jobsite closes its job. */
@@ -93,6 +96,9 @@ const restoreRecords = defineOperation({
       if (!entry || entry.merge) return;
       if (!canArchiveRecords(context.user, entry.collection)) throw new OperationError('permission_denied');
       restoreRemovedRecord(context, entry.collection, id);
+      const project = entry.collection === 'projects' && context.requireRecord('projects', id);
+      if (project && context.getRecord('places', project.jobsitePlaceId)?.type !== 'jobsite')
+        throw new OperationError('place_not_jobsite');
       if (entry.collection === 'tools' && entry.reason === 'archived')
         recordToolEvent(context, id, 'restore');
     }),

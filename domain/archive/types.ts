@@ -17,3 +17,5 @@ export type ArchiveErrorCode =
   | 'place_has_tools'
   | 'place_has_stock'
   | 'last_project';
+
+export type ArchiveNotificationKind = 'job_closed';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { getUnusableToolError } from '@/domain/custody/custodyChecks';
 import { endToolRequest, getToolRequestId } from '@/domain/custody/toolRequests';
+import { notifyUsers } from '@/domain/notifications/notifyUsers';
 import type { OperationContext } from '@/domain/operations/context';
 import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
@@ -71,6 +72,20 @@ function moveWaitingDecisions(context: OperationContext, toolId: string, duplica
   }
 }
 
+function notifyFormerHolders(context: OperationContext, mergedTool: Tool, tools: readonly Tool[]): void {
+  for (const tool of tools) {
+    const userId = getResponsibleUserId(context, tool);
+    if (userId === getResponsibleUserId(context, mergedTool)) continue;
+    const params = { toolName: tool.name, assetNo: tool.assetNo };
+    notifyUsers(context, [userId], {
+      kind: 'tool_merged',
+      targetType: 'tools',
+      targetId: mergedTool.id,
+      params,
+    });
+  }
+}
+
 /** Makes one tool of two records. `toolId` keeps its ID, number and name. */
 export const mergeTools = defineOperation({
   schema: z
@@ -109,6 +124,7 @@ export const mergeTools = defineOperation({
     removeRecord(context, 'tools', duplicateToolId, { reason: 'merged', merge });
     deriveFromHistory(context, toolId, movedKeys);
     recordToolEvent(context, toolId, 'merge', { note: describeTool(duplicate) });
+    notifyFormerHolders(context, mergedTool, [survivor, duplicate]);
   },
 });
 

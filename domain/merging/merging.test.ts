@@ -73,6 +73,12 @@ test('a duplicate that was retired does not retire the survivor', () => {
   expect(createPair({}, { status: 'retired', expectedPlaceId: null }).merge().status).toBe('available');
 });
 
+test('only the person whose custody is dropped is told', () => {
+  const { company, merge } = createPair({ holderUserId: 'crew' }, { holderUserId: 'crew-2' });
+  merge();
+  expect(company.listRecords('notifications')).toMatchObject([{ kind: 'tool_merged', userId: 'crew' }]);
+});
+
 test('neither tool may be in transit', () => {
   const { company, duplicate, merge } = createPair();
   sendTools(company, 'warehouse', 'crew', [duplicate]);

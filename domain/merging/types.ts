@@ -4,3 +4,5 @@ export type ToolMerge = NonNullable<RemovedRecord['merge']>;
 
 export type MergeErrorCode =
   'merge_repair_open' | 'merge_rental_returned' | 'merge_too_large' | 'merged_again';
+
+export type MergeNotificationKind = 'tool_merged';

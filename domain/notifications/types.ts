@@ -1,9 +1,11 @@
+import type { ArchiveNotificationKind } from '@/domain/archive/types';
 import type { CertificationNotificationKind } from '@/domain/certifications/types';
 import type { CountNotificationKind } from '@/domain/counts/types';
 import type { CustodyNotificationKind } from '@/domain/custody/types';
 import type { DigestNotificationKind } from '@/domain/digest/types';
 import type { ErasureNotificationKind } from '@/domain/erasure/types';
 import type { MaterialNotificationKind } from '@/domain/materials/types';
+import type { MergeNotificationKind } from '@/domain/merging/types';
 import type { MessageNotificationKind } from '@/domain/messages/types';
 import type { PeopleNotificationKind } from '@/domain/people/types';
 import type { PoolNotificationKind } from '@/domain/pools/types';
@@ -16,12 +18,14 @@ import type { ToolNotificationKind } from '@/domain/tools/types';
 
 /** Each kind has a message under `notificationKinds` in `locales/`. */
 export type NotificationKind =
+  | ArchiveNotificationKind
   | CertificationNotificationKind
   | CountNotificationKind
   | CustodyNotificationKind
   | DigestNotificationKind
   | ErasureNotificationKind
   | MaterialNotificationKind
+  | MergeNotificationKind
   | MessageNotificationKind
   | PeopleNotificationKind
   | PoolNotificationKind

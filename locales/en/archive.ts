@@ -15,6 +15,11 @@ export default {
     merge: 'Merged with a duplicate',
     separate: 'Merge undone',
   },
+  notificationKinds: {
+    job_closed: '{{actorName}} closed {{name}}. Your open tasks and requests there are archived.',
+    tool_merged:
+      '{{actorName}} merged your {{toolName}} ({{assetNo}}) with its duplicate. It has left your list.',
+  },
   errors: {
     record_was_used: 'Someone has used it meanwhile, so it was not deleted. You can archive it instead.',
     tool_still_out: '{{toolName}} is still out. Check it in or retire it first.',

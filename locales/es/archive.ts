@@ -17,6 +17,11 @@ export default {
     merge: 'Combinada con un duplicado',
     separate: 'Combinación deshecha',
   },
+  notificationKinds: {
+    job_closed: '{{actorName}} cerró {{name}}. Tus tareas y solicitudes abiertas de ahí quedaron archivadas.',
+    tool_merged:
+      '{{actorName}} combinó tu {{toolName}} ({{assetNo}}) con su duplicado. Ya no está en tu lista.',
+  },
   errors: {
     record_was_used: 'Alguien usó este registro mientras tanto, así que no se eliminó. Puedes archivarlo.',
     tool_still_out: '{{toolName}} sigue fuera. Primero recíbela en la bodega o dala de baja.',

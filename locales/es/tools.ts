@@ -172,7 +172,8 @@ export default {
     save: 'Guardar kit',
     saved: 'Kit guardado',
     deleted: 'Kit eliminado',
-    deleteMessage: 'Su etiqueta deja de funcionar. Las herramientas se quedan donde están. La oficina puede restaurarlo.',
+    deleteMessage:
+      'Su etiqueta deja de funcionar. Las herramientas se quedan donde están. La oficina puede restaurarlo.',
     transfer: 'Transferir kit',
     complete: 'Completo y en un solo lugar',
     inTransit_one: 'Falta que acepten {{count}} herramienta',

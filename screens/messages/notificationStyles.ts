@@ -68,6 +68,8 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   task_reassigned: [ClipboardList, 'neutral'],
   task_unassigned: [ClipboardList, 'neutral'],
   task_reopened: [ClipboardList, 'warning'],
+  job_closed: [PLACE_ICONS.jobsite, 'neutral'],
+  tool_merged: [Layers, 'neutral'],
   task_deleted: [ClipboardList, 'neutral'],
   task_restored: [ClipboardList, 'info'],
   task_restored_by_change: [ClipboardList, 'warning'],

@@ -1,7 +1,15 @@
 import { readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
+import { addBin } from '@/tests/support/fieldRecords';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
-import { chooseOption, findRow, openConsole, openSection, submitDialog } from './support/console';
+import {
+  chooseOption,
+  chooseRowAction,
+  findRow,
+  openConsole,
+  openSection,
+  submitDialog,
+} from './support/console';
 import { expect, findButton, test } from './support/fixtures';
 
 function arrangeDrillHistory(company) {
@@ -23,9 +31,14 @@ function arrangeDrillHistory(company) {
     placeId: 'main-warehouse',
     lines: company.listToolLines([drill.id]),
   });
+  // What is still out when the job is closed arrives after December.
+  setTime('2027-01-04T08:00');
+  sendTools(company, 'warehouse', 'job-b', [addTool(company, { name: 'Ladder' })]);
+  addBin(company, { placeId: 'job-b', balance: 25 });
+  company.updateRecord('users', 'warehouse', { isAdmin: true });
 }
 
-test('acceptance 21: December charges a drill to two jobs, and still does after its rate changes', async ({
+test('acceptance 21: December charges a drill to two jobs, and still does after its rate changes and a job is closed', async ({
   openPage,
 }) => {
   const company = await seedTestCompany(arrangeDrillHistory);
@@ -62,4 +75,23 @@ test('acceptance 21: December charges a drill to two jobs, and still does after 
 
   await findButton(page, 'Job B').click();
   await expect(findRow(page, 'Drill 1')).toHaveText(/TL-1.*5\s*days\s*\$40\.00\s*\$200\.00/);
+
+  await openSection(page, 'Places');
+  await chooseRowAction(page, 'Job B', 'Close job');
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText('TL-2 · Ladder');
+  await expect(dialog).toContainText('Wire nuts (25 ea)');
+  await expect(findButton(dialog, 'Close job')).toBeDisabled();
+  await findButton(dialog, 'Move the stock').click();
+  await expect(dialog).not.toContainText('Wire nuts');
+  await findButton(dialog, 'Move everything').click();
+  await chooseOption(page, 'To', 'Main warehouse · Warehouse');
+  await findButton(dialog, 'Check in 1 tool').click();
+  await submitDialog(page, {}, 'Close job');
+  await expect
+    .poll(async () => (await readStoredRecord(company, 'removedRecords', 'job-b'))?.reason)
+    .toBe('archived');
+  await expectDecemberCharges([4000, 5500]);
+  await openSection(page, 'Archive');
+  await expect(findRow(page, 'Job B')).toContainText('Closed');
 });

@@ -41,8 +41,7 @@ export function MergeDialog({
   return (
     <Dialog title={t('operations.mergeTools')} size="lg" onClose={onClose}>
       <SearchSelect
-        label={t('console.merge.other')}
-        description={getHistoricalTitle(view, 'tools', toolId)}
+        label={t('console.merge.other', { name: getHistoricalTitle(view, 'tools', toolId) })}
         data={options}
         value={otherId}
         onChange={setOtherId}

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
 import { Notice } from '@/console/src/components/Notice';
+import { MoveToolsDialog } from '@/console/src/custody/MoveToolsDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { canArchiveRecords } from '@/domain/archive/operations';
 import { listRemovalPayloads } from '@/domain/archive/removalPayloads';
 import type { ArchivableCollection } from '@/domain/archive/types';
+import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { formatFailure } from '@/lib/formatMessages';
@@ -31,6 +33,7 @@ export function RemovalDialog({ collection, ids, onClose }: DialogProps & Remova
   const isPermitted = canArchiveRecords(useCurrentUser(), collection);
   const [, isSubmitting, removeRecords] = useOperation('removeRecords');
   const [now] = useState(Date.now);
+  const [movedTools, setMovedTools] = useState<Tool[] | null>(null);
   const [firstId = ''] = ids;
   const currentPlan = useRecordSelector(
     useCallback(
@@ -64,6 +67,14 @@ export function RemovalDialog({ collection, ids, onClose }: DialogProps & Remova
     else setSubmittedPlan(null);
   }
 
+  if (movedTools)
+    return (
+      <MoveToolsDialog
+        title={t('console.custody.moveEverything')}
+        tools={movedTools}
+        onClose={() => setMovedTools(null)}
+      />
+    );
   return (
     <Dialog
       title={t(`console.removal.titles.${kind}`, { name: getHistoricalTitle(view, collection, firstId) })}
@@ -78,14 +89,16 @@ export function RemovalDialog({ collection, ids, onClose }: DialogProps & Remova
           t('console.removal.restoreHint'),
         ]).join(' ')}
       </Text>
-      <TextList texts={effects} />
       {blockers.length > 0 && (
         <Notice
           tone="warning"
           text={compact([countText('blockedCount', blockedCount), ...blockerTexts]).join('\n')}
         />
       )}
-      {collection === 'places' && ids.length === 1 && <PlaceRemainders placeId={firstId} />}
+      {collection === 'places' && ids.length === 1 && (
+        <PlaceRemainders placeId={firstId} onMoveTools={setMovedTools} />
+      )}
+      <TextList texts={effects} />
       {!isPermitted && <Notice tone="info" text={t('console.removal.remainders.managerOnly')} />}
       <Group justify="flex-end" gap="xs">
         <Button variant="default" onClick={onClose} data-autofocus>

@@ -13,12 +13,10 @@ import { listDependents } from '@/domain/removal/dependents';
 const MAX_LISTED_COUNT = 5;
 const LISTED_DEPENDENTS = ['tasks', 'equipmentRequests', 'planSheets', 'projects', 'places', 'bins'] as const;
 
-/** Returns the first few of `texts`, and how many follow. */
-export function shortenList(t: TFunction, texts: readonly string[]): string[] {
-  const remainder = texts.length - MAX_LISTED_COUNT;
-  return remainder > 1
-    ? [...texts.slice(0, MAX_LISTED_COUNT), t('console.removal.more', { remainder })]
-    : [...texts];
+/** Returns the first `maxCount` of `texts`, and how many follow. */
+export function shortenList(t: TFunction, texts: readonly string[], maxCount = MAX_LISTED_COUNT): string[] {
+  const remainder = texts.length - maxCount;
+  return remainder > 1 ? [...texts.slice(0, maxCount), t('console.removal.more', { remainder })] : [...texts];
 }
 
 export function describeStock(reader: RecordReader, bin: Bin): string {

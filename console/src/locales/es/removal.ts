@@ -58,8 +58,6 @@ export default {
       warehouse: 'Regresar a',
       moveStock: 'Mover el material',
       stockMoved: 'Material movido',
-      checkIn: 'Recibir las herramientas',
-      checkedIn: 'Herramientas recibidas',
       warehouseOnly: 'Solo el personal de bodega mueve herramientas y material.',
       managerOnly: 'Cuando no quede nada, un gerente puede terminar.',
     },
@@ -72,7 +70,7 @@ export default {
   },
   merge: {
     action: 'Combinar con un duplicado',
-    other: 'El otro registro de esta herramienta',
+    other: 'Duplicado de {{name}}',
     survivor: 'Número y nombre que se conservan',
     result: 'Después de combinar',
     custody: 'La custodia viene de {{assetNo}}, la más reciente',
