@@ -9,6 +9,8 @@ import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 import { createIndexedDbFileStore, createIndexedDbKeyValueStore } from '@/services/storage/indexedDbStores';
 
 import { fetchCollection } from './export/fetchCollection';
+import type { CustodyCursor, CustodyRecord, CustodySubject } from './history/custodyHistory';
+import { fetchCustodyHistory } from './history/fetchCustodyHistory';
 import { fetchConditionEvents } from './pages/reports/fetchConditionEvents';
 import { fetchDateRange, type RangeCollection } from './pages/reports/fetchDateRange';
 
@@ -16,6 +18,11 @@ const DATABASE_NAME = 'toolmuster-console';
 
 export interface ConsoleServices extends DataServices {
   fetchCollection(user: User, collection: CollectionName): Promise<BaseRecord[]>;
+  fetchCustodyHistory(
+    user: User,
+    subject: CustodySubject,
+    cursor: CustodyCursor | null,
+  ): Promise<CustodyRecord[]>;
   fetchConditionEvents(user: User): Promise<RecordTypes['toolEvents'][]>;
   fetchDateRange<C extends RangeCollection>(
     user: User,
@@ -33,6 +40,7 @@ export function createBrowserServices(clients: FirebaseClients, linkHost: string
     mediaStore: createHttpMediaStore(clients),
     connectivity: browserConnectivity,
     fetchCollection: (user, collection) => fetchCollection(clients.firestore, user, collection),
+    fetchCustodyHistory: (...parameters) => fetchCustodyHistory(clients.firestore, ...parameters),
     fetchConditionEvents: (user) => fetchConditionEvents(clients.firestore, user),
     fetchDateRange: (user, collection, range) => fetchDateRange(clients.firestore, user, collection, range),
     createUuid: () => crypto.randomUUID(),

@@ -6,12 +6,10 @@ import type { ToolEvent } from '@/domain/tools/types';
 import type { Pool } from './types';
 import { groupInOrder } from './unitGroups';
 
-/** Lists the events of the pool's units, newest first, as one entry per operation and type. */
-export function listPoolHistory(
-  reader: RecordReader,
-  pool: Pool,
+/** Returns the `events` of a pool's units, newest first, as one entry per operation and type. */
+export function groupPoolEvents(
+  events: readonly ToolEvent[],
 ): { id: string; event: ToolEvent; quantity: number }[] {
-  const events = pool.toolIds.flatMap((toolId) => reader.queryRecords('toolEvents', 'toolId', toolId));
   return groupInOrder(sortToolEvents(events), ({ id, type, userId, placeId }) =>
     // Tools are registered one operation each.
     type === 'register' ? [type, userId, placeId].join() : type + removeIdIndex(id),
@@ -21,4 +19,10 @@ export function listPoolHistory(
     event: group.at(-1) ?? group[0],
     quantity: group.length,
   }));
+}
+
+export function listPoolHistory(reader: RecordReader, pool: Pool) {
+  return groupPoolEvents(
+    pool.toolIds.flatMap((toolId) => reader.queryRecords('toolEvents', 'toolId', toolId)),
+  );
 }

@@ -15,6 +15,7 @@ import type { Bin, Item, StockMove } from '@/domain/materials/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useHistoricalRecord, useRecord } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
+import { formatStockMoveKind } from '@/lib/formatStockMoves';
 import { formatDateTime } from '@/lib/formatTime';
 
 import { ReversalSheet } from './ReversalSheet';
@@ -26,10 +27,8 @@ interface RecentMovesProps {
 }
 
 function formatMoveTitle(t: TFunction, move: StockMove, { bin, item }: RecentMovesProps): string {
-  const { kind, reversedMoveId, toBinId, qty } = move;
-  const name =
-    reversedMoveId && kind !== 'adjust' ? t(`stockReversal.kinds.${kind}`) : t(`materials.moveKinds.${kind}`);
-  return `${name} ${toBinId === bin.id ? '+' : '−'}${formatAmount(qty, item)}`;
+  const { toBinId, qty } = move;
+  return `${formatStockMoveKind(t, move)} ${toBinId === bin.id ? '+' : '−'}${formatAmount(qty, item)}`;
 }
 
 function MoveCard({ move, bin, item, onUndo }: RecentMovesProps & { move: StockMove; onUndo?(): void }) {

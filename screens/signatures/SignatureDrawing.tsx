@@ -3,17 +3,9 @@ import Svg, { Line, Path } from 'react-native-svg';
 
 import { colors, radii } from '@/components/theme/tokens';
 import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH, type Stroke } from '@/domain/signatures/strokes';
+import { formatStrokePath } from '@/lib/formatStrokePath';
 
 const BASELINE = { x1: 20, x2: SIGNATURE_WIDTH - 20, y1: 125, y2: 125 };
-
-/** Curves through the midpoints of the stroke, which hides how few points it has. */
-function formatStrokePath(stroke: Stroke): string {
-  const segments = stroke.map(({ x, y }, index) => {
-    const next = stroke[index + 1] ?? { x, y };
-    return `${index === 0 ? `M${x} ${y}` : ''}Q${x} ${y} ${(x + next.x) / 2} ${(y + next.y) / 2}`;
-  });
-  return segments.join('');
-}
 
 /** Fills the width of its parent. */
 export function SignatureDrawing({ strokes, ...viewProps }: ViewProps & { strokes: readonly Stroke[] }) {

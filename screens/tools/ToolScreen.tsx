@@ -19,8 +19,10 @@ import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useToolHistory } from '@/hooks/data/useToolHistory';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
+import { useServices } from '@/hooks/useServices';
 import { ToolInspectionSection } from '@/screens/inspections/ToolInspectionSection';
 import { ToolLoanActions } from '@/screens/loans/ToolLoanActions';
 import { ToolRentalNotice } from '@/screens/rentals/ToolRentalNotice';
@@ -39,7 +41,6 @@ import { ToolEventRow } from './card/ToolEventRow';
 import { ToolMenu } from './card/ToolMenu';
 import { ToolNotices } from './card/ToolNotices';
 import { ToolSummary } from './card/ToolSummary';
-import { useToolHistory } from './card/useToolHistory';
 import { RetiredLabelScreen } from './RetiredLabelScreen';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
@@ -72,7 +73,7 @@ function ToolCard({ tool }: { tool: Tool }) {
   const user = useCurrentUser();
   const canEdit = useCanEditCatalog('updateTool');
   const canReinstate = useCanSubmit('reinstateTool');
-  const history = useToolHistory(tool.id);
+  const history = useToolHistory(useServices().backend, tool.id);
   const custodyActions = useCustodyActions(tool);
   const { openRepair, isAtShop } = useRepairOffers(tool);
   const isRetired = tool.status === 'retired';

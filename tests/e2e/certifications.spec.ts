@@ -78,7 +78,7 @@ test('acceptance 25: a wrongly verified card is revoked, and Inspector mode show
   });
   const [crewPage, consolePage] = await Promise.all([
     openPhone({ company, userId: 'crew' }),
-    openConsole(openPage, { company, userId: 'manager', path: '/#/cards/crew' }),
+    openConsole(openPage, { company, userId: 'manager', path: '/#/people/crew?tab=cards' }),
   ]);
   await openMenuItem(crewPage, 'My certifications');
   await findButton(crewPage, 'Inspector mode').click();

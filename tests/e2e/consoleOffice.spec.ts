@@ -49,7 +49,7 @@ test('the office manages people, and recovers tools from someone who has left', 
   await chooseRowAction(page, 'Pat', 'Approve');
   await chooseOption(page, 'Role', 'Foreman');
   await submitDialog(page, {}, 'Approve');
-  await findButton(page, 'Blake Crew').click();
+  await chooseRowAction(page, 'Blake Crew', 'Edit name, email or phone');
   await submitDialog(page, { Name: 'Blake Roy', Email: email });
   await chooseRowAction(page, 'Blake Roy', 'Send invite');
   for (const [name, action] of [
@@ -119,7 +119,7 @@ test('the office creates and edits records and settings', async ({ openPage }) =
   await submitDialog(page, { Name: 'Van 3' });
   await startAdding('Tools', 'Add a tool');
   await submitDialog(page, { Name: 'Drill' });
-  await findButton(page, 'TL-0001').click();
+  await chooseRowAction(page, 'TL-0001', 'Edit');
   await submitDialog(page, { 'Serial number (optional)': 'S-1' });
   await startAdding('Kits', 'Add a kit');
   await chooseOption(page, 'Tools', 'Drill');
@@ -129,9 +129,10 @@ test('the office creates and edits records and settings', async ({ openPage }) =
   await chooseRowAction(page, 'Wire', 'Add a bin');
   await chooseOption(page, 'Place', 'Tool crib');
   await submitDialog(page, { 'Quantity in it now': '40' });
-  await startAdding('Projects', 'Add a project');
+  await startAdding('Jobs', 'Add a job');
   await submitDialog(page, { Name: 'School' });
-  await findButton(page, 'School').click();
+  await page.getByRole('link', { name: 'School' }).click();
+  await page.getByRole('tab', { name: 'Plans' }).click();
   await findButton(page, 'Add a plan sheet').click();
   await uploadFile(page, 'Level 2.png', PNG.sync.write(new PNG({ width: 8192, height: 200 })));
   await submitDialog(page);

@@ -15,7 +15,7 @@ import { listAxeViolations } from './support/screenAudits';
 const FILE_TEXT = 'Código,Nombre,Lugar,Responsable\nA-1,Taladro,Camión 7,Nadie\nA-1,Sierra,,';
 const DATE_WORDS = 'ene feb mar abr may jun jul ago sep oct nov dic am pm';
 const DATA_FIELD =
-  /\.(?:name|displayName|title|category|make|model|vendor|rentalVendor|unit|note|email|assetNo|serialNumber|sku|number|certificationTypes\.\d+)$/;
+  /\.(?:name|displayName|title|category|make|model|vendor|rentalVendor|unit|note|email|assetNo|serialNumber|sku|supplier|partNumber|number|certificationTypes\.\d+)$/;
 
 function listWords(text) {
   return text.toLowerCase().match(/(?<![\p{L}\d])\p{L}{2,}(?![\p{L}\d])/gu) ?? [];
@@ -72,8 +72,13 @@ test('every console page is in Spanish and has no serious accessibility violatio
   await auditPage('dashboard');
   for (const path of [
     ...SECTION_NAMES.slice(1),
-    'cards/crew',
+    'people/crew?tab=cards',
     `projects/${company.listRecords('planSheets')[0].projectId}`,
+    `tools/${company.listRecords('repairs')[0].toolId}`,
+    `tools/pools/${company.listRecords('pools')[0].id}`,
+    'people/crew?tab=history',
+    `places/${company.queryRecords('places', 'type', 'van')[0].id}`,
+    `materials/${company.listRecords('stockMoves').at(-1).itemId}?tab=history`,
     ...listReportNames(true).map(
       (name) => `reports/${name}?person=crew&tool=${company.listRecords('toolEvents').at(-1).toolId}`,
     ),

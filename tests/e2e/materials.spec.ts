@@ -8,7 +8,14 @@ import { addBin, addReorder } from '@/tests/support/fieldRecords';
 import { getLabelUrl } from '@/tests/support/testCompany';
 
 import { showImage, showLabel } from './support/camera';
-import { CONSOLE_URL, downloadWith, findRow, openConsole, submitDialog } from './support/console';
+import {
+  chooseRowAction,
+  CONSOLE_URL,
+  downloadWith,
+  findRow,
+  openConsole,
+  submitDialog,
+} from './support/console';
 import { findTestId, findTextbox, openMenuItem } from './support/fieldSteps';
 import { expect, findButton, findText, openRoute, test } from './support/fixtures';
 
@@ -59,7 +66,7 @@ test('acceptance 23: after an undone take and a return, the job shows 210 ft and
     openPhone({ company, userId: 'crew' }),
     openConsole(openPage, { company, userId: 'manager', path: '/#/materials' }),
   ]);
-  await findButton(consolePage, 'THHN 12').click();
+  await chooseRowAction(consolePage, 'THHN 12', 'Edit');
   await submitDialog(consolePage, { 'Unit cost (optional)': '0.185' });
 
   await openRoute(page, 'Bin', { binId: bin.id });

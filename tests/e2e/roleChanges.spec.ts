@@ -35,7 +35,7 @@ test('a console page that the new role may not use is replaced', async ({ openPa
 
   await changeRole(company, 'manager-2', 'warehouse');
   await expect(findText(page, RESTRICTED_TITLE)).toBeVisible();
-  for (const path of ['people', 'projects', 'reports/certifications']) {
+  for (const path of ['people', 'cards', 'reports/certifications']) {
     await page.goto(`${CONSOLE_URL}/#/tools`);
     await expect(findText(page, RESTRICTED_TITLE)).toBeHidden();
     await page.goto(`${CONSOLE_URL}/#/${path}`);

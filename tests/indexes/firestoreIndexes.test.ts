@@ -1,6 +1,8 @@
 import { format, resolveConfig } from 'prettier';
 import { expect, test } from 'vitest';
 
+import { CUSTODY_HISTORY_SOURCES } from '@/console/src/history/custodyHistory';
+import { describeCustodyQuery } from '@/console/src/history/fetchCustodyHistory';
 import { DATED_COLLECTIONS, describeRangeQuery } from '@/console/src/pages/reports/fetchDateRange';
 import { DIGEST_SOURCES } from '@/domain/digest/digestSources';
 import { COLLECTION_NAMES, COLLECTIONS, isArrayField } from '@/domain/registry/collections';
@@ -61,6 +63,13 @@ const QUERIES_BY_FILE = {
     collection,
     filters: listVisibilityFilters(viewer, collection),
   })),
+  // `in` needs the same index as an equality.
+  'console/src/history/fetchCustodyHistory.ts': Object.values(CUSTODY_HISTORY_SOURCES)
+    .flat()
+    .map(({ collection, field }) => {
+      const query = describeCustodyQuery({ role: 'warehouse' }, collection);
+      return { ...query, filters: [...query.filters, { field, operator: '==' }] };
+    }),
   'console/src/pages/reports/fetchConditionEvents.ts': ['type', 'reasonCode'].map((field) =>
     describeEqualityQuery('toolEvents', field),
   ),

@@ -1,7 +1,8 @@
-import { Button } from '@mantine/core';
 import { compact, partition } from 'es-toolkit';
 
 import { RowMenu, type RowAction } from '@/console/src/tables/RowMenu';
+
+import { ActionButton } from './ActionButton';
 
 interface ActionBarProps {
   /** Names the menu for a screen reader. */
@@ -19,10 +20,8 @@ export function ActionBar({ subjectName, actions, maxButtonCount }: ActionBarPro
   );
   return (
     <>
-      {buttonActions.map(({ label, icon: Icon, onSelect }) => (
-        <Button key={label} variant="default" leftSection={<Icon size={16} />} onClick={onSelect}>
-          {label}
-        </Button>
+      {buttonActions.map((action) => (
+        <ActionButton key={action.label} action={action} />
       ))}
       <RowMenu rowName={subjectName} actions={menuActions} />
     </>

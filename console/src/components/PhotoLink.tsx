@@ -5,7 +5,15 @@ import type { PhotoSource } from '@/domain/photos/photos';
 import { usePhotoUri } from '@/hooks/data/usePhotoUri';
 
 /** A thumbnail that downloads the photo. */
-export function PhotoLink({ source, label }: { source: PhotoSource; label: string }) {
+export function PhotoLink({
+  source,
+  label,
+  size = 56,
+}: {
+  source: PhotoSource;
+  label: string;
+  size?: number;
+}) {
   const { t } = useTranslation();
   const { uri, status } = usePhotoUri(source, 'original');
   const missingText = t(source.url ? 'photos.unavailable' : 'photos.pending');
@@ -17,7 +25,7 @@ export function PhotoLink({ source, label }: { source: PhotoSource; label: strin
     );
   return (
     <Anchor href={uri} download={`${label}.jpg`}>
-      <Image src={uri} alt={label} w={56} h={56} radius="sm" />
+      <Image src={uri} alt={label} w={size} h={size} radius="sm" />
     </Anchor>
   );
 }

@@ -136,7 +136,11 @@ export function MoveToolsDialog({ title, action, tools: allTools, onClose }: Mov
       <MoveEffectsNotice
         plan={plan}
         furtherText={
-          isPending ? t('console.custody.needsAcceptance', { name: receiver.displayName }) : undefined
+          isPending
+            ? t(receiver.hasSignedIn ? 'console.custody.needsAcceptance' : 'signatures.needsWitness', {
+                name: receiver.displayName,
+              })
+            : undefined
         }
       />
       {warnings.length > 0 && (

@@ -2,6 +2,7 @@ import { History } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
+import { ActionButton } from '@/console/src/components/ActionButton';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
@@ -10,7 +11,6 @@ import { getUserName, useColumns, type ColumnFactory } from '@/console/src/table
 import type { RemovedRecord } from '@/domain/removal/types';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
-import { ActionButton } from './ActionButton';
 import { formatRecordType, formatRemovalReason, getHistoricalTitle, listArchiveRows } from './archiveRows';
 import { useRestoreAction } from './useRestoreAction';
 

@@ -1,12 +1,17 @@
-import { useDialog } from '@/console/src/hooks/useDialog';
+import { ActionButton } from '@/console/src/components/ActionButton';
+import { useSelectionDialog } from '@/console/src/tables/useSelectionDialog';
+import { useRecordView } from '@/hooks/data/useRecords';
 
-import { ActionButton } from './ActionButton';
 import type { RemovalSubject } from './RemovalDialog';
 import { useRemovalActions } from './useRemovalActions';
 
 /** The clean-up actions of a table's selection. */
-export function RemovalButtons({ collection, ids }: RemovalSubject) {
-  const [dialog, openDialog] = useDialog();
+export function RemovalButtons({ collection, ids, onClear }: RemovalSubject & { onClear(): void }) {
+  const view = useRecordView();
+  const [dialog, openDialog] = useSelectionDialog(
+    () => ids.every((id) => view.getRecord(collection, id)),
+    onClear,
+  );
   const actions = useRemovalActions(openDialog)(collection, ids);
   return (
     <>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/console/src/components/ActionButton';
 import { Notice } from '@/console/src/components/Notice';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 
-import { ActionButton } from './ActionButton';
 import { formatRemovalReason, getHistoricalTitle } from './archiveRows';
 import { useRestoreAction } from './useRestoreAction';
 

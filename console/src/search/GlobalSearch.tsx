@@ -7,27 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
 import { getRecordPagePath } from '@/console/src/shell/recordPagePaths';
-import { getSectionConditions } from '@/console/src/shell/sections';
-import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
-import { createRecordSearch, getResultKey, type RecordSearchResult } from './recordSearch';
+import { createRecordSearch, getResultKey } from './recordSearch';
 import { SearchResultOption } from './SearchResultOption';
 import { useUnfocusedTyping } from './useUnfocusedTyping';
 
 import './search.css';
-
-/** Returns a function that gives a result's page. For a role without that page, it gives the record's tools. */
-function useResultPaths(): (result: RecordSearchResult) => string | null {
-  const view = useRecordView();
-  const isDisplayed = useDisplayFilter();
-  return ({ collection, id }) => {
-    if (collection === 'users' && !isDisplayed(getSectionConditions('people'))) return `/tools?holder=${id}`;
-    if (collection === 'projects' && !isDisplayed(getSectionConditions('projects')))
-      return `/tools?place=${view.getRecord('projects', id)?.jobsitePlaceId}`;
-    return getRecordPagePath(view, { collection, id });
-  };
-}
 
 interface GlobalSearchProps {
   /** Must show the field, which a narrow window hides in its menu. */
@@ -39,7 +25,7 @@ interface GlobalSearchProps {
 export function GlobalSearch({ onReveal, onNavigate }: GlobalSearchProps) {
   const { t, i18n } = useTranslation();
   const navigate = useNavigate();
-  const getResultPath = useResultPaths();
+  const recordView = useRecordView();
   const inputRef = useRef<HTMLInputElement>(null);
   const combobox = useCombobox();
   const [query, setQuery] = useState('');
@@ -77,7 +63,7 @@ export function GlobalSearch({ onReveal, onNavigate }: GlobalSearchProps) {
   function submitQuery(): void {
     // A scanner's Enter arrives before the results of its code are rendered.
     const { certainResult } = searchRecords(query);
-    if (certainResult) openPath(getResultPath(certainResult));
+    if (certainResult) openPath(getRecordPagePath(recordView, certainResult));
     else focusField();
   }
 
@@ -125,7 +111,10 @@ export function GlobalSearch({ onReveal, onNavigate }: GlobalSearchProps) {
           >
             {results.map((result) => (
               <Fragment key={getResultKey(result)}>
-                <SearchResultOption result={result} onSelect={() => openPath(getResultPath(result))} />
+                <SearchResultOption
+                  result={result}
+                  onSelect={() => openPath(getRecordPagePath(recordView, result))}
+                />
                 {result === lastTool && (
                   <Combobox.Option
                     value="allTools"

@@ -10,7 +10,7 @@ import { getResultKey, type RecordSearchResult, type SearchedCollection } from '
 const RESULT_ICONS: Record<SearchedCollection, LucideIcon> = {
   users: SECTION_ICONS.people,
   places: SECTION_ICONS.places,
-  projects: SECTION_ICONS.projects,
+  projects: SECTION_ICONS.jobs,
   kits: SECTION_ICONS.kits,
   pools: Layers,
   tools: SECTION_ICONS.tools,

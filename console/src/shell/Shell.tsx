@@ -1,21 +1,21 @@
 import { AppShell, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { createElement, Suspense } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, Outlet, useLocation } from 'react-router';
+import { Outlet, useLocation } from 'react-router';
 
 import { colors, sizes } from '@/components/theme/tokens';
 import { LoadingState } from '@/console/src/components/LoadingState';
 import { GlobalSearch } from '@/console/src/search/GlobalSearch';
 import { SearchIndexPreloader } from '@/console/src/search/SearchIndexPreloader';
 import { LOGO_URL } from '@/console/src/theme/logoUrl';
-import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import { CompanyDeletionBanner } from './CompanyDeletionBanner';
 import { PageGate } from './PageGate';
-import { getSectionConditions, SECTION_ICONS, SECTION_NAMES } from './sections';
+import { SectionLinks } from './SectionLinks';
+import { getSectionConditions } from './sections';
 import { SignOutButton } from './SignOutButton';
 import { SyncButton } from './SyncButton';
 
@@ -25,8 +25,7 @@ export function Shell() {
   const { t } = useTranslation();
   const company = useCompany();
   const user = useCurrentUser();
-  const isDisplayed = useDisplayFilter();
-  const [, currentSection = ''] = useLocation().pathname.split('/');
+  const [, currentSection = '', recordId] = useLocation().pathname.split('/');
   const [isMenuOpen, menu] = useDisclosure();
   const { hasAllRecords } = useSyncStatus();
 
@@ -65,19 +64,17 @@ export function Shell() {
       <AppShell.Navbar className="on-brand" bg={colors.brand} p="xs" style={{ overflowY: 'auto' }}>
         <GlobalSearch onReveal={menu.open} onNavigate={menu.close} />
         <AppShell.Section grow>
-          {SECTION_NAMES.filter((name) => isDisplayed(getSectionConditions(name))).map((name) => (
-            <NavLink key={name} to={`/${name}`} className="nav-link" onClick={menu.close}>
-              {createElement(SECTION_ICONS[name], { size: 20 })}
-              {t(`console.sections.${name}`)}
-            </NavLink>
-          ))}
+          <SectionLinks currentSection={currentSection} onNavigate={menu.close} />
         </AppShell.Section>
         <SignOutButton />
       </AppShell.Navbar>
       <AppShell.Main>
         <CompanyDeletionBanner />
         <Suspense key={currentSection} fallback={<LoadingState />}>
-          <PageGate conditions={getSectionConditions(currentSection)}>
+          {/* The warehouse cannot manage people, but opens a person's page for their tools. */}
+          <PageGate
+            conditions={currentSection === 'people' && recordId ? {} : getSectionConditions(currentSection)}
+          >
             <Outlet />
           </PageGate>
         </Suspense>

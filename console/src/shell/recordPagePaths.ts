@@ -1,29 +1,32 @@
-import type { CollectionName, RecordKey, RecordReader } from '@/domain/records/types';
-import { COLLECTIONS } from '@/domain/registry/collections';
-import { getRecordName } from '@/domain/registry/recordNames';
+import type { Project } from '@/domain/projects/types';
+import type { CollectionName, RecordReader, RecordTypes } from '@/domain/records/types';
 
-import type { SectionName } from './sections';
+export function getProjectPagePath({ id, jobsitePlaceId }: Project): string {
+  return `/jobs/${jobsitePlaceId}?tab=plans&project=${id}`;
+}
 
-const SECTIONS_BY_COLLECTION: Partial<Record<CollectionName, SectionName>> = {
-  tools: 'tools',
-  pools: 'tools',
-  kits: 'kits',
-  items: 'materials',
-  bins: 'bins',
-  places: 'places',
-  projects: 'projects',
-  users: 'people',
+const RECORD_PATH_BUILDERS: {
+  [C in CollectionName]?: (record: RecordTypes[C], reader: RecordReader) => string | undefined;
+} = {
+  tools: ({ id }) => `/tools/${id}`,
+  pools: ({ id }) => `/tools/pools/${id}`,
+  kits: ({ name }) => `/kits?${new URLSearchParams({ search: name })}`,
+  items: ({ id }) => `/materials/${id}`,
+  bins: ({ itemId, qrCode }) => `/materials/${itemId}?search=${qrCode}`,
+  places: ({ id, type }) => `/${type === 'jobsite' ? 'jobs' : 'places'}/${id}`,
+  projects: ({ jobsitePlaceId }) => `/jobs/${jobsitePlaceId}`,
+  planSheets({ projectId }, reader) {
+    const project = reader.getRecord('projects', projectId);
+    return project && getProjectPagePath(project);
+  },
+  users: ({ id }) => `/people/${id}`,
 };
 
-/** Returns the path of the page that lists a record, searched for that record, or null when there is none. */
-export function getRecordPagePath(reader: RecordReader, { collection, id }: RecordKey): string | null {
+/** Returns the path of a record's own page, or else of the page that lists it, or null when there is neither. */
+export function getRecordPagePath<C extends CollectionName>(
+  reader: RecordReader,
+  { collection, id }: { collection: C; id: string },
+): string | null {
   const record = reader.getRecord(collection, id);
-  if (!record) return null;
-  if (collection === 'planSheets' && 'projectId' in record) return `/projects/${record.projectId}`;
-  // A bin has the name of its item, which other bins share.
-  if (collection === 'bins' && 'qrCode' in record) return `/bins?search=${record.qrCode}`;
-  const section = SECTIONS_BY_COLLECTION[collection];
-  const search =
-    COLLECTIONS[collection].getNumber?.(record as never) ?? getRecordName(reader, collection, record) ?? '';
-  return section ? `/${section}?${new URLSearchParams({ search })}` : null;
+  return (record && RECORD_PATH_BUILDERS[collection]?.(record, reader)) ?? null;
 }

@@ -8,9 +8,9 @@ import {
   Drill,
   FileText,
   FileUp,
-  IdCard,
   Hammer,
-  MapIcon,
+  HardHat,
+  IdCard,
   MapPin,
   Package,
   QrCode,
@@ -22,7 +22,7 @@ import {
 
 import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
-/** The navigation, in order. A section's name is its path and the key of its title. */
+/** A section's name is its path and the key of its title. */
 export const SECTION_ICONS = {
   dashboard: ChartColumn,
   tools: Drill,
@@ -34,7 +34,7 @@ export const SECTION_ICONS = {
   bins: Boxes,
   reorders: ShoppingCart,
   places: MapPin,
-  projects: MapIcon,
+  jobs: HardHat,
   requests: ClipboardPen,
   people: Users,
   cards: IdCard,
@@ -47,11 +47,25 @@ export const SECTION_ICONS = {
 
 export type SectionName = keyof typeof SECTION_ICONS;
 
-export const SECTION_NAMES = Object.keys(SECTION_ICONS) as SectionName[];
+/** The navigation, in order. The later sections of a group show only while one of its pages is open. */
+export const SECTION_GROUPS: SectionName[][] = [
+  ['dashboard'],
+  ['tools', 'inspections', 'repairs', 'kits', 'categories'],
+  ['materials', 'bins', 'reorders'],
+  ['requests'],
+  ['jobs'],
+  ['places'],
+  ['people', 'cards'],
+  ['reports'],
+  ['labels'],
+  ['import'],
+  ['settings', 'archive'],
+];
+
+export const SECTION_NAMES = SECTION_GROUPS.flat();
 
 /** The sections that open only for a user who may submit their main operation. */
 const SECTION_CONDITIONS = new Map<string, DisplayConditions>([
-  ['projects', { op: 'createProject' }],
   ['people', { op: 'invitePerson' }],
   ['cards', { op: 'addCertification' }],
 ] satisfies [SectionName, DisplayConditions][]);

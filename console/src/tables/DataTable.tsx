@@ -124,7 +124,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
         )}
       </Group>
       <Divider color={colors.border} />
-      <Flex pos="relative" flex={1} mih={360}>
+      <Flex pos="relative" flex={1} mih={{ base: 360, sm: 260 }}>
         {matchingRows.length === 0 ? (
           <EmptyState {...(rows.length === 0 && emptyState ? emptyState : noMatchesState)} />
         ) : (

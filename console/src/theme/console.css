@@ -67,13 +67,27 @@ body {
   gap: 12px;
   align-items: center;
   width: 100%;
-  min-height: 48px;
+  min-height: 40px;
   padding: 0 14px;
   border-radius: 12px;
   color: var(--color-on-brand);
   font-size: 15px;
   font-weight: 600;
   text-decoration: none;
+}
+
+.nav-link[data-nested] {
+  min-height: 32px;
+  padding-left: 46px;
+  font-size: 14px;
+  font-weight: 500;
+}
+
+@media (pointer: coarse) {
+  .nav-link,
+  .nav-link[data-nested] {
+    min-height: 48px;
+  }
 }
 
 .nav-link:hover {

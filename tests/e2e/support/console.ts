@@ -1,3 +1,5 @@
+import { en as consoleStrings } from '@/console/src/locales/en';
+import { SECTION_GROUPS } from '@/console/src/shell/sections';
 import { LOOPBACK_HOST } from '@/dev/config';
 import { TEST_PORTS } from '@/tests/support/emulator';
 
@@ -33,7 +35,10 @@ export async function openConsole(
 }
 
 export async function openSection(page, name) {
-  await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+  const titleGroups = SECTION_GROUPS.map((group) => group.map((section) => consoleStrings.sections[section]));
+  const [mainTitle] = titleGroups.find((titles) => titles.includes(name));
+  for (const title of new Set([mainTitle, name]))
+    await page.getByRole('navigation').getByRole('link', { name: title, exact: true }).click();
   await expect(page.getByRole('heading', { name, level: 1, exact: true })).toBeVisible();
 }
 

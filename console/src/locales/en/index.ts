@@ -4,6 +4,7 @@ import importPlan from './importPlan';
 import imports from './imports';
 import pdf from './pdf';
 import plans from './plans';
+import recordPages from './recordPages';
 import records from './records';
 import removal from './removal';
 import reorders from './reorders';
@@ -17,6 +18,7 @@ export const en = {
   ...importPlan,
   ...pdf,
   ...plans,
+  ...recordPages,
   ...records,
   ...removal,
   ...reorders,

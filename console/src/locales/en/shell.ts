@@ -22,7 +22,7 @@ export default {
     reorders: 'Reorders',
     archive: 'Archive',
     places: 'Places',
-    projects: 'Projects',
+    jobs: 'Jobs',
     requests: 'Requests',
     people: 'People',
     cards: 'Cards',

@@ -24,7 +24,7 @@ export default {
     reorders: 'Pedidos',
     archive: 'Archivados',
     places: 'Lugares',
-    projects: 'Proyectos',
+    jobs: 'Obras',
     requests: 'Solicitudes',
     people: 'Personal',
     cards: 'Tarjetas',

@@ -115,7 +115,7 @@ export function CardsPage() {
           />
         }
         emptyState={status ? undefined : emptyState}
-        onOpenRow={({ userId }) => void navigate(`/cards/${userId}`)}
+        onOpenRow={({ userId }) => void navigate(`/people/${userId}?tab=cards`)}
       />
       {dialog}
     </Page>

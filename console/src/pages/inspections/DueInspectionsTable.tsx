@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigate } from 'react-router';
 
 import type { EmptyStateProps } from '@/console/src/components/EmptyState';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
@@ -33,7 +32,11 @@ interface DueTableRow extends InspectionRow {
 }
 
 const createColumns: ColumnFactory<DueTableRow> = (t, view) => [
-  { header: t('console.fields.assetNo'), getValue: (row) => row.tool.assetNo },
+  {
+    header: t('console.fields.assetNo'),
+    getValue: (row) => row.tool.assetNo,
+    getLinkTarget: (row) => ({ collection: 'tools', id: row.toolId }),
+  },
   { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 150, isWrapped: true },
   { header: t('inspections.schedule'), getValue: (row) => row.schedule.name, isWrapped: true },
   { header: t('inspections.console.dueDate'), getValue: (row) => row.dueDate, type: 'calendarDate' },
@@ -62,7 +65,6 @@ const createColumns: ColumnFactory<DueTableRow> = (t, view) => [
 /** One row for each schedule of each tool. */
 export function DueInspectionsTable({ emptyState }: { emptyState: EmptyStateProps }) {
   const { t } = useTranslation();
-  const navigate = useNavigate();
   const today = useToday();
   const [filter] = useSearchParam('status');
   const rows = useRecordSelector(
@@ -97,7 +99,6 @@ export function DueInspectionsTable({ emptyState }: { emptyState: EmptyStateProp
         />
       }
       emptyState={filter ? undefined : emptyState}
-      onOpenRow={(row) => navigate(`/inspections/${row.toolId}`)}
     />
   );
 }

@@ -1,17 +1,15 @@
 import { SegmentedControl } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Navigate, useParams, useSearchParams } from 'react-router';
+import { useSearchParams } from 'react-router';
 
 import { AddButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
-import { useRecord } from '@/hooks/data/useRecords';
 
 import { DueInspectionsTable } from './DueInspectionsTable';
 import { ScheduleDialog } from './ScheduleDialog';
 import { SchedulesTable } from './SchedulesTable';
-import { ToolInspectionsPanel } from './ToolInspectionsPanel';
 
 const INSPECTION_VIEWS = ['dates', 'schedules'] as const;
 
@@ -53,16 +51,6 @@ export function InspectionsPage() {
         <DueInspectionsTable emptyState={emptyState} />
       )}
       {dialog}
-    </Page>
-  );
-}
-
-export function ToolInspectionsPage() {
-  const tool = useRecord('tools', useParams().toolId);
-  if (!tool) return <Navigate to="/inspections" replace />;
-  return (
-    <Page title={`${tool.assetNo} · ${tool.name}`} parentSection="inspections">
-      <ToolInspectionsPanel key={tool.id} tool={tool} />
     </Page>
   );
 }

@@ -27,6 +27,7 @@ const createColumns: ColumnFactory<InspectionSchedule> = (t, view) => {
     {
       header: t('inspections.console.appliesTo'),
       getValue: (row) => getScheduleOwnerName(view, row),
+      getLinkTarget: (row) => ({ collection: 'tools', id: row.toolId }),
       width: 200,
       isWrapped: true,
     },

@@ -1,4 +1,3 @@
-import { Pencil, Plus } from 'lucide-react';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,25 +6,22 @@ import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { RemovalButtons } from '@/console/src/removal/RemovalButtons';
-import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns } from '@/console/src/tables/useColumns';
-import type { Item } from '@/domain/materials/types';
 import { getPriceCents } from '@/domain/prices/priceHistory';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 
-import { BinDialog } from './BinDialog';
 import { ItemDialog } from './ItemDialog';
 import { listItemStock } from './itemStock';
 import { createMaterialColumns } from './materialColumns';
+import { useItemActions } from './useItemActions';
 
 export function MaterialsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
-  const listRemovalActions = useRemovalActions(openDialog);
   const [status] = useSearchParam('status');
   const today = useToday();
   const items = useRecordSelector(
@@ -37,7 +33,7 @@ export function MaterialsPage() {
       [status, today],
     ),
   );
-  const editItem = (item?: Item) => openDialog((props) => <ItemDialog item={item} {...props} />);
+  const addItem = () => openDialog((props) => <ItemDialog {...props} />);
   const emptyState = {
     icon: SECTION_ICONS.materials,
     title: t('materials.empty'),
@@ -49,7 +45,7 @@ export function MaterialsPage() {
       actions={
         <>
           <ImportButton type="items" />
-          <AddButton label={t('console.materials.add')} onClick={() => editItem()} />
+          <AddButton label={t('console.materials.add')} onClick={addItem} />
         </>
       }
     >
@@ -65,17 +61,10 @@ export function MaterialsPage() {
           />
         }
         emptyState={status ? undefined : emptyState}
-        onOpenRow={editItem}
-        listRowActions={(item) => [
-          { label: t('common.edit'), icon: Pencil, onSelect: () => editItem(item) },
-          {
-            label: t('console.bins.add'),
-            icon: Plus,
-            onSelect: () => openDialog((props) => <BinDialog itemId={item.id} {...props} />),
-          },
-          ...listRemovalActions('items', [item.id]),
-        ]}
-        renderSelectionActions={(ids) => <RemovalButtons collection="items" ids={ids} />}
+        listRowActions={useItemActions(openDialog)}
+        renderSelectionActions={(ids, clearSelection) => (
+          <RemovalButtons collection="items" ids={ids} onClear={clearSelection} />
+        )}
       />
       {dialog}
     </Page>

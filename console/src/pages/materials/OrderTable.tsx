@@ -39,6 +39,7 @@ const createColumns: ColumnFactory<PurchaseOrder> = (t, view) => [
   {
     header: t('console.reorders.orderedBy'),
     getValue: (order) => getUserName(view, order.userId),
+    getLinkTarget: (order) => ({ collection: 'users', id: order.userId }),
     width: 140,
   },
   {

@@ -19,7 +19,12 @@ import { ReorderDialog } from './ReorderDialog';
 import { toReorderRows, type ReorderRow } from './reorderRows';
 
 const createItemColumns: ColumnFactory<ReorderRow> = (t) => [
-  { header: t('materials.item'), getValue: (row) => row.item.name, width: 220 },
+  {
+    header: t('materials.item'),
+    getValue: (row) => row.item.name,
+    getLinkTarget: (row) => ({ collection: 'items', id: row.itemId }),
+    width: 220,
+  },
   { header: t('fieldNames.supplier'), getValue: (row) => row.item.supplier, width: 170 },
   { header: t('fieldNames.sku'), getValue: (row) => row.item.sku, isHidden: true },
   { header: t('fieldNames.partNumber'), getValue: (row) => row.item.partNumber, isHidden: true },

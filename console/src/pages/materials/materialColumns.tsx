@@ -8,7 +8,12 @@ export const createMaterialColumns: ColumnFactory<ItemStock & { unitCostCents: n
   t,
   view,
 ) => [
-  { header: t('console.fields.name'), getValue: (item) => item.name, width: 210 },
+  {
+    header: t('console.fields.name'),
+    getValue: (item) => item.name,
+    getLinkTarget: ({ id }) => ({ collection: 'items', id }),
+    width: 210,
+  },
   { header: t('console.fields.sku'), getValue: (item) => item.sku, width: 120 },
   { header: t('console.fields.quantity'), getValue: (item) => item.total, isNumeric: true, width: 95 },
   { header: t('console.fields.unit'), getValue: (item) => item.unit, width: 75 },

@@ -21,7 +21,12 @@ import { usePersonActions } from './usePersonActions';
 const PERSON_STATES = Object.keys(PERSON_STATE_TONES) as PersonState[];
 
 const createColumns: ColumnFactory<Person> = (t) => [
-  { header: t('console.fields.name'), getValue: (person) => person.displayName, width: 190 },
+  {
+    header: t('console.fields.name'),
+    getValue: (person) => person.displayName,
+    getLinkTarget: ({ id }) => ({ collection: 'users', id }),
+    width: 190,
+  },
   {
     header: t('console.fields.role'),
     getValue: (person) => t(`roles.${person.role}`),
@@ -77,11 +82,6 @@ export function PeoplePage() {
             label={t('console.fields.status')}
             data={PERSON_STATES.map((value) => ({ value, label: t(`console.people.states.${value}`) }))}
           />
-        }
-        onOpenRow={(person) =>
-          listActions(person)
-            .find((action) => action !== false)
-            ?.onSelect()
         }
         listRowActions={listActions}
         renderSelectionActions={(ids) => <PrintLabelsButton type="user" ids={ids} />}

@@ -14,7 +14,12 @@ import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
-export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place }) {
+/** Edits `place`, or adds one that starts with `initialFields`. */
+export function PlaceDialog({
+  place,
+  initialFields,
+  onClose,
+}: DialogProps & { place?: Place; initialFields?: Partial<Place> }) {
   const { t } = useTranslation();
   const parents = usePlaceOptions().filter((option) => option.value !== place?.id);
   const holders = useRecordOptions('holders');
@@ -25,13 +30,14 @@ export function PlaceDialog({ place, onClose }: DialogProps & { place?: Place })
   const prepareEdit = useRecordEdit('places', place);
   const form = useValidatedForm(
     placeSchema,
-    place ?? { name: '', type: 'van', parentPlaceId: null, responsibleUserId: null },
+    place ?? { name: '', type: 'van', parentPlaceId: null, responsibleUserId: null, ...initialFields },
   );
   const { control } = form;
   const [type, parentPlaceId = null] = useWatch({ control, name: ['type', 'parentPlaceId'] });
+  const addTitle = t(initialFields?.type === 'jobsite' ? 'console.jobs.add' : 'console.places.add');
   return (
     <FormDialog
-      title={t(place ? 'console.places.edit' : 'console.places.add')}
+      title={place ? t('console.places.edit') : addTitle}
       form={form}
       onClose={onClose}
       onSave={async (fields, options) => {

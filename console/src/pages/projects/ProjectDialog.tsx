@@ -10,37 +10,22 @@ import { useOperation } from '@/hooks/data/useOperation';
 import { useRecordEdit } from '@/hooks/data/useRecordEdit';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
-const NEW_JOBSITE_ID = 'new';
-
-export function ProjectDialog({ project, onClose }: DialogProps & { project?: Project }) {
+/** Edits `project`, or adds a further one to the job at `jobsitePlaceId`. */
+export function ProjectDialog({
+  project,
+  jobsitePlaceId,
+  onClose,
+}: DialogProps & { project?: Project; jobsitePlaceId: string }) {
   const { t } = useTranslation();
-  const jobsites = [
-    { value: NEW_JOBSITE_ID, label: t('console.projects.newJobsite') },
-    ...usePlaceOptions('jobsite'),
-  ];
-  const [createPlace] = useOperation('createPlace');
+  const jobsites = usePlaceOptions('jobsite');
   const [createProject] = useOperation('createProject');
   const [updateProject] = useOperation('updateProject');
   const prepareEdit = useRecordEdit('projects', project);
-  const form = useValidatedForm(
-    projectDetailsSchema,
-    project ?? { name: '', jobsitePlaceId: NEW_JOBSITE_ID },
-  );
+  const form = useValidatedForm(projectDetailsSchema, project ?? { name: '', jobsitePlaceId });
 
-  async function saveProject({ name, jobsitePlaceId: chosenId }: Omit<Project, 'id'>, options: SaveOptions) {
-    // A new jobsite has a project of its name.
-    if (!project && chosenId === NEW_JOBSITE_ID) return createPlace({ name, type: 'jobsite' }, options);
-    const jobsitePlaceId =
-      chosenId === NEW_JOBSITE_ID
-        ? (
-            await createPlace({ name, type: 'jobsite' }, { onFailure: options.onFailure })
-          )?.listWrittenRecords('places')[0]?.id
-        : chosenId;
-    if (!jobsitePlaceId) return null;
-    // Saving again after a conflict must not create the jobsite twice.
-    form.setValue('jobsitePlaceId', jobsitePlaceId);
-    if (!project) return createProject({ name, jobsitePlaceId }, options);
-    const edit = prepareEdit({ name, jobsitePlaceId }, options.onFailure);
+  async function saveProject(fields: Omit<Project, 'id'>, options: SaveOptions) {
+    if (!project) return createProject(fields, options);
+    const edit = prepareEdit(fields, options.onFailure);
     return edit && updateProject({ projectId: project.id, ...edit }, options);
   }
 

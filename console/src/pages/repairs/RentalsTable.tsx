@@ -31,7 +31,12 @@ interface RentalTableRow extends Tool {
 }
 
 const createColumns: ColumnFactory<RentalTableRow> = (t, view) => [
-  { header: t('console.fields.assetNo'), getValue: (row) => row.assetNo, width: 110 },
+  {
+    header: t('console.fields.assetNo'),
+    getValue: (row) => row.assetNo,
+    getLinkTarget: ({ id }) => ({ collection: 'tools', id }),
+    width: 110,
+  },
   { header: t('console.fields.name'), getValue: (row) => row.name, width: 130, isWrapped: true },
   { header: t('fieldNames.rentalVendor'), getValue: (row) => row.rentalVendor, width: 120, isWrapped: true },
   {

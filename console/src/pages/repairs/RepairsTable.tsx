@@ -52,11 +52,17 @@ function getRepairStatus(
 }
 
 const createColumns: ColumnFactory<RepairTableRow> = (t, view) => [
-  { header: t('console.fields.assetNo'), getValue: (row) => row.tool.assetNo, width: 110 },
+  {
+    header: t('console.fields.assetNo'),
+    getValue: (row) => row.tool.assetNo,
+    getLinkTarget: (row) => ({ collection: 'tools', id: row.toolId }),
+    width: 110,
+  },
   { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 150, isWrapped: true },
   {
     header: t('placeTypes.repair_shop'),
     getValue: (row) => getPlaceLabel(view, row.shopId),
+    getLinkTarget: (row) => ({ collection: 'places', id: row.shopId }),
     width: 130,
     isWrapped: true,
   },

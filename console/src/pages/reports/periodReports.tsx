@@ -21,10 +21,16 @@ const createCountColumns: ColumnFactory<CountRow> = (t, view) => [
   {
     header: t('console.fields.placeName'),
     getValue: (count) => getPlaceLabel(view, count.placeId),
+    getLinkTarget: (count) => ({ collection: 'places', id: count.placeId }),
     width: 170,
     isWrapped: true,
   },
-  { header: t('console.reports.by'), getValue: (count) => getUserName(view, count.userId), width: 130 },
+  {
+    header: t('console.reports.by'),
+    getValue: (count) => getUserName(view, count.userId),
+    getLinkTarget: (count) => ({ collection: 'users', id: count.userId }),
+    width: 130,
+  },
   {
     header: t('console.common.type'),
     getValue: (count) =>
@@ -64,15 +70,17 @@ export function CountsReport() {
   );
 }
 
-const createUsageColumns: ColumnFactory<UsageRow> = (t, view) => [
+export const createUsageColumns: ColumnFactory<UsageRow> = (t, view) => [
   {
     header: t('console.reports.project'),
     getValue: (row) => view.getRecord('projects', row.projectId)?.name ?? t('common.none'),
+    getLinkTarget: (row) => ({ collection: 'projects', id: row.projectId }),
     width: 220,
   },
   {
     header: t('materials.item'),
     getValue: (row) => view.getRecord('items', row.itemId)?.name ?? '',
+    getLinkTarget: (row) => ({ collection: 'items', id: row.itemId }),
     width: 240,
   },
   { header: t('console.fields.sku'), getValue: (row) => view.getRecord('items', row.itemId)?.sku ?? '' },
@@ -86,6 +94,7 @@ const createUsageColumns: ColumnFactory<UsageRow> = (t, view) => [
     header: t('console.reports.jobCost.cost'),
     getValue: (row) => row.costCents,
     type: 'money',
+    isHidden: view.listRecords('prices').length === 0,
     hasTotal: true,
     width: 120,
   },

@@ -26,11 +26,13 @@ const createColumns: ColumnFactory<EquipmentRequest> = (t, view) => [
   {
     header: t('projects.project'),
     getValue: (request) => view.getRecord('projects', request.projectId)?.name ?? null,
+    getLinkTarget: (request) => ({ collection: 'projects', id: request.projectId }),
     width: 180,
   },
   {
     header: t('requests.requestedBy'),
     getValue: (request) => view.getRecord('users', request.requesterId)?.displayName ?? null,
+    getLinkTarget: (request) => ({ collection: 'users', id: request.requesterId }),
     width: 150,
   },
   {

@@ -23,18 +23,11 @@ function ThumbnailImage({ source, fallback }: { source: PhotoSource; fallback: R
 }
 
 /** The photo of a tool or of its model, and its icon while there is none to show. */
-function ToolTile({ tool }: { tool: Tool }) {
+export function ToolTile({ tool, size = TOOL_TILE_SIZE }: { tool: Tool; size?: number }) {
   const [source] = listPhotoSources(usePhotoTool(tool));
   const icon = <TradeIcon name={useRecordSelector((view) => getToolIcon(view, tool))} />;
   return (
-    <Center
-      w={TOOL_TILE_SIZE}
-      h={TOOL_TILE_SIZE}
-      bg={tones.brand.fill}
-      c={tones.brand.text}
-      bdrs="sm"
-      flex="none"
-    >
+    <Center w={size} h={size} bg={tones.brand.fill} c={tones.brand.text} bdrs="sm" flex="none">
       {source ? <ThumbnailImage source={source} fallback={icon} /> : icon}
     </Center>
   );

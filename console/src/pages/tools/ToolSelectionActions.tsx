@@ -8,9 +8,11 @@ import { PrintLabelsButton } from '@/console/src/components/actionButtons';
 import { EditToolsDialog } from '@/console/src/custody/EditToolsDialog';
 import { useToolActions } from '@/console/src/custody/useToolActions';
 import { WarehouseRoleButton } from '@/console/src/custody/WarehouseRoleButton';
-import { useDialog } from '@/console/src/hooks/useDialog';
+import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
+import { useSelectionDialog } from '@/console/src/tables/useSelectionDialog';
 import { isSingleTool } from '@/domain/pools/poolRecords';
 import { isUnretired } from '@/domain/tools/toolRecords';
+import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
@@ -20,21 +22,12 @@ export function ToolSelectionActions({ rowIds, onClear }: { rowIds: string[]; on
   const { t } = useTranslation();
   const view = useRecordView();
   const tools = useRecordSelector(useCallback((source) => listSelectedTools(source, rowIds), [rowIds]));
-  const [dialog, openDialog] = useDialog();
   const canEdit = useCanSubmit('updateTool') && tools.some(isUnretired);
-  const listToolActions = useToolActions((renderDialog) =>
-    openDialog(({ onClose }) =>
-      renderDialog({
-        // Moved rows can leave the table, where they must not stay selected unseen.
-        onClose: () =>
-          tools.every(
-            (tool) => view.getRecord('tools', tool.id)?.custodyOperationId === tool.custodyOperationId,
-          )
-            ? onClose()
-            : onClear(),
-      }),
-    ),
-  );
+  const isUnmoved = (tool: Tool) =>
+    view.getRecord('tools', tool.id)?.custodyOperationId === tool.custodyOperationId;
+  const [dialog, openDialog] = useSelectionDialog(() => tools.every(isUnmoved), onClear);
+  const listToolActions = useToolActions(openDialog);
+  const listRemovalActions = useRemovalActions(openDialog);
   const [singleTools, units] = partition(tools, isSingleTool);
   const editTools = () => openDialog((props) => <EditToolsDialog tools={tools} {...props} />);
   return (
@@ -49,6 +42,10 @@ export function ToolSelectionActions({ rowIds, onClear }: { rowIds: string[]; on
         actions={[
           canEdit && { label: t('common.edit'), icon: Pencil, onSelect: editTools },
           ...listToolActions(tools),
+          ...listRemovalActions(
+            'tools',
+            tools.map((tool) => tool.id),
+          ),
         ]}
         maxButtonCount={3}
       />

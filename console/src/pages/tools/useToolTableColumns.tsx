@@ -52,6 +52,8 @@ export function useToolTableColumns(): Column<ToolTableRow>[] {
         assetNo: {
           getValue: ({ units, assetNo }) =>
             units ? t('console.toolTable.unitCount', { count: units.length }) : assetNo,
+          getLinkTarget: ({ units, poolId, id }) =>
+            units ? { collection: 'pools', id: poolId } : { collection: 'tools', id },
           getSortValue: ({ units, name, assetNo }) => (units ? name : assetNo),
           width: 135,
         },

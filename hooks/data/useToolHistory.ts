@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 
 import { sortToolEvents } from '@/domain/tools/toolHistory';
-import { useHistoryPager } from '@/hooks/data/useHistoryPager';
-import { useRecordQuery } from '@/hooks/data/useRecords';
-import { useServices } from '@/hooks/useServices';
+import type { Backend } from '@/services/backend/Backend';
+
+import { useHistoryPager } from './useHistoryPager';
+import { useRecordQuery } from './useRecords';
 
 const TOOL_EVENT_PAGE_SIZE = 20;
 
-/** Returns a tool's events on this phone, followed by the older pages that the user has asked for. */
-export function useToolHistory(toolId: string) {
-  const { backend } = useServices();
+/** Returns a tool's events in the replica, followed by the older pages that the user has asked for. */
+export function useToolHistory(backend: Pick<Backend, 'fetchHistory'>, toolId: string) {
   const replicaEvents = useRecordQuery('toolEvents', 'toolId', toolId);
   const { records, hasOlderPage, ...pager } = useHistoryPager(
     backend,
