@@ -4,6 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { addCalendarDays } from '@/domain/calendarDate';
 import { toToolLines } from '@/domain/custody/custodyState';
 import { getMonthRange, listMonths } from '@/domain/dateRange';
+import { getProjectUsage } from '@/domain/materials/projectUsage';
 import { HOUR_MS } from '@/domain/time';
 import { toZonedDate } from '@/domain/timeZones';
 import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
@@ -197,6 +198,16 @@ test('net materials are charged at the unit cost of their date', () => {
     { quantity: 210, costCents: 3885 },
     { quantity: 3, costCents: 62 },
   ]);
+});
+
+test('leftovers are credited at the cost of their take', () => {
+  const bin = addBin(company, { balance: 5000 });
+  addPrice('items', bin.itemId, '2026-12-01', 10);
+  addPrice('items', bin.itemId, '2026-12-05', 20);
+  runAt('12-02', 'takeStock', createTakePayload(bin, 100));
+  const { lastTakeId } = getProjectUsage(company.listRecords('stockMoves'), 'project');
+  runAt('12-09', 'returnStock', { binId: bin.id, qty: 60, projectId: 'project', lastTakeId });
+  expect(listLines()).toMatchObject([{ quantity: 40, costCents: 400 }]);
 });
 
 test('a removed tool is still charged for its days', () => {

@@ -15,10 +15,15 @@ import type { ToolPeriod } from '@/domain/tools/types';
 import { listToolCharges } from './toolCharges';
 import type { Charge, CostLine, CostSettings } from './types';
 
-/** Returns the date of `move`, what it charges to its project, and its item's unit cost on that date. */
+/** Returns the date of `move`, what it charges to its project, and its item's unit cost when it was taken. */
 export function priceStockMove(reader: RecordReader, move: StockMove, timeZone: string | null) {
   const date = toZonedDate(move.occurredAt, timeZone);
-  return { date, quantity: getProjectQuantity(move), priceCents: getPriceCents(reader, move.itemId, date) };
+  const priceDate = move.takenAt ? toZonedDate(move.takenAt, timeZone) : date;
+  return {
+    date,
+    quantity: getProjectQuantity(move),
+    priceCents: getPriceCents(reader, move.itemId, priceDate),
+  };
 }
 
 function listMaterialCharges(reader: RecordReader, moves: readonly StockMove[], settings: CostSettings) {

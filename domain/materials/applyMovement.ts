@@ -17,7 +17,7 @@ export interface MovementEndpoint {
 }
 
 type Movement = Pick<StockMove, 'kind' | 'itemId' | 'qty'> &
-  Partial<Pick<StockMove, 'projectId' | 'reorderId' | 'reversedMoveId'>> & {
+  Partial<Pick<StockMove, 'projectId' | 'reorderId' | 'takenAt' | 'reversedMoveId'>> & {
     source?: MovementEndpoint;
     destination?: MovementEndpoint;
   };

@@ -66,6 +66,8 @@ export const stockMoves = defineCollection({
     projectId: nullableIdSchema,
     /** The reorder that a receipt was credited to. */
     reorderId: nullableIdSchema.default(null),
+    /** For a return, when its project last took the item, if known. It is credited at that day's cost. */
+    takenAt: nullableTimestampSchema.default(null),
     /** Set on a reversal, which has the `kind` of that move and the opposite direction. */
     reversedMoveId: nullableIdSchema.default(null),
     /** Set once this move has been reversed. */

@@ -1,3 +1,6 @@
+import { maxBy } from 'es-toolkit';
+
+import { sumQuantities } from './quantity';
 import { isPhysicalMove } from './stockLevels';
 import type { Quantity, StockMove } from './types';
 
@@ -10,4 +13,14 @@ export function getProjectQuantity(move: StockMove): Quantity {
   if (!isPhysicalMove(move)) return 0;
   if (move.kind === 'take') return move.requestedQty;
   return move.kind === 'return' ? -move.requestedQty : 0;
+}
+
+/** Returns what a project has taken of an item and not returned, and its latest take. */
+export function getProjectUsage(itemMoves: readonly StockMove[], projectId: string) {
+  const moves = itemMoves.filter((move) => move.projectId === projectId);
+  const takes = moves.filter((move) => getProjectQuantity(move) > 0);
+  return {
+    netQty: Math.max(0, sumQuantities(moves.map(getProjectQuantity))),
+    lastTakeId: maxBy(takes, (move) => move.occurredAt)?.id,
+  };
 }

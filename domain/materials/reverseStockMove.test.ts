@@ -6,7 +6,7 @@ import { openMemoryPhone } from '@/tests/support/memoryPhone';
 import { MemoryServer } from '@/tests/support/memoryServer';
 import { createTestCompany } from '@/tests/support/testCompany';
 
-import { getProjectQuantity } from './projectUsage';
+import { getProjectQuantity, getProjectUsage } from './projectUsage';
 import { sumQuantities } from './quantity';
 import { needsCount } from './stockLevels';
 import { toBinReference, toStockSource } from './stockMoves';
@@ -135,4 +135,16 @@ test('a take has the same ID whether or not the server offsets it', () => {
   const { written } = company.tryOperation('crew', 'takeStock', createTakePayload(bin, 4), { occurredAt });
   const moves = written.listRecords('stockMoves').toSorted((left, right) => left.id.localeCompare(right.id));
   expect(moves.map((move) => move.kind)).toEqual(['take', 'adjust']);
+});
+
+test("a project's usage is its takes less its returns, without reversed ones", () => {
+  const bin = addBin(company);
+  const take = takeStock(bin, 4);
+  reverseMove(takeStock(bin, 5));
+  submitMove('crew', 'returnStock', { binId: bin.id, qty: 1.5, projectId: 'project' });
+  expect(getProjectUsage(company.listRecords('stockMoves'), 'project')).toEqual({
+    netQty: 2.5,
+    lastTakeId: take.id,
+  });
+  expect(getProjectUsage(company.listRecords('stockMoves'), 'other-project')).toEqual({ netQty: 0 });
 });

@@ -54,6 +54,7 @@ export function recordMove(context: OperationContext, fields: MoveFields, index?
       toBinId: null,
       projectId: null,
       reorderId: null,
+      takenAt: null,
       reversedMoveId: null,
       reversalMoveId: null,
       requestedQty,

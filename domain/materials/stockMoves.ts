@@ -120,11 +120,14 @@ export const takeStock = defineOperation({
 /** Puts leftovers of a project into a bin. */
 export const returnStock = defineOperation({
   ...projectMoveDefaults,
-  schema: projectMoveSchema,
-  applyPayload(context, { qty, projectId = null, ...to }) {
+  schema: projectMoveSchema.extend({ lastTakeId: idSchema.nullish() }),
+  applyPayload(context, { qty, projectId = null, lastTakeId, ...to }) {
     const { itemId } = context.requireRecord('bins', to.binId);
     if (projectId) context.requireRecord('projects', projectId);
-    applyMovement(context, { kind: 'return', itemId, qty, destination: toEndpoint(context, to), projectId });
+    const take = context.getRecord('stockMoves', lastTakeId);
+    const takenAt = take?.itemId === itemId && take.projectId === projectId ? take.occurredAt : null;
+    const destination = toEndpoint(context, to);
+    applyMovement(context, { kind: 'return', itemId, qty, destination, projectId, takenAt });
   },
 });
 

@@ -36,6 +36,10 @@ export default {
     taken: 'Tomaste {{amount}}',
     returnLeftovers: 'Devolver sobrante',
     returned: 'Devolviste {{amount}}',
+    excessReturnTitle: '¿Devolver {{amount}}?',
+    excessReturnHint:
+      'Es más de lo que {{projectName}} tomó y no ha devuelto en los últimos 30 días: {{amount}}.',
+    returnAnyway: 'Devolver',
     olderMoves: 'Ver actividad anterior',
     olderMovesFailed: 'La actividad anterior necesita conexión.',
     details: 'Detalles',

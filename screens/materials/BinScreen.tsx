@@ -4,6 +4,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -19,7 +20,9 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Grid } from '@/components/layout/Stack';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatAmount } from '@/domain/materials/formatAmount';
+import { getProjectUsage } from '@/domain/materials/projectUsage';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
 import { getItemTotal, needsCount } from '@/domain/materials/stockLevels';
 import { toBinReference, toStockSource } from '@/domain/materials/stockMoves';
@@ -28,7 +31,7 @@ import { getPlaceLabel } from '@/domain/places/placeTree';
 import { idSchema } from '@/domain/schemas';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
-import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecord, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { useProjectChoice } from '@/screens/projects/useProjectChoice';
 import type { ScreenProps } from '@/screens/routes';
@@ -43,6 +46,11 @@ function createTakeSchema(hasProjects: boolean) {
     qty: positiveQuantityTextSchema,
     projectId: hasProjects ? idSchema : idSchema.optional(),
   });
+}
+
+interface MoveValues {
+  qty: Quantity;
+  projectId?: string;
 }
 
 function WarehouseActions({ bin: { id: binId, itemId } }: { bin: Bin }) {
@@ -92,22 +100,31 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   const [returnStock, isReturning] = useOperation('returnStock');
   const showFailure = useStockFailure(setError);
   const canTake = useCanSubmit('takeStock');
+  const recordView = useRecordView();
+  const [excessiveReturn, setExcessiveReturn] = useState<(MoveValues & { netQty: Quantity }) | null>(null);
+  const getUsage = (projectId?: string) =>
+    projectId ? getProjectUsage(recordView.queryRecords('stockMoves', 'itemId', item.id), projectId) : null;
 
-  async function submitMove(
-    kind: 'take' | 'return',
-    { qty, projectId }: { qty: Quantity; projectId?: string },
-  ) {
+  async function submitMove(kind: 'take' | 'return', { qty, projectId }: MoveValues) {
     const amount = formatAmount(qty, item);
     const successText = t(kind === 'take' ? 'materials.taken' : 'materials.returned', { amount });
     const options = { successText, localText: successText, onFailure: showFailure };
     const submission = await (kind === 'take'
       ? takeStock({ ...toStockSource(bin), qty, projectId }, options)
-      : returnStock({ ...toBinReference(bin), qty, projectId }, options));
+      : returnStock(
+          { ...toBinReference(bin), qty, projectId, lastTakeId: getUsage(projectId)?.lastTakeId },
+          options,
+        ));
     if (!submission) return;
     if (projectId) rememberProject(projectId);
     reset({ qty: '', projectId });
     Keyboard.dismiss();
   }
+
+  const reviewReturn = handleSubmit((values) => {
+    const netQty = getUsage(values.projectId)?.netQty ?? Infinity;
+    return values.qty > netQty ? setExcessiveReturn({ ...values, netQty }) : submitMove('return', values);
+  });
 
   return (
     <Screen
@@ -147,7 +164,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
           icon={PackagePlus}
           label={t('materials.returnLeftovers')}
           isLoading={isReturning}
-          onPress={handleSubmit((values) => submitMove('return', values))}
+          onPress={reviewReturn}
         />
       )}
       <RowGroup>
@@ -160,6 +177,21 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
       </RowGroup>
       <WarehouseActions bin={bin} />
       <RecentMoves bin={bin} item={item} />
+      {excessiveReturn && (
+        <ConfirmSheet
+          icon={PackagePlus}
+          tone="warning"
+          title={t('materials.excessReturnTitle', { amount: formatAmount(excessiveReturn.qty, item) })}
+          subtitle={item.name}
+          message={t('materials.excessReturnHint', {
+            amount: formatAmount(excessiveReturn.netQty, item),
+            projectName: recordView.getRecord('projects', excessiveReturn.projectId)?.name,
+          })}
+          confirmLabel={t('materials.returnAnyway')}
+          onConfirm={() => submitMove('return', excessiveReturn)}
+          onClose={() => setExcessiveReturn(null)}
+        />
+      )}
       {discardSheet}
     </Screen>
   );
