@@ -18,6 +18,8 @@ import type { CommitPlan } from '@/functions/commit/Committer';
 import { normalizeJson } from '@/functions/commit/normalizeJson';
 import { ReadMemo } from '@/functions/commit/ReadMemo';
 
+import { omitStoredAmounts } from './omitStoredAmounts';
+
 /** Below the 500 KB limit of a stored value on the phone. It also limits one result. */
 export const MAX_RECORD_BYTES = 480_000;
 /** Leaves room for the sequence document and for the longer length prefixes of long strings. */
@@ -95,7 +97,7 @@ function evaluateOperation(
   const { reader, userId } = environment;
   const { clientId } = operation;
   const effect = applyOperation(parsed, environment);
-  const outcome = normalizeJson(compactOutcome(effect.outcome));
+  const outcome = normalizeJson(compactOutcome(omitStoredAmounts(effect.outcome)));
   const result = { id: getResultId(userId, clientId), userId, clientId, sequenceNumber, ...outcome };
   // Without a write there may be no commit, and the client must not wait for its sequence number.
   if (isAnonymousOperation(operation) && effect.writes.length === 0) result.sequenceNumber -= 1;
