@@ -12,7 +12,11 @@ test.each([
   ['tools', 'holderName', 'Full name|Who has it?|Assigned To / Location|Currently assigned to|Técnico'],
   ['tools', 'make', 'Mfg.|Brand Name|Fabricante'],
   ['tools', 'model', 'Model #|Make/Model|No. de modelo'],
-  ['tools', 'costCents', 'Purchase Price ($)|Unit cost|Precio de compra|HB.purchase_price'],
+  [
+    'tools',
+    'costCents',
+    'Purchase $|Purchase ($)|$ each|Purchase Price ($)|Unit cost|Precio de compra|HB.purchase_price',
+  ],
   ['tools', 'purchaseDate', 'Date Purchased|Date of purchase|Acq. date|Fecha de adquisición'],
   ['tools', 'warrantyEndDate', 'Warranty Exp.|Warranty expiration date|Vencimiento de la garantía'],
   ['tools', 'vendor', 'Purchased From|Supplier name|Proveedor'],
@@ -21,11 +25,11 @@ test.each([
   [
     'tools',
     undefined,
-    'Vendor phone|Repair cost|Model year|Date assigned|Previous location|Location history|Warranty status|Private notes|Tags|PO #|Employee ID|Barcode/QR1-Type',
+    'Vendor phone|Repair cost|Repair $|Model year|Date assigned|Previous location|Location history|Warranty status|Private notes|Tags|PO #|Employee ID|Barcode/QR1-Type',
   ],
   ['items', 'minQty', 'Min. Amount|MinQty|Existencia mínima'],
-  ['items', 'unitCostCents', 'Unit cost|Cost/Unit|Avg. cost|Precio unitario'],
-  ['items', undefined, 'Total cost|Qty on order|Max qty'],
+  ['items', 'unitCostCents', 'Unit cost|$/unit|Unit $|Cost/Unit|Avg. cost|Precio unitario'],
+  ['items', undefined, 'Total cost|Total $|Qty on order|Max qty'],
   ['users', 'phone', 'Cell #|Mobile Phone Number|Teléfono celular'],
   ['users', undefined, 'Employee ID|Emergency phone|Username'],
 ])('%s: the names of %s', (recordType, expectedField, names) => {

@@ -1,4 +1,4 @@
-import { memoize, minBy } from 'es-toolkit';
+import { memoize, minBy, union } from 'es-toolkit';
 
 import { COLUMN_NAMES, listImportFields, type ImportField, type ImportRecordType } from './columnNames';
 import { isKnownWord, listColumnWords } from './columnWords';
@@ -32,6 +32,8 @@ const NUMBERED_FIELDS: readonly ImportField[] = [
 /** An extra word ranks a column between two names of its field, and an unknown word after all of them. */
 const EXTRA_WORD_RANK = 0.01;
 const UNKNOWN_WORD_RANK = 1000;
+
+const CURRENCY_SIGN = /\p{Sc}/u;
 
 const listPatterns = memoize((recordType: ImportRecordType) => {
   const listedNames = Object.entries<string>(COLUMN_NAMES[recordType]).flatMap(([field, names]) =>
@@ -67,9 +69,16 @@ function matchWords(words: readonly string[], recordType: ImportRecordType): Col
   return minBy(matches, (match) => match.penalty);
 }
 
+/** A currency sign can stand for the word: "Purchase $" is the cost, and "Purchase" the date. */
+function matchWholeName(name: string, recordType: ImportRecordType): ColumnMatch | undefined {
+  const words = listColumnWords(name);
+  const costMatch = CURRENCY_SIGN.test(name) && matchWords(union(words, ['cost']), recordType);
+  return costMatch || matchWords(words, recordType);
+}
+
 /** A name of alternatives, such as "Shelf / Location", means the first of their fields. */
 export function matchColumnName(name: string, recordType: ImportRecordType): ColumnMatch | undefined {
-  const wholeMatch = matchWords(listColumnWords(name), recordType);
+  const wholeMatch = matchWholeName(name, recordType);
   if (!name.includes('/')) return wholeMatch;
   const matches = name.split('/').map((part) => matchWords(listColumnWords(part), recordType));
   if (!matches.every((match) => match !== undefined)) return wholeMatch;
