@@ -41,7 +41,7 @@ export default {
     hint: 'Una categoría aparece aquí cuando una herramienta o una importación la nombra.',
     empty: 'Aún no hay categorías',
     emptyHint: 'Ponle categoría a una herramienta o importa una hoja de cálculo con la columna Categoría.',
-    formerNames: 'Nombres combinados y anteriores',
+    formerNames: 'Otros nombres',
     renameHint: 'Sus herramientas y las hojas de cálculo con el nombre anterior siguen al nuevo.',
     iconHint: 'Para las herramientas cuyo nombre no sugiere un ícono.',
     merge: 'Combinar',
