@@ -9,7 +9,7 @@ import { assertFreeTextAllowed, defineOperation, toRecordKeys } from '@/domain/o
 import { OperationError } from '@/domain/operations/errors';
 import { idSchema, nameSchema, noteSchema } from '@/domain/schemas';
 
-import { ANSWER_ROLES, canFulfillRequest } from './requestRules';
+import { ANSWER_ROLES, canFulfillRequest, isRequestApproved } from './requestRules';
 import {
   ANSWER_STATES,
   type EquipmentRequest,
@@ -47,6 +47,8 @@ export const requestAnswerSchema = z
 const requestIdSchema = z.object({ requestId: idSchema });
 const requestDetailsSchema = createRequestSchema(positiveQuantitySchema);
 const editCountSchema = z.int().min(0);
+/** The user had seen an approval, and means to replace it. */
+const approvalFields = { replacesApproval: z.boolean().default(false) };
 
 export type RequestDetails = z.output<typeof requestDetailsSchema>;
 
@@ -147,14 +149,15 @@ const updateRequest = defineOperation({
 });
 
 const cancelRequest = defineOperation({
-  schema: requestIdSchema,
+  schema: requestIdSchema.extend(approvalFields),
   roles: ['foreman'],
   isAllowedInDemo: true,
   listReads: ({ requestId }) => toRecordKeys('equipmentRequests', [requestId]),
-  applyPayload(context, { requestId }) {
+  applyPayload(context, { requestId, replacesApproval }) {
     const previous = requireOwnRequest(context, requestId);
     if (previous.state === 'cancelled') return;
-    assertUnanswered(previous, 'request_answered_first');
+    if (!replacesApproval || !isRequestApproved(previous))
+      assertUnanswered(previous, 'request_answered_first');
     const request = context.updateRecord('equipmentRequests', requestId, {
       state: 'cancelled',
       closedAt: context.now,
@@ -166,15 +169,17 @@ const cancelRequest = defineOperation({
 const answerRequest = defineOperation({
   schema: requestAnswerSchema.safeExtend({
     ...requestIdSchema.shape,
+    ...approvalFields,
     seenEditCount: editCountSchema.optional(),
   }),
   roles: ANSWER_ROLES,
   isAllowedInDemo: true,
   listReads: ({ requestId }) => toRecordKeys('equipmentRequests', [requestId]),
-  applyPayload(context, { requestId, state, answer, seenEditCount }) {
+  applyPayload(context, { requestId, state, answer, seenEditCount, replacesApproval }) {
     assertFreeTextAllowed(context, answer);
     const previous = context.requireRecord('equipmentRequests', requestId);
-    assertUnanswered(previous, 'request_already_answered');
+    if (!replacesApproval || !isRequestApproved(previous))
+      assertUnanswered(previous, 'request_already_answered');
     assertUnchanged(previous, seenEditCount);
     const request = context.updateRecord('equipmentRequests', requestId, {
       state,
@@ -183,8 +188,8 @@ const answerRequest = defineOperation({
       closedAt: state === 'declined' ? context.now : null,
     });
     notifyOfState(context, [request.requesterId], request);
-    // The warehouse fulfils what the office approves.
-    if (state !== 'declined' && context.user.role !== 'warehouse') {
+    // The warehouse fulfils what the office approves, so it also learns when that is taken back.
+    if ((state !== 'declined' || replacesApproval) && context.user.role !== 'warehouse') {
       notifyOfState(context, listRoleRecipientIds(context, 'warehouse'), request);
     }
   },

@@ -12,6 +12,13 @@ const ACTIONS = {
   cancel: ['foreman', 'cancelRequest', {}],
   answer: ['warehouse', 'answerRequest', { state: 'approved', seenEditCount: 0 }],
   'informed answer': ['warehouse', 'answerRequest', { state: 'approved', seenEditCount: 1 }],
+  'informed cancel': ['foreman', 'cancelRequest', { replacesApproval: true }],
+  'changed answer': [
+    'manager',
+    'answerRequest',
+    { state: 'declined', answer: 'None left', replacesApproval: true },
+  ],
+  fulfill: ['warehouse', 'fulfillRequest', {}],
 };
 
 let company;
@@ -36,12 +43,21 @@ test.each([
   ['edit', 'other edit', 'request_changed', { neededBy: '2027-03-01' }],
   ['answer', 'edit', 'request_answered_first', { state: 'approved', neededBy: '2027-02-01' }],
   ['answer', 'cancel', 'request_answered_first', { state: 'approved' }],
+  ['answer', 'answer', 'request_already_answered', { state: 'approved' }],
+  ['answer', 'informed cancel', undefined, { state: 'cancelled', closedAt: expect.any(Number) }],
+  ['answer', 'changed answer', undefined, { state: 'declined', closedAt: expect.any(Number) }],
+  ['cancel', 'changed answer', 'request_was_cancelled', { state: 'cancelled' }],
   ['cancel', 'answer', 'request_was_cancelled', { state: 'cancelled', closedAt: expect.any(Number) }],
   ['cancel', 'cancel', undefined, { state: 'cancelled' }],
 ])('%s, then %s: %s', (first, second, expectedCode, expectedRequest) => {
   expect(runAction(first).written.listRecords('notifications')).not.toEqual([]);
   expect(runAction(second).error?.code).toBe(expectedCode);
   expect(getRequest()).toMatchObject(expectedRequest);
+});
+
+test('a fulfilled request can be neither cancelled nor declined', () => {
+  ['answer', 'fulfill', 'informed cancel', 'changed answer'].forEach(runAction);
+  expect(getRequest().state).toBe('fulfilled');
 });
 
 function sendForRequest(userId, tools) {

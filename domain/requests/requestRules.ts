@@ -17,11 +17,23 @@ export function canAnswerRequest(user: User, request: EquipmentRequest): boolean
 }
 
 export function canChangeRequest(user: User, request: EquipmentRequest): boolean {
-  return request.state === 'submitted' && request.requesterId === user.id && hasRole(user, 'foreman');
+  return request.state === 'submitted' && canCancelRequest(user, request);
+}
+
+export function canCancelRequest(user: User, request: EquipmentRequest): boolean {
+  return request.closedAt === null && request.requesterId === user.id && hasRole(user, 'foreman');
+}
+
+export function isRequestApproved({ state }: EquipmentRequest): boolean {
+  return state === 'approved' || state === 'partly';
+}
+
+export function canChangeAnswer(user: User, request: EquipmentRequest): boolean {
+  return isRequestApproved(request) && hasRole(user, ...ANSWER_ROLES);
 }
 
 export function canFulfillRequest(user: User, request: EquipmentRequest): boolean {
-  return (request.state === 'approved' || request.state === 'partly') && hasRole(user, 'warehouse');
+  return isRequestApproved(request) && hasRole(user, 'warehouse');
 }
 
 export function getRequestLineName(reader: RecordReader, { itemId, category }: RequestLine): string {

@@ -39,6 +39,7 @@ export default {
     decisions: { approved: 'Approve', partly: 'Partly approve', declined: 'Decline' },
     answer: 'Answer',
     answerRequest: 'Answer request',
+    changeAnswer: 'Change answer',
     answerFrom: 'Answer from {{name}}',
     sendAnswer: 'Send answer',
     fulfillTitle: 'Has everything been sent?',

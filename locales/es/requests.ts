@@ -41,6 +41,7 @@ export default {
     decisions: { approved: 'Aprobar', partly: 'Aprobar en parte', declined: 'Rechazar' },
     answer: 'Respuesta',
     answerRequest: 'Responder solicitud',
+    changeAnswer: 'Cambiar respuesta',
     answerFrom: 'Respuesta de {{name}}',
     sendAnswer: 'Enviar respuesta',
     fulfillTitle: '¿Ya se envió todo?',

@@ -15,12 +15,13 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 interface AnswerSheetProps {
   requestId: string;
   seenEditCount: number;
+  replacesApproval: boolean;
   /** The component stays mounted while closed, so that closing it keeps the typed answer. */
   isOpen: boolean;
   onClose(): void;
 }
 
-export function AnswerSheet({ requestId, seenEditCount, isOpen, onClose }: AnswerSheetProps) {
+export function AnswerSheet({ isOpen, onClose, ...seenRequest }: AnswerSheetProps) {
   const { t } = useTranslation();
   const acceptsUserContent = useAcceptsUserContent();
   const { control, handleSubmit } = useValidatedForm(requestAnswerSchema, { state: 'approved', answer: '' });
@@ -32,7 +33,7 @@ export function AnswerSheet({ requestId, seenEditCount, isOpen, onClose }: Answe
   // The other decisions need free text, which the demo refuses.
   const offeredStates = ANSWER_STATES.filter((id) => acceptsUserContent || id === 'approved');
   const submitAnswer = handleSubmit(async (answer) => {
-    if (await answerRequest({ requestId, seenEditCount, ...answer })) onClose();
+    if (await answerRequest({ ...seenRequest, ...answer })) onClose();
   });
   return (
     <Sheet icon={ClipboardPen} title={t('requests.answerRequest')} onClose={onClose}>

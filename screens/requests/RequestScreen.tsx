@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import Calendar from 'lucide-react-native/icons/calendar';
 import PackageCheck from 'lucide-react-native/icons/package-check';
@@ -16,7 +17,16 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Grid, Row } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { canAnswerRequest, canChangeRequest, canFulfillRequest } from '@/domain/requests/requestRules';
+import {
+  canAnswerRequest,
+  canCancelRequest,
+  canChangeAnswer,
+  canChangeRequest,
+  canFulfillRequest,
+  isRequestApproved,
+} from '@/domain/requests/requestRules';
+import type { EquipmentRequest } from '@/domain/requests/types';
+import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useHistoricalRecord, useRecord } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
@@ -31,7 +41,8 @@ import { getRequestAppearance, RequestPills } from './RequestListCard';
 const REQUEST_SHEET_CONDITIONS = {
   answer: canAnswerRequest,
   fulfill: canFulfillRequest,
-  cancel: canChangeRequest,
+  changeAnswer: canChangeAnswer,
+  cancel: canCancelRequest,
 };
 
 type RequestSheetName = keyof typeof REQUEST_SHEET_CONDITIONS;
@@ -44,34 +55,38 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
   const project = useHistoricalRecord('projects', request?.projectId);
   const requester = useRecord('users', request?.requesterId);
   const answerer = useRecord('users', request?.answeredByUserId);
-  // An edit closes the sheet, so that nobody answers what they have not read.
-  const [sheet, setSheet] = useSheetSubject<{ name: RequestSheetName; editCount: number }>(
-    ({ name, editCount }) =>
-      request?.editCount === editCount && REQUEST_SHEET_CONDITIONS[name](user, request),
+  const acceptsUserContent = useAcceptsUserContent();
+  // An edit or an answer closes the sheet, so that nobody acts on what they have not read.
+  const [sheet, setSheet] = useSheetSubject<{ name: RequestSheetName; seenRequest: EquipmentRequest }>(
+    ({ name, seenRequest: { editCount, state } }) =>
+      request?.editCount === editCount &&
+      request.state === state &&
+      REQUEST_SHEET_CONDITIONS[name](user, request),
   );
   const [cancelRequest] = useOperation('cancelRequest');
   const [fulfillRequest] = useOperation('fulfillRequest');
   if (!request) return <MissingRecordScreen title={t('requests.request')} />;
-  const openSheet = (name: RequestSheetName) => setSheet({ name, editCount: request.editCount });
+  const openSheet = (name: RequestSheetName) => setSheet({ name, seenRequest: request });
   const closeSheet = () => setSheet(null);
-  const changeButtons = canChangeRequest(user, request) && (
-    <Grid>
-      <Button
-        variant="secondary"
-        isCompact
-        icon={Ban}
-        label={t('operations.cancelRequest')}
-        onPress={() => openSheet('cancel')}
-      />
-      <Button
-        variant="secondary"
-        isCompact
-        icon={Pencil}
-        label={t('operations.updateRequest')}
-        onPress={() => navigation.navigate('EditRequest', { requestId })}
-      />
-    </Grid>
-  );
+  const replacesApproval = isRequestApproved(request);
+  const changeActions = compact([
+    canCancelRequest(user, request) && {
+      icon: Ban,
+      label: t('operations.cancelRequest'),
+      onPress: () => openSheet('cancel'),
+    },
+    canChangeRequest(user, request) && {
+      icon: Pencil,
+      label: t('operations.updateRequest'),
+      onPress: () => navigation.navigate('EditRequest', { requestId }),
+    },
+    acceptsUserContent &&
+      canChangeAnswer(user, request) && {
+        icon: Pencil,
+        label: t('requests.changeAnswer'),
+        onPress: () => openSheet('changeAnswer'),
+      },
+  ]);
   const answerButton = canAnswerRequest(user, request) && (
     <Button label={t('requests.answerRequest')} onPress={() => openSheet('answer')} />
   );
@@ -119,12 +134,19 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
         )}
         {!!request.note && <DetailRow icon={StickyNote} label={t('common.note')} value={request.note} />}
       </RowGroup>
-      {changeButtons}
+      {changeActions.length > 0 && (
+        <Grid>
+          {changeActions.map((action) => (
+            <Button key={action.label} variant="secondary" isCompact {...action} />
+          ))}
+        </Grid>
+      )}
       <AnswerSheet
         key={requestId}
         requestId={requestId}
         seenEditCount={request.editCount}
-        isOpen={sheet?.name === 'answer'}
+        replacesApproval={replacesApproval}
+        isOpen={sheet?.name === 'answer' || sheet?.name === 'changeAnswer'}
         onClose={closeSheet}
       />
       {sheet?.name === 'fulfill' && (
@@ -146,7 +168,7 @@ export function RequestScreen({ navigation, route }: ScreenProps<'Request'>) {
           message={t('requests.cancelHint')}
           cancelLabel={t('requests.keep')}
           confirmLabel={t('requests.confirmCancel')}
-          onConfirm={() => cancelRequest({ requestId })}
+          onConfirm={() => cancelRequest({ requestId, replacesApproval })}
           onClose={closeSheet}
         />
       )}

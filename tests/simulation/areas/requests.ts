@@ -6,6 +6,11 @@ function pickRequest({ view, random }, state) {
   return { requestId: request?.id, seenEditCount: request?.editCount };
 }
 
+function pickOpenRequest(phone) {
+  const replacesApproval = phone.random.getBoolean(0.2);
+  return { ...pickRequest(phone, replacesApproval ? 'approved' : 'submitted'), replacesApproval };
+}
+
 export function seedCompany(company) {
   addRequest(company);
   company.runOperation('warehouse', 'answerRequest', {
@@ -21,9 +26,9 @@ export const payloadGenerators = {
       ...pickRequest(phone, 'submitted'),
       note: `Gate ${phone.random.getInteger(1, 9)}`,
     }),
-  cancelRequest: (phone) => ({ requestId: pickRequest(phone, 'submitted').requestId }),
+  cancelRequest: pickOpenRequest,
   answerRequest: (phone) => ({
-    ...pickRequest(phone, 'submitted'),
+    ...pickOpenRequest(phone),
     state: phone.random.pickOne(ANSWER_STATES),
     answer: 'One is available',
   }),

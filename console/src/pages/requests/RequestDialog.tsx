@@ -1,4 +1,5 @@
 import { Box, Button, Group, Radio, SimpleGrid, Text } from '@mantine/core';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,12 @@ import { TextAreaField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { requestAnswerSchema } from '@/domain/requests/operations';
-import { canAnswerRequest, canFulfillRequest } from '@/domain/requests/requestRules';
+import {
+  canAnswerRequest,
+  canChangeAnswer,
+  isRequestApproved,
+  canFulfillRequest,
+} from '@/domain/requests/requestRules';
 import { ANSWER_STATES, type EquipmentRequest } from '@/domain/requests/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
@@ -67,7 +73,15 @@ function AnswerDialog({ request, onClose }: RequestDialogProps) {
       form={form}
       submitLabel={t('requests.sendAnswer')}
       onSave={(answer, options) =>
-        answerRequest({ requestId: request.id, seenEditCount: request.editCount, ...answer }, options)
+        answerRequest(
+          {
+            requestId: request.id,
+            seenEditCount: request.editCount,
+            replacesApproval: isRequestApproved(request),
+            ...answer,
+          },
+          options,
+        )
       }
       onClose={onClose}
     >
@@ -94,7 +108,9 @@ export function RequestDialog({ request, onClose }: RequestDialogProps) {
   const user = useCurrentUser();
   const requester = useRecord('users', request.requesterId);
   const [fulfillRequest] = useOperation('fulfillRequest');
-  if (canAnswerRequest(user, request)) return <AnswerDialog request={request} onClose={onClose} />;
+  const [isChangingAnswer, setIsChangingAnswer] = useState(false);
+  if (isChangingAnswer || canAnswerRequest(user, request))
+    return <AnswerDialog request={request} onClose={onClose} />;
   const markFulfilled = async () => (await fulfillRequest({ requestId: request.id })) && onClose();
   return (
     <Dialog title={t('requests.request')} size="lg" onClose={onClose}>
@@ -105,6 +121,13 @@ export function RequestDialog({ request, onClose }: RequestDialogProps) {
           text={`${t('requests.fulfillTitle')} ${t('requests.fulfillHint', { name: requester?.displayName })}`}
           action={<Button onClick={markFulfilled}>{t('requests.markFulfilled')}</Button>}
         />
+      )}
+      {canChangeAnswer(user, request) && (
+        <Group justify="flex-end">
+          <Button variant="default" onClick={() => setIsChangingAnswer(true)}>
+            {t('requests.changeAnswer')}
+          </Button>
+        </Group>
       )}
     </Dialog>
   );
