@@ -15,8 +15,6 @@ import { officeCardOperations } from './officeCards';
 import { CARD_REJECT_REASON_CODES, CARD_REVOKE_REASON_CODES, type Certification } from './types';
 import { createCard, updateCard } from './writeCard';
 
-export { assertCertificationType };
-
 export const cardRejectReasonSchema = createReasonSchema(CARD_REJECT_REASON_CODES);
 export const cardRevokeReasonSchema = createReasonSchema(CARD_REVOKE_REASON_CODES);
 

@@ -1,12 +1,16 @@
+import { z } from 'zod';
+
 import { isPlaceNameTaken, updatePlace } from '@/domain/company/places';
 import type { OperationContext } from '@/domain/operations/context';
-import { defineOperation } from '@/domain/operations/defineOperation';
+import { defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { OperationError } from '@/domain/operations/errors';
 import { ensureJobProject, listJobProjects } from '@/domain/places/jobProjects';
 import { createProject, updateProject } from '@/domain/projects/projects';
+import { countOpenTasks } from '@/domain/projects/taskRules';
 import { listDependents } from '@/domain/removal/dependents';
 import { removeRecord } from '@/domain/removal/removeRecord';
 import { isUnusedDefaultProject } from '@/domain/removal/unusedProjects';
+import { idSchema } from '@/domain/schemas';
 
 /** A project that someone puts on a jobsite replaces the default one, unless that is in use. */
 function removeReplacedProject(context: OperationContext, placeId: string): void {
@@ -16,8 +20,22 @@ function removeReplacedProject(context: OperationContext, placeId: string): void
   if (unusedProject) removeRecord(context, 'projects', unusedProject.id);
 }
 
+/** The sheet goes to the archive with its recent tasks, from where a manager or a late operation restores it. */
+const deletePlanSheet = defineOperation({
+  schema: z.object({ sheetId: idSchema }),
+  roles: ['manager'],
+  listReads: ({ sheetId }) => toRecordKeys('planSheets', [sheetId]),
+  applyPayload(context, { sheetId }) {
+    const openTaskCount = countOpenTasks(context, sheetId);
+    if (openTaskCount > 0) throw new OperationError('sheet_has_open_tasks', { openTaskCount });
+    removeRecord(context, 'planSheets', sheetId, { reason: 'archived' });
+  },
+});
+
 /** Extends the operations on places and projects, so that a jobsite and its project stay one job. */
 export const jobOperations = {
+  deletePlanSheet,
+
   createProject: defineOperation({
     ...createProject,
     applyPayload(context, payload) {

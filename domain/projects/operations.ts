@@ -1,4 +1,4 @@
-import { createPlanSheet, createProject, deletePlanSheet, updatePlanSheet, updateProject } from './projects';
+import { createPlanSheet, createProject, updatePlanSheet, updateProject } from './projects';
 import { attachPhoto, restoreSheetRevision } from './sheetRevisions';
 import { addComment, addTaskPhotos, removeComment, removeTaskPhoto } from './taskContent';
 import {
@@ -18,7 +18,6 @@ export const projectOperations = {
   updateProject,
   createPlanSheet,
   updatePlanSheet,
-  deletePlanSheet,
   attachPhoto,
   restoreSheetRevision,
   createTask,

@@ -10,7 +10,6 @@ import { createPendingPhotos, listPhotoSources, type PhotoSource } from '@/domai
 import { idSchema, nameSchema } from '@/domain/schemas';
 
 import { addPendingRevision, assertPageUnused, sheetImageSchema, toRevision } from './sheetRevisions';
-import { countOpenTasks } from './taskRules';
 import type { PlanSheet } from './types';
 
 export const projectDetailsSchema = z.object({ name: nameSchema, jobsitePlaceId: idSchema });
@@ -90,17 +89,5 @@ export const updatePlanSheet = defineOperation({
     if (!image) return;
     registerPhotoEdit(context, 'planSheets', sheetId, seenPhotoId);
     addPendingRevision(context, sheetId, image);
-  },
-});
-
-/** The sheet's completed tasks remain, as the record of the work. */
-export const deletePlanSheet = defineOperation({
-  schema: z.object({ sheetId: idSchema }),
-  roles: ['manager'],
-  listReads: ({ sheetId }) => toRecordKeys('planSheets', [sheetId]),
-  applyPayload(context, { sheetId }) {
-    const openTaskCount = countOpenTasks(context, sheetId);
-    if (openTaskCount > 0) throw new OperationError('sheet_has_open_tasks', { openTaskCount });
-    context.deleteRecord('planSheets', sheetId);
   },
 });

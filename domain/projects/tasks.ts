@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { calendarDateSchema } from '@/domain/calendarDate';
-import { assertCertificationType } from '@/domain/certifications/operations';
+import { assertCertificationType } from '@/domain/certifications/cardDetails';
 import { EDIT_FIELDS } from '@/domain/editedFields';
 import { applyEdit, registerDerivedEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';

@@ -23,6 +23,7 @@ export const JOB_REMOVAL_RULES: { [C in JobCollection]: RemovalRule<RecordTypes[
   },
   planSheets: {
     definition: planSheets,
+    hasDependents: true,
     listReferences: (sheet) => toRecordKeys('projects', [sheet.projectId]),
   },
   equipmentRequests: {
