@@ -53,7 +53,7 @@ const USE_CHECKS: { [C in ImportedCollection]: UseCheck<C> } = {
       ) ||
       tool.aliasCodes.length > aliasCount ||
       [tool, purchase].some(hasPhoto) ||
-      isEditedByHand(purchase)
+      [purchase, reader.getRecord('prices', tool.id)].some(isEditedByHand)
     );
   },
   bins: (_reader, bin, { at }) => bin.countedAt !== null || (bin.changedAt ?? 0) > at,
@@ -68,6 +68,7 @@ const USE_CHECKS: { [C in ImportedCollection]: UseCheck<C> } = {
   kits: (reader, { id, aliasCodes }) => hasRecords(aliasCodes, reader.queryRecords('tools', 'kitId', id)),
   categories: (reader, { id, name, mergedIntoId }) =>
     mergedIntoId !== null ||
+    isEditedByHand(reader.getRecord('prices', id)) ||
     hasRecords(
       reader.queryRecords('tools', 'category', name),
       reader.queryRecords('categories', 'mergedIntoId', id),

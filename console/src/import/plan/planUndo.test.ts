@@ -55,6 +55,15 @@ test.each([
     ({ id }) => company.runOperation('warehouse', 'updateTool', { toolId: id, changes: { make: 'Arden' } }),
   ],
   [
+    'given a day rate',
+    ({ id }) =>
+      company.runOperation('warehouse', 'editPrices', {
+        collection: 'tools',
+        recordIds: [id],
+        entries: [{ effectiveDate: '2027-01-01', amountCents: 500 }],
+      }),
+  ],
+  [
     'priced',
     ({ id }) =>
       company.runOperation('warehouse', 'updateTool', {
