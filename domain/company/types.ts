@@ -1,8 +1,6 @@
 import type { RecordTypes } from '@/domain/records/types';
 
 export type Company = RecordTypes['companies'];
-export type CompanySecret = RecordTypes['companySecrets'];
-export type JoinCode = RecordTypes['joinCodes'];
 
 export type CompanyErrorCode =
   | 'join_code_taken'

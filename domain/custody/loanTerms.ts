@@ -52,12 +52,6 @@ export function getDueDate(reader: RecordReader, tool: Tool): CalendarDate | nul
   return pendingLine?.dueDate ?? tool.dueDate;
 }
 
-/** Returns whether `tool` is due on `today` or overdue. */
-export function isToolDue(reader: RecordReader, tool: Tool, today: CalendarDate): boolean {
-  const dueDate = getDueDate(reader, tool);
-  return dueDate !== null && dueDate <= today;
-}
-
 /** Returns the job of the pending `lines` of one transfer, and the earliest due date of their tools. */
 export function getLineTerms(reader: RecordReader, lines: readonly TransferLine[]): LoanTerms {
   const tools = compact(lines.map((line) => reader.getRecord('tools', line.toolId)));

@@ -13,7 +13,6 @@ export const REJECT_REASON_CODES = [
   'not_needed',
   'other',
 ] as const;
-export type RejectReasonCode = (typeof REJECT_REASON_CODES)[number];
 
 export type RejectReason = NonNullable<DeferredDecision['rejectReason']>;
 

@@ -26,7 +26,7 @@ export interface ToolInspection {
 export const INSPECTION_STATUSES = ['overdue', 'dueSoon', 'failed', 'current', 'notYetDue'] as const;
 export type InspectionStatus = (typeof INSPECTION_STATUSES)[number];
 
-export const INSPECTION_NOTICE_DAY_COUNT = 30;
+const INSPECTION_NOTICE_DAY_COUNT = 30;
 
 /** Returns the latest due date that counts as due soon. */
 export function getNoticeEndDate(today: CalendarDate): CalendarDate {

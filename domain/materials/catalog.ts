@@ -19,7 +19,7 @@ import { recordMove } from './stockLedger';
 import type { Bin } from './types';
 
 export const MAX_SKU_LENGTH = 64;
-export const MAX_UNIT_LENGTH = 20;
+const MAX_UNIT_LENGTH = 20;
 
 /** Blank text parses to null. An absent field stays absent, so that an edit without it erases nothing. */
 function createClearableTextSchema(maxLength: number) {

@@ -9,8 +9,6 @@ export type StockMove = RecordTypes['stockMoves'];
 export type Reorder = RecordTypes['reorders'];
 export type PurchaseOrder = RecordTypes['purchaseOrders'];
 
-export type StockCountResults = Extract<RecordTypes['counts']['results'], { kind: 'stock' }>;
-
 export type MaterialErrorCode =
   | 'sku_taken'
   | 'quantity_exceeds_balance'

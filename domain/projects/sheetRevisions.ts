@@ -17,7 +17,7 @@ import type { EarlierRevision, PlanSheet, ProjectNotificationKind } from './type
 
 /** A decoded image of this size takes 64 MB. Android refuses to draw a bitmap above 100 MB. */
 export const MAX_SHEET_EDGE_PIXELS = 4096;
-export const MAX_SHEET_REVISION_COUNT = 100;
+const MAX_SHEET_REVISION_COUNT = 100;
 
 const REVISION_FIELDS = ['width', 'height', 'revisionDate', 'pageKey'] as const;
 

@@ -11,7 +11,7 @@ import { setTaskClosedAt } from './taskRetention';
 import { canChangeTask, listTaskRecipientIds } from './taskRules';
 import type { ProjectNotificationKind, Task, TaskEvent } from './types';
 
-export const MAX_TASK_EVENT_COUNT = 30;
+const MAX_TASK_EVENT_COUNT = 30;
 
 export const taskIdSchema = z.object({ taskId: idSchema });
 
