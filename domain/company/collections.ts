@@ -32,6 +32,8 @@ export const companies = defineCollection({
     officeContact: nullableTextSchema.default(null),
     /** When the company will be purged. Until then it works as before and can be restored. */
     deletionDueAt: nullableTimestampSchema.default(null),
+    /** Set by the first schedule or required card. Until then a handover reads nothing for warnings. */
+    hasHandoverRules: z.boolean().default(false),
     isDemo: z.boolean(),
     certificationTypes: z.array(textSchema),
     formatVersion: z.number(),

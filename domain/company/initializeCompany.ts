@@ -31,6 +31,7 @@ export function initializeCompany(
     timeZone: null,
     smsNotificationsEnabled: false,
     weekendChargesEnabled: false,
+    hasHandoverRules: false,
     officeContact: null,
     deletionDueAt: null,
     isDemo: false,

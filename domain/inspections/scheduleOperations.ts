@@ -10,13 +10,14 @@ import type { RecordReader } from '@/domain/records/types';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema, nameSchema } from '@/domain/schemas';
 import { ensureCategory, toCategoryKey } from '@/domain/tools/categories';
+import { enableHandoverRules } from '@/domain/tools/handoverRules';
 import { requireUnretiredTool } from '@/domain/tools/toolRecords';
 
 import { isActiveSchedule, isInspectable, listCategorySchedules, toScheduleKey } from './dueInspections';
 import { intervalSchema } from './intervals';
 import type { InspectionSchedule } from './types';
 
-export const MAX_SCHEDULE_COUNT = 10;
+const MAX_SCHEDULE_COUNT = 10;
 
 type ScheduleOwner = Pick<InspectionSchedule, 'categoryId' | 'toolId'>;
 
@@ -47,6 +48,7 @@ export function addInspectionSchedule(
   context: OperationContext,
   details: ScheduleOwner & Pick<InspectionSchedule, 'name' | 'interval' | 'firstDueDate'>,
 ): void {
+  enableHandoverRules(context);
   const archivedSchedule = listOwnerSchedules(context, details).find(
     (other) => other.isArchived && toScheduleKey(other) === toScheduleKey(details),
   );

@@ -12,6 +12,7 @@ import { foldText } from '@/domain/text';
 
 import { ensureCategory, findCategory, findCategoryNameOwner, toCategoryKey } from './categories';
 import { mergeDayRates, separateDayRates } from './dayRates';
+import { enableHandoverRules } from './handoverRules';
 import { TRADE_ICON_NAMES } from './tradeIcons';
 import type { Category } from './types';
 
@@ -56,8 +57,9 @@ export const updateCategory = defineOperation({
   listReads: () => [],
   applyPayload(context, { categoryName, ...edit }) {
     const category = requireCategory(context, categoryName);
-    const { name } = applyEdit(context, 'categories', category.id, edit);
+    const { name, requiredCardTypes } = applyEdit(context, 'categories', category.id, edit);
     if (name) moveNameKey(context, category, name);
+    if (requiredCardTypes?.length) enableHandoverRules(context);
   },
 });
 

@@ -91,7 +91,7 @@ export function addWarningRecording<Operations extends Record<string, OperationD
     ...definition,
     applyPayload(context, payload) {
       const outcome = definition.applyPayload(context, payload);
-      recordWarnings(context);
+      if (context.company.hasHandoverRules) recordWarnings(context);
       return outcome;
     },
   })) as Operations;

@@ -1,10 +1,12 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { intersection } from 'es-toolkit';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { getPlaceDestination } from '@/domain/custody/destinations';
 import { canReadRecord } from '@/domain/registry/visibility';
 import { DAY_MS } from '@/domain/time';
 import { createCompanyView } from '@/tests/support/companyView';
 import { addCertification } from '@/tests/support/fieldRecords';
+import { addSchedule } from '@/tests/support/inspections';
 import { addPool } from '@/tests/support/pools';
 import { createSigningPayload } from '@/tests/support/signatures';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
@@ -227,4 +229,24 @@ describe('a requirement', () => {
     addLiftCard(company, 'crew', { type: 'Aerial lift' });
     expect(listMissingTypes(lift)).toEqual([]);
   });
+});
+
+test('a handover reads nothing for warnings until the company has a schedule', () => {
+  const [first, second] = [1, 2].map(() => addTool(company, { category: 'Harnesses' }));
+  const spies = [vi.spyOn(company, 'getRecord'), vi.spyOn(company, 'queryRecords')];
+  const [line] = sendTools(company, 'warehouse', 'crew', [first]);
+  company.runOperation('warehouse', 'cancelTransferLines', { lineIds: [line.id] });
+  const collections = spies.flatMap((spy) => spy.mock.calls.map(([collection]) => collection));
+  expect(collections).toContain('tools');
+  expect(
+    intersection(collections, ['categories', 'inspectionSchedules', 'qualifications', 'cardWarnings']),
+  ).toEqual([]);
+
+  addSchedule(company, { firstDueDate: '2026-01-01' });
+  const written = company.runOperation(
+    'warehouse',
+    'transferTools',
+    createTransferPayload(company, 'crew', [second]),
+  );
+  expect(written.listRecords('toolEvents')).toMatchObject([{ overdueInspectionNames: ['Inspection'] }]);
 });

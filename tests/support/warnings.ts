@@ -21,6 +21,7 @@ export function addLift(company, fields = {}) {
 /** Adds a tool whose calibration is due on `firstDueDate`. */
 export function addMeter(company, firstDueDate, fields = {}) {
   const tool = addTool(company, { name: 'Multimeter', hasOwnSchedules: true, ...fields });
+  company.updateRecord('companies', company.companyId, { hasHandoverRules: true });
   company.addRecord('inspectionSchedules', {
     id: company.createUuid(),
     categoryId: null,
