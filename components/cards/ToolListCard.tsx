@@ -9,7 +9,7 @@ import { getToolLocationName } from '@/domain/custody/destinations';
 import type { RecordReader } from '@/domain/records/types';
 import type { ToolScope } from '@/domain/tools/toolScope';
 import { getDisplayStatus, isOnRent } from '@/domain/tools/toolStatus';
-import type { DisplayStatus, Tool, ToolStatus } from '@/domain/tools/types';
+import type { DisplayStatus, Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { ToolDuePill } from './DuePill';
@@ -35,7 +35,7 @@ interface ToolListCardProps extends Partial<ListCardProps> {
   /** The person, place or model that the list is named after, which the row does not repeat. */
   scope?: ToolScope;
   /** The status that goes without saying in this list. */
-  usualStatus?: ToolStatus | null;
+  usualStatus?: DisplayStatus | null;
   /** How many interchangeable units like `tool` the row selects. */
   unitCount?: number;
 }

@@ -7,7 +7,7 @@ import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import type { CodeMatch } from '@/domain/codes';
 import { getToolLocationName } from '@/domain/custody/destinations';
 import { sortByText } from '@/domain/text';
-import { isOnRent } from '@/domain/tools/toolStatus';
+import { getDisplayStatus, isOnRent } from '@/domain/tools/toolStatus';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 
 interface MatchChooserSheetProps {
@@ -35,13 +35,14 @@ export function MatchChooserSheet({ matches, onSelect, onClose }: MatchChooserSh
     const sortedTools = sortByText(tools, (tool) => tool.assetNo);
     return partition(sortedTools, (tool) => tool.holderUserId === userId)
       .flat()
-      .map((tool) => ({
+      .map((tool) => ({ tool, status: getDisplayStatus(view, tool) }))
+      .map(({ tool, status }) => ({
         id: tool.id,
-        icon: TOOL_STATUS_ICONS[tool.status],
+        icon: TOOL_STATUS_ICONS[status],
         label: `${tool.assetNo} · ${tool.name}`,
         detail: [
-          t(`toolStatuses.${tool.status}`),
-          tool.isDamaged && tool.status !== 'damaged' && t('toolStatuses.damaged'),
+          t(`toolStatuses.${status}`),
+          tool.isDamaged && status !== 'damaged' && t('toolStatuses.damaged'),
           isOnRent(tool) && t('rentals.rented'),
           getToolLocationName(view, tool),
         ]

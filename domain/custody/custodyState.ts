@@ -19,7 +19,7 @@ import { getUnitSource, groupUnits } from '@/domain/pools/unitGroups';
 import type { RecordFields, RecordKey, RecordReader, Timestamp } from '@/domain/records/types';
 import { idSchema } from '@/domain/schemas';
 import { getCustodyStamp } from '@/domain/tools/toolRecords';
-import { deriveToolStatus, isIssued } from '@/domain/tools/toolStatus';
+import { deriveToolStatus, getDisplayStatus, isIssued } from '@/domain/tools/toolStatus';
 import { trackCustody } from '@/domain/tools/trackCustody';
 import type { Tool } from '@/domain/tools/types';
 
@@ -127,7 +127,7 @@ export function changeCustody(
 export function createConflictError(reader: RecordReader, tool: Tool): OperationError {
   return new OperationError('changed_by_someone_else', {
     toolName: tool.name,
-    status: tool.status,
+    status: getDisplayStatus(reader, tool),
     locationName: getToolLocationName(reader, tool),
     userName: reader.getRecord('users', tool.custodyChangedByUserId)?.displayName ?? '',
     changedAt: tool.custodyChangedAt,

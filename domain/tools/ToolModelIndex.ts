@@ -5,18 +5,24 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordKey } from '@/domain/records/types';
 import { foldText, toNaturalKey } from '@/domain/text';
 
-import { isOnRent } from './toolStatus';
-import type { Tool, ToolStatus } from './types';
+import { getDisplayStatus, isOnRent } from './toolStatus';
+import type { Tool, DisplayStatus } from './types';
 
 /** Spaces and hyphens, except between two digits. */
 const WORD_SEPARATORS = /(?<!\d)[\s-]+|[\s-]+(?!\d)/g;
 
 interface ModelEntry {
   toolsById: Map<string, Tool>;
-  statusCounts: Partial<Record<ToolStatus, number>>;
+  statusCounts: Partial<Record<DisplayStatus, number>>;
   photoToolIds?: Set<string>;
   /** Absent until a unit is on rent. */
   rentedCount?: number;
+}
+
+interface IndexedUnit {
+  tool: Tool;
+  /** The status under which the tool is counted. It also depends on the type of the tool's place. */
+  status: DisplayStatus;
 }
 
 export interface ToolModel {
@@ -28,9 +34,9 @@ export interface ToolModel {
   rentedCount?: number;
 }
 
-/** Without a `status`, every unit counts that is not retired. */
-export function isCountedStatus(toolStatus: string, status: ToolStatus | null): boolean {
-  return status ? toolStatus === status : toolStatus !== 'retired';
+/** Without a `status`, every unit counts that is neither retired nor returned. */
+export function isCountedStatus(toolStatus: string, status: DisplayStatus | null): boolean {
+  return status ? toolStatus === status : toolStatus !== 'retired' && toolStatus !== 'returned_to_vendor';
 }
 
 function toKeyPart(text: string): string {
@@ -44,7 +50,7 @@ export function formatMakeAndModel({ make, model }: Pick<Tool, 'make' | 'model'>
 /** Groups the tools that have the same name, make and model, whatever their case, accents and spacing. */
 export class ToolModelIndex extends RecordIndex {
   private readonly entriesByModelId = new Map<string, ModelEntry>();
-  private readonly toolsById = new Map<string, Tool>();
+  private readonly unitsById = new Map<string, IndexedUnit>();
   /** Null after a model was added or removed, until the next query. */
   private sortedModelIds: string[] | null = null;
   private readonly getKeyPart = memoize(toKeyPart);
@@ -54,8 +60,9 @@ export class ToolModelIndex extends RecordIndex {
   }
 
   applyChange(change: RecordChange): boolean {
-    if (change.collection === 'tools') this.indexRecord(change);
-    return change.collection === 'tools';
+    const toolIds = this.listChangedToolIds(change);
+    for (const id of toolIds) this.indexRecord({ collection: 'tools', id });
+    return toolIds.length > 0;
   }
 
   /** The ID is also the model's sort key. It needs no build. A pool is a model of its own, whatever its makes. */
@@ -65,7 +72,7 @@ export class ToolModelIndex extends RecordIndex {
   }
 
   /** Returns undefined when no unit has `status`. */
-  getModel(id: string, status: ToolStatus | null = null): ToolModel | undefined {
+  getModel(id: string, status: DisplayStatus | null = null): ToolModel | undefined {
     this.completeBuild();
     const entry = this.entriesByModelId.get(id);
     const statusCounts = { ...entry?.statusCounts };
@@ -74,7 +81,7 @@ export class ToolModelIndex extends RecordIndex {
     );
     if (!entry || unitCount === 0) return undefined;
     for (const tool of entry.toolsById.values()) {
-      if (isCountedStatus(tool.status, status))
+      if (isCountedStatus(getDisplayStatus(this.source, tool), status))
         return { id, tool, unitCount, statusCounts, rentedCount: entry.rentedCount };
     }
     return undefined;
@@ -86,7 +93,7 @@ export class ToolModelIndex extends RecordIndex {
     text = '',
     limit,
   }: {
-    status?: ToolStatus | null;
+    status?: DisplayStatus | null;
     text?: string;
     limit: number;
   }): ToolModel[] {
@@ -110,14 +117,16 @@ export class ToolModelIndex extends RecordIndex {
   findPhotoTool(tool: Tool): Tool | undefined {
     this.completeBuild();
     const [toolId = ''] = this.entriesByModelId.get(this.getModelId(tool))?.photoToolIds ?? [];
-    return this.toolsById.get(toolId);
+    return this.unitsById.get(toolId)?.tool;
   }
 
   /** Replaces by their model the units of a pool, and of each model that `matches` has in full, unless it is the only model. */
-  groupMatches(matches: readonly Tool[], status: ToolStatus | null): (Tool | ToolModel)[] {
+  groupMatches(matches: readonly Tool[], status: DisplayStatus | null): (Tool | ToolModel)[] {
     const matchCounts = new Map<string, number>();
     const rows = matches.map((tool) => {
-      const modelId = isCountedStatus(tool.status, status) ? this.getModelId(tool) : '';
+      const modelId = isCountedStatus(getDisplayStatus(this.source, tool), status)
+        ? this.getModelId(tool)
+        : '';
       const position = matchCounts.get(modelId) ?? 0;
       if (modelId) matchCounts.set(modelId, position + 1);
       return { tool, modelId, position };
@@ -132,12 +141,19 @@ export class ToolModelIndex extends RecordIndex {
   }
 
   protected override indexRecord({ id }: RecordKey): void {
-    const previous = this.toolsById.get(id);
+    const previous = this.unitsById.get(id);
     const tool = this.source.getRecord('tools', id);
     // Adding first keeps the model's entry, and with it the sorted order, when only the status changes.
     if (tool) this.addUnit(tool);
-    else this.toolsById.delete(id);
-    if (previous) this.removeUnit(previous, !!tool && this.getModelId(tool) === this.getModelId(previous));
+    else this.unitsById.delete(id);
+    if (previous)
+      this.removeUnit(previous, !!tool && this.getModelId(tool) === this.getModelId(previous.tool));
+  }
+
+  private listChangedToolIds({ collection, id, previous, current }: RecordChange): string[] {
+    if (collection !== 'places') return collection === 'tools' ? [id] : [];
+    if ((previous?.type === 'repair_shop') === (current?.type === 'repair_shop')) return [];
+    return this.source.queryRecords('tools', 'expectedPlaceId', id).map((tool) => tool.id);
   }
 
   private addUnit(tool: Tool): void {
@@ -148,20 +164,21 @@ export class ToolModelIndex extends RecordIndex {
       this.entriesByModelId.set(modelId, entry);
       this.sortedModelIds = null;
     }
-    this.toolsById.set(tool.id, tool);
+    const status = getDisplayStatus(this.source, tool);
+    this.unitsById.set(tool.id, { tool, status });
     entry.toolsById.set(tool.id, tool);
-    entry.statusCounts[tool.status] = (entry.statusCounts[tool.status] ?? 0) + 1;
+    entry.statusCounts[status] = (entry.statusCounts[status] ?? 0) + 1;
     if (isOnRent(tool)) entry.rentedCount = (entry.rentedCount ?? 0) + 1;
     if (tool.photoUrl) (entry.photoToolIds ??= new Set()).add(tool.id);
     else entry.photoToolIds?.delete(tool.id);
   }
 
   /** `isReplaced`: the entry already holds a newer version of `tool`. */
-  private removeUnit(tool: Tool, isReplaced: boolean): void {
+  private removeUnit({ tool, status }: IndexedUnit, isReplaced: boolean): void {
     const modelId = this.getModelId(tool);
     const entry = this.entriesByModelId.get(modelId);
     if (!entry) return;
-    entry.statusCounts[tool.status] = (entry.statusCounts[tool.status] ?? 0) - 1;
+    entry.statusCounts[status] = (entry.statusCounts[status] ?? 0) - 1;
     if (isOnRent(tool)) entry.rentedCount = (entry.rentedCount ?? 0) - 1;
     if (isReplaced) return;
     entry.toolsById.delete(tool.id);

@@ -5,11 +5,11 @@ import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
 
-import { countToolsByStatus } from './homeSummary';
+import { countToolsByStatus, toStatusCounts, type StatusCount } from './homeSummary';
 import { ToolModelIndex } from './ToolModelIndex';
 import { isUnretired } from './toolRecords';
-import { isIssued } from './toolStatus';
-import { TOOL_STATUSES, type Tool, type ToolStatus } from './types';
+import { getDisplayStatus, isIssued } from './toolStatus';
+import type { Tool, ToolStatus } from './types';
 
 /** The tools that one person is responsible for, those expected at or inside a place, a model's units, or all tools. */
 export interface ToolScope {
@@ -88,12 +88,8 @@ function listScopeTools(source: IndexedSource, { holderUserId, placeId, modelId 
   return modelId ? source.getIndex(ToolModelIndex).listUnits(modelId) : null;
 }
 
-export function countScopeToolsByStatus(
-  source: IndexedSource,
-  scope: ToolScope,
-): { status: ToolStatus; toolCount: number }[] {
+export function countScopeToolsByStatus(source: IndexedSource, scope: ToolScope): StatusCount[] {
   const tools = listScopeTools(source, scope);
   if (!tools) return countToolsByStatus(source);
-  const toolCounts = countBy(tools, (tool) => tool.status);
-  return TOOL_STATUSES.map((status) => ({ status, toolCount: toolCounts[status] ?? 0 }));
+  return toStatusCounts(countBy(tools, (tool) => getDisplayStatus(source, tool)));
 }

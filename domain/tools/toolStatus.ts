@@ -39,7 +39,7 @@ export function isReturnedToVendor(tool: Tool): boolean {
   return !!tool.vendorReturn;
 }
 
-/** Returns the status that the tool's pill shows. Filters and counts use the stored one. */
+/** Returns the status that pills, filters, counts and exports show. */
 export function getDisplayStatus(reader: RecordReader, tool: Tool): DisplayStatus {
   if (isReturnedToVendor(tool)) return 'returned_to_vendor';
   return isAtRepairShop(reader, tool) ? 'at_shop' : tool.status;

@@ -17,6 +17,7 @@ import { wasSeenElsewhereSinceCount, type ReviewAction } from '@/domain/counts/r
 import type { ToolCount } from '@/domain/counts/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { hasChangedSinceCount, wasSeenSinceCount } from '@/domain/tools/countEvidence';
+import { getDisplayStatus } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -47,6 +48,7 @@ export function ReviewCard({
 }: ReviewCardProps) {
   const { t } = useTranslation();
   const placeName = useRecordSelector((view) => getPlaceLabel(view, tool.lastSeenPlaceId));
+  const status = useRecordSelector((view) => getDisplayStatus(view, tool));
   const toolLabel = tool.poolId
     ? t('pools.unitCount', { quantity, name: tool.name })
     : `${tool.name}, ${tool.assetNo}`;
@@ -54,7 +56,7 @@ export function ReviewCard({
 
   function getAppearance(): Partial<ListCardProps> {
     if (hasChangedSinceCount(count, tool)) {
-      const statusPill = tool.status !== 'damaged' && <ToolStatusPill status={tool.status} />;
+      const statusPill = status !== 'damaged' && <ToolStatusPill status={status} />;
       return {
         pills: (
           <>

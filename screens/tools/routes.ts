@@ -1,10 +1,10 @@
 import type { ReportForm } from '@/domain/condition/reports';
 import type { ToolScope } from '@/domain/tools/toolScope';
-import type { ToolStatus } from '@/domain/tools/types';
+import type { DisplayStatus } from '@/domain/tools/types';
 
 export type ToolRoutes = {
   Tool: { toolId: string };
-  ToolList: ToolScope & { status?: ToolStatus; startsSelecting?: boolean };
+  ToolList: ToolScope & { status?: DisplayStatus; startsSelecting?: boolean };
   ToolGroups: { groupBy: 'people' | 'places' | 'kits' };
   /** `scannedCode` is the text of an unregistered label or barcode. The form starts from the tool `modelToolId`. */
   RegisterTool: { scannedCode?: string; modelToolId?: string } | undefined;

@@ -6,11 +6,12 @@ import { findMatchedPool, mergePoolMatches } from '@/domain/pools/poolLabels';
 import { listPoolUnits } from '@/domain/pools/poolRecords';
 import type { IndexClass, IndexedSource, RecordChange } from '@/domain/records/RecordIndex';
 import { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
-import type { Tool, ToolStatus } from '@/domain/tools/types';
+import { getDisplayStatus } from '@/domain/tools/toolStatus';
+import type { Tool, DisplayStatus } from '@/domain/tools/types';
 
 /** Returns the app's tool index, extended to the other columns of the Tools table. Statuses are in `language`. */
 export const getToolIndexClass = memoize((language: string): IndexClass<ToolSearchIndex> => {
-  const getStatusLabel = memoize((status: ToolStatus) =>
+  const getStatusLabel = memoize((status: DisplayStatus) =>
     consoleI18n.t(`toolStatuses.${status}`, { lng: language }),
   );
 
@@ -24,7 +25,7 @@ export const getToolIndexClass = memoize((language: string): IndexClass<ToolSear
     protected override listDetailTexts(tool: Tool): string[] {
       const purchase = this.source.getRecord('toolPurchases', tool.id);
       return compact([
-        getStatusLabel(tool.status),
+        getStatusLabel(getDisplayStatus(this.source, tool)),
         tool.notes,
         ...tool.aliasCodes,
         this.source.getRecord('kits', tool.kitId)?.name,

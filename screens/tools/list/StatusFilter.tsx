@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Choice } from '@/components/forms/Choice';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
 import { spacing } from '@/components/theme/tokens';
-import type { ToolStatus } from '@/domain/tools/types';
+import type { DisplayStatus } from '@/domain/tools/types';
 
 interface StatusFilterProps {
-  statuses: readonly ToolStatus[];
-  value: ToolStatus | null;
-  onChange(status: ToolStatus | null): void;
+  statuses: readonly DisplayStatus[];
+  value: DisplayStatus | null;
+  onChange(status: DisplayStatus | null): void;
 }
 
 export function StatusFilter({ statuses, value, onChange }: StatusFilterProps) {

@@ -19,7 +19,8 @@ import {
   ToolModelIndex,
   type ToolModel,
 } from '@/domain/tools/ToolModelIndex';
-import type { Tool, ToolStatus } from '@/domain/tools/types';
+import { getDisplayStatus } from '@/domain/tools/toolStatus';
+import type { Tool, DisplayStatus } from '@/domain/tools/types';
 import { useRecord, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useModelIndexBuild } from '@/hooks/data/useToolModels';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
@@ -28,14 +29,15 @@ const MODEL_PAGE_SIZE = 50;
 /** A model becomes one row only once the loaded matches have all of its units. */
 const MATCH_PAGE_SIZE = 1000;
 
-type ModelListProps = ToolSearchListProps & { status: ToolStatus | null };
+type ModelListProps = ToolSearchListProps & { status: DisplayStatus | null };
 
-function ModelRow({ row, status }: { row: Tool | ToolModel; status: ToolStatus | null }) {
+function ModelRow({ row, status }: { row: Tool | ToolModel; status: DisplayStatus | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const modelIndex = useRecordView().getIndex(ToolModelIndex);
+  const view = useRecordView();
+  const modelIndex = view.getIndex(ToolModelIndex);
   const selectionProps = useSelectableRow(() =>
-    modelIndex.listUnits(row.id).filter((unit) => isCountedStatus(unit.status, status)),
+    modelIndex.listUnits(row.id).filter((unit) => isCountedStatus(getDisplayStatus(view, unit), status)),
   );
   const pool = useRecord('pools', 'unitCount' in row ? getUnitPoolId(row.tool) : null);
   if (!('unitCount' in row) || (row.unitCount === 1 && !pool))

@@ -14,7 +14,7 @@ import { Column } from '@/components/layout/Stack';
 import { colors, spacing } from '@/components/theme/tokens';
 import { MAX_MOVED_TOOL_COUNT } from '@/domain/custody/transferParts';
 import { ToolSearchIndex } from '@/domain/search/ToolSearchIndex';
-import { ToolModelIndex } from '@/domain/tools/ToolModelIndex';
+import { isCountedStatus, ToolModelIndex } from '@/domain/tools/ToolModelIndex';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import {
   countScopeToolsByStatus,
@@ -22,13 +22,16 @@ import {
   isToolInScope,
   listScopePlaceIds,
 } from '@/domain/tools/toolScope';
-import type { Tool, ToolStatus } from '@/domain/tools/types';
+import { getDisplayStatus } from '@/domain/tools/toolStatus';
+import type { Tool, DisplayStatus } from '@/domain/tools/types';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import type { ToolRoutes } from '@/screens/tools/routes';
 import { SelectableToolsScreen } from '@/screens/transfers/selection/SelectableToolsScreen';
 
 import { StatusFilter } from './StatusFilter';
 import { ToolModelList } from './ToolModelList';
+
+const UNMOVABLE_STATUSES: readonly (DisplayStatus | null)[] = ['missing', 'retired', 'returned_to_vendor'];
 
 type ToolSearchScreenProps = HeaderProps &
   ToolRoutes['ToolList'] & {
@@ -50,7 +53,7 @@ export function ToolSearchScreen({
 }: ToolSearchScreenProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const [selectedStatus, setSelectedStatus] = useState<ToolStatus | null>(null);
+  const [selectedStatus, setSelectedStatus] = useState<DisplayStatus | null>(null);
   const status = fixedStatus ?? selectedStatus;
   const scope = { holderUserId, placeId, modelId };
   const placeIds = useRecordSelector((view) => listScopePlaceIds(view, scope));
@@ -65,13 +68,13 @@ export function ToolSearchScreen({
   const modelIndex = recordView.getIndex(ToolModelIndex);
   const isIncluded = useCallback(
     (tool: Tool) =>
-      (!status || tool.status === status) &&
+      (!status || getDisplayStatus(recordView, tool) === status) &&
       isToolInScope(tool, { holderUserId, placeId }, placeIds) &&
       (!modelId || modelIndex.getModelId(tool) === modelId),
-    [status, holderUserId, placeId, placeIds, modelId, modelIndex],
+    [status, holderUserId, placeId, placeIds, modelId, modelIndex, recordView],
   );
   const toolCount = sumBy(statusCounts, (entry) =>
-    (status ? entry.status === status : entry.status !== 'retired') ? entry.toolCount : 0,
+    isCountedStatus(entry.status, status) ? entry.toolCount : 0,
   );
   const statuses = statusCounts
     .filter((entry) => entry.toolCount > 0 || entry.status === status)
@@ -108,7 +111,7 @@ export function ToolSearchScreen({
       {...headerProps}
       subtitle={compact([t('tools.toolCount', { count: toolCount }), headerProps.subtitle]).join(' · ')}
       isScrollable={false}
-      hasTools={toolCount > 0 && status !== 'retired' && status !== 'missing'}
+      hasTools={toolCount > 0 && !UNMOVABLE_STATUSES.includes(status)}
       isListed={isIncluded}
       listAllTools={listAllMatches}
     >

@@ -9,7 +9,7 @@ const MEANINGS_BY_SEVERITY = ['retired', 'missing', 'damaged', 'unknown', 'usabl
 /** Each pattern must match a whole phrase, so that "missing battery" and "not broken" stay unknown. */
 const PHRASE_PATTERNS: Record<Exclude<StatusMeaning, 'unknown'>, RegExp[]> = {
   retired: [
-    /^(?:retired|archived|disposed|sold|scrap(?:ped)?|junked|written off)(?: .*)?$/,
+    /^(?:retired|archived|disposed|sold|scrap(?:ped)?|junked|written off|off rent)(?: .*)?$/,
     /^(?:retirad[ao]|(?:dad[ao] )?(?:de )?baja|vendid[ao]|desechad[ao])s?(?: .*)?$/,
   ],
   missing: [
@@ -19,7 +19,7 @@ const PHRASE_PATTERNS: Record<Exclude<StatusMeaning, 'unknown'>, RegExp[]> = {
     /^(?:damaged|broken?|defective|inoperable|(?:danad|descompuest|averiad|rot)[ao]s?)(?: .*)?$/,
     /^(?:(?:needs?|at|in|under|awaiting|(?:in|out|sent) for) )?repairs?$/,
     /^(?:being repaired|red ?tag(?:ged)?|tagged out|do not use|out of (?:order|service))$/,
-    /^(?:not working|does(?: not|n'?t) work|no (?:funciona|sirve|usar)|fuera de servicio|(?:en )?reparacion)$/,
+    /^(?:not working|does(?: not|n'?t) work|no (?:funciona|sirve|usar)|fuera de servicio|(?:en )?reparacion|en (?:el )?taller)$/,
   ],
   usable: [
     /^(?:available|active|ready(?: to deploy)?|deploy(?:ed|able)|checked (?:in|out)|on (?:hand|site|job))$/,

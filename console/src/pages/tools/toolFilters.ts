@@ -7,6 +7,7 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate } from '@/domain/records/types';
 import { isSameCategory } from '@/domain/tools/categories';
 import { listUserTools } from '@/domain/tools/toolScope';
+import { getDisplayStatus } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 import { listToolsAt } from './toolsByPlace';
@@ -30,7 +31,7 @@ export function filterTools(source: RecordSource, filters: ToolFilters, today: C
   }
   return (place ? listToolsAt(source, place) : source.listRecords('tools')).filter(
     (tool) =>
-      (!status || tool.status === status) &&
+      (!status || getDisplayStatus(source, tool) === status) &&
       (!pool || getUnitPoolId(tool) === pool) &&
       (!holder || heldTools.has(tool)) &&
       (!category || isInCategory(tool.category)) &&

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { compact, pick, union } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
@@ -8,7 +8,8 @@ import type { TableFilter } from '@/console/src/tables/FilterBar';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { sortByText } from '@/domain/text';
 import { countCategoryNames } from '@/domain/tools/categories';
-import { TOOL_STATUSES } from '@/domain/tools/types';
+import { countToolsByStatus } from '@/domain/tools/homeSummary';
+import type { DisplayStatus } from '@/domain/tools/types';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 
 import {
@@ -43,9 +44,13 @@ export function useToolFilterValues(): ToolFilters {
   return useMemo(() => JSON.parse(json), [json]);
 }
 
-export function useToolFilters({ due, pool: poolId }: ToolFilters): TableFilter[] {
+export function useToolFilters({ due, status, pool: poolId }: ToolFilters): TableFilter[] {
   const { t } = useTranslation();
   const pool = useRecord('pools', poolId);
+  const statuses = union(
+    useRecordSelector(countToolsByStatus).map((entry) => entry.status),
+    compact([status as DisplayStatus | undefined]),
+  );
   const filters: Record<ToolFilterName, Omit<TableFilter, 'name'> | false | undefined> = {
     category: { label: t('console.fields.category'), data: useRecordSelector(listCategoryOptions) },
     holder: { label: t('console.fields.holderName'), data: useRecordSelector(listHolderOptions) },
@@ -58,7 +63,7 @@ export function useToolFilters({ due, pool: poolId }: ToolFilters): TableFilter[
     },
     status: {
       label: t('console.fields.status'),
-      data: TOOL_STATUSES.map((value) => ({ value, label: t(`toolStatuses.${value}`) })),
+      data: statuses.map((value) => ({ value, label: t(`toolStatuses.${value}`, { defaultValue: value }) })),
     },
     due: (useRecordSelector(hasLoans) || !!due) && {
       label: t('loans.dueBack'),
