@@ -32,7 +32,7 @@ export default {
     emptyHint: 'Llena “Renta” al registrar o editar una herramienta.',
     results: { dateChanged: 'Fin de la renta cambiado', returned: 'Renta terminada' },
   },
-  toolStatuses: { returned_to_vendor: 'Devuelta' },
+  toolStatuses: { returned_to_vendor: 'Fin de renta' },
   fieldNames: { rentalVendor: 'Rentada de', offRentDate: 'Fin de la renta' },
   toolEvents: {
     off_rent_change: 'Fin de la renta definido',

@@ -10,6 +10,7 @@ import {
 } from '@/domain/imports/importedCustody';
 import type { ToolImportLine } from '@/domain/imports/importTools';
 import { MAX_NOTE_LENGTH } from '@/domain/schemas';
+import { isAtRepairShop } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
 
 import type { PlanContext, RowNote } from './importPlan';
@@ -165,7 +166,9 @@ export function planCustodyChange(
   const holder =
     stated.holder ?? (namesHolder || !replacesLocation('holder', 'place') ? current.holder : undefined);
   const leavesDefaultPlace = !!holder && !current.holder && !comparison.previousCells.hasField('place');
-  const condition = statedCells.includes('status') ? stated.condition : current.condition;
+  // "In repair" reads as damage, but is also the status of an undamaged tool at a shop.
+  const statesRepair = stated.condition === 'damaged' && isAtRepairShop(context.source, tool);
+  const condition = statedCells.includes('status') && !statesRepair ? stated.condition : current.condition;
   let place =
     stated.place ?? (replacesLocation('place', 'holder') || leavesDefaultPlace ? undefined : current.place);
   if (

@@ -10,7 +10,7 @@ const MEANINGS_BY_SEVERITY = ['retired', 'missing', 'damaged', 'unknown', 'usabl
 const PHRASE_PATTERNS: Record<Exclude<StatusMeaning, 'unknown'>, RegExp[]> = {
   retired: [
     /^(?:retired|archived|disposed|sold|scrap(?:ped)?|junked|written off|off rent)(?: .*)?$/,
-    /^(?:retirad[ao]|(?:dad[ao] )?(?:de )?baja|vendid[ao]|desechad[ao])s?(?: .*)?$/,
+    /^(?:retirad[ao]|(?:dad[ao] )?(?:de )?baja|vendid[ao]|desechad[ao]|fin de renta)s?(?: .*)?$/,
   ],
   missing: [
     /^(?:missing|lost|stolen|(?:perdid|extraviad|robad)[ao]s?|faltante)(?: (?:at|by|from|in|on|since|desde|el|en)\b.*)?$/,

@@ -17,11 +17,11 @@ import { getCategoryName } from '@/domain/tools/categories';
 import { getMovedAt } from '@/domain/tools/custodyMarks';
 import { RENTAL_TERM_FIELDS } from '@/domain/tools/toolForm';
 import { getDisplayStatus, isOnRent } from '@/domain/tools/toolStatus';
-import type { Tool, ToolStatus } from '@/domain/tools/types';
+import type { Tool, DisplayStatus } from '@/domain/tools/types';
 
 export function defineToolColumns(t: TFunction, view: RecordSource) {
   // Sorting and searching read every row, and `t` is the slowest part of one.
-  const getStatusLabel = memoize((status: ToolStatus) => t(`toolStatuses.${status}`));
+  const getStatusLabel = memoize((status: DisplayStatus) => t(`toolStatuses.${status}`));
   return {
     assetNo: {
       header: t('console.fields.assetNo'),
@@ -48,7 +48,7 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
     },
     status: {
       header: t('console.fields.status'),
-      getValue: (tool) => getStatusLabel(tool.status),
+      getValue: (tool) => getStatusLabel(getDisplayStatus(view, tool)),
       renderCell: (tool) => (
         <Group gap={4} wrap="nowrap">
           <ToolStatusPill status={getDisplayStatus(view, tool)} />
