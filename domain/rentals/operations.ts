@@ -37,12 +37,16 @@ const changeOffRentDate = defineOperation({
   },
 });
 
-/** Ends a rental. The tool is retired, and `isReturnedToVendor` tells it from one that was written off. */
-const returnToVendor = defineOperation({
+const vendorReturnDefaults = {
   schema: toolLineSchema,
   roles: VENDOR_RETURN_ROLES,
   isAllowedInDemo: true,
-  listReads: (line) => listToolLineReads([line]),
+  listReads: (line: { toolId: string }) => listToolLineReads([line]),
+};
+
+/** Ends a rental. The tool is retired, and `isReturnedToVendor` tells it from one that was written off. */
+const returnToVendor = defineOperation({
+  ...vendorReturnDefaults,
   applyPayload: (context, line) =>
     applyToolLines(context, [line], (tool, notifier) => {
       assertToolCheck(tool, getVendorReturnError(tool));
@@ -59,10 +63,7 @@ const returnToVendor = defineOperation({
 
 /** Puts a returned rental back where it was, with its off-rent date. */
 const undoVendorReturn = defineOperation({
-  schema: toolLineSchema,
-  roles: VENDOR_RETURN_ROLES,
-  isAllowedInDemo: true,
-  listReads: (line) => listToolLineReads([line]),
+  ...vendorReturnDefaults,
   applyPayload: (context, line) =>
     applyToolLines(context, [line], (tool, notifier) => {
       if (!tool.vendorReturn) return assertToolCheck(tool, 'tool_not_returned');
