@@ -10,6 +10,7 @@ import { formatOffRentDate } from './formatRentals';
 /** Returns a title such as "Sent to Van 1". A type from a newer release gets a generic one. */
 export function formatToolEvent(t: TFunction, reader: RecordReader, event: ToolEvent): string {
   if (event.type === 'off_rent_change') return formatOffRentDate(t, event.dueDate);
+  if (event.reasonCode === 'voided_inspection') return t('toolEvents.damage_withdrawn');
   // The registration of an imported tool names its holder, which is not a destination.
   const receiver = event.type === 'register' ? undefined : reader.getRecord('users', event.toUserId);
   const name = receiver?.displayName ?? getPlaceLabel(reader, event.placeId);

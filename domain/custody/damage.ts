@@ -5,7 +5,7 @@ import type { OperationContext, RecordTransaction } from '@/domain/operations/co
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { deriveToolStatus } from '@/domain/tools/toolStatus';
 import { trackCustody } from '@/domain/tools/trackCustody';
-import type { ToolEvent } from '@/domain/tools/types';
+import type { Tool, ToolEvent } from '@/domain/tools/types';
 
 import type { ToolNotifier } from './ToolNotifier';
 import { settleToolRequests } from './toolRequests';
@@ -31,7 +31,18 @@ export function markDamaged(context: OperationContext, toolId: string, reporterI
   trackCustody(context, previousTool);
 }
 
-/** Clears a tool's damage without changing its custody, and tells its reporters and whoever has it. */
+/** Returns who is told: the damage's reporters and whoever has the tool. */
+function clearDamageFields(transaction: RecordTransaction, tool: Tool): (string | null)[] {
+  transaction.updateRecord('tools', tool.id, {
+    isDamaged: false,
+    status: deriveToolStatus(transaction, { ...tool, isDamaged: false }, tool.status),
+    damageReporterIds: [],
+    damageReport: null,
+  });
+  return [...tool.damageReporterIds, getResponsibleUserId(transaction, tool)];
+}
+
+/** Ends a tool's damage with a repair, without changing its custody. */
 export function clearDamage(
   context: OperationContext,
   toolId: string,
@@ -39,14 +50,15 @@ export function clearDamage(
   note: string | null,
 ): void {
   const tool = context.requireRecord('tools', toolId);
-  context.updateRecord('tools', toolId, {
-    isDamaged: false,
-    status: deriveToolStatus(context, { ...tool, isDamaged: false }, tool.status),
-    damageReporterIds: [],
-  });
+  const userIds = clearDamageFields(context, tool);
   trackCustody(context, tool);
-  const userIds = [...tool.damageReporterIds, getResponsibleUserId(context, tool)];
   notifier.addTool(userIds, 'tool_repaired', tool, { params: { note: note ?? '' } });
+}
+
+/** Clears damage that was reported by mistake. It stores no period, so job cost has no free days for it. */
+export function withdrawDamage(transaction: RecordTransaction, toolId: string, notifier: ToolNotifier): void {
+  const tool = transaction.requireRecord('tools', toolId);
+  notifier.addTool(clearDamageFields(transaction, tool), 'damage_withdrawn', tool);
 }
 
 /** Tells the warehouse, and whoever now has the tool, of `report`. */

@@ -10,7 +10,7 @@ import {
   listToolLineReads,
   toolLineSchema,
 } from '@/domain/custody/custodyState';
-import { clearDamage } from '@/domain/custody/damage';
+import { withdrawDamage } from '@/domain/custody/damage';
 import { ToolNotifier } from '@/domain/custody/ToolNotifier';
 import type { OperationContext } from '@/domain/operations/context';
 import {
@@ -169,7 +169,7 @@ export const voidInspection = defineOperation({
     if (!isOnlyCauseOfDamage(inspection, tool)) return;
     const notifier = new ToolNotifier(context);
     recordToolEvent(context, toolId, 'repaired', { reasonCode: 'voided_inspection' });
-    clearDamage(context, toolId, notifier, null);
+    withdrawDamage(context, toolId, notifier);
     if (tool.status !== 'in_transit') changeCustody(context, toolId, {});
     notifier.sendNotifications();
   },

@@ -104,9 +104,11 @@ test("a retired tool's results and schedules leave phones, and return when it is
   expect(countRetained()).toEqual([1, 2]);
 });
 
-test('voiding a failure ends the damage that it reported', () => {
+test('voiding a failure withdraws its damage, without a repair or a damaged period', () => {
   const { getTool, addResult, voidResult } = createScenario({ holderUserId: 'crew' });
-  voidResult(addResult('2027-01-15', 'fail'));
+  const written = voidResult(addResult('2027-01-15', 'fail'));
+  expect(written.listRecords('notifications')).toMatchObject([{ userId: 'crew', kind: 'damage_withdrawn' }]);
+  expect(written.listRecords('toolPeriods')).toEqual([]);
   expect(getTool()).toMatchObject({ status: 'in_use', isDamaged: false, inspectionStates: [] });
 });
 

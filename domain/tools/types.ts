@@ -61,6 +61,7 @@ export type ToolNotificationKind =
   | 'tool_missing'
   | 'tool_found'
   | 'tool_repaired'
+  | 'damage_withdrawn'
   | 'tool_retired'
   | 'rental_returned'
   | 'custody_restored';

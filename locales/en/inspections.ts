@@ -111,6 +111,10 @@ export default {
     failed_inspection: 'Failed an inspection',
     voided_inspection: 'The failed inspection was voided',
   },
+  toolEvents: { damage_withdrawn: 'Not damaged after all' },
+  notificationKinds: {
+    damage_withdrawn: '{{actorName}} voided a failed inspection, so {{toolName}} is not damaged',
+  },
   validation: {
     inspectionDate: 'Choose today or an earlier date.',
     inspectionInterval: 'Enter a whole number, for up to 20 years.',

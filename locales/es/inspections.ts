@@ -115,6 +115,10 @@ export default {
     failed_inspection: 'No pasó una inspección',
     voided_inspection: 'Se anuló la inspección no aprobada',
   },
+  toolEvents: { damage_withdrawn: 'No estaba dañada' },
+  notificationKinds: {
+    damage_withdrawn: '{{actorName}} anuló una inspección no aprobada: {{toolName}} no tiene daños',
+  },
   validation: {
     inspectionDate: 'Elige hoy o una fecha anterior.',
     inspectionInterval: 'Escribe un número entero, de hasta 20 años.',

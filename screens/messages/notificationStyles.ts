@@ -44,6 +44,7 @@ const NOTIFICATION_STYLES: Record<NotificationKind, [Icon, Tone]> = {
   tool_missing: [TOOL_STATUS_ICONS.missing, 'danger'],
   tool_found: [CircleCheck, 'success'],
   tool_repaired: [CircleCheck, 'success'],
+  damage_withdrawn: [CircleCheck, 'neutral'],
   rental_returned: [TOOL_STATUS_ICONS.returned_to_vendor, 'neutral'],
   custody_restored: [TOOL_STATUS_ICONS.in_transit, 'info'],
   tool_retired: [TOOL_STATUS_ICONS.retired, 'neutral'],
