@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { endSession, startSession } from './slices/sessionSlice';
+import { discardDrafts, endSession, startSession } from './slices/sessionSlice';
 import { createInterfaceStore } from './store';
 
 const OWNER = { companyId: 'company', userId: 'owner' };
@@ -30,4 +30,12 @@ test.each([
   restartedStore.dispatch(startSession(OWNER));
   expect(readDrafts(restartedStore)).toEqual(DRAFTS);
   expect(restartedStore.getState().preferences.locale).toBe('es');
+});
+
+test("discarding drafts keeps the session and a signed-out colleague's drafts", () => {
+  const keptState = { session: OWNER, signedOutDrafts: { 'company/colleague': DRAFTS } };
+  const store = createInterfaceStore({ ...keptState, ...DRAFTS });
+  store.dispatch(discardDrafts());
+  expect(readDrafts(store)).toEqual(EMPTY_DRAFTS);
+  expect(store.getState()).toMatchObject(keptState);
 });

@@ -25,7 +25,7 @@ export default {
     },
     deletion: {
       title: 'Deleting your account',
-      text: 'In the app, open Menu, then Settings, then “Delete my account”. Your access ends at once. Your email address, phone number, cards, signatures, and the messages and message photos that you sent are erased, usually within minutes. Your name and your work history stay with your company, whose office can erase your name too. A company that is deleted is erased completely after 30 days.',
+      text: 'In the app, open More, then Settings, then “Delete my account”. Your access ends at once. Your email address, phone number, cards, signatures, and the messages and message photos that you sent are erased, usually within minutes. Your name and your work history stay with your company, whose office can erase your name too. A company that is deleted is erased completely after 30 days.',
     },
   },
 };

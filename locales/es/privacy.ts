@@ -26,7 +26,7 @@ export default {
     },
     deletion: {
       title: 'Eliminar tu cuenta',
-      text: 'En la app, abre Menú, luego Ajustes y luego “Eliminar mi cuenta”. Tu acceso termina de inmediato. Se borran tu correo, teléfono, tarjetas, firmas y los mensajes que enviaste, con sus fotos, normalmente en minutos. Tu nombre y tu historial de trabajo se quedan con tu empresa, cuya oficina también puede borrar tu nombre. Una empresa eliminada se borra por completo a los 30 días.',
+      text: 'En la app, abre Más, luego Ajustes y luego “Eliminar mi cuenta”. Tu acceso termina de inmediato. Se borran tu correo, teléfono, tarjetas, firmas y los mensajes que enviaste, con sus fotos, normalmente en minutos. Tu nombre y tu historial de trabajo se quedan con tu empresa, cuya oficina también puede borrar tu nombre. Una empresa eliminada se borra por completo a los 30 días.',
     },
   },
 } satisfies typeof en;
