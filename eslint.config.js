@@ -133,6 +133,13 @@ const MISSING_IN_HERMES = [
   { property: 'localeCompare' },
 ].map((restriction) => ({ ...restriction, message: 'Absent or slow on Hermes.' }));
 
+const WEB_BRANCH_MESSAGE = 'The app has no code for the web. Hand the replacement in from dev/.';
+const WEB_BRANCHES = [
+  ':matches(BinaryExpression, SwitchCase) > Literal[value="web"]',
+  'CallExpression[callee.object.name="Platform"] Property[key.name=/^(web|native)$/]',
+  'UnaryExpression[operator="typeof"] > Identifier[name=/^(document|navigator|window)$/]',
+].map((selector) => ({ selector, message: WEB_BRANCH_MESSAGE }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.dev-data/', 'test-results/', '**/scratch.*']),
   expoConfig,
@@ -177,6 +184,14 @@ module.exports = defineConfig([
   {
     ignores: ['console/**', 'functions/**', 'tests/**', 'scripts/**', ...TEST_FILES],
     rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+  },
+  {
+    files: ['index.ts', '{app,components,domain,hooks,lib,redux,screens,services,sync}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...WEB_BRANCHES] },
+  },
+  {
+    files: ['**/*.{web,native}.{ts,tsx}'],
+    rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message: WEB_BRANCH_MESSAGE }] },
   },
   {
     files: ['domain/**', 'sync/**'],
