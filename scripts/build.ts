@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { copyFile, cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,6 +6,7 @@ import { build as buildWithEsbuild } from 'esbuild';
 import execa from 'execa';
 
 import { createAssociationFiles } from '@/config/associationFiles';
+import { loadSettingsFile } from '@/config/buildSettings';
 import { PRIVACY_PAGE_NAMES } from '@/domain/links/privacyLinks';
 import { requireSetting } from '@/lib/settings';
 
@@ -103,8 +103,7 @@ const BUILDERS = new Map([
 
 /** Builds the targets named in the arguments, or all of them. */
 async function main(): Promise<void> {
-  const settingsPath = path.join(ROOT_DIRECTORY, '.env');
-  if (existsSync(settingsPath)) process.loadEnvFile(settingsPath);
+  loadSettingsFile();
   const requestedTargets = process.argv.slice(2);
   for (const target of requestedTargets.length > 0 ? requestedTargets : BUILDERS.keys()) {
     const buildTarget = BUILDERS.get(target);
