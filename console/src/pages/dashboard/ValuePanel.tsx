@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { Panel } from '@/console/src/components/Page';
-import { UnpricedNotice } from '@/console/src/pages/reports/UnpricedNotice';
+import { formatUnpricedCounts } from '@/console/src/pages/reports/UnpricedNotice';
 import type { PlaceValueRow } from '@/console/src/pages/reports/usePlaceValues';
 import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useCompany } from '@/hooks/data/useRecords';
@@ -31,6 +31,8 @@ export function ValuePanel({
     cents: sumBy(rows, (row) => row[field]),
   })).filter(({ cents }) => cents > 0);
   if (!isComplete || totals.length === 0) return null;
+  const unpricedToolCount = sumBy(rows, (row) => row.unpricedToolCount);
+  const unpricedText = formatUnpricedCounts(t, unpricedToolCount, unpricedItemCount);
   return (
     <Panel
       title={t('console.reports.toolValue')}
@@ -52,7 +54,11 @@ export function ValuePanel({
           </div>
         ))}
       </Group>
-      <UnpricedNotice toolCount={sumBy(rows, (row) => row.unpricedToolCount)} itemCount={unpricedItemCount} />
+      {unpricedText && (
+        <Text size="sm" c="dimmed">
+          {unpricedText}
+        </Text>
+      )}
     </Panel>
   );
 }

@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
@@ -70,6 +71,18 @@ const createIncidentColumns: ColumnFactory<LossTotals> = (t, view) => {
       id: 'tool',
       header: t('console.reports.cardWarnings.tool'),
       getValue: (row) => getToolText(t, view, row),
+      renderCell(row) {
+        const { poolId, name, assetNo } = row.incidents[0].tool;
+        if (poolId) return getToolText(t, view, row);
+        return (
+          <>
+            {name}
+            <Text component="span" display="block" size="xs" c="dimmed">
+              {assetNo}
+            </Text>
+          </>
+        );
+      },
       getLinkTarget: ({ incidents: [{ tool }] }) =>
         tool.poolId ? { collection: 'pools', id: tool.poolId } : { collection: 'tools', id: tool.id },
       width: 160,

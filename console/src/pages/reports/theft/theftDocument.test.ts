@@ -15,7 +15,7 @@ test('the PDF has every serial on one line, and its total counts written-off too
   const tools = range(60).map((index) =>
     addPricedTool(company, 10_001, { serialNumber: `J77AD2204${10_000_000 + index}` }),
   );
-  reportTheft(company, [...tools, addPricedTool(company, null)]);
+  reportTheft(company, [...tools, addPricedTool(company, null, { photoUrl: 'media:/tools/a/b' })]);
   const listLines = (index) => company.listToolLines([tools[index].id]);
   for (const index of [0, 1])
     company.runOperation('crew', 'reportFound', { lines: listLines(index), placeId: 'jobsite' });
@@ -24,6 +24,9 @@ test('the PDF has every serial on one line, and its total counts written-off too
   const [row] = toTheftRows(company, company.listRecords('theftReports'), company.listRecords('toolEvents'));
   const document = createTheftDocument(consoleI18n.getFixedT('en'), company, row, 'USD');
   const text = await extractPdfText(await createTestPdf(document));
+  expect(document.blocks.flatMap(({ rows = [] }) => rows.flat())).toContainEqual({
+    photoUrl: 'media:/tools/a/b',
+  });
   for (const { serialNumber } of tools) expect(text).toContain(serialNumber);
   expect(text).toMatch(
     /Stolen tools \(59\).*Total +\$5,800\.58.*1 tool has no purchase cost.*Recovered.* \(2\).*Total +\$200\.02/s,
