@@ -32,8 +32,6 @@ export interface Column<Row> {
   getLinkTarget?(row: Row): RecordLinkTarget;
   /** The minimum width in pixels. Spare width is shared in proportion. */
   width?: number;
-  /** Equivalent to `type: 'number'`. */
-  isNumeric?: boolean;
   /** Adds the sum over the matching rows to the totals row. */
   hasTotal?: boolean;
   /** Long text takes several lines instead of being cut off. */
@@ -48,6 +46,6 @@ export function getColumnKey<Row>({ id, header }: Column<Row>): string {
   return id ?? header;
 }
 
-export function isNumericColumn<Row>({ type, isNumeric = false }: Column<Row>): boolean {
-  return isNumeric || type === 'number' || type === 'money';
+export function isNumericColumn<Row>({ type }: Column<Row>): boolean {
+  return type === 'number' || type === 'money';
 }

@@ -24,7 +24,7 @@ function listKitRows(view: RecordSource): KitRow[] {
 
 const createColumns: ColumnFactory<KitRow> = (t) => [
   { header: t('console.fields.name'), getValue: (kit) => kit.name, width: 200 },
-  { header: t('console.sections.tools'), getValue: (kit) => kit.tools.length, isNumeric: true },
+  { header: t('console.sections.tools'), getValue: (kit) => kit.tools.length, type: 'number' },
   {
     header: t('console.kits.contents'),
     getValue: (kit) => kit.tools.map((tool) => `${tool.name} (${tool.assetNo})`).join(', '),
