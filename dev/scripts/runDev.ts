@@ -15,6 +15,7 @@ import {
   runCommand,
   runScript,
 } from './environment';
+import { restoreSignIns } from './restoreSignIns';
 import { migrateDevData, seedDevCompany } from './seed';
 
 function printUrls(ports: Ports): void {
@@ -41,6 +42,7 @@ runScript(async () => {
   return runWithBackend(
     { basePort, host, dataDirectory: path.join(ROOT_DIRECTORY, '.dev-data/emulators') },
     async () => {
+      await restoreSignIns(basePort);
       await migrateDevData(basePort);
       await seedDevCompany(basePort);
       printUrls(ports);
