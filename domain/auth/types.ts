@@ -3,6 +3,7 @@ export type AuthErrorCode =
   | 'code_expired'
   | 'code_locked'
   | 'code_not_sent'
+  | 'code_undeliverable'
   | 'rate_limited'
   | 'unknown_account'
   | 'address_unconfirmed'

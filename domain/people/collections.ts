@@ -103,6 +103,11 @@ export const invites = defineCollection({
     sentOn: calendarDateSchema,
     expiresAt: timestampSchema,
     acceptedAt: nullableTimestampSchema,
+    /** Why the last send failed. After `send_failed`, sending is retried until the invite expires. */
+    deliveryFailureCode: z
+      .enum(['address_refused', 'sms_unsupported', 'send_failed'])
+      .nullable()
+      .default(null),
   }),
   visibility: MANAGERS,
   getClosedAt: (invite) => invite.expiresAt,

@@ -5,7 +5,7 @@ import { createCompanyView } from '@/tests/support/companyView';
 import { addTool, createTestCompany, sendTools } from '@/tests/support/testCompany';
 
 import { getAddressId } from './addresses';
-import { getInviteState } from './invites';
+import { getInviteState, listUndeliveredInvites } from './invites';
 
 function createPerson(company, fields) {
   return {
@@ -37,6 +37,34 @@ test('an invite creates an active person and expires after 7 days', () => {
   expect(company.getRecord('signInAddresses', getAddressId('+12025550143')).userId).toBe(userId);
   expect(getInviteState(company, userId, invitedAt + 7 * DAY_MS - 1)).toBe('invited');
   expect(getInviteState(company, userId, invitedAt + 7 * DAY_MS)).toBe('expired');
+});
+
+function createUndeliveredInvite() {
+  const company = createTestCompany();
+  const { userId } = invitePerson(company, { email: 'pat@example.com' });
+  company.updateRecord('invites', company.listRecords('invites')[0].id, {
+    deliveryFailureCode: 'send_failed',
+  });
+  return { company, userId };
+}
+
+test.each([
+  ['resendInvite', {}],
+  ['changeAddresses', { email: 'pat.lee@example.com' }],
+  ['changeAddresses', { email: null }],
+  ['disableUser', {}],
+])('%s with %j clears an undelivered invite', (op, fields) => {
+  const { company, userId } = createUndeliveredInvite();
+  expect(listUndeliveredInvites(company)).toMatchObject([{ userId }]);
+  company.runOperation('manager', op, { userId, ...fields });
+  expect(listUndeliveredInvites(company)).toEqual([]);
+});
+
+test('an invite stays undelivered after it expires, unless the person has signed in', () => {
+  const { company, userId } = createUndeliveredInvite();
+  expect(getInviteState(company, userId, company.now + 8 * DAY_MS)).toBe('undelivered');
+  company.updateRecord('userContacts', userId, { joinedAt: company.now });
+  expect(listUndeliveredInvites(company)).toEqual([]);
 });
 
 test('a person without an address can receive tools and is invited when they get one', () => {

@@ -1,5 +1,6 @@
 import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
+import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, RecordReader, Timestamp } from '@/domain/records/types';
 import { DAY_MS } from '@/domain/time';
 
@@ -12,7 +13,8 @@ export const INVITE_LIFETIME_DAYS = 7;
 /** Per company and UTC day. They bound the email and SMS that a manager can cause. */
 export const DAILY_INVITE_LIMITS = { total: 500, sms: 100, perAddress: 3 };
 
-export type InviteState = 'joined' | 'invited' | 'expired' | 'not_invited';
+export type InviteState = 'joined' | 'invited' | 'undelivered' | 'expired' | 'not_invited';
+export type DeliveryFailureCode = NonNullable<Invite['deliveryFailureCode']>;
 
 function toUtcDate(time: Timestamp): CalendarDate {
   return new Date(time).toISOString().slice(0, 10);
@@ -35,10 +37,23 @@ export function findOpenInvite(
   return isInviteOpen(invite, contact, now) ? invite : undefined;
 }
 
+/** Returns the current invite of an active user who has not signed in, if its last send failed. It may have expired. */
+export function findUndeliveredInvite(reader: RecordReader, userId: string): Invite | undefined {
+  const { inviteId, joinedAt } = getContact(reader, userId);
+  if (joinedAt !== null || reader.getRecord('users', userId)?.status !== 'active') return undefined;
+  const invite = reader.getRecord('invites', inviteId);
+  return invite?.deliveryFailureCode ? invite : undefined;
+}
+
+export function listUndeliveredInvites(source: RecordSource): Invite[] {
+  return source.listRecords('userContacts').flatMap(({ id }) => findUndeliveredInvite(source, id) ?? []);
+}
+
 export function getInviteState(reader: RecordReader, userId: string, now: Timestamp): InviteState {
   const contact = getContact(reader, userId);
   if (contact.joinedAt !== null) return 'joined';
   if (contact.inviteId === null) return 'not_invited';
+  if (findUndeliveredInvite(reader, userId)) return 'undelivered';
   return findOpenInvite(reader, contact, now) ? 'invited' : 'expired';
 }
 
@@ -76,6 +91,7 @@ export function issueInvite(context: OperationContext, userId: string): void {
     sentOn: toUtcDate(context.now),
     expiresAt: context.now + INVITE_LIFETIME_DAYS * DAY_MS,
     acceptedAt: null,
+    deliveryFailureCode: null,
   });
   context.updateRecord('userContacts', userId, { inviteId: invite.id });
 }

@@ -7,8 +7,8 @@ import { OperationError } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
 import type { Locale } from '@/domain/people/types';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { UndeliverableError } from '@/functions/delivery/EmailSender';
 import { assertSmsSupported, sendSms, type SmsBudget } from '@/functions/delivery/sms';
+import { UndeliverableError } from '@/functions/delivery/UndeliverableError';
 import { CLIENT_LIMITS, consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 import { getTranslator } from '@/locales/translator';
@@ -28,13 +28,24 @@ interface CodeRequest {
   concealsDelivery?: boolean;
 }
 
+/** Logs `error` and returns the error for the person who asked for the code. */
+function reportSendError(error: unknown): OperationError {
+  logger.error('A sign-in code was not sent', error);
+  if (error instanceof OperationError) return error;
+  return new OperationError(error instanceof UndeliverableError ? 'code_undeliverable' : 'code_not_sent');
+}
+
 /** Sends a one-time code. Resolves to the minutes until the address's limit allows that, which is zero if it did. */
 export async function sendCode(
   context: ServerContext,
   { address, locale, smsBudget, concealsDelivery }: CodeRequest,
   clientKey: string,
 ): Promise<number> {
-  if (!isEmailAddress(address)) assertSmsSupported(context, address);
+  try {
+    if (!isEmailAddress(address)) assertSmsSupported(context, address);
+  } catch (error) {
+    throw reportSendError(error);
+  }
   const refundClientUse = await consumeRateLimit(context, CLIENT_LIMITS.codeSends, clientKey);
   const { code, lifetimeMs, sendDelayMs, refundSend } = await issueSignInCode(context, address, clientKey);
 
@@ -53,9 +64,9 @@ export async function sendCode(
   }
 
   async function handleDeliveryError(error: unknown): Promise<never> {
-    logger.error('A sign-in code was not sent', error);
+    const operationError = reportSendError(error);
     await Promise.all([refundSend(), error instanceof UndeliverableError || refundClientUse()]);
-    throw error instanceof OperationError ? error : new OperationError('code_not_sent');
+    throw operationError;
   }
 
   const delivery = sendDelayMs > 0 ? Promise.resolve() : deliverCode().catch(handleDeliveryError);

@@ -1,9 +1,15 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+
 import { SECOND_MS } from '@/domain/time';
 
-import { UndeliverableError } from './EmailSender';
+import { parseGatewaySettings, type GatewayEnvironment, type GatewaySettings } from './gatewaySettings';
+import { UndeliverableError } from './UndeliverableError';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-const PERMANENT_ERROR_STATUSES = [400, 422];
+const DEFAULT_REFUSAL_STATUSES = [400, 422];
+
+const networkErrorSchema = z.object({ cause: z.object({ code: z.string() }) });
 
 export interface SmsMessage {
   /** In E.164 form. */
@@ -13,30 +19,56 @@ export interface SmsMessage {
 
 /** Sends sign-in codes and invites to phone numbers. */
 export interface CodeSender {
+  /** Throws when a setting is invalid. */
   isConfigured(): boolean;
+  /** Throws `UndeliverableError` when the number is refused permanently. Any other error is retryable. */
   sendMessage(message: SmsMessage): Promise<void>;
 }
 
-/** Posts each message as JSON to the gateway at `url`, with `token` as the bearer token. An empty `url` disables SMS. */
-export function createHttpCodeSender(getSettings: () => { url: string; token: string }): CodeSender {
+async function postMessage(settings: GatewaySettings, { to, text }: SmsMessage): Promise<Response> {
+  const fields = { ...settings.constantFields, [settings.toField]: to, [settings.textField]: text };
+  const [contentType, body] =
+    settings.encoding === 'form'
+      ? ['application/x-www-form-urlencoded', new URLSearchParams(mapValues(fields, String)).toString()]
+      : ['application/json', JSON.stringify(fields)];
+  try {
+    return await fetch(settings.url, {
+      method: 'POST',
+      headers: { Authorization: settings.authorization, 'Content-Type': contentType },
+      body,
+      redirect: 'manual',
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
+  } catch (error) {
+    const code = networkErrorSchema.safeParse(error).data?.cause.code;
+    throw code ? new Error(`The request to SMS_GATEWAY_URL failed with ${code}`) : error;
+  }
+}
+
+/** Gateways answer 400 for a wrong sender too. `refusalCodes` are the error codes that concern the recipient. */
+function isNumberRefusal({ refusalCodes }: GatewaySettings, status: number, body: string): boolean {
+  if (!refusalCodes) return DEFAULT_REFUSAL_STATUSES.includes(status);
+  return status < 500 && body.split(/\W+/).some((word) => refusalCodes.includes(word));
+}
+
+/** Posts each message to the gateway that `getEnvironment` describes. An empty `SMS_GATEWAY_URL` disables SMS. */
+export function createHttpCodeSender(getEnvironment: () => GatewayEnvironment): CodeSender {
   return {
-    isConfigured: () => getSettings().url !== '',
-    async sendMessage({ to, text }) {
-      const { url, token } = getSettings();
-      if (!url.startsWith('https://')) throw new Error('SMS_GATEWAY_URL must start with https://');
-      const response = await fetch(url, {
-        method: 'POST',
-        headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-        body: JSON.stringify({ to, text }),
-        redirect: 'error',
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-      });
-      await response.body?.cancel();
-      if (response.ok) return;
-      const message = `The SMS gateway answered with status ${response.status}`;
-      throw PERMANENT_ERROR_STATUSES.includes(response.status)
-        ? new UndeliverableError(message)
-        : new Error(message);
+    isConfigured() {
+      const environment = getEnvironment();
+      if (!environment.SMS_GATEWAY_URL) return false;
+      parseGatewaySettings(environment);
+      return true;
+    },
+    async sendMessage(message) {
+      const settings = parseGatewaySettings(getEnvironment());
+      const response = await postMessage(settings, message);
+      if (response.ok) return response.body?.cancel();
+      // The body stays out of the error, because it can quote the number and the sign-in code.
+      const errorMessage = `The request to SMS_GATEWAY_URL failed with status ${response.status}`;
+      throw isNumberRefusal(settings, response.status, await response.text())
+        ? new UndeliverableError(errorMessage)
+        : new Error(errorMessage);
     },
   };
 }

@@ -1,8 +1,8 @@
-import { once } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
-import { z } from 'zod';
 
 import { SECOND_MS } from '@/domain/time';
+
+import { toDeliveryError } from './smtpErrors';
 
 /** Far below nodemailer's defaults of minutes, so that a stalled server fails within a function's lifetime. */
 const TIMEOUTS = {
@@ -10,12 +10,6 @@ const TIMEOUTS = {
   greetingTimeout: 15 * SECOND_MS,
   socketTimeout: 30 * SECOND_MS,
 };
-
-/** A 5xx reply to the recipient or the content. One to the login or the sender concerns all mail and can be fixed. */
-const permanentErrorSchema = z.object({
-  command: z.enum(['RCPT TO', 'DATA']),
-  responseCode: z.number().min(500),
-});
 
 export interface EmailMessage {
   to: string;
@@ -26,11 +20,8 @@ export interface EmailMessage {
   messageId?: string;
 }
 
-/** The server refused this one message for good. */
-export class UndeliverableError extends Error {}
-
 export interface EmailSender {
-  /** Throws `UndeliverableError` for a permanent refusal. Any other error is retryable. */
+  /** Throws `UndeliverableError` when the recipient is refused permanently. Any other error is retryable. */
   sendEmail(message: EmailMessage): Promise<void>;
 }
 
@@ -40,14 +31,16 @@ interface SmtpSettings {
   from: string;
 }
 
-/** `getSettings` is called at the first send, because function parameters cannot be read during deployment. */
+/** `getSettings` is called for each send, because function parameters cannot be read during deployment. */
 export function createSmtpEmailSender(getSettings: () => SmtpSettings): EmailSender {
-  const getTransport = once(() => createTransport({ url: getSettings().url, ...TIMEOUTS }));
   return {
     async sendEmail({ to, subject, text, messageId }) {
+      const { url, from } = getSettings();
+      if (!/^\s*smtps?:\/\//i.test(url)) throw new Error('SMTP_URL must start with smtps:// or smtp://');
+      if (!from.includes('@')) throw new Error('EMAIL_FROM must contain an email address');
       try {
-        await getTransport().sendMail({
-          from: getSettings().from,
+        await createTransport({ url, ...TIMEOUTS }).sendMail({
+          from,
           to: { name: '', address: to },
           subject,
           text,
@@ -55,10 +48,7 @@ export function createSmtpEmailSender(getSettings: () => SmtpSettings): EmailSen
           headers: { 'Auto-Submitted': 'auto-generated' },
         });
       } catch (error) {
-        const refusal = permanentErrorSchema.safeParse(error).data;
-        throw refusal
-          ? new UndeliverableError(`SMTP ${refusal.command} failed with ${refusal.responseCode}`)
-          : error;
+        throw toDeliveryError(error);
       }
     },
   };

@@ -3,8 +3,10 @@ import { groupBy } from 'es-toolkit';
 import type { Company } from '@/domain/company/types';
 import type { Notification, QueuedEmail } from '@/domain/notifications/types';
 import { getAddressId } from '@/domain/people/addresses';
+import type { DeliveryFailureCode } from '@/domain/people/invites';
 import { readRecord } from '@/functions/commit/readRecord';
 import { readOpenInvite } from '@/functions/invites/getInvite';
+import { recordInviteDelivery } from '@/functions/invites/recordInviteDelivery';
 import type { ServerContext } from '@/functions/serverContext';
 
 import { composeAddressChange, composeInvite } from './composeMessages';
@@ -19,6 +21,8 @@ export interface Delivery {
   smsPurpose?: SmsBudget['purpose'];
   /** Resolves to null when the message is not, or no longer, to be sent. */
   loadMessage(): Promise<EmailMessage | null>;
+  /** Called after each attempt, with null for success. */
+  recordResult?(failureCode: DeliveryFailureCode | null): Promise<void>;
 }
 
 async function loadInvite(
@@ -84,9 +88,10 @@ export async function listDeliveries(
         loadMessage: () => loadNotificationMessage(context, company, identityId, userNotifications),
       }),
     ),
-    ...entry.inviteIds.map((inviteId) => ({
+    ...entry.inviteIds.map((inviteId): Delivery => ({
       key: inviteId,
       loadMessage: () => loadInvite(context, companyId, inviteId),
+      recordResult: (failureCode) => recordInviteDelivery(context, { companyId, inviteId }, failureCode),
     })),
   ];
 }

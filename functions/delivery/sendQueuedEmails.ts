@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { OperationError, type ErrorCode } from '@/domain/operations/errors';
 import { isEmailAddress } from '@/domain/people/addresses';
+import type { DeliveryFailureCode } from '@/domain/people/invites';
 import { getRecordPath } from '@/domain/registry/paths';
 import { DAY_MS } from '@/domain/time';
 import { readRecord } from '@/functions/commit/readRecord';
@@ -10,17 +11,21 @@ import { consumeRateLimit } from '@/functions/limits/rateLimits';
 import type { ServerContext } from '@/functions/serverContext';
 
 import { deliverOnce } from './deliverOnce';
-import { UndeliverableError, type EmailMessage } from './EmailSender';
+import type { EmailMessage } from './EmailSender';
 import { listDeliveries, type Delivery } from './listDeliveries';
-import { sendSms, type SmsBudget } from './sms';
+import { sendSms } from './sms';
+import { UndeliverableError } from './UndeliverableError';
 
 const MAX_PARALLEL_SEND_COUNT = 5;
 const COMPANY_EMAIL_LIMIT = { name: 'emails', maxCount: 10_000, windowMs: DAY_MS };
-const DAILY_LIMIT_ERROR_CODES: ErrorCode[] = ['rate_limited', 'sms_limit_reached'];
+const UNSUPPORTED_SMS_ERROR_CODES: ErrorCode[] = ['sms_unavailable', 'sms_country_unsupported'];
 
-function isPermanentFailure(error: unknown): boolean {
-  if (error instanceof OperationError) return !DAILY_LIMIT_ERROR_CODES.includes(error.failure.code);
-  return error instanceof UndeliverableError;
+/** Only `send_failed` is retried. */
+function getFailureCode(error: unknown): DeliveryFailureCode {
+  if (error instanceof UndeliverableError) return 'address_refused';
+  return error instanceof OperationError && UNSUPPORTED_SMS_ERROR_CODES.includes(error.failure.code)
+    ? 'sms_unsupported'
+    : 'send_failed';
 }
 
 async function sendEmail(context: ServerContext, companyId: string, message: EmailMessage): Promise<void> {
@@ -28,19 +33,29 @@ async function sendEmail(context: ServerContext, companyId: string, message: Ema
   try {
     await context.services.emailSender.sendEmail(message);
   } catch (error) {
-    if (!isPermanentFailure(error)) await refundUse();
+    if (!(error instanceof UndeliverableError)) await refundUse();
     throw error;
   }
 }
 
-async function sendMessage(context: ServerContext, budget: SmsBudget, message: EmailMessage): Promise<void> {
+/** Runs under the delivery's lease, so that a failed attempt cannot overwrite the result of a later one. */
+async function attemptDelivery(
+  context: ServerContext,
+  companyId: string,
+  { smsPurpose = 'invite', recordResult }: Delivery,
+  message: EmailMessage,
+): Promise<void> {
+  let failureCode: DeliveryFailureCode | null = null;
   try {
     await (isEmailAddress(message.to)
-      ? sendEmail(context, budget.companyId, message)
-      : sendSms(context, budget, message));
+      ? sendEmail(context, companyId, message)
+      : sendSms(context, { companyId, purpose: smsPurpose }, message));
   } catch (error) {
-    if (!isPermanentFailure(error)) throw error;
+    failureCode = getFailureCode(error);
+    if (failureCode === 'send_failed') throw error;
     logger.warn(`Message ${message.messageId} is undeliverable`, error);
+  } finally {
+    await recordResult?.(failureCode);
   }
 }
 
@@ -59,13 +74,13 @@ export async function sendQueuedEmails(
   ]);
   if (!entry) return;
   const deliveries = company && !company.isDemo ? await listDeliveries(context, company, entry) : [];
-  const runDelivery = limitAsync(async ({ key, smsPurpose = 'invite', loadMessage }: Delivery) => {
-    const message = await loadMessage();
-    const deliveryId = `${companyId}.${entryId}.${key}`;
+  const runDelivery = limitAsync(async (delivery: Delivery) => {
+    const message = await delivery.loadMessage();
+    const deliveryId = `${companyId}.${entryId}.${delivery.key}`;
     const messageId = `<${deliveryId}@${context.services.getSettings().linkHost}>`;
     if (message)
       await deliverOnce(context, deliveryId, () =>
-        sendMessage(context, { companyId, purpose: smsPurpose }, { ...message, messageId }),
+        attemptDelivery(context, companyId, delivery, { ...message, messageId }),
       );
   }, MAX_PARALLEL_SEND_COUNT);
   const results = await Promise.allSettled(deliveries.map((delivery) => runDelivery(delivery)));

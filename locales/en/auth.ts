@@ -96,7 +96,10 @@ export default {
     code_wrong_other: 'That code is not right. {{count}} tries left.',
     code_expired: 'That code has expired. Ask for a new one.',
     code_locked: 'Too many wrong tries. Ask for a new code.',
-    code_not_sent: 'We could not send the code. Check the address and try again in a minute.',
+    code_not_sent:
+      'We could not send the code. Try again in a minute. If it keeps failing, tell your office.',
+    code_undeliverable:
+      'The code could not be delivered there. Check what you typed, or use another email or phone.',
     rate_limited_one: 'Too many attempts. Try again in {{count}} minute.',
     rate_limited_other: 'Too many attempts. Try again in {{count}} minutes.',
     address_unconfirmed:

@@ -103,7 +103,9 @@ export default {
     code_expired: 'Ese código venció. Pide uno nuevo.',
     code_locked: 'Demasiados intentos fallidos. Pide un código nuevo.',
     code_not_sent:
-      'No pudimos enviar el código. Revisa el correo o teléfono e intenta de nuevo en un minuto.',
+      'No pudimos enviar el código. Intenta de nuevo en un minuto. Si sigue fallando, avisa a tu oficina.',
+    code_undeliverable:
+      'El código no se pudo entregar ahí. Revisa lo que escribiste o usa otro correo o teléfono.',
     rate_limited_one: 'Demasiados intentos. Intenta de nuevo en {{count}} minuto.',
     rate_limited_other: 'Demasiados intentos. Intenta de nuevo en {{count}} minutos.',
     address_unconfirmed:

@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { buffer } from 'node:stream/consumers';
 
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { LOOPBACK_HOST } from '@/dev/config';
 import { HOUR_MS } from '@/domain/time';
 import { createDeliveryFunctions } from '@/functions/delivery';
 import { createSmtpEmailSender } from '@/functions/delivery/EmailSender';
@@ -20,29 +15,8 @@ import { listStoredRecords, seedTestCompany, waitForEmail } from '@/tests/suppor
 import { addSchedule } from '@/tests/support/inspections';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { createSignInServer, createTestEmail } from '@/tests/support/signInServer';
+import { startSmtpServer } from '@/tests/support/smtpServer';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
-
-/** Starts an SMTP server that answers a recipient with the status in `errorsByAddress`, if there is one. */
-async function startSmtpServer() {
-  const mailbox = { emails: [], errorsByAddress: new Map(), isDown: false };
-  const createRefusal = (responseCode) =>
-    responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null;
-  const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onConnect: (_session, callback) => callback(createRefusal(mailbox.isDown && 421)),
-    onRcptTo: ({ address }, _session, callback) =>
-      callback(createRefusal(mailbox.errorsByAddress.get(address))),
-    async onData(stream, { envelope }, callback) {
-      const email = await PostalMime.parse(await buffer(stream));
-      mailbox.emails.push({ ...email, recipients: envelope.rcptTo.map(({ address }) => address) });
-      callback();
-    },
-  });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
-  onTestFinished(() => server.close());
-  return { mailbox, url: `smtp://${LOOPBACK_HOST}:${server.server.address().port}` };
-}
 
 /** Stores a company under another emulator project, where no trigger competes with the test for the queue. */
 async function seedIsolatedCompany(arrangeCompany) {
@@ -113,11 +87,11 @@ test('obeys the Settings toggle', async () => {
 
 test('an SMTP outage fails no operation, and the hourly job sends the mail afterwards', async () => {
   const { context, clock, mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
-  mailbox.isDown = true;
+  mailbox.faults = { CONN: '421 Unavailable' };
   const runTrigger = await returnTool();
   await expect(runTrigger()).rejects.toThrow('2 of 2 deliveries failed');
 
-  mailbox.isDown = false;
+  mailbox.faults = {};
   clock.now += 30 * HOUR_MS;
   await createDeliveryFunctions(context).retryQueuedEmails.run({});
 
@@ -126,12 +100,12 @@ test('an SMTP outage fails no operation, and the hourly job sends the mail after
 
 test('a deferred address holds up no other, and parallel retries repeat nothing', async () => {
   const { mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
-  mailbox.errorsByAddress.set('warehouse@example.com', 450);
+  mailbox.repliesByAddress.set('warehouse@example.com', '450 Try later');
   const runTrigger = await returnTool();
   await expect(runTrigger()).rejects.toThrow('1 of 2 deliveries failed');
   expect(listRecipients()).toEqual(['warehouse-2@example.com']);
 
-  mailbox.errorsByAddress.clear();
+  mailbox.repliesByAddress.clear();
   await Promise.allSettled([runTrigger(), runTrigger(), runTrigger()]);
   await runTrigger();
 
@@ -140,7 +114,7 @@ test('a deferred address holds up no other, and parallel retries repeat nothing'
 
 test('an address that is refused for good is not retried', async () => {
   const { mailbox, returnTool, listRecipients } = await seedIsolatedCompany();
-  mailbox.errorsByAddress.set('warehouse@example.com', 550);
+  mailbox.repliesByAddress.set('warehouse@example.com', '550 No such user');
   const runTrigger = await returnTool();
   await runTrigger();
   expect(listRecipients()).toEqual(['warehouse-2@example.com']);

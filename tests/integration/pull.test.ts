@@ -276,7 +276,13 @@ describe('a phone', () => {
   });
 
   test("does not receive an invite's expiry stamps, from a page or from a listener", async () => {
-    const invite = { id: 'loaded', userId: 'crew', expiresAt: Date.now() + DAY_MS, sequenceNumber: 1 };
+    const invite = {
+      id: 'loaded',
+      userId: 'crew',
+      expiresAt: Date.now() + DAY_MS,
+      deliveryFailureCode: null,
+      sequenceNumber: 1,
+    };
     const company = await seedTestCompany((builder) => builder.addRecord('invites', invite));
     const { client } = await openTestPhone(company, 'manager');
     const laterInvite = { ...invite, id: 'later', sequenceNumber: 2 };

@@ -103,6 +103,17 @@ export default {
     sendInvite: 'Send invite',
     inviteHint: 'One of the two is enough. With neither, the person can hold tools but cannot sign in.',
     inviteSent: 'The invite is on its way to {{address}}',
+    sendAgain: 'Send again',
+    undeliveredNotice_one: '{{count}} invite was not delivered.',
+    undeliveredNotice_other: '{{count}} invites were not delivered.',
+    undeliveredReasons: {
+      address_refused:
+        'The invite to {{address}} bounced. Correct the address and save, and a new invite goes out.',
+      sms_unsupported:
+        'Toolmuster cannot text {{address}}. Add an email and save, and a new invite goes out.',
+      send_failed: 'The invite to {{address}} could not be sent yet. We keep trying.',
+      retries_ended: 'The invite to {{address}} could not be sent, and has now expired.',
+    },
     addedWithoutInvite: 'Added without an invite',
     editProfile: 'Edit name, email or phone',
     addressHint: 'The person signs in with either of the two.',
@@ -152,6 +163,7 @@ export default {
       pending: 'Waiting for approval',
       joined: 'Active',
       invited: 'Invited',
+      undelivered: 'Invite not delivered',
       expired: 'Invite expired',
       not_invited: 'Not invited',
       disabled: 'Disabled',

@@ -107,6 +107,17 @@ export default {
     inviteHint:
       'Basta con uno de los dos. Sin ninguno, la persona puede tener herramientas pero no iniciar sesión.',
     inviteSent: 'La invitación va en camino a {{address}}',
+    sendAgain: 'Enviar de nuevo',
+    undeliveredNotice_one: '{{count}} invitación no llegó.',
+    undeliveredNotice_other: '{{count}} invitaciones no llegaron.',
+    undeliveredReasons: {
+      address_refused:
+        'La invitación a {{address}} rebotó. Corrige el dato y guarda, y se enviará una nueva.',
+      sms_unsupported:
+        'Toolmuster no puede enviar textos a {{address}}. Agrega un correo y guarda, y se enviará otra invitación.',
+      send_failed: 'Aún no se pudo enviar la invitación a {{address}}. Seguimos intentando.',
+      retries_ended: 'La invitación a {{address}} no se pudo enviar y ya venció.',
+    },
     addedWithoutInvite: 'Se agregó sin invitación',
     editProfile: 'Editar nombre, correo o celular',
     addressHint: 'La persona inicia sesión con cualquiera de los dos.',
@@ -156,6 +167,7 @@ export default {
       pending: 'Espera aprobación',
       joined: 'Con acceso',
       invited: 'Con invitación',
+      undelivered: 'Invitación no llegó',
       expired: 'Invitación vencida',
       not_invited: 'Sin invitación',
       disabled: 'Sin acceso',

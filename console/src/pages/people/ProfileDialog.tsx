@@ -18,6 +18,7 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatDateTime } from '@/lib/formatTime';
 
 import type { PersonDialogProps } from './people';
+import { UndeliveredInviteNotice } from './UndeliveredInviteNotice';
 
 const profileSchema = personSchema.pick({ displayName: true, email: true, phone: true });
 
@@ -66,6 +67,7 @@ export function ProfileDialog({ person, onClose }: PersonDialogProps) {
     phone: person.phone && formatAddress(person.phone),
   });
   const { control } = form;
+  const { dirtyFields } = form.formState;
   const typedAddresses = contactSchema.safeParse(useWatch({ control })).data ?? person;
   const attachesAddress = hasJoined && listNewAddresses(typedAddresses, person).length > 0;
 
@@ -102,6 +104,7 @@ export function ProfileDialog({ person, onClose }: PersonDialogProps) {
       ) : (
         <Notice tone="neutral" text={t('errors.admin_required')} />
       )}
+      <UndeliveredInviteNotice userId={userId} hasUnsavedAddress={dirtyFields.email || dirtyFields.phone} />
       {attachesAddress && (
         <Notice
           tone="warning"

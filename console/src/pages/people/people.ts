@@ -15,6 +15,7 @@ export const PERSON_STATE_TONES: Record<PersonState, Tone> = {
   pending: 'warning',
   joined: 'success',
   invited: 'info',
+  undelivered: 'danger',
   expired: 'warning',
   not_invited: 'neutral',
   disabled: 'neutral',
