@@ -27,6 +27,8 @@ export default {
       reorders_other: 'Items to order',
       pendingCards_one: 'Card to verify',
       pendingCards_other: 'Cards to verify',
+      undeliveredInvites_one: 'Invite not delivered',
+      undeliveredInvites_other: 'Invites not delivered',
       joinRequests_one: 'Person asking to join',
       joinRequests_other: 'People asking to join',
     },

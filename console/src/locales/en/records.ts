@@ -107,10 +107,8 @@ export default {
     undeliveredNotice_one: '{{count}} invite was not delivered.',
     undeliveredNotice_other: '{{count}} invites were not delivered.',
     undeliveredReasons: {
-      address_refused:
-        'The invite to {{address}} bounced. Correct the address and save, and a new invite goes out.',
-      sms_unsupported:
-        'Toolmuster cannot text {{address}}. Add an email and save, and a new invite goes out.',
+      address_refused: 'The invite to {{address}} bounced. Correct the address, and a new invite goes out.',
+      sms_unsupported: 'Toolmuster cannot text {{address}}. Add an email, and a new invite goes out.',
       send_failed: 'The invite to {{address}} could not be sent yet. We keep trying.',
       retries_ended: 'The invite to {{address}} could not be sent, and has now expired.',
     },

@@ -29,6 +29,8 @@ export default {
       reorders_other: 'Artículos por pedir',
       pendingCards_one: 'Tarjeta por verificar',
       pendingCards_other: 'Tarjetas por verificar',
+      undeliveredInvites_one: 'Invitación que no llegó',
+      undeliveredInvites_other: 'Invitaciones que no llegaron',
       joinRequests_one: 'Persona que pide unirse',
       joinRequests_other: 'Personas que piden unirse',
     },

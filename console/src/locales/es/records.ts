@@ -111,10 +111,9 @@ export default {
     undeliveredNotice_one: '{{count}} invitación no llegó.',
     undeliveredNotice_other: '{{count}} invitaciones no llegaron.',
     undeliveredReasons: {
-      address_refused:
-        'La invitación a {{address}} rebotó. Corrige el dato y guarda, y se enviará una nueva.',
+      address_refused: 'La invitación a {{address}} rebotó. Corrige el dato y se enviará una nueva.',
       sms_unsupported:
-        'Toolmuster no puede enviar textos a {{address}}. Agrega un correo y guarda, y se enviará otra invitación.',
+        'Toolmuster no puede enviar textos a {{address}}. Agrega un correo y se enviará otra invitación.',
       send_failed: 'Aún no se pudo enviar la invitación a {{address}}. Seguimos intentando.',
       retries_ended: 'La invitación a {{address}} no se pudo enviar y ya venció.',
     },

@@ -26,6 +26,7 @@ import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useCurrentMinute } from '@/hooks/interface/useToday';
 
 import { listPeople, PERSON_STATE_TONES } from './people';
+import { UndeliveredInviteNotice } from './UndeliveredInviteNotice';
 import { usePersonActions } from './usePersonActions';
 
 function PersonContent({ user }: { user: User }) {
@@ -61,6 +62,7 @@ function PersonContent({ user }: { user: User }) {
     <RecordPage
       title={name}
       description={compact([t(`roles.${user.role}`), user.isAdmin && t('console.people.admin')]).join(' · ')}
+      notices={canManagePeople && <UndeliveredInviteNotice userId={id} />}
       parentSection={canManagePeople ? 'people' : 'tools'}
       mainButton={<MoveEverythingButton tools={tools} />}
       actions={[
