@@ -1,4 +1,4 @@
-import { CalendarClock, SearchX, Truck, UserPlus, type LucideIcon } from 'lucide-react';
+import { CalendarClock, MailX, SearchX, Truck, UserPlus, type LucideIcon } from 'lucide-react';
 
 import type { Tone } from '@/components/theme/tokens';
 import { REPORT_ICONS } from '@/console/src/pages/reports/reportNames';
@@ -9,6 +9,7 @@ import { listLoans } from '@/domain/custody/dueTools';
 import { countOverdueTransfers } from '@/domain/custody/reminders';
 import { getNoticeEndDate, hasInspectionSchedules } from '@/domain/inspections/dueInspections';
 import { InspectionDueIndex } from '@/domain/inspections/InspectionDueIndex';
+import { listUndeliveredInvites } from '@/domain/people/invites';
 import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { CalendarDate, Timestamp } from '@/domain/records/types';
 import { isRentalEnding, listRentedTools } from '@/domain/rentals/rentedTools';
@@ -90,6 +91,13 @@ export const ATTENTION_ITEMS = {
     readableCollection: 'certifications',
     getCount: (source, today) =>
       listCertificationRows(source, today).filter((row) => needsRenewal(row.status)).length,
+  },
+  undeliveredInvites: {
+    path: '/people?state=undelivered',
+    icon: MailX,
+    tone: 'warning',
+    op: 'resendInvite',
+    getCount: (source) => listUndeliveredInvites(source).length,
   },
   requests: {
     path: '/requests',

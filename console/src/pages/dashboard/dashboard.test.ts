@@ -41,3 +41,13 @@ test('recent activity lists the newest actions with all of their tools', () => {
     );
   expect(listRecentActivity(company).map(({ toolCount }) => toolCount)).toEqual([10, 9, 8, 7, 6, 5, 4, 3]);
 });
+
+test('an invite needs attention once its delivery has failed', () => {
+  const company = createTestCompany();
+  company.runOperation('manager', 'changeAddresses', { userId: 'crew', email: 'crew@example.com' });
+  expect(getCounts(company, '2027-03-01')).toEqual({});
+  company.updateRecord('invites', company.listRecords('invites')[0].id, {
+    deliveryFailureCode: 'send_failed',
+  });
+  expect(getCounts(company, '2027-03-01')).toEqual({ undeliveredInvites: 1 });
+});
