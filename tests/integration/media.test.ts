@@ -82,6 +82,17 @@ describe('upload', () => {
     expect(await mediaStore.download(TOOL_PHOTO_PATH)).toHaveLength(100);
   });
 
+  test('a photo whose tool was archived meanwhile arrives, and brings the tool back', async () => {
+    const company = await seedPendingPhotos();
+    const { mediaStore } = await connectUser(company, 'crew');
+    const removal = { collection: 'tools', recordIds: ['tool'] };
+    expect(await pushOperation(company, 'manager', 'removeRecords', removal)).toMatchObject({ error: null });
+    const url = await mediaStore.upload(createImage(100), TOOL_PHOTO_PATH);
+    const payload = { collection: 'tools', recordId: 'tool', photoId: 'photo', url };
+    expect(await pushOperation(company, 'crew', 'attachPhoto', payload)).toMatchObject({ status: 'applied' });
+    expect(await mediaStore.download(url)).toHaveLength(100);
+  });
+
   test('an attached photo can be neither replaced nor removed', async () => {
     const company = await seedPendingPhotos();
     const { mediaStore } = await connectUser(company, 'crew');
