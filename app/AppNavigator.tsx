@@ -24,16 +24,16 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
 };
 const SCREEN_OPTIONS = { headerShown: false };
-const SCREENS = AREAS.flatMap((area) => Object.entries(area.screens)) as [RouteName, ComponentType][];
+const SCREENS = AREAS.flatMap((area) => Object.entries(area.screens)) as [RouteName, () => ComponentType][];
 const BACKGROUND_COMPONENTS = AREAS.flatMap((area) => area.backgroundComponents ?? []);
 
 function TabNavigator() {
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Tools" component={ToolsScreen} />
-      <Tabs.Screen name="Inbox" component={InboxScreen} />
-      <Tabs.Screen name="Menu" component={MenuScreen} />
+      <Tabs.Screen name="Tools" getComponent={() => ToolsScreen} />
+      <Tabs.Screen name="Inbox" getComponent={() => InboxScreen} />
+      <Tabs.Screen name="Menu" getComponent={() => MenuScreen} />
     </Tabs.Navigator>
   );
 }
@@ -48,8 +48,8 @@ export function AppNavigator() {
           screenLayout={(layoutProps) => <ScreenGate {...layoutProps} />}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {SCREENS.map(([name, Component]) => (
-            <Stack.Screen key={name} name={name} component={Component} />
+          {SCREENS.map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
         {BACKGROUND_COMPONENTS.map((Component, index) => (

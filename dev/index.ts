@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Installs the loader of `import()`, which the barcode decoder needs before `registerApp` evaluates Expo.
+import 'expo';
 
 import { registerApp } from '@/app/registerApp';
 

@@ -7,7 +7,8 @@ export const FUNCTIONS_REGION = 'us-central1';
 
 export interface FirebaseClients {
   auth: Auth;
-  firestore: Firestore;
+  /** The first read evaluates the Firestore SDK, which Home does not need. */
+  readonly firestore: Firestore;
   /** The URL under which each function is served by its name. */
   functionsUrl: string;
 }
@@ -20,7 +21,9 @@ export function createFirebaseClients(
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    get firestore() {
+      return getFirestore(app);
+    },
     functionsUrl: `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
   };
 }

@@ -27,7 +27,8 @@ export interface HomeSection extends DisplayConditions {
 
 /** What one area of the app contributes to the navigator, to Home and to the More tab. */
 export interface AreaModule<Routes> {
-  screens: { [Name in keyof Routes & RouteName]: ComponentType<ScreenProps<Name>> };
+  /** Each getter runs when its screen first opens, which is when the screen's module is evaluated. */
+  screens: { [Name in keyof Routes & RouteName]: () => ComponentType<ScreenProps<Name>> };
   menuItems?: MenuItem[];
   homeSections?: HomeSection[];
   /** Components without output that stay mounted while a user is signed in. */

@@ -20,12 +20,12 @@ import { VerifyCertificationsScreen } from './VerifyCertificationsScreen';
 
 export const certificationArea: AreaModule<CertificationRoutes> = {
   screens: {
-    Certifications: CertificationsScreen,
-    Certification: CertificationScreen,
-    AddCertification: AddCertificationScreen,
-    Inspector: InspectorScreen,
-    CrewCertifications: CrewCertificationsScreen,
-    VerifyCertifications: VerifyCertificationsScreen,
+    Certifications: () => CertificationsScreen,
+    Certification: () => CertificationScreen,
+    AddCertification: () => AddCertificationScreen,
+    Inspector: () => InspectorScreen,
+    CrewCertifications: () => CrewCertificationsScreen,
+    VerifyCertifications: () => VerifyCertificationsScreen,
   },
   menuItems: [
     { group: 'people', icon: ShieldCheck, labelKey: 'certifications.mine', target: ['Certifications'] },

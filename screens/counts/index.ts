@@ -9,7 +9,11 @@ import { FindAndCountScreen } from './FindAndCountScreen';
 import type { CountRoutes } from './routes';
 
 export const countArea: AreaModule<CountRoutes> = {
-  screens: { FindAndCount: FindAndCountScreen, Count: CountScreen, CountDetail: CountDetailScreen },
+  screens: {
+    FindAndCount: () => FindAndCountScreen,
+    Count: () => CountScreen,
+    CountDetail: () => CountDetailScreen,
+  },
   menuItems: [{ group: 'tools', icon: Radar, labelKey: 'counts.hubTitle', target: ['FindAndCount'] }],
   homeSections: [{ order: 22, Component: CheckVanSection, op: 'submitCount' }],
 };

@@ -10,7 +10,7 @@ import { MyToolsSection } from './MyToolsSection';
 import { StatusCountsSection } from './StatusCountsSection';
 
 export const homeArea: AreaModule<{ Badge: undefined }> = {
-  screens: { Badge: BadgeScreen },
+  screens: { Badge: () => BadgeScreen },
   menuItems: [
     { group: 'people', icon: IdCard, labelKey: 'home.myBadge', target: ['Badge'], roles: FIELD_ROLES },
   ],

@@ -12,9 +12,9 @@ import { ToolInspectionsScreen } from './ToolInspectionsScreen';
 
 export const inspectionArea: AreaModule<InspectionRoutes> = {
   screens: {
-    DueInspections: DueInspectionsScreen,
-    InspectTools: InspectToolsScreen,
-    ToolInspections: ToolInspectionsScreen,
+    DueInspections: () => DueInspectionsScreen,
+    InspectTools: () => InspectToolsScreen,
+    ToolInspections: () => ToolInspectionsScreen,
   },
   menuItems: [
     {

@@ -4,6 +4,6 @@ import { DueToolsScreen, DueToolsSection } from './DueTools';
 import type { LoanRoutes } from './routes';
 
 export const loanArea: AreaModule<LoanRoutes> = {
-  screens: { DueTools: DueToolsScreen },
+  screens: { DueTools: () => DueToolsScreen },
   homeSections: [{ order: 23, Component: DueToolsSection }],
 };

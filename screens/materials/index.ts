@@ -18,13 +18,13 @@ import type { MaterialRoutes } from './routes';
 
 export const materialArea: AreaModule<MaterialRoutes> = {
   screens: {
-    Bin: BinScreen,
-    Item: ItemScreen,
-    Items: ItemsScreen,
-    ReceiveStock: ReceiveStockScreen,
-    MoveStock: MoveStockScreen,
-    CountStock: CountStockScreen,
-    Reorders: ReordersScreen,
+    Bin: () => BinScreen,
+    Item: () => ItemScreen,
+    Items: () => ItemsScreen,
+    ReceiveStock: () => ReceiveStockScreen,
+    MoveStock: () => MoveStockScreen,
+    CountStock: () => CountStockScreen,
+    Reorders: () => ReordersScreen,
   },
   menuItems: [
     { group: 'materials', icon: Boxes, labelKey: 'materials.title', target: ['Items'] },

@@ -12,10 +12,10 @@ import type { MessageRoutes } from './routes';
 
 export const messageArea: AreaModule<MessageRoutes> = {
   screens: {
-    Notifications: NotificationsScreen,
-    Conversations: ConversationsScreen,
-    Conversation: ConversationScreen,
-    Person: PersonScreen,
+    Notifications: () => NotificationsScreen,
+    Conversations: () => ConversationsScreen,
+    Conversation: () => ConversationScreen,
+    Person: () => PersonScreen,
   },
   menuItems: [
     { group: 'people', icon: MessageSquare, labelKey: 'messages.title', target: ['Conversations'] },

@@ -4,4 +4,6 @@ import { EditPoolScreen } from './EditPoolScreen';
 import { PoolScreen } from './PoolScreen';
 import type { PoolRoutes } from './routes';
 
-export const poolArea: AreaModule<PoolRoutes> = { screens: { Pool: PoolScreen, EditPool: EditPoolScreen } };
+export const poolArea: AreaModule<PoolRoutes> = {
+  screens: { Pool: () => PoolScreen, EditPool: () => EditPoolScreen },
+};

@@ -17,13 +17,13 @@ import { TasksScreen } from './TasksScreen';
 
 export const projectArea: AreaModule<ProjectRoutes> = {
   screens: {
-    Projects: ProjectsScreen,
-    Project: ProjectScreen,
-    PlanSheet: PlanSheetScreen,
-    Tasks: TasksScreen,
-    Task: TaskScreen,
-    MovePin: MovePinScreen,
-    TaskForm: TaskFormScreen,
+    Projects: () => ProjectsScreen,
+    Project: () => ProjectScreen,
+    PlanSheet: () => PlanSheetScreen,
+    Tasks: () => TasksScreen,
+    Task: () => TaskScreen,
+    MovePin: () => MovePinScreen,
+    TaskForm: () => TaskFormScreen,
   },
   menuItems: [
     { group: 'work', icon: ClipboardList, labelKey: 'tasks.myTasks', target: ['Tasks'], roles: TASK_ROLES },

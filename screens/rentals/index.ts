@@ -6,7 +6,7 @@ import { EndingRentalsSection, RentalsScreen } from './RentalLists';
 import type { RentalRoutes } from './routes';
 
 export const rentalArea: AreaModule<RentalRoutes> = {
-  screens: { Rentals: RentalsScreen },
+  screens: { Rentals: () => RentalsScreen },
   menuItems: [
     {
       group: 'tools',

@@ -5,7 +5,7 @@ import { BackFromShopSection, RepairsScreen } from './RepairLists';
 import type { RepairRoutes } from './routes';
 
 export const repairArea: AreaModule<RepairRoutes> = {
-  screens: { Repairs: RepairsScreen },
+  screens: { Repairs: () => RepairsScreen },
   menuItems: [
     {
       group: 'tools',

@@ -13,10 +13,10 @@ const roles = ['foreman', ...ANSWER_ROLES] as const;
 
 export const requestArea: AreaModule<RequestRoutes> = {
   screens: {
-    Requests: RequestsScreen,
-    Request: RequestScreen,
-    NewRequest: NewRequestScreen,
-    EditRequest: EditRequestScreen,
+    Requests: () => RequestsScreen,
+    Request: () => RequestScreen,
+    NewRequest: () => NewRequestScreen,
+    EditRequest: () => EditRequestScreen,
   },
   menuItems: [{ group: 'work', icon: ClipboardPen, labelKey: 'requests.title', target: ['Requests'], roles }],
   homeSections: [{ order: 47, Component: OpenRequestsSection, roles }],

@@ -19,11 +19,11 @@ export const settingsArea: AreaModule<{
   SampleLabels: undefined;
 }> = {
   screens: {
-    Settings: SettingsScreen,
-    OwnAddress: OwnAddressScreen,
-    Privacy: PrivacyScreen,
-    SyncQueue: SyncQueueScreen,
-    SampleLabels: SampleLabelsScreen,
+    Settings: () => SettingsScreen,
+    OwnAddress: () => OwnAddressScreen,
+    Privacy: () => PrivacyScreen,
+    SyncQueue: () => SyncQueueScreen,
+    SampleLabels: () => SampleLabelsScreen,
   },
   menuItems: [{ group: 'account', icon: Settings, labelKey: 'settings.title', target: ['Settings'] }],
   homeSections: [

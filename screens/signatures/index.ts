@@ -5,6 +5,6 @@ import { SignInPersonScreen } from './SignInPersonScreen';
 import { WaitingSignersSection } from './WaitingSignersSection';
 
 export const signatureArea: AreaModule<SignatureRoutes> = {
-  screens: { SignInPerson: SignInPersonScreen },
+  screens: { SignInPerson: () => SignInPersonScreen },
   homeSections: [{ order: 23, Component: WaitingSignersSection, op: 'signTransferLines' }],
 };

@@ -11,12 +11,12 @@ import { WriteTagScreen } from './WriteTagScreen';
 
 export const tagArea: AreaModule<TagRoutes> = {
   screens: {
-    FindNearby: FindNearbyScreen,
-    FindTool: FindToolScreen,
-    PairTag: PairTagScreen,
-    WriteTag: WriteTagScreen,
-    LowBatteries: LowBatteriesScreen,
-    Link: LinkScreen,
+    FindNearby: () => FindNearbyScreen,
+    FindTool: () => FindToolScreen,
+    PairTag: () => PairTagScreen,
+    WriteTag: () => WriteTagScreen,
+    LowBatteries: () => LowBatteriesScreen,
+    Link: () => LinkScreen,
   },
   homeSections: [{ order: 44, Component: LowBatteriesSection, roles: ['warehouse'] }],
   backgroundComponents: [LinkOpener],

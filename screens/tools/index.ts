@@ -18,15 +18,15 @@ import { ToolScreen } from './ToolScreen';
 
 export const toolArea: AreaModule<ToolRoutes> = {
   screens: {
-    Tool: ToolScreen,
-    ToolList: ToolListScreen,
-    ToolGroups: ToolGroupsScreen,
-    RegisterTool: RegisterToolScreen,
-    EditTool: EditToolScreen,
-    LinkLabel: LinkLabelScreen,
-    ReportTool: ReportToolScreen,
-    Kit: KitScreen,
-    EditKit: EditKitScreen,
+    Tool: () => ToolScreen,
+    ToolList: () => ToolListScreen,
+    ToolGroups: () => ToolGroupsScreen,
+    RegisterTool: () => RegisterToolScreen,
+    EditTool: () => EditToolScreen,
+    LinkLabel: () => LinkLabelScreen,
+    ReportTool: () => ReportToolScreen,
+    Kit: () => KitScreen,
+    EditKit: () => EditKitScreen,
   },
   menuItems: [
     {

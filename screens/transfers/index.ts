@@ -14,13 +14,13 @@ import { TransferScreen } from './TransferScreen';
 
 export const transferArea: AreaModule<TransferRoutes> = {
   screens: {
-    Scan: ScanScreen,
-    Transfer: TransferScreen,
-    TransferDetail: TransferDetailScreen,
-    CheckIn: CheckInScreen,
-    ReceiveTools: ReceiveToolsScreen,
-    HandoverCode: HandoverCodeScreen,
-    Handover: HandoverScreen,
+    Scan: () => ScanScreen,
+    Transfer: () => TransferScreen,
+    TransferDetail: () => TransferDetailScreen,
+    CheckIn: () => CheckInScreen,
+    ReceiveTools: () => ReceiveToolsScreen,
+    HandoverCode: () => HandoverCodeScreen,
+    Handover: () => HandoverScreen,
   },
   menuItems: [
     {

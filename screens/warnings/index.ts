@@ -4,6 +4,6 @@ import { CardWarningsScreen, CardWarningsSection } from './CardWarnings';
 import type { WarningRoutes } from './routes';
 
 export const warningArea: AreaModule<WarningRoutes> = {
-  screens: { CardWarnings: CardWarningsScreen },
+  screens: { CardWarnings: () => CardWarningsScreen },
   homeSections: [{ order: 47, Component: CardWarningsSection, readableCollection: 'cardWarnings' }],
 };

@@ -28,14 +28,14 @@ export interface Backend {
 }
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
-  const { auth, firestore } = clients;
+  const { auth } = clients;
   return {
     callFunction: (name, data) => callFunction(clients, name, data, AbortSignal.timeout(REQUEST_TIMEOUT_MS)),
     signInWithToken: async (token) => void (await signInWithCustomToken(auth, token)),
     signOut: () => signOut(auth),
     subscribeToAuthUser: (onUserId) => onAuthStateChanged(auth, (user) => onUserId(user?.uid ?? null)),
     createSyncTransport: (session) => createFirebaseTransport(clients, session),
-    fetchHistory: (user, query) => fetchHistory(firestore, user, query),
-    fetchRecord: (companyId, collection, id) => fetchRecord(firestore, companyId, collection, id),
+    fetchHistory: (user, query) => fetchHistory(clients.firestore, user, query),
+    fetchRecord: (companyId, collection, id) => fetchRecord(clients.firestore, companyId, collection, id),
   };
 }

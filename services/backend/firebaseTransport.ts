@@ -13,16 +13,15 @@ export function createFirebaseTransport(
   clients: FirebaseClients,
   { companyId, userId }: Session,
 ): SyncTransport {
-  const { firestore } = clients;
   return {
     pushOperations: (request, signal) => callFunction(clients, 'pushOperations', request, signal),
     getReplicaHead: (request, signal) => callFunction(clients, 'getReplicaHead', request, signal),
     getReplicaPage: (request, signal) => callFunction(clients, 'getReplicaPage', request, signal),
     subscribeToChanges: (viewer, cursor, observer) =>
-      subscribeToChanges(firestore, companyId, viewer, cursor, observer),
+      subscribeToChanges(clients.firestore, companyId, viewer, cursor, observer),
     subscribeToUserStatus: (onStatus, onError) =>
       onSnapshot(
-        doc(firestore, getRecordPath(companyId, 'users', userId)),
+        doc(clients.firestore, getRecordPath(companyId, 'users', userId)),
         { includeMetadataChanges: true },
         (snapshot) => {
           if (!snapshot.metadata.fromCache) onStatus((snapshot.data() as User | undefined)?.status ?? null);
@@ -30,8 +29,8 @@ export function createFirebaseTransport(
         onError,
       ),
     async resetConnection() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+      await disableNetwork(clients.firestore);
+      await enableNetwork(clients.firestore);
     },
   };
 }
