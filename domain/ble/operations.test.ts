@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { listLowBatteryTools } from '@/domain/ble/LowBatteryIndex';
+import { listLowBatteryTools } from '@/domain/ble/lowBatteries';
 import { openMemoryPhone } from '@/tests/support/memoryPhone';
 import { MemoryServer } from '@/tests/support/memoryServer';
 import { createTagId } from '@/tests/support/tags';

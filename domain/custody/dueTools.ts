@@ -1,10 +1,10 @@
 import { sortBy, union } from 'es-toolkit';
 
 import { addCalendarDays } from '@/domain/calendarDate';
-import type { IndexedSource } from '@/domain/records/RecordIndex';
+import { RecordIndex, type IndexedSource, type RecordChange } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, RecordReader } from '@/domain/records/types';
-import { DatedToolIndex } from '@/domain/tools/DatedToolIndex';
+import { ToolRangeIndex } from '@/domain/tools/ToolRangeIndex';
 import type { Tool } from '@/domain/tools/types';
 
 import { listPendingLines } from './inbox';
@@ -19,16 +19,29 @@ export interface Loan {
   dueDate: CalendarDate;
 }
 
-class DueDateIndex extends DatedToolIndex {
+function listPendingLoanToolIds(reader: RecordReader): string[] {
+  return listPendingLines(reader)
+    .filter((line) => line.dueDate)
+    .map((line) => line.toolId);
+}
+
+/** Stores nothing. Through it, a selector depends on the lines that have a due date instead of all pending lines. */
+class PendingLoanIndex extends RecordIndex {
   constructor(source: RecordSource) {
-    super(source, 'dueDate');
+    super(source, []);
+  }
+
+  applyChange({ collection, previous, current }: RecordChange): boolean {
+    return collection === 'transferLines' && !!(previous?.dueDate ?? current?.dueDate);
+  }
+
+  listToolIds(): string[] {
+    return listPendingLoanToolIds(this.source);
   }
 }
 
-/** Lists the loans of `datedToolIds`, which store a date, and those that a pending line starts, earliest first. */
-export function resolveLoans(reader: RecordReader, datedToolIds: readonly string[]): Loan[] {
-  const pendingToolIds = listPendingLines(reader).flatMap((line) => (line.dueDate ? line.toolId : []));
-  const loans = union(datedToolIds, pendingToolIds).flatMap((id) => {
+function toSortedLoans(reader: RecordReader, toolIds: readonly string[]): Loan[] {
+  const loans = toolIds.flatMap((id) => {
     const tool = reader.getRecord('tools', id);
     const dueDate = tool && getDueDate(reader, tool);
     return dueDate ? { id, tool, dueDate } : [];
@@ -36,9 +49,18 @@ export function resolveLoans(reader: RecordReader, datedToolIds: readonly string
   return sortBy(loans, ['dueDate', ({ tool }) => tool.assetNoKey]);
 }
 
-/** Lists every loan. Only the first call for `source` reads every tool. */
-export function listLoans(source: IndexedSource): Loan[] {
-  return resolveLoans(source, source.getIndex(DueDateIndex).listToolIds());
+/** Lists the loans of `datedToolIds`, which store a date, and those that a pending line starts, earliest first. */
+export function resolveLoans(reader: RecordReader, datedToolIds: readonly string[]): Loan[] {
+  return toSortedLoans(reader, union(datedToolIds, listPendingLoanToolIds(reader)));
+}
+
+/** Lists every loan, or those that are due by `endDate`, earliest first. */
+export function listLoans(source: IndexedSource, endDate?: CalendarDate): Loan[] {
+  const toolIds = union(
+    source.getIndex(ToolRangeIndex).listToolIds('dueDate', endDate),
+    source.getIndex(PendingLoanIndex).listToolIds(),
+  );
+  return toSortedLoans(source, toolIds).filter(({ dueDate }) => !endDate || dueDate <= endDate);
 }
 
 export function isFriday(date: CalendarDate): boolean {

@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 
 import { listPendingLines } from '@/domain/custody/inbox';
 import type { TransferLine } from '@/domain/custody/types';
@@ -32,8 +32,12 @@ export function listUnsignedLines(reader: RecordReader, userId: string): Transfe
 
 /** Lists the people who can sign on the phone of `witness`, by their latest transfer, newest first. */
 export function listWaitingSigners(reader: RecordReader, witness: User): User[] {
-  const lines = orderBy(listPendingLines(reader), ['createdAt'], ['desc']);
-  return uniqBy(lines, (line) => line.receiverUserId).flatMap(
+  const latestLines = new Map<string | null, TransferLine>();
+  listPendingLines(reader).forEach((line) => {
+    const latestLine = latestLines.get(line.receiverUserId);
+    if (!latestLine || line.createdAt > latestLine.createdAt) latestLines.set(line.receiverUserId, line);
+  });
+  return orderBy(Array.from(latestLines.values()), ['createdAt'], ['desc']).flatMap(
     (line) => findSigner(reader, witness, line) ?? [],
   );
 }

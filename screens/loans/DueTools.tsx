@@ -31,7 +31,7 @@ function useDueRows(): UnitGroup[] {
     useCallback(
       (view) => {
         const [ownLoans, otherLoans] = partition(
-          listLoans(view).filter(({ dueDate }) => dueDate <= today),
+          listLoans(view, today),
           ({ tool }) => getResponsibleUserId(view, tool) === user.id,
         );
         const loans = hasRole(user, 'foreman', 'warehouse', 'manager')

@@ -7,7 +7,7 @@ import { CardList } from '@/components/layout/CardList';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
 import { RENTAL_ICON } from '@/components/theme/icons';
-import { isRentalEnding, listRentedTools } from '@/domain/rentals/rentedTools';
+import { listEndingRentals, listRentedTools } from '@/domain/rentals/rentedTools';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
@@ -20,7 +20,7 @@ export function EndingRentalsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const tools = useRecordSelector(listRentedTools).filter((tool) => isRentalEnding(tool.offRentDate, today));
+  const tools = useRecordSelector((view) => listEndingRentals(view, today));
   if (tools.length === 0) return null;
   return (
     <PreviewSection

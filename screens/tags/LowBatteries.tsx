@@ -11,7 +11,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { CardList } from '@/components/layout/CardList';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
-import { listLowBatteryTools } from '@/domain/ble/LowBatteryIndex';
+import { listLowBatteryTools } from '@/domain/ble/lowBatteries';
 import { hasLowTagBattery } from '@/domain/ble/toolTags';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';

@@ -1,7 +1,7 @@
 import { mapValues, times } from 'es-toolkit/compat';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { listLowBatteryTools } from '@/domain/ble/LowBatteryIndex';
+import { listLowBatteryTools } from '@/domain/ble/lowBatteries';
 import { CodeIndex, resolveCode } from '@/domain/codes';
 import { SortedItemIndex } from '@/domain/materials/SortedItemIndex';
 import { RecordTable } from '@/domain/records/RecordTable';
