@@ -19,8 +19,10 @@ const FRIDAY = 5;
 
 /** Runs real operations on a `CompanyBuilder` at the rates of `tests/bench/cost/assumptions.ts`. */
 export class Workload {
-  constructor(company, { random, users, places }) {
-    const listIds = (collection) => company.listRecords(collection).map((record) => record.id);
+  /** It picks no tool, bin, sheet or task that is in `reservedIds`. */
+  constructor(company, { random, users, places, reservedIds = new Set() }) {
+    const listIds = (collection) =>
+      company.listRecords(collection).flatMap(({ id }) => (reservedIds.has(id) ? [] : id));
     Object.assign(this, { company, random, users, places });
     this.toolIds = listIds('tools');
     this.binIds = listIds('bins');

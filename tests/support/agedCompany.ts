@@ -1,4 +1,4 @@
-import { mapValues, range } from 'es-toolkit';
+import { mapValues, noop, range } from 'es-toolkit';
 
 import { HISTORY_RETENTION_MS } from '@/domain/records/defineCollection';
 import { getReplicaExpiresAt } from '@/domain/registry/retention';
@@ -6,6 +6,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { storeCompany } from '@/functions/demo/storeCompany';
 import { OPERATIONS_PER_WORKDAY } from '@/tests/bench/cost/assumptions';
 
+import { addFeatureUsage, createFeatureWorkday } from './featureUsage';
 import { addLargeCatalog } from './largeCompany';
 import { createLargeFieldCompany } from './largeFieldCompany';
 import { createRandom } from './random';
@@ -14,6 +15,10 @@ import { createTestCompany } from './testCompany';
 import { Workload } from './Workload';
 
 const MONTH_DAY_COUNT = 365.25 / 12;
+
+function countDays(monthCount) {
+  return Math.round(monthCount * MONTH_DAY_COUNT);
+}
 
 /** Lists the start of each weekday in the `dayCount` days before `now`, oldest first. */
 function listWorkdayTimes(now, dayCount) {
@@ -35,36 +40,28 @@ function copyCompletedTasks(company, sample) {
     copyRecord('comments', sample.comment, { taskId: tasks[index % tasks.length].id });
 }
 
-/**
- * Returns the typical company at `now`, after `monthCount` months of the `Workload` on every weekday. It has the
- * users and places of `createTestCompany`.
- *
- * Days whose history has left phones get only their replaced tools, tasks and comments.
- * `hasAllHistory` runs every operation of those days too.
- */
-export function createAgedCompany({
-  seed,
-  monthCount,
-  toolCount = 5000,
-  hasAllHistory = false,
-  now = Date.UTC(2027, 0, 15, 12),
-  ...companyOptions
-}) {
-  const dayCount = Math.round(monthCount * MONTH_DAY_COUNT);
-  const company = createTestCompany({ ...companyOptions, now: now - dayCount * DAY_MS - HOUR_MS });
-  const { users, places } = addLargeCatalog(company, { seed, toolCount });
-  createLargeFieldCompany({ seed, scale: toolCount / 5000, company, users });
-  company
-    .listRecords('tools')
-    .forEach((tool, index) => company.updateRecord('tools', tool.id, { bleTagId: createTagId(index) }));
+/** Returns when a company that is `monthCount` months old at `now` was founded. */
+export function getFoundingTime(now, monthCount) {
+  return now - countDays(monthCount) * DAY_MS - HOUR_MS;
+}
 
+/**
+ * Runs the `Workload` on every weekday of the `monthCount` months before `now`. Days whose history has left phones
+ * get only their replaced tools, tasks and comments, unless `hasAllHistory` is set. `usesAllFeatures` adds loans,
+ * rentals, repairs and inspections.
+ */
+export function ageCompany(
+  company,
+  { seed, monthCount, now, users, hasAllHistory, usesAllFeatures, ...workloadOptions },
+) {
   const workload = new Workload(company, {
     random: createRandom(seed + 1),
     users: [...users, ...['crew', 'foreman'].map((id) => company.getRecord('users', id))],
-    places,
+    ...workloadOptions,
   });
+  const runFeatureWorkday = usesAllFeatures ? createFeatureWorkday(company) : noop;
   let sample;
-  for (const time of listWorkdayTimes(now, dayCount)) {
+  for (const time of listWorkdayTimes(now, countDays(monthCount))) {
     company.now = time;
     if (hasAllHistory || time > now - HISTORY_RETENTION_MS - DAY_MS) {
       workload.runWorkday();
@@ -72,8 +69,33 @@ export function createAgedCompany({
       workload.replaceTools();
       copyCompletedTasks(company, (sample ??= workload.addCompletedTask()));
     }
+    runFeatureWorkday();
   }
   company.now = now;
+  if (usesAllFeatures)
+    addFeatureUsage(
+      company,
+      workload.toolIds.map((id) => company.getRecord('tools', id)),
+    );
+}
+
+/** Returns the typical company after `ageCompany`. It has the users and places of `createTestCompany`. */
+export function createAgedCompany({
+  seed,
+  monthCount,
+  toolCount = 5000,
+  hasAllHistory = false,
+  usesAllFeatures = false,
+  now = Date.UTC(2027, 0, 15, 12),
+  ...companyOptions
+}) {
+  const company = createTestCompany({ ...companyOptions, now: getFoundingTime(now, monthCount) });
+  const { users, places } = addLargeCatalog(company, { seed, toolCount });
+  createLargeFieldCompany({ seed, scale: toolCount / 5000, company, users });
+  company
+    .listRecords('tools')
+    .forEach((tool, index) => company.updateRecord('tools', tool.id, { bleTagId: createTagId(index) }));
+  ageCompany(company, { seed, monthCount, now, users, places, hasAllHistory, usesAllFeatures });
   return company;
 }
 

@@ -32,10 +32,11 @@ const buildConsole = callOnce(() =>
 );
 
 /** Builds and serves the dev entries. `TOOLMUSTER_SKIP_BUILD=1` reuses the previous build of the app. */
-export default async function startWebServers() {
-  const appDirectory = path.join(DEV_DIRECTORY, 'dist/app');
+export default async function startWebServers({ isMinified = false } = {}) {
+  const appDirectory = path.join(DEV_DIRECTORY, isMinified ? 'dist/minified-app' : 'dist/app');
+  const minifyOptions = isMinified ? ['--source-maps=true'] : ['--no-minify'];
   if (!process.env.TOOLMUSTER_SKIP_BUILD) {
-    await execa('expo', ['export', '--platform=web', '--no-minify', `--output-dir=${appDirectory}`], {
+    await execa('expo', ['export', '--platform=web', ...minifyOptions, `--output-dir=${appDirectory}`], {
       cwd: DEV_DIRECTORY,
       env: EXPO_ENVIRONMENT,
       preferLocal: true,
