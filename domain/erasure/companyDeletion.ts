@@ -44,6 +44,9 @@ function notifyMembers(context: OperationContext, kind: ErasureNotificationKind)
 export function scheduleCompanyDeletion(context: OperationContext, typedName: string): void {
   const { id, name, deletionDueAt } = context.company;
   if (!canDeleteCompany(context, context.user)) throw new OperationError('permission_denied');
+  // Otherwise a manager could disable the administrators, who could then not restore the company.
+  if (!canManageAdmins(context, context.user, context.user))
+    throw new OperationError('company_admin_disabled');
   if (foldText(typedName) !== foldText(name)) throw new OperationError('company_name_wrong');
   if (deletionDueAt !== null) return;
   context.updateRecord('companies', id, { deletionDueAt: context.now + COMPANY_RESTORATION_DAYS * DAY_MS });

@@ -82,6 +82,14 @@ test('the last manager who has signed in cannot delete their account, but can de
   expect(company.getRecord('companies', company.companyId).deletionDueAt).toBe(company.now + 30 * DAY_MS);
 });
 
+test('a manager cannot delete the company by disabling its administrator', () => {
+  const company = createCompany();
+  company.runOperation('manager-2', 'disableUser', { userId: 'manager' });
+  expect(() => runRequest(company, 'manager-2', scheduleCompanyDeletion, 'Test Electric')).toThrow(
+    'company_admin_disabled',
+  );
+});
+
 test.each([
   ['crew-2', 'crew', 'permission_denied'],
   ['foreman', 'crew', 'permission_denied'],

@@ -60,6 +60,8 @@ export default {
   errors: {
     account_of_last_manager:
       'You are the last manager. Make someone else a manager first, or delete the company.',
+    company_admin_disabled:
+      'Only an administrator can delete this company. Enable one again under People in the console.',
     company_name_wrong: 'That is not the company’s name.',
     company_deletion_final: 'The time to restore this company has ended.',
     user_erased: 'This person’s account was deleted. Invite them as a new person.',

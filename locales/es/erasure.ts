@@ -60,6 +60,8 @@ export default {
   fieldNames: { officeContact: 'Contacto de la oficina' },
   errors: {
     account_of_last_manager: 'Eres el último gerente. Primero nombra a otro gerente, o elimina la empresa.',
+    company_admin_disabled:
+      'Solo un administrador puede eliminar esta empresa. Vuelve a activar a uno en Personas, en la consola.',
     company_name_wrong: 'Ese no es el nombre de la empresa.',
     company_deletion_final: 'Ya terminó el plazo para restaurar esta empresa.',
     user_erased: 'La cuenta de esta persona fue eliminada. Invítala como una persona nueva.',
