@@ -1,6 +1,6 @@
 import { Button, Progress, Text } from '@mantine/core';
 import { compact } from 'es-toolkit';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -70,12 +70,18 @@ export function ToolActionDialog<Input extends FieldValues, Output>({
   const pushResultToast = useResultToaster();
   const [storedFraction, setStoredFraction] = useState(0);
   const [failures, setFailures] = useState<ToolFailure[]>([]);
+  const abortControllerRef = useRef<AbortController>(null);
+  // Closing the dialog stops an action that is still being stored.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
   const toolCount = plan.readyTools.length;
   const isTooLarge = toolCount > MAX_MOVED_TOOL_COUNT;
 
   async function submitAction(values: Output): Promise<boolean> {
-    const result = await runToolOperations(client, listOperations(values), setStoredFraction);
-    const isComplete = result.failures.length === 0;
+    const operations = listOperations(values);
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    const result = await runToolOperations(client, operations, { signal, onProgress: setStoredFraction });
+    const isComplete = result.failures.length === 0 && result.submissions.length === operations.length;
     if (isComplete) pushResultToast(result.submissions, { tone: 'success', text: successText });
     // The user can have closed the dialog while it waited.
     else pushToast({ tone: 'danger', text: t('console.custody.incomplete') });

@@ -1,3 +1,4 @@
+import type { RunOptions } from '@/console/src/import/runOperations';
 import { toFailure, type Failure } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
 import type { Tool } from '@/domain/tools/types';
@@ -30,11 +31,12 @@ function listToolFailures(
 export async function runToolOperations(
   client: Pick<SyncClient, 'submitOperation' | 'waitForConfirmation' | 'listOutboxItems'>,
   operations: readonly ToolOperation[],
-  onProgress: (storedFraction: number) => void,
+  { signal, onProgress }: RunOptions,
 ): Promise<{ submissions: Submission[]; failures: ToolFailure[] }> {
   const toolsBySubmission = new Map<Submission, readonly Tool[]>();
   const failures: ToolFailure[] = [];
   for (const [index, { op, payload, tools }] of operations.entries()) {
+    if (signal.aborted) break;
     await client.submitOperation(op, payload).then(
       (submission) => toolsBySubmission.set(submission, tools),
       (error: unknown) => failures.push({ tools, failure: toFailure(error) }),

@@ -26,7 +26,7 @@ const readTools = (tools) => tools.map(({ id }) => company.getRecord('tools', id
 const countStatuses = (tools) => countBy(readTools(tools), (tool) => tool.status);
 
 /** Applies `operations` as the warehouse, and returns each failure as its tool IDs and its code. */
-async function applyOperations(operations) {
+async function applyOperations(operations, options) {
   const client = {
     async submitOperation(op, payload) {
       const outcome = company.tryOperation('warehouse', op, payload);
@@ -36,7 +36,7 @@ async function applyOperations(operations) {
     waitForConfirmation: async () => ({ status: 'confirmed' }),
     listOutboxItems: () => [],
   };
-  const { failures } = await runToolOperations(client, operations, () => {});
+  const { failures } = await runToolOperations(client, operations, { signal: new AbortController().signal, onProgress() {}, ...options });
   return failures.map(({ tools, failure }) => [tools.map(({ id }) => id), failure.code]);
 }
 
@@ -83,6 +83,16 @@ test('retires more units than one operation holds, and reinstates them', async (
     [],
   );
   expect(countStatuses(tools)).toEqual({ available: 211 });
+});
+
+test('stops between two operations when its signal aborts', async () => {
+  const tools = times(3, () => addTool(company));
+  const controller = new AbortController();
+  await applyOperations(listConditionOperations('retireTool', tools, { note: null }), {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+  expect(countStatuses(tools)).toEqual({ retired: 1, available: 2 });
 });
 
 test('an edit sets only the filled fields, and loses a field that someone else changed', async () => {
