@@ -36,7 +36,11 @@ async function applyOperations(operations, options) {
     waitForConfirmation: async () => ({ status: 'confirmed' }),
     listOutboxItems: () => [],
   };
-  const { failures } = await runToolOperations(client, operations, { signal: new AbortController().signal, onProgress() {}, ...options });
+  const { failures } = await runToolOperations(client, operations, {
+    signal: new AbortController().signal,
+    onProgress() {},
+    ...options,
+  });
   return failures.map(({ tools, failure }) => [tools.map(({ id }) => id), failure.code]);
 }
 

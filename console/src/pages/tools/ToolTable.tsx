@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { useCallback, type ComponentProps } from 'react';
+import { useCallback, useDeferredValue, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '@/console/src/hooks/useDialog';
@@ -41,24 +41,28 @@ export function ToolTable({ tools, listsUnits = false, ...tableProps }: ToolTabl
       ),
     [i18n.language, listsUnits],
   );
+  // Deferred, so that an action that changes tools one by one does not sort and render the rows after each.
+  const table = useDeferredValue(
+    <DataTable
+      {...tableProps}
+      rows={rows}
+      columns={useToolTableColumns()}
+      columnStorageKey="tools"
+      isDense
+      searchRowIds={searchRowIds}
+      listMemberRows={listRowTools}
+      getRowName={({ units, name, assetNo }) =>
+        units ? t('pools.unitCount', { quantity: units.length, name }) : assetNo
+      }
+      listRowActions={(row) => (row.units ? listUnitsMenu(row.poolId, row.units) : listToolMenu(row))}
+      renderSelectionActions={(ids, clearSelection) => (
+        <ToolSelectionActions rowIds={ids} onClear={clearSelection} />
+      )}
+    />,
+  );
   return (
     <>
-      <DataTable
-        {...tableProps}
-        rows={rows}
-        columns={useToolTableColumns()}
-        columnStorageKey="tools"
-        isDense
-        searchRowIds={searchRowIds}
-        listMemberRows={listRowTools}
-        getRowName={({ units, name, assetNo }) =>
-          units ? t('pools.unitCount', { quantity: units.length, name }) : assetNo
-        }
-        listRowActions={(row) => (row.units ? listUnitsMenu(row.poolId, row.units) : listToolMenu(row))}
-        renderSelectionActions={(ids, clearSelection) => (
-          <ToolSelectionActions rowIds={ids} onClear={clearSelection} />
-        )}
-      />
+      {table}
       {dialog}
     </>
   );
