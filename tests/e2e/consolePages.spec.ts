@@ -13,7 +13,7 @@ import { expect, findButton, findText, test } from './support/fixtures';
 import { listAxeViolations } from './support/screenAudits';
 
 const FILE_TEXT = 'Código,Nombre,Lugar,Responsable\nA-1,Taladro,Camión 7,Nadie\nA-1,Sierra,,';
-const DATE_WORDS = 'ene feb mar abr may jun jul ago sep oct nov dic am pm';
+const DATE_WORDS = 'ene feb mar abr may jun jul ago sep oct nov dic lun mié jue vie sáb dom am pm';
 const DATA_FIELD =
   /\.(?:name|displayName|title|category|make|model|vendor|rentalVendor|unit|note|email|assetNo|serialNumber|sku|supplier|partNumber|number|certificationTypes\.\d+)$/;
 
