@@ -66,7 +66,10 @@ export default {
       keepsDamage: 'The tool stays damaged until the warehouse marks it repaired.',
       done: 'Result voided',
     },
+    endsInPool:
+      'Some of these tools have an inspection schedule. In a pool they are never due, and give no warning.',
     import: {
+      poolSkipped: 'Its due date is not imported, because tools in a pool have no schedules.',
       passKept: '{{name}} stays due on {{date}}, which counts from its last pass.',
       defaultInterval:
         '{{name}} repeats every {{monthCount}} months, until its category gets a schedule of that name.',

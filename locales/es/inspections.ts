@@ -68,7 +68,10 @@ export default {
       keepsDamage: 'La herramienta sigue dañada hasta que la bodega la marque como reparada.',
       done: 'Resultado anulado',
     },
+    endsInPool:
+      'Algunas de estas herramientas tienen un programa de inspección. En un lote nunca vencen ni dan aviso.',
     import: {
+      poolSkipped: 'Su vencimiento no se importa, porque las herramientas de un lote no tienen programas.',
       passKept: '{{name}} sigue venciendo el {{date}}, según su última aprobación.',
       defaultInterval:
         '{{name}} se repite cada {{monthCount}} meses, hasta que su categoría tenga un programa con ese nombre.',

@@ -15,6 +15,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { ToolPickerSheet } from '@/components/sheets/ToolPickerSheet';
 import { POOL_ICON } from '@/components/theme/icons';
 import { listToolIds, listTools } from '@/domain/counts/tally';
+import { listToolInspections } from '@/domain/inspections/dueInspections';
 import { poolDetailsSchema } from '@/domain/pools/operations';
 import { getPoolJoinError, listPoolUnits, MAX_POOL_UNIT_COUNT } from '@/domain/pools/poolRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
@@ -61,6 +62,9 @@ export function EditPoolScreen({ navigation, route }: ScreenProps<'EditPool'>) {
   const [openSheet, setOpenSheet] = useState<'picker' | 'dissolve' | null>(null);
   const tools = useRecordSelector(
     useCallback((source) => sortByText(listTools(source, toolIds), (tool) => tool.assetNo), [toolIds]),
+  );
+  const hasScheduledTool = useRecordSelector(
+    useCallback((source) => tools.some((tool) => listToolInspections(source, tool).length > 0), [tools]),
   );
   const namesakeIds = useRecordSelector((source) =>
     difference(listNamesakeIds(source, initial.name), toolIds),
@@ -121,6 +125,7 @@ export function EditPoolScreen({ navigation, route }: ScreenProps<'EditPool'>) {
         ListHeaderComponent={
           <Column gap="md">
             <Notice tone="info" icon={POOL_ICON} message={t('pools.form.explanation')} />
+            {hasScheduledTool && <Notice tone="warning" message={t('inspections.endsInPool')} />}
             {isOverLimit && (
               <Notice tone="danger" message={t('errors.pool_full', { maximum: MAX_POOL_UNIT_COUNT })} />
             )}

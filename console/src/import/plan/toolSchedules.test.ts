@@ -4,6 +4,7 @@ import { matchColumnName } from '@/console/src/import/columns/matchColumnName';
 import { hasInspectionSchedules } from '@/domain/inspections/dueInspections';
 import { importText } from '@/tests/support/importFiles';
 import { addSchedule, listDueDates, recordResult } from '@/tests/support/inspections';
+import { addPool } from '@/tests/support/pools';
 import { createTestCompany } from '@/tests/support/testCompany';
 
 async function importMeter(company, dueText) {
@@ -72,4 +73,16 @@ test('a row with a quantity and a due date makes single tools, which can be insp
   expect(company.listRecords('tools').flatMap((tool) => listDueDates(company, tool))).toEqual(
     Array(12).fill('Inspection 2027-03-14'),
   );
+});
+
+test('the due date of a unit of a pool is skipped with a note', async () => {
+  const company = createTestCompany();
+  addPool(company, 1, { assetNo: 'C-1' });
+  const [row] = await importText(
+    company,
+    'tools',
+    'Asset number,Name,Insp due\nC-1,Extension cord,2027-03-14',
+  );
+  expect(row).toMatchObject({ action: 'unchanged', message: expect.stringContaining('have no schedules') });
+  expect(hasInspectionSchedules(company)).toBe(false);
 });

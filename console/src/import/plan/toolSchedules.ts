@@ -34,6 +34,10 @@ export function compareScheduleCells(
   tool?: Tool,
 ): ImportedSchedules | undefined {
   if (!hasScheduleCells(row)) return undefined;
+  if (tool?.poolId) {
+    comparison.notes.push(t('inspections.import.poolSkipped'));
+    return undefined;
+  }
   const ownSchedules = tool ? source.queryRecords('inspectionSchedules', 'toolId', tool.id) : [];
   const categorySchedules = listCategorySchedules(source, row.category || tool?.category || '');
   const storedSchedules = uniqBy(
