@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { Icon } from '@/components/theme/icons';
-import type { RecordSource } from '@/domain/records/RecordStore';
+import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
 import type { RouteName, RouteTarget, ScreenProps } from './routes';
@@ -15,7 +15,7 @@ export interface MenuItem extends DisplayConditions {
   labelKey: ParseKeys;
   target: RouteTarget;
   /** Hides the item while the company does not use its feature. */
-  isInUse?(source: RecordSource): boolean;
+  isInUse?(source: IndexedSource): boolean;
 }
 
 export interface HomeSection extends DisplayConditions {

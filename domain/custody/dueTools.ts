@@ -63,6 +63,13 @@ export function listLoans(source: IndexedSource, endDate?: CalendarDate): Loan[]
   return toSortedLoans(source, toolIds).filter(({ dueDate }) => !endDate || dueDate <= endDate);
 }
 
+export function hasLoans(source: IndexedSource): boolean {
+  return (
+    source.getIndex(ToolRangeIndex).hasTools('dueDate') ||
+    source.getIndex(PendingLoanIndex).listToolIds().length > 0
+  );
+}
+
 export function isFriday(date: CalendarDate): boolean {
   return new Date(date).getUTCDay() === FRIDAY_INDEX;
 }

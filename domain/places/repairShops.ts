@@ -8,6 +8,10 @@ export function isRepairShop(reader: RecordReader, placeId: string | null | unde
   return reader.getRecord('places', placeId)?.type === 'repair_shop';
 }
 
+export function hasRepairShops(reader: RecordReader): boolean {
+  return reader.queryRecords('places', 'type', 'repair_shop').length > 0;
+}
+
 /** Returns a place that can have areas, bins, counts and new tools, which a repair shop cannot. */
 export function requireStoragePlace(transaction: RecordTransaction, placeId: string): Place {
   const place = transaction.requireRecord('places', placeId);

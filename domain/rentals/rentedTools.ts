@@ -16,6 +16,10 @@ export function resolveRentedTools(reader: RecordReader, toolIds: readonly strin
   return sortBy(tools, ['offRentDate', 'assetNoKey']);
 }
 
+export function hasRentedTools(source: IndexedSource): boolean {
+  return listRentedTools(source).length > 0;
+}
+
 export function listRentedTools(source: IndexedSource): RentedTool[] {
   return resolveRentedTools(source, source.getIndex(ToolRangeIndex).listToolIds('offRentDate'));
 }

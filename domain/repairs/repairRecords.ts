@@ -4,6 +4,7 @@ import { getUnusableToolError } from '@/domain/custody/custodyChecks';
 import type { OperationContext } from '@/domain/operations/context';
 import type { ErrorCode } from '@/domain/operations/errors';
 import type { User } from '@/domain/people/types';
+import { hasRepairShops } from '@/domain/places/repairShops';
 import { isSingleTool } from '@/domain/pools/poolRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { RecordReader } from '@/domain/records/types';
@@ -51,10 +52,7 @@ export function getRepairOffers(
 ): { canSend: boolean; openRepair: Repair | undefined; isAtShop: boolean } {
   const isWarehouseUser = hasRole(user, 'warehouse');
   return {
-    canSend:
-      isWarehouseUser &&
-      !getShopSendError(reader, tool) &&
-      reader.queryRecords('places', 'type', 'repair_shop').length > 0,
+    canSend: isWarehouseUser && !getShopSendError(reader, tool) && hasRepairShops(reader),
     openRepair:
       isWarehouseUser && !getUnusableToolError(tool) ? reader.getRecord('repairs', tool.repairId) : undefined,
     isAtShop: isAtRepairShop(reader, tool),

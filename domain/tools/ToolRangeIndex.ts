@@ -28,6 +28,10 @@ export class ToolRangeIndex extends RecordIndex {
     return true;
   }
 
+  hasTools(field: ToolRangeField): boolean {
+    return this.valuesByField[field].size > 0;
+  }
+
   /** Lists the tools whose `field` is set, and is at most `maxValue` if that is given. */
   listToolIds<Field extends ToolRangeField>(field: Field, maxValue?: NonNullable<Tool[Field]>): string[] {
     const toolIds: string[] = [];

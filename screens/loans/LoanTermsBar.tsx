@@ -7,7 +7,7 @@ import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { PLACE_ICONS } from '@/components/theme/icons';
 import { spacing } from '@/components/theme/tokens';
-import { listLoans } from '@/domain/custody/dueTools';
+import { hasLoans } from '@/domain/custody/dueTools';
 import type { Destination, LoanTerms } from '@/domain/custody/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { resolveToolKeys } from '@/domain/pools/toolKeys';
@@ -36,7 +36,7 @@ export function LoanTermsBar({ destination, toolIds, terms, onChange, onSheetTog
   const canExtend = useCanSubmit('changeDueDate');
   const showsJob = useJobsites().length > 0 && destination.toType === 'person';
   // Crew see due dates only in a company that uses them.
-  const showsDate = useRecordSelector((view) => canExtend || !!terms.dueDate || listLoans(view).length > 0);
+  const showsDate = useRecordSelector((view) => canExtend || !!terms.dueDate || hasLoans(view));
   const jobsiteName = useRecordSelector((view) => getPlaceLabel(view, terms.jobsitePlaceId));
   const hasDatedTool = useRecordSelector((view) =>
     resolveToolKeys(view, toolIds).some(({ tool }) => tool.dueDate),

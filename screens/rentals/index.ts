@@ -1,4 +1,5 @@
 import { RENTAL_ICON } from '@/components/theme/icons';
+import { hasRentedTools } from '@/domain/rentals/rentedTools';
 import { CATALOG_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
@@ -14,6 +15,7 @@ export const rentalArea: AreaModule<RentalRoutes> = {
       labelKey: 'rentals.title',
       target: ['Rentals'],
       roles: CATALOG_ROLES,
+      isInUse: hasRentedTools,
     },
   ],
   homeSections: [{ order: 25, Component: EndingRentalsSection, op: 'changeOffRentDate' }],

@@ -1,4 +1,5 @@
 import { PLACE_ICONS } from '@/components/theme/icons';
+import { hasRepairShops } from '@/domain/places/repairShops';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { BackFromShopSection, RepairsScreen } from './RepairLists';
@@ -13,6 +14,7 @@ export const repairArea: AreaModule<RepairRoutes> = {
       labelKey: 'repairs.title',
       target: ['Repairs'],
       readableCollection: 'repairs',
+      isInUse: hasRepairShops,
     },
   ],
   homeSections: [{ order: 26, Component: BackFromShopSection, op: 'completeRepair' }],

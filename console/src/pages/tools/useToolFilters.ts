@@ -5,6 +5,7 @@ import { useSearchParams } from 'react-router';
 
 import { useRecordOptions, type Option } from '@/console/src/hooks/useRecordOptions';
 import type { TableFilter } from '@/console/src/tables/FilterBar';
+import { hasLoans } from '@/domain/custody/dueTools';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { sortByText } from '@/domain/text';
 import { countCategoryNames } from '@/domain/tools/categories';
@@ -20,7 +21,6 @@ import {
   type ToolFilters,
 } from './toolFilters';
 import { UNPLACED_GROUPS } from './toolsByPlace';
-import { hasLoans } from './useToolTableColumns';
 
 function sortOptions(options: readonly Option[]): Option[] {
   return sortByText(options, (option) => option.label);

@@ -7,9 +7,8 @@ import { getDueTone } from '@/components/theme/dueTones';
 import { tones } from '@/components/theme/tokens';
 import type { CellValue, Column } from '@/console/src/tables/columns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { listLoans } from '@/domain/custody/dueTools';
+import { hasLoans } from '@/domain/custody/dueTools';
 import { getDueDate } from '@/domain/custody/loanTerms';
-import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { Tool } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
@@ -18,10 +17,6 @@ import { formatDueStatus } from '@/lib/formatLoanTerms';
 import { createToolColumns } from './toolColumns';
 import { ToolNameCell } from './ToolNameCell';
 import { listRowTools, type ToolTableRow } from './toolRows';
-
-export function hasLoans(source: IndexedSource): boolean {
-  return listLoans(source).length > 0;
-}
 
 function DueDateCell({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
