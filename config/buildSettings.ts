@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 import { requireSetting } from '../lib/settings';
 
@@ -30,7 +31,9 @@ const SETTING_FORMATS = {
 /** Adds the values of the project's `.env` file, if it has one, to the variables that `process.env` lacks. */
 export function loadSettingsFile(): void {
   const settingsPath = path.join(__dirname, '../.env');
-  if (existsSync(settingsPath)) process.loadEnvFile(settingsPath);
+  if (!existsSync(settingsPath)) return;
+  // EAS CLI can replace `process.env` with a copy, which `process.loadEnvFile` would not reach.
+  Object.assign(process.env, { ...parseEnv(readFileSync(settingsPath, 'utf8')), ...process.env });
 }
 
 /** Returns the setting `name`. Throws an error that names it when it is missing or malformed. */

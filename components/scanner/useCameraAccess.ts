@@ -8,8 +8,7 @@ export function useCameraAccess() {
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({ get: false });
 
   useEffect(() => {
-    // On Android a request pauses the activity even when the permission is granted. That is the `background`
-    // state, which restarts the camera, the Bluetooth scan and the listeners.
+    // On Android a request pauses the activity, and with it the camera, even when the permission is granted.
     void Camera.getCameraPermissionsAsync().then(({ granted }) =>
       granted ? refreshPermission() : requestPermission(),
     );
