@@ -28,8 +28,14 @@ export function listOverdueTools(reader: RecordReader, now: Timestamp): Tool[] {
   return listOverdueLines(reader, now).flatMap((line) => reader.getRecord('tools', line.toolId) ?? []);
 }
 
+/** Counts the pending transfers that `tools` are in. */
+export function countTransfers(reader: RecordReader, tools: readonly Tool[]): number {
+  const lines = tools.flatMap((tool) => reader.getRecord('transferLines', tool.pendingLineId) ?? []);
+  return new Set(lines.map(getTransferGroupKey)).size;
+}
+
 export function countOverdueTransfers(reader: RecordReader, now: Timestamp): number {
-  return new Set(listOverdueLines(reader, now).map(getTransferGroupKey)).size;
+  return countTransfers(reader, listOverdueTools(reader, now));
 }
 
 /** Reminds the receiver and the sender of those of `lineIds` that are due, once per transfer. */

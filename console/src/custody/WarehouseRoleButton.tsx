@@ -1,8 +1,8 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { Warehouse } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/console/src/components/Dialog';
+import { ConfirmDialog } from '@/console/src/components/Dialog';
 import { useDialog, type DialogProps } from '@/console/src/hooks/useDialog';
 import { SideEffectsNotice } from '@/console/src/pages/people/SideEffectsNotice';
 import { createEdit } from '@/domain/editedFields';
@@ -17,25 +17,19 @@ function WarehouseRoleDialog({ onClose }: DialogProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [changeRole, isSubmitting] = useOperation('changeRole');
-
-  async function submitRole(): Promise<void> {
-    const payload = { userId: user.id, ...createEdit(WAREHOUSE_ADMINISTRATOR, user) };
-    if (await changeRole(payload, { successText: t('console.common.saved') })) onClose();
-  }
-
+  const payload = { userId: user.id, ...createEdit(WAREHOUSE_ADMINISTRATOR, user) };
   return (
-    <Dialog title={t('console.custody.takeRole')} onClose={onClose}>
-      <Text>{t('console.custody.takeRoleHint')}</Text>
+    <ConfirmDialog
+      title={t('console.custody.takeRole')}
+      message={t('console.custody.takeRoleHint')}
+      confirmLabel={t('console.people.changeRole')}
+      isDestructive={false}
+      isLoading={isSubmitting}
+      onConfirm={() => changeRole(payload, { successText: t('console.common.saved') })}
+      onClose={onClose}
+    >
       <SideEffectsNotice user={user} changes={WAREHOUSE_ADMINISTRATOR} />
-      <Group justify="flex-end" gap="xs">
-        <Button variant="default" onClick={onClose}>
-          {t('common.cancel')}
-        </Button>
-        <Button loading={isSubmitting} onClick={submitRole}>
-          {t('console.people.changeRole')}
-        </Button>
-      </Group>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

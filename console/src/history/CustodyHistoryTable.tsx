@@ -50,7 +50,7 @@ const createColumns: ColumnFactory<CustodyRow> = (t, view) => {
     },
     defineLocationColumn(t('transfers.from'), 'origin'),
     defineLocationColumn(t('console.history.location'), 'location'),
-    { ...defineUserColumn(view, t('console.reports.by'), (row: CustodyRow) => row.userId), width: 115 },
+    defineUserColumn(view, t('console.reports.by'), (row) => row.userId, { width: 115 }),
     { header: t('common.note'), getValue: (row) => row.note, width: 100 },
   ];
 };

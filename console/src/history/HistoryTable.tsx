@@ -52,7 +52,7 @@ export function HistoryTable<Row extends { id: string; occurredAt: Timestamp }>(
       columns={columns}
       isDense
       initialSortOrder={FIRST_COLUMN_DESCENDING}
-      filters={<OlderHistoryButton {...pager} />}
+      filters={(pager.hasOlderPage || pager.hasFailed) && <OlderHistoryButton {...pager} />}
       printSubtitle={pager.hasOlderPage ? t('console.history.partial') : undefined}
       emptyState={{
         icon: History,

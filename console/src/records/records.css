@@ -15,7 +15,7 @@
 
 .fact-list dd {
   margin: 2px 0 0;
-  font-size: 15px;
+  font-size: 0.9375rem;
   font-weight: 500;
   white-space: pre-line;
 }

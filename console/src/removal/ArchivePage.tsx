@@ -7,7 +7,8 @@ import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
-import { getUserName, useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { defineUserColumn } from '@/console/src/tables/linkColumns';
+import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import type { RemovedRecord } from '@/domain/removal/types';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
@@ -31,7 +32,7 @@ const createColumns: ColumnFactory<RemovedRecord> = (t, view) => [
     isWrapped: true,
   },
   { header: t('console.reports.when'), getValue: (entry) => entry.removedAt, type: 'timestamp', width: 195 },
-  { header: t('console.reports.by'), getValue: (entry) => getUserName(view, entry.removedByUserId) },
+  defineUserColumn(view, t('console.reports.by'), (entry) => entry.removedByUserId),
 ];
 
 export function ArchivePage() {

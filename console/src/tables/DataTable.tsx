@@ -1,4 +1,4 @@
-import { Button, Divider, Flex, Group, Paper, Text } from '@mantine/core';
+import { Button, Flex, Group, Paper, Text } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +27,8 @@ export const NO_SORTED_COLUMN: SortOrder = { columnIndex: -1, isDescending: fals
 const FIRST_COLUMN_ASCENDING: SortOrder = { columnIndex: 0, isDescending: false };
 export const FIRST_COLUMN_DESCENDING: SortOrder = { columnIndex: 0, isDescending: true };
 
+const TOOLBAR_BORDER = `1px solid ${colors.border}`;
+
 interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, ExportOptions<NoInfer<Row>>, PrintOptions {
   /** The table's accessible name, its printed title and the name of its exported file. */
   label: string;
@@ -46,6 +48,8 @@ interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, ExportOptions<N
   columnStorageKey?: string;
   /** Replaces the search of the cells' text, for rows that have an index. It must keep its identity. */
   searchRowIds?: RowIdSearch;
+  /** Replaces the row count, where a row is not one of the things that the user counts. */
+  formatCount?(matchingRows: readonly NoInfer<Row>[]): string;
   /** Makes rows selectable. */
   renderSelectionActions?(selectedIds: string[], clearSelection: () => void): ReactNode;
 }
@@ -63,6 +67,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     paramPrefix = '',
     columnStorageKey,
     searchRowIds,
+    formatCount,
     renderSelectionActions,
     listMemberRows,
     printSubtitle,
@@ -91,42 +96,53 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   // The best matches come first, until the user sorts by a column.
   const isRanked = !chosenSortOrder && deferredQuery.trim() !== '';
   const matchingRows = useRowSearch(sortedRows, columns, deferredQuery, isRanked, searchRowIds);
+  // With nothing to search, print or export, only `filters` stays: it can load older rows.
+  const isEmpty = rows.length === 0 && !!emptyState;
   const noMatchesState = {
     icon: SearchX,
     title: t('common.noMatches'),
     hint: t('console.table.noMatchesHint'),
   };
 
+  const toolbar = isEmpty ? (
+    filters
+  ) : (
+    <>
+      <TableSearchField {...tableQuery} />
+      {filters}
+      <Group gap="xs" ml="auto">
+        <Text role="status" c="dimmed" size="sm">
+          {formatCount?.(matchingRows) ?? t('console.table.rowCount', { count: matchingRows.length })}
+        </Text>
+        {columnStorageKey && <ColumnMenu columns={columns} {...columnChoice} />}
+        <PrintButton
+          label={label}
+          rows={matchingRows}
+          columns={visibleColumns}
+          query={deferredQuery}
+          printSubtitle={printSubtitle}
+          printFooter={printFooter}
+        />
+        <ExportButton label={label} rows={matchingRows} columns={columns} listMemberRows={listMemberRows} />
+      </Group>
+      {filterBar && (
+        <Group gap="xs" w="100%">
+          {filterBar}
+        </Group>
+      )}
+    </>
+  );
+
   return (
     <Paper withBorder flex="1 0 auto" display="flex" style={{ flexDirection: 'column', overflow: 'hidden' }}>
-      <Group gap="xs" p="sm">
-        <TableSearchField {...tableQuery} />
-        {filters}
-        <Group gap="xs" ml="auto">
-          <Text role="status" c="dimmed" size="sm">
-            {t('console.table.rowCount', { count: matchingRows.length })}
-          </Text>
-          {columnStorageKey && <ColumnMenu columns={columns} {...columnChoice} />}
-          <PrintButton
-            label={label}
-            rows={matchingRows}
-            columns={visibleColumns}
-            query={deferredQuery}
-            printSubtitle={printSubtitle}
-            printFooter={printFooter}
-          />
-          <ExportButton label={label} rows={matchingRows} columns={columns} listMemberRows={listMemberRows} />
+      {toolbar && (
+        <Group gap="xs" p="sm" style={{ borderBottom: TOOLBAR_BORDER }}>
+          {toolbar}
         </Group>
-        {filterBar && (
-          <Group gap="xs" w="100%">
-            {filterBar}
-          </Group>
-        )}
-      </Group>
-      <Divider color={colors.border} />
+      )}
       <Flex pos="relative" flex={1} mih={{ base: 360, sm: 260 }}>
         {matchingRows.length === 0 ? (
-          <EmptyState {...(rows.length === 0 && emptyState ? emptyState : noMatchesState)} />
+          <EmptyState {...(isEmpty ? emptyState : noMatchesState)} />
         ) : (
           <VirtualTable
             label={label}
@@ -141,7 +157,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
         )}
       </Flex>
       {selectedIds.size > 0 && (
-        <Group gap="xs" p="sm" bg={colors.selected} style={{ borderTop: `1px solid ${colors.border}` }}>
+        <Group gap="xs" p="sm" bg={colors.selected} style={{ borderTop: TOOLBAR_BORDER }}>
           <Text size="sm" fw={600} mr="auto">
             {t('console.table.selectedCount', { count: selectedIds.size })}
           </Text>

@@ -1,5 +1,5 @@
 .data-table[data-dense] {
-  font-size: 13px;
+  font-size: 0.8125rem;
   line-height: 1.2;
 }
 

@@ -71,7 +71,7 @@ body {
   padding: 0 14px;
   border-radius: 12px;
   color: var(--color-on-brand);
-  font-size: 15px;
+  font-size: 0.9375rem;
   font-weight: 600;
   text-decoration: none;
 }
@@ -79,7 +79,7 @@ body {
 .nav-link[data-nested] {
   min-height: 32px;
   padding-left: 46px;
-  font-size: 14px;
+  font-size: 0.875rem;
   font-weight: 500;
 }
 
@@ -128,7 +128,7 @@ body {
 
 .section-label {
   color: var(--mantine-color-dimmed);
-  font-size: 12px;
+  font-size: 0.75rem;
   font-weight: 700;
   letter-spacing: 0.04em;
   text-transform: uppercase;
@@ -182,7 +182,7 @@ a.row-button {
   margin-inline: -8px;
   padding-inline: 8px;
   border-radius: 8px;
-  font-size: 15px;
+  font-size: 0.9375rem;
 }
 
 .label-position {
@@ -190,7 +190,7 @@ a.row-button {
   padding-inline: 6px;
   border: 1px dashed var(--color-input-border);
   border-radius: 6px;
-  font-size: 12px;
+  font-size: 0.75rem;
   font-weight: 600;
   text-align: center;
   text-overflow: ellipsis;

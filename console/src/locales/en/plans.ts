@@ -40,7 +40,6 @@ export default {
   },
   requests: {
     description: 'Equipment that foremen need, the most urgent first. A closed request stays for 30 days.',
-    state: 'Status',
     emptyHint: 'Foremen request tools and materials in the app.',
   },
 };

@@ -5,6 +5,7 @@ export default {
   ...dashboard,
   reports: {
     ...valueReports,
+    groups: { money: 'Cost and value', custody: 'Where things are', cards: 'Cards' },
     jobCost: {
       title: 'Job cost',
       description: 'Tool-days at their day rate, plus the materials used.',
@@ -40,6 +41,8 @@ export default {
       title: 'Transfers waiting',
       description: 'Tools that were sent over a day ago and are not accepted yet.',
       emptyHint: 'No transfer has waited more than a day.',
+      transferCount_one: '{{count}} transfer',
+      transferCount_other: '{{count, number}} transfers',
     },
     recovery: {
       title: 'Tools to recover',

@@ -96,11 +96,17 @@ export default {
       'Only the first {{limit, number}} rows are printed. Totals count every row. Export the table to get them all.',
     noMatchesHint: 'Check the spelling, or clear the search and filters.',
   },
+  repairFilters: { open: 'Not back yet', late: 'Late', onRent: 'On rent', ending: 'Ending or overdue' },
   toolTable: {
     unitCount_one: '{{count, number}} unit',
     unitCount_other: '{{count, number}} units',
     showUnits: 'Show each unit',
-    dueFilters: { overdue: 'Overdue', week: 'Due within 7 days', any: 'Has a due date' },
+    dueFilters: {
+      overdue: 'Overdue',
+      overdueLoans: 'Overdue loan',
+      week: 'Due within 7 days',
+      any: 'Has a due date',
+    },
   },
   search: {
     label: 'Find or scan',
@@ -112,7 +118,7 @@ export default {
       kits: 'Kit',
       pools: 'By quantity',
       tools: 'Tool',
-      items: 'Material',
+      items: 'Item',
       bins: 'Bin',
     },
   },

@@ -43,7 +43,6 @@ export default {
   requests: {
     description:
       'El equipo que necesitan los capataces, lo más urgente primero. Una solicitud cerrada se ve por 30 días.',
-    state: 'Estado',
     emptyHint: 'Los capataces solicitan herramientas y materiales en la app.',
   },
 } satisfies typeof en;

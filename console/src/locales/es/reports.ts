@@ -7,6 +7,7 @@ export default {
   ...dashboard,
   reports: {
     ...valueReports,
+    groups: { money: 'Costo y valor', custody: 'Dónde está cada cosa', cards: 'Tarjetas' },
     jobCost: {
       title: 'Costo por obra',
       description: 'Los días de herramienta a su tarifa diaria, más los materiales usados.',
@@ -42,6 +43,8 @@ export default {
       title: 'Transferencias en espera',
       description: 'Herramientas enviadas hace más de un día que nadie ha aceptado.',
       emptyHint: 'Ninguna transferencia lleva más de un día esperando.',
+      transferCount_one: '{{count}} transferencia',
+      transferCount_other: '{{count, number}} transferencias',
     },
     recovery: {
       title: 'Herramientas por recuperar',

@@ -101,11 +101,22 @@ export default {
       'Solo se imprimen las primeras {{limit, number}} filas. Los totales cuentan todas. Exporta la tabla para tenerlas todas.',
     noMatchesHint: 'Revisa cómo lo escribiste, o quita la búsqueda y los filtros.',
   },
+  repairFilters: {
+    open: 'Sin regresar',
+    late: 'Atrasada',
+    onRent: 'En renta',
+    ending: 'Vencida o por vencer',
+  },
   toolTable: {
     unitCount_one: '{{count, number}} unidad',
     unitCount_other: '{{count, number}} unidades',
     showUnits: 'Ver cada unidad',
-    dueFilters: { overdue: 'Atrasada', week: 'Vence en 7 días o menos', any: 'Con fecha de devolución' },
+    dueFilters: {
+      overdue: 'Atrasada',
+      overdueLoans: 'Préstamo atrasado',
+      week: 'Vence en 7 días o menos',
+      any: 'Con fecha de devolución',
+    },
   },
   search: {
     label: 'Busca o escanea',
@@ -117,7 +128,7 @@ export default {
       kits: 'Kit',
       pools: 'Por cantidad',
       tools: 'Herramienta',
-      items: 'Material',
+      items: 'Artículo',
       bins: 'Caja',
     },
   },

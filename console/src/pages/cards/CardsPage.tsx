@@ -10,48 +10,23 @@ import { Page, Panel } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { DataTable } from '@/console/src/tables/DataTable';
-import { FilterSelect } from '@/console/src/tables/FilterSelect';
-import { getUserName, useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { useColumns } from '@/console/src/tables/useColumns';
+import { useStatusFilter } from '@/console/src/tables/useStatusFilter';
 import { getListedCardStatus, type ListedCardStatus } from '@/domain/certifications/certificationStatus';
-import type { Certification } from '@/domain/certifications/types';
 import { usePendingCards } from '@/hooks/data/usePendingCards';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
-import { formatCardExpiryDate } from '@/lib/formatCards';
 
+import { createCardColumns, type CardRow } from './cardColumns';
 import { CardDialog } from './CardDialog';
 import { CardsPdfDialog } from './CardsPdfDialog';
-import { CardStatusPill } from './CardStatusPill';
 import { CardTiles } from './CardTiles';
 
 /** One row, so that the table stays in view. */
 const MAX_PENDING_TILE_COUNT = 3;
 const LISTED_CARD_STATUSES = Object.keys(CERTIFICATION_TONES) as ListedCardStatus[];
 
-const createColumns: ColumnFactory<Certification & { status: ListedCardStatus }> = (t, view) => [
-  { header: t('console.cards.person'), getValue: (card) => getUserName(view, card.userId), width: 190 },
-  { header: t('console.fields.cardType'), getValue: (card) => card.type, width: 180 },
-  { header: t('console.fields.cardNumber'), getValue: (card) => card.number, width: 180 },
-  {
-    header: t('console.fields.issuedOn'),
-    type: 'calendarDate',
-    getValue: (card) => card.issuedOn,
-    isHidden: true,
-  },
-  {
-    header: t('console.fields.expiresOn'),
-    type: 'calendarDate',
-    getValue: (card) => card.expiresOn,
-    renderCell: (card) => formatCardExpiryDate(t, card),
-    width: 170,
-  },
-  {
-    header: t('console.fields.status'),
-    getValue: ({ status }) => t(`certifications.statuses.${status}`),
-    renderCell: ({ status }) => <CardStatusPill status={status} />,
-    width: 160,
-  },
-];
+const listStatuses = (card: CardRow) => [card.status];
 
 export function CardsPage() {
   const { t } = useTranslation();
@@ -66,12 +41,16 @@ export function CardsPage() {
         view
           .listRecords('certifications')
           .filter((card) => view.getRecord('users', card.userId)?.status === 'active')
-          .map((card) => ({ ...card, status: getListedCardStatus(view, card, today) }))
-          .filter((row) => !status || row.status === status),
-      [status, today],
+          .map((card) => ({ ...card, status: getListedCardStatus(view, card, today) })),
+      [today],
     ),
   );
-  const emptyState = { icon: IdCard, title: t('certifications.noCards'), hint: t('console.cards.emptyHint') };
+  const tableProps = useStatusFilter({
+    rows,
+    options: LISTED_CARD_STATUSES.map((value) => ({ value, label: t(`certifications.statuses.${value}`) })),
+    listStatuses,
+    emptyState: { icon: IdCard, title: t('certifications.noCards'), hint: t('console.cards.emptyHint') },
+  });
   return (
     <Page
       title={t('console.sections.cards')}
@@ -102,19 +81,8 @@ export function CardsPage() {
       )}
       <DataTable
         label={t('console.sections.cards')}
-        rows={rows}
-        columns={useColumns(createColumns)}
-        filters={
-          <FilterSelect
-            name="status"
-            label={t('console.fields.status')}
-            data={LISTED_CARD_STATUSES.map((value) => ({
-              value,
-              label: t(`certifications.statuses.${value}`),
-            }))}
-          />
-        }
-        emptyState={status ? undefined : emptyState}
+        {...tableProps}
+        columns={useColumns(createCardColumns)}
         onOpenRow={({ userId }) => void navigate(`/people/${userId}?tab=cards`)}
       />
       {dialog}

@@ -33,14 +33,14 @@ function countOverdueLoans(source: IndexedSource, today: CalendarDate, isAtShop:
 /** Most urgent first. Each name has a text under `console.dashboard.items`. */
 export const ATTENTION_ITEMS = {
   rentals: {
-    path: '/repairs/rentals',
+    path: '/repairs/rentals?status=ending',
     icon: Truck,
     tone: 'danger',
     getCount: (source, today) =>
       listRentedTools(source).filter((tool) => isRentalEnding(tool.offRentDate, today)).length,
   },
   loans: {
-    path: '/tools?due=overdue',
+    path: '/tools?due=overdueLoans',
     icon: CalendarClock,
     tone: 'danger',
     getCount: (source, today) => countOverdueLoans(source, today, false),
@@ -55,7 +55,9 @@ export const ATTENTION_ITEMS = {
     path: '/tools?status=damaged',
     icon: REPORT_ICONS.problems,
     tone: 'warning',
-    getCount: (source) => source.countRecords('tools', 'status', 'damaged'),
+    getCount: (source) =>
+      source.queryRecords('tools', 'status', 'damaged').filter((tool) => !isAtRepairShop(source, tool))
+        .length,
   },
   inspections: {
     path: '/inspections?status=due',
@@ -73,7 +75,7 @@ export const ATTENTION_ITEMS = {
     getCount: (source, _today, now) => countOverdueTransfers(source, now),
   },
   repairs: {
-    path: '/repairs',
+    path: '/repairs?status=late',
     icon: SECTION_ICONS.repairs,
     tone: 'warning',
     getCount: (source, today) => countOverdueLoans(source, today, true),
@@ -100,7 +102,7 @@ export const ATTENTION_ITEMS = {
     getCount: (source) => listUndeliveredInvites(source).length,
   },
   requests: {
-    path: '/requests',
+    path: '/requests?status=submitted',
     icon: SECTION_ICONS.requests,
     tone: 'info',
     getCount: (source) => source.countRecords('equipmentRequests', 'state', 'submitted'),

@@ -1,6 +1,7 @@
 import { mapValues, pickBy, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { filterTools } from '@/console/src/pages/tools/toolFilters';
 import { createCompanyView } from '@/tests/support/companyView';
 import { addReorder } from '@/tests/support/fieldRecords';
 import { addRental, startRepair } from '@/tests/support/repairs';
@@ -28,6 +29,19 @@ test('each thing needs attention once, and only from its date', () => {
   addReorder(company);
   expect(getCounts(company, '2027-01-22')).toEqual({ rentals: 1, transfers: 1, reorders: 1 });
   expect(getCounts(company, '2027-01-23')).toMatchObject({ loans: 1, repairs: 1 });
+});
+
+test.each(['loans', 'damaged', 'missing'])('the count of %s equals the tools that its link lists', (name) => {
+  const company = createTestCompany();
+  const damagedFields = { status: 'damaged', isDamaged: true };
+  addTool(company, { holderUserId: 'crew', dueDate: '2027-01-22' });
+  addTool(company, { status: 'missing' });
+  addTool(company, damagedFields);
+  startRepair(company, addTool(company, damagedFields).id);
+  const filters = Object.fromEntries(new URLSearchParams(ATTENTION_ITEMS[name].path.split('?')[1]));
+
+  expect(getCounts(company, '2027-01-23')).toMatchObject({ [name]: 1, repairs: 1 });
+  expect(filterTools(company, filters, '2027-01-23')).toHaveLength(1);
 });
 
 test('recent activity lists the newest actions with all of their tools', () => {

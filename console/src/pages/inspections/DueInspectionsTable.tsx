@@ -5,8 +5,8 @@ import type { EmptyStateProps } from '@/console/src/components/EmptyState';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { FilterSelect } from '@/console/src/tables/FilterSelect';
+import { defineToolLocationColumn } from '@/console/src/tables/linkColumns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getToolLocationName } from '@/domain/custody/destinations';
 import {
   getInspectionStatus,
   getNoticeEndDate,
@@ -47,12 +47,7 @@ const createColumns: ColumnFactory<DueTableRow> = (t, view) => [
     width: 140,
   },
   { header: t('inspections.console.lastPass'), getValue: (row) => row.lastPassDate, type: 'calendarDate' },
-  {
-    header: t('inspections.console.location'),
-    getValue: (row) => getToolLocationName(view, row.tool),
-    width: 160,
-    isWrapped: true,
-  },
+  defineToolLocationColumn(view, t('inspections.console.location'), (row) => row.tool, { width: 160 }),
   { header: t('fieldNames.interval'), getValue: (row) => formatInterval(t, row.interval), isHidden: true },
   {
     header: t('console.fields.category'),
@@ -89,14 +84,16 @@ export function DueInspectionsTable({ emptyState }: { emptyState: EmptyStateProp
       columns={useColumns(createColumns)}
       initialSortOrder={BY_DUE_DATE}
       filters={
-        <FilterSelect
-          name="status"
-          label={t('console.fields.status')}
-          data={([ANY_DUE_STATUS, ...INSPECTION_STATUSES] as const).map((value) => ({
-            value,
-            label: t(`inspections.statuses.${value}`),
-          }))}
-        />
+        (!!filter || rows.length > 0) && (
+          <FilterSelect
+            name="status"
+            label={t('console.fields.status')}
+            data={([ANY_DUE_STATUS, ...INSPECTION_STATUSES] as const).map((value) => ({
+              value,
+              label: t(`inspections.statuses.${value}`),
+            }))}
+          />
+        )
       }
       emptyState={filter ? undefined : emptyState}
     />

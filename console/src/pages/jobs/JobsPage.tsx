@@ -34,7 +34,7 @@ function listJobRows(view: RecordSource): JobRow[] {
 }
 
 const createColumns: ColumnFactory<JobRow> = (t, view) => [
-  { ...definePlaceColumn(view, t('console.fields.name'), (job: Place) => job.id), width: 220 },
+  definePlaceColumn(view, t('console.fields.name'), (job) => job.id, { width: 220 }),
   { header: t('projects.project'), getValue: (job) => job.projectNames, width: 200, isWrapped: true },
   defineUserColumn(view, t('console.places.responsible'), (job) => job.responsibleUserId),
   { header: t('console.sections.tools'), getValue: (job) => job.toolCount, type: 'number' },

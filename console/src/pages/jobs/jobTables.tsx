@@ -20,7 +20,7 @@ import { formatReason } from '@/lib/formatMessages';
 import type { JobMember } from './jobRecords';
 
 const createMemberColumns: ColumnFactory<JobMember> = (t, view) => [
-  { ...defineUserColumn(view, t('console.fields.name'), ({ id }: JobMember) => id), width: 240 },
+  defineUserColumn(view, t('console.fields.name'), ({ id }) => id, { width: 240 }),
   {
     header: t('console.fields.role'),
     getValue: ({ id }) => t(`roles.${view.getRecord('users', id)?.role ?? 'crew'}`),

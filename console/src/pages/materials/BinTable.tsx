@@ -25,7 +25,7 @@ const createColumns: ColumnFactory<BinRow> = (t, view) => [
     width: 230,
   },
   { header: t('console.fields.sku'), getValue: (bin) => bin.item.sku, width: 120 },
-  { ...definePlaceColumn(view, t('console.fields.placeName'), (bin: Bin) => bin.placeId), width: 220 },
+  definePlaceColumn(view, t('console.fields.placeName'), (bin) => bin.placeId, { width: 220 }),
   { header: t('console.fields.quantity'), getValue: (bin) => bin.balance, type: 'number', width: 100 },
   { header: t('console.fields.unit'), getValue: (bin) => bin.item.unit, width: 80 },
   { header: t('console.fields.qrCode'), getValue: (bin) => bin.qrCode, isHidden: true },

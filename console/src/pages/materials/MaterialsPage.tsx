@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AddButton, ImportButton } from '@/console/src/components/actionButtons';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
-import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { RemovalButtons } from '@/console/src/removal/RemovalButtons';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
-import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { useColumns } from '@/console/src/tables/useColumns';
+import { useStatusFilter } from '@/console/src/tables/useStatusFilter';
 import { getPriceCents } from '@/domain/prices/priceHistory';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
@@ -19,26 +18,30 @@ import { listItemStock } from './itemStock';
 import { createMaterialColumns } from './materialColumns';
 import { useItemActions } from './useItemActions';
 
+const listStatuses = (item: { isLow: boolean }) => [item.isLow && 'low'];
+
 export function MaterialsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
-  const [status] = useSearchParam('status');
   const today = useToday();
   const items = useRecordSelector(
     useCallback(
       (view) =>
-        listItemStock(view)
-          .filter((item) => !status || item.isLow)
-          .map((item) => ({ ...item, unitCostCents: getPriceCents(view, item.id, today) })),
-      [status, today],
+        listItemStock(view).map((item) => ({ ...item, unitCostCents: getPriceCents(view, item.id, today) })),
+      [today],
     ),
   );
   const addItem = () => openDialog((props) => <ItemDialog {...props} />);
-  const emptyState = {
-    icon: SECTION_ICONS.materials,
-    title: t('materials.empty'),
-    hint: t('console.materials.emptyHint'),
-  };
+  const tableProps = useStatusFilter({
+    rows: items,
+    options: [{ value: 'low', label: t('materials.lowStock') }],
+    listStatuses,
+    emptyState: {
+      icon: SECTION_ICONS.materials,
+      title: t('materials.empty'),
+      hint: t('console.materials.emptyHint'),
+    },
+  });
   return (
     <Page
       title={t('console.sections.materials')}
@@ -51,16 +54,8 @@ export function MaterialsPage() {
     >
       <DataTable
         label={t('console.sections.materials')}
-        rows={items}
+        {...tableProps}
         columns={useColumns(createMaterialColumns)}
-        filters={
-          <FilterSelect
-            name="status"
-            label={t('console.fields.status')}
-            data={[{ value: 'low', label: t('materials.lowStock') }]}
-          />
-        }
-        emptyState={status ? undefined : emptyState}
         listRowActions={useItemActions(openDialog)}
         renderSelectionActions={(ids, clearSelection) => (
           <RemovalButtons collection="items" ids={ids} onClear={clearSelection} />

@@ -6,7 +6,8 @@ import { Notice } from '@/console/src/components/Notice';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useServices } from '@/console/src/hooks/useServices';
 import { DataTable, FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
-import { getUserName, useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { defineUserColumn } from '@/console/src/tables/linkColumns';
+import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { getOrderNumber } from '@/domain/materials/purchaseOrders';
 import type { PurchaseOrder } from '@/domain/materials/types';
 import { useHistoryPager } from '@/hooks/data/useHistoryPager';
@@ -36,12 +37,7 @@ const createColumns: ColumnFactory<PurchaseOrder> = (t, view) => [
     type: 'calendarDate',
     width: 150,
   },
-  {
-    header: t('console.reorders.orderedBy'),
-    getValue: (order) => getUserName(view, order.userId),
-    getLinkTarget: (order) => ({ collection: 'users', id: order.userId }),
-    width: 140,
-  },
+  defineUserColumn(view, t('console.reorders.orderedBy'), (order) => order.userId, { width: 140 }),
   {
     header: t('console.reorders.total'),
     getValue: (order) => sumOrderCents(order.lines),

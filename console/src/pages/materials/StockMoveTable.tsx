@@ -29,7 +29,7 @@ const createColumns: ColumnFactory<StockMove> = (t, view) => {
       getValue: (move) => getHistoricalRecord(view, 'projects', move.projectId)?.name ?? null,
       getLinkTarget: (move) => ({ collection: 'projects', id: move.projectId }),
     },
-    { ...defineUserColumn(view, t('console.reports.by'), (move: StockMove) => move.userId), width: 115 },
+    defineUserColumn(view, t('console.reports.by'), (move) => move.userId, { width: 115 }),
     {
       header: t('common.note'),
       getValue: (move) =>

@@ -13,12 +13,9 @@ import { usePlaceActions } from './usePlaceActions';
 type PlaceRow = Place & { toolCount: number };
 
 const createColumns: ColumnFactory<PlaceRow> = (t, view) => [
-  { ...definePlaceColumn(view, t('console.fields.name'), (place: Place) => place.id), width: 260 },
+  definePlaceColumn(view, t('console.fields.name'), (place) => place.id, { width: 260 }),
   { header: t('console.common.type'), getValue: (place) => t(`placeTypes.${place.type}`), width: 110 },
-  {
-    ...defineUserColumn(view, t('console.places.responsible'), (place: Place) => place.responsibleUserId),
-    width: 180,
-  },
+  defineUserColumn(view, t('console.places.responsible'), (place) => place.responsibleUserId, { width: 180 }),
   { header: t('console.sections.tools'), getValue: (place) => place.toolCount, type: 'number' },
 ];
 

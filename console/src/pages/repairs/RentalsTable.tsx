@@ -9,11 +9,12 @@ import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { ToolDialog } from '@/console/src/pages/tools/ToolDialog';
 import { DataTable, NO_SORTED_COLUMN } from '@/console/src/tables/DataTable';
+import { defineToolLocationColumn } from '@/console/src/tables/linkColumns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getToolLocationName } from '@/domain/custody/destinations';
+import { useStatusFilter } from '@/console/src/tables/useStatusFilter';
 import { getPriceCents } from '@/domain/prices/priceHistory';
 import type { CalendarDate } from '@/domain/records/types';
-import { listRentedTools } from '@/domain/rentals/rentedTools';
+import { isRentalEnding, listRentedTools } from '@/domain/rentals/rentedTools';
 import { toZonedDate } from '@/domain/timeZones';
 import { isOnRent, isReturnedToVendor } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
@@ -26,6 +27,7 @@ import { useRentalActions } from './toolActions';
 interface RentalTableRow extends Tool {
   /** The off-rent date, or the date of the return. */
   endDate: CalendarDate;
+  isEnding: boolean;
   dayRateCents: number | null;
   rentalStatus: { label: string; tone: Tone };
 }
@@ -39,12 +41,7 @@ const createColumns: ColumnFactory<RentalTableRow> = (t, view) => [
   },
   { header: t('console.fields.name'), getValue: (row) => row.name, width: 130, isWrapped: true },
   { header: t('fieldNames.rentalVendor'), getValue: (row) => row.rentalVendor, width: 120, isWrapped: true },
-  {
-    header: t('rentals.location'),
-    getValue: (row) => getToolLocationName(view, row),
-    width: 120,
-    isWrapped: true,
-  },
+  defineToolLocationColumn(view, t('rentals.location'), (row) => row, { width: 120 }),
   { header: t('fieldNames.offRentDate'), getValue: (row) => row.endDate, type: 'calendarDate', width: 120 },
   {
     header: t('console.fields.status'),
@@ -54,6 +51,8 @@ const createColumns: ColumnFactory<RentalTableRow> = (t, view) => [
   },
   { header: t('fieldNames.dayRateCents'), getValue: (row) => row.dayRateCents, type: 'money', width: 100 },
 ];
+
+const listStatuses = (row: RentalTableRow) => [row.isEnding && 'ending', isOnRent(row) && 'onRent'];
 
 /** The tools on rent by off-rent date, then the returned ones, newest first. */
 export function RentalsTable() {
@@ -81,20 +80,29 @@ export function RentalsTable() {
         }));
         return [...rentedRows, ...returnedRows].map((row) => ({
           ...row,
+          isEnding: isOnRent(row) && isRentalEnding(row.endDate, today),
           dayRateCents: getPriceCents(view, row.id, today),
         }));
       },
       [t, timeZone, today],
     ),
   );
+  const tableProps = useStatusFilter({
+    rows,
+    options: (['onRent', 'ending'] as const).map((value) => ({
+      value,
+      label: t(`console.repairFilters.${value}`),
+    })),
+    listStatuses,
+    emptyState: { icon: Handshake, title: t('rentals.empty'), hint: t('rentals.emptyHint') },
+  });
   return (
     <>
       <DataTable
         label={t('rentals.title')}
-        rows={rows}
+        {...tableProps}
         initialSortOrder={NO_SORTED_COLUMN}
         columns={useColumns(createColumns)}
-        emptyState={{ icon: Handshake, title: t('rentals.empty'), hint: t('rentals.emptyHint') }}
         listRowActions={(tool) => [
           ...listRentalActions(tool),
           isOnRent(tool) && {

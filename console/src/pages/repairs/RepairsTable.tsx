@@ -10,8 +10,10 @@ import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable, NO_SORTED_COLUMN } from '@/console/src/tables/DataTable';
+import { definePlaceColumn } from '@/console/src/tables/linkColumns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/places/placeTree';
+import { useStatusFilter } from '@/console/src/tables/useStatusFilter';
+import { getDueDate } from '@/domain/custody/loanTerms';
 import type { CalendarDate, RecordReader } from '@/domain/records/types';
 import type { Repair } from '@/domain/repairs/types';
 import { toZonedDate } from '@/domain/timeZones';
@@ -28,6 +30,7 @@ import { useRepairActions } from './toolActions';
 interface RepairTableRow extends Repair {
   tool: Tool;
   sentDate: CalendarDate;
+  isLate: boolean;
   status: { label: string; tone: Tone };
 }
 
@@ -59,13 +62,7 @@ const createColumns: ColumnFactory<RepairTableRow> = (t, view) => [
     width: 110,
   },
   { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 150, isWrapped: true },
-  {
-    header: t('placeTypes.repair_shop'),
-    getValue: (row) => getPlaceLabel(view, row.shopId),
-    getLinkTarget: (row) => ({ collection: 'places', id: row.shopId }),
-    width: 130,
-    isWrapped: true,
-  },
+  definePlaceColumn(view, t('placeTypes.repair_shop'), (row) => row.shopId, { width: 130 }),
   { header: t('repairs.ticketHeader'), getValue: (row) => row.ticketNumber, width: 90 },
   { header: t('repairs.sentDate'), getValue: (row) => row.sentDate, type: 'calendarDate', width: 120 },
   {
@@ -89,6 +86,8 @@ const createColumns: ColumnFactory<RepairTableRow> = (t, view) => [
   { header: t('common.note'), getValue: (row) => row.note, isHidden: true },
 ];
 
+const listStatuses = (row: RepairTableRow) => [row.endedAt === null && 'open', row.isLate && 'late'];
+
 /** Every repair: the open ones first, then the newest. */
 export function RepairsTable() {
   const { t } = useTranslation();
@@ -111,12 +110,29 @@ export function RepairsTable() {
             ...repair,
             tool,
             sentDate: toZonedDate(repair.sentAt, timeZone),
+            isLate:
+              repair.endedAt === null &&
+              isAtRepairShop(view, tool) &&
+              (getDueDate(view, tool) ?? today) < today,
             status: getRepairStatus(t, view, repair, tool, today),
           };
         }),
       [t, timeZone, today],
     ),
   );
+  const tableProps = useStatusFilter({
+    rows,
+    options: (['open', 'late'] as const).map((value) => ({
+      value,
+      label: t(`console.repairFilters.${value}`),
+    })),
+    listStatuses,
+    emptyState: {
+      icon: SECTION_ICONS.repairs,
+      title: t('repairs.empty'),
+      hint: t(hasShops ? 'repairs.emptyHint' : 'repairs.noShopHint'),
+    },
+  });
   const editLabel = t('operations.updateRepair');
   const editRepair = (row: RepairTableRow) =>
     openDialog((props) => (
@@ -126,14 +142,9 @@ export function RepairsTable() {
     <>
       <DataTable
         label={t('repairs.title')}
-        rows={rows}
+        {...tableProps}
         initialSortOrder={NO_SORTED_COLUMN}
         columns={useColumns(createColumns)}
-        emptyState={{
-          icon: SECTION_ICONS.repairs,
-          title: t('repairs.empty'),
-          hint: t(hasShops ? 'repairs.emptyHint' : 'repairs.noShopHint'),
-        }}
         onOpenRow={editRepair}
         listRowActions={(row) => [
           ...(row.endedAt === null ? listRepairActions(row.tool) : []),

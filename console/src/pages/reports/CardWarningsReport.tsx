@@ -1,7 +1,8 @@
 import { identity } from 'es-toolkit';
 
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
-import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { defineUserColumn } from '@/console/src/tables/linkColumns';
+import type { ColumnFactory } from '@/console/src/tables/useColumns';
 import type { CardWarning } from '@/domain/warnings/types';
 import { formatMissingQualifications } from '@/lib/formatWarnings';
 
@@ -14,12 +15,7 @@ const createColumns: ColumnFactory<CardWarning> = (t, view) => [
     width: 130,
     isWrapped: true,
   },
-  {
-    header: t('console.reports.person'),
-    getValue: (warning) => getUserName(view, warning.userId),
-    getLinkTarget: (warning) => ({ collection: 'users', id: warning.userId }),
-    width: 130,
-  },
+  defineUserColumn(view, t('console.reports.person'), (warning) => warning.userId, { width: 130 }),
   {
     header: t('console.fields.assetNo'),
     getValue: (warning) => view.getRecord('tools', warning.toolId)?.assetNo ?? '',
@@ -38,16 +34,15 @@ const createColumns: ColumnFactory<CardWarning> = (t, view) => [
     width: 170,
     isWrapped: true,
   },
-  {
-    header: t('console.reports.cardWarnings.sender'),
-    getValue: (warning) => getUserName(view, warning.fromUserId),
+  defineUserColumn(view, t('console.reports.cardWarnings.sender'), (warning) => warning.fromUserId, {
     isHidden: true,
-  },
-  {
-    header: t('console.reports.cardWarnings.confirmedBy'),
-    getValue: (warning) => getUserName(view, warning.confirmedByUserId),
-    width: 150,
-  },
+  }),
+  defineUserColumn(
+    view,
+    t('console.reports.cardWarnings.confirmedBy'),
+    (warning) => warning.confirmedByUserId,
+    { width: 150 },
+  ),
   {
     header: t('common.note'),
     getValue: (warning) => (warning.isReversed ? t('console.reports.cardWarnings.reversed') : ''),

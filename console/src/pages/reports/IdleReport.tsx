@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { groupToolRows, listRowTools, type ToolTableRow } from '@/console/src/pages/tools/toolRows';
+import { defineToolLocationColumn } from '@/console/src/tables/linkColumns';
 import type { ColumnFactory } from '@/console/src/tables/useColumns';
-import { getToolLocationName } from '@/domain/custody/destinations';
 import { HOUR_MS } from '@/domain/time';
 import { getMovedAt } from '@/domain/tools/custodyMarks';
 import { IDLE_DAY_COUNTS, listIdleTools } from '@/domain/valuation/idleTools';
@@ -26,12 +26,7 @@ const createColumns: ColumnFactory<ToolTableRow> = (t, view) => {
   return [
     name,
     assetNo,
-    {
-      header: t('rentals.location'),
-      getValue: (row) => getToolLocationName(view, row),
-      width: 200,
-      isWrapped: true,
-    },
+    defineToolLocationColumn(view, t('rentals.location'), (row) => row, { width: 200 }),
     { ...since, type: 'timestamp', getValue: (row) => Math.max(...listRowTools(row).map(getMovedAt)) },
     quantity,
     value,

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useCallback, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EmptyStateProps } from '@/console/src/components/EmptyState';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { limitDateRange, type DateRange } from '@/domain/dateRange';
@@ -30,6 +31,14 @@ function formatDateRange(t: TFunction, { startDate, endDate }: DateRange): strin
   return t(startDate === ALL_DATES.startDate ? 'console.reports.openRange' : 'console.reports.range', params);
 }
 
+export function createReportEmptyState(t: TFunction, name: ReportName): EmptyStateProps {
+  return {
+    icon: REPORT_ICONS[name],
+    title: t('console.reports.empty'),
+    hint: t(`console.reports.${name}.emptyHint`),
+  };
+}
+
 export function ReportTable<Row extends { id: string }>({
   name,
   subject,
@@ -49,11 +58,7 @@ export function ReportTable<Row extends { id: string }>({
     <DataTable
       label={[t(`console.reports.${name}.title`), subject].filter(Boolean).join(' · ')}
       columns={columns}
-      emptyState={{
-        icon: REPORT_ICONS[name],
-        title: t('console.reports.empty'),
-        hint: t(`console.reports.${name}.emptyHint`),
-      }}
+      emptyState={createReportEmptyState(t, name)}
       printSubtitle={range && formatDateRange(t, limitDateRange(range, today))}
       {...tableProps}
     />

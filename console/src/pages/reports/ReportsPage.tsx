@@ -1,4 +1,4 @@
-import { Button, SimpleGrid, Text } from '@mantine/core';
+import { Button, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,9 @@ import { createCompanyArchive } from '@/console/src/export/companyArchive';
 import { downloadFile } from '@/console/src/export/downloadFile';
 import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 import { useServices } from '@/console/src/hooks/useServices';
-import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
+import { isReportOffered, REPORT_GROUPS, type ReportGroupName } from './reportGroups';
 import { listReportNames, REPORT_ICONS } from './reportNames';
 
 function ArchivePanel() {
@@ -42,14 +43,17 @@ function ArchivePanel() {
   );
 }
 
-export function ReportsPage() {
+function ReportGroup({ groupName }: { groupName: ReportGroupName }) {
   const { t } = useTranslation();
-  const reportNames = listReportNames(useCanReadAll('certifications'));
-  // An archive without the contacts would be incomplete.
-  const canExportArchive = useCanReadAll('userContacts');
+  const readableNames = listReportNames(useCanReadAll('certifications'));
+  const reportNames = useRecordSelector((view) =>
+    REPORT_GROUPS[groupName].filter((name) => readableNames.includes(name) && isReportOffered(view, name)),
+  );
+  if (reportNames.length === 0) return null;
   return (
-    <Page title={t('console.sections.reports')}>
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
+    <Stack gap="xs">
+      <Title order={2}>{t(`console.reports.groups.${groupName}`)}</Title>
+      <SimpleGrid cols={{ base: 1, sm: 2, lg: 3 }} spacing="xs">
         {reportNames.map((name) => (
           <LinkCard key={name} path={`/reports/${name}`} icon={REPORT_ICONS[name]}>
             <Text fw={700}>{t(`console.reports.${name}.title`)}</Text>
@@ -59,6 +63,20 @@ export function ReportsPage() {
           </LinkCard>
         ))}
       </SimpleGrid>
+    </Stack>
+  );
+}
+
+export function ReportsPage() {
+  const { t } = useTranslation();
+
+  // An archive without the contacts would be incomplete.
+  const canExportArchive = useCanReadAll('userContacts');
+  return (
+    <Page title={t('console.sections.reports')}>
+      {(Object.keys(REPORT_GROUPS) as ReportGroupName[]).map((groupName) => (
+        <ReportGroup key={groupName} groupName={groupName} />
+      ))}
       {canExportArchive && <ArchivePanel />}
     </Page>
   );

@@ -6,8 +6,8 @@ import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
 import { useSearchParam } from '@/console/src/hooks/useSearchParam';
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
+import { definePlaceColumn, defineUserColumn } from '@/console/src/tables/linkColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
-import { getPlaceLabel } from '@/domain/places/placeTree';
 import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 import type { ToolEvent } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
@@ -28,23 +28,9 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
     isHidden: true,
   },
   { header: t('console.reports.event'), getValue: (event) => t(`toolEvents.${event.type}`), width: 170 },
-  {
-    header: t('console.reports.by'),
-    getValue: (event) => getUserName(view, event.userId),
-    getLinkTarget: (event) => ({ collection: 'users', id: event.userId }),
-  },
-  {
-    header: t('console.reports.to'),
-    getValue: (event) => getUserName(view, event.toUserId),
-    getLinkTarget: (event) => ({ collection: 'users', id: event.toUserId }),
-  },
-  {
-    header: t('console.fields.placeName'),
-    getValue: (event) => getPlaceLabel(view, event.placeId),
-    getLinkTarget: (event) => ({ collection: 'places', id: event.placeId }),
-    width: 180,
-    isWrapped: true,
-  },
+  defineUserColumn(view, t('console.reports.by'), (event) => event.userId),
+  defineUserColumn(view, t('console.reports.to'), (event) => event.toUserId),
+  definePlaceColumn(view, t('console.fields.placeName'), (event) => event.placeId, { width: 180 }),
   {
     header: t('common.note'),
     getValue: ({ reasonCode, note, overdueInspectionNames, witnessUserId }) =>

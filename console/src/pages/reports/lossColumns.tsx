@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import type { Tone } from '@/components/theme/tokens';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import type { Column } from '@/console/src/tables/columns';
+import { definePlaceColumn, defineUserColumn } from '@/console/src/tables/linkColumns';
 import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
@@ -94,22 +95,18 @@ const createIncidentColumns: ColumnFactory<LossTotals> = (t, view) => {
       getValue: ({ incidents: [{ kind }] }) => getKindLabel(kind),
       width: 100,
     },
-    {
-      id: 'person',
-      header: t('console.reports.losses.columns.person'),
-      getValue: ({ incidents: [{ responsibleUserId }] }) => getUserName(view, responsibleUserId),
-      getLinkTarget: ({ incidents: [{ responsibleUserId: id }] }) => ({ collection: 'users', id }),
-      width: 120,
-      isWrapped: true,
-    },
-    {
-      id: 'place',
-      header: t('console.fields.placeName'),
-      getValue: ({ incidents: [{ expectedPlaceId }] }) => getPlaceLabel(view, expectedPlaceId),
-      getLinkTarget: ({ incidents: [{ expectedPlaceId: id }] }) => ({ collection: 'places', id }),
-      width: 120,
-      isWrapped: true,
-    },
+    defineUserColumn(
+      view,
+      t('console.reports.losses.columns.person'),
+      ({ incidents: [{ responsibleUserId }] }) => responsibleUserId,
+      { id: 'person', width: 120 },
+    ),
+    definePlaceColumn(
+      view,
+      t('console.fields.placeName'),
+      ({ incidents: [{ expectedPlaceId }] }) => expectedPlaceId,
+      { id: 'place', width: 120 },
+    ),
     {
       id: 'outcome',
       header: t('console.reports.losses.columns.outcome'),

@@ -1,7 +1,7 @@
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
-import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { definePlaceColumn, defineUserColumn } from '@/console/src/tables/linkColumns';
+import type { ColumnFactory } from '@/console/src/tables/useColumns';
 import type { Count } from '@/domain/counts/types';
-import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 
 import { FetchedRangeReport } from './rangeReports';
@@ -18,19 +18,8 @@ const createCountColumns: ColumnFactory<CountRow> = (t, view) => [
     width: 160,
     isWrapped: true,
   },
-  {
-    header: t('console.fields.placeName'),
-    getValue: (count) => getPlaceLabel(view, count.placeId),
-    getLinkTarget: (count) => ({ collection: 'places', id: count.placeId }),
-    width: 170,
-    isWrapped: true,
-  },
-  {
-    header: t('console.reports.by'),
-    getValue: (count) => getUserName(view, count.userId),
-    getLinkTarget: (count) => ({ collection: 'users', id: count.userId }),
-    width: 130,
-  },
+  definePlaceColumn(view, t('console.fields.placeName'), (count) => count.placeId, { width: 170 }),
+  defineUserColumn(view, t('console.reports.by'), (count) => count.userId, { width: 130 }),
   {
     header: t('console.common.type'),
     getValue: (count) =>

@@ -2,15 +2,15 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { defineToolColumns } from '@/console/src/pages/tools/toolColumns';
-import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { defineToolLocationColumn, defineUserColumn } from '@/console/src/tables/linkColumns';
+import type { ColumnFactory } from '@/console/src/tables/useColumns';
 import { listIssuedTools } from '@/domain/custody/custodians';
-import { getToolLocationName } from '@/domain/custody/destinations';
-import { listOverdueTools } from '@/domain/custody/reminders';
+import { countTransfers, listOverdueTools } from '@/domain/custody/reminders';
 import { getConditionReport, getMovedAt } from '@/domain/tools/custodyMarks';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { listMissingOrDamagedTools } from '@/domain/tools/toolScope';
 import type { Tool } from '@/domain/tools/types';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 import { useCurrentMinute } from '@/hooks/interface/useToday';
 
 import { FilteredRangeReport } from './rangeReports';
@@ -22,11 +22,9 @@ const getSentAt = (tool: Tool) => tool.custodyChangedAt;
 
 const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
-  const person = {
-    header: t('console.reports.person'),
-    getValue: (tool: Tool) => getUserName(view, getResponsibleUserId(view, tool)),
-    getLinkTarget: (tool: Tool) => ({ collection: 'users' as const, id: getResponsibleUserId(view, tool) }),
-  };
+  const person = defineUserColumn(view, t('console.reports.person'), (tool: Tool) =>
+    getResponsibleUserId(view, tool),
+  );
   return [person, assetNo, name, place, status, since, serialNumber];
 };
 
@@ -45,12 +43,12 @@ export function HoldersReport() {
 
 const createMissingOrDamagedColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
-  const lastHolder = {
-    header: t('console.reports.lastHolder'),
-    getValue: (tool: Tool) => getUserName(view, getConditionReport(tool)?.userId ?? null),
-    getLinkTarget: (tool: Tool) => ({ collection: 'users' as const, id: getConditionReport(tool)?.userId }),
-    width: 170,
-  };
+  const lastHolder = defineUserColumn(
+    view,
+    t('console.reports.lastHolder'),
+    (tool: Tool) => getConditionReport(tool)?.userId,
+    { width: 170 },
+  );
   return [
     assetNo,
     name,
@@ -77,20 +75,23 @@ export function MissingOrDamagedReport() {
 
 const createTransferColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, since } = defineToolColumns(t, view);
-  const getSenderName = (tool: Tool) =>
-    getUserName(view, view.getRecord('transferLines', tool.pendingLineId)?.fromUserId ?? null);
   return [
     { ...since, type: 'timestamp', getValue: getSentAt },
     assetNo,
     name,
-    { header: t('console.reports.from'), getValue: getSenderName },
-    { header: t('console.reports.to'), getValue: (tool) => getToolLocationName(view, tool) },
+    defineUserColumn(
+      view,
+      t('console.reports.from'),
+      (tool) => view.getRecord('transferLines', tool.pendingLineId)?.fromUserId,
+    ),
+    defineToolLocationColumn(view, t('console.reports.to'), (tool) => tool),
   ];
 };
 
 export function TransfersReport() {
   const { t } = useTranslation();
   const now = useCurrentMinute();
+  const view = useRecordView();
   return (
     <FilteredRangeReport
       name="transfers"
@@ -98,6 +99,9 @@ export function TransfersReport() {
       rangeLabel={t('console.reports.since')}
       rows={useRecordSelector(useCallback((view) => listOverdueTools(view, now), [now]))}
       createColumns={createTransferColumns}
+      formatCount={(tools) =>
+        t('console.reports.transfers.transferCount', { count: countTransfers(view, tools) })
+      }
     />
   );
 }

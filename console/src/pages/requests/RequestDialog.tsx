@@ -34,7 +34,7 @@ function RequestFacts({ request }: { request: EquipmentRequest }) {
     const answererName = view.getRecord('users', request.answeredByUserId)?.displayName;
     return [
       [t('projects.project'), view.getRecord('projects', request.projectId)?.name],
-      [t('console.requests.state'), t(`requests.states.${request.state}`)],
+      [t('console.fields.status'), t(`requests.states.${request.state}`)],
       [t('requests.requestedBy'), view.getRecord('users', request.requesterId)?.displayName],
       [t('requests.neededBy'), formatCalendarDate(t, request.neededBy)],
       [t('requests.lines'), listLineTexts(view, request).join('\n')],

@@ -5,16 +5,18 @@ import { Page } from '@/console/src/components/Page';
 import { StatusPill } from '@/console/src/components/StatusPill';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
-import { DataTable } from '@/console/src/tables/DataTable';
+import { DataTable, NO_SORTED_COLUMN } from '@/console/src/tables/DataTable';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { useStatusFilter } from '@/console/src/tables/useStatusFilter';
 import type { EquipmentRequest } from '@/domain/requests/types';
 import { useRequests } from '@/hooks/data/useRequests';
 
 import { RequestDialog } from './RequestDialog';
 import { listLineTexts } from './requestTexts';
 
-/** Keeps the order of `useRequests`, which puts the most urgent first. */
-const UNSORTED_ORDER = { columnIndex: -1, isDescending: false };
+const FILTERED_REQUEST_STATES = Object.keys(REQUEST_STATE_TONES) as EquipmentRequest['state'][];
+
+const listStatuses = (request: EquipmentRequest) => [request.state];
 
 const createColumns: ColumnFactory<EquipmentRequest> = (t, view) => [
   {
@@ -42,7 +44,7 @@ const createColumns: ColumnFactory<EquipmentRequest> = (t, view) => [
     width: 140,
   },
   {
-    header: t('console.requests.state'),
+    header: t('console.fields.status'),
     getValue: ({ state }) => t(`requests.states.${state}`),
     renderCell: ({ state }) => (
       <StatusPill tone={REQUEST_STATE_TONES[state]} label={t(`requests.states.${state}`)} />
@@ -54,18 +56,23 @@ const createColumns: ColumnFactory<EquipmentRequest> = (t, view) => [
 export function RequestsPage() {
   const { t } = useTranslation();
   const [dialog, openDialog] = useDialog();
+  const tableProps = useStatusFilter({
+    rows: useRequests(),
+    options: FILTERED_REQUEST_STATES.map((value) => ({ value, label: t(`requests.states.${value}`) })),
+    listStatuses,
+    emptyState: {
+      icon: SECTION_ICONS.requests,
+      title: t('requests.empty'),
+      hint: t('console.requests.emptyHint'),
+    },
+  });
   return (
     <Page title={t('console.sections.requests')} description={t('console.requests.description')}>
       <DataTable
         label={t('requests.title')}
-        rows={useRequests()}
+        {...tableProps}
         columns={useColumns(createColumns)}
-        initialSortOrder={UNSORTED_ORDER}
-        emptyState={{
-          icon: SECTION_ICONS.requests,
-          title: t('requests.empty'),
-          hint: t('console.requests.emptyHint'),
-        }}
+        initialSortOrder={NO_SORTED_COLUMN}
         onOpenRow={(request) => openDialog((props) => <RequestDialog request={request} {...props} />)}
       />
       {dialog}

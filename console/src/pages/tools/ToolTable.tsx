@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import { useCallback, useDeferredValue, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +51,9 @@ export function ToolTable({ tools, listsUnits = false, ...tableProps }: ToolTabl
       isDense
       searchRowIds={searchRowIds}
       listMemberRows={listRowTools}
+      formatCount={(matchingRows) =>
+        t('tools.toolCount', { count: sumBy(matchingRows, (row) => listRowTools(row).length) })
+      }
       getRowName={({ units, name, assetNo }) =>
         units ? t('pools.unitCount', { quantity: units.length, name }) : assetNo
       }

@@ -9,9 +9,9 @@ import type { ImportField } from '@/console/src/import/columns/columnNames';
 import { RentedMark } from '@/console/src/pages/repairs/RentedMark';
 import type { CellValue, Column, ColumnType } from '@/console/src/tables/columns';
 import { createExtraFieldColumns } from '@/console/src/tables/extraFieldColumns';
-import { getUserName, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { definePlaceColumn, defineUserColumn } from '@/console/src/tables/linkColumns';
+import type { ColumnFactory } from '@/console/src/tables/useColumns';
 import { getDueDate } from '@/domain/custody/loanTerms';
-import { getPlaceLabel } from '@/domain/places/placeTree';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { getCategoryName } from '@/domain/tools/categories';
 import { getMovedAt } from '@/domain/tools/custodyMarks';
@@ -63,19 +63,12 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
         </Group>
       ),
     },
-    holder: {
-      header: t('console.fields.holderName'),
-      getValue: (tool) => getUserName(view, tool.holderUserId),
-      getLinkTarget: (tool) => ({ collection: 'users', id: tool.holderUserId }),
+    holder: defineUserColumn(view, t('console.fields.holderName'), (tool) => tool.holderUserId, {
       width: 130,
-    },
-    place: {
-      header: t('console.fields.placeName'),
-      getValue: (tool) => getPlaceLabel(view, tool.expectedPlaceId),
-      getLinkTarget: (tool) => ({ collection: 'places', id: tool.expectedPlaceId }),
+    }),
+    place: definePlaceColumn(view, t('console.fields.placeName'), (tool) => tool.expectedPlaceId, {
       width: 190,
-      isWrapped: true,
-    },
+    }),
     since: {
       header: t('console.reports.since'),
       getValue: (tool) => new Date(getMovedAt(tool)),

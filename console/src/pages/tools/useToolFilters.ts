@@ -51,6 +51,10 @@ export function useToolFilters({ due, status, pool: poolId }: ToolFilters): Tabl
     useRecordSelector(countToolsByStatus).map((entry) => entry.status),
     compact([status as DisplayStatus | undefined]),
   );
+  // Without a tool at a repair shop, `overdueLoans` equals `overdue`.
+  const dueFilters = (Object.keys(MAX_DAYS_BY_DUE_FILTER) as DueFilter[]).filter(
+    (value) => value !== 'overdueLoans' || value === due || statuses.includes('at_shop'),
+  );
   const filters: Record<ToolFilterName, Omit<TableFilter, 'name'> | false | undefined> = {
     category: { label: t('console.fields.category'), data: useRecordSelector(listCategoryOptions) },
     holder: { label: t('console.fields.holderName'), data: useRecordSelector(listHolderOptions) },
@@ -67,7 +71,7 @@ export function useToolFilters({ due, status, pool: poolId }: ToolFilters): Tabl
     },
     due: (useRecordSelector(hasLoans) || !!due) && {
       label: t('loans.dueBack'),
-      data: (Object.keys(MAX_DAYS_BY_DUE_FILTER) as DueFilter[]).map((value) => ({
+      data: dueFilters.map((value) => ({
         value,
         label: t(value === 'today' ? 'loans.dueOrOverdue' : `console.toolTable.dueFilters.${value}`),
       })),
