@@ -159,7 +159,9 @@ export class LocalState {
   }
 
   private async readHistory(): Promise<void> {
-    await this.replicaStorage.loadDeferredPages((writes) => this.rebaseView(writes));
+    await this.replicaStorage.loadDeferredPages((writes) =>
+      this.view?.addStoredRecords(writes, this.outbox.listItems()),
+    );
     this.isReadingHistory = false;
     this.reportChange();
   }

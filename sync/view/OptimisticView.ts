@@ -111,6 +111,12 @@ export class OptimisticView extends TrackedSource implements RecordView {
     this.publishWrites(writes, this.unsyncedKeys.size !== unsyncedCount);
   }
 
+  /** Like `rebaseItems`, for distinct records that were read from storage. Without an item to replay it copies none. */
+  addStoredRecords(writes: readonly RecordWrite[], items: readonly OutboxItem[]): void {
+    if (this.previewsByClientId.size > 0) this.rebaseItems(writes, items);
+    else this.publishWrites(writes, false);
+  }
+
   /** Applies `confirmedWrites`, which the replica already holds, and replays `items` on top, as one change. */
   rebaseItems(confirmedWrites: readonly RecordWrite[], items: readonly OutboxItem[]): void {
     const { overriddenKeys, unsyncedKeys, previewsByClientId, replica } = this;

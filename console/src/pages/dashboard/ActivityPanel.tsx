@@ -1,4 +1,5 @@
 import { Box, Group, Text } from '@mantine/core';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Panel } from '@/console/src/components/Page';
@@ -51,8 +52,11 @@ function ActivityRow({ event, toolCount }: Activity) {
 
 export function ActivityPanel() {
   const { t } = useTranslation();
-  const { isComplete } = useHistoryLoad();
-  const activities = useRecordSelector(listRecentActivity);
+  const { isComplete, isFetching } = useHistoryLoad();
+  // History loads in portions and not by date, so each portion would sort all events and replace the rows.
+  const activities = useRecordSelector(
+    useCallback((view) => (isFetching ? [] : listRecentActivity(view)), [isFetching]),
+  );
   return (
     <Panel title={t('console.dashboard.activity')}>
       {activities.map((activity) => (
