@@ -3,7 +3,9 @@ import { noop } from 'es-toolkit';
 import { OperationError } from '@/domain/operations/errors';
 import { SCHEMA_VERSION, type Operation, type OperationOutcome } from '@/domain/operations/types';
 import type { PhotoReference } from '@/domain/photos/photos';
-import type { CollectionName, RecordTypes } from '@/domain/records/types';
+import { RecordOverlay } from '@/domain/records/RecordOverlay';
+import type { CollectionName, RecordReader, RecordTypes } from '@/domain/records/types';
+import type { OperationName, OperationPayload } from '@/domain/registry/operations';
 import { TaskMutex } from '@/domain/TaskMutex';
 
 import type { LocalState } from './LocalState';
@@ -26,6 +28,40 @@ export interface Submission {
   listWrittenRecords<C extends CollectionName>(collection: C): RecordTypes[C][];
 }
 
+export interface SubmissionRequest<Name extends OperationName = OperationName> {
+  op: Name;
+  payload: OperationPayload<Name>;
+  photos?: readonly LocalPhoto[];
+}
+
+/** An outbox item that is not stored yet, with its effect and its new photo files. */
+interface PreparedItem {
+  item: Omit<OutboxItem, 'outboxIndex'>;
+  preview: OperationPreview;
+  photos: readonly LocalPhoto[];
+}
+
+function prepareItem(
+  operation: Operation,
+  preview: OperationPreview,
+  photos: readonly LocalPhoto[],
+  reader: RecordReader,
+): PreparedItem {
+  const photoIds = photos.map((photo) => photo.photoId);
+  return { item: createOutboxItem(operation, preview.writes, photoIds, reader), preview, photos };
+}
+
+function toSubmission({ clientId }: Operation, { outcome, writes }: OperationPreview): Submission {
+  return {
+    clientId,
+    outcome,
+    listWrittenRecords: <C extends CollectionName>(collection: C) =>
+      writes
+        .filter((write) => write.collection === collection)
+        .map((write) => write.record as RecordTypes[C]),
+  };
+}
+
 function assertAccepted({ outcome, unexpectedError }: OperationPreview): void {
   if (unexpectedError) throw unexpectedError;
   if (outcome.error) throw new OperationError(outcome.error.code, outcome.error.params);
@@ -42,23 +78,30 @@ export class Submitter {
     private readonly state: LocalState,
   ) {}
 
-  submitOperation(op: string, payload: unknown, photos: readonly LocalPhoto[]): Promise<Submission> {
+  /** Judges each request after the accepted ones before it, then stores and publishes those together. Never rejects. */
+  submitOperations(requests: readonly SubmissionRequest[]): Promise<PromiseSettledResult<Submission>[]> {
     return this.runAction(async () => {
-      const operation = this.createOperation(op, payload);
-      const preview = this.requireView().previewOperation(operation);
-      assertAccepted(preview);
-      await this.storeOperation(operation, preview, photos);
-      // The operation is stored, so a failed compaction must not report it as refused.
+      const view = this.requireView();
+      const overlay = new RecordOverlay(view);
+      const preparedItems: PreparedItem[] = [];
+      const results = requests.map(({ op, payload, photos = [] }): PromiseSettledResult<Submission> => {
+        try {
+          const operation = this.createOperation(op, payload, preparedItems.at(-1)?.item.occurredAt);
+          const preview = view.previewOperation(operation, overlay);
+          assertAccepted(preview);
+          preparedItems.push(prepareItem(operation, preview, photos, overlay));
+          for (const { collection, record } of view.listReadableWrites(preview))
+            overlay.writeRecord(collection, record);
+          return { status: 'fulfilled', value: toSubmission(operation, preview) };
+        } catch (reason) {
+          return { status: 'rejected', reason };
+        }
+      });
+      if (preparedItems.length > 0) await this.storeItems(preparedItems);
+      // The operations are stored, so a failed compaction must not report them as refused.
       await this.compactOutbox().catch(noop);
-      return {
-        clientId: operation.clientId,
-        outcome: preview.outcome,
-        listWrittenRecords: <C extends CollectionName>(collection: C) =>
-          preview.writes
-            .filter((write) => write.collection === collection)
-            .map((write) => write.record as RecordTypes[C]),
-      };
-    });
+      return results;
+    }).catch((reason: unknown) => requests.map(() => ({ status: 'rejected', reason })));
   }
 
   submitAttachment(reference: PhotoReference, url: string): Promise<void> {
@@ -111,7 +154,9 @@ export class Submitter {
     const operation = { ...toOperation(item), clientId, payload: idMapper.mapPayload(item.payload) };
     const preview = this.requireView().previewOperation(operation);
     assertAccepted(preview);
-    await this.storeOperation(operation, preview, [], item);
+    const photoIds = item.photos.map((photo) => photo.photoId);
+    const newItem = createOutboxItem(operation, preview.writes, photoIds, this.requireView());
+    await this.storeItems([{ item: { ...newItem, storageId: item.storageId }, preview, photos: [] }], item);
     idMapper.addRetry(item.clientId, clientId);
   }
 
@@ -131,7 +176,11 @@ export class Submitter {
     await photoFiles.deletePhotos(item.photos);
   }
 
-  private createOperation(op: string, payload: unknown): Operation {
+  private createOperation(
+    op: string,
+    payload: unknown,
+    previousOccurredAt = this.state.outbox.latestOccurredAt,
+  ): Operation {
     return {
       clientId: this.dependencies.createUuid(),
       op,
@@ -139,7 +188,7 @@ export class Submitter {
       payload: JSON.parse(JSON.stringify(payload ?? null)),
       schemaVersion: SCHEMA_VERSION,
       // A clock that was set back must not date this action before the unsent ones that it follows.
-      occurredAt: Math.max(this.dependencies.clock.getTime(), this.state.outbox.latestOccurredAt + 1),
+      occurredAt: Math.max(this.dependencies.clock.getTime(), previousOccurredAt + 1),
       minOccurredAt: this.requireView().sequence.committedAt + 1,
     };
   }
@@ -152,27 +201,22 @@ export class Submitter {
   /** Only the server judges these operations, because the photo's record may have expired from the replica. */
   private storePhotoOperation(op: 'attachPhoto' | 'discardPhoto', payload: unknown): Promise<void> {
     const operation = this.createOperation(op, payload);
-    return this.storeOperation(operation, this.requireView().previewOperation(operation), []);
+    const view = this.requireView();
+    return this.storeItems([prepareItem(operation, view.previewOperation(operation), [], view)]);
   }
 
-  private async storeOperation(
-    operation: Operation,
-    preview: OperationPreview,
-    photos: readonly LocalPhoto[],
-    replacedItem?: OutboxItem,
-  ): Promise<void> {
+  private storeItems(preparedItems: readonly PreparedItem[], replacedItem?: OutboxItem): Promise<void> {
     const { state } = this;
-    const photoIds = (replacedItem?.photos ?? photos).map((photo) => photo.photoId);
-    const item = {
-      ...createOutboxItem(operation, preview.writes, photoIds, this.requireView()),
-      storageId: replacedItem?.storageId ?? operation.clientId,
-    };
-    function publishItem(): void {
-      state.view?.applyEffect(operation, preview);
+    const items = preparedItems.map(({ item }) => item);
+    const newPhotos = preparedItems.flatMap(({ photos }) => photos);
+    function publishItems(): void {
+      state.view?.applyItems(preparedItems);
       state.reportChange();
     }
-    await state.writeWithPriority(() =>
-      state.photoFiles.stagePhotos(photos, () => state.outbox.appendItem(item, publishItem, replacedItem)),
+    return state.writeWithPriority(() =>
+      state.photoFiles.stagePhotos(newPhotos, () =>
+        state.outbox.appendItems(items, publishItems, replacedItem),
+      ),
     );
   }
 

@@ -17,7 +17,7 @@ import type { SyncDependencies } from './ports';
 import type { LoadProgress } from './pull/loadProgress';
 import { Puller } from './pull/Puller';
 import { Pusher } from './push/Pusher';
-import { Submitter, type Submission } from './Submitter';
+import { Submitter, type Submission, type SubmissionRequest } from './Submitter';
 import type { RecordView } from './view/OptimisticView';
 import {
   waitForConfirmation,
@@ -94,12 +94,24 @@ export class SyncClient {
   readonly listFailureGroups = (): readonly FailureGroup[] => this.state.outbox.listFailureGroups();
 
   /** Resolves once the operation is stored and in the view. Throws `OperationError` when it is refused. */
-  submitOperation<Name extends OperationName>(
+  async submitOperation<Name extends OperationName>(
     op: Name,
     payload: OperationPayload<Name>,
     photos: readonly LocalPhoto[] = [],
   ): Promise<Submission> {
-    return this.submitter.submitOperation(op, payload, photos);
+    const [result] = await this.submitOperations([{ op, payload, photos }]);
+    if (result?.status !== 'fulfilled') throw result?.reason;
+    return result.value;
+  }
+
+  /**
+   * Submits `requests` in order, with one storage write and one change of the view. Each has its own result, and a
+   * refused one does not hold back the others. A kill during the write can keep any subset of them.
+   */
+  submitOperations<Name extends OperationName>(
+    requests: readonly SubmissionRequest<Name>[],
+  ): Promise<PromiseSettledResult<Submission>[]> {
+    return this.submitter.submitOperations(requests);
   }
 
   /** Waits briefly for the server's result of `submission`. Never rejects. */

@@ -19,7 +19,7 @@ test('an edit during the build is indexed, whether or not the build has reached 
   for (const { id, assetNo } of editedTools) {
     const payload = { toolId: id, changes: { assetNo: `NEW-${assetNo}` } };
     const operation = { clientId: id, op: 'updateTool', payload, schemaVersion: 1, occurredAt: company.now };
-    view.applyEffect(operation, view.previewOperation(operation));
+    view.applyItems([{ item: operation }]);
   }
 
   for (const { id, assetNo, qrCode } of editedTools) {

@@ -50,10 +50,7 @@ export function useOperation<Name extends OperationName>(op: Name) {
         return [];
       lastSubmissionRef.current = { payloads, blockedUntil: Infinity };
       setIsSubmitting(true);
-      // The client stores them in this order, and a part that is refused does not hold back the others.
-      const results = await Promise.allSettled(
-        payloads.map((payload) => client.submitOperation(op, payload, photos)),
-      );
+      const results = await client.submitOperations(payloads.map((payload) => ({ op, payload, photos })));
       setIsSubmitting(false);
       const submissions = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
       const errors = results.flatMap((result): unknown[] =>

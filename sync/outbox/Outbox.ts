@@ -78,28 +78,26 @@ export class Outbox {
   }
 
   /**
-   * Stores an item and then appends it, calling `onAppended` in the same tick. `replacedItem` must have the
-   * same `storageId`, which makes the replacement a single atomic write. Throws `storage_failed`.
+   * Stores `newItems` in one write and then appends them, calling `onAppended` in the same tick. `replacedItem` must have
+   * the `storageId` of the only new item, which makes the replacement atomic. Throws `storage_failed`.
    */
-  appendItem(
-    fields: Omit<OutboxItem, 'outboxIndex'>,
+  appendItems(
+    newItems: readonly Omit<OutboxItem, 'outboxIndex'>[],
     onAppended: () => void,
     replacedItem?: OutboxItem,
   ): Promise<void> {
     return this.writeMutex.runTask(async () => {
-      const item = { ...fields, outboxIndex: this.nextIndex++ };
+      const items = newItems.map((fields) => ({ ...fields, outboxIndex: this.nextIndex++ }));
       try {
-        await this.writeItems([item]);
+        await this.writeItems(items);
       } catch {
         // AsyncStorage on iOS keeps a refused value in memory and saves it with the next write. The user is
         // told that the change failed, so it must not be sent after a restart.
-        await (
-          replacedItem ? this.writeItems([replacedItem]) : this.store.deleteValues([this.getKey(item)])
-        ).catch(noop);
+        await (replacedItem ? this.writeItems([replacedItem]) : this.deleteStoredItems(items)).catch(noop);
         throw new OperationError('storage_failed');
       }
       if (replacedItem) this.setItem(replacedItem.clientId, undefined);
-      this.setItem(item.clientId, item);
+      for (const item of items) this.setItem(item.clientId, item);
       onAppended();
     });
   }
@@ -136,7 +134,7 @@ export class Outbox {
       // A retry may have replaced an item under the same key since the caller selected it.
       const currentItems = items.filter((item) => this.itemsByClientId.has(item.clientId));
       if (currentItems.length === 0) return;
-      await this.store.deleteValues(currentItems.map((item) => this.getKey(item)));
+      await this.deleteStoredItems(currentItems);
       for (const item of currentItems) this.setItem(item.clientId, undefined);
       onDeleted?.();
     });
@@ -161,6 +159,10 @@ export class Outbox {
 
   private writeItems(items: OutboxItem[]): Promise<void> {
     return this.store.setValues(items.map((item) => [this.getKey(item), JSON.stringify(item)]));
+  }
+
+  private deleteStoredItems(items: OutboxItem[]): Promise<void> {
+    return this.store.deleteValues(items.map((item) => this.getKey(item)));
   }
 
   private setItem(clientId: string, item: OutboxItem | undefined): void {

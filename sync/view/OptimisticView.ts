@@ -104,11 +104,18 @@ export class OptimisticView extends TrackedSource implements RecordView {
     return { ...applyOperation(parseOperation(operation), { ...this.session, reader, now }), readLog };
   }
 
-  /** Applies a new last item of the outbox. `preview` may predate changes from the server. */
-  applyEffect(operation: Operation, preview: OperationPreview): void {
+  /** Applies the new last items of the outbox as one change. A `preview` may predate changes from the server. */
+  applyItems(entries: readonly { item: Operation; preview?: OperationPreview }[]): void {
     const unsyncedCount = this.unsyncedKeys.size;
-    const writes = this.replayOperation(operation, preview, this.store);
-    this.publishWrites(writes, this.unsyncedKeys.size !== unsyncedCount);
+    const overlay = new RecordOverlay(this.store);
+    for (const { item, preview } of entries) this.replayOperation(item, preview, overlay);
+    this.publishWrites(overlay.listWrites(), this.unsyncedKeys.size !== unsyncedCount);
+  }
+
+  /** Returns the writes of `preview` that this user may read, which excludes other people's notifications. */
+  listReadableWrites({ writes }: OperationPreview): RecordWrite[] {
+    const { viewer } = this.replica.position;
+    return writes.filter(({ collection, record }) => canReadRecord(viewer, collection, record));
   }
 
   /** Like `rebaseItems`, for distinct records that were read from storage. Without an item to replay it copies none. */
@@ -133,9 +140,8 @@ export class OptimisticView extends TrackedSource implements RecordView {
     );
     for (const { collection, record } of confirmedWrites) overlay.writeRecord(collection, record);
     for (const item of items) {
-      if (!needsReplay(item, replica.cursor)) continue;
-      const writes = this.replayOperation(item, previewsByClientId.get(item.clientId), overlay);
-      for (const { collection, record } of writes) overlay.writeRecord(collection, record);
+      if (needsReplay(item, replica.cursor))
+        this.replayOperation(item, previewsByClientId.get(item.clientId), overlay);
     }
     const hasMarkChanges =
       unsyncedKeys.size !== this.unsyncedKeys.size ||
@@ -143,27 +149,22 @@ export class OptimisticView extends TrackedSource implements RecordView {
     this.publishWrites(overlay.listWrites(), hasMarkChanges);
   }
 
-  /** Returns the writes of `operation` that this user may read, which excludes other people's notifications. */
   private replayOperation(
     operation: Operation,
     earlierPreview: OperationPreview | undefined,
-    reader: RecordReader,
-  ): RecordWrite[] {
-    const preview = earlierPreview?.readLog.matchesReader(reader)
+    overlay: RecordOverlay,
+  ): void {
+    const preview = earlierPreview?.readLog.matchesReader(overlay)
       ? earlierPreview
-      : this.previewOperation(operation, reader);
+      : this.previewOperation(operation, overlay);
     this.previewsByClientId.set(operation.clientId, preview);
-    const { viewer } = this.replica.position;
-    const writes = preview.writes.filter(({ collection, record }) =>
-      canReadRecord(viewer, collection, record),
-    );
     const isSilent = isSilentOperation(operation);
-    for (const { collection, record } of writes) {
+    for (const { collection, record } of this.listReadableWrites(preview)) {
       const key = formatRecordKey(collection, record.id);
+      overlay.writeRecord(collection, record);
       this.overriddenKeys.set(key, { collection, id: record.id });
       if (!isSilent) this.unsyncedKeys.add(key);
     }
-    return writes;
   }
 
   private publishWrites(writes: readonly RecordWrite[], hasMarkChanges: boolean): void {

@@ -75,9 +75,7 @@ test.each([
 test('an unsynced mark that is set or moved without a record change reruns only its selector', () => {
   const view = createView();
   const operation = createRename('drill', 'Drill');
-  expect(listReruns(view, () => view.applyEffect(operation, view.previewOperation(operation)))).toEqual([
-    'mark',
-  ]);
+  expect(listReruns(view, () => view.applyItems([{ item: operation }]))).toEqual(['mark']);
   expect(listReruns(view, () => view.rebaseItems([], [createRename('saw', 'Saw')]))).toEqual(['mark']);
   expect(listReruns(view, () => view.rebaseItems([], []))).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { groupBy, zip } from 'es-toolkit';
+
 import type { RunOptions } from '@/console/src/import/runOperations';
 import { toFailure, type Failure } from '@/domain/operations/errors';
 import type { OperationOutcome } from '@/domain/operations/types';
@@ -6,6 +8,9 @@ import type { Submission } from '@/sync/Submitter';
 import type { SyncClient } from '@/sync/SyncClient';
 
 import type { ToolOperation } from './toolOperations';
+
+/** Tables sort and render again after each batch, and stopping takes effect between two batches. */
+const TOOLS_PER_BATCH = 500;
 
 export interface ToolFailure {
   tools: readonly Tool[];
@@ -24,31 +29,41 @@ function listToolFailures(
   }));
 }
 
+function splitIntoBatches(operations: readonly ToolOperation[]): ToolOperation[][] {
+  let toolCount = 0;
+  return Object.values(
+    groupBy(operations, ({ tools }) => Math.ceil((toolCount += tools.length) / TOOLS_PER_BATCH)),
+  );
+}
+
 /**
  * Submits `operations` in order; a refused one does not hold back the others. `failures` has the server's result for
- * each operation that it answers within the confirmation timeout, and this browser's for the others.
+ * each operation that it has answered by the end, and this browser's for the others.
  */
 export async function runToolOperations(
-  client: Pick<SyncClient, 'submitOperation' | 'waitForConfirmation' | 'listOutboxItems'>,
+  client: Pick<SyncClient, 'submitOperations' | 'waitForConfirmation' | 'listOutboxItems'>,
   operations: readonly ToolOperation[],
   { signal, onProgress }: RunOptions,
 ): Promise<{ submissions: Submission[]; failures: ToolFailure[] }> {
   const toolsBySubmission = new Map<Submission, readonly Tool[]>();
   const failures: ToolFailure[] = [];
-  for (const [index, { op, payload, tools }] of operations.entries()) {
+  for (const batch of splitIntoBatches(operations)) {
     if (signal.aborted) break;
-    await client.submitOperation(op, payload).then(
-      (submission) => toolsBySubmission.set(submission, tools),
-      (error: unknown) => failures.push({ tools, failure: toFailure(error) }),
-    );
-    onProgress((index + 1) / operations.length);
+    const results = await client.submitOperations(batch);
+    // Waiting while the server answers keeps the outbox short, which each of its commits replays.
+    let isServerAnswering = true;
+    for (const [{ tools }, result] of zip(batch, results)) {
+      if (result.status === 'rejected') {
+        failures.push({ tools, failure: toFailure(result.reason) });
+      } else {
+        toolsBySubmission.set(result.value, tools);
+        isServerAnswering &&= (await client.waitForConfirmation(result.value)).status !== 'unconfirmed';
+      }
+    }
+    onProgress((toolsBySubmission.size + failures.length) / operations.length);
   }
-  const submissions = [...toolsBySubmission.keys()];
-  const lastSubmission = submissions.at(-1);
-  // The outbox is sent in order.
-  if (lastSubmission) await client.waitForConfirmation(lastSubmission);
   const resultsById = new Map(client.listOutboxItems().map((item) => [item.clientId, item.result]));
   for (const [{ clientId, outcome }, tools] of toolsBySubmission)
     failures.push(...listToolFailures(tools, resultsById.get(clientId) ?? outcome));
-  return { submissions, failures };
+  return { submissions: [...toolsBySubmission.keys()], failures };
 }

@@ -28,11 +28,14 @@ const countStatuses = (tools) => countBy(readTools(tools), (tool) => tool.status
 /** Applies `operations` as the warehouse, and returns each failure as its tool IDs and its code. */
 async function applyOperations(operations, options) {
   const client = {
-    async submitOperation(op, payload) {
-      const outcome = company.tryOperation('warehouse', op, payload);
-      if (outcome.error) throw new OperationError(outcome.error.code);
-      return { outcome };
-    },
+    submitOperations: (requests) =>
+      Promise.allSettled(
+        requests.map(async ({ op, payload }) => {
+          const outcome = company.tryOperation('warehouse', op, payload);
+          if (outcome.error) throw new OperationError(outcome.error.code);
+          return { outcome };
+        }),
+      ),
     waitForConfirmation: async () => ({ status: 'confirmed' }),
     listOutboxItems: () => [],
   };
@@ -89,14 +92,14 @@ test('retires more units than one operation holds, and reinstates them', async (
   expect(countStatuses(tools)).toEqual({ available: 211 });
 });
 
-test('stops between two operations when its signal aborts', async () => {
-  const tools = times(3, () => addTool(company));
+test('stops between two batches when its signal aborts', async () => {
+  const tools = times(502, () => addTool(company));
   const controller = new AbortController();
   await applyOperations(listConditionOperations('retireTool', tools, { note: null }), {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });
-  expect(countStatuses(tools)).toEqual({ retired: 1, available: 2 });
+  expect(countStatuses(tools)).toEqual({ retired: 500, available: 2 });
 });
 
 test('an edit sets only the filled fields, and loses a field that someone else changed', async () => {
