@@ -41,7 +41,7 @@ export function ToolTable({ tools, listsUnits = false, ...tableProps }: ToolTabl
       ),
     [i18n.language, listsUnits],
   );
-  // Deferred, so that an action that changes tools one by one does not sort and render the rows after each.
+  // Deferred, so that a quick series of commits does not sort and render the rows after each.
   const table = useDeferredValue(
     <DataTable
       {...tableProps}
