@@ -39,3 +39,6 @@ export function sortByText<T>(values: readonly T[], getText: (value: T) => strin
     .sort()
     .map((key) => values[Number(key.slice(-SORTED_DIGIT_COUNT))] as T);
 }
+
+/** Takes the place of a name or an address that has been erased. */
+export const ERASED_TEXT = '…';

@@ -5,8 +5,6 @@ import type { StoredOperationResult } from '@/domain/operations/types';
 
 import type { Erasure } from './types';
 
-export const ERASED_TEXT = '…';
-
 /** Replaces only a whole value or list entry, so that "Ana Ruiz" leaves "Ana Ruiz Soto" alone. */
 function replaceEntries(value: string, { replacements }: Erasure): string {
   return replacements

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { OperationContext } from '@/domain/operations/context';
+import { addJoinRequest, deleteJoinRequest } from '@/domain/people/joinRequests';
 import { DAY_MS } from '@/domain/time';
 import { addTool, createTestCompany, runServerTransaction, sendTools } from '@/tests/support/testCompany';
 
@@ -69,6 +70,23 @@ test.each([
   company.runOperation('manager', 'updateCompany', { name: 'Renamed' });
   runRequest(company, 'manager-2', deleteOwnAccount);
   expect(company.getRecord('companies', company.companyId).officeContact).toBe(expected);
+});
+
+test('declining an applicant leaves their name in no record or tombstone', () => {
+  const company = createCompany();
+  const joinCode = company.addJoinCode();
+  const applicant = {
+    displayName: 'Pat Applicant',
+    address: 'pat@example.com',
+    locale: 'en',
+    badgeCode: company.createLabelCode(),
+  };
+  const writes = runServerTransaction(company, (transaction) => {
+    deleteJoinRequest(transaction, addJoinRequest(transaction, joinCode, applicant).id);
+    return transaction.listWrites();
+  });
+  expect(writes.filter(({ collection }) => collection === 'notifications')).toHaveLength(2);
+  expect(JSON.stringify(writes)).not.toContain('Pat Applicant');
 });
 
 test('the last manager who has signed in cannot delete their account, but can delete the company', () => {

@@ -5,8 +5,9 @@ import type { Conversation } from '@/domain/messages/types';
 import type { Notification, NotificationKind } from '@/domain/notifications/types';
 import type { Invite } from '@/domain/people/types';
 import type { BaseRecord, CollectionName, RecordTypes } from '@/domain/records/types';
+import { ERASED_TEXT } from '@/domain/text';
 
-import { ERASED_TEXT, eraseFromParams, eraseFromResult } from './eraseCopies';
+import { eraseFromParams, eraseFromResult } from './eraseCopies';
 import type { Erasure } from './types';
 
 export interface ErasureSubject extends Erasure {

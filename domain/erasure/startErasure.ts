@@ -11,9 +11,9 @@ import { endAccess } from '@/domain/people/userOperations';
 import { formatIdentityId } from '@/domain/records/identities';
 import type { RecordReader } from '@/domain/records/types';
 import { hasRole } from '@/domain/roles';
+import { ERASED_TEXT } from '@/domain/text';
 
 import { isLastManager } from './companyDeletion';
-import { ERASED_TEXT } from './eraseCopies';
 
 export function getErasureId(companyId: string, userId: string): string {
   return `${companyId}_${userId}`;

@@ -2,6 +2,7 @@ import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notify
 import type { RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
 import type { RecordFields } from '@/domain/records/types';
+import { ERASED_TEXT } from '@/domain/text';
 
 import { createUser } from './addPerson';
 import { toAddressFields } from './addresses';
@@ -51,17 +52,20 @@ export function addJoinRequest(transaction: RecordTransaction, joinCode: string,
 }
 
 /**
- * Removes a pending user. Their phone reads the tombstone: as disabled or, when the request is approved as
- * `matchedUser`, as signed out, on which it asks for that user's session.
+ * Removes a pending user and their name. Their phone reads the tombstone: as disabled or, when the request is
+ * approved as `matchedUser`, as signed out, on which it asks for that user's session.
  */
 export function deleteJoinRequest(transaction: RecordTransaction, userId: string, matchedUser?: User): void {
   const contact = transaction.getRecord('userContacts', userId);
   const { sessionVersion } = transaction.requireRecord('users', userId);
   transaction.updateRecord('users', userId, {
+    displayName: ERASED_TEXT,
     status: matchedUser ? 'active' : 'disabled',
     sessionVersion: sessionVersion + 1,
   });
   transaction.deleteRecord('users', userId);
+  for (const notification of transaction.queryRecords('notifications', 'targetId', userId))
+    transaction.setRecord('notifications', { ...notification, params: {}, isDeleted: true });
   if (!contact) return;
   releaseAddresses(transaction, contact);
   transaction.updateRecord('userContacts', userId, {
