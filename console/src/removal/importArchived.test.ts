@@ -47,3 +47,33 @@ test('importing an archived item again keeps its unit cost', async () => {
   expect(company.listRecords('items')).toEqual([item]);
   expect(company.getRecord('prices', item.id).entries).toMatchObject([{ amountCents: 250 }]);
 });
+
+test.each([
+  ['tools', 'Asset number,Name\nA-1,'],
+  ['items', 'SKU,Quantity,Name\nW-1,0,'],
+])('one import restores archived %s and applies their rows', async (recordType, textPrefix) => {
+  const company = createTestCompany();
+  await importText(company, recordType, `${textPrefix}Old name`);
+  const [{ id }] = company.listRecords(recordType);
+  archiveRecord(company, recordType, id);
+  await importText(company, recordType, `${textPrefix}New name`);
+  expect(company.listRecords(recordType)).toMatchObject([{ id, name: 'New name' }]);
+});
+
+test.each([
+  [
+    'tools',
+    'Name,Serial number\nDrill,',
+    'Name,Serial number\nDrill,',
+    { rowChoices: new Map([[2, { type: 'new' }]]) },
+  ],
+  ['items', 'SKU,Name\nW-1,Wire', 'SKU,Name\nW-2,Wire', {}],
+])('a new row leaves archived %s of its name archived', async (recordType, text, newText, choices) => {
+  const company = createTestCompany();
+  await importText(company, recordType, text);
+  const [{ id }] = company.listRecords(recordType);
+  archiveRecord(company, recordType, id);
+  await importText(company, recordType, newText, choices);
+  expect(company.listRecords(recordType)).toHaveLength(1);
+  expect(company.getRecord(recordType, id)).toBeUndefined();
+});

@@ -4,6 +4,7 @@ import type { ImportRecordType } from '@/console/src/import/columns/columnNames'
 import type { ImportRowTypes, ParsedFile } from '@/console/src/import/parseImportFile';
 import { toPlaceKey } from '@/console/src/import/rows/placePaths';
 import { consoleI18n } from '@/console/src/locales/i18n';
+import { listRestorationPayloads } from '@/domain/archive/removalPayloads';
 import { MAX_KIT_LINE_COUNT } from '@/domain/imports/importKits';
 import { MAX_PERSON_LINE_COUNT } from '@/domain/imports/importPeople';
 import { MAX_PLACE_LINE_COUNT } from '@/domain/imports/importPlaces';
@@ -12,6 +13,7 @@ import { RecordStore, type RecordSource } from '@/domain/records/RecordStore';
 import { toRemovedRecord } from '@/domain/removal/removeRecord';
 import { MAX_NAME_LENGTH } from '@/domain/schemas';
 
+import { listArchivedIds, previewRestoration } from './archivedRows';
 import {
   createRejectedRow,
   isChangedRow,
@@ -42,7 +44,7 @@ const PLANNERS: {
 
 export interface ImportPlan extends RecordPlan {
   questions: ImportQuestion[];
-  /** Create the missing places, kits and holders. The plan must be made again after them. */
+  /** Restore archived records, and create the missing places, kits and holders. The plan must be made again after them. */
   setupOperations: PlannedOperation[];
 }
 
@@ -86,9 +88,25 @@ export function* planImport<Type extends ImportRecordType>(
   file: ParsedFile<Type>,
   options: PlanOptions,
 ): Steps<ImportPlan> {
-  const context = yield* createPlanContext(source, recordType, file, options);
+  let context = yield* createPlanContext(source, recordType, file, options);
+  let plan = yield* PLANNERS[recordType](context, file.rows);
+  // The plan that follows the setup must need no further one. The server restores what it still names, unchanged.
+  const archivedIds = source.getRecord('imports', options.importId)
+    ? []
+    : listArchivedIds(source, plan.operations);
+  if (archivedIds.length > 0) {
+    context = yield* createPlanContext(
+      yield* previewRestoration(source, archivedIds),
+      recordType,
+      file,
+      options,
+    );
+    const newRowIds = new Set(plan.rows.flatMap((row) => (row.action === 'create' ? row.id : [])));
+    plan = yield* PLANNERS[recordType](context, file.rows);
+    for (const row of plan.rows)
+      if (row.action === 'unchanged' && newRowIds.has(row.id)) row.action = 'update';
+  }
   const { importId, fileName, locations, kits, questionnaire } = context;
-  const plan = yield* PLANNERS[recordType](context, file.rows);
   const unreadableRows = file.errors.map(({ rowNumber, message, name }) => ({
     ...createRejectedRow(rowNumber ?? 0, message, name),
     isUnreadable: true,
@@ -115,6 +133,11 @@ export function* planImport<Type extends ImportRecordType>(
       ...plan.newRecordCounts,
     },
     setupOperations: prependStart([
+      ...listRestorationPayloads(source, archivedIds).map((restoration): PlannedOperation => ({
+        op: 'restoreRecords',
+        payload: restoration,
+        rowNumbersByLine: [],
+      })),
       ...(yield* packLines(
         'importPlaces',
         importId,

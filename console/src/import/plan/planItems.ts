@@ -7,6 +7,7 @@ import { formatAmount } from '@/domain/materials/formatAmount';
 import type { Item } from '@/domain/materials/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 
+import { isArchivedRecord } from './archivedRows';
 import { createEarlierRecordCheck } from './earlierImports';
 import { groupInSteps } from './groupByKey';
 import {
@@ -38,10 +39,10 @@ export function* planItems(context: PlanContext, rows: readonly ItemRow[]): Step
   );
 
   function takeRemovedItem({ sku, name }: ItemRow): Item | undefined {
-    return (
-      removedSource.queryRecords('items', 'skuKey', normalizeCode(sku ?? ''))[0] ??
-      removedItemsByName.get(toNameKey(name))?.pop()
-    );
+    const [skuOwner] = removedSource.queryRecords('items', 'skuKey', normalizeCode(sku ?? ''));
+    if (skuOwner) return skuOwner;
+    const item = removedItemsByName.get(toNameKey(name))?.pop();
+    return item && sku && !hasGeneratedSku(item) && isArchivedRecord(source, item.id) ? undefined : item;
   }
 
   function createDraft(match: ItemMatch, row: ItemRow): ItemDraft {

@@ -6,6 +6,7 @@ import { createEdit } from '@/domain/editedFields';
 import { MAX_TOOL_LINE_COUNT, type ToolImportLine } from '@/domain/imports/importTools';
 import { isUnretired } from '@/domain/tools/toolRecords';
 
+import { isArchivedRecord } from './archivedRows';
 import { createEarlierRecordCheck } from './earlierImports';
 import { groupInSteps } from './groupByKey';
 import {
@@ -108,7 +109,12 @@ export function* planTools(planContext: PlanContext, fileRows: readonly ToolRow[
   );
   yield* mapInSteps(removedMatches, (match) => removedMatcher.addOtherUnits(match));
   yield* matchTools(context, removedMatcher, removedMatches);
-  const toolsByRow = new Map(removedMatches.map(({ row, tools }) => [row, tools]));
+  const toolsByRow = new Map(
+    removedMatches.map(({ row, tools, nearMatch }) => {
+      const isNewRow = hasRowChoice(context, row, 'new') || (nearMatch && context.rejectsAssumedMatches);
+      return [row, isNewRow ? tools.filter(({ id }) => !isArchivedRecord(source, id)) : tools];
+    }),
+  );
 
   yield* mapInSteps(matches, (match) => context.codes.addMatch(match));
   const describeRepeatedSerial = yield* indexSerials(context, matches);
