@@ -8,7 +8,7 @@ import { toRemovedRecord } from './removeRecord';
 
 /**
  * Applies `migration` to the stored copy of the record `id`, if it has been removed, so that it returns in the present
- * format. Writes of other records are dropped, because its restoration derives those.
+ * format. It keeps the ended periods, which job cost reads. A restoration derives any other record that it writes.
  */
 export function migrateRemovedRecord(transaction: RecordTransaction, migration: Migration, id: string): void {
   const { companyId, now } = transaction;
@@ -18,6 +18,8 @@ export function migrateRemovedRecord(transaction: RecordTransaction, migration: 
   const draft = new RecordTransaction({ reader: transaction, companyId, now, idSeed: id });
   draft.writeRecord(entry.collection, record);
   migration.migrateRecord?.(draft, record);
+  for (const write of draft.listWrites())
+    if (write.collection === 'toolPeriods') transaction.writeRecord(write.collection, write.record);
   const migratedRecord: BaseRecord = draft.requireRecord(entry.collection, id);
   if (!isEqual(migratedRecord, record))
     transaction.updateRecord('removedRecords', id, { fields: omit(migratedRecord, ['id']) });

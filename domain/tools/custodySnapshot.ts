@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getHistoricalRecord } from '@/domain/records/archivedRecords';
 import type { RecordReader } from '@/domain/records/types';
 import { canHoldTools } from '@/domain/roles';
 import { nullableIdSchema, nullableTextSchema, timestampSchema } from '@/domain/schemas';
@@ -21,7 +22,7 @@ export function toCustodySnapshot(tool: Tool): CustodySnapshot {
   return { holderUserId, expectedPlaceId, dueDate, movedAt: getMovedAt(tool) };
 }
 
-/** Drops a holder who can no longer hold tools, and a place that no longer exists. */
+/** Drops a holder who can no longer hold tools, and an unknown place. An archived place returns with the tool. */
 export function getRestorableCustody(
   reader: RecordReader,
   snapshot: CustodySnapshot,
@@ -30,7 +31,7 @@ export function getRestorableCustody(
     holderUserId: canHoldTools(reader.getRecord('users', snapshot.holderUserId))
       ? snapshot.holderUserId
       : null,
-    expectedPlaceId: reader.getRecord('places', snapshot.expectedPlaceId)?.id ?? null,
+    expectedPlaceId: getHistoricalRecord(reader, 'places', snapshot.expectedPlaceId)?.id ?? null,
     dueDate: snapshot.dueDate,
   };
 }

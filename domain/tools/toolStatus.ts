@@ -1,12 +1,15 @@
-import { getRootPlace } from '@/domain/places/placeTree';
+import { listHistoricalPlaceChain } from '@/domain/places/placeTree';
 import { isRepairShop } from '@/domain/places/repairShops';
 import type { RecordReader } from '@/domain/records/types';
 
 import type { DisplayStatus, RentedTool, Tool, ToolLocation, ToolStatus } from './types';
 
-/** Returns whether a tool is with a person, in a van, on a jobsite or at a repair shop. */
+/** Returns whether a tool is with a person, in a van, on a jobsite or at a repair shop, even an archived one. */
 export function isIssued(reader: RecordReader, { holderUserId, expectedPlaceId }: ToolLocation): boolean {
-  return !!holderUserId || (getRootPlace(reader, expectedPlaceId)?.type ?? 'warehouse') !== 'warehouse';
+  return (
+    !!holderUserId ||
+    (listHistoricalPlaceChain(reader, expectedPlaceId)[0]?.type ?? 'warehouse') !== 'warehouse'
+  );
 }
 
 /**

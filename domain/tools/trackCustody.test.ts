@@ -2,7 +2,9 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { deriveToolPeriods } from '@/domain/custody/migrations';
 import { listToolsToRecover } from '@/domain/people/recovery';
+import { migrateRemovedRecord } from '@/domain/removal/migrateRemovedRecord';
 import { DAY_MS } from '@/domain/time';
+import { archiveRecord } from '@/tests/support/archive';
 import { createTestCompany, runServerTransaction, sendTools } from '@/tests/support/testCompany';
 
 import { getConditionReport, getMovedAt } from './custodyMarks';
@@ -145,6 +147,13 @@ test("a leaver's list gains no tool that is put in their old van later", () => {
   expect(listToolsToRecover(company, company.getRecord('users', 'crew'))).toEqual([getTool()]);
 });
 
+function revertToFormat1() {
+  for (const { id } of company.listRecords('toolPeriods'))
+    company.writeRecord('toolPeriods', { id, isDeleted: true });
+  for (const { id } of listEvents()) company.updateRecord('toolEvents', id, { custody: null });
+  company.updateRecord('tools', toolId, { lastMove: null, damageReport: null });
+}
+
 test('the migration derives the same times from the events of format 1, and no driver', () => {
   const listPeriods = () =>
     company.listRecords('toolPeriods').map((period) => [period.type, period.startedAt, period.endedAt]);
@@ -163,10 +172,7 @@ test('the migration derives the same times from the events of format 1, and no d
   const damagedAt = reportDamage();
   reportDamage();
   const expectedPeriods = listPeriods();
-  for (const { id } of company.listRecords('toolPeriods'))
-    company.writeRecord('toolPeriods', { id, isDeleted: true });
-  for (const { id } of listEvents()) company.updateRecord('toolEvents', id, { custody: null });
-  company.updateRecord('tools', toolId, { lastMove: null, damageReport: null });
+  revertToFormat1();
 
   runMigration();
   expect(expectedPeriods.map(([type]) => type)).toEqual(['missing', 'location']);
@@ -174,4 +180,15 @@ test('the migration derives the same times from the events of format 1, and no d
   expect(getMovedAt(getTool())).toBe(movedAt);
   expect(getConditionReport(getTool())).toEqual({ at: damagedAt, userId: null });
   expect(runMigration()).toEqual([]);
+});
+
+test('a tool that is archived before the migration reaches it keeps its days on jobs', () => {
+  moveTool('jobsite');
+  runNextDay('warehouse', 'checkInTools', { lines: listLines(), placeId: 'main-warehouse' });
+  revertToFormat1();
+  archiveRecord(company, 'tools', toolId);
+  runServerTransaction(company, (transaction) =>
+    migrateRemovedRecord(transaction, deriveToolPeriods, toolId),
+  );
+  expect(company.listRecords('toolPeriods')).toMatchObject([{ toolId, placeId: 'jobsite' }]);
 });
