@@ -72,6 +72,33 @@ test('a phone knows the label of an archived tool, which returns without a tag t
   expect([...company.listRecords('retiredLabels'), ...company.listRecords('archivedRecords')]).toEqual([]);
 });
 
+test('a late count of thousands of archived tools fits in a commit, and restores none that it did not see', () => {
+  const company = createTestCompany();
+  const ids = range(2000).map(() => addTool(company).id);
+  for (const payload of listRemovalPayloads(
+    company,
+    { collection: 'tools', ids, isDeletion: false },
+    company.now,
+  ))
+    company.runOperation('manager', 'removeRecords', payload);
+  const [missingToolId, ...foundToolIds] = ids;
+  const written = company.runOperation('warehouse', 'submitCount', {
+    placeId: 'main-warehouse',
+    method: 'scan',
+    foundToolIds,
+    missingToolIds: [missingToolId],
+    unexpectedToolIds: [],
+    unknownTagIds: [],
+  });
+  const writes = written.listRecords('tools').map((record) => ({ collection: 'tools', record }));
+  // The tombstones of a tool's copies are about as large as the tool.
+  expect(sumBy(writes, estimateWriteBytes)).toBeLessThan(MAX_COMMIT_BYTES / 4);
+  expect(written.listRecords('counts')[0].results).toMatchObject({
+    foundToolIds: foundToolIds.slice(0, 300),
+    missingToolIds: [],
+  });
+});
+
 test('an item is archived with its bins once they are empty, and undoing the last take brings both back', () => {
   const company = createTestCompany();
   const bin = addBin(company, { balance: 10 });

@@ -2,13 +2,14 @@ import { groupBy, maxBy, orderBy, uniq } from 'es-toolkit';
 
 import { addCalendarDays, countDaysBetween } from '@/domain/calendarDate';
 import { findPriceCents } from '@/domain/prices/priceHistory';
+import { getSurvivorId } from '@/domain/records/archivedRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, RecordReader, Timestamp } from '@/domain/records/types';
 import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 import { toZonedDate } from '@/domain/timeZones';
 import { listDayRateHistories } from '@/domain/tools/dayRates';
 import { listOpenPeriods, type OpenToolPeriod } from '@/domain/tools/toolPeriods';
-import type { Tool, ToolPeriod } from '@/domain/tools/types';
+import type { ToolPeriod } from '@/domain/tools/types';
 
 import type { Charge, CostSettings } from './types';
 
@@ -41,22 +42,32 @@ function applyLateMoves(periods: readonly CostPeriod[]): CostPeriod[] {
 /** Splits the range wherever a period or a rate starts or ends, so the work does not depend on its length. */
 function chargeTool(
   reader: RecordReader,
-  tool: Tool,
   periods: readonly CostPeriod[],
   { startDate, endDate, timeZone, weekendChargesEnabled }: CostSettings,
 ): Charge[] {
   const [startIndex, endIndex] = [toDayIndex(startDate), toDayIndex(endDate) + 1];
   // A span has every day that its period touches, from `fromIndex` up to but not including `toIndex`.
-  const spans = applyLateMoves(periods).map((period) => ({
-    ...period,
-    fromIndex: toDayIndex(toZonedDate(period.startedAt, timeZone)),
-    toIndex: period.endedAt === undefined ? endIndex : toDayIndex(toZonedDate(period.endedAt, timeZone)) + 1,
-  }));
-  const histories = listDayRateHistories(reader, tool);
+  const spans = Object.entries(groupBy(periods, (period) => period.toolId)).flatMap(
+    ([toolId, ownPeriods]) => {
+      const tool = reader.getRecord('tools', toolId);
+      if (!tool) return [];
+      const histories = listDayRateHistories(reader, tool);
+      return applyLateMoves(ownPeriods).map((period) => ({
+        ...period,
+        tool,
+        histories,
+        fromIndex: toDayIndex(toZonedDate(period.startedAt, timeZone)),
+        toIndex:
+          period.endedAt === undefined ? endIndex : toDayIndex(toZonedDate(period.endedAt, timeZone)) + 1,
+      }));
+    },
+  );
   const boundaries = uniq([
     startIndex,
     ...spans.flatMap((span) => [span.fromIndex, span.toIndex]),
-    ...histories.flat().map((entry) => toDayIndex(entry.effectiveDate)),
+    ...uniq(spans.map((span) => span.histories))
+      .flat(2)
+      .map((entry) => toDayIndex(entry.effectiveDate)),
   ])
     .filter((dayIndex) => dayIndex >= startIndex && dayIndex < endIndex)
     .sort((left, right) => left - right);
@@ -64,8 +75,9 @@ function chargeTool(
   return boundaries.flatMap((fromIndex, index): Charge | [] => {
     const toIndex = boundaries[index + 1] ?? endIndex;
     const activeSpans = spans.filter((span) => span.fromIndex <= fromIndex && fromIndex < span.toIndex);
-    const jobsitePlaceId = maxBy(activeSpans, (span) => span.startedAt)?.placeId;
-    if (!jobsitePlaceId || activeSpans.some((span) => span.type !== 'location')) return [];
+    const lastSpan = maxBy(activeSpans, (span) => span.startedAt);
+    if (!lastSpan?.placeId || activeSpans.some((span) => span.type !== 'location')) return [];
+    const { placeId: jobsitePlaceId, tool, histories } = lastSpan;
     return {
       jobsitePlaceId,
       collection: tool.poolId ? 'pools' : 'tools',
@@ -80,7 +92,8 @@ function chargeTool(
 
 /**
  * Charges each day to the last jobsite where the tool was expected that day, unless it was missing or damaged at any
- * time of the day. `endedPeriods` must include those of every month of the range.
+ * time of the day. Merged records are one tool, and each period has the rates of its own record.
+ * `endedPeriods` must include those of every month of the range.
  */
 export function listToolCharges(
   source: RecordSource,
@@ -89,9 +102,8 @@ export function listToolCharges(
 ): Charge[] {
   const reader = includeRemovedRecords(source);
   const openPeriods = source.listRecords('tools').flatMap((tool) => listOpenPeriods(reader, tool));
-  const periodsByToolId = groupBy([...endedPeriods, ...openPeriods], (period) => period.toolId);
-  return Object.entries(periodsByToolId).flatMap(([toolId, periods]) => {
-    const tool = reader.getRecord('tools', toolId);
-    return tool ? chargeTool(reader, tool, periods, settings) : [];
-  });
+  const periodsByToolId = groupBy([...endedPeriods, ...openPeriods], ({ toolId }) =>
+    getSurvivorId(source, toolId),
+  );
+  return Object.values(periodsByToolId).flatMap((periods) => chargeTool(reader, periods, settings));
 }

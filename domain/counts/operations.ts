@@ -90,10 +90,11 @@ const submitCount = defineOperation({
     }, 'each tool ID and tag ID must occur once'),
   roles: FIELD_ROLES,
   isAllowedInDemo: true,
-  listReads: ({ placeId, foundToolIds, missingToolIds, unexpectedToolIds, pools }) => [
+  // Listing the tools that were not found would bring archived ones back as missing.
+  listReads: ({ placeId, foundToolIds, unexpectedToolIds, pools }) => [
     ...toRecordKeys('places', [placeId]),
     ...listPoolReads(pools),
-    ...toRecordKeys('tools', [...foundToolIds, ...missingToolIds, ...unexpectedToolIds]),
+    ...toRecordKeys('tools', [...foundToolIds, ...unexpectedToolIds]),
   ],
   applyPayload(context, { placeId, method, defersFirstPage, pools, ...lists }) {
     const isExpected = createExpectationCheck(context, placeId);

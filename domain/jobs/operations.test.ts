@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createJobProjects, listJobProjects } from '@/domain/places/jobProjects';
-import { addBin, createTakePayload } from '@/tests/support/fieldRecords';
+import { addBin, createRequestPayload, createTakePayload } from '@/tests/support/fieldRecords';
 import { createTestCompany, runServerTransaction } from '@/tests/support/testCompany';
 
 function createJob() {
@@ -63,6 +63,15 @@ test('the default project follows the type of its place', () => {
   expect(listNames()).toEqual([]);
   updatePlace({ type: 'jobsite' });
   expect(listNames()).toEqual(['School']);
+});
+
+test('a late take for a jobsite that has become a van applies, and its project stays archived', () => {
+  const { company, project, updatePlace, takeStock, listNames } = createJob();
+  updatePlace({ type: 'van' });
+  expect(takeStock().listRecords('stockMoves')).toMatchObject([{ projectId: project.id }]);
+  expect(listNames()).toEqual([]);
+  const payload = { ...createRequestPayload(), projectId: project.id };
+  expect(() => company.runOperation('foreman', 'submitRequest', payload)).toThrow('place_not_jobsite');
 });
 
 test('a jobsite whose project moves away gets another', () => {

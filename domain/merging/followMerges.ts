@@ -3,18 +3,14 @@ import { difference, isPlainObject, uniq } from 'es-toolkit';
 import { isCustodyCurrent } from '@/domain/custody/custodyChecks';
 import { getToolRequestId } from '@/domain/custody/toolRequests';
 import type { OperationContext } from '@/domain/operations/context';
+import { getSurvivorId } from '@/domain/records/archivedRecords';
 import type { RecordKey, RecordReader } from '@/domain/records/types';
 import { toRemovedRecord } from '@/domain/removal/removeRecord';
 
+export { getSurvivorId };
+
 /** The payload fields that name tools, also where `listReads` leaves them out. */
 const TOOL_ID_FIELD_PATTERN = /toolIds?$/i;
-
-/** Returns the ID of the tool that `toolId` has become through merges, which is `toolId` itself for any other. */
-export function getSurvivorId(reader: RecordReader, toolId: string): string {
-  const survivorId =
-    !reader.getRecord('tools', toolId) && reader.getRecord('archivedRecords', toolId)?.survivorId;
-  return survivorId ? getSurvivorId(reader, survivorId) : toolId;
-}
 
 /**
  * An operation that saw the custody which a merge dropped applies if it occurred after the custody that survived.

@@ -1,6 +1,7 @@
 import { compact, minBy, pick, union, without } from 'es-toolkit';
 
 import { createFailure, type ErrorCode, type Failure } from '@/domain/operations/errors';
+import { listPhotoSources } from '@/domain/photos/photos';
 import type { RecordFields, RecordReader, Timestamp } from '@/domain/records/types';
 import { getDamageReport, getMissingReport, getMovedAt } from '@/domain/tools/custodyMarks';
 import { MAX_ALIAS_COUNT, toAliasCode } from '@/domain/tools/toolCodes';
@@ -84,7 +85,7 @@ export function mergeToolFields(reader: RecordReader, survivor: Tool, duplicate:
         : (duplicate.isDamaged ? duplicate : survivor).damageReportCount,
     repairId: survivor.repairId ?? duplicate.repairId,
     aliasCodes: without(union(survivor.aliasCodes, listToolCodes(duplicate)), survivor.qrCode),
-    pendingPhotos: [...duplicate.pendingPhotos, ...survivor.pendingPhotos],
+    pendingPhotos: (listPhotoSources(survivor).length > 0 ? survivor : duplicate).pendingPhotos,
   };
   return {
     ...tool,

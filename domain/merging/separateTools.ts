@@ -19,6 +19,7 @@ import {
   listToolCodes,
   type ToolField,
 } from './mergedFields';
+import { omitDuplicatePhotos } from './mergedPhotos';
 import { describeTool, endImpossibleRequests } from './mergeTools';
 import { removeOfficeCopies } from './officeRecords';
 import { deriveFromHistory, listHistoryKeys, moveHistory } from './toolHistory';
@@ -46,6 +47,7 @@ function revertSurvivor(
     restoreRemovedRecord(context, 'places', tool.expectedPlaceId);
   context.setRecord('tools', {
     ...tool,
+    ...omitDuplicatePhotos(tool, duplicate),
     status: deriveToolStatus(context, tool, tool.status),
     kitId: (isUnretired(tool) && context.getRecord('kits', tool.kitId)?.id) || null,
   });
@@ -78,7 +80,7 @@ export const separateTools = defineOperation({
     deleteRemovedEntry(context, entry);
     // Otherwise the days up to now have been charged through the survivor.
     const lastMove = isCustodyReverted ? duplicate.lastMove : { at: context.occurredAt, from: null };
-    reinsertRecord(context, 'tools', { ...duplicate, lastMove, pendingPhotos: [] });
+    reinsertRecord(context, 'tools', { ...duplicate, lastMove });
 
     const movedIds = new Set(merge.movedIds);
     const movedKeys = listHistoryKeys(context, survivorId).filter(({ id }) => movedIds.has(id));

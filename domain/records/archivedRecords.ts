@@ -19,3 +19,16 @@ export function toHistoryReader(reader: RecordReader): RecordReader {
     queryRecords: reader.queryRecords.bind(reader),
   };
 }
+
+/** Returns the ID of the tool that `toolId` has become through merges, which is `toolId` itself for any other. */
+export function getSurvivorId(reader: RecordReader, toolId: string): string {
+  const survivorId =
+    !reader.getRecord('tools', toolId) && reader.getRecord('archivedRecords', toolId)?.survivorId;
+  return survivorId ? getSurvivorId(reader, survivorId) : toolId;
+}
+
+/** Lists `toolId` and the IDs of all tools that have become part of it. */
+export function listMergedToolIds(reader: RecordReader, toolId: string): string[] {
+  const entries = reader.queryRecords('archivedRecords', 'survivorId', toolId);
+  return [toolId, ...entries.flatMap(({ id }) => listMergedToolIds(reader, id))];
+}

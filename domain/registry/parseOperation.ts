@@ -1,4 +1,5 @@
 import { followMerges } from '@/domain/merging/followMerges';
+import { applyPhotoToMergedCopy } from '@/domain/merging/mergedPhotos';
 import type { ParsedOperation } from '@/domain/operations/applyOperation';
 import type { OperationDefinition } from '@/domain/operations/defineOperation';
 import { createFailure } from '@/domain/operations/errors';
@@ -6,6 +7,7 @@ import { MAX_PAYLOAD_LENGTH } from '@/domain/operations/protocol';
 import type { Operation } from '@/domain/operations/types';
 import {
   isLateOperation,
+  removeProjectsWithoutJobsite,
   restoreArrivalPlaces,
   restoreForLateOperation,
 } from '@/domain/removal/lateOperations';
@@ -27,10 +29,12 @@ export function parseOperation(operation: Operation): ParsedOperation {
   const reads = definition.listReads(parsed.data);
   const applyPayload: OperationDefinition['applyPayload'] = (context, payload) => {
     const isLate = isLateOperation(context, operation);
+    if (isLate && applyPhotoToMergedCopy(context, operation.op, payload)) return;
     const currentPayload = isLate ? followMerges(context, payload, reads) : payload;
     if (isLate) restoreForLateOperation(context, operation, definition.listReads(currentPayload));
     const outcome = definition.applyPayload(context, currentPayload);
     restoreArrivalPlaces(context);
+    removeProjectsWithoutJobsite(context);
     return outcome;
   };
   return { operation, reads, error: null, definition: { ...definition, applyPayload }, payload: parsed.data };

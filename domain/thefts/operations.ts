@@ -21,6 +21,7 @@ import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
 import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/defineOperation';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { getSurvivorId } from '@/domain/records/archivedRecords';
 import { CATALOG_ROLES } from '@/domain/roles';
 import {
   createIdListSchema,
@@ -34,7 +35,7 @@ import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
-import { getTheftLineId, isReportedStolen } from './theftLines';
+import { getTheftLineId, isReportedStolen, listTheftLineIds } from './theftLines';
 import type { TheftLine, TheftReport } from './types';
 
 export const theftDetailsSchema = z.object({
@@ -113,8 +114,13 @@ const updateTheftReport = defineOperation({
 
 /** Changes no tool that was missing before its report, or has been found or retired since. */
 function restoreCustody(context: OperationContext, line: TheftLine, notifier: ToolNotifier): void {
-  const tool = context.getRecord('tools', line.toolId);
-  if (!line.previousCustody || tool?.status !== 'missing' || getTheftLineId(tool) !== line.id) return;
+  const tool = context.getRecord('tools', getSurvivorId(context, line.toolId));
+  if (
+    !line.previousCustody ||
+    tool?.status !== 'missing' ||
+    !listTheftLineIds(context, tool).includes(line.id)
+  )
+    return;
   const custody = getRestorableCustody(context, line.previousCustody);
   // With the status cleared first, `changeCustody` stores no missing period, which would be free in job cost.
   context.updateRecord('tools', tool.id, { status: 'available' });

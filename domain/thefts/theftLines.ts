@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { getRootPlace } from '@/domain/places/placeTree';
+import { listMergedToolIds } from '@/domain/records/archivedRecords';
 import { deriveRecordId } from '@/domain/records/recordIds';
 import type { RecordReader } from '@/domain/records/types';
 import { isUnretired } from '@/domain/tools/toolRecords';
@@ -14,15 +15,22 @@ export function getTheftLineId(tool: Tool): string {
   return deriveRecordId(`${tool.id}/${tool.custodyOperationId}`, 'theftLines');
 }
 
-export function isReportedStolen(reader: RecordReader, tool: Tool): boolean {
-  return tool.status === 'missing' && !!reader.getRecord('theftLines', getTheftLineId(tool));
+/** Lists the IDs that the line of the missing `tool` can have, because it can precede a merge. */
+export function listTheftLineIds(reader: RecordReader, tool: Tool): string[] {
+  return listMergedToolIds(reader, tool.id).map((id) => getTheftLineId({ ...tool, id }));
 }
 
-/** Returns whether `tool` has turned up since `line`. Its `events` are needed only once it is retired. */
+export function isReportedStolen(reader: RecordReader, tool: Tool): boolean {
+  return (
+    tool.status === 'missing' &&
+    listTheftLineIds(reader, tool).some((id) => reader.getRecord('theftLines', id))
+  );
+}
+
+/** Returns whether `tool` has turned up since `line`. After a merge, `tool` is the survivor and has another ID. */
 export function isRecovered(line: TheftLine, tool: Tool, events: readonly ToolEvent[]): boolean {
-  // After a merge, `tool` is the survivor and has another ID.
-  if (isUnretired(tool))
-    return tool.status !== 'missing' || getTheftLineId({ ...tool, id: line.toolId }) !== line.id;
+  if (isUnretired(tool) && tool.status !== 'missing') return true;
+  if (getTheftLineId({ ...tool, id: line.toolId }) === line.id) return false;
   return events.some(({ type, at }) => (type === 'found' || type === 'reinstate') && at > line.at);
 }
 

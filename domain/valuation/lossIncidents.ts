@@ -18,6 +18,7 @@ export const CONDITION_HISTORY_TYPES: readonly ToolEventType[] = [
   'damaged',
   'repaired',
   'repair_end',
+  'merge',
 ];
 /** Release 1.0.0 recorded such damage only on the `reject` event. */
 export const DAMAGE_REJECTION_REASON_CODE = 'arrived_damaged';
@@ -82,8 +83,13 @@ function applyPresentState(incident: LossIncident, condition: Condition, isValue
 function listReportedIncidents(tool: Tool, valueCents: number | null, events: ToolEvent[]): LossIncident[] {
   const incidents = new Set<LossIncident>();
   const openIncidents = new Map<Condition | null, LossIncident>();
+  let disappearanceAtMerge: LossIncident | undefined;
   for (const event of sortToolEvents(events).reverse()) {
-    const { id, occurredAt, reasonCode } = event;
+    const { id, type, occurredAt, reasonCode } = event;
+    if (type === 'merge') disappearanceAtMerge = openIncidents.get('missing');
+    // A missing tool cannot be reported missing, so the merge has ended that disappearance.
+    if (type === 'missing' && openIncidents.get('missing') === disappearanceAtMerge)
+      openIncidents.delete('missing');
     const [startedCondition, endedCondition] = [getStartedCondition(event), getEndedCondition(event)];
     const endedIncident = openIncidents.get(endedCondition);
     if (endedIncident) {
@@ -143,7 +149,9 @@ function createRepairIncident(tool: Tool, valueCents: number | null, repair: Rep
 
 /** `events` must include the whole history of `CONDITION_HISTORY_TYPES`. `source` should find removed records. */
 export function listLossIncidents(source: RecordSource, events: readonly ToolEvent[]): LossIncident[] {
-  const conditionEvents = events.filter((event) => getStartedCondition(event) ?? getEndedCondition(event));
+  const conditionEvents = events.filter(
+    (event) => getStartedCondition(event) ?? getEndedCondition(event) ?? event.type === 'merge',
+  );
   const paidRepairs = source.listRecords('repairs').filter((repair) => repair.costCents);
   const eventsByToolId = groupBy(conditionEvents, (event) => event.toolId);
   const repairsByToolId = groupBy(paidRepairs, (repair) => repair.toolId);

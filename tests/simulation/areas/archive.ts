@@ -1,7 +1,7 @@
 import { listRemovalBlockers } from '@/domain/archive/removalBlockers';
 import { ARCHIVABLE_COLLECTIONS } from '@/domain/archive/types';
 import { isUnused } from '@/domain/archive/unusedRecords';
-import { getSurvivorId } from '@/domain/merging/followMerges';
+import { getSurvivorId } from '@/domain/records/archivedRecords';
 import { archiveRecord, mergeToolRecords } from '@/tests/support/archive';
 import { addTool } from '@/tests/support/testCompany';
 

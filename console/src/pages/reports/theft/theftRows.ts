@@ -1,8 +1,8 @@
 import { groupBy, partition, sortBy, uniqBy } from 'es-toolkit';
 
 import { listRowTools, type ToolTableRow } from '@/console/src/pages/tools/toolRows';
-import { getSurvivorId } from '@/domain/merging/followMerges';
 import { getPlaceLabel } from '@/domain/places/placeTree';
+import { getSurvivorId } from '@/domain/records/archivedRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 import { isRecovered } from '@/domain/thefts/theftLines';
