@@ -66,7 +66,7 @@ function GuardedSwitch({ label, value, onChange }: SwitchProps & { label: string
 
   return (
     <View onStartShouldSetResponderCapture={recordTouch}>
-      <Switch aria-label={label} value={value} onValueChange={handleChange} color={colors.teal} />
+      <Switch aria-label={label} value={value} onValueChange={handleChange} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import type { Backend } from '@/services/backend/Backend';
 
 export interface TokenSignInOptions {
   backend: Backend;
-  onSignedIn(session: Session): void;
+  onSignedIn(session: Session): void | Promise<void>;
 }
 
 /** Returns a mutation that calls a callable which answers with a custom token, and signs in with that token. */
@@ -18,7 +18,7 @@ export function useTokenSignIn({ backend, onSignedIn }: TokenSignInOptions) {
       await backend.signInWithToken(token).catch(() => {
         throw new OperationError('server_unreachable');
       });
-      onSignedIn(session);
+      await onSignedIn(session);
     },
   });
 }

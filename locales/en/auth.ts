@@ -88,6 +88,7 @@ export default {
       'Nothing to print. Tap a label here, tap Samples on any scan screen, or scan this screen with a second phone.',
     samples: 'Samples',
     labelTypes: { tool: 'Tool', bin: 'Bin', kit: 'Kit', user: 'Badge' },
+    changeRole: 'Change role',
     leave: 'Leave the demo',
   },
   validation: { signInCode: 'Enter the 6 digits of your code' },

@@ -36,7 +36,6 @@ export default {
     },
     crew: 'Crew certifications',
     crewAlerts: 'Certification alerts',
-    noAlerts: 'No cards are expired or due soon',
     noCards: 'No cards',
     validCount_one: '1 valid card',
     validCount_other: '{{count}} valid cards',

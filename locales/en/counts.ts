@@ -63,6 +63,7 @@ export default {
       },
     },
     foundPill: 'Found',
+    notFoundYet: 'Not found yet',
     notHeardYet: 'Not heard yet',
     scanToConfirm: 'Scan to confirm',
     scanLabels: 'Scan or type',

@@ -4,7 +4,6 @@ export default {
     request: 'Equipment request',
     open: 'Open requests',
     empty: 'No equipment requests',
-    noneOpen: 'No open requests',
     emptyHint: 'Foremen request tools and materials for a project here.',
     newRequest: 'Request equipment',
     lines: 'What is needed',

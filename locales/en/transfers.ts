@@ -100,7 +100,6 @@ export default {
   inbox: {
     incoming: 'Waiting for you',
     returns: 'Pending returns',
-    noReturns: 'No returns waiting',
     checkInHint: 'Scan tools straight into the warehouse.',
     waiting: 'Answered with no signal',
     sent: 'From you, not yet accepted',

@@ -24,7 +24,7 @@ export default {
   },
   errors: {
     record_was_used: 'Alguien usó este registro mientras tanto, así que no se eliminó. Puedes archivarlo.',
-    tool_still_out: '{{toolName}} sigue fuera. Primero recíbela en la bodega o dala de baja.',
+    tool_still_out: '{{toolName}} sigue fuera. Primero ingrésala en la bodega o dala de baja.',
     tool_not_in_service: '{{toolName}} está perdida, dañada o en reparación. Primero dala de baja.',
     tool_still_on_rent: '{{toolName}} sigue en renta. Primero devuélvela al proveedor.',
     tool_being_transferred:

@@ -94,6 +94,7 @@ export default {
       'No hay que imprimir nada. Toca una etiqueta aquí, toca Muestras al escanear o escanea esta pantalla con otro teléfono.',
     samples: 'Muestras',
     labelTypes: { tool: 'Herramienta', bin: 'Caja', kit: 'Kit', user: 'Gafete' },
+    changeRole: 'Cambiar de rol',
     leave: 'Salir de la demo',
   },
   validation: { signInCode: 'Escribe los 6 dígitos de tu código' },

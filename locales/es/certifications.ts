@@ -38,7 +38,6 @@ export default {
     },
     crew: 'Certificaciones de la cuadrilla',
     crewAlerts: 'Alertas de certificaciones',
-    noAlerts: 'No hay tarjetas vencidas ni por vencer',
     noCards: 'Sin tarjetas',
     validCount_one: '1 tarjeta vigente',
     validCount_other: '{{count}} tarjetas vigentes',

@@ -9,7 +9,7 @@ export default {
     place_cycle: 'Un lugar no puede estar dentro de sí mismo ni de una de sus áreas.',
     place_too_deep: 'Los lugares pueden tener como máximo {{maximum}} niveles.',
     place_in_use:
-      '{{name}} tiene herramientas, así que no puede pasar a ser ni dejar de ser un taller. Primero recíbelas en la bodega.',
+      '{{name}} tiene herramientas, así que no puede pasar a ser ni dejar de ser un taller. Primero ingrésalas en la bodega.',
     last_warehouse: 'La empresa necesita al menos una bodega para las devoluciones.',
     responsible_user_unavailable:
       'La persona responsable debe estar activa y ser de cuadrilla, capataz o de bodega.',

@@ -71,6 +71,7 @@ export default {
       },
     },
     foundPill: 'Encontrada',
+    notFoundYet: 'Por encontrar',
     notHeardYet: 'Aún sin señal',
     scanToConfirm: 'Escanea para confirmar',
     scanLabels: 'Escanear',

@@ -20,7 +20,7 @@ export default {
       notYetDue: 'Aún no toca',
     },
     dueStatus: {
-      dueOn: 'Vence {{date}}',
+      dueOn: 'Vence el {{date}}',
       dueToday: 'Vence hoy',
       dueTomorrow: 'Vence mañana',
       overdue_one: 'Venció hace {{count}} día',

@@ -37,7 +37,7 @@ export default {
     smsHint:
       'Envía un SMS por cada transferencia que les espera y con su resumen de la mañana. Hasta 200 al día.',
     sms: 'Toolmuster: {{subject}} {{url}}',
-    emailOrSms: 'Notificaciones por correo o SMS',
+    emailOrSms: 'Avisos por correo o SMS',
   },
   digestSections: {
     ownOverdue_one: '{{count}} de tus herramientas está atrasada',

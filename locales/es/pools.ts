@@ -40,7 +40,7 @@ export default {
       save: 'Guardar lote',
       saved: 'Lote guardado',
       dissolveMessage:
-        'Cada herramienta vuelve a tener su ficha. Las cantidades no cambian, pero una herramienta que se movió puede aparecer en el lugar de otra. Recíbelas por etiqueta para corregirlo.',
+        'Cada herramienta vuelve a tener su ficha. Las cantidades no cambian, pero una herramienta que se movió puede aparecer en el lugar de otra. Ingrésalas por etiqueta para corregirlo.',
       dissolveSaved: 'Las herramientas se llevan otra vez una por una',
     },
   },

@@ -14,7 +14,7 @@ export default {
     },
     device: {
       title: 'Ubicación, cámara y Bluetooth',
-      text: 'Si tu empresa activa la captura de ubicación y tú la permites, la posición de tu teléfono se guarda como el lugar donde se vio una herramienta. Se guarda sin tu nombre, pero puede mostrar dónde estabas en ese momento. Nunca se te rastrea en segundo plano. La cámara lee etiquetas y toma las fotos que tú eliges; se les quitan los datos de ubicación. Bluetooth y NFC solo se usan para las etiquetas de las herramientas.',
+      text: 'Si tu empresa activa la captura de ubicación y tú la permites, la posición de tu teléfono se guarda como el lugar donde se vio una herramienta. Se guarda sin tu nombre, pero puede mostrar dónde estabas en ese momento. Nunca se te rastrea en segundo plano. La cámara lee etiquetas y toma las fotos que tú eliges; se les quitan los datos de ubicación. Bluetooth y NFC solo se usan para los tags de las herramientas.',
     },
     providers: {
       title: 'Proveedores',

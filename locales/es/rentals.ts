@@ -22,7 +22,7 @@ export default {
     extend: 'Extender renta',
     extendHint: 'Esto cambia tus recordatorios. Acuerda la fecha también con {{vendor}}.',
     returnMessage:
-      '{{vendor}} ya tiene la herramienta. Deja a su responsable, su lugar y su kit, y no cuenta como pérdida. Puedes deshacerlo.',
+      '{{vendor}} ya tiene la herramienta. Deja de estar asignada a una persona, un lugar o un kit, y no cuenta como pérdida. Puedes deshacerlo.',
     confirmReturn: 'Terminar renta',
     returnedTo: 'Devuelta a {{vendor}}',
     returnedHint: 'Si la rentan de nuevo, la bodega puede reactivarla.',

@@ -6,7 +6,6 @@ export default {
     request: 'Solicitud de equipo',
     open: 'Solicitudes abiertas',
     empty: 'No hay solicitudes de equipo',
-    noneOpen: 'No hay solicitudes abiertas',
     emptyHint: 'Aquí los capataces solicitan herramientas y materiales para un proyecto.',
     newRequest: 'Solicitar equipo',
     lines: 'Qué se necesita',

@@ -103,7 +103,6 @@ export default {
   inbox: {
     incoming: 'Por aceptar',
     returns: 'Devoluciones pendientes',
-    noReturns: 'No hay devoluciones',
     checkInHint: 'Escanea herramientas directo a la bodega.',
     waiting: 'Respondidas sin señal',
     sent: 'De tu parte, sin aceptar',

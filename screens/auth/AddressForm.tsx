@@ -6,6 +6,7 @@ import { Grid } from '@/components/layout/Stack';
 import { addressFormSchema } from '@/domain/auth/signIn';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import type { CodeFlow } from '@/hooks/session/useCodeFlow';
+import { useSignInOptions } from '@/hooks/useSignIn';
 
 import { AddressField } from './AddressField';
 import { AuthHeading } from './AuthHeading';
@@ -13,6 +14,7 @@ import { DemoRoleSheet } from './DemoRoleSheet';
 
 export function AddressForm({ flow, onJoin }: { flow: CodeFlow; onJoin(): void }) {
   const { t } = useTranslation();
+  const signInOptions = useSignInOptions();
   const [isChoosingDemoRole, setIsChoosingDemoRole] = useState(false);
   const { control, handleSubmit } = useValidatedForm(addressFormSchema, { address: '' });
   const sendCode = handleSubmit((values) => flow.requestCode({ type: 'signIn', ...values }));
@@ -23,9 +25,11 @@ export function AddressForm({ flow, onJoin }: { flow: CodeFlow; onJoin(): void }
       <Button label={t('auth.sendCode')} isLoading={flow.isSending} onPress={sendCode} />
       <Grid>
         <Button variant="secondary" label={t('auth.joinAction')} onPress={onJoin} />
-        <Button variant="accent" label={t('demo.explore')} onPress={() => setIsChoosingDemoRole(true)} />
+        <Button variant="secondary" label={t('demo.explore')} onPress={() => setIsChoosingDemoRole(true)} />
       </Grid>
-      {isChoosingDemoRole && <DemoRoleSheet onClose={() => setIsChoosingDemoRole(false)} />}
+      {isChoosingDemoRole && (
+        <DemoRoleSheet signInOptions={signInOptions} onClose={() => setIsChoosingDemoRole(false)} />
+      )}
     </>
   );
 }

@@ -36,7 +36,6 @@ export function CertificationAlertsSection() {
     <PreviewSection
       title={t('certifications.crewAlerts')}
       rows={holders}
-      emptyText={t('certifications.noAlerts')}
       renderRow={(holder) => <CardHolderCard holder={holder} />}
       onSeeAll={() => navigation.navigate('CrewCertifications')}
     />
@@ -51,7 +50,6 @@ export function PendingCardsSection() {
     <PreviewSection
       title={t('certifications.toVerify')}
       rows={cards}
-      emptyText={t('certifications.noneToVerify')}
       renderRow={(card) => <CertificationListCard card={card} showsHolder />}
       onSeeAll={() => navigation.navigate('VerifyCertifications')}
     />

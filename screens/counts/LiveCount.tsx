@@ -36,7 +36,7 @@ import { useNfcAvailability } from '@/screens/tags/useNfcSession';
 import { CountProgress } from './CountProgress';
 import { PoolCountSheet } from './PoolCountSheet';
 import { SubmitCountButton } from './SubmitCountButton';
-import { TALLY_GROUPS, TallyList, type TallyGroup } from './TallyList';
+import { getGroupAppearance, TallyList, type TallyGroup } from './TallyList';
 import { useCountScans } from './useCountScans';
 
 /** Returns what the user should do next. `sweep` is null for a count without Bluetooth. */
@@ -100,7 +100,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
         tool={tool}
         quantity={tools.length}
         {...(!isSingleTool(tool) && { onPress: () => setCountedPoolId(tool.poolId) })}
-        tone={TALLY_GROUPS[group].tone}
+        tone={getGroupAppearance(group, true).tone}
         pills={renderPill(tool)}
         trailing={removeButton}
       />
@@ -168,7 +168,14 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
           onMatch={addScannedRecord}
         />
       )}
-      <TallyList tally={tally} group={group} header={header} renderRow={renderRow} onGroupChange={setGroup} />
+      <TallyList
+        tally={tally}
+        group={group}
+        isInProgress
+        header={header}
+        renderRow={renderRow}
+        onGroupChange={setGroup}
+      />
       {countedPoolId && (
         <PoolCountSheet
           placeId={place.id}

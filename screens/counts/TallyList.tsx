@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -25,6 +26,13 @@ export const TALLY_GROUPS = {
 export type TallyGroup = keyof typeof TALLY_GROUPS;
 export const TALLY_GROUP_NAMES = Object.keys(TALLY_GROUPS) as TallyGroup[];
 
+/** A tool is missing only once the count is submitted. */
+export function getGroupAppearance(group: TallyGroup, isInProgress: boolean) {
+  return group === 'missing' && isInProgress
+    ? ({ icon: Search, tone: 'brand', labelKey: 'counts.notFoundYet' } as const)
+    : ({ ...TALLY_GROUPS[group], labelKey: `counts.groups.${group}.label` } as const);
+}
+
 function listGroupRows(tally: Tally, group: TallyGroup): (UnitGroup | { id: string })[] {
   const unknownTags = group === 'unexpected' ? tally.unknownTagIds.map((id) => ({ id })) : [];
   return [...groupUnits(tally[`${group}Tools`]), ...unknownTags];
@@ -34,14 +42,15 @@ interface GroupTabProps {
   group: TallyGroup;
   rowCount: number;
   isSelected: boolean;
+  isInProgress: boolean;
   onPress(): void;
 }
 
-function GroupTab({ group, rowCount, isSelected, onPress }: GroupTabProps) {
+function GroupTab({ group, rowCount, isSelected, isInProgress, onPress }: GroupTabProps) {
   const { t } = useTranslation();
-  const { icon: GroupIcon, tone } = TALLY_GROUPS[group];
+  const { icon: GroupIcon, tone, labelKey } = getGroupAppearance(group, isInProgress);
   const { text: color, fill } = tones[rowCount > 0 ? tone : 'neutral'];
-  const label = t(`counts.groups.${group}.label`);
+  const label = t(labelKey);
   return (
     <Touchable
       role="tab"
@@ -60,7 +69,7 @@ function GroupTab({ group, rowCount, isSelected, onPress }: GroupTabProps) {
           {rowCount}
         </AppText>
       </Row>
-      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.15}>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.15} isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -70,6 +79,7 @@ function GroupTab({ group, rowCount, isSelected, onPress }: GroupTabProps) {
 interface TallyListProps {
   tally: Tally;
   group: TallyGroup;
+  isInProgress?: boolean;
   header: ReactNode;
   /** Shown between the tabs and the rows. */
   toolbar?: ReactNode;
@@ -78,7 +88,15 @@ interface TallyListProps {
 }
 
 /** The found, missing and unexpected lists of a count, under tabs that show their sizes. */
-export function TallyList({ tally, group, header, toolbar, renderRow, onGroupChange }: TallyListProps) {
+export function TallyList({
+  tally,
+  group,
+  isInProgress = false,
+  header,
+  toolbar,
+  renderRow,
+  onGroupChange,
+}: TallyListProps) {
   const { t } = useTranslation();
   const rows = useMemo(() => listGroupRows(tally, group), [group, tally]);
   return (
@@ -89,7 +107,7 @@ export function TallyList({ tally, group, header, toolbar, renderRow, onGroupCha
       ListHeaderComponent={
         <Column>
           {header}
-          <Row gap="sm" role="tablist" isWrapping>
+          <Row gap="sm" role="tablist" isWrapping style={styles.tabs}>
             {TALLY_GROUP_NAMES.filter(
               (name) => name !== 'held' || group === 'held' || tally.heldTools.length > 0,
             ).map((name) => (
@@ -100,6 +118,7 @@ export function TallyList({ tally, group, header, toolbar, renderRow, onGroupCha
                   tally[`${name}Tools`].length + (name === 'unexpected' ? tally.unknownTagIds.length : 0)
                 }
                 isSelected={name === group}
+                isInProgress={isInProgress}
                 onPress={() => onGroupChange(name)}
               />
             ))}
@@ -120,6 +139,7 @@ export function TallyList({ tally, group, header, toolbar, renderRow, onGroupCha
 }
 
 const styles = StyleSheet.create({
+  tabs: { alignItems: 'stretch' },
   tab: {
     flex: 1,
     alignItems: 'center',

@@ -13,6 +13,7 @@ export function StatusCountsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const statusCounts = useRecordSelector(countToolsByStatus);
+  if (statusCounts.every(({ toolCount }) => toolCount === 0)) return null;
   return (
     <Section title={t('home.toolsByStatus')}>
       <Grid minColumnWidth={100}>

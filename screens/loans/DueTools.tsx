@@ -65,12 +65,10 @@ export function DueToolsSection() {
   const navigation = useNavigation();
   const rows = useDueRows();
   const { openDueDateSheet, dueDateSheet } = useDueDateChange();
-  if (rows.length === 0) return null;
   return (
     <PreviewSection
       title={t('loans.dueBack')}
       rows={rows}
-      emptyText={t('loans.empty')}
       renderRow={(row) => <DueToolCard row={row} onExtend={openDueDateSheet} />}
       onSeeAll={() => navigation.navigate('DueTools')}
     >

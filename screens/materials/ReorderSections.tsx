@@ -18,14 +18,12 @@ export function ReorderSections() {
       <PreviewSection
         title={t('reorders.draft.title')}
         rows={drafts}
-        emptyText={t('reorders.draft.empty')}
         renderRow={(reorder) => <ReorderCard reorder={reorder} onPress={openDrafts} />}
         onSeeAll={openDrafts}
       />
       <PreviewSection
         title={t('reorders.ordered.title')}
         rows={deliveries}
-        emptyText={t('reorders.ordered.empty')}
         renderRow={(reorder) => (
           <ReorderCard
             reorder={reorder}

@@ -18,7 +18,6 @@ export function MyTasksSection() {
     <PreviewSection
       title={t('tasks.myTasks')}
       rows={tasks}
-      emptyText={t('tasks.noneAssigned')}
       renderRow={(task) => <TaskListCard task={task} detail="project" />}
       onSeeAll={() => navigation.navigate('Tasks')}
     >

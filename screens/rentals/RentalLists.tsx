@@ -21,12 +21,10 @@ export function EndingRentalsSection() {
   const navigation = useNavigation();
   const today = useToday();
   const tools = useRecordSelector((view) => listEndingRentals(view, today));
-  if (tools.length === 0) return null;
   return (
     <PreviewSection
       title={t('rentals.ending')}
       rows={tools}
-      emptyText={t('rentals.empty')}
       renderRow={renderRental}
       onSeeAll={() => navigation.navigate('Rentals')}
     />

@@ -38,12 +38,10 @@ export function BackFromShopSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tools = useRecordSelector(listToolsBackFromShop);
-  if (tools.length === 0) return null;
   return (
     <PreviewSection
       title={t('repairs.backFromShop')}
       rows={tools}
-      emptyText={t('repairs.empty')}
       renderRow={(tool) => <RepairToolCard tool={tool} />}
       onSeeAll={() => navigation.navigate('Repairs')}
     />

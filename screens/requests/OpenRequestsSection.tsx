@@ -18,7 +18,6 @@ export function OpenRequestsSection() {
     <PreviewSection
       title={t('requests.open')}
       rows={openRequests}
-      emptyText={t('requests.noneOpen')}
       renderRow={(request) => <RequestListCard request={request} />}
       onSeeAll={() => navigation.navigate('Requests')}
     >

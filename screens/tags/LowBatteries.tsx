@@ -45,12 +45,10 @@ export function LowBatteriesSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tools = useRecordSelector(listLowBatteryTools);
-  if (tools.length === 0) return null;
   return (
     <PreviewSection
       title={t('tags.lowBatteries')}
       rows={tools}
-      emptyText={t('tags.noLowBatteries')}
       renderRow={(tool) => <LowBatteryCard tool={tool} />}
       onSeeAll={() => navigation.navigate('LowBatteries')}
     />

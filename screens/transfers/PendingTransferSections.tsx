@@ -60,12 +60,13 @@ export function PendingReturnsSection() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const lines = useInboxLines({ isReturn: true });
+  if (lines.length === 0) return null;
   return (
     <PendingLinesSection title={t('inbox.returns')} lines={lines}>
       <ListCard
         icon={CUSTODY_ACTION_ICONS.checkIn}
         title={t('transfers.checkInTitle')}
-        subtitle={t(lines.length > 0 ? 'inbox.checkInHint' : 'inbox.noReturns')}
+        subtitle={t('inbox.checkInHint')}
         onPress={() => openRoute(['CheckIn'])}
       />
     </PendingLinesSection>

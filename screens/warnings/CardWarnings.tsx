@@ -45,12 +45,10 @@ export function CardWarningsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const warnings = useOpenCardWarnings();
-  if (warnings.length === 0) return null;
   return (
     <PreviewSection
       title={t('warnings.openTitle')}
       rows={warnings}
-      emptyText={t('warnings.empty')}
       renderRow={(warning) => <CardWarningRow warning={warning} />}
       onSeeAll={() => navigation.navigate('CardWarnings')}
     />

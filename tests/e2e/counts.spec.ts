@@ -32,7 +32,7 @@ test('acceptance 12: a Bluetooth count shows 3 found, 1 missing and 1 unexpected
   await openFindAndCount(page);
   await page.getByRole('button', { name: 'Count by Bluetooth' }).click();
   await page.getByRole('radio', { name: 'Tool crib' }).click();
-  await expectTally(page, { found: 3, missing: 1, unexpected: 1 });
+  await expectTally(page, { found: 3, notFoundYet: 1, unexpected: 1 });
   await findButton(page, 'Submit count').click();
   await expect(findText(page, 'The sweep was too short')).toBeVisible();
   await findButton(page, 'Keep counting').click();
@@ -84,12 +84,12 @@ test('Check my van mixes radio, camera, typing and NFC, and survives a restart o
   await prepareNfcTag(page, SAMPLE_NFC_TAGS.secondBlank, company.getRecord('tools', 'tapped'));
 
   await page.getByRole('button', { name: 'Check my van' }).click();
-  await expectTally(page, { found: 1, missing: 5, unexpected: 0 });
+  await expectTally(page, { found: 1, notFoundYet: 5, unexpected: 0 });
   await expect(findToolCard(page, 'TL-2')).toContainText('Not heard yet');
   await expect(findToolCard(page, 'TL-3')).toContainText('Scan to confirm');
   await findButton(page, 'Scan or type').click();
   await showLabel(page, getLabelUrl('tool', company.getRecord('tools', 'scanned')));
-  await expectTally(page, { found: 2, missing: 4, unexpected: 0 });
+  await expectTally(page, { found: 2, notFoundYet: 4, unexpected: 0 });
   await findButton(page, 'Type a code').click();
   await page.getByLabel('Code or asset number').fill('tl-4');
   await page.keyboard.press('Enter');
@@ -98,15 +98,15 @@ test('Check my van mixes radio, camera, typing and NFC, and survives a restart o
   await findButton(page, 'Remove: Drill 6').click();
   await findButton(page, 'Tap NFC tag').click();
   await presentNfcTag(page, SAMPLE_NFC_TAGS.blank);
-  await expectTally(page, { found: 4, missing: 2, unexpected: 0 });
+  await expectTally(page, { found: 4, notFoundYet: 2, unexpected: 0 });
   await callNfc(page, 'tapTag', SAMPLE_NFC_TAGS.secondBlank.uid);
-  await expectTally(page, { found: 5, missing: 1, unexpected: 0 });
+  await expectTally(page, { found: 5, notFoundYet: 1, unexpected: 0 });
 
   await page.reload();
   await page.getByRole('button', { name: /Check my van.*Not submitted yet/ }).click();
   await findButton(page, 'Continue that count').click();
   await page.evaluate(() => globalThis.toolmusterDev.signalSwitch.setValue(false));
-  await expectTally(page, { found: 5, missing: 1, unexpected: 0 });
+  await expectTally(page, { found: 5, notFoundYet: 1, unexpected: 0 });
   await findButton(page, 'Submit count').click();
   await expect(findText(page, 'The sweep was interrupted')).toBeVisible();
   await findButton(page, 'Submit anyway').click();
@@ -135,7 +135,7 @@ test('a count warns after a call, asks after leaving or a long pause, and refuse
   }
   await callRadio(page, 'setBeacons', listBeacons(1));
   await page.getByRole('button', { name: 'Check my van' }).click();
-  await expectTally(page, { found: 1, missing: 1, unexpected: 0 });
+  await expectTally(page, { found: 1, notFoundYet: 1, unexpected: 0 });
 
   await suspendApp(MINUTE_MS);
   await findButton(page, 'Submit count').click();
@@ -148,11 +148,11 @@ test('a count warns after a call, asks after leaving or a long pause, and refuse
   await expect(findText(page, 'You have an unfinished count here')).toBeVisible();
   await suspendApp(MINUTE_MS);
   await findButton(page, 'Continue that count').click();
-  await expectTally(page, { found: 1, missing: 1, unexpected: 0 });
+  await expectTally(page, { found: 1, notFoundYet: 1, unexpected: 0 });
   await suspendApp(HOUR_MS / 2);
   await expect(findText(page, 'You have an unfinished count here')).toBeVisible();
   await findButton(page, 'Start over').click();
-  await expectTally(page, { found: 0, missing: 2, unexpected: 0 });
+  await expectTally(page, { found: 0, notFoundYet: 2, unexpected: 0 });
 
   await callRadio(page, 'setIsFailing', true);
   await expect(findText(page, 'Bluetooth stopped listening')).toBeVisible();

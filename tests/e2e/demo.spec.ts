@@ -9,7 +9,7 @@ async function countWaitingLines() {
   return lines.filter((line) => line.state === 'pending' && line.receiverUserId === 'crew').length;
 }
 
-test('a visitor explores the demo with sample labels, and the open app survives the nightly reset', async ({
+test('a visitor explores the demo with sample labels and a second role, and the open app survives the nightly reset', async ({
   openPhone,
 }) => {
   const runNightlyReset = () => createDemoFunctions(getTestServer()).resetDemo.run({});
@@ -35,6 +35,12 @@ test('a visitor explores the demo with sample labels, and the open app survives 
   await acceptButton.click();
   await expect.poll(countWaitingLines).toBe(0);
   await page.getByRole('tab', { name: 'Home' }).click();
+  await findButton(page, 'Change role').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Warehouse/ })
+    .click();
+  await expect(findText(page, 'Tools by status')).toBeVisible({ timeout: 90_000 });
   await findButton(page, 'Leave the demo').click();
   await expect(findButton(page, 'Explore demo')).toBeVisible();
 });

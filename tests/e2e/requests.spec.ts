@@ -2,7 +2,7 @@ import { seedTestCompany } from '@/tests/support/emulator';
 import { addItem } from '@/tests/support/fieldRecords';
 import { addTool } from '@/tests/support/testCompany';
 
-import { findTextbox } from './support/fieldSteps';
+import { findTextbox, openMenuItem } from './support/fieldSteps';
 import { expect, findButton, findText, openRoute, test } from './support/fixtures';
 
 test('a request is partly approved and fulfilled, and its requester is notified', async ({ openPhone }) => {
@@ -11,6 +11,7 @@ test('a request is partly approved and fulfilled, and its requester is notified'
     addItem(builder);
   });
   const foremanPage = await openPhone({ company, userId: 'foreman' });
+  await openMenuItem(foremanPage, 'Equipment requests');
   await findButton(foremanPage, 'Request equipment').click();
   await foremanPage.getByLabel('Needed by').fill('2020-01-01');
   await findButton(foremanPage, 'Send request').click();

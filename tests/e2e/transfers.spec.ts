@@ -5,6 +5,7 @@ import { addTool, getLabelUrl, sendTools } from '@/tests/support/testCompany';
 
 import { showLabel } from './support/camera';
 import { expectStoredCustody, openInbox, rejectTool } from './support/custody';
+import { openMenuItem } from './support/fieldSteps';
 import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
 import { recordInteractions, scanToolsIntoList, scanWithHandheld } from './support/scanner';
 
@@ -162,8 +163,7 @@ test('crew return, cancel and ask; the warehouse checks off, checks in and hands
   await expect(findButton(warehouse, 'Accept all')).toBeHidden();
   await expect(findText(warehouse, 'Requests to answer · 1')).toBeVisible();
 
-  await warehouse.getByRole('tab', { name: 'Home' }).click();
-  await warehouse.getByRole('button', { name: /Check in tools/ }).click();
+  await openMenuItem(warehouse, 'Check in tools');
   await scanWithHandheld(warehouse, 'TL-2');
   await findButton(warehouse, 'To: Main warehouse').click();
   await warehouse.getByRole('radio', { name: /Tool crib/ }).click();

@@ -38,6 +38,17 @@ test('there is a sample label of each type, and each opens its record', () => {
   }
 });
 
+test.each([
+  ['crew', ['foreman', 'warehouse']],
+  ['foreman', ['crew', 'warehouse']],
+  ['warehouse', ['crew', 'foreman']],
+  ['manager', []],
+])('the sample badges of %s are those of people whom a visitor can become', (userId, expectedIds) => {
+  const labels = listSampleLabels(createCompanyView(demo, userId), demo.getRecord('users', userId));
+
+  expect(labels.filter(({ type }) => type === 'user').map(({ id }) => id)).toEqual(expectedIds);
+});
+
 test('the demo claims no address or company code, and leaves room in the commit of its reset', () => {
   expect([...demo.listRecords('signInAddresses'), ...demo.listRecords('joinCodes')]).toEqual([]);
   expect(sumBy(demo.listWrites(), estimateWriteBytes)).toBeLessThan(MAX_COMMIT_BYTES / 2);

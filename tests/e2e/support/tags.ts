@@ -52,8 +52,10 @@ export function setAppVisible(page, isVisible) {
   );
 }
 
-export async function expectTally(page, { found, missing, unexpected }) {
-  for (const name of [`Found: ${found}`, `Missing: ${missing}`, `Unexpected: ${unexpected}`]) {
+/** A count in progress has `notFoundYet`, and a submitted one `missing`. */
+export async function expectTally(page, { found, notFoundYet, missing, unexpected }) {
+  const secondTabName = missing === undefined ? `Not found yet: ${notFoundYet}` : `Missing: ${missing}`;
+  for (const name of [`Found: ${found}`, secondTabName, `Unexpected: ${unexpected}`]) {
     await expect(page.getByRole('tab', { name, exact: true })).toBeVisible();
   }
 }
