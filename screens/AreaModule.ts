@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { Icon } from '@/components/theme/icons';
+import type { User } from '@/domain/people/types';
 import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
@@ -15,7 +16,7 @@ export interface MenuItem extends DisplayConditions {
   labelKey: ParseKeys;
   target: RouteTarget;
   /** Hides the item while the company does not use its feature. */
-  isInUse?(source: IndexedSource): boolean;
+  isInUse?(source: IndexedSource, user: User): boolean;
 }
 
 export interface HomeSection extends DisplayConditions {

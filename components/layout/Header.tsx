@@ -25,6 +25,8 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // A second line would break the word, so it shrinks instead.
+  const isSingleWord = !title.includes(' ');
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row style={styles.row}>
@@ -41,9 +43,10 @@ export function Header({ title, subtitle, isTab, headerActions }: HeaderProps) {
             variant="title"
             role="heading"
             color={colors.onBrand}
-            numberOfLines={2}
+            numberOfLines={isSingleWord ? 1 : 2}
+            adjustsFontSizeToFit={isSingleWord}
             style={!!headerActions && styles.narrowTitle}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={headerActions ? 1.2 : 1.4}
           >
             {title}
           </AppText>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from './Section';
 
-const PREVIEW_ROW_COUNT = 3;
+/** Home can have ten such sections at once. */
+export const PREVIEW_ROW_COUNT = 2;
 
 interface PreviewSectionProps<Row> {
   title: string;

@@ -18,7 +18,7 @@ export function Section({ title, count, action, children }: PropsWithChildren<Se
     <Column>
       <Row style={styles.heading}>
         <AppText variant="section" role="heading" aria-level={2}>
-          {count ? `${title} · ${count}` : title}
+          {count ? `${title}\u00A0·\u00A0${count}` : title}
         </AppText>
         {action && (
           <Touchable aria-label={`${action.label}: ${title}`} onPress={action.onPress} style={styles.action}>

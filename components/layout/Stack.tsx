@@ -1,5 +1,5 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/components/theme/tokens';
 
@@ -22,14 +22,29 @@ export function Row({ isWrapping, style, ...stackProps }: StackProps & { isWrapp
   return <Column {...stackProps} style={[styles.row, isWrapping && styles.wrapping, style]} />;
 }
 
-/** Lays out children in equal columns, and wraps them when a column would be narrower than `minColumnWidth`. */
-export function Grid({ children, minColumnWidth = 130 }: PropsWithChildren<{ minColumnWidth?: number }>) {
+type GridProps = PropsWithChildren<{ minColumnWidth?: number }>;
+
+function GridCell({ children, minColumnWidth }: GridProps) {
+  const { fontScale } = useWindowDimensions();
+  if (minColumnWidth)
+    return <View style={[styles.cell, { flexBasis: minColumnWidth * fontScale }]}>{children}</View>;
+  return (
+    <View style={styles.cell}>
+      <View style={styles.cellContent}>{children}</View>
+    </View>
+  );
+}
+
+/**
+ * Puts children side by side while each fits on one line, and otherwise wraps them, so that no word is broken.
+ * With `minColumnWidth`, which grows with the phone's text size, the columns are equal and wrap below that width.
+ */
+export function Grid({ children, minColumnWidth }: GridProps) {
   return (
     <Row isWrapping style={styles.grid}>
       {Children.map(
         children,
-        (child) =>
-          isValidElement(child) && <View style={[styles.cell, { flexBasis: minColumnWidth }]}>{child}</View>,
+        (child) => isValidElement(child) && <GridCell minColumnWidth={minColumnWidth}>{child}</GridCell>,
       )}
     </Row>
   );
@@ -41,4 +56,6 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   grid: { alignItems: 'stretch' },
   cell: { flexGrow: 1, flexShrink: 1 },
+  // Short labels get equal widths, and two of them fit a card on a 320-point screen.
+  cellContent: { minWidth: 124 },
 });

@@ -58,6 +58,7 @@ export function CameraPanel({
         variant={isCompact ? 'captionStrong' : 'label'}
         color={colors.onBrand}
         isCentered
+        maxFontSizeMultiplier={1.2}
         style={styles.hint}
       >
         {hint}

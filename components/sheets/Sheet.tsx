@@ -86,7 +86,7 @@ export function Sheet({
     <Row gap="md" style={styles.header}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Column gap="none" isFlexible>
-        <AppText variant="title" role="heading" numberOfLines={4}>
+        <AppText variant="title" role="heading" numberOfLines={4} maxFontSizeMultiplier={1.2}>
           {title}
         </AppText>
         {!!subtitle && (

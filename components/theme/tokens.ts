@@ -38,7 +38,7 @@ export const spacing = { xs: 4, sm: 8, cardGap: 10, md: 12, gutter: 16, lg: 20, 
 
 export const radii = { chip: 8, tile: 12, card: 14, pill: 20, panel: 24 } as const;
 
-export const sizes = { touchTarget: 48, control: 56, header: 60 } as const;
+export const sizes = { touchTarget: 48, control: 56, header: 60, column: 130 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 

@@ -70,7 +70,7 @@ export default {
     photo: 'Foto',
     photos: 'Fotos',
     take: 'Tomar foto',
-    choose: 'De la galería',
+    choose: 'Galería',
     remove: 'Quitar foto {{number}}',
     pending: 'Foto pendiente',
     unavailable: 'La foto necesita conexión',

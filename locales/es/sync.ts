@@ -41,6 +41,6 @@ export default {
     firstLoad: 'Descargando las herramientas de tu empresa',
     loadedCount: '{{loadedCount, number}} de {{totalCount, number}} registros',
     progress: { download: 'Actualizando · {{percent}}%', backfill: 'Cargando el historial · {{percent}}%' },
-    firstLoadOffline: 'El primer inicio necesita conexión. Continuará solo cuando tengas señal.',
+    firstLoadOffline: 'El primer inicio necesita conexión. Seguirá en cuanto tengas señal.',
   },
 } satisfies typeof en;

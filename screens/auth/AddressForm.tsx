@@ -24,8 +24,13 @@ export function AddressForm({ flow, onJoin }: { flow: CodeFlow; onJoin(): void }
       <AddressField control={control} name="address" error={flow.errorText} onSubmit={sendCode} />
       <Button label={t('auth.sendCode')} isLoading={flow.isSending} onPress={sendCode} />
       <Grid>
-        <Button variant="secondary" label={t('auth.joinAction')} onPress={onJoin} />
-        <Button variant="secondary" label={t('demo.explore')} onPress={() => setIsChoosingDemoRole(true)} />
+        <Button variant="secondary" isCompact label={t('auth.joinAction')} onPress={onJoin} />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('demo.explore')}
+          onPress={() => setIsChoosingDemoRole(true)}
+        />
       </Grid>
       {isChoosingDemoRole && (
         <DemoRoleSheet signInOptions={signInOptions} onClose={() => setIsChoosingDemoRole(false)} />

@@ -15,6 +15,7 @@ function CheckVanCard({ van }: { van: Place }) {
   const navigation = useNavigation();
   const expectedCount = useRecordSelector((view) => listExpectedTools(view, van.id).length);
   const isInProgress = useAppSelector((state) => van.id in state.countDraft);
+  if (expectedCount === 0 && !isInProgress) return null;
   return (
     <ListCard
       icon={Truck}

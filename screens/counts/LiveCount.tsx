@@ -17,6 +17,7 @@ import { Grid } from '@/components/layout/Stack';
 import { RecordScanner } from '@/components/scanner/RecordScanner';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { POOL_ICON } from '@/components/theme/icons';
+import { sizes } from '@/components/theme/tokens';
 import { MIN_SWEEP_DURATION_MS, type Sweep } from '@/domain/counts/sweep';
 import type { Tally } from '@/domain/counts/tally';
 import type { Place } from '@/domain/places/types';
@@ -109,7 +110,7 @@ export function LiveCount({ place, draft, isActive, onRestart }: LiveCountProps)
 
   const footer = (
     <>
-      <Grid>
+      <Grid minColumnWidth={sizes.column}>
         <Button
           variant={isCameraOpen ? 'secondary' : 'accent'}
           isCompact

@@ -3,14 +3,17 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/layout/AppText';
 import { Grid } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import type { Icon } from '@/components/theme/icons';
-import { colors, radii, spacing, tones } from '@/components/theme/tokens';
+import { colors, radii, sizes, spacing, tones } from '@/components/theme/tokens';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+
+/** Below this width the Spanish titles do not fit at headline size. */
+const MIN_HEADLINE_WINDOW_WIDTH = 375;
 
 const APPEARANCES = {
   dark: {
@@ -37,6 +40,7 @@ interface JobCardProps {
 
 function JobCard({ appearance, icon: CardIcon, title, subtitle, onPress }: JobCardProps) {
   const palette = APPEARANCES[appearance];
+  const isNarrow = useWindowDimensions().width < MIN_HEADLINE_WINDOW_WIDTH;
   return (
     <Touchable
       onPress={onPress}
@@ -46,7 +50,13 @@ function JobCard({ appearance, icon: CardIcon, title, subtitle, onPress }: JobCa
       <View style={styles.tile}>
         <CardIcon size={28} strokeWidth={2.4} color={colors.navy} />
       </View>
-      <AppText variant="headline" color={palette.title} maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant={isNarrow ? 'title' : 'headline'}
+        color={palette.title}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
         {title}
       </AppText>
       <AppText variant="caption" color={palette.subtitle}>
@@ -61,7 +71,7 @@ export function JobCards() {
   const navigation = useNavigation();
   const hasCounter = useCanSubmit('checkInTools');
   return (
-    <Grid>
+    <Grid minColumnWidth={sizes.column}>
       <JobCard
         appearance="dark"
         icon={ArrowRightLeft}

@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/cards/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { MENU_GROUPS } from '@/screens/AreaModule';
 import { AREAS } from '@/screens/areas';
 import { useOpenRoute } from '@/screens/useOpenRoute';
@@ -13,9 +13,10 @@ import { useOpenRoute } from '@/screens/useOpenRoute';
 export function MenuScreen() {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
+  const user = useCurrentUser();
   const isDisplayed = useDisplayFilter();
   const items = useRecordSelector((view) =>
-    AREAS.flatMap((area) => area.menuItems ?? []).filter((item) => item.isInUse?.(view) ?? true),
+    AREAS.flatMap((area) => area.menuItems ?? []).filter((item) => item.isInUse?.(view, user) ?? true),
   ).filter(isDisplayed);
   const groups = MENU_GROUPS.filter((group) => items.some((item) => item.group === group));
   return (

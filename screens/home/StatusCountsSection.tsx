@@ -23,7 +23,7 @@ export function StatusCountsSection() {
             label={t(`toolStatuses.${status}`)}
             value={toolCount}
             icon={TOOL_STATUS_ICONS[status]}
-            tone={TOOL_STATUS_TONES[status]}
+            tone={toolCount > 0 ? TOOL_STATUS_TONES[status] : 'neutral'}
             onPress={() => navigation.navigate('ToolList', { status })}
           />
         ))}

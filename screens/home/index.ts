@@ -17,7 +17,8 @@ export const homeArea: AreaModule<{ Badge: undefined }> = {
   homeSections: [
     { order: 20, Component: JobCards, op: 'transferTools' },
     { order: 50, Component: MyToolsSection, roles: FIELD_ROLES },
-    { order: 45, Component: StatusCountsSection, roles: ['manager', 'warehouse'] },
+    { order: 20, Component: StatusCountsSection, roles: ['manager'] },
+    { order: 45, Component: StatusCountsSection, roles: ['warehouse'] },
   ],
   backgroundComponents: [FormDraftLifecycle],
 };

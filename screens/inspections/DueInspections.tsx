@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ToolListCard } from '@/components/cards/ToolListCard';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CardList } from '@/components/layout/CardList';
+import { PREVIEW_ROW_COUNT } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { getNoticeEndDate, hasInspectionSchedules } from '@/domain/inspections/dueInspections';
@@ -26,7 +27,6 @@ import type { ScreenProps } from '@/screens/routes';
 import { InspectionPill } from './InspectionPill';
 import { InspectToolsButton } from './InspectToolsButton';
 
-const HOME_INSPECTION_ROW_COUNT = 3;
 const DUE_INDEX_SLICE_TOOL_COUNT = 500;
 
 /** Returns what is overdue or due soon, among the user's own tools or all. `rows` has the first `maxCount` of `rowCount`. */
@@ -65,7 +65,7 @@ function DueInspectionCard({ row }: { row: InspectionRow }) {
 function DueInspectionsPreview({ isOwn }: { isOwn: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rows, rowCount } = useDueInspections(isOwn, HOME_INSPECTION_ROW_COUNT);
+  const { rows, rowCount } = useDueInspections(isOwn, PREVIEW_ROW_COUNT);
   if (rowCount === 0) return null;
   return (
     <Section

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { PLACE_ICONS } from '@/components/theme/icons';
-import { spacing } from '@/components/theme/tokens';
+import { sizes, spacing } from '@/components/theme/tokens';
 import { hasLoans } from '@/domain/custody/dueTools';
 import type { Destination, LoanTerms } from '@/domain/custody/types';
 import { getPlaceLabel } from '@/domain/places/placeTree';
@@ -53,7 +53,7 @@ export function LoanTermsBar({ destination, toolIds, terms, onChange, onSheetTog
   if (!showsJob && !showsDate && !editedTerm) return null;
   return (
     <View style={styles.bar}>
-      <Grid>
+      <Grid minColumnWidth={sizes.column}>
         {showsJob && (
           <Button
             variant="secondary"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { PLACE_ICONS } from '@/components/theme/icons';
+import { sizes } from '@/components/theme/tokens';
 import { getDueDateChangeError, getJobChangeError } from '@/domain/custody/loanEdits';
 import { getDueDate } from '@/domain/custody/loanTerms';
 import type { Tool } from '@/domain/tools/types';
@@ -30,7 +31,7 @@ export function ToolLoanActions({ tool }: { tool: Tool }) {
   if (!canChangeJob && !canChangeDate) return null;
   return (
     <>
-      <Grid>
+      <Grid minColumnWidth={sizes.column}>
         {canChangeJob && (
           <Button
             variant="secondary"

@@ -4,6 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 
+import { hasMaterials } from '@/domain/records/featureUse';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { BinScreen } from './BinScreen';
@@ -27,13 +28,20 @@ export const materialArea: AreaModule<MaterialRoutes> = {
     Reorders: () => ReordersScreen,
   },
   menuItems: [
-    { group: 'materials', icon: Boxes, labelKey: 'materials.title', target: ['Items'] },
+    {
+      group: 'materials',
+      icon: Boxes,
+      labelKey: 'materials.title',
+      target: ['Items'],
+      isInUse: hasMaterials,
+    },
     {
       group: 'materials',
       icon: PackagePlus,
       labelKey: 'materials.receiveTitle',
       target: ['ReceiveStock'],
       op: 'receiveStock',
+      isInUse: hasMaterials,
     },
     {
       group: 'materials',
@@ -41,6 +49,7 @@ export const materialArea: AreaModule<MaterialRoutes> = {
       labelKey: 'materials.moveTitle',
       target: ['MoveStock'],
       op: 'moveStock',
+      isInUse: hasMaterials,
     },
     {
       group: 'materials',
@@ -48,6 +57,7 @@ export const materialArea: AreaModule<MaterialRoutes> = {
       labelKey: 'stockCount.title',
       target: ['CountStock'],
       op: 'countStock',
+      isInUse: hasMaterials,
     },
     {
       group: 'materials',
@@ -55,6 +65,7 @@ export const materialArea: AreaModule<MaterialRoutes> = {
       labelKey: 'reorders.title',
       target: ['Reorders'],
       roles: ['warehouse', 'manager'],
+      isInUse: hasMaterials,
     },
   ],
   homeSections: [{ order: 35, Component: ReorderSections, roles: ['warehouse'] }],

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { RecordHeading } from '@/components/layout/RecordHeading';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
@@ -40,10 +41,7 @@ function PoolCard({ pool, asksQuantity }: { pool: Pool; asksQuantity?: boolean }
   const availableCount = units.filter((unit) => unit.status === 'available').length;
   return (
     <Screen
-      title={pool.name}
-      subtitle={
-        pool.isDissolved ? undefined : t('pools.availability', { availableCount, total: units.length })
-      }
+      title={pool.isDissolved ? pool.name : t('pools.title')}
       isScrollable={false}
       headerActions={
         <>
@@ -70,6 +68,10 @@ function PoolCard({ pool, asksQuantity }: { pool: Pool; asksQuantity?: boolean }
             <EmptyState icon={POOL_ICON} title={t('pools.dissolved')} message={t('pools.dissolvedHint')} />
           ) : (
             <Column gap="md">
+              <RecordHeading
+                title={pool.name}
+                subtitle={t('pools.availability', { availableCount, total: units.length })}
+              />
               {handovers.map((handover) => (
                 <WaitingHandoverCard key={handover.id} handover={handover} />
               ))}

@@ -1,6 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
 
+import { hasProjects } from '@/domain/records/featureUse';
 import { TASK_ROLES } from '@/domain/roles';
 import type { AreaModule } from '@/screens/AreaModule';
 
@@ -26,8 +27,15 @@ export const projectArea: AreaModule<ProjectRoutes> = {
     TaskForm: () => TaskFormScreen,
   },
   menuItems: [
-    { group: 'work', icon: ClipboardList, labelKey: 'tasks.myTasks', target: ['Tasks'], roles: TASK_ROLES },
-    { group: 'work', icon: MapIcon, labelKey: 'projects.title', target: ['Projects'] },
+    {
+      group: 'work',
+      icon: ClipboardList,
+      labelKey: 'tasks.myTasks',
+      target: ['Tasks'],
+      roles: TASK_ROLES,
+      isInUse: hasProjects,
+    },
+    { group: 'work', icon: MapIcon, labelKey: 'projects.title', target: ['Projects'], isInUse: hasProjects },
   ],
   homeSections: [{ order: 55, Component: MyTasksSection, roles: TASK_ROLES }],
   backgroundComponents: [TaskSheetPrefetcher],

@@ -10,6 +10,7 @@ import { Grid } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import { RENTAL_ICON, TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { sizes } from '@/components/theme/tokens';
 import { getVendorReturnError } from '@/domain/rentals/rentalChecks';
 import { isOnRent, isReturnedToVendor } from '@/domain/tools/toolStatus';
 import type { RentedTool, Tool } from '@/domain/tools/types';
@@ -39,7 +40,7 @@ function RentalActions({ tool }: { tool: RentedTool }) {
   const returnProps = { icon: TOOL_STATUS_ICONS.returned_to_vendor, label: t('operations.returnToVendor') };
   return (
     <>
-      <Grid>
+      <Grid minColumnWidth={sizes.column}>
         <Button
           variant="secondary"
           isCompact

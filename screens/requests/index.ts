@@ -1,5 +1,6 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 
+import { hasProjects } from '@/domain/records/featureUse';
 import { ANSWER_ROLES } from '@/domain/requests/requestRules';
 import type { AreaModule } from '@/screens/AreaModule';
 
@@ -18,6 +19,15 @@ export const requestArea: AreaModule<RequestRoutes> = {
     NewRequest: () => NewRequestScreen,
     EditRequest: () => EditRequestScreen,
   },
-  menuItems: [{ group: 'work', icon: ClipboardPen, labelKey: 'requests.title', target: ['Requests'], roles }],
+  menuItems: [
+    {
+      group: 'work',
+      icon: ClipboardPen,
+      labelKey: 'requests.title',
+      target: ['Requests'],
+      roles,
+      isInUse: hasProjects,
+    },
+  ],
   homeSections: [{ order: 47, Component: OpenRequestsSection, roles }],
 };

@@ -42,17 +42,19 @@ export function SignedLineCard({ line, quantity, onAccept, onReject }: SignedLin
           {!reason && <LoanTermPills terms={{ jobsitePlaceId: line.jobsitePlaceId }} />}
         </>
       }
-      trailing={
-        <CustodyButton
-          action={reason ? 'accept' : 'reject'}
-          icon={undefined}
-          variant="secondary"
-          isCompact
-          subjectName={tool.name}
-          onPress={reason ? onAccept : onReject}
-        />
+      footer={
+        <>
+          {!!reason && <AppText>{reason}</AppText>}
+          <CustodyButton
+            action={reason ? 'accept' : 'reject'}
+            icon={undefined}
+            variant="secondary"
+            isCompact
+            subjectName={tool.name}
+            onPress={reason ? onAccept : onReject}
+          />
+        </>
       }
-      footer={!!reason && <AppText>{reason}</AppText>}
     />
   );
 }

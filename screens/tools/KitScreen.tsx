@@ -11,6 +11,8 @@ import { Button } from '@/components/forms/Button';
 import { IconButton } from '@/components/forms/IconButton';
 import { CardList } from '@/components/layout/CardList';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { RecordHeading } from '@/components/layout/RecordHeading';
+import { Column } from '@/components/layout/Stack';
 import { getTransferError } from '@/domain/custody/custodyChecks';
 import { listKitLocationNames } from '@/domain/kits/operations';
 import { sortByText } from '@/domain/text';
@@ -55,8 +57,7 @@ export function KitScreen({ navigation, route }: ScreenProps<'Kit'>) {
   if (!kit) return <MissingRecordScreen title={t('kits.kit')} />;
   return (
     <SelectableToolsScreen
-      title={kit.name}
-      subtitle={t('tools.toolCount', { count: tools.length })}
+      title={t('kits.kit')}
       isScrollable={false}
       {...describeLoadedList(tools)}
       headerActions={
@@ -87,7 +88,12 @@ export function KitScreen({ navigation, route }: ScreenProps<'Kit'>) {
       <CardList
         data={tools}
         renderItem={({ item }) => <ToolListCard tool={item} />}
-        ListHeaderComponent={tools.length > 0 ? <KitCondition kitId={kitId} tools={tools} /> : null}
+        ListHeaderComponent={
+          <Column>
+            <RecordHeading title={kit.name} subtitle={t('tools.toolCount', { count: tools.length })} />
+            {tools.length > 0 && <KitCondition kitId={kitId} tools={tools} />}
+          </Column>
+        }
         ListEmptyComponent={
           <EmptyState icon={BriefcaseBusiness} title={t('kits.empty')} message={t('kits.emptyHint')} />
         }

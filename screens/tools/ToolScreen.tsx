@@ -3,8 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/feedback/Notice';
-import { Button } from '@/components/forms/Button';
+import { OlderPageFooter } from '@/components/feedback/OlderPageFooter';
 import { IconButton } from '@/components/forms/IconButton';
 import { AppText } from '@/components/layout/AppText';
 import { CardList } from '@/components/layout/CardList';
@@ -45,25 +44,20 @@ import { RetiredLabelScreen } from './RetiredLabelScreen';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
   const { t } = useTranslation();
-  const { events, hasOlderPage, isFetching, hasFailed, fetchOlderPage } = history;
+  const { events, hasOlderPage } = history;
   return (
-    <Column>
+    <>
       {events.length === 0 && (
         <AppText variant="caption">
           {t(hasOlderPage ? 'toolCard.noRecentHistory' : 'toolCard.noHistory')}
         </AppText>
       )}
-      {hasFailed && <Notice tone="warning" message={t('toolCard.historyOffline')} />}
-      {hasOlderPage && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('toolCard.olderHistory')}
-          isLoading={isFetching}
-          onPress={fetchOlderPage}
-        />
-      )}
-    </Column>
+      <OlderPageFooter
+        pager={history}
+        label={t('toolCard.olderHistory')}
+        failureMessage={t('toolCard.historyOffline')}
+      />
+    </>
   );
 }
 
@@ -125,10 +119,10 @@ function ToolCard({ tool }: { tool: Tool }) {
             <ToolSummary tool={tool} />
             <ToolNotices tool={tool} events={history.events} />
             <ToolHandoverNotice tool={tool} />
-            {!!tool.rentalVendor && <ToolRentalNotice tool={tool} />}
-            <ToolLoanActions tool={tool} />
-            <ToolInspectionSection tool={tool} />
             <ToolTagSection tool={tool} />
+            {!!tool.rentalVendor && <ToolRentalNotice tool={tool} />}
+            <ToolInspectionSection tool={tool} />
+            <ToolLoanActions tool={tool} />
             <ToolConditionActions tool={tool} />
             <ToolRepairSection tool={tool} />
             <ToolDetailsCard tool={tool} />

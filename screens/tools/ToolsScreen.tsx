@@ -9,6 +9,8 @@ import { Grid } from '@/components/layout/Stack';
 import { Touchable } from '@/components/layout/Touchable';
 import { colors, radii, spacing } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
+import { hasKits } from '@/domain/records/featureUse';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
 
 import { EmptyCatalog } from './EmptyCatalog';
@@ -37,6 +39,7 @@ export function ToolsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useCanEditCatalog('registerTool');
+  const showsKits = useRecordSelector(hasKits);
   return (
     <ToolSearchScreen
       title={t('tools.title')}
@@ -52,10 +55,10 @@ export function ToolsScreen() {
         )
       }
       listHeader={
-        <Grid minColumnWidth={90}>
+        <Grid minColumnWidth={84}>
           <GroupingTile groupBy="people" />
           <GroupingTile groupBy="places" />
-          <GroupingTile groupBy="kits" />
+          {showsKits && <GroupingTile groupBy="kits" />}
         </Grid>
       }
       emptyState={<EmptyCatalog />}
@@ -68,7 +71,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.cardGap,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.cardGap,
     borderRadius: radii.card,
   },
 });

@@ -1,6 +1,8 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 
+import { hasKits } from '@/domain/records/featureUse';
+import { hasRole } from '@/domain/roles';
 import { APP_CATALOG_ROLES } from '@/hooks/useCanEditCatalog';
 import type { AreaModule } from '@/screens/AreaModule';
 
@@ -42,6 +44,8 @@ export const toolArea: AreaModule<ToolRoutes> = {
       icon: BriefcaseBusiness,
       labelKey: 'tools.groups.kits.title',
       target: ['ToolGroups', { groupBy: 'kits' }],
+      // The first kit is created on that screen.
+      isInUse: (source, user) => hasKits(source) || hasRole(user, ...APP_CATALOG_ROLES),
     },
   ],
   homeSections: [{ order: 15, Component: EmptyCatalogSection, op: 'registerTool' }],

@@ -11,6 +11,7 @@ import { CardList } from '@/components/layout/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Grid } from '@/components/layout/Stack';
+import { sizes } from '@/components/theme/tokens';
 import type { RecordReader } from '@/domain/records/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
@@ -93,7 +94,7 @@ export function InboxScreen() {
       headerActions={rows[0]?.type !== 'empty' && <IconButton variant="onBrand" {...scanCodeProps} />}
       footer={
         inboxLines.length > 0 && (
-          <Grid>
+          <Grid minColumnWidth={sizes.column}>
             <ScanToCheckButton />
             <CustodyButton
               action="accept"

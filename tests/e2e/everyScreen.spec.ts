@@ -6,8 +6,8 @@ import { seedSampleCompany } from '@/tests/support/emulator';
 import { expect, findButton, findText, openRoute, signInAs, test } from './support/fixtures';
 import {
   listAxeViolations,
-  listClippedTexts,
   listScreenTexts,
+  listTextLayoutViolations,
   listUndersizedElements,
 } from './support/screenAudits';
 import { listScreenVisits } from './support/screenCatalog';
@@ -56,7 +56,7 @@ async function listScreenViolations(page, vocabulary) {
     ...unknownWords.map((word) => `Untranslated: ${word}`),
     ...axeViolations,
     ...(await listUndersizedElements(page)),
-    ...(await listClippedTexts(page, LARGE_FONT_SCALE)),
+    ...(await listTextLayoutViolations(page, LARGE_FONT_SCALE)),
   ];
 }
 
@@ -70,7 +70,7 @@ test('acceptance 11: after switching to Spanish, every screen is in Spanish and 
   const page = await openPhone({
     company,
     userId: 'manager',
-    viewport: { width: 360, height: 640 },
+    viewport: { width: 320, height: 640 },
     reducedMotion: 'reduce',
   });
   const violations = [];

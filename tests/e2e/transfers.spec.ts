@@ -168,7 +168,9 @@ test('crew return, cancel and ask; the warehouse checks off, checks in and hands
   await findButton(warehouse, 'To: Main warehouse').click();
   await warehouse.getByRole('radio', { name: /Tool crib/ }).click();
   await findButton(warehouse, 'Confirm check-in').click();
-  await expect(findText(warehouse, 'No returns waiting')).toBeVisible();
+  await warehouse.getByRole('tab', { name: 'Home' }).click();
+  await expect(findText(warehouse, 'Tools by status')).toBeVisible();
+  await expect(findText(warehouse, /^Pending returns/)).toBeHidden();
 
   await openRoute(warehouse, 'Notifications');
   await warehouse.getByRole('button', { name: /Alex Crew is asking for Drill 1/ }).click();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/forms/Button';
 import { Grid } from '@/components/layout/Stack';
 import { TOOL_STATUS_ICONS } from '@/components/theme/icons';
+import { sizes } from '@/components/theme/tokens';
 import { getRepairError } from '@/domain/condition/lifecycle';
 import { getDamageReportError, getMissingReportError } from '@/domain/condition/reportChecks';
 import { acceptsUserContent } from '@/domain/operations/defineOperation';
@@ -53,7 +54,7 @@ export function ToolConditionActions({ tool }: { tool: Tool }) {
   if (actions.length === 0) return null;
   return (
     <>
-      <Grid>
+      <Grid minColumnWidth={sizes.column}>
         {actions.map(({ op, icon, onPress }) => (
           <Button
             key={op}

@@ -90,7 +90,7 @@ export function ToolFields({ toolForm, toolPhotos, children }: PropsWithChildren
           ))}
         </RowGroup>
       )}
-      <Grid>
+      <Grid minColumnWidth={sizes.column}>
         {(['make', 'model'] as const).map((field) => (
           <FormTextField
             key={field}

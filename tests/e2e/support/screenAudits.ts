@@ -31,13 +31,32 @@ export function listUndersizedElements(page) {
   );
 }
 
-/** Enlarges all text by `fontScale`, as the phone's setting does, and lists the text that is then cut off. */
-export function listClippedTexts(page, fontScale) {
+/**
+ * Lists the words that are broken across lines, then enlarges all text by `fontScale`, as the phone's setting does,
+ * and lists broken words and clipped text. The web build has no `fontScale`, so `Grid` columns are scaled here too.
+ */
+export function listTextLayoutViolations(page, fontScale) {
   return page.evaluate((scale) => {
     const texts = [...document.querySelectorAll('#root div[dir="auto"], #root [role="heading"]')].filter(
       (text) => text.checkVisibility(),
     );
-    const originalStyles = texts.map((text) => text.style.cssText);
+
+    function listBrokenWords(text) {
+      const range = new Range();
+      return [...text.childNodes].flatMap((node) =>
+        [...(node.nodeValue ?? '').matchAll(/\p{L}{2,}/gu)].flatMap(({ 0: word, index }) => {
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const lineTops = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+          return lineTops.size > 1 ? [word] : [];
+        }),
+      );
+    }
+
+    const violations = texts.flatMap(listBrokenWords).map((word) => `Broken word: ${word}`);
+    const columns = [...document.querySelectorAll('#root [style^="flex-basis"]')];
+    const originalStyles = new Map([...texts, ...columns].map((element) => [element, element.style.cssText]));
+    for (const { style } of columns) style.flexBasis = `${parseFloat(style.flexBasis) * scale}px`;
     const metrics = texts
       .map((text) => getComputedStyle(text))
       .map(({ fontSize, lineHeight }) => [fontSize, lineHeight].map(parseFloat));
@@ -56,8 +75,13 @@ export function listClippedTexts(page, fontScale) {
       return false;
     }
 
-    const clippedTexts = texts.filter(isClipped).map((text) => `Clipped at ${scale}x: ${text.textContent}`);
-    texts.forEach((text, index) => (text.style.cssText = originalStyles[index]));
-    return clippedTexts;
+    // The titles of screens and sheets have a `maxFontSizeMultiplier`, which the web build ignores.
+    const fullyScaledTexts = texts.filter((text) => text.tagName !== 'H1');
+    violations.push(
+      ...fullyScaledTexts.flatMap(listBrokenWords).map((word) => `Broken word at ${scale}x: ${word}`),
+      ...texts.filter(isClipped).map((text) => `Clipped at ${scale}x: ${text.textContent}`),
+    );
+    for (const [element, cssText] of originalStyles) element.style.cssText = cssText;
+    return violations;
   }, fontScale);
 }
