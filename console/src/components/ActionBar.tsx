@@ -1,4 +1,4 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 
 import { RowMenu, type RowAction } from '@/console/src/tables/RowMenu';
 
@@ -14,16 +14,13 @@ interface ActionBarProps {
 /** Shows the first of `actions` as buttons, and the rest in a menu. A destructive action is always in the menu. */
 export function ActionBar({ subjectName, actions, maxButtonCount }: ActionBarProps) {
   const offeredActions = compact(actions);
-  const [buttonActions, menuActions] = partition(
-    offeredActions,
-    (action) => !action.isDestructive && offeredActions.indexOf(action) < maxButtonCount,
-  );
+  const buttonActions = offeredActions.filter((action) => !action.isDestructive).slice(0, maxButtonCount);
   return (
     <>
       {buttonActions.map((action) => (
         <ActionButton key={action.label} action={action} />
       ))}
-      <RowMenu rowName={subjectName} actions={menuActions} />
+      <RowMenu rowName={subjectName} actions={difference(offeredActions, buttonActions)} />
     </>
   );
 }

@@ -1,8 +1,10 @@
-import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { Button, Modal, Stack, Text } from '@mantine/core';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DialogProps } from '@/console/src/hooks/useDialog';
+
+import { DialogFooter } from './DialogFooter';
 
 export function Dialog({
   title,
@@ -54,7 +56,7 @@ export function ConfirmDialog({
     <Dialog title={title} onClose={onClose}>
       <Text>{message}</Text>
       {children}
-      <Group justify="flex-end" gap="xs">
+      <DialogFooter>
         <Button variant="default" onClick={onClose} data-autofocus>
           {t('common.cancel')}
         </Button>
@@ -65,7 +67,7 @@ export function ConfirmDialog({
         >
           {confirmLabel}
         </Button>
-      </Group>
+      </DialogFooter>
     </Dialog>
   );
 }

@@ -27,7 +27,7 @@ export function Notice({ tone, text, action }: NoticeProps) {
         <Text
           size="sm"
           fw={500}
-          flex="1 1 180px"
+          flex="1 1 11.25rem"
           style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}
         >
           {text}

@@ -1,4 +1,4 @@
-import { Anchor, Image, Text } from '@mantine/core';
+import { Anchor, Image, Skeleton, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '@/domain/photos/photos';
@@ -17,10 +17,11 @@ export function PhotoLink({
   const { t } = useTranslation();
   const { uri, status } = usePhotoUri(source, 'original');
   const missingText = t(source.url ? 'photos.unavailable' : 'photos.pending');
+  if (!uri && status === 'loading') return <Skeleton w={size} h={size} radius="sm" flex="none" />;
   if (!uri)
     return (
       <Text size="sm" c="dimmed">
-        {status === 'loading' ? t('common.loading') : missingText}
+        {missingText}
       </Text>
     );
   return (

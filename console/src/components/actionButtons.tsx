@@ -22,7 +22,6 @@ export function ImportButton({ type }: { type: ImportRecordType }) {
   );
 }
 
-/** Opens the Labels page for the records with `ids`, or for all of the type. */
 const PRINT_TEXT_KEYS = {
   tool: 'console.labels.print',
   bin: 'console.labels.print',
@@ -31,10 +30,17 @@ const PRINT_TEXT_KEYS = {
   user: 'console.labels.printBadges',
 } as const;
 
+/** Opens the Labels page for the records with `ids`, or for all of the type. */
 export function PrintLabelsButton({ type, ids }: { type: keyof typeof PRINT_TEXT_KEYS; ids?: string[] }) {
   const { t } = useTranslation();
   return (
-    <Button component={Link} to={`/labels?type=${type}`} state={ids} leftSection={<QrCode size={16} />}>
+    <Button
+      component={Link}
+      to={`/labels?type=${type}`}
+      state={ids}
+      variant="default"
+      leftSection={<QrCode size={16} />}
+    >
       {t(PRINT_TEXT_KEYS[type])}
     </Button>
   );

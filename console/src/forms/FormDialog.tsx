@@ -1,9 +1,10 @@
-import { Button, Group, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { Notice } from '@/console/src/components/Notice';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useLeaveBlocker } from '@/console/src/hooks/useLeaveBlocker';
@@ -63,26 +64,31 @@ export function FormDialog<Input extends FieldValues, Output>({
       <form noValidate onSubmit={submitForm}>
         <Stack>
           {children}
-          {failure && <Notice tone="danger" text={formatFailure(t, failure)} />}
-          {isConfirmingDiscard && (
-            <Notice
-              tone="warning"
-              text={t('common.discardTitle')}
-              action={
-                <Button color="danger" onClick={discardChanges} autoFocus>
-                  {t('common.discard')}
-                </Button>
-              }
-            />
-          )}
-          <Group justify="flex-end" gap="xs" mt="xs">
+          <DialogFooter
+            notices={
+              <>
+                {failure && <Notice tone="danger" text={formatFailure(t, failure)} />}
+                {isConfirmingDiscard && (
+                  <Notice
+                    tone="warning"
+                    text={t('common.discardTitle')}
+                    action={
+                      <Button color="danger" onClick={discardChanges} autoFocus>
+                        {t('common.discard')}
+                      </Button>
+                    }
+                  />
+                )}
+              </>
+            }
+          >
             <Button variant="default" onClick={isConfirmingDiscard ? keepEditing : requestClose}>
               {t(isConfirmingDiscard ? 'common.keepEditing' : 'common.cancel')}
             </Button>
             <Button type="submit" loading={isSubmitting} disabled={isSubmitDisabled}>
               {submitLabel ?? t('common.save')}
             </Button>
-          </Group>
+          </DialogFooter>
         </Stack>
       </form>
     </Dialog>

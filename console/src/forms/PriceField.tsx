@@ -1,4 +1,4 @@
-import { ActionIcon, Button, Group, Stack, Text } from '@mantine/core';
+import { ActionIcon, Button, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Plus, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
@@ -38,25 +38,27 @@ export function PriceField<Input extends PriceFormTexts, Output>({
     <Stack gap="xs" role="group" aria-label={t('prices.history')}>
       {fields.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((row, index) => (
         <Group key={row.id} gap="xs" align="flex-start" wrap="nowrap">
-          <TextField
-            control={control}
-            name={`prices.${index}.amountCents`}
-            label={label}
-            inputMode="decimal"
-            placeholder={hasStoredRows ? t('prices.none') : undefined}
-            isOptional={!hasStoredRows}
-          />
-          <TextField
-            control={control}
-            name={`prices.${index}.effectiveDate`}
-            label={t('prices.effectiveDate')}
-            type="date"
-          />
+          <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="xs" flex={1}>
+            <TextField
+              control={control}
+              name={`prices.${index}.amountCents`}
+              label={label}
+              inputMode="decimal"
+              placeholder={hasStoredRows ? t('prices.none') : undefined}
+              isOptional={!hasStoredRows}
+            />
+            <TextField
+              control={control}
+              name={`prices.${index}.effectiveDate`}
+              label={t('prices.effectiveDate')}
+              type="date"
+            />
+          </SimpleGrid>
           {(row.isStored || fields.length > 1) && (
             <ActionIcon
               variant="subtle"
               size="lg"
-              mt={26}
+              mt={28}
               aria-label={t('prices.remove')}
               title={t('prices.remove')}
               onClick={() => remove(index)}

@@ -1,8 +1,9 @@
-import { Button, Group, Radio, Stack } from '@mantine/core';
+import { Button, Radio, Stack } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { Notice } from '@/console/src/components/Notice';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
@@ -67,14 +68,14 @@ export function MergeDialog({
       ) : (
         pair && <MergePreview {...pair} />
       )}
-      <Group justify="flex-end" gap="xs">
+      <DialogFooter>
         <Button variant="default" onClick={onClose}>
           {t('common.cancel')}
         </Button>
         <Button disabled={!pair || !!failure} loading={isSubmitting} onClick={submitMerge}>
           {t('operations.mergeTools')}
         </Button>
-      </Group>
+      </DialogFooter>
     </Dialog>
   );
 }

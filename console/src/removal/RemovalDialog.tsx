@@ -1,9 +1,10 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { compact } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { Notice } from '@/console/src/components/Notice';
 import { MoveToolsDialog } from '@/console/src/custody/MoveToolsDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
@@ -100,7 +101,7 @@ export function RemovalDialog({ collection, ids, onClose }: DialogProps & Remova
       )}
       <TextList texts={effects} />
       {!isPermitted && <Notice tone="info" text={t('console.removal.remainders.managerOnly')} />}
-      <Group justify="flex-end" gap="xs">
+      <DialogFooter>
         <Button variant="default" onClick={onClose} data-autofocus>
           {t('common.cancel')}
         </Button>
@@ -114,7 +115,7 @@ export function RemovalDialog({ collection, ids, onClose }: DialogProps & Remova
             {t(`console.removal.actions.${kind}`)}
           </Button>
         )}
-      </Group>
+      </DialogFooter>
     </Dialog>
   );
 }

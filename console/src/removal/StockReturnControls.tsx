@@ -42,7 +42,7 @@ export function StockReturnControls({ placeId, bins }: { placeId: string; bins: 
         data={warehouses}
         value={warehouseId}
         onChange={setWarehouseId}
-        flex="1 1 200px"
+        flex="1 1 12.5rem"
       />
       <Button loading={isSubmitting} onClick={() => returnStock(warehouseId)}>
         {t('console.removal.remainders.moveStock')}

@@ -3,6 +3,7 @@ import { Columns3 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
 import { getColumnKey, type Column } from './columns';
+import { ToolbarButton } from './ToolbarButton';
 import type { ColumnChoice } from './useColumnChoice';
 
 interface ColumnMenuProps<Row> extends ColumnChoice<Row> {
@@ -19,9 +20,7 @@ export function ColumnMenu<Row>({
   return (
     <Popover position="bottom-end" shadow="md" trapFocus returnFocus>
       <Popover.Target>
-        <Button variant="default" leftSection={<Columns3 size={16} />}>
-          {t('console.table.columns')}
-        </Button>
+        <ToolbarButton icon={Columns3} label={t('console.table.columns')} />
       </Popover.Target>
       <Popover.Dropdown p={0} maw={320}>
         <Stack gap="xs" p="sm" mah="55dvh" style={{ overflowY: 'auto', overflowWrap: 'anywhere' }}>

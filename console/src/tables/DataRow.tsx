@@ -90,7 +90,7 @@ export function DataRow<Row>({
           <Table.Td
             key={getColumnKey(column)}
             title={text}
-            data-wrapped={isWrapped}
+            data-wrapped={columnIndex === 0 || isWrapped}
             ta={isNumericColumn(column) ? 'right' : undefined}
             fw={columnIndex === 0 ? 600 : undefined}
           >

@@ -12,6 +12,7 @@ import { formatTableCsv } from '@/console/src/export/formatCsv';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import type { Column } from './columns';
+import { ToolbarButton } from './ToolbarButton';
 
 const FILE_WRITERS = { xlsx: createWorkbook, csv: formatTableCsv };
 
@@ -44,15 +45,13 @@ export function ExportButton<Row>({ label, rows, columns, listMemberRows }: Expo
   });
   return (
     <Button.Group>
-      <Button
-        variant="default"
-        leftSection={<Download size={16} />}
+      <ToolbarButton
+        icon={Download}
+        label={t('console.table.exportXlsx')}
         disabled={isDisabled}
         loading={download.isPending}
         onClick={() => download.mutate('xlsx')}
-      >
-        {t('console.table.exportXlsx')}
-      </Button>
+      />
       <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
         <Menu.Target>
           <Button

@@ -13,7 +13,7 @@ export function FilterSelect({ name, label, data }: { name: string; label: strin
       data={data}
       value={value}
       onChange={setValue}
-      flex="1 1 140px"
+      flex="1 1 8rem"
       maw={{ sm: 220 }}
     />
   );

@@ -1,4 +1,5 @@
 import { ActionIcon, Menu } from '@mantine/core';
+import { sortBy } from 'es-toolkit';
 import { Ellipsis, type LucideIcon } from 'lucide-react';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ export function RowMenu({ rowName, actions }: { rowName: string; actions: RowAct
   const { t } = useTranslation();
   const buttonRef = useRef<HTMLButtonElement>(null);
   if (actions.length === 0) return null;
+  const sortedActions = sortBy(actions, [({ isDestructive = false }) => isDestructive]);
   return (
     <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false} returnFocus={false}>
       <Menu.Target>
@@ -27,7 +29,7 @@ export function RowMenu({ rowName, actions }: { rowName: string; actions: RowAct
         </ActionIcon>
       </Menu.Target>
       <Menu.Dropdown>
-        {actions.map(({ label, icon: Icon, isDestructive, onSelect }) => (
+        {sortedActions.map(({ label, icon: Icon, isDestructive, onSelect }) => (
           <Menu.Item
             key={label}
             leftSection={<Icon size={16} />}

@@ -19,7 +19,7 @@ export function TableSearchField({ query, setQuery, flushQuery }: TableQuery) {
       onBlur={flushQuery}
       // A handheld scanner ends a code with Enter, and its next code replaces the selected text.
       onKeyDown={(event) => event.key === 'Enter' && event.currentTarget.select()}
-      flex="1 1 180px"
+      flex="1 1 11.25rem"
       maw={{ sm: 280 }}
     />
   );

@@ -1,4 +1,4 @@
-import { Box, Checkbox, Group, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import { Box, Checkbox, Group, Table, UnstyledButton, useMatches, VisuallyHidden } from '@mantine/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { sumBy } from 'es-toolkit';
 import { ArrowDown, ArrowUp } from 'lucide-react';
@@ -12,6 +12,8 @@ import { DataRow, getRowHeight, type RowBehavior } from './DataRow';
 import { hasTotals, TotalsRow } from './TotalsRow';
 
 const CONTROL_COLUMN_WIDTH = 48;
+/** Leaves part of the second column in view on a phone. */
+const NARROW_FIRST_COLUMN_WIDTH = 160;
 
 export interface SortOrder {
   /** An index into the visible columns. */
@@ -51,7 +53,13 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
     [query, sortOrder.columnIndex, sortOrder.isDescending],
   );
   const virtualRows = virtualizer.getVirtualItems();
-  const totalWidth = sumBy(columns, (column) => column.width ?? DEFAULT_COLUMN_WIDTH);
+  const isNarrow = useMatches({ base: true, xs: false }, { getInitialValueInEffect: false });
+  const getWidth = (column: Column<Row>) =>
+    Math.min(
+      column.width ?? DEFAULT_COLUMN_WIDTH,
+      isNarrow && column === columns[0] ? NARROW_FIRST_COLUMN_WIDTH : Infinity,
+    );
+  const totalWidth = sumBy(columns, getWidth);
   const isAllSelected = !!selection && rows.every((row) => selection.selectedIds.has(row.id));
   const SortIcon = sortOrder.isDescending ? ArrowDown : ArrowUp;
 
@@ -69,7 +77,7 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
       tabIndex={0}
       pos="absolute"
       inset={0}
-      style={{ overflow: 'auto', overflowAnchor: 'none', outlineOffset: -2 }}
+      className="table-viewport"
     >
       <Table
         className="data-table"
@@ -96,13 +104,12 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
               </Table.Th>
             )}
             {columns.map((column, columnIndex) => {
-              const { header, width = DEFAULT_COLUMN_WIDTH } = column;
               const isSorted = sortOrder.columnIndex === columnIndex;
               const direction = sortOrder.isDescending ? 'descending' : 'ascending';
               return (
                 <Table.Th
                   key={getColumnKey(column)}
-                  w={`${(100 * width) / totalWidth}%`}
+                  w={`${(100 * getWidth(column)) / totalWidth}%`}
                   aria-sort={isSorted ? direction : undefined}
                 >
                   <UnstyledButton
@@ -117,7 +124,7 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
                       wrap="nowrap"
                       justify={isNumericColumn(column) ? 'flex-end' : undefined}
                     >
-                      {header}
+                      {column.header}
                       {isSorted && <SortIcon size={14} />}
                     </Group>
                   </UnstyledButton>

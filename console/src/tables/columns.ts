@@ -34,7 +34,7 @@ export interface Column<Row> {
   width?: number;
   /** Adds the sum over the matching rows to the totals row. */
   hasTotal?: boolean;
-  /** Long text takes several lines instead of being cut off. */
+  /** Long text takes several lines instead of being cut off, as it always does in the first column. */
   isWrapped?: boolean;
   /** Searched and exported, but not shown unless the user chooses it. */
   isHidden?: boolean;

@@ -1,3 +1,13 @@
+/* A shadow at the right edge says that more columns follow. The first layer covers it once they are in view. */
+.table-viewport {
+  overflow: auto;
+  overflow-anchor: none;
+  outline-offset: -2px;
+  background:
+    linear-gradient(var(--mantine-color-body) 0 0) right / 20px 100% no-repeat local,
+    linear-gradient(to left, var(--color-border), transparent) right / 20px 100% no-repeat;
+}
+
 .data-table[data-dense] {
   font-size: 0.8125rem;
   line-height: 1.2;
@@ -8,10 +18,10 @@
 }
 
 .data-table[data-dense] .row-button {
-  height: 40px;
+  min-height: 2.5rem;
 }
 
-.data-table[data-dense] td[data-wrapped] {
+.data-table[data-dense] td[data-wrapped]:not(:has(> .row-button)) {
   padding-block: 4px;
 }
 

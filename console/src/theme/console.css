@@ -29,6 +29,33 @@ body {
 
 .mantine-Modal-content {
   overflow-wrap: anywhere;
+  scroll-padding-block: 5rem;
+}
+
+/* Mantine cuts off the options and labels that do not fit one line. */
+.mantine-SegmentedControl-root {
+  flex-wrap: wrap;
+  max-width: 100%;
+}
+
+.mantine-Button-root {
+  max-width: 100%;
+}
+
+.mantine-Button-label {
+  white-space: normal;
+  overflow-wrap: normal;
+}
+
+/* A long form scrolls behind its buttons. */
+.dialog-footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  margin: 0 calc(-1 * var(--mb-padding)) calc(-1 * var(--mb-padding));
+  padding: var(--mantine-spacing-sm) var(--mb-padding);
+  border-top: 1px solid var(--color-border);
+  background: var(--color-page);
 }
 
 /* A toast takes the part of the header that has no controls. */
@@ -140,12 +167,12 @@ body {
 
 .row-button {
   display: block;
-  overflow: hidden;
   width: 100%;
-  height: 44px;
+  min-height: 2.75rem;
+  padding-block: 4px;
   font: inherit;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  white-space: normal;
+  overflow-wrap: anywhere;
 }
 
 a.row-button {
@@ -172,6 +199,10 @@ a.row-button {
   padding-block: 6px;
   white-space: normal;
   overflow-wrap: anywhere;
+}
+
+.data-table tbody tr td:has(> .row-button) {
+  padding-block: 0;
 }
 
 .chart-row {

@@ -34,6 +34,7 @@ export default {
   },
   jobs: {
     add: 'Add a job',
+    edit: 'Edit job',
     empty: 'No jobs yet',
     emptyHint:
       'Add a job so that crews can send tools to it, take materials for it and pin tasks on its plans.',

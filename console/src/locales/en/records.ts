@@ -80,6 +80,7 @@ export default {
     add: 'Add a place',
     edit: 'Edit place',
     parent: 'Inside',
+    noShopHint: 'Once a manager has added a repair shop under Places, tools can be sent to it.',
     responsible: 'Responsible',
     responsibleHint: 'Accepts the tools that are sent here and answers for them.',
   },

@@ -46,7 +46,7 @@ export default {
     },
     recovery: {
       title: 'Tools to recover',
-      description: 'Still with people who have left. Check each one in with the app.',
+      description: 'Still with people who have left. Open a person to move everything.',
       emptyHint: 'Nobody who has left still has tools.',
     },
     history: {
@@ -65,7 +65,7 @@ export default {
       emptyHint: 'No materials were taken in this period.',
     },
     certifications: {
-      title: 'Certifications',
+      title: 'Certification cards',
       description: 'Everyone’s current cards and when they expire.',
       emptyHint: 'People submit their cards in the app.',
     },

@@ -76,8 +76,8 @@ export default {
   table: {
     rowCount_one: '{{count, number}} row',
     rowCount_other: '{{count, number}} rows',
-    selectedCount_one: '{{count, number}} selected',
-    selectedCount_other: '{{count, number}} selected',
+    selectedCount_one: '{{count, number}} row selected',
+    selectedCount_other: '{{count, number}} rows selected',
     selectAll: 'Select all rows',
     selectRow: 'Select {{name}}',
     actions: 'Actions',
@@ -96,7 +96,7 @@ export default {
       'Only the first {{limit, number}} rows are printed. Totals count every row. Export the table to get them all.',
     noMatchesHint: 'Check the spelling, or clear the search and filters.',
   },
-  repairFilters: { open: 'Not back yet', late: 'Late', onRent: 'On rent', ending: 'Ending or overdue' },
+  repairFilters: { open: 'Not back yet', late: 'Late', onRent: 'Rented', ending: 'Ending or overdue' },
   toolTable: {
     unitCount_one: '{{count, number}} unit',
     unitCount_other: '{{count, number}} units',

@@ -2,7 +2,7 @@ import type en from '@/console/src/locales/en/cards';
 
 export default {
   cards: {
-    add: 'Agregar una tarjeta',
+    add: 'Agregar tarjeta',
     edit: 'Editar tarjeta',
     person: 'Persona',
     emptyHint:

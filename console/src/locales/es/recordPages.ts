@@ -13,7 +13,7 @@ export default {
     pool: 'Lote',
     unitHint:
       'Esta herramienta se controla por cantidad, así que su registro representa a cualquiera de su lote. Muévela desde la página del lote.',
-    addArea: 'Agregar un área',
+    addArea: 'Agregar área',
     printHoldings: 'Imprimir lista para firmar',
   },
   history: {
@@ -33,7 +33,8 @@ export default {
     partial: 'Solo las entradas más recientes',
   },
   jobs: {
-    add: 'Agregar una obra',
+    add: 'Agregar obra',
+    edit: 'Editar obra',
     empty: 'Aún no hay obras',
     emptyHint:
       'Agrega una obra para que las cuadrillas le envíen herramientas, tomen materiales y marquen tareas en sus planos.',

@@ -82,6 +82,7 @@ export default {
     add: 'Agregar lugar',
     edit: 'Editar lugar',
     parent: 'Dentro de',
+    noShopHint: 'Cuando un gerente agregue un taller en Lugares, se le podrán enviar herramientas.',
     responsible: 'Responsable',
     responsibleHint: 'Acepta las herramientas que se envían aquí y responde por ellas.',
   },

@@ -48,7 +48,7 @@ export default {
     },
     recovery: {
       title: 'Herramientas por recuperar',
-      description: 'Siguen con personas que ya se fueron. Dales entrada con la app.',
+      description: 'Siguen con personas que ya se fueron. Abre a la persona para mover todo.',
       emptyHint: 'Nadie que se haya ido tiene herramientas.',
     },
     history: {
@@ -67,7 +67,7 @@ export default {
       emptyHint: 'No se tomaron materiales en este periodo.',
     },
     certifications: {
-      title: 'Certificaciones',
+      title: 'Tarjetas de certificación',
       description: 'Las tarjetas actuales de todos y cuándo vencen.',
       emptyHint: 'El personal envía sus tarjetas desde la app.',
     },

@@ -81,8 +81,8 @@ export default {
   table: {
     rowCount_one: '{{count, number}} fila',
     rowCount_other: '{{count, number}} filas',
-    selectedCount_one: '{{count, number}} en la selección',
-    selectedCount_other: '{{count, number}} en la selección',
+    selectedCount_one: '{{count, number}} fila seleccionada',
+    selectedCount_other: '{{count, number}} filas seleccionadas',
     selectAll: 'Seleccionar todas las filas',
     selectRow: 'Seleccionar {{name}}',
     actions: 'Acciones',
@@ -104,8 +104,8 @@ export default {
   repairFilters: {
     open: 'Sin regresar',
     late: 'Atrasada',
-    onRent: 'En renta',
-    ending: 'Vencida o por vencer',
+    onRent: 'Rentada',
+    ending: 'Vencida o por terminar',
   },
   toolTable: {
     unitCount_one: '{{count, number}} unidad',

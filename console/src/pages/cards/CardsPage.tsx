@@ -56,13 +56,15 @@ export function CardsPage() {
       title={t('console.sections.cards')}
       actions={
         <>
-          <Button
-            variant="default"
-            leftSection={<FileDown size={16} />}
-            onClick={() => openDialog((props) => <CardsPdfDialog {...props} />)}
-          >
-            {t('console.cards.makePdf')}
-          </Button>
+          {rows.length > 0 && (
+            <Button
+              variant="default"
+              leftSection={<FileDown size={16} />}
+              onClick={() => openDialog((props) => <CardsPdfDialog {...props} />)}
+            >
+              {t('console.cards.makePdf')}
+            </Button>
+          )}
           <ImportButton type="certifications" />
           <AddButton
             label={t('console.cards.add')}

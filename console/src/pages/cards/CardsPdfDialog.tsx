@@ -1,9 +1,10 @@
-import { Button, Checkbox, Group, MultiSelect, Text } from '@mantine/core';
+import { Button, Checkbox, MultiSelect, Text } from '@mantine/core';
 import { Download } from 'lucide-react';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { Notice } from '@/console/src/components/Notice';
 import { filterOptions } from '@/console/src/forms/SearchSelect';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
@@ -77,7 +78,7 @@ export function CardsPdfDialog({ onClose }: DialogProps) {
       {cardCount > MAX_PDF_CARD_COUNT && (
         <Notice tone="warning" text={t('console.cards.tooMany', { maximum: MAX_PDF_CARD_COUNT })} />
       )}
-      <Group justify="flex-end" gap="xs">
+      <DialogFooter>
         <Button variant="default" onClick={onClose}>
           {t('common.cancel')}
         </Button>
@@ -89,7 +90,7 @@ export function CardsPdfDialog({ onClose }: DialogProps) {
         >
           {t('console.cards.download', { count: cardCount })}
         </Button>
-      </Group>
+      </DialogFooter>
     </Dialog>
   );
 }

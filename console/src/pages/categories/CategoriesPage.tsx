@@ -32,6 +32,7 @@ const createColumns: ColumnFactory<CategoryRow> = (t) => [
       </Group>
     ),
     width: 160,
+    isWrapped: true,
   },
   { header: t('console.sections.tools'), getValue: (row) => row.toolCount, type: 'number', width: 125 },
   {

@@ -40,7 +40,9 @@ function ActivityRow({ event, toolCount }: Activity) {
       </Box>
       <Box ta="right" maw="40%">
         <Text size="sm" truncate>
-          {userName}
+          <RecordLink collection="users" id={event.userId}>
+            {userName}
+          </RecordLink>
         </Text>
         <Text size="sm" c="dimmed">
           {formatDateTime(t, event.occurredAt, now)}

@@ -1,7 +1,8 @@
-import { SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Stack, Text, Title } from '@mantine/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { LinkCard } from '@/console/src/components/LinkCard';
 import { Notice } from '@/console/src/components/Notice';
 import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
@@ -40,9 +41,9 @@ export function AttentionList() {
   return (
     <Stack component="section" aria-label={title} gap="xs">
       <Title order={2}>{title}</Title>
-      <SimpleGrid className="attention-cards" cols={{ base: 1, sm: 2, lg: 3 }} spacing="xs">
+      <CardGrid className="attention-cards" spacing="xs">
         {entries.map(([name, item]) => isDisplayed(item) && <AttentionCard key={name} name={name} />)}
-      </SimpleGrid>
+      </CardGrid>
       <Notice tone="success" text={t('console.dashboard.noAttention')} />
     </Stack>
   );

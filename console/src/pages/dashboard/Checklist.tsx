@@ -1,12 +1,14 @@
-import { Button, SimpleGrid, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { Check } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { LinkCard } from '@/console/src/components/LinkCard';
 import { Panel } from '@/console/src/components/Page';
 import { useHasPrintedLabels, useStoredState } from '@/console/src/hooks/useStoredState';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { hasRole } from '@/domain/roles';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useCompany, useRecordSelector } from '@/hooks/data/useRecords';
 
 /** People come before tools, so that the tool spreadsheet can name them as holders. */
@@ -23,6 +25,7 @@ export function Checklist() {
   const { id: companyId } = useCompany();
   const [isHidden, setIsHidden] = useStoredState(`${companyId}.isChecklistHidden`, false);
   const [hasPrintedLabels] = useHasPrintedLabels(companyId);
+  const { isComplete } = useHistoryLoad();
   const completion = useRecordSelector((view) => ({
     people: view.listRecords('users').length > 1,
     tools: view.listRecords('tools').length > 0,
@@ -30,7 +33,8 @@ export function Checklist() {
     warehouse: view.queryRecords('users', 'status', 'active').some((user) => hasRole(user, 'warehouse')),
   }));
   const doneCount = STEPS.filter(({ name }) => completion[name]).length;
-  if (isHidden || doneCount === STEPS.length) return null;
+  // Transfers load last, and until then the labels step would look undone.
+  if (!isComplete || isHidden || doneCount === STEPS.length) return null;
   return (
     <Panel
       title={t('console.checklist.title')}
@@ -41,7 +45,7 @@ export function Checklist() {
         </Button>
       }
     >
-      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xs">
+      <CardGrid minWidth={360} spacing="xs">
         {STEPS.map(({ name, path, icon }) => (
           <LinkCard
             key={name}
@@ -55,7 +59,7 @@ export function Checklist() {
             </Text>
           </LinkCard>
         ))}
-      </SimpleGrid>
+      </CardGrid>
     </Panel>
   );
 }

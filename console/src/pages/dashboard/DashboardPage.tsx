@@ -1,6 +1,7 @@
-import { SimpleGrid, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { Page } from '@/console/src/components/Page';
 import { usePlaceValues } from '@/console/src/pages/reports/usePlaceValues';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
@@ -20,7 +21,7 @@ export default function DashboardPage() {
       {canInvite && <Checklist />}
       <AttentionList />
       {placeValues.rows.some((row) => row.toolCount > 0) ? (
-        <SimpleGrid cols={{ base: 1, lg: 2 }}>
+        <CardGrid minWidth={440} autoFlow="auto-fit">
           <Stack miw={0}>
             <ActivityPanel />
             <StatusChart />
@@ -29,7 +30,7 @@ export default function DashboardPage() {
             <ValuePanel {...placeValues} />
             <PlaceChart rows={placeValues.rows} />
           </Stack>
-        </SimpleGrid>
+        </CardGrid>
       ) : (
         <ValuePanel {...placeValues} />
       )}

@@ -67,7 +67,7 @@ export function StatusChart() {
             }}
           />
         </Box>
-        <Box flex="1 1 180px">
+        <Box flex="1 1 11.25rem">
           {segments.map(({ name, value, color, listPath }) => (
             <ChartRow key={listPath} path={listPath} value={value}>
               <Box w={12} h={12} bdrs={4} bg={color} />

@@ -39,7 +39,7 @@ function ImportEntry({ storedImport, onUndo }: { storedImport: StoredImport; onU
     <>
       <Divider color={colors.border} />
       <Group gap="sm">
-        <Box flex="1 1 240px" style={{ overflowWrap: 'anywhere' }}>
+        <Box flex="1 1 15rem" style={{ overflowWrap: 'anywhere' }}>
           <Text fw={600}>{fileName}</Text>
           <Text size="sm" c="dimmed">
             {details.join(' · ')}

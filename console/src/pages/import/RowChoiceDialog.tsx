@@ -1,9 +1,10 @@
-import { Button, Group, Radio, Stack } from '@mantine/core';
+import { Button, Radio, Stack } from '@mantine/core';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
@@ -68,14 +69,14 @@ export function RowChoiceDialog({ recordType, row, choice, onChoose, onClose }: 
           onChange={(value) => setRecordId(value ?? undefined)}
         />
       )}
-      <Group justify="flex-end" gap="xs">
+      <DialogFooter>
         <Button variant="default" onClick={onClose}>
           {t('common.cancel')}
         </Button>
         <Button disabled={type === 'match' && !recordId} onClick={saveChoice}>
           {t('common.done')}
         </Button>
-      </Group>
+      </DialogFooter>
     </Dialog>
   );
 }

@@ -1,10 +1,11 @@
-import { Button, Group, Progress, Text } from '@mantine/core';
+import { Button, Progress, Text } from '@mantine/core';
 import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { LoadingState } from '@/console/src/components/LoadingState';
 import { Notice } from '@/console/src/components/Notice';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
@@ -82,7 +83,7 @@ export function UndoDialog({
       {result && (
         <Notice tone="success" text={compact([t('console.importHistory.finished'), usedText]).join(' ')} />
       )}
-      <Group justify="flex-end" gap="xs">
+      <DialogFooter>
         <Button variant="default" onClick={onClose} data-autofocus>
           {t(isRunning ? 'console.import.stop' : result ? 'common.done' : 'common.cancel')}
         </Button>
@@ -95,7 +96,7 @@ export function UndoDialog({
             {t('console.importHistory.undoImport')}
           </Button>
         )}
-      </Group>
+      </DialogFooter>
     </Dialog>
   );
 }

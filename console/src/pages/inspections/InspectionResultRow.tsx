@@ -25,7 +25,7 @@ export function InspectionResultRow({ result, openDialog }: { result: Inspection
   const { labelKey, tone } = getResultAppearance(result);
   return (
     <Group gap="sm">
-      <Box flex="1 1 240px" style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}>
+      <Box flex="1 1 15rem" style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}>
         <Text fw={600}>{`${result.scheduleName} · ${formatCalendarDate(t, result.date)}`}</Text>
         <Text size="sm" c="dimmed">
           {authors}

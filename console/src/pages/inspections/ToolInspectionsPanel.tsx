@@ -1,7 +1,8 @@
 import { Box, Button, Divider, Group, Text, Title } from '@mantine/core';
+import { Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '@/console/src/components/actionButtons';
+import { ActionButton } from '@/console/src/components/ActionButton';
 import { Notice } from '@/console/src/components/Notice';
 import { Panel } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
@@ -34,14 +35,16 @@ export function ToolInspectionsPanel({ tool }: { tool: Tool }) {
       title={t('inspections.title')}
       description={inspections.length === 0 ? t('errors.no_inspection_schedule') : undefined}
       actions={
-        isInspectable(tool) && <AddButton label={t('inspections.console.add')} onClick={addSchedule} />
+        isInspectable(tool) && (
+          <ActionButton action={{ label: t('inspections.console.add'), icon: Plus, onSelect: addSchedule }} />
+        )
       }
     >
       {inspections.map((inspection) => {
         const { schedule, dueDate } = inspection;
         return (
           <Group key={schedule.id} gap="sm">
-            <Box flex="1 1 240px" style={{ overflowWrap: 'anywhere' }}>
+            <Box flex="1 1 15rem" style={{ overflowWrap: 'anywhere' }}>
               <Text fw={600}>{schedule.name}</Text>
               <Text size="sm" c="dimmed">
                 {formatScheduleSummary(t, inspection)}

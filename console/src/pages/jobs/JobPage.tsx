@@ -8,11 +8,11 @@ import { useDialog } from '@/console/src/hooks/useDialog';
 import { PlaceContent } from '@/console/src/pages/places/PlaceContent';
 import { ProjectDialog } from '@/console/src/pages/projects/ProjectDialog';
 import { JobCostDetail } from '@/console/src/pages/reports/JobCostDetail';
+import { isReportOffered } from '@/console/src/pages/reports/reportGroups';
 import { RecordRoute } from '@/console/src/records/RecordRoute';
 import { RecordTabs, type RecordTab } from '@/console/src/records/RecordTabs';
 import { getProjectPagePath } from '@/console/src/shell/recordPagePaths';
 import type { Place } from '@/domain/places/types';
-import { isTaskOpen } from '@/domain/projects/taskRules';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useRecordList, useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -21,11 +21,15 @@ import { listJobMembers, listJobSheets, listJobTasks } from './jobRecords';
 import { JobMaterialTable, JobMemberTable, JobTaskTable } from './jobTables';
 
 /** What a job has used and cost. A closed job keeps these tabs. */
-function useChargeTabs(placeId: string, name: string): [materialsTab: RecordTab, costTab: RecordTab | false] {
+function useChargeTabs(
+  placeId: string,
+  name: string,
+): [materialsTab: RecordTab | false, costTab: RecordTab | false] {
   const { t } = useTranslation();
   const hasPrices = useRecordList('prices').length > 0;
+  const hasMaterials = useRecordSelector((view) => isReportOffered(view, 'usage'));
   return [
-    {
+    hasMaterials && {
       name: 'materials',
       label: t('console.sections.materials'),
       content: <JobMaterialTable placeId={placeId} name={name} />,
@@ -69,7 +73,8 @@ function JobContent({ jobsite }: { jobsite: Place }) {
           {
             name: 'tasks',
             label: t('tasks.tasks'),
-            count: tasks.filter(isTaskOpen).length,
+            count: tasks.length,
+            isOptional: true,
             content: <JobTaskTable name={name} tasks={tasks} />,
           },
           {

@@ -54,7 +54,6 @@ export function ReordersPage() {
         value={tab}
         onChange={setTab}
         w="fit-content"
-        maw="100%"
       />
       {tab === 'draft' && canOrder && <SupplierCards drafts={reordersByState.draft} onOrder={orderGroup} />}
       {tab === 'orders' ? (

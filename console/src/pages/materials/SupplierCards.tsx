@@ -1,7 +1,8 @@
-import { Box, Button, Group, Paper, SimpleGrid, Text } from '@mantine/core';
+import { Box, Button, Group, Paper, Text } from '@mantine/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { groupBySupplier, type SupplierGroup } from '@/domain/materials/purchaseOrders';
 import type { Reorder } from '@/domain/materials/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
@@ -16,7 +17,7 @@ export function SupplierCards({ drafts, onOrder }: SupplierCardsProps) {
   const groups = useRecordSelector(useCallback((view) => groupBySupplier(view, drafts), [drafts]));
   if (groups.length === 0) return null;
   return (
-    <SimpleGrid cols={{ base: 1, sm: 2, lg: 3 }}>
+    <CardGrid>
       {groups.map((group) => {
         const name = group.supplier ?? t('reorders.noSupplier');
         return (
@@ -35,6 +36,6 @@ export function SupplierCards({ drafts, onOrder }: SupplierCardsProps) {
           </Paper>
         );
       })}
-    </SimpleGrid>
+    </CardGrid>
   );
 }

@@ -63,7 +63,7 @@ export function PlaceContent({ place, jobTabs = [], jobActions = [] }: PlaceCont
   return (
     <RecordPage
       title={name}
-      description={t(`placeTypes.${type}`)}
+      description={t(type === 'jobsite' ? 'console.reports.jobCost.job' : `placeTypes.${type}`)}
       parentSection={type === 'jobsite' ? 'jobs' : 'places'}
       mainButton={<MoveEverythingButton tools={tools} />}
       actions={[...listPlaceActions(place), ...jobActions]}

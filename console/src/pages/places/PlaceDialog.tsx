@@ -34,10 +34,10 @@ export function PlaceDialog({
   );
   const { control } = form;
   const [type, parentPlaceId = null] = useWatch({ control, name: ['type', 'parentPlaceId'] });
-  const addTitle = t(initialFields?.type === 'jobsite' ? 'console.jobs.add' : 'console.places.add');
+  const sectionName = (place ?? initialFields)?.type === 'jobsite' ? 'jobs' : 'places';
   return (
     <FormDialog
-      title={place ? t('console.places.edit') : addTitle}
+      title={t(`console.${sectionName}.${place ? 'edit' : 'add'}`)}
       form={form}
       onClose={onClose}
       onSave={async (fields, options) => {

@@ -48,7 +48,7 @@ export function RevisionsDialog({ sheetId, onClose }: DialogProps & { sheetId: s
     <Dialog title={sheet.title} size="xl" onClose={onClose}>
       <Group align="flex-end">
         <NativeSelect
-          flex="1 1 240px"
+          flex="1 1 15rem"
           label={t('plans.revisions')}
           data={[
             { value: sheet.imageUrl, label: `${formatRevision(t, sheet)} · ${t('plans.current')}` },

@@ -1,10 +1,11 @@
-import { Button, SimpleGrid } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { compact } from 'es-toolkit';
 import { FileUp, ImageUp, Layers, Pencil, Trash2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '@/console/src/components/actionButtons';
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { ConfirmDialog } from '@/console/src/components/Dialog';
 import { EmptyState } from '@/console/src/components/EmptyState';
 import { Notice } from '@/console/src/components/Notice';
@@ -106,11 +107,11 @@ export function SheetsPanel({ projectId }: { projectId: string }) {
           hint={t('console.projects.noSheetsHint')}
         />
       )}
-      <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }}>
+      <CardGrid>
         {shownSheets.map((sheet) => (
           <SheetCard key={sheet.id} sheet={sheet} actions={canEdit ? listActions(sheet) : []} />
         ))}
-      </SimpleGrid>
+      </CardGrid>
       {shownSheets.length < sheets.length && (
         <Button variant="default" mx="auto" flex="none" onClick={() => setMaxSheetCount(Infinity)}>
           {t('common.seeAll')} · {sheets.length}

@@ -130,7 +130,7 @@ export function RepairsTable() {
     emptyState: {
       icon: SECTION_ICONS.repairs,
       title: t('repairs.empty'),
-      hint: t(hasShops ? 'repairs.emptyHint' : 'repairs.noShopHint'),
+      hint: t(hasShops ? 'repairs.emptyHint' : 'console.places.noShopHint'),
     },
   });
   const editLabel = t('operations.updateRepair');

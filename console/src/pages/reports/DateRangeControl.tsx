@@ -33,7 +33,9 @@ function RangeDateInput({
   return (
     <TextInput
       type="date"
-      w={165}
+      flex="1 1 8.5rem"
+      miw={0}
+      maw={{ xs: 165 }}
       max={ALL_DATES.endDate}
       value={typedText ?? (range[field] === ALL_DATES[field] ? '' : range[field])}
       onChange={({ currentTarget: { value } }) => {
@@ -85,7 +87,7 @@ export function DateRangeControl({
         data={options}
         value={options.find((option) => isEqual(option.range, range))?.value ?? null}
         onChange={(value) => setRange(options.find((option) => option.value === value)?.range ?? range)}
-        w={200}
+        w={{ base: '100%', xs: 200 }}
       />
       <RangeDateInput {...dateRange} field="startDate" label={t('console.reports.startDate')} />
       <RangeDateInput

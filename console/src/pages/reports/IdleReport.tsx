@@ -63,7 +63,6 @@ export function IdleReport() {
         value={String(dayCount)}
         onChange={setDayParam}
         w="fit-content"
-        maw="100%"
       />
       {unpricedNotice}
       <ReportTable

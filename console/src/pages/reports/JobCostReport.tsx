@@ -88,7 +88,7 @@ export function JobCostReport() {
       data={useRecordSelector(listJobOptions)}
       value={jobsitePlaceId}
       onChange={openJob}
-      w={260}
+      w={{ base: '100%', xs: 260 }}
     />
   );
   return jobsitePlaceId ? (

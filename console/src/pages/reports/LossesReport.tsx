@@ -1,4 +1,4 @@
-import { SegmentedControl, Text } from '@mantine/core';
+import { Box, Group, SegmentedControl, Text } from '@mantine/core';
 import { sumBy } from 'es-toolkit';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,18 +51,20 @@ export function LossesReport() {
   );
   return (
     <>
-      <DateRangeControl range={range} setRange={setRange} />
-      <SegmentedControl
-        aria-label={t('console.reports.losses.title')}
-        data={LOSS_GROUPINGS.map((value) => ({
-          value,
-          label: t(`console.reports.losses.groupings.${value}`),
-        }))}
-        value={grouping}
-        onChange={(by) => writeParams({ by, sort: null, search: null })}
-        w="fit-content"
-        maw="100%"
-      />
+      <Group align="flex-end">
+        <Box flex="1 1 35rem">
+          <DateRangeControl range={range} setRange={setRange} />
+        </Box>
+        <SegmentedControl
+          aria-label={t('console.reports.losses.title')}
+          data={LOSS_GROUPINGS.map((value) => ({
+            value,
+            label: t(`console.reports.losses.groupings.${value}`),
+          }))}
+          value={grouping}
+          onChange={(by) => writeParams({ by, sort: null, search: null })}
+        />
+      </Group>
       {unpricedNotice}
       {rows ? (
         <ReportTable

@@ -13,7 +13,7 @@ import { JobCostReport } from './JobCostReport';
 import { LossesReport } from './LossesReport';
 import { CountsReport, UsageReport } from './periodReports';
 import { listReportNames, type ReportName } from './reportNames';
-import { TheftList } from './theft/TheftList';
+import { ReportTheftButton, TheftList } from './theft/TheftList';
 import { ToolHistoryReport } from './ToolHistoryReport';
 import { HoldersReport, MissingOrDamagedReport, RecoveryReport, TransfersReport } from './toolReports';
 import { ValueReport } from './ValueReport';
@@ -47,6 +47,7 @@ export function ReportPage() {
         title={t(`console.reports.${name}.title`)}
         description={t(`console.reports.${name}.description`)}
         parentSection="reports"
+        actions={name === 'theft' && <ReportTheftButton />}
       >
         {createElement(REPORTS[name])}
       </Page>

@@ -1,8 +1,9 @@
-import { Button, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Button, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { LinkCard } from '@/console/src/components/LinkCard';
 import { Notice } from '@/console/src/components/Notice';
 import { Page, Panel } from '@/console/src/components/Page';
@@ -53,7 +54,7 @@ function ReportGroup({ groupName }: { groupName: ReportGroupName }) {
   return (
     <Stack gap="xs">
       <Title order={2}>{t(`console.reports.groups.${groupName}`)}</Title>
-      <SimpleGrid cols={{ base: 1, sm: 2, lg: 3 }} spacing="xs">
+      <CardGrid spacing="xs">
         {reportNames.map((name) => (
           <LinkCard key={name} path={`/reports/${name}`} icon={REPORT_ICONS[name]}>
             <Text fw={700}>{t(`console.reports.${name}.title`)}</Text>
@@ -62,7 +63,7 @@ function ReportGroup({ groupName }: { groupName: ReportGroupName }) {
             </Text>
           </LinkCard>
         ))}
-      </SimpleGrid>
+      </CardGrid>
     </Stack>
   );
 }

@@ -1,13 +1,15 @@
-import { Box, Button, Group, Radio, SimpleGrid, Text } from '@mantine/core';
+import { Button, Group, Radio } from '@mantine/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
+import { DialogFooter } from '@/console/src/components/DialogFooter';
 import { Notice } from '@/console/src/components/Notice';
 import { TextAreaField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
+import { FactList } from '@/console/src/records/RecordPage';
 import { requestAnswerSchema } from '@/domain/requests/operations';
 import {
   canAnswerRequest,
@@ -33,32 +35,19 @@ function RequestFacts({ request }: { request: EquipmentRequest }) {
   const facts = useRecordSelector((view) => {
     const answererName = view.getRecord('users', request.answeredByUserId)?.displayName;
     return [
-      [t('projects.project'), view.getRecord('projects', request.projectId)?.name],
-      [t('console.fields.status'), t(`requests.states.${request.state}`)],
-      [t('requests.requestedBy'), view.getRecord('users', request.requesterId)?.displayName],
-      [t('requests.neededBy'), formatCalendarDate(t, request.neededBy)],
-      [t('requests.lines'), listLineTexts(view, request).join('\n')],
-      [t('requests.sent'), listSentToolTexts(view, request).join('\n')],
-      [t('common.note'), request.note],
+      { label: t('projects.project'), value: view.getRecord('projects', request.projectId)?.name },
+      { label: t('requests.requestedBy'), value: view.getRecord('users', request.requesterId)?.displayName },
+      { label: t('requests.neededBy'), value: formatCalendarDate(t, request.neededBy) },
+      { label: t('requests.lines'), value: listLineTexts(view, request).join('\n'), isWide: true },
+      { label: t('common.note'), value: request.note, isWide: true },
+      { label: t('console.fields.status'), value: t(`requests.states.${request.state}`) },
       request.answer
-        ? [t('requests.answerFrom', { name: answererName }), request.answer]
-        : [t('requests.approvedBy'), answererName],
-    ].filter(([, value]) => value);
+        ? { label: t('requests.answerFrom', { name: answererName }), value: request.answer }
+        : { label: t('requests.approvedBy'), value: answererName },
+      { label: t('requests.sent'), value: listSentToolTexts(view, request).join('\n'), isWide: true },
+    ];
   });
-  return (
-    <SimpleGrid cols={{ base: 1, xs: 2 }}>
-      {facts.map(([label, value]) => (
-        <Box key={label}>
-          <Text size="sm" c="dimmed">
-            {label}
-          </Text>
-          <Text fw={600} style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
-            {value}
-          </Text>
-        </Box>
-      ))}
-    </SimpleGrid>
-  );
+  return <FactList facts={facts} />;
 }
 
 function AnswerDialog({ request, onClose }: RequestDialogProps) {
@@ -123,11 +112,11 @@ export function RequestDialog({ request, onClose }: RequestDialogProps) {
         />
       )}
       {canChangeAnswer(user, request) && (
-        <Group justify="flex-end">
+        <DialogFooter>
           <Button variant="default" onClick={() => setIsChangingAnswer(true)}>
             {t('requests.changeAnswer')}
           </Button>
-        </Group>
+        </DialogFooter>
       )}
     </Dialog>
   );

@@ -1,8 +1,9 @@
-import { Button, SimpleGrid, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
+import { CardGrid } from '@/console/src/components/CardGrid';
 import { Notice } from '@/console/src/components/Notice';
 import { Panel } from '@/console/src/components/Page';
 import { WarehouseRoleButton } from '@/console/src/custody/WarehouseRoleButton';
@@ -43,7 +44,7 @@ function ToolContent({ tool }: { tool: Tool }) {
       picture={<ToolPicture tool={tool} size={112} />}
       facts={useCustodyFacts(tool)}
     >
-      <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
+      <CardGrid minWidth={380} autoFlow="auto-fit" style={{ alignItems: 'start' }}>
         <Stack>
           <Panel title={t('toolCard.details')}>
             <FactList facts={useDetailFacts(tool)} />
@@ -52,7 +53,7 @@ function ToolContent({ tool }: { tool: Tool }) {
           <ToolInspectionsPanel tool={tool} />
         </Stack>
         <ToolHistoryPanel toolId={tool.id} />
-      </SimpleGrid>
+      </CardGrid>
       {dialog}
     </RecordPage>
   );

@@ -1,4 +1,3 @@
-import { compact, sortBy } from 'es-toolkit';
 import { CopyPlus, History, List, Pencil, QrCode } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -8,16 +7,11 @@ import { useToolActions } from '@/console/src/custody/useToolActions';
 import type { OpenDialog } from '@/console/src/hooks/useDialog';
 import { useRentalActions, useRepairActions } from '@/console/src/pages/repairs/toolActions';
 import { useRemovalActions } from '@/console/src/removal/useRemovalActions';
-import type { RowAction } from '@/console/src/tables/RowMenu';
 import { isSingleTool } from '@/domain/pools/poolRecords';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
 import { ToolDialog } from './ToolDialog';
-
-function moveDestructiveLast(actions: (RowAction | false)[]): RowAction[] {
-  return sortBy(compact(actions), [({ isDestructive = false }) => isDestructive]);
-}
 
 /** Returns the functions that list the actions of a tool, of a pool, and of a pool's units in one location. */
 export function useToolMenus(openDialog: OpenDialog) {
@@ -33,30 +27,29 @@ export function useToolMenus(openDialog: OpenDialog) {
     onSelect: () => navigate(`/labels?type=${type}`, { state: [id] }),
   });
 
-  const listToolMenu = (tool: Tool) =>
-    moveDestructiveLast([
-      // An operation would pick any unit of the pool, not this one.
-      ...(isSingleTool(tool) ? listToolActions([tool]) : []),
-      isUnretired(tool) && {
-        label: t('common.edit'),
-        icon: Pencil,
-        onSelect: () => openDialog((props) => <ToolDialog tool={tool} {...props} />),
-      },
-      {
-        label: t('toolForm.registerSame'),
-        icon: CopyPlus,
-        onSelect: () => openDialog((props) => <ToolDialog modelTool={tool} {...props} />),
-      },
-      {
-        label: t('console.reports.history.title'),
-        icon: History,
-        onSelect: () => navigate(`/reports/history?tool=${tool.id}`),
-      },
-      isUnretired(tool) && !tool.poolId && createLabelAction('tool', tool.id),
-      ...listRepairActions(tool),
-      ...listRentalActions(tool),
-      ...listRemovalActions('tools', [tool.id]),
-    ]);
+  const listToolMenu = (tool: Tool) => [
+    // An operation would pick any unit of the pool, not this one.
+    ...(isSingleTool(tool) ? listToolActions([tool]) : []),
+    isUnretired(tool) && {
+      label: t('common.edit'),
+      icon: Pencil,
+      onSelect: () => openDialog((props) => <ToolDialog tool={tool} {...props} />),
+    },
+    {
+      label: t('toolForm.registerSame'),
+      icon: CopyPlus,
+      onSelect: () => openDialog((props) => <ToolDialog modelTool={tool} {...props} />),
+    },
+    {
+      label: t('console.reports.history.title'),
+      icon: History,
+      onSelect: () => navigate(`/reports/history?tool=${tool.id}`),
+    },
+    isUnretired(tool) && !tool.poolId && createLabelAction('tool', tool.id),
+    ...listRepairActions(tool),
+    ...listRentalActions(tool),
+    ...listRemovalActions('tools', [tool.id]),
+  ];
 
   const listPoolMenu = (poolId: string | null, units: readonly Tool[]) => [
     units.length > 0 && {
@@ -72,8 +65,10 @@ export function useToolMenus(openDialog: OpenDialog) {
     createLabelAction('pool', poolId),
   ];
 
-  const listUnitsMenu = (poolId: string | null, units: readonly Tool[]) =>
-    moveDestructiveLast([...listToolActions(units), ...listPoolMenu(poolId, units)]);
+  const listUnitsMenu = (poolId: string | null, units: readonly Tool[]) => [
+    ...listToolActions(units),
+    ...listPoolMenu(poolId, units),
+  ];
 
   return { listToolMenu, listPoolMenu, listUnitsMenu };
 }

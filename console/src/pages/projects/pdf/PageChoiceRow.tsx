@@ -55,7 +55,7 @@ export function PageChoiceRow({
       <Center w={150} h={100} bg={colors.track} bd={`1px solid ${colors.border}`}>
         <PagePreview pdf={pdf} pageNumber={pageNumber} />
       </Center>
-      <Stack flex="1 1 240px" gap="xs">
+      <Stack flex="1 1 15rem" gap="xs">
         <Checkbox
           label={label}
           checked={isChosen}

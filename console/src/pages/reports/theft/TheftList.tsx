@@ -17,7 +17,13 @@ const COUNT_COLUMN = { ...NUMBER_TOTAL, width: 120 };
 
 const createColumns: ColumnFactory<TheftRow> = (t, view) => [
   { header: t('fieldNames.theftDate'), getValue: (row) => row.theftDate, type: 'calendarDate' },
-  { header: t('console.reports.theft.place'), getValue: (row) => row.placeName, width: 160, isWrapped: true },
+  {
+    header: t('console.reports.theft.place'),
+    getValue: (row) => row.placeName,
+    getLinkTarget: (row) => ({ collection: 'places', id: row.placeId }),
+    width: 160,
+    isWrapped: true,
+  },
   { header: t('fieldNames.caseNumber'), getValue: (row) => row.caseNumber, width: 150 },
   {
     ...COUNT_COLUMN,
@@ -41,31 +47,27 @@ const createColumns: ColumnFactory<TheftRow> = (t, view) => [
   },
 ];
 
-export function TheftList() {
+export function ReportTheftButton() {
   const { t } = useTranslation();
+  return (
+    <Button component={Link} to={`${THEFT_LIST_PATH}/new`} leftSection={<REPORT_ICONS.theft size={16} />}>
+      {t('console.reports.theft.create')}
+    </Button>
+  );
+}
+
+export function TheftList() {
   const navigate = useNavigate();
   const { rows, load } = useTheftRows();
-  return (
-    <>
-      <Button
-        component={Link}
-        to={`${THEFT_LIST_PATH}/new`}
-        leftSection={<REPORT_ICONS.theft size={16} />}
-        w="fit-content"
-      >
-        {t('console.reports.theft.create')}
-      </Button>
-      {rows ? (
-        <ReportTable
-          name="theft"
-          rows={rows}
-          createColumns={createColumns}
-          initialSortOrder={FIRST_COLUMN_DESCENDING}
-          onOpenRow={({ id }) => navigate(`${THEFT_LIST_PATH}/${id}`)}
-        />
-      ) : (
-        <PendingReport loads={[load]} />
-      )}
-    </>
+  return rows ? (
+    <ReportTable
+      name="theft"
+      rows={rows}
+      createColumns={createColumns}
+      initialSortOrder={FIRST_COLUMN_DESCENDING}
+      onOpenRow={({ id }) => navigate(`${THEFT_LIST_PATH}/${id}`)}
+    />
+  ) : (
+    <PendingReport loads={[load]} />
   );
 }
