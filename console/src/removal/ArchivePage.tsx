@@ -9,6 +9,7 @@ import { SECTION_ICONS } from '@/console/src/shell/sections';
 import { DataTable } from '@/console/src/tables/DataTable';
 import { defineUserColumn } from '@/console/src/tables/linkColumns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
+import { useSelectionDialog } from '@/console/src/tables/useSelectionDialog';
 import type { RemovedRecord } from '@/domain/removal/types';
 import { useRecordSelector, useRecordView } from '@/hooks/data/useRecords';
 
@@ -21,6 +22,7 @@ const createColumns: ColumnFactory<RemovedRecord> = (t, view) => [
   {
     header: t('console.fields.name'),
     getValue: ({ collection, id }) => getHistoricalTitle(view, collection, id),
+    getLinkTarget: ({ collection, id }) => ({ collection, id }),
     width: 240,
     isWrapped: true,
   },
@@ -35,10 +37,21 @@ const createColumns: ColumnFactory<RemovedRecord> = (t, view) => [
   defineUserColumn(view, t('console.reports.by'), (entry) => entry.removedByUserId),
 ];
 
+function RestoreButton({ ids, onClear }: { ids: string[]; onClear(): void }) {
+  const view = useRecordView();
+  const listEntries = () => ids.flatMap((id) => view.getRecord('removedRecords', id) ?? []);
+  const [dialog, openDialog] = useSelectionDialog(() => listEntries().length === ids.length, onClear);
+  return (
+    <>
+      <ActionButton action={useRestoreAction(openDialog)(listEntries())} />
+      {dialog}
+    </>
+  );
+}
+
 export function ArchivePage() {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const view = useRecordView();
   const [dialog, openDialog] = useDialog();
   const getRestoreAction = useRestoreAction(openDialog);
   const title = t('console.sections.archive');
@@ -62,11 +75,7 @@ export function ArchivePage() {
             onSelect: () => navigate(`/reports/history?tool=${entry.merge?.survivorId ?? entry.id}`),
           },
         ]}
-        renderSelectionActions={(ids) => (
-          <ActionButton
-            action={getRestoreAction(ids.flatMap((id) => view.getRecord('removedRecords', id) ?? []))}
-          />
-        )}
+        renderSelectionActions={(ids, clearSelection) => <RestoreButton ids={ids} onClear={clearSelection} />}
       />
       {dialog}
     </Page>

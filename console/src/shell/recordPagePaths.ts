@@ -1,5 +1,7 @@
 import type { Project } from '@/domain/projects/types';
+import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CollectionName, RecordReader, RecordTypes } from '@/domain/records/types';
+import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 
 export function getProjectPagePath({ id, jobsitePlaceId }: Project): string {
   return `/jobs/${jobsitePlaceId}?tab=plans&project=${id}`;
@@ -22,11 +24,15 @@ const RECORD_PATH_BUILDERS: {
   users: ({ id }) => `/people/${id}`,
 };
 
+/** The collections whose pages still show the history of a removed record. */
+const REMOVED_PAGE_COLLECTIONS: readonly CollectionName[] = ['tools', 'items', 'places'];
+
 /** Returns the path of a record's own page, or else of the page that lists it, or null when there is neither. */
 export function getRecordPagePath<C extends CollectionName>(
-  reader: RecordReader,
+  source: RecordSource,
   { collection, id }: { collection: C; id: string },
 ): string | null {
+  const reader = REMOVED_PAGE_COLLECTIONS.includes(collection) ? includeRemovedRecords(source) : source;
   const record = reader.getRecord(collection, id);
   return (record && RECORD_PATH_BUILDERS[collection]?.(record, reader)) ?? null;
 }

@@ -58,10 +58,15 @@ const createColumns: ColumnFactory<RepairTableRow> = (t, view) => [
   {
     header: t('console.fields.assetNo'),
     getValue: (row) => row.tool.assetNo,
-    getLinkTarget: (row) => ({ collection: 'tools', id: row.toolId }),
     width: 110,
   },
-  { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 150, isWrapped: true },
+  {
+    header: t('console.fields.name'),
+    getValue: (row) => row.tool.name,
+    getLinkTarget: (row) => ({ collection: 'tools', id: row.toolId }),
+    width: 150,
+    isWrapped: true,
+  },
   definePlaceColumn(view, t('placeTypes.repair_shop'), (row) => row.shopId, { width: 130 }),
   { header: t('repairs.ticketHeader'), getValue: (row) => row.ticketNumber, width: 90 },
   { header: t('repairs.sentDate'), getValue: (row) => row.sentDate, type: 'calendarDate', width: 120 },
