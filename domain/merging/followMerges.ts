@@ -7,8 +7,6 @@ import { getSurvivorId } from '@/domain/records/archivedRecords';
 import type { RecordKey, RecordReader } from '@/domain/records/types';
 import { toRemovedRecord } from '@/domain/removal/removeRecord';
 
-export { getSurvivorId };
-
 /** The payload fields that name tools, also where `listReads` leaves them out. */
 const TOOL_ID_FIELD_PATTERN = /toolIds?$/i;
 
