@@ -18,7 +18,7 @@ interface HeadingProps {
 function Heading({ order, title, description, actions }: HeadingProps & { order: 1 | 2 }) {
   return (
     <Group justify="space-between" gap="sm">
-      <Box flex="1 1 18rem" style={{ overflowWrap: 'anywhere' }}>
+      <Box flex="1 1 15rem" style={{ overflowWrap: 'anywhere' }}>
         <Title order={order}>{title}</Title>
         {description && (
           <Text c="dimmed" size="sm" mt={2}>

@@ -1,4 +1,4 @@
-import { Button, Flex, Group, Paper, Text } from '@mantine/core';
+import { CloseButton, Flex, Group, Paper, Text } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -110,7 +110,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     <>
       <TableSearchField {...tableQuery} />
       {filters}
-      <Group gap="xs" ml="auto">
+      <Group gap="xs" ml="auto" wrap="nowrap">
         <Text role="status" c="dimmed" size="sm">
           {formatCount?.(matchingRows) ?? t('console.table.rowCount', { count: matchingRows.length })}
         </Text>
@@ -157,13 +157,11 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
         )}
       </Flex>
       {selectedIds.size > 0 && (
-        <Group gap="xs" p="sm" bg={colors.selected} style={{ borderTop: TOOLBAR_BORDER }}>
+        <Group gap="xs" p="sm" justify="flex-end" bg={colors.selected} style={{ borderTop: TOOLBAR_BORDER }}>
+          <CloseButton size="lg" aria-label={t('console.table.clearSelection')} onClick={clearSelection} />
           <Text size="sm" fw={600} mr="auto">
             {t('console.table.selectedCount', { count: selectedIds.size })}
           </Text>
-          <Button variant="default" onClick={clearSelection}>
-            {t('console.common.clear')}
-          </Button>
           {renderSelectionActions?.([...selectedIds], clearSelection)}
         </Group>
       )}

@@ -47,11 +47,16 @@ body {
   overflow-wrap: normal;
 }
 
-/* A long form scrolls behind its buttons. */
+/* A long form scrolls behind its buttons, unless the window is too low for both. */
+@media (height >= 36em) {
+  .dialog-footer {
+    position: sticky;
+    bottom: 0;
+    z-index: 2;
+  }
+}
+
 .dialog-footer {
-  position: sticky;
-  bottom: 0;
-  z-index: 2;
   margin: 0 calc(-1 * var(--mb-padding)) calc(-1 * var(--mb-padding));
   padding: var(--mantine-spacing-sm) var(--mb-padding);
   border-top: 1px solid var(--color-border);

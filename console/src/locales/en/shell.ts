@@ -78,6 +78,7 @@ export default {
     rowCount_other: '{{count, number}} rows',
     selectedCount_one: '{{count, number}} row selected',
     selectedCount_other: '{{count, number}} rows selected',
+    clearSelection: 'Clear selection',
     selectAll: 'Select all rows',
     selectRow: 'Select {{name}}',
     actions: 'Actions',

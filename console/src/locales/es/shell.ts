@@ -83,6 +83,7 @@ export default {
     rowCount_other: '{{count, number}} filas',
     selectedCount_one: '{{count, number}} fila seleccionada',
     selectedCount_other: '{{count, number}} filas seleccionadas',
+    clearSelection: 'Quitar la selección',
     selectAll: 'Seleccionar todas las filas',
     selectRow: 'Seleccionar {{name}}',
     actions: 'Acciones',
