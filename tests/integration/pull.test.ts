@@ -95,7 +95,8 @@ describe('getReplicaPage', () => {
     const oldTime = Date.now() - HISTORY_RETENTION_MS - DAY_MS;
     const recentIds = range(250).map((index) => `recent-${index}`);
     const company = await seedTestCompany((builder) => {
-      for (const id of [...recentIds, 'deleted']) builder.addRecord('toolEvents', { id, at: builder.now });
+      for (const id of [...recentIds, 'deleted'])
+        builder.addRecord('toolEvents', { id, at: builder.now, photoUrls: [], pendingPhotos: [] });
       builder.addRecord('toolEvents', { id: 'old', at: oldTime });
       builder.addRecord('transferLines', { id: 'open', createdAt: oldTime, decidedAt: null });
       builder.addRecord('transferLines', { id: 'closed', createdAt: oldTime, decidedAt: oldTime });
