@@ -9,7 +9,7 @@ import { fetchHistory } from '@/services/backend/fetchHistory';
 import { useHistoryPager } from './useHistoryPager';
 
 const { server, USER } = vi.hoisted(() => ({
-  server: { documents: [], isOffline: false },
+  server: { documents: [], failureCount: 0 },
   USER: { id: 'crew', companyId: 'company', role: 'crew', status: 'active' },
 }));
 
@@ -20,7 +20,7 @@ vi.mock('firebase/firestore', () => ({
   limit: (pageSize) => ({ pageSize }),
   query: (...constraints) => Object.assign({}, ...constraints),
   async getDocsFromServer({ cursorTime = Infinity, pageSize }) {
-    if (server.isOffline) throw new Error('The server is unavailable');
+    if (server.failureCount-- > 0) throw new Error('The server is unavailable');
     const documents = server.documents.filter(({ at }) => at < cursorTime).slice(0, pageSize);
     return { docs: documents.map((document) => ({ data: () => document })) };
   },
@@ -37,8 +37,8 @@ function createEvent(at, fields) {
 }
 
 async function renderPager(documents, initialReplicaRecords) {
-  Object.assign(server, { documents, isOffline: false });
-  const client = new QueryClient();
+  Object.assign(server, { documents, failureCount: 0 });
+  const client = new QueryClient({ defaultOptions: { queries: { retryDelay: 0 } } });
   const onRender = vi.fn(() => null);
   const query = { collection: 'toolEvents', parentId: 'drill', pageSize: 2 };
   const Pager = ({ replicaRecords }) => onRender(useHistoryPager(backend, query, replicaRecords));
@@ -52,7 +52,8 @@ async function renderPager(documents, initialReplicaRecords) {
     setReplicaRecords: (records) => act(async () => renderer.update(createTree(records))),
     async fetchOlderPage() {
       await act(async () => getState().fetchOlderPage());
-      await act(() => delay(0));
+      do await act(() => delay(0));
+      while (getState().isFetching);
     },
   };
 }
@@ -84,12 +85,19 @@ test('tombstones are omitted, and a full page of them does not end the history',
   expect(pager.listTimes()).toEqual([4, 3, 2, 1]);
 });
 
+test('a page loads although the first reads after reconnecting fail', async () => {
+  const pager = await renderPager([createEvent(1)]);
+  server.failureCount = 2;
+  await pager.fetchOlderPage();
+  expect(pager.getState()).toMatchObject({ records: [createEvent(1)], hasFailed: false });
+});
+
 test('a failed page can be fetched again, and its documents become records', async () => {
   const pager = await renderPager([createEvent(1, { deleteAt: new Date() })]);
-  server.isOffline = true;
+  server.failureCount = Infinity;
   await pager.fetchOlderPage();
   expect(pager.getState()).toMatchObject({ records: [], hasFailed: true, hasOlderPage: true });
-  server.isOffline = false;
+  server.failureCount = 0;
   await pager.fetchOlderPage();
   expect(pager.getState()).toMatchObject({ records: [createEvent(1)], hasFailed: false });
   expect(pager.getState().records[0]).not.toHaveProperty('deleteAt');

@@ -38,7 +38,8 @@ export function useHistoryPager<C extends HistoryCollection>(
     initialPageParam: null as HistoryQuery<C>['olderThan'],
     getNextPageParam: (page) => page.nextCursor,
     enabled: false,
-    retry: false,
+    // Just after the signal returns, Firestore refuses reads until the sync engine has reset its connection.
+    retry: 2,
     gcTime: 0,
   });
   const records = useMemo(() => {
