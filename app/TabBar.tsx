@@ -56,6 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant={isActive ? 'captionStrong' : 'caption'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
             >
               {label}

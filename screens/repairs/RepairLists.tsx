@@ -8,11 +8,12 @@ import { CardList } from '@/components/layout/CardList';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
 import { PLACE_ICONS } from '@/components/theme/icons';
+import { hasRepairShops } from '@/domain/places/repairShops';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import { listToolsInRepair } from '@/domain/repairs/repairRecords';
 import { isAtRepairShop } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
-import { useRecordQuery, useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
 /** Returns whether a tool in repair was checked in like any other, so that its outcome is still to be recorded. */
 function isBackFromShop(source: RecordSource, tool: Tool): boolean {
@@ -51,7 +52,7 @@ export function BackFromShopSection() {
 export function RepairsScreen() {
   const { t } = useTranslation();
   const tools = useRecordSelector(listToolsInRepair);
-  const hasShops = useRecordQuery('places', 'type', 'repair_shop').length > 0;
+  const hasShops = useRecordSelector(hasRepairShops);
   return (
     <Screen title={t('repairs.title')} isScrollable={false}>
       <CardList
