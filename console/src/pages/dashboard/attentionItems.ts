@@ -12,7 +12,7 @@ import { InspectionDueIndex } from '@/domain/inspections/InspectionDueIndex';
 import { listUndeliveredInvites } from '@/domain/people/invites';
 import type { IndexedSource } from '@/domain/records/RecordIndex';
 import type { CalendarDate, Timestamp } from '@/domain/records/types';
-import { isRentalEnding, listRentedTools } from '@/domain/rentals/rentedTools';
+import { listEndingRentals } from '@/domain/rentals/rentedTools';
 import { isAtRepairShop } from '@/domain/tools/toolStatus';
 import type { DisplayConditions } from '@/hooks/data/useDisplayFilter';
 
@@ -25,7 +25,7 @@ export interface AttentionItem extends DisplayConditions {
 }
 
 function countOverdueLoans(source: IndexedSource, today: CalendarDate, isAtShop: boolean): number {
-  return listLoans(source).filter(
+  return listLoans(source, today).filter(
     ({ tool, dueDate }) => dueDate < today && isAtRepairShop(source, tool) === isAtShop,
   ).length;
 }
@@ -36,8 +36,7 @@ export const ATTENTION_ITEMS = {
     path: '/repairs/rentals?status=ending',
     icon: Truck,
     tone: 'danger',
-    getCount: (source, today) =>
-      listRentedTools(source).filter((tool) => isRentalEnding(tool.offRentDate, today)).length,
+    getCount: (source, today) => listEndingRentals(source, today).length,
   },
   loans: {
     path: '/tools?due=overdueLoans',
