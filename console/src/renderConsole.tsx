@@ -20,7 +20,6 @@ import { mantineTheme, resolveCssVariables } from './theme/mantineTheme';
 
 import '@fontsource/montserrat/800.css';
 import '@mantine/core/styles.layer.css';
-import '@mantine/charts/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
 import './theme/console.css';
 

@@ -3,6 +3,7 @@ import { Navigate, type RouteObject } from 'react-router';
 
 import { CardsPage } from '@/console/src/pages/cards/CardsPage';
 import { CategoriesPage } from '@/console/src/pages/categories/CategoriesPage';
+import { DashboardPage } from '@/console/src/pages/dashboard/DashboardPage';
 import { InspectionsPage } from '@/console/src/pages/inspections/InspectionsPage';
 import { JobPage, ProjectRedirect } from '@/console/src/pages/jobs/JobPage';
 import { JobsPage } from '@/console/src/pages/jobs/JobsPage';
@@ -31,8 +32,7 @@ import { SessionSwitch } from '@/console/src/session/SessionSwitch';
 
 import { ErrorPage } from './ErrorPage';
 
-// These two pages bring large libraries: charts, and the spreadsheet readers.
-const DashboardPage = lazy(() => import('@/console/src/pages/dashboard/DashboardPage'));
+// This page brings large libraries: the spreadsheet readers.
 const ImportPage = lazy(() => import('@/console/src/pages/import/ImportPage'));
 
 export const ROUTES: RouteObject[] = [

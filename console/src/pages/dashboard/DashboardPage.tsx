@@ -12,7 +12,7 @@ import { Checklist } from './Checklist';
 import { PlaceChart, StatusChart } from './toolCharts';
 import { ValuePanel } from './ValuePanel';
 
-export default function DashboardPage() {
+export function DashboardPage() {
   const { t } = useTranslation();
   const canInvite = useCanSubmit('invitePerson');
   const placeValues = usePlaceValues();

@@ -1,9 +1,8 @@
-import { DonutChart } from '@mantine/charts';
 import { Anchor, Box, Center, Group, Progress, Text } from '@mantine/core';
 import { orderBy, sumBy } from 'es-toolkit';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useNavigate } from 'react-router';
+import { Link } from 'react-router';
 
 import { colors, tones } from '@/components/theme/tokens';
 import { Panel } from '@/console/src/components/Page';
@@ -11,6 +10,8 @@ import type { PlaceValueRow } from '@/console/src/pages/reports/usePlaceValues';
 import { countToolsByStatus } from '@/domain/tools/homeSummary';
 import type { DisplayStatus } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
+
+import { DonutChart } from './DonutChart';
 
 const MAX_PLACE_BAR_COUNT = 8;
 const STATUS_COLORS: Record<DisplayStatus, string> = {
@@ -38,7 +39,6 @@ function ChartRow({ path, value, children }: PropsWithChildren<{ path: string; v
 
 export function StatusChart() {
   const { t } = useTranslation();
-  const navigate = useNavigate();
   const segments = useRecordSelector(countToolsByStatus).map(({ status, toolCount }) => ({
     name: t(`toolStatuses.${status}`),
     value: toolCount,
@@ -53,19 +53,7 @@ export function StatusChart() {
           <Center pos="absolute" inset={0} ff="heading" fw={800} fz={28}>
             {t('console.common.number', { value: sumBy(segments, (segment) => segment.value) })}
           </Center>
-          <DonutChart
-            data={segments}
-            size={200}
-            thickness={30}
-            strokeColor={colors.card}
-            withTooltip={false}
-            pieChartProps={{ accessibilityLayer: false }}
-            pieProps={{
-              rootTabIndex: -1,
-              cursor: 'pointer',
-              onClick: (_sector, index) => navigate(segments[index]?.listPath ?? '/tools'),
-            }}
-          />
+          <DonutChart segments={segments} />
         </Box>
         <Box flex="1 1 11.25rem">
           {segments.map(({ name, value, color, listPath }) => (
