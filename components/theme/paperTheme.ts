@@ -1,11 +1,12 @@
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors } from './tokens';
 
+// `DefaultTheme` is `MD3LightTheme`, a name for which the Babel plugin would import all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.brand,
     onPrimary: colors.onBrand,
     secondary: colors.accent,
