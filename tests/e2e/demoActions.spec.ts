@@ -18,6 +18,7 @@ const OPERATIONS_WITHOUT_APP_CONTROL = `updateCompany replaceJoinCode createPlac
   updateProject createPlanSheet updatePlanSheet deletePlanSheet restoreSheetRevision attachPhoto discardPhoto
   createInspectionSchedule updateInspectionSchedule
   reportTheft updateTheftReport withdrawTheftLines
+  removeRecords restoreRecords applyPlaceType mergeTools separateTools
   initializeTimeZone updateCategory mergeCategory separateCategory`.split(/\s+/);
 
 function seedCompany(isDemo) {
@@ -65,7 +66,7 @@ function listControlVisits(company) {
       [['ToolGroups', { groupBy: 'kits' }], t('tools.groups.kits.title'), { createKit: t('kits.new') }],
       [
         ['Kit', { kitId: kit.id }],
-        kit.name,
+        t('kits.kit'),
         {
           updateKit: t('common.edit'),
           deleteKit: t('common.edit'),
@@ -83,7 +84,7 @@ function listControlVisits(company) {
       ],
       [
         ['Pool', { poolId: pool.id }],
-        pool.name,
+        t('pools.title'),
         { updatePool: t('common.edit'), dissolvePool: t('common.edit') },
       ],
       [['Tool', { toolId: 'damaged' }], 'X-2', { markRepaired: t('operations.markRepaired') }],
