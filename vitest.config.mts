@@ -8,6 +8,7 @@ const ISOLATED_TESTS = ['{components,hooks,services}/**/*.test.{ts,tsx}', 'sync/
 export default defineConfig({
   resolve: { tsconfigPaths: true },
   test: {
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

@@ -44,18 +44,20 @@ export function ToolInspectionsPanel({ tool }: { tool: Tool }) {
         const { schedule, dueDate } = inspection;
         return (
           <Group key={schedule.id} gap="sm">
-            <Box flex="1 1 15rem" style={{ overflowWrap: 'anywhere' }}>
+            <Box flex="1 1 10rem" style={{ overflowWrap: 'anywhere' }}>
               <Text fw={600}>{schedule.name}</Text>
               <Text size="sm" c="dimmed">
                 {formatScheduleSummary(t, inspection)}
                 {!schedule.toolId && ` · ${t('inspections.console.fromCategory')}`}
               </Text>
             </Box>
-            <Text size="sm">
-              {t('inspections.dueStatus.dueOn', { date: formatCalendarDate(t, dueDate) })}
-            </Text>
-            <InspectionStatusPill status={getInspectionStatus(inspection, today)} />
-            <RowMenu rowName={schedule.name} actions={listScheduleActions(schedule)} />
+            <Group gap="sm">
+              <Text size="sm">
+                {t('inspections.dueStatus.dueOn', { date: formatCalendarDate(t, dueDate) })}
+              </Text>
+              <InspectionStatusPill status={getInspectionStatus(inspection, today)} />
+              <RowMenu rowName={schedule.name} actions={listScheduleActions(schedule)} />
+            </Group>
           </Group>
         );
       })}
