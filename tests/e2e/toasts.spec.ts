@@ -34,15 +34,24 @@ function listControlsMovedBy(banner) {
       for (let frameCount = 0; frameCount < 5; frameCount += 1) await new Promise(requestAnimationFrame);
     }
     await waitForLayout();
-    const controls = [
-      ...document.querySelectorAll(':is(button, input, [role="radio"], [role="tab"]):not([role="dialog"] *)'),
-    ];
-    const tops = controls.map(getTop);
-    element.style.display = 'none';
-    await waitForLayout();
-    return controls
-      .filter((control, index) => control.checkVisibility() && getTop(control) !== tops[index])
-      .map((control) => control.ariaLabel ?? control.textContent);
+    for (;;) {
+      const controls = [
+        ...document.querySelectorAll(
+          ':is(button, input, [role="radio"], [role="tab"]):not([role="dialog"] *)',
+        ),
+      ];
+      const tops = controls.map(getTop);
+      const pageText = document.body.textContent;
+      element.style.display = 'none';
+      await waitForLayout();
+      const labels = controls
+        .filter((control, index) => control.checkVisibility() && getTop(control) !== tops[index])
+        .map((control) => control.ariaLabel ?? control.textContent);
+      if (labels.length === 0 || document.body.textContent === pageText) return labels;
+      // Content that arrived meanwhile, such as a section whose index was being built, also moves controls.
+      element.style.display = '';
+      await waitForLayout();
+    }
   });
 }
 
