@@ -3,7 +3,7 @@ import { SECTION_GROUPS } from '@/console/src/shell/sections';
 import { LOOPBACK_HOST } from '@/dev/config';
 import { TEST_PORTS } from '@/tests/support/emulator';
 
-import { createLocalizedSignIn, expect } from './fixtures';
+import { createLocalizedSignIn, expect, waitForAllRecords } from './fixtures';
 
 export const CONSOLE_URL = `http://${LOOPBACK_HOST}:${TEST_PORTS.console}`;
 
@@ -31,6 +31,7 @@ export async function openConsole(
   );
   await page.reload();
   await expect(page.getByRole('banner')).toBeVisible({ timeout: 90_000 });
+  await waitForAllRecords(page, company, userId);
   return page;
 }
 

@@ -2,6 +2,7 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '@/dev/config';
 import { getTranslator } from '@/locales/translator';
+import { getReplicaKeyPrefix } from '@/sync/replica/manifest';
 import { createTestSignIn, readStoredRecord, TEST_PORTS } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
 
@@ -25,7 +26,18 @@ export async function createLocalizedSignIn(company, userId, locale) {
   return createTestSignIn(company.companyId, userId);
 }
 
-/** Signs in with a token of the test backend and waits for Home. */
+/** Waits until the device has stored the records that load behind the screens, such as history and prices. */
+export async function waitForAllRecords(page, { companyId }, userId) {
+  const manifestKey = `${getReplicaKeyPrefix({ companyId, userId })}manifest`;
+  const readManifest = () =>
+    page.evaluate(
+      async (key) => String(await globalThis.toolmusterDev.services.keyValueStore.getValues([key])),
+      manifestKey,
+    );
+  await expect.poll(readManifest, { intervals: [50], timeout: 90_000 }).toContain('"pageTokens":[]');
+}
+
+/** Signs in with a token of the test backend, and waits for Home and all records. */
 export async function signInAs(page, company, userId, locale = 'en') {
   await page.waitForFunction(() => globalThis.toolmusterDev);
   await page.evaluate(
@@ -35,6 +47,7 @@ export async function signInAs(page, company, userId, locale = 'en') {
   await expect(page.getByRole('tab', { name: getTranslator(locale)('tabs.Home') })).toBeVisible({
     timeout: 90_000,
   });
+  await waitForAllRecords(page, company, userId);
 }
 
 /** Shows a screen directly, for tests that are not about the way to it. */
