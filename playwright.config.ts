@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/scripts/chromium';
 
+/** Longer than the 30 seconds after which a device replaces listeners that have missed a commit. */
+const STEP_TIMEOUT_MS = 60_000;
+
 export default defineConfig({
   testDir: 'tests/e2e',
   globalSetup: './tests/e2e/support/globalSetup.ts',
@@ -10,7 +13,11 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   retries: 0,
   timeout: 180_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',
-  use: { actionTimeout: 30_000, screenshot: 'only-on-failure', launchOptions: getChromiumLaunchOptions() },
+  use: {
+    actionTimeout: STEP_TIMEOUT_MS,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
 });
