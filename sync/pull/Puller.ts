@@ -13,8 +13,6 @@ import type { LoadProgress } from './loadProgress';
 import { MIN_PULL_TIMEOUT_MS, ReplicaFetcher } from './ReplicaFetcher';
 import { ReplicaUpdater } from './ReplicaUpdater';
 
-/** On a link this slow, starting the listeners would hold up the user's own changes for seconds. */
-const SLOW_LINK_RESPONSE_MS = SECOND_MS;
 /** The age at which a request that was sent during an outage counts as lost, once the link is back. */
 const LOST_REQUEST_MS = 3 * SECOND_MS;
 
@@ -78,7 +76,7 @@ export class Puller {
       this.feed.needsConnectionReset = true;
       this.retryTimer.resetBackoff();
       if (this.hasFailed) this.fetcher.abortRequestAfter(MIN_PULL_TIMEOUT_MS);
-      else if (this.runState === 'idle') this.fetcher.lastDurationMs = 0;
+      else if (this.runState === 'idle') this.fetcher.resetMeasuredDuration();
     }
     void this.runSteps();
   }
@@ -166,9 +164,7 @@ export class Puller {
   /** Returns whether the user's own changes need the bandwidth that starting the listeners would take. */
   private isLinkNeeded(): boolean {
     const items = Array.from(this.state.outbox.subsets.unsynced.values());
-    return items.some(
-      (item) => item.photos.length > 0 || this.fetcher.lastDurationMs >= SLOW_LINK_RESPONSE_MS,
-    );
+    return items.some((item) => item.photos.length > 0 || this.fetcher.isLinkSlow);
   }
 
   private handleBatch(batch: ChangeBatch): void {

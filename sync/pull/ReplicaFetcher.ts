@@ -24,6 +24,8 @@ import type { DownloadStorage, PartialRecord } from './DownloadStorage';
 const INITIAL_RESPONSE_RECORD_COUNT = 250;
 /** A request that takes this long is large enough, so the next one does not grow. */
 const SLOW_RESPONSE_MS = 4 * SECOND_MS;
+/** On a link this slow, starting the listeners would hold up the user's own changes for seconds. */
+const SLOW_LINK_RESPONSE_MS = SECOND_MS;
 /** Requests are sized to take a few seconds. The timeout grows from here where they take longer. */
 export const MIN_PULL_TIMEOUT_MS = 10 * SECOND_MS;
 const TIMEOUT_GROWTH_FACTOR = 2;
@@ -38,7 +40,7 @@ export function parsePages(pages: SerializedPage[]): ReplicaPage[] {
 /** Sends the puller's requests, one at a time, in sizes that suit the link. */
 export class ReplicaFetcher {
   partialRecord: PartialRecord | null = null;
-  lastDurationMs = 0;
+  private lastDurationMs = 0;
   private activeRequest: { controller: AbortController; startTime: number } | null = null;
   private readonly recordCount = new AdaptiveSize({
     minSize: MIN_RESPONSE_RECORD_COUNT,
@@ -50,6 +52,15 @@ export class ReplicaFetcher {
     private readonly dependencies: SyncDependencies,
     private readonly storage: DownloadStorage,
   ) {}
+
+  get isLinkSlow(): boolean {
+    return this.lastDurationMs >= SLOW_LINK_RESPONSE_MS;
+  }
+
+  /** For a new link, about which the duration of the last request says nothing. */
+  resetMeasuredDuration(): void {
+    this.lastDurationMs = 0;
+  }
 
   /** Forgets that the link was fast, because the phone may have moved since the last request. */
   resetRequestSize(): void {

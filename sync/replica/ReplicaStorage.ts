@@ -6,7 +6,7 @@ import { isDeferredToken, listLoadTokens } from '@/domain/registry/replicaPages'
 import { listReplicaCollections } from '@/domain/registry/visibility';
 import type { KeyValueStore } from '@/sync/ports';
 
-import { getReplicaKeyPrefix, parseManifest, serializeManifest } from './manifest';
+import { getManifestKey, getReplicaKeyPrefix, parseManifest, serializeManifest } from './manifest';
 import { openStoredPage } from './openStoredPage';
 import { appendTokens } from './pageCursor';
 import { PageTable } from './PageTable';
@@ -42,7 +42,7 @@ export class ReplicaStorage {
     private readonly store: KeyValueStore,
     session: Session,
   ) {
-    this.manifestKey = `${getReplicaKeyPrefix(session)}manifest`;
+    this.manifestKey = getManifestKey(session);
     this.pageKeyPrefix = `${getReplicaKeyPrefix(session)}page/`;
   }
 

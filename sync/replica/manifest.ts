@@ -38,6 +38,10 @@ export function getReplicaKeyPrefix({ companyId, userId }: Session): string {
   return `replica/${companyId}/${userId}/`;
 }
 
+export function getManifestKey(session: Session): string {
+  return `${getReplicaKeyPrefix(session)}manifest`;
+}
+
 export function serializeManifest({ position, entries, nextPageNumber }: ManifestContent): string {
   const [deferredEntries, firstEntries] = partition(entries, (entry) => entry.isDeferred);
   const maskedEntries = entries.filter((entry) => entry.supersededMask > 0);

@@ -2,7 +2,7 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { LOOPBACK_HOST } from '@/dev/config';
 import { getTranslator } from '@/locales/translator';
-import { getReplicaKeyPrefix } from '@/sync/replica/manifest';
+import { getManifestKey } from '@/sync/replica/manifest';
 import { createTestSignIn, readStoredRecord, TEST_PORTS } from '@/tests/support/emulator';
 import { pushOperation } from '@/tests/support/serverOperations';
 
@@ -28,7 +28,7 @@ export async function createLocalizedSignIn(company, userId, locale) {
 
 /** Waits until the device has stored the records that load behind the screens, such as history and prices. */
 export async function waitForAllRecords(page, { companyId }, userId) {
-  const manifestKey = `${getReplicaKeyPrefix({ companyId, userId })}manifest`;
+  const manifestKey = getManifestKey({ companyId, userId });
   const readManifest = () =>
     page.evaluate(
       async (key) => String(await globalThis.toolmusterDev.services.keyValueStore.getValues([key])),
