@@ -11,6 +11,7 @@ import { Touchable } from '@/components/layout/Touchable';
 import { TONE_ICONS, type Icon } from '@/components/theme/icons';
 import { radii, spacing, tones, type Tone } from '@/components/theme/tokens';
 import { toneStyles } from '@/components/theme/toneStyles';
+import { useIsUpdateRequired } from '@/hooks/data/useIsUpdateRequired';
 import { useSyncStatus } from '@/hooks/data/useSyncClient';
 import { describeSyncDelay } from '@/lib/describeSyncDelay';
 import { formatFailure } from '@/lib/formatMessages';
@@ -47,6 +48,14 @@ function BannerRow({ tone, icon: BannerIcon, text, detail }: BannerRowProps) {
   );
 }
 
+/** An update means closing the app, so this shows only on the tabs, where no task is under way. */
+function UpdateRow() {
+  const { t } = useTranslation();
+  const isTab = useNavigation().getState()?.type === 'tab';
+  if (!useIsUpdateRequired() || !isTab) return null;
+  return <BannerRow tone="warning" icon={TONE_ICONS.warning} text={t('sync.updateRequiredTitle')} />;
+}
+
 /** Shows on every screen that the phone is offline, catching up or full, and any refused change until the user dismisses it. */
 export function SyncBanner() {
   const { t } = useTranslation();
@@ -79,6 +88,7 @@ export function SyncBanner() {
       {isStorageFull && (
         <BannerRow tone="warning" icon={TONE_ICONS.warning} text={t('sync.storageFullTitle')} />
       )}
+      {!delay && <UpdateRow />}
     </>
   );
 }

@@ -19,8 +19,9 @@ export default {
     storageFullTitle: 'This phone is out of space',
     storageFull:
       'Your changes are safe. Free some space, or the app may need signal the next time it starts.',
+    updateRequiredTitle: 'Update the app',
     updateRequired:
-      'This version of the app is out of date. Close it and open it again with signal to update it.',
+      'You can keep working, but new features and warnings may be missing. With signal, close the app fully and open it again. If this message stays, update it in your app store. Your changes are kept.',
     unreadable: 'This saved change cannot be read. Check your latest work and redo what is missing.',
     dependentChanges_one: 'What depended on it in a later change had no effect either: {{names}}.',
     dependentChanges_other: 'What depended on it in {{count}} later changes had no effect either: {{names}}.',

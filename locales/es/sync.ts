@@ -21,8 +21,9 @@ export default {
     storageFullTitle: 'Este teléfono no tiene espacio',
     storageFull:
       'Tus cambios están a salvo. Libera espacio o la app podría necesitar señal la próxima vez que la abras.',
+    updateRequiredTitle: 'Actualiza la app',
     updateRequired:
-      'Esta versión de la app está desactualizada. Ciérrala y ábrela de nuevo con señal para actualizarla.',
+      'Puedes seguir trabajando, pero pueden faltar funciones y avisos nuevos. Con señal, cierra la app por completo y ábrela de nuevo. Si este mensaje sigue, actualízala en tu tienda de apps. Tus cambios se conservan.',
     unreadable: 'No se puede leer este cambio guardado. Revisa lo último que hiciste y repite lo que falte.',
     dependentChanges_one: 'Tampoco tuvo efecto lo que dependía de esto en un cambio posterior: {{names}}.',
     dependentChanges_other:

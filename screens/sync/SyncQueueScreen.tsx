@@ -9,8 +9,7 @@ import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { toFailure } from '@/domain/operations/errors';
-import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
-import { useCompany } from '@/hooks/data/useRecords';
+import { useIsUpdateRequired } from '@/hooks/data/useIsUpdateRequired';
 import { useFailureGroups, useOutboxItems, useSyncClient, useSyncStatus } from '@/hooks/data/useSyncClient';
 import { useToaster } from '@/hooks/interface/useToaster';
 import { formatFailure } from '@/lib/formatMessages';
@@ -33,14 +32,16 @@ function createSectionRows(title: string, items: OutboxItem[]): QueueRow[] {
 function QueueHeader() {
   const { t } = useTranslation();
   const { isStorageFull, failedCount } = useSyncStatus();
-  const isUpdateRequired = useCompany().formatVersion > COMPANY_FORMAT_VERSION;
+  const isUpdateRequired = useIsUpdateRequired();
   return (
     <Column>
       <SyncSummaryCard />
       {isStorageFull && (
         <Notice tone="warning" title={t('sync.storageFullTitle')} message={t('sync.storageFull')} />
       )}
-      {isUpdateRequired && <Notice tone="warning" message={t('sync.updateRequired')} />}
+      {isUpdateRequired && (
+        <Notice tone="warning" title={t('sync.updateRequiredTitle')} message={t('sync.updateRequired')} />
+      )}
       {failedCount === 0 && <AppText variant="caption">{t('sync.explanation')}</AppText>}
     </Column>
   );

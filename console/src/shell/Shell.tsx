@@ -18,6 +18,7 @@ import { SectionLinks } from './SectionLinks';
 import { getSectionConditions } from './sections';
 import { SignOutButton } from './SignOutButton';
 import { SyncButton } from './SyncButton';
+import { UpdateBanner } from './UpdateBanner';
 
 const NAVIGATION_WIDTH = 216;
 
@@ -70,6 +71,7 @@ export function Shell() {
       </AppShell.Navbar>
       <AppShell.Main>
         <CompanyDeletionBanner />
+        <UpdateBanner />
         <Suspense key={currentSection} fallback={<LoadingState />}>
           {/* The warehouse cannot manage people, but opens a person's page for their tools. */}
           <PageGate

@@ -7,6 +7,7 @@ export default {
     review: 'Review',
     delete: 'Delete',
     deleteTitle: 'Delete {{name}}?',
+    openCalendar: 'Open calendar',
     chooseFile: 'Choose a file',
     importSpreadsheet: 'Import',
   },
@@ -36,6 +37,7 @@ export default {
     menu: 'Menu',
     errorTitle: 'This page could not be shown',
     errorMessage: 'Your saved changes are safe. Check your connection and reload.',
+    updateRequired: 'The console has a new version. Reloading keeps what you have saved.',
     reload: 'Reload',
   },
   access: {

@@ -9,6 +9,7 @@ export default {
     review: 'Revisar',
     delete: 'Eliminar',
     deleteTitle: '¿Eliminar {{name}}?',
+    openCalendar: 'Abrir el calendario',
     chooseFile: 'Elegir archivo',
     importSpreadsheet: 'Importar',
   },
@@ -38,6 +39,7 @@ export default {
     menu: 'Menú',
     errorTitle: 'No se pudo mostrar esta página',
     errorMessage: 'Tus cambios guardados están a salvo. Revisa tu conexión y vuelve a cargar.',
+    updateRequired: 'Hay una versión nueva de la consola. Lo que guardaste no se pierde.',
     reload: 'Volver a cargar',
   },
   access: {
