@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { inferDateOrder, listDateReadings } from './dateText';
+import { inferDateOrder, listDateReadings, parseTypedDate } from './dateText';
 
 test.each([
   '2025-03-14',
@@ -30,4 +30,27 @@ test('an order, chosen or required by another date, decides an ambiguous one', (
   expect(inferDateOrder(['3/4/25', '2025-01-20', '25/4/25'])).toBe('dayFirst');
   expect(inferDateOrder(['3/4/25', '20 Jan 2025'])).toBeUndefined();
   expect(inferDateOrder(['4/25/25', '25/4/25'])).toBeUndefined();
+});
+
+test.each([
+  ['3/4/25', 'monthFirst', '2025-03-04'],
+  ['3/4/25', 'dayFirst', '2025-04-03'],
+  ['3/24/25', 'dayFirst', '2025-03-24'],
+  ['030425', 'monthFirst', '2025-03-04'],
+  ['03042025', 'dayFirst', '2025-04-03'],
+  ['20122025', 'dayFirst', '2025-12-20'],
+  ['20250304', 'dayFirst', '2025-03-04'],
+  ['3/4', 'monthFirst', '2027-03-04'],
+  ['12/28', 'monthFirst', '2026-12-28'],
+  ['4 de marzo', 'monthFirst', '2027-03-04'],
+  ['Mar 4', 'dayFirst', '2027-03-04'],
+  ['2/30/27', 'monthFirst', null],
+  ['3/4/202', 'monthFirst', null],
+  ['March 2025', 'monthFirst', null],
+  ['3/2025', 'monthFirst', null],
+  ['2025-03', 'monthFirst', null],
+  ['3', 'monthFirst', null],
+  ['', 'monthFirst', null],
+])('"%s", typed %s in January 2027, is %s', (text, order, expectedDate) => {
+  expect(parseTypedDate(text, order, '2027-01-10')).toBe(expectedDate);
 });

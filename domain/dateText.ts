@@ -1,4 +1,6 @@
-import { calendarDateSchema } from './calendarDate';
+import { minBy } from 'es-toolkit';
+
+import { calendarDateSchema, countDaysBetween } from './calendarDate';
 import type { CalendarDate } from './records/types';
 import { foldText } from './text';
 import { inferConvention, listReadings } from './textConventions';
@@ -64,6 +66,18 @@ function parseDate(text: string, order: DateOrder): CalendarDate | null {
 /** Lists the dates that `text`, in English or Spanish, can mean. With `order` there is at most one. */
 export function listDateReadings(text: string, order?: DateOrder): CalendarDate[] {
   return listReadings(text, DATE_ORDERS, parseDate, order);
+}
+
+/**
+ * Returns the date that a person means by `text`, which may lack its separators or its year. Without a year it is
+ * the date nearest to `today`. `order` applies only where both orders give a date.
+ */
+export function parseTypedDate(text: string, order: DateOrder, today: CalendarDate): CalendarDate | null {
+  const readDate = (candidate: string) => listDateReadings(candidate, order)[0];
+  const date = readDate(text) ?? readDate(text.trim().replace(/^(\d{2})(\d{2})(\d{2}|\d{4})$/, '$1/$2/$3'));
+  if (date) return date;
+  const dates = [-1, 0, 1].flatMap((yearOffset) => readDate(`${text} ${parseInt(today) + yearOffset}`) ?? []);
+  return minBy(dates, (candidate) => Math.abs(countDaysBetween(today, candidate))) ?? null;
 }
 
 export function inferDateOrder(texts: readonly string[]): DateOrder | undefined {

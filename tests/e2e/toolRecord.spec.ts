@@ -22,7 +22,7 @@ test('the office prices a tool and merges its category, the warehouse adds units
   });
   const office = await openConsole(openPage, { company, userId: 'manager', path: '/#/tools' });
   await chooseRowAction(office, 'TL-1', 'Edit');
-  await office.locator('input[type=file]').setInputFiles('assets/images/icon.png');
+  await office.locator('fieldset input[type=file]').setInputFiles('assets/images/icon.png');
   await submitDialog(office, {
     'Make (optional)': 'Sampleton',
     'Cost (optional)': '$1,299',

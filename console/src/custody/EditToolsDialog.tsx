@@ -2,7 +2,7 @@ import { SimpleGrid, Text } from '@mantine/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AutocompleteField, TextField } from '@/console/src/forms/fields';
+import { AutocompleteField, DateField, TextField } from '@/console/src/forms/fields';
 import { planToolAction } from '@/domain/custody/movePlans';
 import { isSingleTool } from '@/domain/pools/poolRecords';
 import { sortByText } from '@/domain/text';
@@ -57,15 +57,10 @@ export function EditToolsDialog({ tools, onClose }: ToolsDialogProps) {
           label={t('fieldNames.category')}
           data={sortByText(categories, String)}
         />
-        {SHARED_TEXT_FIELDS.map((name) => (
-          <TextField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`fieldNames.${name}`)}
-            placeholder={name.endsWith('Date') ? t('toolRecord.datePlaceholder') : undefined}
-          />
-        ))}
+        {SHARED_TEXT_FIELDS.map((name) => {
+          const Field = name.endsWith('Date') ? DateField : TextField;
+          return <Field key={name} control={control} name={name} label={t(`fieldNames.${name}`)} />;
+        })}
         <TextField
           control={control}
           name="dayRateCents"
@@ -73,10 +68,9 @@ export function EditToolsDialog({ tools, onClose }: ToolsDialogProps) {
           description={t(tools.every(isSingleTool) ? 'prices.toolHint' : 'console.custody.poolRateHint')}
           inputMode="decimal"
         />
-        <TextField
+        <DateField
           control={control}
           name="effectiveDate"
-          type="date"
           label={t('console.custody.rateDate')}
           description={t('prices.firstHint')}
         />

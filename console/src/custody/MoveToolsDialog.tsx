@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Notice } from '@/console/src/components/Notice';
-import { SelectField, TextField } from '@/console/src/forms/fields';
+import { DateField, SelectField } from '@/console/src/forms/fields';
 import { usePlaceOptions } from '@/console/src/hooks/useRecordOptions';
 import { useServices } from '@/console/src/hooks/useServices';
 import { calendarDateSchema } from '@/domain/calendarDate';
@@ -121,7 +121,7 @@ export function MoveToolsDialog({ title, action, tools: allTools, onClose }: Mov
       <SelectField control={control} name="toId" label={t('transfers.to')} data={options} />
       {destination && !isCheckIn && (
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
-          <TextField control={control} name="dueDate" type="date" label={t('loans.dueBack')} isOptional />
+          <DateField control={control} name="dueDate" label={t('loans.dueBack')} isOptional />
           {destination.toType === 'person' && jobsites.length > 0 && (
             <SelectField
               control={control}

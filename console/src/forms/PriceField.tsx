@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { PriceRow } from '@/domain/prices/priceForm';
 import { useToday } from '@/hooks/interface/useToday';
 
-import { TextField } from './fields';
+import { DateField, TextField } from './fields';
 
 const COLLAPSED_ROW_COUNT = 4;
 
@@ -47,11 +47,10 @@ export function PriceField<Input extends PriceFormTexts, Output>({
               placeholder={hasStoredRows ? t('prices.none') : undefined}
               isOptional={!hasStoredRows}
             />
-            <TextField
+            <DateField
               control={control}
               name={`prices.${index}.effectiveDate`}
               label={t('prices.effectiveDate')}
-              type="date"
             />
           </SimpleGrid>
           {(row.isStored || fields.length > 1) && (

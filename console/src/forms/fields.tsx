@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/console/src/hooks/useRecordOptions';
 
+import { DateInput } from './DateInput';
 import { filterOptions, SearchSelect } from './SearchSelect';
 
 interface FieldProps<Input extends FieldValues, Output> {
@@ -34,7 +35,7 @@ function useInputProps<Input extends FieldValues, Output, Extra>({
 
 export function TextField<Input extends FieldValues, Output>(
   props: FieldProps<Input, Output> &
-    Pick<TextInputProps, 'inputMode' | 'autoComplete' | 'autoFocus' | 'size' | 'placeholder' | 'type'>,
+    Pick<TextInputProps, 'inputMode' | 'autoComplete' | 'autoFocus' | 'size' | 'placeholder'>,
 ) {
   const { inputProps, value, ...field } = useInputProps(props);
   return (
@@ -46,6 +47,13 @@ export function TextField<Input extends FieldValues, Output>(
       value={value ?? ''}
     />
   );
+}
+
+export function DateField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output> & Pick<TextInputProps, 'autoFocus'>,
+) {
+  const { inputProps, value, ...field } = useInputProps(props);
+  return <DateInput data-autofocus={props.autoFocus} {...inputProps} {...field} value={value ?? ''} />;
 }
 
 export function TextAreaField<Input extends FieldValues, Output>(props: FieldProps<Input, Output>) {

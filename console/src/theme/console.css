@@ -242,3 +242,11 @@ a.row-button {
   border: 1px solid var(--color-on-accent);
   background: var(--color-accent);
 }
+
+.calendar-input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}

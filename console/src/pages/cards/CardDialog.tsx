@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Notice } from '@/console/src/components/Notice';
-import { SelectField, TextField } from '@/console/src/forms/fields';
+import { DateField, SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import { PhotoFileField } from '@/console/src/forms/PhotoFileField';
 import { usePhotoFile } from '@/console/src/forms/usePhotoFile';
@@ -73,15 +73,9 @@ export function CardDialog({
       <SelectField control={control} name="type" label={t('console.fields.cardType')} data={types} />
       <TextField control={control} name="number" label={t('console.fields.cardNumber')} isOptional />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <TextField
-          type="date"
-          control={control}
-          name="issuedOn"
-          label={t('console.fields.issuedOn')}
-          isOptional
-        />
+        <DateField control={control} name="issuedOn" label={t('console.fields.issuedOn')} isOptional />
         {expiresOn !== null && (
-          <TextField type="date" control={control} name="expiresOn" label={t('console.fields.expiresOn')} />
+          <DateField control={control} name="expiresOn" label={t('console.fields.expiresOn')} />
         )}
       </SimpleGrid>
       <Checkbox

@@ -5,7 +5,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AutocompleteField, SelectField, TextField } from '@/console/src/forms/fields';
+import { AutocompleteField, DateField, SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { useRecordOptions } from '@/console/src/hooks/useRecordOptions';
@@ -165,10 +165,9 @@ export function ScheduleDialog({ schedule, toolId, categoryName, onClose }: Sche
           data={INTERVAL_UNITS.map((value) => ({ value, label: t(`inspections.console.units.${value}`) }))}
         />
       </SimpleGrid>
-      <TextField
+      <DateField
         control={control}
         name="firstDueDate"
-        type="date"
         label={t('fieldNames.firstDueDate')}
         description={t('inspections.console.firstDueHint')}
       />

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { Notice } from '@/console/src/components/Notice';
 import { encodeImage } from '@/console/src/forms/encodeImage';
-import { TextField } from '@/console/src/forms/fields';
+import { DateField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { calendarDateSchema } from '@/domain/calendarDate';
@@ -23,7 +23,6 @@ import { removeFileExtension } from './pdf/pageChoices';
 import { formatPlanPdfError, isPdfFile, PLAN_PDF_LIMITS } from './pdf/pdfFile';
 import { PdfPagesDialog } from './pdf/PdfPagesDialog';
 import { usePlanPdf } from './pdf/usePlanPdf';
-import { RevisionDateField } from './RevisionDateField';
 import { useSheetUpload } from './useSheetUpload';
 
 const sheetFormSchema = z.object({
@@ -104,7 +103,7 @@ export function SheetDialog({
       {!revisedSheet && (
         <TextField control={form.control} name="title" label={t('console.projects.sheetTitle')} />
       )}
-      <RevisionDateField control={form.control} name="revisionDate" />
+      <DateField control={form.control} name="revisionDate" label={t('console.plans.revisionDate')} />
       {revisedSheet && <Notice tone="info" text={t('console.plans.revisionHint')} />}
     </FormDialog>
   );

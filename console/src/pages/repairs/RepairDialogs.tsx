@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/console/src/components/Notice';
-import { CheckboxField, SelectField, TextField } from '@/console/src/forms/fields';
+import { CheckboxField, DateField, SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions, useRecordOptions, type Option } from '@/console/src/hooks/useRecordOptions';
@@ -38,7 +38,7 @@ export function ShopSendDialog({ tool, ...dialogProps }: TitledDialogProps & { t
         isOptional
         autoFocus
       />
-      <TextField control={control} name="dueDate" label={t('repairs.expectedDate')} type="date" />
+      <DateField control={control} name="dueDate" label={t('repairs.expectedDate')} />
       <CheckboxField
         control={control}
         name="isUnderWarranty"
@@ -127,12 +127,11 @@ export function OffRentDialog({ tool, ...dialogProps }: TitledDialogProps & { to
       form={form}
       onSave={(values, { onFailure }) => saveValues(values, onFailure)}
     >
-      <TextField
+      <DateField
         control={form.control}
         name="offRentDate"
         label={t('fieldNames.offRentDate')}
         description={t('rentals.extendHint', { vendor: tool.rentalVendor })}
-        type="date"
         autoFocus
       />
     </FormDialog>

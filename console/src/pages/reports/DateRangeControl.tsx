@@ -1,8 +1,9 @@
-import { Group, TextInput, type TextInputProps } from '@mantine/core';
+import { Group } from '@mantine/core';
 import { isEqual } from 'es-toolkit';
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateInput } from '@/console/src/forms/DateInput';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
 import { calendarDateSchema } from '@/domain/calendarDate';
 import { getMonthRange, listMonths, type DateRange } from '@/domain/dateRange';
@@ -21,32 +22,34 @@ export function formatMonth(locale: string, month: string): string {
   return new Date(month).toLocaleDateString(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' });
 }
 
-/** An empty input leaves its end of the range open. */
+/** An empty input leaves its end of the range open. A report loads again only for a complete entry. */
 function RangeDateInput({
   field,
   range,
   setRange,
-  ...inputProps
-}: DateRangeProps & TextInputProps & { field: keyof DateRange }) {
-  // While a date is being typed, the browser reports it as empty, or with a year such as 0020.
-  const [typedText, setTypedText] = useState<string | null>(null);
+  label,
+  error,
+}: DateRangeProps & { field: keyof DateRange; label: string; error?: string | false }) {
+  const [draft, setDraft] = useState<{ range: DateRange; value: string; isInvalid?: boolean }>();
+  // Another range, such as a preset, replaces what was typed.
+  if (draft && !isEqual(draft.range, range)) setDraft(undefined);
+
+  function commitValue(value: string): void {
+    const date = value ? calendarDateSchema.safeParse(value).data : ALL_DATES[field];
+    if (date) setRange({ ...range, [field]: date });
+    else setDraft({ range, value, isInvalid: true });
+  }
+
   return (
-    <TextInput
-      type="date"
+    <DateInput
       flex="1 1 8.5rem"
       miw={0}
       maw={{ xs: 165 }}
-      max={ALL_DATES.endDate}
-      value={typedText ?? (range[field] === ALL_DATES[field] ? '' : range[field])}
-      onChange={({ currentTarget: { value } }) => {
-        setTypedText(value);
-        if (calendarDateSchema.safeParse(value).success) setRange({ ...range, [field]: value });
-      }}
-      onBlur={() => {
-        if (typedText === '') setRange({ ...range, [field]: ALL_DATES[field] });
-        setTypedText(null);
-      }}
-      {...inputProps}
+      label={label}
+      error={draft?.isInvalid ?? error}
+      value={draft?.value ?? (range[field] === ALL_DATES[field] ? '' : range[field])}
+      onChange={(value) => setDraft({ range, value })}
+      onCommit={commitValue}
     />
   );
 }

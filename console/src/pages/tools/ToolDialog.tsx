@@ -42,16 +42,26 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
   const toolForm = useToolForm(tool, { ...initialTexts, prices: initialRows });
   const [placeId, setPlaceId] = useState(warehouse?.value ?? null);
   const purchase = useRecord('toolPurchases', tool?.id);
+  const photo = usePhotoFile(tool && listPhotoSources(tool)[0]);
   const receipt = usePhotoFile(purchase && listPhotoSources(purchase)[0]);
 
   async function saveTool(values: ToolFormValues, options: SaveOptions) {
-    const photoEdit = await receipt.prepareEdit(options.onFailure);
-    if (!photoEdit) return null;
-    const { photos, ...receiptEdit } = photoEdit;
+    const [toolUpload, receiptUpload] = await Promise.all(
+      [photo, receipt].map(({ prepareEdit }) => prepareEdit(options.onFailure)),
+    );
+    if (!toolUpload || !receiptUpload) return null;
+    const { photos: toolPhotos, ...photoEdit } = toolUpload;
+    const { photos: receiptPhotos, ...receiptEdit } = receiptUpload;
+    const photos = [...toolPhotos, ...receiptPhotos];
     if (!tool) {
       const payload = toolForm.prepareRegistration(values, () => createRandomCode());
       const submission = await registerTool(
-        { ...payload, placeId, purchase: { ...payload.purchase, ...receiptEdit } },
+        {
+          ...payload,
+          placeId,
+          photoId: photoEdit.photoId,
+          purchase: { ...payload.purchase, ...receiptEdit },
+        },
         { ...options, photos },
       );
       const toolIds = submission?.listWrittenRecords('tools').map(({ id }) => id);
@@ -62,7 +72,7 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
       payload &&
       (await savePrices([tool.poolId ?? tool.id], values.prices, options.onFailure)) &&
       updateTool(
-        { ...payload, toolId: tool.id, purchase: { ...payload.purchase, ...receiptEdit } },
+        { ...payload, ...photoEdit, toolId: tool.id, purchase: { ...payload.purchase, ...receiptEdit } },
         { ...options, photos },
       )
     );
@@ -86,6 +96,7 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
             onChange={setPlaceId}
           />
         }
+        photoField={<PhotoFileField label={t('photos.photo')} {...photo.fieldProps} />}
         receiptField={<PhotoFileField label={t('toolRecord.receipt')} {...receipt.fieldProps} />}
       />
     </FormDialog>

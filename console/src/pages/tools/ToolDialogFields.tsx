@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/console/src/components/Notice';
-import { AutocompleteField, TextAreaField, TextField } from '@/console/src/forms/fields';
+import { AutocompleteField, DateField, TextAreaField, TextField } from '@/console/src/forms/fields';
 import { PriceField } from '@/console/src/forms/PriceField';
 import { RENTAL_TERM_FIELDS } from '@/domain/tools/toolForm';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
@@ -17,26 +17,22 @@ interface ToolDialogFieldsProps {
   toolForm: ToolForm;
   /** Shown for a new tool. */
   placeField: ReactNode;
+  photoField: ReactNode;
   receiptField: ReactNode;
 }
 
-export function ToolDialogFields({ toolForm, placeField, receiptField }: ToolDialogFieldsProps) {
+export function ToolDialogFields({ toolForm, placeField, photoField, receiptField }: ToolDialogFieldsProps) {
   const { t } = useTranslation();
   const { form, tool } = toolForm;
   const { control } = form;
   const { hints, categories, serialWarning, modelSuggestions } = useToolFormHints(toolForm);
 
   function renderOptionalField(name: 'make' | 'model' | 'serialNumber' | 'barcode' | OfficeFormField) {
-    return (
-      <TextField
-        key={name}
-        control={control}
-        name={name}
-        label={t(`fieldNames.${name}`)}
-        description={hints[name]}
-        placeholder={name.endsWith('Date') ? t('toolRecord.datePlaceholder') : undefined}
-        isOptional
-      />
+    const fieldProps = { control, name, label: t(`fieldNames.${name}`), isOptional: true };
+    return name.endsWith('Date') ? (
+      <DateField key={name} {...fieldProps} />
+    ) : (
+      <TextField key={name} {...fieldProps} description={hints[name]} />
     );
   }
 
@@ -81,6 +77,7 @@ export function ToolDialogFields({ toolForm, placeField, receiptField }: ToolDia
           />
         )}
         {!tool && placeField}
+        {photoField}
       </SimpleGrid>
       {serialWarning && <Notice tone="warning" text={serialWarning} />}
       <TextAreaField

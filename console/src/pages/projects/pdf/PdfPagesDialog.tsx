@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 import { Notice } from '@/console/src/components/Notice';
-import { SelectField, TextField } from '@/console/src/forms/fields';
+import { DateField, SelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
-import { RevisionDateField } from '@/console/src/pages/projects/RevisionDateField';
 import { useSheetUpload } from '@/console/src/pages/projects/useSheetUpload';
 import { MAX_SHEET_EDGE_PIXELS } from '@/domain/projects/sheetRevisions';
 import type { PlanSheet } from '@/domain/projects/types';
@@ -137,7 +136,7 @@ export function PdfPagesDialog({
           {t(revisedSheet ? 'console.plans.choosePage' : 'console.plans.choosePages', { fileName })}
         </Text>
         <Group justify="space-between" align="flex-end">
-          <RevisionDateField control={control} name="revisionDate" />
+          <DateField control={control} name="revisionDate" label={t('console.plans.revisionDate')} />
           {!revisedSheet && choices.length > 1 && (
             <Checkbox
               label={t('console.plans.allPages')}

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { ToolActionDialog, type ToolsDialogProps } from '@/console/src/custody/ToolActionDialog';
 import { useUnitQuantities } from '@/console/src/custody/useUnitQuantities';
-import { TextAreaField, TextField } from '@/console/src/forms/fields';
+import { DateField, TextAreaField, TextField } from '@/console/src/forms/fields';
 import { FormDialog } from '@/console/src/forms/FormDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { MAX_TRANSFER_LINE_COUNT, toToolLines } from '@/domain/custody/custodyState';
@@ -53,7 +53,7 @@ function DetailFields({ control }: { control: DetailsControl }) {
         isOptional
         autoFocus
       />
-      <TextField control={control} name="theftDate" label={t('fieldNames.theftDate')} type="date" />
+      <DateField control={control} name="theftDate" label={t('fieldNames.theftDate')} />
       <TextAreaField control={control} name="note" label={t('console.reports.theft.note')} isOptional />
     </>
   );
