@@ -1,6 +1,4 @@
-import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { use, useLayoutEffect, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,7 +7,6 @@ import { Provider as ReduxProvider } from 'react-redux';
 
 import { DoubleTapOverlay } from '@/components/layout/doubleTapGuard';
 import { paperTheme } from '@/components/theme/paperTheme';
-import { HEADING_FONT_FAMILY } from '@/components/theme/tokens';
 import { useLocale } from '@/hooks/useLocale';
 import { ServicesContext } from '@/hooks/useServices';
 import { i18n } from '@/lib/i18n';
@@ -30,8 +27,6 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, storePromise, children }: PropsWithChildren<AppProvidersProps>) {
   const store = use(storePromise);
-  const [areFontsLoaded, fontError] = useFonts({ [HEADING_FONT_FAMILY]: Montserrat_800ExtraBold });
-  if (!areFontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />

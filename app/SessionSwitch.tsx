@@ -1,8 +1,11 @@
+import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold';
+import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { Toaster } from '@/components/feedback/Toaster';
 import { SheetHost } from '@/components/sheets/SheetHost';
+import { HEADING_FONT_FAMILY } from '@/components/theme/tokens';
 import { parseInviteUrl, type InviteKey } from '@/domain/auth/inviteLinks';
 import type { Session } from '@/domain/operations/protocol';
 import { RecordViewContext } from '@/hooks/data/useRecords';
@@ -49,9 +52,14 @@ function SessionContent() {
   );
 }
 
-function SessionRoot({ session, children }: PropsWithChildren<{ session: Session }>) {
+/** Opens the stored data while the font loads. */
+function SessionRoot({
+  session,
+  isFontLoading,
+  children,
+}: PropsWithChildren<{ session: Session; isFontLoading: boolean }>) {
   const client = useSessionClient(useServices(), session);
-  if (!client) return null;
+  if (!client || isFontLoading) return null;
   return (
     <SyncClientContext value={client}>
       <VisibleContent>
@@ -65,6 +73,8 @@ function SessionRoot({ session, children }: PropsWithChildren<{ session: Session
 /** Chooses between sign-in and the signed-in app from the local profile alone, so it needs no connection. */
 export function SessionSwitch() {
   const session = useAppSelector((state) => state.session);
+  const [isFontLoaded, fontError] = useFonts({ [HEADING_FONT_FAMILY]: Montserrat_800ExtraBold });
+  const isFontLoading = !isFontLoaded && !fontError;
   const [inviteKey, setInviteKey] = useState<InviteKey | null>(null);
   const closeInvite = () => setInviteKey(null);
   useLinkHandler(true, ({ url }) => {
@@ -74,10 +84,11 @@ export function SessionSwitch() {
   });
   if (session)
     return (
-      <SessionRoot session={session}>
+      <SessionRoot session={session} isFontLoading={isFontLoading}>
         {inviteKey && <InviteSheet inviteKey={inviteKey} onClose={closeInvite} />}
       </SessionRoot>
     );
+  if (isFontLoading) return null;
   return (
     <VisibleContent>
       <SignInScreen inviteKey={inviteKey} onCloseInvite={closeInvite} />

@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Icon } from '@/components/theme/icons';
 import type { User } from '@/domain/people/types';
@@ -24,6 +24,8 @@ export interface HomeSection extends DisplayConditions {
   order: number;
   /** Renders null when it has nothing to show. */
   Component: ComponentType;
+  /** Surrounds this section and all below it, to hold them back until it is ready. Otherwise it would move them. */
+  Gate?: ComponentType<PropsWithChildren>;
 }
 
 /** What one area of the app contributes to the navigator, to Home and to the More tab. */

@@ -1,10 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { CardList } from '@/components/layout/CardList';
 import { groupUnits } from '@/domain/pools/unitGroups';
+import { sortTools } from '@/domain/search/toolOrder';
 import type { Tool } from '@/domain/tools/types';
 import { useToolSearch } from '@/hooks/data/useToolSearch';
 
@@ -38,12 +39,13 @@ export function ToolRows<Row extends { id: string }>({
 }: ToolRowsProps<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [query, isIncluded]);
+  const renderItem = useCallback(({ item }: { item: Row }) => renderRow(item), [renderRow]);
   return (
     <CardList
       ref={listRef}
       isDense={isDense}
       data={rows}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={renderItem}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
@@ -52,14 +54,22 @@ export function ToolRows<Row extends { id: string }>({
   );
 }
 
+interface SearchResultProps extends ToolSearchListProps {
+  /** Every tool that `isIncluded` can accept, if they are few. Listing them then needs no search index. */
+  candidateTools?: readonly Tool[] | null;
+  renderTool(tool: Tool, rowTools: Tool[]): ReactElement;
+}
+
 /** The results of a tool search, one row for each tool, and for the units of a pool that are together. */
-export function ToolSearchList({
-  renderTool,
-  ...listProps
-}: ToolSearchListProps & { renderTool(tool: Tool, rowTools: Tool[]): ReactElement }) {
+export function ToolSearchList({ candidateTools, renderTool, ...listProps }: SearchResultProps) {
+  const { query, isIncluded } = listProps;
+  const listedTools = query.trim() ? null : candidateTools;
   // The query is not deferred: FlashList mutates its layout while rendering, so a render must not be abandoned.
-  const { tools, isIndexing, loadNextPage } = useToolSearch(listProps.query, listProps.isIncluded);
-  const rows = useMemo(() => groupUnits(tools), [tools]);
+  const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded, { isEnabled: !listedTools });
+  const rows = useMemo(
+    () => groupUnits(listedTools ? sortTools(listedTools.filter(isIncluded ?? Boolean)) : tools),
+    [isIncluded, listedTools, tools],
+  );
   if (isIndexing) return <LoadingState />;
   return (
     <ToolRows

@@ -14,9 +14,10 @@ interface SearchFieldProps {
   value: string;
   placeholder?: string;
   onChange(value: string): void;
+  onFocus?(): void;
 }
 
-export function SearchField({ value, placeholder, onChange }: SearchFieldProps) {
+export function SearchField({ value, placeholder, onChange, onFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <Row gap="sm" style={styles.field}>
@@ -28,6 +29,7 @@ export function SearchField({ value, placeholder, onChange }: SearchFieldProps) 
         placeholderTextColor={colors.placeholder}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

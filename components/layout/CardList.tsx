@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/components/theme/tokens';
 
+/** By default the first screen of rows is drawn two at a time, with a synchronous layout after each pair. */
+const DRAW_OPTIONS = { initialDrawBatchSize: 8 };
+
 const ListRefContext = createContext<RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null> | null>(null);
 
 /** Drops the late layout event of a removed row, on which FlashList throws (Shopify/flash-list#2291). */
@@ -38,6 +41,7 @@ export function CardList<Item extends { id: string }>({
         ref={listRef}
         CellRendererComponent={GuardedCell}
         keyExtractor={(item) => item.id}
+        overrideProps={DRAW_OPTIONS}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={isDense ? null : CardSeparator}

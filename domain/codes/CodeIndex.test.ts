@@ -28,3 +28,25 @@ test('an edit during the build is indexed, whether or not the build has reached 
   expect(resolveIds(company.getRecord('users', 'crew').badgeCode)).toEqual(['crew']);
   expect(codeIndex.isBuilt).toBe(true);
 });
+
+test('a number typed without its separators follows edits before and after the first such lookup', () => {
+  const company = createLargeCompany({ seed: 1, toolCount: 10 });
+  const view = createCompanyView(company, 'warehouse');
+  const codeIndex = view.getIndex(CodeIndex);
+  const [{ id: toolId }] = view.listRecords('tools');
+  const resolveIds = (text) => resolveCode(codeIndex, { text, format: null }).map(({ id }) => id);
+  function setAssetNo(assetNo) {
+    const payload = { toolId, changes: { assetNo } };
+    const clientId = company.createUuid();
+    view.applyItems([
+      { item: { clientId, op: 'updateTool', payload, schemaVersion: 1, occurredAt: company.now } },
+    ]);
+  }
+
+  codeIndex.completeBuild();
+  setAssetNo('AB-007');
+  setAssetNo('CD-008');
+  expect(['ab7', 'cd8'].map(resolveIds)).toEqual([[], [toolId]]);
+  setAssetNo('EF-009');
+  expect(['cd8', 'ef9'].map(resolveIds)).toEqual([[], [toolId]]);
+});

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { RecordIndex, type RecordChange } from '@/domain/records/RecordIndex';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CollectionName, RecordKey } from '@/domain/records/types';
@@ -73,21 +75,22 @@ export function listBarcodeKeys(code: string, format: string | null): string[] {
 
 type KeyVisitor = (kind: KeyKind, key: string) => void;
 
-function visitNumberKeys(kind: 'assetNo' | 'serialNumber', code: string, visitKey: KeyVisitor): void {
-  visitKey(kind, code);
-  for (const key of listCompactKeys(code)) if (key && key !== code) visitKey('compactNumber', key);
+function visitCompactKeys({ assetNo, serialNumber }: CodedRecord, visitKey: KeyVisitor): void {
+  for (const code of compact([assetNo, serialNumber]).map(normalizeCode)) {
+    for (const key of listCompactKeys(code)) if (key && key !== code) visitKey('compactNumber', key);
+  }
 }
 
-function visitIndexKeys(record: CodedRecord, visitKey: KeyVisitor): void {
+function visitExactKeys(record: CodedRecord, visitKey: KeyVisitor): void {
   const labelCode = record.qrCode ?? record.badgeCode;
   if (labelCode) visitKey('label', normalizeCode(labelCode));
   if (record.assetNo) {
     const assetNo = normalizeCode(record.assetNo);
     const unpaddedAssetNo = stripLeadingZeros(assetNo);
-    visitNumberKeys('assetNo', assetNo, visitKey);
+    visitKey('assetNo', assetNo);
     if (unpaddedAssetNo !== assetNo) visitKey('paddedAssetNo', unpaddedAssetNo);
   }
-  if (record.serialNumber) visitNumberKeys('serialNumber', normalizeCode(record.serialNumber), visitKey);
+  if (record.serialNumber) visitKey('serialNumber', normalizeCode(record.serialNumber));
   if (record.skuKey) visitKey('sku', record.skuKey);
   if (record.barcode) {
     const kind = record.skuKey === undefined ? 'barcode' : 'itemBarcode';
@@ -116,6 +119,9 @@ export class CodeIndex extends RecordIndex {
     itemBarcode: new Map(),
   };
 
+  /** Compact keys are half of the build, and only inexactly typed input needs them. Its first lookup adds them. */
+  private readonly keySources = [visitExactKeys];
+
   constructor(source: RecordSource) {
     super(source, Array.from(matchTypesByCollection.keys()));
   }
@@ -133,6 +139,7 @@ export class CodeIndex extends RecordIndex {
 
   findMatches(kind: KeyKind, key: string): CodeMatch[] {
     this.completeBuild();
+    if (kind === 'compactNumber' && !this.keySources.includes(visitCompactKeys)) this.addCompactKeys();
     const entry = this.tables[kind].get(key);
     if (entry instanceof Map) return Array.from(entry.values());
     return entry ? [entry] : [];
@@ -144,23 +151,33 @@ export class CodeIndex extends RecordIndex {
     if (type && record) this.addRecord(type, record);
   }
 
+  private addCompactKeys(): void {
+    this.keySources.push(visitCompactKeys);
+    matchTypesByCollection.forEach((type, collection) => {
+      for (const record of this.source.listRecords(collection))
+        this.addRecord(type, record, [visitCompactKeys]);
+    });
+  }
+
   /** Adding a record a second time changes nothing. */
-  private addRecord(type: CodeMatch['type'], record: CodedRecord): void {
+  private addRecord(type: CodeMatch['type'], record: CodedRecord, keySources = this.keySources): void {
     const match = { type, id: record.id };
-    visitIndexKeys(record, (kind, key) => {
+    const addKey: KeyVisitor = (kind, key) => {
       const table = this.tables[kind];
       const entry = table.get(key);
       if (!entry) table.set(key, match);
       else if (entry instanceof Map) entry.set(match.id, match);
       else table.set(key, new Map([entry, match].map((value) => [value.id, value])));
-    });
+    };
+    for (const visitKeys of keySources) visitKeys(record, addKey);
   }
 
   private removeRecord(record: CodedRecord): void {
-    visitIndexKeys(record, (kind, key) => {
+    const removeKey: KeyVisitor = (kind, key) => {
       const entry = this.tables[kind].get(key);
       if (entry instanceof Map) entry.delete(record.id);
       else if (entry?.id === record.id) this.tables[kind].delete(key);
-    });
+    };
+    for (const visitKeys of this.keySources) visitKeys(record, removeKey);
   }
 }

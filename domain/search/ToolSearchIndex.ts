@@ -12,6 +12,7 @@ import type { Tool } from '@/domain/tools/types';
 import { planSearch } from './planSearch';
 import { formatCodeSearchText } from './searchText';
 import { SortedTextIndex, type TextEntry } from './SortedTextIndex';
+import { isToolBefore, toSortKey, type SortedTool } from './toolOrder';
 import type { SearchCorpus } from './types';
 import { Vocabulary } from './Vocabulary';
 
@@ -21,19 +22,7 @@ export interface ToolSearch {
   isIncluded?(tool: Tool): boolean;
 }
 
-interface ToolEntry extends TextEntry {
-  tool: Tool;
-  isRetired: boolean;
-  nameKey: string;
-  numberKey: string;
-}
-
-function isEntryBefore(entry: ToolEntry, other: ToolEntry): boolean {
-  if (entry.isRetired !== other.isRetired) return other.isRetired;
-  if (entry.nameKey !== other.nameKey) return entry.nameKey < other.nameKey;
-  if (entry.numberKey !== other.numberKey) return entry.numberKey < other.numberKey;
-  return entry.tool.id < other.tool.id;
-}
+interface ToolEntry extends TextEntry, SortedTool {}
 
 function isLocationTextChanged({ collection, previous, current }: RecordChange): boolean {
   if (collection === 'users') return previous?.displayName !== current?.displayName;
@@ -50,7 +39,7 @@ function isLocationTextChanged({ collection, previous, current }: RecordChange):
  * pending destination. Changes only mark tools as stale; the next search indexes those again.
  */
 export class ToolSearchIndex extends RecordIndex {
-  private readonly textIndex = new SortedTextIndex(isEntryBefore);
+  private readonly textIndex = new SortedTextIndex<ToolEntry>(isToolBefore);
   private readonly entriesByToolId = new Map<string, ToolEntry>();
   protected readonly staleToolIds = new Set<string>();
   private readonly vocabulary = new Vocabulary();
@@ -62,7 +51,7 @@ export class ToolSearchIndex extends RecordIndex {
   private hasStaleCategories = false;
   private readonly internText = memoize((text: string) => text);
   // Names repeat, and folding an accented one is a JNI call on Android.
-  private readonly getNameKey = memoize((name: string) => toNaturalKey(foldText(name)));
+  private readonly getNameKey = memoize(toSortKey);
   private readonly getCategoryText = memoize((category: string) =>
     this.indexField(category && getCategoryName(this.source, category)),
   );

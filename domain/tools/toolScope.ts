@@ -82,7 +82,10 @@ export function getUsualStatus(
 }
 
 /** Returns null for the scope of all tools. */
-function listScopeTools(source: IndexedSource, { holderUserId, placeId, modelId }: ToolScope): Tool[] | null {
+export function listScopeTools(
+  source: IndexedSource,
+  { holderUserId, placeId, modelId }: ToolScope,
+): Tool[] | null {
   if (holderUserId) return listUserTools(source, holderUserId);
   if (placeId) return listToolsAtPlace(source, placeId);
   return modelId ? source.getIndex(ToolModelIndex).listUnits(modelId) : null;

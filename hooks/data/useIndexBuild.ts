@@ -1,20 +1,17 @@
-import { useEffect, useState } from 'react';
+import { noop } from 'es-toolkit';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import type { IndexClass } from '@/domain/records/RecordIndex';
 
+import { scheduleIndexBuild } from './scheduleIndexBuild';
 import { useRecordView } from './useRecords';
 
-/** Builds an index of the view in slices, between which the screen responds. Returns whether it is built. */
-export function useIndexBuild(indexClass: IndexClass, sliceRecordCount: number): boolean {
+/** Builds an index of the view behind the screen, while `isEnabled` holds. Returns whether it is built. */
+export function useIndexBuild(indexClass: IndexClass, isEnabled = true): boolean {
   const index = useRecordView().getIndex(indexClass);
-  const [builtIndex, setBuiltIndex] = useState(index.isBuilt ? index : null);
-  useEffect(() => {
-    let timer = setTimeout(function buildNextSlice() {
-      index.buildSlice(sliceRecordCount);
-      if (index.isBuilt) setBuiltIndex(index);
-      else timer = setTimeout(buildNextSlice);
-    });
-    return () => clearTimeout(timer);
-  }, [index, sliceRecordCount]);
-  return builtIndex === index;
+  const subscribeToBuild = useCallback(
+    (onBuilt: () => void) => (isEnabled && !index.isBuilt ? scheduleIndexBuild(index, onBuilt) : noop),
+    [index, isEnabled],
+  );
+  return useSyncExternalStore(subscribeToBuild, () => index.isBuilt);
 }

@@ -5,11 +5,9 @@ import type { Tool } from '@/domain/tools/types';
 import { useIndexBuild } from './useIndexBuild';
 import { useRecordSelector } from './useRecords';
 
-const MODEL_SLICE_TOOL_COUNT = 2000;
-
 /** Builds the `ToolModelIndex` behind the screen. Returns whether it is built. */
 export function useModelIndexBuild(): boolean {
-  return useIndexBuild(ToolModelIndex, MODEL_SLICE_TOOL_COUNT);
+  return useIndexBuild(ToolModelIndex);
 }
 
 /** Returns `tool`, unless it lacks a photo and another unit of its model has one. */

@@ -8,7 +8,6 @@ import { useIndexBuild } from './useIndexBuild';
 import { useRecordSelector } from './useRecords';
 
 const PAGE_SIZE = 50;
-const BUILD_SLICE_TOOL_COUNT = 2000;
 
 export interface ToolSearchResult {
   tools: Tool[];
@@ -17,25 +16,28 @@ export interface ToolSearchResult {
   loadNextPage(): void;
 }
 
-/** Searches the company's tools, one page at a time. `isIncluded` must keep its identity between renders. */
+/**
+ * Searches the company's tools, one page at a time. `isIncluded` must keep its identity between renders. Without
+ * `isEnabled` it finds nothing and builds no index.
+ */
 export function useToolSearch(
   query: string,
   isIncluded?: (tool: Tool) => boolean,
-  pageSize = PAGE_SIZE,
+  { pageSize = PAGE_SIZE, isEnabled = true } = {},
 ): ToolSearchResult {
-  const isIndexing = !useIndexBuild(ToolSearchIndex, BUILD_SLICE_TOOL_COUNT);
+  const canSearch = useIndexBuild(ToolSearchIndex, isEnabled) && isEnabled;
   const [page, setPage] = useState({ query, isIncluded, limit: pageSize });
   const limit = page.query === query && page.isIncluded === isIncluded ? page.limit : pageSize;
   const { tools, hasNextPage } = useRecordSelector(
     useCallback(
       (view) => {
         // The units of a pool share a row, so they must not fill the page.
-        const toolLimit = limit && limit + sumBy(view.listRecords('pools'), (pool) => pool.toolIds.length);
+        const toolLimit = limit + sumBy(view.listRecords('pools'), (pool) => pool.toolIds.length);
         const search = { query, isIncluded, limit: toolLimit + 1 };
-        const matches = isIndexing ? [] : view.getIndex(ToolSearchIndex).searchTools(search);
+        const matches = canSearch ? view.getIndex(ToolSearchIndex).searchTools(search) : [];
         return { tools: matches.slice(0, toolLimit), hasNextPage: matches.length > toolLimit };
       },
-      [isIndexing, query, isIncluded, limit],
+      [canSearch, query, isIncluded, limit],
     ),
   );
 
@@ -43,5 +45,5 @@ export function useToolSearch(
     if (hasNextPage) setPage({ query, isIncluded, limit: limit * 2 });
   }
 
-  return { tools, isIndexing, hasNextPage, loadNextPage };
+  return { tools, isIndexing: isEnabled && !canSearch, hasNextPage, loadNextPage };
 }

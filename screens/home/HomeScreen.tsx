@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { Fragment, type ReactNode } from 'react';
 
 import { ScreenStatus, ScrollContent } from '@/components/layout/Screen';
 import { Column } from '@/components/layout/Stack';
@@ -19,8 +20,14 @@ export function HomeScreen() {
     <Column gap="none" isFlexible>
       <HomeHeader />
       <ScrollContent>
-        {SECTIONS.map(
-          ({ Component, ...conditions }, index) => isDisplayed(conditions) && <Component key={index} />,
+        {SECTIONS.reduceRight<ReactNode>(
+          (lowerSections, { Component, Gate = Fragment, ...conditions }) => (
+            <Gate>
+              {isDisplayed(conditions) && <Component />}
+              {lowerSections}
+            </Gate>
+          ),
+          null,
         )}
       </ScrollContent>
       <ScreenStatus bottomInset={spacing.sm} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useCallback } from 'react';
+import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToolListCard } from '@/components/cards/ToolListCard';
@@ -26,8 +26,6 @@ import type { ScreenProps } from '@/screens/routes';
 
 import { InspectionPill } from './InspectionPill';
 import { InspectToolsButton } from './InspectToolsButton';
-
-const DUE_INDEX_SLICE_TOOL_COUNT = 500;
 
 /** Returns what is overdue or due soon, among the user's own tools or all. `rows` has the first `maxCount` of `rowCount`. */
 function useDueInspections(isOwn: boolean, maxCount?: number) {
@@ -84,16 +82,25 @@ function DueInspectionsPreview({ isOwn }: { isOwn: boolean }) {
   );
 }
 
-function CompanyInspectionsPreview() {
-  return (
-    useIndexBuild(InspectionDueIndex, DUE_INDEX_SLICE_TOOL_COUNT) && <DueInspectionsPreview isOwn={false} />
-  );
+/** Returns whose tools Home lists, if any, and whether that list is ready. */
+function useDueSection() {
+  const hasSchedules = useRecordSelector(hasInspectionSchedules);
+  const isOwn = !hasRole(useCurrentUser(), ...CATALOG_ROLES);
+  const needsIndex = hasSchedules && !isOwn;
+  return { hasSchedules, isOwn, isReady: useIndexBuild(InspectionDueIndex, needsIndex) || !needsIndex };
 }
 
 export function DueInspectionsSection() {
-  const user = useCurrentUser();
-  if (!useRecordSelector(hasInspectionSchedules)) return null;
-  return hasRole(user, ...CATALOG_ROLES) ? <CompanyInspectionsPreview /> : <DueInspectionsPreview isOwn />;
+  const { hasSchedules, isOwn, isReady } = useDueSection();
+  return hasSchedules && isReady && <DueInspectionsPreview isOwn={isOwn} />;
+}
+
+/** A later rebuild of the index hides nothing that is already shown. */
+export function DueInspectionsGate({ children }: PropsWithChildren) {
+  const { isReady } = useDueSection();
+  const [wasReady, setWasReady] = useState(isReady);
+  if (isReady && !wasReady) setWasReady(true);
+  return wasReady && children;
 }
 
 export function DueInspectionsScreen({ route }: ScreenProps<'DueInspections'>) {

@@ -5,7 +5,7 @@ import { hasInspectionSchedules } from '@/domain/inspections/dueInspections';
 import type { AreaModule } from '@/screens/AreaModule';
 
 import { CertificatePrefetcher } from './CertificatePrefetcher';
-import { DueInspectionsScreen, DueInspectionsSection } from './DueInspections';
+import { DueInspectionsGate, DueInspectionsScreen, DueInspectionsSection } from './DueInspections';
 import { InspectToolsScreen } from './InspectToolsScreen';
 import type { InspectionRoutes } from './routes';
 import { ToolInspectionsScreen } from './ToolInspectionsScreen';
@@ -34,6 +34,6 @@ export const inspectionArea: AreaModule<InspectionRoutes> = {
       isInUse: hasInspectionSchedules,
     },
   ],
-  homeSections: [{ order: 24, Component: DueInspectionsSection }],
+  homeSections: [{ order: 24, Component: DueInspectionsSection, Gate: DueInspectionsGate }],
   backgroundComponents: [CertificatePrefetcher],
 };

@@ -173,7 +173,7 @@ export class OptimisticView extends TrackedSource implements RecordView {
       const previous = this.store.getRecord(collection, record.id);
       const current = record.isDeleted ? undefined : record;
       // A replay recreates equal records. Keeping the old object spares their components a render.
-      if (previous === current || isEqual(previous, current)) continue;
+      if (previous === current || (previous && isEqual(previous, current))) continue;
       this.store.writeRecord(collection, record);
       changes.push({ collection, id: record.id, previous, current } as RecordChange);
     }

@@ -72,47 +72,35 @@ function ModelRow({ row, status }: { row: Tool | ToolModel; status: DisplayStatu
   );
 }
 
-function AllModels({ status, ...listProps }: ModelListProps) {
+/** The company's tools, with one row for all units of a model. Browsing and searching share the list, so its rows are recycled. */
+export function ToolModelList({ status, ...listProps }: ModelListProps) {
+  const { query, isIncluded } = listProps;
+  const isBuilt = useModelIndexBuild();
+  const isSearching = query.trim() !== '';
   const [limit, setLimit] = useState(MODEL_PAGE_SIZE);
-  const models = useRecordSelector(
-    useCallback((view) => view.getIndex(ToolModelIndex).listModels({ status, limit }), [status, limit]),
+  const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded, {
+    pageSize: MATCH_PAGE_SIZE,
+    isEnabled: isSearching,
+  });
+  const isAssetNo = tools[0]?.assetNoKey === normalizeCode(query);
+  const rows = useRecordSelector<(Tool | ToolModel)[]>(
+    useCallback(
+      (view) => {
+        if (!isBuilt || isAssetNo) return tools;
+        const index = view.getIndex(ToolModelIndex);
+        return isSearching ? index.groupMatches(tools, status) : index.listModels({ status, limit });
+      },
+      [isAssetNo, isBuilt, isSearching, limit, status, tools],
+    ),
   );
+  const renderRow = useCallback((row: Tool | ToolModel) => <ModelRow row={row} status={status} />, [status]);
+  if (!isBuilt || isIndexing) return <LoadingState />;
   return (
     <ToolRows
       {...listProps}
-      rows={models}
-      renderRow={(row) => <ModelRow row={row} status={status} />}
-      onEndReached={() => models.length === limit && setLimit(limit * 2)}
-    />
-  );
-}
-
-function MatchingModels({ status, ...listProps }: ModelListProps) {
-  const { query, isIncluded } = listProps;
-  const { tools, isIndexing, loadNextPage } = useToolSearch(query, isIncluded, MATCH_PAGE_SIZE);
-  const isAssetNo = tools[0]?.assetNoKey === normalizeCode(query);
-  const rows = useRecordSelector(
-    useCallback(
-      (view) => (isAssetNo ? tools : view.getIndex(ToolModelIndex).groupMatches(tools, status)),
-      [isAssetNo, tools, status],
-    ),
-  );
-  if (isIndexing) return <LoadingState />;
-  return (
-    <ToolRows<Tool | ToolModel>
-      {...listProps}
       rows={rows}
-      renderRow={(row) => <ModelRow row={row} status={status} />}
-      onEndReached={loadNextPage}
+      renderRow={renderRow}
+      onEndReached={isSearching ? loadNextPage : () => rows.length === limit && setLimit(limit * 2)}
     />
   );
-}
-
-/** The company's tools, with one row for all units of a model. */
-export function ToolModelList(props: ModelListProps) {
-  const isBuilt = useModelIndexBuild();
-  // Builds the search index before the first keystroke.
-  useToolSearch('', undefined, 0);
-  if (!isBuilt) return <LoadingState />;
-  return props.query.trim() ? <MatchingModels {...props} /> : <AllModels {...props} />;
 }

@@ -8,7 +8,6 @@ import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { ToolSearchList } from '@/components/cards/ToolSearchList';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/forms/Button';
-import { SearchField } from '@/components/forms/SearchField';
 import type { HeaderProps } from '@/components/layout/Header';
 import { Column } from '@/components/layout/Stack';
 import { colors, spacing } from '@/components/theme/tokens';
@@ -21,6 +20,7 @@ import {
   getUsualStatus,
   isToolInScope,
   listScopePlaceIds,
+  listScopeTools,
 } from '@/domain/tools/toolScope';
 import { getDisplayStatus } from '@/domain/tools/toolStatus';
 import type { Tool, DisplayStatus } from '@/domain/tools/types';
@@ -30,7 +30,10 @@ import { SelectableToolsScreen } from '@/screens/transfers/selection/SelectableT
 
 import { StatusFilter } from './StatusFilter';
 import { ToolModelList } from './ToolModelList';
+import { ToolSearchField } from './ToolSearchField';
 
+/** A larger scope is listed from the search index, which a change does not sort again. */
+const MAX_SORTED_TOOL_COUNT = 500;
 const UNMOVABLE_STATUSES: readonly (DisplayStatus | null)[] = ['missing', 'retired', 'returned_to_vendor'];
 
 type ToolSearchScreenProps = HeaderProps &
@@ -60,6 +63,15 @@ export function ToolSearchScreen({
   const statusCounts = useRecordSelector(
     useCallback(
       (view) => countScopeToolsByStatus(view, { holderUserId, placeId, modelId }),
+      [holderUserId, placeId, modelId],
+    ),
+  );
+  const candidateTools = useRecordSelector(
+    useCallback(
+      (view) => {
+        const tools = listScopeTools(view, { holderUserId, placeId, modelId });
+        return tools && tools.length <= MAX_SORTED_TOOL_COUNT ? tools : null;
+      },
       [holderUserId, placeId, modelId],
     ),
   );
@@ -116,7 +128,7 @@ export function ToolSearchScreen({
       listAllTools={listAllMatches}
     >
       <Column gap="sm" style={styles.controls}>
-        <SearchField value={query} placeholder={t('tools.searchPlaceholder')} onChange={setQuery} />
+        <ToolSearchField value={query} placeholder={t('tools.searchPlaceholder')} onChange={setQuery} />
         {!fixedStatus && (statuses.length > 1 || selectedStatus) && (
           <StatusFilter statuses={statuses} value={selectedStatus} onChange={setSelectedStatus} />
         )}
@@ -124,6 +136,7 @@ export function ToolSearchScreen({
       {holderUserId || placeId || modelId ? (
         <ToolSearchList
           {...listProps}
+          candidateTools={candidateTools}
           renderTool={(tool, { length }) => (
             <ToolGroupRow isDense tool={tool} quantity={length} scope={scope} usualStatus={usualStatus} />
           )}
