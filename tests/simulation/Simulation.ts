@@ -13,7 +13,7 @@ import * as faults from './faultActions';
 import { listFinalViolations } from './finalInvariants';
 import { runMigrations, startMigration } from './migration';
 import { SimulatedPhone } from './SimulatedPhone';
-import { resolveFailure, submitOperation, switchUser } from './userActions';
+import { resolveFailure, submitBatch, submitOperation, switchUser } from './userActions';
 
 const STEP_COUNT = 100;
 const PHONE_OWNER_IDS = ['crew', 'crew-2', 'foreman', 'warehouse', 'manager'];
@@ -23,7 +23,8 @@ const EXTRA_OWNER_IDS = ['crew', 'foreman', 'warehouse', 'foreman-2', 'warehouse
 const OFFICE_USER_ID = 'manager-2';
 
 const WEIGHTED_ACTIONS = [
-  [70, submitOperation],
+  [60, submitOperation],
+  [10, submitBatch],
   [6, resolveFailure],
   [1, switchUser],
   [7, faults.changeLink],

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { difference, minBy, range } from 'es-toolkit';
 
 import { OperationError } from '@/domain/operations/errors';
 import { OPERATIONS } from '@/domain/registry/operations';
@@ -6,6 +6,7 @@ import { hasRole } from '@/domain/roles';
 
 /** A user tries this many random operations until the phone accepts one. */
 const MAX_ATTEMPT_COUNT = 8;
+const MAX_BATCH_REQUEST_COUNT = 6;
 
 /** Runs one call of the user on `phone`. Returns whether the phone confirmed it. Never settles after a kill. */
 async function runAction(simulation, phone, description, callClient) {
@@ -54,21 +55,60 @@ function pickOperationName({ random, operationNames, confirmedChanges }, user) {
   );
 }
 
+/** Returns null if `op` has nothing to apply to in the phone's view. */
+function generateRequest(simulation, phone, user, op) {
+  const { payload, json, photos } = generatePayload(simulation, phone, user, op);
+  if (!payload) return null;
+  for (const { photoId } of photos) simulation.submittedPhotoIds.add(photoId);
+  return { op, payload, photos, description: `${op} ${json}` };
+}
+
 export async function submitOperation(simulation, phone) {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT && phone.isUsable; attemptIndex += 1) {
     const { userId } = phone.caller;
     const user = phone.view.getRecord('users', userId);
     const op = pickOperationName(simulation, user);
     if (!op) return;
-    const { payload, json, photos } = generatePayload(simulation, phone, user, op);
-    if (!payload) continue;
-    for (const { photoId } of photos) simulation.submittedPhotoIds.add(photoId);
-    const isConfirmed = await runAction(simulation, phone, `${op} ${json}`, async () => {
-      const { clientId } = await phone.client.submitOperation(op, payload, photos);
+    const request = generateRequest(simulation, phone, user, op);
+    if (!request) continue;
+    const isConfirmed = await runAction(simulation, phone, request.description, async () => {
+      const { clientId } = await phone.client.submitOperation(op, request.payload, request.photos);
       simulation.confirmedChanges.push({ phone, userId, clientId, op });
     });
     if (isConfirmed) return;
   }
+}
+
+/**
+ * Submits one operation several times, as a bulk action does, or several different ones. All payloads derive from
+ * the view before the batch, so a request often conflicts with an earlier one and is refused alone.
+ */
+export async function submitBatch(simulation, phone) {
+  if (!phone.isUsable) return;
+  const { random } = simulation;
+  const { userId } = phone.caller;
+  const user = phone.view.getRecord('users', userId);
+  const repeatedOp = random.getBoolean() && pickOperationName(simulation, user);
+  const requests = range(random.getInteger(2, MAX_BATCH_REQUEST_COUNT)).flatMap(() => {
+    const op = repeatedOp || pickOperationName(simulation, user);
+    return (op && generateRequest(simulation, phone, user, op)) || [];
+  });
+  if (requests.length === 0) return;
+  const description = `batch [${requests.map((request) => request.description).join(', ')}]`;
+  await runAction(simulation, phone, description, async (action) => {
+    const results = await phone.client.submitOperations(requests);
+    const confirmedIds = [];
+    for (const [index, { value, reason }] of results.entries()) {
+      if (value) {
+        confirmedIds.push(value.clientId);
+        simulation.confirmedChanges.push({ phone, userId, clientId: value.clientId, op: requests[index].op });
+      } else if (!(reason instanceof OperationError)) throw reason;
+    }
+    for (const clientId of difference(action.clientIds, confirmedIds))
+      simulation.actionsByClientId.set(clientId, { ...action, state: 'refused' });
+    if (confirmedIds.length === 0) throw results[0].reason;
+    action.clientIds = confirmedIds;
+  });
 }
 
 /** Presses "Retry now" or "Dismiss" on a failed item. */
