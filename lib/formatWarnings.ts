@@ -1,10 +1,9 @@
-import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import type { MissingQualification } from '@/domain/qualifications/qualifications';
 import type { RecordReader } from '@/domain/records/types';
 import type { ToolEvent } from '@/domain/tools/types';
-import type { WarningCause } from '@/domain/warnings/types';
+import { WARNED_INSPECTION_STATUSES, type WarningCause } from '@/domain/warnings/types';
 
 import { formatCalendarDate } from './formatTime';
 
@@ -15,7 +14,7 @@ export function formatWarningCause(
   viewerId: string,
   cause: WarningCause,
 ): string {
-  if (cause.kind === 'inspection') return t('warnings.overdue', { name: cause.name });
+  if (cause.kind !== 'card') return t(`warnings.inspection.${cause.kind}`, { name: cause.name });
   const { userId, type, expiredOn } = cause;
   const name = reader.getRecord('users', userId)?.displayName ?? '';
   const group = userId === viewerId ? 'ownCard' : 'card';
@@ -32,9 +31,12 @@ export function formatMissingQualifications(t: TFunction, cards: readonly Missin
     .join(', ');
 }
 
-/** Returns the empty string if `names` has no overdue schedule. */
-export function formatOverdueHandover(t: TFunction, names: readonly string[]): string {
-  return names.length > 0 ? t('warnings.overdueAtHandover', { names: names.join(', ') }) : '';
+/** Lists the texts of the failed and the overdue schedules that were recorded with `event`. */
+export function formatInspectionWarnings(t: TFunction, event: ToolEvent): string[] {
+  return WARNED_INSPECTION_STATUSES.flatMap((status) => {
+    const names = event[`${status}InspectionNames`];
+    return names.length > 0 ? t(`warnings.atHandover.${status}`, { names: names.join(', ') }) : [];
+  });
 }
 
 /** Lists the warnings that were recorded with `event`. A replica has a card's only if its user may read it. */
@@ -44,5 +46,5 @@ export function formatEventWarnings(t: TFunction, reader: RecordReader, event: T
     .map(({ missingQualifications }) =>
       t('warnings.receivedWithoutCard', { types: formatMissingQualifications(t, missingQualifications) }),
     );
-  return compact([...cardTexts, formatOverdueHandover(t, event.overdueInspectionNames)]);
+  return [...cardTexts, ...formatInspectionWarnings(t, event)];
 }

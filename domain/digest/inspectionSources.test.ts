@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
-import { addSchedule } from '@/tests/support/inspections';
+import { addFailedHarness, addSchedule } from '@/tests/support/inspections';
 import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
 import { INSPECTION_DIGEST_SOURCES } from './inspectionSources';
@@ -38,6 +38,19 @@ test.each(['category', 'tool'])(
     );
     expect(await listEntries(company, '2027-02-02')).toEqual(
       describeEntries('inspectionsOverdue', 'crew', 'warehouse'),
+    );
+  },
+);
+
+test.each(['2027-01-01', '2041-01-01'])(
+  'a failure reaches the holder and the warehouse on %s',
+  async (today) => {
+    const company = createTestCompany();
+    addFailedHarness(company, { holderUserId: 'crew' });
+    expect(await listEntries(company, today)).toEqual(
+      ['crew', 'warehouse', 'warehouse-2'].map(
+        (userId) => `${userId} inspectionsFailed Harness (TL-1): Inspection`,
+      ),
     );
   },
 );

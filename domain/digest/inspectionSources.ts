@@ -2,6 +2,7 @@ import { compact, sortBy, uniq } from 'es-toolkit';
 
 import { addCalendarDays } from '@/domain/calendarDate';
 import {
+  getDueKey,
   getNoticeEndDate,
   isActiveSchedule,
   listCategorySchedules,
@@ -11,24 +12,29 @@ import { listRoleRecipientIds } from '@/domain/notifications/notifyUsers';
 import type { CalendarDate, RecordReader } from '@/domain/records/types';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 
-import type { DigestEntry, ScanningDigestSource } from './types';
+import type { DigestEntry, DigestSection, ScanningDigestSource } from './types';
 
 /** A holder only has to hand the tool in, which a month of daily messages would not speed up. */
 const HOLDER_NOTICE_DAY_COUNT = 7;
+
+function getDigestSection({ failDate, dueDate }: InspectionRow, today: CalendarDate): DigestSection {
+  if (failDate) return 'inspectionsFailed';
+  return dueDate < today ? 'inspectionsOverdue' : 'inspectionsDueSoon';
+}
 
 function toDigestEntries(reader: RecordReader, rows: InspectionRow[], today: CalendarDate): DigestEntry[] {
   const endDate = getNoticeEndDate(today);
   const holderEndDate = addCalendarDays(today, HOLDER_NOTICE_DAY_COUNT);
   const warehouseUserIds = listRoleRecipientIds(reader, 'warehouse');
-  const dueRows = rows.filter(({ dueDate }) => dueDate <= endDate);
-  return sortBy(dueRows, ['dueDate']).flatMap(({ toolId, schedule, dueDate }) => {
-    const tool = reader.getRecord('tools', toolId);
+  const dueRows = rows.filter((row) => getDueKey(row) <= endDate);
+  return sortBy(dueRows, [getDueKey]).flatMap((row) => {
+    const tool = reader.getRecord('tools', row.toolId);
     if (!tool) return [];
-    const holderUserId = dueDate <= holderEndDate && getResponsibleUserId(reader, tool);
+    const holderUserId = getDueKey(row) <= holderEndDate && getResponsibleUserId(reader, tool);
     return uniq(compact([holderUserId, ...warehouseUserIds])).map((userId): DigestEntry => ({
       userId,
-      section: dueDate < today ? 'inspectionsOverdue' : 'inspectionsDueSoon',
-      name: `${tool.name} (${tool.assetNo}): ${schedule.name}`,
+      section: getDigestSection(row, today),
+      name: `${tool.name} (${tool.assetNo}): ${row.schedule.name}`,
     }));
   });
 }

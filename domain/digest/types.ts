@@ -8,6 +8,7 @@ export const DIGEST_SECTIONS = [
   'ownCardsExpiring',
   'othersOverdue',
   'othersDueToday',
+  'inspectionsFailed',
   'inspectionsOverdue',
   'inspectionsDueSoon',
   'repairsOverdue',

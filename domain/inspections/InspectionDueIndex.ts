@@ -5,7 +5,7 @@ import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, RecordKey, RecordReader } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 
-import { listCategorySchedules, listToolInspections, type ToolInspection } from './dueInspections';
+import { getDueKey, listCategorySchedules, listToolInspections, type ToolInspection } from './dueInspections';
 import type { InspectionSchedule } from './types';
 
 /** Names its tool by ID, so that a list of rows stays valid while tools move. */
@@ -26,10 +26,10 @@ export function listInspectionRows(
   );
 }
 
-/** Every tool's inspections, grouped by due date. */
+/** Every tool's inspections, grouped by `getDueKey`. */
 export class InspectionDueIndex extends RecordIndex {
   private readonly rowsByToolId = new Map<string, InspectionRow[]>();
-  private readonly rowsByDueDate = new Map<CalendarDate, Set<InspectionRow>>();
+  private readonly rowsByDueKey = new Map<string, Set<InspectionRow>>();
   private readonly schedulesByCategoryName = new Map<string, InspectionSchedule[]>();
   /** Set by a change that can affect any tool. The next query indexes all of them again. */
   private isStale = false;
@@ -49,7 +49,7 @@ export class InspectionDueIndex extends RecordIndex {
     return !!toolId && this.indexTool(toolId);
   }
 
-  /** Lists the first `maxCount` rows that are due by `endDate`, earliest first. */
+  /** Lists the first `maxCount` rows that are failed or due by `endDate`, failed ones first and then by date. */
   listRows(endDate?: CalendarDate, maxCount = Infinity): InspectionRow[] {
     const rows: InspectionRow[] = [];
     for (const group of this.listGroups(endDate)) {
@@ -71,7 +71,7 @@ export class InspectionDueIndex extends RecordIndex {
     super.completeBuild();
     if (!this.isStale) return;
     this.rowsByToolId.clear();
-    this.rowsByDueDate.clear();
+    this.rowsByDueKey.clear();
     for (const { id } of this.source.listRecords('tools')) this.indexTool(id);
     this.isStale = false;
   }
@@ -97,10 +97,10 @@ export class InspectionDueIndex extends RecordIndex {
 
   private listGroups(endDate?: CalendarDate): Set<InspectionRow>[] {
     this.completeBuild();
-    return Array.from(this.rowsByDueDate.keys())
-      .filter((dueDate) => !endDate || dueDate <= endDate)
+    return Array.from(this.rowsByDueKey.keys())
+      .filter((dueKey) => !endDate || dueKey <= endDate)
       .sort()
-      .flatMap((dueDate) => this.rowsByDueDate.get(dueDate) ?? []);
+      .flatMap((dueKey) => this.rowsByDueKey.get(dueKey) ?? []);
   }
 
   private getCategorySchedules(name: string): InspectionSchedule[] {
@@ -116,12 +116,11 @@ export class InspectionDueIndex extends RecordIndex {
     const previousRows = this.rowsByToolId.get(toolId) ?? [];
     if (rows.length === previousRows.length && (rows.length === 0 || isEqual(rows, previousRows)))
       return false;
-    for (const row of previousRows) this.rowsByDueDate.get(row.dueDate)?.delete(row);
-    for (const row of rows)
-      this.rowsByDueDate.set(
-        row.dueDate,
-        (this.rowsByDueDate.get(row.dueDate) ?? new Set<InspectionRow>()).add(row),
-      );
+    for (const row of previousRows) this.rowsByDueKey.get(getDueKey(row))?.delete(row);
+    for (const row of rows) {
+      const dueKey = getDueKey(row);
+      this.rowsByDueKey.set(dueKey, (this.rowsByDueKey.get(dueKey) ?? new Set<InspectionRow>()).add(row));
+    }
     this.rowsByToolId.set(toolId, rows);
     return true;
   }

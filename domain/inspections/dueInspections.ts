@@ -27,12 +27,19 @@ export const INSPECTION_STATUSES = ['overdue', 'dueSoon', 'failed', 'current', '
 export type InspectionStatus = (typeof INSPECTION_STATUSES)[number];
 
 const INSPECTION_NOTICE_DAY_COUNT = 30;
+const FAILED_DUE_KEY = '0001-01-01';
 
 /** Returns the latest due date that counts as due soon. */
 export function getNoticeEndDate(today: CalendarDate): CalendarDate {
   return addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT);
 }
 
+/** Orders the due lists, and compares with a date. A failed inspection precedes every date, so it is always due. */
+export function getDueKey({ dueDate, failDate }: ToolInspection): string {
+  return failDate ? FAILED_DUE_KEY : dueDate;
+}
+
+/** An inspection is overdue from the day after its due date. */
 export function getInspectionStatus(
   { dueDate, failDate, lastPassDate }: ToolInspection,
   today: CalendarDate,
@@ -108,8 +115,8 @@ function getFirstDueDate(
 }
 
 /**
- * Lists the schedules that apply to `tool`, earliest due date first. Its own schedule replaces its category's of the
- * same name. A caller with many tools of one category passes that category's `listCategorySchedules`.
+ * Lists the schedules that apply to `tool`, in the order of `getDueKey`. Its own schedule replaces its category's of
+ * the same name. A caller with many tools of one category passes that category's `listCategorySchedules`.
  */
 export function listToolInspections(
   reader: RecordReader,
@@ -118,8 +125,8 @@ export function listToolInspections(
 ): ToolInspection[] {
   if (!isInspectable(tool)) return [];
   const schedules = listOwnSchedules(reader, tool).concat(categorySchedules).filter(isActiveSchedule);
-  return (schedules.length > 1 ? uniqBy(schedules, toScheduleKey) : schedules)
-    .map((schedule) => {
+  const inspections = (schedules.length > 1 ? uniqBy(schedules, toScheduleKey) : schedules).map(
+    (schedule) => {
       const interval =
         schedule.interval ??
         schedules.find((other) => other.interval && toScheduleKey(other) === toScheduleKey(schedule))
@@ -130,15 +137,19 @@ export function listToolInspections(
         ? addInterval(lastPassDate, interval)
         : getFirstDueDate(reader, tool, schedule, interval);
       return { schedule, interval, lastPassDate, failDate, dueDate };
-    })
-    .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
+    },
+  );
+  return inspections.length > 1 ? sortBy(inspections, [getDueKey]) : inspections;
 }
 
-/** An inspection is overdue from the day after its due date. */
-export function listOverdueInspections(
+/** Lists the names of the schedules of `tool` that have `status` on `today`. */
+export function listScheduleNames(
   reader: RecordReader,
   tool: Tool,
+  status: InspectionStatus,
   today: CalendarDate,
-): ToolInspection[] {
-  return listToolInspections(reader, tool).filter(({ dueDate }) => dueDate < today);
+): string[] {
+  return listToolInspections(reader, tool)
+    .filter((inspection) => getInspectionStatus(inspection, today) === status)
+    .map(({ schedule }) => schedule.name);
 }

@@ -3,7 +3,7 @@ import { compact, orderBy, sortBy } from 'es-toolkit';
 import type { RecordTransaction } from '@/domain/operations/context';
 import type { User } from '@/domain/people/types';
 import { formatPhotoPath, MEDIA_URL_PREFIX } from '@/domain/photos/photos';
-import type { CalendarDate, RecordReader } from '@/domain/records/types';
+import type { RecordReader } from '@/domain/records/types';
 import { CATALOG_ROLES, hasRole } from '@/domain/roles';
 import type { Tool } from '@/domain/tools/types';
 
@@ -19,13 +19,13 @@ export function sortInspections(inspections: readonly Inspection[]): Inspection[
 
 /**
  * Derives a tool's state for one schedule, and which of its results are the latest. `toolInspections` must include
- * every result that is or can become one of those. `minPassDate` stands in for results that a phone has not loaded.
+ * every result that is or can become one of those. `previousState` stands in for results that a phone has not loaded.
  */
 export function deriveInspectionState(
   transaction: RecordTransaction,
   { toolId, scheduleId }: Inspection,
   toolInspections: readonly Inspection[],
-  minPassDate?: CalendarDate | null,
+  previousState?: Tool['inspectionStates'][number],
 ): void {
   const tool = transaction.requireRecord('tools', toolId);
   const inspections = sortInspections(toolInspections.filter((other) => other.scheduleId === scheduleId));
@@ -39,12 +39,15 @@ export function deriveInspectionState(
       transaction.updateRecord('inspections', inspection.id, { latestOfToolId, closedAt });
   }
   const states = tool.inspectionStates.filter((state) => state.scheduleId !== scheduleId);
-  if (lastResult)
+  if (lastResult) {
+    const failDate = lastResult.outcome === 'fail' ? lastResult.date : null;
+    const previousFailDate = previousState?.failDate;
     states.push({
       scheduleId,
-      passDate: compact([passes[0]?.date, minPassDate]).sort().at(-1) ?? null,
-      failDate: lastResult.outcome === 'fail' ? lastResult.date : null,
+      passDate: compact([passes[0]?.date, previousState?.passDate]).sort().at(-1) ?? null,
+      failDate: previousFailDate && previousFailDate > lastResult.date ? previousFailDate : failDate,
     });
+  }
   transaction.updateRecord('tools', toolId, { inspectionStates: sortBy(states, ['scheduleId']) });
 }
 

@@ -111,7 +111,7 @@ function recordResult(
     context,
     inspection,
     context.queryRecords('inspections', 'latestOfToolId', toolId),
-    tool.inspectionStates.find((state) => state.scheduleId === scheduleId)?.passDate,
+    tool.inspectionStates.find((state) => state.scheduleId === scheduleId),
   );
 }
 

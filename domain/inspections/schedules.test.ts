@@ -6,7 +6,13 @@ import { DAY_MS } from '@/domain/time';
 import { formatFailure } from '@/lib/formatMessages';
 import { getTranslator } from '@/locales/translator';
 import { createCompanyView, updateViewRecord } from '@/tests/support/companyView';
-import { addSchedule, createSchedulePayload, listDueDates, recordResult } from '@/tests/support/inspections';
+import {
+  addFailedHarness,
+  addSchedule,
+  createSchedulePayload,
+  listDueDates,
+  recordResult,
+} from '@/tests/support/inspections';
 import { addPool } from '@/tests/support/pools';
 import { addTool, createTestCompany } from '@/tests/support/testCompany';
 
@@ -182,4 +188,17 @@ test('the due list omits retired tools, missing tools and units, and follows eve
   expect(listToolIds()).toEqual(['missing', 'lanyard']);
   updateViewRecord(view, 'inspectionSchedules', schedule.id, { isArchived: true });
   expect(listToolIds()).toEqual([]);
+});
+
+test('the due list starts with a failed tool, whatever its date, until it passes', () => {
+  const { company, tool: dueTool } = createScenario();
+  const { tool, schedule } = addFailedHarness(company);
+  const view = createCompanyView(company, 'warehouse');
+  const index = view.getIndex(InspectionDueIndex);
+  const listToolIds = () => index.listRows('2027-02-14').map((row) => row.toolId);
+  expect([listToolIds(), index.countRows('2027-02-14')]).toEqual([[tool.id, dueTool.id], 2]);
+
+  recordResult(company, tool, schedule, '2027-01-15');
+  updateViewRecord(view, 'tools', tool.id, company.getRecord('tools', tool.id));
+  expect([listToolIds(), index.countRows('2027-02-14')]).toEqual([[dueTool.id], 1]);
 });

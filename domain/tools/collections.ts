@@ -176,7 +176,9 @@ export const toolEvents = defineCollection({
     note: nullableTextSchema,
     /** The due date that the event set. */
     dueDate: nullableCalendarDateSchema.default(null),
-    /** For a transfer, the schedules that were overdue when it was sent. */
+    /** For a transfer, the schedules whose latest result was a failure when it was sent. */
+    failedInspectionNames: z.array(textSchema).default([]),
+    /** For a transfer, the other schedules that were overdue when it was sent. */
     overdueInspectionNames: z.array(textSchema).default([]),
     /** The count that stands in for the photo of a missing report. */
     countId: nullableIdSchema,

@@ -104,6 +104,7 @@ export function recordToolEvent(
     reasonCode: null,
     note: null,
     dueDate: null,
+    failedInspectionNames: [],
     overdueInspectionNames: [],
     countId: null,
     signatureId: null,

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Destination, TransferLine } from '@/domain/custody/types';
-import { listOverdueInspections } from '@/domain/inspections/dueInspections';
+import { listScheduleNames } from '@/domain/inspections/dueInspections';
 import type { User } from '@/domain/people/types';
 import { listPoolUnits } from '@/domain/pools/poolRecords';
 import {
@@ -13,7 +13,13 @@ import type { CalendarDate, RecordReader } from '@/domain/records/types';
 import { findCategory } from '@/domain/tools/categories';
 import type { Tool } from '@/domain/tools/types';
 
-import type { AddressedTool, HandoverWarning, WarningCause } from './types';
+import {
+  WARNED_INSPECTION_STATUSES,
+  type AddressedTool,
+  type HandoverWarning,
+  type WarnedInspectionStatus,
+  type WarningCause,
+} from './types';
 
 /** Where a tool goes to be used. */
 const WARNED_DESTINATION_TYPES: readonly Destination['toType'][] = ['person', 'van', 'jobsite'];
@@ -34,13 +40,14 @@ export function listLineTools(
   });
 }
 
-export function listOverdueInspectionNames(
+export function listWarnedScheduleNames(
   reader: RecordReader,
   { tool, destination }: AddressedTool,
+  status: WarnedInspectionStatus,
   date: CalendarDate,
 ): string[] {
   if (destination && !WARNED_DESTINATION_TYPES.includes(destination.toType)) return [];
-  return listOverdueInspections(reader, tool, date).map(({ schedule }) => schedule.name);
+  return listScheduleNames(reader, tool, status, date);
 }
 
 /** Lists the cards that `tool` requires and `userId` lacks on `date`. */
@@ -66,7 +73,7 @@ function listCardCauses(
   return listMissingToolCards(reader, tool, userId, today).map((card) => ({ kind: 'card', userId, ...card }));
 }
 
-/** Lists what `viewer` is warned of before `addressedTools` change hands, cards first. */
+/** Lists what `viewer` is warned of before `addressedTools` change hands: cards, then failed, then overdue schedules. */
 export function listHandoverWarnings(
   reader: RecordReader,
   viewer: User,
@@ -75,8 +82,8 @@ export function listHandoverWarnings(
 ): HandoverWarning[] {
   const warningsById = new Map<string, HandoverWarning>();
   for (const addressedTool of addressedTools) {
-    const inspectionCauses = listOverdueInspectionNames(reader, addressedTool, today).map(
-      (name): WarningCause => ({ kind: 'inspection', name }),
+    const inspectionCauses = WARNED_INSPECTION_STATUSES.flatMap((kind) =>
+      listWarnedScheduleNames(reader, addressedTool, kind, today).map((name) => ({ kind, name })),
     );
     for (const cause of [...listCardCauses(reader, viewer, addressedTool, today), ...inspectionCauses]) {
       const id = JSON.stringify(cause);

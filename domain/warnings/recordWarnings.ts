@@ -8,7 +8,7 @@ import type { CalendarDate, CollectionName, RecordTypes, Timestamp } from '@/dom
 import { toZonedDate } from '@/domain/timeZones';
 import type { ToolEvent } from '@/domain/tools/types';
 
-import { listMissingToolCards, listOverdueInspectionNames } from './handoverWarnings';
+import { listMissingToolCards, listWarnedScheduleNames } from './handoverWarnings';
 
 function listWrittenRecords<C extends CollectionName>(context: OperationContext, collection: C) {
   return context
@@ -16,8 +16,8 @@ function listWrittenRecords<C extends CollectionName>(context: OperationContext,
     .flatMap((write) => (write.collection === collection ? [write.record as RecordTypes[C]] : []));
 }
 
-/** An acceptance records only what has become overdue since its transfer. */
-function recordOverdueInspections(
+/** An acceptance records only what has become overdue since its transfer. A failure since then has cancelled the line. */
+function recordInspectionWarnings(
   context: OperationContext,
   line: TransferLine,
   event: ToolEvent,
@@ -27,11 +27,15 @@ function recordOverdueInspections(
   const sentDate = event.type === 'accept' && toCompanyDate(line.createdAt);
   if (sentDate && date <= sentDate) return;
   const addressedTool = { tool: context.requireRecord('tools', line.toolId), destination: line };
-  const names = difference(
-    listOverdueInspectionNames(context, addressedTool, date),
-    sentDate ? listOverdueInspectionNames(context, addressedTool, sentDate) : [],
+  const failedInspectionNames = sentDate
+    ? []
+    : listWarnedScheduleNames(context, addressedTool, 'failed', date);
+  const overdueInspectionNames = difference(
+    listWarnedScheduleNames(context, addressedTool, 'overdue', date),
+    sentDate ? listWarnedScheduleNames(context, addressedTool, 'overdue', sentDate) : [],
   );
-  if (names.length > 0) context.updateRecord('toolEvents', event.id, { overdueInspectionNames: names });
+  if (failedInspectionNames.length + overdueInspectionNames.length > 0)
+    context.updateRecord('toolEvents', event.id, { failedInspectionNames, overdueInspectionNames });
 }
 
 function recordCardWarning(
@@ -74,7 +78,7 @@ function recordWarnings(context: OperationContext): void {
     const line = linesByToolId.get(event.toolId);
     if (!line) continue;
     if (event.type === 'transfer' || event.type === 'accept') {
-      recordOverdueInspections(context, line, event, toCompanyDate);
+      recordInspectionWarnings(context, line, event, toCompanyDate);
       recordCardWarning(context, line, event, toCompanyDate(event.occurredAt));
     } else if (event.type === 'reject' || event.type === 'cancel') reverseCardWarning(context, line);
   }

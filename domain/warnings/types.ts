@@ -11,8 +11,12 @@ export interface AddressedTool {
   destination: Destination | null;
 }
 
+/** The statuses of a schedule that warn at a handover. */
+export const WARNED_INSPECTION_STATUSES = ['failed', 'overdue'] as const;
+export type WarnedInspectionStatus = (typeof WARNED_INSPECTION_STATUSES)[number];
+
 export type WarningCause =
-  { kind: 'inspection'; name: string } | ({ kind: 'card'; userId: string } & MissingQualification);
+  { kind: WarnedInspectionStatus; name: string } | ({ kind: 'card'; userId: string } & MissingQualification);
 
 /** One cause, with all tools of a list that it concerns. */
 export interface HandoverWarning {

@@ -6,7 +6,7 @@ import { canReadRecord } from '@/domain/registry/visibility';
 import { DAY_MS } from '@/domain/time';
 import { createCompanyView } from '@/tests/support/companyView';
 import { addCertification } from '@/tests/support/fieldRecords';
-import { addSchedule } from '@/tests/support/inspections';
+import { addFailedHarness, addSchedule, markRepaired, recordResult } from '@/tests/support/inspections';
 import { addPool } from '@/tests/support/pools';
 import { createSigningPayload } from '@/tests/support/signatures';
 import { addTool, createTestCompany, createTransferPayload, sendTools } from '@/tests/support/testCompany';
@@ -36,6 +36,68 @@ function listCauses(viewerId, toId, tools) {
 function decideLines(userId, op, lines, fields = {}) {
   return company.runOperation(userId, op, { lineIds: lines.map(({ id }) => id), ...fields });
 }
+
+describe('a repaired tool whose latest result is a failure', () => {
+  const FAILED_CAUSE = { kind: 'failed', name: 'Inspection' };
+  const listCurrentCauses = ({ id }) => listCauses('warehouse', 'crew', [company.getRecord('tools', id)]);
+  const listWarnedEvents = () =>
+    company
+      .listRecords('toolEvents')
+      .filter((event) => event.failedInspectionNames.length + event.overdueInspectionNames.length > 0);
+
+  test.each([
+    ['warehouse', null, [FAILED_CAUSE]],
+    ['warehouse', 'crew', [FAILED_CAUSE]],
+    ['crew', 'crew', [FAILED_CAUSE]],
+    ['foreman', 'jobsite', [FAILED_CAUSE]],
+    ['crew', 'main-warehouse', []],
+  ])('warns %s of a handover to %s with %j', (viewerId, toId, expectedCauses) => {
+    expect(listCauses(viewerId, toId, [addFailedHarness(company).tool])).toEqual(expectedCauses);
+  });
+
+  test('warns until a later pass, and again once that is voided', () => {
+    const { tool, schedule } = addFailedHarness(company);
+    recordResult(company, tool, schedule, '2026-01-04');
+    expect(listCurrentCauses(tool)).toEqual([FAILED_CAUSE]);
+    const pass = recordResult(company, tool, schedule, TODAY);
+    expect(listCurrentCauses(tool)).toEqual([]);
+    company.runOperation('foreman', 'voidInspection', { toolId: tool.id, inspectionId: pass.id });
+    expect(listCurrentCauses(tool)).toEqual([FAILED_CAUSE]);
+  });
+
+  test('does not warn once the failure is voided', () => {
+    const { tool, failure } = addFailedHarness(company);
+    company.runOperation('foreman', 'voidInspection', { toolId: tool.id, inspectionId: failure.id });
+    expect(listCurrentCauses(tool)).toEqual([]);
+  });
+
+  test('still warns after an earlier pass on a phone that has not loaded the failure', () => {
+    const { tool, schedule, failure } = addFailedHarness(company);
+    company.writeRecord('inspections', { id: failure.id, isDeleted: true });
+    recordResult(company, tool, schedule, '2026-01-04');
+    expect(listCurrentCauses(tool)).toEqual([FAILED_CAUSE]);
+  });
+
+  test('is recorded once, with its transfer, beside another schedule that is overdue', () => {
+    const { tool } = addFailedHarness(company);
+    addSchedule(company, { toolId: tool.id, name: 'Load test', firstDueDate: YESTERDAY });
+    const lines = sendTools(company, 'warehouse', 'crew', [tool]);
+    company.now += DAY_MS;
+    decideLines('crew', 'acceptTransferLines', lines);
+    expect(listWarnedEvents()).toMatchObject([
+      { type: 'transfer', failedInspectionNames: ['Inspection'], overdueInspectionNames: ['Load test'] },
+    ]);
+  });
+
+  test('is not recorded for a handover that preceded the failure and syncs late', () => {
+    const tool = addTool(company, { category: 'Harnesses' });
+    const payload = createTransferPayload(company, 'crew', [tool]);
+    recordResult(company, tool, addSchedule(company), TODAY, 'fail');
+    markRepaired(company, tool);
+    company.tryOperation('warehouse', 'transferTools', payload, { occurredAt: company.now - DAY_MS });
+    expect(listWarnedEvents()).toEqual([]);
+  });
+});
 
 describe('an overdue tool', () => {
   test.each([

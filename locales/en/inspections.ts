@@ -10,7 +10,7 @@ export default {
       months_other: 'Every {{count}} months',
     },
     statuses: {
-      due: 'Overdue or due soon',
+      due: 'Needs attention',
       overdue: 'Overdue',
       dueSoon: 'Due soon',
       failed: 'Failed',
@@ -29,7 +29,8 @@ export default {
     neverPassed: 'No pass recorded',
     due: 'Inspections due',
     nothingDue: 'No inspections are due',
-    nothingDueHint: 'A tool appears here 30 days before its inspection or calibration is due.',
+    nothingDueHint:
+      'A tool appears here 30 days before its inspection or calibration is due, and when it fails one.',
     inspectTools: 'Inspect tools',
     recordResult: 'Record a result',
     emptyBatchHint: 'Scan each tool as you check it. It passes unless you tap Fail.',
@@ -104,6 +105,8 @@ export default {
     },
   },
   digestSections: {
+    inspectionsFailed_one: '{{count}} inspection failed and has not passed since',
+    inspectionsFailed_other: '{{count}} inspections failed and have not passed since',
     inspectionsOverdue_one: '{{count}} inspection is overdue',
     inspectionsOverdue_other: '{{count}} inspections are overdue',
     inspectionsDueSoon_one: '{{count}} inspection is due soon',

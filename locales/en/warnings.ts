@@ -1,6 +1,6 @@
 export default {
   warnings: {
-    overdue: '{{name}} is overdue',
+    inspection: { failed: '{{name}} failed and has not passed since', overdue: '{{name}} is overdue' },
     card: {
       expired: '{{name}}’s {{type}} card expired {{date}}',
       absent: '{{name}} has no valid {{type}} card',
@@ -14,7 +14,10 @@ export default {
     send: { question: 'Send anyway?', confirm: 'Send anyway' },
     accept: { question: 'Accept anyway?', confirm: 'Accept anyway' },
     recordedHint: 'If you go on, it is recorded.',
-    overdueAtHandover: 'Overdue at the time: {{names}}',
+    atHandover: {
+      failed: 'Failed and not yet passed at the time: {{names}}',
+      overdue: 'Overdue at the time: {{names}}',
+    },
     receivedWithoutCard: 'No valid card at the time: {{types}}',
     expiredType: '{{type}} (expired {{date}})',
     openTitle: 'Issued without a card',

@@ -12,7 +12,7 @@ export default {
       months_other: 'Cada {{count}} meses',
     },
     statuses: {
-      due: 'Vencida o por vencer',
+      due: 'Requiere atención',
       overdue: 'Vencida',
       dueSoon: 'Por vencer',
       failed: 'No aprobada',
@@ -31,7 +31,8 @@ export default {
     neverPassed: 'Sin aprobación registrada',
     due: 'Inspecciones pendientes',
     nothingDue: 'No hay inspecciones pendientes',
-    nothingDueHint: 'Una herramienta aparece aquí 30 días antes de que venza su inspección o calibración.',
+    nothingDueHint:
+      'Una herramienta aparece aquí 30 días antes de que venza su inspección o calibración, y cuando no la pasa.',
     inspectTools: 'Inspeccionar',
     recordResult: 'Registrar un resultado',
     emptyBatchHint: 'Escanea cada herramienta al revisarla. Queda aprobada a menos que toques No pasa.',
@@ -108,6 +109,8 @@ export default {
     },
   },
   digestSections: {
+    inspectionsFailed_one: '{{count}} inspección sigue sin aprobarse',
+    inspectionsFailed_other: '{{count}} inspecciones siguen sin aprobarse',
     inspectionsOverdue_one: '{{count}} inspección vencida',
     inspectionsOverdue_other: '{{count}} inspecciones vencidas',
     inspectionsDueSoon_one: '{{count}} inspección por vencer',

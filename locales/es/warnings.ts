@@ -2,7 +2,7 @@ import type en from '@/locales/en/warnings';
 
 export default {
   warnings: {
-    overdue: '{{name}}: plazo vencido',
+    inspection: { failed: '{{name}}: no pasó la última revisión', overdue: '{{name}}: plazo vencido' },
     card: {
       expired: 'La tarjeta de {{type}} de {{name}} venció el {{date}}',
       absent: '{{name}} no tiene tarjeta vigente de {{type}}',
@@ -16,7 +16,10 @@ export default {
     send: { question: '¿Enviar de todos modos?', confirm: 'Sí, enviar' },
     accept: { question: '¿Aceptar de todos modos?', confirm: 'Sí, aceptar' },
     recordedHint: 'Si continúas, queda registrado.',
-    overdueAtHandover: 'Plazo vencido en ese momento: {{names}}',
+    atHandover: {
+      failed: 'Última revisión no aprobada en ese momento: {{names}}',
+      overdue: 'Plazo vencido en ese momento: {{names}}',
+    },
     receivedWithoutCard: 'Sin tarjeta vigente en ese momento: {{types}}',
     expiredType: '{{type}} (venció el {{date}})',
     openTitle: 'Entregadas sin tarjeta',

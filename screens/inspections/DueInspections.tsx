@@ -10,7 +10,7 @@ import { CardList } from '@/components/layout/CardList';
 import { PREVIEW_ROW_COUNT } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { getNoticeEndDate, hasInspectionSchedules } from '@/domain/inspections/dueInspections';
+import { getDueKey, getNoticeEndDate, hasInspectionSchedules } from '@/domain/inspections/dueInspections';
 import {
   InspectionDueIndex,
   listInspectionRows,
@@ -27,7 +27,7 @@ import type { ScreenProps } from '@/screens/routes';
 import { InspectionPill } from './InspectionPill';
 import { InspectToolsButton } from './InspectToolsButton';
 
-/** Returns what is overdue or due soon, among the user's own tools or all. `rows` has the first `maxCount` of `rowCount`. */
+/** Returns what is failed, overdue or due soon, of the user's tools or all. `rows` has the first `maxCount` of `rowCount`. */
 function useDueInspections(isOwn: boolean, maxCount?: number) {
   const user = useCurrentUser();
   const endDate = getNoticeEndDate(useToday());
@@ -40,8 +40,8 @@ function useDueInspections(isOwn: boolean, maxCount?: number) {
         }
         const rows = listUserTools(view, user.id)
           .flatMap((tool) => listInspectionRows(view, tool))
-          .filter(({ dueDate }) => dueDate <= endDate);
-        return { rows: sortBy(rows, ['dueDate']).slice(0, maxCount), rowCount: rows.length };
+          .filter((row) => getDueKey(row) <= endDate);
+        return { rows: sortBy(rows, [getDueKey]).slice(0, maxCount), rowCount: rows.length };
       },
       [endDate, isOwn, maxCount, user.id],
     ),

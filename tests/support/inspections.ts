@@ -1,4 +1,7 @@
+import { toToolLine } from '@/domain/custody/custodyState';
 import { listToolInspections } from '@/domain/inspections/dueInspections';
+
+import { addTool } from './testCompany';
 
 export function createSchedulePayload(fields = {}) {
   return {
@@ -29,6 +32,19 @@ export function recordResult(company, tool, schedule, date, outcome) {
     .runOperation('foreman', 'recordInspections', { date, lines })
     .listRecords('inspections')
     .find((inspection) => inspection.at === at);
+}
+
+/** Adds a harness that failed its schedule, which is not due for years, and was then marked repaired. */
+export function addFailedHarness(company, fields) {
+  const tool = addTool(company, { name: 'Harness', ...fields });
+  const schedule = addSchedule(company, { toolId: tool.id, firstDueDate: '2040-01-01' });
+  const failure = recordResult(company, tool, schedule, '2026-01-05', 'fail');
+  markRepaired(company, tool);
+  return { tool: company.getRecord('tools', tool.id), schedule, failure };
+}
+
+export function markRepaired(company, { id }) {
+  company.runOperation('warehouse', 'markRepaired', toToolLine(company.getRecord('tools', id)));
 }
 
 export function listDueDates(reader, { id }) {

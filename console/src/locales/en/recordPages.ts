@@ -9,6 +9,7 @@ export default {
     stockValue: 'Stock value',
     destination: 'On its way to',
     custodians: { holder: 'Holder', lastHolder: 'Last with', responsible: 'Responsible' },
+    failedInspection: 'Failed inspection',
     overdueService: 'Overdue service',
     pool: 'Pool',
     unitHint:

@@ -9,6 +9,7 @@ export default {
     stockValue: 'Valor en existencia',
     destination: 'En camino a',
     custodians: { holder: 'La tiene', lastHolder: 'La tuvo por última vez', responsible: 'Responsable' },
+    failedInspection: 'Inspección no aprobada',
     overdueService: 'Servicio vencido',
     pool: 'Lote',
     unitHint:

@@ -8,6 +8,7 @@ import { FilterSelect } from '@/console/src/tables/FilterSelect';
 import { defineToolLocationColumn } from '@/console/src/tables/linkColumns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import {
+  getDueKey,
   getInspectionStatus,
   getNoticeEndDate,
   INSPECTION_STATUSES,
@@ -22,7 +23,7 @@ import { formatInterval } from '@/lib/formatInspections';
 
 import { InspectionStatusPill } from './InspectionStatusPill';
 
-/** A value of the status filter that selects everything that is overdue or due soon, failed or not. */
+/** A value of the status filter that selects everything that is failed, overdue or due soon. */
 const ANY_DUE_STATUS = 'due';
 const BY_DUE_DATE = { columnIndex: 3, isDescending: false };
 
@@ -39,7 +40,12 @@ const createColumns: ColumnFactory<DueTableRow> = (t, view) => [
   },
   { header: t('console.fields.name'), getValue: (row) => row.tool.name, width: 150, isWrapped: true },
   { header: t('inspections.schedule'), getValue: (row) => row.schedule.name, isWrapped: true },
-  { header: t('inspections.console.dueDate'), getValue: (row) => row.dueDate, type: 'calendarDate' },
+  {
+    header: t('inspections.console.dueDate'),
+    getValue: (row) => row.dueDate,
+    getSortValue: getDueKey,
+    type: 'calendarDate',
+  },
   {
     header: t('console.fields.status'),
     getValue: (row) => t(`inspections.statuses.${row.status}`),

@@ -12,7 +12,7 @@ import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 import type { ToolEvent } from '@/domain/tools/types';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { formatReason } from '@/lib/formatMessages';
-import { formatOverdueHandover } from '@/lib/formatWarnings';
+import { formatInspectionWarnings } from '@/lib/formatWarnings';
 
 import { HistoryLoader } from './HistoryLoader';
 import { FilteredRangeReport } from './rangeReports';
@@ -33,11 +33,11 @@ const createColumns: ColumnFactory<ToolEvent> = (t, view) => [
   definePlaceColumn(view, t('console.fields.placeName'), (event) => event.placeId, { width: 180 }),
   {
     header: t('common.note'),
-    getValue: ({ reasonCode, note, overdueInspectionNames, witnessUserId }) =>
+    getValue: (event) =>
       [
-        formatReason(t, reasonCode, note),
-        formatOverdueHandover(t, overdueInspectionNames),
-        witnessUserId && t('signatures.witness', { name: getUserName(view, witnessUserId) }),
+        formatReason(t, event.reasonCode, event.note),
+        ...formatInspectionWarnings(t, event),
+        event.witnessUserId && t('signatures.witness', { name: getUserName(view, event.witnessUserId) }),
       ]
         .filter(Boolean)
         .join(' · '),

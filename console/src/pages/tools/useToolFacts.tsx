@@ -7,7 +7,7 @@ import { createLinkFact, type RecordFact } from '@/console/src/records/RecordPag
 import { getCustodian } from '@/domain/custody/custodians';
 import { getDestinationName } from '@/domain/custody/destinations';
 import { getDueDate } from '@/domain/custody/loanTerms';
-import { listOverdueInspections } from '@/domain/inspections/dueInspections';
+import { listScheduleNames } from '@/domain/inspections/dueInspections';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { getPlaceLabel } from '@/domain/places/placeTree';
 import { getUnitPoolId } from '@/domain/pools/poolRecords';
@@ -31,18 +31,25 @@ export function useCustodyFacts(tool: Tool): RecordFact[] {
   const line = useRecord('transferLines', tool.pendingLineId);
   const kit = useRecord('kits', tool.kitId);
   const pool = useRecord('pools', getUnitPoolId(tool));
-  const { status, custodian, dueDate, destinationName, placeLabel, seenPlaceLabel, overdueNames } =
-    useRecordSelector((view) => ({
-      status: getDisplayStatus(view, tool),
-      custodian: getCustodian(view, tool),
-      dueDate: getDueDate(view, tool),
-      destinationName: line && getDestinationName(view, line),
-      placeLabel: getPlaceLabel(view, tool.expectedPlaceId),
-      seenPlaceLabel: getPlaceLabel(view, tool.lastSeenPlaceId),
-      overdueNames: listOverdueInspections(view, tool, today)
-        .map(({ schedule }) => schedule.name)
-        .join(', '),
-    }));
+  const {
+    status,
+    custodian,
+    dueDate,
+    destinationName,
+    placeLabel,
+    seenPlaceLabel,
+    failedNames,
+    overdueNames,
+  } = useRecordSelector((view) => ({
+    status: getDisplayStatus(view, tool),
+    custodian: getCustodian(view, tool),
+    dueDate: getDueDate(view, tool),
+    destinationName: line && getDestinationName(view, line),
+    placeLabel: getPlaceLabel(view, tool.expectedPlaceId),
+    seenPlaceLabel: getPlaceLabel(view, tool.lastSeenPlaceId),
+    overdueNames: listScheduleNames(view, tool, 'overdue', today).join(', '),
+    failedNames: listScheduleNames(view, tool, 'failed', today).join(', '),
+  }));
   const person = useRecord('users', custodian?.userId);
   const { lastSeenAt, lastSeenPlaceAt } = tool;
   return [
@@ -69,6 +76,10 @@ export function useCustodyFacts(tool: Tool): RecordFact[] {
       value: dueDate && (
         <StatusPill tone={getDueTone(dueDate, today)} label={formatDueStatus(t, dueDate, today)} />
       ),
+    },
+    {
+      label: t('console.recordPage.failedInspection'),
+      value: failedNames && <StatusPill tone="danger" label={failedNames} />,
     },
     {
       label: t('console.recordPage.overdueService'),
