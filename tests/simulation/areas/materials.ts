@@ -41,6 +41,8 @@ export function seedCompany(company) {
   company.runOperation('crew', 'takeStock', createTakePayload(bin, 1));
   const [group] = groupBySupplier(company, [addReorder(company)]);
   company.runOperation('warehouse', 'placeOrder', toOrderPayload(group));
+  // Without a draft, the operations on reorders apply too seldom for the fixed seeds.
+  addReorder(company);
 }
 
 export const payloadGenerators = {
