@@ -1,4 +1,5 @@
 import { listStoredRecords, seedTestCompany } from '@/tests/support/emulator';
+import { addFailedHarness } from '@/tests/support/inspections';
 import { addTool, getLabelUrl } from '@/tests/support/testCompany';
 import { addLift, addLiftCard, addMeter } from '@/tests/support/warnings';
 
@@ -49,4 +50,27 @@ test('acceptance 20: an overdue meter and a lift for someone whose card has expi
   await expect(warehouse.getByTestId('card-warning-TL-3')).toContainText('Aerial Lift: expired');
   await openRoute(warehouse, 'Tool', { toolId: 'meter' });
   await expect(findText(warehouse, 'Overdue at the time: Calibration')).toBeVisible();
+});
+
+test('a repaired harness that has not passed since its failure is due, and warns the sender and the receiver', async ({
+  openPhone,
+}) => {
+  const failedText = 'Inspection failed and has not passed since';
+  const company = await seedTestCompany((builder) => addFailedHarness(builder, { id: 'harness' }));
+  const [warehouse, crew] = await Promise.all(
+    ['warehouse', 'crew'].map((userId) => openPhone({ company, userId })),
+  );
+  await expect(warehouse.getByTestId('inspection-TL-1')).toContainText('Failed Jan 5, 2026');
+
+  await openRoute(warehouse, 'Transfer', { toUserId: 'crew', toolIds: ['harness'] });
+  await findButton(warehouse, 'Confirm transfer').click();
+  await expect(warehouse.getByRole('dialog')).toContainText(failedText);
+  await findButton(warehouse, 'Send anyway').click();
+  await crew.getByRole('button', { name: /^Accept/ }).click();
+  await expect(crew.getByRole('dialog')).toContainText(failedText);
+  await findButton(crew, 'Accept anyway').click();
+
+  await expect(crew.getByTestId('inspection-TL-1')).toContainText('Failed Jan 5, 2026');
+  await openRoute(crew, 'Tool', { toolId: 'harness' });
+  await expect(findText(crew, 'Failed and not yet passed at the time: Inspection')).toBeVisible();
 });
