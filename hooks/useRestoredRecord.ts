@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { CollectionName, RecordTypes } from '@/domain/records/types';
@@ -16,11 +16,11 @@ export interface Restoration {
 
 /**
  * Returns a record that may have left the replica. It is then read from the server and restored to the view,
- * together with the newest `children.pageSize` records of `children.collection` that belong to it.
+ * together with the newest `children.pageSize` records of `children.collection` that belong to it. Without `id`, nothing is read.
  */
 export function useRestoredRecord<C extends CollectionName>(
   collection: C,
-  id: string,
+  id: string | undefined,
   children?: { collection: HistoryCollection; pageSize: number },
 ): [RecordTypes[C] | undefined, Restoration] {
   const { backend } = useServices();
@@ -33,11 +33,14 @@ export function useRestoredRecord<C extends CollectionName>(
   );
   const { data, isFetching, isError, refetch } = useQuery({
     queryKey: ['record', user.companyId, user.id, collection, id, children],
-    queryFn: () =>
-      Promise.all([
-        backend.fetchRecord(user.companyId, collection, id),
-        children ? backend.fetchHistory(user, { ...children, parentId: id, olderThan: null }) : [],
-      ]),
+    queryFn:
+      id === undefined
+        ? skipToken
+        : () =>
+            Promise.all([
+              backend.fetchRecord(user.companyId, collection, id),
+              children ? backend.fetchHistory(user, { ...children, parentId: id, olderThan: null }) : [],
+            ]),
     enabled: isExpired,
     retry: false,
     gcTime: 0,

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
@@ -23,6 +23,7 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatCents } from '@/lib/formatMoney';
 import { formatCalendarDate } from '@/lib/formatTime';
 
+import { usePendingText, type LoadStatus } from './useHistoryLoad';
 import { useOperation } from './useOperation';
 import { useRecordEdit } from './useRecordEdit';
 import { useCurrentUser, useRecord, useRecordSelector, useRecordView } from './useRecords';
@@ -41,16 +42,17 @@ function getDefaultShopId(source: RecordSource): string | undefined {
     : source.queryRecords('places', 'type', 'repair_shop')[0]?.id;
 }
 
-export function useShopSendForm(tool: Tool) {
+/** `purchaseStatus` is the load of the tool's purchase, which has its warranty. */
+export function useShopSendForm(tool: Tool, purchaseStatus: LoadStatus) {
   const { t } = useTranslation();
-  const view = useRecordView();
   const user = useCurrentUser();
   const today = useToday();
   const [sendToRepairShop] = useOperation('sendToRepairShop');
   const warrantyEndDate = useRecord('toolPurchases', tool.id)?.warrantyEndDate;
   const isUnderWarranty = !!warrantyEndDate && warrantyEndDate >= today;
   const holder = useRecordSelector((reader) => getMoveEffects(reader, user.id, tool).holder);
-  const [shopId] = useState(() => getDefaultShopId(view));
+  const pendingText = usePendingText(purchaseStatus);
+  const shopId = useRecordSelector(getDefaultShopId);
   const form = useValidatedForm(shopSendFormSchema, {
     shopId,
     ticketNumber: '',
@@ -60,13 +62,19 @@ export function useShopSendForm(tool: Tool) {
   });
   // Purchases load behind the screens, so the warranty can arrive while the form is open.
   useEffect(() => form.setValue('isUnderWarranty', isUnderWarranty), [form, isUnderWarranty]);
+  // So do ended repairs. The proposed shop follows them until the user chooses another.
+  const proposedShopIdRef = useRef(shopId);
+  useEffect(() => {
+    if (shopId && form.getValues('shopId') === proposedShopIdRef.current) form.setValue('shopId', shopId);
+    proposedShopIdRef.current = shopId;
+  }, [form, shopId]);
   return {
     form,
     warrantyText: warrantyEndDate
       ? t(isUnderWarranty ? 'repairs.warrantyUntil' : 'repairs.warrantyEnded', {
           date: formatCalendarDate(t, warrantyEndDate),
         })
-      : t('repairs.noWarranty'),
+      : (pendingText ?? t('repairs.noWarranty')),
     holderText: holder && t('repairs.takesFromHolder', { name: holder.displayName }),
     saveValues: (values: z.output<typeof shopSendFormSchema>, onFailure?: FailureHandler) =>
       sendToRepairShop(

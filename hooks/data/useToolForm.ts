@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/domain/operations/errors';
 import { getPriceCents } from '@/domain/prices/priceHistory';
-import type { RecordReader } from '@/domain/records/types';
+import type { RecordReader, RecordTypes } from '@/domain/records/types';
 import { getCategoryName, isSameCategory } from '@/domain/tools/categories';
 import { listNextAssetNos } from '@/domain/tools/suggestions';
 import { toolDetailsSchema } from '@/domain/tools/toolDetails';
@@ -23,14 +23,16 @@ import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 import { formatCents } from '@/lib/formatMoney';
 import { getDateOrder, formatCalendarDate } from '@/lib/formatTime';
 
+import { useLateRecord } from './useLateRecord';
 import { useRecordEdit } from './useRecordEdit';
 import { useRecordView } from './useRecords';
 
 const TOOL_DETAIL_FIELDS = toolDetailsSchema.keyof().options;
 export const PURCHASE_FORM_FIELDS = ['costCents', 'vendor', 'purchaseDate', 'warrantyEndDate'] as const;
 export type OfficeFormField = (typeof PURCHASE_FORM_FIELDS | typeof RENTAL_FORM_FIELDS)[number];
+const MODEL_PURCHASE_FIELDS = ['costCents', 'vendor'] as const;
 /** What a further unit of a model takes from an earlier one. */
-const MODEL_FIELDS = ['name', 'category', 'make', 'model', 'barcode', 'costCents', 'vendor'] as const;
+const MODEL_FIELDS = ['name', 'category', 'make', 'model', 'barcode', ...MODEL_PURCHASE_FIELDS] as const;
 
 function getFormTexts(
   t: TFunction,
@@ -60,28 +62,64 @@ export function getModelTexts(t: TFunction, reader: RecordReader, modelTool: Too
   return pick(getFormTexts(t, reader, modelTool), MODEL_FIELDS);
 }
 
-/** The form, shared by the app and the console, that edits `tool` or else registers tools. */
-export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolFormTexts>) {
+/**
+ * The form, shared by the app and the console, that edits `tool` or else registers tools. `initialModelToolId` is the
+ * tool from which `initialTexts` derive. A purchase or a rate that loads after the form opens fills its empty fields.
+ */
+export function useToolForm(
+  tool: Tool | undefined,
+  initialTexts?: Partial<ToolFormTexts>,
+  initialModelToolId?: string,
+) {
   const { t } = useTranslation();
   const view = useRecordView();
   const dateOrder = getDateOrder(t);
   const schema = useMemo(() => createToolFormSchema(dateOrder), [dateOrder]);
   const today = useToday();
   // The form shows the day rate only of a rental, and only if it does not show `prices`.
-  const [seenRateCents] = useState(() =>
-    tool?.rentalVendor && !initialTexts?.prices ? getPriceCents(view, tool.id, today) : null,
-  );
+  const rentalId = tool?.rentalVendor && !initialTexts?.prices ? tool.id : undefined;
+  const [seenRateCents, setSeenRateCents] = useState(() => getPriceCents(view, rentalId, today));
+  const [modelToolId, setModelToolId] = useState(initialModelToolId);
+  const [latePurchaseValues, setLatePurchaseValues] = useState<Partial<RecordTypes['toolPurchases']>>();
   const form = useValidatedForm(schema, { ...getFormTexts(t, view, tool, seenRateCents), ...initialTexts });
   const [seenCategory] = useState(tool?.category ?? '');
   const prepareToolEdit = useRecordEdit('tools', tool);
   const preparePurchaseEdit = useRecordEdit(
     'toolPurchases',
     view.getRecord('toolPurchases', tool?.id) ?? { ...BLANK_PURCHASE, id: tool?.id },
+    latePurchaseValues,
   );
+
+  /** Makes `texts` the initial values of those `fields` that are empty, and returns these. */
+  function fillEmptyFields<Field extends OfficeFormField>(
+    fields: readonly Field[],
+    texts: ToolFormTexts,
+  ): Field[] {
+    const emptyFields = fields.filter((field) => !form.getValues(field));
+    form.reset(
+      { ...form.formState.defaultValues, ...pick(texts, emptyFields) },
+      { keepValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true },
+    );
+    for (const field of emptyFields) form.setValue<OfficeFormField>(field, texts[field]);
+    return emptyFields;
+  }
+
+  useLateRecord('toolPurchases', tool?.id, (purchase) =>
+    setLatePurchaseValues(pick(purchase, fillEmptyFields(PURCHASE_FORM_FIELDS, getFormTexts(t, view, tool)))),
+  );
+  useLateRecord('toolPurchases', modelToolId, ({ id }) =>
+    fillEmptyFields(MODEL_PURCHASE_FIELDS, getFormTexts(t, view, view.getRecord('tools', id))),
+  );
+  useLateRecord('prices', rentalId, ({ id }) => {
+    const rateCents = getPriceCents(view, id, today);
+    if (fillEmptyFields(['dayRateCents'], getFormTexts(t, view, tool, rateCents)).length > 0)
+      setSeenRateCents(rateCents);
+  });
 
   /** Fills the empty fields that all units of a model share. */
   function copyModel(modelTool: Tool): void {
     const texts = getModelTexts(t, view, modelTool);
+    if (!tool) setModelToolId(modelTool.id);
     for (const field of MODEL_FIELDS) {
       if (!form.getValues(field))
         form.setValue(field, texts[field], { shouldDirty: true, shouldValidate: true });
@@ -116,7 +154,7 @@ export function useToolForm(tool: Tool | undefined, initialTexts?: Partial<ToolF
     return { changes, purchase: { ...purchase, extraFields }, rental: { ...terms, ...rateEdit } };
   }
 
-  return { form, tool, dateOrder, copyModel, prepareRegistration, prepareUpdate };
+  return { form, tool, modelToolId, dateOrder, copyModel, prepareRegistration, prepareUpdate };
 }
 
 export type ToolForm = ReturnType<typeof useToolForm>;

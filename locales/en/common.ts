@@ -19,6 +19,7 @@ export default {
     reason: 'Reason',
     optionalLabel: '{{label}} (optional)',
     loading: 'Loading…',
+    notLoaded: 'Not loaded yet. It needs a connection.',
     openSettings: 'Open settings',
     noMatches: 'No matches',
     noMatchesHint: 'Check the spelling or try fewer words.',

@@ -30,6 +30,7 @@ export default {
     returned: 'Returned {{amount}}',
     excessReturnTitle: 'Return {{amount}}?',
     excessReturnHint: 'That is more than {{projectName}} has taken and kept in the last 30 days: {{amount}}.',
+    takesNotLoaded: 'This phone has not finished loading what was taken for {{projectName}}.',
     returnAnyway: 'Return',
     olderMoves: 'Show older activity',
     olderMovesFailed: 'Older activity needs a connection.',

@@ -21,6 +21,7 @@ export default {
     reason: 'Motivo',
     optionalLabel: '{{label}} (opcional)',
     loading: 'Cargando…',
+    notLoaded: 'Aún sin cargar. Necesita conexión.',
     openSettings: 'Abrir ajustes',
     noMatches: 'Sin resultados',
     noMatchesHint: 'Revisa cómo lo escribiste o usa menos palabras.',

@@ -39,6 +39,7 @@ export default {
     excessReturnTitle: '¿Devolver {{amount}}?',
     excessReturnHint:
       'Es más de lo que {{projectName}} tomó y no ha devuelto en los últimos 30 días: {{amount}}.',
+    takesNotLoaded: 'Este teléfono aún no termina de cargar lo que se tomó para {{projectName}}.',
     returnAnyway: 'Devolver',
     olderMoves: 'Ver actividad anterior',
     olderMovesFailed: 'La actividad anterior necesita conexión.',

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/cards/Card';
 import { MenuRow } from '@/components/cards/MenuRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { HistoryGate } from '@/components/feedback/HistoryGate';
 import { OlderPageFooter } from '@/components/feedback/OlderPageFooter';
 import { usePlaceOptions } from '@/components/forms/usePlaceOptions';
 import { CardList } from '@/components/layout/CardList';
@@ -103,7 +104,13 @@ export function FindAndCountScreen() {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState icon={ClipboardList} title={t('counts.noCounts')} message={t('counts.noCountsHint')} />
+          <HistoryGate>
+            <EmptyState
+              icon={ClipboardList}
+              title={t('counts.noCounts')}
+              message={t('counts.noCountsHint')}
+            />
+          </HistoryGate>
         }
         ListFooterComponent={
           <OlderPageFooter

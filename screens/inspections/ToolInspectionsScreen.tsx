@@ -21,6 +21,7 @@ import { listToolInspections } from '@/domain/inspections/dueInspections';
 import { canVoidInspection, getCertificateRecord } from '@/domain/inspections/inspectionResults';
 import type { Inspection } from '@/domain/inspections/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useInspectionResults, useVoidConfirmation } from '@/hooks/data/useInspectionResults';
 import { useCurrentUser, useRecordSelector } from '@/hooks/data/useRecords';
 import { useRestoredRecord } from '@/hooks/useRestoredRecord';
@@ -77,6 +78,7 @@ export function ToolInspectionsScreen({ route }: ScreenProps<'ToolInspections'>)
   const [tool, restoration] = useRestoredRecord('tools', toolId);
   const inspections = useRecordSelector((view) => (tool ? listToolInspections(view, tool) : []));
   const { results, pager } = useInspectionResults(useServices().backend, toolId);
+  const pendingText = usePendingText(useHistoryLoad().status);
   const [voidedResult, setVoidedResult] = useState<Inspection | null>(null);
   if (!tool) return <MissingRecordScreen title={t('inspections.title')} restoration={restoration} />;
   const serialText = tool.serialNumber && t('inspections.serial', { number: tool.serialNumber });
@@ -99,7 +101,7 @@ export function ToolInspectionsScreen({ route }: ScreenProps<'ToolInspections'>)
             <Section title={t('inspections.latestResults')} />
           </Column>
         }
-        ListEmptyComponent={<AppText variant="caption">{t('inspections.noResults')}</AppText>}
+        ListEmptyComponent={<AppText variant="caption">{pendingText ?? t('inspections.noResults')}</AppText>}
         ListFooterComponent={
           <OlderPageFooter
             pager={pager}

@@ -20,7 +20,6 @@ import { useDiscardGuard } from '@/components/forms/useDiscardGuard';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Grid } from '@/components/layout/Stack';
-import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatAmount } from '@/domain/materials/formatAmount';
 import { getProjectUsage } from '@/domain/materials/projectUsage';
 import { positiveQuantityTextSchema } from '@/domain/materials/quantity';
@@ -38,6 +37,7 @@ import type { ScreenProps } from '@/screens/routes';
 
 import { BalanceCard } from './BalanceCard';
 import { RecentMoves } from './RecentMoves';
+import { ReturnReviewSheet } from './ReturnReviewSheet';
 import { useStockFailure } from './useStockFailure';
 
 /** A company without projects can still take materials. */
@@ -101,7 +101,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
   const showFailure = useStockFailure(setError);
   const canTake = useCanSubmit('takeStock');
   const recordView = useRecordView();
-  const [excessiveReturn, setExcessiveReturn] = useState<(MoveValues & { netQty: Quantity }) | null>(null);
+  const [excessiveReturn, setExcessiveReturn] = useState<MoveValues | null>(null);
   const getUsage = (projectId?: string) =>
     projectId ? getProjectUsage(recordView.queryRecords('stockMoves', 'itemId', item.id), projectId) : null;
 
@@ -123,7 +123,7 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
 
   const reviewReturn = handleSubmit((values) => {
     const netQty = getUsage(values.projectId)?.netQty ?? Infinity;
-    return values.qty > netQty ? setExcessiveReturn({ ...values, netQty }) : submitMove('return', values);
+    return values.qty > netQty ? setExcessiveReturn(values) : submitMove('return', values);
   });
 
   return (
@@ -177,17 +177,11 @@ function BinDetail({ bin, item }: { bin: Bin; item: Item }) {
       </RowGroup>
       <WarehouseActions bin={bin} />
       <RecentMoves bin={bin} item={item} />
-      {excessiveReturn && (
-        <ConfirmSheet
-          icon={PackagePlus}
-          tone="warning"
-          title={t('materials.excessReturnTitle', { amount: formatAmount(excessiveReturn.qty, item) })}
-          subtitle={item.name}
-          message={t('materials.excessReturnHint', {
-            amount: formatAmount(excessiveReturn.netQty, item),
-            projectName: recordView.getRecord('projects', excessiveReturn.projectId)?.name,
-          })}
-          confirmLabel={t('materials.returnAnyway')}
+      {excessiveReturn?.projectId && (
+        <ReturnReviewSheet
+          item={item}
+          qty={excessiveReturn.qty}
+          projectId={excessiveReturn.projectId}
           onConfirm={() => submitMove('return', excessiveReturn)}
           onClose={() => setExcessiveReturn(null)}
         />

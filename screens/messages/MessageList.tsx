@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { HistoryGate } from '@/components/feedback/HistoryGate';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
@@ -72,7 +73,7 @@ export function MessageList({ conversationId, otherName }: { conversationId: str
     </Column>
   );
   if (messages.length === 0) {
-    return (
+    const emptyState = (
       <EmptyState
         icon={MessageSquare}
         title={t('messages.emptyThread')}
@@ -81,6 +82,7 @@ export function MessageList({ conversationId, otherName }: { conversationId: str
         {olderButton}
       </EmptyState>
     );
+    return totalCount > 0 ? <HistoryGate>{emptyState}</HistoryGate> : emptyState;
   }
   return (
     <>

@@ -11,6 +11,7 @@ import { PickerSheet } from '@/components/sheets/PickerSheet';
 import { sortTasks } from '@/domain/projects/taskRules';
 import type { Task } from '@/domain/projects/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -32,6 +33,7 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
     const pinnedTasks = sortTasks(sheetTasks.filter((task) => !task.deletedByUserId));
     return partition(pinnedTasks, (task) => task.id === selectedTaskId).flat();
   }, [sheetTasks, selectedTaskId]);
+  const pendingText = usePendingText(useHistoryLoad().status);
   const [shownImageUrl, setShownImageUrl] = useState<string | null>(null);
   const earlierRevision = sheet?.earlierRevisions.find(({ imageUrl }) => imageUrl === shownImageUrl);
   const shownSheet = useMemo(() => sheet && { ...sheet, ...earlierRevision }, [sheet, earlierRevision]);
@@ -51,7 +53,7 @@ export function PlanSheetScreen({ navigation, route }: ScreenProps<'PlanSheet'>)
         <>
           {tasks.length === 0 && (
             <AppText variant="title" isCentered>
-              {t('plans.noTasks')}
+              {pendingText ?? t('plans.noTasks')}
             </AppText>
           )}
           {(canAddTask || tasks.length === 0) && (

@@ -15,6 +15,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { commentSchema } from '@/domain/projects/taskContent';
 import type { Comment } from '@/domain/projects/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useCurrentUser, useRecord, useRecordQuery } from '@/hooks/data/useRecords';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
@@ -97,6 +98,7 @@ export function TaskComments({ taskId, isTaskDeleted }: TaskCommentsProps) {
   const { t } = useTranslation();
   const comments = useRecordQuery('comments', 'taskId', taskId);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const pendingText = usePendingText(useHistoryLoad().status);
   const canComment = useCanSubmit('addComment');
   return (
     <Section title={t('tasks.comments')} count={comments.length}>
@@ -115,7 +117,7 @@ export function TaskComments({ taskId, isTaskDeleted }: TaskCommentsProps) {
         ))}
       {canComment && <CommentForm taskId={taskId} isTaskDeleted={isTaskDeleted} />}
       {(!canComment || isTaskDeleted) && comments.length === 0 && (
-        <AppText variant="caption">{t('tasks.noComments')}</AppText>
+        <AppText variant="caption">{pendingText ?? t('tasks.noComments')}</AppText>
       )}
     </Section>
   );

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { HistoryGate } from '@/components/feedback/HistoryGate';
 import { OlderPageFooter } from '@/components/feedback/OlderPageFooter';
 import { Button } from '@/components/forms/Button';
 import { CardList } from '@/components/layout/CardList';
@@ -47,7 +48,9 @@ export function TasksScreen({ navigation, route }: ScreenProps<'Tasks'>) {
         }
         ListEmptyComponent={
           sheetId ? (
-            <EmptyState icon={MapPin} title={t('plans.noTasks')} message={t('plans.noTasksHint')} />
+            <HistoryGate>
+              <EmptyState icon={MapPin} title={t('plans.noTasks')} message={t('plans.noTasksHint')} />
+            </HistoryGate>
           ) : (
             <EmptyState icon={MapPin} title={t('tasks.noneAssigned')} message={t('tasks.noneAssignedHint')}>
               <Button

@@ -18,6 +18,7 @@ import { REPAIR_OUTCOMES, type Repair, type RepairOutcome } from '@/domain/repai
 import type { Tool } from '@/domain/tools/types';
 import { useAcceptsUserContent } from '@/hooks/data/useCanSubmit';
 import { useRepairCompletionForm, useRepairEditForm, useShopSendForm } from '@/hooks/data/useRepairForms';
+import { usePurchaseLoad } from '@/hooks/usePurchaseLoad';
 
 interface RepairSheetProps {
   tool: Tool;
@@ -55,7 +56,8 @@ export function ShopSendSheet({ tool, onClose }: Omit<RepairSheetProps, 'repair'
   const { t } = useTranslation();
   const acceptsText = useAcceptsUserContent();
   const shopOptions = usePlaceOptions('repair_shop');
-  const { form, warrantyText, holderText, saveValues } = useShopSendForm(tool);
+  const purchaseStatus = usePurchaseLoad(tool.id);
+  const { form, warrantyText, holderText, saveValues } = useShopSendForm(tool, purchaseStatus);
   const { control } = form;
   const submitForm = form.handleSubmit(async (values) => (await saveValues(values)) && onClose());
   return (
@@ -91,7 +93,11 @@ export function ShopSendSheet({ tool, onClose }: Omit<RepairSheetProps, 'repair'
       <FormDateField control={control} name="dueDate" label={t('repairs.expectedDate')} />
       {acceptsText && <FormTextField control={control} name="note" label={t('common.note')} isOptional />}
       {!!holderText && <Notice tone="info" message={holderText} />}
-      <Button label={t('repairs.send')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <Button
+        label={t('repairs.send')}
+        isLoading={form.formState.isSubmitting || purchaseStatus === 'fetching'}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { PLACE_ICONS } from '@/components/theme/icons';
 import { getRepairOffers, listToolRepairs } from '@/domain/repairs/repairRecords';
 import type { Repair } from '@/domain/repairs/types';
 import type { Tool } from '@/domain/tools/types';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useCompany, useCurrentUser, useHistoricalRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useSheetSubject } from '@/hooks/data/useSheetSubject';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
@@ -49,6 +50,7 @@ function RepairHistory({ tool }: { tool: Tool }) {
   const company = useCompany();
   const canEdit = useCanEditCatalog('updateRepair');
   const repairs = useRecordSelector((view) => listToolRepairs(view, tool.id));
+  const pendingText = usePendingText(useHistoryLoad().status);
   const [isToggledOpen, setIsToggledOpen] = useState<boolean>();
   const [editedRepair, setEditedRepair] = useSheetSubject<Repair>(
     ({ id }, view) => !!view.getRecord('repairs', id),
@@ -58,7 +60,7 @@ function RepairHistory({ tool }: { tool: Tool }) {
     <>
       <Disclosure
         title={t('repairs.title')}
-        summary={formatRepairTotal(t, repairs, company)}
+        summary={pendingText ?? formatRepairTotal(t, repairs, company)}
         isOpen={isToggledOpen ?? !!tool.repairId}
         onToggle={setIsToggledOpen}
       >

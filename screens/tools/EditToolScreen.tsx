@@ -9,6 +9,7 @@ import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useToolForm } from '@/hooks/data/useToolForm';
+import { usePurchaseLoad } from '@/hooks/usePurchaseLoad';
 import type { ScreenProps } from '@/screens/routes';
 
 import { ToolFields } from './form/ToolFields';
@@ -19,6 +20,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toolForm = useToolForm(tool);
+  const purchaseStatus = usePurchaseLoad(tool.id);
   const toolPhotos = useToolPhotos(toolForm);
   const showFailure = useToolFailure(toolForm);
   const [updateTool, isSubmitting] = useOperation('updateTool');
@@ -50,7 +52,7 @@ function EditToolForm({ tool }: { tool: Tool }) {
       subtitle={tool.assetNo}
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <ToolFields toolForm={toolForm} toolPhotos={toolPhotos} />
+      <ToolFields toolForm={toolForm} toolPhotos={toolPhotos} purchaseStatus={purchaseStatus} />
       {discardSheet}
     </Screen>
   );

@@ -31,6 +31,7 @@ export function RegisterToolScreen({ navigation, route }: ScreenProps<'RegisterT
     return {
       texts: { ...getModelTexts(t, view, modelTool), assetNo },
       scannedCode: route.params?.scannedCode,
+      modelToolId: modelTool?.id,
     };
   });
   const [registration, setRegistration] = useState<{ tools: readonly Tool[]; texts: ToolFormTexts }>();

@@ -17,6 +17,7 @@ import { getUnitPoolId } from '@/domain/pools/poolRecords';
 import { getSurvivorId } from '@/domain/records/archivedRecords';
 import type { Tool } from '@/domain/tools/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useToolHistory } from '@/hooks/data/useToolHistory';
 import { useCanEditCatalog } from '@/hooks/useCanEditCatalog';
@@ -44,12 +45,13 @@ import { RetiredLabelScreen } from './RetiredLabelScreen';
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useToolHistory> }) {
   const { t } = useTranslation();
+  const pendingText = usePendingText(useHistoryLoad().status);
   const { events, hasOlderPage } = history;
   return (
     <>
       {events.length === 0 && (
         <AppText variant="caption">
-          {t(hasOlderPage ? 'toolCard.noRecentHistory' : 'toolCard.noHistory')}
+          {hasOlderPage ? (pendingText ?? t('toolCard.noRecentHistory')) : t('toolCard.noHistory')}
         </AppText>
       )}
       <OlderPageFooter

@@ -6,6 +6,12 @@ import type { DialogProps } from '@/console/src/hooks/useDialog';
 
 import { DialogFooter } from './DialogFooter';
 
+/** Returns the focus on unmount. Mantine does that only when a mounted modal closes. */
+export function useFocusReturn(): void {
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+}
+
 export function Dialog({
   title,
   size,
@@ -13,9 +19,7 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps & { title: string; size?: string }>) {
   const { t } = useTranslation();
-  // Mantine returns the focus only when a mounted modal closes.
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus(), [opener]);
+  useFocusReturn();
   return (
     <Modal
       opened

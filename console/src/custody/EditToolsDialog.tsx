@@ -1,7 +1,8 @@
 import { SimpleGrid, Text } from '@mantine/core';
-import { useMemo } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryDialogGate } from '@/console/src/components/HistoryGate';
 import { AutocompleteField, DateField, TextField } from '@/console/src/forms/fields';
 import { planToolAction } from '@/domain/custody/movePlans';
 import { isSingleTool } from '@/domain/pools/poolRecords';
@@ -17,8 +18,7 @@ import { createSharedFieldsSchema, listEditOperations, SHARED_PURCHASE_FIELDS } 
 
 const SHARED_TEXT_FIELDS = ['make', 'model', ...SHARED_PURCHASE_FIELDS] as const;
 
-/** Gives several tools the values of the fields that the user fills. */
-export function EditToolsDialog({ tools, onClose }: ToolsDialogProps) {
+function SharedFieldsDialog({ tools, onClose }: ToolsDialogProps) {
   const { t } = useTranslation();
   const view = useRecordView();
   const user = useCurrentUser();
@@ -76,5 +76,18 @@ export function EditToolsDialog({ tools, onClose }: ToolsDialogProps) {
         />
       </SimpleGrid>
     </ToolActionDialog>
+  );
+}
+
+/** Gives several tools the values of the fields that the user fills. */
+export function EditToolsDialog(props: ComponentProps<typeof SharedFieldsDialog>) {
+  const { t } = useTranslation();
+  return (
+    <HistoryDialogGate
+      title={t('console.custody.editTitle', { count: props.tools.length })}
+      onClose={props.onClose}
+    >
+      <SharedFieldsDialog {...props} />
+    </HistoryDialogGate>
   );
 }

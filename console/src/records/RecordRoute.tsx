@@ -2,14 +2,13 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 
-import { LoadingState } from '@/console/src/components/LoadingState';
+import { HistoryGate } from '@/console/src/components/HistoryGate';
 import { Notice } from '@/console/src/components/Notice';
 import { Page } from '@/console/src/components/Page';
 import { getHistoricalTitle } from '@/console/src/removal/archiveRows';
 import { RemovedRecordNotice } from '@/console/src/removal/RemovedRecordNotice';
 import type { SectionName } from '@/console/src/shell/sections';
 import type { CollectionName, RecordTypes } from '@/domain/records/types';
-import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 
 interface RecordRouteProps<C extends CollectionName> {
@@ -34,7 +33,6 @@ export function RecordRoute<C extends CollectionName>({
     const entry = view.getRecord('removedRecords', id);
     return entry?.collection === collection ? getHistoricalTitle(view, entry.collection, id) : null;
   });
-  const { isFetching } = useHistoryLoad();
   if (record) return <Fragment key={id}>{children(record)}</Fragment>;
   if (removedTitle !== null)
     return (
@@ -43,10 +41,11 @@ export function RecordRoute<C extends CollectionName>({
         {renderRemoved?.(id, removedTitle)}
       </Page>
     );
-  if (isFetching) return <LoadingState />;
   return (
-    <Page title={t('console.recordPage.unknownTitle')} parentSection={parentSection}>
-      <Notice tone="info" text={t('console.recordPage.unknownHint')} />
-    </Page>
+    <HistoryGate>
+      <Page title={t('console.recordPage.unknownTitle')} parentSection={parentSection}>
+        <Notice tone="info" text={t('console.recordPage.unknownHint')} />
+      </Page>
+    </HistoryGate>
   );
 }

@@ -8,6 +8,7 @@ import { getDueDate } from '@/domain/custody/loanTerms';
 import type { TransferLine } from '@/domain/custody/types';
 import type { Tool } from '@/domain/tools/types';
 import { sumToolValueCents } from '@/domain/valuation/toolValues';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useCompany, useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatMoney } from '@/lib/formatMoney';
@@ -31,6 +32,7 @@ export function useHoldings(subjectName: string, tools: readonly Tool[], incomin
       [incomingLines],
     ),
   );
+  const pendingText = usePendingText(useHistoryLoad().status);
   const valueCents = useRecordSelector(useCallback((view) => sumToolValueCents(view, tools), [tools]));
 
   function createAlertFact(label: string, count: number): RecordFact {
@@ -60,7 +62,7 @@ export function useHoldings(subjectName: string, tools: readonly Tool[], incomin
     { label: t('console.sections.tools'), value: t('console.common.number', { value: tools.length }) },
     {
       label: t('console.recordPage.toolValue'),
-      value: valueCents !== null && formatMoney(t, valueCents, currency),
+      value: valueCents !== null && (pendingText ?? formatMoney(t, valueCents, currency)),
     },
     createAlertFact(t('console.recordPage.tabs.overdue'), overdueTools.length),
     createAlertFact(t('toolStatuses.damaged'), tools.filter((tool) => tool.isDamaged).length),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
 import { ActionButton } from '@/console/src/components/ActionButton';
+import { HistoryGate } from '@/console/src/components/HistoryGate';
 import { Page } from '@/console/src/components/Page';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import { SECTION_ICONS } from '@/console/src/shell/sections';
@@ -57,26 +58,30 @@ export function ArchivePage() {
   const title = t('console.sections.archive');
   return (
     <Page title={title} description={t('console.archive.description')}>
-      <DataTable
-        label={title}
-        rows={useRecordSelector(listArchiveRows)}
-        columns={useColumns(createColumns)}
-        initialSortOrder={LATEST_REMOVAL_FIRST}
-        emptyState={{
-          icon: SECTION_ICONS.archive,
-          title: t('console.archive.empty'),
-          hint: t('console.archive.emptyHint'),
-        }}
-        listRowActions={(entry) => [
-          getRestoreAction([entry]),
-          entry.collection === 'tools' && {
-            label: t('console.reports.history.title'),
-            icon: History,
-            onSelect: () => navigate(`/reports/history?tool=${entry.merge?.survivorId ?? entry.id}`),
-          },
-        ]}
-        renderSelectionActions={(ids, clearSelection) => <RestoreButton ids={ids} onClear={clearSelection} />}
-      />
+      <HistoryGate>
+        <DataTable
+          label={title}
+          rows={useRecordSelector(listArchiveRows)}
+          columns={useColumns(createColumns)}
+          initialSortOrder={LATEST_REMOVAL_FIRST}
+          emptyState={{
+            icon: SECTION_ICONS.archive,
+            title: t('console.archive.empty'),
+            hint: t('console.archive.emptyHint'),
+          }}
+          listRowActions={(entry) => [
+            getRestoreAction([entry]),
+            entry.collection === 'tools' && {
+              label: t('console.reports.history.title'),
+              icon: History,
+              onSelect: () => navigate(`/reports/history?tool=${entry.merge?.survivorId ?? entry.id}`),
+            },
+          ]}
+          renderSelectionActions={(ids, clearSelection) => (
+            <RestoreButton ids={ids} onClear={clearSelection} />
+          )}
+        />
+      </HistoryGate>
       {dialog}
     </Page>
   );

@@ -1,10 +1,11 @@
 import { Button, Text } from '@mantine/core';
 import { compact } from 'es-toolkit';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/console/src/components/Dialog';
 import { DialogFooter } from '@/console/src/components/DialogFooter';
+import { HistoryDialogGate } from '@/console/src/components/HistoryGate';
 import { Notice } from '@/console/src/components/Notice';
 import { MoveToolsDialog } from '@/console/src/custody/MoveToolsDialog';
 import type { DialogProps } from '@/console/src/hooks/useDialog';
@@ -27,8 +28,7 @@ export interface RemovalSubject {
   ids: string[];
 }
 
-/** Deletes the unused ones of the records and archives the others, after naming the effects and the blockers. */
-export function RemovalDialog({ collection, ids, onClose }: DialogProps & RemovalSubject) {
+function RemovalPlanDialog({ collection, ids, onClose }: DialogProps & RemovalSubject) {
   const { t } = useTranslation();
   const view = useRecordView();
   const isPermitted = canArchiveRecords(useCurrentUser(), collection);
@@ -117,5 +117,15 @@ export function RemovalDialog({ collection, ids, onClose }: DialogProps & Remova
         )}
       </DialogFooter>
     </Dialog>
+  );
+}
+
+/** Deletes the unused ones of the records and archives the others, after naming the effects and the blockers. */
+export function RemovalDialog(props: ComponentProps<typeof RemovalPlanDialog>) {
+  const { t } = useTranslation();
+  return (
+    <HistoryDialogGate title={t('console.removal.actions.mixed')} onClose={props.onClose}>
+      <RemovalPlanDialog {...props} />
+    </HistoryDialogGate>
   );
 }

@@ -9,6 +9,7 @@ import type { ArchivableCollection } from '@/domain/archive/types';
 import { listJobProjects } from '@/domain/places/jobProjects';
 import type { RecordReader } from '@/domain/records/types';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 
 import { MergeDialog } from './MergeDialog';
@@ -29,6 +30,7 @@ export function useRemovalActions(openDialog: OpenDialog) {
   const { t } = useTranslation();
   const view = useRecordView();
   const user = useCurrentUser();
+  const { isComplete } = useHistoryLoad();
   const [canRemove, canMerge] = [useCanSubmit('removeRecords'), useCanSubmit('mergeTools')];
 
   return (collection: ArchivableCollection, recordIds: string[]): RowAction[] => {
@@ -39,7 +41,9 @@ export function useRemovalActions(openDialog: OpenDialog) {
     );
     const [id, otherId] = subject.ids;
     if (!id) return [];
-    const kind = otherId ? 'mixed' : getRemovalKind(view, subject.collection, id, Date.now());
+    const loadedKind = otherId ? 'mixed' : getRemovalKind(view, subject.collection, id, Date.now());
+    // History that has not loaded can still show that the record was used.
+    const kind = loadedKind === 'delete' && !isComplete ? 'mixed' : loadedKind;
     return compact([
       collection === 'tools' &&
         canMerge &&

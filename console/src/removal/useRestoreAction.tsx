@@ -2,6 +2,7 @@ import { ArchiveRestore, Split } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/console/src/components/Dialog';
+import { HistoryDialogGate } from '@/console/src/components/HistoryGate';
 import type { OpenDialog } from '@/console/src/hooks/useDialog';
 import type { RowAction } from '@/console/src/tables/RowMenu';
 import { canArchiveRecords } from '@/domain/archive/operations';
@@ -43,16 +44,18 @@ export function useRestoreAction(openDialog: OpenDialog): (entries: RemovedRecor
 
   const confirmRestoration = (entries: RemovedRecord[], name: string) =>
     openDialog((props) => (
-      <ConfirmDialog
-        title={t(`console.archive.${entries.length > 1 ? 'restoreSelectionTitle' : 'restoreTitle'}`, {
-          name,
-        })}
-        message={t('console.archive.restoreMessage')}
-        confirmLabel={t('operations.restoreRecords')}
-        isDestructive={false}
-        onConfirm={() => restoreEntries(entries)}
-        {...props}
-      />
+      <HistoryDialogGate title={t('operations.restoreRecords')} {...props}>
+        <ConfirmDialog
+          title={t(`console.archive.${entries.length > 1 ? 'restoreSelectionTitle' : 'restoreTitle'}`, {
+            name,
+          })}
+          message={t('console.archive.restoreMessage')}
+          confirmLabel={t('operations.restoreRecords')}
+          isDestructive={false}
+          onConfirm={() => restoreEntries(entries)}
+          {...props}
+        />
+      </HistoryDialogGate>
     ));
 
   return (allEntries) => {

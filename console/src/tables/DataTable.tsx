@@ -1,10 +1,11 @@
 import { CloseButton, Flex, Group, Paper, Text } from '@mantine/core';
 import { SearchX } from 'lucide-react';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/components/theme/tokens';
 import { EmptyState, type EmptyStateProps } from '@/console/src/components/EmptyState';
+import { HistoryGate } from '@/console/src/components/HistoryGate';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import { ColumnMenu } from './ColumnMenu';
@@ -42,6 +43,8 @@ interface DataTableProps<Row> extends RowBehavior<NoInfer<Row>>, ExportOptions<N
   filterBar?: ReactNode;
   /** Shown when there are no rows and no search. Omit it while a filter is set. */
   emptyState?: EmptyStateProps;
+  /** Set if rows can load behind the screens. Until they have, the table does not say that there are none. */
+  hasDeferredRows?: boolean;
   /** Precedes the URL parameters `search` and `sort`. Each further table of a page needs its own. */
   paramPrefix?: string;
   /** Lets the user choose among `columns`, and names the stored choice. */
@@ -64,6 +67,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     filters,
     filterBar,
     emptyState,
+    hasDeferredRows,
     paramPrefix = '',
     columnStorageKey,
     searchRowIds,
@@ -104,6 +108,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
     hint: t('console.table.noMatchesHint'),
   };
 
+  const EmptyStateFrame = hasDeferredRows ? HistoryGate : Fragment;
   const toolbar = isEmpty ? (
     filters
   ) : (
@@ -142,7 +147,9 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
       )}
       <Flex pos="relative" flex={1} mih={{ base: 360, sm: 260 }}>
         {matchingRows.length === 0 ? (
-          <EmptyState {...(isEmpty ? emptyState : noMatchesState)} />
+          <EmptyStateFrame>
+            <EmptyState {...(isEmpty ? emptyState : noMatchesState)} />
+          </EmptyStateFrame>
         ) : (
           <VirtualTable
             label={label}

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
 import type { Column } from './columns';
@@ -21,6 +22,8 @@ export function hasTotals<Row>(columns: readonly Column<Row>[]): boolean {
 export function TotalsRow<Row>({ rows, columns, hasSelectionCell, hasActionsCell }: TotalsRowProps<Row>) {
   const { t } = useTranslation();
   const formatCell = useCellFormatter();
+  // Costs and prices load behind the screens, and a partial sum would look like a result.
+  const { isComplete } = useHistoryLoad();
   const totals = useRecordSelector(
     useCallback(
       () =>
@@ -40,7 +43,7 @@ export function TotalsRow<Row>({ rows, columns, hasSelectionCell, hasActionsCell
           </th>
         ) : (
           <td key={columnIndex} data-numeric>
-            {formatCell(totals[columnIndex], type)}
+            {hasTotal && type === 'money' && !isComplete ? '…' : formatCell(totals[columnIndex], type)}
           </td>
         ),
       )}

@@ -14,6 +14,7 @@ import type { ToolFormTexts } from '@/domain/tools/toolForm';
 import type { Tool } from '@/domain/tools/types';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useToolForm } from '@/hooks/data/useToolForm';
+import { usePurchaseLoad } from '@/hooks/usePurchaseLoad';
 import { CodeKindChoice } from '@/screens/tools/CodeKindChoice';
 import { createLabelCode } from '@/services/labelCodes';
 
@@ -25,11 +26,14 @@ import { useToolPhotos } from './useToolPhotos';
 export interface RegistrationDefaults {
   texts: Partial<ToolFormTexts>;
   scannedCode?: string;
+  /** The tool from which `texts` derive. */
+  modelToolId?: string;
 }
 
 export function RegisterToolForm({
   texts,
   scannedCode,
+  modelToolId,
   onRegistered,
 }: RegistrationDefaults & { onRegistered(tools: readonly Tool[], texts: ToolFormTexts): void }) {
   const { t } = useTranslation();
@@ -41,8 +45,10 @@ export function RegisterToolForm({
   const toolForm = useToolForm(
     undefined,
     scanned?.kind === 'barcode' ? { ...texts, barcode: scanned.code } : texts,
+    modelToolId,
   );
   const { form } = toolForm;
+  const purchaseStatus = usePurchaseLoad(toolForm.modelToolId);
   const toolPhotos = useToolPhotos(toolForm);
   const showFailure = useToolFailure(toolForm);
   // One code per unit and form, so that a double tap submits one payload.
@@ -81,7 +87,13 @@ export function RegisterToolForm({
   return (
     <Screen
       title={t('operations.registerTool')}
-      footer={<Button label={t('toolForm.register')} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('toolForm.register')}
+          isLoading={isSubmitting || purchaseStatus === 'fetching'}
+          onPress={submitForm}
+        />
+      }
     >
       {scanned && <CodeKindChoice scanned={scanned} onChange={chooseNumberKind} />}
       {scanned && !scanned.isAmbiguous && (
@@ -93,7 +105,7 @@ export function RegisterToolForm({
         />
       )}
       {!!scannedCode && !scanned && <Notice tone="warning" message={t('toolLabels.unusable')} />}
-      <ToolFields toolForm={toolForm} toolPhotos={toolPhotos}>
+      <ToolFields toolForm={toolForm} toolPhotos={toolPhotos} purchaseStatus={purchaseStatus}>
         {placeOptions.length > 0 && (
           <SelectField
             label={t('toolForm.place')}

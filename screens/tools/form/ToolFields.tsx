@@ -22,6 +22,7 @@ import { classifyScannedCode, findModelTool } from '@/domain/tools/toolCodes';
 import type { ToolDetails } from '@/domain/tools/toolDetails';
 import { RENTAL_FORM_FIELDS } from '@/domain/tools/toolForm';
 import { formatMakeAndModel } from '@/domain/tools/ToolModelIndex';
+import { usePendingText, type LoadStatus } from '@/hooks/data/useHistoryLoad';
 import { useRecordView } from '@/hooks/data/useRecords';
 import { PURCHASE_FORM_FIELDS, type ToolForm } from '@/hooks/data/useToolForm';
 import { useToolFormHints } from '@/hooks/data/useToolFormHints';
@@ -36,15 +37,23 @@ const SCANNABLE_FIELDS = ['serialNumber', 'barcode'] as const;
 interface ToolFieldsProps {
   toolForm: ToolForm;
   toolPhotos: ReturnType<typeof useToolPhotos>;
+  /** The load of the purchase from which the form takes values. */
+  purchaseStatus: LoadStatus;
 }
 
 /** The fields of Register and Edit. The children come before the photo. */
-export function ToolFields({ toolForm, toolPhotos, children }: PropsWithChildren<ToolFieldsProps>) {
+export function ToolFields({
+  toolForm,
+  toolPhotos,
+  purchaseStatus,
+  children,
+}: PropsWithChildren<ToolFieldsProps>) {
   const { t } = useTranslation();
   const view = useRecordView();
   const { form } = toolForm;
   const { control } = form;
   const { hints, categories, serialWarning, modelSuggestions } = useToolFormHints(toolForm);
+  const pendingText = usePendingText(purchaseStatus);
   const receiptProps = toolPhotos.getFieldProps('receipt');
   const [scannedField, setScannedField] = useState<(typeof SCANNABLE_FIELDS)[number] | null>(null);
   const category = useWatch({ control, name: 'category' }) ?? '';
@@ -174,7 +183,7 @@ export function ToolFields({ toolForm, toolPhotos, children }: PropsWithChildren
       />
       <CollapsibleFields
         title={t('toolRecord.purchase')}
-        summary={t('toolRecord.officeOnly')}
+        summary={pendingText ?? t('toolRecord.officeOnly')}
         fields={PURCHASE_FORM_FIELDS}
         form={form}
         hints={hints}

@@ -1,10 +1,12 @@
 import { Group, Radio } from '@mantine/core';
 import { union, compact } from 'es-toolkit';
+import type { ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { colors } from '@/components/theme/tokens';
+import { HistoryDialogGate } from '@/console/src/components/HistoryGate';
 import { TradeIcon } from '@/console/src/components/TradeIcon';
 import { MultiSelectField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
@@ -30,7 +32,7 @@ const formSchema = z.object({
   prices: priceRowsSchema,
 });
 
-export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRow }) {
+function CategoryFormDialog({ row, onClose }: DialogProps & { row: CategoryRow }) {
   const { t } = useTranslation();
   const [updateCategory] = useOperation('updateCategory');
   const { requiredCardTypes } = row;
@@ -106,5 +108,14 @@ export function CategoryDialog({ row, onClose }: DialogProps & { row: CategoryRo
         </Group>
       </Radio.Group>
     </FormDialog>
+  );
+}
+
+export function CategoryDialog(props: ComponentProps<typeof CategoryFormDialog>) {
+  const { t } = useTranslation();
+  return (
+    <HistoryDialogGate title={t('operations.updateCategory')} onClose={props.onClose}>
+      <CategoryFormDialog {...props} />
+    </HistoryDialogGate>
   );
 }

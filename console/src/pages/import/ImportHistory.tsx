@@ -9,6 +9,7 @@ import { StatusPill } from '@/console/src/components/StatusPill';
 import { useCanReadAll } from '@/console/src/hooks/useCanReadAll';
 import { useDialog } from '@/console/src/hooks/useDialog';
 import type { StoredImport } from '@/domain/imports/types';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useRecord, useRecordList, useRecordSelector } from '@/hooks/data/useRecords';
 import { formatDateTime } from '@/lib/formatTime';
 
@@ -23,6 +24,7 @@ function ImportEntry({ storedImport, onUndo }: { storedImport: StoredImport; onU
   const user = useRecord('users', userId);
   const undoingUser = useRecord('users', undoneByUserId);
   const hasRecords = useRecordSelector((view) => view.countRecords('importOrigins', 'importId', id) > 0);
+  const { isComplete } = useHistoryLoad();
   const canUndo = useCanReadAll('certifications') || recordType !== 'certifications';
   const details = compact([
     t(`console.sections.${IMPORT_TARGETS[recordType].section}`),
@@ -45,13 +47,13 @@ function ImportEntry({ storedImport, onUndo }: { storedImport: StoredImport; onU
             {details.join(' · ')}
           </Text>
         </Box>
-        {undoneAt !== null && (
+        {undoneAt !== null && (hasRecords || isComplete) && (
           <StatusPill
             tone="neutral"
             label={t(`console.importHistory.${hasRecords ? 'partlyUndone' : 'undone'}`)}
           />
         )}
-        {undoneAt === null && !hasRecords && (
+        {undoneAt === null && !hasRecords && isComplete && (
           <Text size="sm" c="dimmed">
             {t('console.importHistory.onlyUpdates')}
           </Text>

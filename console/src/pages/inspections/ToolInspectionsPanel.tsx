@@ -10,6 +10,7 @@ import { useServices } from '@/console/src/hooks/useServices';
 import { RowMenu } from '@/console/src/tables/RowMenu';
 import { getInspectionStatus, isInspectable, listToolInspections } from '@/domain/inspections/dueInspections';
 import type { Tool } from '@/domain/tools/types';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useInspectionResults } from '@/hooks/data/useInspectionResults';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
@@ -29,6 +30,7 @@ export function ToolInspectionsPanel({ tool }: { tool: Tool }) {
   const { listScheduleActions } = useScheduleActions(openDialog);
   const inspections = useRecordSelector((view) => listToolInspections(view, tool));
   const { results, pager } = useInspectionResults(useServices().backend, tool.id);
+  const pendingText = usePendingText(useHistoryLoad().status);
   const addSchedule = () => openDialog((props) => <ScheduleDialog toolId={tool.id} {...props} />);
   return (
     <Panel
@@ -72,7 +74,7 @@ export function ToolInspectionsPanel({ tool }: { tool: Tool }) {
           ))}
           {results.length === 0 && (
             <Text size="sm" c="dimmed">
-              {t('inspections.noResults')}
+              {pendingText ?? t('inspections.noResults')}
             </Text>
           )}
           {pager.hasFailed && <Notice tone="warning" text={t('toolCard.historyOffline')} />}

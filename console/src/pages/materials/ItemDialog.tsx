@@ -1,7 +1,9 @@
 import { SimpleGrid, Text } from '@mantine/core';
 import { uniq } from 'es-toolkit';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryDialogGate } from '@/console/src/components/HistoryGate';
 import { AutocompleteField, TextField } from '@/console/src/forms/fields';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import { PriceField } from '@/console/src/forms/PriceField';
@@ -29,7 +31,7 @@ function listSuppliers(source: RecordSource): string[] {
   return sortByText(uniq(source.listRecords('items').flatMap((item) => item.supplier ?? [])), String);
 }
 
-export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
+function ItemFormDialog({ item, onClose }: DialogProps & { item?: Item }) {
   const { t } = useTranslation();
   const [createItem] = useOperation('createItem');
   const [updateItem] = useOperation('updateItem');
@@ -104,5 +106,15 @@ export function ItemDialog({ item, onClose }: DialogProps & { item?: Item }) {
         </Text>
       ))}
     </FormDialog>
+  );
+}
+
+export function ItemDialog(props: ComponentProps<typeof ItemFormDialog>) {
+  const { t } = useTranslation();
+  if (!props.item) return <ItemFormDialog {...props} />;
+  return (
+    <HistoryDialogGate title={t('console.materials.edit')} onClose={props.onClose}>
+      <ItemFormDialog {...props} />
+    </HistoryDialogGate>
   );
 }

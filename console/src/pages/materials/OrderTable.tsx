@@ -58,6 +58,7 @@ export function OrderTable({ onDownload }: { onDownload(order: PurchaseOrder): v
       <DataTable
         label={t('console.reorders.orders')}
         rows={pager.records}
+        hasDeferredRows
         columns={useColumns(createColumns)}
         initialSortOrder={FIRST_COLUMN_DESCENDING}
         filters={

@@ -8,6 +8,7 @@ import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { usePlaceOptions, useRecordOptions, type Option } from '@/console/src/hooks/useRecordOptions';
 import { REPAIR_OUTCOMES, type Repair } from '@/domain/repairs/types';
 import type { RentedTool, Tool } from '@/domain/tools/types';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useOffRentForm } from '@/hooks/data/useRentals';
 import { useRepairCompletionForm, useRepairEditForm, useShopSendForm } from '@/hooks/data/useRepairForms';
 
@@ -21,13 +22,15 @@ function useOutcomeOptions(): Option[] {
 export function ShopSendDialog({ tool, ...dialogProps }: TitledDialogProps & { tool: Tool }) {
   const { t } = useTranslation();
   const shops = usePlaceOptions('repair_shop');
-  const { form, warrantyText, holderText, saveValues } = useShopSendForm(tool);
+  const historyLoad = useHistoryLoad();
+  const { form, warrantyText, holderText, saveValues } = useShopSendForm(tool, historyLoad.status);
   const { control } = form;
   return (
     <FormDialog
       {...dialogProps}
       form={form}
       submitLabel={t('repairs.send')}
+      isSubmitDisabled={historyLoad.isFetching}
       onSave={(values, { onFailure }) => saveValues(values, onFailure)}
     >
       <SelectField control={control} name="shopId" label={t('placeTypes.repair_shop')} data={shops} />

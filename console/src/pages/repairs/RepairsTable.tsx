@@ -148,6 +148,7 @@ export function RepairsTable() {
       <DataTable
         label={t('repairs.title')}
         {...tableProps}
+        hasDeferredRows
         initialSortOrder={NO_SORTED_COLUMN}
         columns={useColumns(createColumns)}
         onOpenRow={editRepair}

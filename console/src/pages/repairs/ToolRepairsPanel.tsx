@@ -9,6 +9,7 @@ import type { RowAction } from '@/console/src/tables/RowMenu';
 import { listToolRepairs } from '@/domain/repairs/repairRecords';
 import type { Repair } from '@/domain/repairs/types';
 import type { Tool } from '@/domain/tools/types';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useCompany, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useRentalSummary } from '@/hooks/data/useRentals';
 import { formatMoney } from '@/lib/formatMoney';
@@ -66,6 +67,7 @@ export function ToolRepairsPanel({ tool }: { tool: Tool }) {
   const [dialog, openDialog] = useDialog();
   const repairs = useRecordSelector((view) => listToolRepairs(view, tool.id));
   const priceCents = useRecord('toolPurchases', tool.id)?.costCents;
+  const pendingText = usePendingText(useHistoryLoad().status);
   const rental = useRentalSummary(tool);
   const repairActions = useRepairActions(openDialog)(tool);
   const rentalActions = useRentalActions(openDialog)(tool);
@@ -79,7 +81,7 @@ export function ToolRepairsPanel({ tool }: { tool: Tool }) {
       {repairs.length + repairActions.length > 0 && (
         <Panel
           title={t('repairs.title')}
-          description={compact([formatRepairTotal(t, repairs, company), price]).join(' · ')}
+          description={pendingText ?? compact([formatRepairTotal(t, repairs, company), price]).join(' · ')}
           actions={renderButtons(repairActions)}
         >
           {repairs.map((repair) => (

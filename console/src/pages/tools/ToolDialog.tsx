@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryDialogGate } from '@/console/src/components/HistoryGate';
 import { FormDialog, type SaveOptions } from '@/console/src/forms/FormDialog';
 import { PhotoFileField } from '@/console/src/forms/PhotoFileField';
 import { SearchSelect } from '@/console/src/forms/SearchSelect';
@@ -13,14 +14,14 @@ import { listPhotoSources } from '@/domain/photos/photos';
 import { suggestAssetNo } from '@/domain/tools/suggestions';
 import type { ToolFormValues } from '@/domain/tools/toolForm';
 import type { Tool } from '@/domain/tools/types';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useOperation } from '@/hooks/data/useOperation';
 import { useRecord, useRecordView } from '@/hooks/data/useRecords';
 import { getModelTexts, useToolForm } from '@/hooks/data/useToolForm';
 
 import { ToolDialogFields } from './ToolDialogFields';
 
-/** Edits `tool`, or adds tools, starting from `modelTool` if there is one. */
-export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: Tool; modelTool?: Tool }) {
+function ToolFormDialog({ tool, modelTool, onClose }: DialogProps & { tool?: Tool; modelTool?: Tool }) {
   const { t } = useTranslation();
   const view = useRecordView();
   const places = usePlaceOptions();
@@ -43,6 +44,7 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
   const [placeId, setPlaceId] = useState(warehouse?.value ?? null);
   const purchase = useRecord('toolPurchases', tool?.id);
   const photo = usePhotoFile(tool && listPhotoSources(tool)[0]);
+  const isModelLoading = useHistoryLoad().isFetching && !!toolForm.modelToolId;
   const receipt = usePhotoFile(purchase && listPhotoSources(purchase)[0]);
 
   async function saveTool(values: ToolFormValues, options: SaveOptions) {
@@ -83,6 +85,7 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
       title={t(tool ? 'console.tools.edit' : 'console.tools.add')}
       size="xl"
       form={toolForm.form}
+      isSubmitDisabled={isModelLoading}
       onClose={onClose}
       onSave={saveTool}
     >
@@ -100,5 +103,19 @@ export function ToolDialog({ tool, modelTool, onClose }: DialogProps & { tool?: 
         receiptField={<PhotoFileField label={t('toolRecord.receipt')} {...receipt.fieldProps} />}
       />
     </FormDialog>
+  );
+}
+
+/** Edits `tool`, or adds tools, starting from `modelTool` if there is one. */
+export function ToolDialog(props: ComponentProps<typeof ToolFormDialog>) {
+  const { t } = useTranslation();
+  if (!props.tool && !props.modelTool) return <ToolFormDialog {...props} />;
+  return (
+    <HistoryDialogGate
+      title={t(props.tool ? 'console.tools.edit' : 'console.tools.add')}
+      onClose={props.onClose}
+    >
+      <ToolFormDialog {...props} />
+    </HistoryDialogGate>
   );
 }

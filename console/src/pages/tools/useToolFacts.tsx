@@ -18,6 +18,7 @@ import { listDayRateHistories } from '@/domain/tools/dayRates';
 import { BLANK_PURCHASE } from '@/domain/tools/toolPurchases';
 import { getDisplayStatus } from '@/domain/tools/toolStatus';
 import type { Tool } from '@/domain/tools/types';
+import { useHistoryLoad, usePendingText } from '@/hooks/data/useHistoryLoad';
 import { useCompany, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatDueStatus } from '@/lib/formatLoanTerms';
@@ -100,12 +101,13 @@ export function useDayRateFact(tool: Tool | undefined): RecordFact {
   const { t } = useTranslation();
   const { currency } = useCompany();
   const today = useToday();
+  const pendingText = usePendingText(useHistoryLoad().status);
   const rateCents = useRecordSelector((view) =>
     tool ? findPriceCents(listDayRateHistories(view, tool), today) : null,
   );
   return {
     label: t('fieldNames.dayRateCents'),
-    value: rateCents !== null && formatPrice(t, rateCents, currency),
+    value: rateCents !== null && (pendingText ?? formatPrice(t, rateCents, currency)),
   };
 }
 

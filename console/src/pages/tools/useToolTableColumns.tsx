@@ -10,6 +10,7 @@ import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns'
 import { hasLoans } from '@/domain/custody/dueTools';
 import { getDueDate } from '@/domain/custody/loanTerms';
 import type { Tool } from '@/domain/tools/types';
+import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { formatDueStatus } from '@/lib/formatLoanTerms';
@@ -41,6 +42,7 @@ function combineUnitValues({ getValue, hasTotal }: Column<Tool>, units: readonly
 /** Adapts the tools' columns to rows that can stand for several units, and adds their quantity. */
 export function useToolTableColumns(): Column<ToolTableRow>[] {
   const showsDueDates = useRecordSelector(hasLoans);
+  const { isComplete } = useHistoryLoad();
   const createColumns: ColumnFactory<ToolTableRow> = useCallback(
     (t, view) => {
       const overridesById: Record<string, Partial<Column<ToolTableRow>>> = {
@@ -67,8 +69,11 @@ export function useToolTableColumns(): Column<ToolTableRow>[] {
       return [
         ...createToolColumns(t, view).map((column) => ({
           ...column,
-          getValue: (row: ToolTableRow) =>
-            row.units ? combineUnitValues(column, row.units) : column.getValue(row),
+          getValue: (row: ToolTableRow) => {
+            if (!row.units) return column.getValue(row);
+            // The costs of some units may still be loading.
+            return column.type === 'money' && !isComplete ? null : combineUnitValues(column, row.units);
+          },
           ...overridesById[column.id ?? ''],
         })),
         {
@@ -83,7 +88,7 @@ export function useToolTableColumns(): Column<ToolTableRow>[] {
         },
       ];
     },
-    [showsDueDates],
+    [isComplete, showsDueDates],
   );
   return useColumns(createColumns);
 }
