@@ -6,6 +6,7 @@ import type { MessageParams } from '@/domain/operations/errors';
 import { formatInterval } from './formatInspections';
 import { formatCents } from './formatMoney';
 import { formatCalendarDate, formatDateTime } from './formatTime';
+import { formatWeekendCharges } from './formatWeekendCharges';
 
 /** The group of strings that names the values of each field that holds a code. */
 const VALUE_KEY_PREFIXES: Partial<Record<string, string>> = {
@@ -25,6 +26,7 @@ export function formatFieldName(t: TFunction, field: string): string {
 
 /** Returns `text`, a result of `toFieldText`, in the reader's language. */
 export function formatFieldValue(t: TFunction, field: string, text: string): string {
+  if (field === 'weekendToggleDates') return formatWeekendCharges(t, text ? text.split(', ') : []);
   if (text === '') return t('edits.emptyValue');
   if (field === 'interval') return formatInterval(t, JSON.parse(text));
   if (field.endsWith('Date')) return formatCalendarDate(t, text);

@@ -26,8 +26,8 @@ export const companies = defineCollection({
     timeZone: nullableTextSchema.default(null),
     /** Whether people without an email address get waiting transfers and the digest by SMS. */
     smsNotificationsEnabled: z.boolean().default(false),
-    /** Whether jobs are charged for tools on Saturdays and Sundays. */
-    weekendChargesEnabled: z.boolean().default(false),
+    /** The days on which charging jobs for Saturdays and Sundays starts and stops, in turn. */
+    weekendToggleDates: z.array(textSchema).default([]),
     /** An email address or phone number that every member sees. */
     officeContact: nullableTextSchema.default(null),
     /** When the company will be purged. Until then it works as before and can be restored. */

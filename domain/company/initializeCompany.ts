@@ -30,7 +30,7 @@ export function initializeCompany(
     lastRemovalAt: null,
     timeZone: null,
     smsNotificationsEnabled: false,
-    weekendChargesEnabled: false,
+    weekendToggleDates: [],
     hasHandoverRules: false,
     officeContact: null,
     deletionDueAt: null,

@@ -13,6 +13,7 @@ import { timeZoneSchema } from '@/domain/timeZones';
 import { joinCodeSchema, setJoinCode } from './joinCodes';
 import { createPlace, updatePlace } from './places';
 import { applyPlaceType } from './placeTypes';
+import { weekendToggleDatesSchema } from './weekendCharges';
 
 export const MAX_CERTIFICATION_TYPE_COUNT = 100;
 
@@ -29,7 +30,7 @@ const updateCompany = defineOperation({
     timeZone: timeZoneSchema.optional(),
     officeContact: addressSchema.nullish(),
     smsNotificationsEnabled: z.boolean().optional(),
-    weekendChargesEnabled: z.boolean().optional(),
+    weekendToggleDates: weekendToggleDatesSchema.optional(),
     certificationTypes: z
       .array(nameSchema)
       .max(MAX_CERTIFICATION_TYPE_COUNT)
@@ -47,7 +48,7 @@ const updateCompany = defineOperation({
       timeZone: edit.timeZone,
       officeContact: edit.officeContact,
       smsNotificationsEnabled: edit.smsNotificationsEnabled,
-      weekendChargesEnabled: edit.weekendChargesEnabled,
+      weekendToggleDates: edit.weekendToggleDates,
       certificationTypes: edit.certificationTypes ?? undefined,
     });
     if (changes.locationCaptureEnabled === false) revokeCoordinates(context);

@@ -1,13 +1,13 @@
 import { groupBy, maxBy, orderBy, uniq } from 'es-toolkit';
 
 import { addCalendarDays, countDaysBetween } from '@/domain/calendarDate';
-import { findPriceCents } from '@/domain/prices/priceHistory';
+import { areWeekendsCharged } from '@/domain/company/weekendCharges';
 import { getSurvivorId } from '@/domain/records/archivedRecords';
 import type { RecordSource } from '@/domain/records/RecordStore';
 import type { CalendarDate, RecordReader, Timestamp } from '@/domain/records/types';
 import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
 import { toZonedDate } from '@/domain/timeZones';
-import { listDayRateHistories } from '@/domain/tools/dayRates';
+import { getDayRates } from '@/domain/tools/dayRates';
 import { listOpenPeriods, type OpenToolPeriod } from '@/domain/tools/toolPeriods';
 import type { ToolPeriod } from '@/domain/tools/types';
 
@@ -39,11 +39,11 @@ function applyLateMoves(periods: readonly CostPeriod[]): CostPeriod[] {
   });
 }
 
-/** Splits the range wherever a period or a rate starts or ends, so the work does not depend on its length. */
+/** Splits the range wherever a period, a rate or weekend charging starts or ends, so the work does not depend on its length. */
 function chargeTool(
   reader: RecordReader,
   periods: readonly CostPeriod[],
-  { startDate, endDate, timeZone, weekendChargesEnabled }: CostSettings,
+  { startDate, endDate, timeZone, weekendToggleDates }: CostSettings,
 ): Charge[] {
   const [startIndex, endIndex] = [toDayIndex(startDate), toDayIndex(endDate) + 1];
   // A span has every day that its period touches, from `fromIndex` up to but not including `toIndex`.
@@ -51,11 +51,11 @@ function chargeTool(
     ([toolId, ownPeriods]) => {
       const tool = reader.getRecord('tools', toolId);
       if (!tool) return [];
-      const histories = listDayRateHistories(reader, tool);
+      const dayRates = getDayRates(reader, tool);
       return applyLateMoves(ownPeriods).map((period) => ({
         ...period,
         tool,
-        histories,
+        dayRates,
         fromIndex: toDayIndex(toZonedDate(period.startedAt, timeZone)),
         toIndex:
           period.endedAt === undefined ? endIndex : toDayIndex(toZonedDate(period.endedAt, timeZone)) + 1,
@@ -65,9 +65,8 @@ function chargeTool(
   const boundaries = uniq([
     startIndex,
     ...spans.flatMap((span) => [span.fromIndex, span.toIndex]),
-    ...uniq(spans.map((span) => span.histories))
-      .flat(2)
-      .map((entry) => toDayIndex(entry.effectiveDate)),
+    ...uniq(spans.map((span) => span.dayRates)).flatMap(({ changeDates }) => changeDates.map(toDayIndex)),
+    ...weekendToggleDates.map(toDayIndex),
   ])
     .filter((dayIndex) => dayIndex >= startIndex && dayIndex < endIndex)
     .sort((left, right) => left - right);
@@ -77,15 +76,16 @@ function chargeTool(
     const activeSpans = spans.filter((span) => span.fromIndex <= fromIndex && fromIndex < span.toIndex);
     const lastSpan = maxBy(activeSpans, (span) => span.startedAt);
     if (!lastSpan?.placeId || activeSpans.some((span) => span.type !== 'location')) return [];
-    const { placeId: jobsitePlaceId, tool, histories } = lastSpan;
+    const { placeId: jobsitePlaceId, tool, dayRates } = lastSpan;
+    const date = addCalendarDays(ORIGIN_DATE, fromIndex);
     return {
       jobsitePlaceId,
       collection: tool.poolId ? 'pools' : 'tools',
       recordId: tool.poolId ?? tool.id,
-      quantity: weekendChargesEnabled
+      quantity: areWeekendsCharged(weekendToggleDates, date)
         ? toIndex - fromIndex
         : countWeekdaysBefore(toIndex) - countWeekdaysBefore(fromIndex),
-      priceCents: findPriceCents(histories, addCalendarDays(ORIGIN_DATE, fromIndex)),
+      priceCents: dayRates.findRateCents(date),
     };
   });
 }

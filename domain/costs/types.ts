@@ -1,7 +1,7 @@
 import type { Company } from '@/domain/company/types';
 import type { DateRange } from '@/domain/dateRange';
 
-export type CostSettings = DateRange & Pick<Company, 'timeZone' | 'weekendChargesEnabled'>;
+export type CostSettings = DateRange & Pick<Company, 'timeZone' | 'weekendToggleDates'>;
 
 /** What one job is charged for one tool, pool or item at one price. */
 export interface CostLine {

@@ -13,6 +13,7 @@ import { reclaimLabelCode } from '@/domain/removal/removalRules';
 import { restoreUsedRecord, takeRemovedRecord } from '@/domain/removal/restoreRecord';
 import { idSchema } from '@/domain/schemas';
 import { ensureCategory, findCategory } from '@/domain/tools/categories';
+import { keepFormerCategory } from '@/domain/tools/dayRates';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import {
   assertAliasUnused,
@@ -159,6 +160,7 @@ function updateTool(
     toolName: tool.name,
   });
   context.updateRecord('tools', toolId, { aliasCodes, assetNoKey: normalizeCode(assetNo) });
+  keepFormerCategory(context, tool, category ?? tool.category);
   if (category) importCategory(context, category, importId);
   const setsCustody = line.replacesCustody || (!!custody.holderUserId && tool.status === 'available');
   if (setsCustody && isUnmoved(tool)) replaceImportedCustody(context, tool, custody);

@@ -16,7 +16,7 @@ import { recordToolEvent } from '@/domain/tools/toolRecords';
 import type { Tool } from '@/domain/tools/types';
 
 import { getMergeFailure, mergeToolFields, pickLaterCustody } from './mergedFields';
-import { copyOfficeRecords } from './officeRecords';
+import { copyFormerCategories, copyOfficeRecords } from './officeRecords';
 import { deriveFromHistory, listHistoryKeys, moveHistory } from './toolHistory';
 
 /** The duplicate's events, transfers, repairs and inspections, which move in one commit. */
@@ -109,6 +109,7 @@ export const mergeTools = defineOperation({
 
     const mergedTool = mergeToolFields(context, survivor, duplicate);
     context.setRecord('tools', mergedTool);
+    if (mergedTool.category !== survivor.category) copyFormerCategories(context, survivor, duplicate);
     moveRequests(context, toolId, duplicate);
     moveWaitingDecisions(context, toolId, duplicateToolId);
     moveHistory(context, movedKeys, toolId);

@@ -37,7 +37,7 @@ function countDaysByJob() {
   const lines = listCostLines(
     company,
     { toolPeriods: company.listRecords('toolPeriods'), stockMoves: [] },
-    { startDate: '2027-01-01', endDate: '2027-01-25', timeZone: 'UTC', weekendChargesEnabled: true },
+    { startDate: '2027-01-01', endDate: '2027-01-25', timeZone: 'UTC', weekendToggleDates: ['2027-01-01'] },
   );
   return Object.fromEntries(sumJobCosts(lines).map((job) => [job.id, job.toolDayCount]));
 }

@@ -95,7 +95,7 @@ test('the earlier job is charged only until the later custody began', () => {
   const lines = listCostLines(
     company,
     { toolPeriods: company.listRecords('toolPeriods'), stockMoves: [] },
-    { startDate: '2027-01-01', endDate: '2027-01-20', timeZone: 'UTC', weekendChargesEnabled: true },
+    { startDate: '2027-01-01', endDate: '2027-01-20', timeZone: 'UTC', weekendToggleDates: ['2027-01-01'] },
   );
   expect(lines.map((line) => [line.jobsitePlaceId, line.quantity])).toEqual([
     ['jobsite', 1],

@@ -9,7 +9,7 @@ import { applyLines, defineOperation, toRecordKeys } from '@/domain/operations/d
 import type { OperationOutcome } from '@/domain/operations/types';
 import { CATALOG_ROLES } from '@/domain/roles';
 import { createIdListSchema, idSchema, nameSchema } from '@/domain/schemas';
-import { copyPoolDayRates } from '@/domain/tools/dayRates';
+import { copyPoolDayRates, startPoolDayRates } from '@/domain/tools/dayRates';
 import { assertLabelCodeUnused } from '@/domain/tools/toolCodes';
 import type { Tool } from '@/domain/tools/types';
 
@@ -20,7 +20,10 @@ export const poolDetailsSchema = z.object({ name: nameSchema });
 const changedUnitIdsSchema = z.array(idSchema).max(MAX_POOL_UNIT_COUNT).default([]);
 
 function addUnits(context: OperationContext, poolId: string, toolIds: string[]): OperationOutcome {
-  return applyLines(context, toolIds, String, (toolId) => addPoolUnit(context, poolId, toolId));
+  return applyLines(context, toolIds, String, (toolId) => {
+    if (context.requireRecord('tools', toolId).poolId !== poolId) startPoolDayRates(context, toolId, poolId);
+    addPoolUnit(context, poolId, toolId);
+  });
 }
 
 function releaseUnits(context: OperationContext, units: Tool[]): void {

@@ -1,12 +1,12 @@
-import { isEqual, minBy, sortBy, uniq } from 'es-toolkit';
+import { isEqual, minBy, partition, sortBy, uniq } from 'es-toolkit';
 
 import { registerDerivedEdit } from '@/domain/operations/applyEdit';
-import type { OperationContext } from '@/domain/operations/context';
+import type { OperationContext, RecordTransaction } from '@/domain/operations/context';
 import { OperationError } from '@/domain/operations/errors';
-import type { CalendarDate, RecordReader } from '@/domain/records/types';
+import type { CalendarDate, RecordFields, RecordReader } from '@/domain/records/types';
 import { toZonedDate } from '@/domain/timeZones';
 
-import type { PriceEntry, PriceSubject } from './types';
+import type { PriceEntry, PriceRecord, PriceSubject } from './types';
 
 export const MAX_PRICE_ENTRY_COUNT = 1000;
 
@@ -17,6 +17,27 @@ export const PRICE_FIELD_NAMES = {
   categories: 'dayRateCents',
   items: 'unitCostCents',
 } as const;
+
+export const BLANK_PRICE_RECORD: RecordFields<'prices'> = {
+  entries: [],
+  formerCategories: [],
+  poolJoinDate: null,
+};
+
+export function getPriceRecord(reader: RecordReader, id: string): PriceRecord {
+  return reader.getRecord('prices', id) ?? { ...BLANK_PRICE_RECORD, id };
+}
+
+/** Creates the record with `id` if it does not exist, unless `changes` leave it as it is. */
+export function updatePriceRecord(
+  transaction: RecordTransaction,
+  id: string,
+  changes: Partial<RecordFields<'prices'>>,
+): void {
+  const record = getPriceRecord(transaction, id);
+  const changedRecord = { ...record, ...changes };
+  if (!isEqual(changedRecord, record)) transaction.setRecord('prices', changedRecord);
+}
 
 export function listPriceEntries(reader: RecordReader, id: string | null | undefined): readonly PriceEntry[] {
   return reader.getRecord('prices', id)?.entries ?? [];
@@ -53,6 +74,15 @@ export function combinePriceEntries(
     .map((date) => ({ effectiveDate: date, amountCents: findPriceCents([entries, fallbackEntries], date) }));
 }
 
+/** Returns the part of the history `entries` from `startDate` on. */
+export function slicePriceEntries(entries: readonly PriceEntry[], startDate: CalendarDate): PriceEntry[] {
+  const [earlierEntries, laterEntries] = partition(entries, (entry) => entry.effectiveDate <= startDate);
+  return [
+    ...earlierEntries.slice(-1).map((entry) => ({ ...entry, effectiveDate: startDate })),
+    ...laterEntries,
+  ];
+}
+
 /** Returns the price on `date` of the record with `id`, or null. The first price covers earlier days. */
 export function getPriceCents(
   reader: RecordReader,
@@ -76,7 +106,7 @@ export function writePriceEntries(
   if (isEqual(sortedEntries, listPriceEntries(context, id))) return;
   if (entries.length > MAX_PRICE_ENTRY_COUNT)
     throw new OperationError('too_many_prices', { maximum: MAX_PRICE_ENTRY_COUNT });
-  context.setRecord('prices', { id, entries: sortedEntries });
+  updatePriceRecord(context, id, { entries: sortedEntries });
   const field = PRICE_FIELD_NAMES[collection];
   registerDerivedEdit(context, 'prices', id, { field, seenValue: undefined, storedValue: undefined });
 }

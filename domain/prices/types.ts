@@ -8,6 +8,7 @@ export interface PriceSubject {
   id: string;
 }
 
-export type PriceEntry = RecordTypes['prices']['entries'][number];
+export type PriceRecord = RecordTypes['prices'];
+export type PriceEntry = PriceRecord['entries'][number];
 
 export type PriceErrorCode = 'too_many_prices';

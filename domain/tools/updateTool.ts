@@ -9,6 +9,7 @@ import { CATALOG_ROLES } from '@/domain/roles';
 import { idSchema } from '@/domain/schemas';
 
 import { ensureCategory } from './categories';
+import { keepFormerCategory } from './dayRates';
 import { editRentalTerms, rentalEditSchema } from './rentalTerms';
 import { assertIdentifiersUnused, toolDetailsSchema } from './toolDetails';
 import { purchaseEditSchema, writeToolPurchase } from './toolPurchases';
@@ -34,6 +35,7 @@ export const updateTool = defineOperation({
     const changes = applyEdit(context, 'tools', toolId, edit);
     assertIdentifiersUnused(context, changes, toolId);
     context.updateRecord('tools', toolId, { assetNoKey: normalizeCode(changes.assetNo ?? tool.assetNo) });
+    keepFormerCategory(context, tool, changes.category ?? tool.category);
     if (changes.category) ensureCategory(context, changes.category);
     if (photoId !== undefined) replacePhoto(context, 'tools', toolId, photoId, seenPhotoId);
     if (purchase) writeToolPurchase(context, toolId, purchase);

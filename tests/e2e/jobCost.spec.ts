@@ -5,6 +5,7 @@ import { addTool, sendTools } from '@/tests/support/testCompany';
 import {
   chooseOption,
   chooseRowAction,
+  CONSOLE_URL,
   findRow,
   openConsole,
   openSection,
@@ -94,4 +95,39 @@ test('acceptance 21: December charges a drill to two jobs, and still does after 
   await expectDecemberCharges([4000, 5500]);
   await openSection(page, 'Archive');
   await expect(findRow(page, 'Job B')).toContainText('Closed');
+});
+
+test('charging weekends leaves December as it was until it is backdated, which can be corrected', async ({
+  openPage,
+}) => {
+  const company = await seedTestCompany((records) => {
+    arrangeDrillHistory(records);
+    const recordIds = records.listRecords('categories').map(({ id }) => id);
+    const entries = [{ effectiveDate: '2026-11-01', amountCents: 4000 }];
+    records.runOperation('warehouse', 'editPrices', { collection: 'categories', recordIds, entries });
+  });
+  const page = await openConsole(openPage, { company, userId: 'manager', path: '/#/settings' });
+  const weekendSwitch = page.getByRole('switch', { name: 'Charge jobs for tools on weekends' });
+
+  async function expectDecember(expectedTotal, expectedRule) {
+    await page.goto(`${CONSOLE_URL}/#/reports/jobCost?from=2026-12-01&to=2026-12-31`);
+    await expect(findRow(page, 'Total')).toContainText(expectedTotal);
+    await expect(page.getByText(expectedRule).first()).toBeVisible();
+    await openSection(page, 'Settings');
+  }
+
+  await weekendSwitch.click();
+  await submitDialog(page);
+  await expect(weekendSwitch).toBeChecked();
+  await expectDecember('$240.00', 'Weekends are free.');
+
+  await findButton(page, 'Change date').click();
+  await page.getByLabel('Effective from', { exact: true }).fill('2026-12-06');
+  await expect(page.getByRole('dialog')).toContainText('This changes job costs back to Dec 6, 2026');
+  await submitDialog(page);
+  await expectDecember('$280.00', 'Weekends are charged from Dec 6, 2026.');
+
+  await weekendSwitch.click();
+  await submitDialog(page, { 'Effective from': '2026-12-06' });
+  await expectDecember('$240.00', 'Weekends are free.');
 });

@@ -24,8 +24,6 @@ export default {
         '{{count}} tools or items have no price and add nothing to the total. Set day rates in Categories or Tools, and unit costs in Materials.',
       rules:
         'A day is charged to the last jobsite where the tool was expected that day. Days missing or damaged are free.',
-      weekendsFree: 'Weekends are free.',
-      weekendsCharged: 'Weekends are charged.',
     },
     holders: {
       title: 'Who has what',

@@ -26,8 +26,6 @@ export default {
         '{{count}} herramientas o artículos no tienen precio y no suman al total. Pon tarifas diarias en Categorías o Herramientas, y costos unitarios en Materiales.',
       rules:
         'Cada día se carga a la última obra donde se esperaba la herramienta ese día. Los días en que estuvo perdida o dañada no se cargan.',
-      weekendsFree: 'Los fines de semana no se cargan.',
-      weekendsCharged: 'Los fines de semana se cargan.',
     },
     holders: {
       title: 'Quién tiene qué',

@@ -21,7 +21,7 @@ interface CostLoaderProps {
 /** Loads the cost lines of `range`, and warns of those that have no price. */
 export function CostLoader({ range, jobsitePlaceId, children }: CostLoaderProps) {
   const { t } = useTranslation();
-  const { timeZone, weekendChargesEnabled } = useCompany();
+  const { timeZone, weekendToggleDates } = useCompany();
   const today = useToday();
   const { records: toolPeriods, ...periodLoad } = useRangeRecords('toolPeriods', range);
   const { records: stockMoves, ...moveLoad } = useRangeRecords('stockMoves', range);
@@ -29,12 +29,12 @@ export function CostLoader({ range, jobsitePlaceId, children }: CostLoaderProps)
     useCallback(
       (view) => {
         if (!toolPeriods || !stockMoves) return null;
-        const settings = { ...limitDateRange(range, today), timeZone, weekendChargesEnabled };
+        const settings = { ...limitDateRange(range, today), timeZone, weekendToggleDates };
         return listCostLines(view, { toolPeriods, stockMoves }, settings).filter(
           (line) => !jobsitePlaceId || line.jobsitePlaceId === jobsitePlaceId,
         );
       },
-      [jobsitePlaceId, range, stockMoves, timeZone, today, toolPeriods, weekendChargesEnabled],
+      [jobsitePlaceId, range, stockMoves, timeZone, today, toolPeriods, weekendToggleDates],
     ),
   );
   if (!lines) return <PendingReport loads={[periodLoad, moveLoad]} />;

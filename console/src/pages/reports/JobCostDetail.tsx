@@ -73,11 +73,11 @@ export function JobCostDetail({ jobsitePlaceId, children }: PropsWithChildren<{ 
             rows={lines}
             isDense
             createColumns={createLineColumns}
-            printFooter={<CostRules />}
+            printFooter={<CostRules range={range} />}
           />
         )}
       </CostLoader>
-      <CostRules />
+      <CostRules range={range} />
     </>
   );
 }

@@ -64,11 +64,11 @@ function JobCostSummary({ onOpenJob, children }: PropsWithChildren<{ onOpenJob(p
             rows={sumJobCosts(lines)}
             createColumns={createJobColumns}
             onOpenRow={(job) => onOpenJob(job.id)}
-            printFooter={<CostRules />}
+            printFooter={<CostRules range={range} />}
           />
         )}
       </CostLoader>
-      <CostRules />
+      <CostRules range={range} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useCompany } from '@/hooks/data/useRecords';
 
 import { CurrencySelect } from './CurrencySelect';
 import { NameDialog } from './NameDialog';
+import { WeekendSwitch } from './WeekendSwitch';
 
 function CompanyNameDialog({ onClose }: DialogProps) {
   const { t } = useTranslation();
@@ -57,18 +58,7 @@ export function CompanyPanel() {
           )
         }
       />
-      <Switch
-        size="md"
-        label={t('fieldNames.weekendChargesEnabled')}
-        description={t('prices.weekendHint')}
-        checked={company.weekendChargesEnabled}
-        onChange={(event) =>
-          updateCompany(
-            { weekendChargesEnabled: event.currentTarget.checked },
-            { successText: t('console.common.saved') },
-          )
-        }
-      />
+      <WeekendSwitch />
       <CurrencySelect />
       {dialog}
     </Panel>
