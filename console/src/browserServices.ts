@@ -11,7 +11,7 @@ import { createIndexedDbFileStore, createIndexedDbKeyValueStore } from '@/servic
 import { fetchCollection } from './export/fetchCollection';
 import type { CustodyCursor, CustodyRecord, CustodySubject } from './history/custodyHistory';
 import { fetchCustodyHistory } from './history/fetchCustodyHistory';
-import { fetchConditionEvents } from './pages/reports/fetchConditionEvents';
+import { fetchConditionEvents, type ConditionScope } from './pages/reports/fetchConditionEvents';
 import { fetchDateRange, type RangeCollection } from './pages/reports/fetchDateRange';
 
 const DATABASE_NAME = 'toolmuster-console';
@@ -23,7 +23,7 @@ export interface ConsoleServices extends DataServices {
     subject: CustodySubject,
     cursor: CustodyCursor | null,
   ): Promise<CustodyRecord[]>;
-  fetchConditionEvents(user: User): Promise<RecordTypes['toolEvents'][]>;
+  fetchConditionEvents(user: User, scope: ConditionScope): Promise<RecordTypes['toolEvents'][]>;
   fetchDateRange<C extends RangeCollection>(
     user: User,
     collection: C,
@@ -41,7 +41,7 @@ export function createBrowserServices(clients: FirebaseClients, linkHost: string
     connectivity: browserConnectivity,
     fetchCollection: (user, collection) => fetchCollection(clients.firestore, user, collection),
     fetchCustodyHistory: (...parameters) => fetchCustodyHistory(clients.firestore, ...parameters),
-    fetchConditionEvents: (user) => fetchConditionEvents(clients.firestore, user),
+    fetchConditionEvents: (user, scope) => fetchConditionEvents(clients.firestore, user, scope),
     fetchDateRange: (user, collection, range) => fetchDateRange(clients.firestore, user, collection, range),
     createUuid: () => crypto.randomUUID(),
   };

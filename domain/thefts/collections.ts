@@ -26,6 +26,8 @@ export const theftLines = defineCollection({
   schema: z.object({
     reportId: idSchema,
     toolId: idSchema,
+    /** The tool's `custodyOperationId` once it was missing. It has the same until it is found or retired. */
+    custodyOperationId: idSchema,
     /** Null if the tool was missing before the report. */
     previousCustody: custodySnapshotSchema.nullable(),
     at: timestampSchema,

@@ -54,8 +54,14 @@ function addTheftLine(context: OperationContext, reportId: string, tool: Tool, n
     recordMissing(context, tool, { reasonCode: THEFT_REASON_CODE }, notifier);
   }
   const missingTool = context.requireRecord('tools', tool.id);
-  const id = getTheftLineId(missingTool);
-  context.setRecord('theftLines', { id, reportId, toolId: tool.id, previousCustody, at: context.now });
+  context.setRecord('theftLines', {
+    id: getTheftLineId(missingTool),
+    reportId,
+    toolId: tool.id,
+    custodyOperationId: missingTool.custodyOperationId,
+    previousCustody,
+    at: context.now,
+  });
   return missingTool;
 }
 

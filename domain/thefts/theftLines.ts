@@ -6,9 +6,11 @@ import { deriveRecordId } from '@/domain/records/recordIds';
 import type { RecordReader } from '@/domain/records/types';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import { listToolsAtPlace } from '@/domain/tools/toolScope';
-import type { Tool, ToolEvent } from '@/domain/tools/types';
+import type { Tool, ToolEvent, ToolEventType } from '@/domain/tools/types';
 
 import type { TheftLine } from './types';
+
+export const RECOVERY_EVENT_TYPES: readonly ToolEventType[] = ['found', 'reinstate'];
 
 /** Identifies the present disappearance of the missing `tool`, so that no two reports claim it. */
 export function getTheftLineId(tool: Tool): string {
@@ -27,11 +29,18 @@ export function isReportedStolen(reader: RecordReader, tool: Tool): boolean {
   );
 }
 
+/** Returns whether `tool` has turned up since `line`, or null if only its events can tell. */
+export function getKnownRecovery(line: TheftLine, tool: Tool): boolean | null {
+  if (isUnretired(tool) && tool.status !== 'missing') return true;
+  return tool.custodyOperationId === line.custodyOperationId ? false : null;
+}
+
 /** Returns whether `tool` has turned up since `line`. After a merge, `tool` is the survivor and has another ID. */
 export function isRecovered(line: TheftLine, tool: Tool, events: readonly ToolEvent[]): boolean {
-  if (isUnretired(tool) && tool.status !== 'missing') return true;
-  if (getTheftLineId({ ...tool, id: line.toolId }) === line.id) return false;
-  return events.some(({ type, at }) => (type === 'found' || type === 'reinstate') && at > line.at);
+  return (
+    getKnownRecovery(line, tool) ??
+    events.some(({ type, at }) => RECOVERY_EVENT_TYPES.includes(type) && at > line.at)
+  );
 }
 
 /** Lists what can have been stolen from a place: its tools, also missing ones, and for a van those of its driver. */

@@ -11,15 +11,8 @@ import type { Custody, Tool, ToolEvent, ToolEventType } from '@/domain/tools/typ
 
 import { getToolValueCents, sumKnownCents } from './toolValues';
 
-export const CONDITION_HISTORY_TYPES: readonly ToolEventType[] = [
-  'missing',
-  'found',
-  'reinstate',
-  'damaged',
-  'repaired',
-  'repair_end',
-  'merge',
-];
+export const MISSING_HISTORY_TYPES: readonly ToolEventType[] = ['missing', 'found', 'reinstate', 'merge'];
+export const DAMAGE_HISTORY_TYPES: readonly ToolEventType[] = ['damaged', 'repaired', 'repair_end'];
 /** Release 1.0.0 recorded such damage only on the `reject` event. */
 export const DAMAGE_REJECTION_REASON_CODE = 'arrived_damaged';
 /** An event with one of these ends a condition that was entered by mistake. */
@@ -60,7 +53,7 @@ function createIncident(
   return { ...fields, endedAt: null, outcome, repairCents: null, isValueLost: false };
 }
 
-function getStartedCondition({ type, reasonCode }: ToolEvent): Condition | null {
+export function getStartedCondition({ type, reasonCode }: ToolEvent): Condition | null {
   if (type === 'missing' || type === 'damaged') return type;
   return reasonCode === DAMAGE_REJECTION_REASON_CODE ? 'damaged' : null;
 }
@@ -147,14 +140,17 @@ function createRepairIncident(tool: Tool, valueCents: number | null, repair: Rep
   };
 }
 
-/** `events` must include the whole history of `CONDITION_HISTORY_TYPES`. `source` should find removed records. */
+export function listPaidRepairs(source: RecordSource): Repair[] {
+  return source.listRecords('repairs').filter((repair) => repair.costCents);
+}
+
+/** `events` must include each tool's whole history of losses and damage. `source` should find removed records. */
 export function listLossIncidents(source: RecordSource, events: readonly ToolEvent[]): LossIncident[] {
   const conditionEvents = events.filter(
     (event) => getStartedCondition(event) ?? getEndedCondition(event) ?? event.type === 'merge',
   );
-  const paidRepairs = source.listRecords('repairs').filter((repair) => repair.costCents);
   const eventsByToolId = groupBy(conditionEvents, (event) => event.toolId);
-  const repairsByToolId = groupBy(paidRepairs, (repair) => repair.toolId);
+  const repairsByToolId = groupBy(listPaidRepairs(source), (repair) => repair.toolId);
   return union(Object.keys(eventsByToolId), Object.keys(repairsByToolId)).flatMap((toolId) => {
     const tool = source.getRecord('tools', toolId);
     if (!tool) return [];

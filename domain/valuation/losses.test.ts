@@ -1,16 +1,21 @@
-import { keyBy, range } from 'es-toolkit';
+import { keyBy, range, sortBy } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 
+import { addCalendarDays } from '@/domain/calendarDate';
+import { isInDateRange } from '@/domain/dateRange';
 import { listPoolUnits } from '@/domain/pools/poolRecords';
 import { DAY_MS } from '@/domain/time';
+import { toZonedDate } from '@/domain/timeZones';
 import { addSchedule, recordResult } from '@/tests/support/inspections';
 import { addPool } from '@/tests/support/pools';
+import { createRandom } from '@/tests/support/random';
 import { createCompletionPayload, startRepair } from '@/tests/support/repairs';
 import { createTestCompany } from '@/tests/support/testCompany';
 import { addPricedTool, IN_CREW_VAN, reportTheft, setPurchase } from '@/tests/support/thefts';
 
-import { listLossIncidents } from './lossIncidents';
+import { DAMAGE_HISTORY_TYPES, listLossIncidents, MISSING_HISTORY_TYPES } from './lossIncidents';
 import { NO_LOSS_GROUP_ID, sumLosses } from './lossTotals';
+import { listHistoryToolIds, listRangeIncidents } from './rangeIncidents';
 
 let company;
 
@@ -120,3 +125,46 @@ test('an event of release 1.0.0 names only the person that was stored for it', (
     { responsibleUserId: 'foreman', expectedPlaceId: 'jobsite' },
   ]);
 });
+
+test.each(range(20))(
+  'in random history %i, a range needs no events but its own and the listed histories',
+  (seed) => {
+    const random = createRandom(seed);
+    range(5).forEach(() => addPricedTool(company, 500));
+    const operationNames =
+      'reportMissing reportFound reportDamaged markRepaired retireTool reinstateTool'.split(' ');
+    for (const dayIndex of range(100)) {
+      company.now += DAY_MS;
+      const [{ id: toolId }, { id: duplicateToolId }] = range(2).map(() =>
+        random.pickOne(company.listRecords('tools')),
+      );
+      const lines = company.listToolLines([toolId]);
+      const fields = {
+        photoIds: [company.createUuid()],
+        reasonCode: 'unsafe',
+        placeId: 'tool-crib',
+        duplicateToolId,
+      };
+      const op = dayIndex % 40 === 39 ? 'mergeTools' : random.pickOne(operationNames);
+      company.tryOperation('warehouse', op, { ...fields, ...lines[0], lines });
+    }
+    const [events, today] = [company.listRecords('toolEvents'), toZonedDate(company.now, 'UTC')];
+    expect(listIncidents()).not.toEqual([]);
+    for (const dayCount of range(0, 100, 10)) {
+      const endDate = addCalendarDays(today, -dayCount);
+      const dates = { startDate: addCalendarDays(endDate, -19), endDate, timeZone: 'UTC', today };
+      const rangeEvents = events.filter((event) =>
+        isInDateRange(toZonedDate(event.occurredAt, 'UTC'), dates),
+      );
+      const { damagedToolIds, missingToolIds } = listHistoryToolIds(company, rangeEvents, dates);
+      const historyEvents = events.filter(
+        ({ toolId, type }) =>
+          (damagedToolIds.includes(toolId) && DAMAGE_HISTORY_TYPES.includes(type)) ||
+          (missingToolIds.includes(toolId) && MISSING_HISTORY_TYPES.includes(type)),
+      );
+      const listSortedIncidents = (toolEvents) =>
+        sortBy(listRangeIncidents(company, toolEvents, dates), ['id']);
+      expect(listSortedIncidents([...rangeEvents, ...historyEvents])).toEqual(listSortedIncidents(events));
+    }
+  },
+);

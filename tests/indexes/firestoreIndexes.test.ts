@@ -70,9 +70,10 @@ const QUERIES_BY_FILE = {
       const query = describeCustodyQuery({ role: 'warehouse' }, collection);
       return { ...query, filters: [...query.filters, { field, operator: '==' }] };
     }),
-  'console/src/pages/reports/fetchConditionEvents.ts': ['type', 'reasonCode'].map((field) =>
-    describeEqualityQuery('toolEvents', field),
-  ),
+  'console/src/pages/reports/fetchConditionEvents.ts': ['type', 'reasonCode'].flatMap((field) => [
+    describeEqualityQuery('toolEvents', field, 'toolId'),
+    { ...describeEqualityQuery('toolEvents', field), sortOrder: { field: 'occurredAt', direction: 'asc' } },
+  ]),
   'console/src/pages/reports/fetchDateRange.ts': [
     describeEqualityQuery('toolPeriods', 'months'),
     ...DATED_COLLECTIONS.map((collection) => describeRangeQuery({ role: 'manager' }, collection)),

@@ -5,10 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearchParam, useSearchParamWriter } from '@/console/src/hooks/useSearchParam';
 import { FIRST_COLUMN_DESCENDING } from '@/console/src/tables/DataTable';
-import { isInDateRange } from '@/domain/dateRange';
 import { includeRemovedRecords } from '@/domain/removal/includeRemovedRecords';
-import { toZonedDate } from '@/domain/timeZones';
-import { listLossIncidents } from '@/domain/valuation/lossIncidents';
 import { LOSS_GROUPINGS, sumLosses } from '@/domain/valuation/lossTotals';
 import { useCompany, useRecordSelector } from '@/hooks/data/useRecords';
 
@@ -18,7 +15,7 @@ import { PendingReport } from './PendingReport';
 import { ReportTable } from './ReportTable';
 import { UnpricedNotice } from './UnpricedNotice';
 import { useDateRange } from './useDateRange';
-import { useConditionEvents } from './useServerRecords';
+import { useLossIncidents } from './useLossIncidents';
 
 const LARGEST_LOSS_FIRST = { columnIndex: 6, isDescending: true };
 
@@ -29,18 +26,11 @@ export function LossesReport() {
   const [groupingParam] = useSearchParam('by');
   const writeParams = useSearchParamWriter();
   const grouping = LOSS_GROUPINGS.find((name) => name === groupingParam) ?? 'incident';
-  const { records: events, ...load } = useConditionEvents();
+  const { incidents, loads } = useLossIncidents(range);
   const rows = useRecordSelector(
     useCallback(
-      (view) => {
-        if (!events) return null;
-        const source = includeRemovedRecords(view);
-        const incidents = listLossIncidents(source, events).filter((incident) =>
-          isInDateRange(toZonedDate(incident.occurredAt, timeZone), range),
-        );
-        return sumLosses(source, incidents, grouping, timeZone);
-      },
-      [events, grouping, range, timeZone],
+      (view) => incidents && sumLosses(includeRemovedRecords(view), incidents, grouping, timeZone),
+      [grouping, incidents, timeZone],
     ),
   );
   const unpricedNotice = <UnpricedNotice toolCount={sumBy(rows ?? [], (row) => row.unpricedCount)} />;
@@ -86,7 +76,7 @@ export function LossesReport() {
           }
         />
       ) : (
-        <PendingReport loads={[load]} />
+        <PendingReport loads={loads} />
       )}
       {rulesText}
     </>

@@ -24,17 +24,19 @@ export function describeRangeQuery(user: User, collection: RangeCollection): Que
   };
 }
 
-function listRangeConstraints(collection: RangeCollection, { startDate, endDate }: DateRange) {
-  if (collection === 'toolPeriods')
-    return chunk(listMonths(startDate, endDate), MAX_QUERIED_MONTH_COUNT).map((months) => [
-      where('months', 'array-contains-any', months),
-    ]);
+/** Matches the records whose `occurredAt` is in the range in any time zone. */
+export function listOccurrenceConstraints({ startDate, endDate }: DateRange) {
   return [
-    [
-      where('occurredAt', '>=', Date.parse(startDate) - DAY_MS),
-      where('occurredAt', '<', Date.parse(endDate) + 2 * DAY_MS),
-    ],
+    where('occurredAt', '>=', Date.parse(startDate) - DAY_MS),
+    where('occurredAt', '<', Date.parse(endDate) + 2 * DAY_MS),
   ];
+}
+
+function listRangeConstraints(collection: RangeCollection, range: DateRange) {
+  if (collection !== 'toolPeriods') return [listOccurrenceConstraints(range)];
+  return chunk(listMonths(range.startDate, range.endDate), MAX_QUERIED_MONTH_COUNT).map((months) => [
+    where('months', 'array-contains-any', months),
+  ]);
 }
 
 /** Reads from the server the records that are in `range` in any time zone, and no history beyond its margins. */

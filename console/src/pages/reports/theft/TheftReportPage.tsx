@@ -54,7 +54,8 @@ const createColumns: ColumnFactory<LineRow> = (t, view) => {
   ];
 };
 
-function TheftToolTable({ report: { stolenTools, recoveredTools, placeName }, openDialog }: TheftProps) {
+function TheftToolTable({ report, openDialog }: TheftProps) {
+  const { stolenTools, recoveredTools, lineIdsByToolId, placeName } = report;
   const { t } = useTranslation();
   const view = useRecordView();
   const canWithdraw = useCanSubmit('withdrawTheftLines');
@@ -85,7 +86,11 @@ function TheftToolTable({ report: { stolenTools, recoveredTools, placeName }, op
       <>
         <Button
           variant="default"
-          onClick={() => openActionDialog((props) => <WithdrawTheftDialog tools={tools} {...props} />)}
+          onClick={() =>
+            openActionDialog((props) => (
+              <WithdrawTheftDialog tools={tools} lineIdsByToolId={lineIdsByToolId} {...props} />
+            ))
+          }
         >
           {t('console.reports.theft.withdraw')}
         </Button>

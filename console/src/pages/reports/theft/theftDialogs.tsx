@@ -21,7 +21,7 @@ import { useCurrentUser, useRecordView } from '@/hooks/data/useRecords';
 import { useToday } from '@/hooks/interface/useToday';
 import { useValidatedForm } from '@/hooks/interface/useValidatedForm';
 
-import type { TheftTool } from './theftRows';
+import type { TheftRow } from './theftRows';
 
 type DetailsControl = Control<
   z.input<typeof theftDetailsSchema>,
@@ -102,11 +102,14 @@ export function ReportTheftDialog({ tools, reportId, placeId, report, onClose }:
   );
 }
 
-export function WithdrawTheftDialog({ tools, onClose }: DialogProps & { tools: readonly TheftTool[] }) {
+export function WithdrawTheftDialog({
+  tools,
+  lineIdsByToolId,
+  onClose,
+}: ToolsDialogProps & Pick<TheftRow, 'lineIdsByToolId'>) {
   const { t } = useTranslation();
   const form = useValidatedForm(emptyFormSchema, {});
   const { plan, count, parts, quantityFields } = useQuantityPlan(tools);
-  const lineIdsByToolId = new Map(tools.map(({ id, lineId }) => [id, lineId]));
   return (
     <ToolActionDialog
       title={t('console.reports.theft.withdraw')}

@@ -1,11 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useConditionEvents } from '@/console/src/pages/reports/useServerRecords';
 import { isUnretired } from '@/domain/tools/toolRecords';
 import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
-import { useRecordSelector } from '@/hooks/data/useRecords';
+import { useRecordList, useRecordSelector } from '@/hooks/data/useRecords';
 
-import { toTheftRows } from './theftRows';
+import { listUndecidedToolIds, toTheftRows } from './theftRows';
 
 /**
  * Returns every theft report, or the one with `reportId`. `rows` is undefined while prices load and, if a stolen tool
@@ -13,15 +13,17 @@ import { toTheftRows } from './theftRows';
  */
 export function useTheftRows(reportId?: string) {
   const { isComplete } = useHistoryLoad();
-  const { records: events, ...load } = useConditionEvents();
+  const allReports = useRecordList('theftReports');
+  const reports = useMemo(
+    () => allReports.filter(({ id }) => !reportId || id === reportId),
+    [allReports, reportId],
+  );
+  const stolenToolIds = useRecordSelector(
+    useCallback((view) => listUndecidedToolIds(view, reports), [reports]),
+  );
+  const { records: events, ...load } = useConditionEvents({ stolenToolIds });
   const rows = useRecordSelector(
-    useCallback(
-      (view) => {
-        const reports = view.listRecords('theftReports').filter(({ id }) => !reportId || id === reportId);
-        return toTheftRows(view, reports, events ?? []);
-      },
-      [events, reportId],
-    ),
+    useCallback((view) => toTheftRows(view, reports, events ?? []), [events, reports]),
   );
   const isReady = events ?? (isComplete && rows.every((row) => row.stolenTools.every(isUnretired)));
   return { rows: isReady ? rows : undefined, load };
