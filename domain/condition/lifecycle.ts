@@ -18,6 +18,7 @@ import type { ErrorCode } from '@/domain/operations/errors';
 import { getRejoinedPoolId } from '@/domain/pools/poolRecords';
 import { endRepair } from '@/domain/repairs/repairRecords';
 import { idSchema, noteSchema } from '@/domain/schemas';
+import { copyPoolDayRates } from '@/domain/tools/dayRates';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { updateRetiredLabel } from '@/domain/tools/retiredLabels';
 import { recordToolEvent } from '@/domain/tools/toolRecords';
@@ -92,9 +93,11 @@ export const reinstateTool = defineOperation({
     const expectedPlaceId = placeId ? context.requireRecord('places', placeId).id : null;
     return applyToolLines(context, [line], (tool) => {
       assertToolCheck(tool, tool.status === 'retired' ? null : 'tool_not_retired');
+      const poolId = getRejoinedPoolId(context, tool.id);
+      if (!poolId) copyPoolDayRates(context, context.requireRecord('tools', tool.id));
       changeCustody(context, tool.id, {
         expectedPlaceId,
-        poolId: getRejoinedPoolId(context, tool.id),
+        poolId,
         // A rental that was returned is on rent again.
         offRentDate: tool.vendorReturn?.offRentDate ?? tool.offRentDate,
         vendorReturn: null,

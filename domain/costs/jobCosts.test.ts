@@ -165,6 +165,19 @@ test('the units of a pool are one line at its rate, which they keep when it is d
   expect(getTotals()).toEqual({ a: 600 });
 });
 
+test('a retired unit keeps the rate of its dissolved pool when it is reinstated', () => {
+  const payload = { name: 'Drills', qrCode: company.createLabelCode(), toolIds: ['drill'] };
+  const [{ id: poolId }] = company.runOperation('warehouse', 'createPool', payload).listRecords('pools');
+  const getDrillLine = () => toToolLines([company.getRecord('tools', 'drill')])[0];
+  addPrice('pools', poolId, '2026-01-01', 150);
+  moveDrill('12-28', 'a');
+  runAt('12-29', 'retireTool', getDrillLine());
+  runAt('12-30', 'dissolvePool', { poolId });
+  expect(getTotals()).toEqual({ a: 300 });
+  runAt('12-31', 'reinstateTool', getDrillLine());
+  expect(getTotals()).toEqual({ a: 300 });
+});
+
 test("a merged category keeps its rate for earlier days, takes the target's, and gets its own back", () => {
   addCategoryRate('Power tools', '2026-01-01', 1000);
   moveDrill('12-17', 'a');
