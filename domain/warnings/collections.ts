@@ -24,5 +24,4 @@ export const cardWarnings = defineCollection({
   }),
   visibility: qualifications.visibility,
   getClosedAt: (warning) => warning.at,
-  deferredRecords: 'all',
 });

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StatusPill } from '@/components/cards/StatusPill';
 import { ToolGroupRow } from '@/components/cards/ToolGroupRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { HistoryGate } from '@/components/feedback/HistoryGate';
 import { CardList } from '@/components/layout/CardList';
 import { PreviewSection } from '@/components/layout/PreviewSection';
 import { Screen } from '@/components/layout/Screen';
@@ -64,14 +63,12 @@ export function CardWarningsScreen() {
         data={useOpenCardWarnings()}
         renderItem={({ item }) => <CardWarningRow warning={item} />}
         ListEmptyComponent={
-          <HistoryGate>
-            <EmptyState
-              icon={IdCard}
-              tone="success"
-              title={t('warnings.empty')}
-              message={t('warnings.emptyHint')}
-            />
-          </HistoryGate>
+          <EmptyState
+            icon={IdCard}
+            tone="success"
+            title={t('warnings.empty')}
+            message={t('warnings.emptyHint')}
+          />
         }
       />
     </Screen>
