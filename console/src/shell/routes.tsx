@@ -31,9 +31,12 @@ import { ArchivePage } from '@/console/src/removal/ArchivePage';
 import { SessionSwitch } from '@/console/src/session/SessionSwitch';
 
 import { ErrorPage } from './ErrorPage';
+import { PageLoadError } from './PageLoadError';
 
 // This page brings large libraries: the spreadsheet readers.
-const ImportPage = lazy(() => import('@/console/src/pages/import/ImportPage'));
+const ImportPage = lazy(() =>
+  import('@/console/src/pages/import/ImportPage').catch(() => ({ default: PageLoadError })),
+);
 
 export const ROUTES: RouteObject[] = [
   {
