@@ -23,5 +23,15 @@ export default defineConfig({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1500,
+    rolldownOptions: {
+      output: {
+        // These download beside the console's own code, and stay cached across releases that do not change them.
+        codeSplitting: {
+          groups: [
+            { name: 'framework', test: /node_modules[\\/](react-dom|react-router|@mantine)[\\/].*js$/ },
+          ],
+        },
+      },
+    },
   },
 });

@@ -82,6 +82,7 @@ export function GlobalSearch({ onReveal, onNavigate }: GlobalSearchProps) {
     >
       <Combobox
         store={combobox}
+        keepMounted={false}
         position="bottom-start"
         width="min(440px, 100vw - 20px)"
         shadow="md"

@@ -1,15 +1,16 @@
 import { ChevronDown, ChevronRight } from 'lucide-react';
 import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink } from 'react-router';
+import { NavLink, useLocation } from 'react-router';
 
 import { useDisplayFilter } from '@/hooks/data/useDisplayFilter';
 
 import { getSectionConditions, SECTION_GROUPS, SECTION_ICONS } from './sections';
 
-/** The first section of each group, and the others of the group that has `currentSection`. */
-export function SectionLinks({ currentSection, onNavigate }: { currentSection: string; onNavigate(): void }) {
+/** The first section of each group, and the others of the group that has the open page. */
+export function SectionLinks({ onNavigate }: { onNavigate(): void }) {
   const { t } = useTranslation();
+  const [, currentSection] = useLocation().pathname.split('/');
   const isDisplayed = useDisplayFilter();
   return SECTION_GROUPS.map((group) => {
     const [mainName, ...otherNames] = group.filter((name) => isDisplayed(getSectionConditions(name)));

@@ -1,34 +1,28 @@
 import { AppShell, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet, useLocation } from 'react-router';
 
 import { colors, sizes } from '@/components/theme/tokens';
-import { LoadingState } from '@/console/src/components/LoadingState';
 import { GlobalSearch } from '@/console/src/search/GlobalSearch';
 import { SearchIndexPreloader } from '@/console/src/search/SearchIndexPreloader';
 import { LOGO_URL } from '@/console/src/theme/logoUrl';
 import { useCompany, useCurrentUser } from '@/hooks/data/useRecords';
-import { useSyncStatus } from '@/hooks/data/useSyncClient';
 
 import { CompanyDeletionBanner } from './CompanyDeletionBanner';
-import { PageGate } from './PageGate';
+import { PageOutlet } from './PageOutlet';
 import { SectionLinks } from './SectionLinks';
-import { getSectionConditions } from './sections';
 import { SignOutButton } from './SignOutButton';
 import { SyncButton } from './SyncButton';
 import { UpdateBanner } from './UpdateBanner';
 
 const NAVIGATION_WIDTH = 216;
 
+/** Reads neither the location nor the sync status, so that their changes render only the parts that do. */
 export function Shell() {
   const { t } = useTranslation();
   const company = useCompany();
   const user = useCurrentUser();
-  const [, currentSection = '', recordId] = useLocation().pathname.split('/');
   const [isMenuOpen, menu] = useDisclosure();
-  const { hasAllRecords } = useSyncStatus();
 
   return (
     <AppShell
@@ -65,24 +59,16 @@ export function Shell() {
       <AppShell.Navbar className="on-brand" bg={colors.brand} p="xs" style={{ overflowY: 'auto' }}>
         <GlobalSearch onReveal={menu.open} onNavigate={menu.close} />
         <AppShell.Section grow>
-          <SectionLinks currentSection={currentSection} onNavigate={menu.close} />
+          <SectionLinks onNavigate={menu.close} />
         </AppShell.Section>
         <SignOutButton />
       </AppShell.Navbar>
       <AppShell.Main>
         <CompanyDeletionBanner />
         <UpdateBanner />
-        <Suspense key={currentSection} fallback={<LoadingState />}>
-          {/* The warehouse cannot manage people, but opens a person's page for their tools. */}
-          <PageGate
-            conditions={currentSection === 'people' && recordId ? {} : getSectionConditions(currentSection)}
-          >
-            <Outlet />
-          </PageGate>
-        </Suspense>
+        <PageOutlet />
       </AppShell.Main>
-      {/* Purchases load last, and each would make the index read its tool again. */}
-      {hasAllRecords && <SearchIndexPreloader />}
+      <SearchIndexPreloader />
     </AppShell>
   );
 }

@@ -1,4 +1,5 @@
 import { Stack } from '@mantine/core';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardGrid } from '@/console/src/components/CardGrid';
@@ -12,28 +13,34 @@ import { Checklist } from './Checklist';
 import { PlaceChart, StatusChart } from './toolCharts';
 import { ValuePanel } from './ValuePanel';
 
+/** Apart from the page, so that prices, which load in portions, render only the panels that show them. */
+function ToolPanels({ children }: PropsWithChildren) {
+  const placeValues = usePlaceValues();
+  if (!placeValues.rows.some((row) => row.toolCount > 0)) return <ValuePanel {...placeValues} />;
+  return (
+    <CardGrid minWidth={440} autoFlow="auto-fit">
+      {children}
+      <Stack miw={0}>
+        <ValuePanel {...placeValues} />
+        <PlaceChart rows={placeValues.rows} />
+      </Stack>
+    </CardGrid>
+  );
+}
+
 export function DashboardPage() {
   const { t } = useTranslation();
   const canInvite = useCanSubmit('invitePerson');
-  const placeValues = usePlaceValues();
   return (
     <Page title={t('console.sections.dashboard')}>
       {canInvite && <Checklist />}
       <AttentionList />
-      {placeValues.rows.some((row) => row.toolCount > 0) ? (
-        <CardGrid minWidth={440} autoFlow="auto-fit">
-          <Stack miw={0}>
-            <ActivityPanel />
-            <StatusChart />
-          </Stack>
-          <Stack miw={0}>
-            <ValuePanel {...placeValues} />
-            <PlaceChart rows={placeValues.rows} />
-          </Stack>
-        </CardGrid>
-      ) : (
-        <ValuePanel {...placeValues} />
-      )}
+      <ToolPanels>
+        <Stack miw={0}>
+          <ActivityPanel />
+          <StatusChart />
+        </Stack>
+      </ToolPanels>
     </Page>
   );
 }

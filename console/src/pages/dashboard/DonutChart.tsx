@@ -1,11 +1,10 @@
-import { Box, RingProgress } from '@mantine/core';
 import { sumBy } from 'es-toolkit';
 import { useNavigate } from 'react-router';
 
 const DONUT_DIAMETER = 200;
 const DONUT_THICKNESS = 30;
-/** `RingProgress` draws a ring whose outer diameter is `0.9 * size - thickness`. */
-const RING_PROGRESS_SIZE = (DONUT_DIAMETER + DONUT_THICKNESS) / 0.9;
+const DONUT_RADIUS = (DONUT_DIAMETER - DONUT_THICKNESS) / 2;
+const CIRCLE_DEGREES = 360;
 const SEGMENT_GAP_DEGREES = 0.7;
 
 interface DonutSegment {
@@ -15,24 +14,29 @@ interface DonutSegment {
   listPath: string;
 }
 
+/** Mantine's `RingProgress` gives each segment a tooltip, which forces a layout of the page as it mounts. */
 export function DonutChart({ segments }: { segments: DonutSegment[] }) {
   const navigate = useNavigate();
   const visibleSegments = segments.filter(({ value }) => value > 0);
-  const totalValue = sumBy(segments, ({ value }) => value);
+  const getDegrees = (parts: DonutSegment[]) =>
+    (CIRCLE_DEGREES * sumBy(parts, ({ value }) => value)) / sumBy(segments, ({ value }) => value);
+  const gapDegrees = visibleSegments.length > 1 ? SEGMENT_GAP_DEGREES : 0;
   return (
-    <Box style={{ overflow: 'hidden' }}>
-      <RingProgress
-        size={RING_PROGRESS_SIZE}
-        m={(DONUT_DIAMETER - RING_PROGRESS_SIZE) / 2}
-        thickness={DONUT_THICKNESS}
-        sectionGap={visibleSegments.length > 1 ? SEGMENT_GAP_DEGREES : 0}
-        sections={visibleSegments.map(({ value, color, listPath }) => ({
-          value: (100 * value) / totalValue,
-          color,
-          cursor: 'pointer',
-          onClick: () => navigate(listPath),
-        }))}
-      />
-    </Box>
+    <svg className="donut-chart" viewBox={`0 0 ${DONUT_DIAMETER} ${DONUT_DIAMETER}`} width={DONUT_DIAMETER}>
+      {visibleSegments.map((segment, index) => (
+        <circle
+          key={segment.listPath}
+          cx="50%"
+          cy="50%"
+          r={DONUT_RADIUS}
+          pathLength={CIRCLE_DEGREES}
+          stroke={segment.color}
+          strokeWidth={DONUT_THICKNESS}
+          strokeDasharray={`${Math.max(getDegrees([segment]) - gapDegrees, 0)} ${CIRCLE_DEGREES}`}
+          strokeDashoffset={-getDegrees(visibleSegments.slice(0, index))}
+          onClick={() => navigate(segment.listPath)}
+        />
+      ))}
+    </svg>
   );
 }
