@@ -26,6 +26,18 @@ test('the Tools table keeps its view, prints and exports, and a scan opens a too
     expect(data[1].slice(0, 2)).toEqual(['00731', 'Band saw']);
   });
 
+  await test.step('a row menu opens and closes by keyboard, at its first use and later', async () => {
+    const menuButton = findButton(page, 'Actions for 00731');
+    await menuButton.focus();
+    for (const key of ['Enter', 'Space']) {
+      await page.keyboard.press(key);
+      await expect(page.getByRole('menuitem').first()).toBeFocused();
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('menu')).toBeHidden();
+      await expect(menuButton).toBeFocused();
+    }
+  });
+
   await test.step('columns, filters, search and order survive a reload', async () => {
     await findButton(page, 'Columns').click();
     await page.getByRole('checkbox', { name: 'Quantity', exact: true }).check();
@@ -54,4 +66,22 @@ test('the Tools table keeps its view, prints and exports, and a scan opens a too
     await expect(page.getByRole('main')).toContainText('Band saw');
     await expect(page.getByRole('main')).not.toContainText('Extension cord');
   });
+});
+
+test('a page that cannot load offline leaves the others working, and opens after a reload', async ({
+  openPage,
+}) => {
+  const company = await seedTestCompany((builder) => addTool(builder, { name: 'Band saw' }));
+  const page = await openConsole(openPage, { company, userId: 'manager' });
+  const importLink = page.getByRole('navigation').getByRole('link', { name: 'Import' });
+  await page.context().setOffline(true);
+  await importLink.click();
+  await expect(findButton(page, 'Reload')).toBeDisabled();
+  await openSection(page, 'Tools');
+  await expect(findRow(page, 'Band saw')).toBeVisible();
+
+  await importLink.click();
+  await page.context().setOffline(false);
+  await findButton(page, 'Reload').click();
+  await expect(page.getByRole('heading', { name: 'Import', level: 1 })).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { Badge } from '@mantine/core';
 import {
   Archive,
   ArrowRightLeft,
@@ -38,20 +37,10 @@ interface StatusPillProps {
 export function StatusPill({ tone, label, icon: Icon = TONE_ICONS[tone] }: StatusPillProps) {
   const { fill, text, border } = tones[tone];
   return (
-    <Badge
-      component="span"
-      leftSection={<Icon size={14} />}
-      bg={fill}
-      c={text}
-      bd={`1px solid ${border}`}
-      h={24}
-      fz="xs"
-      tt="none"
-      lts={0}
-      style={{ verticalAlign: 'middle', cursor: 'inherit' }}
-    >
-      {label}
-    </Badge>
+    <span className="status-pill" style={{ background: fill, color: text, borderColor: border }}>
+      <Icon size={14} />
+      <span>{label}</span>
+    </span>
   );
 }
 

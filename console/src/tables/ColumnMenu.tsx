@@ -1,5 +1,6 @@
 import { Button, Checkbox, Popover, Stack } from '@mantine/core';
 import { Columns3 } from 'lucide-react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getColumnKey, type Column } from './columns';
@@ -10,7 +11,7 @@ interface ColumnMenuProps<Row> extends ColumnChoice<Row> {
   columns: readonly Column<Row>[];
 }
 
-export function ColumnMenu<Row>({
+function ColumnMenuContent<Row>({
   columns,
   visibleColumns,
   toggleColumn,
@@ -41,3 +42,6 @@ export function ColumnMenu<Row>({
     </Popover>
   );
 }
+
+/** Memoised, so that typing in the table's search field does not render it. */
+export const ColumnMenu = memo(ColumnMenuContent) as typeof ColumnMenuContent;

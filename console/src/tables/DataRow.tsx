@@ -1,14 +1,15 @@
-import { Checkbox, Table, UnstyledButton } from '@mantine/core';
+import { rem } from '@mantine/core';
 import { compact } from 'es-toolkit';
-import type { MouseEvent, Ref } from 'react';
+import { memo, type MouseEvent, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLink } from '@/console/src/components/RecordLink';
 import { useRecordSelector } from '@/hooks/data/useRecords';
 
-import { getColumnKey, isNumericColumn, type Column } from './columns';
-import { RowMenu, type RowAction } from './RowMenu';
-import { useCellFormatter } from './useCellFormatter';
+import type { Column } from './columns';
+import { RowCells } from './RowCells';
+import { RowCheckbox } from './RowCheckbox';
+import { LazyRowMenu, RowMenu, type RowAction } from './RowMenu';
+import type { CellFormatter } from './useCellFormatter';
 
 const ROW_HEIGHT = 52;
 const DENSE_ROW_HEIGHT = 41;
@@ -20,6 +21,8 @@ export interface RowBehavior<Row> {
   /** Makes the first cell a button, which a click elsewhere in the row also presses. */
   onOpenRow?(row: Row): void;
   listRowActions?(row: Row): (RowAction | false)[];
+  /** Defers `listRowActions` until a row's menu opens. */
+  hasActionsInEveryRow?: boolean;
 }
 
 interface DataRowProps<Row> extends RowBehavior<Row> {
@@ -27,7 +30,10 @@ interface DataRowProps<Row> extends RowBehavior<Row> {
   row: Row;
   rowIndex: number;
   columns: readonly Column<Row>[];
-  selection?: { isSelected: boolean; onToggle(): void };
+  formatCell: CellFormatter;
+  isSelected: boolean;
+  /** Gives the row a checkbox. */
+  onSelectRows?(rows: readonly Row[], isSelected: boolean): void;
 }
 
 export function getRowHeight(isDense = false): number {
@@ -43,72 +49,58 @@ function forwardRowClick({ currentTarget, target }: MouseEvent<HTMLElement>): vo
   currentTarget.querySelector<HTMLElement>('.row-button')?.click();
 }
 
-export function DataRow<Row>({
+function DataRowContent<Row>({
   ref,
   row,
   rowIndex,
   columns,
-  selection,
+  formatCell,
+  isSelected,
+  onSelectRows,
   isDense,
   getRowName,
   onOpenRow,
   listRowActions,
+  hasActionsInEveryRow,
 }: DataRowProps<Row>) {
   const { t } = useTranslation();
-  const formatCell = useCellFormatter();
   // A column can read other records, which change without `row`.
   const texts = useRecordSelector(() => columns.map(({ getValue, type }) => formatCell(getValue(row), type)));
   const rowName = getRowName?.(row) ?? texts[0] ?? '';
   return (
-    <Table.Tr
+    <tr
       ref={ref}
       data-index={rowIndex}
-      h={getRowHeight(isDense)}
+      style={{ height: rem(getRowHeight(isDense)) }}
       aria-rowindex={rowIndex + 2}
-      data-selected={selection?.isSelected || undefined}
+      data-selected={isSelected || undefined}
       onClick={forwardRowClick}
     >
-      {selection && (
-        <Table.Td data-control-cell>
-          <Checkbox
-            aria-label={t('console.table.selectRow', { name: rowName })}
-            checked={selection.isSelected}
-            onChange={selection.onToggle}
+      {onSelectRows && (
+        <td data-control-cell="selection">
+          <RowCheckbox
+            label={t('console.table.selectRow', { name: rowName })}
+            isChecked={isSelected}
+            onToggle={() => onSelectRows([row], !isSelected)}
           />
-        </Table.Td>
+        </td>
       )}
-      {columns.map((column, columnIndex) => {
-        const { renderCell, getLinkTarget, isWrapped } = column;
-        const text = texts[columnIndex];
-        const content = renderCell?.(row) ?? text;
-        const link = getLinkTarget && text && (
-          <RecordLink {...getLinkTarget(row)} className={columnIndex === 0 ? 'row-button' : undefined}>
-            {content}
-          </RecordLink>
-        );
-        return (
-          <Table.Td
-            key={getColumnKey(column)}
-            title={text}
-            data-wrapped={columnIndex === 0 || isWrapped}
-            ta={isNumericColumn(column) ? 'right' : undefined}
-            fw={columnIndex === 0 ? 600 : undefined}
-          >
-            {columnIndex === 0 && onOpenRow ? (
-              <UnstyledButton className="row-button" onClick={() => onOpenRow(row)}>
-                {text}
-              </UnstyledButton>
-            ) : (
-              link || content
-            )}
-          </Table.Td>
-        );
-      })}
+      <RowCells row={row} columns={columns} texts={texts} onOpenRow={onOpenRow} />
       {listRowActions && (
-        <Table.Td px={4} data-control-cell>
-          <RowMenu rowName={rowName} actions={compact(listRowActions(row))} />
-        </Table.Td>
+        <td data-control-cell="actions">
+          {hasActionsInEveryRow ? (
+            <LazyRowMenu rowName={rowName} listActions={() => compact(listRowActions(row))} />
+          ) : (
+            <RowMenu rowName={rowName} actions={compact(listRowActions(row))} />
+          )}
+        </td>
       )}
-    </Table.Tr>
+    </tr>
   );
 }
+
+/**
+ * Memoised, so that scrolling renders only the rows that come into view. Rows and their common cells use plain
+ * elements, because a Mantine component computes its styles on every render.
+ */
+export const DataRow = memo(DataRowContent) as typeof DataRowContent;

@@ -2,7 +2,7 @@ import { Button, Menu } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { ChevronDown, Download } from 'lucide-react';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pushToast } from '@/console/src/components/pushToast';
@@ -27,7 +27,7 @@ interface ExportButtonProps<Row> extends ExportOptions<Row> {
   columns: readonly Column<Row>[];
 }
 
-export function ExportButton<Row>({ label, rows, columns, listMemberRows }: ExportButtonProps<Row>) {
+function ExportButtonContent<Row>({ label, rows, columns, listMemberRows }: ExportButtonProps<Row>) {
   const { t } = useTranslation();
   // Until every record has loaded, an export would have blanks in place of values such as costs.
   const isDisabled = !useSyncStatus().hasAllRecords || rows.length === 0;
@@ -70,3 +70,6 @@ export function ExportButton<Row>({ label, rows, columns, listMemberRows }: Expo
     </Button.Group>
   );
 }
+
+/** Memoised, so that typing in the table's search field does not render it. */
+export const ExportButton = memo(ExportButtonContent) as typeof ExportButtonContent;

@@ -1,7 +1,7 @@
 import { ActionIcon, Tooltip } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { Printer } from 'lucide-react';
-import { useId, useState } from 'react';
+import { memo, useId, useState } from 'react';
 import { createPortal, flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ function requestTable(tableId: string | null): void {
 }
 
 /** While the browser prints, a layout of all `rows` replaces the page, which has only the rows in view. */
-export function PrintButton<Row extends { id: string }>(props: PrintLayoutProps<Row>) {
+function PrintButtonContent<Row extends { id: string }>(props: PrintLayoutProps<Row>) {
   const { t } = useTranslation();
   const { hasAllRecords } = useSyncStatus();
   const tableId = useId();
@@ -49,3 +49,6 @@ export function PrintButton<Row extends { id: string }>(props: PrintLayoutProps<
     </>
   );
 }
+
+/** Memoised, so that typing in the table's search field does not render it. */
+export const PrintButton = memo(PrintButtonContent) as typeof PrintButtonContent;

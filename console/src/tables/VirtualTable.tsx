@@ -1,4 +1,5 @@
-import { Box, Checkbox, Group, Table, UnstyledButton, useMatches, VisuallyHidden } from '@mantine/core';
+import { Box, Group, Table, UnstyledButton, useMatches, VisuallyHidden } from '@mantine/core';
+import { useCallbackRef } from '@mantine/hooks';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { sumBy } from 'es-toolkit';
 import { ArrowDown, ArrowUp } from 'lucide-react';
@@ -9,7 +10,9 @@ import { colors } from '@/components/theme/tokens';
 
 import { DEFAULT_COLUMN_WIDTH, getColumnKey, isNumericColumn, type Column } from './columns';
 import { DataRow, getRowHeight, type RowBehavior } from './DataRow';
+import { RowCheckbox } from './RowCheckbox';
 import { hasTotals, TotalsRow } from './TotalsRow';
+import { useCellFormatter } from './useCellFormatter';
 
 const CONTROL_COLUMN_WIDTH = 48;
 /** Leaves part of the second column in view on a phone. */
@@ -40,6 +43,7 @@ interface VirtualTableProps<Row> extends RowBehavior<Row> {
 function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProps<Row>) {
   const { label, rows, columns, query, sortOrder, onSort, selection, ...rowBehavior } = props;
   const { t } = useTranslation();
+  const formatCell = useCellFormatter();
   const scrollRef = useRef<HTMLDivElement>(null);
   // eslint-disable-next-line react-hooks/incompatible-library -- The console does not use the React Compiler.
   const virtualizer = useVirtualizer({
@@ -63,11 +67,11 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
   const isAllSelected = !!selection && rows.every((row) => selection.selectedIds.has(row.id));
   const SortIcon = sortOrder.isDescending ? ArrowDown : ArrowUp;
 
-  function selectRows(changedRows: readonly Row[], isSelected: boolean): void {
+  const selectRows = useCallbackRef((changedRows: readonly Row[], isSelected: boolean) => {
     const selectedIds = new Set(selection?.selectedIds);
     for (const { id } of changedRows) selectedIds[isSelected ? 'add' : 'delete'](id);
     selection?.onChange(selectedIds);
-  }
+  });
 
   return (
     <Box
@@ -96,10 +100,10 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
           <Table.Tr aria-rowindex={1}>
             {selection && (
               <Table.Th w={CONTROL_COLUMN_WIDTH}>
-                <Checkbox
-                  aria-label={t('console.table.selectAll')}
-                  checked={isAllSelected}
-                  onChange={() => selectRows(rows, !isAllSelected)}
+                <RowCheckbox
+                  label={t('console.table.selectAll')}
+                  isChecked={isAllSelected}
+                  onToggle={() => selectRows(rows, !isAllSelected)}
                 />
               </Table.Th>
             )}
@@ -143,7 +147,6 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
           {virtualRows.map(({ index }) => {
             const row = rows[index];
             if (!row) return null;
-            const isSelected = !!selection?.selectedIds.has(row.id);
             return (
               <DataRow
                 key={row.id}
@@ -151,7 +154,9 @@ function VirtualTableContent<Row extends { id: string }>(props: VirtualTableProp
                 row={row}
                 rowIndex={index}
                 columns={columns}
-                selection={selection && { isSelected, onToggle: () => selectRows([row], !isSelected) }}
+                formatCell={formatCell}
+                isSelected={!!selection?.selectedIds.has(row.id)}
+                onSelectRows={selection && selectRows}
                 {...rowBehavior}
               />
             );

@@ -8,6 +8,46 @@
     linear-gradient(to left, var(--color-border), transparent) right / 20px 100% no-repeat;
 }
 
+.data-table tbody tr[aria-rowindex] {
+  border-bottom: 1px solid var(--color-border);
+}
+
+.data-table td {
+  padding-inline: var(--table-horizontal-spacing);
+}
+
+.data-table td[data-primary] {
+  font-weight: 600;
+}
+
+.row-checkbox {
+  display: grid;
+  place-items: center;
+  width: 1.25rem;
+  height: 1.25rem;
+  margin: 0;
+  border: 1px solid var(--color-input-border);
+  border-radius: var(--mantine-radius-sm);
+  background: var(--mantine-color-white);
+  appearance: none;
+  cursor: pointer;
+}
+
+.row-checkbox:checked {
+  border-color: transparent;
+  background: var(--mantine-primary-color-filled);
+}
+
+/* The check mark. */
+.row-checkbox:checked::before {
+  content: '';
+  width: 0.7rem;
+  height: 0.4rem;
+  border: solid var(--mantine-color-white);
+  border-width: 0 0 2px 2px;
+  transform: translateY(-20%) rotate(-45deg);
+}
+
 .data-table[data-dense] {
   font-size: 0.8125rem;
   line-height: 1.2;
@@ -15,6 +55,10 @@
 
 .data-table[data-dense] :is(th, td):not(:first-child) {
   padding-inline: 6px;
+}
+
+.data-table tbody tr[aria-rowindex] td[data-control-cell='actions'] {
+  padding-inline: 4px;
 }
 
 .data-table[data-dense] .row-button {
@@ -30,7 +74,7 @@
   text-align: left;
 }
 
-:is(.totals-row, .print-layout) [data-numeric] {
+:is(.data-table, .print-layout) [data-numeric] {
   text-align: right;
 }
 

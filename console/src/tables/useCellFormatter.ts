@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/hooks/data/useRecords';
@@ -12,11 +13,14 @@ export type CellFormatter = (value: CellValue | undefined, type?: ColumnType) =>
 export function useCellFormatter({ isAbsolute = false } = {}): CellFormatter {
   const { t } = useTranslation();
   const { currency } = useCompany();
-  return (value = null, type) => {
-    if (value === null || value === '') return '';
-    if (typeof value === 'string') return type === 'calendarDate' ? formatCalendarDate(t, value) : value;
-    if (value instanceof Date || type === 'timestamp')
-      return formatDateTime(t, Number(value), isAbsolute ? 0 : undefined);
-    return type === 'money' ? formatPrice(t, value, currency) : t('console.common.number', { value });
-  };
+  return useCallback(
+    (value = null, type) => {
+      if (value === null || value === '') return '';
+      if (typeof value === 'string') return type === 'calendarDate' ? formatCalendarDate(t, value) : value;
+      if (value instanceof Date || type === 'timestamp')
+        return formatDateTime(t, Number(value), isAbsolute ? 0 : undefined);
+      return type === 'money' ? formatPrice(t, value, currency) : t('console.common.number', { value });
+    },
+    [currency, isAbsolute, t],
+  );
 }

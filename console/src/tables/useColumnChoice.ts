@@ -1,3 +1,4 @@
+import { useCallbackRef } from '@mantine/hooks';
 import { useMemo } from 'react';
 
 import { useStoredState } from '@/console/src/hooks/useStoredState';
@@ -20,10 +21,9 @@ export function useColumnChoice<Row>(columns: readonly Column<Row>[], storageKey
     () => columns.filter((column) => visibilityByKey[getColumnKey(column)] ?? !column.isHidden),
     [columns, visibilityByKey],
   );
-  return {
-    visibleColumns,
-    toggleColumn: (column) =>
-      setVisibilityByKey({ ...visibilityByKey, [getColumnKey(column)]: !visibleColumns.includes(column) }),
-    resetColumns: () => setVisibilityByKey(NO_CHOSEN_COLUMNS),
-  };
+  const toggleColumn = useCallbackRef((column: Column<Row>) =>
+    setVisibilityByKey({ ...visibilityByKey, [getColumnKey(column)]: !visibleColumns.includes(column) }),
+  );
+  const resetColumns = useCallbackRef(() => setVisibilityByKey(NO_CHOSEN_COLUMNS));
+  return { visibleColumns, toggleColumn, resetColumns };
 }

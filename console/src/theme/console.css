@@ -180,6 +180,15 @@ body {
   overflow-wrap: anywhere;
 }
 
+button.row-button {
+  padding-inline: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  text-align: start;
+  cursor: pointer;
+}
+
 a.row-button {
   align-content: center;
   color: inherit;
@@ -189,6 +198,70 @@ a.row-button {
 
 .data-table tr:has(.row-button) {
   cursor: pointer;
+}
+
+.row-menu-button {
+  display: inline-grid;
+  flex: none;
+  place-items: center;
+  width: 2.5rem;
+  height: 2.5rem;
+  padding: 0;
+  border: 0;
+  border-radius: var(--mantine-radius-default);
+  background: none;
+  color: var(--mantine-primary-color-light-color);
+  vertical-align: middle;
+  cursor: pointer;
+}
+
+@media (hover: hover) {
+  .row-menu-button:hover {
+    background: var(--mantine-primary-color-light-hover);
+  }
+}
+
+.status-pill {
+  display: inline-grid;
+  grid-template-columns: auto 1fr;
+  gap: 0.3125rem;
+  align-items: center;
+  overflow: hidden;
+  width: fit-content;
+  height: 1.5rem;
+  padding-inline: 0.625rem;
+  border: 1px solid;
+  border-radius: 0.75rem;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+  line-height: 1.125rem;
+  vertical-align: middle;
+}
+
+.status-pill > span,
+.tool-model {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.cell-group {
+  display: flex;
+  align-items: center;
+}
+
+.tool-tile {
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  border-radius: var(--mantine-radius-sm);
+}
+
+.tool-model {
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 400;
 }
 
 .record-link {

@@ -1,13 +1,13 @@
 import { PhotoLink } from '@/console/src/components/PhotoLink';
-import { listPhotoSources } from '@/domain/photos/photos';
 import type { Tool } from '@/domain/tools/types';
-import { usePhotoTool } from '@/hooks/data/useToolModels';
+import { useRecordSelector } from '@/hooks/data/useRecords';
 
+import { findToolPhoto } from './findToolPhoto';
 import { ToolTile } from './ToolNameCell';
 
 /** The photo of a tool or of its model, which a click downloads, or else its icon. */
 export function ToolPicture({ tool, size }: { tool: Tool; size: number }) {
-  const [source] = listPhotoSources(usePhotoTool(tool));
+  const source = useRecordSelector((view) => findToolPhoto(view, tool));
   return source ? (
     <PhotoLink source={source} label={tool.name} size={size} />
   ) : (

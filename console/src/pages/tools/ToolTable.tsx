@@ -58,6 +58,7 @@ export function ToolTable({ tools, listsUnits = false, ...tableProps }: ToolTabl
         units ? t('pools.unitCount', { quantity: units.length, name }) : assetNo
       }
       listRowActions={(row) => (row.units ? listUnitsMenu(row.poolId, row.units) : listToolMenu(row))}
+      hasActionsInEveryRow
       renderSelectionActions={(ids, clearSelection) => (
         <ToolSelectionActions rowIds={ids} onClear={clearSelection} />
       )}

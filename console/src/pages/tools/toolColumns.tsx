@@ -1,4 +1,3 @@
-import { Group } from '@mantine/core';
 import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { TriangleAlert } from 'lucide-react';
@@ -50,7 +49,7 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
       header: t('console.fields.status'),
       getValue: (tool) => getStatusLabel(getDisplayStatus(view, tool)),
       renderCell: (tool) => (
-        <Group gap={4} wrap="nowrap">
+        <div className="cell-group" style={{ gap: 4 }}>
           <ToolStatusPill status={getDisplayStatus(view, tool)} />
           {tool.isDamaged && getDisplayStatus(view, tool) !== 'damaged' && (
             <TriangleAlert
@@ -60,7 +59,7 @@ export function defineToolColumns(t: TFunction, view: RecordSource) {
               color={colors.danger}
             />
           )}
-        </Group>
+        </div>
       ),
     },
     holder: defineUserColumn(view, t('console.fields.holderName'), (tool) => tool.holderUserId, {

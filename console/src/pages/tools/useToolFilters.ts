@@ -44,39 +44,50 @@ export function useToolFilterValues(): ToolFilters {
   return useMemo(() => JSON.parse(json), [json]);
 }
 
+/** The result keeps its identity while the options do, so that a search renders no filter. */
 export function useToolFilters({ due, status, pool: poolId }: ToolFilters): TableFilter[] {
   const { t } = useTranslation();
   const pool = useRecord('pools', poolId);
-  const statuses = union(
-    useRecordSelector(countToolsByStatus).map((entry) => entry.status),
-    compact([status as DisplayStatus | undefined]),
-  );
-  // Without a tool at a repair shop, `overdueLoans` equals `overdue`.
-  const dueFilters = (Object.keys(MAX_DAYS_BY_DUE_FILTER) as DueFilter[]).filter(
-    (value) => value !== 'overdueLoans' || value === due || statuses.includes('at_shop'),
-  );
-  const filters: Record<ToolFilterName, Omit<TableFilter, 'name'> | false | undefined> = {
-    category: { label: t('console.fields.category'), data: useRecordSelector(listCategoryOptions) },
-    holder: { label: t('console.fields.holderName'), data: useRecordSelector(listHolderOptions) },
-    place: {
-      label: t('console.fields.placeName'),
-      data: [
-        ...UNPLACED_GROUPS.map((value) => ({ value, label: t(`console.tools.groups.${value}`) })),
-        ...useRecordOptions('allPlaces'),
-      ],
-    },
-    status: {
-      label: t('console.fields.status'),
-      data: statuses.map((value) => ({ value, label: t(`toolStatuses.${value}`, { defaultValue: value }) })),
-    },
-    due: (useRecordSelector(hasLoans) || !!due) && {
-      label: t('loans.dueBack'),
-      data: dueFilters.map((value) => ({
-        value,
-        label: t(value === 'today' ? 'loans.dueOrOverdue' : `console.toolTable.dueFilters.${value}`),
-      })),
-    },
-    pool: pool && { label: t('pools.title'), data: [{ value: pool.id, label: pool.name }] },
-  };
-  return TOOL_FILTER_NAMES.flatMap((name) => (filters[name] ? { name, ...filters[name] } : []));
+  const statusCounts = useRecordSelector(countToolsByStatus);
+  const categoryOptions = useRecordSelector(listCategoryOptions);
+  const holderOptions = useRecordSelector(listHolderOptions);
+  const placeOptions = useRecordOptions('allPlaces');
+  const showsDueFilter = useRecordSelector(hasLoans) || !!due;
+  return useMemo(() => {
+    const statuses = union(
+      statusCounts.map((entry) => entry.status),
+      compact([status as DisplayStatus | undefined]),
+    );
+    // Without a tool at a repair shop, `overdueLoans` equals `overdue`.
+    const dueFilters = (Object.keys(MAX_DAYS_BY_DUE_FILTER) as DueFilter[]).filter(
+      (value) => value !== 'overdueLoans' || value === due || statuses.includes('at_shop'),
+    );
+    const filters: Record<ToolFilterName, Omit<TableFilter, 'name'> | false | undefined> = {
+      category: { label: t('console.fields.category'), data: categoryOptions },
+      holder: { label: t('console.fields.holderName'), data: holderOptions },
+      place: {
+        label: t('console.fields.placeName'),
+        data: [
+          ...UNPLACED_GROUPS.map((value) => ({ value, label: t(`console.tools.groups.${value}`) })),
+          ...placeOptions,
+        ],
+      },
+      status: {
+        label: t('console.fields.status'),
+        data: statuses.map((value) => ({
+          value,
+          label: t(`toolStatuses.${value}`, { defaultValue: value }),
+        })),
+      },
+      due: showsDueFilter && {
+        label: t('loans.dueBack'),
+        data: dueFilters.map((value) => ({
+          value,
+          label: t(value === 'today' ? 'loans.dueOrOverdue' : `console.toolTable.dueFilters.${value}`),
+        })),
+      },
+      pool: pool && { label: t('pools.title'), data: [{ value: pool.id, label: pool.name }] },
+    };
+    return TOOL_FILTER_NAMES.flatMap((name) => (filters[name] ? { name, ...filters[name] } : []));
+  }, [categoryOptions, due, holderOptions, placeOptions, pool, showsDueFilter, status, statusCounts, t]);
 }

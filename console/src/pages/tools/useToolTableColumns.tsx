@@ -9,6 +9,7 @@ import type { CellValue, Column } from '@/console/src/tables/columns';
 import { useColumns, type ColumnFactory } from '@/console/src/tables/useColumns';
 import { hasLoans } from '@/domain/custody/dueTools';
 import { getDueDate } from '@/domain/custody/loanTerms';
+import type { CalendarDate } from '@/domain/records/types';
 import type { Tool } from '@/domain/tools/types';
 import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
 import { useRecordSelector } from '@/hooks/data/useRecords';
@@ -19,17 +20,19 @@ import { createToolColumns } from './toolColumns';
 import { ToolNameCell } from './ToolNameCell';
 import { listRowTools, type ToolTableRow } from './toolRows';
 
-function DueDateCell({ tool }: { tool: Tool }) {
+function DueStatus({ dueDate }: { dueDate: CalendarDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const dueDate = useRecordSelector((view) => getDueDate(view, tool));
   return (
-    dueDate && (
-      <Text inherit fw={600} c={tones[getDueTone(dueDate, today)].text}>
-        {formatDueStatus(t, dueDate, today)}
-      </Text>
-    )
+    <Text inherit fw={600} c={tones[getDueTone(dueDate, today)].text}>
+      {formatDueStatus(t, dueDate, today)}
+    </Text>
   );
+}
+
+function DueDateCell({ tool }: { tool: Tool }) {
+  const dueDate = useRecordSelector((view) => getDueDate(view, tool));
+  return dueDate && <DueStatus dueDate={dueDate} />;
 }
 
 /** Returns the sum for a column with a total, and otherwise the value that all `units` share, or null. */
