@@ -13,10 +13,6 @@ export interface ResultMessage extends ToastMessage {
   localText?: string;
 }
 
-function isConfirmed({ status }: Confirmation): boolean {
-  return status === 'confirmed';
-}
-
 /**
  * Returns a function that shows `message` once the server has applied `submission`. If the server refuses, it shows
  * the failure; until the server answers, that the change is saved on this device. The caller does not wait.
@@ -28,20 +24,24 @@ export function useResultToaster(): (submission: Submission | Submission[], mess
   return useCallback(
     (submission, { localText, ...message }) => {
       const parts = [submission].flat();
-      void Promise.all(parts.map((part) => client.waitForConfirmation(part))).then((results) => {
+      /** Returns null while the server has not answered. */
+      function toOutcomeMessage(results: Confirmation[]): ToastMessage | null {
         const failure = results.find((result) => result.status === 'failed')?.failure;
-        if (failure) return pushToast({ tone: 'danger', text: formatFailure(t, failure) });
-        if (results.every(isConfirmed)) return pushToast(message);
-        return pushToast({
-          tone: message.tone === 'success' ? 'info' : message.tone,
-          text: [localText, t('sync.savedOnDevice')].filter(Boolean).join(' · '),
-          action: message.action,
-          // The sync banner shows a late failure.
-          replacement: Promise.all(parts.map((part) => client.waitForLateConfirmation(part))).then(
-            (lateResults) => (lateResults.every(isConfirmed) ? message : null),
-          ),
-        });
-      });
+        if (failure) return { tone: 'danger', text: formatFailure(t, failure) };
+        return results.every((result) => result.status === 'confirmed') ? message : null;
+      }
+      void Promise.all(parts.map((part) => client.waitForConfirmation(part))).then((results) =>
+        pushToast(
+          toOutcomeMessage(results) ?? {
+            tone: message.tone === 'success' ? 'info' : message.tone,
+            text: [localText, t('sync.savedOnDevice')].filter(Boolean).join(' · '),
+            action: message.action,
+            replacement: Promise.all(parts.map((part) => client.waitForLateConfirmation(part))).then(
+              toOutcomeMessage,
+            ),
+          },
+        ),
+      );
     },
     [client, pushToast, t],
   );

@@ -81,6 +81,11 @@ test('the console names side effects, and reports success only once the server h
   const company = await seedTestCompany((builder) => builder.addEmailAddress('crew', createTestEmail()));
   const page = await openConsole(openPage, { company, userId: 'manager', path: '/#/people' });
 
+  // The refusal comes after the toast has said that the invite is only saved.
+  const savedText = findText(page, /Saved on this device/);
+  await page.route('**/pushOperations', (route) => savedText.waitFor().then(() => route.continue()), {
+    times: 1,
+  });
   await findButton(page, 'Invite a person').click();
   await submitDialog(page, { Name: 'Pat Lee', Email: email }, 'Send invite');
   await expect(findText(page, /already belongs to someone else/)).toBeVisible();
