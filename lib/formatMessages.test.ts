@@ -15,7 +15,7 @@ test('a lost conflict names the cause, the person and the time', () => {
     changedAt: new Date(2020, 2, 4, 15, 5).getTime(),
   };
   expect(formatFailure(t, { code: 'changed_by_someone_else', params })).toBe(
-    'Changed by someone else\nDrill: Already in transit (Van 1). By Fran · Mar 4, 2020, 3:05 PM',
+    'Changed by someone else\nDrill: Already in transit (Van 1). By Fran · Mar 4, 2020, 3:05\u00A0PM',
   );
 });
 

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs / 2,
+    paddingVertical: 6,
     borderRadius: radii.card,
     borderWidth: 1,
   },

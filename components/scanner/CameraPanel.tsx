@@ -20,6 +20,8 @@ const BARCODE_SETTINGS: BarcodeSettings = {
 
 interface CameraPanelProps {
   hint: string;
+  /** A long hint would show around the scan message that lies over it. */
+  isHintHidden: boolean;
   isCompact: boolean;
   /** False while the permission prompt is open, when only the controls are shown. */
   hasPermission: boolean;
@@ -31,6 +33,7 @@ interface CameraPanelProps {
 /** The running camera with its controls. Unmounting it releases the camera and resets the torch. */
 export function CameraPanel({
   hint,
+  isHintHidden,
   isCompact,
   hasPermission,
   onBarcode,
@@ -59,7 +62,7 @@ export function CameraPanel({
         color={colors.onBrand}
         isCentered
         maxFontSizeMultiplier={1.2}
-        style={styles.hint}
+        style={[styles.hint, isHintHidden && styles.hidden]}
       >
         {hint}
       </AppText>
@@ -91,5 +94,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.navy,
   },
+  hidden: { opacity: 0 },
   controls: { justifyContent: 'space-between' },
 });

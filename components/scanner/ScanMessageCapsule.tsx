@@ -1,11 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/forms/Button';
-import { AppText } from '@/components/layout/AppText';
-import { Row } from '@/components/layout/Stack';
-import { TONE_ICONS } from '@/components/theme/icons';
-import { radii, sizes, spacing, tones } from '@/components/theme/tokens';
+import { MessageRow } from '@/components/feedback/MessageRow';
+import { spacing } from '@/components/theme/tokens';
 
 export type ScanOutcome = 'added' | 'duplicate' | 'warning' | 'refused';
 
@@ -32,7 +29,6 @@ export function ScanMessageCapsule({
 }) {
   const { action, outcome, text } = message;
   const { tone, durationMs } = APPEARANCES[outcome];
-  const ToneIcon = TONE_ICONS[tone];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -40,36 +36,18 @@ export function ScanMessageCapsule({
     return () => clearTimeout(timer);
   }, [durationMs, message, onDismiss]);
 
-  function runAction(): void {
-    onDismiss(message);
-    action?.onPress();
-  }
-
   return (
-    <Row gap="sm" role="status" style={[styles.capsule, { backgroundColor: tones[tone].fill }]}>
-      <ToneIcon size={22} color={tones[tone].text} />
-      <AppText
-        color={tones[tone].text}
-        numberOfLines={outcome === 'refused' || outcome === 'warning' ? undefined : 2}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
-      {action && <Button variant="text" isCompact label={action.label} onPress={runAction} />}
-    </Row>
+    <MessageRow
+      tone={tone}
+      text={text}
+      isTruncated={outcome === 'added' || outcome === 'duplicate'}
+      action={action}
+      style={styles.capsule}
+      onDismiss={() => onDismiss(message)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  capsule: {
-    position: 'absolute',
-    top: spacing.xs,
-    left: spacing.sm,
-    right: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderRadius: radii.card,
-  },
-  text: { flex: 1, paddingVertical: spacing.xs, fontWeight: '700' },
+  capsule: { position: 'absolute', top: spacing.xs, left: spacing.sm, right: spacing.sm },
 });

@@ -57,6 +57,7 @@ export function Scanner({
   const [isTyping, setIsTyping] = useState(false);
   const [dismissedMessage, setDismissedMessage] = useState<ScanMessage | null>(null);
   const [deduplicator] = useState(() => new ScanDeduplicator());
+  const isMessageVisible = !!message && message !== dismissedMessage;
 
   useEffect(() => {
     if (isActive) deduplicator.restartTimeouts(performance.now());
@@ -87,6 +88,7 @@ export function Scanner({
       {permission?.granted !== false && isActive && (
         <CameraPanel
           hint={hint}
+          isHintHidden={isMessageVisible}
           isCompact={isCompact}
           hasPermission={permission !== null}
           onBarcode={handleBarcode}
@@ -104,9 +106,7 @@ export function Scanner({
           {children}
         </CameraDeniedPanel>
       )}
-      {message && message !== dismissedMessage && (
-        <ScanMessageCapsule message={message} onDismiss={setDismissedMessage} />
-      )}
+      {isMessageVisible && <ScanMessageCapsule message={message} onDismiss={setDismissedMessage} />}
       {isTyping && (
         <Sheet title={t('scan.typeCode')} icon={Keyboard} onClose={() => setIsTyping(false)}>
           <ManualCodeForm

@@ -56,7 +56,7 @@ export default {
     locale: 'en',
     today: 'Today, {{time}}',
     yesterday: 'Yesterday, {{time}}',
-    patterns: { date: 'MMM d', dateWithYear: 'MMM d, yyyy', time: 'h:mm a' },
+    patterns: { date: 'MMM d', dateWithYear: 'MMM d, yyyy', time: 'h:mm\u00A0a' },
   },
   validation: {
     required: 'This is required',

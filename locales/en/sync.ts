@@ -21,7 +21,7 @@ export default {
       'Your changes are safe. Free some space, or the app may need signal the next time it starts.',
     updateRequiredTitle: 'Update the app',
     updateRequired:
-      'You can keep working, but new features and warnings may be missing. With signal, close the app fully and open it again. If this message stays, update it in your app store. Your changes are kept.',
+      'Close it fully and open it again with signal. If that does not help, update it in your app store. Your changes are safe, but until then some warnings may be missing.',
     unreadable: 'This saved change cannot be read. Check your latest work and redo what is missing.',
     dependentChanges_one: 'What depended on it in a later change had no effect either: {{names}}.',
     dependentChanges_other: 'What depended on it in {{count}} later changes had no effect either: {{names}}.',

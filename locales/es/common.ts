@@ -58,7 +58,7 @@ export default {
     locale: 'es',
     today: 'Hoy, {{time}}',
     yesterday: 'Ayer, {{time}}',
-    patterns: { date: 'd MMM', dateWithYear: 'd MMM yyyy', time: 'h:mm aaaa' },
+    patterns: { date: 'd MMM', dateWithYear: 'd MMM yyyy', time: 'h:mm\u00A0aaaa' },
   },
   validation: {
     required: 'Este dato es obligatorio',

@@ -23,7 +23,7 @@ export default {
       'Tus cambios están a salvo. Libera espacio o la app podría necesitar señal la próxima vez que la abras.',
     updateRequiredTitle: 'Actualiza la app',
     updateRequired:
-      'Puedes seguir trabajando, pero pueden faltar funciones y avisos nuevos. Con señal, cierra la app por completo y ábrela de nuevo. Si este mensaje sigue, actualízala en tu tienda de apps. Tus cambios se conservan.',
+      'Ciérrala del todo y ábrela con señal. Si no basta, actualízala en tu tienda de apps. Tus cambios están a salvo, pero mientras tanto pueden faltar advertencias.',
     unreadable: 'No se puede leer este cambio guardado. Revisa lo último que hiciste y repite lo que falte.',
     dependentChanges_one: 'Tampoco tuvo efecto lo que dependía de esto en un cambio posterior: {{names}}.',
     dependentChanges_other:

@@ -4,6 +4,7 @@ import { addTool } from '@/tests/support/testCompany';
 
 import { openConsole, submitDialog } from './support/console';
 import { expect, findButton, openRoute, test } from './support/fixtures';
+import { listTextLayoutViolations } from './support/screenAudits';
 import { listScreenVisits, setEnglishLocales } from './support/screenCatalog';
 import { callRadio } from './support/tags';
 
@@ -71,6 +72,24 @@ test('a banner moves no control on any screen', async ({ openPhone }) => {
     }
   }
   expect(movedControls).toEqual([]);
+});
+
+test('a toast with Undo breaks no word in Spanish, on a narrow phone with large text', async ({
+  openPhone,
+}) => {
+  const company = await seedTestCompany((builder) => addTool(builder, { id: 'saw' }));
+  const page = await openPhone({
+    company,
+    userId: 'foreman',
+    locale: 'es',
+    viewport: { width: 320, height: 640 },
+  });
+  await openRoute(page, 'Transfer', { toolIds: ['saw'], toUserId: 'crew' });
+  await findButton(page, 'Confirmar transferencia').click();
+  const toast = page.getByRole('status').filter({ hasText: /herramienta.*Deshacer/ });
+  await expect(toast).toBeVisible();
+  expect(await listTextLayoutViolations(page, 1.5)).toEqual([]);
+  await expect(toast).toBeVisible();
 });
 
 test('a toast covers no control, and its Undo outlasts a message and a sheet', async ({ openPhone }) => {

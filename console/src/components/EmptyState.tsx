@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
       <Text ff="heading" fw={800} size="lg" mt="xs">
         {title}
       </Text>
-      <Text c="dimmed" maw={420} mb="xs">
+      <Text c="dimmed" maw={420} mb="xs" style={{ textWrap: 'balance' }}>
         {hint}
       </Text>
       {action}

@@ -59,7 +59,11 @@ export function PrintLayout<Row extends { id: string }>(props: PrintLayoutProps<
           {rows.slice(0, MAX_PRINTED_ROW_COUNT).map((row) => (
             <tr key={row.id}>
               {columns.map((column) => (
-                <td key={getColumnKey(column)} data-numeric={isNumericColumn(column) || undefined}>
+                <td
+                  key={getColumnKey(column)}
+                  data-type={column.type}
+                  data-numeric={isNumericColumn(column) || undefined}
+                >
                   {formatCell(column.getValue(row), column.type)}
                 </td>
               ))}

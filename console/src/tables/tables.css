@@ -117,6 +117,10 @@
   vertical-align: top;
 }
 
+.print-layout [data-type='calendarDate'] {
+  white-space: nowrap;
+}
+
 .print-layout thead th {
   border-bottom: 2px solid;
 }

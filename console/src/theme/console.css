@@ -39,10 +39,14 @@ body {
 }
 
 .mantine-Button-root {
+  height: auto;
+  min-height: var(--button-height);
   max-width: 100%;
 }
 
 .mantine-Button-label {
+  padding-block: 3px;
+  line-height: 1.2;
   white-space: normal;
   overflow-wrap: normal;
 }
@@ -322,4 +326,16 @@ a.row-button {
   width: 100%;
   opacity: 0;
   cursor: pointer;
+}
+
+/* A page without a table prints as it is, without the fixed header and menu. */
+@media print {
+  .mantine-AppShell-header,
+  .mantine-AppShell-navbar {
+    display: none;
+  }
+
+  .mantine-AppShell-main {
+    padding: 0;
+  }
 }

@@ -41,6 +41,8 @@ export const mantineTheme = createTheme({
   components: {
     Paper: { defaultProps: { radius: 'lg' } },
     Modal: { defaultProps: { radius: 'lg', padding: 'lg', yOffset: sizes.header + spacing.sm } },
+    // A separator would also stand at the start of a wrapped row.
+    SegmentedControl: { defaultProps: { withItemsBorders: false } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
   },
 });

@@ -33,7 +33,7 @@ export function listUndersizedElements(page) {
 
 /**
  * Lists the words that are broken across lines, then enlarges all text by `fontScale`, as the phone's setting does,
- * and lists broken words and clipped text. The web build has no `fontScale`, so `Grid` columns are scaled here too.
+ * and lists broken words and clipped text. The web build has no `fontScale`, so widths that follow it are scaled here too.
  */
 export function listTextLayoutViolations(page, fontScale) {
   return page.evaluate((scale) => {
@@ -54,7 +54,7 @@ export function listTextLayoutViolations(page, fontScale) {
     }
 
     const violations = texts.flatMap(listBrokenWords).map((word) => `Broken word: ${word}`);
-    const columns = [...document.querySelectorAll('#root [style^="flex-basis"]')];
+    const columns = [...document.querySelectorAll('#root [style*="flex-basis"]')];
     const originalStyles = new Map([...texts, ...columns].map((element) => [element, element.style.cssText]));
     for (const { style } of columns) style.flexBasis = `${parseFloat(style.flexBasis) * scale}px`;
     const metrics = texts

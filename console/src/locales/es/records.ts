@@ -196,11 +196,11 @@ export default {
       kit: 'Kits',
       pool: 'Lotes',
       user: 'Gafetes',
-      spare: 'Repuestos',
+      spare: 'Extras',
     },
     spareCount: 'Cantidad de etiquetas',
     spareHint:
-      'Pega una etiqueta de repuesto en una herramienta o un kit, escanéala en la app y vincúlala o registra una herramienta nueva. Cada descarga trae códigos nuevos: imprime cada PDF una sola vez.',
+      'Pega una etiqueta extra en una herramienta o un kit, escanéala en la app y vincúlala o registra una herramienta nueva. Cada descarga trae códigos nuevos: imprime cada PDF una sola vez.',
     everywhere: 'Toda la empresa',
     paper: 'Papel',
     layouts: {

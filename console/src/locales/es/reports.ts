@@ -33,7 +33,7 @@ export default {
       emptyHint: 'Las herramientas aparecen aquí cuando salen de la bodega.',
     },
     problems: {
-      title: 'Perdidas y dañadas',
+      title: 'Herramientas perdidas o dañadas',
       description: 'Con la última persona que tuvo cada herramienta.',
       emptyHint: 'No hay herramientas reportadas como perdidas o dañadas.',
     },

@@ -45,21 +45,21 @@ export function ToolInspectionsPanel({ tool }: { tool: Tool }) {
       {inspections.map((inspection) => {
         const { schedule, dueDate } = inspection;
         return (
-          <Group key={schedule.id} gap="sm">
-            <Box flex="1 1 10rem" style={{ overflowWrap: 'anywhere' }}>
-              <Text fw={600}>{schedule.name}</Text>
+          <Group key={schedule.id} gap="xs" align="flex-start" wrap="nowrap">
+            <Box flex={1} miw={0} style={{ overflowWrap: 'anywhere' }}>
+              <Group gap="xs" mb={4}>
+                <Text fw={600}>{schedule.name}</Text>
+                <InspectionStatusPill status={getInspectionStatus(inspection, today)} />
+              </Group>
+              <Text size="sm">
+                {t('inspections.dueStatus.dueOn', { date: formatCalendarDate(t, dueDate) })}
+              </Text>
               <Text size="sm" c="dimmed">
                 {formatScheduleSummary(t, inspection)}
                 {!schedule.toolId && ` · ${t('inspections.console.fromCategory')}`}
               </Text>
             </Box>
-            <Group gap="sm">
-              <Text size="sm">
-                {t('inspections.dueStatus.dueOn', { date: formatCalendarDate(t, dueDate) })}
-              </Text>
-              <InspectionStatusPill status={getInspectionStatus(inspection, today)} />
-              <RowMenu rowName={schedule.name} actions={listScheduleActions(schedule)} />
-            </Group>
+            <RowMenu rowName={schedule.name} actions={listScheduleActions(schedule)} />
           </Group>
         );
       })}
