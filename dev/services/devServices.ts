@@ -15,6 +15,7 @@ import { createEmulatorClients } from './emulatorClients';
 import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';
 import { fakeLocationProvider } from './fakeLocationProvider';
 import { createFakePushGateway } from './fakePushGateway';
+import { addListenerGuard } from './listenerGuard';
 import { createBrowserPlatform, createPhonePlatform } from './platformServices';
 import { SAMPLE_NFC_TAGS } from './sampleNfcTags';
 import { SimulatedNfcClient } from './SimulatedNfcClient';
@@ -33,7 +34,11 @@ export const simulatedNfcClient = new SimulatedNfcClient(Object.values(SAMPLE_NF
 export const devServices = {
   ...stores,
   ...addSignalSwitch(
-    { backend: createFirebaseBackend(clients), mediaStore: createHttpMediaStore(clients), connectivity },
+    {
+      backend: addListenerGuard(createFirebaseBackend(clients)),
+      mediaStore: createHttpMediaStore(clients),
+      connectivity,
+    },
     clients.firestore,
   ),
   linkHost: DEV_LINK_HOST,

@@ -7,7 +7,7 @@ import type { SyncPoint } from './syncPoint';
 
 export const CHANGE_POLL_INTERVAL_MS = 5 * SECOND_MS;
 export const SILENCE_INTERVAL_MS = 30 * SECOND_MS;
-/** The time that listeners get to deliver a commit that is known to exist. */
+/** The time that listeners get to deliver their first batch, or a commit that is known to exist. */
 const DELIVERY_TIMEOUT_MS = 10 * SECOND_MS;
 /** A link that has come back twice within this time is unstable. */
 const INSTABILITY_WINDOW_MS = 3 * MINUTE_MS;
@@ -100,7 +100,7 @@ export class ChangeFeed {
     };
     const subscribeToChanges = () => {
       if (!isActive) return;
-      restartSilenceTimer();
+      restartSilenceTimer(DELIVERY_TIMEOUT_MS);
       unsubscribe = transport.subscribeToChanges(viewer, sequence.sequenceNumber, {
         onChanges: (batch) => {
           if (!isActive) return;

@@ -356,3 +356,13 @@ test('listeners that omit an acknowledged change are replaced within seconds', a
   await clock.advanceBy(7 * SECOND_MS);
   expect(phone.isSynced).toBe(true);
 });
+
+test("listeners that never start hold up another user's change for seconds only", async () => {
+  const { server, phone, clock } = await createSyncScenario();
+  const { transport } = phone.link.openConnection(phone.caller, { isAlive: true });
+  await phone.startApp({ transport: { ...transport, subscribeToChanges: () => () => {} } });
+  await clock.advanceBy(SECOND_MS);
+  await server.updateRecord('tools', 'saw', { name: 'Renamed' });
+  await clock.advanceBy(10 * SECOND_MS);
+  expect(phone.view.getRecord('tools', 'saw').name).toBe('Renamed');
+});

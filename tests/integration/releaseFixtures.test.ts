@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
+import { guardListenerStart } from '@/dev/services/listenerGuard';
 import { listPhotoSources } from '@/domain/photos/photos';
 import { COLLECTION_NAMES } from '@/domain/registry/collections';
 import { COMPANY_FORMAT_VERSION } from '@/domain/registry/formatVersions';
@@ -71,7 +72,7 @@ describe.each(listFixtureVersions())('the stored data of release %s', (version) 
     const client = await openEmulatorClient(clients, session, {
       ...stores,
       getOverrides: (transport) =>
-        mapValues(transport, (sendRequest) => (...parameters) => {
+        mapValues(guardListenerStart(transport), (sendRequest) => (...parameters) => {
           if (!isConnected) throw new Error('No connection');
           return sendRequest(...parameters);
         }),

@@ -1,6 +1,7 @@
 import { deleteApp } from 'firebase/app';
 import { onTestFinished } from 'vitest';
 
+import { guardListenerStart } from '@/dev/services/listenerGuard';
 import { createFirebaseTransport } from '@/services/backend/firebaseTransport';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 
@@ -25,9 +26,15 @@ export async function connectUser(company, userId) {
 }
 
 /** Opens the data layer of `userId` for the duration of the current test, and waits for its first load. */
-export async function openTestPhone(company, userId, options) {
+export async function openTestPhone(company, userId, { getOverrides, ...dependencies } = {}) {
   const { clients, session } = await connectUser(company, userId);
-  const client = await openEmulatorClient(clients, session, options);
+  const client = await openEmulatorClient(clients, session, {
+    ...dependencies,
+    getOverrides(transport) {
+      const guardedTransport = guardListenerStart(transport);
+      return { ...guardedTransport, ...getOverrides?.(guardedTransport) };
+    },
+  });
   onTestFinished(() => client.closeClient());
   await waitUntilLoaded(client);
   return { clients, client };
