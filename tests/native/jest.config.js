@@ -36,6 +36,7 @@ function createProject({ transform, watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(createProject),
-  maxWorkers: 2,
+  // Jest keeps each file's modules in memory, and gives a worker 500 ms to exit, too little to free them.
+  maxWorkers: 1,
   testTimeout: 300_000,
 };
