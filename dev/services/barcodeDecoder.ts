@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 
@@ -5,5 +6,9 @@ import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 export async function configureBarcodeDecoder(): Promise<void> {
   if (process.env.EXPO_OS !== 'web') return;
   const { prepareZXingModule } = await import('barcode-detector');
-  prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderAsset).uri } });
+  let decoderUrl = Asset.fromModule(decoderAsset).uri;
+  prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
+  // A copy in memory also serves a first scan without signal, as a phone's installed decoder does.
+  const [, blob] = await attemptAsync(async () => (await fetch(decoderUrl)).blob());
+  if (blob) decoderUrl = URL.createObjectURL(blob);
 }

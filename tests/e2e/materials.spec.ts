@@ -134,7 +134,6 @@ test('the warehouse orders, receives, moves and counts stock offline', async ({ 
   });
   const [warehouseBin, vanBin] = company.listRecords('bins');
   const page = await openPhone({ company, userId: 'warehouse' });
-  // A browser loads its barcode decoder with the first scan.
   await showLabel(page, getLabelUrl('bin', warehouseBin));
   await openMenuItem(page, 'Receive stock');
   await expect(findButton(page, 'Item: Wire nuts')).toBeVisible();
