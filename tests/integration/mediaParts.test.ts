@@ -85,7 +85,9 @@ test('abandoned parts expire', async () => {
 
 test('no part is stored past the daily limit', async () => {
   const { request, listUploadDocuments } = await createUploadScenario();
-  const context = createTestServer();
+  // A running clock could pass midnight, when the limit starts again.
+  const now = Date.now();
+  const context = createTestServer({ getTime: () => now });
   const excessBytes = MEMBER_LIMITS.photoBytes.maxCount + 1;
   await expect(
     context.memberLimiter.chargeUsage(request.caller, 'photoBytes', excessBytes),
