@@ -6,7 +6,7 @@ import type { SyncTransport, Unsubscribe } from '@/sync/ports';
  * two. The other listeners report that commit, and the batch then advances the cursor without all of its records.
  * This starts a subscription again until no commit falls into its start.
  */
-export function guardListenerStart(transport: SyncTransport): SyncTransport {
+export function guardListenerStart(transport: SyncTransport, onBatch?: () => void): SyncTransport {
   return {
     ...transport,
     subscribeToChanges(viewer, cursor, observer) {
@@ -17,9 +17,12 @@ export function guardListenerStart(transport: SyncTransport): SyncTransport {
           ...observer,
           onChanges(batch) {
             hasStarted ||= batch.sequence.sequenceNumber <= knownSequenceNumber;
-            if (hasStarted) return observer.onChanges(batch);
-            unsubscribe();
-            startSubscription(batch.sequence.sequenceNumber);
+            if (!hasStarted) {
+              unsubscribe();
+              return startSubscription(batch.sequence.sequenceNumber);
+            }
+            onBatch?.();
+            observer.onChanges(batch);
           },
         });
       }
@@ -29,9 +32,13 @@ export function guardListenerStart(transport: SyncTransport): SyncTransport {
   };
 }
 
-export function addListenerGuard(backend: Backend): Backend {
+/** Browser tests wait for `hasListened`, so that their first commit does not fall into a start. */
+export function addListenerGuard(backend: Backend): Backend & { hasListened(): boolean } {
+  let hasListened = false;
   return {
     ...backend,
-    createSyncTransport: (session) => guardListenerStart(backend.createSyncTransport(session)),
+    createSyncTransport: (session) =>
+      guardListenerStart(backend.createSyncTransport(session), () => (hasListened = true)),
+    hasListened: () => hasListened,
   };
 }

@@ -116,7 +116,7 @@ test('inspector mode shows card photos offline and keeps the screen awake until 
   await openMenuItem(page, 'My certifications');
   await findButton(page, 'Inspector mode').click();
   await expect(page.getByAltText('Photo of the OSHA 10 card')).toHaveJSProperty('naturalWidth', 640);
-  expect(await page.evaluate(() => globalThis.wakeLockCount)).toBe(1);
+  await expect.poll(() => page.evaluate(() => globalThis.wakeLockCount)).toBe(1);
   await findButton(page, 'Back').click();
   await expect.poll(() => page.evaluate(() => globalThis.wakeLockCount)).toBe(0);
 });

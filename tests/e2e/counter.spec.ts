@@ -7,7 +7,7 @@ import { addTool, getLabelUrl, sendTools } from '@/tests/support/testCompany';
 
 import { chooseRowAction, openConsole, submitDialog } from './support/console';
 import { expectStoredCustody } from './support/custody';
-import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
+import { expect, findButton, findText, findToolCard, openRoute, restartApp, test } from './support/fixtures';
 import { recordInteractions, scanWithHandheld } from './support/scanner';
 import { drawSignature } from './support/signatures';
 
@@ -130,7 +130,7 @@ test('the counter keeps its list through a restart, and Undo reverses both direc
   await scanBadge(page, company, 'crew');
   await expect(findText(page, 'Coming in · 2')).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await page.getByRole('button', { name: /^Counter/ }).click();
   await findButton(page, 'Done').click();
   await expect(findText(page, /^Alex Crew · 2 in · 1 out/)).toBeVisible();

@@ -5,7 +5,7 @@ import { createCountPayload, createTagId } from '@/tests/support/tags';
 import { addTool, getLabelUrl } from '@/tests/support/testCompany';
 
 import { showLabel } from './support/camera';
-import { expect, findButton, findText, findToolCard, test } from './support/fixtures';
+import { expect, findButton, findText, findToolCard, restartApp, test } from './support/fixtures';
 import {
   advanceWallClock,
   callNfc,
@@ -102,7 +102,7 @@ test('Check my van mixes radio, camera, typing and NFC, and survives a restart o
   await callNfc(page, 'tapTag', SAMPLE_NFC_TAGS.secondBlank.uid);
   await expectTally(page, { found: 5, notFoundYet: 1, unexpected: 0 });
 
-  await page.reload();
+  await restartApp(page);
   await page.getByRole('button', { name: /Check my van.*Not submitted yet/ }).click();
   await findButton(page, 'Continue that count').click();
   await page.evaluate(() => globalThis.toolmusterDev.signalSwitch.setValue(false));

@@ -7,6 +7,7 @@ import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool } from '@/tests/support/testCompany';
 
 import { choosePhoto } from './support/choosePhoto';
+import { scrollUntilVisible } from './support/fieldSteps';
 import { expect, findButton, findText, findToolCard, openRoute, signInAs, test } from './support/fixtures';
 
 const PHOTO_PATH = path.join(__dirname, '../../assets/images/icon.png');
@@ -66,13 +67,7 @@ test('a long conversation opens at its end, loads older messages and keeps an un
   await openRoute(page, 'Conversation', { conversationId: getConversationId('crew', 'foreman') });
   await expect(findText(page, 'Note 40')).toBeInViewport();
 
-  async function scrollUpTo(locator) {
-    await page.mouse.move(200, 300);
-    await expect(async () => {
-      await page.mouse.wheel(0, -5000);
-      await expect(locator).toBeInViewport({ timeout: 500 });
-    }).toPass({ timeout: 30_000 });
-  }
+  const scrollUpTo = (locator) => scrollUntilVisible(locator, -5000);
 
   await scrollUpTo(findButton(page, 'Show older messages'));
   await findButton(page, 'Show older messages').click();
@@ -83,7 +78,7 @@ test('a long conversation opens at its end, loads older messages and keeps an un
     countUnreadMessages((await listStoredRecords(company, 'conversations'))[0], 'crew');
   await pushOperation(company, 'foreman', 'sendMessage', { toUserId: 'crew', body: 'Are you there?' });
   await expect(findButton(page, '1 new message')).toBeVisible();
-  expect(await getUnreadCount()).toBe(1);
+  await expect.poll(getUnreadCount).toBe(1);
   await findButton(page, '1 new message').click();
   await expect(findText(page, 'Are you there?')).toBeInViewport();
   await expect.poll(getUnreadCount).toBe(0);

@@ -100,20 +100,21 @@ test('a long press adds a pin, which stays on its spot through pinch and pan', a
   await expect(findText(page, 'No tasks on this sheet')).toBeVisible();
 
   const image = findTestId(page, 'plan-image');
+  await (await image.elementHandle()).waitForElementState('stable');
   const fitted = await image.boundingBox();
   await page.mouse.move(fitted.x + 0.4 * fitted.width, fitted.y + 0.7 * fitted.height);
   await page.mouse.down();
   await expect(findTextbox(page, 'Title')).toBeVisible();
   await page.mouse.up();
   await findTextbox(page, 'Title').fill('Set floor box');
-  await page.getByLabel('Due date').fill('2031-01-01');
+  await page.getByLabel('Due date').fill('2090-01-01');
   await findButton(page, 'Save').click();
 
   const pin = findButton(page, 'Set floor box, Open');
   const expectedPosition = { x: expect.closeTo(0.4, 2), y: expect.closeTo(0.7, 2) };
   await expect
     .poll(() => listStoredRecords(company, 'tasks'))
-    .toMatchObject([{ ...expectedPosition, dueDate: '2031-01-01' }]);
+    .toMatchObject([{ ...expectedPosition, dueDate: '2090-01-01' }]);
   await expect.poll(() => getPinPosition(page, pin)).toEqual(expectedPosition);
 
   const centerY = fitted.y + fitted.height / 2;
@@ -128,7 +129,7 @@ test('a long press adds a pin, which stays on its spot through pinch and pan', a
   await expect.poll(() => getPinPosition(page, pin)).toEqual(expectedPosition);
 
   await findButton(page, 'Task list · 1').click();
-  await expect(findText(page, 'Due Jan 1, 2031 · Unassigned')).toBeVisible();
+  await expect(findText(page, 'Due Jan 1, 2090 · Unassigned')).toBeVisible();
 });
 
 test('my task and its sheet work offline', async ({ openPhone }) => {

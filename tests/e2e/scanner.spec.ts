@@ -89,9 +89,8 @@ test('with the camera denied, manual entry and a handheld scanner still work', a
   await expect(
     findText(page, 'TL-4: Only its holder, a foreman or the warehouse can do this.'),
   ).toBeVisible();
-  const { sounds, vibrations } = await readInteractions();
-  expect(sounds).toEqual(['added', 'duplicate', 'refused']);
-  expect(new Set(vibrations).size).toBe(3);
+  await expect.poll(readInteractions).toMatchObject({ sounds: ['added', 'duplicate', 'refused'] });
+  expect(new Set((await readInteractions()).vibrations).size).toBe(3);
 
   await scanWithHandheld(page, 'UNKNOWN');
   await expect(page.getByRole('dialog', { name: 'Not registered' })).toBeVisible();

@@ -6,7 +6,7 @@ import { renameTools } from '@/tests/support/serverCommits';
 import { pushOperation } from '@/tests/support/serverOperations';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
-import { expect, findButton, findText, openRoute, test as baseTest } from './support/fixtures';
+import { expect, findButton, findText, openRoute, restartApp, test as baseTest } from './support/fixtures';
 
 const OFFLINE_BANNER = 'Offline · 1 unsynced change';
 const FAILURE_BANNER = /^1 change did not go through\s*Changed by someone else$/;
@@ -160,7 +160,7 @@ test('a lost conflict shows its cause, who and when, until it is dismissed', asy
   await page.context().setOffline(false);
   await expect(findButton(page, FAILURE_BANNER)).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await findButton(page, FAILURE_BANNER).click();
   await expect(findText(page, 'Changed by someone else')).toBeVisible();
   await expect(

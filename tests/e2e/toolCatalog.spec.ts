@@ -91,6 +91,7 @@ test('the warehouse edits a tool, links a spare label and builds a kit by scanni
   });
   await findButton(page, 'Save').click();
   await expect(page.getByTestId('tool-summary')).toHaveText('Core drillTL-1 · DrillsAvailable');
+  await expect.poll(() => readStoredRecord(company, 'tools', drill.id)).toMatchObject({ name: 'Core drill' });
   const secondLink = await pushOperation(company, 'foreman', 'linkToolLabel', {
     toolId: saw.id,
     scannedCode: UNREGISTERED_LABEL_URL,

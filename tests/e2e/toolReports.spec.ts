@@ -2,6 +2,7 @@ import { DAY_MS } from '@/domain/time';
 import { listStoredRecords, readStoredRecord, seedTestCompany } from '@/tests/support/emulator';
 import { addTool, sendTools } from '@/tests/support/testCompany';
 
+import { scrollUntilVisible } from './support/fieldSteps';
 import { APP_URL, expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
 
 const EXIF_TEXT = 'private-position\0';
@@ -137,6 +138,5 @@ test('a missing tool is found, retired and reinstated, and older history loads o
   await expect(findText(page, 'Sent to Clinic').first()).toBeVisible();
   await findButton(page, 'Show older history').click();
   await expect(findButton(page, 'Show older history')).toBeHidden();
-  await page.mouse.wheel(0, 5000);
-  await expect(findText(page, 'Registered')).toBeVisible();
+  await scrollUntilVisible(findText(page, 'Registered'), 5000);
 });

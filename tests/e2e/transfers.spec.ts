@@ -6,7 +6,7 @@ import { addTool, getLabelUrl, sendTools } from '@/tests/support/testCompany';
 import { showLabel } from './support/camera';
 import { expectStoredCustody, openInbox, rejectTool } from './support/custody';
 import { openMenuItem } from './support/fieldSteps';
-import { expect, findButton, findText, findToolCard, openRoute, test } from './support/fixtures';
+import { expect, findButton, findText, findToolCard, openRoute, restartApp, test } from './support/fixtures';
 import { recordInteractions, scanToolsIntoList, scanWithHandheld } from './support/scanner';
 
 test('acceptance 02: a transfer by badge scan puts the tool in transit and in the inbox', async ({
@@ -116,7 +116,7 @@ test('a draft takes kits, found and picked tools, survives a restart, and its tr
   ];
   await expectStoredCustody(company, custodyBefore);
 
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await openRoute(page, 'Transfer', { toUserId: 'crew' });
   await findButton(page, 'Yes, include them').click();

@@ -1,6 +1,6 @@
 import { MEDIA_RESPONSE_HEADER } from '@/domain/photos/mediaProtocol';
 
-import { findButton } from './fixtures';
+import { expect, findButton } from './fixtures';
 
 export async function openMenuItem(page, name) {
   await page.getByRole('tab', { name: 'More' }).click();
@@ -19,6 +19,16 @@ export function findTextbox(page, name) {
 
 export function findTestId(page, testId) {
   return page.getByTestId(testId).filter({ visible: true });
+}
+
+/** Scrolls by `deltaY` at a time, because a list renders its rows only as they come near. */
+export async function scrollUntilVisible(locator, deltaY) {
+  const { mouse } = locator.page();
+  await mouse.move(200, 300);
+  await expect(async () => {
+    await mouse.wheel(0, deltaY);
+    await expect(locator).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
 }
 
 /** Resolves once the page has downloaded the last part of a photo of `collection`. Call it before signing in. */

@@ -27,8 +27,15 @@ export async function createLocalizedSignIn(company, userId, locale) {
   return createTestSignIn(company.companyId, userId);
 }
 
-/** Waits until the device has stored the records that load behind the screens, such as history and prices, unless a test holds them. */
+/**
+ * Waits until the device listens for changes and, unless a test holds them, has stored the records that load behind
+ * the screens, such as history and prices.
+ */
 export async function waitForAllRecords(page, { companyId }, userId) {
+  await page.waitForFunction(() => globalThis.toolmusterDev.services.backend.hasListened(), null, {
+    polling: 50,
+    timeout: 90_000,
+  });
   if (isBackfillHeld(page)) return;
   const manifestKey = getManifestKey({ companyId, userId });
   const readManifest = () =>
@@ -37,6 +44,12 @@ export async function waitForAllRecords(page, { companyId }, userId) {
       manifestKey,
     );
   await expect.poll(readManifest, { intervals: [50], timeout: 90_000 }).toContain('"pageTokens":[]');
+}
+
+/** Starts the app again. A read queues behind the writes in progress, which a reload alone could abort. */
+export async function restartApp(page) {
+  await page.evaluate(() => globalThis.toolmusterDev.services.keyValueStore.getValues(['']));
+  await page.reload();
 }
 
 /** Signs in with a token of the test backend, and waits for Home and all records. */

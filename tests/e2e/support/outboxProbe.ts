@@ -18,6 +18,8 @@ export function installOutboxProbe(page) {
       const deadline = performance.now() + 3000;
       for (let idleFrameCount = 0; idleFrameCount < 2 && performance.now() < deadline;) {
         await new Promise(requestAnimationFrame);
+        // On a busy machine React renders in slices over many frames. A background task runs after the last one.
+        await scheduler.postTask(() => {}, { priority: 'background' });
         const isBusy = pendingWriteCount > 0 || document.querySelector('button[aria-busy="true"]');
         idleFrameCount = isBusy ? 0 : idleFrameCount + 1;
       }

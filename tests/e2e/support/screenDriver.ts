@@ -73,11 +73,12 @@ export function installScreenDriver(outboxProbe) {
         async openRoute(name, params) {
           const { navigation, openRoute } = globalThis.toolmusterDev;
           // Keeping the tabs mounted is faster, but only a reset closes their sheets.
-          const isAboveTabs = navigation.getRootState().index > 0;
-          if (isAboveTabs) navigation.dispatch({ type: 'POP_TO_TOP' });
+          const isAboveTabs = () => navigation.getRootState().index > 0;
+          if (isAboveTabs()) navigation.dispatch({ type: 'POP_TO_TOP' });
           else openRoute('Tabs');
           await waitUntilIdle();
-          if (getSheet()) await clickElement(findControl('Discard'));
+          if (isAboveTabs()) await clickElement(await waitForValue(() => findControl('Discard')));
+          if (isAboveTabs()) throw new Error(`Could not leave ${navigation.getCurrentRoute().name}`);
           navigation.navigate(name, params);
           await waitUntilIdle();
         },
