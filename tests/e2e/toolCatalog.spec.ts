@@ -18,6 +18,8 @@ test('acceptance 01: a registered tool opens from its label as available', async
   const page = await openPhone({ company, userId: 'warehouse' });
 
   await page.getByRole('tab', { name: 'Tools' }).click();
+  await expect(findText(page, '0 tools')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeHidden();
   await findButton(page, 'Register the first tool').click();
   await findButton(page, 'Register').click();
   await expect(findText(page, 'This is required')).toBeVisible();

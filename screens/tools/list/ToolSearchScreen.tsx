@@ -92,6 +92,8 @@ export function ToolSearchScreen({
     .filter((entry) => entry.toolCount > 0 || entry.status === status)
     .map((entry) => entry.status);
   const isFiltered = query.trim() !== '' || selectedStatus !== null;
+  const isScoped = !!(holderUserId || placeId || modelId);
+  const isEmpty = statuses.length === 0 && !isFiltered;
   const noStatusMatches = selectedStatus ? (
     <EmptyState
       icon={SearchX}
@@ -105,7 +107,7 @@ export function ToolSearchScreen({
     query,
     isIncluded,
     isDense: true,
-    header: isFiltered ? undefined : listHeader,
+    header: isFiltered || (isEmpty && !isScoped) ? undefined : listHeader,
     emptyState: isFiltered ? noStatusMatches : emptyState,
   };
 
@@ -127,13 +129,15 @@ export function ToolSearchScreen({
       isListed={isIncluded}
       listAllTools={listAllMatches}
     >
-      <Column gap="sm" style={styles.controls}>
-        <ToolSearchField value={query} placeholder={t('tools.searchPlaceholder')} onChange={setQuery} />
-        {!fixedStatus && (statuses.length > 1 || selectedStatus) && (
-          <StatusFilter statuses={statuses} value={selectedStatus} onChange={setSelectedStatus} />
-        )}
-      </Column>
-      {holderUserId || placeId || modelId ? (
+      {!isEmpty && (
+        <Column gap="sm" style={styles.controls}>
+          <ToolSearchField value={query} placeholder={t('tools.searchPlaceholder')} onChange={setQuery} />
+          {!fixedStatus && (statuses.length > 1 || selectedStatus) && (
+            <StatusFilter statuses={statuses} value={selectedStatus} onChange={setSelectedStatus} />
+          )}
+        </Column>
+      )}
+      {isScoped ? (
         <ToolSearchList
           {...listProps}
           candidateTools={candidateTools}
