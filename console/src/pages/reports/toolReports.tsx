@@ -6,6 +6,8 @@ import { defineToolLocationColumn, defineUserColumn } from '@/console/src/tables
 import type { ColumnFactory } from '@/console/src/tables/useColumns';
 import { listIssuedTools } from '@/domain/custody/custodians';
 import { countTransfers, listOverdueTools } from '@/domain/custody/reminders';
+import type { RecordSource } from '@/domain/records/RecordStore';
+import { sortTools } from '@/domain/search/toolOrder';
 import { getConditionReport, getMovedAt } from '@/domain/tools/custodyMarks';
 import { getResponsibleUserId } from '@/domain/tools/responsibility';
 import { listMissingOrDamagedTools } from '@/domain/tools/toolScope';
@@ -19,6 +21,9 @@ import { ReportTable } from './ReportTable';
 
 const getReportedAt = (tool: Tool) => getConditionReport(tool)?.at ?? tool.custodyChangedAt;
 const getSentAt = (tool: Tool) => tool.custodyChangedAt;
+
+/** The table's sort is stable, so each person's tools keep this order. */
+const listSortedIssuedTools = (source: RecordSource) => sortTools(listIssuedTools(source));
 
 const createHolderColumns: ColumnFactory<Tool> = (t, view) => {
   const { assetNo, name, status, place, since, serialNumber } = defineToolColumns(t, view);
@@ -35,7 +40,7 @@ export function HoldersReport() {
       name="holders"
       getTime={getMovedAt}
       rangeLabel={t('console.reports.since')}
-      rows={useRecordSelector(listIssuedTools)}
+      rows={useRecordSelector(listSortedIssuedTools)}
       createColumns={createHolderColumns}
     />
   );
