@@ -42,6 +42,8 @@ body {
   height: auto;
   min-height: var(--button-height);
   max-width: 100%;
+  /* A link, unlike a button, does not centre its content by itself. */
+  align-content: center;
 }
 
 .mantine-Button-label {
