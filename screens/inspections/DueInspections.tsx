@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useCallback, useState, type PropsWithChildren } from 'react';
+import { useCallback, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToolListCard } from '@/components/cards/ToolListCard';
@@ -21,6 +21,7 @@ import { listUserTools } from '@/domain/tools/toolScope';
 import { useCanSubmit } from '@/hooks/data/useCanSubmit';
 import { useIndexBuild } from '@/hooks/data/useIndexBuild';
 import { useCurrentUser, useRecord, useRecordSelector } from '@/hooks/data/useRecords';
+import { useLatch } from '@/hooks/interface/useLatch';
 import { useToday } from '@/hooks/interface/useToday';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -97,10 +98,7 @@ export function DueInspectionsSection() {
 
 /** A later rebuild of the index hides nothing that is already shown. */
 export function DueInspectionsGate({ children }: PropsWithChildren) {
-  const { isReady } = useDueSection();
-  const [wasReady, setWasReady] = useState(isReady);
-  if (isReady && !wasReady) setWasReady(true);
-  return wasReady && children;
+  return useLatch(useDueSection().isReady) && children;
 }
 
 export function DueInspectionsScreen({ route }: ScreenProps<'DueInspections'>) {

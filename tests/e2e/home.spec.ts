@@ -1,6 +1,6 @@
 import { seedSampleCompany } from '@/tests/support/emulator';
 
-import { expect, test } from './support/fixtures';
+import { expect, restartApp, test } from './support/fixtures';
 
 /** Runs in the page. Keeps each distinct list of section titles that it has shown. */
 function recordSectionTitles() {
@@ -19,7 +19,7 @@ test('a section that takes longer at the start moves no section that is already 
 }) => {
   const page = await openPhone({ company: await seedSampleCompany(), userId: 'warehouse' });
   await page.addInitScript(recordSectionTitles);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByRole('heading', { name: 'Inspections due' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'My tools' })).toBeVisible();
 

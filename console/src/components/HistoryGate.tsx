@@ -1,17 +1,15 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import type { DialogProps } from '@/console/src/hooks/useDialog';
 import { PendingReport } from '@/console/src/pages/reports/PendingReport';
 import { useHistoryLoad } from '@/hooks/data/useHistoryLoad';
+import { useLatch } from '@/hooks/interface/useLatch';
 
 import { Dialog, useFocusReturn } from './Dialog';
 
 /** Stays true, because a later catch-up can start another backfill, which must not discard a form or a selection. */
 function useHasLoadedHistory(): boolean {
-  const { isComplete } = useHistoryLoad();
-  const [hasLoaded, setHasLoaded] = useState(isComplete);
-  if (isComplete && !hasLoaded) setHasLoaded(true);
-  return hasLoaded;
+  return useLatch(useHistoryLoad().isComplete);
 }
 
 function PendingHistory() {
