@@ -115,6 +115,19 @@ test('adding a reorder takes over an automatic draft, but not that of a person',
   expect(company.listRecords('reorders')).toMatchObject([{ id, qty: 7 }]);
 });
 
+test.each([
+  ['took over a draft', () => addReorder(company)],
+  ['made the draft', () => ({ id: 'offline-draft', itemId: addBin(company).itemId })],
+])('an edit does not overwrite the unseen quantity of someone who %s', (_case, getSeenDraft) => {
+  const { id: reorderId, itemId } = getSeenDraft();
+  company.runOperation('warehouse', 'addReorder', { itemId, qty: 7 });
+  const payload = { reorderId, itemId, qty: 9, seenValues: { qty: 4 } };
+  expect(company.tryOperation('warehouse-2', 'setReorderQty', payload).error.code).toBe(
+    'changed_by_someone_else',
+  );
+  expect(company.listRecords('reorders')).toMatchObject([{ qty: 7 }]);
+});
+
 test('receives a delivery whose reorder someone else discarded', () => {
   const order = addOrder(10);
   company.runOperation('warehouse-2', 'discardReorder', { reorderId: order.id });

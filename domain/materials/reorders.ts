@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { EDIT_FIELDS } from '@/domain/editedFields';
+import { EDIT_FIELDS, type Edit } from '@/domain/editedFields';
 import { listRoleRecipientIds, notifyUsers } from '@/domain/notifications/notifyUsers';
 import { applyEdit } from '@/domain/operations/applyEdit';
 import type { OperationContext } from '@/domain/operations/context';
@@ -144,6 +144,11 @@ export function markOrdered(
   context.updateRecord('reorders', id, { qty: line.qty, state: 'ordered', purchaseOrderId });
 }
 
+function editDraftQty(context: OperationContext, reorderId: string, edit: Edit<{ qty: Quantity }>): void {
+  applyEdit(context, 'reorders', reorderId, edit);
+  context.updateRecord('reorders', reorderId, { isEdited: true });
+}
+
 const reorderOperationDefaults = {
   roles: ['warehouse'] as const,
   isAllowedInDemo: true,
@@ -162,8 +167,7 @@ export const addReorder = defineOperation({
     const item = context.requireRecord('items', itemId);
     const reorder = findOpenReorder(context, itemId);
     if (!reorder) createDraft(context, itemId, qty, true);
-    else if (isAutomaticDraft(reorder, item))
-      context.updateRecord('reorders', reorder.id, { qty, isEdited: true });
+    else if (isAutomaticDraft(reorder, item)) editDraftQty(context, reorder.id, { qty });
     else throw new OperationError('reorder_exists', { itemName: item.name });
   },
 });
@@ -172,10 +176,9 @@ export const setReorderQty = defineOperation({
   ...reorderOperationDefaults,
   schema: reorderQtySchema.extend(EDIT_FIELDS),
   applyPayload(context, { seenValues, ...line }) {
-    const { id, editStamps } = requireOpenReorder(resolveOrCreateReorder(context, line));
+    const { id, isEdited } = requireOpenReorder(resolveOrCreateReorder(context, line));
     // The server can draft another quantity than an offline phone did, and that is nobody's edit.
-    applyEdit(context, 'reorders', id, { qty: line.qty, seenValues: editStamps?.qty && seenValues });
-    context.updateRecord('reorders', id, { isEdited: true });
+    editDraftQty(context, id, { qty: line.qty, seenValues: isEdited ? seenValues : undefined });
   },
 });
 
